@@ -1,0 +1,24 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', '.tools/', '.data/', 'test-results/', '**/*.generated.ts']),
+  { ignores: ['apps/mobile/**'], extends: [typescript.configs.strict] },
+  {
+    files: ['apps/mobile/**/*.{js,ts,tsx}'],
+    extends: [expo],
+    rules: {
+      // The compiler checks imports already, and these rules parse every dependency again.
+      'import/namespace': 'off',
+      'import/no-unresolved': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'no-restricted-imports': [
+        'error',
+        { name: 'lucide-react-native', message: 'Import icons one by one.', allowTypeImports: true },
+      ],
+    },
+  },
+  { files: ['**/*.test.{ts,tsx}', 'e2e/**'], rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
+);

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import type { Endpoints } from '../api/endpoint.ts';
+import { byId, iataCode, id, instant, optionalText, requiredText } from '../api/schemas.ts';
+import { language, memberSummary, role } from './member.ts';
+
+export const profileChange = z
+  .object({
+    displayName: requiredText(50),
+    bio: optionalText(300),
+    homeAirport: iataCode.nullable(),
+    avatarId: id.nullable(),
+    language,
+    timeZone: z.string().max(64),
+  })
+  .partial();
+
+export const profile = memberSummary.extend({
+  bio: z.string(),
+  homeAirport: iataCode.nullable(),
+  role,
+  createdAt: instant,
+});
+
+export const me = profile.extend({
+  language,
+  timeZone: z.string(),
+  premium: z.boolean(),
+  premiumUntil: instant.nullable(),
+  termsAcceptedAt: instant.nullable(),
+  suspendedAt: instant.nullable(),
+  deletionRequestedAt: instant.nullable(),
+});
+
+export type Profile = z.infer<typeof profile>;
+export type Me = z.infer<typeof me>;
+
+export const accountEndpoints = {
+  'GET /me': { summary: 'The signed-in member', access: 'account', response: me },
+  'PATCH /me': { summary: 'Change the own profile', access: 'member', body: profileChange, response: me },
+  'PUT /me/terms': {
+    summary: 'Accept the terms and confirm an age of at least 16',
+    access: 'account',
+    response: me,
+  },
+  'GET /members/:id': { summary: "A member's profile", access: 'member', params: byId, response: profile },
+} satisfies Endpoints;

@@ -1,0 +1,5 @@
+import { accountEndpoints } from '../account/endpoints.ts';
+
+export const endpoints = {
+  ...accountEndpoints,
+};

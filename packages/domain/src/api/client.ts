@@ -1,0 +1,56 @@
+import type { endpoints } from './catalog.ts';
+import { API_PATH, splitKey, type RequestOf, type ResponseOf } from './endpoint.ts';
+import { ApiError, type ErrorBody } from './errors.ts';
+
+type Catalog = typeof endpoints;
+export type ApiKey = keyof Catalog;
+export type ApiRequest<Key extends ApiKey> = RequestOf<Catalog[Key]>;
+export type ApiResponse<Key extends ApiKey> = ResponseOf<Catalog[Key]>;
+
+type Arguments<Key extends ApiKey> =
+  object extends ApiRequest<Key> ? [request?: ApiRequest<Key>] : [request: ApiRequest<Key>];
+
+export type ApiClient = <Key extends ApiKey>(key: Key, ...rest: Arguments<Key>) => Promise<ApiResponse<Key>>;
+
+interface RequestParts {
+  params?: Record<string, string | number>;
+  query?: Record<string, unknown>;
+  body?: unknown;
+}
+
+/** Sends a request to a path below the server's address, with whatever credentials the caller has. */
+export type Transport = (
+  path: string,
+  init: { method: string; headers: Record<string, string>; body?: string },
+) => Promise<Response>;
+
+function pathOf(template: string, { params = {}, query = {} }: RequestParts) {
+  const path = template.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(String(params[name])));
+  const given = Object.entries(query).filter(([, value]) => value !== undefined && value !== null);
+  const search = new URLSearchParams(given.map(([name, value]) => [name, String(value)])).toString();
+  return `${API_PATH}${path}${search && `?${search}`}`;
+}
+
+async function refusalOf(response: Response) {
+  const body = (await response.json().catch(() => null)) as Partial<ErrorBody> | null;
+  // Without our error body, the answer came from a proxy or gateway in front of the API.
+  if (!body?.error?.code) return new ApiError('unavailable', `The server answered ${response.status}.`);
+  return new ApiError(body.error.code, body.error.message, body.error.fields);
+}
+
+/** Only the catalog's types are imported, so a client carries no schema code. */
+export function createApiClient(transport: Transport): ApiClient {
+  return async (key, ...rest) => {
+    const parts = (rest[0] ?? {}) as RequestParts;
+    const { method, path } = splitKey(key);
+    const response = await transport(pathOf(path, parts), {
+      method,
+      headers: parts.body === undefined ? {} : { 'content-type': 'application/json' },
+      body: JSON.stringify(parts.body),
+    });
+    if (!response.ok) throw await refusalOf(response);
+    if (response.status === 204) return undefined as never;
+    const isJson = response.headers.get('content-type')?.startsWith('application/json');
+    return (isJson ? response.json() : response) as never;
+  };
+}

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+export const id = z.uuid();
+export const byId = z.object({ id });
+export const instant = z.iso.datetime({ offset: true });
+export const day = z.iso.date();
+export const iataCode = z.string().regex(/^[A-Z]{3}$/);
+export const point = z.object({ lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) });
+
+export const requiredText = (max: number) => z.string().trim().min(1).max(max);
+export const optionalText = (max: number) => z.string().trim().max(max);
+
+export const queryNumber = z.coerce.number<number>();
+export const queryFlag = z.union([z.boolean(), z.stringbool()]);
+
+export const pageQuery = z.object({
+  cursor: z.string().max(500).optional(),
+  limit: queryNumber.int().min(1).max(100).default(20),
+});
+
+export const pageOf = <Item extends z.ZodType>(item: Item) =>
+  z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+
+export type Point = z.infer<typeof point>;

@@ -1,0 +1,35 @@
+const MEGABYTE = 1024 * 1024;
+
+export const ATTACHMENT_KINDS = ['image', 'gif', 'video', 'audio'] as const;
+export type AttachmentKind = (typeof ATTACHMENT_KINDS)[number];
+
+export const MAX_BYTES: Record<AttachmentKind, number> = {
+  image: 100 * MEGABYTE,
+  gif: 20 * MEGABYTE,
+  video: 2000 * MEGABYTE,
+  audio: 200 * MEGABYTE,
+};
+
+/** Above the 102 megapixels of medium-format cameras. For a GIF it is the sum of all frames. */
+export const MAX_PIXELS = 120_000_000;
+export const MAX_VIDEO_MS = 3 * 60_000;
+export const MAX_VOICE_MS = 10 * 60_000;
+const MAX_LOUNGE_MS = 60 * 60_000;
+
+export const ATTACHMENT_PURPOSES = ['post', 'avatar', 'spot', 'forum', 'chat', 'lounge', 'ad'] as const;
+export type AttachmentPurpose = (typeof ATTACHMENT_PURPOSES)[number];
+
+export const KINDS_BY_PURPOSE: Record<AttachmentPurpose, readonly AttachmentKind[]> = {
+  post: ['image', 'video'],
+  avatar: ['image'],
+  spot: ['image'],
+  forum: ['image', 'gif'],
+  chat: ['image', 'gif', 'video', 'audio'],
+  lounge: ['video', 'audio'],
+  ad: ['image'],
+};
+
+export function maxDurationMs(purpose: AttachmentPurpose, kind: 'video' | 'audio') {
+  if (purpose === 'lounge') return MAX_LOUNGE_MS;
+  return kind === 'video' ? MAX_VIDEO_MS : MAX_VOICE_MS;
+}

@@ -2,10 +2,16 @@ import { accountEndpoints } from '../account/endpoints.ts';
 import { attachmentEndpoints } from '../attachments/endpoints.ts';
 import { postEndpoints } from '../posts/endpoints.ts';
 import { feedEndpoints } from '../feed/endpoints.ts';
+import { friendEndpoints } from '../friends/endpoints.ts';
+import { healthEndpoints } from '../health/endpoints.ts';
+import { moderationEndpoints } from '../moderation/endpoints.ts';
 
 export const endpoints = {
+  ...healthEndpoints,
   ...accountEndpoints,
   ...attachmentEndpoints,
   ...postEndpoints,
   ...feedEndpoints,
+  ...friendEndpoints,
+  ...moderationEndpoints,
 };

@@ -1,0 +1,80 @@
+import {
+  API_PATH,
+  DEFAULT_MAX_BODY_BYTES,
+  DEFAULT_WRITE_LIMIT,
+  splitKey,
+} from '@spotter/domain/api/endpoint';
+import { ApiError } from '@spotter/domain/api/errors';
+import { Hono, type Context as HonoContext } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+import { cors } from 'hono/cors';
+import type { Context } from '../context.ts';
+import { asMember } from './caller.ts';
+import { clientAddress } from './client-address.ts';
+import { answerError } from './errors.ts';
+import { AfterCommit, type Route } from './implement.ts';
+import { readInput } from './input.ts';
+import { spend } from './rate-limit.ts';
+import { tokenVerifier } from './token.ts';
+
+async function signedIn(context: Context, http: HonoContext) {
+  const token = http.req.header('authorization')?.match(/^Bearer (.+)$/i)?.[1];
+  if (!token) throw new ApiError('unauthorized', 'Send an access token as "Authorization: Bearer …".');
+  return context.use(tokenVerifier)(token);
+}
+
+function limitBody(maxSize: number) {
+  return bodyLimit({
+    maxSize,
+    onError() {
+      throw new ApiError('too_large', `The body is larger than ${maxSize} bytes.`);
+    },
+  });
+}
+
+function serve(context: Context, { key, endpoint, handler }: Route) {
+  const limit = endpoint.limit ?? (key.startsWith('GET') ? undefined : DEFAULT_WRITE_LIMIT);
+  const guardBody = limitBody(endpoint.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES);
+
+  return async (http: HonoContext) => {
+    const claims = endpoint.access === 'public' ? undefined : await signedIn(context, http);
+    if (limit) {
+      await spend(
+        context.db,
+        key,
+        claims?.sub ?? clientAddress(http, context.settings.TRUSTED_PROXIES),
+        limit,
+      );
+    }
+    // Read before the transaction opens, so that a slow sender holds no connection.
+    if (!key.startsWith('GET')) await guardBody(http, async () => {});
+    const input = await readInput(endpoint, http.req);
+
+    const outcome = await (claims
+      ? asMember(context, claims, endpoint.access, (scope) => handler({ ...scope, ...input }))
+      : handler({ context, request: http.req.raw, ...input }));
+    const result: unknown = outcome instanceof AfterCommit ? await outcome.run(context) : outcome;
+
+    if (endpoint.produces) return result as Response;
+    http.header('cache-control', 'no-store');
+    return endpoint.response ? http.json(result) : http.body(null, 204);
+  };
+}
+
+/** A fixed segment wins over a parameter, whichever feature declares it. */
+const parameterCount = ({ key }: Route) => key.split(':').length;
+
+export function createApi(context: Context, routes: Route[], basePath = API_PATH) {
+  const api = new Hono().basePath(basePath);
+  // Callers bring a token, never a cookie, so any origin may call.
+  api.use(cors({ maxAge: 7200, exposeHeaders: ['retry-after', 'content-disposition'] }));
+  api.get('/openapi.json', async (http) => http.json((await import('./openapi.ts')).openApiDocument(routes)));
+  for (const route of routes.toSorted((a, b) => parameterCount(a) - parameterCount(b))) {
+    const { method, path } = splitKey(route.key);
+    api.on(method, path, serve(context, route));
+  }
+  api.all('*', () => {
+    throw new ApiError('not_found', 'There is no such endpoint.');
+  });
+  return api.onError(answerError(context.log));
+}

@@ -1,0 +1,46 @@
+import { MAX_BODY_DEPTH, type Endpoint } from '@spotter/domain/api/endpoint';
+import { ApiError } from '@spotter/domain/api/errors';
+import type { HonoRequest } from 'hono';
+import type { z } from 'zod';
+
+/** Postgres stores neither NUL nor half a surrogate pair. */
+function checkStorable(value: unknown, depth = 0) {
+  if (typeof value === 'string' && (value.includes('\0') || !value.isWellFormed())) {
+    throw new ApiError('invalid_input', 'A text holds a NUL or a broken Unicode character.');
+  }
+  if (typeof value !== 'object' || value === null) return;
+  if (depth >= MAX_BODY_DEPTH) {
+    throw new ApiError('invalid_input', `The body is nested deeper than ${MAX_BODY_DEPTH} levels.`);
+  }
+  for (const child of Object.values(value)) checkStorable(child, depth + 1);
+}
+
+const MAX_REPORTED_FAULTS = 20;
+
+function parse(schema: z.ZodType, value: unknown, part: string) {
+  checkStorable(value);
+  const { data, error } = schema.safeParse(value);
+  if (!error) return data;
+  const faults = error.issues
+    .slice(0, MAX_REPORTED_FAULTS)
+    .map(({ path, message }) => [path.join('.') || part, message] as const);
+  const message = faults.map(([field, fault]) => `${field}: ${fault}`).join('; ');
+  throw new ApiError('invalid_input', message, Object.fromEntries(faults));
+}
+
+async function readJson(request: HonoRequest) {
+  const text = await request.text();
+  try {
+    return JSON.parse(text || '{}') as unknown;
+  } catch {
+    throw new ApiError('invalid_input', 'The body is not valid JSON.');
+  }
+}
+
+export async function readInput({ params, query, body }: Endpoint, request: HonoRequest) {
+  return {
+    params: params && parse(params, request.param(), 'params'),
+    query: query && parse(query, request.query(), 'query'),
+    body: body && parse(body, await readJson(request), 'body'),
+  };
+}

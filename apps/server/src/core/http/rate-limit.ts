@@ -1,0 +1,35 @@
+import type { RateLimit } from '@spotter/domain/api/endpoint';
+import { ApiError } from '@spotter/domain/api/errors';
+import { sql } from 'kysely';
+import type { Db } from '../database/connect.ts';
+import { schedule } from '../queue/job.ts';
+
+export class RateLimited extends ApiError {
+  readonly retryAfterSeconds: number;
+
+  constructor({ count, seconds }: RateLimit, retryAfterSeconds: number) {
+    super(
+      'rate_limited',
+      `At most ${count} such requests in ${seconds} s. Try again in ${retryAfterSeconds} s.`,
+    );
+    this.retryAfterSeconds = retryAfterSeconds;
+  }
+}
+
+/** Counts one use, in Postgres so that the limit holds across processes. Throws once it is used up. */
+export async function spend(db: Db, bucket: string, caller: string, limit: RateLimit) {
+  const { rows } = await sql<{ used: number; secondsLeft: number }>`
+    insert into private.rate_counters as counter (caller, bucket, used, resets_at)
+    values (${caller}, ${bucket}, 1, private.now() + make_interval(secs => ${limit.seconds}))
+    on conflict (caller, bucket) do update set
+      used = case when counter.resets_at > private.now() then counter.used + 1 else 1 end,
+      resets_at = case when counter.resets_at > private.now() then counter.resets_at else excluded.resets_at end
+    returning used, ceil(extract(epoch from resets_at - private.now())) as seconds_left
+  `.execute(db);
+  const [counter] = rows;
+  if (counter && counter.used > limit.count) throw new RateLimited(limit, counter.secondsLeft);
+}
+
+export const rateLimitSweep = schedule('limits.sweep', '17 * * * *', ({ db, clock }) =>
+  db.deleteFrom('private.rateCounters').where('resetsAt', '<', clock.now().toISOString()).execute(),
+);

@@ -1,0 +1,49 @@
+import { ApiError } from '@spotter/domain/api/errors';
+import { createRemoteJWKSet, errors, jwtVerify, type JWTPayload, type JWTVerifyGetKey } from 'jose';
+import { defineService } from '../context.ts';
+import type { Settings } from '../settings/index.ts';
+
+export type Claims = JWTPayload & { sub: string };
+
+function keySource({ SUPABASE_URL, JWT_SECRET }: Settings): JWTVerifyGetKey {
+  const published =
+    SUPABASE_URL && createRemoteJWKSet(new URL('/auth/v1/.well-known/jwks.json', SUPABASE_URL));
+  const shared =
+    JWT_SECRET &&
+    crypto.subtle.importKey(
+      'raw',
+      new TextEncoder().encode(JWT_SECRET),
+      { name: 'HMAC', hash: 'SHA-256' },
+      false,
+      ['verify'],
+    );
+  return (header, token) => {
+    if (header.alg === 'HS256' && shared) return shared;
+    if (header.alg !== 'HS256' && published) return published(header, token);
+    throw new errors.JOSEAlgNotAllowed();
+  };
+}
+
+/** jose's plain error and its time-out both mean that the published keys could not be fetched. */
+const isOutage = (error: unknown) =>
+  !(error instanceof errors.JOSEError) ||
+  error instanceof errors.JWKSTimeout ||
+  error.code === 'ERR_JOSE_GENERIC';
+
+/** Checks an access token of Supabase Auth: by the shared secret, or by a hosted project's published keys. */
+export const tokenVerifier = defineService(({ settings }) => {
+  const keys = keySource(settings);
+  return async (token: string): Promise<Claims> => {
+    try {
+      const { payload } = await jwtVerify(token, keys, {
+        algorithms: ['HS256', 'ES256', 'RS256'],
+        audience: 'authenticated',
+        requiredClaims: ['sub', 'exp'],
+      });
+      return payload as Claims;
+    } catch (error) {
+      if (isOutage(error)) throw new ApiError('unavailable', 'The sign-in service cannot be reached.');
+      throw new ApiError('unauthorized', 'The access token is not valid or has expired.');
+    }
+  };
+});

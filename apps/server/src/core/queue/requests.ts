@@ -1,0 +1,36 @@
+import { sql } from 'kysely';
+import type { Context } from '../context.ts';
+import type { Db } from '../database/connect.ts';
+import type { JobHandler } from './job.ts';
+
+interface JobRequest {
+  name: string;
+  /** Text, so that the database layer leaves its keys alone. */
+  payload: string;
+}
+
+/** Removes the due requests for these jobs from the table that `private.enqueue` fills. */
+export async function takeDueRequests(db: Db, handlers: JobHandler[], limit: number) {
+  const { rows } = await sql<JobRequest>`
+    with taken as (
+      delete from private.job_requests
+      where id = any (array(
+        select id from private.job_requests
+        where run_at <= (select private.now()) and name = any (${handlers.map(({ name }) => name)})
+        order by run_at, id limit ${limit} for update skip locked
+      ))
+      returning *
+    )
+    select name, payload::text from taken order by run_at, id
+  `.execute(db);
+  return rows.map(({ name, payload }) => ({ name, data: JSON.parse(payload) as object }));
+}
+
+/** Runs what is due, and what that queues, right here and with no retries: for replays, seeding and tests. */
+export async function runDueJobs(context: Context, handlers: JobHandler[]) {
+  for (;;) {
+    const [request] = await takeDueRequests(context.db, handlers, 1);
+    if (!request) return;
+    await handlers.find(({ name }) => name === request.name)?.run(context, request.data as never);
+  }
+}

@@ -1,0 +1,102 @@
+import { fromKysely, PgBoss } from 'pg-boss';
+import type { Context } from '../context.ts';
+import { listen } from '../database/listen.ts';
+import type { JobHandler } from './job.ts';
+import { takeDueRequests } from './requests.ts';
+
+const RELAY_BATCH = 500;
+/** Finds delayed requests, and all of them behind a pooler that drops LISTEN. */
+const RELAY_POLL_MS = 1000;
+/** Workers are woken for new jobs, so polling only finds retries and what another process left. */
+const QUEUE_POLL_SECONDS = 5;
+/** A job whose worker has been silent this long is handed to another. */
+const HEARTBEAT_SECONDS = 20;
+
+/** Runs the jobs on pg-boss. Tests turn `schedules` off and queue a scheduled job by its name. */
+export async function startWorker(context: Context, handlers: JobHandler[], { schedules = true } = {}) {
+  const { db, log, settings } = context;
+  const boss = new PgBoss({
+    connectionString: settings.DATABASE_URL,
+    max: 4,
+    schedule: schedules,
+    superviseIntervalSeconds: HEARTBEAT_SECONDS,
+    monitorIntervalSeconds: HEARTBEAT_SECONDS,
+  });
+  boss.on('error', (err) => log.error({ err }, 'The job queue failed'));
+  await boss.start();
+
+  const workerIds = new Map<string, string[]>();
+  const wake = (name: string) => workerIds.get(name)?.forEach((id) => boss.notifyWorker(id));
+
+  async function register({
+    name,
+    cron,
+    run,
+    retries = 5,
+    timeoutSeconds = 900,
+    concurrency = 1,
+  }: JobHandler) {
+    await boss.createQueue(name, {
+      retryLimit: retries,
+      retryDelay: 5,
+      retryBackoff: true,
+      retryDelayMax: 6 * 3600,
+      expireInSeconds: timeoutSeconds,
+      heartbeatSeconds: HEARTBEAT_SECONDS,
+      deleteAfterSeconds: 7 * 24 * 3600,
+    });
+    if (cron && schedules) await boss.schedule(name, cron, {}, { tz: 'Europe/Berlin', missed: 'once' });
+    const work = () =>
+      boss.work(name, { pollingIntervalSeconds: QUEUE_POLL_SECONDS }, async ([job]) => {
+        try {
+          await run(context, job?.data as never);
+        } catch (err) {
+          log.error({ err, job: name }, 'A job failed');
+          throw err;
+        } finally {
+          wake(name);
+        }
+      });
+    workerIds.set(name, await Promise.all(Array.from({ length: concurrency }, work)));
+  }
+  await Promise.all(handlers.map(register));
+
+  async function relay() {
+    const requests = await db.transaction().execute(async (tx) => {
+      const due = await takeDueRequests(tx, handlers, RELAY_BATCH);
+      for (const [name, jobs] of Map.groupBy(due, (request) => request.name)) {
+        await boss.insert(
+          name,
+          jobs.map(({ data }) => ({ data })),
+          { db: fromKysely(tx) },
+        );
+      }
+      return due;
+    });
+    new Set(requests.map(({ name }) => name)).forEach(wake);
+    if (requests.length === RELAY_BATCH) await relay();
+  }
+
+  let relaying = Promise.resolve();
+  let waiting = false;
+  function relaySoon() {
+    if (waiting) return;
+    waiting = true;
+    relaying = relaying.then(() => {
+      waiting = false;
+      return relay().catch((err: unknown) => log.warn({ err }, 'Job requests could not be queued'));
+    });
+  }
+  const timer = setInterval(relaySoon, RELAY_POLL_MS);
+  const stopListening = await listen(context, 'job_requests', relaySoon);
+  relaySoon();
+
+  return {
+    async stop() {
+      clearInterval(timer);
+      await stopListening();
+      await relaying;
+      await boss.stop({ timeout: 5000 });
+    },
+  };
+}

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { UserError } from '../user-error.ts';
+import { serverSettings } from './server.ts';
+
+// prettier-ignore
+export const settingsSchema = z.object({
+  ...serverSettings,
+});
+
+export type Environment = Record<string, string | undefined>;
+export type Settings = ReturnType<typeof readSettings>;
+
+export function readSettings(environment: Environment) {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const { data, error } = settingsSchema.safeParse(given);
+  if (error) {
+    const faults = error.issues.map(({ path, message }) => `  ${path.join('.')}: ${message}`);
+    throw new UserError(['These settings are not valid:', ...faults].join('\n'));
+  }
+  return { ...data, PUBLIC_URL: data.PUBLIC_URL ?? `http://localhost:${data.PORT}` };
+}

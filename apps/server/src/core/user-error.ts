@@ -1,0 +1,2 @@
+/** Something that the operator can mend. The CLI prints the message alone, with no stack. */
+export class UserError extends Error {}

@@ -1,0 +1,1 @@
+export { memberSummaries, summaryColumns, toMemberSummary } from './member-summary.ts';

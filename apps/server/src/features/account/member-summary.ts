@@ -1,0 +1,25 @@
+import type { MemberSummary } from '@spotter/domain/account/member';
+import type { Context } from '../../core/context.ts';
+
+type Reader = Pick<Context, 'db' | 'use'>;
+
+/** Select these where a query joins `profiles` anyway, and pass the row to `toMemberSummary`. */
+export const summaryColumns = ['profiles.id', 'profiles.displayName'] as const;
+
+export async function toMemberSummary(
+  _: Reader,
+  row: { id: string; displayName: string },
+): Promise<MemberSummary> {
+  return { id: row.id, displayName: row.displayName, avatarUrl: null };
+}
+
+/** Looks up many members in one query. Those who are gone, or whom the caller may not see, give null. */
+export async function memberSummaries(reader: Reader, ids: (string | null)[]) {
+  const wanted = [...new Set(ids)].filter((id) => id !== null);
+  const rows = wanted.length
+    ? await reader.db.selectFrom('profiles').select(summaryColumns).where('id', 'in', wanted).execute()
+    : [];
+  const summaries = await Promise.all(rows.map((row) => toMemberSummary(reader, row)));
+  const byId = new Map<string | null, MemberSummary>(summaries.map((summary) => [summary.id, summary]));
+  return (id: string | null) => byId.get(id) ?? null;
+}

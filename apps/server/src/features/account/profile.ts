@@ -1,0 +1,26 @@
+import type { Me, Profile } from '@spotter/domain/account/endpoints';
+import { sql, type Selectable } from 'kysely';
+import type { Profiles } from '../../core/database/tables.generated.ts';
+import type { Scope } from '../../core/http/implement.ts';
+import { summaryColumns, toMemberSummary } from './member-summary.ts';
+
+const publicColumns = [...summaryColumns, 'bio', 'homeAirport', 'role', 'createdAt'] as const;
+
+export async function readProfile(scope: Scope, id: string): Promise<Profile> {
+  const row = await scope.db
+    .selectFrom('profiles')
+    .select(publicColumns)
+    .where('id', '=', id)
+    .$if(id !== scope.member.id, (others) => others.where('moderation', 'in', ['visible', 'cleared']))
+    .executeTakeFirstOrThrow();
+  return { ...row, ...(await toMemberSummary(scope, row)) };
+}
+
+export async function readMe(scope: Scope): Promise<Me> {
+  const row = await scope.db
+    .selectFrom(sql<Selectable<Profiles>>`private.own_profile()`.as('profiles'))
+    .select(publicColumns)
+    .select(['language', 'timeZone', 'premiumUntil', 'termsAcceptedAt', 'suspendedAt', 'deletionRequestedAt'])
+    .executeTakeFirstOrThrow();
+  return { ...row, ...(await toMemberSummary(scope, row)), premium: scope.member.premium };
+}

@@ -1,0 +1,59 @@
+import type { Friendship, RelatedMember } from '@spotter/domain/friends/endpoints';
+import { sql } from 'kysely';
+import type { Scope } from '../../core/http/implement.ts';
+import { summaryColumns, toMemberSummary } from '../account/index.ts';
+
+const SEARCH_RESULTS = 20;
+
+/** Row security leaves only the caller's friendships, so one end is enough to name a pair. */
+const withMember = (id: unknown) => sql<boolean>`${id} in (requester_id, addressee_id)`;
+
+function otherMembers({ db, member }: Scope) {
+  return db
+    .selectFrom('profiles')
+    .leftJoin('friendships', (join) => join.on(withMember(sql.ref('profiles.id'))))
+    .select([...summaryColumns, 'homeAirport'])
+    .select(
+      sql<Friendship>`case when accepted then 'friends' when requester_id = profiles.id then 'received'
+        when addressee_id = profiles.id then 'sent' else 'none' end`.as('friendship'),
+    )
+    .where('profiles.id', '!=', member.id);
+}
+
+async function load(scope: Scope, query: ReturnType<typeof otherMembers>): Promise<RelatedMember[]> {
+  const rows = await query.orderBy('displayName').execute();
+  return Promise.all(rows.map(async (row) => ({ ...row, ...(await toMemberSummary(scope, row)) })));
+}
+
+export function listFriends(scope: Scope) {
+  const related = sql<boolean>`profiles.id = any (array(select unnest(array[requester_id, addressee_id]) from friendships))`;
+  return load(scope, otherMembers(scope).where(related));
+}
+
+export function findMembers(scope: Scope, name: string) {
+  const position = sql<number>`strpos(private.fold(display_name), private.fold(${name}))`;
+  const matches = otherMembers(scope)
+    .where(position, '>', 0)
+    .where('moderation', 'in', ['visible', 'cleared']);
+  return load(scope, matches.orderBy(position).limit(SEARCH_RESULTS));
+}
+
+export async function befriend(scope: Scope, id: string): Promise<Friendship> {
+  const { db, member } = scope;
+  // Two members who ask each other at the same moment become friends.
+  await sql`select pg_advisory_xact_lock(hashtext(${[member.id, id].sort().join()}))`.execute(db);
+  const { friendship } = await otherMembers(scope).where('profiles.id', '=', id).executeTakeFirstOrThrow();
+  if (friendship === 'none') {
+    await db.insertInto('friendships').values({ addresseeId: id }).execute();
+    return 'sent';
+  }
+  if (friendship === 'received') {
+    await db.updateTable('friendships').set({ accepted: true }).where('requesterId', '=', id).execute();
+    return 'friends';
+  }
+  return friendship;
+}
+
+export async function unfriend({ db, member }: Scope, id: string) {
+  if (id !== member.id) await db.deleteFrom('friendships').where(withMember(id)).execute();
+}

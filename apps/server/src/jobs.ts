@@ -1,0 +1,6 @@
+import { rateLimitSweep } from './core/http/rate-limit.ts';
+
+// prettier-ignore
+export const jobs = [
+  rateLimitSweep,
+];

@@ -1,0 +1,12 @@
+import { accountRoutes } from './features/account/routes.ts';
+import { friendRoutes } from './features/friends/routes.ts';
+import { healthRoutes } from './features/health/routes.ts';
+import { moderationRoutes } from './features/moderation/routes.ts';
+
+// prettier-ignore
+export const routes = [
+  ...healthRoutes,
+  ...accountRoutes,
+  ...friendRoutes,
+  ...moderationRoutes,
+];

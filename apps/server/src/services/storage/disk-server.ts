@@ -1,0 +1,64 @@
+import { serveStatic } from '@hono/node-server/serve-static';
+import { ApiError } from '@spotter/domain/api/errors';
+import { Hono, type Context as HonoContext } from 'hono';
+import { cors } from 'hono/cors';
+import { timingSafeEqual } from 'node:crypto';
+import type { Context } from '../../core/context.ts';
+import { answerError } from '../../core/http/errors.ts';
+import { DISK_PATH, fileOf, signatureOf, store, type Grant } from './disk.ts';
+
+const tooLarge = (maxBytes: number) =>
+  new ApiError('too_large', `The file is larger than ${maxBytes} bytes.`);
+
+async function* upTo(maxBytes: number, chunks: AsyncIterable<Uint8Array>) {
+  let received = 0;
+  for await (const chunk of chunks) {
+    received += chunk.length;
+    if (received > maxBytes) throw tooLarge(maxBytes);
+    yield chunk;
+  }
+}
+
+/** Answers the links that the disk storage signs. */
+export function diskStorageServer({ settings, clock, log }: Context) {
+  function grantOf(http: HonoContext, method: Grant['method']) {
+    const { expires, maxBytes = 0, signature = '' } = http.req.query();
+    const key = http.req.path.slice(DISK_PATH.length + 1);
+    const grant = { method, key, expires: Number(expires), maxBytes: Number(maxBytes) };
+    const [given, wanted] = [Buffer.from(signature), Buffer.from(signatureOf(settings, grant))];
+    if (given.length !== wanted.length || !timingSafeEqual(given, wanted)) {
+      throw new ApiError('forbidden', 'The link is not signed for this.');
+    }
+    if (grant.expires * 1000 <= clock.now().getTime())
+      throw new ApiError('forbidden', 'The link has expired.');
+    return grant;
+  }
+
+  return new Hono()
+    .basePath(DISK_PATH)
+    .use(cors({ maxAge: 7200 }))
+    .put('/*', async (http) => {
+      const { key, maxBytes } = grantOf(http, 'PUT');
+      if (Number(http.req.header('content-length')) > maxBytes) throw tooLarge(maxBytes);
+      const { body } = http.req.raw;
+      if (!body) throw new ApiError('invalid_input', 'The request holds no file.');
+      try {
+        await store(settings, key, upTo(maxBytes, body), { replace: false });
+      } catch (error) {
+        if ((error as NodeJS.ErrnoException).code !== 'EEXIST') throw error;
+        return http.json(new ApiError('conflict', 'This file is uploaded already.').toBody(), 412);
+      }
+      return http.body(null, 200);
+    })
+    .get('/*', async (http) => {
+      const { key } = grantOf(http, 'GET');
+      const response = await serveStatic({ path: fileOf(settings, key) })(http, async () => {});
+      if (!response) throw new ApiError('not_found', 'There is no such file.');
+      response.headers.set('cache-control', 'private, max-age=86400, immutable');
+      // Members' files share the app's origin, so they must never run as a page.
+      response.headers.set('content-security-policy', 'sandbox');
+      response.headers.set('x-content-type-options', 'nosniff');
+      return response;
+    })
+    .onError(answerError(log));
+}

@@ -1,0 +1,87 @@
+import { createHmac, randomUUID } from 'node:crypto';
+import { link, mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { dirname, join, relative, resolve } from 'node:path';
+import type { Context } from '../../core/context.ts';
+import type { Settings } from '../../core/settings/index.ts';
+import { DAY_MS, UPLOAD_URL_SECONDS, type Storage } from './storage.ts';
+
+export const DISK_PATH = '/storage';
+
+/** No segment starts with a dot, so a key cannot leave the folder. */
+const SAFE_KEY = /^(\w[\w.-]*\/)*(\w[\w.-]*)?$/;
+
+export function fileOf(settings: Settings, key: string) {
+  if (!key || !SAFE_KEY.test(key)) throw new Error(`Not a storage key: ${key}`);
+  return resolve(settings.DATA_DIR, 'media', key);
+}
+
+export interface Grant {
+  method: 'GET' | 'PUT';
+  key: string;
+  /** Epoch seconds. */
+  expires: number;
+  maxBytes: number;
+}
+
+export const signatureOf = (settings: Settings, { method, key, expires, maxBytes }: Grant) =>
+  createHmac('sha256', settings.SIGNING_SECRET)
+    .update([method, key, expires, maxBytes].join('\n'))
+    .digest('base64url');
+
+/** The file appears whole or not at all. Without `replace`, one that exists fails with EEXIST. */
+export async function store(
+  settings: Settings,
+  key: string,
+  content: Uint8Array | AsyncIterable<Uint8Array>,
+  { replace }: { replace: boolean },
+) {
+  const file = fileOf(settings, key);
+  const partial = join(dirname(file), `.${randomUUID()}.partial`);
+  await mkdir(dirname(file), { recursive: true });
+  try {
+    await writeFile(partial, content, { flush: true });
+    await (replace ? rename : link)(partial, file);
+  } finally {
+    await rm(partial, { force: true });
+  }
+}
+
+const unlessMissing =
+  <T>(fallback: T) =>
+  (error: NodeJS.ErrnoException) => {
+    if (error.code === 'ENOENT') return fallback;
+    throw error;
+  };
+
+export function diskStorage({ settings, clock }: Context): Storage {
+  function signedUrl(grant: Grant) {
+    const size = grant.method === 'PUT' ? `&maxBytes=${grant.maxBytes}` : '';
+    const query = `expires=${grant.expires}${size}&signature=${signatureOf(settings, grant)}`;
+    return `${settings.PUBLIC_URL}${DISK_PATH}/${grant.key}?${query}`;
+  }
+
+  return {
+    async uploadTarget(key, { contentType, maxBytes }) {
+      const expires = Math.floor(clock.now().getTime() / 1000) + UPLOAD_URL_SECONDS;
+      return {
+        url: signedUrl({ method: 'PUT', key, expires, maxBytes }),
+        headers: { 'content-type': contentType },
+      };
+    },
+    async downloadUrl(key, { expiresAt } = {}) {
+      const end = expiresAt?.getTime() ?? (Math.floor(clock.now().getTime() / DAY_MS) + 2) * DAY_MS;
+      return signedUrl({ method: 'GET', key, expires: Math.floor(end / 1000), maxBytes: 0 });
+    },
+    size: (key) => stat(fileOf(settings, key)).then(({ size }) => size, unlessMissing(null)),
+    read: async (key) => (await open(fileOf(settings, key))).createReadStream(),
+    write: (key, content) => store(settings, key, content, { replace: true }),
+    async list(folder) {
+      const root = fileOf(settings, folder);
+      const entries = await readdir(root, { recursive: true, withFileTypes: true }).catch(unlessMissing([]));
+      return entries
+        .filter((entry) => entry.isFile() && !entry.name.startsWith('.'))
+        .map((entry) => folder + relative(root, join(entry.parentPath, entry.name)));
+    },
+    remove: (key) => rm(fileOf(settings, key), { recursive: true, force: true }),
+  };
+}

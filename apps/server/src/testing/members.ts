@@ -1,0 +1,32 @@
+import { SignJWT } from 'jose';
+import { sql, type Updateable } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import type { Context } from '../core/context.ts';
+import type { Profiles } from '../core/database/tables.generated.ts';
+
+export type MemberTraits = Updateable<Profiles> & { premium?: boolean };
+
+export const accessTokenFor = ({ settings }: Context, id: string) =>
+  new SignJWT({ role: 'authenticated' })
+    .setProtectedHeader({ alg: 'HS256' })
+    .setSubject(id)
+    .setAudience('authenticated')
+    .setExpirationTime('1d')
+    .sign(new TextEncoder().encode(settings.JWT_SECRET));
+
+/** A member as sign-up would make one, but with no password. */
+export async function createMember(context: Context, { premium, ...traits }: MemberTraits = {}) {
+  const id = randomUUID();
+  const email = `${id.slice(0, 8)}@members.example`;
+  await sql`
+    insert into auth.users (id, email, email_confirmed_at, raw_user_meta_data)
+    values (${id}, ${email}, now(), '{"accepted_terms": true}')
+  `.execute(context.db);
+  const { displayName } = await context.db
+    .updateTable('profiles')
+    .set({ premiumUntil: premium ? '2100-01-01T00:00:00Z' : null, ...traits })
+    .where('id', '=', id)
+    .returning('displayName')
+    .executeTakeFirstOrThrow();
+  return { id, email, displayName, token: await accessTokenFor(context, id) };
+}

@@ -1,0 +1,125 @@
+import { serve } from '@hono/node-server';
+import { endpoints } from '@spotter/domain/api/catalog';
+import { createApiClient, type ApiClient } from '@spotter/domain/api/client';
+import type { Endpoint } from '@spotter/domain/api/endpoint';
+import { Hono } from 'hono';
+import { sql } from 'kysely';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import type { Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { inject } from 'vitest';
+import { movableClock } from '../core/clock.ts';
+import { createContext, type Provided } from '../core/context.ts';
+import type { Db } from '../core/database/connect.ts';
+import { createApi } from '../core/http/api.ts';
+import { defineJob, enqueue } from '../core/queue/job.ts';
+import { runDueJobs } from '../core/queue/requests.ts';
+import { readSettings, type Environment } from '../core/settings/index.ts';
+import { routes } from '../routes.ts';
+import { diskStorageServer } from '../services/storage/disk-server.ts';
+import { recordBroadcasts } from './broadcasts.ts';
+import { copyDatabase } from './database-copy.ts';
+import { createMember, type MemberTraits } from './members.ts';
+
+interface Options {
+  now?: string;
+  settings?: Environment;
+  services?: Provided[];
+}
+
+/** A typed client that also holds each answer to its declared schema. */
+function checkedClient(url: string, token?: string): ApiClient {
+  const client = createApiClient((path, init) =>
+    fetch(url + path, {
+      ...init,
+      headers: { ...init.headers, ...(token && { authorization: `Bearer ${token}` }) },
+    }),
+  );
+  return async (key, ...request) => {
+    const answer = await client(key, ...request);
+    (endpoints[key] as Endpoint).response?.parse(answer);
+    return answer;
+  };
+}
+
+/** The real API over HTTP, on a database of its own, with a clock that stands still until it is moved. */
+export async function startTestServer({ now = '2027-02-06T11:00:00Z', settings, services }: Options = {}) {
+  const database = await copyDatabase(inject('templateUrl'));
+  const dataDir = await mkdtemp(join(tmpdir(), 'spotter-test-'));
+  const app = new Hono();
+  const http = serve({ fetch: app.fetch, hostname: '127.0.0.1', port: 0 }) as Server;
+  await once(http, 'listening');
+  const url = `http://127.0.0.1:${(http.address() as AddressInfo).port}`;
+
+  const clock = movableClock(now);
+  const context = createContext(
+    readSettings({
+      DATABASE_URL: database.url,
+      DATA_DIR: dataDir,
+      PUBLIC_URL: url,
+      JWT_SECRET: 'a secret that only signs test tokens',
+      SIGNING_SECRET: 'a secret that only signs test links',
+      LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
+      OFFLINE: '1',
+      ...settings,
+    }),
+    { clock, services },
+  );
+  app.route('/', createApi(context, routes)).route('/', diskStorageServer(context));
+  const broadcasts = await recordBroadcasts(context);
+
+  /** Queries the tables as Supabase's REST layer would, with only the policies in the way. */
+  const directAs =
+    (id: string | null) =>
+    <Result>(work: (db: Db) => Promise<Result>) =>
+      context.db.transaction().execute(async (tx) => {
+        const role = id ? 'authenticated' : 'anon';
+        await sql`select set_config('request.jwt.claim.sub', ${id ?? ''}, true), set_config('role', ${role}, true)`.execute(
+          tx,
+        );
+        return work(tx);
+      });
+
+  const runJobs = async () => runDueJobs(context, (await import('../jobs.ts')).jobs);
+
+  async function stop() {
+    http.close().closeAllConnections();
+    await broadcasts.stop();
+    await context.db.destroy();
+    await Promise.all([database.drop(), rm(dataDir, { recursive: true, force: true })]);
+  }
+
+  return {
+    url,
+    context,
+    db: context.db,
+    clock,
+    signedOut: { api: checkedClient(url), direct: directAs(null) },
+    async member(traits?: MemberTraits) {
+      const member = await createMember(context, traits);
+      return { ...member, api: checkedClient(url, member.token), direct: directAs(member.id) };
+    },
+    /** Runs every job that is due, and those that they queue. */
+    runJobs,
+    /** Runs a scheduled job now, and what it queues. */
+    async runScheduled(name: string) {
+      await enqueue(context.db, defineJob(name), {});
+      await runJobs();
+    },
+    /** What was published since the last call. */
+    takeBroadcasts: broadcasts.take,
+    stop,
+    [Symbol.asyncDispose]: stop,
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+export type TestMember = Awaited<ReturnType<TestServer['member']>>;
+
+export async function makeFriends(one: TestMember, other: TestMember) {
+  await one.api('PUT /friends/:id', { params: { id: other.id } });
+  await other.api('PUT /friends/:id', { params: { id: one.id } });
+}

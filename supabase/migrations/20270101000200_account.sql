@@ -1,0 +1,88 @@
+create type public.member_role as enum ('user', 'mod', 'admin');
+create type public.language as enum ('de', 'en');
+
+-- Raises an error for a name that Postgres does not know.
+create function private.is_time_zone(name text) returns boolean
+language sql immutable set search_path = ''
+return timezone(name, timestamptz '2000-01-01Z') is not null;
+
+create table public.profiles (
+  id uuid primary key references auth.users on delete cascade,
+  display_name text not null check (length(display_name) between 1 and 50),
+  bio text not null default '' check (length(bio) <= 300),
+  home_airport text check (home_airport ~ '^[A-Z]{3}$'),
+  language public.language not null default 'de',
+  time_zone text not null default 'Europe/Berlin' check (private.is_time_zone(time_zone)),
+  role public.member_role not null default 'user',
+  premium_until timestamptz,
+  terms_accepted_at timestamptz,
+  suspended_at timestamptz,
+  deletion_requested_at timestamptz,
+  moderation public.moderation_state not null default 'visible',
+  created_at timestamptz not null default private.now()
+);
+create index profiles_by_name on public.profiles using gin (private.fold(display_name) extensions.gin_trgm_ops);
+create index profiles_leaving on public.profiles (id) where deletion_requested_at is not null;
+
+call private.declare_member_data('public.profiles', 'id = $1');
+call private.declare_reportable(
+  'profile', 'public.profiles', 'id', $$concat_ws(E'\n', display_name, nullif(bio, ''))$$, $$'/member/' || id$$
+);
+
+-- The other columns are the member's own to read, through own_profile(), and the server's to write.
+grant select (id, display_name, bio, home_airport, role, moderation, created_at),
+  update (display_name, bio, home_airport, language, time_zone)
+  on public.profiles to authenticated;
+-- Who may read a profile depends on blocks, so that policy comes with them.
+create policy change on public.profiles for update to authenticated using (id = (select auth.uid()));
+
+create function private.own_profile() returns setof public.profiles
+language sql stable security definer rows 1 set search_path = '' as $$
+  select * from public.profiles where id = auth.uid()
+$$;
+
+create function private.accept_terms() returns void
+language sql security definer set search_path = '' as $$
+  update public.profiles set terms_accepted_at = private.now() where id = auth.uid() and terms_accepted_at is null
+$$;
+
+create function private.has_standing(roles public.member_role[]) returns boolean
+language plpgsql stable security definer set search_path = '' as $$
+begin
+  return exists (
+    select from public.profiles
+    where id = auth.uid() and role = any (roles) and suspended_at is null and deletion_requested_at is null
+  );
+end $$;
+
+create function private.is_active() returns boolean
+language sql stable set search_path = '' return private.has_standing('{user,mod,admin}');
+
+create function private.is_moderator() returns boolean
+language sql stable set search_path = '' return private.has_standing('{mod,admin}');
+
+create function private.is_admin() returns boolean
+language sql stable set search_path = '' return private.has_standing('{admin}');
+
+create function private.is_premium(member_id uuid) returns boolean
+language plpgsql stable security definer set search_path = '' as $$
+begin
+  return exists (select from public.profiles where id = member_id and premium_until > private.now());
+end $$;
+
+-- The name never comes from the email address, which other members must not learn.
+create function private.create_profile() returns trigger
+language plpgsql security definer set search_path = '' as $$
+declare given jsonb := new.raw_user_meta_data;
+begin
+  insert into public.profiles (id, display_name, language, terms_accepted_at)
+  values (
+    new.id,
+    coalesce(nullif(left(trim(given ->> 'display_name'), 50), ''), 'Spotter ' || upper(right(new.id::text, 4))),
+    case when given ->> 'language' = 'en' then 'en' else 'de' end::public.language,
+    case when given ->> 'accepted_terms' = 'true' then private.now() end
+  );
+  return null;
+end $$;
+
+create trigger create_profile after insert on auth.users for each row execute function private.create_profile();

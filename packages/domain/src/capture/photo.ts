@@ -1,0 +1,79 @@
+import ExifReader from 'exifreader';
+import { camera, type Camera } from '../attachments/attachment.ts';
+import {
+  NO_CAPTURE,
+  parseOffset,
+  parseWallClock,
+  pointOf,
+  type ByteSource,
+  type Capture,
+} from './capture.ts';
+import type { MediaType } from './media-type.ts';
+
+export type Gamut = 'srgb' | 'p3' | 'adobe';
+
+export interface PhotoFacts {
+  capture: Capture;
+  camera: Camera | null;
+  gamut: Gamut;
+}
+
+/** A JPEG starts with its metadata. The other formats may end with it. */
+const JPEG_HEAD_BYTES = 512 * 1024;
+
+type Tag = { value: unknown; description: string } | undefined;
+
+function numberOf(tag: Tag) {
+  const [numerator, denominator = 1] = [tag?.value].flat().map(Number);
+  return numerator && numerator / denominator;
+}
+
+function cameraOf(exif: ExifReader.ExpandedTags['exif']): Camera | null {
+  const read: Camera = {
+    make: exif?.Make?.description.trim(),
+    model: exif?.Model?.description.trim(),
+    lens: exif?.LensModel?.description.trim(),
+    focalLengthMm: numberOf(exif?.FocalLength),
+    aperture: numberOf(exif?.FNumber),
+    exposureSeconds: numberOf(exif?.ExposureTime),
+    iso: Number([exif?.ISOSpeedRatings?.value].flat()[0]),
+  };
+  // One odd value, such as the aperture 0 of a manual lens, must not cost the others.
+  const usable = Object.entries(read).filter(
+    ([name, value]) => value && camera.safeParse({ [name]: value }).success,
+  );
+  return usable.length > 0 ? Object.fromEntries(usable) : null;
+}
+
+function gamutOf(profileName = ''): Gamut {
+  if (/\bP3\b/i.test(profileName)) return 'p3';
+  return /adobe ?rgb/i.test(profileName) ? 'adobe' : 'srgb';
+}
+
+function tagsOf(bytes: Uint8Array) {
+  try {
+    return ExifReader.load(bytes, {
+      expanded: true,
+      excludeTags: { mpf: true, makerNotes: true, xmp: true },
+    });
+  } catch {
+    // A picture with missing or damaged metadata is still a picture.
+    return null;
+  }
+}
+
+export async function readPhoto(file: ByteSource, type: MediaType): Promise<PhotoFacts> {
+  const tags = tagsOf(await file.read(0, type === 'image/jpeg' ? JPEG_HEAD_BYTES : file.size));
+  if (!tags) return { capture: NO_CAPTURE, camera: null, gamut: 'srgb' };
+  const { exif, gps, icc } = tags;
+  const takenAt = parseWallClock(exif?.DateTimeOriginal?.description);
+  return {
+    capture: {
+      takenAt,
+      offsetMinutes: takenAt ? parseOffset(exif?.OffsetTimeOriginal?.description) : null,
+      point: pointOf(gps?.Latitude, gps?.Longitude),
+    },
+    camera: cameraOf(exif),
+    gamut: gamutOf(icc?.['ICC Description']?.description),
+  };
+}

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import type { Endpoints } from '../api/endpoint.ts';
+import { liveEvent } from '../api/live-event.ts';
+import { byId, iataCode, id } from '../api/schemas.ts';
+import { memberPrice, place, placeCategory, placeSource, priceInput } from './place.ts';
+
+export const placesRefreshed = liveEvent<{ airport: string }>('places.refreshed');
+
+export const placeEndpoints = {
+  'GET /places': {
+    summary: 'The stored places around an airport; asks their sources again if they are old',
+    access: 'member',
+    query: z.object({ airport: iataCode }),
+    response: z.object({
+      items: z.array(place),
+      /** No source has answered or failed yet for this airport. */
+      loading: z.boolean(),
+      /** Sources whose last attempt failed, so that their places are as old as `updatedAt` says. */
+      failing: z.array(placeSource),
+      googleEnabled: z.boolean(),
+    }),
+  },
+  'GET /places/google': {
+    summary: 'Places from Google, for showing on a Google map only; never stored',
+    access: 'member',
+    query: z.object({ airport: iataCode, category: placeCategory }),
+    response: z.object({ items: z.array(place) }),
+    limit: { count: 30, seconds: 3600 },
+  },
+  'GET /places/:id/prices': {
+    summary: 'The prices that members noted at a place, newest first',
+    access: 'member',
+    params: byId,
+    response: z.object({ items: z.array(memberPrice) }),
+  },
+  'PUT /place-prices/:id': {
+    summary: 'Note or change a price',
+    access: 'member',
+    params: byId,
+    body: priceInput.extend({ placeId: id }),
+    limit: { count: 60, seconds: 3600 },
+  },
+  'DELETE /place-prices/:id': { summary: 'Delete a noted price', access: 'member', params: byId },
+} satisfies Endpoints;

@@ -1,0 +1,36 @@
+import { getPosition } from 'suncalc';
+import type { Point } from '../../api/schemas.ts';
+import { angleBetween } from '../../geo/sphere.ts';
+import type { Light, Sun } from './advice.ts';
+
+const CIVIL_TWILIGHT_DEGREES = -6;
+const STEP_MS = 15 * 60_000;
+const DAY_MS = 24 * 60 * 60_000;
+
+export function sunAt(at: Date, { lat, lng }: Point): Sun {
+  const { azimuth, altitude } = getPosition(at, lat, lng);
+  return { azimuth: Math.round(azimuth) % 360, altitude: Math.round(altitude * 10) / 10 };
+}
+
+/** The light for a photographer who looks towards `facing`. */
+export function lightFor(facing: number, sun: Sun, overcast: boolean): Light {
+  if (sun.altitude < CIVIL_TWILIGHT_DEGREES) return 'night';
+  if (sun.altitude < 0) return 'twilight';
+  if (overcast) return 'overcast';
+  const angle = angleBetween(facing, sun.azimuth);
+  // With the sun less than 90° off the lens's axis, the side that the camera sees is in shade.
+  return angle >= 120 ? 'behind' : angle >= 90 ? 'side' : 'against';
+}
+
+/** The spans, within 24 hours from `dayStart`, in which the sun stands behind the photographer. */
+export function goodLightSpans(place: Point, facing: number, dayStart: Date) {
+  const spans: { from: string; to: string }[] = [];
+  for (let time = dayStart.getTime(); time < dayStart.getTime() + DAY_MS; time += STEP_MS) {
+    if (lightFor(facing, sunAt(new Date(time + STEP_MS / 2), place), false) !== 'behind') continue;
+    const [from, to] = [new Date(time).toISOString(), new Date(time + STEP_MS).toISOString()];
+    const last = spans.at(-1);
+    if (last?.to === from) last.to = to;
+    else spans.push({ from, to });
+  }
+  return spans;
+}

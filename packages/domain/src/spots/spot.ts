@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { memberSummary } from '../account/member.ts';
+import { iataCode, id, instant, optionalText, point, requiredText } from '../api/schemas.ts';
+import { attachment } from '../attachments/attachment.ts';
+
+export const MAX_FIX_METRES = 50;
+export const NEARBY_SPOT_METRES = 150;
+export const MAX_AIRPORT_METRES = 25_000;
+
+export const runwayName = z.string().regex(/^(0[1-9]|[12]\d|3[0-6])[LCR]?$/);
+const focalLength = z.number().int().min(8).max(2000).nullable();
+
+export const spotDetails = z
+  .object({
+    name: requiredText(80),
+    description: optionalText(1000).default(''),
+    runways: z.array(runwayName).max(16).default([]),
+    focalMin: focalLength.default(null),
+    focalMax: focalLength.default(null),
+    ladder: z.boolean().default(false),
+    accessNotes: optionalText(500).default(''),
+    photoId: id.nullable().default(null),
+  })
+  .refine(({ focalMin, focalMax }) => !focalMin || !focalMax || focalMin <= focalMax, {
+    path: ['focalMax'],
+    message: 'The longest focal length is below the shortest.',
+  });
+
+export const spotInput = spotDetails.safeExtend({
+  /** Members give the GPS fix's accuracy in metres. Moderators may place and move a spot without one. */
+  position: point.extend({ accuracy: z.number().min(0).optional() }).optional(),
+});
+
+export const spotSummary = point.extend({
+  id,
+  airport: iataCode,
+  name: z.string(),
+  runways: z.array(z.string()),
+  focalMin: z.number().nullable(),
+  focalMax: z.number().nullable(),
+  ladder: z.boolean(),
+  closed: z.boolean(),
+  ratingAvg: z.number().nullable(),
+  ratingCount: z.number(),
+  /** Members who checked in within the last 60 minutes. The spot is active if there are any. */
+  present: z.number(),
+});
+
+export const spot = spotSummary.extend({
+  description: z.string(),
+  accessNotes: z.string(),
+  closedReason: z.string().nullable(),
+  photo: attachment.nullable(),
+  creatorId: id.nullable(),
+  myStars: z.number().nullable(),
+  checkedIn: z.boolean(),
+  friendsPresent: z.array(memberSummary),
+  /** Today's spans with the sun behind a photographer who faces the spot's first runway. */
+  goodLight: z.array(z.object({ from: instant, to: instant })),
+});
+
+export type SpotDetails = z.output<typeof spotDetails>;
+export type SpotInput = z.output<typeof spotInput>;
+export type SpotSummary = z.infer<typeof spotSummary>;
+export type Spot = z.infer<typeof spot>;

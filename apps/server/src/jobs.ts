@@ -1,6 +1,8 @@
 import { rateLimitSweep } from './core/http/rate-limit.ts';
+import { locationJobs } from './features/friends/locations/jobs.ts';
 
 // prettier-ignore
 export const jobs = [
   rateLimitSweep,
+  ...locationJobs,
 ];

@@ -2,6 +2,7 @@ import { accountRoutes } from './features/account/routes.ts';
 import { friendRoutes } from './features/friends/routes.ts';
 import { healthRoutes } from './features/health/routes.ts';
 import { moderationRoutes } from './features/moderation/routes.ts';
+import { locationRoutes } from './features/friends/locations/routes.ts';
 
 // prettier-ignore
 export const routes = [
@@ -9,4 +10,5 @@ export const routes = [
   ...accountRoutes,
   ...friendRoutes,
   ...moderationRoutes,
+  ...locationRoutes,
 ];

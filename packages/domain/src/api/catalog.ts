@@ -5,6 +5,7 @@ import { feedEndpoints } from '../feed/endpoints.ts';
 import { friendEndpoints } from '../friends/endpoints.ts';
 import { healthEndpoints } from '../health/endpoints.ts';
 import { moderationEndpoints } from '../moderation/endpoints.ts';
+import { liveLocationEndpoints } from '../friends/live-location.ts';
 
 export const endpoints = {
   ...healthEndpoints,
@@ -14,4 +15,5 @@ export const endpoints = {
   ...feedEndpoints,
   ...friendEndpoints,
   ...moderationEndpoints,
+  ...liveLocationEndpoints,
 };

@@ -11,5 +11,7 @@ export const isStale = (updatedAt: string, now: number) => now - Date.parse(upda
 
 export function isDueToSend(last: (Point & { at: number }) | null, position: Point, now: number) {
   if (!last) return true;
-  return now - last.at >= (distanceMetres(last, position) >= MOVE_METRES ? SEND_MOVE_AFTER_MS : SEND_EVERY_MS);
+  return (
+    now - last.at >= (distanceMetres(last, position) >= MOVE_METRES ? SEND_MOVE_AFTER_MS : SEND_EVERY_MS)
+  );
 }

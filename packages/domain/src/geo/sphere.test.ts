@@ -15,12 +15,12 @@ test('compares directions across north', () => {
   expect([angleBetween(350, 10), angleBetween(10, 350), angleBetween(70, 250)]).toEqual([20, 20, 180]);
 });
 
-test('distance and bearing lead back to a destination', () => {
+test('distance and bearing lead back to a destination', async () => {
   const start = fc.record({
     lat: fc.integer({ min: -70, max: 70 }),
     lng: fc.integer({ min: -180, max: 180 }),
   });
-  fc.assert(
+  await fc.assert(
     fc.property(start, fc.nat(359), fc.integer({ min: 10, max: 2_000_000 }), (from, course, metres) => {
       const to = destination(from, course, metres);
       expect(distanceMetres(from, to)).toBeCloseTo(metres, 1);

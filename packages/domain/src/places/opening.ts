@@ -14,5 +14,7 @@ export function openingAt(schedule: OpeningSchedule | null, now: Date): Place['o
   if (!next) return { open: false, until: null };
   const [start, end, state] = next;
   if (time < start) return { open: false, until: state === 'open' ? new Date(start).toISOString() : null };
-  return state === 'open' ? { open: true, until: end < schedule.to ? new Date(end).toISOString() : null } : null;
+  return state === 'open'
+    ? { open: true, until: end < schedule.to ? new Date(end).toISOString() : null }
+    : null;
 }

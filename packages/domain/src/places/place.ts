@@ -15,7 +15,11 @@ const fuelPrices = z.object({
   prices: z.array(z.object({ fuel: z.enum(['diesel', 'e5', 'e10']), amount: z.number() })),
 });
 
-export const priceInput = z.object({ label: requiredText(40), cents: z.number().int().min(0).max(99_999), currency });
+export const priceInput = z.object({
+  label: requiredText(40),
+  cents: z.number().int().min(0).max(99_999),
+  currency,
+});
 export const memberPrice = priceInput.extend({ id, authorId: id, updatedAt: instant });
 
 export const place = point.extend({

@@ -16,7 +16,12 @@ export function mergeStations(places: readonly Place[]): Place[] {
   for (const { from, to } of closestFirst) {
     if (merged.has(from) || merged.has(to)) continue;
     merged.set(from, null);
-    merged.set(to, { ...to, name: to.name || from.name, fuel: from.fuel, opening: from.opening ?? to.opening });
+    merged.set(to, {
+      ...to,
+      name: to.name || from.name,
+      fuel: from.fuel,
+      opening: from.opening ?? to.opening,
+    });
   }
   return places.flatMap((place) => (merged.has(place) ? (merged.get(place) ?? []) : place));
 }

@@ -66,8 +66,13 @@ export function clusterPins<Pin extends MapPoint>(pins: readonly Pin[]) {
           .getLeaves(properties.cluster_id, Infinity)
           .map((leaf, n) => ({ ...fanOut({ lat, lng }, n, zoom), pin: pinOf(leaf.properties) }));
       }
-      const openingZoom = Math.min(index.getClusterExpansionZoom(properties.cluster_id), LAST_CLUSTERED_ZOOM + 1);
-      return [{ lat, lng, id: `cluster-${first.id}`, cluster: { count: properties.count, first }, openingZoom }];
+      const openingZoom = Math.min(
+        index.getClusterExpansionZoom(properties.cluster_id),
+        LAST_CLUSTERED_ZOOM + 1,
+      );
+      return [
+        { lat, lng, id: `cluster-${first.id}`, cluster: { count: properties.count, first }, openingZoom },
+      ];
     });
   };
 }

@@ -8,7 +8,16 @@ const light = z.enum(['behind', 'side', 'against', 'overcast', 'twilight', 'nigh
 const runwayChoice = z.object({
   /** The main runway first. Empty if it cannot be told, and then `basis` says why. */
   names: z.array(z.string()),
-  basis: z.enum(['preference', 'timetable', 'wind', 'calm', 'variable', 'crosswind', 'no_weather', 'no_runways']),
+  basis: z.enum([
+    'preference',
+    'timetable',
+    'wind',
+    'calm',
+    'variable',
+    'crosswind',
+    'no_weather',
+    'no_runways',
+  ]),
   /** A small change in the wind would change the answer. */
   uncertain: z.boolean(),
 });
@@ -26,7 +35,9 @@ const rankedSpot = z.object({
 
 export const advice = z.object({
   runway: runwayChoice.extend({ heading: z.number().nullable() }),
-  weather: z.object({ wind, overcast: z.boolean(), source: z.enum(['metar', 'taf']), simulated: z.boolean() }).nullable(),
+  weather: z
+    .object({ wind, overcast: z.boolean(), source: z.enum(['metar', 'taf']), simulated: z.boolean() })
+    .nullable(),
   sun,
   spots: z.array(rankedSpot),
 });

@@ -24,7 +24,12 @@ export function advise(airfield: Airfield, direction: Direction, at: Date): Advi
   const choice = likelyRunways({ ...airfield, wind: conditions?.wind ?? null, direction, at });
   const runways = choice.names.flatMap((name) => airfield.runways.filter((runway) => runway.name === name));
   const sun = sunAt(at, airfield);
-  const spots = rankSpots(airfield.spots, { runways, direction, sun, overcast: conditions?.overcast ?? false });
+  const spots = rankSpots(airfield.spots, {
+    runways,
+    direction,
+    sun,
+    overcast: conditions?.overcast ?? false,
+  });
   return {
     runway: { ...choice, heading: runways[0]?.heading ?? null },
     weather: conditions && { ...conditions, simulated: weather.simulated },

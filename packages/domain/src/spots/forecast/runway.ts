@@ -45,13 +45,18 @@ function appliesAt({ hours }: RunwayHabit, local: TZDate) {
     hours.length === 0 ||
     hours.some(
       ({ days, from, to }) =>
-        (days === 'daily' || days === today) && (from < to ? from <= time && time < to : from <= time || time < to),
+        (days === 'daily' || days === today) &&
+        (from < to ? from <= time && time < to : from <= time || time < to),
     )
   );
 }
 
-function byHabit({ runways, habits, direction, at, timeZone }: RunwayQuestion, wind: Wind): RunwayChoice | undefined {
-  const named = (names: string[]) => names.flatMap((name) => runways.filter((runway) => runway.name === name));
+function byHabit(
+  { runways, habits, direction, at, timeZone }: RunwayQuestion,
+  wind: Wind,
+): RunwayChoice | undefined {
+  const named = (names: string[]) =>
+    names.flatMap((name) => runways.filter((runway) => runway.name === name));
   const local = new TZDate(at, timeZone);
   const candidates = habits.flatMap((habit) => {
     const lists = { arr: named(habit.arrivals), dep: named(habit.departures) };
@@ -59,7 +64,9 @@ function byHabit({ runways, habits, direction, at, timeZone }: RunwayQuestion, w
     if (main.length < 2) return [];
     return {
       habit,
-      inUse: lists[direction].filter((runway, i) => i === 0 || tailwind(wind, runway) <= MAX_TAILWIND_ON_OTHER_RUNWAYS),
+      inUse: lists[direction].filter(
+        (runway, i) => i === 0 || tailwind(wind, runway) <= MAX_TAILWIND_ON_OTHER_RUNWAYS,
+      ),
       reserve: habit.maxTailwind - Math.max(...main.map((runway) => tailwind(wind, runway))),
       possible: appliesAt(habit, local) && main.every((runway) => crosswind(wind, runway) <= MAX_CROSSWIND),
     };
@@ -84,7 +91,8 @@ function byWind(runways: readonly RunwayCourse[], wind: Wind): RunwayChoice {
     .sort((a, b) => Math.round(tailwind(wind, a) - tailwind(wind, b)) || b.metres - a.metres);
   const best = main[0] as RunwayCourse;
   const headwind = -tailwind(wind, best);
-  if (headwind < CLOSE_CALL) return { names: [], basis: wind.knots <= LIGHT_WIND ? 'calm' : 'crosswind', uncertain: true };
+  if (headwind < CLOSE_CALL)
+    return { names: [], basis: wind.knots <= LIGHT_WIND ? 'calm' : 'crosswind', uncertain: true };
   return {
     names: main.filter(({ heading }) => angleBetween(heading, best.heading) < 10).map(({ name }) => name),
     basis: 'wind',
@@ -97,6 +105,7 @@ export function likelyRunways(question: RunwayQuestion): RunwayChoice {
   const { runways, wind } = question;
   if (runways.length === 0) return { names: [], basis: 'no_runways', uncertain: true };
   if (!wind) return { names: [], basis: 'no_weather', uncertain: true };
-  if (wind.direction === null && wind.knots > LIGHT_WIND) return { names: [], basis: 'variable', uncertain: true };
+  if (wind.direction === null && wind.knots > LIGHT_WIND)
+    return { names: [], basis: 'variable', uncertain: true };
   return byHabit(question, wind) ?? byWind(runways, wind);
 }

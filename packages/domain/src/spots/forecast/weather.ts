@@ -24,7 +24,8 @@ export type AirportWeather = z.infer<typeof airportWeather>;
 export function readMetar(report: string): Conditions | null {
   // Trends and remarks name winds too, at other times and places.
   const [observation = ''] = report.split(/\s(?:TEMPO|BECMG|NOSIG|RMK)\b/);
-  const [, from, speed, unit] = /\s(\d{3}|VRB)P?(\d{2,3})(?:GP?\d{2,3})?(KT|MPS|KMH)\b/.exec(observation) ?? [];
+  const [, from, speed, unit] =
+    /\s(\d{3}|VRB)P?(\d{2,3})(?:GP?\d{2,3})?(KT|MPS|KMH)\b/.exec(observation) ?? [];
   if (!unit || Number(from) > 360) return null;
   const knots = Math.round(Number(speed) * KNOTS_PER_UNIT[unit as keyof typeof KNOTS_PER_UNIT]);
   return {
@@ -35,7 +36,9 @@ export function readMetar(report: string): Conditions | null {
 
 export function conditionsAt({ observed, forecast }: AirportWeather, at: Date) {
   const age = observed ? Math.abs(at.getTime() - Date.parse(observed.at)) : Infinity;
-  const period = forecast.findLast(({ from, to }) => Date.parse(from) <= at.getTime() && at.getTime() < Date.parse(to));
+  const period = forecast.findLast(
+    ({ from, to }) => Date.parse(from) <= at.getTime() && at.getTime() < Date.parse(to),
+  );
   if (observed && age <= (period ? OBSERVATION_LEADS : OBSERVATION_EXPIRES)) {
     return { wind: observed.wind, overcast: observed.overcast, source: 'metar' as const };
   }

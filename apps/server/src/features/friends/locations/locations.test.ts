@@ -42,7 +42,12 @@ test.each([
   ['blocking', ({ lena, jonas }) => lena.api('PUT /blocks/:id', { params: { id: jonas.id } })],
   [
     'a deletion request',
-    ({ lena }) => server.db.updateTable('profiles').set({ deletionRequestedAt: server.clock.now() }).where('id', '=', lena.id).execute(),
+    ({ lena }) =>
+      server.db
+        .updateTable('profiles')
+        .set({ deletionRequestedAt: server.clock.now() })
+        .where('id', '=', lena.id)
+        .execute(),
   ],
 ])('%s removes the pin at once, and nothing follows', async (_, end) => {
   const { lena, jonas } = await sharingPair();
@@ -58,7 +63,12 @@ test('no position follows the withdrawal when both happen at once', async () => 
   for (let round = 0; round < 5; round++) {
     const { lena, jonas } = await sharingPair();
     const move = () => lena.api('PUT /me/location', { body: FENCE });
-    await Promise.all([move(), jonas.api('DELETE /friends/:id', { params: { id: lena.id } }), move(), move()]);
+    await Promise.all([
+      move(),
+      jonas.api('DELETE /friends/:id', { params: { id: lena.id } }),
+      move(),
+      move(),
+    ]);
     expect((await sent()).at(-1)).toBe(`location.gone to user:${jonas.id}`);
   }
 });
@@ -76,8 +86,12 @@ test('an expired share is hidden before any job runs, then erased', async () => 
 
 test('eight hours is the most, also for a client that goes around the API', async () => {
   const { lena } = await sharingPair();
-  await expect(lena.api('PUT /me/sharing', { body: { ...HILL, minutes: 481 } })).rejects.toMatchObject({ code: 'invalid_input' });
+  await expect(lena.api('PUT /me/sharing', { body: { ...HILL, minutes: 481 } })).rejects.toMatchObject({
+    code: 'invalid_input',
+  });
   const set = (values) => lena.direct((db) => db.updateTable('liveLocations').set(values).execute());
   await expect(set({ sharingUntil: '2030-01-01' })).rejects.toThrow('at_most_eight_hours');
-  await expect(set({ sharingUntil: '2030-01-01', updatedAt: '2030-01-01' })).rejects.toThrow('row-level security');
+  await expect(set({ sharingUntil: '2030-01-01', updatedAt: '2030-01-01' })).rejects.toThrow(
+    'row-level security',
+  );
 });

@@ -11,9 +11,16 @@ const databaseNow = sql<string>`private.now()`;
 // A trigger tells the friends of each change, in the statement that makes it.
 export const locationRoutes = implement(liveLocationEndpoints, {
   'GET /locations': async (scope) => {
-    const rows = await scope.db.selectFrom('liveLocations').selectAll().where('sharingUntil', '>', databaseNow).execute();
+    const rows = await scope.db
+      .selectFrom('liveLocations')
+      .selectAll()
+      .where('sharingUntil', '>', databaseNow)
+      .execute();
     const others = rows.filter(({ userId }) => userId !== scope.member.id);
-    const summaryOf = await memberSummaries(scope, others.map(({ userId }) => userId));
+    const summaryOf = await memberSummaries(
+      scope,
+      others.map(({ userId }) => userId),
+    );
     return {
       now: scope.now.toISOString(),
       sharingUntil: rows.find(({ userId }) => userId === scope.member.id)?.sharingUntil ?? null,
@@ -45,5 +52,6 @@ export const locationRoutes = implement(liveLocationEndpoints, {
     if (numUpdatedRows === 0n) throw new ApiError('not_sharing', 'Sharing has ended. Start it again first.');
   },
 
-  'DELETE /me/sharing': ({ db, member }) => db.deleteFrom('liveLocations').where('userId', '=', member.id).execute(),
+  'DELETE /me/sharing': ({ db, member }) =>
+    db.deleteFrom('liveLocations').where('userId', '=', member.id).execute(),
 });

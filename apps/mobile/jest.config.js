@@ -1,0 +1,25 @@
+const SHIPPED_UNCOMPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@shopify',
+  '@siteed',
+  'lucide-react-native',
+  'standard-navigation',
+  'supercluster',
+  'kdbush',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`/node_modules/(?!${SHIPPED_UNCOMPILED.join('|')})`],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  setupFiles: ['<rootDir>/src/testing/setup.ts'],
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };

@@ -1,0 +1,50 @@
+import { addTexts, currentLanguage, i18n, type Catalog } from './texts';
+
+/** Adds the texts for a feature's own error codes. */
+export function defineErrorTexts<Code extends string>(catalog: Catalog<Code>) {
+  addTexts('errors', catalog);
+}
+
+export function errorCode(error: unknown) {
+  return error instanceof Object && 'code' in error ? String(error.code) : undefined;
+}
+
+export function textOfCode(code: string | undefined, fallback = 'internal') {
+  const options = { ns: 'errors', lng: currentLanguage() };
+  return i18n.t(code && i18n.exists(code, options) ? code : fallback, options);
+}
+
+export const errorText = (error: unknown) => textOfCode(errorCode(error));
+
+defineErrorTexts({
+  de: {
+    invalid_input: 'Bitte prüfe deine Eingabe.',
+    unauthorized: 'Bitte melde dich noch einmal an.',
+    forbidden: 'Dafür fehlt dir die Berechtigung.',
+    suspended: 'Dein Konto ist gesperrt.',
+    deletion_pending: 'Dein Konto wird gelöscht. In den Einstellungen kannst du das widerrufen.',
+    not_found: 'Das gibt es nicht oder nicht mehr.',
+    conflict: 'Das gibt es schon oder es wurde inzwischen geändert.',
+    too_large: 'Das ist zu groß.',
+    rate_limited: 'Das war zu viel auf einmal. Warte kurz und versuch es dann noch mal.',
+    internal: 'Das hat nicht geklappt.',
+    unavailable: 'Der Dienst ist gerade nicht erreichbar. Versuch es gleich noch mal.',
+    storage_full: 'Der Speicher ist voll.',
+    offline: 'Keine Verbindung. Versuch es noch mal, sobald du Netz hast.',
+  },
+  en: {
+    invalid_input: 'Please check your input.',
+    unauthorized: 'Please sign in again.',
+    forbidden: 'You are not allowed to do that.',
+    suspended: 'Your account is suspended.',
+    deletion_pending: 'Your account is being deleted. You can withdraw that in the settings.',
+    not_found: 'This does not exist, or no longer does.',
+    conflict: 'This exists already or was changed in the meantime.',
+    too_large: 'That is too large.',
+    rate_limited: 'That was too much at once. Wait a moment and try again.',
+    internal: 'That did not work.',
+    unavailable: 'The service cannot be reached right now. Try again in a moment.',
+    storage_full: 'The storage is full.',
+    offline: 'No connection. Try again once you are online.',
+  },
+});

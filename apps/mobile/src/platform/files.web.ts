@@ -1,0 +1,15 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { PickedFile } from './files';
+
+export async function saveFile(name: string, content: string | Uint8Array, mimeType: string) {
+  const url = URL.createObjectURL(new Blob([content as BlobPart], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href: url, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(url), 60_000);
+}
+
+export async function pickFile(): Promise<PickedFile | undefined> {
+  const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+  return (
+    file && { name: file.name, size: file.size, bytes: async () => new Uint8Array(await file.arrayBuffer()) }
+  );
+}

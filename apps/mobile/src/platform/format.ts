@@ -1,0 +1,108 @@
+import type { Language } from '@spotter/domain/account/member';
+import { addTexts, i18n, useLanguage } from './texts';
+
+/** An instant, or a calendar day as `2027-05-22`. */
+type Moment = string | number | Date;
+
+const MINUTE = 60_000;
+const HOUR = 60 * MINUTE;
+const DAY = 24 * HOUR;
+const LOCALES = { de: 'de-DE', en: 'en-GB' };
+
+addTexts('format', {
+  de: {
+    now: 'gerade eben',
+    past: 'vor {{span}}',
+    future: 'in {{span}}',
+    minutes: '{{count}} Min.',
+    hours: '{{count}} Std.',
+    days_one: '{{count}} Tag',
+    days_other: '{{count}} Tagen',
+  },
+  en: {
+    now: 'just now',
+    past: '{{span}} ago',
+    future: 'in {{span}}',
+    minutes: '{{count}} min',
+    hours: '{{count}} h',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
+  },
+});
+
+// A bare day would be read as midnight UTC, which is the day before in the west.
+const dateOf = (moment: Moment) =>
+  new Date(typeof moment === 'string' && moment.length === 10 ? `${moment}T12:00` : moment);
+
+function createFormats(language: Language) {
+  const locale = LOCALES[language];
+  const t = i18n.getFixedT(language, 'format');
+
+  function dateFormat(options: Intl.DateTimeFormatOptions) {
+    const byZone = new Map<string | undefined, Intl.DateTimeFormat>();
+    return (moment: Moment, timeZone?: string) => {
+      const format = byZone.get(timeZone) ?? new Intl.DateTimeFormat(locale, { ...options, timeZone });
+      byZone.set(timeZone, format);
+      return format.format(dateOf(moment));
+    };
+  }
+
+  const clock = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
+  const date = dateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
+  const numberFormats: Intl.NumberFormat[] = [];
+
+  function number(value: number, digits = 0) {
+    const options = { minimumFractionDigits: digits, maximumFractionDigits: digits };
+    return (numberFormats[digits] ??= new Intl.NumberFormat(locale, options)).format(value);
+  }
+
+  function duration(milliseconds: number) {
+    const minutes = Math.round(milliseconds / MINUTE);
+    const rest = t('minutes', { count: minutes % 60 });
+    if (minutes < 60) return rest;
+    const hours = t('hours', { count: Math.floor(minutes / 60) });
+    return minutes % 60 ? `${hours} ${rest}` : hours;
+  }
+
+  function span(distance: number) {
+    if (distance < HOUR) return t('minutes', { count: Math.floor(distance / MINUTE) });
+    if (distance < DAY) return t('hours', { count: Math.floor(distance / HOUR) });
+    return t('days', { count: Math.floor(distance / DAY) });
+  }
+
+  function relative(moment: Moment, now = Date.now()) {
+    const offset = dateOf(moment).getTime() - now;
+    const distance = Math.abs(offset);
+    if (distance < MINUTE) return t('now');
+    if (distance >= 7 * DAY) return date(moment);
+    return t(offset < 0 ? 'past' : 'future', { span: span(distance) });
+  }
+
+  return {
+    locale,
+    /** 14:05 */
+    time: dateFormat(clock),
+    /** 22. Mai 2027 */
+    date,
+    /** Samstag, 22. Mai */
+    day: dateFormat({ weekday: 'long', day: 'numeric', month: 'long' }),
+    /** Sa */
+    weekday: dateFormat({ weekday: 'short' }),
+    /** Mai 2027 */
+    month: dateFormat({ month: 'long', year: 'numeric' }),
+    /** Sa., 22. Mai, 14:05 */
+    dateTime: dateFormat({ weekday: 'short', day: 'numeric', month: 'short', ...clock }),
+    /** vor 2 Std. */
+    relative,
+    /** 1 Std. 41 Min. */
+    duration,
+    number,
+    distance: (meters: number) =>
+      meters < 995
+        ? `${Math.round(meters / 10) * 10} m`
+        : `${number(meters / 1000, meters < 10_000 ? 1 : 0)} km`,
+  };
+}
+
+export const formats = { de: createFormats('de'), en: createFormats('en') };
+export const useFormat = () => formats[useLanguage()];

@@ -1,0 +1,1 @@
+export const haptics = { select() {}, tap() {}, success() {} };

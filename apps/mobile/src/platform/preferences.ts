@@ -1,0 +1,17 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Language } from '@spotter/domain/account/member';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+export interface Preferences {
+  theme: 'system' | 'dark' | 'light';
+  language: 'system' | Language;
+}
+
+/** Choices that belong to the device, not to a member, so they outlast a sign-out. */
+export const usePreferences = create<Preferences>()(
+  persist((): Preferences => ({ theme: 'system', language: 'system' }), {
+    name: 'preferences',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);

@@ -1,0 +1,109 @@
+import type { ApiKey, ApiRequest, ApiResponse } from '@spotter/domain/api/client';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type InfiniteData,
+} from '@tanstack/react-query';
+import { api } from './api';
+import { queryClient } from './query-client';
+import { toast } from './toast';
+
+interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+type PagedKey = { [Key in ApiKey]: ApiResponse<Key> extends Page<unknown> ? Key : never }[ApiKey];
+type ItemOf<Key extends ApiKey> = ApiResponse<Key> extends Page<infer Item> ? Item : never;
+type Variables<Key extends ApiKey> =
+  object extends ApiRequest<Key> ? ApiRequest<Key> | void : ApiRequest<Key>;
+
+interface QueryOptions {
+  enabled?: boolean;
+  staleTime?: number;
+  refetchInterval?: number | false;
+  /** Shows the last answer while the next loads, as a search or a filter should. */
+  keepPrevious?: boolean;
+  /** False keeps the answer off the device's storage. */
+  persist?: boolean;
+}
+
+type QueryArguments<Key extends ApiKey> =
+  object extends ApiRequest<Key>
+    ? [request?: ApiRequest<Key>, options?: QueryOptions]
+    : [request: ApiRequest<Key>, options?: QueryOptions];
+
+const call = api as <Key extends ApiKey>(key: Key, request: unknown) => Promise<ApiResponse<Key>>;
+
+const libraryOptions = ({ keepPrevious, persist, ...options }: QueryOptions = {}) => ({
+  ...options,
+  meta: { persist },
+  placeholderData: (keepPrevious ? keepPreviousData : undefined) as undefined,
+});
+
+export function useApiQuery<Key extends ApiKey>(key: Key, ...[request, options]: QueryArguments<Key>) {
+  return useQuery({
+    queryKey: [key, 'one', request ?? {}],
+    queryFn: () => call(key, request),
+    ...libraryOptions(options),
+  });
+}
+
+const itemsOf = <Item>({ pages }: InfiniteData<Page<Item>>) => pages.flatMap((page) => page.items);
+
+/** For endpoints that answer with `pageOf(item)`. `data` holds the items of all loaded pages. */
+export function useApiPages<Key extends PagedKey>(key: Key, ...[request, options]: QueryArguments<Key>) {
+  const { query } = (request ?? {}) as { query?: object };
+  return useInfiniteQuery({
+    queryKey: [key, 'pages', request ?? {}],
+    queryFn: ({ pageParam }) =>
+      call(key, { ...(request as object), query: { ...query, cursor: pageParam } }) as Promise<
+        Page<ItemOf<Key>>
+      >,
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: itemsOf<ItemOf<Key>>,
+    ...libraryOptions(options),
+  });
+}
+
+interface MutationOptions<Key extends ApiKey> {
+  /** The endpoints whose answers this write changes. */
+  invalidates?: ApiKey[];
+  onSuccess?: (response: ApiResponse<Key>, request: Variables<Key>) => unknown;
+  /** A toast, unless given. False leaves the error to a form, which shows it in place. */
+  onError?: ((error: Error) => unknown) | false;
+}
+
+export function useApiMutation<Key extends ApiKey>(key: Key, options: MutationOptions<Key> = {}) {
+  const { invalidates = [], onSuccess, onError = toast.error } = options;
+  return useMutation({
+    mutationFn: (request: Variables<Key>) => call(key, request),
+    onSuccess(response, request) {
+      onSuccess?.(response, request);
+      void invalidate(...invalidates);
+    },
+    onError: (error) => onError && onError(error),
+  });
+}
+
+export const invalidate = (...keys: ApiKey[]) =>
+  Promise.all(keys.map((key) => queryClient.invalidateQueries({ queryKey: [key] })));
+
+/** Changes every cached `useApiQuery` answer of an endpoint. */
+export function updateAnswers<Key extends ApiKey>(
+  key: Key,
+  change: (old: ApiResponse<Key>) => ApiResponse<Key>,
+) {
+  queryClient.setQueriesData<ApiResponse<Key>>({ queryKey: [key, 'one'] }, (old) => old && change(old));
+}
+
+/** Changes the items of every cached `useApiPages` page of an endpoint. */
+export function updateItems<Key extends PagedKey>(key: Key, change: (items: ItemOf<Key>[]) => ItemOf<Key>[]) {
+  queryClient.setQueriesData<InfiniteData<Page<ItemOf<Key>>>>(
+    { queryKey: [key, 'pages'] },
+    (old) => old && { ...old, pages: old.pages.map((page) => ({ ...page, items: change(page.items) })) },
+  );
+}

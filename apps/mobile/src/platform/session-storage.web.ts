@@ -1,0 +1,1 @@
+export { default as sessionStorage } from '@react-native-async-storage/async-storage';

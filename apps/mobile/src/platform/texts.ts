@@ -1,0 +1,45 @@
+import './plural-rules';
+import type { Language } from '@spotter/domain/account/member';
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { usePreferences, type Preferences } from './preferences';
+
+export const i18n = createInstance();
+// React escapes what it renders.
+void i18n.init({ lng: 'de', resources: {}, initAsync: false, interpolation: { escapeValue: false } });
+
+const deviceLanguage: Language = getLocales()[0]?.languageCode === 'de' ? 'de' : 'en';
+const languageOf = ({ language }: Preferences) => (language === 'system' ? deviceLanguage : language);
+
+export const useLanguage = () => usePreferences(languageOf);
+export const currentLanguage = () => languageOf(usePreferences.getState());
+
+type KeyOf<Name> = Name extends `${infer Key}_${'zero' | 'one' | 'other'}` ? Key : Name;
+type Values = Record<string, string | number | null | undefined>;
+type Translate<Name> = (key: KeyOf<Name>, values?: Values) => string;
+
+export interface Catalog<Name extends string> {
+  de: Record<Name, string>;
+  en: Record<NoInfer<Name>, string>;
+}
+
+export function addTexts<Name extends string>(namespace: string, { de, en }: Catalog<Name>) {
+  i18n.addResourceBundle('de', namespace, de);
+  i18n.addResourceBundle('en', namespace, en);
+}
+
+/**
+ * Gives a hook for one feature's texts. `{{name}}` takes a value, and `key_one` with `key_other` follow `count`.
+ * Outside React, call the hook's `translate`.
+ */
+export function defineTexts<Name extends string>(namespace: string, catalog: Catalog<Name>) {
+  addTexts(namespace, catalog);
+  const translator =
+    (lng: Language): Translate<Name> =>
+    (key, values) =>
+      i18n.t(key as string, { lng, ns: namespace, count: values?.count as number, replace: values });
+  const translators = { de: translator('de'), en: translator('en') };
+  const useTexts = () => translators[useLanguage()];
+  const translate: Translate<Name> = (key, values) => translators[currentLanguage()](key, values);
+  return Object.assign(useTexts, { translate });
+}

@@ -1,0 +1,20 @@
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'de', languageTag: 'de-DE' }],
+  getCalendars: () => [{ timeZone: 'Europe/Berlin' }],
+}));
+jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
+
+const IN_HERMES = ['Collator', 'NumberFormat', 'DateTimeFormat', 'getCanonicalLocales'];
+for (const name of Object.getOwnPropertyNames(Intl)) {
+  if (!IN_HERMES.includes(name)) Reflect.deleteProperty(Intl, name);
+}

@@ -1,0 +1,27 @@
+import type { MemberSummary } from '@spotter/domain/account/member';
+import { StyleSheet, View } from 'react-native';
+import { Photo } from './photo';
+import { Text } from './text';
+
+interface AvatarProps {
+  member: Pick<MemberSummary, 'displayName' | 'avatarUrl'>;
+  size?: number;
+}
+
+function initialsOf(name: string) {
+  const words = name.trim().split(/\s+/).slice(0, 2);
+  return words.map(([first]) => first?.toUpperCase()).join('');
+}
+
+export function Avatar({ member, size = 40 }: AvatarProps) {
+  const initials = (
+    <View aria-hidden style={styles.initials}>
+      <Text strong allowFontScaling={false} style={{ fontSize: size * 0.35, lineHeight: size * 0.5 }}>
+        {initialsOf(member.displayName)}
+      </Text>
+    </View>
+  );
+  return <Photo uri={member.avatarUrl} width={size} height={size} radius="round" fallback={initials} />;
+}
+
+const styles = StyleSheet.create({ initials: { flex: 1, alignItems: 'center', justifyContent: 'center' } });

@@ -1,0 +1,83 @@
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { DateInput, type DateInputProps } from './date-input';
+import { Input, Labelled, type InputProps, type LabelProps } from './input';
+import { Segmented, type Option } from './segmented';
+import { HStack, VStack } from './stack';
+import { Switch } from './switch';
+import { Text } from './text';
+
+export interface Bound<Values extends FieldValues> {
+  control: Control<Values, unknown, FieldValues>;
+  name: FieldPath<Values>;
+}
+
+export function TextField<Values extends FieldValues>({
+  control,
+  name,
+  ...props
+}: Bound<Values> & InputProps) {
+  const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange, onBlur } = field;
+  return (
+    <Input
+      {...props}
+      ref={ref}
+      value={value ?? ''}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+    />
+  );
+}
+
+export function DateField<Values extends FieldValues>(
+  props: Bound<Values> & LabelProps & Partial<Pick<DateInputProps, 'mode'>>,
+) {
+  const { control, name, mode = 'date', ...label } = props;
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <DateInput
+      {...label}
+      mode={mode}
+      value={field.value ?? ''}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
+  );
+}
+
+export function SegmentedField<Values extends FieldValues>(
+  props: Bound<Values> & LabelProps & { options: readonly Option<string | number>[] },
+) {
+  const { control, name, options, ...label } = props;
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Labelled {...label} error={fieldState.error?.message}>
+      <Segmented aria-label={label.label} options={options} value={field.value} onChange={field.onChange} />
+    </Labelled>
+  );
+}
+
+export function SwitchField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+}: Bound<Values> & LabelProps) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Labelled hideLabel label={label} error={fieldState.error?.message}>
+      <HStack gap="md">
+        <VStack grow gap="none">
+          <Text>{label}</Text>
+          {!!hint && (
+            <Text variant="caption" color="muted">
+              {hint}
+            </Text>
+          )}
+        </VStack>
+        <Switch label={label} value={!!field.value} onChange={field.onChange} />
+      </HStack>
+    </Labelled>
+  );
+}

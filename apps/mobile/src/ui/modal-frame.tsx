@@ -1,0 +1,102 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Animated, KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './icon-button';
+import { Text } from './text';
+import { useCommonTexts } from './texts';
+import { makeStyles, useLayout } from './theme';
+import { radius, size, space } from './tokens';
+
+export interface ModalFrameProps {
+  title?: string;
+  onClose: () => void;
+  /** What it becomes on wide screens. */
+  wide?: 'dialog' | 'panel' | 'prompt';
+  /** False gives a list of its own the full height. */
+  scroll?: boolean;
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function ModalFrame(props: ModalFrameProps & { above?: ReactNode }) {
+  const { title, onClose, wide: wideShape = 'dialog', scroll = true, footer, children, above } = props;
+  const styles = useStyles();
+  const t = useCommonTexts();
+  const insets = useSafeAreaInsets();
+  const shape = useLayout().wide ? wideShape : 'bottom';
+  const [offset] = useState(() => new Animated.Value(space.xxl));
+
+  // The modal itself is not animated: iOS cannot present one while another is still sliding out.
+  useEffect(() => {
+    Animated.timing(offset, { toValue: 0, duration: 140, useNativeDriver: Platform.OS !== 'web' }).start();
+  }, [offset]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title ?? t('more')}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View style={[styles.stage, { marginTop: insets.top }, shape === 'bottom' && styles.stageBottom]}>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+          <Animated.View
+            style={[
+              styles.sheet,
+              styles[shape],
+              !scroll && styles.tall,
+              { paddingBottom: insets.bottom, transform: [{ translateY: offset }] },
+            ]}
+          >
+            <View style={styles.header}>
+              <Text
+                variant="section"
+                role={title ? 'heading' : undefined}
+                aria-level={title ? 2 : undefined}
+                style={styles.title}
+              >
+                {title}
+              </Text>
+              <IconButton icon={X} label={t('close')} onPress={onClose} />
+            </View>
+            {scroll ? (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.content, styles.tall]}>{children}</View>
+            )}
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </Animated.View>
+        </View>
+      </KeyboardAvoidingView>
+      {above}
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.lg },
+  stageBottom: { justifyContent: 'flex-end', padding: 0, paddingTop: space.xl },
+  backdrop: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+  sheet: { width: '100%', maxHeight: '100%', borderRadius: radius.sheet, backgroundColor: colors.surface },
+  bottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  dialog: { maxWidth: size.form },
+  prompt: { maxWidth: size.panel },
+  panel: { maxWidth: size.panel, flex: 1, alignSelf: 'flex-end' },
+  tall: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.sm,
+    paddingLeft: space.gutter,
+    paddingBottom: 0,
+  },
+  title: { flex: 1 },
+  content: { gap: space.lg, padding: space.gutter, paddingTop: space.sm },
+  footer: { gap: space.sm, padding: space.gutter, paddingTop: 0 },
+}));

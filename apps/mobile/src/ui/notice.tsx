@@ -1,0 +1,41 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconType } from './icon';
+import { Text } from './text';
+import { makeStyles } from './theme';
+import { radius, space } from './tokens';
+
+interface NoticeProps {
+  text: string;
+  tone?: 'info' | 'danger';
+  icon?: IconType;
+  action?: ReactNode;
+}
+
+/** An explanation or an error in the flow of a screen. */
+export function Notice({ text, tone = 'info', icon, action }: NoticeProps) {
+  const styles = useStyles();
+  const danger = tone === 'danger';
+  return (
+    <View role={danger ? 'alert' : undefined} style={[styles.notice, danger && styles.danger]}>
+      <Icon icon={icon ?? (danger ? CircleAlert : Info)} color={danger ? 'danger' : 'accent'} size={18} />
+      <Text style={styles.text}>{text}</Text>
+      {action}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.button,
+    backgroundColor: colors.accentSoft,
+  },
+  danger: { backgroundColor: colors.dangerSoft },
+  text: { flex: 1, paddingVertical: space.md },
+}));

@@ -1,0 +1,62 @@
+import { Image } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useColors } from './theme';
+import { radius as radii } from './tokens';
+
+interface PhotoProps extends Pick<ViewProps, 'style' | 'testID'> {
+  uri?: string | null;
+  thumbhash?: string | null;
+  /** Leave it out where the photo only decorates a text. */
+  alt?: string;
+  /** Fills the frame when there is no photo or it fails to load. */
+  fallback?: ReactNode;
+  width?: number;
+  height?: number;
+  aspectRatio?: number;
+  radius?: keyof typeof radii;
+  fit?: 'cover' | 'contain';
+  /** Drawn over the photo. */
+  children?: ReactNode;
+}
+
+export function Photo(props: PhotoProps) {
+  const {
+    uri,
+    thumbhash,
+    alt = '',
+    fallback,
+    width,
+    height,
+    aspectRatio,
+    radius,
+    fit,
+    style,
+    testID,
+  } = props;
+  const colors = useColors();
+  const [failedUri, setFailedUri] = useState<string>();
+  const shape = { width, height, aspectRatio, borderRadius: radius && radii[radius] };
+  return (
+    <View testID={testID} style={[styles.frame, shape, { backgroundColor: colors.raised }, style]}>
+      {uri && uri !== failedUri ? (
+        <Image
+          // A signed address changes its query, while the picture stays the same.
+          source={{ uri, cacheKey: uri.split('?')[0] }}
+          placeholder={thumbhash ? { thumbhash } : undefined}
+          placeholderContentFit={fit ?? 'cover'}
+          contentFit={fit ?? 'cover'}
+          recyclingKey={uri.split('?')[0]}
+          accessibilityLabel={alt}
+          onError={() => setFailedUri(uri)}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <View style={StyleSheet.absoluteFill}>{fallback}</View>
+      )}
+      {props.children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { overflow: 'hidden' } });

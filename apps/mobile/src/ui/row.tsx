@@ -1,0 +1,88 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { Icon, type IconType } from './icon';
+import { Text } from './text';
+import { makeStyles } from './theme';
+import { radius, space } from './tokens';
+import { Touchable, type PressProps } from './touchable';
+
+interface RowProps extends PressProps, Pick<ViewProps, 'style' | 'role' | 'aria-label' | 'aria-checked'> {
+  title: ReactNode;
+  subtitle?: ReactNode;
+  mono?: boolean;
+  /** Shown on a tile. For a photo or an avatar, use `leading`. */
+  icon?: IconType;
+  leading?: ReactNode;
+  /** Beside the title. */
+  badge?: ReactNode;
+  /** At the right, as part of the row. A link has a chevron unless this is given. */
+  trailing?: ReactNode;
+  /** A control of its own at the right, such as a switch or a button. */
+  action?: ReactNode;
+  /** 72 in place of 64, for flights. */
+  tall?: boolean;
+  danger?: boolean;
+}
+
+export function Row(props: RowProps) {
+  const { title, subtitle, mono, icon, leading, badge, trailing, action, tall, danger, style, ...press } =
+    props;
+  const styles = useStyles();
+  const ink = danger ? 'danger' : 'text';
+  const Frame = press.href || press.onPress ? Touchable : View;
+  return (
+    <View style={[styles.row, style]}>
+      <Frame {...press} style={[styles.main, tall && styles.tall]}>
+        {icon && (
+          <View style={styles.tile}>
+            <Icon icon={icon} color={ink} size={20} />
+          </View>
+        )}
+        {leading}
+        <View style={styles.texts}>
+          <View style={styles.titleLine}>
+            <Text variant="headline" mono={mono} color={ink} numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            {badge}
+          </View>
+          {!!subtitle && (
+            <Text variant="caption" color="muted" numberOfLines={3}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {typeof trailing === 'string' ? <Text color="muted">{trailing}</Text> : trailing}
+        {press.href && trailing === undefined && !action && (
+          <Icon icon={ChevronRight} color="muted" size={18} />
+        )}
+      </Frame>
+      {action}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  main: {
+    flex: 1,
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.sm,
+  },
+  tall: { minHeight: 72 },
+  tile: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.thumbnail,
+    backgroundColor: colors.raised,
+  },
+  texts: { flex: 1, gap: 2 },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  title: { flexShrink: 1 },
+}));

@@ -1,0 +1,83 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { goBack } from './go-back';
+import { IconButton } from './icon-button';
+import { Text } from './text';
+import { useCommonTexts } from './texts';
+import { size, space } from './tokens';
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** One of the five tabs: a large title and no way back. */
+  tab?: boolean;
+  back?: 'arrow' | 'close' | 'none';
+  onBack?: () => void;
+  actions?: ReactNode;
+  /** Floats over a map or photo that reaches under the status bar. Over a photo it shows no title. */
+  over?: 'map' | 'photo';
+}
+
+export function ScreenHeader({ title, subtitle, tab, back = 'arrow', onBack, actions, over }: HeaderProps) {
+  const t = useCommonTexts();
+  return (
+    <View style={[styles.header, tab && styles.tabHeader, over && styles.floating]}>
+      {!tab && (
+        <View style={styles.side}>
+          {back !== 'none' && (
+            <IconButton
+              variant={over}
+              icon={back === 'close' ? X : ChevronLeft}
+              label={t(back === 'close' ? 'close' : 'back')}
+              onPress={onBack ?? (() => goBack())}
+            />
+          )}
+        </View>
+      )}
+      {over !== 'photo' && (
+        <View style={styles.titles}>
+          <Text
+            variant={tab ? 'title' : 'headline'}
+            role="heading"
+            center={!tab}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text variant="caption" color="muted" center={!tab} numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+      )}
+      <View style={[styles.side, styles.actions, over && styles.spaced]}>{actions}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: 6,
+    pointerEvents: 'box-none',
+  },
+  tabHeader: { paddingLeft: space.gutter },
+  floating: { paddingHorizontal: space.gutter },
+  side: {
+    flexGrow: 1,
+    minWidth: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  actions: { justifyContent: 'flex-end' },
+  spaced: { gap: space.sm },
+  titles: { flexShrink: 1, pointerEvents: 'none' },
+});

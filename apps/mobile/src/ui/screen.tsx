@@ -1,0 +1,103 @@
+import { useIsFocused } from 'expo-router';
+import { createContext, use, useEffect, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOnline } from '@/platform/online';
+import { OfflineBanner } from './offline-banner';
+import { ScreenHeader, type HeaderProps } from './screen-header';
+import { makeStyles, useLayout } from './theme';
+import { size, space } from './tokens';
+import { usePullToRefresh } from './use-pull-to-refresh';
+
+/** What stands beside a column on a desktop. */
+export const AsideContext = createContext<ReactNode>(null);
+
+interface ScreenProps extends HeaderProps {
+  /** Replaces the standard header. `title` still names the browser tab. */
+  header?: ReactNode;
+  /** Stays above the keyboard and the home bar. */
+  footer?: ReactNode;
+  /** False for a list or a map, which then gets the whole room without a gutter. */
+  scroll?: boolean;
+  /** False lets scrolling content run from edge to edge. */
+  padded?: boolean;
+  width?: 'column' | 'form' | 'full';
+  onRefresh?: () => unknown;
+  children?: ReactNode;
+}
+
+export function Screen(props: ScreenProps) {
+  const {
+    header,
+    footer,
+    scroll = true,
+    padded = true,
+    width = 'column',
+    onRefresh,
+    children,
+    ...headerProps
+  } = props;
+  const { title, tab, over } = headerProps;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { wide, desktop } = useLayout();
+  const online = useOnline();
+  const focused = useIsFocused();
+  const aside = use(AsideContext);
+  const refreshControl = usePullToRefresh(onRefresh);
+
+  useEffect(() => {
+    if (focused && Platform.OS === 'web') document.title = `${title} · Spotter`;
+  }, [focused, title]);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={styles.columns}>
+        <View
+          role="main"
+          style={[styles.main, styles[width], { paddingBottom: tab && !wide ? 0 : insets.bottom }]}
+        >
+          <View style={[styles.top, over && styles.floating, { paddingTop: insets.top }]}>
+            {header === undefined ? <ScreenHeader {...headerProps} /> : header}
+            {!online && <OfflineBanner />}
+          </View>
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              refreshControl={refreshControl}
+              contentContainerStyle={[styles.content, padded && styles.padded, tab && styles.aboveCompose]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+        {desktop && width === 'column' && aside && (
+          <ScrollView role="complementary" style={styles.aside} contentContainerStyle={styles.asideContent}>
+            {focused && aside}
+          </ScrollView>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.bg },
+  columns: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  main: { flex: 1 },
+  column: { maxWidth: size.column },
+  form: { maxWidth: size.form },
+  full: {},
+  fill: { flex: 1 },
+  top: { zIndex: 1, pointerEvents: 'box-none' },
+  floating: { position: 'absolute', top: 0, left: 0, right: 0 },
+  content: { flexGrow: 1, gap: space.lg, paddingBottom: space.xl },
+  padded: { paddingHorizontal: space.gutter, paddingTop: space.xs },
+  aboveCompose: { paddingBottom: space.clearance },
+  footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.md },
+  aside: { width: size.aside, flexGrow: 0, flexShrink: 0 },
+  asideContent: { gap: space.lg, padding: space.lg },
+}));

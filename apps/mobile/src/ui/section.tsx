@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { HStack, VStack } from './stack';
+import { Text } from './text';
+
+interface SectionProps {
+  title: string;
+  /** A short text or a button at the title's right. */
+  aside?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Section({ title, aside, children }: SectionProps) {
+  return (
+    <VStack gap="sm">
+      <HStack justify="space-between">
+        <Text variant="section" role="heading" aria-level={2} style={{ flexShrink: 1 }}>
+          {title}
+        </Text>
+        {typeof aside === 'string' ? <Text color="muted">{aside}</Text> : aside}
+      </HStack>
+      {children}
+    </VStack>
+  );
+}

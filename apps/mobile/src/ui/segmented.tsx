@@ -1,0 +1,77 @@
+import { View, type ViewProps } from 'react-native';
+import { haptics } from '@/platform/haptics';
+import { Text } from './text';
+import { makeStyles } from './theme';
+import { radius, size, space } from './tokens';
+import { Touchable } from './touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+interface SegmentedProps<Value> extends Pick<ViewProps, 'style' | 'aria-label'> {
+  options: readonly Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+export function Segmented<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  style,
+  ...props
+}: SegmentedProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" {...props} style={[styles.track, style]}>
+      {options.map((option) => {
+        const selected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={selected}
+            style={styles.target}
+            onPress={() => {
+              haptics.select();
+              onChange(option.value);
+            }}
+          >
+            <View style={[styles.segment, selected && styles.selected]}>
+              <Text
+                strong
+                center
+                color={selected ? 'bg' : 'muted'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.4}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  track: {
+    flexDirection: 'row',
+    borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: size.target,
+    padding: space.xs,
+    borderRadius: radius.button,
+  },
+  segment: { flex: 1, justifyContent: 'center', paddingHorizontal: space.sm, borderRadius: 9 },
+  selected: { backgroundColor: colors.text },
+}));

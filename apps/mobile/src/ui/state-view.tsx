@@ -1,0 +1,83 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Plane from 'lucide-react-native/icons/plane';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { errorCode, errorText } from '@/platform/error-text';
+import { Button, type ButtonProps } from './button';
+import { Icon, type IconType } from './icon';
+import { SkeletonRows } from './skeleton';
+import { VStack } from './stack';
+import { Text } from './text';
+import { useCommonTexts } from './texts';
+import { space } from './tokens';
+
+export interface EmptyProps {
+  text: string;
+  /** What to do next. */
+  action?: ButtonProps;
+  /** In place of the aircraft. */
+  icon?: IconType;
+}
+
+export function EmptyState({ text, action, icon }: EmptyProps) {
+  return (
+    <VStack align="center" gap="lg" style={styles.empty}>
+      <Icon icon={icon ?? Plane} color="muted" size={32} />
+      <Text center color="muted" style={styles.sentence}>
+        {text}
+      </Text>
+      {action && <Button {...action} />}
+    </VStack>
+  );
+}
+
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: unknown;
+  isPaused: boolean;
+  refetch: () => unknown;
+}
+
+interface StateViewProps<Data> {
+  query: QueryState<Data>;
+  /** Shown when the data is an empty array, or when `isEmpty` says so. */
+  empty?: EmptyProps;
+  isEmpty?: (data: Data) => boolean;
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+const REFUSALS = ['not_found', 'forbidden'];
+const isEmptyList = (data: unknown) => Array.isArray(data) && data.length === 0;
+
+/** Shows a query's data, or else that it is loading, empty, failed or waiting for a network. */
+export function StateView<Data>({
+  query,
+  empty,
+  isEmpty = isEmptyList,
+  skeleton,
+  children,
+}: StateViewProps<Data>) {
+  const t = useCommonTexts();
+  const { data, error, isPaused, refetch } = query;
+  // What was deleted or hidden in the meantime must not live on from the cache.
+  if (REFUSALS.includes(errorCode(error) ?? ''))
+    return <EmptyState icon={CircleAlert} text={errorText(error)} />;
+  if (data !== undefined) return empty && isEmpty(data) ? <EmptyState {...empty} /> : children(data);
+  if (isPaused) return <EmptyState icon={WifiOff} text={t('offlineEmpty')} />;
+  if (error) {
+    const retry = { label: t('retry'), variant: 'secondary', onPress: () => refetch() } as const;
+    return <EmptyState icon={CircleAlert} text={errorText(error)} action={retry} />;
+  }
+  return (
+    <View role="progressbar" aria-label={t('loading')}>
+      {skeleton ?? <SkeletonRows />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { paddingVertical: space.xxl, paddingHorizontal: space.gutter },
+  sentence: { maxWidth: 320 },
+});

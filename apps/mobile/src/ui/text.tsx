@@ -1,0 +1,47 @@
+import { createContext, use } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { useColors } from './theme';
+import { fonts, typography, type ColorName } from './tokens';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+  strong?: boolean;
+  /** For registrations, times and codes. */
+  mono?: boolean;
+  center?: boolean;
+}
+
+const InsideText = createContext(false);
+const variants = StyleSheet.create(typography);
+
+const styles = StyleSheet.create({
+  strong: { fontWeight: '600' },
+  // Each weight is a family of its own, which a bold weight would thicken again.
+  mono: { fontFamily: fonts.mono, fontWeight: '400', letterSpacing: 0 },
+  monoStrong: { fontFamily: fonts.monoStrong },
+  center: { textAlign: 'center' },
+});
+
+/** Nested in another `Text`, it keeps that one's size and colour unless given its own. */
+export function Text({ variant, color, strong, mono, center, style, children, ...props }: TextProps) {
+  const colors = useColors();
+  const nested = use(InsideText);
+  const heavy = strong || (variant && typography[variant].fontWeight !== '400');
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...props}
+      style={[
+        (variant || !nested) && variants[variant ?? 'body'],
+        (color || !nested) && { color: colors[color ?? 'text'] },
+        strong && styles.strong,
+        (mono || variant === 'board') && [styles.mono, heavy && styles.monoStrong],
+        center && styles.center,
+        style,
+      ]}
+    >
+      <InsideText value>{children}</InsideText>
+    </NativeText>
+  );
+}

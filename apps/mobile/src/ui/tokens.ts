@@ -1,0 +1,69 @@
+const fixed = {
+  liveryFill: '#FFC247',
+  onLivery: '#231700',
+  overPhoto: 'rgba(11, 16, 23, 0.72)',
+  onPhoto: '#FFFFFF',
+  scrim: 'rgba(3, 6, 10, 0.6)',
+};
+
+const dark = {
+  ...fixed,
+  bg: '#0B1017',
+  surface: '#151C26',
+  raised: '#212B38',
+  line: '#2B3746',
+  outline: '#74839A',
+  text: '#F2F5F9',
+  muted: '#A9B5C5',
+  accent: '#6CB8FF',
+  accentSoft: '#213449',
+  onAccent: '#06182B',
+  livery: '#FFC247',
+  danger: '#FF8F85',
+  dangerSoft: '#3A2E35',
+  mapWater: '#0B1017',
+  mapLand: '#131A23',
+  mapRegion: '#212C3A',
+  mapBorder: '#3C4B5F',
+};
+
+const light: typeof dark = {
+  ...fixed,
+  bg: '#F3F5F8',
+  surface: '#FFFFFF',
+  raised: '#E7ECF2',
+  line: '#D9E0E8',
+  outline: '#707E90',
+  text: '#0E1722',
+  muted: '#475566',
+  accent: '#0A58B5',
+  accentSoft: '#DDE8F5',
+  onAccent: '#FFFFFF',
+  livery: '#7A4E00',
+  danger: '#B0231A',
+  dangerSoft: '#F7E7E6',
+  mapWater: '#C9DDF0',
+  mapLand: '#E4E9EF',
+  mapRegion: '#FFFFFF',
+  mapBorder: '#AEBAC8',
+};
+
+export const palettes = { dark, light };
+export type Colors = typeof dark;
+export type ColorName = keyof Colors;
+
+/** `clearance` keeps the end of a list clear of the compose button. */
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, gutter: 16, clearance: 88 };
+export const radius = { badge: 6, thumbnail: 10, button: 12, card: 16, sheet: 24, round: 999 };
+export const size = { target: 44, control: 48, icon: 22, column: 640, form: 560, panel: 400, aside: 340 };
+export const fonts = { mono: 'GeistMono-Medium', monoStrong: 'GeistMono-SemiBold' };
+
+export const typography = {
+  board: { fontSize: 32, lineHeight: 38, fontWeight: '600' },
+  title: { fontSize: 28, lineHeight: 34, fontWeight: '700', letterSpacing: -0.4 },
+  section: { fontSize: 20, lineHeight: 26, fontWeight: '700', letterSpacing: -0.2 },
+  headline: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
+  body: { fontSize: 15, lineHeight: 20, fontWeight: '400' },
+  caption: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
+  label: { fontSize: 12, lineHeight: 16, fontWeight: '400' },
+} as const;

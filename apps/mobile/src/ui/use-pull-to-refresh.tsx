@@ -1,0 +1,20 @@
+import { useState } from 'react';
+import { Platform, RefreshControl } from 'react-native';
+import { isOnline } from '@/platform/online';
+import { useColors } from './theme';
+
+/** Spins only for a pull, not for a refetch in the background. */
+export function usePullToRefresh(refresh?: () => unknown) {
+  const colors = useColors();
+  const [refreshing, setRefreshing] = useState(false);
+  if (!refresh || Platform.OS === 'web') return undefined;
+
+  async function onRefresh() {
+    if (!isOnline()) return;
+    setRefreshing(true);
+    await Promise.allSettled([refresh?.()]);
+    setRefreshing(false);
+  }
+
+  return <RefreshControl refreshing={refreshing} onRefresh={onRefresh} tintColor={colors.muted} />;
+}

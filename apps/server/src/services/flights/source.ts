@@ -1,0 +1,32 @@
+import type { FlightRecord } from '@spotter/domain/sightings/flight-record';
+
+export interface BoardRequest {
+  /** IATA codes. */
+  airports: string[];
+  now: Date;
+  from: Date;
+  to: Date;
+}
+
+export interface Board {
+  flights: FlightRecord[];
+  /** What could not be read, such as one airport or one row, in words for the operator. */
+  problems?: string[];
+}
+
+export interface FlightSource {
+  name: string;
+  /** A timetable knows flights hours ahead. A live source knows only what is already in the air. */
+  kind: 'timetable' | 'live';
+  /** Throws when nothing could be read. */
+  read(request: BoardRequest): Promise<Board>;
+}
+
+/** The records whose schedule or estimate lies in the requested window. */
+export function withinWindow(flights: FlightRecord[], { from, to }: BoardRequest) {
+  const inside = (time?: string | null) => {
+    const at = time ? Date.parse(time) : NaN;
+    return at >= from.getTime() && at <= to.getTime();
+  };
+  return flights.filter((flight) => inside(flight.scheduledAt) || inside(flight.estimatedAt));
+}

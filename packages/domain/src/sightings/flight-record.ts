@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { instant, point } from '../api/schemas.ts';
+
+export const direction = z.enum(['arr', 'dep']);
+export const flightStatus = z.enum(['scheduled', 'airborne', 'landed', 'departed', 'cancelled', 'diverted']);
+
+export const position = point.extend({ track: z.number(), altitudeFeet: z.number(), at: instant });
+
+const text = z.string().max(200).nullish();
+
+/** One row of a board, in the source's own spelling. */
+export const flightRecord = z.object({
+  airport: z.string().trim().min(3).max(4),
+  direction,
+  scheduledAt: instant,
+  estimatedAt: instant.nullish(),
+  /** Left out, the flight is on. `unknown` keeps what an earlier board said. */
+  status: z.enum([...flightStatus.options, 'unknown']).nullish(),
+  registration: text,
+  flightNo: text,
+  callsign: text,
+  airline: text,
+  airlineIcao: text,
+  /** An ICAO or IATA code, or a model name. */
+  type: text,
+  farAirport: text,
+  farAirportName: text,
+  /** Take-off or landing at the far airport. */
+  farAt: instant.nullish(),
+  role: z.enum(['operator', 'codeshare']).nullish(),
+});
+
+export type Direction = z.infer<typeof direction>;
+export type FlightStatus = z.infer<typeof flightStatus>;
+export type Position = z.infer<typeof position>;
+
+/** A record with a position is inferred from it, and its times are estimates. */
+export type FlightRecord = z.infer<typeof flightRecord> & { position?: Position };

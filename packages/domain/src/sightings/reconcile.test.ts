@@ -1,0 +1,252 @@
+import * as fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import type { BoardRow, KnownMovement } from './movement.ts';
+import { reconcile } from './reconcile.ts';
+
+const at = (time: string) => `2027-02-06T${time}:00.000Z`;
+const NOW = new Date(at('08:00'));
+
+function row(
+  time: string,
+  flightNo: string | null,
+  registration: string | null,
+  rest: Partial<BoardRow> = {},
+): BoardRow {
+  return {
+    airport: 'FRA',
+    direction: 'arr',
+    scheduledAt: at(time),
+    estimatedAt: null,
+    status: 'scheduled',
+    flightNo,
+    codeshares: [],
+    callsign: null,
+    registration,
+    registrationKey: registration,
+    typeIcao: null,
+    typeName: null,
+    airlineIcao: null,
+    airlineName: null,
+    farAirport: null,
+    farAirportName: null,
+    farAt: null,
+    inferred: false,
+    position: null,
+    source: 'test',
+    role: null,
+    ...rest,
+  };
+}
+
+function apply(known: KnownMovement[], board: BoardRow[], now = NOW) {
+  const { added, changed, merged } = reconcile(known, board, now);
+  const nextId = Math.max(0, ...known.map(({ id }) => Number(id))) + 1;
+  return [
+    ...known
+      .filter(({ id }) => !merged.some((each) => each.id === id))
+      .map((movement) => changed.find(({ id }) => id === movement.id) ?? movement),
+    ...added.map((movement, index) => ({ ...movement, id: String(nextId + index) })),
+  ];
+}
+
+const after = (...boards: BoardRow[][]) =>
+  boards.reduce<KnownMovement[]>((known, board) => apply(known, board), []);
+const summary = (...boards: BoardRow[][]) =>
+  after(...boards).map(
+    (each) => `${each.id} ${each.scheduledAt.slice(11, 16)} ${each.flightNo} ${each.registration}`,
+  );
+
+describe('one board', () => {
+  test('codeshares and repeats are one movement, and the first row wins', () => {
+    const board = [
+      row('13:30', 'LH401', 'X'),
+      row('13:30', 'UA8841', 'X'),
+      row('13:30', null, 'X'),
+      row('13:30', 'UA8841', null),
+    ];
+    expect(after(board)).toMatchObject([{ flightNo: 'LH401', registration: 'X', codeshares: ['UA8841'] }]);
+  });
+
+  test("the operator's row wins wherever it stands", () => {
+    const board = [
+      row('13:30', 'UA8841', 'X', { airlineIcao: 'UAL', status: 'cancelled' }),
+      row('13:30', 'LH401', 'X', { airlineIcao: 'DLH', role: 'operator' }),
+    ];
+    expect(after(board)).toMatchObject([{ flightNo: 'LH401', airlineIcao: 'DLH', status: 'scheduled' }]);
+  });
+
+  test('a marked codeshare without a registration joins the operator of its leg', () => {
+    const leg = { farAirport: 'YYZ' };
+    const board = [
+      row('13:30', 'AC9', null, { ...leg, role: 'codeshare' }),
+      row('13:30', 'LH471', 'X', { ...leg, role: 'operator' }),
+    ];
+    expect(summary(board)).toEqual(['1 13:30 LH471 X']);
+  });
+
+  test('one number at two times, at two airports or in two directions is two movements', () => {
+    const first = row('10:00', 'LH1', 'X');
+    expect(
+      after([first, row('13:00', 'LH1', 'X'), { ...first, airport: 'CGN' }, { ...first, direction: 'dep' }]),
+    ).toHaveLength(4);
+  });
+});
+
+describe('a later board', () => {
+  test('a number that moves by up to six hours is the same movement', () => {
+    expect(summary([row('10:00', 'LH1', 'X')], [row('16:00', 'LH1', 'Y')])).toEqual(['1 16:00 LH1 Y']);
+    expect(summary([row('10:00', 'LH1', 'X')], [row('16:01', 'LH1', 'X')])).toHaveLength(2);
+  });
+
+  test('a second row with the number leaves the first where it is', () => {
+    expect(summary([row('12:00', 'LH1', 'X')], [row('10:00', 'LH1', 'X'), row('12:00', 'LH1', 'Y')])).toEqual(
+      ['1 12:00 LH1 Y', '2 10:00 LH1 X'],
+    );
+  });
+
+  test('two retimed rows with one number follow their aircraft', () => {
+    const before = [row('10:00', 'LH1', 'X'), row('13:00', 'LH1', 'Y')];
+    expect(summary(before, [row('12:30', 'LH1', 'X'), row('15:30', 'LH1', 'Y')])).toEqual([
+      '1 12:30 LH1 X',
+      '2 15:30 LH1 Y',
+    ]);
+  });
+
+  test('a flight that has landed is not moved to a later one with its number', () => {
+    expect(after([row('07:00', 'LH1', 'X', { status: 'landed' })], [row('11:00', 'LH1', 'X')])).toHaveLength(
+      2,
+    );
+  });
+
+  test('registration and number can each come late', () => {
+    const bare = row('10:00', null, null, { airlineIcao: 'DLH' });
+    expect(summary([bare], [row('10:00', 'LH1', null)], [row('10:00', 'LH1', 'X')])).toEqual([
+      '1 10:00 LH1 X',
+    ]);
+    expect(summary([bare], [row('10:00', null, 'X')], [row('10:00', 'LH1', 'X')])).toEqual(['1 10:00 LH1 X']);
+  });
+
+  test("another airline's bare row at the same time is another movement", () => {
+    expect(
+      after(
+        [row('10:00', null, null, { airlineIcao: 'DLH' })],
+        [row('10:00', null, null, { airlineIcao: 'SWR' })],
+      ),
+    ).toHaveLength(2);
+  });
+
+  test('a swap remembers the aircraft that was to come', () => {
+    expect(
+      after([row('10:00', 'LH1', 'X')], [row('10:00', 'LH1', null)], [row('10:00', 'LH1', 'Y')]),
+    ).toMatchObject([{ id: '1', registration: 'Y', previousRegistration: 'X' }]);
+  });
+
+  test('two flights that trade aircraft keep their numbers', () => {
+    const before = [row('10:00', 'LH1', 'X'), row('10:00', 'LH2', 'Y')];
+    expect(summary(before, [row('10:00', 'LH2', 'X'), row('10:00', 'LH1', 'Y')])).toEqual([
+      '1 10:00 LH1 Y',
+      '2 10:00 LH2 X',
+    ]);
+  });
+
+  test('codeshares stay one movement when their order changes or the registration goes blank', () => {
+    const before = [row('10:00', 'LH1', 'X'), row('10:00', 'UA8', 'X')];
+    for (const board of [
+      [...before].reverse(),
+      [row('10:00', 'UA8', null), row('10:00', 'LH1', null)],
+      [row('10:00', 'UA8', null)],
+    ]) {
+      expect(summary(before, board)).toEqual(['1 10:00 LH1 X']);
+    }
+  });
+
+  test('two movements that a late registration ties together become one', () => {
+    const known = after([row('10:00', 'LH1', null), row('10:00', 'UA8', null)]);
+    const { merged, added } = reconcile(known, [row('10:00', 'LH1', 'X'), row('10:00', 'UA8', 'X')], NOW);
+    expect({ merged, added }).toEqual({ merged: [{ id: '2', into: '1' }], added: [] });
+  });
+
+  test('only a word from the source ends a cancellation', () => {
+    const cancelled = [row('10:00', 'LH1', 'X', { status: 'cancelled' })];
+    expect(after(cancelled, [], [row('10:00', 'LH1', 'X', { status: null })])).toMatchObject([
+      { status: 'cancelled' },
+    ]);
+    expect(after(cancelled, [row('10:00', 'LH1', 'X')])).toMatchObject([{ status: 'scheduled' }]);
+  });
+});
+
+describe('a position beside a timetable', () => {
+  const position = { lat: 50, lng: 5, track: 90, altitudeFeet: 30000, at: at('08:00') };
+  const live = row('09:20', null, 'X', {
+    inferred: true,
+    position,
+    estimatedAt: at('09:20'),
+    status: 'airborne',
+    callsign: 'DLH4AB',
+  });
+  const listed = row('09:00', 'LH1', 'X');
+
+  test('they are one movement, whichever comes first', () => {
+    const expected = [
+      { flightNo: 'LH1', scheduledAt: at('09:00'), estimatedAt: at('09:20'), inferred: false, position },
+    ];
+    expect(after([listed], [live], [listed])).toMatchObject(expected);
+    expect(after([live], [listed])).toMatchObject(expected);
+  });
+
+  test('the callsign gives a listed flight its aircraft', () => {
+    expect(summary([row('09:00', 'LH1', null, { callsign: 'DLH4AB' })], [live])).toEqual(['1 09:00 LH1 X']);
+  });
+
+  test('the timetable takes over again when the position is stale', () => {
+    expect(apply(after([listed], [live]), [listed], new Date(at('08:45')))).toMatchObject([
+      { estimatedAt: null, position: null },
+    ]);
+  });
+});
+
+describe('any boards', () => {
+  const maybe = (...values: string[]) => fc.constantFrom(null, ...values);
+  const anyRow = fc
+    .tuple(
+      fc.constantFrom('10:00', '10:30', '13:00', '17:00'),
+      maybe('LH1', 'LH2', 'UA8'),
+      maybe('X', 'Y', 'Z'),
+    )
+    .map((parts) => row(...parts));
+  const anyBoard = fc.array(anyRow, { maxLength: 6 });
+  const history = fc.array(anyBoard, { maxLength: 4 });
+  const settings = { seed: 7, numRuns: 300 };
+
+  test('a board read again adds nothing', async () => {
+    await fc.assert(
+      fc.property(history, anyBoard, (boards, board) => {
+        expect(reconcile(after(...boards, board), board, NOW).added).toEqual([]);
+      }),
+      settings,
+    );
+  });
+
+  test('a first board read again changes nothing', async () => {
+    await fc.assert(
+      fc.property(anyBoard, (board) => {
+        expect(reconcile(after(board), board, NOW)).toEqual({ added: [], changed: [], merged: [] });
+      }),
+      settings,
+    );
+  });
+
+  test('no board takes away a registration or a number', async () => {
+    await fc.assert(
+      fc.property(history, anyBoard, (boards, board) => {
+        const known = after(...boards);
+        for (const update of reconcile(known, board, NOW).changed) {
+          const before = known.find(({ id }) => id === update.id);
+          if (before?.registration) expect(update.registration).not.toBeNull();
+          if (before?.flightNo) expect(update.flightNo).not.toBeNull();
+        }
+      }),
+      settings,
+    );
+  });
+});

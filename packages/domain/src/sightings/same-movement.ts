@@ -1,0 +1,93 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import { isOver, isWithdrawn, numbersOf, timeOf, type BoardRow, type Movement } from './movement.ts';
+
+export const RETIMING_REACH_MS = 6 * millisecondsInHour;
+/** No aircraft lands twice at one airport within this time, so it needs no flight number to be recognised. */
+const TURNAROUND_MS = millisecondsInHour;
+/** How far an estimate from a position may lie from the timetable's time for the same landing. */
+const INFERENCE_REACH_MS = 3 * millisecondsInHour;
+
+const gap = (a: string, b: string) => Math.abs(Date.parse(a) - Date.parse(b));
+const agree = (a: string | null, b: string | null) => a !== null && a === b;
+const clash = (a: string | null, b: string | null) => a !== null && b !== null && a !== b;
+
+/** The evidence that a row is a known movement, strongest first. */
+const EVIDENCE = [
+  'unchanged',
+  'swapped',
+  'renumbered',
+  'retimedWithAircraft',
+  'retimed',
+  'sameAircraft',
+  'sameCallsign',
+  'nothingAgainst',
+] as const;
+
+type Evidence = (typeof EVIDENCE)[number];
+
+export const shareNumber = (a: Movement | BoardRow, b: Movement | BoardRow) =>
+  numbersOf(a).some((number) => numbersOf(b).includes(number));
+
+function inferredEvidence(known: Movement, row: BoardRow, shift: number): Evidence | null {
+  const reach = known.inferred && row.inferred ? RETIMING_REACH_MS : INFERENCE_REACH_MS;
+  if (shift > reach || clash(known.farAirport, row.farAirport)) return null;
+  if (agree(known.registrationKey, row.registrationKey)) {
+    // A shuttle is back within hours: once its landing is well past, a position belongs to the next one.
+    const isNextVisit =
+      row.position && Date.parse(row.position.at) - Date.parse(timeOf(known)) > TURNAROUND_MS;
+    return isNextVisit && !agree(known.callsign, row.callsign) ? null : 'sameAircraft';
+  }
+  if (agree(known.callsign, row.callsign) || shareNumber(known, row)) return 'sameCallsign';
+  const sameLeg = agree(known.farAirport, row.farAirport) && agree(known.airlineIcao, row.airlineIcao);
+  const undisputed =
+    !clash(known.registrationKey, row.registrationKey) && !clash(known.callsign, row.callsign);
+  return sameLeg && undisputed && shift <= TURNAROUND_MS / 2 ? 'nothingAgainst' : null;
+}
+
+function sameTimeEvidence(known: Movement, row: BoardRow): Evidence | null {
+  const otherAircraft = clash(known.registrationKey, row.registrationKey);
+  if (shareNumber(known, row)) return otherAircraft ? 'swapped' : 'unchanged';
+  if (agree(known.registrationKey, row.registrationKey)) return 'renumbered';
+  const disputed =
+    otherAircraft ||
+    clash(known.flightNo, row.flightNo) ||
+    clash(known.typeIcao, row.typeIcao) ||
+    clash(known.farAirport, row.farAirport) ||
+    (known.airlineIcao && row.airlineIcao
+      ? known.airlineIcao !== row.airlineIcao
+      : clash(known.airlineName, row.airlineName));
+  if (disputed) return null;
+  // One has only a registration and the other only a number: the time alone is too little to join them.
+  const bothNamed = [known, row].every((each) => each.registrationKey ?? each.flightNo);
+  return bothNamed && !agree(known.airlineIcao, row.airlineIcao) ? null : 'nothingAgainst';
+}
+
+function retimedEvidence(known: Movement, row: BoardRow, shift: number): Evidence | null {
+  const sameAircraft = agree(known.registrationKey, row.registrationKey);
+  if (shareNumber(known, row)) {
+    if (shift > RETIMING_REACH_MS) return null;
+    return sameAircraft ? 'retimedWithAircraft' : 'retimed';
+  }
+  const isSameVisit =
+    sameAircraft &&
+    shift < TURNAROUND_MS &&
+    !clash(known.flightNo, row.flightNo) &&
+    !isWithdrawn(known.status);
+  return isSameVisit ? 'sameAircraft' : null;
+}
+
+/**
+ * How badly a row fits a known movement of the same airport and direction: the lowest cost is the best fit, and
+ * null means that they are two movements.
+ */
+export function costOfPairing(known: Movement, row: BoardRow): number | null {
+  const inferred = known.inferred || row.inferred;
+  if (!inferred && known.scheduledAt === row.scheduledAt) return costOf(sameTimeEvidence(known, row), 0);
+  // What has landed or left cannot move into the future.
+  if (isOver(known.status) && !isOver(row.status)) return null;
+  const shift = Math.min(gap(known.scheduledAt, row.scheduledAt), gap(timeOf(known), timeOf(row)));
+  return costOf(inferred ? inferredEvidence(known, row, shift) : retimedEvidence(known, row, shift), shift);
+}
+
+const costOf = (evidence: Evidence | null, shift: number) =>
+  evidence && EVIDENCE.indexOf(evidence) * (RETIMING_REACH_MS + 1) + shift;

@@ -1,0 +1,69 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { isOver, isWithdrawn, numbersOf, type BoardRow, type Movement } from './movement.ts';
+
+/** For this long, an estimate from the aircraft's own position is better than the timetable's. */
+export const POSITION_LIFE_MS = 30 * millisecondsInMinute;
+
+export const newMovement = (row: BoardRow): Movement => ({
+  ...row,
+  status: row.status ?? 'scheduled',
+  previousRegistration: null,
+});
+
+function aircraftOf(known: Movement, row: BoardRow) {
+  const { registration, registrationKey } = row.registrationKey ? row : known;
+  const swapped = known.registrationKey !== null && known.registrationKey !== registrationKey;
+  const { typeIcao, typeName } = row.typeIcao || (row.typeName && (swapped || !known.typeIcao)) ? row : known;
+  const previousRegistration = swapped ? known.registration : known.previousRegistration;
+  return { registration, registrationKey, previousRegistration, typeIcao, typeName };
+}
+
+function operatorOf(known: Movement, row: BoardRow) {
+  // A board that lists a codeshare first, or alone, does not change who flies.
+  const isCodeshare =
+    row.role === 'codeshare' ||
+    (row.role === null && row.flightNo !== null && known.codeshares.includes(row.flightNo));
+  const [first, second] = isCodeshare || (row.inferred && !known.inferred) ? [known, row] : [row, known];
+  const flightNo = first.flightNo ?? second.flightNo;
+  const { airlineIcao, airlineName } =
+    first.airlineIcao || (first.airlineName && !second.airlineIcao) ? first : second;
+  const numbers = new Set([...known.codeshares, ...(row.inferred ? [] : numbersOf(row))]);
+  return {
+    flightNo,
+    codeshares: [...numbers].filter((number) => number !== flightNo).sort(),
+    airlineIcao,
+    airlineName,
+  };
+}
+
+function progressOf(known: Movement, row: BoardRow, now: Date) {
+  if (row.inferred) {
+    // A position cannot overrule a timetable's word that the flight is off.
+    const status = isWithdrawn(known.status) && !known.inferred ? known.status : (row.status ?? known.status);
+    return { estimatedAt: row.estimatedAt, status, position: row.position };
+  }
+  const status = row.status ?? known.status;
+  const isTracked =
+    known.position !== null &&
+    now.getTime() - Date.parse(known.position.at) <= POSITION_LIFE_MS &&
+    !isOver(status) &&
+    !isWithdrawn(status);
+  const timetable = { scheduledAt: row.scheduledAt, inferred: false, source: row.source };
+  return isTracked ? timetable : { ...timetable, estimatedAt: row.estimatedAt, status, position: null };
+}
+
+/** Takes over what the row says. What it leaves blank about the flight and its aircraft stays as we knew it. */
+export function updateMovement<Known extends Movement>(known: Known, row: BoardRow, now: Date): Known {
+  const { farAirport, farAirportName } =
+    row.farAirport || (row.farAirportName && !known.farAirport) ? row : known;
+  return {
+    ...known,
+    ...aircraftOf(known, row),
+    ...operatorOf(known, row),
+    ...progressOf(known, row, now),
+    callsign: row.callsign ?? known.callsign,
+    farAirport,
+    farAirportName,
+    farAt: row.farAt ?? known.farAt,
+  };
+}

@@ -6,11 +6,12 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 export interface Preferences {
   theme: 'system' | 'dark' | 'light';
   language: 'system' | Language;
+  wifiOnly: boolean;
 }
 
 /** Choices that belong to the device, not to a member, so they outlast a sign-out. */
 export const usePreferences = create<Preferences>()(
-  persist((): Preferences => ({ theme: 'system', language: 'system' }), {
+  persist((): Preferences => ({ theme: 'system', language: 'system', wifiOnly: false }), {
     name: 'preferences',
     storage: createJSONStorage(() => AsyncStorage),
   }),

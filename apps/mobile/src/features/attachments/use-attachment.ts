@@ -1,0 +1,60 @@
+import type { Attachment } from '@spotter/domain/attachments/attachment';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { api } from '@/platform/api';
+import type { MediaKind } from '@/platform/media/types';
+import type { Previewable } from '@/platform/media/use-preview';
+import { discard, enqueue, onSent, useOutbox } from '@/platform/outbox';
+import { toast } from '@/platform/toast';
+import { attachmentUpload, pickAttachment, type Attachable, type Purpose } from './keep-attachment';
+
+/** Picks and uploads one file for a form, and calls `onReady` once it is processed. Leaving the form cancels it. */
+export function useAttachment(purpose: Purpose, onReady: (attachment: Attachment) => void) {
+  const [current, setCurrent] = useState<{ id: string; preview?: Previewable }>();
+  const id = current?.id;
+  const [item] = useOutbox(`attachment:${id}`);
+
+  const finish = useEffectEvent((attachment: Attachment) => {
+    setCurrent(undefined);
+    onReady(attachment);
+  });
+
+  useEffect(() => {
+    if (!id) return;
+    const stop = onSent((sent, answer) => {
+      if (sent.id !== id) return;
+      if (answer) finish(answer as Attachment);
+      else api('GET /attachments/:id', { params: { id } }).then(finish, toast.error);
+    });
+    return () => {
+      stop();
+      void discard(id);
+    };
+  }, [id]);
+
+  async function upload(file: Attachable, preview?: Previewable) {
+    setCurrent({ id: file.id, preview });
+    try {
+      await enqueue({
+        id: file.id,
+        lane: `attachment:${file.id}`,
+        uploads: [await attachmentUpload(purpose, file)],
+      });
+    } catch (error) {
+      setCurrent(undefined);
+      toast.error(error);
+    }
+  }
+
+  return {
+    /** True from the pick until the file is ready or cancelled. A form should not be sent meanwhile. */
+    busy: current !== undefined,
+    preview: current?.preview,
+    item,
+    upload,
+    async pick(kinds?: MediaKind[]) {
+      const picked = await pickAttachment(purpose, kinds);
+      if (picked) await upload(picked, picked);
+    },
+    cancel: () => setCurrent(undefined),
+  };
+}

@@ -1,0 +1,112 @@
+import type { NewPost } from '@spotter/domain/posts/input';
+import { fitsOnePost } from '@spotter/domain/posts/limits';
+import type { PostLocation } from '@spotter/domain/posts/post';
+import type { Edit } from '@spotter/domain/studio/edit';
+import type { KeptFile } from '@/platform/storage/types';
+import type { MediaFacts } from '@/platform/media/types';
+
+export interface DraftFile extends MediaFacts {
+  coverTimeMs?: number;
+  /** The original is kept beside it, so that the edit can be changed. */
+  edited?: KeptFile & { edit: Edit };
+}
+
+/** What can be changed after publishing too. While a field is undefined, it follows its suggestion. */
+export interface Details {
+  caption: string;
+  registration: string;
+  airport?: string | null;
+  aircraftType?: string | null;
+  airline?: string | null;
+  location?: PostLocation | null;
+  takenAt?: string;
+}
+
+export interface Draft extends Details {
+  id: string;
+  savedAt: number;
+  files: DraftFile[];
+}
+
+export const emptyDraft = (id: string): Draft => ({
+  id,
+  savedAt: 0,
+  files: [],
+  caption: '',
+  registration: '',
+});
+
+export const isEmpty = (draft: Draft) =>
+  draft.files.length === 0 && !draft.caption.trim() && !draft.registration;
+
+/** As many as still fit, in the order of picking. */
+export function admit<Media extends MediaFacts>(present: MediaFacts[], picked: Media[]) {
+  const admitted: Media[] = [];
+  let refusal: 'too_many' | 'video_alone' | null = null;
+  for (const media of picked) {
+    const together = [...present, ...admitted, media];
+    if (fitsOnePost(together)) admitted.push(media);
+    else refusal = together.some(({ kind }) => kind === 'video') ? 'video_alone' : 'too_many';
+  }
+  return { admitted, refusal };
+}
+
+export function moveFile(files: DraftFile[], id: string, by: number) {
+  const from = files.findIndex((file) => file.id === id);
+  const moved = [...files];
+  moved.splice(Math.max(0, from + by), 0, ...moved.splice(from, 1));
+  return moved;
+}
+
+/** A place that came from a photo leaves with that photo, also after it was shared. */
+export function withoutFile(draft: Draft, id: string): Draft {
+  const files = draft.files.filter((file) => file.id !== id);
+  const { location } = draft;
+  const isOrphaned =
+    location?.source === 'exif' &&
+    !files.some(({ capture: { point } }) => point?.lat === location.lat && point.lng === location.lng);
+  return { ...draft, files, location: isOrphaned ? undefined : location };
+}
+
+export function locationOf({ location, files }: Draft): PostLocation | null {
+  if (location !== undefined) return location;
+  const point = files.find(({ capture }) => capture.point)?.capture.point;
+  return point ? { ...point, source: 'exif', shared: false } : null;
+}
+
+export function timeOf({ takenAt, files }: Draft) {
+  const capture = files.find((file) => file.capture.takenAt)?.capture;
+  return {
+    takenAt: takenAt ?? capture?.takenAt ?? undefined,
+    takenOffsetMinutes: capture?.offsetMinutes ?? null,
+  };
+}
+
+/** The file that is sent: the original byte for byte, unless the studio has changed it. */
+export const uploadOf = (file: DraftFile): KeptFile => {
+  const { id, bytes } = file.edited ?? file;
+  return { id, bytes };
+};
+
+export const fileIdsOf = (files: DraftFile[]) =>
+  files.flatMap(({ id, edited }) => (edited ? [id, edited.id] : [id]));
+
+export function toNewPost(draft: Draft): NewPost {
+  const { caption, registration, airport, aircraftType, airline } = draft;
+  return {
+    caption,
+    registration: registration || null,
+    airport,
+    aircraftType,
+    airline,
+    location: locationOf(draft),
+    ...timeOf(draft),
+    files: draft.files.map((file) => ({
+      ...uploadOf(file),
+      kind: file.kind,
+      format: file.edited?.edit.crop.format ?? 'original',
+      coverTimeMs: file.coverTimeMs,
+      camera: (file.edited && file.camera) ?? undefined,
+    })),
+  };
+}

@@ -1,0 +1,59 @@
+import { MAX_BYTES, MAX_VIDEO_MS } from '@spotter/domain/attachments/limits';
+import { mediaTypeOf, SIGNATURE_BYTES } from '@spotter/domain/capture/media-type';
+import { readVideo } from '@spotter/domain/capture/video';
+import { newId } from '../new-id';
+import { bytesOf } from '../storage/device-file';
+import { libraryPlace } from './library-place';
+import type { ChosenFile, MediaKind, PickedMedia, Refusal } from './types';
+
+export interface InspectOptions {
+  kinds: readonly MediaKind[];
+  maxVideoMs?: number;
+  /** On Android this asks for access to the photo library, so only screens that use the place set it. */
+  withPlace?: boolean;
+  onProgress?: (done: number) => void;
+}
+
+async function inspect(chosen: ChosenFile, options: InspectOptions): Promise<PickedMedia | Refusal> {
+  const { name, file } = chosen;
+  const source = bytesOf(file);
+  const type = mediaTypeOf(await source.read(0, SIGNATURE_BYTES));
+  const kind = type?.startsWith('video/') ? 'video' : type === 'image/gif' ? 'gif' : 'image';
+  if (!type || !options.kinds.includes(kind)) return { name, reason: 'unsupported_format' };
+  if (source.size > MAX_BYTES[kind]) return { name, reason: 'too_large', limit: MAX_BYTES[kind] / 2 ** 20 };
+  const media = { id: newId(), name, file, bytes: source.size, type, kind } as const;
+
+  if (kind === 'video') {
+    const video = await readVideo(source);
+    // A clip trimmed to the limit often runs a few frames over it.
+    const maxMs = options.maxVideoMs ?? MAX_VIDEO_MS;
+    const isTooLong = (video.durationMs ?? 0) >= maxMs + 1000;
+    return isTooLong
+      ? { name, reason: 'too_long', limit: maxMs / 60_000 }
+      : { ...media, ...video, camera: null };
+  }
+  const { readPhoto } = await import('@spotter/domain/capture/photo');
+  const { capture, camera } = await readPhoto(source, type);
+  const asksLibrary = options.withPlace && !capture.point;
+  const point =
+    asksLibrary && capture.takenAt
+      ? await libraryPlace(chosen, capture.takenAt).catch(() => null)
+      : capture.point;
+  return { ...media, durationMs: null, camera, capture: { ...capture, point } };
+}
+
+/** One file at a time and without decoding, so that memory stays flat for hundreds. */
+export async function inspectFiles(files: ChosenFile[], options: InspectOptions) {
+  const picked: PickedMedia[] = [];
+  const refused: Refusal[] = [];
+  for (const chosen of files) {
+    const result = await inspect(chosen, options).catch((): Refusal => ({
+      name: chosen.name,
+      reason: 'unreadable',
+    }));
+    if ('reason' in result) refused.push(result);
+    else picked.push(result);
+    options.onProgress?.(picked.length + refused.length);
+  }
+  return { picked, refused };
+}

@@ -1,0 +1,39 @@
+import { decodeHeic, paintOn } from './pixels.web';
+import type { makePreview as phonePreview } from './preview';
+
+const VIDEO_TIMEOUT_MS = 15_000;
+
+async function frameOf(clip: Blob, timeMs: number) {
+  const video = document.createElement('video');
+  video.muted = video.playsInline = true;
+  video.preload = 'auto';
+  video.src = URL.createObjectURL(clip);
+  try {
+    await new Promise((resolve, reject) => {
+      video.onloadedmetadata = () => (video.currentTime = Math.min(timeMs / 1000, video.duration));
+      video.onseeked = resolve;
+      video.onerror = reject;
+      setTimeout(reject, VIDEO_TIMEOUT_MS);
+    });
+    return await createImageBitmap(video);
+  } finally {
+    URL.revokeObjectURL(video.src);
+    video.removeAttribute('src');
+    video.load();
+  }
+}
+
+const heicBitmap = (file: Blob) =>
+  createImageBitmap(file).catch(async () => createImageBitmap(await decodeHeic(file)));
+
+/** A small copy, since a browser would keep each 45 MP picture on screen fully decoded. */
+export const makePreview: typeof phonePreview = async ({ file, kind, type }, { edge, timeMs }) => {
+  const blob = file as Blob;
+  const decodePhoto = type === 'image/heic' ? heicBitmap : (photo: Blob) => createImageBitmap(photo);
+  const bitmap = await (kind === 'video' ? frameOf(blob, timeMs) : decodePhoto(blob));
+  const scale = Math.min(1, edge / Math.max(bitmap.width, bitmap.height));
+  const { canvas } = paintOn(bitmap, Math.ceil(bitmap.width * scale), Math.ceil(bitmap.height * scale));
+  bitmap.close();
+  const uri = URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.85 }));
+  return { source: { uri }, release: () => URL.revokeObjectURL(uri) };
+};

@@ -1,0 +1,132 @@
+import { ApiError } from '@spotter/domain/api/errors';
+import { router } from 'expo-router';
+import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { api } from '../api';
+import { textOfCode } from '../error-text';
+import { newId } from '../new-id';
+import { isOnline, onOnlineChange } from '../online';
+import { usePreferences } from '../preferences';
+import { invalidate } from '../queries';
+import { onSignOut, useSession } from '../session';
+import { putFile } from '../storage/device-file';
+import { fileStore } from '../storage/file-store';
+import { clearRecords, recordStore } from '../storage/record-store';
+import { toast } from '../toast';
+import { createOutbox, type Outbox } from './create-outbox';
+import type { NewItem, OutboxItem, StoredItem } from './item';
+import { watchMobileData } from './metered';
+import { otherTabs } from './tabs';
+import { useOutboxTexts } from './texts';
+
+export { call, filesOf, type OutboxItem, type Upload } from './item';
+export { useOutboxTexts };
+
+/** `answer` is that of the item's last call, or undefined if another tab has sent it. */
+type SentListener = (item: StoredItem, answer: unknown) => void;
+
+const REFETCH_PATIENCE_MS = 3000;
+const t = useOutboxTexts.translate;
+const useItems = create<OutboxItem[]>(() => []);
+const sentListeners = new Set<SentListener>();
+let running: { memberId: string; outbox: Outbox; stop(): Promise<unknown> } | undefined;
+
+async function announceSent(item: StoredItem, answer: unknown) {
+  for (const listener of sentListeners) listener(item, answer);
+  const patience = new Promise((resolve) => setTimeout(resolve, item.invalidates ? REFETCH_PATIENCE_MS : 0));
+  await Promise.race([invalidate(...(item.invalidates ?? [])), patience]);
+}
+
+function start(memberId: string) {
+  const outbox = createOutbox({
+    name: `outbox/${memberId}`,
+    records: recordStore('outbox', memberId),
+    wire: {
+      call: ({ key, request }) => (api as (key: string, request: unknown) => Promise<unknown>)(key, request),
+      open: fileStore.open,
+      put: putFile,
+    },
+    otherTabs,
+    dropFile: fileStore.drop,
+    onChange: (items) => useItems.setState(items, true),
+    onSent: announceSent,
+    onFailed({ error, invalidates = [] }) {
+      void invalidate(...invalidates);
+      const view = { label: t('view'), onPress: () => router.navigate('/settings/uploads') };
+      toast.info(`${t('failed')}. ${textOfCode(error ?? undefined)}`, view);
+    },
+  });
+
+  // Until the device has told, no file may leave under the Wi-Fi rule.
+  let onMobileData = true;
+  const connect = () =>
+    outbox.setConnection({
+      online: isOnline(),
+      carriesFiles: !(onMobileData && usePreferences.getState().wifiOnly),
+    });
+  const subscriptions = [
+    onOnlineChange(connect),
+    usePreferences.subscribe(connect),
+    watchMobileData((next) => {
+      onMobileData = next;
+      connect();
+    }),
+  ];
+  connect();
+
+  function stop() {
+    for (const unsubscribe of subscriptions) unsubscribe();
+    useItems.setState([], true);
+    return outbox.stop();
+  }
+  return { memberId, outbox, stop };
+}
+
+function followSession({ userId } = useSession.getState()) {
+  if (running?.memberId === userId) return;
+  void running?.stop();
+  running = userId ? start(userId) : undefined;
+}
+
+followSession();
+useSession.subscribe((session) => followSession(session));
+
+onSignOut({
+  async warning() {
+    const drafts = running ? await recordStore('drafts', running.memberId).all() : [];
+    const count = drafts.length + useItems.getState().length;
+    return count > 0 ? t('unsent', { count }) : undefined;
+  },
+  cleanUp: () => Promise.all([clearRecords(), fileStore.clear()]),
+});
+
+/** Stores the item and sends it when it can. Resolves with its id once it is stored. */
+export async function enqueue({ id = newId(), ...item }: NewItem) {
+  if (!running) throw new ApiError('unauthorized', 'Nobody is signed in.');
+  await running.outbox.enqueue({ id, ...item }).catch((error: unknown) => {
+    throw new ApiError('device_full', String(error));
+  });
+  return id;
+}
+
+export const retry = async (id: string) => running?.outbox.retry(id);
+export const discard = async (id: string, options?: { keepFiles: boolean }) =>
+  running?.outbox.discard(id, options);
+
+export function onSent(listener: SentListener) {
+  sentListeners.add(listener);
+  return () => void sentListeners.delete(listener);
+}
+
+/** The unsent items of all lanes whose name starts with `lanePrefix`, oldest first. */
+export const useOutbox = <Meta = unknown>(lanePrefix = '') =>
+  useItems(
+    useShallow((items) => items.filter(({ lane }) => lane.startsWith(lanePrefix))),
+  ) as OutboxItem<Meta>[];
+
+/** Such as "Wartet auf Netz", or why the item has failed. */
+export function useStatusText() {
+  const texts = useOutboxTexts();
+  return ({ status, waitsFor, error }: OutboxItem) =>
+    status === 'failed' ? `${texts('failed')}. ${textOfCode(error ?? undefined)}` : texts(waitsFor ?? status);
+}

@@ -1,0 +1,56 @@
+import { defineErrorTexts } from '../error-text';
+import { defineTexts } from '../texts';
+
+export const useOutboxTexts = defineTexts('outbox', {
+  de: {
+    network: 'Wartet auf Netz',
+    wifi: 'Wartet auf WLAN',
+    waiting: 'Wartet',
+    sending: 'Wird gesendet',
+    processing: 'Wird verarbeitet',
+    failed: 'Nicht gesendet',
+    view: 'Ansehen',
+    unsent_one: 'Ein Entwurf oder eine Änderung ist noch nicht gesendet und wird von diesem Gerät gelöscht.',
+    unsent_other:
+      '{{count}} Entwürfe und Änderungen sind noch nicht gesendet und werden von diesem Gerät gelöscht.',
+  },
+  en: {
+    network: 'Waiting for a network',
+    wifi: 'Waiting for Wi-Fi',
+    waiting: 'Waiting',
+    sending: 'Sending',
+    processing: 'Processing',
+    failed: 'Not sent',
+    view: 'View',
+    unsent_one: 'One draft or change has not been sent yet and will be deleted from this device.',
+    unsent_other: '{{count}} drafts and changes have not been sent yet and will be deleted from this device.',
+  },
+});
+
+defineErrorTexts({
+  de: {
+    upload_failed: 'Der Upload ist abgebrochen.',
+    upload_incomplete: 'Der Upload ist nicht vollständig angekommen.',
+    file_missing: 'Die Datei liegt nicht mehr auf diesem Gerät.',
+    device_full: 'Auf diesem Gerät ließ sich nichts speichern. Prüfe den freien Speicher.',
+    unreadable: 'Die Datei lässt sich nicht öffnen.',
+    unsupported_format:
+      'Dieses Dateiformat geht hier nicht. Fotos gehen als JPEG, HEIC, PNG, WebP oder AVIF.',
+    broken_file: 'Die Datei ist beschädigt.',
+    too_many_pixels: 'Das Bild hat zu viele Pixel.',
+    too_long: 'Die Aufnahme ist zu lang.',
+    processing_failed: 'Die Datei ließ sich nicht verarbeiten.',
+  },
+  en: {
+    upload_failed: 'The upload broke off.',
+    upload_incomplete: 'The upload did not arrive in full.',
+    file_missing: 'The file is no longer on this device.',
+    device_full: 'Nothing could be saved on this device. Check its free space.',
+    unreadable: 'The file cannot be opened.',
+    unsupported_format: 'This file format does not work here. Photos can be JPEG, HEIC, PNG, WebP or AVIF.',
+    broken_file: 'The file is damaged.',
+    too_many_pixels: 'The picture has too many pixels.',
+    too_long: 'The recording is too long.',
+    processing_failed: 'The file could not be processed.',
+  },
+});

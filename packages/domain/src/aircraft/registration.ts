@@ -1,0 +1,64 @@
+import { z } from 'zod';
+
+/** Nationality marks that are followed by a dash and three letters. */
+const TWO_CHARACTER_MARKS = `
+  3A 3B 3C 3D 3X 4K 4L 4O 4R 4W 4X 4Z 5A 5B 5H 5N 5R 5T 5U 5V 5W 5X 5Y 6O 6V 6W 6Y 7O 7P 7Q 7T 8P 8Q 8R
+  9A 9G 9H 9J 9K 9L 9M 9N 9Q 9S 9T 9U 9V 9Y A2 A3 A5 A6 A7 A8 AP C2 C3 C5 C6 C9 CC CN CR CS CX D2 D4 D6 DQ
+  E3 E5 E7 EC EI EJ EK EL EP ER ES ET EX EY H4 HA HB HC HH HR HS HV HZ J2 J3 J5 J6 J7 J8 JU JY LN LQ LV LX LY LZ
+  OB OD OE OH OK OM OO OY P2 P4 PH PJ PK PP PR PS PT PU PZ S2 S5 S7 S9 SE SP ST SU SX T2 T3 T7 T8 T9
+  TC TF TG TI TJ TL TN TR TS TT TU TY TZ UN UP UR V2 V3 V4 V5 V6 V7 V8 VH VN VP VQ VT XA XB XC XT XU XY
+  YA YI YJ YK YL YN YR YS YU Z3 ZA ZJ ZK ZL ZM ZP ZS ZT ZU`
+  .trim()
+  .split(/\s+/)
+  .join('|');
+
+/** Each splits a key into what stands before and after the dash. The first that fits wins. */
+const DASHED = [
+  /^(A4O|A9C|9XR)([A-Z]{2,4})$/,
+  new RegExp(`^(${TWO_CHARACTER_MARKS})([A-Z]{3})$`),
+  /^([DFGIM2])([A-Z]{4})$/,
+  /^(C)([FGI][A-Z]{3})$/,
+  /^(B)(\d[0-9A-Z]{3,4}|[HKLM][A-Z]{2})$/,
+  /^(Z)([A-Z]{3})$/,
+  /^(9H|T7|VP|VQ|OK|OM|LY|SP|HA|UR|EC|OY|SE|LN|HS|HZ|PH|OO|SX|VH|P4|A6|A7|4K|8Q)([0-9A-Z]{3,6})$/,
+  /^(RA|RF|EK|EX|EY|ER|UN|JU|CP|OB|HB|OE|4L|RDPL)(\d{3,5}[A-Z]?)$/,
+  /^(EW|HK|HP)(\d{3,5}[A-Z]{0,3})$/,
+  /^(VN|EZ|UP|RP|CU)([A-Z]{1,2}\d{3,4})$/,
+  /^(D|J)(\d{4})$/,
+  /^(I)([A-Z]\d{3})$/,
+  // Swiss and Austrian air forces.
+  /^(T)(\d{3})$/,
+  /^([1-8][A-Z])([A-Z]{2})$/,
+];
+
+/** The United States, Japan, South Korea and a few others write no dash. */
+const UNDASHED = /^(N[1-9]\d{0,4}[A-Z]{0,2}|JA[0-9A-Z]{4}|HL\d{4}|YV\d{3,4}[A-Z]?|HI\d{3,4}|UK\d{5})$/;
+const GERMAN_MILITARY = /^\d{2}\+\d{2}$/;
+const ANY_OTHER = /^[A-Z0-9]{3,7}$/;
+const SEPARATORS = /[\s\u00ad\u200b\u2010-\u2015\u2212-]+/g;
+
+export const MAX_REGISTRATION_INPUT = 24;
+
+/** What two spellings of one registration share. A `+` counts, since 54+01 is not 5401. */
+export const registrationKey = (text: string) => text.replace(SEPARATORS, '').toUpperCase();
+
+/** The proper spelling, such as D-ABYT for "dabyt", or null if the text cannot be a registration. */
+export function parseRegistration(text: string): string | null {
+  if (text.length > MAX_REGISTRATION_INPUT) return null;
+  const key = registrationKey(text);
+  if (GERMAN_MILITARY.test(key) || (UNDASHED.test(key) && key.length <= 7)) return key;
+  for (const pattern of DASHED) {
+    const parts = pattern.exec(key);
+    if (parts) return `${parts[1]}-${parts[2]}`;
+  }
+  if (!ANY_OTHER.test(key)) return null;
+  // The country is unknown, so a dash that the member typed is the best guess.
+  const typed = text.toUpperCase().split(SEPARATORS).filter(Boolean);
+  return typed.length === 2 ? typed.join('-') : key;
+}
+
+/** Takes any spelling and gives the proper one. */
+export const registration = z
+  .string()
+  .refine((text) => parseRegistration(text) !== null, 'invalid_registration')
+  .overwrite((text) => parseRegistration(text) ?? text);

@@ -1,0 +1,85 @@
+import * as fc from 'fast-check';
+import { strToU8, zipSync } from 'fflate';
+import { expect, test } from 'vitest';
+import { readRecords } from './read-table.ts';
+import { writeCsv } from './write-csv.ts';
+
+const columns = { name: ['name'], note: ['note', 'Bemerkung'] };
+const read = async (file, limits) =>
+  (await readRecords(typeof file === 'string' ? strToU8(file) : file, columns, ['name'], limits)).map(
+    ({ values }) => [values.name, values.note],
+  );
+
+function workbook(...sheets) {
+  const numbers = sheets.map((_, index) => index + 1);
+  const relation = (n) =>
+    `<Relationship Id="r${n}" Type="http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet" Target="sheet${n}.xml"/>`;
+  const parts = {
+    'xl/workbook.xml': `<workbook><sheets>${numbers.map((n) => `<sheet name="S${n}" r:id="r${n}"/>`).join('')}</sheets></workbook>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships>${numbers.map(relation).join('')}</Relationships>`,
+    ...Object.fromEntries(
+      sheets.map((rows, index) => [
+        `xl/sheet${index + 1}.xml`,
+        `<worksheet><sheetData>${rows}</sheetData></worksheet>`,
+      ]),
+    ),
+  };
+  return zipSync(Object.fromEntries(Object.entries(parts).map(([name, xml]) => [name, strToU8(xml)])));
+}
+const cell = (address, text) => `<c r="${address}" t="inlineStr"><is><t>${text}</t></is></c>`;
+const row = (n, ...texts) =>
+  `<row r="${n}">${texts.map((text, at) => cell('ABC'[at] + n, text)).join('')}</row>`;
+
+test.each([
+  ['commas', 'name,note\nA,"Süd, 5 €"\n'],
+  [
+    'a title, empty rows and semicolons',
+    'Meine Liste, 2020;\r\n;\r\nBEMERKUNG (frei);Name\r\n\r\nSüd, 5 €;A\r\n;\r\n',
+  ],
+  ['a repeated header', 'name|note\nA|Süd, 5 €\nname|note'],
+  ['spaces before quotes', 'name, note\nA, "Süd, 5 €"'],
+  ['a comma without quotes', 'name,note\rA,Süd, 5 €'],
+  ['Windows-1252', Buffer.from('name;note\nA;Süd, 5 \x80', 'latin1')],
+  ['UTF-16', Buffer.from('\ufeffname\tnote\nA\tSüd, 5 €', 'utf16le')],
+  [
+    'a workbook with a cover sheet',
+    workbook(row(1, 'Hallo'), row(2, 'Name', 'Note') + row(4, 'A', 'Süd, 5 €')),
+  ],
+])('reads %s', async (_, file) => expect(await read(file)).toEqual([['A', 'Süd, 5 €']]));
+
+test('a stray quote costs no other row', async () =>
+  expect(await read('name,note\nA,"open\nB,fine\nC,"two, words"\nD,last')).toEqual([
+    ['A', '"open'],
+    ['B', 'fine'],
+    ['C', 'two, words'],
+    ['D', 'last'],
+  ]));
+
+test.each([
+  ['table_empty', ' \n\n'],
+  ['table_columns_missing', 'a,b\n1,2'],
+  ['table_unreadable', new Uint8Array([0xff, 0xd8, 0, 0])],
+  ['table_unreadable', workbook(row(1, 'name')).slice(0, 100)],
+  ['table_unsupported', new Uint8Array([0xd0, 0xcf, 0x11, 0xe0])],
+  ['table_too_large', workbook(`<row r="1048576">${cell('XFD1048576', 'x')}</row>`)],
+  ['table_too_large', workbook('<row r="9999999999"></row>')],
+])('refuses with %s (%#)', (code, file) => expect(read(file)).rejects.toMatchObject({ code }));
+
+test('refuses a zip bomb by its declared size, and too many rows', async () => {
+  const bomb = Buffer.from(workbook(row(1, 'name')));
+  bomb.writeUInt32LE(2 ** 31, bomb.indexOf('PK\x01\x02') + 24);
+  await expect(read(bomb)).rejects.toMatchObject({ code: 'table_too_large' });
+  await expect(read('name\na\nb\nc', { bytes: 99, rows: 2, cells: 99 })).rejects.toThrow('more than 2 rows');
+});
+
+test('written cells never start a formula, and read back the same', async () => {
+  expect(writeCsv(['name'], [['=1+1'], ['@x']])).toBe('\ufeffname\r\n"\'=1+1"\r\n"\'@x"\r\n');
+  const text = fc.string({ unit: fc.constantFrom(...'=+-@\'",;\n\t aü|') }).map((note) => note.trim());
+  await fc.assert(
+    fc.asyncProperty(fc.array(text), fc.constantFrom(',', ';'), async (notes, delimiter) => {
+      const rows = notes.map((note) => ['A', note]);
+      expect(await read(writeCsv(['name', 'note'], rows, delimiter))).toEqual(rows);
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});

@@ -1,8 +1,10 @@
 import { rateLimitSweep } from './core/http/rate-limit.ts';
 import { locationJobs } from './features/friends/locations/jobs.ts';
+import { notificationJobs } from './features/notifications/jobs.ts';
 
 // prettier-ignore
 export const jobs = [
   rateLimitSweep,
   ...locationJobs,
+  ...notificationJobs,
 ];

@@ -3,6 +3,7 @@ import { friendRoutes } from './features/friends/routes.ts';
 import { healthRoutes } from './features/health/routes.ts';
 import { moderationRoutes } from './features/moderation/routes.ts';
 import { locationRoutes } from './features/friends/locations/routes.ts';
+import { notificationRoutes } from './features/notifications/routes.ts';
 
 // prettier-ignore
 export const routes = [
@@ -11,4 +12,5 @@ export const routes = [
   ...friendRoutes,
   ...moderationRoutes,
   ...locationRoutes,
+  ...notificationRoutes,
 ];

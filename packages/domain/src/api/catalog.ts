@@ -6,6 +6,7 @@ import { friendEndpoints } from '../friends/endpoints.ts';
 import { healthEndpoints } from '../health/endpoints.ts';
 import { moderationEndpoints } from '../moderation/endpoints.ts';
 import { liveLocationEndpoints } from '../friends/live-location.ts';
+import { notificationEndpoints } from '../notifications/endpoints.ts';
 
 export const endpoints = {
   ...healthEndpoints,
@@ -16,4 +17,5 @@ export const endpoints = {
   ...friendEndpoints,
   ...moderationEndpoints,
   ...liveLocationEndpoints,
+  ...notificationEndpoints,
 };

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { UserError } from '../user-error.ts';
 import { serverSettings } from './server.ts';
+import { pushSettings } from './push.ts';
 
 // prettier-ignore
 export const settingsSchema = z.object({
   ...serverSettings,
+  ...pushSettings,
 });
 
 export type Environment = Record<string, string | undefined>;

@@ -2,6 +2,7 @@ import type { Friendship, RelatedMember } from '@spotter/domain/friends/endpoint
 import { sql } from 'kysely';
 import type { Scope } from '../../core/http/implement.ts';
 import { summaryColumns, toMemberSummary } from '../account/index.ts';
+import { tellOfFriendship } from './notices.ts';
 
 const SEARCH_RESULTS = 20;
 
@@ -45,10 +46,12 @@ export async function befriend(scope: Scope, id: string): Promise<Friendship> {
   const { friendship } = await otherMembers(scope).where('profiles.id', '=', id).executeTakeFirstOrThrow();
   if (friendship === 'none') {
     await db.insertInto('friendships').values({ addresseeId: id }).execute();
+    await tellOfFriendship(scope, id, 'sent');
     return 'sent';
   }
   if (friendship === 'received') {
     await db.updateTable('friendships').set({ accepted: true }).where('requesterId', '=', id).execute();
+    await tellOfFriendship(scope, id, 'friends');
     return 'friends';
   }
   return friendship;

@@ -1,0 +1,24 @@
+import type { Scope } from '../../core/http/implement.ts';
+import { notify } from '../notifications/index.ts';
+
+const NOTICES = {
+  sent: { de: 'möchte mit dir befreundet sein.', en: 'wants to be your friend.' },
+  friends: { de: 'hat deine Anfrage angenommen.', en: 'accepted your request.' },
+};
+
+/** The key keeps someone who asks and withdraws again and again to one notice. */
+export async function tellOfFriendship({ db, member }: Scope, to: string, step: keyof typeof NOTICES) {
+  const { displayName: title } = await db
+    .selectFrom('profiles')
+    .select('displayName')
+    .where('id', '=', member.id)
+    .executeTakeFirstOrThrow();
+  await notify(db, {
+    to,
+    category: 'friends',
+    link: step === 'sent' ? '/friends' : `/member/${member.id}`,
+    text: { de: { title, body: NOTICES[step].de }, en: { title, body: NOTICES[step].en } },
+    actorId: member.id,
+    key: `friendship:${step}:${member.id}`,
+  });
+}

@@ -1,0 +1,217 @@
+import { afterAll, beforeEach, expect, test } from 'vitest';
+import { pushRecorder } from '../../testing/push-recorder.ts';
+import { makeFriends, startTestServer } from '../../testing/server.ts';
+import { dispatchPushes } from './dispatch.ts';
+import { notify } from './index.ts';
+
+const pushes = pushRecorder();
+const accept = pushes.answer;
+const server = await startTestServer({ services: [pushes.service] });
+afterAll(server.stop);
+beforeEach(async () => {
+  await server.db.deleteFrom('notifications').execute();
+  server.clock.set('2027-02-06T11:00:00Z');
+  pushes.answer = accept;
+  pushes.take();
+});
+
+async function memberWithPhone(traits?) {
+  const member = await server.member(traits);
+  return { ...member, phone: await pushes.addPhone(member) };
+}
+
+const tell = (member, title, more = {}) =>
+  notify(server.db, {
+    to: member.id,
+    category: 'events',
+    link: `/event/${title}`,
+    text: { de: { title, body: 'Hallo' }, en: { title, body: 'Hello' } },
+    ...more,
+  });
+const inboxOf = async (member) => (await member.api('GET /notifications')).items;
+const dispatchAt = async (time) => {
+  server.clock.set(time);
+  await dispatchPushes(server.context);
+  return pushes.take();
+};
+
+test('a notice reaches the inbox, the live topic and the phone, in the language of its reader', async () => {
+  const lena = await memberWithPhone({ language: 'en' });
+  await server.takeBroadcasts();
+  await tell(lena, 'a');
+  await server.runJobs();
+
+  expect(pushes.take()).toMatchObject([{ address: lena.phone, title: 'a', body: 'Hello', link: '/event/a' }]);
+  expect(await server.takeBroadcasts()).toMatchObject([
+    { topic: `user:${lena.id}`, event: 'notification-added' },
+  ]);
+  expect(await lena.api('GET /notifications/unread')).toMatchObject({ count: 1, newest: { body: 'Hello' } });
+  await lena.api('POST /notifications/read', { body: {} });
+  expect(await inboxOf(lena)).toMatchObject([{ read: true }]);
+});
+
+test('a key makes a notice safe to repeat, and a conversation keeps one line', async () => {
+  const lena = await server.member();
+  await Promise.all([1, 2, 3].map(() => tell(lena, 'a', { key: 'once' })));
+  for (const title of ['first', 'second']) await tell(lena, title, { category: 'chat', link: '/chat/1' });
+  expect((await inboxOf(lena)).map(({ title }) => title).sort()).toEqual(['a', 'second']);
+});
+
+test('nobody hears from themselves, from a blocked member or from one who was purged', async () => {
+  const [lena, jonas, mia] = await Promise.all([memberWithPhone(), server.member(), server.member()]);
+  await tell(lena, 'own', { actorId: lena.id });
+  await tell(lena, 'before', { actorId: jonas.id });
+  await lena.api('PUT /blocks/:id', { params: { id: jonas.id } });
+  await tell(lena, 'after', { actorId: jonas.id });
+  await tell(lena, 'purged', { actorId: mia.id });
+  await server.db.deleteFrom('profiles').where('id', '=', mia.id).execute();
+
+  await server.runJobs();
+  expect(pushes.take()).toEqual([]);
+  expect(await inboxOf(lena)).toEqual([]);
+});
+
+test('a stranger and a signed-out caller see no notice, and nobody writes one', async () => {
+  const [lena, stranger] = await Promise.all([server.member(), server.member()]);
+  await tell(lena, 'a');
+  await stranger.api('POST /notifications/read', {
+    body: { ids: (await inboxOf(lena)).map(({ id }) => id) },
+  });
+
+  expect(await inboxOf(stranger)).toEqual([]);
+  expect(await inboxOf(lena)).toMatchObject([{ read: false }]);
+  await expect(inboxOf(server.signedOut)).rejects.toMatchObject({ code: 'unauthorized' });
+  await expect(
+    lena.direct((db) => db.updateTable('notifications').set({ link: '/x' }).execute()),
+  ).rejects.toThrow(/permission/);
+  await expect(tell(lena, 'b', { link: '//elsewhere.example' })).rejects.toThrow(/link/);
+});
+
+test('a muted category reaches only the inbox, and the evening preview is off at first', async () => {
+  const lena = await memberWithPhone();
+  const settings = await lena.api('GET /notifications/settings');
+  expect(settings).toEqual({ muted: ['preview'], nightMode: true, nightStart: '22:00', nightEnd: '07:00' });
+  await lena.api('PUT /notifications/settings', { body: { ...settings, muted: ['preview', 'events'] } });
+  await tell(lena, 'muted');
+  await tell(lena, 'preview', { category: 'preview' });
+
+  await server.runJobs();
+  expect(pushes.take()).toEqual([]);
+  expect(await inboxOf(lena)).toMatchObject([{ title: 'muted' }]);
+});
+
+test("night mode follows the member's zone and ends in one push, without what was read meanwhile", async () => {
+  const lena = await memberWithPhone({ timeZone: 'Asia/Tokyo' });
+  server.clock.set('2027-02-06T13:00:00Z');
+  await tell(lena, 'read');
+  await lena.api('POST /notifications/read', { body: {} });
+  await tell(lena, 'a');
+  await tell(lena, 'b');
+
+  expect(await dispatchAt('2027-02-06T21:59:00Z')).toEqual([]);
+  expect(await dispatchAt('2027-02-06T22:00:00Z')).toMatchObject([
+    { title: '2 Neuigkeiten', link: '/inbox' },
+  ]);
+});
+
+test('likes wait for company', async () => {
+  const lena = await memberWithPhone();
+  await tell(lena, 'a', { category: 'reactions' });
+  expect(await dispatchAt('2027-02-06T11:01:00Z')).toEqual([]);
+  await tell(lena, 'b', { category: 'reactions' });
+  expect(await dispatchAt('2027-02-06T11:02:00Z')).toMatchObject([{ title: '2 Neuigkeiten' }]);
+});
+
+test('only the device that failed is tried again, and one that is gone is forgotten', async () => {
+  const lena = await memberWithPhone();
+  const [tablet, old] = [await pushes.addPhone(lena, 'tablet'), await pushes.addPhone(lena, 'old')];
+  pushes.answer = async ({ address }) => {
+    if (address === tablet) throw new Error('down');
+    return { state: address === old ? 'gone' : 'accepted' };
+  };
+  await tell(lena, 'a');
+  expect(await dispatchAt('2027-02-06T11:00:00Z')).toMatchObject([{ address: lena.phone }]);
+
+  pushes.answer = accept;
+  expect(await dispatchAt('2027-02-06T11:01:00Z')).toMatchObject([{ address: tablet }]);
+  expect(await dispatchAt('2027-02-06T12:00:00Z')).toEqual([]);
+});
+
+test('workers side by side push each notice once', async () => {
+  const members = await Promise.all(Array.from({ length: 8 }, () => memberWithPhone()));
+  for (const title of ['a', 'b']) await Promise.all(members.map((member) => tell(member, title)));
+  await Promise.all([1, 2, 3, 4].map(() => dispatchPushes(server.context)));
+  expect(
+    pushes
+      .take()
+      .map(({ address }) => address)
+      .sort(),
+  ).toEqual(members.map(({ phone }) => phone).sort());
+});
+
+test('a push whose worker died goes again under the same id', async () => {
+  const lena = await memberWithPhone();
+  await tell(lena, 'a');
+  const lost = await new Promise((resolve) => {
+    pushes.answer = (_, message) => new Promise(() => resolve(message.id));
+    void dispatchPushes(server.context);
+  });
+
+  pushes.answer = accept;
+  expect(await dispatchAt('2027-02-06T11:00:30Z')).toEqual([]);
+  expect(await dispatchAt('2027-02-06T11:01:00Z')).toMatchObject([{ id: lost }]);
+});
+
+test('a deletion request stops pushes, and a suspension leaves those that explain it', async () => {
+  const [leaving, suspended] = await Promise.all([memberWithPhone(), memberWithPhone()]);
+  await Promise.all([
+    tell(leaving, 'a'),
+    tell(suspended, 'a'),
+    tell(suspended, 'why', { category: 'moderation' }),
+  ]);
+  const now = server.clock.now().toISOString();
+  await server.db
+    .updateTable('profiles')
+    .set({ deletionRequestedAt: now })
+    .where('id', '=', leaving.id)
+    .execute();
+  await server.db.updateTable('profiles').set({ suspendedAt: now }).where('id', '=', suspended.id).execute();
+
+  await server.runJobs();
+  expect(pushes.take()).toMatchObject([{ title: 'why' }]);
+});
+
+test('a phone follows its latest member, until it is forgotten', async () => {
+  const [lena, jonas] = await Promise.all([server.member(), server.member()]);
+  await pushes.addPhone(lena, 'shared');
+  const address = await pushes.addPhone(jonas, 'shared');
+  await Promise.all([tell(lena, 'lena'), tell(jonas, 'jonas')]);
+  await server.runJobs();
+  expect(pushes.take()).toMatchObject([{ title: 'jonas' }]);
+
+  await jonas.api('POST /push/devices/forget', { body: { address } });
+  await tell(jonas, 'later');
+  await server.runJobs();
+  expect(pushes.take()).toEqual([]);
+});
+
+test('a browser must name a known push service', async () => {
+  const lena = await server.member();
+  const keys = { p256dh: 'B'.repeat(87), auth: 'A'.repeat(22) };
+  const subscribe = (address) => lena.api('POST /push/devices', { body: { kind: 'web', address, keys } });
+  await subscribe('https://fcm.googleapis.com/fcm/send/abc');
+  for (const address of [
+    `${server.url}/push`,
+    'https://fcm.googleapis.com.push.example/a',
+    'https://fcm.googleapis.com@push.example/a',
+  ]) {
+    await expect(subscribe(address)).rejects.toMatchObject({ code: 'invalid_input' });
+  }
+});
+
+test('a friend request and its acceptance are announced', async () => {
+  const [lena, jonas] = await Promise.all([server.member({ displayName: 'Lena' }), server.member()]);
+  await makeFriends(lena, jonas);
+  expect(await inboxOf(jonas)).toMatchObject([{ title: 'Lena', link: '/friends' }]);
+  expect(await inboxOf(lena)).toMatchObject([{ link: `/member/${jonas.id}` }]);
+});

@@ -1,0 +1,29 @@
+import type { Category } from '@spotter/domain/notifications/notification';
+import { sql } from 'kysely';
+import type { Db } from '../../core/database/connect.ts';
+import type { Translated } from './wording.ts';
+
+interface Notice {
+  to: string | string[];
+  category: Category;
+  /** The path in the app that a tap opens. */
+  link: string;
+  text: Translated;
+  /** Who caused it. They are not told themselves, their blocks hold, and their purge removes it. */
+  actorId?: string;
+  /** A member gets one notice per key, however often it is sent. */
+  key?: string;
+}
+
+/** Puts a notice in each inbox and pushes it, if the transaction commits. */
+export async function notify(db: Db, { to, category, link, text, actorId, key }: Notice) {
+  await sql`
+    select private.notify(
+      ${[to].flat()}::uuid[], ${category}, ${link}, ${JSON.stringify(text, wellFormed)}::jsonb,
+      ${actorId ?? null}, ${key ?? null}
+    )
+  `.execute(db);
+}
+
+/** An excerpt can end in half an emoji, which Postgres refuses in JSON. */
+const wellFormed = (_: string, value: unknown) => (typeof value === 'string' ? value.toWellFormed() : value);

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import type { Settings } from '../../core/settings/index.ts';
+import { dataOf, postJson, type PushSender } from './sender.ts';
+
+export const EXPO_RECEIPTS_PER_CALL = 300;
+
+const result = z.object({
+  status: z.enum(['ok', 'error']),
+  id: z.string().optional(),
+  details: z.object({ error: z.string().optional() }).optional(),
+});
+const tickets = z.object({ data: z.tuple([result]) });
+const receipts = z.object({ data: z.record(z.string(), result) });
+
+const isGone = ({ details }: z.infer<typeof result>) => details?.error === 'DeviceNotRegistered';
+
+function call({ EXPO_PUSH_URL, EXPO_ACCESS_TOKEN }: Settings, method: string, body: unknown) {
+  const headers: Record<string, string> = EXPO_ACCESS_TOKEN
+    ? { authorization: `Bearer ${EXPO_ACCESS_TOKEN}` }
+    : {};
+  return postJson(`${EXPO_PUSH_URL}/--/api/v2/push/${method}`, headers, body);
+}
+
+export const expoSender = (settings: Settings): PushSender => ({
+  async send({ address }, message) {
+    const answer = await call(settings, 'send', [
+      {
+        to: address,
+        title: message.title,
+        body: message.body,
+        data: dataOf(message),
+        ttl: message.ttlSeconds,
+        priority: 'high',
+        sound: 'default',
+        // iOS replaces a shown notification by the first, Android by the second.
+        collapseId: message.id,
+        tag: message.id,
+      },
+    ]);
+    const [ticket] = tickets.parse(answer).data;
+    if (ticket.status === 'ok') return { state: 'accepted', receipt: ticket.id };
+    if (isGone(ticket)) return { state: 'gone' };
+    throw new Error(`Expo refused a push: ${ticket.details?.error ?? 'no reason given'}`);
+  },
+});
+
+/** Receipts that Expo does not have yet are left out. */
+export async function readExpoReceipts(settings: Settings, ids: string[]) {
+  const { data } = receipts.parse(await call(settings, 'getReceipts', { ids }));
+  return Object.entries(data).map(([id, receipt]) => ({
+    id,
+    gone: isGone(receipt),
+    error: receipt.details?.error,
+  }));
+}

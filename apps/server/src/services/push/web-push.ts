@@ -1,0 +1,28 @@
+import webPush from 'web-push';
+import type { Settings } from '../../core/settings/index.ts';
+import { dataOf, post, type PushSender } from './sender.ts';
+import { vapidKeys } from './vapid.ts';
+
+export function webPushSender(settings: Settings): PushSender {
+  // Push services want a contact, and take only https or mailto.
+  const subject = settings.PUBLIC_URL.startsWith('https:')
+    ? settings.PUBLIC_URL
+    : 'mailto:operator@example.org';
+  const vapidDetails = { subject, ...vapidKeys(settings) };
+
+  return {
+    async send({ address, keys }, message) {
+      if (!keys) return { state: 'gone' };
+      const { headers, body } = webPush.generateRequestDetails(
+        { endpoint: address, keys },
+        JSON.stringify({ title: message.title, body: message.body, data: dataOf(message) }),
+        { vapidDetails, TTL: message.ttlSeconds, urgency: 'high', topic: message.id.replaceAll('-', '') },
+      );
+      const response = await post(address, headers, new Uint8Array(body));
+      await response.body?.cancel();
+      if (response.status === 404 || response.status === 410) return { state: 'gone' };
+      if (!response.ok) throw new Error(`${new URL(address).host} answered ${response.status}.`);
+      return { state: 'accepted' };
+    },
+  };
+}

@@ -1,0 +1,70 @@
+import type { Language } from '../account/member.ts';
+import { aircraftNameOf, type Alert } from './alert.ts';
+
+export interface Reader {
+  language: Language;
+  timeZone: string;
+}
+
+type Sentence = (item: Alert, time: string) => string;
+
+const SENTENCES: Record<Language, Record<Alert['change'], Sentence>> = {
+  de: {
+    new: ({ direction, airport }, time) =>
+      `${direction === 'arr' ? 'Landet' : 'Startet'} ${time} in ${airport}`,
+    retimed: ({ direction, airport }, time) =>
+      `Neue Zeit: ${direction === 'arr' ? 'Landung' : 'Start'} ${time} in ${airport}`,
+    swapped: ({ airport, replacement }, time) =>
+      `Getauscht: ${time} in ${airport} fliegt ${replacement ?? 'eine andere Maschine'}`,
+    cancelled: ({ airport }, time) => `Annulliert: ${time} in ${airport}`,
+    diverted: ({ airport }, time) => `Umgeleitet: nicht um ${time} in ${airport}`,
+    missed: ({ direction, airport }, time) =>
+      `Verpasst: ${direction === 'arr' ? 'Landung' : 'Start'} ${time} in ${airport}`,
+  },
+  en: {
+    new: ({ direction, airport }, time) =>
+      `${direction === 'arr' ? 'Lands' : 'Departs'} ${time} at ${airport}`,
+    retimed: ({ direction, airport }, time) =>
+      `New time: ${direction === 'arr' ? 'landing' : 'departure'} ${time} at ${airport}`,
+    swapped: ({ airport, replacement }, time) =>
+      `Swapped: ${time} at ${airport} is now ${replacement ?? 'another aircraft'}`,
+    cancelled: ({ airport }, time) => `Cancelled: ${time} at ${airport}`,
+    diverted: ({ airport }, time) => `Diverted: not at ${airport} at ${time}`,
+    missed: ({ direction, airport }, time) =>
+      `Missed: ${direction === 'arr' ? 'landing' : 'departure'} ${time} at ${airport}`,
+  },
+};
+
+const BUNDLE = {
+  de: { title: (count: number) => `${count} Alarme`, rest: (count: number) => `und ${count} weitere` },
+  en: { title: (count: number) => `${count} alerts`, rest: (count: number) => `and ${count} more` },
+};
+
+const LINES_SHOWN = 4;
+
+// Making a formatter costs far more than using it, and one scan writes to every member.
+const clocks = new Map<string, Intl.DateTimeFormat>();
+
+function clockTime(instant: string, timeZone: string) {
+  const clock =
+    clocks.get(timeZone) ?? new Intl.DateTimeFormat('de', { hour: '2-digit', minute: '2-digit', timeZone });
+  clocks.set(timeZone, clock);
+  return clock.format(new Date(instant));
+}
+
+export const alertSentence = (item: Alert, { language, timeZone }: Reader) =>
+  SENTENCES[language][item.change](item, clockTime(item.expectedAt, timeZone));
+
+export function alertBundleText(items: Alert[], reader: Reader) {
+  const [first] = items;
+  if (first && items.length === 1) {
+    const title = [aircraftNameOf(first), first.livery ?? first.type].filter(Boolean).join(' · ');
+    return { title, body: alertSentence(first, reader) };
+  }
+  const words = BUNDLE[reader.language];
+  const lines = items
+    .slice(0, LINES_SHOWN)
+    .map((item) => `${aircraftNameOf(item)} · ${alertSentence(item, reader)}`);
+  if (items.length > LINES_SHOWN) lines.push(words.rest(items.length - LINES_SHOWN));
+  return { title: words.title(items.length), body: lines.join('\n') };
+}

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { iataCode, id, optionalText, requiredText } from '../api/schemas.ts';
+
+/** The trigger `limit_active_rules` enforces it. */
+export const FREE_ACTIVE_RULES = 3;
+export const DEFAULT_LEAD_HOURS = 4;
+export const MAX_LEAD_HOURS = 12;
+/** As long as a provider's rows may be kept. */
+export const PREVIEW_DAYS = 7;
+
+export const ruleKind = z.enum(['livery', 'registration', 'type', 'airline']);
+const exclusion = z.object({ kind: ruleKind.exclude(['livery']), value: requiredText(80) });
+
+const ruleFields = z.object({
+  kind: ruleKind,
+  /** A code, a name or a family such as "Boeing 747". A livery rule has none. */
+  value: optionalText(80).default(''),
+  /** None means all. */
+  airports: z.array(iataCode).max(60).default([]),
+  leadHours: z.number().int().min(1).max(MAX_LEAD_HOURS).default(DEFAULT_LEAD_HOURS),
+  direction: z.enum(['arr', 'dep']).nullable().default(null),
+  exclude: z.array(exclusion).max(50).default([]),
+  wakeMe: z.boolean().default(false),
+  active: z.boolean().default(true),
+});
+
+export const ruleInput = ruleFields.refine(({ kind, value }) => kind === 'livery' || value !== '', {
+  path: ['value'],
+  message: 'required',
+});
+
+export const rule = ruleFields.extend({
+  id,
+  /** The value in words, such as "Lufthansa" for DLH. */
+  label: z.string(),
+  exclude: z.array(exclusion.extend({ label: z.string() })),
+  /** The livery rule that comes with the home airport. It does not count toward the free limit. */
+  automatic: z.boolean(),
+});
+
+export type RuleKind = z.infer<typeof ruleKind>;
+export type RuleInput = z.infer<typeof ruleInput>;
+export type Rule = z.infer<typeof rule>;
+
+export const countedRules = (rules: Rule[]) =>
+  rules.filter(({ active, automatic }) => active && !automatic).length;

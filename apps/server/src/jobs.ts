@@ -1,4 +1,5 @@
 import { rateLimitSweep } from './core/http/rate-limit.ts';
+import { attachmentJobs } from './features/attachments/jobs.ts';
 import { locationJobs } from './features/friends/locations/jobs.ts';
 import { notificationJobs } from './features/notifications/jobs.ts';
 
@@ -7,4 +8,5 @@ export const jobs = [
   rateLimitSweep,
   ...locationJobs,
   ...notificationJobs,
+  ...attachmentJobs,
 ];

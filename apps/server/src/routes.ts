@@ -1,4 +1,5 @@
 import { accountRoutes } from './features/account/routes.ts';
+import { attachmentRoutes } from './features/attachments/routes.ts';
 import { friendRoutes } from './features/friends/routes.ts';
 import { healthRoutes } from './features/health/routes.ts';
 import { moderationRoutes } from './features/moderation/routes.ts';
@@ -13,4 +14,5 @@ export const routes = [
   ...moderationRoutes,
   ...locationRoutes,
   ...notificationRoutes,
+  ...attachmentRoutes,
 ];

@@ -32,6 +32,12 @@ export const attachmentEndpoints = {
     params: byId,
     response: attachmentUpload,
   },
+  'GET /attachments/:id/original': {
+    summary: 'A short-lived link to an own file exactly as it was uploaded',
+    access: 'member',
+    params: byId,
+    response: z.object({ url: z.string() }),
+  },
   'GET /files/:token/:name': {
     summary: 'A picture, playlist, segment or sound below the `baseUrl` of an attachment',
     access: 'public',

@@ -2,11 +2,13 @@ import { z } from 'zod';
 import { UserError } from '../user-error.ts';
 import { serverSettings } from './server.ts';
 import { pushSettings } from './push.ts';
+import { storageSettings } from './storage.ts';
 
 // prettier-ignore
 export const settingsSchema = z.object({
   ...serverSettings,
   ...pushSettings,
+  ...storageSettings,
 });
 
 export type Environment = Record<string, string | undefined>;

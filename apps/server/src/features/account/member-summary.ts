@@ -1,16 +1,17 @@
 import type { MemberSummary } from '@spotter/domain/account/member';
 import type { Context } from '../../core/context.ts';
+import { pictureLink } from '../attachments/index.ts';
 
 type Reader = Pick<Context, 'db' | 'use'>;
 
 /** Select these where a query joins `profiles` anyway, and pass the row to `toMemberSummary`. */
-export const summaryColumns = ['profiles.id', 'profiles.displayName'] as const;
+export const summaryColumns = ['profiles.id', 'profiles.displayName', 'profiles.avatarId'] as const;
 
 export async function toMemberSummary(
-  _: Reader,
-  row: { id: string; displayName: string },
+  reader: Reader,
+  row: { id: string; displayName: string; avatarId: string | null },
 ): Promise<MemberSummary> {
-  return { id: row.id, displayName: row.displayName, avatarUrl: null };
+  return { id: row.id, displayName: row.displayName, avatarUrl: pictureLink(reader, row.avatarId, 'thumb') };
 }
 
 /** Looks up many members in one query. Those who are gone, or whom the caller may not see, give null. */

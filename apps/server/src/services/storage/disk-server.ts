@@ -1,10 +1,10 @@
-import { serveStatic } from '@hono/node-server/serve-static';
 import { ApiError } from '@spotter/domain/api/errors';
 import { Hono, type Context as HonoContext } from 'hono';
 import { cors } from 'hono/cors';
 import { timingSafeEqual } from 'node:crypto';
 import type { Context } from '../../core/context.ts';
 import { answerError } from '../../core/http/errors.ts';
+import { fileResponse } from './disk-file.ts';
 import { DISK_PATH, fileOf, signatureOf, store, type Grant } from './disk.ts';
 
 const tooLarge = (maxBytes: number) =>
@@ -50,15 +50,6 @@ export function diskStorageServer({ settings, clock, log }: Context) {
       }
       return http.body(null, 200);
     })
-    .get('/*', async (http) => {
-      const { key } = grantOf(http, 'GET');
-      const response = await serveStatic({ path: fileOf(settings, key) })(http, async () => {});
-      if (!response) throw new ApiError('not_found', 'There is no such file.');
-      response.headers.set('cache-control', 'private, max-age=86400, immutable');
-      // Members' files share the app's origin, so they must never run as a page.
-      response.headers.set('content-security-policy', 'sandbox');
-      response.headers.set('x-content-type-options', 'nosniff');
-      return response;
-    })
+    .get('/*', (http) => fileResponse(fileOf(settings, grantOf(http, 'GET').key), http.req.raw))
     .onError(answerError(log));
 }

@@ -3,6 +3,7 @@ import { link, mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs
 import { dirname, join, relative, resolve } from 'node:path';
 import type { Context } from '../../core/context.ts';
 import type { Settings } from '../../core/settings/index.ts';
+import { fileResponse } from './disk-file.ts';
 import { DAY_MS, UPLOAD_URL_SECONDS, type Storage } from './storage.ts';
 
 export const DISK_PATH = '/storage';
@@ -72,8 +73,13 @@ export function diskStorage({ settings, clock }: Context): Storage {
       const end = expiresAt?.getTime() ?? (Math.floor(clock.now().getTime() / DAY_MS) + 2) * DAY_MS;
       return signedUrl({ method: 'GET', key, expires: Math.floor(end / 1000), maxBytes: 0 });
     },
+    serve: (key, request) => fileResponse(fileOf(settings, key), request),
     size: (key) => stat(fileOf(settings, key)).then(({ size }) => size, unlessMissing(null)),
     read: async (key) => (await open(fileOf(settings, key))).createReadStream(),
+    async localPath(key) {
+      await stat(fileOf(settings, key));
+      return fileOf(settings, key);
+    },
     write: (key, content) => store(settings, key, content, { replace: true }),
     async list(folder) {
       const root = fileOf(settings, folder);

@@ -1,8 +1,5 @@
-export interface UploadTarget {
-  url: string;
-  /** To be sent unchanged with the PUT. */
-  headers: Record<string, string>;
-}
+import type { UploadTarget } from '@spotter/domain/attachments/attachment';
+import { getMimeType, mimes } from 'hono/utils/mime';
 
 /** Keys look like `<area>/<member id>/…`. A key's extension gives the type that it is served with. */
 export interface Storage {
@@ -10,9 +7,13 @@ export interface Storage {
   uploadTarget(key: string, file: { contentType: string; maxBytes: number }): Promise<UploadTarget>;
   /** Without `expiresAt`, the link stays the same for a day, so that caches work, and lasts one more. */
   downloadUrl(key: string, options?: { expiresAt?: Date }): Promise<string>;
+  /** Answers a request for the file, with its bytes or with a redirect to them. */
+  serve(key: string, request: Request): Promise<Response>;
   /** Bytes, or null where there is no such file. */
   size(key: string): Promise<number | null>;
   read(key: string): Promise<AsyncIterable<Uint8Array>>;
+  /** A path from which programs can read the file, which may be a copy in `scratchFolder`. */
+  localPath(key: string, scratchFolder: string): Promise<string>;
   write(key: string, content: Uint8Array | AsyncIterable<Uint8Array>): Promise<void>;
   /** The keys below a folder, which ends in `/`. */
   list(folder: string): Promise<string[]>;
@@ -20,5 +21,12 @@ export interface Storage {
   remove(key: string): Promise<void>;
 }
 
+/** The first segment of every key. */
+export const STORAGE_AREAS = ['posts', 'avatar', 'spot', 'forum', 'chat', 'lounge', 'ad'];
+
 export const UPLOAD_URL_SECONDS = 3600;
 export const DAY_MS = 86_400_000;
+export const FILE_CACHING = 'private, max-age=86400, immutable';
+
+const MEDIA_TYPES = { ...mimes, m4a: 'audio/mp4', ts: 'video/mp2t' };
+export const contentTypeOf = (key: string) => getMimeType(key, MEDIA_TYPES) ?? 'application/octet-stream';

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+const keyFile = z.string().transform((json, check) => {
+  try {
+    return z.object({ client_email: z.string(), private_key: z.string() }).parse(JSON.parse(json));
+  } catch {
+    check.addIssue("Expected the JSON of a service account's key file");
+    return z.NEVER;
+  }
+});
+
+export const storageSettings = {
+  GCS_BUCKET: z
+    .string()
+    .optional()
+    .describe('A private Google Cloud Storage bucket. Without it, media goes to disk.'),
+  GCS_SERVICE_ACCOUNT: keyFile
+    .optional()
+    .describe('The JSON key of a service account with the role Storage Object Admin on that bucket.'),
+  GCS_URL: z.url().default('https://storage.googleapis.com').describe("Cloud Storage's address."),
+};

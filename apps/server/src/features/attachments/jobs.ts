@@ -1,0 +1,38 @@
+import type { Context } from '../../core/context.ts';
+import { handle, schedule } from '../../core/queue/job.ts';
+import { storage } from '../../services/storage/index.ts';
+import { DAY_MS } from '../../services/storage/storage.ts';
+import { MAX_ATTEMPTS, renderFirst } from './processing/first-rendition.ts';
+import { addHigherRungs, addLargeSizes } from './processing/later-renditions.ts';
+import { audioJob, higherRungsJob, largeSizesJob, pictureJob, removeJob, videoJob } from './queue.ts';
+
+const ABANDONED_AFTER_MS = 7 * DAY_MS;
+const HOUR_SECONDS = 3600;
+
+async function removeFiles({ db, use }: Context, { id, folder }: { id: string; folder: string }) {
+  // An outbox that was offline for long announces a swept file again, under the same id.
+  const reborn = await db.selectFrom('attachments').select('folder').where('id', '=', id).executeTakeFirst();
+  if (reborn?.folder !== folder) await use(storage).remove(folder);
+}
+
+const sweep = ({ db, clock }: Context) =>
+  db
+    .deleteFrom('attachments')
+    .where('uses', '=', 0)
+    .where('postId', 'is', null)
+    .where('createdAt', '<', new Date(clock.now().getTime() - ABANDONED_AFTER_MS).toISOString())
+    .execute();
+
+// The run after the last attempt marks the file as failed.
+const retries = MAX_ATTEMPTS + 2;
+
+// Few at once, because one 45-megapixel photo can take 150 MB and one ffmpeg takes every core.
+export const attachmentJobs = [
+  handle(pictureJob, renderFirst, { retries, concurrency: 2 }),
+  handle(audioJob, renderFirst, { retries, concurrency: 2 }),
+  handle(videoJob, renderFirst, { retries, timeoutSeconds: HOUR_SECONDS }),
+  handle(largeSizesJob, addLargeSizes, { retries: 12 }),
+  handle(higherRungsJob, addHigherRungs, { retries: 12, timeoutSeconds: 2 * HOUR_SECONDS }),
+  handle(removeJob, removeFiles, { retries: 20 }),
+  schedule('attachments.sweep', '20 4 * * *', sweep),
+];

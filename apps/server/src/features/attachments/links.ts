@@ -1,0 +1,34 @@
+import { API_PATH } from '@spotter/domain/api/endpoint';
+import { createHmac, timingSafeEqual } from 'node:crypto';
+import { defineService } from '../../core/context.ts';
+import { DAY_MS } from '../../services/storage/storage.ts';
+
+const SIGNATURE_LENGTH = 22;
+
+/**
+ * One signed path covers all renditions of a file, and the segments that a playlist names. It stays the same
+ * for a day, so that caches work, and lasts one more.
+ */
+export const fileLinks = defineService(({ settings, clock }) => {
+  const today = () => Math.floor(clock.now().getTime() / DAY_MS);
+  const sign = (claim: string) =>
+    createHmac('sha256', settings.SIGNING_SECRET)
+      .update(`file ${claim}`)
+      .digest('base64url')
+      .slice(0, SIGNATURE_LENGTH);
+
+  return {
+    /** `withheld` marks a link for someone who can see the item although it is hidden: its author or a moderator. */
+    baseUrl(id: string, withheld = false) {
+      const claim = `${id}.${today() + 1}.${Number(withheld)}`;
+      return `${settings.PUBLIC_URL}${API_PATH}/files/${claim}.${sign(claim)}`;
+    },
+    verify(token: string) {
+      const [id = '', lastDay, withheld, signature = ''] = token.split('.');
+      const [given, wanted] = [Buffer.from(signature), Buffer.from(sign(`${id}.${lastDay}.${withheld}`))];
+      const valid =
+        given.length === wanted.length && timingSafeEqual(given, wanted) && Number(lastDay) >= today();
+      return valid ? { id, withheld: withheld === '1' } : null;
+    },
+  };
+});

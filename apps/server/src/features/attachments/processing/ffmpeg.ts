@@ -1,0 +1,77 @@
+import { execFile, type ExecFileException } from 'node:child_process';
+import { promisify } from 'node:util';
+import { FileRefusal } from './refusal.ts';
+
+const MAX_FRAME_PIXELS = 8192 * 4320;
+const PROBE_TIMEOUT_MS = 20_000;
+const TRANSCODE_TIMEOUT_MS = 55 * 60_000;
+
+export interface ProbedStream {
+  index: number;
+  codec_type: string;
+  width?: number;
+  height?: number;
+  sample_aspect_ratio?: string;
+  avg_frame_rate?: string;
+  color_transfer?: string;
+  channels?: number;
+  disposition?: { attached_pic?: number };
+  side_data_list?: { rotation?: number }[];
+}
+
+export interface Probe {
+  streams: ProbedStream[];
+  format: { duration?: string };
+}
+
+/** Only containers that hold their own data: a playlist could name other files or addresses. */
+// prettier-ignore
+export const input = (path: string) => [
+  '-protocol_whitelist', 'file',
+  '-format_whitelist', 'mov,matroska,ogg,wav,mp3,aac,flac,mpegts,avi',
+  '-max_pixels', String(MAX_FRAME_PIXELS),
+  '-i', path,
+];
+
+/** Phones write the place and the device into the container. */
+export const WITHOUT_METADATA = ['-map_metadata', '-1', '-map_chapters', '-1'];
+
+async function run(program: 'ffmpeg' | 'ffprobe', args: string[], timeout: number) {
+  try {
+    const options = {
+      timeout,
+      killSignal: 'SIGKILL',
+      encoding: 'buffer',
+      maxBuffer: 64 * 1024 * 1024,
+    } as const;
+    return (await promisify(execFile)(program, ['-v', 'error', ...args], options)).stdout;
+  } catch (error) {
+    const { code, message } = error as ExecFileException;
+    // A program that is missing, was stopped or ran out of space says nothing about the file.
+    if (typeof code !== 'number' || code === 255 || message.includes('No space left')) throw error;
+    throw new FileRefusal(message.includes('not on whitelist') ? 'unsupported_format' : 'broken_file', error);
+  }
+}
+
+export const ffmpeg = (...args: string[]) => run('ffmpeg', ['-nostdin', '-y', ...args], TRANSCODE_TIMEOUT_MS);
+
+export async function probe(path: string) {
+  const json = await run(
+    'ffprobe',
+    ['-show_streams', '-show_format', '-of', 'json', ...input(path)],
+    PROBE_TIMEOUT_MS,
+  );
+  return JSON.parse(json.toString()) as Probe;
+}
+
+/** A clip trimmed to exactly the limit comes out a few frames longer. */
+const DURATION_TOLERANCE_MS = 1000;
+
+export function refuseIfTooLong(durationMs: number, maxMs: number) {
+  if (durationMs > maxMs + DURATION_TOLERANCE_MS) throw new FileRefusal('too_long');
+}
+
+/** A container may understate its length, or state none, so the work stops just past the limit. */
+export const stopAfter = (maxMs: number) => ['-t', String((maxMs + 2 * DURATION_TOLERANCE_MS) / 1000)];
+
+export const statedDurationMs = ({ format }: Probe) => Math.round(Number(format.duration) * 1000) || 0;

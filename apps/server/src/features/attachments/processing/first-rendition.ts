@@ -1,0 +1,88 @@
+import { attachmentProcessed } from '@spotter/domain/attachments/events';
+import { userTopic } from '@spotter/domain/api/live-event';
+import { AUDIO_FILE } from '@spotter/domain/attachments/files';
+import { maxDurationMs } from '@spotter/domain/attachments/limits';
+import type { Updateable } from 'kysely';
+import type { Context } from '../../../core/context.ts';
+import type { Attachments } from '../../../core/database/tables.generated.ts';
+import { publish } from '../../../core/live.ts';
+import { enqueue } from '../../../core/queue/job.ts';
+import { higherRungsJob, largeSizesJob } from '../queue.ts';
+import type { AttachmentRow } from '../rows.ts';
+import { renderAudio } from './audio.ts';
+import { renderAnimation, renderPreview } from './picture.ts';
+import { FileRefusal } from './refusal.ts';
+import { extractFrame, LOWEST_STEP, openClip, renderRung } from './video.ts';
+import { inWorkspace, type Workspace } from './workspace.ts';
+
+export const MAX_ATTEMPTS = 5;
+
+type Findings = Updateable<Attachments>;
+type Outcome = Findings & { status: 'ready' | 'failed' };
+
+async function picture(row: AttachmentRow, { original, store }: Workspace): Promise<Findings> {
+  const { files, camera, ...found } = await (row.kind === 'gif' ? renderAnimation : renderPreview)(original);
+  await store(files);
+  return { ...found, camera: row.camera ?? camera, complete: row.kind === 'gif' };
+}
+
+async function video(
+  row: AttachmentRow,
+  { original, folder, store, storeFiles }: Workspace,
+): Promise<Findings> {
+  const clip = await openClip(original, maxDurationMs(row.purpose, 'video'));
+  const { rung, durationMs, files } = await renderRung(clip, LOWEST_STEP, folder);
+  const coverTimeMs = Math.max(0, Math.min(row.coverTimeMs ?? 0, durationMs - 100));
+  const cover = await renderPreview(await extractFrame(clip, coverTimeMs, folder));
+  await Promise.all([storeFiles(files), store(cover.files)]);
+  const { width, height } = clip;
+  return { width, height, durationMs, thumbhash: cover.thumbhash, rungs: JSON.stringify([rung]) };
+}
+
+async function audio(row: AttachmentRow, { original, folder, storeFiles }: Workspace): Promise<Findings> {
+  const found = await renderAudio(original, maxDurationMs(row.purpose, 'audio'), folder);
+  await storeFiles([AUDIO_FILE]);
+  return { ...found, complete: true };
+}
+
+async function outcomeOf(context: Context, row: AttachmentRow): Promise<Outcome> {
+  if (row.attempts > MAX_ATTEMPTS) return { status: 'failed', failure: 'processing_failed' };
+  const render = { image: picture, gif: picture, video, audio }[row.kind];
+  try {
+    return { ...(await inWorkspace(context, row, (workspace) => render(row, workspace))), status: 'ready' };
+  } catch (err) {
+    if (!(err instanceof FileRefusal)) throw err;
+    context.log.info({ err, attachment: row.id }, 'A file was refused');
+    return { status: 'failed', failure: err.failure };
+  }
+}
+
+/** Makes the least that lets others see or hear the file, and queues the rest. */
+export async function renderFirst(context: Context, { id }: { id: string }) {
+  const row = await context.db
+    .updateTable('attachments')
+    .set((column) => ({ attempts: column('attempts', '+', 1) }))
+    .where('id', '=', id)
+    .where('status', '=', 'processing')
+    .returningAll()
+    .$castTo<AttachmentRow>()
+    .executeTakeFirst();
+  if (!row) return;
+
+  const outcome = await outcomeOf(context, row);
+  await context.db.transaction().execute(async (tx) => {
+    const { numUpdatedRows } = await tx
+      .updateTable('attachments')
+      .set(outcome)
+      .where('id', '=', id)
+      .where('status', '=', 'processing')
+      .executeTakeFirst();
+    if (!numUpdatedRows) return;
+    if (outcome.status === 'ready' && !outcome.complete) {
+      await enqueue(tx, row.kind === 'video' ? higherRungsJob : largeSizesJob, { id });
+    }
+    // A post announces itself, once all its files are done.
+    if (!row.postId)
+      await publish(tx, userTopic(row.ownerId), attachmentProcessed, { id, status: outcome.status });
+  });
+}

@@ -1,0 +1,39 @@
+import { createReadStream } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { Context } from '../../../core/context.ts';
+import { storage } from '../../../services/storage/index.ts';
+import { originalKey, type AttachmentRow } from '../rows.ts';
+
+export interface Workspace {
+  /** The path of the uploaded file. */
+  original: string;
+  /** For scratch files. */
+  folder: string;
+  store(renditions: Record<string, Buffer>): Promise<unknown>;
+  storeFiles(names: string[]): Promise<unknown>;
+}
+
+export async function inWorkspace<Result>(
+  context: Context,
+  row: AttachmentRow,
+  work: (workspace: Workspace) => Promise<Result>,
+) {
+  const files = context.use(storage);
+  const folder = await mkdtemp(join(tmpdir(), 'spotter-media-'));
+  try {
+    return await work({
+      folder,
+      original: await files.localPath(originalKey(row), folder),
+      store: (renditions) =>
+        Promise.all(Object.entries(renditions).map(([name, bytes]) => files.write(row.folder + name, bytes))),
+      storeFiles: (names) =>
+        Promise.all(
+          names.map((name) => files.write(row.folder + name, createReadStream(join(folder, name)))),
+        ),
+    });
+  } finally {
+    await rm(folder, { recursive: true, force: true });
+  }
+}

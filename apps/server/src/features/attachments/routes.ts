@@ -1,0 +1,46 @@
+import { ApiError } from '@spotter/domain/api/errors';
+import { attachmentEndpoints } from '@spotter/domain/attachments/endpoints';
+import type { Db } from '../../core/database/connect.ts';
+import { afterCommit, implement } from '../../core/http/implement.ts';
+import { storage } from '../../services/storage/index.ts';
+import { originalKey, selectAttachments } from './rows.ts';
+import { serveFile } from './serve.ts';
+import { refuseUnlessStored, startProcessing, toUpload } from './uploads.ts';
+
+const ORIGINAL_LINK_MS = 10 * 60_000;
+
+const readOwn = (db: Db, id: string) => selectAttachments(db).where('id', '=', id).executeTakeFirstOrThrow();
+
+export const attachmentRoutes = implement(attachmentEndpoints, {
+  'PUT /attachments/:id': async ({ db, params, body }) => {
+    await db
+      .insertInto('attachments')
+      .values({ id: params.id, ...body })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    const row = await readOwn(db, params.id);
+    if (row.purpose !== body.purpose || row.kind !== body.kind || row.bytes !== body.bytes) {
+      throw new ApiError('conflict', 'This id belongs to another file.');
+    }
+    return afterCommit((context) => toUpload(context, row));
+  },
+  'POST /attachments/:id/finish': async ({ db, params }) => {
+    const row = await readOwn(db, params.id);
+    if (row.postId) throw new ApiError('conflict', 'This file is finished with its post.');
+    return afterCommit(async (context) => {
+      await refuseUnlessStored(context, [row]);
+      const [started = row] = await context.db.transaction().execute((tx) => startProcessing(tx, [row]));
+      return toUpload(context, started);
+    });
+  },
+  'GET /attachments/:id': async ({ db, params }) => {
+    const row = await readOwn(db, params.id);
+    return afterCommit((context) => toUpload(context, row));
+  },
+  'GET /attachments/:id/original': async ({ db, params, use, now }) => {
+    const expiresAt = new Date(now.getTime() + ORIGINAL_LINK_MS);
+    return { url: await use(storage).downloadUrl(originalKey(await readOwn(db, params.id)), { expiresAt }) };
+  },
+  'GET /files/:token/:name': ({ context, request, params }) =>
+    serveFile(context, request, params.token, params.name),
+});

@@ -1,0 +1,115 @@
+import { ApiError } from '@spotter/domain/api/errors';
+import { createPrivateKey } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Context } from '../../core/context.ts';
+import { UserError } from '../../core/user-error.ts';
+import { signUrl, type UnsignedRequest } from './gcs-signing.ts';
+import { contentTypeOf, DAY_MS, FILE_CACHING, UPLOAD_URL_SECONDS, type Storage } from './storage.ts';
+
+const HOUR_MS = 3_600_000;
+const CALL_TIMEOUT_MS = 15_000;
+const TRANSFER_TIMEOUT_MS = 20 * 60_000;
+const DELETES_AT_ONCE = 16;
+
+type Extras = Partial<Pick<UnsignedRequest, 'query' | 'headers' | 'at' | 'seconds'>>;
+
+const unavailable = (why: string) => new ApiError('unavailable', `Cloud Storage ${why}.`);
+
+/** Keys hold only letters, digits and `_.-/`, so nothing in them is escaped. */
+const elements = (xml: string, name: string) =>
+  [...xml.matchAll(new RegExp(`<${name}>([^<]*)</${name}>`, 'g'))].map(([, text]) => text as string);
+
+/** The server's own calls use signed URLs on the XML API too, so it needs no OAuth token. */
+export function cloudStorage({ settings, clock }: Context): Storage {
+  const { GCS_BUCKET: bucket, GCS_SERVICE_ACCOUNT: serviceAccount, GCS_URL: origin } = settings;
+  if (!serviceAccount) throw new UserError('GCS_BUCKET needs GCS_SERVICE_ACCOUNT.');
+  const account = { email: serviceAccount.client_email, key: createPrivateKey(serviceAccount.private_key) };
+
+  function signed(method: string, key: string, extras?: Extras) {
+    const path = key ? `/${bucket}/${key}` : `/${bucket}`;
+    return signUrl(account, {
+      method,
+      origin,
+      path,
+      at: clock.now(),
+      seconds: UPLOAD_URL_SECONDS,
+      ...extras,
+    });
+  }
+
+  /** The same for a whole period, so that caches work, and valid for one more. */
+  function steadyUrl(key: string, periodMs: number) {
+    const at = new Date(Math.floor(clock.now().getTime() / periodMs) * periodMs);
+    return signed('GET', key, { at, seconds: (2 * periodMs) / 1000 });
+  }
+
+  async function call(method: string, key: string, extras?: Extras, body?: Parameters<Storage['write']>[1]) {
+    const isTransfer = key && (method === 'GET' || method === 'PUT');
+    const signal = AbortSignal.timeout(isTransfer ? TRANSFER_TIMEOUT_MS : CALL_TIMEOUT_MS);
+    const init = { method, headers: extras?.headers, body, duplex: 'half', signal } as RequestInit;
+    const response = await fetch(signed(method, key, extras), init).catch(() => {
+      throw unavailable('cannot be reached');
+    });
+    const isAbsent = response.status === 404 && (method === 'HEAD' || method === 'DELETE');
+    if (response.ok || isAbsent) return response;
+    throw unavailable(['answered', response.status, ...elements(await response.text(), 'Code')].join(' '));
+  }
+
+  async function read(key: string) {
+    const { body } = await call('GET', key);
+    if (!body) throw unavailable('sent no file');
+    return body;
+  }
+
+  async function list(folder: string, marker?: string): Promise<string[]> {
+    const xml = await (
+      await call('GET', '', { query: { prefix: folder, ...(marker && { marker }) } })
+    ).text();
+    if (!xml.includes('<ListBucketResult')) throw unavailable('sent no listing');
+    const [next] = elements(xml, 'NextMarker');
+    return [...elements(xml, 'Key'), ...(next ? await list(folder, next) : [])];
+  }
+
+  return {
+    async uploadTarget(key, { contentType, maxBytes }) {
+      const headers = {
+        'content-type': contentType,
+        'x-goog-content-length-range': `1,${maxBytes}`,
+        'x-goog-if-generation-match': '0',
+      };
+      return { url: signed('PUT', key, { headers }), headers };
+    },
+    async downloadUrl(key, { expiresAt } = {}) {
+      if (!expiresAt) return steadyUrl(key, DAY_MS);
+      return signed('GET', key, {
+        seconds: Math.floor((expiresAt.getTime() - clock.now().getTime()) / 1000),
+      });
+    },
+    serve: async (key) =>
+      new Response(null, {
+        status: 302,
+        headers: { location: steadyUrl(key, HOUR_MS), 'cache-control': 'private, max-age=3000' },
+      }),
+    async size(key) {
+      const { ok, headers } = await call('HEAD', key);
+      return ok ? Number(headers.get('content-length')) : null;
+    },
+    read,
+    async localPath(key, scratchFolder) {
+      const path = join(scratchFolder, 'download');
+      await writeFile(path, await read(key));
+      return path;
+    },
+    async write(key, content) {
+      const headers = { 'content-type': contentTypeOf(key), 'cache-control': FILE_CACHING };
+      await call('PUT', key, { headers }, content);
+    },
+    list,
+    async remove(key) {
+      const keys = key.endsWith('/') ? await list(key) : [key];
+      while (keys.length > 0)
+        await Promise.all(keys.splice(0, DELETES_AT_ONCE).map((one) => call('DELETE', one)));
+    },
+  };
+}

@@ -63,6 +63,9 @@ async function leave() {
 let changes: Promise<unknown> = Promise.resolve();
 const inTurn = (change: () => Promise<unknown>) => (changes = changes.then(change).catch(console.error));
 
+/** Resolves once `useSession` shows what supabase-js has just reported. */
+export const sessionSettled = () => changes;
+
 async function followAuth() {
   try {
     (await getSupabase()).auth.onAuthStateChange((event, session) => {

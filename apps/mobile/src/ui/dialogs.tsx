@@ -9,23 +9,34 @@ import { HStack } from './stack';
 import { Text } from './text';
 import { useCommonTexts } from './texts';
 
-interface DialogState {
-  /** A native modal covers all else, so dialogs and toasts appear in the host that was mounted last. */
-  hosts: string[];
-  dialog?: ReactNode;
+interface Dialog {
+  host: string | undefined;
+  node: ReactNode;
 }
 
-const useDialogs = create<DialogState>(() => ({ hosts: [] }));
-const show = (dialog?: ReactNode) => useDialogs.setState({ dialog });
+/** A native modal covers all else, so a dialog appears in the host that was mounted last. */
+const hosts: string[] = [];
+const useDialogs = create<Dialog[]>(() => []);
+const change = (update: (dialogs: Dialog[]) => Dialog[]) => useDialogs.setState(update, true);
+
+/** Shows a sheet from an event handler, with no state to keep in the caller. */
+export function present(render: (close: () => void) => ReactNode) {
+  const node = render(() => change((dialogs) => dialogs.filter((dialog) => dialog.node !== node)));
+  change((dialogs) => [...dialogs, { host: hosts.at(-1), node }]);
+}
 
 export function DialogHost() {
   const id = useId();
-  const dialog = useDialogs((state) => (state.hosts.at(-1) === id ? state.dialog : undefined));
   useEffect(() => {
-    useDialogs.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
-    return () => useDialogs.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
+    hosts.push(id);
+    return () => {
+      hosts.splice(hosts.indexOf(id), 1);
+      change((dialogs) =>
+        dialogs.map((dialog) => (dialog.host === id ? { ...dialog, host: hosts.at(-1) } : dialog)),
+      );
+    };
   }, [id]);
-  return dialog;
+  return useDialogs((dialogs) => dialogs.find((dialog) => dialog.host === id)?.node);
 }
 
 interface Question {
@@ -37,26 +48,28 @@ interface Question {
 }
 
 export function confirm({ title, message, action, danger }: Question) {
-  return new Promise<boolean>((resolve) => {
-    const answer = (confirmed: boolean) => () => {
-      show();
-      resolve(confirmed);
-    };
-    show(
-      <ModalFrame wide="prompt" title={title} onClose={answer(false)}>
-        {!!message && <Text color="muted">{message}</Text>}
-        <HStack wrap>
-          <Button
-            grow
-            variant="secondary"
-            label={useCommonTexts.translate('cancel')}
-            onPress={answer(false)}
-          />
-          <Button grow variant={danger ? 'danger' : 'primary'} label={action} onPress={answer(true)} />
-        </HStack>
-      </ModalFrame>,
-    );
-  });
+  return new Promise<boolean>((resolve) =>
+    present((close) => {
+      const answer = (confirmed: boolean) => () => {
+        close();
+        resolve(confirmed);
+      };
+      return (
+        <ModalFrame wide="prompt" title={title} onClose={answer(false)}>
+          {!!message && <Text color="muted">{message}</Text>}
+          <HStack wrap>
+            <Button
+              grow
+              variant="secondary"
+              label={useCommonTexts.translate('cancel')}
+              onPress={answer(false)}
+            />
+            <Button grow variant={danger ? 'danger' : 'primary'} label={action} onPress={answer(true)} />
+          </HStack>
+        </ModalFrame>
+      );
+    }),
+  );
 }
 
 export function confirmDiscard() {
@@ -78,26 +91,22 @@ export interface MenuItem {
 
 /** Entries that are false are left out, as in `isOwn && { … }`. */
 export function showMenu(items: (MenuItem | false | null | undefined)[], title?: string) {
-  const choose = (item: MenuItem) => () => {
-    show();
-    item.onPress();
-  };
-  show(
-    <ModalFrame wide="prompt" title={title} onClose={() => show()}>
+  const shown = items.filter((item) => !!item);
+  present((close) => (
+    <ModalFrame wide="prompt" title={title} onClose={close}>
       <View>
-        {items.map(
-          (item) =>
-            item && (
-              <Row
-                key={item.label}
-                title={item.label}
-                icon={item.icon}
-                danger={item.danger}
-                onPress={choose(item)}
-              />
-            ),
-        )}
+        {shown.map(({ label, onPress, ...look }) => (
+          <Row
+            key={label}
+            title={label}
+            {...look}
+            onPress={() => {
+              close();
+              onPress();
+            }}
+          />
+        ))}
       </View>
-    </ModalFrame>,
-  );
+    </ModalFrame>
+  ));
 }

@@ -18,7 +18,10 @@ export interface PressProps {
 
 type TouchableProps = PressProps &
   Omit<PressableProps, keyof PressProps | 'style'> &
-  Pick<ViewProps, 'style'>;
+  Pick<ViewProps, 'style'> & {
+    /** Opens `href` in another way than by going forward. */
+    navigate?: () => void;
+  };
 
 function opensNewTab(event?: GestureResponderEvent) {
   const { metaKey, ctrlKey } = (event ?? {}) as Partial<MouseEvent>;
@@ -26,13 +29,14 @@ function opensNewTab(event?: GestureResponderEvent) {
 }
 
 /** The base of everything that can be pressed. */
-export function Touchable({ href, onPress, style, ...props }: TouchableProps) {
+export function Touchable({ href, navigate, onPress, style, ...props }: TouchableProps) {
   function press(event?: GestureResponderEvent) {
     if (href && opensNewTab(event)) return;
     onPress?.();
     if (!href) return;
     event?.preventDefault();
-    router.navigate(href);
+    if (navigate) navigate();
+    else router.navigate(href);
   }
 
   return (

@@ -1,0 +1,50 @@
+<!doctype html>
+<html lang="de">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+        background: #0b1017;
+        -webkit-font-smoothing: antialiased;
+        -webkit-tap-highlight-color: transparent;
+      }
+      @media (prefers-color-scheme: light) {
+        html,
+        body {
+          background: #f3f5f8;
+        }
+      }
+      #root {
+        display: flex;
+        height: 100%;
+      }
+      * {
+        scrollbar-width: thin;
+      }
+      :focus-visible {
+        outline: 2px solid var(--accent);
+        outline-offset: -2px;
+      }
+      @media (hover: hover) {
+        a:hover,
+        button:enabled:hover,
+        [role='tab']:hover {
+          opacity: 0.85;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Spotter braucht JavaScript. Spotter needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

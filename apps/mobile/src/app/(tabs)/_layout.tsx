@@ -1,0 +1,1 @@
+export { TabNavigator as default } from '@/features/navigation/tab-navigator';

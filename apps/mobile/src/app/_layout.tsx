@@ -1,0 +1,48 @@
+import '@/platform/outbox';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { SplashScreen, Stack } from 'expo-router';
+import { Gate } from '@/features/account/gate';
+import { MemberProvider } from '@/features/account/member-provider';
+import { AppFrame } from '@/features/navigation/app-frame';
+import { CrashBoundary } from '@/features/navigation/crash-boundary';
+import { queryClient } from '@/platform/query-client';
+import { startSession } from '@/platform/session';
+import { Appearance } from '@/ui/appearance';
+
+void SplashScreen.preventAutoHideAsync();
+startSession();
+
+/** Runs while a member is signed in. All that is imported here is part of the first load. */
+// prettier-ignore
+const background = (
+  <>
+  </>
+);
+
+/** Stands beside the column on a desktop. */
+// prettier-ignore
+const aside = (
+  <>
+  </>
+);
+
+export default function RootLayout() {
+  return (
+    <QueryClientProvider client={queryClient}>
+      <Appearance>
+        <MemberProvider background={background}>
+          <AppFrame aside={aside}>
+            <Stack
+              screenOptions={{ headerShown: false }}
+              screenLayout={({ route, children }) => (
+                <CrashBoundary>
+                  <Gate route={route.name}>{children}</Gate>
+                </CrashBoundary>
+              )}
+            />
+          </AppFrame>
+        </MemberProvider>
+      </Appearance>
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,1 @@
+export { MailLinkScreen as default } from '@/features/account/mail-link-screen';

@@ -1,0 +1,59 @@
+import { emailInput, passwordInput } from '@spotter/domain/account/credentials';
+import { useState } from 'react';
+import { useSession } from '@/platform/session';
+import { toast } from '@/platform/toast';
+import { SubmitButton, useForm } from '@/ui/form';
+import { goBack } from '@/ui/go-back';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { mailLink, withAuth } from './auth';
+import { EmailField, PasswordField } from './credential-fields';
+import { useTexts } from './texts';
+
+export function PasswordScreen() {
+  const t = useTexts();
+  const form = useForm(passwordInput, {
+    defaultValues: { password: '' },
+    async onSubmit(values) {
+      await withAuth((auth) => auth.updateUser(values));
+      toast.success(t('passwordChanged'));
+      goBack();
+    },
+  });
+  return (
+    <Screen title={t('changePassword')} width="form">
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={t('newPassword')}
+        isNew
+        onSubmitEditing={form.submit}
+      />
+      <SubmitButton form={form} label={t('changePassword')} />
+    </Screen>
+  );
+}
+
+export function EmailScreen() {
+  const t = useTexts();
+  const email = useSession((session) => session.email);
+  const [pending, setPending] = useState(false);
+  const form = useForm(emailInput, {
+    defaultValues: { email },
+    async onSubmit(values) {
+      const { user } = await withAuth((auth) =>
+        auth.updateUser(values, { emailRedirectTo: mailLink('/settings') }),
+      );
+      if (user?.email !== values.email) return setPending(true);
+      toast.success(t('emailChanged'));
+      goBack('/settings');
+    },
+  });
+  return (
+    <Screen title={t('changeEmail')} width="form">
+      <EmailField control={form.control} name="email" onSubmitEditing={form.submit} />
+      {pending && <Notice text={t('emailPending')} />}
+      <SubmitButton form={form} label={t('changeEmail')} />
+    </Screen>
+  );
+}

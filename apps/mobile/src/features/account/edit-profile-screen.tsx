@@ -1,0 +1,48 @@
+import { profileChange } from '@spotter/domain/account/endpoints';
+import { api } from '@/platform/api';
+import { useMe } from '@/platform/me';
+import { queryClient } from '@/platform/query-client';
+import { TextField } from '@/ui/field';
+import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
+import { goBack } from '@/ui/go-back';
+import { Screen } from '@/ui/screen';
+import { useCommonTexts } from '@/ui/texts';
+import { useTexts } from './texts';
+
+export function EditProfileScreen() {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const { displayName, bio } = useMe();
+  const form = useForm(profileChange, {
+    defaultValues: { displayName, bio },
+    async onSubmit(body) {
+      await api('PATCH /me', { body });
+      // The name stands beside everything that the member wrote.
+      void queryClient.invalidateQueries();
+      goBack('/profile');
+    },
+  });
+  useDiscardGuard(form);
+  return (
+    <Screen
+      title={t('editProfile')}
+      width="form"
+      footer={<SubmitButton form={form} label={common('save')} />}
+    >
+      <TextField
+        control={form.control}
+        name="displayName"
+        label={t('displayName')}
+        hint={t('displayNameHint')}
+        autoComplete="name"
+      />
+      <TextField
+        control={form.control}
+        name="bio"
+        label={t('bio')}
+        placeholder={t('bioPlaceholder')}
+        multiline
+      />
+    </Screen>
+  );
+}

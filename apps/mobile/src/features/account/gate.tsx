@@ -1,0 +1,47 @@
+import { Redirect, useUnstableGlobalHref } from 'expo-router';
+import { lazy, Suspense, use, useState, type ReactNode } from 'react';
+import { MeContext } from '@/platform/me';
+import { useSession } from '@/platform/session';
+import { Button } from '@/ui/button';
+import { Screen } from '@/ui/screen';
+import { StateView } from '@/ui/state-view';
+import { useMeQuery } from './member-provider';
+import { askAndSignOut } from './sign-out';
+import { useTexts } from './texts';
+
+const TermsScreen = lazy(() => import('./terms-screen'));
+
+const PUBLIC_ROUTES = ['sign-in', 'auth', 'legal/[page]', '+not-found'];
+
+function ToSignIn() {
+  const [next] = useState(useUnstableGlobalHref());
+  return <Redirect href={{ pathname: '/sign-in', params: next === '/' ? {} : { next } }} />;
+}
+
+function WaitingForMember() {
+  const t = useTexts();
+  const query = useMeQuery();
+  const stuck = query.isPaused || query.isError;
+  return (
+    <Screen title="Spotter" back="none" width="form">
+      <StateView query={query}>{() => null}</StateView>
+      {stuck && <Button variant="text" label={t('signOut')} onPress={askAndSignOut} />}
+    </Screen>
+  );
+}
+
+/** Stands before every screen, so that a new route is private without anyone thinking of it. */
+export function Gate({ route, children }: { route: string; children: ReactNode }) {
+  const status = useSession((session) => session.status);
+  const me = use(MeContext);
+  if (PUBLIC_ROUTES.includes(route)) return children;
+  if (status === 'loading') return null;
+  if (status === 'signedOut') return <ToSignIn />;
+  if (!me) return <WaitingForMember />;
+  if (me.termsAcceptedAt) return children;
+  return (
+    <Suspense>
+      <TermsScreen />
+    </Suspense>
+  );
+}

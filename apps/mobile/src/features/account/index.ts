@@ -1,0 +1,1 @@
+export { askAndSignOut } from './sign-out';

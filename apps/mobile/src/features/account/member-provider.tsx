@@ -1,0 +1,58 @@
+import { getCalendars } from 'expo-localization';
+import { SplashScreen } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { api } from '@/platform/api';
+import { MeContext } from '@/platform/me';
+import { useApiQuery, updateAnswers } from '@/platform/queries';
+import { useSession } from '@/platform/session';
+import { useLanguage } from '@/platform/texts';
+
+export function useMeQuery() {
+  const signedIn = useSession((session) => session.status === 'signedIn');
+  return useApiQuery('GET /me', {}, { enabled: signedIn });
+}
+
+/** Notices are written in the member's language and held by their night, so the server follows the device. */
+function FollowDevice() {
+  const { data: me, isFetchedAfterMount } = useMeQuery();
+  const language = useLanguage();
+  const timeZone = getCalendars()[0].timeZone ?? me?.timeZone;
+  const differs = !!me && (me.language !== language || me.timeZone !== timeZone);
+  useEffect(() => {
+    if (!differs) return;
+    api('PATCH /me', { body: { language, timeZone } })
+      .then(() =>
+        updateAnswers('GET /me', (old) => ({ ...old, language, timeZone: timeZone ?? old.timeZone })),
+      )
+      .catch(() => {});
+  }, [differs, language, timeZone, isFetchedAfterMount]);
+  return null;
+}
+
+interface MemberProviderProps {
+  /** Work without a screen of its own that runs while a member is signed in. */
+  background: ReactNode;
+  children: ReactNode;
+}
+
+export function MemberProvider({ background, children }: MemberProviderProps) {
+  const { status, userId } = useSession();
+  const { data } = useMeQuery();
+  const me = data?.id === userId ? data : undefined;
+
+  useEffect(() => {
+    if (status !== 'loading') void SplashScreen.hideAsync();
+  }, [status]);
+
+  return (
+    <MeContext value={me}>
+      {children}
+      {me?.termsAcceptedAt && (
+        <>
+          <FollowDevice />
+          {background}
+        </>
+      )}
+    </MeContext>
+  );
+}

@@ -1,0 +1,81 @@
+import { signInInput, signUpInput } from '@spotter/domain/account/credentials';
+import { errorCode } from '@/platform/error-text';
+import { useLanguage } from '@/platform/texts';
+import { Button } from '@/ui/button';
+import { SwitchField, TextField } from '@/ui/field';
+import { SubmitButton, useForm } from '@/ui/form';
+import { HStack, VStack } from '@/ui/stack';
+import { mailLink, withAuth, type MailKind } from './auth';
+import { EmailField, PasswordField } from './credential-fields';
+import { useTexts } from './texts';
+
+export interface MailStep {
+  kind: MailKind;
+  email: string;
+  sent: boolean;
+}
+
+interface FormProps {
+  next?: string;
+  onMailStep: (step: MailStep) => void;
+}
+
+export function SignInForm({ onMailStep }: FormProps) {
+  const t = useTexts();
+  const form = useForm(signInInput, {
+    defaultValues: { email: '', password: '' },
+    onSubmit: (credentials) =>
+      withAuth((auth) => auth.signInWithPassword(credentials)).catch((error: unknown) => {
+        if (errorCode(error) !== 'email_not_confirmed') throw error;
+        onMailStep({ kind: 'signup', email: credentials.email, sent: true });
+      }),
+  });
+  const byMail = (kind: MailKind) => onMailStep({ kind, email: form.getValues('email'), sent: false });
+  return (
+    <VStack gap="lg">
+      <EmailField
+        control={form.control}
+        name="email"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField control={form.control} name="password" enterKeyHint="go" onSubmitEditing={form.submit} />
+      <VStack gap="xs">
+        <SubmitButton form={form} label={t('signIn')} />
+        <HStack wrap justify="space-between" style={{ rowGap: 0 }}>
+          <Button variant="text" label={t('magiclink')} onPress={() => byMail('magiclink')} />
+          <Button variant="text" label={t('recovery')} onPress={() => byMail('recovery')} />
+        </HStack>
+      </VStack>
+    </VStack>
+  );
+}
+
+export function SignUpForm({ next, onMailStep }: FormProps) {
+  const t = useTexts();
+  const language = useLanguage();
+  const form = useForm(signUpInput, {
+    defaultValues: { displayName: '', email: '', password: '', acceptedTerms: false },
+    async onSubmit({ displayName, email, password }) {
+      const data = { display_name: displayName, language, accepted_terms: true };
+      const options = { data, emailRedirectTo: mailLink(next) };
+      const { session } = await withAuth((auth) => auth.signUp({ email, password, options }));
+      if (!session) onMailStep({ kind: 'signup', email, sent: true });
+    },
+  });
+  return (
+    <VStack gap="lg">
+      <TextField
+        control={form.control}
+        name="displayName"
+        label={t('displayName')}
+        hint={t('displayNameHint')}
+        autoComplete="name"
+      />
+      <EmailField control={form.control} name="email" />
+      <PasswordField control={form.control} name="password" isNew onSubmitEditing={form.submit} />
+      <SwitchField control={form.control} name="acceptedTerms" label={t('acceptTerms')} />
+      <SubmitButton form={form} label={t('createAccount')} />
+    </VStack>
+  );
+}

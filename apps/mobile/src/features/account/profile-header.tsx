@@ -1,0 +1,42 @@
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useMe } from '@/platform/me';
+import { Avatar } from '@/ui/avatar';
+import { IconButton } from '@/ui/icon-button';
+import { HStack, VStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { radius, space } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { useTexts } from './texts';
+
+/** `figures` is text for the line below the name, before the home airport. */
+export function ProfileHeader({ figures }: { figures?: ReactNode }) {
+  const t = useTexts();
+  const me = useMe();
+  return (
+    <HStack style={styles.header}>
+      <Touchable href="/settings/profile" accessibilityHint={t('editProfile')} style={styles.member}>
+        <Avatar member={me} size={56} />
+        <VStack grow gap="none">
+          <Text variant="section" role="heading" numberOfLines={1}>
+            {me.displayName}
+          </Text>
+          <Text variant="caption" color="muted" numberOfLines={2}>
+            {figures ?? t('editProfile')}
+            {me.homeAirport && ' · '}
+            <Text mono strong color="text">
+              {me.homeAirport}
+            </Text>
+          </Text>
+        </VStack>
+      </Touchable>
+      <IconButton icon={Settings} label={t('settings')} href="/settings" />
+    </HStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingVertical: space.sm, paddingLeft: space.gutter, paddingRight: 6 },
+  member: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, borderRadius: radius.button },
+});

@@ -1,0 +1,67 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useSession } from '@/platform/session';
+import { Button } from '@/ui/button';
+import { Logo } from '@/ui/logo';
+import { Screen } from '@/ui/screen';
+import { Segmented } from '@/ui/segmented';
+import { HStack, VStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+import { NEW_PASSWORD_PATH } from './auth';
+import { DemoEntry } from './demo-entry';
+import { LegalLinks } from './legal-links';
+import { CodeForm, MailRequestForm } from './mail-forms';
+import { safePath } from './next-path';
+import { SignInForm, SignUpForm, type MailStep } from './password-forms';
+import { useTexts } from './texts';
+
+const MODES = ['signIn', 'signUp'] as const;
+
+export function SignInScreen() {
+  const t = useTexts();
+  const next = safePath(useLocalSearchParams().next);
+  const signedIn = useSession((session) => session.status === 'signedIn');
+  const [mode, setMode] = useState<(typeof MODES)[number]>('signIn');
+  const [mail, setMail] = useState<MailStep>();
+  const Form = mode === 'signIn' ? SignInForm : SignUpForm;
+
+  if (signedIn) return <Redirect href={mail?.kind === 'recovery' ? NEW_PASSWORD_PATH : (next ?? '/')} />;
+  return (
+    <Screen title={t('signIn')} header={null} width="form">
+      <VStack gap="sm" style={{ paddingTop: space.xl, marginTop: 'auto' }}>
+        <HStack gap="md">
+          <Logo size={40} />
+          <Text variant="section">Spotter</Text>
+        </HStack>
+        <Text variant="title" role="heading">
+          {t('claim')}
+        </Text>
+        <Text color="muted">{t('pitch')}</Text>
+      </VStack>
+      {mail ? (
+        <>
+          {mail.sent ? (
+            <CodeForm step={mail} next={next} />
+          ) : (
+            <MailRequestForm step={mail} next={next} onSent={setMail} />
+          )}
+          <Button variant="text" label={t('backToSignIn')} onPress={() => setMail(undefined)} />
+        </>
+      ) : (
+        <>
+          <DemoEntry />
+          <Segmented
+            options={MODES.map((value) => ({ value, label: t(value) }))}
+            value={mode}
+            onChange={setMode}
+          />
+          <Form next={next} onMailStep={setMail} />
+        </>
+      )}
+      <VStack style={{ marginTop: 'auto' }}>
+        <LegalLinks />
+      </VStack>
+    </Screen>
+  );
+}

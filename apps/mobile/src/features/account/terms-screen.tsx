@@ -1,0 +1,32 @@
+import { termsInput } from '@spotter/domain/account/credentials';
+import { api } from '@/platform/api';
+import { updateAnswers } from '@/platform/queries';
+import { Button } from '@/ui/button';
+import { SwitchField } from '@/ui/field';
+import { SubmitButton, useForm } from '@/ui/form';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { LegalLinks } from './legal-links';
+import { askAndSignOut } from './sign-out';
+import { useTexts } from './texts';
+
+/** For accounts that were made by a magic link or by the operator. */
+export default function TermsScreen() {
+  const t = useTexts();
+  const form = useForm(termsInput, {
+    defaultValues: { acceptedTerms: false },
+    async onSubmit() {
+      const me = await api('PUT /me/terms');
+      updateAnswers('GET /me', () => me);
+    },
+  });
+  return (
+    <Screen tab title={t('termsTitle')} width="form">
+      <Text color="muted">{t('termsText')}</Text>
+      <SwitchField control={form.control} name="acceptedTerms" label={t('acceptTerms')} />
+      <SubmitButton form={form} label={t('continue')} />
+      <Button variant="text" label={t('signOut')} onPress={askAndSignOut} />
+      <LegalLinks />
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import type { MemberSummary } from '@spotter/domain/account/member';
+import Ban from 'lucide-react-native/icons/ban';
+import { api } from '@/platform/api';
+import { queryClient } from '@/platform/query-client';
+import { toast } from '@/platform/toast';
+import { confirm, type MenuItem } from '@/ui/dialogs';
+import { useFriendTexts } from './friend-texts';
+
+/** The "Blockieren" entry for `showMenu`. */
+export function blockItem({ id, displayName: name }: MemberSummary, onBlocked?: () => void): MenuItem {
+  const t = useFriendTexts.translate;
+
+  async function block() {
+    const question = {
+      title: t('blockTitle', { name }),
+      message: t('blockText'),
+      action: t('block'),
+      danger: true,
+    };
+    if (!(await confirm(question))) return;
+    await api('PUT /blocks/:id', { params: { id } });
+    onBlocked?.();
+    toast.success(t('blockDone', { name }));
+    void queryClient.invalidateQueries();
+  }
+
+  return { label: t('block'), icon: Ban, danger: true, onPress: () => block().catch(toast.error) };
+}

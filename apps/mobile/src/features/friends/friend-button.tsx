@@ -1,0 +1,65 @@
+import type { MemberSummary } from '@spotter/domain/account/member';
+import type { Friendship } from '@spotter/domain/friends/endpoints';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import X from 'lucide-react-native/icons/x';
+import { useMe } from '@/platform/me';
+import { updateAnswers, useApiMutation } from '@/platform/queries';
+import { Button } from '@/ui/button';
+import { showMenu } from '@/ui/dialogs';
+import { IconButton } from '@/ui/icon-button';
+import { HStack } from '@/ui/stack';
+import { blockItem } from './block';
+import { useFriendTexts } from './friend-texts';
+import { useFriends } from './use-friends';
+
+const ICONS = { none: UserPlus, received: undefined, sent: Clock, friends: Check };
+
+/** Asks, accepts, withdraws or ends a friendship, whichever is next. Shows nothing for oneself. */
+export function FriendButton({ member }: { member: MemberSummary }) {
+  const t = useFriendTexts();
+  const me = useMe();
+  const friendship = useFriends().data?.find(({ id }) => id === member.id)?.friendship ?? 'none';
+  const request = { params: { id: member.id } };
+
+  const show = (next: Friendship) =>
+    updateAnswers('GET /friends', (all) => [
+      ...all.filter(({ id }) => id !== member.id),
+      ...(next === 'none' ? [] : [{ homeAirport: null, ...member, friendship: next }]),
+    ]);
+  const add = useApiMutation('PUT /friends/:id', {
+    invalidates: ['GET /friends'],
+    onSuccess: (answer) => show(answer.friendship),
+  });
+  const end = useApiMutation('DELETE /friends/:id', {
+    invalidates: ['GET /friends'],
+    onSuccess: () => show('none'),
+  });
+
+  const canAdd = friendship === 'none' || friendship === 'received';
+  const endLabel = t(friendship === 'sent' ? 'withdraw' : 'unfriend');
+  const openMenu = () =>
+    showMenu(
+      [{ label: endLabel, icon: UserMinus, onPress: () => end.mutate(request) }, blockItem(member)],
+      member.displayName,
+    );
+
+  if (member.id === me.id) return null;
+  return (
+    <HStack gap="none">
+      <Button
+        compact
+        variant={canAdd ? 'primary' : 'secondary'}
+        icon={ICONS[friendship]}
+        label={t(friendship)}
+        loading={add.isPending || end.isPending}
+        onPress={canAdd ? () => add.mutate(request) : openMenu}
+      />
+      {friendship === 'received' && (
+        <IconButton icon={X} label={t('decline')} onPress={() => end.mutate(request)} />
+      )}
+    </HStack>
+  );
+}

@@ -1,0 +1,82 @@
+import type { RelatedMember } from '@spotter/domain/friends/endpoints';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+import { useMe } from '@/platform/me';
+import { useApiQuery } from '@/platform/queries';
+import { shareLink } from '@/platform/share';
+import { useDebounced } from '@/platform/use-debounced';
+import { Avatar } from '@/ui/avatar';
+import { Card } from '@/ui/card';
+import { IconButton } from '@/ui/icon-button';
+import { SearchInput } from '@/ui/input';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { StateView } from '@/ui/state-view';
+import { Text } from '@/ui/text';
+import { FriendButton } from './friend-button';
+import { useFriendTexts } from './friend-texts';
+import { useFriends } from './use-friends';
+
+function Members({ members }: { members: RelatedMember[] }) {
+  return (
+    <Card list>
+      {members.map((member) => (
+        <Row
+          key={member.id}
+          href={`/member/${member.id}`}
+          leading={<Avatar member={member} />}
+          title={member.displayName}
+          subtitle={member.homeAirport && <Text mono>{member.homeAirport}</Text>}
+          action={<FriendButton member={member} />}
+        />
+      ))}
+    </Card>
+  );
+}
+
+function Groups({ related }: { related: RelatedMember[] }) {
+  const t = useFriendTexts();
+  return (['received', 'friends', 'sent'] as const).map((friendship) => {
+    const members = related.filter((member) => member.friendship === friendship);
+    return (
+      members.length > 0 && (
+        <Section key={friendship} title={t(`list_${friendship}`)} aside={String(members.length)}>
+          <Members members={members} />
+        </Section>
+      )
+    );
+  });
+}
+
+export function FriendsScreen() {
+  const t = useFriendTexts();
+  const me = useMe();
+  const [text, setText] = useState('');
+  const q = useDebounced(text.trim());
+  const friends = useFriends();
+  const found = useApiQuery(
+    'GET /members',
+    { query: { q } },
+    { enabled: q !== '', keepPrevious: true, persist: false },
+  );
+  const invite = {
+    icon: Share,
+    label: t('invite'),
+    onPress: () => shareLink(`/member/${me.id}`, t('inviteTitle', { name: me.displayName })),
+  };
+  return (
+    <Screen title={t('title')} actions={<IconButton {...invite} />} onRefresh={friends.refetch}>
+      <SearchInput label={t('search')} value={text} onChangeText={setText} maxLength={50} />
+      {q ? (
+        <StateView query={found} empty={{ text: t('noMatch'), action: invite }}>
+          {(members) => <Members members={members} />}
+        </StateView>
+      ) : (
+        <StateView query={friends} empty={{ text: t('nobody'), action: invite }}>
+          {(related) => <Groups related={related} />}
+        </StateView>
+      )}
+    </Screen>
+  );
+}

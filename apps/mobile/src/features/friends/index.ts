@@ -1,0 +1,3 @@
+export { blockItem } from './block';
+export { FriendButton } from './friend-button';
+export { useFriends } from './use-friends';

@@ -1,0 +1,1 @@
+export { reportItem } from './report';

@@ -1,0 +1,40 @@
+import { reportInput, reportReason, type TargetType } from '@spotter/domain/moderation/report';
+import { useWatch } from 'react-hook-form';
+import { api } from '@/platform/api';
+import { toast } from '@/platform/toast';
+import { TextField } from '@/ui/field';
+import { SubmitButton, useForm } from '@/ui/form';
+import { RadioField } from '@/ui/radio-field';
+import { Sheet } from '@/ui/sheet';
+import { useReportTexts } from './report-texts';
+
+interface ReportSheetProps {
+  targetType: TargetType;
+  targetId: string;
+  onClose: () => void;
+}
+
+export default function ReportSheet({ onClose, ...target }: ReportSheetProps) {
+  const t = useReportTexts();
+  const form = useForm(reportInput, {
+    defaultValues: { ...target, note: '' },
+    async onSubmit(body) {
+      await api('POST /reports', { body });
+      onClose();
+      toast.success(t('sent'));
+    },
+  });
+  const note = useWatch({ control: form.control, name: 'note' });
+  const reasons = reportReason.options.map((value) => ({ value, label: t(value) }));
+  return (
+    <Sheet
+      title={t('title')}
+      dirty={!!note}
+      onClose={onClose}
+      footer={<SubmitButton form={form} label={t('send')} />}
+    >
+      <RadioField control={form.control} name="reason" label={t('title')} hideLabel options={reasons} />
+      <TextField control={form.control} name="note" label={t('note')} hint={t('anonymous')} multiline />
+    </Sheet>
+  );
+}

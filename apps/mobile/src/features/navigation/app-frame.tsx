@@ -1,0 +1,33 @@
+import { usePathname } from 'expo-router';
+import { use, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { MeContext } from '@/platform/me';
+import { DialogHost } from '@/ui/dialogs';
+import { AsideContext } from '@/ui/screen';
+import { makeStyles, useLayout } from '@/ui/theme';
+import { Toasts } from '@/ui/toasts';
+import { SideNavigation } from './side-navigation';
+
+const BEFORE_TABS = ['/sign-in', '/auth', '/onboarding'];
+
+export function AppFrame({ aside, children }: { aside: ReactNode; children: ReactNode }) {
+  const styles = useStyles();
+  const { wide } = useLayout();
+  const pathname = usePathname();
+  const inside = !!use(MeContext)?.termsAcceptedAt && !BEFORE_TABS.includes(pathname);
+  return (
+    <View style={styles.frame}>
+      {wide && inside && <SideNavigation />}
+      <View style={styles.screens}>
+        <AsideContext value={inside && aside}>{children}</AsideContext>
+      </View>
+      <DialogHost />
+      <Toasts />
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  frame: { flex: 1, flexDirection: 'row', backgroundColor: colors.bg },
+  screens: { flex: 1 },
+}));

@@ -1,0 +1,62 @@
+import { router, usePathname } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/ui/button';
+import { IconButton } from '@/ui/icon-button';
+import { Logo } from '@/ui/logo';
+import { HStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { makeStyles, useLayout } from '@/ui/theme';
+import { space } from '@/ui/tokens';
+import { TabLink } from './tab-link';
+import { TABS } from './tabs';
+import { useTexts } from './texts';
+
+const openTab = (href: string) => (router.canDismiss() ? router.dismissTo(href) : router.navigate(href));
+
+/** The icon rail, or on a desktop the sidebar. It stands beside every screen. */
+export function SideNavigation() {
+  const styles = useStyles();
+  const t = useTexts();
+  const { desktop } = useLayout();
+  const pathname = usePathname();
+  const { top, left } = useSafeAreaInsets();
+  const shape = desktop ? 'sidebar' : 'rail';
+  return (
+    <View role="navigation" style={[styles.side, styles[shape], { marginTop: top, marginLeft: left }]}>
+      <HStack gap="md" style={styles.brand}>
+        <Logo size={32} />
+        {desktop && <Text variant="section">Spotter</Text>}
+      </HStack>
+      {TABS.map((tab) => (
+        <TabLink
+          key={tab.name}
+          tab={tab}
+          shape={shape}
+          active={tab.href === pathname}
+          onOpen={() => openTab(tab.href)}
+        />
+      ))}
+      {desktop ? (
+        <Button icon={Plus} label={t('compose')} href="/compose" style={styles.compose} />
+      ) : (
+        <IconButton
+          variant="primary"
+          icon={Plus}
+          label={t('compose')}
+          href="/compose"
+          style={styles.compose}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  side: { gap: space.xs, borderRightWidth: 1, borderColor: colors.line },
+  rail: { width: 84, alignItems: 'center', paddingHorizontal: space.xs },
+  sidebar: { width: 240, paddingHorizontal: space.lg },
+  brand: { minHeight: 56, marginBottom: space.sm, paddingHorizontal: space.sm },
+  compose: { marginTop: space.lg },
+}));

@@ -1,0 +1,32 @@
+import { defineTexts } from '@/platform/texts';
+
+export const useTexts = defineTexts('navigation', {
+  de: {
+    index: 'Feed',
+    today: 'Heute',
+    map: 'Karte',
+    community: 'Community',
+    profile: 'Profil',
+    compose: 'Neuer Beitrag',
+    admin: 'Verwaltung',
+    staffOnly: 'Dieser Bereich ist für Moderation und Verwaltung.',
+    notFound: 'Nicht gefunden',
+    notFoundText: 'Diese Seite gibt es nicht.',
+    toFeed: 'Zum Feed',
+    crashed: 'Diese Seite ließ sich nicht öffnen.',
+  },
+  en: {
+    index: 'Feed',
+    today: 'Today',
+    map: 'Map',
+    community: 'Community',
+    profile: 'Profile',
+    compose: 'New post',
+    admin: 'Administration',
+    staffOnly: 'This section is for moderators and admins.',
+    notFound: 'Not found',
+    notFoundText: 'This page does not exist.',
+    toFeed: 'Go to the feed',
+    crashed: 'This page could not be opened.',
+  },
+});

@@ -1,0 +1,23 @@
+import Ban from 'lucide-react-native/icons/ban';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Mail from 'lucide-react-native/icons/mail';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { HubLink } from '@/ui/link-list';
+
+// prettier-ignore
+export const APP_LINKS: HubLink[] = [
+  { href: '/settings/uploads', icon: CloudUpload, de: ['Postausgang', 'Was noch gesendet wird'], en: ['Outbox', 'What is still being sent'] },
+];
+
+// prettier-ignore
+export const ACCOUNT_LINKS: HubLink[] = [
+  { href: '/settings/email', icon: Mail, de: ['E-Mail ändern'], en: ['Change email'] },
+  { href: '/settings/password', icon: KeyRound, de: ['Passwort ändern'], en: ['Change password'] },
+  { href: '/settings/blocked', icon: Ban, de: ['Blockierte Mitglieder'], en: ['Blocked members'] },
+];
+
+// prettier-ignore
+export const STAFF_LINKS: HubLink[] = [
+  { href: '/admin', icon: ShieldCheck, de: ['Verwaltung', 'Meldungen, Inhalte und Betrieb'], en: ['Administration', 'Reports, content and operations'] },
+];

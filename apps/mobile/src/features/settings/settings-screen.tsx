@@ -1,0 +1,75 @@
+import Constants from 'expo-constants';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { askAndSignOut } from '@/features/account';
+import { useMe } from '@/platform/me';
+import { usePreferences } from '@/platform/preferences';
+import { useSession } from '@/platform/session';
+import { Avatar } from '@/ui/avatar';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Labelled } from '@/ui/input';
+import { LinkList } from '@/ui/link-list';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { Segmented } from '@/ui/segmented';
+import { Text } from '@/ui/text';
+import { ACCOUNT_LINKS, APP_LINKS, STAFF_LINKS } from './links';
+import { useTexts } from './texts';
+
+function AppearanceSettings() {
+  const t = useTexts();
+  const { theme, language } = usePreferences();
+  return (
+    <Section title={t('appearance')}>
+      <Labelled label={t('theme')}>
+        <Segmented
+          aria-label={t('theme')}
+          options={(['system', 'dark', 'light'] as const).map((value) => ({ value, label: t(value) }))}
+          value={theme}
+          onChange={(value) => usePreferences.setState({ theme: value })}
+        />
+      </Labelled>
+      <Labelled label={t('language')}>
+        <Segmented
+          aria-label={t('language')}
+          options={[
+            { value: 'system', label: t('system') },
+            { value: 'de', label: 'Deutsch' },
+            { value: 'en', label: 'English' },
+          ]}
+          value={language}
+          onChange={(value) => usePreferences.setState({ language: value })}
+        />
+      </Labelled>
+    </Section>
+  );
+}
+
+export function SettingsScreen() {
+  const t = useTexts();
+  const me = useMe();
+  const email = useSession((session) => session.email);
+  return (
+    <Screen title={t('title')}>
+      <Card list>
+        <Row
+          tall
+          href="/settings/profile"
+          leading={<Avatar member={me} size={48} />}
+          title={me.displayName}
+          subtitle={email}
+        />
+      </Card>
+      <LinkList links={me.role === 'user' ? APP_LINKS : [...APP_LINKS, ...STAFF_LINKS]} />
+      <AppearanceSettings />
+      <Section title={t('account')}>
+        <LinkList links={ACCOUNT_LINKS} />
+      </Section>
+      <Button variant="secondary" icon={LogOut} label={t('signOut')} onPress={askAndSignOut} />
+      <Text variant="caption" color="muted" center>
+        {t('version', { version: Constants.expoConfig?.version })}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import type { Language } from '@spotter/domain/account/member';
+import { useLanguage } from '@/platform/texts';
+import { Card } from './card';
+import type { IconType } from './icon';
+import { Row } from './row';
+
+/** Each language has a title and, if it helps, a line below. */
+export type HubLink = { href: string; icon: IconType } & Record<Language, [title: string, subtitle?: string]>;
+
+export function LinkList({ links }: { links: HubLink[] }) {
+  const language = useLanguage();
+  if (links.length === 0) return null;
+  return (
+    <Card list>
+      {links.map(({ href, icon, [language]: [title, subtitle] }) => (
+        <Row key={href} href={href} icon={icon} title={title} subtitle={subtitle} />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useController, type FieldValues } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import type { Bound } from './field';
+import { Icon } from './icon';
+import { Labelled, type LabelProps } from './input';
+import type { Option } from './segmented';
+import { Text } from './text';
+import { size, space } from './tokens';
+import { Touchable } from './touchable';
+
+export function RadioField<Values extends FieldValues>(
+  props: Bound<Values> & LabelProps & { options: readonly Option<string | number>[] },
+) {
+  const { control, name, options, ...label } = props;
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Labelled {...label} error={fieldState.error?.message}>
+      <View role="radiogroup" aria-label={label.label}>
+        {options.map((option) => {
+          const checked = option.value === field.value;
+          return (
+            <Touchable
+              key={option.value}
+              role="radio"
+              aria-checked={checked}
+              onPress={() => field.onChange(option.value)}
+              style={styles.option}
+            >
+              <Icon icon={checked ? CircleCheck : Circle} color={checked ? 'accent' : 'outline'} />
+              <Text strong={checked} style={styles.label}>
+                {option.label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  label: { flex: 1 },
+});

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { profileChange } from './endpoints.ts';
+
+const email = z.string().trim().toLowerCase().pipe(z.email());
+const newPassword = z.string().min(8).max(72);
+
+export const emailInput = z.object({ email });
+export const passwordInput = z.object({ password: newPassword });
+export const signInInput = z.object({ email, password: z.string().min(1) });
+
+export const termsInput = z.object({
+  acceptedTerms: z.boolean().refine(Boolean, { params: { code: 'terms_required' } }),
+});
+
+export const signUpInput = termsInput.extend({
+  displayName: profileChange.shape.displayName.unwrap(),
+  email,
+  password: newPassword,
+});
+
+/** Codes are often pasted with a space in the middle. */
+export const codeInput = z.object({
+  code: z
+    .string()
+    .overwrite((code) => code.replace(/\s/g, ''))
+    .min(6)
+    .max(10),
+});

@@ -19,6 +19,7 @@ create table public.sightings (
   registration_key text,
   previous_registration text,
   type_icao text,
+  type_family text,
   type_name text,
   airline_icao text,
   airline_name text,
@@ -29,6 +30,8 @@ create table public.sightings (
   inferred boolean not null default false,
   position jsonb,
   source text not null,
+  -- Set just before a row is deleted because it turned out to be that other movement, for triggers to follow.
+  merged_into uuid,
   updated_at timestamptz not null default private.now()
 );
 create index on public.sightings (expected_at);
@@ -46,17 +49,21 @@ create table public.highlights (
 create table public.scan_state (
   only_row boolean primary key default true check (only_row),
   scanned_at timestamptz,
-  highlights_chosen_at timestamptz
+  highlights_chosen_at timestamptz,
+  routes_due_at timestamptz,
+  -- The worker's sources as `{name, kind}`, since the API may run with other settings.
+  sources jsonb not null default '[]'
 );
 insert into public.scan_state default values;
 
 create table public.flight_source_health (
   source text primary key,
-  tried_at timestamptz not null,
+  tried_at timestamptz,
   succeeded_at timestamptz,
-  flights integer not null,
-  with_registration integer not null,
-  problems text[] not null
+  paused_until timestamptz,
+  flights integer not null default 0,
+  with_registration integer not null default 0,
+  problems text[] not null default '{}'
 );
 
 call private.declare_shared_data('public.sightings');

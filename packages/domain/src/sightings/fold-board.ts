@@ -21,7 +21,7 @@ function combine(rows: BoardRow[]): BoardRow {
     ranked.find((row) => fields.some((field) => row[field])) ?? winner;
   const { flightNo } = firstWith('flightNo');
   const { registration, registrationKey } = firstWith('registrationKey');
-  const { typeIcao, typeName } = firstWith('typeIcao', 'typeName');
+  const { typeIcao, typeFamily, typeName } = firstWith('typeIcao', 'typeName');
   const { airlineIcao, airlineName } = firstWith('airlineIcao', 'airlineName');
   const { farAirport, farAirportName } = firstWith('farAirport', 'farAirportName');
   return {
@@ -32,6 +32,7 @@ function combine(rows: BoardRow[]): BoardRow {
     registration,
     registrationKey,
     typeIcao,
+    typeFamily,
     typeName,
     airlineIcao,
     airlineName,

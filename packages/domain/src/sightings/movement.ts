@@ -15,6 +15,8 @@ export interface Movement {
   registrationKey: string | null;
   previousRegistration: string | null;
   typeIcao: string | null;
+  /** Set also where a source names only the family, such as "Boeing 747". */
+  typeFamily: string | null;
   typeName: string | null;
   airlineIcao: string | null;
   airlineName: string | null;

@@ -24,6 +24,7 @@ function row(
     registration,
     registrationKey: registration,
     typeIcao: null,
+    typeFamily: null,
     typeName: null,
     airlineIcao: null,
     airlineName: null,

@@ -13,9 +13,11 @@ export const newMovement = (row: BoardRow): Movement => ({
 function aircraftOf(known: Movement, row: BoardRow) {
   const { registration, registrationKey } = row.registrationKey ? row : known;
   const swapped = known.registrationKey !== null && known.registrationKey !== registrationKey;
-  const { typeIcao, typeName } = row.typeIcao || (row.typeName && (swapped || !known.typeIcao)) ? row : known;
+  // A vaguer name for the same aircraft, such as "Boeing 747" for a 747-8, is no news.
+  const namesAnother = row.typeFamily ? row.typeFamily !== known.typeFamily : !known.typeName;
+  const { typeIcao, typeFamily, typeName } = row.typeIcao || (row.typeName && (swapped || namesAnother)) ? row : known;
   const previousRegistration = swapped ? known.registration : known.previousRegistration;
-  return { registration, registrationKey, previousRegistration, typeIcao, typeName };
+  return { registration, registrationKey, previousRegistration, typeIcao, typeFamily, typeName };
 }
 
 function operatorOf(known: Movement, row: BoardRow) {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { UserError } from '../user-error.ts';
+import { flightSettings } from './flights.ts';
 import { serverSettings } from './server.ts';
 import { pushSettings } from './push.ts';
 import { storageSettings } from './storage.ts';
@@ -9,6 +10,7 @@ export const settingsSchema = z.object({
   ...serverSettings,
   ...pushSettings,
   ...storageSettings,
+  ...flightSettings,
 });
 
 export type Environment = Record<string, string | undefined>;

@@ -12,6 +12,8 @@ export interface Board {
   flights: FlightRecord[];
   /** What could not be read, such as one airport or one row, in words for the operator. */
   problems?: string[];
+  /** How long a live source must now be left alone. */
+  pauseSeconds?: number;
 }
 
 export interface FlightSource {

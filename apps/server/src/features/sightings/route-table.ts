@@ -1,0 +1,55 @@
+import { airportByCode } from '@spotter/domain/aircraft/airports';
+import { addDays, addHours } from 'date-fns';
+import { sql } from 'kysely';
+import Papa from 'papaparse';
+import type { Context } from '../../core/context.ts';
+import type { Db } from '../../core/database/connect.ts';
+import { enqueue } from '../../core/queue/job.ts';
+import { callVendor } from '../../services/flights/vendor-call.ts';
+import { routeTableJob } from './job-names.ts';
+
+const ROUTES_URL = 'https://vrs-standing-data.adsb.lol/routes.csv';
+const DOWNLOAD_TIMEOUT_MS = 5 * 60_000;
+const FRESH_DAYS = 7;
+
+/** Whether any routes are loaded. It asks for a fresh table every week, and every hour until one has come. */
+export async function hasRouteTable(db: Db, now: Date) {
+  const due = await db
+    .updateTable('scanState')
+    .set({ routesDueAt: addHours(now, 1).toISOString() })
+    .where((eb) => eb('routesDueAt', 'is', null).or('routesDueAt', '<=', now.toISOString()))
+    .returning('routesDueAt')
+    .executeTakeFirst();
+  if (due) await enqueue(db, routeTableJob, {});
+  return (await db.selectFrom('routes').select('callsign').limit(1).executeTakeFirst()) !== undefined;
+}
+
+/** The table covers the world. Only routes that touch a scanned airport are kept. */
+function regionalRoutes(csv: string) {
+  const routes = new Map<string, { callsign: string; airline: string | null; airports: string[] }>();
+  Papa.parse<Partial<Record<'Callsign' | 'AirlineCode' | 'AirportCodes', string>>>(csv, {
+    header: true,
+    chunkSize: 1 << 20,
+    step({ data: { Callsign: callsign, AirlineCode: airline, AirportCodes } }) {
+      const airports = AirportCodes?.split('-') ?? [];
+      if (!callsign || airports.length < 2 || !airports.some((code) => airportByCode(code)?.scanned)) return;
+      routes.set(callsign, { callsign, airline: airline || null, airports });
+    },
+  });
+  return [...routes.values()];
+}
+
+export async function fetchRouteTable({ db, settings, clock }: Context) {
+  if (settings.OFFLINE && !settings.ROUTES_URL) return;
+  const response = await callVendor(settings.ROUTES_URL ?? ROUTES_URL, {}, DOWNLOAD_TIMEOUT_MS);
+  const routes = regionalRoutes(await response.text());
+  if (routes.length === 0) throw new Error('The answer is not a route table. The old one stays.');
+  await db.transaction().execute(async (tx) => {
+    await tx.updateTable('scanState').set({ routesDueAt: addDays(clock.now(), FRESH_DAYS).toISOString() }).execute();
+    await tx.deleteFrom('routes').execute();
+    await sql`
+      insert into public.routes
+      select * from json_populate_recordset(null::public.routes, ${JSON.stringify(routes)}::json)
+    `.execute(tx);
+  });
+}

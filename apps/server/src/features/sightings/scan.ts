@@ -1,0 +1,89 @@
+import { toBoardRows } from '@spotter/domain/sightings/board-row';
+import { editionAt, scanWindow, spanOfToday } from '@spotter/domain/sightings/day';
+import { scanFinished } from '@spotter/domain/sightings/events';
+import type { BoardRow } from '@spotter/domain/sightings/movement';
+import { addSeconds, subDays } from 'date-fns';
+import type { Context } from '../../core/context.ts';
+import type { Db } from '../../core/database/connect.ts';
+import { publish } from '../../core/live.ts';
+import type { BoardRequest, FlightSource } from '../../services/flights/source.ts';
+import { describeFailure } from '../../services/flights/vendor-call.ts';
+import { claimTurn, recordHealth, type Reading } from './health.ts';
+import { addNewHighlights, chooseHighlights } from './highlights.ts';
+import { flightSources } from './sources.ts';
+import { storeBoard } from './store.ts';
+
+/** The providers' terms allow no longer. */
+const KEPT_DAYS = 7;
+
+async function scannedAirports({ db, settings }: Context) {
+  if (settings.SCAN_AIRPORTS) return settings.SCAN_AIRPORTS;
+  const airports = await db.selectFrom('airports').select('iata').where('scanned', '=', true).orderBy('size', 'desc').execute();
+  return airports.map(({ iata }) => iata);
+}
+
+async function read({ log }: Context, source: FlightSource, request: BoardRequest): Promise<Reading> {
+  let rows: BoardRow[] = [];
+  try {
+    const { flights, problems = [], pauseSeconds = 0 } = await source.read(request);
+    rows = toBoardRows(flights, source.name).filter((row) => request.airports.includes(row.airport));
+    if (problems.length > 0) log.warn({ source: source.name, problems: problems.slice(0, 5) }, 'A flight source had problems');
+    const succeeded = rows.length > 0 || problems.length === 0;
+    return { source, rows, problems, succeeded, pausedUntil: addSeconds(request.now, pauseSeconds) };
+  } catch (err) {
+    log.warn({ err, source: source.name }, 'A flight source failed');
+    return { source, rows, problems: [describeFailure(err)], succeeded: false, pausedUntil: request.now };
+  }
+}
+
+async function store(tx: Db, readings: Reading[], sources: FlightSource[], now: Date) {
+  // The row's lock makes two workers take turns, so that neither adds what the other just has.
+  const state = await tx.selectFrom('scanState').select('highlightsChosenAt').forUpdate().executeTakeFirstOrThrow();
+  for (const reading of readings) {
+    await storeBoard(tx, reading.rows, now);
+    await recordHealth(tx, reading, now);
+  }
+  await tx.deleteFrom('sightings').where('expectedAt', '<', subDays(now, KEPT_DAYS).toISOString()).execute();
+
+  // A choice that a failed scan or a stopped server has missed is made by the next good scan.
+  const hasTimetable = readings.some(({ source, rows }) => source.kind === 'timetable' && rows.length > 0);
+  const canChoose = hasTimetable || sources.every(({ kind }) => kind === 'live');
+  const chooses = canChoose && !(state.highlightsChosenAt && new Date(state.highlightsChosenAt) >= editionAt(now));
+  const startOfDay = spanOfToday(now).from;
+  await (chooses ? chooseHighlights(tx, startOfDay, now) : addNewHighlights(tx, startOfDay));
+
+  await tx
+    .updateTable('scanState')
+    .set({
+      sources: JSON.stringify(sources.map(({ name, kind }) => ({ name, kind }))),
+      scannedAt: readings.some(({ succeeded }) => succeeded) ? now.toISOString() : undefined,
+      highlightsChosenAt: chooses ? now.toISOString() : undefined,
+    })
+    .execute();
+  await publish(tx, 'community', scanFinished, {});
+}
+
+async function scan(context: Context, sources: FlightSource[]) {
+  const now = context.clock.now();
+  const request = { airports: await scannedAirports(context), now, ...scanWindow(now) };
+  const readings = await Promise.all(sources.map((source) => read(context, source, request)));
+  await context.db.transaction().execute((tx) => store(tx, readings, context.use(flightSources), now));
+}
+
+async function liveSourcesDue(context: Context) {
+  const live = context.use(flightSources).filter(({ kind }) => kind === 'live');
+  const turns = await Promise.all(live.map(({ name }) => claimTurn(context.db, name, context.clock.now())));
+  return live.filter((_, index) => turns[index]);
+}
+
+/** Reads every source and refreshes Today. A source that fails is noted in its health and withdraws nothing. */
+export async function scanFlights(context: Context) {
+  const timetables = context.use(flightSources).filter(({ kind }) => kind === 'timetable');
+  await scan(context, [...timetables, ...(await liveSourcesDue(context))]);
+}
+
+/** For the minutes between scans: reads the live sources whose quota allows it, if there are any. */
+export async function scanLiveFlights(context: Context) {
+  const due = await liveSourcesDue(context);
+  if (due.length > 0) await scan(context, due);
+}

@@ -1,0 +1,34 @@
+import { defineService, type Context } from '../../core/context.ts';
+import { adsbLol } from '../../services/flights/adsb-lol.ts';
+import { aeroDataBox } from '../../services/flights/aerodatabox.ts';
+import { receiver } from '../../services/flights/receiver.ts';
+import type { Airframe } from '../../services/flights/simulated/visits.ts';
+import { simulatedTimetable } from '../../services/flights/simulated/timetable.ts';
+import type { FlightSource } from '../../services/flights/source.ts';
+import { liveSource } from './live-source.ts';
+
+const listedAirframes = ({ db }: Context) =>
+  db
+    .selectFrom('liveries')
+    .select(['registration', 'type as typeIcao', 'airline as airlineIcao'])
+    .where((eb) => eb.and([eb('state', '=', 'verified'), eb('endsOn', 'is', null), eb('type', 'is not', null)]))
+    .$castTo<Airframe>()
+    .execute();
+
+function aircraftFeed({ settings }: Context) {
+  if (!settings.ADSB) return null;
+  if (settings.ADSB_RECEIVER_URL) return receiver(settings.ADSB_RECEIVER_URL);
+  const staysLocal = settings.OFFLINE || settings.DEMO;
+  return staysLocal && !settings.ADSB_LOL_URL ? null : adsbLol(settings);
+}
+
+/** Every source that the settings turn on. The demo simulates a timetable unless it is given one. */
+export const flightSources = defineService((context): FlightSource[] => {
+  const { settings } = context;
+  const timetables = [
+    ...(settings.AERODATABOX_KEY ? [aeroDataBox(settings.AERODATABOX_KEY, settings)] : []),
+  ];
+  if (settings.DEMO && timetables.length === 0) timetables.push(simulatedTimetable(() => listedAirframes(context)));
+  const feed = aircraftFeed(context);
+  return feed ? [...timetables, liveSource(context, feed)] : timetables;
+});

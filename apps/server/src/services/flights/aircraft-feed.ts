@@ -1,0 +1,20 @@
+import type { LiveAircraft } from './aircraft-json.ts';
+
+/** What members wait for, the most wanted first. */
+export interface Watchlist {
+  registrations: string[];
+  types: string[];
+  airlines: string[];
+}
+
+export interface Sweep {
+  aircraft: LiveAircraft[];
+  problems: string[];
+  /** How long the feed must now be left alone, to stay within its quota. */
+  pauseSeconds: number;
+}
+
+export interface AircraftFeed {
+  name: string;
+  sweep(watchlist: Watchlist): Promise<Sweep>;
+}

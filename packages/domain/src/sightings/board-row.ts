@@ -1,0 +1,66 @@
+import { identifyType } from '../aircraft/aircraft-types.ts';
+import { airlineByIcao, resolveAirline } from '../aircraft/airlines.ts';
+import { airportByCode } from '../aircraft/airports.ts';
+import { parseRegistration, registrationKey } from '../aircraft/registration.ts';
+import { normalizeFlightNumber } from './flight-number.ts';
+import type { FlightRecord } from './flight-record.ts';
+import type { BoardRow } from './movement.ts';
+
+/** What boards write where they have nothing to say. */
+const PLACEHOLDER = /^(|[-–?]+|n\/?a|tb[adc]|null|none|unknown|unbekannt)$/i;
+
+function given(text: string | null | undefined) {
+  // Postgres stores neither NUL nor half of a surrogate pair.
+  const clean = text?.replace(/[\0\ud800-\udfff]/g, '').trim() ?? '';
+  return PLACEHOLDER.test(clean) ? null : clean;
+}
+
+const inUtc = (time: string | null | undefined) => (time ? new Date(time).toISOString() : null);
+
+function remembering<Result>(resolve: (text: string) => Result) {
+  const results = new Map<string, Result>();
+  return (text: string) => {
+    if (!results.has(text)) results.set(text, resolve(text));
+    return results.get(text) as Result;
+  };
+}
+
+/** Turns each record's own spellings into the codes that rules match on. */
+export function toBoardRows(records: FlightRecord[], source: string): BoardRow[] {
+  const typeOf = remembering(identifyType);
+  return records.map((record) => {
+    const registration = parseRegistration(given(record.registration) ?? '');
+    const flightNo = normalizeFlightNumber(given(record.flightNo));
+    const callsign = normalizeFlightNumber(given(record.callsign));
+    const typeName = given(record.type);
+    const type = typeOf(typeName ?? '');
+    const airlineName = given(record.airline);
+    const airlineIcao = resolveAirline({ icao: given(record.airlineIcao), name: airlineName, flightNo: flightNo ?? callsign });
+    const farCode = given(record.farAirport);
+    const far = airportByCode(farCode ?? '');
+    return {
+      airport: airportByCode(record.airport)?.iata ?? record.airport.toUpperCase(),
+      direction: record.direction,
+      scheduledAt: new Date(record.scheduledAt).toISOString(),
+      estimatedAt: inUtc(record.estimatedAt),
+      status: record.status === 'unknown' ? null : (record.status ?? 'scheduled'),
+      flightNo,
+      codeshares: [],
+      callsign,
+      registration,
+      registrationKey: registration && registrationKey(registration),
+      typeIcao: type.icao,
+      typeFamily: type.family,
+      typeName,
+      airlineIcao,
+      airlineName: airlineName ?? airlineByIcao(airlineIcao)?.name ?? null,
+      farAirport: far?.iata ?? (farCode && /^\w{3,4}$/.test(farCode) ? farCode.toUpperCase() : null),
+      farAirportName: far?.city || (given(record.farAirportName) ?? farCode),
+      farAt: inUtc(record.farAt),
+      inferred: record.position !== undefined,
+      position: record.position ?? null,
+      source,
+      role: record.role ?? null,
+    };
+  });
+}

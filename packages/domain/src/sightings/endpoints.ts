@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { registration } from '../aircraft/registration.ts';
+import type { Endpoints } from '../api/endpoint.ts';
+import { byId, iataCode, instant, pageOf, pageQuery, queryNumber } from '../api/schemas.ts';
+import { direction } from './flight-record.ts';
+import { flightSource, sighting } from './sighting.ts';
+
+const sightingsQuery = pageQuery.extend({
+  airport: iataCode.optional(),
+  registration: registration.optional(),
+  direction: direction.optional(),
+  /** Without it, half an hour ago. */
+  from: instant.optional(),
+  to: instant.optional(),
+  limit: queryNumber.int().min(1).max(500).default(50),
+});
+
+const today = z.object({
+  /** When a source last answered. */
+  updatedAt: instant.nullable(),
+  sources: z.array(flightSource),
+  /** Liveries first, then the others, each group by time. */
+  highlights: z.array(sighting),
+});
+
+const sourceHealth = flightSource.extend({
+  triedAt: instant.nullable(),
+  succeededAt: instant.nullable(),
+  pausedUntil: instant.nullable(),
+  flights: z.number(),
+  withRegistration: z.number(),
+  problems: z.array(z.string()),
+});
+
+export type SightingsQuery = z.infer<typeof sightingsQuery>;
+export type Today = z.infer<typeof today>;
+export type SourceHealth = z.infer<typeof sourceHealth>;
+
+export const sightingEndpoints = {
+  'GET /today': { summary: "Today's highlights", access: 'member', response: today },
+  'GET /sightings': {
+    summary: 'Movements by time, up to seven days back',
+    access: 'member',
+    query: sightingsQuery,
+    response: pageOf(sighting),
+  },
+  'GET /sightings/:id': { summary: 'One movement', access: 'member', params: byId, response: sighting },
+  'GET /flight-sources': { summary: 'Where flights come from', access: 'member', response: z.array(flightSource) },
+  'GET /admin/flight-sources': { summary: "Each flight source's health", access: 'admin', response: z.array(sourceHealth) },
+  'POST /admin/scan': { summary: 'Scan now', access: 'admin', limit: { count: 10, seconds: 600 } },
+} satisfies Endpoints;

@@ -1,0 +1,65 @@
+import type { Point } from '../api/schemas.ts';
+import { angleBetween, bearing, distanceMetres } from '../geo/sphere.ts';
+import type { Position } from './flight-record.ts';
+
+export interface Flying extends Position {
+  knots: number;
+  /** Positive in a climb. */
+  feetPerMinute: number;
+}
+
+const KM_PER_NAUTICAL_MILE = 1.852;
+/** Within this distance an arrival is vectored, and may point anywhere. */
+const TERMINAL_AREA_KM = 80;
+const MAX_COURSE_ERROR = 45;
+const LEVEL_FEET_PER_MINUTE = 300;
+/** Half as steep again as the usual descent of three degrees. */
+const MAX_DESCENT_FEET_PER_KM = 260;
+const APPROACH_FEET = 8000;
+const JET_CRUISE_KNOTS = 430;
+const APPROACH_MINUTES = 10;
+
+const km = (from: Point, to: Point) => distanceMetres(from, to) / 1000;
+
+/** How many kilometres longer the leg is by way of the aircraft, or null if the aircraft cannot be flying it. */
+function detourOf(aircraft: Flying, from: Point, to: Point) {
+  const [flown, left, length] = [km(from, aircraft), km(aircraft, to), km(from, to)];
+  const detour = flown + left - length;
+  if (detour > TERMINAL_AREA_KM * 1.5 + length * 0.15) return null;
+
+  const climbs = aircraft.feetPerMinute > LEVEL_FEET_PER_MINUTE;
+  const descends = aircraft.feetPerMinute < -LEVEL_FEET_PER_MINUTE;
+  const isTooHigh = aircraft.altitudeFeet > APPROACH_FEET + left * MAX_DESCENT_FEET_PER_KM;
+  const landsElsewhere = descends && aircraft.altitudeFeet < APPROACH_FEET && left > 2 * TERMINAL_AREA_KM;
+  const leavesAgain = climbs && left < 2 * TERMINAL_AREA_KM && left < flown;
+  if (isTooHigh || landsElsewhere || leavesAgain) return null;
+
+  const courseError = angleBetween(aircraft.track, bearing(aircraft, to));
+  const isOnCourse = left > TERMINAL_AREA_KM ? courseError <= MAX_COURSE_ERROR : descends || courseError <= 90;
+  return isOnCourse ? detour : null;
+}
+
+function minutesTo(aircraft: Flying, airport: Point) {
+  const left = km(aircraft, airport);
+  // The speed of a climb says little about a long flight.
+  const isClimbingOut = aircraft.feetPerMinute > LEVEL_FEET_PER_MINUTE && left > 500;
+  const knots = isClimbingOut ? Math.max(aircraft.knots, JET_CRUISE_KNOTS) : aircraft.knots;
+  return (left / (knots * KM_PER_NAUTICAL_MILE)) * 60 + APPROACH_MINUTES * Math.min(1, left / TERMINAL_AREA_KM);
+}
+
+/**
+ * The leg of a callsign's habitual route that the aircraft is flying, with its landing time to the minute.
+ * Routes go stale and callsigns are reused, so a leg counts only if position, course and height all fit it.
+ */
+export function inferLanding<Stop extends Point>(aircraft: Flying, route: (Stop | undefined)[]) {
+  const [leg] = route
+    .flatMap((to, index) => {
+      const from = route[index - 1];
+      const detour = from && to && from !== to ? detourOf(aircraft, from, to) : null;
+      return from && to && detour !== null ? [{ from, to, detour }] : [];
+    })
+    .sort((a, b) => a.detour - b.detour);
+  if (!leg) return null;
+  const minute = Math.round(Date.parse(aircraft.at) / 60_000 + minutesTo(aircraft, leg.to));
+  return { from: leg.from, to: leg.to, at: new Date(minute * 60_000).toISOString() };
+}

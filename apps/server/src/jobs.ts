@@ -2,11 +2,13 @@ import { rateLimitSweep } from './core/http/rate-limit.ts';
 import { attachmentJobs } from './features/attachments/jobs.ts';
 import { locationJobs } from './features/friends/locations/jobs.ts';
 import { notificationJobs } from './features/notifications/jobs.ts';
+import { sightingJobs } from './features/sightings/jobs.ts';
 
 // prettier-ignore
 export const jobs = [
   rateLimitSweep,
   ...locationJobs,
   ...notificationJobs,
+  ...sightingJobs,
   ...attachmentJobs,
 ];

@@ -5,6 +5,7 @@ import { healthRoutes } from './features/health/routes.ts';
 import { moderationRoutes } from './features/moderation/routes.ts';
 import { locationRoutes } from './features/friends/locations/routes.ts';
 import { notificationRoutes } from './features/notifications/routes.ts';
+import { sightingRoutes } from './features/sightings/routes.ts';
 
 // prettier-ignore
 export const routes = [
@@ -14,5 +15,6 @@ export const routes = [
   ...moderationRoutes,
   ...locationRoutes,
   ...notificationRoutes,
+  ...sightingRoutes,
   ...attachmentRoutes,
 ];

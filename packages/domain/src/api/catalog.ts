@@ -7,6 +7,7 @@ import { healthEndpoints } from '../health/endpoints.ts';
 import { moderationEndpoints } from '../moderation/endpoints.ts';
 import { liveLocationEndpoints } from '../friends/live-location.ts';
 import { notificationEndpoints } from '../notifications/endpoints.ts';
+import { sightingEndpoints } from '../sightings/endpoints.ts';
 
 export const endpoints = {
   ...healthEndpoints,
@@ -18,4 +19,5 @@ export const endpoints = {
   ...moderationEndpoints,
   ...liveLocationEndpoints,
   ...notificationEndpoints,
+  ...sightingEndpoints,
 };

@@ -35,7 +35,11 @@ export function toBoardRows(records: FlightRecord[], source: string): BoardRow[]
     const typeName = given(record.type);
     const type = typeOf(typeName ?? '');
     const airlineName = given(record.airline);
-    const airlineIcao = resolveAirline({ icao: given(record.airlineIcao), name: airlineName, flightNo: flightNo ?? callsign });
+    const airlineIcao = resolveAirline({
+      icao: given(record.airlineIcao),
+      name: airlineName,
+      flightNo: flightNo ?? callsign,
+    });
     const farCode = given(record.farAirport);
     const far = airportByCode(farCode ?? '');
     return {

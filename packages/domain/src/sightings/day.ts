@@ -8,7 +8,9 @@ const LONGEST_LEAD_MS = 12 * millisecondsInHour;
 /** An hour on the Berlin clock, `days` after the day of `now`. */
 export function berlinHour(now: Date, hour: number, days = 0) {
   const local = new TZDate(now, 'Europe/Berlin');
-  return new Date(+new TZDate(local.getFullYear(), local.getMonth(), local.getDate() + days, hour, 'Europe/Berlin'));
+  return new Date(
+    +new TZDate(local.getFullYear(), local.getMonth(), local.getDate() + days, hour, 'Europe/Berlin'),
+  );
 }
 
 export const berlinHourOf = (time: Date | string) => new TZDate(new Date(time), 'Europe/Berlin').getHours();

@@ -45,7 +45,15 @@ export const sightingEndpoints = {
     response: pageOf(sighting),
   },
   'GET /sightings/:id': { summary: 'One movement', access: 'member', params: byId, response: sighting },
-  'GET /flight-sources': { summary: 'Where flights come from', access: 'member', response: z.array(flightSource) },
-  'GET /admin/flight-sources': { summary: "Each flight source's health", access: 'admin', response: z.array(sourceHealth) },
+  'GET /flight-sources': {
+    summary: 'Where flights come from',
+    access: 'member',
+    response: z.array(flightSource),
+  },
+  'GET /admin/flight-sources': {
+    summary: "Each flight source's health",
+    access: 'admin',
+    response: z.array(sourceHealth),
+  },
   'POST /admin/scan': { summary: 'Scan now', access: 'admin', limit: { count: 10, seconds: 600 } },
 } satisfies Endpoints;

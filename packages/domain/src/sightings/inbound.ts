@@ -35,7 +35,8 @@ function detourOf(aircraft: Flying, from: Point, to: Point) {
   if (isTooHigh || landsElsewhere || leavesAgain) return null;
 
   const courseError = angleBetween(aircraft.track, bearing(aircraft, to));
-  const isOnCourse = left > TERMINAL_AREA_KM ? courseError <= MAX_COURSE_ERROR : descends || courseError <= 90;
+  const isOnCourse =
+    left > TERMINAL_AREA_KM ? courseError <= MAX_COURSE_ERROR : descends || courseError <= 90;
   return isOnCourse ? detour : null;
 }
 
@@ -44,7 +45,9 @@ function minutesTo(aircraft: Flying, airport: Point) {
   // The speed of a climb says little about a long flight.
   const isClimbingOut = aircraft.feetPerMinute > LEVEL_FEET_PER_MINUTE && left > 500;
   const knots = isClimbingOut ? Math.max(aircraft.knots, JET_CRUISE_KNOTS) : aircraft.knots;
-  return (left / (knots * KM_PER_NAUTICAL_MILE)) * 60 + APPROACH_MINUTES * Math.min(1, left / TERMINAL_AREA_KM);
+  return (
+    (left / (knots * KM_PER_NAUTICAL_MILE)) * 60 + APPROACH_MINUTES * Math.min(1, left / TERMINAL_AREA_KM)
+  );
 }
 
 /**

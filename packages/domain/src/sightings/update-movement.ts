@@ -15,7 +15,8 @@ function aircraftOf(known: Movement, row: BoardRow) {
   const swapped = known.registrationKey !== null && known.registrationKey !== registrationKey;
   // A vaguer name for the same aircraft, such as "Boeing 747" for a 747-8, is no news.
   const namesAnother = row.typeFamily ? row.typeFamily !== known.typeFamily : !known.typeName;
-  const { typeIcao, typeFamily, typeName } = row.typeIcao || (row.typeName && (swapped || namesAnother)) ? row : known;
+  const { typeIcao, typeFamily, typeName } =
+    row.typeIcao || (row.typeName && (swapped || namesAnother)) ? row : known;
   const previousRegistration = swapped ? known.registration : known.previousRegistration;
   return { registration, registrationKey, previousRegistration, typeIcao, typeFamily, typeName };
 }

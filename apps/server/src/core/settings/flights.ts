@@ -5,10 +5,17 @@ const address = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/
 export const flightSettings = {
   SCAN_AIRPORTS: z
     .string()
-    .transform((codes) => codes.toUpperCase().split(/[\s,;]+/).filter(Boolean))
+    .transform((codes) =>
+      codes
+        .toUpperCase()
+        .split(/[\s,;]+/)
+        .filter(Boolean),
+    )
     .pipe(z.array(z.string().regex(/^[A-Z]{3}$/, 'Give IATA codes, such as FRA,MUC')))
     .optional()
-    .describe('IATA codes to scan, to save on a paid source. Without it, every airport with scheduled service.'),
+    .describe(
+      'IATA codes to scan, to save on a paid source. Without it, every airport with scheduled service.',
+    ),
   AERODATABOX_KEY: z.string().optional().describe('Turns the AeroDataBox timetable on.'),
   AERODATABOX_CHANNEL: z
     .enum(['rapidapi', 'apimarket', 'direct'])
@@ -16,7 +23,10 @@ export const flightSettings = {
     .describe('Where that key was bought.'),
   AERODATABOX_URL: address.optional().describe("Replaces the channel's address."),
   AERODATABOX_CALLS_PER_SECOND: z.coerce.number().positive().default(1).describe("The plan's rate limit."),
-  FLIGHTS_FILE: z.string().optional().describe('A JSON, JSON Lines or CSV file of flights, read at each scan.'),
+  FLIGHTS_FILE: z
+    .string()
+    .optional()
+    .describe('A JSON, JSON Lines or CSV file of flights, read at each scan.'),
   ADSB: z.stringbool().default(true).describe('Infers arrivals from live positions. `0` turns it off.'),
   ADSB_RECEIVER_URL: address.optional().describe("An own receiver's `aircraft.json`, in place of adsb.lol."),
   ADSB_LOL_URL: address.optional().describe('Replaces `https://api.adsb.lol`.'),

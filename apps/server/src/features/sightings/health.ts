@@ -23,14 +23,21 @@ export async function claimTurn(db: Db, source: string, now: Date) {
     .insertInto('flightSourceHealth')
     .values({ source, pausedUntil })
     .onConflict((known) =>
-      known.column('source').doUpdateSet({ pausedUntil }).where('flightSourceHealth.pausedUntil', '<=', now.toISOString()),
+      known
+        .column('source')
+        .doUpdateSet({ pausedUntil })
+        .where('flightSourceHealth.pausedUntil', '<=', now.toISOString()),
     )
     .returning('source')
     .executeTakeFirst();
   return claimed !== undefined;
 }
 
-export async function recordHealth(db: Db, { source, rows, problems, succeeded, pausedUntil }: Reading, now: Date) {
+export async function recordHealth(
+  db: Db,
+  { source, rows, problems, succeeded, pausedUntil }: Reading,
+  now: Date,
+) {
   const untold = problems.length - KEPT_PROBLEMS;
   const health = {
     triedAt: now.toISOString(),
@@ -38,8 +45,8 @@ export async function recordHealth(db: Db, { source, rows, problems, succeeded, 
     pausedUntil: pausedUntil.toISOString(),
     flights: rows.length,
     withRegistration: rows.filter((row) => row.registration).length,
-    problems: [...problems.slice(0, KEPT_PROBLEMS), ...(untold > 0 ? [`And ${untold} more.`] : [])].map((problem) =>
-      problem.replaceAll('\0', '').slice(0, 400),
+    problems: [...problems.slice(0, KEPT_PROBLEMS), ...(untold > 0 ? [`And ${untold} more.`] : [])].map(
+      (problem) => problem.replaceAll('\0', '').slice(0, 400),
     ),
   };
   await db

@@ -27,7 +27,11 @@ function airborneOf(aircraft: LiveAircraft[], now: Date): Airborne[] {
 
 async function routesOf(db: Db, aircraft: Airborne[]) {
   const callsigns = aircraft.map(({ callsign }) => callsign);
-  const routes = await db.selectFrom('routes').selectAll().where('callsign', '=', sql<string>`any (${callsigns})`).execute();
+  const routes = await db
+    .selectFrom('routes')
+    .selectAll()
+    .where('callsign', '=', sql<string>`any (${callsigns})`)
+    .execute();
   return new Map(routes.map((route) => [route.callsign, route]));
 }
 
@@ -35,7 +39,11 @@ async function routesOf(db: Db, aircraft: Airborne[]) {
 async function airframesOf(db: Db, aircraft: Airborne[]) {
   const addresses = aircraft.filter(({ registration }) => !registration).map(({ hex }) => hex);
   if (addresses.length === 0) return undefined;
-  const airframes = await db.selectFrom('aircraft').selectAll().where('icao24', '=', sql<string>`any (${addresses})`).execute();
+  const airframes = await db
+    .selectFrom('aircraft')
+    .selectAll()
+    .where('icao24', '=', sql<string>`any (${addresses})`)
+    .execute();
   return new Map(airframes.map((airframe) => [airframe.icao24, airframe]));
 }
 
@@ -44,7 +52,12 @@ async function inferArrivals(db: Db, aircraft: Airborne[]): Promise<FlightRecord
   const airframes = await airframesOf(db, aircraft);
   return aircraft.flatMap(({ hex, callsign, registration, type, flying }) => {
     const route = routes.get(callsign);
-    const landing = route && inferLanding(flying, route.airports.map((code) => airportByCode(code)));
+    const landing =
+      route &&
+      inferLanding(
+        flying,
+        route.airports.map((code) => airportByCode(code)),
+      );
     if (!landing) return [];
     const { lat, lng, track, altitudeFeet, at } = flying;
     return {

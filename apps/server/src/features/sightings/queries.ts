@@ -39,7 +39,9 @@ export const selectSightings = (db: Db) =>
       sql<string | null>`(
         select name from private.livery_on(sightings.registration_key, (expected_at at time zone 'Europe/Berlin')::date)
       )`.as('livery'),
-      sql<Sighting['reasons']>`array(select reason::text from public.highlights where sighting_id = sightings.id)`.as('reasons'),
+      sql<
+        Sighting['reasons']
+      >`array(select reason::text from public.highlights where sighting_id = sightings.id)`.as('reasons'),
     ]);
 
 export async function toSightings(_: Reader, rows: Omit<Sighting, 'photo'>[]): Promise<Sighting[]> {

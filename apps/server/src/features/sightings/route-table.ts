@@ -45,7 +45,10 @@ export async function fetchRouteTable({ db, settings, clock }: Context) {
   const routes = regionalRoutes(await response.text());
   if (routes.length === 0) throw new Error('The answer is not a route table. The old one stays.');
   await db.transaction().execute(async (tx) => {
-    await tx.updateTable('scanState').set({ routesDueAt: addDays(clock.now(), FRESH_DAYS).toISOString() }).execute();
+    await tx
+      .updateTable('scanState')
+      .set({ routesDueAt: addDays(clock.now(), FRESH_DAYS).toISOString() })
+      .execute();
     await tx.deleteFrom('routes').execute();
     await sql`
       insert into public.routes

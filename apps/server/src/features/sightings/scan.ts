@@ -18,7 +18,12 @@ const KEPT_DAYS = 7;
 
 async function scannedAirports({ db, settings }: Context) {
   if (settings.SCAN_AIRPORTS) return settings.SCAN_AIRPORTS;
-  const airports = await db.selectFrom('airports').select('iata').where('scanned', '=', true).orderBy('size', 'desc').execute();
+  const airports = await db
+    .selectFrom('airports')
+    .select('iata')
+    .where('scanned', '=', true)
+    .orderBy('size', 'desc')
+    .execute();
   return airports.map(({ iata }) => iata);
 }
 
@@ -27,7 +32,8 @@ async function read({ log }: Context, source: FlightSource, request: BoardReques
   try {
     const { flights, problems = [], pauseSeconds = 0 } = await source.read(request);
     rows = toBoardRows(flights, source.name).filter((row) => request.airports.includes(row.airport));
-    if (problems.length > 0) log.warn({ source: source.name, problems: problems.slice(0, 5) }, 'A flight source had problems');
+    if (problems.length > 0)
+      log.warn({ source: source.name, problems: problems.slice(0, 5) }, 'A flight source had problems');
     const succeeded = rows.length > 0 || problems.length === 0;
     return { source, rows, problems, succeeded, pausedUntil: addSeconds(request.now, pauseSeconds) };
   } catch (err) {
@@ -38,7 +44,11 @@ async function read({ log }: Context, source: FlightSource, request: BoardReques
 
 async function store(tx: Db, readings: Reading[], sources: FlightSource[], now: Date) {
   // The row's lock makes two workers take turns, so that neither adds what the other just has.
-  const state = await tx.selectFrom('scanState').select('highlightsChosenAt').forUpdate().executeTakeFirstOrThrow();
+  const state = await tx
+    .selectFrom('scanState')
+    .select('highlightsChosenAt')
+    .forUpdate()
+    .executeTakeFirstOrThrow();
   for (const reading of readings) {
     await storeBoard(tx, reading.rows, now);
     await recordHealth(tx, reading, now);
@@ -48,7 +58,8 @@ async function store(tx: Db, readings: Reading[], sources: FlightSource[], now: 
   // A choice that a failed scan or a stopped server has missed is made by the next good scan.
   const hasTimetable = readings.some(({ source, rows }) => source.kind === 'timetable' && rows.length > 0);
   const canChoose = hasTimetable || sources.every(({ kind }) => kind === 'live');
-  const chooses = canChoose && !(state.highlightsChosenAt && new Date(state.highlightsChosenAt) >= editionAt(now));
+  const chooses =
+    canChoose && !(state.highlightsChosenAt && new Date(state.highlightsChosenAt) >= editionAt(now));
   const startOfDay = spanOfToday(now).from;
   await (chooses ? chooseHighlights(tx, startOfDay, now) : addNewHighlights(tx, startOfDay));
 

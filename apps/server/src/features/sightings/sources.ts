@@ -11,7 +11,9 @@ const listedAirframes = ({ db }: Context) =>
   db
     .selectFrom('liveries')
     .select(['registration', 'type as typeIcao', 'airline as airlineIcao'])
-    .where((eb) => eb.and([eb('state', '=', 'verified'), eb('endsOn', 'is', null), eb('type', 'is not', null)]))
+    .where((eb) =>
+      eb.and([eb('state', '=', 'verified'), eb('endsOn', 'is', null), eb('type', 'is not', null)]),
+    )
     .$castTo<Airframe>()
     .execute();
 
@@ -25,10 +27,9 @@ function aircraftFeed({ settings }: Context) {
 /** Every source that the settings turn on. The demo simulates a timetable unless it is given one. */
 export const flightSources = defineService((context): FlightSource[] => {
   const { settings } = context;
-  const timetables = [
-    ...(settings.AERODATABOX_KEY ? [aeroDataBox(settings.AERODATABOX_KEY, settings)] : []),
-  ];
-  if (settings.DEMO && timetables.length === 0) timetables.push(simulatedTimetable(() => listedAirframes(context)));
+  const timetables = [...(settings.AERODATABOX_KEY ? [aeroDataBox(settings.AERODATABOX_KEY, settings)] : [])];
+  if (settings.DEMO && timetables.length === 0)
+    timetables.push(simulatedTimetable(() => listedAirframes(context)));
   const feed = aircraftFeed(context);
   return feed ? [...timetables, liveSource(context, feed)] : timetables;
 });

@@ -18,7 +18,10 @@ export async function listHighlights(reader: Reader, { from, to }: { from: Date;
     .orderBy('sightings.id')
     .limit(MAX_HIGHLIGHTS)
     .execute();
-  return toSightings(reader, [...rows.filter(({ livery }) => livery), ...rows.filter(({ livery }) => !livery)]);
+  return toSightings(reader, [
+    ...rows.filter(({ livery }) => livery),
+    ...rows.filter(({ livery }) => !livery),
+  ]);
 }
 
 export async function readToday(reader: Reader): Promise<Today> {

@@ -27,7 +27,8 @@ const callsFor = ({ registrations, types, airlines }: Watchlist) => [
 
 export function adsbLol(settings: Settings): AircraftFeed {
   const { ADSB_LOL_URL: url = 'https://api.adsb.lol', ADSB_LOL_KEY: key } = settings;
-  const secondsPerCall = secondsInDay / ((settings.ADSB_LOL_CALLS_PER_DAY ?? (key ? 1000 : 500)) * QUOTA_SHARE);
+  const secondsPerCall =
+    secondsInDay / ((settings.ADSB_LOL_CALLS_PER_DAY ?? (key ? 1000 : 500)) * QUOTA_SHARE);
 
   return {
     name: 'adsb.lol',
@@ -35,7 +36,10 @@ export function adsbLol(settings: Settings): AircraftFeed {
       const wanted = callsFor(watchlist);
       const calls = wanted.slice(0, Math.floor(LONGEST_PAUSE_SECONDS / secondsPerCall));
       const aircraft: LiveAircraft[] = [];
-      const problems = calls.length < wanted.length ? [`The quota allows ${calls.length} of ${wanted.length} look-ups. A key raises it.`] : [];
+      const problems =
+        calls.length < wanted.length
+          ? [`The quota allows ${calls.length} of ${wanted.length} look-ups. A key raises it.`]
+          : [];
       let pauseSeconds = 0;
       // One after another: the service answers parallel calls with 429.
       for (const call of calls) {
@@ -46,7 +50,10 @@ export function adsbLol(settings: Settings): AircraftFeed {
         } catch (error) {
           problems.push(describeFailure(error));
           if (error instanceof VendorRefusal && [401, 403, 429].includes(error.status)) {
-            pauseSeconds = Math.max(pauseSeconds, Math.min(error.retryAfterSeconds ?? LONGEST_PAUSE_SECONDS, secondsInDay));
+            pauseSeconds = Math.max(
+              pauseSeconds,
+              Math.min(error.retryAfterSeconds ?? LONGEST_PAUSE_SECONDS, secondsInDay),
+            );
             break;
           }
         }

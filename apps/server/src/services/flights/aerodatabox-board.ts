@@ -35,7 +35,10 @@ const flight = z.object({
   airline: z.object({ name: text, icao: text }).nullish(),
 });
 
-const board = z.object({ arrivals: z.array(z.unknown()).nullish(), departures: z.array(z.unknown()).nullish() });
+const board = z.object({
+  arrivals: z.array(z.unknown()).nullish(),
+  departures: z.array(z.unknown()).nullish(),
+});
 
 function statusOf(status: string | null | undefined, direction: Direction): FlightRecord['status'] {
   switch (status) {
@@ -65,7 +68,8 @@ function statusOf(status: string | null | undefined, direction: Direction): Flig
 const ROLES: Record<string, FlightRecord['role']> = { IsOperator: 'operator', IsCodeshared: 'codeshare' };
 
 /** Spotters wait at the runway, so its time goes before the gate's. */
-const estimateOf = (times: z.infer<typeof side>) => times?.runwayTime ?? times?.revisedTime ?? times?.predictedTime;
+const estimateOf = (times: z.infer<typeof side>) =>
+  times?.runwayTime ?? times?.revisedTime ?? times?.predictedTime;
 
 function toRecord(row: z.infer<typeof flight>, airport: string, direction: Direction) {
   const [near, far] = direction === 'arr' ? [row.arrival, row.departure] : [row.departure, row.arrival];
@@ -96,12 +100,18 @@ export function readAeroDataBoxBoard(answer: unknown, airport: string): AirportB
   const lists = board.safeParse(answer).data;
   if (!lists) throw new Error('The answer is not a board.');
   const result: AirportBoard = { flights: [], problems: [] };
-  for (const [direction, rows] of [['arr', lists.arrivals], ['dep', lists.departures]] as const) {
+  for (const [direction, rows] of [
+    ['arr', lists.arrivals],
+    ['dep', lists.departures],
+  ] as const) {
     rows?.forEach((raw, index) => {
       const row = flight.safeParse(raw).data;
       const record = row && flightRecord.safeParse(toRecord(row, airport, direction)).data;
       if (record) result.flights.push(record);
-      else result.problems.push(`${airport}: ${direction} row ${row?.number ?? index + 1} has no time or cannot be read.`);
+      else
+        result.problems.push(
+          `${airport}: ${direction} row ${row?.number ?? index + 1} has no time or cannot be read.`,
+        );
     });
   }
   return result;

@@ -7,8 +7,14 @@ import { callVendor, describeFailure, VendorRefusal } from './vendor-call.ts';
 
 const RAPID_API_HOST = 'aerodatabox.p.rapidapi.com';
 const CHANNELS = {
-  rapidapi: { url: `https://${RAPID_API_HOST}`, headers: (key: string) => ({ 'X-RapidAPI-Key': key, 'X-RapidAPI-Host': RAPID_API_HOST }) },
-  apimarket: { url: 'https://prod.api.market/api/v1/aedbx/aerodatabox', headers: (key: string) => ({ 'x-api-market-key': key }) },
+  rapidapi: {
+    url: `https://${RAPID_API_HOST}`,
+    headers: (key: string) => ({ 'X-RapidAPI-Key': key, 'X-RapidAPI-Host': RAPID_API_HOST }),
+  },
+  apimarket: {
+    url: 'https://prod.api.market/api/v1/aedbx/aerodatabox',
+    headers: (key: string) => ({ 'x-api-market-key': key }),
+  },
   direct: { url: 'https://api.aerodatabox.com', headers: (key: string) => ({ 'X-Api-Key': key }) },
 };
 const MAX_WINDOW_MINUTES = 720;
@@ -19,7 +25,10 @@ function windowsAt(now: Date) {
   const minutes = Math.ceil((+scanHorizon(now) - +now) / 60_000);
   return Array.from({ length: Math.ceil(minutes / MAX_WINDOW_MINUTES) }, (_, index) => {
     const offset = index * MAX_WINDOW_MINUTES;
-    return { offsetMinutes: String(offset), durationMinutes: String(Math.min(MAX_WINDOW_MINUTES, minutes - offset)) };
+    return {
+      offsetMinutes: String(offset),
+      durationMinutes: String(Math.min(MAX_WINDOW_MINUTES, minutes - offset)),
+    };
   });
 }
 
@@ -28,7 +37,12 @@ export function aeroDataBox(key: string, settings: Settings): FlightSource {
   const spacingMs = 1000 / settings.AERODATABOX_CALLS_PER_SECOND;
 
   async function readWindow(airport: string, window: Record<string, string>) {
-    const query = new URLSearchParams({ ...window, withLeg: 'true', withCodeshared: 'false', withCancelled: 'true' });
+    const query = new URLSearchParams({
+      ...window,
+      withLeg: 'true',
+      withCodeshared: 'false',
+      withCancelled: 'true',
+    });
     const url = `${settings.AERODATABOX_URL ?? channel.url}/flights/airports/iata/${airport}?${query}`;
     const response = await callVendor(url, channel.headers(key));
     return readAeroDataBoxBoard(response.status === 204 ? {} : await response.json(), airport);

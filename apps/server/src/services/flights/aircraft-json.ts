@@ -26,7 +26,10 @@ const row = fix.extend({
   flight: text,
   r: text,
   t: text,
-  alt_baro: z.union([z.number(), z.literal('ground')]).optional().catch(undefined),
+  alt_baro: z
+    .union([z.number(), z.literal('ground')])
+    .optional()
+    .catch(undefined),
   alt_geom: number,
   gs: number,
   track: number,
@@ -41,16 +44,31 @@ const rows = z.array(row.nullable().catch(null));
 /** adsb.lol lists `ac` and counts milliseconds; a receiver lists `aircraft` and counts seconds. */
 const answer = z.union([
   z.object({ now: z.number(), ac: rows }).transform(({ now, ac }) => ({ nowMs: now, rows: ac })),
-  z.object({ now: z.number(), aircraft: rows }).transform(({ now, aircraft }) => ({ nowMs: now * 1000, rows: aircraft })),
+  z
+    .object({ now: z.number(), aircraft: rows })
+    .transform(({ now, aircraft }) => ({ nowMs: now * 1000, rows: aircraft })),
 ]);
 
 function flyingOf(aircraft: z.infer<typeof row>, nowMs: number): Flying | null {
-  const { lat, lon, seen_pos: age = 0 } = aircraft.lat === undefined ? (aircraft.lastPosition ?? {}) : aircraft;
+  const {
+    lat,
+    lon,
+    seen_pos: age = 0,
+  } = aircraft.lat === undefined ? (aircraft.lastPosition ?? {}) : aircraft;
   const { gs: knots = 0, track, alt_baro: altitudeFeet = aircraft.alt_geom } = aircraft;
-  if (lat === undefined || lon === undefined || track === undefined || typeof altitudeFeet !== 'number') return null;
+  if (lat === undefined || lon === undefined || track === undefined || typeof altitudeFeet !== 'number')
+    return null;
   if (knots < MIN_FLYING_KNOTS || age > MAX_POSITION_AGE_SECONDS) return null;
   const at = new Date(nowMs - age * 1000).toISOString();
-  return { lat, lng: lon, track, altitudeFeet, at, knots, feetPerMinute: aircraft.baro_rate ?? aircraft.geom_rate ?? 0 };
+  return {
+    lat,
+    lng: lon,
+    track,
+    altitudeFeet,
+    at,
+    knots,
+    feetPerMinute: aircraft.baro_rate ?? aircraft.geom_rate ?? 0,
+  };
 }
 
 export function readAircraftJson(json: unknown): LiveAircraft[] {

@@ -3,12 +3,12 @@ import type { Context } from '../context.ts';
 
 const RECONNECT_MS = 1000;
 
-/** Listens on a NOTIFY channel until the returned function is called. What is sent while `onLost` applies is missed. */
+/** Listens on a NOTIFY channel until the returned function is called. `onGap` follows a reconnect: messages were missed. */
 export async function listen(
   { settings, log }: Context,
   channel: string,
   onMessage: (payload: string) => void,
-  onLost?: () => void,
+  onGap?: () => void,
 ) {
   let client: pg.Client;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -20,8 +20,7 @@ export async function listen(
     client.on('error', (err) => log.warn({ err, channel }, 'A listening connection failed'));
     client.once('end', () => {
       if (stopped) return;
-      onLost?.();
-      timer = setTimeout(() => open().catch(() => client.end()), RECONNECT_MS);
+      timer = setTimeout(() => open().then(onGap, () => client.end()), RECONNECT_MS);
     });
     await client.connect();
     await client.query(`listen ${pg.escapeIdentifier(channel)}`);

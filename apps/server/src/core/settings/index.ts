@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { UserError } from '../user-error.ts';
 import { flightSettings } from './flights.ts';
+import { hostingSettings } from './hosting.ts';
 import { serverSettings } from './server.ts';
 import { pushSettings } from './push.ts';
 import { storageSettings } from './storage.ts';
@@ -11,6 +12,7 @@ export const settingsSchema = z.object({
   ...pushSettings,
   ...storageSettings,
   ...flightSettings,
+  ...hostingSettings,
 });
 
 export type Environment = Record<string, string | undefined>;

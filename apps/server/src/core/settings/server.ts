@@ -18,8 +18,8 @@ export const serverSettings = {
     .describe('How many proxies in front of the server append to `X-Forwarded-For`.'),
   DATA_DIR: z
     .string()
-    .default('.data/community')
-    .describe('Holds the database, media and generated secrets.'),
+    .default('.data')
+    .describe('Holds the database, media and generated secrets, in `community/` and `demo/`.'),
   DATABASE_URL: z
     .url({ protocol: /^postgres(ql)?$/ })
     .describe('PostgreSQL 15 or later. Without it, the server starts its own in `DATA_DIR`.'),

@@ -2,9 +2,10 @@ import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import pg from 'pg';
 import { UserError } from '../../core/user-error.ts';
+import { projectRoot } from '../project.ts';
 import { supabaseSchemaSql } from './supabase-schema.ts';
 
-const MIGRATIONS = join(import.meta.dirname, '../../../../../supabase/migrations');
+const MIGRATIONS = join(projectRoot, 'supabase/migrations');
 
 // The Supabase CLI's own table, so that either can go on where the other stopped.
 const HISTORY = `

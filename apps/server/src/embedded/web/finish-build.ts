@@ -1,0 +1,50 @@
+import { chmod, readdir, readFile, stat, writeFile } from 'node:fs/promises';
+import { join, relative } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+
+const COMPRESSIBLE = /\.(m?js|css|json|geojson|svg|wasm|ttf|otf|webmanifest)$/;
+const APP_FILE = /^\/(_expo\/|assets\/.*\.(ttf|otf|woff2)$)/;
+/** Larger chunks are libraries that one screen loads on demand. They are kept once they have been used. */
+const MAX_PRECACHED_BYTES = 400 * 1024;
+
+const INSTALLABLE = `<link rel="manifest" href="/manifest.webmanifest">
+<link rel="apple-touch-icon" href="/icons/192.png">
+<script src="/register-worker.js" defer></script>
+</head>`;
+
+async function precompress(file: string, loadedFirst: boolean) {
+  const content = await readFile(file);
+  // The best level takes ten times as long, which only the first load repays.
+  const params = { [constants.BROTLI_PARAM_QUALITY]: loadedFirst ? 11 : 6 };
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(content, { params }));
+  await writeFile(`${file}.gz`, await promisify(gzip)(content));
+}
+
+/** Turns Expo's export into an installable app that opens offline, with its files compressed ahead of time. */
+export async function finishBuild(folder: string, version: string) {
+  const page = (await readFile(join(folder, 'index.html'), 'utf8')).replace('</head>', INSTALLABLE);
+  await writeFile(join(folder, 'index.html'), page);
+
+  const entries = await readdir(folder, { recursive: true, withFileTypes: true });
+  const files = await Promise.all(
+    entries
+      .filter((entry) => entry.isFile())
+      .map(async (entry) => {
+        const file = join(entry.parentPath, entry.name);
+        const path = `/${relative(folder, file)}`;
+        return { file, path, size: (await stat(file)).size, loadedFirst: page.includes(`"${path}"`) };
+      }),
+  );
+
+  const precached = files
+    .filter(
+      ({ path, size, loadedFirst }) => loadedFirst || (APP_FILE.test(path) && size <= MAX_PRECACHED_BYTES),
+    )
+    .map(({ path }) => path);
+  await writeFile(join(folder, 'build.js'), `self.build = ${JSON.stringify({ version, precached })};\n`);
+
+  const compressible = files.filter(({ path }) => COMPRESSIBLE.test(path));
+  await Promise.all(compressible.map(({ file, loadedFirst }) => precompress(file, loadedFirst)));
+  await chmod(folder, 0o755);
+}

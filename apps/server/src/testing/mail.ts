@@ -1,0 +1,11 @@
+import type { EmailMessage } from '@supabase/lite';
+
+export const readMail = ({ to, subject, text = '' }: EmailMessage) => ({
+  to,
+  subject,
+  text,
+  code: /\b\d{6}\b/.exec(text)?.[0] ?? '',
+  link: /https?:\S+/.exec(text)?.[0] ?? '',
+});
+
+export type Mail = ReturnType<typeof readMail>;

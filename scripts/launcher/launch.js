@@ -1,0 +1,38 @@
+import { spawn } from 'node:child_process';
+import { constants } from 'node:os';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { providePackages, provideProgram, SetupError } from './install.js';
+import { isCheckout, root } from './places.js';
+import { runsTypeScript } from './programs.js';
+import { tasks } from './tasks.js';
+
+function setUp(needs) {
+  try {
+    needs.forEach((name) => provideProgram(name));
+    const node = runsTypeScript(process.version) ? process.execPath : join(provideProgram('node'), 'node');
+    if (isCheckout) providePackages(node);
+    return node;
+  } catch (error) {
+    if (!(error instanceof SetupError)) throw error;
+    console.error(error.message);
+    process.exit(1);
+  }
+}
+
+function runInChild(node, args) {
+  // The channel carries nothing. It closes if this process is killed, which tells a server to stop.
+  const child = spawn(node, args, { stdio: ['inherit', 'inherit', 'inherit', 'ipc'] });
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => child.kill(signal));
+  child.on('exit', (code, signal) => process.exit(code ?? 128 + constants.signals[signal]));
+}
+
+export async function launch(name, args) {
+  const task = tasks[name];
+  const entry = join(root, task.entry);
+  const node = setUp(task.needs(args));
+  Object.assign(process.env, { DO_NOT_TRACK: '1', EXPO_NO_TELEMETRY: '1' });
+  if (node !== process.execPath) return runInChild(node, [entry, ...args]);
+  process.argv = [node, entry, ...args];
+  await import(pathToFileURL(entry).href);
+}

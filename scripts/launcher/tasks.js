@@ -1,0 +1,32 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { isCheckout } from './places.js';
+
+const SERVER = ['postgres', 'ffmpeg'];
+const BROWSER = [...SERVER, 'chromium'];
+
+function hasOwnDatabase() {
+  return (
+    process.env.DATABASE_URL || (existsSync('.env') && /^DATABASE_URL=./m.test(readFileSync('.env', 'utf8')))
+  );
+}
+
+function cliNeeds([command, ...rest]) {
+  if (!command || [command, ...rest].some((arg) => /^(-h|--help|help|-V|--version)$/.test(arg))) return [];
+  const usesPostgres = ['start', 'backup', 'restore', 'replay'].includes(command) || !hasOwnDatabase();
+  const usesFfmpeg = ['start', 'serve', 'worker'].includes(command);
+  return [...(usesPostgres ? ['postgres'] : []), ...(usesFfmpeg ? ['ffmpeg'] : [])];
+}
+
+/** Each task's entry file, and the programs that it needs besides Node. */
+export const tasks = {
+  cli: { entry: isCheckout ? 'apps/server/src/cli/main.ts' : 'dist/server/main.js', needs: cliNeeds },
+  test: {
+    entry: 'scripts/test.ts',
+    needs: ([suite]) => (suite === 'full' ? [...BROWSER, 'pgbouncer'] : BROWSER),
+  },
+  e2e: { entry: 'scripts/e2e.ts', needs: () => BROWSER },
+  screenshot: { entry: 'scripts/screenshot.ts', needs: () => BROWSER },
+  bench: { entry: 'scripts/bench.ts', needs: () => BROWSER },
+  dev: { entry: 'scripts/dev.ts', needs: () => SERVER },
+  'database-types': { entry: 'scripts/database-types.ts', needs: () => ['postgres'] },
+};

@@ -200,13 +200,13 @@ describe('Realtime', () => {
     expect((await once(socket, 'close'))[0]).toBe(1006);
   });
 
-  test('no text makes the frame parser throw or invent a frame', () => {
+  test('no text makes the frame parser throw or invent a frame', async () => {
     const texts = fc.oneof(
       fc.string(),
       fc.json(),
       fc.array(fc.jsonValue(), { minLength: 5, maxLength: 5 }).map((parts) => JSON.stringify(parts)),
     );
-    fc.assert(
+    await fc.assert(
       fc.property(texts, (text) => {
         const frame = parseFrame(text);
         return !frame || frame.channel === JSON.parse(text)[2];

@@ -1,4 +1,4 @@
-import webPush from 'web-push';
+import * as webPush from 'web-push';
 import type { Settings } from '../../core/settings/index.ts';
 import { dataOf, post, type PushSender } from './sender.ts';
 import { vapidKeys } from './vapid.ts';

@@ -69,10 +69,11 @@ create function private.assign_spot_airport() returns trigger
 language plpgsql security definer set search_path = '' as $$
 begin
   select iata into new.airport from public.airports
-  where iata is not null
+  where not closed
     and lat between new.lat - 0.23 and new.lat + 0.23
     and private.metres_apart(lat, lng, new.lat, new.lng) <= 25000
-  order by private.metres_apart(lat, lng, new.lat, new.lng)
+  -- A small airfield beside a large airport must be much nearer to win.
+  order by private.metres_apart(lat, lng, new.lat, new.lng) / size
   limit 1;
   if new.airport is null then
     perform private.refuse('no_airport', 'There is no airport within 25 km of this point.');
@@ -165,8 +166,7 @@ end $$;
 
 create table public.airport_weather (
   airport text primary key,
-  report jsonb not null,
-  simulated boolean not null
+  report jsonb not null
 );
 
 call private.declare_shared_data('public.airport_weather');

@@ -55,7 +55,8 @@ call private.declare_reportable('place_price', 'public.place_prices', 'author_id
 grant select, delete, insert (id, place_id, label, cents, currency), update (label, cents, currency, updated_at)
   on public.place_prices to authenticated;
 create policy read on public.place_prices for select to authenticated using (
-  moderation in ('visible', 'cleared') and author_id <> all ((select private.unseen_members())::uuid[])
+  (select private.is_moderator())
+  or (moderation in ('visible', 'cleared') and author_id <> all ((select private.unseen_members())::uuid[]))
 );
 create policy own on public.place_prices to authenticated
   using (author_id = (select auth.uid()))

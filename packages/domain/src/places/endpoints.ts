@@ -13,7 +13,7 @@ export const placeEndpoints = {
     query: z.object({ airport: iataCode }),
     response: z.object({
       items: z.array(place),
-      /** No source has answered or failed yet for this airport. */
+      /** A source has yet to answer or fail for the first time. */
       loading: z.boolean(),
       /** Sources whose last attempt failed, so that their places are as old as `updatedAt` says. */
       failing: z.array(placeSource),

@@ -1,0 +1,47 @@
+import { ApiError } from '@spotter/domain/api/errors';
+import { placeEndpoints } from '@spotter/domain/places/endpoints';
+import type { MemberPrice } from '@spotter/domain/places/place';
+import { sql } from 'kysely';
+import { afterCommit, implement } from '../../core/http/implement.ts';
+import { googleSearch } from '../../services/places/index.ts';
+import { placeArea } from './area.ts';
+import { listPlaces } from './list.ts';
+
+const PRICES_SHOWN = 20;
+
+export const placeRoutes = implement(placeEndpoints, {
+  'GET /places': (scope) => listPlaces(scope, scope.query.airport),
+
+  'GET /places/google': async (scope) => {
+    const google = scope.use(googleSearch);
+    if (!google) throw new ApiError('not_found', 'Google Places is not turned on.');
+    const { airport } = await placeArea(scope, scope.query.airport);
+    return afterCommit(async ({ log }) => ({
+      items: await google.search(airport, scope.query.category, scope.now).catch((err: unknown) => {
+        log.warn({ err }, 'Google Places failed');
+        throw new ApiError('unavailable', 'Google Places does not answer.');
+      }),
+    }));
+  },
+
+  'GET /places/:id/prices': async ({ db, params }) => ({
+    items: await db
+      .selectFrom('placePrices')
+      .select(['id', 'authorId', 'label', 'cents', 'currency', 'updatedAt'])
+      .where('placeId', '=', params.id)
+      .where('moderation', 'in', ['visible', 'cleared'])
+      .orderBy('updatedAt', 'desc')
+      .limit(PRICES_SHOWN)
+      .$narrowType<{ currency: MemberPrice['currency'] }>()
+      .execute(),
+  }),
+
+  'PUT /place-prices/:id': ({ db, params, body: { placeId, ...price } }) =>
+    db
+      .insertInto('placePrices')
+      .values({ id: params.id, placeId, ...price })
+      .onConflict((again) => again.column('id').doUpdateSet({ ...price, updatedAt: sql`private.now()` }))
+      .execute(),
+
+  'DELETE /place-prices/:id': ({ db, params }) => db.deleteFrom('placePrices').where('id', '=', params.id).execute(),
+});

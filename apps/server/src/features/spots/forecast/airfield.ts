@@ -1,0 +1,22 @@
+import type { Airfield } from '@spotter/domain/spots/forecast/advise';
+import type { AirportWeather } from '@spotter/domain/spots/forecast/weather';
+import type { Scope } from '../../../core/http/implement.ts';
+import { simulatedWeather } from '../../../services/weather/simulated.ts';
+import { airportLayout } from '../layout.ts';
+import { spotsAt } from '../read.ts';
+import { readHabits } from './habits.ts';
+
+type Reader = Pick<Scope, 'db' | 'settings' | 'now'>;
+
+async function weatherAt({ db, settings, now }: Reader, airport: string) {
+  if (settings.DEMO) return { ...simulatedWeather(now), simulated: true };
+  const row = await db.selectFrom('airportWeather').select('report').where('airport', '=', airport).executeTakeFirst();
+  return row ? { ...(row.report as AirportWeather), simulated: false } : null;
+}
+
+export const loadAirfield = async (reader: Reader, airport: string): Promise<Airfield> => ({
+  ...(await airportLayout(reader.db, airport)),
+  habits: await readHabits(reader.db, airport),
+  weather: await weatherAt(reader, airport),
+  spots: await spotsAt(reader.db, airport),
+});

@@ -1,0 +1,23 @@
+import { ApiError } from '@spotter/domain/api/errors';
+import { runwayHabits, type RunwayHabit } from '@spotter/domain/spots/forecast/habits';
+import type { Db } from '../../../core/database/connect.ts';
+import { airportLayout } from '../layout.ts';
+
+export async function readHabits(db: Db, airport: string) {
+  const row = await db.selectFrom('runwayHabits').select('habits').where('airport', '=', airport).executeTakeFirst();
+  return runwayHabits.parse(row?.habits ?? []);
+}
+
+export async function saveHabits(db: Db, airport: string, habits: RunwayHabit[]) {
+  const { runways } = await airportLayout(db, airport);
+  const unknown = habits
+    .flatMap(({ arrivals, departures }) => [...arrivals, ...departures])
+    .find((wanted) => !runways.some(({ name }) => name === wanted));
+  if (unknown) throw new ApiError('invalid_input', `${airport} has no runway ${unknown}.`);
+  const stored = { habits: JSON.stringify(habits) };
+  await db
+    .insertInto('runwayHabits')
+    .values({ airport, ...stored })
+    .onConflict((again) => again.column('airport').doUpdateSet(stored))
+    .execute();
+}

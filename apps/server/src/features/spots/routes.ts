@@ -1,0 +1,44 @@
+import { spotEndpoints } from '@spotter/domain/spots/endpoints';
+import { advise } from '@spotter/domain/spots/forecast/advise';
+import { implement, type Scope } from '../../core/http/implement.ts';
+import { loadAirfield } from './forecast/airfield.ts';
+import { readHabits, saveHabits } from './forecast/habits.ts';
+import { airportLayout } from './layout.ts';
+import { airportsWithSpots, readSpot, spotsAt } from './read.ts';
+import { checkIn, deleteSpot, rateSpot, saveSpot } from './write.ts';
+
+/** Answers a write with the spot as it is afterwards. */
+const thenRead =
+  <Input extends Scope & { params: { id: string } }>(write: (input: Input) => Promise<unknown>) =>
+  async (input: Input) => {
+    await write(input);
+    return readSpot(input, input.params.id);
+  };
+
+const deleteOwn = (table: 'spotRatings' | 'checkIns') =>
+  thenRead(({ db, member, params }) =>
+    db.deleteFrom(table).where('spotId', '=', params.id).where('userId', '=', member.id).execute(),
+  );
+
+export const spotRoutes = implement(spotEndpoints, {
+  'GET /spot-airports': ({ db }) => airportsWithSpots(db),
+  'GET /spots': ({ db, query }) => spotsAt(db, query.airport),
+  'GET /spots/:id': (scope) => readSpot(scope, scope.params.id),
+  'PUT /spots/:id': thenRead((scope) => saveSpot(scope, scope.params.id, scope.body)),
+  'DELETE /spots/:id': (scope) => deleteSpot(scope, scope.params.id),
+  'PUT /spots/:id/closure': thenRead(({ db, params, body }) =>
+    db.updateTable('spots').set({ closedReason: body.reason }).where('id', '=', params.id).execute(),
+  ),
+  'PUT /spots/:id/rating': thenRead((scope) => rateSpot(scope, scope.params.id, scope.body.stars)),
+  'DELETE /spots/:id/rating': deleteOwn('spotRatings'),
+  'PUT /spots/:id/check-in': thenRead((scope) => checkIn(scope, scope.params.id)),
+  'DELETE /spots/:id/check-in': deleteOwn('checkIns'),
+
+  'GET /airports/:airport/advice': async (scope) =>
+    advise(await loadAirfield(scope, scope.params.airport), scope.query.direction, new Date(scope.query.at)),
+  'GET /airports/:airport/habits': async ({ db, params }) => ({
+    runways: (await airportLayout(db, params.airport)).runways.map(({ name }) => name).sort(),
+    habits: await readHabits(db, params.airport),
+  }),
+  'PUT /airports/:airport/habits': ({ db, params, body }) => saveHabits(db, params.airport, body.habits),
+});

@@ -1,0 +1,56 @@
+import { ApiError } from '@spotter/domain/api/errors';
+import { MAX_FIX_METRES, type SpotInput } from '@spotter/domain/spots/spot';
+import { sql } from 'kysely';
+import type { Scope } from '../../core/http/implement.ts';
+
+const notYours = () => new ApiError('forbidden', 'Only its creator and moderators can change this spot.');
+
+const findSpot = ({ db }: Scope, id: string) => db.selectFrom('spots').select('closedReason').where('id', '=', id);
+
+async function createSpot({ db, member }: Scope, id: string, { position, ...details }: SpotInput) {
+  if (!position) throw new ApiError('invalid_input', 'A new spot needs a position.', { position: 'Required' });
+  const { accuracy, ...point } = position;
+  if (accuracy === undefined ? member.role === 'user' : accuracy > MAX_FIX_METRES) {
+    throw new ApiError('fix_too_rough', `A spot needs a GPS fix within ${MAX_FIX_METRES} m.`);
+  }
+  await db
+    .insertInto('spots')
+    .values({ id, ...details, ...point, fixMetres: accuracy })
+    .onConflict((repeat) => repeat.doNothing())
+    .execute();
+}
+
+export async function saveSpot(scope: Scope, id: string, input: SpotInput) {
+  if (!(await findSpot(scope, id).executeTakeFirst())) return createSpot(scope, id, input);
+  const { position, ...details } = input;
+  await scope.db
+    .updateTable('spots')
+    .set({ ...details, lat: position?.lat, lng: position?.lng })
+    .where('id', '=', id)
+    .returning('id')
+    .executeTakeFirstOrThrow(notYours);
+}
+
+export async function deleteSpot(scope: Scope, id: string) {
+  await scope.db.deleteFrom('spots').where('id', '=', id).execute();
+  if (await findSpot(scope, id).executeTakeFirst()) throw notYours();
+}
+
+export async function rateSpot(scope: Scope, spotId: string, stars: number) {
+  await findSpot(scope, spotId).executeTakeFirstOrThrow();
+  await scope.db
+    .insertInto('spotRatings')
+    .values({ spotId, stars })
+    .onConflict((again) => again.columns(['spotId', 'userId']).doUpdateSet({ stars }))
+    .execute();
+}
+
+export async function checkIn(scope: Scope, spotId: string) {
+  const { closedReason } = await findSpot(scope, spotId).executeTakeFirstOrThrow();
+  if (closedReason) throw new ApiError('spot_closed', 'This spot is closed.');
+  await scope.db
+    .insertInto('checkIns')
+    .values({ spotId })
+    .onConflict((again) => again.columns(['spotId', 'userId']).doUpdateSet({ at: sql`private.now()` }))
+    .execute();
+}

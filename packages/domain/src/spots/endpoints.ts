@@ -1,0 +1,70 @@
+import { z } from 'zod';
+import type { Endpoints } from '../api/endpoint.ts';
+import { byId, iataCode, instant, point, requiredText } from '../api/schemas.ts';
+import { advice } from './forecast/advice.ts';
+import { runwayHabits } from './forecast/habits.ts';
+import { spot, spotInput, spotSummary } from './spot.ts';
+
+const byAirport = z.object({ airport: iataCode });
+
+export const spotEndpoints = {
+  'GET /spot-airports': {
+    summary: 'The airports that have spots',
+    access: 'member',
+    response: z.array(point.extend({ airport: iataCode, spots: z.number() })),
+  },
+  'GET /spots': { summary: "An airport's spots, best rated first", access: 'member', query: byAirport, response: z.array(spotSummary) },
+  'GET /spots/:id': { summary: 'One spot', access: 'member', params: byId, response: spot },
+  'PUT /spots/:id': {
+    summary: 'Create a spot at a GPS fix of at most 50 m, or change one',
+    access: 'member',
+    params: byId,
+    body: spotInput,
+    response: spot,
+    limit: { count: 60, seconds: 3600 },
+  },
+  'DELETE /spots/:id': { summary: 'Delete a spot', access: 'member', params: byId },
+  'PUT /spots/:id/closure': {
+    summary: 'Close a spot with a reason, or reopen it with null',
+    access: 'moderator',
+    params: byId,
+    body: z.object({ reason: requiredText(300).nullable() }),
+    response: spot,
+  },
+  'PUT /spots/:id/rating': {
+    summary: "Rate a spot, replacing the caller's earlier rating",
+    access: 'member',
+    params: byId,
+    body: z.object({ stars: z.number().int().min(1).max(5) }),
+    response: spot,
+  },
+  'DELETE /spots/:id/rating': { summary: 'Take the own rating back', access: 'member', params: byId, response: spot },
+  'PUT /spots/:id/check-in': {
+    summary: 'Check in, which counts for 60 minutes',
+    access: 'member',
+    params: byId,
+    response: spot,
+    limit: { count: 30, seconds: 3600 },
+  },
+  'DELETE /spots/:id/check-in': { summary: 'Check out', access: 'member', params: byId, response: spot },
+
+  'GET /airports/:airport/advice': {
+    summary: 'Where to stand for a landing or take-off: likely runway, sun and ranked spots',
+    access: 'member',
+    params: byAirport,
+    query: z.object({ direction: z.enum(['arr', 'dep']), at: instant }),
+    response: advice,
+  },
+  'GET /airports/:airport/habits': {
+    summary: "An airport's runway names and how it prefers to use them",
+    access: 'member',
+    params: byAirport,
+    response: z.object({ runways: z.array(z.string()), habits: runwayHabits }),
+  },
+  'PUT /airports/:airport/habits': {
+    summary: "Replace an airport's runway habits",
+    access: 'admin',
+    params: byAirport,
+    body: z.object({ habits: runwayHabits }),
+  },
+} satisfies Endpoints;

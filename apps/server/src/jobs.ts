@@ -3,6 +3,8 @@ import { attachmentJobs } from './features/attachments/jobs.ts';
 import { locationJobs } from './features/friends/locations/jobs.ts';
 import { notificationJobs } from './features/notifications/jobs.ts';
 import { sightingJobs } from './features/sightings/jobs.ts';
+import { spotJobs } from './features/spots/jobs.ts';
+import { placeJobs } from './features/places/jobs.ts';
 
 // prettier-ignore
 export const jobs = [
@@ -11,4 +13,6 @@ export const jobs = [
   ...notificationJobs,
   ...sightingJobs,
   ...attachmentJobs,
+  ...spotJobs,
+  ...placeJobs,
 ];

@@ -6,6 +6,8 @@ import { moderationRoutes } from './features/moderation/routes.ts';
 import { locationRoutes } from './features/friends/locations/routes.ts';
 import { notificationRoutes } from './features/notifications/routes.ts';
 import { sightingRoutes } from './features/sightings/routes.ts';
+import { spotRoutes } from './features/spots/routes.ts';
+import { placeRoutes } from './features/places/routes.ts';
 
 // prettier-ignore
 export const routes = [
@@ -17,4 +19,6 @@ export const routes = [
   ...notificationRoutes,
   ...sightingRoutes,
   ...attachmentRoutes,
+  ...spotRoutes,
+  ...placeRoutes,
 ];

@@ -8,6 +8,8 @@ import { moderationEndpoints } from '../moderation/endpoints.ts';
 import { liveLocationEndpoints } from '../friends/live-location.ts';
 import { notificationEndpoints } from '../notifications/endpoints.ts';
 import { sightingEndpoints } from '../sightings/endpoints.ts';
+import { spotEndpoints } from '../spots/endpoints.ts';
+import { placeEndpoints } from '../places/endpoints.ts';
 
 export const endpoints = {
   ...healthEndpoints,
@@ -20,4 +22,6 @@ export const endpoints = {
   ...liveLocationEndpoints,
   ...notificationEndpoints,
   ...sightingEndpoints,
+  ...spotEndpoints,
+  ...placeEndpoints,
 };

@@ -13,7 +13,12 @@ export const spotEndpoints = {
     access: 'member',
     response: z.array(point.extend({ airport: iataCode, spots: z.number() })),
   },
-  'GET /spots': { summary: "An airport's spots, best rated first", access: 'member', query: byAirport, response: z.array(spotSummary) },
+  'GET /spots': {
+    summary: "An airport's spots, best rated first",
+    access: 'member',
+    query: byAirport,
+    response: z.array(spotSummary),
+  },
   'GET /spots/:id': { summary: 'One spot', access: 'member', params: byId, response: spot },
   'PUT /spots/:id': {
     summary: 'Create a spot at a GPS fix of at most 50 m, or change one',
@@ -38,7 +43,12 @@ export const spotEndpoints = {
     body: z.object({ stars: z.number().int().min(1).max(5) }),
     response: spot,
   },
-  'DELETE /spots/:id/rating': { summary: 'Take the own rating back', access: 'member', params: byId, response: spot },
+  'DELETE /spots/:id/rating': {
+    summary: 'Take the own rating back',
+    access: 'member',
+    params: byId,
+    response: spot,
+  },
   'PUT /spots/:id/check-in': {
     summary: 'Check in, which counts for 60 minutes',
     access: 'member',

@@ -4,7 +4,10 @@ const address = (url: string, purpose: string) => z.url().default(url).describe(
 
 export const fieldSettings = {
   WEATHER_URL: address('https://aviationweather.gov', 'Serves METAR and TAF reports.'),
-  OVERPASS_URL: address('https://overpass-api.de/api/interpreter', "Answers queries for OpenStreetMap's places."),
+  OVERPASS_URL: address(
+    'https://overpass-api.de/api/interpreter',
+    "Answers queries for OpenStreetMap's places.",
+  ),
   E_CONTROL_URL: address('https://api.e-control.at', 'Serves Austrian fuel prices.'),
   TANKERKOENIG_KEY: z.string().optional().describe('Turns on German fuel prices.'),
   TANKERKOENIG_URL: address('https://creativecommons.tankerkoenig.de', 'Serves German fuel prices.'),

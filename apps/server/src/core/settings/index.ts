@@ -5,6 +5,7 @@ import { hostingSettings } from './hosting.ts';
 import { serverSettings } from './server.ts';
 import { pushSettings } from './push.ts';
 import { storageSettings } from './storage.ts';
+import { fieldSettings } from './field.ts';
 
 // prettier-ignore
 export const settingsSchema = z.object({
@@ -13,6 +14,7 @@ export const settingsSchema = z.object({
   ...storageSettings,
   ...flightSettings,
   ...hostingSettings,
+  ...fieldSettings,
 });
 
 export type Environment = Record<string, string | undefined>;

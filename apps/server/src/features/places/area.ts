@@ -11,7 +11,9 @@ export async function placeArea({ db, use }: Pick<Context, 'db' | 'use'>, iata: 
     .where('iata', '=', iata)
     .executeTakeFirstOrThrow();
   const covered = scanned || REGION.includes(airport.country);
-  const providers = use(placeProviders).filter(({ country }) => covered && (country ?? airport.country) === airport.country);
+  const providers = use(placeProviders).filter(
+    ({ country }) => covered && (country ?? airport.country) === airport.country,
+  );
   return { airport, providers };
 }
 

@@ -47,7 +47,11 @@ const wallClock = (date: Date) =>
 export async function hoursReader({ iata, lat, lng, country, timeZone }: PlaceAirport, now: Date) {
   const { default: OpeningHours } = await import('opening_hours');
   const state = Object.entries(AIRPORTS_BY_STATE).find(([, codes]) => codes.includes(iata))?.[0] ?? '';
-  const location: nominatim_object = { lat, lon: lng, address: { country_code: country.toLowerCase(), state } };
+  const location: nominatim_object = {
+    lat,
+    lon: lng,
+    address: { country_code: country.toLowerCase(), state },
+  };
 
   // The library reads and writes dates in the process's time zone, so they are carried over by their wall clock.
   const toLibrary = (time: number) => new Date(...wallClock(new TZDate(time, timeZone)));
@@ -65,7 +69,11 @@ export async function hoursReader({ iata, lat, lng, country, timeZone }: PlaceAi
       return {
         from: fromLibrary(from),
         to: fromLibrary(to),
-        spans: spans.map(([start, end, unknown]) => [fromLibrary(start), fromLibrary(end), unknown ? 'unknown' : 'open']),
+        spans: spans.map(([start, end, unknown]) => [
+          fromLibrary(start),
+          fromLibrary(end),
+          unknown ? 'unknown' : 'open',
+        ]),
       };
     } catch {
       return null;

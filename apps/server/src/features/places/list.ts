@@ -12,12 +12,29 @@ export async function listPlaces(scope: Scope, airport: string) {
   const { db, now } = scope;
   const { providers } = await placeArea(scope, airport);
   const imports = await db.selectFrom('placeImports').selectAll().where('airport', '=', airport).execute();
-  const sources = providers.map(({ name }) => ({ name, last: imports.find(({ source }) => source === name) }));
-  if (sources.some(({ last }) => !last || last.dueAt <= now.toISOString())) await enqueue(db, refreshJob, { airport });
+  const sources = providers.map(({ name }) => ({
+    name,
+    last: imports.find(({ source }) => source === name),
+  }));
+  if (sources.some(({ last }) => !last || last.dueAt <= now.toISOString()))
+    await enqueue(db, refreshJob, { airport });
 
   const rows = await db
     .selectFrom('places')
-    .select(['id', 'category', 'name', 'lat', 'lng', 'source', 'updatedAt', 'hours', 'schedule', 'fee', 'charge', 'fuel'])
+    .select([
+      'id',
+      'category',
+      'name',
+      'lat',
+      'lng',
+      'source',
+      'updatedAt',
+      'hours',
+      'schedule',
+      'fee',
+      'charge',
+      'fuel',
+    ])
     .where('airport', '=', airport)
     .execute();
   const places = rows.map(({ schedule, source, fuel, ...place }) => ({

@@ -18,7 +18,12 @@ const claim = ({ db }: Context, airport: string, source: string, now: Date) => {
   return db
     .insertInto('placeImports')
     .values({ airport, source, dueAt })
-    .onConflict((known) => known.columns(['airport', 'source']).doUpdateSet({ dueAt }).where('placeImports.dueAt', '<=', now.toISOString()))
+    .onConflict((known) =>
+      known
+        .columns(['airport', 'source'])
+        .doUpdateSet({ dueAt })
+        .where('placeImports.dueAt', '<=', now.toISOString()),
+    )
     .returning('source')
     .executeTakeFirst();
 };
@@ -43,7 +48,11 @@ function momentary(open: boolean, now: Date): OpeningSchedule {
 
 async function store({ db }: Context, airport: PlaceAirport, source: string, found: FoundPlace[], now: Date) {
   const updatedAt = now.toISOString();
-  const schedules = await schedulesOf(found.map(({ hours }) => hours), airport, now);
+  const schedules = await schedulesOf(
+    found.map(({ hours }) => hours),
+    airport,
+    now,
+  );
   const rows = found.map(({ sourceId, openNow, fuel, ...place }) => ({
     ...place,
     source_id: sourceId,
@@ -74,7 +83,12 @@ async function importFrom(context: Context, airport: PlaceAirport, provider: Pla
   const now = context.clock.now();
   if (!(await claim(context, airport.iata, provider.name, now))) return;
   const record = (outcome: { failed: boolean; dueAt?: string }) =>
-    context.db.updateTable('placeImports').set(outcome).where('airport', '=', airport.iata).where('source', '=', provider.name).execute();
+    context.db
+      .updateTable('placeImports')
+      .set(outcome)
+      .where('airport', '=', airport.iata)
+      .where('source', '=', provider.name)
+      .execute();
   try {
     await store(context, airport, provider.name, await provider.read(airport), now);
     await record({ failed: false, dueAt: addMinutes(now, provider.freshMinutes).toISOString() });
@@ -93,7 +107,12 @@ export async function refreshPlaces(context: Context, iata: string) {
 /** Keeps the stored opening times ahead of the clock, whether or not their source answers. */
 export async function extendSchedules(context: Context) {
   const { db } = context;
-  const rows = await db.selectFrom('places').select(['airport', 'hours']).distinct().where('hours', 'is not', null).execute();
+  const rows = await db
+    .selectFrom('places')
+    .select(['airport', 'hours'])
+    .distinct()
+    .where('hours', 'is not', null)
+    .execute();
   for (const iata of new Set(rows.map((row) => row.airport))) {
     const { airport } = await placeArea(context, iata);
     const texts = rows.filter((row) => row.airport === iata).map(({ hours }) => hours);

@@ -43,5 +43,6 @@ export const placeRoutes = implement(placeEndpoints, {
       .onConflict((again) => again.column('id').doUpdateSet({ ...price, updatedAt: sql`private.now()` }))
       .execute(),
 
-  'DELETE /place-prices/:id': ({ db, params }) => db.deleteFrom('placePrices').where('id', '=', params.id).execute(),
+  'DELETE /place-prices/:id': ({ db, params }) =>
+    db.deleteFrom('placePrices').where('id', '=', params.id).execute(),
 });

@@ -5,6 +5,9 @@ import { refreshWeather } from './forecast/refresh-weather.ts';
 export const spotJobs = [
   schedule('spots.refresh-weather', '*/10 * * * *', refreshWeather),
   schedule('spots.sweep-check-ins', '7 * * * *', ({ db }) =>
-    db.deleteFrom('checkIns').where('at', '<', sql<string>`private.check_ins_count_from()`).execute(),
+    db
+      .deleteFrom('checkIns')
+      .where('at', '<', sql<string>`private.check_ins_count_from()`)
+      .execute(),
   ),
 ];

@@ -8,7 +8,12 @@ export async function airportLayout(db: Db, iata: string) {
     .select(['lat', 'lng', 'timeZone'])
     .where('iata', '=', iata)
     .executeTakeFirstOrThrow();
-  const rows = await db.selectFrom('runways').selectAll().where('airport', '=', iata).orderBy('lowIdent').execute();
+  const rows = await db
+    .selectFrom('runways')
+    .selectAll()
+    .where('airport', '=', iata)
+    .orderBy('lowIdent')
+    .execute();
   const runways = rows.flatMap((row): RunwayCourse[] => {
     const low = { lat: row.lowLat, lng: row.lowLng };
     const high = { lat: row.highLat, lng: row.highLng };

@@ -15,7 +15,18 @@ const SHOWN = ['visible', 'cleared'] as const;
 const summaries = (db: Db) =>
   db
     .selectFrom('spots')
-    .select(['id', 'airport', 'name', 'lat', 'lng', 'runways', 'focalMin', 'focalMax', 'ladder', 'ratingCount'])
+    .select([
+      'id',
+      'airport',
+      'name',
+      'lat',
+      'lng',
+      'runways',
+      'focalMin',
+      'focalMax',
+      'ladder',
+      'ratingCount',
+    ])
     .select([
       sql<boolean>`closed_reason is not null`.as('closed'),
       sql<number | null>`round(rating_sum::numeric / nullif(rating_count, 0), 1)`.as('ratingAvg'),
@@ -35,7 +46,12 @@ export const airportsWithSpots = (db: Db) =>
   db
     .selectFrom('spots')
     .innerJoin('airports', 'airports.iata', 'spots.airport')
-    .select(({ fn }) => ['iata as airport', 'airports.lat', 'airports.lng', fn.countAll<number>().as('spots')])
+    .select(({ fn }) => [
+      'iata as airport',
+      'airports.lat',
+      'airports.lng',
+      fn.countAll<number>().as('spots'),
+    ])
     .where('moderation', 'in', SHOWN)
     .groupBy('iata')
     .orderBy('spots', 'desc')
@@ -56,7 +72,12 @@ export async function readSpot(scope: Scope, id: string): Promise<Spot> {
     .select(['description', 'accessNotes', 'closedReason', 'creatorId'])
     .select((eb) => [
       sql<Attachment | null>`private.attachment(photo_id)`.as('photo'),
-      eb.selectFrom('spotRatings').select('stars').where('spotId', '=', id).where('userId', '=', member.id).as('myStars'),
+      eb
+        .selectFrom('spotRatings')
+        .select('stars')
+        .where('spotId', '=', id)
+        .where('userId', '=', member.id)
+        .as('myStars'),
     ])
     .where('id', '=', id)
     .executeTakeFirstOrThrow();

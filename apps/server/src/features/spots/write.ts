@@ -5,10 +5,12 @@ import type { Scope } from '../../core/http/implement.ts';
 
 const notYours = () => new ApiError('forbidden', 'Only its creator and moderators can change this spot.');
 
-const findSpot = ({ db }: Scope, id: string) => db.selectFrom('spots').select('closedReason').where('id', '=', id);
+const findSpot = ({ db }: Scope, id: string) =>
+  db.selectFrom('spots').select('closedReason').where('id', '=', id);
 
 async function createSpot({ db, member }: Scope, id: string, { position, ...details }: SpotInput) {
-  if (!position) throw new ApiError('invalid_input', 'A new spot needs a position.', { position: 'Required' });
+  if (!position)
+    throw new ApiError('invalid_input', 'A new spot needs a position.', { position: 'Required' });
   const { accuracy, ...point } = position;
   if (accuracy === undefined ? member.role === 'user' : accuracy > MAX_FIX_METRES) {
     throw new ApiError('fix_too_rough', `A spot needs a GPS fix within ${MAX_FIX_METRES} m.`);

@@ -26,7 +26,12 @@ export const eControl = (baseUrl: string): PlaceProvider => ({
   async read({ lat, lng }) {
     const found = new Map<number, FoundPlace>();
     for (const [fuelType, fuel] of FUELS) {
-      const query = new URLSearchParams({ latitude: String(lat), longitude: String(lng), fuelType, includeClosed: 'false' });
+      const query = new URLSearchParams({
+        latitude: String(lat),
+        longitude: String(lng),
+        fuelType,
+        includeClosed: 'false',
+      });
       const url = `${baseUrl}/sprit/1.0/search/gas-stations/by-address?${query}`;
       for (const { id, name, open, location, prices } of await fetchJson(url, stations)) {
         const known = found.get(id)?.fuel?.prices ?? [];

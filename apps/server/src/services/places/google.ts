@@ -11,7 +11,11 @@ const TYPES: Record<PlaceCategory, string[]> = {
   bakery: ['bakery'],
   snack: ['snack_bar', 'fast_food_restaurant'],
 };
-const FUELS: Record<string, FuelPrices['prices'][number]['fuel']> = { DIESEL: 'diesel', SP95: 'e5', SP95_E10: 'e10' };
+const FUELS: Record<string, FuelPrices['prices'][number]['fuel']> = {
+  DIESEL: 'diesel',
+  SP95: 'e5',
+  SP95_E10: 'e10',
+};
 const FIELDS = ['id', 'location', 'displayName', 'regularOpeningHours'];
 
 const fuelPrice = z.object({
@@ -47,20 +51,26 @@ export const googlePlaces = (baseUrl: string, key: string) => ({
   async search({ lat, lng }: Point, category: PlaceCategory, now: Date): Promise<Place[]> {
     // Fuel prices are billed at a higher rate, so only stations ask for them.
     const fields = category === 'fuel' ? [...FIELDS, 'fuelOptions'] : FIELDS;
-    const { places } = await fetchJson(`${baseUrl}/v1/places:searchNearby`, z.object({ places: z.array(googlePlace).default([]) }), {
-      method: 'POST',
-      headers: {
-        'content-type': 'application/json',
-        'x-goog-api-key': key,
-        'x-goog-fieldmask': fields.map((field) => `places.${field}`).join(),
+    const { places } = await fetchJson(
+      `${baseUrl}/v1/places:searchNearby`,
+      z.object({ places: z.array(googlePlace).default([]) }),
+      {
+        method: 'POST',
+        headers: {
+          'content-type': 'application/json',
+          'x-goog-api-key': key,
+          'x-goog-fieldmask': fields.map((field) => `places.${field}`).join(),
+        },
+        body: JSON.stringify({
+          includedTypes: TYPES[category],
+          maxResultCount: 20,
+          languageCode: 'de',
+          locationRestriction: {
+            circle: { center: { latitude: lat, longitude: lng }, radius: RADIUS_METRES },
+          },
+        }),
       },
-      body: JSON.stringify({
-        includedTypes: TYPES[category],
-        maxResultCount: 20,
-        languageCode: 'de',
-        locationRestriction: { circle: { center: { latitude: lat, longitude: lng }, radius: RADIUS_METRES } },
-      }),
-    });
+    );
     return places.map(({ id, location, displayName, regularOpeningHours: hours, fuelOptions }) => ({
       id,
       category,
@@ -70,7 +80,10 @@ export const googlePlaces = (baseUrl: string, key: string) => ({
       source: 'google',
       updatedAt: now.toISOString(),
       hours: hours?.weekdayDescriptions?.join('\n') ?? null,
-      opening: hours?.openNow === undefined ? null : { open: hours.openNow, until: hours.nextCloseTime ?? hours.nextOpenTime ?? null },
+      opening:
+        hours?.openNow === undefined
+          ? null
+          : { open: hours.openNow, until: hours.nextCloseTime ?? hours.nextOpenTime ?? null },
       fee: null,
       charge: null,
       fuel: toFuel(fuelOptions?.fuelPrices),

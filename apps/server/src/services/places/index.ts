@@ -10,7 +10,9 @@ export const placeProviders = defineService(({ settings }): PlaceProvider[] => {
   if (settings.DEMO) return [simulatedPlaces];
   return [
     ...(settings.OFFLINE ? [] : [overpass(settings.OVERPASS_URL), eControl(settings.E_CONTROL_URL)]),
-    ...(settings.TANKERKOENIG_KEY ? [tankerkoenig(settings.TANKERKOENIG_URL, settings.TANKERKOENIG_KEY)] : []),
+    ...(settings.TANKERKOENIG_KEY
+      ? [tankerkoenig(settings.TANKERKOENIG_URL, settings.TANKERKOENIG_KEY)]
+      : []),
   ];
 });
 

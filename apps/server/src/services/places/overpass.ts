@@ -31,7 +31,18 @@ function toPlace({ type, id, tags, center, ...own }: z.infer<typeof element>): F
   if (NOT_FOR_VISITORS.includes(tags.access ?? '') || KERBSIDE.includes(tags.parking ?? '')) return [];
   const fee = tags.fee === 'yes' || tags.fee === 'no' ? tags.fee === 'yes' : undefined;
   const name = tags.name ?? tags.brand ?? '';
-  return [{ sourceId: `${type}/${id}`, category, name, lat, lng: lon, hours: tags.opening_hours, fee, charge: tags.charge }];
+  return [
+    {
+      sourceId: `${type}/${id}`,
+      category,
+      name,
+      lat,
+      lng: lon,
+      hours: tags.opening_hours,
+      fee,
+      charge: tags.charge,
+    },
+  ];
 }
 
 export const overpass = (url: string): PlaceProvider => ({
@@ -39,7 +50,9 @@ export const overpass = (url: string): PlaceProvider => ({
   country: null,
   freshMinutes: 7 * 24 * 60,
   async read({ lat, lng }) {
-    const filters = [...CATEGORY_BY_TAG.keys()].map((tag) => `nwr[${tag}](around:${RADIUS_METRES},${lat},${lng});`);
+    const filters = [...CATEGORY_BY_TAG.keys()].map(
+      (tag) => `nwr[${tag}](around:${RADIUS_METRES},${lat},${lng});`,
+    );
     const body = new URLSearchParams({ data: `[out:json][timeout:60];(${filters.join('')});out center;` });
     const { remark, elements } = await fetchJson(url, answer, { method: 'POST', body, seconds: 90 });
     // A query that ran out of time or memory still answers 200, with what it had so far.

@@ -27,7 +27,14 @@ export const tankerkoenig = (baseUrl: string, apikey: string): PlaceProvider => 
   country: 'DE',
   freshMinutes: 10,
   async read({ lat, lng }) {
-    const query = { lat: String(lat), lng: String(lng), rad: String(RADIUS_METRES / 1000), type: 'all', sort: 'dist', apikey };
+    const query = {
+      lat: String(lat),
+      lng: String(lng),
+      rad: String(RADIUS_METRES / 1000),
+      type: 'all',
+      sort: 'dist',
+      apikey,
+    };
     const result = await fetchJson(`${baseUrl}/json/list.php?${new URLSearchParams(query)}`, answer);
     if (!result.ok) throw new Error(`Tankerkönig refused: ${result.message}`);
     return result.stations.map((found) => ({
@@ -37,7 +44,10 @@ export const tankerkoenig = (baseUrl: string, apikey: string): PlaceProvider => 
       lat: found.lat,
       lng: found.lng,
       openNow: found.isOpen,
-      fuel: { currency: 'EUR', prices: FUELS.flatMap((fuel) => (found[fuel] ? { fuel, amount: found[fuel] } : [])) },
+      fuel: {
+        currency: 'EUR',
+        prices: FUELS.flatMap((fuel) => (found[fuel] ? { fuel, amount: found[fuel] } : [])),
+      },
     }));
   },
 });

@@ -13,7 +13,12 @@ const tafPeriod = z.object({
   wspd: z.number().nullish(),
   clouds: z.array(z.object({ cover: z.string() })).nullish(),
 });
-const taf = z.object({ icaoId: z.string(), validTimeFrom: z.number(), validTimeTo: z.number(), fcsts: z.array(tafPeriod) });
+const taf = z.object({
+  icaoId: z.string(),
+  validTimeFrom: z.number(),
+  validTimeTo: z.number(),
+  fcsts: z.array(tafPeriod),
+});
 
 const instantOf = (epochSeconds: number) => new Date(epochSeconds * 1000).toISOString();
 
@@ -23,9 +28,14 @@ function prevailing({ fcsts, validTimeTo }: z.infer<typeof taf>): AirportWeather
   return fcsts
     .filter(({ fcstChange }) => fcstChange !== 'TEMPO' && fcstChange !== 'PROB')
     .flatMap(({ timeFrom, timeBec, wdir, wspd, clouds }) => {
-      const wind = typeof wspd === 'number' ? { direction: typeof wdir === 'number' && wspd > 0 ? wdir : null, knots: wspd } : last?.wind;
+      const wind =
+        typeof wspd === 'number'
+          ? { direction: typeof wdir === 'number' && wspd > 0 ? wdir : null, knots: wspd }
+          : last?.wind;
       if (!wind) return [];
-      const overcast = clouds?.length ? clouds.some(({ cover }) => cover.startsWith('OV')) : (last?.overcast ?? false);
+      const overcast = clouds?.length
+        ? clouds.some(({ cover }) => cover.startsWith('OV'))
+        : (last?.overcast ?? false);
       last = { wind, overcast };
       // A gradual change is taken to happen halfway through.
       return { ...last, from: instantOf((timeFrom + (timeBec ?? timeFrom)) / 2), to: instantOf(validTimeTo) };
@@ -44,13 +54,20 @@ export function aviationWeather(baseUrl: string) {
     /** By ICAO code. Stations with no report are left out. */
     async read(stations: string[]) {
       const weather = new Map<string, AirportWeather>();
-      for (const report of (await reports('taf', stations, taf)).sort((a, b) => a.validTimeFrom - b.validTimeFrom)) {
+      for (const report of (await reports('taf', stations, taf)).sort(
+        (a, b) => a.validTimeFrom - b.validTimeFrom,
+      )) {
         weather.set(report.icaoId, { observed: null, forecast: prevailing(report) });
       }
-      for (const { icaoId, obsTime, rawOb } of (await reports('metar', stations, metar)).sort((a, b) => a.obsTime - b.obsTime)) {
+      for (const { icaoId, obsTime, rawOb } of (await reports('metar', stations, metar)).sort(
+        (a, b) => a.obsTime - b.obsTime,
+      )) {
         const conditions = readMetar(rawOb);
         if (!conditions) continue;
-        weather.set(icaoId, { forecast: weather.get(icaoId)?.forecast ?? [], observed: { ...conditions, at: instantOf(obsTime) } });
+        weather.set(icaoId, {
+          forecast: weather.get(icaoId)?.forecast ?? [],
+          observed: { ...conditions, at: instantOf(obsTime) },
+        });
       }
       return weather;
     },

@@ -10,7 +10,11 @@ type Reader = Pick<Scope, 'db' | 'settings' | 'now'>;
 
 async function weatherAt({ db, settings, now }: Reader, airport: string) {
   if (settings.DEMO) return { ...simulatedWeather(now), simulated: true };
-  const row = await db.selectFrom('airportWeather').select('report').where('airport', '=', airport).executeTakeFirst();
+  const row = await db
+    .selectFrom('airportWeather')
+    .select('report')
+    .where('airport', '=', airport)
+    .executeTakeFirst();
   return row ? { ...(row.report as AirportWeather), simulated: false } : null;
 }
 

@@ -4,7 +4,11 @@ import type { Db } from '../../../core/database/connect.ts';
 import { airportLayout } from '../layout.ts';
 
 export async function readHabits(db: Db, airport: string) {
-  const row = await db.selectFrom('runwayHabits').select('habits').where('airport', '=', airport).executeTakeFirst();
+  const row = await db
+    .selectFrom('runwayHabits')
+    .select('habits')
+    .where('airport', '=', airport)
+    .executeTakeFirst();
   return runwayHabits.parse(row?.habits ?? []);
 }
 

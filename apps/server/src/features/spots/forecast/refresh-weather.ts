@@ -20,6 +20,8 @@ export async function refreshWeather(context: Context) {
   await context.db
     .insertInto('airportWeather')
     .values(rows)
-    .onConflict((again) => again.column('airport').doUpdateSet(({ ref }) => ({ report: ref('excluded.report') })))
+    .onConflict((again) =>
+      again.column('airport').doUpdateSet(({ ref }) => ({ report: ref('excluded.report') })),
+    )
     .execute();
 }

@@ -14,7 +14,7 @@ create table public.spots (
   focal_max smallint check (focal_max between 8 and 2000 and focal_max >= focal_min),
   ladder boolean not null default false,
   access_notes text not null default '' check (length(access_notes) <= 500),
-  photo_id uuid,
+  photo_id uuid references public.attachments on delete set null,
   closed_reason text check (length(closed_reason) between 1 and 300),
   rating_sum integer not null default 0,
   rating_count integer not null default 0,
@@ -24,9 +24,9 @@ create table public.spots (
 create index on public.spots (airport);
 create index on public.spots (lat, lng);
 create index on public.spots (creator_id);
-create index on public.spots (photo_id);
 
 call private.declare_member_data('public.spots', 'creator_id = $1');
+call private.declare_attachment('public.spots', 'photo_id', 'spot');
 call private.declare_reportable(
   'spot', 'public.spots', 'creator_id', $$concat_ws(E'\n', name, description, access_notes)$$, $$'/spot/' || id$$
 );

@@ -1,35 +1,39 @@
+import { palettes } from '../tokens';
+
+const { dark, light } = palettes;
+
 export const MAP_COLORS = {
   dark: {
-    water: '#0B1017',
+    water: dark.mapWater,
     inlandWater: '#1B3F5E',
-    land: '#131A23',
-    region: '#212C3A',
+    land: dark.mapLand,
+    region: dark.mapRegion,
     ground: '#161E29',
     wood: '#16231F',
     built: '#1B2430',
-    border: '#3C4B5F',
+    border: dark.mapBorder,
     road: '#313E50',
     airfield: '#222E3D',
     taxiway: '#46566B',
     runway: '#8493A9',
-    label: '#A9B5C5',
-    line: '#6CB8FF',
+    label: dark.muted,
+    line: dark.accent,
   },
   light: {
-    water: '#C9DDF0',
+    water: light.mapWater,
     inlandWater: '#B4D0EC',
-    land: '#E4E9EF',
-    region: '#FFFFFF',
+    land: light.mapLand,
+    region: light.mapRegion,
     ground: '#F3F5F8',
     wood: '#E0ECE1',
     built: '#E9EDF2',
-    border: '#AEBAC8',
+    border: light.mapBorder,
     road: '#CBD4DF',
     airfield: '#DFE6EE',
     taxiway: '#B4C0CE',
     runway: '#66758A',
-    label: '#475566',
-    line: '#0A58B5',
+    label: light.muted,
+    line: light.accent,
   },
 };
 

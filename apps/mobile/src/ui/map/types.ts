@@ -45,7 +45,7 @@ export interface MapMarker extends Point {
   id: string;
   label: string;
   content: ReactNode;
-  selected: boolean;
+  selected?: boolean;
   onPress?: () => void;
 }
 

@@ -3,7 +3,7 @@ import type { MapColors } from './colors';
 
 const OUTLINE = 'outline';
 const TILES = 'tiles';
-export const LINES = 'lines';
+const LINES = 'lines';
 
 const is = (property: string, ...values: string[]): ExpressionSpecification => [
   'in',

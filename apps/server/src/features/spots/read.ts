@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-import type { Attachment } from '@spotter/domain/attachments/attachment';
+
 import { goodLightSpans } from '@spotter/domain/spots/forecast/light';
 import { lineOfSight } from '@spotter/domain/spots/forecast/ranking';
 import type { Spot, SpotSummary } from '@spotter/domain/spots/spot';
@@ -8,6 +8,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
 import type { Scope } from '../../core/http/implement.ts';
 import { memberSummaries } from '../account/index.ts';
+import { attachmentOf, toAttachment } from '../attachments/index.ts';
 import { airportLayout } from './layout.ts';
 
 const SHOWN = ['visible', 'cleared'] as const;
@@ -71,7 +72,7 @@ export async function readSpot(scope: Scope, id: string): Promise<Spot> {
   const spot = await summaries(db)
     .select(['description', 'accessNotes', 'closedReason', 'creatorId'])
     .select((eb) => [
-      sql<Attachment | null>`private.attachment(photo_id)`.as('photo'),
+      attachmentOf('spots.photoId').as('photo'),
       eb
         .selectFrom('spotRatings')
         .select('stars')
@@ -92,7 +93,8 @@ export async function readSpot(scope: Scope, id: string): Promise<Spot> {
   const summaryOf = await memberSummaries(scope, friendIds);
   return {
     ...spot,
-    checkedIn: friendIds.length < checkIns.length,
+ photo: await toAttachment(scope, spot.photo),
+ checkedIn: friendIds.length < checkIns.length,
     friendsPresent: friendIds.flatMap((friendId) => summaryOf(friendId) ?? []),
     goodLight: await goodLightToday(scope, spot),
   };

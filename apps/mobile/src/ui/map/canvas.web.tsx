@@ -1,0 +1,169 @@
+import type * as MapLibre from 'maplibre-gl';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getServerConfig } from '@/platform/server-config';
+import { Text } from '../text';
+import { useScheme } from '../theme';
+import { cameraTarget, FIT_MARGIN, MAX_ZOOM } from './camera';
+import { MAP_COLORS } from './colors';
+import { useTexts } from './texts';
+import type { MapCanvasProps, MapLine, MapRegion, MapView } from './types';
+import { loadMapLibre, throughTileCache } from './web-engine';
+import { WebMarker } from './web-marker';
+import { webStyle } from './web-style';
+
+interface Engine {
+  library: typeof MapLibre;
+  map: MapLibre.Map;
+  withTiles: boolean;
+}
+
+function move(map: MapLibre.Map, view: MapView, duration: number) {
+  const target = cameraTarget(view);
+  if ('center' in target)
+    return void map.easeTo({ center: target.center, zoom: target.zoom ?? map.getZoom(), duration });
+  const { west, south, east, north } = target.bounds;
+  map.fitBounds([west, south, east, north], {
+    padding: FIT_MARGIN,
+    maxZoom: target.maxZoom,
+    duration,
+    linear: true,
+  });
+}
+
+function regionOf(map: MapLibre.Map): MapRegion {
+  const { lat, lng } = map.getCenter().wrap();
+  const bounds = map.getBounds();
+  return {
+    center: { lat, lng },
+    zoom: map.getZoom(),
+    bounds: {
+      west: bounds.getWest(),
+      south: bounds.getSouth(),
+      east: bounds.getEast(),
+      north: bounds.getNorth(),
+    },
+  };
+}
+
+const toGeoJson = (lines: readonly MapLine[]): GeoJSON.FeatureCollection => ({
+  type: 'FeatureCollection',
+  features: lines.map(({ points, dashed = false }) => ({
+    type: 'Feature',
+    properties: { dashed },
+    geometry: { type: 'LineString', coordinates: points.map(({ lat, lng }) => [lng, lat]) },
+  })),
+});
+
+export function MapCanvas({
+  ref,
+  label,
+  initialView,
+  padding,
+  markers,
+  lines,
+  interactive,
+  ...events
+}: MapCanvasProps) {
+  const t = useTexts();
+  const colors = MAP_COLORS[useScheme()];
+  const container = useRef<HTMLDivElement>(null);
+  const startView = useRef(initialView);
+  const [engine, setEngine] = useState<Engine | 'failed'>();
+  const ready = engine === 'failed' ? undefined : engine;
+
+  useImperativeHandle(ref, () => ({
+    moveTo(view) {
+      if (ready) move(ready.map, view, 450);
+      else startView.current = view;
+    },
+  }));
+
+  const reportPress = useEffectEvent(({ lat, lng }: MapLibre.LngLat) => events.onPress?.({ lat, lng }));
+  const reportRegion = useEffectEvent((map: MapLibre.Map) => events.onRegionChange(regionOf(map)));
+  const create = useEffectEvent((library: typeof MapLibre, element: HTMLElement) => {
+    const map = new library.Map({
+      container: element,
+      interactive,
+      maxZoom: MAX_ZOOM,
+      maxPitch: 0,
+      dragRotate: false,
+      renderWorldCopies: false,
+      attributionControl: false,
+      transformRequest: throughTileCache,
+      locale: { 'Map.Title': label },
+    });
+    map.touchZoomRotate.disableRotation();
+    map.keyboard.disableRotation();
+    map.setPadding(padding);
+    move(map, startView.current, 0);
+    map.on('click', ({ lngLat, originalEvent }) => {
+      if (originalEvent.target === map.getCanvas()) reportPress(lngLat.wrap());
+    });
+    map.on('moveend', () => reportRegion(map));
+    // Tiles that do not arrive are expected offline, and the outline shows in their place.
+    map.on('error', () => undefined);
+    reportRegion(map);
+    return map;
+  });
+
+  useEffect(() => {
+    let map: MapLibre.Map | undefined;
+    let mounted = true;
+    Promise.all([loadMapLibre(), getServerConfig()])
+      .then(([library, { offline }]) => {
+        if (!mounted || !container.current) return;
+        map = create(library, container.current);
+        setEngine({ library, map, withTiles: !offline });
+      })
+      .catch(() => setEngine('failed'));
+    return () => {
+      mounted = false;
+      map?.remove();
+    };
+  }, []);
+
+  // As text, so that equal lines in a new array cause no work.
+  const drawnLines = JSON.stringify(toGeoJson(lines));
+  useEffect(() => {
+    ready?.map.setStyle(webStyle(colors, ready.withTiles, JSON.parse(drawnLines)));
+  }, [ready, colors, drawnLines]);
+
+  const { top, right, bottom, left } = padding;
+  useEffect(() => {
+    const next = { top, right, bottom, left };
+    if (ready && JSON.stringify(ready.map.getPadding(), Object.keys(next)) !== JSON.stringify(next))
+      ready.map.setPadding(next);
+  }, [ready, top, right, bottom, left]);
+
+  return (
+    <View style={[styles.frame, { backgroundColor: colors.ground }]}>
+      <div ref={container} style={{ position: 'absolute', inset: 0, overflow: 'clip' }} />
+      {ready &&
+        markers.map((marker) => (
+          <WebMarker key={marker.id} library={ready.library} map={ready.map} marker={marker} />
+        ))}
+      <View style={[styles.overlay, padding]}>
+        {engine === 'failed' && (
+          <Text center color="muted" style={styles.failure}>
+            {t('unavailable')}
+          </Text>
+        )}
+        {ready && (
+          <Text style={[styles.credit, { color: colors.label }]}>
+            {ready.withTiles
+              ? 'OpenFreeMap © OpenMapTiles © OpenStreetMap · GeoNames'
+              : 'Natural Earth · GeoNames · OurAirports'}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: 'hidden' },
+  overlay: { position: 'absolute', justifyContent: 'center', pointerEvents: 'none' },
+  credit: { position: 'absolute', left: 16, bottom: 0, fontSize: 10 },
+  failure: { padding: 16 },
+});

@@ -1,0 +1,5 @@
+export { AIRPORT_ZOOM } from './camera';
+export { isGoogleMap } from './engine-name';
+export { Map } from './map';
+export type { MapHandle, MapLine, MapMarker, MapPoint, MapRegion, MapView } from './types';
+export { usePanelPadding } from './use-panel-padding';

@@ -1,0 +1,12 @@
+import { defineTexts } from '@/platform/texts';
+
+export const useTexts = defineTexts('map', {
+  de: {
+    cluster: 'Gruppe mit {{count}} Einträgen, vergrößern',
+    unavailable: 'Die Karte lässt sich gerade nicht anzeigen.',
+  },
+  en: {
+    cluster: 'Group of {{count}} entries, zoom in',
+    unavailable: 'The map cannot be shown right now.',
+  },
+});

@@ -1,0 +1,20 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '../theme';
+import { size, space } from '../tokens';
+import type { MapPadding } from './types';
+
+const HEADER = 56;
+
+/** The padding for a map under a floating header and a `MapPanel` that takes this share of the window. */
+export function usePanelPadding(share = 0.42): MapPadding {
+  const { wide } = useLayout();
+  const { height } = useWindowDimensions();
+  const top = useSafeAreaInsets().top + HEADER;
+  return {
+    top,
+    right: 0,
+    left: wide ? size.panel + space.gutter : 0,
+    bottom: wide ? 0 : Math.round(height * share),
+  };
+}

@@ -36,7 +36,11 @@ interface MapProps<Pin extends MapPoint> {
 const NONE: never[] = [];
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
-function usePlacedPins<Pin extends MapPoint>(pins: readonly Pin[], clustered: boolean, region?: MapRegion): PlacedPin<Pin>[] {
+function usePlacedPins<Pin extends MapPoint>(
+  pins: readonly Pin[],
+  clustered: boolean,
+  region?: MapRegion,
+): PlacedPin<Pin>[] {
   const placeIn = useMemo(() => (clustered ? clusterPins(pins) : undefined), [clustered, pins]);
   if (!placeIn) return pins.map((pin) => ({ lat: pin.lat, lng: pin.lng, pin }));
   return region ? placeIn(region) : NONE;

@@ -93,8 +93,8 @@ export async function readSpot(scope: Scope, id: string): Promise<Spot> {
   const summaryOf = await memberSummaries(scope, friendIds);
   return {
     ...spot,
- photo: await toAttachment(scope, spot.photo),
- checkedIn: friendIds.length < checkIns.length,
+    photo: toAttachment(scope, spot.photo),
+    checkedIn: friendIds.length < checkIns.length,
     friendsPresent: friendIds.flatMap((friendId) => summaryOf(friendId) ?? []),
     goodLight: await goodLightToday(scope, spot),
   };

@@ -71,14 +71,16 @@ create table private.reportables (
   -- SQL expressions over that table's row.
   author text not null,
   excerpt text not null,
-  link text not null
+  link text not null,
+  attachment_ids text
 );
 
-create procedure private.declare_reportable(target_type text, table_name text, author text, excerpt text, link text)
-language plpgsql set search_path = '' as $$
+create procedure private.declare_reportable(
+  target_type text, table_name text, author text, excerpt text, link text, attachment_ids text default null
+) language plpgsql set search_path = '' as $$
 begin
   execute format('select id, moderation, %s, %s, %s from %s limit 0', author, excerpt, link, table_name::regclass);
-  insert into private.reportables values (target_type, table_name, author, excerpt, link);
+  insert into private.reportables values (target_type, table_name, author, excerpt, link, attachment_ids);
 end $$;
 
 revoke execute on all procedures in schema private from public;

@@ -15,6 +15,7 @@ import { answerError } from './errors.ts';
 import { AfterCommit, type Route } from './implement.ts';
 import { readInput } from './input.ts';
 import { spend } from './rate-limit.ts';
+import { isStaffAction, logStaffAction } from './staff-log.ts';
 import { tokenVerifier } from './token.ts';
 
 async function signedIn(context: Context, http: HonoContext) {
@@ -51,7 +52,10 @@ function serve(context: Context, { key, endpoint, handler }: Route) {
     const input = await readInput(endpoint, http.req);
 
     const outcome = await (claims
-      ? asMember(context, claims, endpoint.access, (scope) => handler({ ...scope, ...input }))
+      ? asMember(context, claims, endpoint.access, async (scope) => {
+          if (isStaffAction(key, endpoint)) await logStaffAction(scope.db, key, input);
+          return handler({ ...scope, ...input });
+        })
       : handler({ context, request: http.req.raw, ...input }));
     const result: unknown = outcome instanceof AfterCommit ? await outcome.run(context) : outcome;
 

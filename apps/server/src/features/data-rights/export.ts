@@ -1,0 +1,50 @@
+import { daysAfter, EXPORT_KEPT_DAYS } from '@spotter/domain/data-rights/periods';
+import type { Context } from '../../core/context.ts';
+import { storage } from '../../services/storage/index.ts';
+import { notify } from '../notifications/index.ts';
+import { archiveOf } from './archive.ts';
+import { exportFolder, exportKey } from './export-state.ts';
+
+const READY = {
+  de: { title: 'Dein Datenexport ist fertig', body: `Du kannst ihn ${EXPORT_KEPT_DAYS} Tage lang herunterladen.` },
+  en: { title: 'Your data export is ready', body: `You can download it for ${EXPORT_KEPT_DAYS} days.` },
+};
+
+export async function makeExport(context: Context, { exportId }: { exportId: string }) {
+  const { db, clock } = context;
+  const request = await db.selectFrom('dataExports').selectAll().where('id', '=', exportId).executeTakeFirst();
+  if (!request || request.bytes !== null) return;
+
+  const files = context.use(storage);
+  const key = exportKey(request.memberId, exportId);
+  try {
+    await files.remove(exportFolder(request.memberId));
+    await files.write(key, archiveOf(context, request.memberId));
+  } catch (error) {
+    await db.updateTable('dataExports').set({ failed: true }).where('id', '=', exportId).execute();
+    throw error;
+  }
+
+  const stored = {
+    bytes: await files.size(key),
+    expiresAt: daysAfter(clock.now(), EXPORT_KEPT_DAYS).toISOString(),
+    failed: false,
+  };
+  await db.transaction().execute(async (tx) => {
+    await tx.updateTable('dataExports').set(stored).where('id', '=', exportId).execute();
+    await notify(tx, { to: request.memberId, category: 'account', link: '/settings/data', text: READY, key: exportId });
+  });
+}
+
+export async function removeExpiredExports(context: Context) {
+  const { db, clock } = context;
+  const expired = await db
+    .selectFrom('dataExports')
+    .select(['id', 'memberId'])
+    .where('expiresAt', '<=', clock.now().toISOString())
+    .execute();
+  for (const { id, memberId } of expired) {
+    await context.use(storage).remove(exportKey(memberId, id));
+    await db.deleteFrom('dataExports').where('id', '=', id).execute();
+  }
+}

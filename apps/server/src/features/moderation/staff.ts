@@ -1,0 +1,29 @@
+import type { ManagedMember } from '@spotter/domain/moderation/endpoints';
+import { sql } from 'kysely';
+import type { Db } from '../../core/database/connect.ts';
+import { paginate } from '../../core/database/paging.ts';
+
+type Page = Parameters<typeof paginate>[1];
+
+export function listMembers(db: Db, { q, ...page }: Page & { q: string }) {
+  const members = db
+    .selectFrom(sql<ManagedMember>`private.members_for_staff()`.as('members'))
+    .selectAll()
+    .$if(q !== '', (all) => all.where(sql`strpos(private.fold(display_name), private.fold(${q}))`, '>', 0));
+  return paginate(members, page, ['createdAt', 'id']);
+}
+
+export function listStaffActions(db: Db, page: Page) {
+  const targetId = sql`case when target ~ '^[0-9a-f-]{36}$' then target::uuid end`;
+  const actions = db.selectFrom('staffActions').select([
+    'id',
+    'action',
+    'outcome',
+    'createdAt',
+    sql<string | null>`private.name_for_staff(actor_id)`.as('actorName'),
+    sql<string | null>`coalesce(
+      private.name_for_staff(${targetId}), (select left(excerpt, 80) from moderation_cases where id = ${targetId})
+    )`.as('subject'),
+  ]);
+  return paginate(actions, page, ['id']);
+}

@@ -13,7 +13,7 @@ import { asMember } from './caller.ts';
 import { clientAddress } from './client-address.ts';
 import { answerError } from './errors.ts';
 import { AfterCommit, type Route } from './implement.ts';
-import { readInput } from './input.ts';
+import { parseInput } from './input.ts';
 import { spend } from './rate-limit.ts';
 import { isStaffAction, logStaffAction } from './staff-log.ts';
 import { tokenVerifier } from './token.ts';
@@ -49,14 +49,15 @@ function serve(context: Context, { key, endpoint, handler }: Route) {
     }
     // Read before the transaction opens, so that a slow sender holds no connection.
     if (!key.startsWith('GET')) await guardBody(http, async () => {});
-    const input = await readInput(endpoint, http.req);
+    const bodyText = endpoint.body ? await http.req.text() : '';
 
     const outcome = await (claims
       ? asMember(context, claims, endpoint.access, async (scope) => {
+          const input = parseInput(endpoint, http.req, bodyText);
           if (isStaffAction(key, endpoint)) await logStaffAction(scope.db, key, input);
           return handler({ ...scope, ...input });
         })
-      : handler({ context, request: http.req.raw, ...input }));
+      : handler({ context, request: http.req.raw, ...parseInput(endpoint, http.req, bodyText) }));
     const result: unknown = outcome instanceof AfterCommit ? await outcome.run(context) : outcome;
 
     if (endpoint.produces) return result as Response;

@@ -28,8 +28,7 @@ function parse(schema: z.ZodType, value: unknown, part: string) {
   throw new ApiError('invalid_input', message, Object.fromEntries(faults));
 }
 
-async function readJson(request: HonoRequest) {
-  const text = await request.text();
+function parseJson(text: string) {
   try {
     return JSON.parse(text || '{}') as unknown;
   } catch {
@@ -37,10 +36,10 @@ async function readJson(request: HonoRequest) {
   }
 }
 
-export async function readInput({ params, query, body }: Endpoint, request: HonoRequest) {
+export function parseInput({ params, query, body }: Endpoint, request: HonoRequest, bodyText: string) {
   return {
     params: params && parse(params, request.param(), 'params'),
     query: query && parse(query, request.query(), 'query'),
-    body: body && parse(body, await readJson(request), 'body'),
+    body: body && parse(body, parseJson(bodyText), 'body'),
   };
 }

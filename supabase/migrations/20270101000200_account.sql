@@ -86,3 +86,13 @@ begin
 end $$;
 
 create trigger create_profile after insert on auth.users for each row execute function private.create_profile();
+
+create function private.announce_standing() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  perform private.publish('user:' || new.id, 'standing-changed', '{}');
+  return null;
+end $$;
+
+create trigger announce_standing after update of role, premium_until, suspended_at, deletion_requested_at
+  on public.profiles for each row execute function private.announce_standing();

@@ -156,3 +156,4 @@ revoke execute on procedure private.declare_attachment from public;
 alter table public.profiles add avatar_id uuid references public.attachments on delete set null;
 grant select (avatar_id), update (avatar_id) on public.profiles to authenticated;
 call private.declare_attachment('public.profiles', 'avatar_id', 'avatar');
+update private.reportables set attachment_ids = 'array[avatar_id]' where target_type = 'profile';

@@ -1,5 +1,7 @@
 import { rateLimitSweep } from './core/http/rate-limit.ts';
 import { attachmentJobs } from './features/attachments/jobs.ts';
+import { dataRightsJobs } from './features/data-rights/jobs.ts';
+import { moderationJobs } from './features/moderation/jobs.ts';
 import { locationJobs } from './features/friends/locations/jobs.ts';
 import { notificationJobs } from './features/notifications/jobs.ts';
 import { sightingJobs } from './features/sightings/jobs.ts';
@@ -9,6 +11,8 @@ import { placeJobs } from './features/places/jobs.ts';
 // prettier-ignore
 export const jobs = [
   rateLimitSweep,
+  ...moderationJobs,
+  ...dataRightsJobs,
   ...locationJobs,
   ...notificationJobs,
   ...sightingJobs,

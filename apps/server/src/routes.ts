@@ -1,5 +1,6 @@
 import { accountRoutes } from './features/account/routes.ts';
 import { attachmentRoutes } from './features/attachments/routes.ts';
+import { dataRightsRoutes } from './features/data-rights/routes.ts';
 import { friendRoutes } from './features/friends/routes.ts';
 import { healthRoutes } from './features/health/routes.ts';
 import { moderationRoutes } from './features/moderation/routes.ts';
@@ -15,6 +16,7 @@ export const routes = [
   ...accountRoutes,
   ...friendRoutes,
   ...moderationRoutes,
+  ...dataRightsRoutes,
   ...locationRoutes,
   ...notificationRoutes,
   ...sightingRoutes,

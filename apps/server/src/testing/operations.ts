@@ -22,7 +22,8 @@ function objectSchema({ parameters = [] }: Documented, place: 'path' | 'query'):
   };
 }
 
-const asText = (value: unknown) => (typeof value === 'object' ? JSON.stringify(value) : String(value)).toWellFormed();
+const asText = (value: unknown) =>
+  (typeof value === 'object' ? JSON.stringify(value) : String(value)).toWellFormed();
 
 /** Every operation of the OpenAPI document that the server at `url` publishes. */
 export async function documentedOperations(url: string) {
@@ -33,10 +34,16 @@ export async function documentedOperations(url: string) {
     Object.entries(methods).map(([name, operation]) => {
       const method = name.toUpperCase();
       const body = operation.requestBody?.content['application/json'].schema;
-      const properties = { path: objectSchema(operation, 'path'), query: objectSchema(operation, 'query'), ...(body && { body }) };
+      const properties = {
+        path: objectSchema(operation, 'path'),
+        query: objectSchema(operation, 'query'),
+        ...(body && { body }),
+      };
 
       function call({ path = {}, query = {}, body }: Values, token?: string) {
-        const filled = template.replace(/\{(\w+)\}/g, (_, key: string) => encodeURIComponent(asText(path[key])));
+        const filled = template.replace(/\{(\w+)\}/g, (_, key: string) =>
+          encodeURIComponent(asText(path[key])),
+        );
         const search = new URLSearchParams(Object.entries(query).map(([key, value]) => [key, asText(value)]));
         return fetch(`${url}${API_PATH}${filled}?${search}`, {
           method,

@@ -25,24 +25,66 @@ export interface Known {
   words: string[];
 }
 
-const AWKWARD_TEXT = ["'); --", '%_\\', '<b>&amp;', '=1+1', '\u202e\u200d', '🛫'.repeat(9), 'a:* & !(', '../x', ' ', '["x"]', '[1,2]'];
+const AWKWARD_TEXT = [
+  "'); --",
+  '%_\\',
+  '<b>&amp;',
+  '=1+1',
+  '\u202e\u200d',
+  '🛫'.repeat(9),
+  'a:* & !(',
+  '../x',
+  ' ',
+  '["x"]',
+  '[1,2]',
+];
 const EDGE_DAYS = ['0000-01-01', '0001-01-01', '1969-12-31', '2027-02-06', '2027-03-28', '9999-12-31'];
-const WRONG = [null, true, -1, 1e308, 2 ** 31, 0.5, '', '\0', '\ud800', 'x'.repeat(5000), [], [[[]]], {}, { constructor: 1 }];
+const WRONG: unknown[] = [
+  null,
+  true,
+  -1,
+  1e308,
+  2 ** 31,
+  0.5,
+  '',
+  '\0',
+  '\ud800',
+  'x'.repeat(5000),
+  [],
+  [[[]]],
+  {},
+  { constructor: 1 },
+];
 
-function text({ format, pattern, minLength = 0, maxLength = 200 }: JsonSchema, known: Known): fc.Arbitrary<unknown> {
+function text(
+  { format, pattern, minLength = 0, maxLength = 200 }: JsonSchema,
+  known: Known,
+): fc.Arbitrary<unknown> {
   const day = fc.constantFrom(...EDGE_DAYS);
   if (format === 'uuid') return fc.oneof({ arbitrary: fc.constantFrom(...known.ids), weight: 4 }, fc.uuid());
   if (format === 'date') return day;
   if (format === 'date-time') return day.map((each) => `${each}T23:30:00Z`);
-  const candidates = [...known.words, ...AWKWARD_TEXT, ...EDGE_DAYS.flatMap((each) => [each, each.slice(0, 7), `${each}T23:30:00`])];
-  const fitting = candidates.filter((each) => new RegExp(pattern ?? '').test(each) && each.length <= maxLength);
-  const free = fc.string({ unit: 'grapheme', minLength, maxLength: Math.max(minLength, Math.min(maxLength, 12)) });
+  const candidates = [
+    ...known.words,
+    ...AWKWARD_TEXT,
+    ...EDGE_DAYS.flatMap((each) => [each, each.slice(0, 7), `${each}T23:30:00`]),
+  ];
+  const fitting = candidates.filter(
+    (each) => new RegExp(pattern ?? '').test(each) && each.length <= maxLength,
+  );
+  const free = fc.string({
+    unit: 'grapheme',
+    minLength,
+    maxLength: Math.max(minLength, Math.min(maxLength, 12)),
+  });
   if (fitting.length === 0) return free;
   return pattern ? fc.constantFrom(...fitting) : fc.oneof(fc.constantFrom(...fitting), free);
 }
 
 function number({ type, minimum = -(2 ** 53 - 1), maximum = 2 ** 53 - 1 }: JsonSchema) {
-  const small = [0, 1, 4, 50, ...(type === 'number' ? [8.57] : [])].filter((each) => each >= minimum && each <= maximum);
+  const small = [0, 1, 4, 50, ...(type === 'number' ? [8.57] : [])].filter(
+    (each) => each >= minimum && each <= maximum,
+  );
   return fc.constantFrom(minimum, maximum, ...small);
 }
 
@@ -53,7 +95,10 @@ export function valuesOf(schema: JsonSchema, known: Known, spoil: boolean): fc.A
     const whole = child.type === 'object';
     return spoil && !whole ? fc.oneof({ arbitrary: allowed, weight: 4 }, fc.constantFrom(...WRONG)) : allowed;
   };
-  const choices = schema.anyOf ?? schema.oneOf ?? (Array.isArray(schema.type) && schema.type.map((type) => ({ ...schema, type })));
+  const choices =
+    schema.anyOf ??
+    schema.oneOf ??
+    (Array.isArray(schema.type) && schema.type.map((type) => ({ ...schema, type })));
   if (choices) return fc.oneof(...choices.map(part));
   if ('const' in schema) return fc.constant(schema.const);
   if (schema.enum) return fc.constantFrom(...schema.enum);
@@ -70,7 +115,9 @@ export function valuesOf(schema: JsonSchema, known: Known, spoil: boolean): fc.A
       return fc.array(part(items), { minLength: minItems, maxLength: Math.min(maxItems, minItems + 2) });
     }
     case 'object': {
-      const fields = Object.entries(schema.properties ?? {}).map(([name, child]) => [name, part(child)] as const);
+      const fields = Object.entries(schema.properties ?? {}).map(
+        ([name, child]) => [name, part(child)] as const,
+      );
       return fc.record(Object.fromEntries(fields), { requiredKeys: schema.required ?? [] });
     }
     default:

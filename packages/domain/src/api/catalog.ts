@@ -2,6 +2,7 @@ import { accountEndpoints } from '../account/endpoints.ts';
 import { attachmentEndpoints } from '../attachments/endpoints.ts';
 import { postEndpoints } from '../posts/endpoints.ts';
 import { feedEndpoints } from '../feed/endpoints.ts';
+import { dataRightsEndpoints } from '../data-rights/endpoints.ts';
 import { friendEndpoints } from '../friends/endpoints.ts';
 import { healthEndpoints } from '../health/endpoints.ts';
 import { moderationEndpoints } from '../moderation/endpoints.ts';
@@ -19,6 +20,7 @@ export const endpoints = {
   ...feedEndpoints,
   ...friendEndpoints,
   ...moderationEndpoints,
+  ...dataRightsEndpoints,
   ...liveLocationEndpoints,
   ...notificationEndpoints,
   ...sightingEndpoints,

@@ -2,4 +2,5 @@
 export const DELETION_GRACE_DAYS = 14;
 export const EXPORT_KEPT_DAYS = 7;
 
-export const daysAfter = (time: Date | string, days: number) => new Date(new Date(time).getTime() + days * 86_400_000);
+export const daysAfter = (time: Date | string, days: number) =>
+  new Date(new Date(time).getTime() + days * 86_400_000);

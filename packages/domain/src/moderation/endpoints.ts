@@ -1,11 +1,23 @@
 import { z } from 'zod';
 import { role } from '../account/member.ts';
 import type { Endpoints } from '../api/endpoint.ts';
-import { byId, id, instant, optionalText, pageOf, pageQuery, queryFlag, requiredText } from '../api/schemas.ts';
+import {
+  byId,
+  id,
+  instant,
+  optionalText,
+  pageOf,
+  pageQuery,
+  queryFlag,
+  requiredText,
+} from '../api/schemas.ts';
 import { attachment } from '../attachments/attachment.ts';
 import { reportInput, reportReason, targetType } from './report.ts';
 
-export const decisionInput = z.object({ decision: z.enum(['removed', 'cleared']), reason: requiredText(1000) });
+export const decisionInput = z.object({
+  decision: z.enum(['removed', 'cleared']),
+  reason: requiredText(1000),
+});
 export const appealInput = z.object({ appeal: requiredText(1000) });
 
 /** A case about an `account` is a suspension. */
@@ -70,7 +82,12 @@ export const moderationEndpoints = {
     query: pageQuery,
     response: pageOf(ownCase),
   },
-  'PUT /me/cases/:id/appeal': { summary: 'Appeal a decision, once', access: 'account', params: byId, body: appealInput },
+  'PUT /me/cases/:id/appeal': {
+    summary: 'Appeal a decision, once',
+    access: 'account',
+    params: byId,
+    body: appealInput,
+  },
   'GET /admin/cases': {
     summary: 'The report queue, oldest first, or the decided cases',
     access: 'moderator',
@@ -95,8 +112,22 @@ export const moderationEndpoints = {
     params: byId,
     body: decisionInput,
   },
-  'PUT /admin/members/:id/role': { summary: "Set a member's role", access: 'admin', params: byId, body: z.object({ role }) },
-  'GET /admin/log': { summary: 'What the staff did', access: 'moderator', query: pageQuery, response: pageOf(staffAction) },
-  'GET /admin/failed-jobs': { summary: 'Jobs that ran out of retries', access: 'admin', response: z.array(failedJob) },
+  'PUT /admin/members/:id/role': {
+    summary: "Set a member's role",
+    access: 'admin',
+    params: byId,
+    body: z.object({ role }),
+  },
+  'GET /admin/log': {
+    summary: 'What the staff did',
+    access: 'moderator',
+    query: pageQuery,
+    response: pageOf(staffAction),
+  },
+  'GET /admin/failed-jobs': {
+    summary: 'Jobs that ran out of retries',
+    access: 'admin',
+    response: z.array(failedJob),
+  },
   'POST /admin/failed-jobs/:id/retry': { summary: 'Queue a failed job again', access: 'admin', params: byId },
 } satisfies Endpoints;

@@ -5,13 +5,15 @@ import { useSession } from '@/platform/session';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { StateView } from '@/ui/state-view';
-import { useMeQuery } from './member-provider';
+import { isActive, useMeQuery } from './member-provider';
 import { askAndSignOut } from './sign-out';
 import { useTexts } from './texts';
 
 const TermsScreen = lazy(() => import('./terms-screen'));
+const PausedScreen = lazy(() => import('./paused-screen'));
 
 const PUBLIC_ROUTES = ['sign-in', 'auth', 'legal/[page]', '+not-found'];
+const ROUTES_WHILE_PAUSED = ['settings/data', 'settings/decisions'];
 
 function ToSignIn() {
   const [next] = useState(useUnstableGlobalHref());
@@ -38,10 +40,6 @@ export function Gate({ route, children }: { route: string; children: ReactNode }
   if (status === 'loading') return null;
   if (status === 'signedOut') return <ToSignIn />;
   if (!me) return <WaitingForMember />;
-  if (me.termsAcceptedAt) return children;
-  return (
-    <Suspense>
-      <TermsScreen />
-    </Suspense>
-  );
+  if (isActive(me) || ROUTES_WHILE_PAUSED.includes(route)) return children;
+  return <Suspense>{me.termsAcceptedAt ? <PausedScreen /> : <TermsScreen />}</Suspense>;
 }

@@ -1,15 +1,25 @@
+import type { Me } from '@spotter/domain/account/endpoints';
+import { standingChanged } from '@spotter/domain/account/events';
 import { getCalendars } from 'expo-localization';
 import { SplashScreen } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { api } from '@/platform/api';
+import { useLiveEvent } from '@/platform/live';
 import { MeContext } from '@/platform/me';
-import { useApiQuery, updateAnswers } from '@/platform/queries';
+import { invalidate, useApiQuery, updateAnswers } from '@/platform/queries';
 import { useSession } from '@/platform/session';
 import { useLanguage } from '@/platform/texts';
 
 export function useMeQuery() {
   const signedIn = useSession((session) => session.status === 'signedIn');
   return useApiQuery('GET /me', {}, { enabled: signedIn });
+}
+
+export const isActive = (me: Me) => !!me.termsAcceptedAt && !me.suspendedAt && !me.deletionRequestedAt;
+
+function FollowStanding() {
+  useLiveEvent(standingChanged, () => invalidate('GET /me'));
+  return null;
 }
 
 /** Notices are written in the member's language and held by their night, so the server follows the device. */
@@ -47,7 +57,8 @@ export function MemberProvider({ background, children }: MemberProviderProps) {
   return (
     <MeContext value={me}>
       {children}
-      {me?.termsAcceptedAt && (
+      {me && <FollowStanding />}
+      {me && isActive(me) && (
         <>
           <FollowDevice />
           {background}

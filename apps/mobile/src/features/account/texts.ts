@@ -3,6 +3,11 @@ import { defineTexts } from '@/platform/texts';
 
 export const useTexts = defineTexts('account', {
   de: {
+    pausedTitle: 'Konto ruht',
+    pausedSuspended: 'Die Moderation hat dein Konto gesperrt.',
+    pausedLeaving: 'Du hast die Löschung deines Kontos beantragt. Bis dahin kannst du sie widerrufen.',
+    pausedDecisions: 'Begründung und Widerspruch',
+    pausedData: 'Export und Löschung',
     claim: 'Wissen, was heute landet.',
     pitch:
       'Sonderlackierungen, Spots und deine Fotos. Für Spotter in Deutschland, Österreich und der Schweiz.',
@@ -61,6 +66,11 @@ export const useTexts = defineTexts('account', {
       'Bestätige die Änderung mit dem Link, den wir dir geschickt haben. Schau in beide Postfächer.',
   },
   en: {
+    pausedTitle: 'Account paused',
+    pausedSuspended: 'The moderators have suspended your account.',
+    pausedLeaving: 'You have asked for your account to be deleted. Until then you can withdraw that.',
+    pausedDecisions: 'Reason and appeal',
+    pausedData: 'Export and deletion',
     claim: 'Know what lands today.',
     pitch: 'Special liveries, spots and your photos. For spotters in Germany, Austria and Switzerland.',
     signIn: 'Sign in',

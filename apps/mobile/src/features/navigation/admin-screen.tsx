@@ -1,4 +1,8 @@
+import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Users from 'lucide-react-native/icons/users';
 import { useMe } from '@/platform/me';
 import { LinkList, type HubLink } from '@/ui/link-list';
 import { Screen } from '@/ui/screen';
@@ -7,10 +11,14 @@ import { useTexts } from './texts';
 
 // prettier-ignore
 const FOR_MODERATORS: HubLink[] = [
+  { href: '/admin/reports', icon: Flag, de: ['Meldungen', 'Prüfen, entfernen, freigeben'], en: ['Reports', 'Review, remove, clear'] },
+  { href: '/admin/members', icon: Users, de: ['Mitglieder', 'Rollen und Sperren'], en: ['Members', 'Roles and suspensions'] },
+  { href: '/admin/log', icon: ScrollText, de: ['Protokoll', 'Wer was geändert hat'], en: ['Log', 'Who changed what'] },
 ];
 
 // prettier-ignore
 const FOR_ADMINS: HubLink[] = [
+  { href: '/admin/jobs', icon: TriangleAlert, de: ['Fehlgeschlagene Jobs'], en: ['Failed jobs'] },
 ];
 
 export function AdminScreen() {

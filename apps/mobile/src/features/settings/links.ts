@@ -1,7 +1,9 @@
 import Ban from 'lucide-react-native/icons/ban';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Database from 'lucide-react-native/icons/database';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
+import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { HubLink } from '@/ui/link-list';
 
@@ -15,6 +17,8 @@ export const ACCOUNT_LINKS: HubLink[] = [
   { href: '/settings/email', icon: Mail, de: ['E-Mail ändern'], en: ['Change email'] },
   { href: '/settings/password', icon: KeyRound, de: ['Passwort ändern'], en: ['Change password'] },
   { href: '/settings/blocked', icon: Ban, de: ['Blockierte Mitglieder'], en: ['Blocked members'] },
+  { href: '/settings/decisions', icon: Scale, de: ['Entscheidungen der Moderation'], en: ["Moderators' decisions"] },
+  { href: '/settings/data', icon: Database, de: ['Deine Daten', 'Export und Konto löschen'], en: ['Your data', 'Export and account deletion'] },
 ];
 
 // prettier-ignore

@@ -52,7 +52,11 @@ test('no function is exposed, and each pins its search path', async () => {
 });
 
 test("each table's condition for a member's rows is valid", async () => {
-  const tables = await server.db.selectFrom('private.dataCatalogue').selectAll().where('memberRows', 'is not', null).execute();
+  const tables = await server.db
+    .selectFrom('private.dataCatalogue')
+    .selectAll()
+    .where('memberRows', 'is not', null)
+    .execute();
   expect(tables).not.toEqual([]);
   for (const { tableName, memberRows } of tables) {
     const condition = memberRows.replaceAll('$1', `('${randomUUID()}'::uuid)`);

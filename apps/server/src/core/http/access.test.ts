@@ -16,7 +16,10 @@ const then = '2027-02-01T00:00:00Z';
 const CALLERS = {
   stranger: [{}, { moderator: 'forbidden', admin: 'forbidden' }],
   moderator: [{ role: 'mod' }, { admin: 'forbidden' }],
-  'suspended admin': [{ role: 'admin', suspendedAt: then }, { member: 'suspended', moderator: 'suspended', admin: 'suspended' }],
+  'suspended admin': [
+    { role: 'admin', suspendedAt: then },
+    { member: 'suspended', moderator: 'suspended', admin: 'suspended' },
+  ],
   'leaving member': [
     { deletionRequestedAt: then },
     { member: 'deletion_pending', moderator: 'deletion_pending', admin: 'deletion_pending' },
@@ -30,14 +33,22 @@ async function codeOf({ schema, call }, token) {
 }
 
 test('only these operations are public', () => {
-  expect(operations.filter(({ access }) => access === 'public').map(({ name }) => name).sort()).toEqual(['GET /health']);
+  expect(
+    operations
+      .filter(({ access }) => access === 'public')
+      .map(({ name }) => name)
+      .sort(),
+  ).toEqual(['GET /files/{token}/{name}', 'GET /health']);
 });
 
-test.each(operations.filter(({ access }) => access !== 'public'))('$name admits only: $access', async (operation) => {
-  expect(await codeOf(operation)).toBe('unauthorized');
-  for (const [caller, [traits, refusals]] of Object.entries(CALLERS)) {
-    const code = await codeOf(operation, (await server.member(traits)).token);
-    if (refusals[operation.access]) expect(code, caller).toBe(refusals[operation.access]);
-    else expect(['unauthorized', 'suspended', 'deletion_pending', 'internal'], caller).not.toContain(code);
-  }
-});
+test.each(operations.filter(({ access }) => access !== 'public'))(
+  '$name admits only: $access',
+  async (operation) => {
+    expect(await codeOf(operation)).toBe('unauthorized');
+    for (const [caller, [traits, refusals]] of Object.entries(CALLERS)) {
+      const code = await codeOf(operation, (await server.member(traits)).token);
+      if (refusals[operation.access]) expect(code, caller).toBe(refusals[operation.access]);
+      else expect(['unauthorized', 'suspended', 'deletion_pending', 'internal'], caller).not.toContain(code);
+    }
+  },
+);

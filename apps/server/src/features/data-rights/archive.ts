@@ -1,9 +1,11 @@
 import { makeZip } from 'client-zip';
+import { fileTypeStream } from 'file-type';
 import { CompiledQuery, sql } from 'kysely';
+import { ReadableStream } from 'node:stream/web';
 import type { Context } from '../../core/context.ts';
 import type { Db } from '../../core/database/connect.ts';
 import { storage } from '../../services/storage/index.ts';
-import { originalsOf } from '../attachments/index.ts';
+import { originalKey } from '../attachments/index.ts';
 
 const ROWS_AT_ONCE = 1000;
 
@@ -30,7 +32,10 @@ async function* dataFiles({ db }: Context, memberId: string) {
       .where('memberRows', 'is not', null)
       .orderBy('tableName')
       .execute();
-    const account = { tableName: 'auth.account', from: '(select id, email, created_at, last_sign_in_at from auth.users)' };
+    const account = {
+      tableName: 'auth.account',
+      from: '(select id, email, created_at, last_sign_in_at from auth.users)',
+    };
     const sources = [
       { ...account, memberRows: 'id = $1' },
       ...tables.map((table) => ({ ...table, from: table.tableName })),
@@ -48,8 +53,16 @@ async function* dataFiles({ db }: Context, memberId: string) {
 
 async function* files(context: Context, memberId: string) {
   yield* dataFiles(context, memberId);
-  for (const { key, name } of await originalsOf(context, memberId)) {
-    yield { name: `media/${name}`, input: await context.use(storage).read(key) };
+  const store = context.use(storage);
+  const owned = context.db
+    .selectFrom('attachments')
+    .select(['id', 'purpose', 'folder'])
+    .where('ownerId', '=', memberId);
+  for (const { id, purpose, folder } of await owned.orderBy('createdAt').execute()) {
+    const key = originalKey({ folder });
+    if ((await store.size(key)) === null) continue;
+    const input = await fileTypeStream(ReadableStream.from(await store.read(key)));
+    yield { name: `media/${purpose}/${id}.${input.fileType?.ext ?? 'bin'}`, input };
   }
 }
 

@@ -1,17 +1,29 @@
 import { sql } from 'kysely';
 import type { Context } from '../../core/context.ts';
+import { eraseAtMoEngage } from '../../services/push/moengage.ts';
 import { storage } from '../../services/storage/index.ts';
 import { STORAGE_AREAS } from '../../services/storage/storage.ts';
 
-/** Each erases a purged member in one place outside our tables, and is safe to repeat. */
-export const erasers: Record<string, (context: Context, memberId: string) => Promise<unknown>> = {
-  files: (context, memberId) =>
-    Promise.all(STORAGE_AREAS.map((area) => context.use(storage).remove(`${area}/${memberId}/`))),
+/** Erases a purged member in one place outside our tables, and is safe to repeat. `later` asks for another turn. */
+type Eraser = (context: Context, memberId: string) => Promise<unknown>;
 
-  // Waiting jobs are left to run: they may be the ones that clean up after the member.
-  async jobHistory({ db }, memberId) {
-    const { rows } = await sql`select 1 where to_regclass('pgboss.job') is not null`.execute(db);
-    if (rows.length === 0) return;
-    await sql`delete from pgboss.job where state > 'active' and strpos(data::text, ${memberId}) > 0`.execute(db);
-  },
+const eraseFiles: Eraser = (context, memberId) =>
+  Promise.all(STORAGE_AREAS.map((area) => context.use(storage).remove(`${area}/${memberId}/`)));
+
+/** Jobs that still wait may be the ones that clean up after the member, so they run first. */
+const eraseJobHistory: Eraser = async ({ db }, memberId) => {
+  const finds = async (query: ReturnType<typeof sql>) => (await query.execute(db)).rows.length > 0;
+  if (await finds(sql`select from private.job_requests where strpos(payload::text, ${memberId}) > 0`))
+    return 'later';
+  if (!(await finds(sql`select where to_regclass('pgboss.job') is not null`))) return;
+  await sql`delete from pgboss.job where state > 'active' and strpos(data::text, ${memberId}) > 0`.execute(
+    db,
+  );
+  if (await finds(sql`select from pgboss.job where strpos(data::text, ${memberId}) > 0`)) return 'later';
+};
+
+export const erasers: Record<string, Eraser> = {
+  files: eraseFiles,
+  jobHistory: eraseJobHistory,
+  moEngage: eraseAtMoEngage,
 };

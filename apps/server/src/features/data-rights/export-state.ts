@@ -5,12 +5,14 @@ import { storage } from '../../services/storage/index.ts';
 const LINK_MS = 3_600_000;
 
 export const exportFolder = (memberId: string) => `exports/${memberId}/`;
-export const exportKey = (memberId: string, exportId: string) => `${exportFolder(memberId)}${exportId}/spotter-export.zip`;
+export const exportKey = (memberId: string, exportId: string) =>
+  `${exportFolder(memberId)}${exportId}/spotter-export.zip`;
 
 export async function readExport({ db, member, now, use }: Scope): Promise<DataExport> {
   const latest = await db.selectFrom('dataExports').selectAll().executeTakeFirst();
   if (!latest) return { status: 'none' };
-  if (latest.bytes === null || latest.expiresAt === null) return { status: latest.failed ? 'failed' : 'preparing' };
+  if (latest.bytes === null || latest.expiresAt === null)
+    return { status: latest.failed ? 'failed' : 'preparing' };
   if (new Date(latest.expiresAt) <= now) return { status: 'none' };
   const url = await use(storage).downloadUrl(exportKey(member.id, latest.id), {
     expiresAt: new Date(now.getTime() + LINK_MS),

@@ -6,13 +6,20 @@ import { archiveOf } from './archive.ts';
 import { exportFolder, exportKey } from './export-state.ts';
 
 const READY = {
-  de: { title: 'Dein Datenexport ist fertig', body: `Du kannst ihn ${EXPORT_KEPT_DAYS} Tage lang herunterladen.` },
+  de: {
+    title: 'Dein Datenexport ist fertig',
+    body: `Du kannst ihn ${EXPORT_KEPT_DAYS} Tage lang herunterladen.`,
+  },
   en: { title: 'Your data export is ready', body: `You can download it for ${EXPORT_KEPT_DAYS} days.` },
 };
 
 export async function makeExport(context: Context, { exportId }: { exportId: string }) {
   const { db, clock } = context;
-  const request = await db.selectFrom('dataExports').selectAll().where('id', '=', exportId).executeTakeFirst();
+  const request = await db
+    .selectFrom('dataExports')
+    .selectAll()
+    .where('id', '=', exportId)
+    .executeTakeFirst();
   if (!request || request.bytes !== null) return;
 
   const files = context.use(storage);
@@ -32,7 +39,13 @@ export async function makeExport(context: Context, { exportId }: { exportId: str
   };
   await db.transaction().execute(async (tx) => {
     await tx.updateTable('dataExports').set(stored).where('id', '=', exportId).execute();
-    await notify(tx, { to: request.memberId, category: 'account', link: '/settings/data', text: READY, key: exportId });
+    await notify(tx, {
+      to: request.memberId,
+      category: 'account',
+      link: '/settings/data',
+      text: READY,
+      key: exportId,
+    });
   });
 }
 

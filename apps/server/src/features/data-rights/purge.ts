@@ -21,7 +21,7 @@ async function eraseElsewhere(context: Context) {
   const outcomes = [];
   for (const { memberId, steps } of await db.selectFrom('private.erasures').selectAll().execute()) {
     const erase = async (step: string) => {
-      await erasers[step]?.(context, memberId);
+      if ((await erasers[step]?.(context, memberId)) === 'later') return;
       await db
         .updateTable('private.erasures')
         .set({ steps: sql`array_remove(steps, ${step})` })
@@ -30,13 +30,19 @@ async function eraseElsewhere(context: Context) {
     };
     outcomes.push(...(await Promise.allSettled(steps.map(erase))));
   }
-  await db.deleteFrom('private.erasures').where(sql`cardinality(steps)`, '=', 0).execute();
+  await db
+    .deleteFrom('private.erasures')
+    .where(sql`cardinality(steps)`, '=', 0)
+    .execute();
   return outcomes;
 }
 
 /** One member or vendor that fails stops no other. It is tried again by the next run, and the admin sees it. */
 export async function purgeDueMembers(context: Context) {
   const outcomes = [...(await purgeRows(context)), ...(await eraseElsewhere(context))];
-  const failures = outcomes.filter((outcome) => outcome.status === 'rejected').map(({ reason }) => reason as Error);
-  if (failures[0]) throw new AggregateError(failures, `${failures.length} purge steps failed: ${failures[0].message}`);
+  const failures = outcomes
+    .filter((outcome) => outcome.status === 'rejected')
+    .map(({ reason }) => reason as Error);
+  if (failures[0])
+    throw new AggregateError(failures, `${failures.length} purge steps failed: ${failures[0].message}`);
 }

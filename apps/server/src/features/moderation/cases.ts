@@ -1,10 +1,10 @@
-import type { Attachment } from '@spotter/domain/attachments/attachment';
 import type { OwnCase } from '@spotter/domain/moderation/endpoints';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../core/database/connect.ts';
 import { paginate } from '../../core/database/paging.ts';
 import type { Scope } from '../../core/http/implement.ts';
+import { toAttachment, type StoredAttachment } from '../attachments/index.ts';
 
 type Page = Parameters<typeof paginate>[1];
 
@@ -17,7 +17,10 @@ const cases = (db: Db) =>
     .$narrowType<{ targetType: OwnCase['targetType'] }>();
 
 export const listOwnCases = ({ db, member }: Scope, page: Page) =>
-  paginate(cases(db).where('authorId', '=', member.id).where('state', '!=', 'visible'), page, ['updatedAt', 'id']);
+  paginate(cases(db).where('authorId', '=', member.id).where('state', '!=', 'visible'), page, [
+    'updatedAt',
+    'id',
+  ]);
 
 export async function listCases(scope: Scope, { decided, ...page }: Page & { decided: boolean }) {
   const query = cases(scope.db).select((eb) => {
@@ -28,14 +31,21 @@ export async function listCases(scope: Scope, { decided, ...page }: Page & { dec
     return [
       'authorId',
       sql<string | null>`private.name_for_staff(author_id)`.as('authorName'),
-      sql<Attachment[]>`'[]'::json`.as('attachments'),
+      sql<StoredAttachment[]>`array(
+        select private.attachment(file) from unnest(private.case_attachment_ids(id)) as file
+      )`.as('attachments'),
       sql<number>`${reports.select(sql`count(*)`.as('count'))}`.as('reportCount'),
       jsonArrayFrom(
         reports.select(['reports.reason', 'note']).orderBy('createdAt', 'desc').limit(SHOWN_REPORTS),
       ).as('reports'),
     ];
   });
-  return decided
+  const { items, nextCursor } = await (decided
     ? paginate(query.where('waitingSince', 'is', null), page, ['updatedAt', 'id'])
-    : paginate(query.where('waitingSince', 'is not', null), page, ['waitingSince', 'id'], 'asc');
+    : paginate(query.where('waitingSince', 'is not', null), page, ['waitingSince', 'id'], 'asc'));
+  const withLinks = items.map((item) => ({
+    ...item,
+    attachments: item.attachments.map((file) => toAttachment(scope, file)),
+  }));
+  return { items: withLinks, nextCursor };
 }

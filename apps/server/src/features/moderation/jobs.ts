@@ -21,7 +21,11 @@ const AWAITING_REVIEW = {
 };
 
 async function tellAuthor({ db }: Context, { caseId }: { caseId: string }) {
-  const known = await db.selectFrom('moderationCases').selectAll().where('id', '=', caseId).executeTakeFirst();
+  const known = await db
+    .selectFrom('moderationCases')
+    .selectAll()
+    .where('id', '=', caseId)
+    .executeTakeFirst();
   if (!known?.authorId || known.state === 'visible') return;
   const title = TITLES[known.targetType === 'account' ? 'account' : 'item'][known.state];
   if (!title) return;

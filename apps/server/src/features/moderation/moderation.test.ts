@@ -4,7 +4,10 @@ import { startTestServer } from '../../testing/server.ts';
 const server = await startTestServer();
 afterAll(server.stop);
 
-const [moderator, admin] = await Promise.all([server.member({ role: 'mod' }), server.member({ role: 'admin' })]);
+const [moderator, admin] = await Promise.all([
+  server.member({ role: 'mod' }),
+  server.member({ role: 'admin' }),
+]);
 const members = (count) => Promise.all(Array.from({ length: count }, () => server.member()));
 const report = (reporter, { id }) =>
   reporter.api('POST /reports', { body: { targetType: 'profile', targetId: id, reason: 'spam' } });
@@ -14,7 +17,9 @@ const isShown = ({ id }) =>
     () => false,
   );
 const caseOf = async ({ id }) =>
-  (await moderator.api('GET /admin/cases', { query: { limit: 100 } })).items.find(({ authorId }) => authorId === id);
+  (await moderator.api('GET /admin/cases', { query: { limit: 100 } })).items.find(
+    ({ authorId }) => authorId === id,
+  );
 const decide = (judge, { id }, decision, reason = 'Advertising') =>
   judge.api('PUT /admin/cases/:id/decision', { params: { id }, body: { decision, reason } });
 const suspend = (judge, { id }, decision = 'removed') =>
@@ -22,7 +27,11 @@ const suspend = (judge, { id }, decision = 'removed') =>
 
 async function notices(member) {
   await server.runJobs();
-  const rows = await server.db.selectFrom('notifications').selectAll().where('userId', '=', member.id).execute();
+  const rows = await server.db
+    .selectFrom('notifications')
+    .selectAll()
+    .where('userId', '=', member.id)
+    .execute();
   return JSON.stringify(rows);
 }
 
@@ -34,7 +43,11 @@ test('only three different members hide an item, and its author is told', async 
 
   await report(third, author);
   expect(await isShown(author)).toBe(false);
-  expect(await caseOf(author)).toMatchObject({ state: 'hidden', reportCount: 3, excerpt: author.displayName });
+  expect(await caseOf(author)).toMatchObject({
+    state: 'hidden',
+    reportCount: 3,
+    excerpt: author.displayName,
+  });
   expect(await notices(author)).toContain('Three members reported it');
 });
 
@@ -63,7 +76,8 @@ test('a removal reaches its author with the reason, and can be appealed once', a
   await decide(moderator, known, 'removed', 'Shop links in the bio');
   expect(await notices(author)).toContain('Shop links in the bio');
 
-  const appeal = (member, words) => member.api('PUT /me/cases/:id/appeal', { params: known, body: { appeal: words } });
+  const appeal = (member, words) =>
+    member.api('PUT /me/cases/:id/appeal', { params: known, body: { appeal: words } });
   await expect(appeal(reporter, 'Not mine')).rejects.toMatchObject({ code: 'not_found' });
   await appeal(author, 'It is my club');
   expect(await caseOf(author)).toMatchObject({ appeal: 'It is my club' });
@@ -93,7 +107,9 @@ test('a suspension holds at once for a token already issued, also past the API, 
   const [member] = await members(1);
   await suspend(moderator, member);
   await expect(member.api('GET /friends')).rejects.toMatchObject({ code: 'suspended' });
-  await expect(member.direct((db) => db.updateTable('profiles').set({ bio: 'Hi' }).execute())).rejects.toThrow('suspended');
+  await expect(
+    member.direct((db) => db.updateTable('profiles').set({ bio: 'Hi' }).execute()),
+  ).rejects.toThrow('suspended');
 
   const [suspension] = (await member.api('GET /me/cases')).items;
   expect(suspension).toMatchObject({ targetType: 'account', reason: 'Insults' });
@@ -106,7 +122,8 @@ test('the staff cannot turn on each other or themselves, and a lost role holds a
   const other = await server.member({ role: 'mod' });
   await expect(suspend(other, admin)).rejects.toMatchObject({ code: 'forbidden' });
   await expect(suspend(admin, admin)).rejects.toMatchObject({ code: 'own_case' });
-  const setRole = ({ id }, role) => admin.api('PUT /admin/members/:id/role', { params: { id }, body: { role } });
+  const setRole = ({ id }, role) =>
+    admin.api('PUT /admin/members/:id/role', { params: { id }, body: { role } });
   await expect(setRole(admin, 'user')).rejects.toMatchObject({ code: 'own_role' });
 
   await setRole(other, 'user');

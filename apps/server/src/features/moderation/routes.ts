@@ -19,10 +19,14 @@ export const moderationRoutes = implement(moderationEndpoints, {
     sql`select private.decide_case(${params.id}, ${body.decision}, ${body.reason})`.execute(db),
   'GET /admin/members': ({ db, query }) => listMembers(db, query),
   'PUT /admin/members/:id/suspension': ({ db, params, body }) =>
-    sql`select private.decide_case(private.account_case(${params.id}), ${body.decision}, ${body.reason})`.execute(db),
+    sql`select private.decide_case(private.account_case(${params.id}), ${body.decision}, ${body.reason})`.execute(
+      db,
+    ),
   'PUT /admin/members/:id/role': ({ db, params, body }) =>
     sql`select private.set_role(${params.id}, ${body.role})`.execute(db),
   'GET /admin/log': ({ db, query }) => listStaffActions(db, query),
-  'GET /admin/failed-jobs': async ({ db }) => (await sql<FailedJob>`select * from private.failed_jobs()`.execute(db)).rows,
-  'POST /admin/failed-jobs/:id/retry': ({ db, params }) => sql`select private.retry_failed_job(${params.id})`.execute(db),
+  'GET /admin/failed-jobs': async ({ db }) =>
+    (await sql<FailedJob>`select * from private.failed_jobs()`.execute(db)).rows,
+  'POST /admin/failed-jobs/:id/retry': ({ db, params }) =>
+    sql`select private.retry_failed_job(${params.id})`.execute(db),
 });

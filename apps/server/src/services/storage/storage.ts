@@ -22,7 +22,7 @@ export interface Storage {
 }
 
 /** The first segment of every key. */
-export const STORAGE_AREAS = ['posts', 'avatar', 'spot', 'forum', 'chat', 'lounge', 'ad'];
+export const STORAGE_AREAS = ['posts', 'avatar', 'spot', 'forum', 'chat', 'lounge', 'ad', 'exports'];
 
 export const UPLOAD_URL_SECONDS = 3600;
 export const DAY_MS = 86_400_000;

@@ -1,0 +1,1 @@
+export { FailedJobsScreen as default } from '@/features/moderation/failed-jobs-screen';

@@ -1,0 +1,20 @@
+import { useMe } from '@/platform/me';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { askAndSignOut } from './sign-out';
+import { useTexts } from './texts';
+
+/** All that a suspended or leaving member can still do. */
+export default function PausedScreen() {
+  const t = useTexts();
+  const { suspendedAt } = useMe();
+  return (
+    <Screen title={t('pausedTitle')} back="none" width="form">
+      <Notice tone="danger" text={t(suspendedAt ? 'pausedSuspended' : 'pausedLeaving')} />
+      {!!suspendedAt && <Button label={t('pausedDecisions')} href="/settings/decisions" />}
+      <Button variant={suspendedAt ? 'secondary' : 'primary'} label={t('pausedData')} href="/settings/data" />
+      <Button variant="text" label={t('signOut')} onPress={askAndSignOut} />
+    </Screen>
+  );
+}

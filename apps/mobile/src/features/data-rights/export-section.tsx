@@ -1,0 +1,60 @@
+import Download from 'lucide-react-native/icons/download';
+import { useState } from 'react';
+import { useFormat } from '@/platform/format';
+import { newId } from '@/platform/new-id';
+import { openExternal } from '@/platform/open-external';
+import { useApiMutation, useApiQuery } from '@/platform/queries';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
+import { Section } from '@/ui/section';
+import { StateView } from '@/ui/state-view';
+import { Text } from '@/ui/text';
+import { useTexts } from './texts';
+
+const WHILE_PREPARING_MS = 2000;
+/** The download link lasts an hour. */
+const FRESH_LINK_MS = 30 * 60_000;
+
+export function ExportSection() {
+  const t = useTexts();
+  const format = useFormat();
+  const [preparing, setPreparing] = useState(false);
+  const latest = useApiQuery(
+    'GET /me/export',
+    {},
+    { persist: false, staleTime: 0, refetchInterval: preparing ? WHILE_PREPARING_MS : FRESH_LINK_MS },
+  );
+  if (preparing !== (latest.data?.status === 'preparing')) setPreparing(!preparing);
+  const request = useApiMutation('PUT /me/exports/:id', { invalidates: ['GET /me/export'] });
+
+  return (
+    <Section title={t('export')}>
+      <Text color="muted">{t('exportAbout')}</Text>
+      <StateView query={latest}>
+        {(state) => (
+          <>
+            {state.status === 'preparing' && <Notice text={t('preparing')} />}
+            {state.status === 'failed' && <Notice tone="danger" text={t('failed')} />}
+            {state.status === 'ready' && (
+              <>
+                <Text>
+                  {t('ready', {
+                    megabytes: format.number(Math.max(state.bytes / 1e6, 0.1), 1),
+                    date: format.date(state.keptUntil),
+                  })}
+                </Text>
+                <Button icon={Download} label={t('download')} onPress={() => openExternal(state.url)} />
+              </>
+            )}
+            <Button
+              variant="secondary"
+              label={t(state.status === 'ready' ? 'requestAgain' : 'request')}
+              loading={preparing || request.isPending}
+              onPress={() => request.mutate({ params: { id: newId() } })}
+            />
+          </>
+        )}
+      </StateView>
+    </Section>
+  );
+}

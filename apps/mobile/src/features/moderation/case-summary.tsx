@@ -1,0 +1,46 @@
+import type { OwnCase } from '@spotter/domain/moderation/endpoints';
+import { useFormat } from '@/platform/format';
+import { Badge } from '@/ui/badge';
+import { HStack, VStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { useCaseTexts } from './case-texts';
+
+function Statement({ label, text }: { label: string; text: string | null }) {
+  if (!text) return null;
+  return (
+    <VStack gap="none">
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+      <Text>{text}</Text>
+    </VStack>
+  );
+}
+
+/** What both the moderator and the author see of a case. */
+export function CaseSummary({ item, authorName }: { item: OwnCase; authorName?: string | null }) {
+  const t = useCaseTexts();
+  const format = useFormat();
+  const isDown = item.state === 'hidden' || item.state === 'removed';
+  return (
+    <VStack gap="sm">
+      <HStack align="flex-start">
+        <VStack gap="none" grow>
+          <Text variant="headline">
+            {t(item.targetType)} {authorName && t('by', { name: authorName })}
+          </Text>
+          <Text variant="caption" color="muted">
+            {format.relative(item.waitingSince ?? item.updatedAt)}
+          </Text>
+        </VStack>
+        <Badge
+          label={t(item.targetType === 'account' && isDown ? 'suspended' : item.state)}
+          tone={isDown ? 'danger' : 'neutral'}
+        />
+      </HStack>
+      {item.targetType !== 'account' && !!item.excerpt && <Text numberOfLines={12}>{item.excerpt}</Text>}
+      <Statement label={t('reason')} text={item.reason} />
+      <Statement label={t('appeal')} text={item.appeal} />
+    </VStack>
+  );
+}

@@ -1,0 +1,46 @@
+import { decisionInput } from '@spotter/domain/moderation/endpoints';
+import { useApiMutation } from '@/platform/queries';
+import { TextField } from '@/ui/field';
+import { SubmitButton, useForm } from '@/ui/form';
+import { Sheet } from '@/ui/sheet';
+import { useCaseTexts } from './case-texts';
+
+export interface Decision {
+  /** A case, or a member's account. */
+  about: 'case' | 'member';
+  id: string;
+  decision: 'removed' | 'cleared';
+  /** The verb on the button. */
+  label: string;
+}
+
+const ENDPOINTS = {
+  case: 'PUT /admin/cases/:id/decision',
+  member: 'PUT /admin/members/:id/suspension',
+} as const;
+
+export function DecisionSheet({ about, id, decision, label, onClose }: Decision & { onClose: () => void }) {
+  const t = useCaseTexts();
+  const decide = useApiMutation(ENDPOINTS[about], {
+    invalidates: ['GET /admin/cases', 'GET /admin/members', 'GET /admin/log'],
+    onSuccess: onClose,
+    onError: false,
+  });
+  const form = useForm(decisionInput, {
+    defaultValues: { decision, reason: '' },
+    onSubmit: (body) => decide.mutateAsync({ params: { id }, body }),
+  });
+  return (
+    <Sheet title={label} dirty={form.formState.isDirty} onClose={onClose}>
+      <TextField
+        control={form.control}
+        name="reason"
+        label={t('reason')}
+        hint={t('reasonHint')}
+        multiline
+        autoFocus
+      />
+      <SubmitButton form={form} label={label} variant={decision === 'removed' ? 'danger' : 'primary'} />
+    </Sheet>
+  );
+}

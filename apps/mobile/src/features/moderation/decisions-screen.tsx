@@ -1,0 +1,74 @@
+import { appealInput, type OwnCase } from '@spotter/domain/moderation/endpoints';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState } from 'react';
+import { useApiMutation, useApiPages } from '@/platform/queries';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { TextField } from '@/ui/field';
+import { SubmitButton, useForm } from '@/ui/form';
+import { Notice } from '@/ui/notice';
+import { PagedList } from '@/ui/paged-list';
+import { Screen } from '@/ui/screen';
+import { Sheet } from '@/ui/sheet';
+import { VStack } from '@/ui/stack';
+import { CaseSummary } from './case-summary';
+import { useCaseTexts } from './case-texts';
+
+function AppealSheet({ id, onClose }: { id: string; onClose: () => void }) {
+  const t = useCaseTexts();
+  const appeal = useApiMutation('PUT /me/cases/:id/appeal', {
+    invalidates: ['GET /me/cases'],
+    onSuccess: onClose,
+    onError: false,
+  });
+  const form = useForm(appealInput, {
+    defaultValues: { appeal: '' },
+    onSubmit: (body) => appeal.mutateAsync({ params: { id }, body }),
+  });
+  return (
+    <Sheet title={t('appeal')} dirty={form.formState.isDirty} onClose={onClose}>
+      <TextField
+        control={form.control}
+        name="appeal"
+        label={t('reason')}
+        hint={t('appealHint')}
+        multiline
+        autoFocus
+      />
+      <SubmitButton form={form} label={t('sendAppeal')} />
+    </Sheet>
+  );
+}
+
+function OwnCaseCard({ item, onAppeal }: { item: OwnCase; onAppeal: () => void }) {
+  const t = useCaseTexts();
+  return (
+    <Card>
+      <VStack>
+        <CaseSummary item={item} />
+        {item.state === 'hidden' && !item.appeal && <Notice text={t('awaitingReview')} />}
+        {!!item.appeal && !!item.waitingSince && <Notice text={t('appealWaiting')} />}
+        {item.state !== 'cleared' && !item.appeal && (
+          <Button variant="secondary" label={t('sendAppeal')} onPress={onAppeal} />
+        )}
+      </VStack>
+    </Card>
+  );
+}
+
+export function DecisionsScreen() {
+  const t = useCaseTexts();
+  const [appealing, setAppealing] = useState<string>();
+  const cases = useApiPages('GET /me/cases', {}, { staleTime: 0 });
+  return (
+    <Screen title={t('decisions')} scroll={false}>
+      <PagedList
+        query={cases}
+        separator="gap"
+        empty={{ icon: ShieldCheck, text: t('decisionsEmpty'), action: { label: t('toFeed'), href: '/' } }}
+        renderItem={(item) => <OwnCaseCard item={item} onAppeal={() => setAppealing(item.id)} />}
+      />
+      {appealing && <AppealSheet id={appealing} onClose={() => setAppealing(undefined)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import type { StaffAction } from '@spotter/domain/moderation/endpoints';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import { useFormat } from '@/platform/format';
+import { useApiPages } from '@/platform/queries';
+import { PagedList } from '@/ui/paged-list';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { useStaffTexts } from './staff-texts';
+
+const WORDED_OUTCOMES = ['removed', 'cleared', 'user', 'mod', 'admin'] as const;
+
+function ActionRow({ actorName, action, subject, outcome, createdAt }: StaffAction) {
+  const t = useStaffTexts();
+  const format = useFormat();
+  const verb =
+    WORDED_OUTCOMES.find((each) => each === outcome) ?? (action.startsWith('DELETE') ? 'deleted' : 'changed');
+  return (
+    <Row
+      title={[actorName ?? t('formerMember'), subject, t(verb)].filter(Boolean).join(' · ')}
+      subtitle={
+        <Text variant="caption" color="muted" mono>
+          {action}
+        </Text>
+      }
+      trailing={
+        <Text variant="caption" color="muted">
+          {format.relative(createdAt)}
+        </Text>
+      }
+    />
+  );
+}
+
+export function LogScreen() {
+  const t = useStaffTexts();
+  const log = useApiPages('GET /admin/log', {}, { persist: false, staleTime: 0 });
+  return (
+    <Screen title={t('log')} scroll={false}>
+      <PagedList
+        query={log}
+        empty={{ icon: ScrollText, text: t('logEmpty'), action: { label: t('toAdmin'), href: '/admin' } }}
+        renderItem={(action) => <ActionRow {...action} />}
+      />
+    </Screen>
+  );
+}

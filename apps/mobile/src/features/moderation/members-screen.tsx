@@ -1,0 +1,88 @@
+import { role as roles } from '@spotter/domain/account/member';
+import type { ManagedMember } from '@spotter/domain/moderation/endpoints';
+import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
+import Shield from 'lucide-react-native/icons/shield';
+import User from 'lucide-react-native/icons/user';
+import { useState } from 'react';
+import { useFormat } from '@/platform/format';
+import { useMe } from '@/platform/me';
+import { useApiMutation, useApiPages } from '@/platform/queries';
+import { useDebounced } from '@/platform/use-debounced';
+import { Avatar } from '@/ui/avatar';
+import { Badge } from '@/ui/badge';
+import { showMenu } from '@/ui/dialogs';
+import { SearchInput } from '@/ui/input';
+import { PagedList } from '@/ui/paged-list';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { useCaseTexts } from './case-texts';
+import { DecisionSheet, type Decision } from './decision-sheet';
+import { useStaffTexts } from './staff-texts';
+
+export function MembersScreen() {
+  const t = useStaffTexts();
+  const caseText = useCaseTexts();
+  const format = useFormat();
+  const me = useMe();
+  const [search, setSearch] = useState('');
+  const [decision, setDecision] = useState<Decision>();
+  const q = useDebounced(search);
+  const members = useApiPages('GET /admin/members', { query: { q } }, { keepPrevious: true, persist: false });
+  const setRole = useApiMutation('PUT /admin/members/:id/role', {
+    invalidates: ['GET /admin/members', 'GET /admin/log'],
+  });
+
+  function manage({ id, displayName, role: current, suspended }: ManagedMember) {
+    const label = caseText(suspended ? 'unsuspend' : 'suspend');
+    const isAdmin = me.role === 'admin';
+    const otherRoles = isAdmin && id !== me.id ? roles.options.filter((role) => role !== current) : [];
+    showMenu(
+      [
+        { label: t('openProfile'), icon: User, onPress: () => router.push(`/member/${id}`) },
+        ...otherRoles.map((role) => ({
+          label: t('makeRole', { role: t(role) }),
+          icon: Shield,
+          onPress: () => setRole.mutate({ params: { id }, body: { role } }),
+        })),
+        id !== me.id &&
+          (isAdmin || current === 'user') && {
+            label,
+            icon: Ban,
+            danger: !suspended,
+            onPress: () =>
+              setDecision({ about: 'member', id, decision: suspended ? 'cleared' : 'removed', label }),
+          },
+      ],
+      displayName,
+    );
+  }
+
+  return (
+    <Screen title={t('members')} scroll={false}>
+      <PagedList
+        query={members}
+        header={
+          <SearchInput label={t('findMember')} value={search} onChangeText={setSearch} maxLength={50} />
+        }
+        empty={{ text: t('noMembers'), action: { label: t('showAll'), onPress: () => setSearch('') } }}
+        renderItem={(member) => (
+          <Row
+            title={member.displayName}
+            subtitle={[
+              t(member.role),
+              member.premium && t('premium'),
+              t('since', { date: format.date(member.createdAt) }),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
+            leading={<Avatar member={{ ...member, avatarUrl: null }} />}
+            badge={member.suspended && <Badge tone="danger" label={caseText('suspended')} />}
+            onPress={() => manage(member)}
+          />
+        )}
+      />
+      {decision && <DecisionSheet {...decision} onClose={() => setDecision(undefined)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState } from 'react';
+import { useApiPages } from '@/platform/queries';
+import { PagedList } from '@/ui/paged-list';
+import { Screen } from '@/ui/screen';
+import { Segmented } from '@/ui/segmented';
+import { CaseCard } from './case-card';
+import { useCaseTexts } from './case-texts';
+import { DecisionSheet, type Decision } from './decision-sheet';
+
+const LISTS = ['open', 'decided'] as const;
+
+export function QueueScreen() {
+  const t = useCaseTexts();
+  const [list, setList] = useState<(typeof LISTS)[number]>('open');
+  const [decision, setDecision] = useState<Decision>();
+  const decided = list === 'decided';
+  const cases = useApiPages('GET /admin/cases', { query: { decided } }, { persist: false, staleTime: 0 });
+  return (
+    <Screen title={t('queue')} scroll={false}>
+      <PagedList
+        query={cases}
+        separator="gap"
+        header={
+          <Segmented
+            options={LISTS.map((value) => ({ value, label: t(value) }))}
+            value={list}
+            onChange={setList}
+          />
+        }
+        empty={{
+          icon: ShieldCheck,
+          text: t(decided ? 'decidedEmpty' : 'queueEmpty'),
+          action: { label: t('toFeed'), href: '/' },
+        }}
+        renderItem={(item) => <CaseCard item={item} onDecide={setDecision} />}
+      />
+      {decision && <DecisionSheet {...decision} onClose={() => setDecision(undefined)} />}
+    </Screen>
+  );
+}

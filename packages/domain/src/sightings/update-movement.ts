@@ -1,8 +1,5 @@
-import { millisecondsInMinute } from 'date-fns/constants';
 import { isOver, isWithdrawn, numbersOf, type BoardRow, type Movement } from './movement.ts';
-
-/** For this long, an estimate from the aircraft's own position is better than the timetable's. */
-export const POSITION_LIFE_MS = 30 * millisecondsInMinute;
+import { POSITION_LIFE_MS } from './timing.ts';
 
 export const newMovement = (row: BoardRow): Movement => ({
   ...row,

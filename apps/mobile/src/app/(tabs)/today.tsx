@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/navigation/not-found-screen';
+export { TodayScreen as default } from '@/features/sightings/today-screen';

@@ -1,6 +1,7 @@
 import { defineService, type Context } from '../../core/context.ts';
 import { adsbLol } from '../../services/flights/adsb-lol.ts';
 import { aeroDataBox } from '../../services/flights/aerodatabox.ts';
+import { flightFile } from '../../services/flights/file.ts';
 import { receiver } from '../../services/flights/receiver.ts';
 import type { Airframe } from '../../services/flights/simulated/visits.ts';
 import { simulatedTimetable } from '../../services/flights/simulated/timetable.ts';
@@ -27,7 +28,7 @@ function aircraftFeed({ settings }: Context) {
 /** Every source that the settings turn on. The demo simulates a timetable unless it is given one. */
 export const flightSources = defineService((context): FlightSource[] => {
   const { settings } = context;
-  const timetables = [...(settings.AERODATABOX_KEY ? [aeroDataBox(settings.AERODATABOX_KEY, settings)] : [])];
+  const timetables = [...(settings.AERODATABOX_KEY ? [aeroDataBox(settings.AERODATABOX_KEY, settings)] : []), ...(settings.FLIGHTS_FILE ? [flightFile(settings.FLIGHTS_FILE, settings.FLIGHTS_FILE_TIME_ZONE)] : [])];
   if (settings.DEMO && timetables.length === 0)
     timetables.push(simulatedTimetable(() => listedAirframes(context)));
   const feed = aircraftFeed(context);

@@ -1,0 +1,36 @@
+import { regionalAirports } from '@spotter/domain/aircraft/regional-airports';
+import type { Sighting } from '@spotter/domain/sightings/sighting';
+import { View } from 'react-native';
+import { useMe } from '@/platform/me';
+import { Row } from '@/ui/row';
+import { Sheet } from '@/ui/sheet';
+import { useTexts } from './texts';
+
+interface AirportSheetProps {
+  highlights: Sighting[];
+  onChoose: (airport?: string) => void;
+  onClose: () => void;
+}
+
+export function AirportSheet({ highlights, onChoose, onClose }: AirportSheetProps) {
+  const t = useTexts();
+  const { homeAirport } = useMe();
+  const airports = regionalAirports
+    .filter(({ scanned }) => scanned)
+    .map((airport) => ({ ...airport, count: highlights.filter((each) => each.airport === airport.iata).length }))
+    .sort((a, b) => Number(b.iata === homeAirport) - Number(a.iata === homeAirport) || b.count - a.count || b.size - a.size);
+  const choose = (airport?: string) => () => {
+    onClose();
+    onChoose(airport);
+  };
+  return (
+    <Sheet title={t('airport')} onClose={onClose}>
+      <View>
+        <Row title={t('allAirports')} trailing={String(highlights.length)} onPress={choose()} />
+        {airports.map(({ iata, city, name, count }) => (
+          <Row key={iata} title={`${iata} · ${city}`} subtitle={name} trailing={count ? String(count) : null} onPress={choose(iata)} />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,33 @@
+import type { Direction } from '@spotter/domain/sightings/flight-record';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useApiPages } from '@/platform/queries';
+import { ChipRow } from '@/ui/chip';
+import { PagedList } from '@/ui/paged-list';
+import { Screen } from '@/ui/screen';
+import { DirectionChips } from './direction-chips';
+import { SightingRow } from './sighting-row';
+import { useTexts } from './texts';
+
+/** Everything that lands or leaves at one airport, for the wait between highlights. */
+export function BoardScreen() {
+  const t = useTexts();
+  const airport = useLocalSearchParams<{ airport: string }>().airport.toUpperCase();
+  const [direction, setDirection] = useState<Direction>();
+  const flights = useApiPages('GET /sightings', { query: { airport, direction } }, { keepPrevious: true });
+  const isDemo = flights.data?.[0]?.source === 'demo';
+  return (
+    <Screen title={t('flightsAt', { airport })} subtitle={isDemo ? t('demoFlights') : undefined} scroll={false}>
+      <PagedList
+        query={flights}
+        header={
+          <ChipRow>
+            <DirectionChips value={direction} onChange={setDirection} />
+          </ChipRow>
+        }
+        empty={{ text: t('noFlights'), action: { label: t('createAlert'), href: `/alerts/new?airport=${airport}` } }}
+        renderItem={(sighting) => <SightingRow sighting={sighting} />}
+      />
+    </Screen>
+  );
+}

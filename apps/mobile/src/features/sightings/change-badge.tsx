@@ -1,0 +1,21 @@
+import { isOver, isWithdrawn } from '@spotter/domain/sightings/movement';
+import type { Sighting } from '@spotter/domain/sightings/sighting';
+import { delayMinutes } from '@spotter/domain/sightings/timing';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Luggage from 'lucide-react-native/icons/luggage';
+import Radar from 'lucide-react-native/icons/radar';
+import { Badge } from '@/ui/badge';
+import { useTexts } from './texts';
+
+/** The one thing that a spotter most needs to know beyond the time. */
+export function ChangeBadge({ sighting }: { sighting: Sighting }) {
+  const t = useTexts();
+  const { status, previousRegistration, inferred, reasons } = sighting;
+  const delay = delayMinutes(sighting);
+  if (isWithdrawn(status)) return <Badge tone="danger" label={t(status)} />;
+  if (isOver(status)) return <Badge label={t(status)} />;
+  if (previousRegistration) return <Badge icon={ArrowLeftRight} label={t('swapped')} />;
+  if (delay) return <Badge tone="danger" label={t(delay > 0 ? 'late' : 'early', { count: Math.abs(delay) })} />;
+  if (inferred) return <Badge icon={Radar} label={t('estimate')} />;
+  return reasons.includes('trip') ? <Badge tone="accent" icon={Luggage} label={t('trip')} /> : null;
+}

@@ -1,0 +1,30 @@
+import Images from 'lucide-react-native/icons/images';
+import { useApiQuery } from '@/platform/queries';
+import { Card } from '@/ui/card';
+import { Row } from '@/ui/row';
+import { Section } from '@/ui/section';
+import { SightingRow } from './sighting-row';
+import { useTexts } from './texts';
+
+/** Where else the aircraft can be caught, and what the community has of it. */
+export function FlightAircraft({ registration, exceptId }: { registration: string; exceptId: string }) {
+  const t = useTexts();
+  const { data } = useApiQuery('GET /sightings', { query: { registration, limit: 5 } });
+  const others = data?.items.filter(({ id }) => id !== exceptId) ?? [];
+  return (
+    <>
+      <Card list>
+        <Row icon={Images} title={t('aboutAircraft', { registration })} href={`/aircraft/${encodeURIComponent(registration)}`} />
+      </Card>
+      {others.length > 0 && (
+        <Section title={t('nextMovements')}>
+          <Card list>
+            {others.map((sighting) => (
+              <SightingRow key={sighting.id} sighting={sighting} />
+            ))}
+          </Card>
+        </Section>
+      )}
+    </>
+  );
+}

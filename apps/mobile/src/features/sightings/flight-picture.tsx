@@ -1,0 +1,33 @@
+import { pictureUrl } from '@spotter/domain/attachments/files';
+import { skyAt } from '@spotter/domain/illustration/sky';
+import type { Sighting } from '@spotter/domain/sightings/sighting';
+import type { ComponentProps } from 'react';
+import { formats } from '@/platform/format';
+import { AircraftIllustration } from '@/ui/aircraft-illustration';
+import { Photo } from '@/ui/photo';
+import { AIRPORT_ZONE } from './flight-words';
+
+interface FlightPictureProps extends ComponentProps<typeof Photo> {
+  sighting: Sighting;
+  large?: boolean;
+}
+
+/** The community's photo of the aircraft, or else a drawing in its airline's colours and the hour's light. */
+export function FlightPicture({ sighting, large, ...frame }: FlightPictureProps) {
+  const { photo, typeIcao, airlineIcao, livery, direction, expectedAt, airport } = sighting;
+  const drawing = (
+    <AircraftIllustration
+      typeIcao={typeIcao}
+      airlineIcao={airlineIcao}
+      livery={livery}
+      sky={skyAt(parseInt(formats.de.time(expectedAt, AIRPORT_ZONE), 10))}
+      phase={direction === 'arr' ? 'landing' : 'takeoff'}
+      seed={airport}
+      width={large ? 1200 : 360}
+      height={large ? 800 : 240}
+    />
+  );
+  return (
+    <Photo uri={photo && pictureUrl(photo.file, large ? 'feed' : 'thumb')} thumbhash={photo?.file.thumbhash} fallback={drawing} {...frame} />
+  );
+}

@@ -1,0 +1,123 @@
+import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
+import type { Sighting } from '@spotter/domain/sightings/sighting';
+import { useLocalSearchParams } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Radar from 'lucide-react-native/icons/radar';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { errorCode } from '@/platform/error-text';
+import { openDirections } from '@/platform/open-external';
+import { shareLink } from '@/platform/share';
+import { useNow } from '@/platform/use-now';
+import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { IconButton } from '@/ui/icon-button';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { HStack, VStack } from '@/ui/stack';
+import { EmptyState, StateView } from '@/ui/state-view';
+import { size, space } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { offerAlerts } from './alert-menu';
+import { FlightAircraft } from './flight-aircraft';
+import { FlightFacts } from './flight-facts';
+import { FlightPicture } from './flight-picture';
+import { FlightSummary } from './flight-summary';
+import { dotted, nameOf } from './flight-words';
+import { useSighting } from './queries';
+import { SourceCredit } from './source-credit';
+import { useTexts } from './texts';
+
+interface FlightScreenProps {
+  /** Other features' cards, below the summary. */
+  cards?: (sighting: Sighting) => ReactNode;
+  /** Other features' buttons, beside the one that shares. */
+  actions?: (sighting: Sighting) => ReactNode;
+  /** Replaces the button that leads to the airport. */
+  routeButton?: (sighting: Sighting) => ReactNode;
+}
+
+function Hero({ sighting }: { sighting: Sighting }) {
+  const t = useTexts();
+  const { photo } = sighting;
+  return (
+    <FlightPicture large sighting={sighting} aspectRatio={1.5} alt={dotted(sighting.airlineName, sighting.typeName)}>
+      <HStack justify="flex-end" style={styles.captions}>
+        {sighting.source === 'demo' && <Badge tone="photo" label={t('demoFlights')} />}
+        {photo ? (
+          <Touchable href={`/post/${photo.postId}`} style={styles.credit}>
+            <Badge tone="photo" label={t('photoBy', { name: photo.authorName })} />
+          </Touchable>
+        ) : (
+          <Badge tone="photo" label={t('illustration')} />
+        )}
+      </HStack>
+    </FlightPicture>
+  );
+}
+
+function RouteToAirport({ code }: { code: string }) {
+  const t = useTexts();
+  const airport = regionalAirport(code);
+  return airport && <Button grow icon={Navigation} label={t('route')} onPress={() => openDirections(airport)} />;
+}
+
+export function FlightScreen({ cards, actions, routeButton }: FlightScreenProps) {
+  const t = useTexts();
+  const now = useNow();
+  const query = useSighting(useLocalSearchParams<{ id: string }>().id);
+  const sighting = query.data;
+  const isGone = ['not_found', 'invalid_input'].includes(errorCode(query.error) ?? '');
+
+  if (!sighting || isGone) {
+    return (
+      <Screen title={t('flight')}>
+        {isGone ? (
+          <EmptyState text={t('expired')} action={{ label: t('toToday'), href: '/today' }} />
+        ) : (
+          <StateView query={query}>{() => null}</StateView>
+        )}
+      </Screen>
+    );
+  }
+
+  const title = dotted(nameOf(sighting), sighting.airport);
+  return (
+    <Screen
+      over="photo"
+      padded={false}
+      title={title}
+      onRefresh={query.refetch}
+      actions={
+        <>
+          {actions?.(sighting)}
+          <IconButton variant="photo" icon={Share} label={t('share')} onPress={() => shareLink(`/flight/${sighting.id}`, title)} />
+        </>
+      }
+      footer={
+        <HStack wrap>
+          <Button grow variant="secondary" icon={Bell} label={t('setAlert')} onPress={() => offerAlerts(sighting)} />
+          {routeButton ? routeButton(sighting) : <RouteToAirport code={sighting.airport} />}
+        </HStack>
+      }
+    >
+      <Hero sighting={sighting} />
+      <VStack gap="lg" style={styles.body}>
+        <FlightSummary sighting={sighting} now={now} />
+        {sighting.inferred && <Notice icon={Radar} text={t('inferred')} />}
+        {cards?.(sighting)}
+        <FlightFacts sighting={sighting} now={now} />
+        {!!sighting.registration && <FlightAircraft registration={sighting.registration} exceptId={sighting.id} />}
+        <SourceCredit source={sighting.source} />
+      </VStack>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  captions: { position: 'absolute', left: space.md, right: space.md, bottom: 0, minHeight: size.target },
+  credit: { minHeight: size.target, flexShrink: 1, justifyContent: 'center' },
+  body: { paddingHorizontal: space.gutter },
+});

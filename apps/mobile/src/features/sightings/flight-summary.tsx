@@ -1,0 +1,57 @@
+import { isOver, isWithdrawn } from '@spotter/domain/sightings/movement';
+import type { Sighting } from '@spotter/domain/sightings/sighting';
+import { delayMinutes } from '@spotter/domain/sightings/timing';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '@/platform/format';
+import { Badge } from '@/ui/badge';
+import { HStack, VStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { ChangeBadge } from './change-badge';
+import { FlightProgress } from './flight-progress';
+import { AIRPORT_ZONE, dotted, nameOf, timeLabelOf } from './flight-words';
+import { useTexts } from './texts';
+
+export function FlightSummary({ sighting, now }: { sighting: Sighting; now: number }) {
+  const t = useTexts();
+  const format = useFormat();
+  const { livery, reasons, airlineName, typeName, expectedAt, scheduledAt, status, inferred } = sighting;
+  const delay = delayMinutes(sighting);
+  const isToday = format.date(expectedAt, AIRPORT_ZONE) === format.date(now, AIRPORT_ZONE);
+
+  function punctuality() {
+    if (delay) return `${t('insteadOf')} ${format.time(scheduledAt, AIRPORT_ZONE)}`;
+    if (inferred || isWithdrawn(status) || isOver(status)) return null;
+    return t(status === 'airborne' || expectedAt !== scheduledAt ? 'onTime' : 'asScheduled');
+  }
+
+  return (
+    <VStack gap="sm">
+      <HStack wrap>
+        {!!livery && <Badge tone="livery" label={t('liveryNamed', { name: livery })} />}
+        {reasons.includes('rare') && <Badge tone="accent" label={t('rare')} />}
+        <ChangeBadge sighting={sighting} />
+      </HStack>
+      <VStack gap="none">
+        <HStack wrap justify="space-between">
+          <Text variant="board" role="heading" selectable style={styles.shrink}>
+            {nameOf(sighting) ?? t('unknownAircraft')}
+          </Text>
+          <Text variant="board" color={delay ? 'danger' : 'text'} style={isWithdrawn(status) && styles.struck}>
+            {format.time(expectedAt, AIRPORT_ZONE)}
+          </Text>
+        </HStack>
+        <HStack justify="space-between" align="flex-start">
+          <Text color="muted" style={styles.shrink}>
+            {dotted(airlineName, typeName)}
+          </Text>
+          <Text color="muted">
+            {dotted(!isToday && format.weekday(expectedAt, AIRPORT_ZONE), timeLabelOf(sighting), punctuality())}
+          </Text>
+        </HStack>
+      </VStack>
+      <FlightProgress sighting={sighting} now={now} />
+    </VStack>
+  );
+}
+
+const styles = StyleSheet.create({ shrink: { flexShrink: 1 }, struck: { textDecorationLine: 'line-through' } });

@@ -1,0 +1,21 @@
+import type { RuleKind } from '@spotter/domain/alerts/rule';
+import Radar from 'lucide-react-native/icons/radar';
+import { useApiQuery } from '@/platform/queries';
+import { Notice } from '@/ui/notice';
+import { useTexts } from './texts';
+
+/** Says what the community's flight sources cannot foresee for a rule. With a timetable, there is nothing to say. */
+export function ForesightNote({ kind, value = '' }: { kind?: RuleKind; value?: string }) {
+  const t = useTexts();
+  const { data: sources } = useApiQuery('GET /flight-sources');
+  if (!sources || sources.some((source) => source.kind === 'timetable')) return null;
+  if (sources.length === 0) return <Notice tone="danger" text={t('noSource')} />;
+
+  function detail() {
+    if (sources?.some(({ name }) => name === 'receiver')) return t('ownReceiver');
+    if (kind === 'type') return t('liveTypes');
+    if (kind === 'airline') return t('liveAirlines');
+    return value.includes('+') ? t('liveMilitary') : '';
+  }
+  return <Notice icon={Radar} text={`${t('onlyLive')} ${detail()}`.trim()} />;
+}

@@ -1,0 +1,3 @@
+export { FlightPicture } from './flight-picture';
+export { ForesightNote } from './foresight-note';
+export { SightingRow } from './sighting-row';

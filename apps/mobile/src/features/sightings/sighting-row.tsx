@@ -1,0 +1,63 @@
+import { isWithdrawn } from '@spotter/domain/sightings/movement';
+import type { Sighting } from '@spotter/domain/sightings/sighting';
+import { delayMinutes } from '@spotter/domain/sightings/timing';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '@/platform/format';
+import { Row } from '@/ui/row';
+import { VStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { ChangeBadge } from './change-badge';
+import { FlightPicture } from './flight-picture';
+import { AIRPORT_ZONE, dotted, nameOf, shortTypeOf, timeLabelOf } from './flight-words';
+import { useTexts } from './texts';
+
+function Subtitle({ sighting }: { sighting: Sighting }) {
+  const t = useTexts();
+  const format = useFormat();
+  const { livery, airlineName, previousRegistration, scheduledAt, reasons, flightNo } = sighting;
+  const lead = livery ? t('quoted', { name: livery }) : dotted(reasons.includes('trip') && flightNo, airlineName);
+  const before = previousRegistration ?? (delayMinutes(sighting) ? format.time(scheduledAt, AIRPORT_ZONE) : null);
+  if (!before) return dotted(lead, shortTypeOf(sighting));
+  return (
+    <>
+      {dotted(lead, t('insteadOf'))}
+      {'\u00a0'}
+      <Text mono style={!previousRegistration && styles.struck}>
+        {before.replace('-', '\u2060-\u2060')}
+      </Text>
+    </>
+  );
+}
+
+export function SightingRow({ sighting }: { sighting: Sighting }) {
+  const t = useTexts();
+  const format = useFormat();
+  const { id, expectedAt, airport, status } = sighting;
+  return (
+    <Row
+      tall
+      mono
+      testID="sighting"
+      href={`/flight/${id}`}
+      leading={<FlightPicture sighting={sighting} width={84} height={56} radius="thumbnail" />}
+      title={nameOf(sighting) ?? t('unknownAircraft')}
+      badge={<ChangeBadge sighting={sighting} />}
+      subtitle={<Subtitle sighting={sighting} />}
+      trailing={
+        <VStack gap="none" align="flex-end">
+          <Text variant="section" mono color={delayMinutes(sighting) ? 'danger' : 'text'} style={isWithdrawn(status) && styles.struck}>
+            {format.time(expectedAt, AIRPORT_ZONE)}
+          </Text>
+          <Text variant="caption" mono color="muted">
+            {timeLabelOf(sighting)}{' '}
+            <Text mono strong color="text">
+              {airport}
+            </Text>
+          </Text>
+        </VStack>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ struck: { textDecorationLine: 'line-through' } });

@@ -1,0 +1,86 @@
+import { StyleSheet } from 'react-native';
+import { useFormat } from '@/platform/format';
+import { useMe } from '@/platform/me';
+import { useNow } from '@/platform/use-now';
+import { Badge } from '@/ui/badge';
+import { Card } from '@/ui/card';
+import { Skeleton } from '@/ui/skeleton';
+import { HStack, VStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { size, space } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { FlightPicture } from './flight-picture';
+import { AIRPORT_ZONE, dotted, nameOf } from './flight-words';
+import { previewOf } from './preview';
+import { useToday } from './queries';
+import { useTexts } from './texts';
+
+const PLACES = [0, 1, 2];
+const PICTURE_SHAPE = 1.9;
+
+export function TodayCard() {
+  const t = useTexts();
+  const format = useFormat();
+  const { data, isLoading } = useToday();
+  const { sightings, liveryCount } = previewOf(data?.highlights ?? [], useMe().homeAirport, useNow(), PLACES.length);
+
+  const place = (index: number) => {
+    const sighting = sightings[index];
+    if (!sighting) {
+      return (
+        <VStack key={index} grow gap="xs">
+          {isLoading && <Skeleton width="100%" aspectRatio={PICTURE_SHAPE} radius="thumbnail" />}
+          {isLoading && <Skeleton width="70%" height={18} />}
+        </VStack>
+      );
+    }
+    const time = format.time(sighting.expectedAt, AIRPORT_ZONE);
+    return (
+      <Touchable
+        key={sighting.id}
+        href={`/flight/${sighting.id}`}
+        aria-label={dotted(nameOf(sighting), sighting.livery, `${time} ${sighting.airport}`)}
+        style={styles.place}
+      >
+        <FlightPicture sighting={sighting} aspectRatio={PICTURE_SHAPE} radius="thumbnail" />
+        <Text variant="caption" mono strong>
+          {time}{' '}
+          <Text mono color="muted">
+            {sighting.airport}
+          </Text>
+        </Text>
+      </Touchable>
+    );
+  };
+
+  return (
+    <Card testID="today-card" style={styles.card}>
+      <Touchable href="/today" style={styles.heading}>
+        <Text variant="headline">{t('inTheSky')}</Text>
+        {liveryCount > 0 ? (
+          <Badge tone="livery" label={t('liveryCount', { count: liveryCount })} />
+        ) : (
+          <Text strong color="accent">
+            {t('seeAll')}
+          </Text>
+        )}
+      </Touchable>
+      {(isLoading || sightings.length > 0) && <HStack align="flex-start">{PLACES.map(place)}</HStack>}
+      {data && sightings.length === 0 && <Text color="muted">{t('nothingToday')}</Text>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: space.md, paddingTop: space.xs },
+  heading: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  place: { flex: 1, gap: space.xs },
+});

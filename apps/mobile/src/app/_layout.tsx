@@ -1,6 +1,7 @@
 import '@/platform/outbox';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { SplashScreen, Stack } from 'expo-router';
+import { lazy, Suspense } from 'react';
 import { Gate } from '@/features/account/gate';
 import { MemberProvider } from '@/features/account/member-provider';
 import { AppFrame } from '@/features/navigation/app-frame';
@@ -8,6 +9,8 @@ import { CrashBoundary } from '@/features/navigation/crash-boundary';
 import { queryClient } from '@/platform/query-client';
 import { startSession } from '@/platform/session';
 import { Appearance } from '@/ui/appearance';
+
+const TodayAside = lazy(() => import('@/features/sightings/today-aside'));
 
 void SplashScreen.preventAutoHideAsync();
 startSession();
@@ -23,6 +26,7 @@ const background = (
 // prettier-ignore
 const aside = (
   <>
+    <Suspense><TodayAside /></Suspense>
   </>
 );
 

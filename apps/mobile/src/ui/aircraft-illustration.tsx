@@ -3,7 +3,16 @@ import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
 /** Fills its parent. As one image, it costs a list row no more than a photo does. */
-export function AircraftIllustration({ typeIcao, airlineIcao, livery, sky, phase, seed, width, height }: Illustration) {
+export function AircraftIllustration({
+  typeIcao,
+  airlineIcao,
+  livery,
+  sky,
+  phase,
+  seed,
+  width,
+  height,
+}: Illustration) {
   const svg = aircraftSvg({ typeIcao, airlineIcao, livery, sky, phase, seed, width, height });
   return (
     <Image

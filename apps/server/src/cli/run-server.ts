@@ -36,6 +36,7 @@ async function startJobs(context: Context) {
     import('../core/queue/worker.ts'),
     import('../jobs.ts'),
   ]);
+  await (await import('../features/sightings/jobs.ts')).scanNewSources(context);
   return startWorker(context, jobs);
 }
 

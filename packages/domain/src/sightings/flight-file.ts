@@ -46,9 +46,15 @@ const ourWord = (text: string) => SYNONYMS.get(fold(text)) ?? text.toLowerCase()
 
 function entryOf(json: unknown, place: string): Entry {
   if (!json || typeof json !== 'object') return { place, fault: 'This is not a record.' };
-  const byName = new Map(Object.entries(json).map(([name, value]) => [foldTight(name), String(value ?? '').trim()]));
-  const valueOf = (field: Field) => COLUMNS[field].map((title) => byName.get(foldTight(title))).find(Boolean) ?? '';
-  return { place, values: Object.fromEntries(FIELDS.map((field) => [field, valueOf(field)])) as Record<Field, string> };
+  const byName = new Map(
+    Object.entries(json).map(([name, value]) => [foldTight(name), String(value ?? '').trim()]),
+  );
+  const valueOf = (field: Field) =>
+    COLUMNS[field].map((title) => byName.get(foldTight(title))).find(Boolean) ?? '';
+  return {
+    place,
+    values: Object.fromEntries(FIELDS.map((field) => [field, valueOf(field)])) as Record<Field, string>,
+  };
 }
 
 function jsonLineEntries(text: string) {
@@ -79,7 +85,9 @@ async function entriesOf(bytes: Uint8Array): Promise<Entry[]> {
   if (/^[[{]/.test(text)) return jsonEntries(text);
   const records = await readRecords(bytes, COLUMNS, ['airport', 'direction', 'scheduledAt']);
   return records.map(({ line, values, overflows }) =>
-    overflows ? { place: `Line ${line}`, fault: 'It has more cells than the header.' } : { place: `Line ${line}`, values },
+    overflows
+      ? { place: `Line ${line}`, fault: 'It has more cells than the header.' }
+      : { place: `Line ${line}`, values },
   );
 }
 
@@ -90,10 +98,14 @@ function instantReader(cells: string[], now: Date, timeZone?: string) {
     const date = readDate(text) ?? (day ? { day: readDate(day)?.day, time: readTime(text) } : null);
     if (!date?.day || !date.time) throw new Error(`"${text}" is not a date with a time.`);
     const [written, isUtc, hours, minutes = '00'] = ZONE.exec(text) ?? [];
-    if (written) return new Date(`${date.day}T${date.time}${isUtc ? 'Z' : `${hours}:${minutes}`}`).toISOString();
-    if (!timeZone) throw new Error(`"${text}" has no time zone. Add Z or an offset, or set FLIGHTS_FILE_TIME_ZONE.`);
+    if (written)
+      return new Date(`${date.day}T${date.time}${isUtc ? 'Z' : `${hours}:${minutes}`}`).toISOString();
+    if (!timeZone)
+      throw new Error(`"${text}" has no time zone. Add Z or an offset, or set FLIGHTS_FILE_TIME_ZONE.`);
     const [year = 0, month = 1, ...rest] = `${date.day}-${date.time}`.split(/[-:]/).map(Number);
-    return new Date(+new TZDate(year, month - 1, ...(rest as [number, number, number, number]), timeZone)).toISOString();
+    return new Date(
+      +new TZDate(year, month - 1, ...(rest as [number, number, number, number]), timeZone),
+    ).toISOString();
   };
 }
 
@@ -102,15 +114,21 @@ function toRecord(values: Record<Field, string>, readInstant: ReturnType<typeof 
   if (!airport || another) throw new Error(`"${values.airport}" names no single airport.`);
   const read = {
     ...values,
-    ...Object.fromEntries(TIME_FIELDS.map((field) => [field, values[field] && readInstant(values[field], values.day)])),
+    ...Object.fromEntries(
+      TIME_FIELDS.map((field) => [field, values[field] && readInstant(values[field], values.day)]),
+    ),
     airport: airport.iata,
     direction: ourWord(values.direction),
     status: ourWord(values.status),
     role: values.role.toLowerCase(),
   };
-  const { data, error } = flightRecord.safeParse(Object.fromEntries(Object.entries(read).filter(([, value]) => value)));
+  const { data, error } = flightRecord.safeParse(
+    Object.fromEntries(Object.entries(read).filter(([, value]) => value)),
+  );
   if (data) return data;
-  const faults = error.issues.map(({ path: [field], message }) => `${String(field)} "${values[field as Field]}": ${message}.`);
+  const faults = error.issues.map(
+    ({ path: [field], message }) => `${String(field)} "${values[field as Field]}": ${message}.`,
+  );
   throw new Error(faults.join(' '));
 }
 

@@ -16,14 +16,17 @@ export function delayMinutes({ scheduledAt, expectedAt, inferred, status }: Sigh
 export const hasPassed = ({ status, expectedAt }: Sighting, now: number) =>
   isOver(status) || Date.parse(expectedAt) + GRACE_MS < now;
 
-export const isComing = (sighting: Sighting, now: number) => !hasPassed(sighting, now) && !isWithdrawn(sighting.status);
+export const isComing = (sighting: Sighting, now: number) =>
+  !hasPassed(sighting, now) && !isWithdrawn(sighting.status);
 
 /** For this long, an estimate from the aircraft's own position is better than the timetable's. */
 export const POSITION_LIFE_MS = 35 * MINUTE;
 
 export function currentPosition(sighting: Sighting, now: number) {
   const { position } = sighting;
-  return position && isComing(sighting, now) && now - Date.parse(position.at) <= POSITION_LIFE_MS ? position : null;
+  return position && isComing(sighting, now) && now - Date.parse(position.at) <= POSITION_LIFE_MS
+    ? position
+    : null;
 }
 
 /** The share of the flight that lies behind it by the clock, or null where the other end's time is unknown. */

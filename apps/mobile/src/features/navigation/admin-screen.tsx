@@ -3,6 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
+import Radar from 'lucide-react-native/icons/radar';
 import { useMe } from '@/platform/me';
 import { LinkList, type HubLink } from '@/ui/link-list';
 import { Screen } from '@/ui/screen';
@@ -18,6 +19,7 @@ const FOR_MODERATORS: HubLink[] = [
 
 // prettier-ignore
 const FOR_ADMINS: HubLink[] = [
+  { href: '/admin/flights', icon: Radar, de: ['Flugdaten', 'Zustand der Quellen, jetzt scannen'], en: ['Flight data', 'Health of the sources, scan now'] },
   { href: '/admin/jobs', icon: TriangleAlert, de: ['Fehlgeschlagene Jobs'], en: ['Failed jobs'] },
 ];
 

@@ -17,8 +17,16 @@ export function AirportSheet({ highlights, onChoose, onClose }: AirportSheetProp
   const { homeAirport } = useMe();
   const airports = regionalAirports
     .filter(({ scanned }) => scanned)
-    .map((airport) => ({ ...airport, count: highlights.filter((each) => each.airport === airport.iata).length }))
-    .sort((a, b) => Number(b.iata === homeAirport) - Number(a.iata === homeAirport) || b.count - a.count || b.size - a.size);
+    .map((airport) => ({
+      ...airport,
+      count: highlights.filter((each) => each.airport === airport.iata).length,
+    }))
+    .sort(
+      (a, b) =>
+        Number(b.iata === homeAirport) - Number(a.iata === homeAirport) ||
+        b.count - a.count ||
+        b.size - a.size,
+    );
   const choose = (airport?: string) => () => {
     onClose();
     onChoose(airport);
@@ -28,7 +36,13 @@ export function AirportSheet({ highlights, onChoose, onClose }: AirportSheetProp
       <View>
         <Row title={t('allAirports')} trailing={String(highlights.length)} onPress={choose()} />
         {airports.map(({ iata, city, name, count }) => (
-          <Row key={iata} title={`${iata} · ${city}`} subtitle={name} trailing={count ? String(count) : null} onPress={choose(iata)} />
+          <Row
+            key={iata}
+            title={`${iata} · ${city}`}
+            subtitle={name}
+            trailing={count ? String(count) : null}
+            onPress={choose(iata)}
+          />
         ))}
       </View>
     </Sheet>

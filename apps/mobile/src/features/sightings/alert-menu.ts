@@ -7,8 +7,16 @@ import { showMenu } from '@/ui/dialogs';
 import { useTexts } from './texts';
 
 /** Asks what about the flight to watch, and opens the rule form with it filled in. */
-export function offerAlerts({ airport, registration, typeIcao, typeName, airlineIcao, airlineName }: Sighting) {
-  const openForm = (subject: object) => router.navigate(`/alerts/new?${new URLSearchParams({ ...subject, airport })}`);
+export function offerAlerts({
+  airport,
+  registration,
+  typeIcao,
+  typeName,
+  airlineIcao,
+  airlineName,
+}: Sighting) {
+  const openForm = (subject: object) =>
+    router.navigate(`/alerts/new?${new URLSearchParams({ ...subject, airport })}`);
   const choices = [
     { kind: 'registration', value: registration, name: registration, icon: Tag },
     { kind: 'type', value: typeIcao, name: typeName, icon: Plane },

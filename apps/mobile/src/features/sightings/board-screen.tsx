@@ -17,7 +17,11 @@ export function BoardScreen() {
   const flights = useApiPages('GET /sightings', { query: { airport, direction } }, { keepPrevious: true });
   const isDemo = flights.data?.[0]?.source === 'demo';
   return (
-    <Screen title={t('flightsAt', { airport })} subtitle={isDemo ? t('demoFlights') : undefined} scroll={false}>
+    <Screen
+      title={t('flightsAt', { airport })}
+      subtitle={isDemo ? t('demoFlights') : undefined}
+      scroll={false}
+    >
       <PagedList
         query={flights}
         header={
@@ -25,7 +29,10 @@ export function BoardScreen() {
             <DirectionChips value={direction} onChange={setDirection} />
           </ChipRow>
         }
-        empty={{ text: t('noFlights'), action: { label: t('createAlert'), href: `/alerts/new?airport=${airport}` } }}
+        empty={{
+          text: t('noFlights'),
+          action: { label: t('createAlert'), href: `/alerts/new?airport=${airport}` },
+        }}
         renderItem={(sighting) => <SightingRow sighting={sighting} />}
       />
     </Screen>

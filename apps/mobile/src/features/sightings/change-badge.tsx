@@ -15,7 +15,8 @@ export function ChangeBadge({ sighting }: { sighting: Sighting }) {
   if (isWithdrawn(status)) return <Badge tone="danger" label={t(status)} />;
   if (isOver(status)) return <Badge label={t(status)} />;
   if (previousRegistration) return <Badge icon={ArrowLeftRight} label={t('swapped')} />;
-  if (delay) return <Badge tone="danger" label={t(delay > 0 ? 'late' : 'early', { count: Math.abs(delay) })} />;
+  if (delay)
+    return <Badge tone="danger" label={t(delay > 0 ? 'late' : 'early', { count: Math.abs(delay) })} />;
   if (inferred) return <Badge icon={Radar} label={t('estimate')} />;
   return reasons.includes('trip') ? <Badge tone="accent" icon={Luggage} label={t('trip')} /> : null;
 }

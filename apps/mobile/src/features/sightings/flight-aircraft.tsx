@@ -14,7 +14,11 @@ export function FlightAircraft({ registration, exceptId }: { registration: strin
   return (
     <>
       <Card list>
-        <Row icon={Images} title={t('aboutAircraft', { registration })} href={`/aircraft/${encodeURIComponent(registration)}`} />
+        <Row
+          icon={Images}
+          title={t('aboutAircraft', { registration })}
+          href={`/aircraft/${encodeURIComponent(registration)}`}
+        />
       </Card>
       {others.length > 0 && (
         <Section title={t('nextMovements')}>

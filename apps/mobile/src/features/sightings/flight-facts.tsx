@@ -15,7 +15,10 @@ export function FlightFacts({ sighting, now }: { sighting: Sighting; now: number
   const format = useFormat();
   const airport = regionalAirport(sighting.airport);
   const position = currentPosition(sighting, now);
-  const ends = [dotted(sighting.farAirportName, sighting.farAirport), dotted(airport?.city, sighting.airport)];
+  const ends = [
+    dotted(sighting.farAirportName, sighting.farAirport),
+    dotted(airport?.city, sighting.airport),
+  ];
   const [origin, destination] = sighting.direction === 'arr' ? ends : [ends[1], ends[0]];
   const facts = {
     flightNo: sighting.flightNo,

@@ -28,6 +28,11 @@ export function FlightPicture({ sighting, large, ...frame }: FlightPictureProps)
     />
   );
   return (
-    <Photo uri={photo && pictureUrl(photo.file, large ? 'feed' : 'thumb')} thumbhash={photo?.file.thumbhash} fallback={drawing} {...frame} />
+    <Photo
+      uri={photo && pictureUrl(photo.file, large ? 'feed' : 'thumb')}
+      thumbhash={photo?.file.thumbhash}
+      fallback={drawing}
+      {...frame}
+    />
   );
 }

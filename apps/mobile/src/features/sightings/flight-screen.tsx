@@ -43,7 +43,12 @@ function Hero({ sighting }: { sighting: Sighting }) {
   const t = useTexts();
   const { photo } = sighting;
   return (
-    <FlightPicture large sighting={sighting} aspectRatio={1.5} alt={dotted(sighting.airlineName, sighting.typeName)}>
+    <FlightPicture
+      large
+      sighting={sighting}
+      aspectRatio={1.5}
+      alt={dotted(sighting.airlineName, sighting.typeName)}
+    >
       <HStack justify="flex-end" style={styles.captions}>
         {sighting.source === 'demo' && <Badge tone="photo" label={t('demoFlights')} />}
         {photo ? (
@@ -61,7 +66,9 @@ function Hero({ sighting }: { sighting: Sighting }) {
 function RouteToAirport({ code }: { code: string }) {
   const t = useTexts();
   const airport = regionalAirport(code);
-  return airport && <Button grow icon={Navigation} label={t('route')} onPress={() => openDirections(airport)} />;
+  return (
+    airport && <Button grow icon={Navigation} label={t('route')} onPress={() => openDirections(airport)} />
+  );
 }
 
 export function FlightScreen({ cards, actions, routeButton }: FlightScreenProps) {
@@ -93,12 +100,23 @@ export function FlightScreen({ cards, actions, routeButton }: FlightScreenProps)
       actions={
         <>
           {actions?.(sighting)}
-          <IconButton variant="photo" icon={Share} label={t('share')} onPress={() => shareLink(`/flight/${sighting.id}`, title)} />
+          <IconButton
+            variant="photo"
+            icon={Share}
+            label={t('share')}
+            onPress={() => shareLink(`/flight/${sighting.id}`, title)}
+          />
         </>
       }
       footer={
         <HStack wrap>
-          <Button grow variant="secondary" icon={Bell} label={t('setAlert')} onPress={() => offerAlerts(sighting)} />
+          <Button
+            grow
+            variant="secondary"
+            icon={Bell}
+            label={t('setAlert')}
+            onPress={() => offerAlerts(sighting)}
+          />
           {routeButton ? routeButton(sighting) : <RouteToAirport code={sighting.airport} />}
         </HStack>
       }
@@ -109,7 +127,9 @@ export function FlightScreen({ cards, actions, routeButton }: FlightScreenProps)
         {sighting.inferred && <Notice icon={Radar} text={t('inferred')} />}
         {cards?.(sighting)}
         <FlightFacts sighting={sighting} now={now} />
-        {!!sighting.registration && <FlightAircraft registration={sighting.registration} exceptId={sighting.id} />}
+        {!!sighting.registration && (
+          <FlightAircraft registration={sighting.registration} exceptId={sighting.id} />
+        )}
         <SourceCredit source={sighting.source} />
       </VStack>
     </Screen>

@@ -36,7 +36,11 @@ export function FlightSummary({ sighting, now }: { sighting: Sighting; now: numb
           <Text variant="board" role="heading" selectable style={styles.shrink}>
             {nameOf(sighting) ?? t('unknownAircraft')}
           </Text>
-          <Text variant="board" color={delay ? 'danger' : 'text'} style={isWithdrawn(status) && styles.struck}>
+          <Text
+            variant="board"
+            color={delay ? 'danger' : 'text'}
+            style={isWithdrawn(status) && styles.struck}
+          >
             {format.time(expectedAt, AIRPORT_ZONE)}
           </Text>
         </HStack>
@@ -45,7 +49,11 @@ export function FlightSummary({ sighting, now }: { sighting: Sighting; now: numb
             {dotted(airlineName, typeName)}
           </Text>
           <Text color="muted">
-            {dotted(!isToday && format.weekday(expectedAt, AIRPORT_ZONE), timeLabelOf(sighting), punctuality())}
+            {dotted(
+              !isToday && format.weekday(expectedAt, AIRPORT_ZONE),
+              timeLabelOf(sighting),
+              punctuality(),
+            )}
           </Text>
         </HStack>
       </VStack>
@@ -54,4 +62,7 @@ export function FlightSummary({ sighting, now }: { sighting: Sighting; now: numb
   );
 }
 
-const styles = StyleSheet.create({ shrink: { flexShrink: 1 }, struck: { textDecorationLine: 'line-through' } });
+const styles = StyleSheet.create({
+  shrink: { flexShrink: 1 },
+  struck: { textDecorationLine: 'line-through' },
+});

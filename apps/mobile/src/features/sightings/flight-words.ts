@@ -9,6 +9,7 @@ export const nameOf = ({ registration, flightNo, callsign, typeIcao }: Sighting)
 export const timeLabelOf = ({ direction }: Sighting) => (direction === 'arr' ? 'ETA' : 'ETD');
 
 /** "Boeing 747-8" is "B747-8" where room is short. */
-export const shortTypeOf = ({ typeName }: Sighting) => typeName?.replace(/^Airbus /, '').replace(/^Boeing /, 'B');
+export const shortTypeOf = ({ typeName }: Sighting) =>
+  typeName?.replace(/^Airbus /, '').replace(/^Boeing /, 'B');
 
 export const dotted = (...parts: (string | null | undefined | false)[]) => parts.filter(Boolean).join(' · ');

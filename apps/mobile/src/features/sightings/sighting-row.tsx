@@ -15,8 +15,11 @@ function Subtitle({ sighting }: { sighting: Sighting }) {
   const t = useTexts();
   const format = useFormat();
   const { livery, airlineName, previousRegistration, scheduledAt, reasons, flightNo } = sighting;
-  const lead = livery ? t('quoted', { name: livery }) : dotted(reasons.includes('trip') && flightNo, airlineName);
-  const before = previousRegistration ?? (delayMinutes(sighting) ? format.time(scheduledAt, AIRPORT_ZONE) : null);
+  const lead = livery
+    ? t('quoted', { name: livery })
+    : dotted(reasons.includes('trip') && flightNo, airlineName);
+  const before =
+    previousRegistration ?? (delayMinutes(sighting) ? format.time(scheduledAt, AIRPORT_ZONE) : null);
   if (!before) return dotted(lead, shortTypeOf(sighting));
   return (
     <>
@@ -45,7 +48,12 @@ export function SightingRow({ sighting }: { sighting: Sighting }) {
       subtitle={<Subtitle sighting={sighting} />}
       trailing={
         <VStack gap="none" align="flex-end">
-          <Text variant="section" mono color={delayMinutes(sighting) ? 'danger' : 'text'} style={isWithdrawn(status) && styles.struck}>
+          <Text
+            variant="section"
+            mono
+            color={delayMinutes(sighting) ? 'danger' : 'text'}
+            style={isWithdrawn(status) && styles.struck}
+          >
             {format.time(expectedAt, AIRPORT_ZONE)}
           </Text>
           <Text variant="caption" mono color="muted">

@@ -26,12 +26,20 @@ function SourceCard({ source }: { source: SourceHealth }) {
   const now = useNow();
   const { name, kind, flights, withRegistration, triedAt, succeededAt, pausedUntil, problems } = source;
   const state = stateOf(source);
-  const titles: Record<string, string> = { demo: t('demo'), file: t('file'), receiver: t('receiver'), aerodatabox: 'AeroDataBox' };
+  const titles: Record<string, string> = {
+    demo: t('demo'),
+    file: t('file'),
+    receiver: t('receiver'),
+    aerodatabox: 'AeroDataBox',
+  };
   const lines = [
     `${t(kind)} · ${t('counts', { flights: format.number(flights), withRegistration: format.number(withRegistration) })}`,
     succeededAt ? t('succeeded', { time: format.dateTime(succeededAt) }) : t('never'),
     state === 'failing' && triedAt && t('tried', { time: format.dateTime(triedAt) }),
-    kind === 'live' && pausedUntil && Date.parse(pausedUntil) > now && t('paused', { time: format.time(pausedUntil) }),
+    kind === 'live' &&
+      pausedUntil &&
+      Date.parse(pausedUntil) > now &&
+      t('paused', { time: format.time(pausedUntil) }),
   ];
   return (
     <Card>
@@ -66,7 +74,16 @@ export function SourcesScreen() {
     <Screen
       title={t('title')}
       onRefresh={sources.refetch}
-      footer={sources.data && <Button icon={RefreshCw} label={t('scanNow')} loading={scan.isPending} onPress={() => scan.mutate({})} />}
+      footer={
+        sources.data && (
+          <Button
+            icon={RefreshCw}
+            label={t('scanNow')}
+            loading={scan.isPending}
+            onPress={() => scan.mutate({})}
+          />
+        )
+      }
     >
       <StateView query={sources} empty={{ text: t('none') }}>
         {(list) => (

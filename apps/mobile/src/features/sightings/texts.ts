@@ -25,7 +25,8 @@ export const useTexts = defineTexts('sightings', {
     allFlights: 'Alle Flüge',
     flightsAt: 'Flüge in {{airport}}',
     dayPlan: 'Tagesplan',
-    nothingToday: 'Für heute ist nichts Besonderes bekannt. Mit einem Alarm erfährst du es, sobald sich das ändert.',
+    nothingToday:
+      'Für heute ist nichts Besonderes bekannt. Mit einem Alarm erfährst du es, sobald sich das ändert.',
     nothingHere: 'Dazu ist heute nichts Besonderes bekannt.',
     noFlights: 'Für die nächsten Stunden sind hier keine Flüge bekannt.',
     clearFilter: 'Filter zurücksetzen',
@@ -70,7 +71,8 @@ export const useTexts = defineTexts('sightings', {
     toToday: 'Zu Heute',
     demoFlights: 'Demo: simulierte Flüge',
     credit: 'Flugdaten: {{source}}',
-    noSource: 'Diese Community hat gerade keine Flugdaten. Alarme kommen erst, wenn ein Admin eine Quelle einrichtet.',
+    noSource:
+      'Diese Community hat gerade keine Flugdaten. Alarme kommen erst, wenn ein Admin eine Quelle einrichtet.',
     onlyLive:
       'Diese Community sieht nur Flugzeuge, die schon in der Luft sind. Abflüge sind nicht vorhersehbar, und die Vorwarnung ist höchstens so lang wie der Flug.',
     liveTypes: 'Typen werden gesucht, soweit das Kontingent der Quelle reicht.',

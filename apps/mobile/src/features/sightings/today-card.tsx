@@ -22,7 +22,12 @@ export function TodayCard() {
   const t = useTexts();
   const format = useFormat();
   const { data, isLoading } = useToday();
-  const { sightings, liveryCount } = previewOf(data?.highlights ?? [], useMe().homeAirport, useNow(), PLACES.length);
+  const { sightings, liveryCount } = previewOf(
+    data?.highlights ?? [],
+    useMe().homeAirport,
+    useNow(),
+    PLACES.length,
+  );
 
   const place = (index: number) => {
     const sighting = sightings[index];

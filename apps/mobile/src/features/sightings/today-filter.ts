@@ -18,4 +18,6 @@ export function useTodayFilter(): [TodayFilter, (change: TodayFilter) => void] {
 }
 
 export const applyFilter = (sightings: Sighting[], { airport, direction }: TodayFilter) =>
-  sightings.filter((each) => (!airport || each.airport === airport) && (!direction || each.direction === direction));
+  sightings.filter(
+    (each) => (!airport || each.airport === airport) && (!direction || each.direction === direction),
+  );

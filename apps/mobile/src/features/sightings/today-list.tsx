@@ -36,7 +36,14 @@ function Heading({ group, note }: { group: Group; note?: string }) {
   return (
     <HStack gap="xs" wrap style={styles.heading}>
       {isLivery && <Icon icon={Sparkles} color="livery" size={15} />}
-      <Text variant="caption" strong role="heading" aria-level={2} color={isLivery ? 'livery' : 'muted'} style={styles.title}>
+      <Text
+        variant="caption"
+        strong
+        role="heading"
+        aria-level={2}
+        color={isLivery ? 'livery' : 'muted'}
+        style={styles.title}
+      >
         {t(group)}
       </Text>
       {!!note && (

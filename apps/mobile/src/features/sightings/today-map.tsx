@@ -3,16 +3,13 @@ import type { Sighting } from '@spotter/domain/sightings/sighting';
 import { currentPosition } from '@spotter/domain/sightings/timing';
 import { router } from 'expo-router';
 import Navigation2 from 'lucide-react-native/icons/navigation-2';
-import { useWindowDimensions, View } from 'react-native';
-import { Map } from '@/ui/map';
+import { View } from 'react-native';
+import { Map, usePanelPadding } from '@/ui/map';
 import { MapPin } from '@/ui/map-pin';
-import { useLayout } from '@/ui/theme';
-import { size, space } from '@/ui/tokens';
 import { dotted, nameOf } from './flight-words';
 import { useTexts } from './texts';
 
 export const PANEL_SHARE = 0.4;
-const HEADER_HEIGHT = 64;
 
 function airportPins(sightings: Sighting[]) {
   return [...new Set(sightings.map(({ airport }) => airport))].flatMap((code) => {
@@ -39,9 +36,10 @@ interface TodayMapProps {
 
 export function TodayMap({ sightings, airport, onAirport, now }: TodayMapProps) {
   const t = useTexts();
-  const { wide } = useLayout();
-  const { height } = useWindowDimensions();
-  const aircraft = aircraftPins(sightings, now).filter(({ sighting }) => !airport || sighting.airport === airport);
+  const padding = usePanelPadding(PANEL_SHARE);
+  const aircraft = aircraftPins(sightings, now).filter(
+    ({ sighting }) => !airport || sighting.airport === airport,
+  );
   const lines = aircraft.flatMap((pin) => {
     const goal = regionalAirport(pin.sighting.airport);
     return goal ? [{ id: pin.id, points: [pin, goal], dashed: true }] : [];
@@ -49,12 +47,14 @@ export function TodayMap({ sightings, airport, onAirport, now }: TodayMapProps) 
   return (
     <Map
       label={t('map')}
-      padding={wide ? { left: size.panel + space.gutter } : { top: HEADER_HEIGHT, bottom: height * PANEL_SHARE }}
+      padding={padding}
       pins={[...aircraft, ...airportPins(sightings).sort((a, b) => a.count - b.count)]}
       lines={lines}
       selectedId={airport}
       pinLabel={(pin) =>
-        'sighting' in pin ? dotted(nameOf(pin.sighting), t('airborne')) : t('pin', { airport: pin.id, count: pin.count })
+        'sighting' in pin
+          ? dotted(nameOf(pin.sighting), t('airborne'))
+          : t('pin', { airport: pin.id, count: pin.count })
       }
       renderPin={(pin) =>
         'sighting' in pin ? (
@@ -62,11 +62,17 @@ export function TodayMap({ sightings, airport, onAirport, now }: TodayMapProps) 
             <MapPin filled icon={Navigation2} tone={pin.sighting.livery ? 'livery' : 'accent'} />
           </View>
         ) : (
-          <MapPin mono label={`${pin.id} ${pin.count}`} tone={pin.id === airport ? 'selected' : pin.hasLivery ? 'livery' : 'neutral'} />
+          <MapPin
+            mono
+            label={`${pin.id} ${pin.count}`}
+            tone={pin.id === airport ? 'selected' : pin.hasLivery ? 'livery' : 'neutral'}
+          />
         )
       }
       onPinPress={(pin) =>
-        'sighting' in pin ? router.navigate(`/flight/${pin.id}`) : onAirport(pin.id === airport ? undefined : pin.id)
+        'sighting' in pin
+          ? router.navigate(`/flight/${pin.id}`)
+          : onAirport(pin.id === airport ? undefined : pin.id)
       }
     />
   );

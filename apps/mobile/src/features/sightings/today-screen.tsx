@@ -27,7 +27,8 @@ const STALE_MS = 12 * 3_600_000;
 function UpdatedAt({ time, now }: { time: string; now: number }) {
   const t = useTexts();
   const format = useFormat();
-  const when = now - Date.parse(time) > STALE_MS ? format.relative(time, now) : format.time(time, AIRPORT_ZONE);
+  const when =
+    now - Date.parse(time) > STALE_MS ? format.relative(time, now) : format.time(time, AIRPORT_ZONE);
   return <Chip icon={Clock} label={`${t('updatedAt')} ${when}`} />;
 }
 
@@ -55,7 +56,12 @@ export function TodayScreen() {
 
   return (
     <Screen tab over="map" width="full" scroll={false} title={t('today')} actions={actions}>
-      <TodayMap sightings={applyFilter(upcoming, { direction })} airport={airport} onAirport={setAirport} now={now} />
+      <TodayMap
+        sightings={applyFilter(upcoming, { direction })}
+        airport={airport}
+        onAirport={setAirport}
+        now={now}
+      />
       <MapPanel height={PANEL_SHARE}>
         <View style={styles.filters}>
           <ChipRow>
@@ -79,9 +85,17 @@ export function TodayScreen() {
             </ChipRow>
           )}
         </View>
-        <TodayList key={`${airport} ${direction}`} query={today} sightings={applyFilter(highlights, { airport, direction })} empty={empty} now={now} />
+        <TodayList
+          key={`${airport} ${direction}`}
+          query={today}
+          sightings={applyFilter(highlights, { airport, direction })}
+          empty={empty}
+          now={now}
+        />
       </MapPanel>
-      {choosing && <AirportSheet highlights={upcoming} onChoose={setAirport} onClose={() => setChoosing(false)} />}
+      {choosing && (
+        <AirportSheet highlights={upcoming} onChoose={setAirport} onClose={() => setChoosing(false)} />
+      )}
     </Screen>
   );
 }

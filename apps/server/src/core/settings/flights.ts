@@ -27,7 +27,10 @@ export const flightSettings = {
     .string()
     .optional()
     .describe('A JSON, JSON Lines or CSV file of flights, read at each scan.'),
-  FLIGHTS_FILE_TIME_ZONE: z.enum(['UTC', 'Europe/Berlin']).optional().describe('For times in that file that have no offset.'),
+  FLIGHTS_FILE_TIME_ZONE: z
+    .enum(['UTC', 'Europe/Berlin'])
+    .optional()
+    .describe('For times in that file that have no offset.'),
   ADSB: z.stringbool().default(true).describe('Infers arrivals from live positions. `0` turns it off.'),
   ADSB_RECEIVER_URL: address.optional().describe("An own receiver's `aircraft.json`, in place of adsb.lol."),
   ADSB_LOL_URL: address.optional().describe('Replaces `https://api.adsb.lol`.'),

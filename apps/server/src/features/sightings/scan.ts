@@ -6,10 +6,12 @@ import { addSeconds, subDays } from 'date-fns';
 import type { Context } from '../../core/context.ts';
 import type { Db } from '../../core/database/connect.ts';
 import { publish } from '../../core/live.ts';
+import { enqueue } from '../../core/queue/job.ts';
 import type { BoardRequest, FlightSource } from '../../services/flights/source.ts';
 import { describeFailure } from '../../services/flights/vendor-call.ts';
-import { claimTurn, recordHealth, type Reading } from './health.ts';
+import { claimTurn, readScanState, recordHealth, type Reading } from './health.ts';
 import { addNewHighlights, chooseHighlights } from './highlights.ts';
+import { scanJob } from './job-names.ts';
 import { flightSources } from './sources.ts';
 import { storeBoard } from './store.ts';
 
@@ -97,4 +99,11 @@ export async function scanFlights(context: Context) {
 export async function scanLiveFlights(context: Context) {
   const due = await liveSourcesDue(context);
   if (due.length > 0) await scan(context, due);
+}
+
+/** At start-up, so that an operator who has just set up a source need not wait for the full hour. */
+export async function scanNewSources({ db, use }: Context) {
+  const namesOf = (sources: { name: string }[]) => sources.map(({ name }) => name).join();
+  if (namesOf((await readScanState(db)).sources) !== namesOf(use(flightSources)))
+    await enqueue(db, scanJob, {});
 }

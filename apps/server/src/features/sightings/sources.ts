@@ -28,7 +28,10 @@ function aircraftFeed({ settings }: Context) {
 /** Every source that the settings turn on. The demo simulates a timetable unless it is given one. */
 export const flightSources = defineService((context): FlightSource[] => {
   const { settings } = context;
-  const timetables = [...(settings.AERODATABOX_KEY ? [aeroDataBox(settings.AERODATABOX_KEY, settings)] : []), ...(settings.FLIGHTS_FILE ? [flightFile(settings.FLIGHTS_FILE, settings.FLIGHTS_FILE_TIME_ZONE)] : [])];
+  const timetables = [
+    ...(settings.AERODATABOX_KEY ? [aeroDataBox(settings.AERODATABOX_KEY, settings)] : []),
+    ...(settings.FLIGHTS_FILE ? [flightFile(settings.FLIGHTS_FILE, settings.FLIGHTS_FILE_TIME_ZONE)] : []),
+  ];
   if (settings.DEMO && timetables.length === 0)
     timetables.push(simulatedTimetable(() => listedAirframes(context)));
   const feed = aircraftFeed(context);

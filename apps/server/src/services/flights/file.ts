@@ -9,7 +9,8 @@ export const flightFile = (path: string, timeZone?: string): FlightSource => ({
   kind: 'timetable',
   async read(request) {
     const { size } = await stat(path);
-    if (size > TABLE_LIMITS.bytes) throw new Error(`The file is larger than ${TABLE_LIMITS.bytes / 2 ** 20} MB.`);
+    if (size > TABLE_LIMITS.bytes)
+      throw new Error(`The file is larger than ${TABLE_LIMITS.bytes / 2 ** 20} MB.`);
     const { flights, problems } = await readFlightFile(await readFile(path), request.now, timeZone);
     return { flights: withinWindow(flights, request), problems };
   },

@@ -4,6 +4,7 @@ import { dataRightsJobs } from './features/data-rights/jobs.ts';
 import { moderationJobs } from './features/moderation/jobs.ts';
 import { locationJobs } from './features/friends/locations/jobs.ts';
 import { notificationJobs } from './features/notifications/jobs.ts';
+import { postJobs } from './features/posts/jobs.ts';
 import { sightingJobs } from './features/sightings/jobs.ts';
 import { spotJobs } from './features/spots/jobs.ts';
 import { placeJobs } from './features/places/jobs.ts';
@@ -19,4 +20,5 @@ export const jobs = [
   ...attachmentJobs,
   ...spotJobs,
   ...placeJobs,
+  ...postJobs,
 ];

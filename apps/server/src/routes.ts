@@ -1,11 +1,13 @@
 import { accountRoutes } from './features/account/routes.ts';
 import { attachmentRoutes } from './features/attachments/routes.ts';
 import { dataRightsRoutes } from './features/data-rights/routes.ts';
+import { feedRoutes } from './features/feed/routes.ts';
 import { friendRoutes } from './features/friends/routes.ts';
 import { healthRoutes } from './features/health/routes.ts';
 import { moderationRoutes } from './features/moderation/routes.ts';
 import { locationRoutes } from './features/friends/locations/routes.ts';
 import { notificationRoutes } from './features/notifications/routes.ts';
+import { postRoutes } from './features/posts/routes.ts';
 import { sightingRoutes } from './features/sightings/routes.ts';
 import { spotRoutes } from './features/spots/routes.ts';
 import { placeRoutes } from './features/places/routes.ts';
@@ -23,4 +25,6 @@ export const routes = [
   ...attachmentRoutes,
   ...spotRoutes,
   ...placeRoutes,
+  ...postRoutes,
+  ...feedRoutes,
 ];

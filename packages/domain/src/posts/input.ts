@@ -1,10 +1,10 @@
 import { z } from 'zod';
+import { registration } from '../aircraft/registration.ts';
 import { iataCode, id, optionalText } from '../api/schemas.ts';
 import { camera, fileToUpload } from '../attachments/attachment.ts';
 import { fitsOnePost, MAX_CAPTION_LENGTH, MEDIA_FORMATS } from './limits.ts';
 import { postLocation, wallClock } from './post.ts';
 
-const registration = optionalText(12);
 const aircraftType = z.string().regex(/^[A-Z0-9]{2,4}$/);
 const airline = z.string().regex(/^[A-Z]{3}$/);
 

@@ -4,7 +4,9 @@ import { z } from 'zod';
 
 const cursorValues = z.array(z.union([z.string(), z.number(), z.boolean()]));
 
-function readCursor(cursor: string, length: number) {
+export const cursorOf = (values: unknown[]) => JSON.stringify(values);
+
+export function readCursor(cursor: string, length: number) {
   try {
     return cursorValues.length(length).parse(JSON.parse(cursor));
   } catch {
@@ -34,6 +36,6 @@ export async function paginate<Tables, Table extends keyof Tables, Row extends R
 
   const items = rows.slice(0, limit) as Row[];
   const last = rows.length > limit ? items.at(-1) : undefined;
-  const nextCursor = last ? JSON.stringify(by.map((column) => last[column.replace(/^.*\./, '')])) : null;
+  const nextCursor = last ? cursorOf(by.map((column) => last[column.replace(/^.*\./, '')])) : null;
   return { items, nextCursor };
 }

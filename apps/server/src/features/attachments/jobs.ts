@@ -15,12 +15,15 @@ async function removeFiles({ db, use }: Context, { id, folder }: { id: string; f
   if (reborn?.folder !== folder) await use(storage).remove(folder);
 }
 
+export const abandonedBefore = (clock: Context['clock']) =>
+  new Date(clock.now().getTime() - ABANDONED_AFTER_MS).toISOString();
+
 const sweep = ({ db, clock }: Context) =>
   db
     .deleteFrom('attachments')
     .where('uses', '=', 0)
     .where('postId', 'is', null)
-    .where('createdAt', '<', new Date(clock.now().getTime() - ABANDONED_AFTER_MS).toISOString())
+    .where('createdAt', '<', abandonedBefore(clock))
     .execute();
 
 // The run after the last attempt marks the file as failed.

@@ -1,0 +1,62 @@
+import { ApiError } from '@spotter/domain/api/errors';
+import type { Point } from '@spotter/domain/api/schemas';
+import type { PostChange } from '@spotter/domain/posts/input';
+import { sql } from 'kysely';
+import type { Db } from '../../core/database/connect.ts';
+import type { Scope } from '../../core/http/implement.ts';
+
+const AIRPORT_RADIUS_METRES = 25_000;
+const AIRPORT_RADIUS_DEGREES = AIRPORT_RADIUS_METRES / 111_000;
+
+/** Holds the row, so that repeated requests for one post take turns. */
+export const lockOwnPost = ({ db, member }: Scope, id: string) =>
+  db
+    .selectFrom('posts')
+    .select('status')
+    .where('id', '=', id)
+    .where('authorId', '=', member.id)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+
+async function refuseUnknownAirport(db: Db, iata: string) {
+  if (await db.selectFrom('airports').select('iata').where('iata', '=', iata).executeTakeFirst()) return;
+  throw new ApiError('invalid_input', `There is no airport ${iata}.`, { airport: 'unknown_airport' });
+}
+
+export async function changePost(db: Db, id: string, { location, ...details }: PostChange) {
+  if (details.airport) await refuseUnknownAirport(db, details.airport);
+  if (Object.keys(details).length > 0)
+    await db.updateTable('posts').set(details).where('id', '=', id).execute();
+  if (location === null) await db.deleteFrom('postLocations').where('postId', '=', id).execute();
+  if (location) {
+    await db
+      .insertInto('postLocations')
+      .values({ postId: id, ...location })
+      .onConflict((conflict) => conflict.column('postId').doUpdateSet(location))
+      .execute();
+  }
+}
+
+export async function publicPlaceOf(db: Db, { lat, lng }: Point) {
+  const spot = await db
+    .selectFrom('spots')
+    .select(['id', 'name', 'airport', 'lat', 'lng'])
+    .where('id', '=', sql<string>`(select private.spot_near(${lat}, ${lng}))`)
+    .executeTakeFirst();
+  if (spot)
+    return {
+      airport: spot.airport,
+      place: { lat: spot.lat, lng: spot.lng, spot: { id: spot.id, name: spot.name } },
+    };
+
+  const metres = sql<number>`private.metres_apart(lat, lng, ${lat}, ${lng})`;
+  const airport = await db
+    .selectFrom('airports')
+    .select('iata')
+    .where((where) => where.between('lat', lat - AIRPORT_RADIUS_DEGREES, lat + AIRPORT_RADIUS_DEGREES))
+    .where(metres, '<=', AIRPORT_RADIUS_METRES)
+    .where('closed', '=', false)
+    .orderBy(metres)
+    .executeTakeFirst();
+  return { airport: airport?.iata ?? null, place: null };
+}

@@ -1,0 +1,2 @@
+export { aircraftPictureOf } from './aircraft-picture.ts';
+export { selectPosts, toPost } from './read.ts';

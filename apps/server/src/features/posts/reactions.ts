@@ -1,0 +1,107 @@
+import type { Comment } from '@spotter/domain/posts/post';
+import type { InferResult } from 'kysely';
+import { paginate } from '../../core/database/paging.ts';
+import type { Scope } from '../../core/http/implement.ts';
+import { toMemberSummary } from '../account/index.ts';
+import { notify } from '../notifications/index.ts';
+import { listedPost } from './read.ts';
+
+const EXCERPT_LENGTH = 140;
+
+export async function setLike(scope: Scope, postId: string, liked: boolean) {
+  const { db, member } = scope;
+  const { authorId, registration } = await listedPost(scope, postId);
+  if (liked) {
+    await db
+      .insertInto('postLikes')
+      .values({ postId })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    const { displayName } = await db
+      .selectFrom('profiles')
+      .select('displayName')
+      .where('id', '=', member.id)
+      .executeTakeFirstOrThrow();
+    const body = registration ?? '';
+    await notify(db, {
+      to: authorId,
+      category: 'reactions',
+      link: `/post/${postId}`,
+      actorId: member.id,
+      key: `like:${postId}:${member.id}`,
+      text: {
+        de: { title: `${displayName} gefällt dein Beitrag`, body },
+        en: { title: `${displayName} likes your post`, body },
+      },
+    });
+  } else {
+    await db.deleteFrom('postLikes').where('postId', '=', postId).execute();
+  }
+  return { liked, likeCount: (await listedPost(scope, postId)).likeCount };
+}
+
+const selectComments = ({ db }: Scope) =>
+  db
+    .selectFrom('comments')
+    .innerJoin('profiles', 'profiles.id', 'comments.authorId')
+    .select([
+      'comments.id',
+      'postId',
+      'body',
+      'comments.createdAt',
+      'editedAt',
+      'authorId',
+      'displayName',
+      'avatarId',
+    ]);
+
+type CommentRow = InferResult<ReturnType<typeof selectComments>>[number];
+
+async function toComment(
+  scope: Scope,
+  { authorId, displayName, avatarId, ...comment }: CommentRow,
+): Promise<Comment> {
+  return { ...comment, author: await toMemberSummary(scope, { id: authorId, displayName, avatarId }) };
+}
+
+export async function listComments(scope: Scope, postId: string, page: { cursor?: string; limit: number }) {
+  await scope.db.selectFrom('posts').select('id').where('id', '=', postId).executeTakeFirstOrThrow();
+  const visible = selectComments(scope)
+    .where('postId', '=', postId)
+    .where('comments.moderation', 'in', ['visible', 'cleared']);
+  const { items, nextCursor } = await paginate(visible, page, ['comments.createdAt', 'comments.id'], 'asc');
+  return { items: await Promise.all(items.map((row) => toComment(scope, row))), nextCursor };
+}
+
+export async function saveComment(
+  scope: Scope,
+  id: string,
+  { postId, body }: { postId: string; body: string },
+) {
+  const { authorId } = await listedPost(scope, postId);
+  await scope.db
+    .insertInto('comments')
+    .values({ id, postId, body })
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet({ body }).where('comments.postId', '=', postId),
+    )
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  const comment = await toComment(
+    scope,
+    await selectComments(scope).where('comments.id', '=', id).executeTakeFirstOrThrow(),
+  );
+  const [name, excerpt] = [comment.author.displayName, body.slice(0, EXCERPT_LENGTH)];
+  await notify(scope.db, {
+    to: authorId,
+    category: 'reactions',
+    link: `/post/${postId}`,
+    actorId: scope.member.id,
+    key: `comment:${id}`,
+    text: {
+      de: { title: `${name} hat deinen Beitrag kommentiert`, body: excerpt },
+      en: { title: `${name} commented on your post`, body: excerpt },
+    },
+  });
+  return comment;
+}

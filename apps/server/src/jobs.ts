@@ -8,6 +8,7 @@ import { postJobs } from './features/posts/jobs.ts';
 import { sightingJobs } from './features/sightings/jobs.ts';
 import { spotJobs } from './features/spots/jobs.ts';
 import { placeJobs } from './features/places/jobs.ts';
+import { alertJobs } from './features/alerts/jobs.ts';
 
 // prettier-ignore
 export const jobs = [
@@ -21,4 +22,5 @@ export const jobs = [
   ...spotJobs,
   ...placeJobs,
   ...postJobs,
+  ...alertJobs,
 ];

@@ -11,6 +11,7 @@ import { postRoutes } from './features/posts/routes.ts';
 import { sightingRoutes } from './features/sightings/routes.ts';
 import { spotRoutes } from './features/spots/routes.ts';
 import { placeRoutes } from './features/places/routes.ts';
+import { alertRoutes } from './features/alerts/routes.ts';
 
 // prettier-ignore
 export const routes = [
@@ -27,4 +28,5 @@ export const routes = [
   ...placeRoutes,
   ...postRoutes,
   ...feedRoutes,
+  ...alertRoutes,
 ];

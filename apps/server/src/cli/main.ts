@@ -15,6 +15,7 @@ const commands: [name: string, summary: string, load: Load][] = [
   ['worker', 'Run the jobs, with no web server', () => import('./worker.ts')],
   ['migrate', 'Bring the database up to date', () => import('./migrate.ts')],
   ['admin', 'Make someone an admin, with a new account if they have none', () => import('./admin.ts')],
+  ['replay', 'Run a recorded day through the scan and the alerts', () => import('./replay.ts')],
 ];
 
 const program = new Command('spotter')

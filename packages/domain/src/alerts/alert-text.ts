@@ -55,16 +55,19 @@ function clockTime(instant: string, timeZone: string) {
 export const alertSentence = (item: Alert, { language, timeZone }: Reader) =>
   SENTENCES[language][item.change](item, clockTime(item.expectedAt, timeZone));
 
+export function alertLines(items: Alert[], reader: Reader) {
+  const lines = items
+    .slice(0, LINES_SHOWN)
+    .map((item) => `${aircraftNameOf(item)} · ${alertSentence(item, reader)}`);
+  if (items.length > LINES_SHOWN) lines.push(BUNDLE[reader.language].rest(items.length - LINES_SHOWN));
+  return lines.join('\n');
+}
+
 export function alertBundleText(items: Alert[], reader: Reader) {
   const [first] = items;
   if (first && items.length === 1) {
     const title = [aircraftNameOf(first), first.livery ?? first.type].filter(Boolean).join(' · ');
     return { title, body: alertSentence(first, reader) };
   }
-  const words = BUNDLE[reader.language];
-  const lines = items
-    .slice(0, LINES_SHOWN)
-    .map((item) => `${aircraftNameOf(item)} · ${alertSentence(item, reader)}`);
-  if (items.length > LINES_SHOWN) lines.push(words.rest(items.length - LINES_SHOWN));
-  return { title: words.title(items.length), body: lines.join('\n') };
+  return { title: BUNDLE[reader.language].title(items.length), body: alertLines(items, reader) };
 }

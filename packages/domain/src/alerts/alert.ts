@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { id, instant } from '../api/schemas.ts';
+import { direction } from '../sightings/flight-record.ts';
 
 /** What a member is told about one movement. It is a copy, because sightings expire. */
 export const alert = z.object({
@@ -12,7 +13,7 @@ export const alert = z.object({
   airline: z.string().optional(),
   flightNo: z.string().optional(),
   airport: z.string(),
-  direction: z.enum(['arr', 'dep']),
+  direction,
   scheduledAt: instant,
   expectedAt: instant,
   /** The registration or type that flies instead. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { iataCode, id, optionalText, requiredText } from '../api/schemas.ts';
+import { direction } from '../sightings/flight-record.ts';
 
 /** The trigger `limit_active_rules` enforces it. */
 export const FREE_ACTIVE_RULES = 3;
@@ -18,7 +19,7 @@ const ruleFields = z.object({
   /** None means all. */
   airports: z.array(iataCode).max(60).default([]),
   leadHours: z.number().int().min(1).max(MAX_LEAD_HOURS).default(DEFAULT_LEAD_HOURS),
-  direction: z.enum(['arr', 'dep']).nullable().default(null),
+  direction: direction.nullable().default(null),
   exclude: z.array(exclusion).max(50).default([]),
   wakeMe: z.boolean().default(false),
   active: z.boolean().default(true),

@@ -11,6 +11,7 @@ import { notificationEndpoints } from '../notifications/endpoints.ts';
 import { sightingEndpoints } from '../sightings/endpoints.ts';
 import { spotEndpoints } from '../spots/endpoints.ts';
 import { placeEndpoints } from '../places/endpoints.ts';
+import { alertEndpoints } from '../alerts/endpoints.ts';
 
 export const endpoints = {
   ...healthEndpoints,
@@ -26,4 +27,5 @@ export const endpoints = {
   ...sightingEndpoints,
   ...spotEndpoints,
   ...placeEndpoints,
+  ...alertEndpoints,
 };

@@ -26,7 +26,7 @@ export const notification = z.object({
   read: z.boolean(),
 });
 
-const wallClock = z.iso.time({ precision: -1 });
+export const wallClock = z.iso.time({ precision: -1 });
 
 export const notificationSettings = z
   .object({

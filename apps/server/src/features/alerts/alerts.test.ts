@@ -1,0 +1,196 @@
+import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import { afterAll, beforeEach, expect, test } from 'vitest';
+import { provide } from '../../core/context.ts';
+import { withinWindow } from '../../services/flights/source.ts';
+import { pushRecorder } from '../../testing/push-recorder.ts';
+import { startTestServer } from '../../testing/server.ts';
+import { flightSources } from '../sightings/jobs.ts';
+import { queueAllDue } from './engine.ts';
+
+let board = [];
+const source = {
+  name: 'test',
+  kind: 'timetable',
+  read: async (request) => ({ flights: withinWindow(board, request) }),
+};
+const pushes = pushRecorder();
+const server = await startTestServer({ services: [pushes.service, provide(flightSources, [source])] });
+afterAll(server.stop);
+beforeEach(async () => {
+  await sql`delete from profiles; delete from sightings`.execute(server.db);
+  server.clock.set('2027-02-06T11:00:00Z');
+  pushes.take();
+});
+
+const flight = (time, more = {}) => ({
+  registration: 'D-ABCD',
+  airlineIcao: 'DLH',
+  type: 'A320',
+  airport: 'FRA',
+  direction: 'arr',
+  scheduledAt: `2027-02-${time}:00Z`,
+  ...more,
+});
+async function scan(flights = board) {
+  board = flights;
+  await server.runScheduled('sightings.scan');
+}
+const save = (member, more = {}, id = randomUUID()) =>
+  member.api('PUT /alerts/rules/:id', {
+    params: { id },
+    body: { kind: 'registration', value: 'dabcd', ...more },
+  });
+const rulesOf = async (member) => (await member.api('GET /alerts/rules')).rules;
+const historyOf = async (member) =>
+  (await member.api('GET /alerts/history')).items.flatMap(({ alerts }) => alerts);
+
+test('a rule that was just saved is checked at once, and its push opens the flight', async () => {
+  const lena = await server.member();
+  await pushes.addPhone(lena);
+  await scan([flight('06T14:00')]);
+  expect(await save(lena)).toMatchObject({ value: 'D-ABCD', leadHours: 4 });
+  await server.takeBroadcasts();
+  await server.runJobs();
+
+  const [alert] = await historyOf(lena);
+  expect(pushes.take()).toMatchObject([
+    { title: 'D-ABCD · A320', body: 'Landet 15:00 in FRA', link: `/flight/${alert.sightingId}` },
+  ]);
+  expect(await server.takeBroadcasts()).toMatchObject([
+    { topic: `user:${lena.id}`, event: 'notification-added' },
+  ]);
+  await scan();
+  expect(pushes.take()).toEqual([]);
+});
+
+test('the history outlives the sighting', async () => {
+  const lena = await server.member();
+  await save(lena);
+  await scan([flight('06T14:00')]);
+  server.clock.advance({ hours: 8 * 24 });
+  await scan([]);
+  expect(await server.db.selectFrom('sightings').select('id').execute()).toEqual([]);
+  expect(await historyOf(lena)).toMatchObject([{ change: 'new', registration: 'D-ABCD', airport: 'FRA' }]);
+});
+
+test('engines side by side deliver once', async () => {
+  const lena = await server.member();
+  await scan([flight('06T14:00')]);
+  await save(lena);
+  await Promise.all([1, 2, 3, 4].map(() => queueAllDue(server.db)));
+  expect(await historyOf(lena)).toHaveLength(1);
+});
+
+test('an alert that was read in the app is withdrawn, although its push never got out', async () => {
+  const lena = await server.member();
+  await save(lena);
+  await scan([flight('06T14:00')]);
+  await server.db
+    .updateTable('notifications')
+    .set({ pushAt: '2027-02-06T12:30:00Z', pushAttempts: 1 })
+    .execute();
+  await lena.api('POST /notifications/read', { body: {} });
+  server.clock.advance({ hours: 1 });
+  await scan([flight('06T14:00', { status: 'cancelled' })]);
+  expect((await historyOf(lena)).map(({ change }) => change)).toEqual(['cancelled', 'new']);
+});
+
+test('a free member has three active rules, also under parallel requests and past the API', async () => {
+  const lena = await server.member({ homeAirport: 'FRA' });
+  const results = await Promise.allSettled([1, 2, 3, 4, 5, 6].map(() => save(lena)));
+  expect(results.flatMap(({ reason }) => reason?.code ?? [])).toEqual([
+    'rule_limit',
+    'rule_limit',
+    'rule_limit',
+  ]);
+
+  const paused = await save(lena, { active: false });
+  await expect(save(lena, {}, paused.id)).rejects.toMatchObject({ code: 'rule_limit' });
+  const activateAll = (db) => db.updateTable('alertRules').set({ active: true }).execute();
+  await expect(lena.direct(activateAll)).rejects.toThrow('three rules');
+  const { value: saved } = results.find(({ value }) => value);
+  expect(await save(lena, { leadHours: 6 }, saved.id)).toMatchObject({ leadHours: 6 });
+
+  const jonas = await server.member({ premium: true });
+  await Promise.all([1, 2, 3, 4, 5].map(() => save(jonas)));
+  expect(await rulesOf(jonas)).toHaveLength(5);
+});
+
+test('the home airport brings a livery rule that follows a move, stays paused and stays a livery rule', async () => {
+  const lena = await server.member({ homeAirport: 'FRA' });
+  const [rule] = await rulesOf(lena);
+  expect(rule).toMatchObject({
+    kind: 'livery',
+    airports: ['FRA'],
+    leadHours: 4,
+    active: true,
+    automatic: true,
+  });
+
+  await save(lena, { ...rule, airports: ['FRA', 'CGN'], active: false }, rule.id);
+  await lena.api('PATCH /me', { body: { homeAirport: 'MUC' } });
+  await lena.api('DELETE /alerts/rules/:id', { params: rule });
+  expect(await rulesOf(lena)).toMatchObject([{ airports: ['CGN', 'MUC'], active: false }]);
+  await expect(save(lena, {}, rule.id)).rejects.toMatchObject({ code: 'invalid_input' });
+});
+
+test('rules are private', async () => {
+  const [lena, stranger] = await Promise.all([server.member(), server.member()]);
+  const rule = await save(lena);
+  await expect(save(stranger, { value: 'D-ABYT' }, rule.id)).rejects.toMatchObject({ code: 'forbidden' });
+  await stranger.api('DELETE /alerts/rules/:id', { params: rule });
+  expect(await rulesOf(stranger)).toEqual([]);
+  expect(await rulesOf(lena)).toMatchObject([{ value: 'D-ABCD' }]);
+  await expect(rulesOf(server.signedOut)).rejects.toMatchObject({ code: 'unauthorized' });
+});
+
+test('a rule that could never match is refused with the cause', async () => {
+  const lena = await server.member();
+  await expect(save(lena, { value: '!' })).rejects.toMatchObject({ code: 'unknown_registration' });
+  await expect(save(lena, { kind: 'type', value: 'big plane' })).rejects.toMatchObject({
+    code: 'unknown_type',
+  });
+  await expect(save(lena, { airports: ['JFK'] })).rejects.toMatchObject({ code: 'airport_not_scanned' });
+});
+
+test('the preview counts past matches that were not withdrawn', async () => {
+  const lena = await server.member();
+  await scan([
+    flight('06T12:00'),
+    flight('06T13:00', { direction: 'dep' }),
+    flight('06T14:00', { registration: 'D-AIDV', type: 'A321' }),
+    flight('06T15:00', { status: 'cancelled' }),
+  ]);
+  server.clock.advance({ hours: 30 });
+  const preview = (more) =>
+    lena.api('POST /alerts/preview', { body: { kind: 'airline', value: 'LH', ...more } });
+  expect(await preview()).toEqual({ count: 3, days: 2 });
+  expect(await preview({ direction: 'arr', exclude: [{ kind: 'type', value: 'A321' }] })).toMatchObject({
+    count: 1,
+  });
+});
+
+test('the evening preview names, once and on request, what the night would hide', async () => {
+  const [lena, jonas] = await Promise.all([server.member(), server.member()]);
+  const settings = await lena.api('GET /notifications/settings');
+  await lena.api('PUT /notifications/settings', { body: { ...settings, muted: [] } });
+  await Promise.all([lena, jonas].flatMap((member) => [save(member), pushes.addPhone(member)]));
+  for (const time of ['19:00', '20:00', '20:30']) {
+    server.clock.set(`2027-02-06T${time}:00Z`);
+    await scan([flight('07T05:10')]);
+    expect(pushes.take().map(({ body }) => body)).toEqual(
+      time === '20:00' ? ['D-ABCD · Landet 06:10 in FRA'] : [],
+    );
+  }
+});
+
+test('a purge leaves no trace in the engine', async () => {
+  const lena = await server.member();
+  await save(lena);
+  await scan([flight('06T14:00')]);
+  const deliveries = () => server.db.selectFrom('private.alertDeliveries').select('userId').execute();
+  expect(await deliveries()).toHaveLength(1);
+  await sql`delete from auth.users where id = ${lena.id}`.execute(server.db);
+  expect(await deliveries()).toEqual([]);
+});

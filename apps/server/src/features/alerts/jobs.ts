@@ -1,0 +1,25 @@
+import type { Context } from '../../core/context.ts';
+import { handle, schedule } from '../../core/queue/job.ts';
+import { scanJob } from '../sightings/index.ts';
+import { scanFlights, scanLiveFlights } from '../sightings/jobs.ts';
+import { forgetPastAlerts, queueAllDue, queueUrgent } from './engine.ts';
+import { sendEveningPreviews } from './evening-preview.ts';
+import { memberCheck } from './rules.ts';
+
+export async function hourlyScan(context: Context) {
+  await scanFlights(context);
+  await queueAllDue(context.db);
+  await sendEveningPreviews(context);
+  await forgetPastAlerts(context.db);
+}
+
+export async function checkBetweenScans(context: Context) {
+  await scanLiveFlights(context);
+  await queueUrgent(context.db);
+}
+
+export const alertJobs = [
+  schedule(scanJob.name, '0 * * * *', hourlyScan),
+  schedule('alerts.check', '5-55/5 * * * *', checkBetweenScans),
+  handle(memberCheck, ({ db }, { memberId }) => queueAllDue(db, memberId)),
+];

@@ -1,0 +1,30 @@
+import { ruleInput } from '@spotter/domain/alerts/rule';
+import { instant } from '@spotter/domain/api/schemas';
+import { wallClock } from '@spotter/domain/notifications/notification';
+import { flightRecord } from '@spotter/domain/sightings/flight-record';
+import { z } from 'zod';
+
+const MAX_DAYS = 366;
+const time = instant.transform(Date.parse);
+
+export const recording = z
+  .object({
+    start: time,
+    end: time,
+    liveries: z.array(z.object({ registration: z.string(), livery: z.string().min(1).max(120) })).default([]),
+    users: z.array(
+      z.object({
+        name: z.string(),
+        nightMode: z.object({ start: wallClock, end: wallClock }).nullish(),
+        rules: z.array(ruleInput),
+      }),
+    ),
+    boards: z.array(z.object({ at: time, flights: z.array(flightRecord) })),
+    outages: z.array(z.object({ service: z.enum(['push', 'flights']), from: time, to: time })).default([]),
+  })
+  .refine(({ start, end }) => end >= start && end - start <= MAX_DAYS * 86_400_000, {
+    path: ['end'],
+    message: `A recording ends after its start, and within ${MAX_DAYS} days.`,
+  });
+
+export type Recording = z.infer<typeof recording>;

@@ -1,0 +1,26 @@
+import type { Alert } from '@spotter/domain/alerts/alert';
+import { alertEndpoints } from '@spotter/domain/alerts/endpoints';
+import { sql } from 'kysely';
+import { paginate } from '../../core/database/paging.ts';
+import { implement } from '../../core/http/implement.ts';
+import { listRules, previewRule, saveRule } from './rules.ts';
+
+export const alertRoutes = implement(alertEndpoints, {
+  'GET /alerts/rules': ({ db }) => listRules(db),
+  'PUT /alerts/rules/:id': (scope) => saveRule(scope, scope.params.id, scope.body),
+  'DELETE /alerts/rules/:id': ({ db, params }) =>
+    db.deleteFrom('alertRules').where('id', '=', params.id).execute(),
+  'POST /alerts/preview': ({ db, body }) => previewRule(db, body),
+  'GET /alerts/history': ({ db, query }) => {
+    const bundles = db
+      .selectFrom('notifications')
+      .select([
+        'id',
+        'createdAt',
+        sql<Alert[]>`alerts`.as('alerts'),
+        sql<boolean>`read_at is not null`.as('read'),
+      ])
+      .where('alerts', 'is not', null);
+    return paginate(bundles, query, ['createdAt', 'id']);
+  },
+});

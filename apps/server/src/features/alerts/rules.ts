@@ -1,0 +1,81 @@
+import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
+import { PREVIEW_DAYS, type Rule, type RuleInput, type RuleKind } from '@spotter/domain/alerts/rule';
+import { readSubject } from '@spotter/domain/alerts/subject';
+import { ApiError } from '@spotter/domain/api/errors';
+import { sql } from 'kysely';
+import type { Db } from '../../core/database/connect.ts';
+import type { Scope } from '../../core/http/implement.ts';
+import { defineJob, enqueue } from '../../core/queue/job.ts';
+
+export const memberCheck = defineJob<{ memberId: string }>('alerts.check-member');
+
+const columns = [
+  'id',
+  'kind',
+  'value',
+  'label',
+  'airports',
+  'leadHours',
+  'direction',
+  'exclude',
+  'wakeMe',
+  'active',
+  'automatic',
+] as const;
+
+function subjectOf({ kind, value }: { kind: RuleKind; value: string }, field: string) {
+  const subject = readSubject(kind, value);
+  if (!subject)
+    throw new ApiError(`unknown_${kind}`, `"${value}" is not a known ${kind}.`, { [field]: 'unknown' });
+  return { kind, ...subject };
+}
+
+/** A rule as it is stored, with each name turned into its code. */
+export function ruleRow(input: RuleInput) {
+  const exclude = input.exclude.map((exclusion) => subjectOf(exclusion, 'exclude'));
+  return {
+    ...input,
+    ...subjectOf(input, 'value'),
+    airports: [...new Set(input.airports)],
+    exclude: JSON.stringify(exclude),
+  };
+}
+
+export async function listRules(db: Db) {
+  const [rules, { held }] = await Promise.all([
+    db
+      .selectFrom('alertRules')
+      .select(columns)
+      .orderBy('automatic', 'desc')
+      .orderBy('createdAt')
+      .orderBy('id')
+      .execute(),
+    db.selectNoFrom(sql<number>`private.own_held_alerts()`.as('held')).executeTakeFirstOrThrow(),
+  ]);
+  return { rules: rules as Rule[], held };
+}
+
+export async function saveRule({ db, member }: Scope, id: string, input: RuleInput) {
+  // A rule for an airport that is never scanned would stay silent for ever.
+  const unscanned = input.active && input.airports.find((iata) => !regionalAirport(iata));
+  if (unscanned)
+    throw new ApiError('airport_not_scanned', `${unscanned} is not scanned.`, { airports: 'not scanned' });
+
+  const row = ruleRow(input);
+  const saved = await db
+    .insertInto('alertRules')
+    .values({ id, ...row })
+    .onConflict((existing) => existing.column('id').doUpdateSet(row))
+    .returning(columns)
+    .executeTakeFirstOrThrow();
+  if (saved.active) await enqueue(db, memberCheck, { memberId: member.id });
+  return saved as Rule;
+}
+
+export function previewRule(db: Db, input: RuleInput) {
+  const { kind, value, airports, direction, exclude } = ruleRow(input);
+  const preview = sql<{ count: number; days: number }>`
+    private.preview_rule(${kind}, ${value}, ${airports}, ${direction}, ${exclude}, ${PREVIEW_DAYS})
+  `;
+  return db.selectFrom(preview.as('preview')).selectAll().executeTakeFirstOrThrow();
+}

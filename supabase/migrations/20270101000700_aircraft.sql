@@ -2,12 +2,12 @@
 
 -- The same as `registrationKey` in the domain, for registrations that it has already spelled.
 create function private.registration_key(registration text) returns text
-language sql immutable parallel safe
+language sql immutable parallel safe set search_path = ''
 return upper(replace(replace(registration, '-', ''), ' ', ''));
 
 -- "Zürich", "Zuerich" and "zurich" become one, and each word follows a space.
 create function private.search_words(words text) returns text
-language sql immutable parallel safe
+language sql immutable parallel safe set search_path = ''
 return ' ' || btrim(regexp_replace(regexp_replace(private.fold(words), '([aou])e', '\1', 'g'), '[^a-z0-9]+', ' ', 'g'));
 
 create table public.airports (
@@ -148,9 +148,9 @@ create policy change on public.liveries for update to authenticated
 create policy remove on public.liveries for delete to authenticated
   using ((state = 'proposed' and proposed_by = (select auth.uid())) or (select private.is_moderator()));
 
--- The verified livery that an aircraft wore on a day, if any. For `left join lateral`; the planner inlines it.
+-- The verified livery that an aircraft wore on a day, if any.
 create function private.livery_on(aircraft_key text, day date) returns setof public.liveries
-language sql stable parallel safe
+language sql stable parallel safe set search_path = ''
 begin atomic
   select * from public.liveries l
   where l.registration_key = aircraft_key and l.state = 'verified'
@@ -168,3 +168,14 @@ begin
 end $$;
 create trigger list_aircraft after insert or update on public.liveries
   for each row when (new.state = 'verified') execute function private.list_livery_aircraft();
+
+create function private.limit_livery_proposals() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  if (select count(*) from public.liveries where proposed_by = new.proposed_by) > 20 then
+    perform private.refuse('proposal_limit', 'A member can have 20 open proposals.');
+  end if;
+  return null;
+end $$;
+create trigger limit_proposals after insert on public.liveries
+  for each row when (new.state = 'proposed') execute function private.limit_livery_proposals();

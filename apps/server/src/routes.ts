@@ -2,6 +2,7 @@ import { accountRoutes } from './features/account/routes.ts';
 import { attachmentRoutes } from './features/attachments/routes.ts';
 import { dataRightsRoutes } from './features/data-rights/routes.ts';
 import { feedRoutes } from './features/feed/routes.ts';
+import { aircraftRoutes } from './features/aircraft/routes.ts';
 import { friendRoutes } from './features/friends/routes.ts';
 import { healthRoutes } from './features/health/routes.ts';
 import { moderationRoutes } from './features/moderation/routes.ts';
@@ -29,4 +30,5 @@ export const routes = [
   ...postRoutes,
   ...feedRoutes,
   ...alertRoutes,
+  ...aircraftRoutes,
 ];

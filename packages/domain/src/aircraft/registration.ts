@@ -60,5 +60,8 @@ export function parseRegistration(text: string): string | null {
 /** Takes any spelling and gives the proper one. */
 export const registration = z
   .string()
-  .refine((text) => parseRegistration(text) !== null, 'invalid_registration')
+  .refine((text) => parseRegistration(text) !== null, {
+    error: 'This is not a registration.',
+    params: { code: 'invalid_registration' },
+  })
   .overwrite((text) => parseRegistration(text) ?? text);

@@ -1,4 +1,5 @@
 import { accountEndpoints } from '../account/endpoints.ts';
+import { aircraftEndpoints, liveryEndpoints } from '../aircraft/endpoints.ts';
 import { attachmentEndpoints } from '../attachments/endpoints.ts';
 import { postEndpoints } from '../posts/endpoints.ts';
 import { feedEndpoints } from '../feed/endpoints.ts';
@@ -28,4 +29,6 @@ export const endpoints = {
   ...spotEndpoints,
   ...placeEndpoints,
   ...alertEndpoints,
+  ...aircraftEndpoints,
+  ...liveryEndpoints,
 };

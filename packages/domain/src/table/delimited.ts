@@ -12,7 +12,7 @@ const EMPTY_ROW: string[] = [];
 const isUtf8 = isutf8 as unknown as (bytes: Uint8Array) => boolean;
 
 /** Also takes off the apostrophe that `writeCsv` puts before what a spreadsheet would run as a formula. */
-export const cleanCell = (cell: string) => cell.trim().replace(/^'(?='*[=+\-@\t\n])/, '');
+export const cleanCell = (cell: string) => cell.trim().replace(/^'(?='*[=+\-@\t])/, '');
 
 function splitLine(line: string, delimiter: string) {
   const { data, errors } = Papa.parse<string[]>(line, { delimiter, newline: '\n' });

@@ -7,7 +7,6 @@ export interface TableLimits {
 }
 
 export const TABLE_LIMITS: TableLimits = { bytes: 40 * 1024 * 1024, rows: 250_000, cells: 10_000_000 };
-export const MAX_UNPACKED_BYTES = 200 * 1024 * 1024;
 
 export type TableErrorCode =
   | 'table_empty'

@@ -1,22 +1,22 @@
 import { strFromU8, unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { cleanCell } from './delimited.ts';
-import { MAX_UNPACKED_BYTES, TableError, tooLarge, type TableLimits } from './table-error.ts';
+import { TableError, tooLarge, type TableLimits } from './table-error.ts';
 
 const LAST_EXCEL_ROW = 1_048_576;
+const MAX_INFLATION = 5;
 const MAX_PARTS = 1000;
 
 /** fflate never writes more than a part's declared size, so adding those up stops a zip bomb. */
-function unpack(bytes: Uint8Array) {
+function unpack(bytes: Uint8Array, maxBytes: number) {
   let total = 0;
   let parts = 0;
   return unzipSync(bytes, {
     filter: ({ name, size, originalSize }) => {
       if (!/\.(xml|rels)$/.test(name)) return false;
       if (++parts > MAX_PARTS) throw tooLarge(MAX_PARTS, 'parts');
-      // Sizes from 2 GB up come out negative.
-      total += Math.min(size, originalSize) < 0 ? Infinity : Math.max(size, originalSize);
-      if (total > MAX_UNPACKED_BYTES) throw tooLarge(MAX_UNPACKED_BYTES / 2 ** 20, 'MB once unpacked');
+      total += Math.max(size, originalSize);
+      if (total > maxBytes) throw tooLarge(maxBytes / 2 ** 20, 'MB once unpacked');
       return true;
     },
   });
@@ -54,7 +54,7 @@ function textOf(value: unknown) {
 
 export async function readWorkbook(bytes: Uint8Array, limits: TableLimits) {
   try {
-    const parts = unpack(bytes);
+    const parts = unpack(bytes, limits.bytes * MAX_INFLATION);
     if (!Object.keys(parts).some((name) => name.startsWith('xl/'))) throw unsupportedFormat();
     if (Object.values(parts).reduce((sum, part) => sum + gridSize(part), 0) > limits.cells) {
       throw tooLarge(limits.cells, 'cells');

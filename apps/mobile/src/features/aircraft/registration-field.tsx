@@ -1,0 +1,84 @@
+import type { AircraftSummary } from '@spotter/domain/aircraft/endpoints';
+import {
+  MAX_REGISTRATION_INPUT,
+  parseRegistration,
+  registrationKey,
+} from '@spotter/domain/aircraft/registration';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useApiQuery } from '@/platform/queries';
+import { useDebounced } from '@/platform/use-debounced';
+import { Chip, ChipRow } from '@/ui/chip';
+import { Input, type InputProps } from '@/ui/input';
+import { VStack } from '@/ui/stack';
+import { aircraftLine } from './names';
+import './texts';
+
+const SUGGESTIONS = 8;
+
+interface RegistrationFieldProps extends Omit<InputProps, 'value' | 'onChange'> {
+  value: string | null | undefined;
+  onChange: (text: string) => void;
+  /** Called when the member taps a suggestion or types a known registration in full. */
+  onPick?: (aircraft: AircraftSummary) => void;
+}
+
+export function RegistrationField({ value, onChange, onPick, hint, ...input }: RegistrationFieldProps) {
+  const text = value ?? '';
+  const [edited, setEdited] = useState(false);
+  const key = registrationKey(text);
+  const q = useDebounced(key);
+  const { data = [] } = useApiQuery(
+    'GET /aircraft',
+    { query: { q } },
+    { enabled: q.length > 1, persist: false, keepPrevious: true },
+  );
+  const matches = data.filter(
+    ({ registration }) => key.length > 1 && registrationKey(registration).includes(key),
+  );
+  const known = matches.find(({ registration }) => registrationKey(registration) === key);
+
+  const pick = useEffectEvent(() => edited && known && onPick?.(known));
+  useEffect(() => void pick(), [known?.registration]);
+
+  const change = (next: string) => {
+    setEdited(true);
+    onChange(next);
+  };
+
+  return (
+    <VStack gap="xs">
+      <Input
+        mono
+        placeholder="D-ABYT"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoComplete="off"
+        maxLength={MAX_REGISTRATION_INPUT}
+        {...input}
+        hint={(known && [aircraftLine(known), known.livery].filter(Boolean).join(' · ')) || hint}
+        value={text}
+        onChangeText={change}
+        onBlur={(event) => {
+          // With suggestions on show, the member may be about to tap one.
+          const proper = (known || !matches.length) && parseRegistration(text);
+          if (proper && proper !== text) onChange(proper);
+          input.onBlur?.(event);
+        }}
+      />
+      {edited && !known && matches.length > 0 && (
+        <ChipRow>
+          {matches.slice(0, SUGGESTIONS).map(({ registration, livery }) => (
+            <Chip
+              key={registration}
+              mono
+              label={registration}
+              icon={livery ? Sparkles : undefined}
+              onPress={() => change(registration)}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </VStack>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Point } from '@spotter/domain/api/schemas';
+import { distanceMetres } from '@spotter/domain/geo/sphere';
+import { sql } from 'kysely';
+import type { Db } from '../../core/database/connect.ts';
+import { first, hasWords, SEARCH_RESULTS } from './matching.ts';
+
+const NEAR_METRES = 15_000;
+const METRES_PER_DEGREE = 111_000;
+
+export const selectAirports = (db: Db) =>
+  db
+    .selectFrom('airports')
+    .select(['iata', 'icao', 'name', 'city', 'country', 'lat', 'lng', 'timeZone', 'scanned', 'closed']);
+
+export function searchAirports(db: Db, { q, scanned }: { q: string; scanned?: boolean }) {
+  const isCode = sql<boolean>`${q.toUpperCase()} in (iata, icao)`;
+  return selectAirports(db)
+    .$if(scanned || !q, (query) => query.where('scanned', '=', true))
+    .$if(q !== '', (query) =>
+      query.where((eb) => eb.or([isCode, hasWords('search', q)])).limit(SEARCH_RESULTS),
+    )
+    .orderBy(first(isCode))
+    .orderBy('focus', 'desc')
+    .orderBy('scanned', 'desc')
+    .orderBy(first(sql`country in ('DE', 'AT', 'CH')`))
+    .orderBy('size', 'desc')
+    .orderBy(first(sql`time_zone like 'Europe/%'`))
+    .orderBy('city')
+    .orderBy('iata')
+    .execute();
+}
+
+/** A large airport reaches further than the airfield beside it, as Frankfurt does over Egelsbach. */
+export async function nearestAirport(db: Db, point: Point) {
+  const degrees = NEAR_METRES / METRES_PER_DEGREE;
+  const around = await selectAirports(db)
+    .select('size')
+    .where('closed', '=', false)
+    .where((eb) => eb.between('lat', point.lat - degrees, point.lat + degrees))
+    .execute();
+  const [nearest] = around
+    .map(({ size, ...airport }) => ({ airport, size, metres: distanceMetres(point, airport) }))
+    .filter(({ metres }) => metres <= NEAR_METRES)
+    .sort((a, b) => a.metres / a.size - b.metres / b.size);
+  return nearest?.airport ?? null;
+}

@@ -1,0 +1,1 @@
+export { exportLiveries, importLiveries } from './liveries.ts';

@@ -1,0 +1,89 @@
+import type { LiveryInput, ProposalInput } from '@spotter/domain/aircraft/livery';
+import { repaint } from '@spotter/domain/aircraft/livery-changes';
+import { registrationKey } from '@spotter/domain/aircraft/registration';
+import { ApiError } from '@spotter/domain/api/errors';
+import { sql } from 'kysely';
+import { paginate } from '../../core/database/paging.ts';
+import type { Scope } from '../../core/http/implement.ts';
+import { notify } from '../notifications/index.ts';
+import { applyChange, historiesOf, LIVERY_COLUMNS, verifiedLiveries } from './liveries.ts';
+
+const replaces = sql<string | null>`(
+  select name from liveries worn
+  where worn.registration_key = liveries.registration_key and worn.state = 'verified' and worn.ends_on is null
+    and liveries.ends_on is null
+)`;
+
+export const listProposals = ({ db }: Scope, page: { cursor?: string; limit: number }) =>
+  paginate(
+    db
+      .selectFrom('liveries')
+      .leftJoin('profiles', 'profiles.id', 'liveries.proposedBy')
+      .select([...LIVERY_COLUMNS, 'endsLiveryId', 'evidence', 'liveries.createdAt'])
+      .select(['profiles.displayName as proposer', replaces.as('replaces')])
+      .where('state', '=', 'proposed'),
+    page,
+    ['liveries.createdAt', 'liveries.id'],
+    'asc',
+  );
+
+export async function propose({ db, member }: Scope, id: string, { endsLiveryId, ...given }: ProposalInput) {
+  // The moderator must see the livery that would end, whatever else the request says.
+  const ending = endsLiveryId
+    ? await verifiedLiveries(db)
+        .select(['registration', 'name', 'kind', 'airline', 'type', 'startsOn'])
+        .where('id', '=', endsLiveryId)
+        .executeTakeFirstOrThrow()
+    : {};
+  const fields = { ...given, ...ending };
+  await db
+    .insertInto('liveries')
+    .values({ id, ...fields, endsLiveryId, state: 'proposed', proposedBy: member.id })
+    .onConflict((repeat) =>
+      repeat.column('id').doUpdateSet(fields).where('liveries.proposedBy', '=', member.id),
+    )
+    .execute();
+}
+
+export async function saveLivery({ db, now }: Scope, id: string, livery: LiveryInput) {
+  const history =
+    (await historiesOf(db, [livery.registration])).get(registrationKey(livery.registration)) ?? [];
+  const { numUpdatedRows } = await db
+    .updateTable('liveries')
+    .set(livery)
+    .where('id', '=', id)
+    .where('state', '=', 'verified')
+    .executeTakeFirstOrThrow();
+  if (!numUpdatedRows) await applyChange(db, repaint(history, livery, now.toISOString().slice(0, 10)), id);
+}
+
+export async function decide(scope: Scope, proposalId: string, verified: boolean) {
+  const { db, member } = scope;
+  const proposal = await db
+    .deleteFrom('liveries')
+    .where('id', '=', proposalId)
+    .where('state', '=', 'proposed')
+    .returning([...LIVERY_COLUMNS, 'endsLiveryId', 'proposedBy'])
+    .executeTakeFirst();
+  if (!proposal) throw new ApiError('not_found', 'This proposal was withdrawn or is decided already.');
+
+  const { id, endsLiveryId, proposedBy, ...livery } = proposal;
+  if (verified && endsLiveryId) {
+    await db.updateTable('liveries').set({ endsOn: livery.endsOn }).where('id', '=', endsLiveryId).execute();
+  } else if (verified) await saveLivery(scope, id, livery);
+
+  const body = `${livery.registration} · ${livery.name}`;
+  await notify(db, {
+    to: proposedBy ?? [],
+    category: 'moderation',
+    link: `/liveries?q=${encodeURIComponent(livery.registration)}`,
+    text: {
+      de: {
+        title: verified ? 'Dein Vorschlag ist bestätigt' : 'Dein Vorschlag wurde nicht übernommen',
+        body,
+      },
+      en: { title: verified ? 'Your proposal is verified' : 'Your proposal was not taken up', body },
+    },
+    actorId: proposedBy === member.id ? member.id : undefined,
+  });
+}

@@ -1,0 +1,35 @@
+import { aircraftEndpoints, liveryEndpoints } from '@spotter/domain/aircraft/endpoints';
+import { implement } from '../../core/http/implement.ts';
+import { nearestAirport, searchAirports, selectAirports } from './airports.ts';
+import { exportLiveries, importLiveries, listLiveries } from './liveries.ts';
+import { decide, listProposals, propose, saveLivery } from './proposals.ts';
+import { describeAircraft, searchAircraft, searchAirlines, searchTypes } from './search.ts';
+
+const referenceRoutes = implement(aircraftEndpoints, {
+  'GET /airports': ({ db, query }) => searchAirports(db, query),
+  'GET /airports/nearest': async ({ db, query }) => ({ airport: await nearestAirport(db, query) }),
+  'GET /airports/:iata': ({ db, params }) =>
+    selectAirports(db).where('iata', '=', params.iata).executeTakeFirstOrThrow(),
+  'GET /airlines': ({ db, query }) => searchAirlines(db, query.q),
+  'GET /aircraft-types': ({ db, query }) => searchTypes(db, query.q),
+  'GET /aircraft': ({ db, query }) => searchAircraft(db, query.q),
+  'GET /aircraft/:registration': ({ db, params }) => describeAircraft(db, params.registration),
+});
+
+const liveryRoutes = implement(liveryEndpoints, {
+  'GET /liveries': ({ db, query }) => listLiveries(db, query),
+  'PUT /liveries/:id': (scope) => saveLivery(scope, scope.params.id, scope.body),
+  'DELETE /liveries/:id': ({ db, params }) => db.deleteFrom('liveries').where('id', '=', params.id).execute(),
+  'GET /liveries/export': async ({ db }) =>
+    new Response(await exportLiveries(db), { headers: { 'content-type': 'text/csv; charset=utf-8' } }),
+  'POST /liveries/import': async ({ db, now, body: { rows, preview } }) => ({
+    outcomes: await importLiveries(db, rows, { preview, today: now.toISOString().slice(0, 10) }),
+  }),
+  'GET /livery-proposals': (scope) => listProposals(scope, scope.query),
+  'PUT /livery-proposals/:id': (scope) => propose(scope, scope.params.id, scope.body),
+  'DELETE /livery-proposals/:id': ({ db, member, params }) =>
+    db.deleteFrom('liveries').where('id', '=', params.id).where('proposedBy', '=', member.id).execute(),
+  'POST /livery-proposals/:id/decision': (scope) => decide(scope, scope.params.id, scope.body.verified),
+});
+
+export const aircraftRoutes = [...referenceRoutes, ...liveryRoutes];

@@ -1,0 +1,50 @@
+import { fold } from '../text/fold.ts';
+import type { Livery, LiveryInput } from './livery.ts';
+
+export interface LiveryChange {
+  outcome: 'added' | 'repainted' | 'changed' | 'unchanged';
+  update?: Livery;
+  add?: LiveryInput;
+}
+
+const dayBefore = (day: string) => new Date(Date.parse(day) - 86_400_000).toISOString().slice(0, 10);
+
+/** A new coat of paint ends the one before it. `history` holds the aircraft's verified liveries. */
+export function repaint(history: Livery[], livery: LiveryInput, today: string): LiveryChange {
+  const worn = history.find(({ endsOn }) => !endsOn);
+  if (!worn || livery.endsOn) return { outcome: 'added', add: livery };
+  const startsOn = livery.startsOn ?? today;
+  // The old one would never have been worn, so this corrects it.
+  if (worn.startsOn && worn.startsOn >= startsOn) return merge(worn, livery);
+  return {
+    outcome: 'repainted',
+    update: { ...worn, endsOn: dayBefore(startsOn) },
+    add: { ...livery, startsOn },
+  };
+}
+
+/** What a row leaves blank stays as it is. */
+function merge(known: Livery, row: LiveryInput): LiveryChange {
+  const given = Object.entries(row).filter(
+    ([field, value]) => value !== null && !(field === 'kind' && value === 'other'),
+  );
+  const isSame = given.every(([field, value]) => known[field as keyof Livery] === value);
+  return isSame
+    ? { outcome: 'unchanged' }
+    : { outcome: 'changed', update: { ...known, ...Object.fromEntries(given) } };
+}
+
+/** What one row of a file does to an aircraft's history. Importing it again changes nothing. */
+export function importedChange(history: Livery[], row: LiveryInput, today: string): LiveryChange {
+  const canBeSame = ({ name, startsOn, endsOn }: Livery) =>
+    fold(name) === fold(row.name) &&
+    (endsOn && row.endsOn ? endsOn === row.endsOn : true) &&
+    (endsOn && row.startsOn ? row.startsOn <= endsOn : true) &&
+    (startsOn && row.endsOn ? startsOn <= row.endsOn : true);
+  const candidates = history.filter(canBeSame);
+  const same = candidates.find(({ endsOn }) => endsOn === row.endsOn) ?? candidates[0];
+  if (same) return merge(same, row);
+  // With no dates, another name for the same aircraft is another wording, not a repaint.
+  const worn = history.find(({ endsOn }) => !endsOn);
+  return worn && !row.startsOn && !row.endsOn ? merge(worn, row) : repaint(history, row, today);
+}

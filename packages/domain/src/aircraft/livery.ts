@@ -1,0 +1,71 @@
+import { z } from 'zod';
+import { day, id, optionalText, requiredText } from '../api/schemas.ts';
+import { airlineCode, typeCode } from './codes.ts';
+import { registration } from './registration.ts';
+
+export const LIVERY_KINDS = [
+  'retro',
+  'alliance',
+  'art',
+  'promotion',
+  'anniversary',
+  'decal',
+  'other',
+] as const;
+export const MAX_LIVERY_NAME = 120;
+export const MAX_LIVERY_IMPORT_ROWS = 5000;
+
+export const liveryKind = z.enum(LIVERY_KINDS);
+
+export const liveryInput = z
+  .object({
+    registration,
+    name: requiredText(MAX_LIVERY_NAME),
+    kind: liveryKind.default('other'),
+    airline: airlineCode.nullable().default(null),
+    type: typeCode.nullable().default(null),
+    startsOn: day.nullable().default(null),
+    endsOn: day.nullable().default(null),
+  })
+  .refine(({ startsOn, endsOn }) => !startsOn || !endsOn || startsOn <= endsOn, {
+    path: ['endsOn'],
+    error: 'The livery ends before it starts.',
+    params: { code: 'livery_dates' },
+  });
+
+export const proposalInput = liveryInput
+  .safeExtend({
+    /** Proposes that this livery of the list has ended. */
+    endsLiveryId: id.nullable().default(null),
+    evidence: optionalText(500).default(''),
+  })
+  .refine(({ endsLiveryId, endsOn }) => !endsLiveryId || endsOn, {
+    path: ['endsOn'],
+    error: 'An ended livery needs its last day.',
+    params: { code: 'livery_end_missing' },
+  });
+
+export const livery = z.object({
+  id,
+  registration: z.string(),
+  name: z.string(),
+  kind: liveryKind,
+  airline: z.string().nullable(),
+  type: z.string().nullable(),
+  startsOn: day.nullable(),
+  endsOn: day.nullable(),
+});
+
+export const proposal = livery.extend({
+  endsLiveryId: id.nullable(),
+  evidence: z.string(),
+  proposer: z.string().nullable(),
+  /** The name of the livery that verifying this one would end. */
+  replaces: z.string().nullable(),
+});
+
+export type Livery = z.infer<typeof livery>;
+export type LiveryInput = z.infer<typeof liveryInput>;
+export type LiveryKind = z.infer<typeof liveryKind>;
+export type Proposal = z.infer<typeof proposal>;
+export type ProposalInput = z.infer<typeof proposalInput>;

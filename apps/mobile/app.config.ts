@@ -1,4 +1,86 @@
 import type { ExpoConfig } from 'expo/config';
+import { ios as reasons } from './native/de.json';
+import { vendorsIn } from './native/vendors.js';
+
+type Plugins = NonNullable<ExpoConfig['plugins']>;
+
+const { env } = process;
+const vendors = vendorsIn(env);
+const appId = env.APP_ID ?? 'community.spotter.app';
+const server = env.EXPO_PUBLIC_SERVER_URL ? new URL(env.EXPO_PUBLIC_SERVER_URL) : undefined;
+const linkHost = server?.protocol === 'https:' ? server.hostname : undefined;
+
+if (env.EAS_BUILD && !linkHost)
+  throw new Error("Set EXPO_PUBLIC_SERVER_URL to the community's https address.");
+
+/** The routes that are shared as links. Android cannot exclude paths, and must leave the API to the browser. */
+const SHARED_ROUTES = ['post', 'flight', 'aircraft', 'member', 'spot', 'plan', 'event', 'thread'];
+
+const photosPermission = reasons.NSPhotoLibraryUsageDescription;
+const microphonePermission = reasons.NSMicrophoneUsageDescription;
+
+// Each plugin asks for everything that its library can do, unless told otherwise.
+const devicePlugins: Plugins = [
+  ['expo-secure-store', { faceIDPermission: false }],
+  ['expo-notifications', { icon: './assets/glyph.png', color: '#0A58B5' }],
+  ['expo-image-picker', { photosPermission, microphonePermission, cameraPermission: false }],
+  [
+    'expo-media-library',
+    {
+      photosPermission,
+      savePhotosPermission: false,
+      isAccessMediaLocationEnabled: true,
+      granularPermissions: ['photo', 'video'],
+    },
+  ],
+  [
+    'expo-location',
+    {
+      locationWhenInUsePermission: reasons.NSLocationWhenInUseUsageDescription,
+      locationAlwaysAndWhenInUsePermission: false,
+      locationAlwaysPermission: false,
+      motionUsagePermission: false,
+    },
+  ],
+  ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
+  [
+    '@siteed/audio-studio',
+    {
+      enablePhoneStateHandling: false,
+      enableNotifications: false,
+      enableBackgroundAudio: false,
+      enableDeviceDetection: false,
+      iosConfig: { microphoneUsageDescription: microphonePermission },
+    },
+  ],
+  [
+    'react-native-maps',
+    // Without any key Android's map crashes; with a wrong one it stays blank.
+    {
+      iosGoogleMapsApiKey: env.GOOGLE_MAPS_IOS_KEY,
+      androidGoogleMapsApiKey: env.GOOGLE_MAPS_ANDROID_KEY ?? 'unset',
+    },
+  ],
+];
+
+const vendorPlugins: Partial<Record<keyof typeof vendors, object>> = {
+  'react-native-google-cast': { receiverAppId: env.EXPO_PUBLIC_CAST_APP_ID },
+  'react-native-google-mobile-ads': {
+    iosAppId: env.EXPO_PUBLIC_ADMOB_IOS_APP_ID,
+    androidAppId: env.EXPO_PUBLIC_ADMOB_ANDROID_APP_ID,
+    // Nothing is measured before the member has consented.
+    delayAppMeasurementInit: true,
+  },
+};
+
+// MoEngage's plugin is installed by those who use it, together with the two files from its dashboard.
+const moEngagePlugin: Plugins[number] = [
+  'react-native-expo-moengage',
+  {
+    android: { configFilePath: env.MOENGAGE_ANDROID_CONFIG, isExpoNotificationIntegration: true },
+    apple: { configFilePath: env.MOENGAGE_APPLE_CONFIG },
+  },
+];
 
 const config: ExpoConfig = {
   name: 'Spotter',
@@ -6,29 +88,60 @@ const config: ExpoConfig = {
   scheme: 'spotter',
   version: '1.0.0',
   userInterfaceStyle: 'automatic',
-  web: { output: 'single', bundler: 'metro' },
+  icon: './assets/icon.png',
+  locales: { de: './native/de.json', en: './native/en.json' },
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`, `webcredentials:${linkHost}`] : [],
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: appId,
+    allowBackup: false,
+    googleServicesFile: env.GOOGLE_SERVICES_FILE,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: '#0A58B5',
+    },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: SHARED_ROUTES.map((route) => ({
+              scheme: 'https',
+              host: linkHost,
+              pathPrefix: `/${route}/`,
+            })),
+          },
+        ]
+      : [],
+  },
+  web: { output: 'single', bundler: 'metro', favicon: './assets/logo.png' },
   plugins: [
     ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ['expo-localization', { supportedLocales: ['de', 'en'] }],
     [
-      'react-native-maps',
+      'expo-splash-screen',
       {
-        // Without any key Android's map crashes; with a wrong one it stays blank.
-        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY ?? 'unset',
-        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_KEY,
+        image: './assets/logo.png',
+        imageWidth: 112,
+        backgroundColor: '#F3F5F8',
+        dark: { image: './assets/logo.png', backgroundColor: '#0B1017' },
       },
     ],
-    [
-      'expo-location',
-      {
-        locationWhenInUsePermission: 'Damit du Spots anlegen und deinen Standort mit Freunden teilen kannst.',
-        locationAlwaysPermission: false,
-        locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
-      },
-    ],
+    ...devicePlugins,
+    ...Object.entries(vendorPlugins).filter(([name]) => vendors[name as keyof typeof vendors]),
+    ...(env.MOENGAGE_ANDROID_CONFIG || env.MOENGAGE_APPLE_CONFIG ? [moEngagePlugin] : []),
   ],
-  extra: { googleMapsOnIos: Boolean(process.env.GOOGLE_MAPS_IOS_KEY) },
-  experiments: { reactCompiler: true },
+  // Otherwise all that any two routes share would be part of the first load.
+  experiments: { reactCompiler: true, chunking: { mode: 'granular' } },
+  extra: { eas: { projectId: env.EAS_PROJECT_ID }, googleMapsOnIos: Boolean(env.GOOGLE_MAPS_IOS_KEY) },
 };
 
 export default config;

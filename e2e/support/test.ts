@@ -6,6 +6,7 @@ import {
   type Page,
 } from '@playwright/test';
 import { createApiClient, type ApiClient } from '@spotter/domain/api/client';
+import { TIP_AREAS } from '@spotter/domain/onboarding/progress';
 import { randomUUID } from 'node:crypto';
 import { createAccount } from '../../apps/server/src/embedded/auth/accounts.ts';
 import type { MemberTraits } from '../../apps/server/src/testing/members.ts';
@@ -94,6 +95,10 @@ export const test = base.extend<Fixtures>({
         .where('id', '=', id)
         .returningAll()
         .executeTakeFirstOrThrow();
+
+      // Tips would move and cover what a journey taps. Whoever signs up in the browser gets them.
+      const seenTips = TIP_AREAS.map((area) => ({ userId: id, mark: `tip:${area}` }));
+      await server.db.insertInto('onboardingMarks').values(seenTips).execute();
 
       const session = await signInWithPassword(server.url, account);
       const authorization = `Bearer ${session.access_token}`;

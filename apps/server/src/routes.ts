@@ -13,6 +13,8 @@ import { sightingRoutes } from './features/sightings/routes.ts';
 import { spotRoutes } from './features/spots/routes.ts';
 import { placeRoutes } from './features/places/routes.ts';
 import { alertRoutes } from './features/alerts/routes.ts';
+import { onboardingRoutes } from './features/onboarding/routes.ts';
+import { legalRoutes } from './features/account/legal-routes.ts';
 
 // prettier-ignore
 export const routes = [
@@ -31,4 +33,6 @@ export const routes = [
   ...feedRoutes,
   ...alertRoutes,
   ...aircraftRoutes,
+  ...onboardingRoutes,
+  ...legalRoutes,
 ];

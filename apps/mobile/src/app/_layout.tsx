@@ -6,6 +6,7 @@ import { Gate } from '@/features/account/gate';
 import { MemberProvider } from '@/features/account/member-provider';
 import { AppFrame } from '@/features/navigation/app-frame';
 import { CrashBoundary } from '@/features/navigation/crash-boundary';
+import { FirstVisitTip } from '@/features/onboarding/first-visit-tip';
 import { queryClient } from '@/platform/query-client';
 import { startSession } from '@/platform/session';
 import { Appearance } from '@/ui/appearance';
@@ -35,7 +36,7 @@ export default function RootLayout() {
     <QueryClientProvider client={queryClient}>
       <Appearance>
         <MemberProvider background={background}>
-          <AppFrame aside={aside}>
+          <AppFrame aside={aside} banner={<FirstVisitTip />}>
             <Stack
               screenOptions={{ headerShown: false }}
               screenLayout={({ route, children }) => (

@@ -1,5 +1,5 @@
 import Svg, { Path, Rect } from 'react-native-svg';
-import { LOGO } from './logo-shape';
+import { LOGO } from '@spotter/domain/illustration/logo';
 
 export function Logo({ size }: { size: number }) {
   return (

@@ -12,6 +12,9 @@ import { usePullToRefresh } from './use-pull-to-refresh';
 /** What stands beside a column on a desktop. */
 export const AsideContext = createContext<ReactNode>(null);
 
+/** What stands below the header of whichever screen is shown: the tip for a first visit. */
+export const BannerContext = createContext<ReactNode>(null);
+
 interface ScreenProps extends HeaderProps {
   /** Replaces the standard header. `title` still names the browser tab. */
   header?: ReactNode;
@@ -44,6 +47,7 @@ export function Screen(props: ScreenProps) {
   const online = useOnline();
   const focused = useIsFocused();
   const aside = use(AsideContext);
+  const banner = use(BannerContext);
   const refreshControl = usePullToRefresh(onRefresh);
 
   useEffect(() => {
@@ -59,7 +63,7 @@ export function Screen(props: ScreenProps) {
         >
           <View style={[styles.top, over && styles.floating, { paddingTop: insets.top }]}>
             {header === undefined ? <ScreenHeader {...headerProps} /> : header}
-            {!online && <OfflineBanner />}
+            {online ? focused && banner : <OfflineBanner />}
           </View>
           {scroll ? (
             <ScrollView

@@ -1,16 +1,25 @@
+import type { Illustration } from '@spotter/domain/illustration/aircraft-svg';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Plane from 'lucide-react-native/icons/plane';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
+import { lazy, Suspense, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { errorCode, errorText } from '@/platform/error-text';
 import { Button, type ButtonProps } from './button';
 import { Icon, type IconType } from './icon';
+import { Photo } from './photo';
 import { SkeletonRows } from './skeleton';
 import { VStack } from './stack';
 import { Text } from './text';
 import { useCommonTexts } from './texts';
 import { space } from './tokens';
+
+// The drawing is too large for the first load, and not worth an error if it cannot be fetched.
+const Aircraft = lazy<ComponentType<Illustration>>(() =>
+  import('./aircraft-illustration').then(
+    ({ AircraftIllustration }) => ({ default: AircraftIllustration }),
+    () => ({ default: () => null }),
+  ),
+);
 
 export interface EmptyProps {
   text: string;
@@ -23,7 +32,20 @@ export interface EmptyProps {
 export function EmptyState({ text, action, icon }: EmptyProps) {
   return (
     <VStack align="center" gap="lg" style={styles.empty}>
-      <Icon icon={icon ?? Plane} color="muted" size={32} />
+      {icon ? (
+        <Icon icon={icon} color="muted" size={32} />
+      ) : (
+        <Photo
+          width={180}
+          height={112}
+          radius="card"
+          fallback={
+            <Suspense>
+              <Aircraft typeIcao="B744" phase="takeoff" />
+            </Suspense>
+          }
+        />
+      )}
       <Text center color="muted" style={styles.sentence}>
         {text}
       </Text>

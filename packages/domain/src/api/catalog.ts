@@ -13,6 +13,8 @@ import { sightingEndpoints } from '../sightings/endpoints.ts';
 import { spotEndpoints } from '../spots/endpoints.ts';
 import { placeEndpoints } from '../places/endpoints.ts';
 import { alertEndpoints } from '../alerts/endpoints.ts';
+import { onboardingEndpoints } from '../onboarding/endpoints.ts';
+import { legalEndpoints } from '../account/legal.ts';
 
 export const endpoints = {
   ...healthEndpoints,
@@ -31,4 +33,6 @@ export const endpoints = {
   ...alertEndpoints,
   ...aircraftEndpoints,
   ...liveryEndpoints,
+  ...onboardingEndpoints,
+  ...legalEndpoints,
 };

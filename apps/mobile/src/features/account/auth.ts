@@ -25,7 +25,7 @@ export async function withAuth<Result extends { data: unknown; error: AuthError 
 }
 
 /** Where a link in a mail leads back to. */
-export const mailLink = (next?: string) => createURL('auth', { queryParams: next ? { next } : {} });
+export const mailLink = (next?: string) => createURL('mail-link', { queryParams: next ? { next } : {} });
 
 export function sendMail(kind: MailKind, email: string, next?: string) {
   const emailRedirectTo = mailLink(next);

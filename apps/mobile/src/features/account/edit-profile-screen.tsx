@@ -7,6 +7,7 @@ import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
 import { goBack } from '@/ui/go-back';
 import { Screen } from '@/ui/screen';
 import { useCommonTexts } from '@/ui/texts';
+import { AvatarField, useAvatarChoice } from './avatar-field';
 import { useTexts } from './texts';
 
 export function EditProfileScreen() {
@@ -22,13 +23,15 @@ export function EditProfileScreen() {
       goBack('/profile');
     },
   });
+  const avatar = useAvatarChoice((id) => form.setValue('avatarId', id, { shouldDirty: true }));
   useDiscardGuard(form);
   return (
     <Screen
       title={t('editProfile')}
       width="form"
-      footer={<SubmitButton form={form} label={common('save')} />}
+      footer={<SubmitButton form={form} label={common('save')} disabled={avatar.busy} />}
     >
+      <AvatarField choice={avatar} />
       <TextField
         control={form.control}
         name="displayName"

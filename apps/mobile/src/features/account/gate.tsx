@@ -12,7 +12,7 @@ import { useTexts } from './texts';
 const TermsScreen = lazy(() => import('./terms-screen'));
 const PausedScreen = lazy(() => import('./paused-screen'));
 
-const PUBLIC_ROUTES = ['sign-in', 'auth', 'legal/[page]', '+not-found'];
+const PUBLIC_ROUTES = ['sign-in', 'mail-link', 'legal/[page]', '+not-found'];
 const ROUTES_WHILE_PAUSED = ['settings/data', 'settings/decisions'];
 
 function ToSignIn() {

@@ -1,6 +1,6 @@
 import { ApiError } from '@spotter/domain/api/errors';
 import { useMutation } from '@tanstack/react-query';
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect } from 'react';
 import { errorText } from '@/platform/error-text';
@@ -11,6 +11,7 @@ import { SkeletonRows } from '@/ui/skeleton';
 import { EmptyState } from '@/ui/state-view';
 import { NEW_PASSWORD_PATH, withAuth } from './auth';
 import { safePath } from './next-path';
+import { Onward } from './onward';
 import { useTexts } from './texts';
 
 async function signInFrom(fragment: string) {
@@ -35,7 +36,7 @@ export function MailLinkScreen() {
   const { mutate, data: type, error, isSuccess } = useMutation({ mutationFn: signInFrom });
   useEffect(() => mutate(fragment), [mutate, fragment]);
 
-  if (isSuccess) return <Redirect href={type === 'recovery' ? NEW_PASSWORD_PATH : (safePath(next) ?? '/')} />;
+  if (isSuccess) return <Onward next={type === 'recovery' ? NEW_PASSWORD_PATH : safePath(next)} />;
   return (
     <Screen title={t('signIn')} back="none" width="form">
       {error ? (

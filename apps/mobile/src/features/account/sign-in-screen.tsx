@@ -1,4 +1,4 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useSession } from '@/platform/session';
 import { Button } from '@/ui/button';
@@ -13,6 +13,7 @@ import { DemoEntry } from './demo-entry';
 import { LegalLinks } from './legal-links';
 import { CodeForm, MailRequestForm } from './mail-forms';
 import { safePath } from './next-path';
+import { Onward } from './onward';
 import { SignInForm, SignUpForm, type MailStep } from './password-forms';
 import { useTexts } from './texts';
 
@@ -26,7 +27,7 @@ export function SignInScreen() {
   const [mail, setMail] = useState<MailStep>();
   const Form = mode === 'signIn' ? SignInForm : SignUpForm;
 
-  if (signedIn) return <Redirect href={mail?.kind === 'recovery' ? NEW_PASSWORD_PATH : (next ?? '/')} />;
+  if (signedIn) return <Onward next={mail?.kind === 'recovery' ? NEW_PASSWORD_PATH : next} />;
   return (
     <Screen title={t('signIn')} header={null} width="form">
       <VStack gap="sm" style={{ paddingTop: space.xl, marginTop: 'auto' }}>

@@ -3,14 +3,14 @@ import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { MeContext } from '@/platform/me';
 import { DialogHost } from '@/ui/dialogs';
-import { AsideContext } from '@/ui/screen';
+import { AsideContext, BannerContext } from '@/ui/screen';
 import { makeStyles, useLayout } from '@/ui/theme';
 import { Toasts } from '@/ui/toasts';
 import { SideNavigation } from './side-navigation';
 
-const BEFORE_TABS = ['/sign-in', '/auth', '/onboarding'];
+const BEFORE_TABS = ['/sign-in', '/mail-link', '/onboarding'];
 
-export function AppFrame({ aside, children }: { aside: ReactNode; children: ReactNode }) {
+export function AppFrame({ aside, banner, children }: Record<'aside' | 'banner' | 'children', ReactNode>) {
   const styles = useStyles();
   const { wide } = useLayout();
   const pathname = usePathname();
@@ -19,7 +19,9 @@ export function AppFrame({ aside, children }: { aside: ReactNode; children: Reac
     <View style={styles.frame}>
       {wide && inside && <SideNavigation />}
       <View style={styles.screens}>
-        <AsideContext value={inside && aside}>{children}</AsideContext>
+        <AsideContext value={inside && aside}>
+          <BannerContext value={inside && banner}>{children}</BannerContext>
+        </AsideContext>
       </View>
       <DialogHost />
       <Toasts />

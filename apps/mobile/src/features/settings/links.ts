@@ -5,10 +5,18 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
 import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Heart from 'lucide-react-native/icons/heart';
+import Info from 'lucide-react-native/icons/info';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import Route from 'lucide-react-native/icons/route';
+import TowerControl from 'lucide-react-native/icons/tower-control';
 import type { HubLink } from '@/ui/link-list';
 
 // prettier-ignore
 export const APP_LINKS: HubLink[] = [
+  { href: '/settings/home-airport', icon: TowerControl, de: ['Heimatflughafen'], en: ['Home airport'] },
+  { href: '/onboarding', icon: Route, de: ['Erste Schritte'], en: ['First steps'] },
   { href: '/settings/uploads', icon: CloudUpload, de: ['Postausgang', 'Was noch gesendet wird'], en: ['Outbox', 'What is still being sent'] },
 ];
 
@@ -24,4 +32,12 @@ export const ACCOUNT_LINKS: HubLink[] = [
 // prettier-ignore
 export const STAFF_LINKS: HubLink[] = [
   { href: '/admin', icon: ShieldCheck, de: ['Verwaltung', 'Meldungen, Inhalte und Betrieb'], en: ['Administration', 'Reports, content and operations'] },
+];
+
+// prettier-ignore
+export const ABOUT_LINKS: HubLink[] = [
+  { href: '/legal/terms', icon: BookOpen, de: ['Nutzungsbedingungen'], en: ['Terms of use'] },
+  { href: '/legal/privacy', icon: LockKeyhole, de: ['Datenschutz'], en: ['Privacy'] },
+  { href: '/legal/imprint', icon: Info, de: ['Impressum'], en: ['Legal notice'] },
+  { href: '/settings/credits', icon: Heart, de: ['Daten und Bibliotheken'], en: ['Data and libraries'] },
 ];

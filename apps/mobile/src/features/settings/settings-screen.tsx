@@ -14,7 +14,7 @@ import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Segmented } from '@/ui/segmented';
 import { Text } from '@/ui/text';
-import { ACCOUNT_LINKS, APP_LINKS, STAFF_LINKS } from './links';
+import { ABOUT_LINKS, ACCOUNT_LINKS, APP_LINKS, STAFF_LINKS } from './links';
 import { useTexts } from './texts';
 
 function AppearanceSettings() {
@@ -65,6 +65,9 @@ export function SettingsScreen() {
       <AppearanceSettings />
       <Section title={t('account')}>
         <LinkList links={ACCOUNT_LINKS} />
+      </Section>
+      <Section title={t('about')}>
+        <LinkList links={ABOUT_LINKS} />
       </Section>
       <Button variant="secondary" icon={LogOut} label={t('signOut')} onPress={askAndSignOut} />
       <Text variant="caption" color="muted" center>

@@ -12,6 +12,12 @@ export const useTexts = defineTexts('settings', {
     language: 'Sprache',
     about: 'Über Spotter',
     signOut: 'Abmelden',
+    homeAirport: 'Heimatflughafen',
+    homeAirportText:
+      'Hier starten deine Karten, und Sonderlackierungen an diesem Flughafen melden wir dir von selbst.',
+    credits: 'Daten und Bibliotheken',
+    data: 'Daten',
+    libraries: 'Bibliotheken',
     version: 'Version {{version}}',
   },
   en: {
@@ -25,6 +31,12 @@ export const useTexts = defineTexts('settings', {
     language: 'Language',
     about: 'About Spotter',
     signOut: 'Sign out',
+    homeAirport: 'Home airport',
+    homeAirportText:
+      'Your maps start here, and we tell you of special liveries at this airport by ourselves.',
+    credits: 'Data and libraries',
+    data: 'Data',
+    libraries: 'Libraries',
     version: 'Version {{version}}',
   },
 });

@@ -38,7 +38,7 @@ test('only these operations are public', () => {
       .filter(({ access }) => access === 'public')
       .map(({ name }) => name)
       .sort(),
-  ).toEqual(['GET /files/{token}/{name}', 'GET /health']);
+  ).toEqual(['GET /files/{token}/{name}', 'GET /health', 'GET /legal/{page}']);
 });
 
 test.each(operations.filter(({ access }) => access !== 'public'))(

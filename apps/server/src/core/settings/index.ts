@@ -6,6 +6,7 @@ import { serverSettings } from './server.ts';
 import { pushSettings } from './push.ts';
 import { storageSettings } from './storage.ts';
 import { fieldSettings } from './field.ts';
+import { legalSettings } from './legal.ts';
 
 // prettier-ignore
 export const settingsSchema = z.object({
@@ -15,6 +16,7 @@ export const settingsSchema = z.object({
   ...flightSettings,
   ...hostingSettings,
   ...fieldSettings,
+  ...legalSettings,
 });
 
 export type Environment = Record<string, string | undefined>;

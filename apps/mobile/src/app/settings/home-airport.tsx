@@ -1,0 +1,1 @@
+export { HomeAirportScreen as default } from '@/features/settings/home-airport-screen';

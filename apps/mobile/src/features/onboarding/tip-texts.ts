@@ -1,0 +1,38 @@
+import { defineTexts } from '@/platform/texts';
+
+export const useTipTexts = defineTexts('tips', {
+  de: {
+    dismiss: 'Tipp ausblenden',
+    feed: 'Tipp auf einen Ort, um den Feed danach zu filtern. Halte ihn gedrückt für die Route.',
+    today: 'Gelb heißt Sonderlackierung. Öffne einen Flug, um zu sehen, wo du am besten stehst.',
+    map: 'Check am Spot ein, dann sehen andere eine Stunde lang, dass dort etwas los ist.',
+    community: 'Hier triffst du andere Spotter. Für Freunde reicht ein Name oder dein Einladungslink.',
+    profile: 'Deine Beiträge ordnen sich von selbst nach Tag, Ort und Flugzeug.',
+    alerts: 'Ein Alarm gilt für eine Registrierung, einen Typ oder eine Airline. Nachts bleibt es ruhig.',
+    logbook: 'Dein Logbuch siehst nur du. Eine bestehende Liste kannst du importieren.',
+    collection: 'Jeder Beitrag mit Registrierung ergänzt die Galerie dieses Flugzeugs.',
+    chat: 'Halte das Mikrofon gedrückt, um eine Sprachnachricht aufzunehmen.',
+    events: 'Sag zu, dann planst du im Chat des Treffens mit.',
+    forum: 'Neue Themen erscheinen auch im Feed. Stimm für die, die dir helfen.',
+    trips: 'Trag deinen Flug ein, dann können dich andere spotten. Deinen Namen sehen zunächst nur Freunde.',
+    live: 'Läuft ein Stream, siehst du ihn auch oben im Feed.',
+    lounge: 'Die Lounge hat jeden Abend von 19 bis 2 Uhr geöffnet.',
+  },
+  en: {
+    dismiss: 'Dismiss tip',
+    feed: 'Tap a place to filter the feed by it. Press and hold it for directions.',
+    today: 'Amber means a special livery. Open a flight to see where best to stand.',
+    map: 'Check in at a spot, and for an hour others see that it is active.',
+    community: 'Meet other spotters here. For friends, a name or your invite link is enough.',
+    profile: 'Your posts sort themselves by day, place and aircraft.',
+    alerts: 'An alert is for a registration, a type or an airline. Nights stay quiet.',
+    logbook: 'Only you see your logbook. You can import a list that you already keep.',
+    collection: "Each post with a registration adds to that aircraft's gallery.",
+    chat: 'Press and hold the microphone to record a voice message.',
+    events: "Say that you are going, and you can plan along in the event's chat.",
+    forum: 'New topics also appear in the feed. Upvote those that help you.',
+    trips: 'Enter your flight so that others can spot you. At first only friends see your name.',
+    live: 'While a stream is on, you also see it at the top of the feed.',
+    lounge: 'The lounge is open every evening from 19:00 to 02:00.',
+  },
+});

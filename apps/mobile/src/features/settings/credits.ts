@@ -1,0 +1,34 @@
+export interface Credit {
+  name: string;
+  terms: string;
+  url: string;
+}
+
+// prettier-ignore
+export const DATA_CREDITS: Credit[] = [
+  { name: '© OpenStreetMap contributors', terms: 'ODbL', url: 'https://www.openstreetmap.org/copyright' },
+  { name: 'OpenFreeMap, © OpenMapTiles', terms: 'CC BY 4.0', url: 'https://openfreemap.org' },
+  { name: 'Natural Earth', terms: 'Public Domain', url: 'https://www.naturalearthdata.com' },
+  { name: 'GeoNames', terms: 'CC BY 4.0', url: 'https://www.geonames.org' },
+  { name: 'OurAirports', terms: 'Public Domain', url: 'https://ourairports.com/data' },
+  { name: 'adsb.lol', terms: 'ODbL', url: 'https://www.adsb.lol' },
+  { name: 'AeroDataBox', terms: '© AeroDataBox', url: 'https://aerodatabox.com' },
+  { name: 'Aviation Weather Center', terms: 'Public Domain', url: 'https://aviationweather.gov' },
+  { name: 'Tankerkönig, MTS-K', terms: 'CC BY 4.0', url: 'https://creativecommons.tankerkoenig.de' },
+  { name: 'E-Control', terms: '© E-Control', url: 'https://www.spritpreisrechner.at' },
+];
+
+// prettier-ignore
+export const LIBRARY_CREDITS: Credit[] = [
+  { name: 'Expo', terms: 'MIT', url: 'https://expo.dev' },
+  { name: 'React, React Native', terms: 'MIT', url: 'https://reactnative.dev' },
+  { name: 'Supabase', terms: 'MIT, Apache 2.0', url: 'https://supabase.com' },
+  { name: 'TanStack Query', terms: 'MIT', url: 'https://tanstack.com/query' },
+  { name: 'MapLibre GL JS', terms: 'BSD 3-Clause', url: 'https://maplibre.org' },
+  { name: 'Skia', terms: 'BSD 3-Clause', url: 'https://skia.org' },
+  { name: 'hls.js', terms: 'Apache 2.0', url: 'https://github.com/video-dev/hls.js' },
+  { name: 'ExifReader', terms: 'MPL 2.0', url: 'https://github.com/mattiasw/ExifReader' },
+  { name: 'libheif', terms: 'LGPL 3.0', url: 'https://github.com/strukturag/libheif' },
+  { name: 'Lucide', terms: 'ISC', url: 'https://lucide.dev' },
+  { name: 'Geist Mono', terms: 'SIL OFL 1.1', url: 'https://github.com/vercel/geist-font' },
+];

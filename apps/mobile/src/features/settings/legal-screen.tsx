@@ -1,0 +1,42 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import { openExternal } from '@/platform/open-external';
+import { useApiQuery } from '@/platform/queries';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { EmptyState, StateView } from '@/ui/state-view';
+import { Text } from '@/ui/text';
+import { useLegalTexts } from './legal-texts';
+
+const PAGES = ['imprint', 'privacy', 'terms'] as const;
+
+function LegalPage({ page }: { page: (typeof PAGES)[number] }) {
+  const t = useLegalTexts();
+  const query = useApiQuery('GET /legal/:page', { params: { page } });
+  return (
+    <Screen title={t(page)} width="form">
+      <StateView query={query}>
+        {({ text, url }) =>
+          url ? (
+            <EmptyState
+              icon={ExternalLink}
+              text={t('elsewhere')}
+              action={{ label: t('open'), onPress: () => openExternal(url) }}
+            />
+          ) : (
+            <>
+              {!text && <Notice text={t('unset')} />}
+              <Text selectable>{text ?? t(`${page}Default`)}</Text>
+            </>
+          )
+        }
+      </StateView>
+    </Screen>
+  );
+}
+
+export function LegalScreen() {
+  const params = useLocalSearchParams();
+  const page = PAGES.find((name) => name === params.page);
+  return page ? <LegalPage page={page} /> : <Redirect href="/legal/imprint" />;
+}

@@ -1,10 +1,10 @@
 -- A rule and a flight meet on keys such as "type:B748" or "registration:DABYT", so that matching is one hash join.
 create function private.match_key(kind text, value text) returns text
-language sql immutable parallel safe
+language sql immutable parallel safe set search_path = ''
 return kind || ':' || private.registration_key(value);
 
 create function private.match_keys(subjects jsonb) returns text[]
-language sql immutable parallel safe
+language sql immutable parallel safe set search_path = ''
 return array(select private.match_key(each ->> 'kind', each ->> 'value') from jsonb_array_elements(subjects) as each);
 
 create table public.alert_rules (
@@ -75,32 +75,38 @@ create trigger follow_home_airport after update of home_airport on public.profil
   execute function private.follow_home_airport();
 
 
+-- Stored, because every check reads the keys of every upcoming flight.
+alter table public.sightings add column match_keys text[] not null generated always as (array_remove(array[
+  private.match_key('registration', registration),
+  private.match_key('type', type_icao),
+  private.match_key('type', type_family),
+  private.match_key('airline', airline_icao),
+  private.match_key('airline', airline_name)
+], null)) stored;
+
 -- Sightings as the rules see them.
 create view private.alert_flights as
 select
-  sightings.id, airport, direction, scheduled_at, expected_at, flight_no, sightings.registration,
-  coalesce(type_icao, type_name) as type, coalesce(airline_name, airline_icao) as airline, livery.name as livery,
-  concat(sightings.registration, '/', coalesce(type_icao, type_name)) as aircraft,
+  id, airport, direction, scheduled_at, expected_at, flight_no, registration, livery,
+  coalesce(type_icao, type_name) as type, coalesce(airline_name, airline_icao) as airline,
+  concat(registration, '/', coalesce(type_icao, type_name)) as aircraft,
   case when status in ('cancelled', 'diverted') then status::text end as withdrawal,
   expected_at < (select private.now()) or status in ('landed', 'departed')
     or (status = 'airborne' and direction = 'dep') as passed,
-  array_remove(array[
-    case when livery.id is not null then private.match_key('livery', '') end,
-    private.match_key('registration', sightings.registration),
-    private.match_key('type', type_icao),
-    private.match_key('type', type_family),
-    private.match_key('airline', airline_icao),
-    private.match_key('airline', airline_name)
-  ], null) as keys
-from public.sightings
-left join lateral private.livery_on(registration_key, (expected_at at time zone 'Europe/Berlin')::date) as livery on true;
+  case when livery is null then match_keys else match_keys || private.match_key('livery', '') end as keys
+from public.sightings, lateral (
+  -- Few aircraft were ever listed, and asking that first is far cheaper than the call.
+  select case when exists (select from public.liveries where liveries.registration_key = sightings.registration_key) then
+    (select name from private.livery_on(registration_key, (expected_at at time zone 'Europe/Berlin')::date))
+  end
+) as worn (livery);
 
 -- All of a rule but its lead.
 create function private.rule_matches(
   match_key text, airports text[], only_direction public.flight_direction, excluded_keys text[],
   keys text[], airport text, direction public.flight_direction
 ) returns boolean
-language sql immutable parallel safe
+language sql immutable parallel safe set search_path = ''
 return match_key = any (keys) and not excluded_keys && keys
   and (airports = '{}' or airport = any (airports)) and (only_direction is null or only_direction = direction);
 
@@ -111,13 +117,14 @@ language plpgsql stable security definer set search_path = '' set plan_cache_mod
 declare
   moment timestamptz := private.now();
   since timestamptz := greatest(moment - max_days * interval '1 day', (select min(expected_at) from public.sightings));
+  match_key text := private.match_key(kind, value);
   excluded_keys text[] := private.match_keys(exclude);
 begin
   return query
   select count(*)::integer, greatest(ceil(extract(epoch from moment - since) / 86400), 0)::integer
   from private.alert_flights
-  where expected_at between since and moment and withdrawal is null
-    and private.rule_matches(private.match_key(kind, value), airports, only_direction, excluded_keys, keys, airport, direction);
+  where expected_at between since and moment and withdrawal is null and match_key = any (keys)
+    and private.rule_matches(match_key, airports, only_direction, excluded_keys, keys, airport, direction);
 end $$;
 
 
@@ -187,7 +194,7 @@ return (select count(*) from private.held_alerts where user_id = auth.uid());
 create function private.alert_change(
   flight private.alert_flights, told private.alert_deliveries, matched boolean, ruled_out boolean
 ) returns text
-language sql stable parallel safe
+language sql stable parallel safe set search_path = ''
 return case
   when told.change is null then case when not matched then null when flight.passed then 'missed' else 'new' end
   when flight.withdrawal is not null then flight.withdrawal
@@ -200,7 +207,7 @@ end;
 
 create function private.alert_copy(change text, flight private.alert_flights, told private.alert_deliveries default null)
 returns json
-language sql stable parallel safe
+language sql stable parallel safe set search_path = ''
 return json_strip_nulls(json_build_object(
   'change', change, 'sightingId', flight.id, 'flightNo', flight.flight_no, 'airline', flight.airline,
   'airport', flight.airport, 'direction', flight.direction,
@@ -264,7 +271,7 @@ begin
   with members as materialized (
     select id as user_id, asleep from private.recipients
     where not suspended and not leaving and (member is null or id = member)
-  ), flights as materialized (
+  ), flights as not materialized (
     -- Back far enough for the longest night.
     select flight.*, flight from private.alert_flights as flight where expected_at > moment - interval '26 hours'
   ),

@@ -28,6 +28,14 @@ export function parseOffset(text: string | undefined) {
   return parts[1] === '-' ? 0 - minutes : minutes;
 }
 
+export function onDeviceClock(instant: Date) {
+  const offsetMinutes = 0 - instant.getTimezoneOffset();
+  return {
+    takenAt: parseWallClock(new Date(instant.getTime() + offsetMinutes * 60_000).toJSON()),
+    offsetMinutes,
+  };
+}
+
 /** Phones without a fix write 0,0 or empty fractions. */
 export function pointOf(lat: number | null | undefined, lng: number | null | undefined): Point | null {
   if (typeof lat !== 'number' || typeof lng !== 'number') return null;

@@ -1,5 +1,6 @@
 import {
   NO_CAPTURE,
+  onDeviceClock,
   parseOffset,
   parseWallClock,
   pointOf,
@@ -46,16 +47,10 @@ function readMovieHeader(bytes: Uint8Array) {
   return { created, durationMs: isKnown ? Math.round((duration / timescale) * 1000) : null };
 }
 
-/** The header's time is in UTC, so it is shown on this device's clock. */
-function onDeviceClock(secondsSince1904: number) {
-  const instant = new Date((secondsSince1904 - SECONDS_FROM_1904_TO_1970) * 1000);
-  if (!(instant.getTime() > 0)) return {};
-  const offsetMinutes = 0 - instant.getTimezoneOffset();
-  return {
-    takenAt: parseWallClock(new Date(instant.getTime() + offsetMinutes * 60_000).toJSON()),
-    offsetMinutes,
-  };
-}
+/** The header's time is in UTC, and 0 where it is unknown. */
+const timeOfHeader = (secondsSince1904: number) =>
+  secondsSince1904 > SECONDS_FROM_1904_TO_1970 &&
+  onDeviceClock(new Date((secondsSince1904 - SECONDS_FROM_1904_TO_1970) * 1000));
 
 /** Length, time and place of an MP4 or QuickTime file, also where the device cannot play its codec. */
 export async function readVideo(file: ByteSource): Promise<{ durationMs: number | null; capture: Capture }> {
@@ -74,7 +69,7 @@ export async function readVideo(file: ByteSource): Promise<{ durationMs: number 
   const localTime = metadata.match(/\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d[+-]\d\d:?\d\d/)?.[0];
   const time = localTime
     ? { takenAt: parseWallClock(localTime), offsetMinutes: parseOffset(localTime) }
-    : onDeviceClock(created);
+    : timeOfHeader(created);
   return {
     durationMs,
     capture: { ...NO_CAPTURE, ...time, point: place && pointOf(Number(place[1]), Number(place[2])) },

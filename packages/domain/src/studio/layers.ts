@@ -86,25 +86,19 @@ export function strokeFrom(
   return { ...pen, kind: 'stroke', x: x / frame.width, y: y / frame.height, scale: 1, points };
 }
 
+/** Shrinks a text that would run over the frame's sides. */
+export const fitWidth = (layer: TextLayer, frame: Size): TextLayer => ({
+  ...layer,
+  scale: layer.scale * Math.min(1, (0.94 * frame.width) / boxOf(layer, frame).width),
+});
+
 /** Small, in the lower right corner of any frame. */
 export function signatureLayer(text: string, frame: Size): TextLayer {
-  const layer = {
-    id: 'signature',
-    kind: 'text',
-    text,
-    plate: false,
-    colour: '#FFFFFF',
-    x: 0,
-    y: 0,
-    scale: 1,
-  } as const;
-  const scale = Math.min(0.5, frame.width / boxOf(layer, frame).width / 1.1);
-  const { width, height } = boxOf({ ...layer, scale }, frame);
+  const layer = fitWidth(
+    { id: 'signature', kind: 'text', text, plate: false, colour: '#FFFFFF', x: 0, y: 0, scale: 0.5 },
+    frame,
+  );
+  const { width, height } = boxOf(layer, frame);
   const margin = 0.015 * unitOf(frame);
-  return {
-    ...layer,
-    scale,
-    x: 1 - (width / 2 + margin) / frame.width,
-    y: 1 - (height / 2 + margin) / frame.height,
-  };
+  return { ...layer, x: 1 - (width / 2 + margin) / frame.width, y: 1 - (height / 2 + margin) / frame.height };
 }

@@ -1,5 +1,6 @@
 import type { Edit } from '@spotter/domain/studio/edit';
 import { redo, settle, startHistory, undo } from '@spotter/domain/studio/history';
+import type { Layer } from '@spotter/domain/studio/layers';
 import { useState } from 'react';
 
 type Change = (edit: Edit) => Partial<Edit>;
@@ -11,10 +12,12 @@ export function useEditHistory(initial: Edit) {
 
   return {
     edit: history.shown,
-    canUndo: history.past.length > 0,
+    canUndo: settle(history).past.length > 0,
     canRedo: history.future.length > 0,
     /** Shows a change while a finger or slider still moves. `settle` then makes it one step. */
     preview,
+    changeLayer: (id: string, change: (layer: Layer) => Layer) =>
+      preview(({ layers }) => ({ layers: layers.map((layer) => (layer.id === id ? change(layer) : layer)) })),
     settle: () => setHistory(settle),
     apply(change: Change) {
       setHistory(settle);

@@ -106,7 +106,8 @@ export function createOutbox({ records, ...ports }: OutboxPorts) {
 
   async function remove(item: StoredItem, keepFiles = false) {
     await records.remove(item.id);
-    if (!keepFiles) await Promise.all(filesOf(item).map(({ id }) => ports.dropFile(id)));
+    const fileIds = [...filesOf(item).map(({ id }) => id), ...(item.companions ?? [])];
+    if (!keepFiles) await Promise.all(fileIds.map((id) => ports.dropFile(id)));
   }
 
   async function attempt(item: StoredItem, waits: number) {

@@ -22,6 +22,8 @@ export interface NewItem {
   /** An item with the same id is replaced. */
   id?: string;
   uploads?: Upload[];
+  /** Stored files that are not sent, but dropped with the item: the originals of edited photos. */
+  companions?: string[];
   /** Made after the uploads. */
   call?: Call;
   /** Replaces the lane's earlier items, for a switch such as a like. */

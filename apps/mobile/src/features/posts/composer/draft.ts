@@ -1,3 +1,4 @@
+import { onDeviceClock } from '@spotter/domain/capture/capture';
 import type { NewPost } from '@spotter/domain/posts/input';
 import { fitsOnePost } from '@spotter/domain/posts/limits';
 import type { PostLocation } from '@spotter/domain/posts/post';
@@ -74,11 +75,12 @@ export function locationOf({ location, files }: Draft): PostLocation | null {
   return point ? { ...point, source: 'exif', shared: false } : null;
 }
 
-export function timeOf({ takenAt, files }: Draft) {
-  const capture = files.find((file) => file.capture.takenAt)?.capture;
+/** By the first photo that knows it, or else now: a post may wait in the outbox for days. */
+export function timeOf({ takenAt, files }: Draft, now: Date) {
+  const capture = files.find((file) => file.capture.takenAt)?.capture ?? onDeviceClock(now);
   return {
-    takenAt: takenAt ?? capture?.takenAt ?? undefined,
-    takenOffsetMinutes: capture?.offsetMinutes ?? null,
+    takenAt: takenAt ?? capture.takenAt ?? undefined,
+    takenOffsetMinutes: takenAt ? null : capture.offsetMinutes,
   };
 }
 
@@ -91,16 +93,16 @@ export const uploadOf = (file: DraftFile): KeptFile => {
 export const fileIdsOf = (files: DraftFile[]) =>
   files.flatMap(({ id, edited }) => (edited ? [id, edited.id] : [id]));
 
-export function toNewPost(draft: Draft): NewPost {
+export function toNewPost(draft: Draft, now: Date): NewPost {
   const { caption, registration, airport, aircraftType, airline } = draft;
   return {
     caption,
-    registration: registration || null,
+    registration: registration.trim() || null,
     airport,
     aircraftType,
     airline,
     location: locationOf(draft),
-    ...timeOf(draft),
+    ...timeOf(draft, now),
     files: draft.files.map((file) => ({
       ...uploadOf(file),
       kind: file.kind,

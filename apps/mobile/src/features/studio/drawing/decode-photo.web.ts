@@ -1,5 +1,4 @@
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
-import { readPhoto } from '@spotter/domain/capture/photo';
 import { bytesOf } from '@/platform/storage/device-file';
 import { decodeHeic, pixelsOf } from '@/platform/media/pixels.web';
 import type { decodePhoto as phoneDecode } from './decode-photo';
@@ -15,6 +14,7 @@ function imageOf({ width, height, data }: ImageData) {
 export const decodePhoto: typeof phoneDecode = async ({ file, type }) => {
   const source = bytesOf(file);
   if (type === 'image/heic') {
+    const { readPhoto } = await import('@spotter/domain/capture/photo');
     const { gamut } = await readPhoto(source, type);
     return { image: imageOf(await decodeHeic(file as Blob)), gamut };
   }

@@ -29,6 +29,7 @@ const drawPhoto = (canvas: SkCanvas, photo: Photo, { crop, filter, adjustments }
     const size = sizeOf(photo);
     const cropped = frameSize(crop, size);
     const paint = own(Skia.Paint());
+    paint.setAntiAlias(false);
     paint.setColorFilter(colourFilter(photo.gamut, colourMatrix(filter, adjustments), own));
     const isFullSize = Math.abs(frame.width - cropped.width) < 1;
 

@@ -1,0 +1,51 @@
+import { iataCode } from '@spotter/domain/api/schemas';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { newId } from '@/platform/new-id';
+import { Screen } from '@/ui/screen';
+import { StateView } from '@/ui/state-view';
+import { emptyDraft, type Draft } from './draft';
+import { useDrafts } from './drafts';
+import { EditPost } from './edit-post';
+import { NewPost } from './new-post';
+import { useTexts } from './texts';
+
+type Params = Partial<Record<'draft' | 'edit' | 'registration' | 'airport', string>>;
+
+function Composer({ drafts, params }: { drafts: Draft[]; params: Params }) {
+  const [initial, setInitial] = useState<Draft>(
+    () =>
+      drafts.find(({ id }) => id === params.draft) ?? {
+        ...emptyDraft(newId()),
+        registration: params.registration ?? '',
+        airport: iataCode.safeParse(params.airport).data,
+      },
+  );
+
+  function open(draft: Draft) {
+    setInitial(draft);
+    router.setParams({ draft: draft.id });
+  }
+
+  return (
+    <NewPost
+      key={initial.id}
+      initial={initial}
+      otherDrafts={drafts.filter(({ id }) => id !== initial.id)}
+      onOpen={open}
+    />
+  );
+}
+
+export function ComposeScreen() {
+  const t = useTexts();
+  const params = useLocalSearchParams<Params>();
+  const drafts = useDrafts();
+  if (params.edit) return <EditPost id={params.edit} />;
+  if (drafts.data && drafts.isFetchedAfterMount) return <Composer drafts={drafts.data} params={params} />;
+  return (
+    <Screen title={t('title')} width="form" back="close">
+      <StateView query={drafts}>{() => null}</StateView>
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import Trash from 'lucide-react-native/icons/trash';
+import { useFormat } from '@/platform/format';
+import { toast } from '@/platform/toast';
+import { Card } from '@/ui/card';
+import { confirm } from '@/ui/dialogs';
+import { IconButton } from '@/ui/icon-button';
+import { Row } from '@/ui/row';
+import { Section } from '@/ui/section';
+import { useCommonTexts } from '@/ui/texts';
+import type { Draft } from './draft';
+import { DraftPicture } from './draft-picture';
+import { deleteDraft } from './drafts';
+import { useTexts } from './texts';
+
+export async function askToDelete(draft: Draft) {
+  const t = useTexts.translate;
+  const action = useCommonTexts.translate('delete');
+  const confirmed = await confirm({
+    title: t('deleteDraftTitle'),
+    message: t('deleteDraftMessage'),
+    action,
+    danger: true,
+  });
+  if (confirmed) await deleteDraft(draft).catch(toast.error);
+  return confirmed;
+}
+
+export function DraftList({ drafts, onOpen }: { drafts: Draft[]; onOpen: (draft: Draft) => void }) {
+  const t = useTexts();
+  const format = useFormat();
+  return (
+    <Section title={t('drafts')} aside={String(drafts.length)}>
+      <Card list>
+        {drafts.map((draft) => {
+          const [file] = draft.files;
+          const title = draft.caption.trim() || draft.registration || t('draft');
+          return (
+            <Row
+              key={draft.id}
+              title={title}
+              subtitle={format.relative(draft.savedAt)}
+              icon={file ? undefined : FileText}
+              leading={file && <DraftPicture file={file} style={{ width: 64, height: 48 }} />}
+              onPress={() => onOpen(draft)}
+              action={
+                <IconButton
+                  icon={Trash}
+                  color="muted"
+                  label={`${t('deleteDraft')}: ${title}`}
+                  onPress={() => askToDelete(draft)}
+                />
+              }
+            />
+          );
+        })}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,91 @@
+import type { PostDetail } from '@spotter/domain/posts/post';
+import { usePreventRemove } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useApiMutation, useApiQuery } from '@/platform/queries';
+import { toast } from '@/platform/toast';
+import { Button } from '@/ui/button';
+import { confirmDiscard } from '@/ui/dialogs';
+import { goBack } from '@/ui/go-back';
+import { Screen } from '@/ui/screen';
+import { StateView } from '@/ui/state-view';
+import { useCommonTexts } from '@/ui/texts';
+import { DetailsFields, faultOf } from './details-fields';
+import type { Details } from './draft';
+import { POST_LISTS } from './publish';
+import { useSuggested } from './suggestions';
+import { useTexts } from './texts';
+
+function detailsOf(post: PostDetail, changes: Partial<Details>): Details {
+  const { caption, aircraftType, airline } = post;
+  // Another registration is another aircraft, whose type and airline are suggested afresh.
+  const aircraft = changes.registration === undefined && { aircraftType, airline };
+  return {
+    caption,
+    registration: post.registration ?? '',
+    airport: post.airport ?? undefined,
+    ...aircraft,
+    ...changes,
+  };
+}
+
+function EditForm({ post }: { post: PostDetail }) {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const [changes, setChanges] = useState<Partial<Details>>({});
+  const [showsErrors, setShowsErrors] = useState(false);
+  const details = detailsOf(post, changes);
+  const location = changes.location === undefined ? post.location : changes.location;
+  const suggested = useSuggested(details, location);
+  const save = useApiMutation('PATCH /posts/:id', { invalidates: [...POST_LISTS, 'GET /posts/:id'] });
+
+  usePreventRemove(Object.keys(changes).length > 0 && !save.isSuccess, async ({ repeat }) => {
+    if (await confirmDiscard()) repeat();
+  });
+  useEffect(() => {
+    if (save.isSuccess) goBack(`/post/${post.id}`);
+  }, [save.isSuccess, post.id]);
+
+  function submit() {
+    const fault = faultOf(details);
+    setShowsErrors(true);
+    if (fault) return toast.error(t(fault));
+    const { airport = null, aircraftType = null, airline = null } = suggested.filled;
+    const body = {
+      ...details,
+      airport,
+      aircraftType,
+      airline,
+      registration: details.registration.trim() || null,
+    };
+    save.mutate({ params: { id: post.id }, body });
+  }
+
+  return (
+    <Screen
+      title={t('editTitle')}
+      width="form"
+      back="close"
+      footer={<Button label={common('save')} loading={save.isPending} onPress={submit} />}
+    >
+      <DetailsFields
+        details={details}
+        location={location}
+        takenAt={details.takenAt ?? post.takenAt}
+        suggested={suggested}
+        showsErrors={showsErrors}
+        onChange={(change) => setChanges((before) => ({ ...before, ...change }))}
+      />
+    </Screen>
+  );
+}
+
+export function EditPost({ id }: { id: string }) {
+  const t = useTexts();
+  const post = useApiQuery('GET /posts/:id', { params: { id } });
+  if (post.data) return <EditForm post={post.data} />;
+  return (
+    <Screen title={t('editTitle')} width="form" back="close">
+      <StateView query={post}>{() => null}</StateView>
+    </Screen>
+  );
+}

@@ -1,0 +1,142 @@
+import { changesPixels, NO_EDIT } from '@spotter/domain/studio/edit';
+import type { Layer } from '@spotter/domain/studio/layers';
+import Redo from 'lucide-react-native/icons/redo-2';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { toast } from '@/platform/toast';
+import { Button } from '@/ui/button';
+import { confirmDiscard } from '@/ui/dialogs';
+import { IconButton } from '@/ui/icon-button';
+import { useCommonTexts } from '@/ui/texts';
+import { size, space } from '@/ui/tokens';
+import { exportJpeg } from './drawing/draw-edit';
+import type { OpenPhoto } from './open-photo';
+import { Stage, type StageMode } from './stage';
+import { StudioFrame } from './studio-frame';
+import { useTexts } from './texts';
+import { ColourPicker, COLOURS } from './tools/colour-picker';
+import { DrawTool, PEN_WIDTHS } from './tools/draw-tool';
+import { FilterTool, FormatTool, LightTool } from './tools/picture-tools';
+import { StickerTool } from './tools/sticker-tool';
+import { TextTool } from './tools/text-tool';
+import { ToolBar, type Tool } from './tools/tool-bar';
+import type { StudioProps } from './types';
+import { useEditHistory } from './use-edit-history';
+
+export { openPhoto } from './open-photo';
+
+const LAYER_TOOLS: Tool[] = ['text', 'sticker', 'draw'];
+/** The export blocks the thread for seconds, so the spinner has to be on screen first. */
+const PAINT_MS = 50;
+
+export function Editor({
+  photo,
+  edit: initial = NO_EDIT,
+  subtitle,
+  suggestedText,
+  onDone,
+  onClose,
+}: StudioProps & { photo: OpenPhoto }) {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const history = useEditHistory(initial);
+  const [tool, setTool] = useState<Tool>('filter');
+  const [selectedId, select] = useState<string>();
+  const [colour, setColour] = useState(COLOURS.white);
+  const [penWidth, setPenWidth] = useState<number | null>(PEN_WIDTHS.medium);
+  const [saving, setSaving] = useState(false);
+
+  const { edit } = history;
+  const isChanged = JSON.stringify(edit) !== JSON.stringify(initial);
+  const worksOnLayers = LAYER_TOOLS.includes(tool);
+  const pen = tool === 'draw' && penWidth !== null ? { colour, width: penWidth } : undefined;
+  const mode: StageMode = pen ? { kind: 'draw', ...pen } : { kind: worksOnLayers ? 'arrange' : 'crop' };
+  const selected = mode.kind === 'arrange' ? edit.layers.find(({ id }) => id === selectedId) : undefined;
+
+  function add(layer: Layer) {
+    history.apply(({ layers }) => ({ layers: [...layers, layer] }));
+    select(layer.id);
+  }
+
+  function recolour(next: string) {
+    setColour(next);
+    if (selected) history.changeLayer(selected.id, (layer) => ({ ...layer, colour: next }));
+    history.settle();
+  }
+
+  async function render() {
+    await new Promise((resolve) => setTimeout(resolve, PAINT_MS));
+    const scene = { photo: photo.original, typeface: photo.typeface, edit };
+    await onDone(changesPixels(edit) ? { edit, jpeg: exportJpeg(scene) } : null);
+  }
+
+  async function save() {
+    if (!isChanged) return onClose();
+    setSaving(true);
+    await render().catch(() => toast.error(t('cannotSave')));
+    setSaving(false);
+  }
+
+  async function close() {
+    if (!saving && (!isChanged || (await confirmDiscard()))) onClose();
+  }
+
+  return (
+    <StudioFrame
+      subtitle={subtitle}
+      onClose={close}
+      action={<Button compact label={common('done')} loading={saving} onPress={save} />}
+      history={
+        <>
+          <IconButton icon={Undo} label={t('undo')} disabled={!history.canUndo} onPress={history.undo} />
+          <IconButton icon={Redo} label={t('redo')} disabled={!history.canRedo} onPress={history.redo} />
+        </>
+      }
+    >
+      <Stage photo={photo} history={history} mode={mode} selected={selected} onSelect={select} />
+      <ScrollView
+        style={styles.panel}
+        contentContainerStyle={styles.tool}
+        keyboardShouldPersistTaps="handled"
+      >
+        {tool === 'format' && <FormatTool photo={photo} history={history} />}
+        {tool === 'filter' && <FilterTool photo={photo} history={history} />}
+        {tool === 'light' && <LightTool history={history} />}
+        {tool === 'text' && (
+          <TextTool
+            photo={photo}
+            history={history}
+            selected={selected}
+            colour={colour}
+            suggestedText={suggestedText}
+            onAdd={add}
+          />
+        )}
+        {tool === 'sticker' && <StickerTool colour={colour} onAdd={add} />}
+        {tool === 'draw' && <DrawTool width={penWidth} onChange={setPenWidth} />}
+        {worksOnLayers && <ColourPicker value={selected?.colour ?? colour} onChange={recolour} />}
+      </ScrollView>
+      <ToolBar value={tool} onChange={setTool} />
+    </StudioFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  // One height for all tools, so that the picture does not jump between them.
+  panel: {
+    height: 196,
+    flexGrow: 0,
+    flexShrink: 0,
+    width: '100%',
+    maxWidth: size.column + 80,
+    alignSelf: 'center',
+  },
+  tool: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.sm,
+  },
+});

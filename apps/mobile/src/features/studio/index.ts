@@ -1,0 +1,2 @@
+export { Studio } from './studio';
+export type { StudioResult } from './types';

@@ -1,0 +1,2 @@
+/** On phones, Skia is linked into the app. */
+export async function loadSkia() {}

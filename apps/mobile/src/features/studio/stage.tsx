@@ -1,0 +1,126 @@
+import type { SkCanvas } from '@shopify/react-native-skia';
+import {
+  aspectOf,
+  fitInto,
+  keepInside,
+  swipe,
+  type Size,
+  type Vector,
+} from '@spotter/domain/studio/geometry';
+import { layerAt, moveLayer, scaleLayer, strokeFrom, type Layer } from '@spotter/domain/studio/layers';
+import { useRef, useState } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { newId } from '@/platform/new-id';
+import { palettes, space } from '@/ui/tokens';
+import { drawEdit } from './drawing/draw-edit';
+import { LiveCanvas } from './drawing/live-canvas';
+import { FrameOverlay } from './frame-overlay';
+import { LayerActions } from './layer-actions';
+import type { OpenPhoto } from './open-photo';
+import { useTexts } from './texts';
+import type { EditHistory } from './use-edit-history';
+import { useTouches } from './use-touches';
+
+export type StageMode = { kind: 'crop' | 'arrange' } | { kind: 'draw'; colour: string; width: number };
+
+interface StageProps {
+  photo: OpenPhoto;
+  history: EditHistory;
+  mode: StageMode;
+  selected?: Layer;
+  onSelect(id: string | undefined): void;
+}
+
+const REACH = 14;
+const WHEEL_STEPS_PER_DOUBLING = 400;
+
+function SizedStage({ room, photo, history, mode, selected, onSelect }: StageProps & { room: Size }) {
+  const t = useTexts();
+  const { edit } = history;
+  const inner = { width: room.width - 2 * space.lg, height: room.height - 2 * space.lg };
+  const frame = fitInto(aspectOf(edit.crop.format, photo.size), inner);
+  const corner = { x: (room.width - frame.width) / 2, y: (room.height - frame.height) / 2 };
+  const onFrame = ({ x, y }: Vector) => ({ x: x - corner.x, y: y - corner.y });
+  const gesture = useRef<{ layerId?: string; trail: Vector[] }>({ trail: [] });
+
+  function extendStroke(at: Vector) {
+    const { layerId: id, trail } = gesture.current;
+    if (mode.kind !== 'draw' || !id) return;
+    trail.push(onFrame(at));
+    const stroke = strokeFrom(trail, frame, { id, colour: mode.colour, width: mode.width });
+    history.preview(({ layers }) => ({ layers: [...layers.filter((layer) => layer.id !== id), stroke] }));
+  }
+
+  function transform(layerId: string | undefined, by: Vector, scale: number) {
+    if (mode.kind === 'crop') {
+      history.preview(({ crop }) => ({
+        crop: swipe(keepInside({ ...crop, zoom: crop.zoom * scale }, photo.size), photo.size, frame, by),
+      }));
+    } else if (layerId)
+      history.changeLayer(layerId, (layer) => scaleLayer(moveLayer(layer, frame, by), scale));
+  }
+
+  const touches = useTouches({
+    start(at) {
+      const touched = mode.kind === 'arrange' ? layerAt(edit.layers, frame, onFrame(at), REACH) : undefined;
+      gesture.current = { layerId: mode.kind === 'draw' ? newId() : touched?.id, trail: [] };
+      if (touched) onSelect(touched.id);
+      extendStroke(at);
+    },
+    move({ at, by, scale, fingers }) {
+      if (mode.kind === 'draw') return fingers === 1 ? extendStroke(at) : undefined;
+      // Two fingers rarely fit on a small layer, so a pinch anywhere scales the selected one.
+      if (fingers > 1) gesture.current.layerId ??= selected?.id;
+      transform(gesture.current.layerId, by, scale);
+    },
+    end() {
+      if (!gesture.current.layerId) onSelect(undefined);
+      history.settle();
+    },
+  });
+
+  const wheel = {
+    onWheel: ({ deltaY }: WheelEvent) =>
+      transform(selected?.id, { x: 0, y: 0 }, 2 ** (-deltaY / WHEEL_STEPS_PER_DOUBLING)),
+    onMouseLeave: history.settle,
+  } as ViewProps;
+
+  function draw(canvas: SkCanvas) {
+    canvas.translate(corner.x, corner.y);
+    drawEdit(canvas, { photo: photo.preview, typeface: photo.typeface, edit }, frame);
+  }
+
+  return (
+    <>
+      <LiveCanvas size={room} draw={draw} />
+      <FrameOverlay frame={frame} corner={corner} cropping={mode.kind === 'crop'} selected={selected} />
+      <View
+        {...touches}
+        {...wheel}
+        accessible
+        role="img"
+        aria-label={t('preview')}
+        style={styles.touchArea}
+      />
+      {selected && <LayerActions layerId={selected.id} history={history} />}
+    </>
+  );
+}
+
+export function Stage(props: StageProps) {
+  const [room, setRoom] = useState<Size>();
+  return (
+    <View
+      style={styles.stage}
+      onLayout={({ nativeEvent: { layout } }) => setRoom({ width: layout.width, height: layout.height })}
+    >
+      {room && room.height > 3 * space.lg && <SizedStage {...props} room={room} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A photo is judged against a dark ground in either theme.
+  stage: { flex: 1, overflow: 'hidden', backgroundColor: palettes.dark.bg },
+  touchArea: { ...StyleSheet.absoluteFill, userSelect: 'none', ...({ touchAction: 'none' } as object) },
+});

@@ -1,0 +1,85 @@
+import X from 'lucide-react-native/icons/x';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { Modal, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DialogHost } from '@/ui/dialogs';
+import { IconButton } from '@/ui/icon-button';
+import { HStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { useCommonTexts } from '@/ui/texts';
+import { makeStyles } from '@/ui/theme';
+import { Toasts } from '@/ui/toasts';
+import { space } from '@/ui/tokens';
+import { useTexts } from './texts';
+
+const CloseRequests = createContext(new Set<() => void>());
+
+/** One modal for loading and editing: iOS cannot present a second while the first is leaving. */
+export function StudioModal({ children }: { children: ReactNode }) {
+  const t = useTexts();
+  const [listeners] = useState(() => new Set<() => void>());
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={t('title')}
+      onRequestClose={() => listeners.forEach((close) => close())}
+    >
+      <CloseRequests value={listeners}>{children}</CloseRequests>
+      <DialogHost />
+      <Toasts />
+    </Modal>
+  );
+}
+
+interface StudioFrameProps {
+  subtitle: string;
+  /** Also for Escape and Android's back button. */
+  onClose: () => void;
+  history?: ReactNode;
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+export function StudioFrame({ subtitle, onClose, history, action, children }: StudioFrameProps) {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const closeRequests = use(CloseRequests);
+
+  useEffect(() => {
+    closeRequests.add(onClose);
+    return () => void closeRequests.delete(onClose);
+  }, [closeRequests, onClose]);
+
+  return (
+    <View style={[styles.frame, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <HStack gap="none" style={styles.header}>
+        <HStack gap="none" style={styles.side}>
+          <IconButton icon={X} label={common('close')} onPress={onClose} />
+          {history}
+        </HStack>
+        <View style={styles.titles}>
+          <Text variant="headline" role="heading" center maxFontSizeMultiplier={1.3}>
+            {t('title')}
+          </Text>
+          <Text variant="caption" color="muted" center numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {subtitle}
+          </Text>
+        </View>
+        <HStack justify="flex-end" style={styles.side}>
+          {action}
+        </HStack>
+      </HStack>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  frame: { flex: 1, backgroundColor: colors.bg },
+  header: { minHeight: 60, paddingLeft: space.xs, paddingRight: space.md },
+  side: { flexGrow: 1, flexBasis: 0, minWidth: 'auto' },
+  titles: { flexShrink: 1, paddingHorizontal: space.xs },
+}));

@@ -1,0 +1,220 @@
+import { pictureUrl } from '@spotter/domain/attachments/files';
+import sharp from 'sharp';
+import { download, recording } from '../apps/server/src/testing/media.ts';
+import {
+  AT_FRANKFURT,
+  compose,
+  isUpload,
+  onlyPost,
+  originalOf,
+  photo,
+  photos,
+  pick,
+  pressPublish,
+} from './support/composer.ts';
+import { expect, test } from './support/test.ts';
+
+test('acceptance 2: a sixth image is refused with a message', async ({ member }) => {
+  const anna = await member();
+  await compose(anna.page, await photos(5));
+  await pick(anna.page, await photo('sixth'));
+
+  await expect(anna.page.getByText('Ein Beitrag hat höchstens 5 Bilder.')).toBeVisible();
+  await pressPublish(anna.page);
+  expect((await onlyPost(anna)).media).toHaveLength(5);
+});
+
+test('acceptance 3: the chip fills from the photo, and × leaves the post without a location', async ({
+  member,
+}) => {
+  const anna = await member();
+  await compose(anna.page, await photo('located', { located: true }));
+  await expect(anna.page.getByTestId('location-chip')).toHaveText('FRA');
+
+  await anna.page.getByRole('button', { name: 'Ort entfernen' }).click();
+  await expect(anna.page.getByTestId('location-chip')).toBeHidden();
+  await pressPublish(anna.page);
+  expect(await onlyPost(anna)).toMatchObject({
+    locationSource: 'none',
+    location: null,
+    place: null,
+    airport: null,
+  });
+});
+
+test('acceptance 12: a post is queued in airplane mode and published after reconnecting', async ({
+  member,
+}) => {
+  const anna = await member();
+  const { page } = anna;
+  await page.goto('/');
+  await page
+    .getByRole('link', { name: /Beitrag/ })
+    .first()
+    .click();
+  await pick(page, await photo('fence'));
+  await page.getByLabel('Beschreibung').fill('Vom Zaun');
+  await expect(page.getByRole('button', { name: 'Studio' })).toBeVisible();
+
+  await page.context().setOffline(true);
+  await pressPublish(page);
+  await expect(page.getByTestId('pending-post')).toContainText('Wartet auf Netz');
+  expect((await anna.api('GET /posts')).items).toEqual([]);
+
+  await page.context().setOffline(false);
+  const { id } = await onlyPost(anna);
+  expect(await anna.api('GET /posts/:id/upload', { params: { id } })).toMatchObject({ status: 'published' });
+  await expect(page.getByTestId('pending-post')).toBeHidden();
+  await expect(page.getByText('Vom Zaun')).toBeVisible();
+});
+
+test('killing the app after 2 of 5 files ends in one post with 5 files', async ({ member }) => {
+  const anna = await member();
+  let started = 0;
+  await anna.page.route(isUpload, (route) => (++started <= 2 ? route.continue() : undefined));
+  await compose(anna.page, await photos(5));
+  await pressPublish(anna.page);
+  await expect(anna.page.locator('[aria-label^="Datei"][aria-valuenow="100"]')).toHaveCount(2);
+
+  const context = anna.page.context();
+  await anna.page.close();
+  const uploads: string[] = [];
+  context.on('request', (request) => isUpload(new URL(request.url())) && uploads.push(request.url()));
+  // Two tabs come back at once, and only one of them may send.
+  await Promise.all([1, 2].map(async () => (await context.newPage()).goto('/')));
+
+  expect((await onlyPost(anna)).media).toHaveLength(5);
+  expect(uploads).toHaveLength(3);
+});
+
+test('after three retries the post fails, keeps its draft, and goes out on a retry', async ({ member }) => {
+  const anna = await member();
+  let tries = 0;
+  await anna.page.route(isUpload, (route) => route.fulfill({ status: ++tries && 403 }));
+  await compose(anna.page, await photo('refused'));
+  await pressPublish(anna.page);
+  await expect(anna.page.getByTestId('pending-post')).toContainText('Der Upload ist abgebrochen.');
+  expect(tries).toBe(4);
+
+  await anna.page.unrouteAll();
+  await anna.page.getByRole('button', { name: 'Erneut versuchen' }).click();
+  await onlyPost(anna);
+});
+
+test('a broken photo fails with its reason, and its draft can be mended', async ({ member }) => {
+  const anna = await member();
+  const whole = await photo('whole');
+  await compose(anna.page, { ...whole, buffer: whole.buffer.subarray(0, 40) });
+  await anna.page.getByLabel('Beschreibung').fill('Zweiter Anlauf');
+  await pressPublish(anna.page);
+  await expect(anna.page.getByTestId('pending-post')).toContainText('Die Datei ist beschädigt.');
+
+  await anna.page.getByRole('button', { name: 'Entwurf öffnen' }).click();
+  await anna.page.getByRole('button', { name: 'Entfernen', exact: true }).click();
+  await pick(anna.page, whole);
+  await expect(anna.page.getByRole('button', { name: 'Studio' })).toBeVisible();
+  await pressPublish(anna.page);
+  expect((await onlyPost(anna)).caption).toBe('Zweiter Anlauf');
+});
+
+test('a reordered draft survives a restart, is published byte for byte, and can be edited', async ({
+  member,
+  server,
+}) => {
+  const anna = await member();
+  const { page } = anna;
+  const red = await photo('red', { colour: '#ff0000', located: true, takenAt: '2026:10:03 23:30:00' });
+  await server.db
+    .insertInto('aircraft')
+    .values({ registration: 'D-AXLB', type: 'A359', airline: 'DLH' })
+    .execute();
+  await compose(page, [await photo('blue'), red]);
+  await page.getByRole('button', { name: 'Nach hinten' }).click();
+  await page.getByLabel('Registrierung').fill('daxlb');
+  await page.getByLabel('Beschreibung').fill('Erstes Licht');
+  await expect(page.getByText(/A350-900/).first()).toBeVisible();
+
+  await page.goto('/compose');
+  await page.getByRole('button', { name: /^Erstes Licht/ }).click();
+  await expect(page.getByTestId('location-chip')).toHaveText('FRA');
+  await pressPublish(page);
+  const post = await onlyPost(anna);
+  expect(post).toMatchObject({
+    registration: 'D-AXLB',
+    aircraftType: 'A359',
+    airline: 'DLH',
+    airport: 'FRA',
+    takenAt: '2026-10-03T23:30:00',
+    location: { lat: expect.closeTo(AT_FRANKFURT.lat), source: 'exif', shared: false },
+  });
+  expect(await originalOf(server, post.media[0]!.id)).toEqual(red.buffer);
+
+  await page.goto(`/compose?edit=${post.id}`);
+  await page.getByLabel('Beschreibung').fill('Letztes Licht');
+  await page.getByRole('switch', { name: 'Genauen Punkt für alle zeigen' }).click();
+  await page.getByRole('button', { name: 'Speichern' }).click();
+  await expect(page).toHaveURL(`/post/${post.id}`);
+  expect(await onlyPost(anna)).toMatchObject({
+    caption: 'Letztes Licht',
+    aircraftType: 'A359',
+    location: { shared: true },
+  });
+});
+
+test('dropped and pasted files are added, and one that is no picture is named', async ({ member }) => {
+  const { page } = await member();
+  await page.goto('/compose');
+  await expect(page.getByRole('button', { name: 'Fotos oder Video wählen' })).toBeVisible();
+  await page.evaluate(
+    (bytes) => {
+      const holding = (...files: File[]) =>
+        files.reduce((data, file) => (data.items.add(file), data), new DataTransfer());
+      const picture = new File([new Uint8Array(bytes)], 'picture');
+      document.dispatchEvent(new DragEvent('drop', { dataTransfer: holding(picture) }));
+      document.dispatchEvent(
+        new ClipboardEvent('paste', { clipboardData: holding(picture, new File(['text'], 'notes.jpg')) }),
+      );
+    },
+    [...(await photo('dropped')).buffer],
+  );
+  await expect(page.getByRole('button', { name: 'Bild 2 von 2' })).toBeVisible();
+  await expect(page.getByText(/notes\.jpg: Dieses Dateiformat/)).toBeVisible();
+});
+
+test('a clip gets the chosen cover, and one over three minutes is refused', async ({ member }) => {
+  const anna = await member();
+  const { page } = anna;
+  const clip = async (args: string) => ({
+    name: 'clip.mp4',
+    mimeType: 'video/mp4',
+    buffer: await recording('mp4', `${args} -pix_fmt yuv420p`),
+  });
+  await page.goto('/compose');
+  await pick(page, await clip('-f lavfi -i color=s=32x32:r=1:d=182'));
+  await expect(page.getByText('Ein Video darf höchstens 3 Minuten lang sein.')).toBeVisible();
+
+  await pick(
+    page,
+    await clip(
+      '-f lavfi -i color=blue:s=320x180:d=1 -f lavfi -i color=red:s=320x180:d=1 -filter_complex concat',
+    ),
+  );
+  await page.getByRole('button', { name: 'Titelbild wählen' }).click();
+  await page.getByRole('slider', { name: 'Zeitpunkt' }).fill('1500');
+  await page.getByRole('button', { name: 'Fertig' }).click();
+  await pressPublish(page);
+
+  const [video] = (await onlyPost(anna)).media;
+  const { dominant } = await sharp(await download(pictureUrl(video!, 'feed'))).stats();
+  expect(dominant.r).toBeGreaterThan(200);
+});
+
+test('a location is chosen on the map', async ({ member }) => {
+  const anna = await member({ homeAirport: 'ZRH' });
+  await compose(anna.page, await photo('unlocated'));
+  await anna.page.getByRole('button', { name: 'Ort hinzufügen' }).click();
+  await anna.page.getByRole('button', { name: 'Ort übernehmen' }).click();
+  await expect(anna.page.getByTestId('location-chip')).toHaveText('ZRH');
+  await pressPublish(anna.page);
+  expect(await onlyPost(anna)).toMatchObject({ airport: 'ZRH', locationSource: 'manual' });
+});

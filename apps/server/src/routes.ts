@@ -5,6 +5,7 @@ import { feedRoutes } from './features/feed/routes.ts';
 import { aircraftRoutes } from './features/aircraft/routes.ts';
 import { friendRoutes } from './features/friends/routes.ts';
 import { healthRoutes } from './features/health/routes.ts';
+import { logbookRoutes } from './features/logbook/routes.ts';
 import { moderationRoutes } from './features/moderation/routes.ts';
 import { locationRoutes } from './features/friends/locations/routes.ts';
 import { notificationRoutes } from './features/notifications/routes.ts';
@@ -35,4 +36,5 @@ export const routes = [
   ...aircraftRoutes,
   ...onboardingRoutes,
   ...legalRoutes,
+  ...logbookRoutes,
 ];

@@ -1,4 +1,4 @@
-const titles = (list: string) => list.split(', ');
+export const titles = (list: string) => list.split(', ');
 
 /** The column titles that every list of aircraft shares. */
 export const AIRCRAFT_COLUMNS = {

@@ -57,6 +57,10 @@ export function parseRegistration(text: string): string | null {
   return typed.length === 2 ? typed.join('-') : key;
 }
 
+/** Stricter than `parseRegistration`, which also lets many plain words and numbers pass. */
+export const hasNationalMark = (text: string) =>
+  [GERMAN_MILITARY, UNDASHED, ...DASHED].some((pattern) => pattern.test(registrationKey(text)));
+
 /** Takes any spelling and gives the proper one. */
 export const registration = z
   .string()

@@ -1,6 +1,7 @@
 import { accountEndpoints } from '../account/endpoints.ts';
 import { aircraftEndpoints, liveryEndpoints } from '../aircraft/endpoints.ts';
 import { attachmentEndpoints } from '../attachments/endpoints.ts';
+import { logbookEndpoints } from '../logbook/endpoints.ts';
 import { postEndpoints } from '../posts/endpoints.ts';
 import { feedEndpoints } from '../feed/endpoints.ts';
 import { dataRightsEndpoints } from '../data-rights/endpoints.ts';
@@ -35,4 +36,5 @@ export const endpoints = {
   ...liveryEndpoints,
   ...onboardingEndpoints,
   ...legalEndpoints,
+  ...logbookEndpoints,
 };

@@ -105,7 +105,7 @@ export function recordsOf<Field extends string>(
 export function tablesWith<Field extends string>(
   tables: Table<Field>[],
   columns: Columns<Field>,
-  required: Field[],
+  required: NoInfer<Field>[],
 ) {
   const missingIn = ({ mapping }: Table<Field>) => required.filter((field) => mapping[field] === undefined);
   const complete = tables.filter((table) => !missingIn(table).length);

@@ -1,0 +1,83 @@
+import { identifyType, typesOfFamily } from '@spotter/domain/aircraft/aircraft-types';
+import { findAirline } from '@spotter/domain/aircraft/airlines';
+import { findAirports } from '@spotter/domain/aircraft/airports';
+import { registrationKey } from '@spotter/domain/aircraft/registration';
+import type { Point } from '@spotter/domain/api/schemas';
+import type { EntriesQuery } from '@spotter/domain/logbook/endpoints';
+import type { Entry } from '@spotter/domain/logbook/entry';
+import { sql, type InferResult } from 'kysely';
+import type { Db } from '../../core/database/connect.ts';
+import { paginate } from '../../core/database/paging.ts';
+import type { Scope } from '../../core/http/implement.ts';
+import { pictureLink } from '../attachments/index.ts';
+
+/** Row security leaves only the caller's. Narrow it further, then pass each row to `toEntry`. */
+export const selectEntries = (db: Db) =>
+  db
+    .selectFrom('logEntries')
+    .select([
+      'id',
+      'postId',
+      'photoId',
+      'registration',
+      'day',
+      'time',
+      'seenAt',
+      'airport',
+      'type',
+      'airline',
+    ])
+    .select(['place', 'model', 'operator', 'flightNo', 'note'])
+    .select([
+      sql<Point | null>`case when lat is not null then json_build_object('lat', lat, 'lng', lng) end`.as(
+        'location',
+      ),
+      sql<string | null>`(select name from private.livery_on(log_entries.registration_key, day))`.as(
+        'livery',
+      ),
+    ]);
+
+type EntryRow = InferResult<ReturnType<typeof selectEntries>>[number];
+
+export function toEntry(scope: Scope, { photoId, ...entry }: EntryRow): Entry {
+  return { ...entry, photoUrl: pictureLink(scope, photoId, 'thumb') };
+}
+
+function matching(q: string) {
+  const { icao, family } = identifyType(q);
+  const types = icao ? [icao] : family ? typesOfFamily(family).map((type) => type.icao) : [];
+  return sql<boolean>`(
+    strpos(registration_key, ${registrationKey(q) || null}) > 0
+    or airport = any(${findAirports(q).map(({ iata }) => iata)})
+    or type = any(${types})
+    or airline = ${findAirline(q)?.icao ?? null}
+    or strpos(lower(concat_ws(' ', note, place, model, operator, flight_no)), lower(${q})) > 0
+  )`;
+}
+
+export async function listEntries(scope: Scope, query: EntriesQuery) {
+  const { q, from, to, registration, kind } = query;
+  let entries = selectEntries(scope.db).where('memberId', '=', scope.member.id);
+  if (q) entries = entries.where(matching(q));
+  if (from) entries = entries.where('seenAt', '>=', from);
+  if (to) entries = entries.where('seenAt', '<=', `${to}T23:59:59`);
+  if (registration) entries = entries.where('registrationKey', '=', registrationKey(registration));
+  if (kind) entries = entries.where('postId', kind === 'post' ? 'is not' : 'is', null);
+  for (const column of ['airport', 'type', 'airline'] as const) {
+    if (query[column]) entries = entries.where(column, '=', query[column]);
+  }
+  const page = await paginate(entries, query, ['seenAt', 'id']);
+  return { ...page, items: page.items.map((row) => toEntry(scope, row)) };
+}
+
+export const totalsOf = (db: Db) =>
+  db
+    .selectFrom('logTotals')
+    .where('entries', '>', 0)
+    .select([
+      sql<number>`coalesce(sum(entries), 0)`.as('entries'),
+      sql<number>`coalesce(sum(posts), 0)`.as('posts'),
+      sql<number>`(select count(*) from logged_aircraft)`.as('aircraft'),
+      sql<number>`count(distinct nullif(airport, ''))`.as('airports'),
+    ])
+    .executeTakeFirstOrThrow();

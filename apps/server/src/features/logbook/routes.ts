@@ -1,0 +1,33 @@
+import { logbookEndpoints } from '@spotter/domain/logbook/endpoints';
+import { sql } from 'kysely';
+import { paginate } from '../../core/database/paging.ts';
+import { implement } from '../../core/http/implement.ts';
+import { listEntries, selectEntries, toEntry, totalsOf } from './entries.ts';
+import { exportLogbook } from './export.ts';
+import { importEntries, saveEntries, undoImport } from './writing.ts';
+
+const entriesLeft = sql<number>`(select count(*) from log_entries where import_id = log_imports.id)`;
+
+export const logbookRoutes = implement(logbookEndpoints, {
+  'GET /logbook/entries': (scope) => listEntries(scope, scope.query),
+  'GET /logbook/entries/:id': async (scope) =>
+    toEntry(scope, await selectEntries(scope.db).where('id', '=', scope.params.id).executeTakeFirstOrThrow()),
+  'PUT /logbook/entries': ({ db, body }) => saveEntries(db, body.entries),
+  'DELETE /logbook/entries/:id': ({ db, params }) =>
+    db.deleteFrom('logEntries').where('id', '=', params.id).execute(),
+  'GET /logbook/totals': ({ db }) => totalsOf(db),
+  'GET /logbook/export': async ({ db, query }) =>
+    new Response(await exportLogbook(db, query.separator), {
+      headers: { 'content-type': 'text/csv; charset=utf-8' },
+    }),
+  'GET /logbook/imports': ({ db, query }) =>
+    paginate(
+      db.selectFrom('logImports').select(['id', 'fileName', 'createdAt', entriesLeft.as('entries')]),
+      query,
+      ['createdAt', 'id'],
+    ),
+  'POST /logbook/imports/:id/entries': async ({ db, params, body }) => ({
+    added: await importEntries(db, params.id, body),
+  }),
+  'DELETE /logbook/imports/:id': ({ db, params }) => undoImport(db, params.id),
+});

@@ -1,0 +1,73 @@
+import type { ImportBatch } from '@spotter/domain/logbook/endpoints';
+import type { EntryInput } from '@spotter/domain/logbook/entry';
+import { sql } from 'kysely';
+import type { Db } from '../../core/database/connect.ts';
+
+const FIELDS = 'registration day time airport type airline place model operator flight_no note lat lng'.split(
+  ' ',
+);
+const columns = sql.raw(FIELDS.join(', '));
+
+/** The entries as rows with the table's columns. A type or airline that is left out comes from the aircraft. */
+function rowsOf(entries: (EntryInput & { id?: string; occurrence?: number })[]) {
+  const flat = entries.map(({ location, type = '?', airline = '?', ...rest }) => ({
+    ...rest,
+    ...location,
+    type,
+    airline,
+  }));
+  return sql`(
+    select id, occurrence, replace(given.registration, '-', '') as registration_key, given.registration, day, time, airport,
+      case given.type when '?' then aircraft.type else given.type end as type,
+      case given.airline when '?' then aircraft.airline else given.airline end as airline,
+      place, model, operator, coalesce("flightNo", '') as flight_no, note, lat, lng
+    from jsonb_to_recordset(${JSON.stringify(flat)}::jsonb) as given (
+      id uuid, occurrence integer, registration text, day date, time time(0), airport text, type text, airline text,
+      place text, model text, operator text, "flightNo" text, note text, lat float8, lng float8
+    )
+    left join aircraft on aircraft.key = replace(given.registration, '-', '')
+  )`;
+}
+
+export function saveEntries(db: Db, entries: (EntryInput & { id: string })[]) {
+  const latestOfEach = [...new Map(entries.map((entry) => [entry.id.toLowerCase(), entry])).values()];
+  return sql`
+    insert into log_entries (id, ${columns}) select id, ${columns} from ${rowsOf(latestOfEach)} line
+    on conflict (member_id, id) do update set (${columns}) = (${sql.raw(FIELDS.map((field) => `excluded.${field}`).join(', '))})
+  `.execute(db);
+}
+
+/**
+ * A row is left out if the logbook has its content often enough, however it got there. Its id follows from the
+ * content too, so that a row which the member has edited since the last import does not come back.
+ */
+export async function importEntries(db: Db, importId: string, { fileName, entries }: ImportBatch) {
+  const { numAffectedRows } = await sql`
+    insert into log_entries (id, import_id, ${columns})
+    select overlay(overlay(
+        md5(json_build_array(registration_key, day, time, coalesce(airport, place), note, occurrence)::text)
+        placing '8' from 13) placing '8' from 17)::uuid,
+      ${importId}, ${columns}
+    from ${rowsOf(entries)} line
+    where occurrence > (
+      select count(*) from log_entries known
+      where known.registration_key = line.registration_key and known.seen_at = line.day + coalesce(line.time, '00:00')
+        and coalesce(known.airport, known.place) = coalesce(line.airport, line.place) and known.note = line.note
+    )
+    on conflict do nothing
+  `.execute(db);
+  const added = Number(numAffectedRows);
+  if (added) {
+    await db
+      .insertInto('logImports')
+      .values({ id: importId, fileName })
+      .onConflict((repeat) => repeat.doNothing())
+      .execute();
+  }
+  return added;
+}
+
+export async function undoImport(db: Db, importId: string) {
+  await db.deleteFrom('logEntries').where('importId', '=', importId).execute();
+  await db.deleteFrom('logImports').where('id', '=', importId).execute();
+}

@@ -1,0 +1,10 @@
+import type { Attachment } from '@spotter/domain/attachments/attachment';
+import { toast } from '@/platform/toast';
+import { present } from '@/ui/dialogs';
+
+/** Shows photos on the whole screen, where they can be zoomed. */
+export const openViewer = (photos: Attachment[], first = 0) =>
+  import('./viewer').then(
+    ({ Viewer }) => present((close) => <Viewer photos={photos} first={first} onClose={close} />),
+    () => toast.error({ code: 'offline' }),
+  );

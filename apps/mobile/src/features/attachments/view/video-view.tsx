@@ -1,0 +1,48 @@
+import type { Attachment } from '@spotter/domain/attachments/attachment';
+import { pictureUrl, streamUrl } from '@spotter/domain/attachments/files';
+import Play from 'lucide-react-native/icons/play';
+import { StyleSheet, View } from 'react-native';
+import { toast } from '@/platform/toast';
+import { Badge } from '@/ui/badge';
+import { Icon } from '@/ui/icon';
+import { Photo } from '@/ui/photo';
+import { makeStyles } from '@/ui/theme';
+import { radius, space } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { usePlayback } from './playback';
+import { frameAspectOf, playingTime } from './shape';
+import { useTexts } from './texts';
+import { VideoPlayer } from './video-player';
+
+/** The cover until it is pressed, so that scrolling past costs no data. */
+export function VideoView({ video }: { video: Attachment }) {
+  const t = useTexts();
+  const styles = useStyles();
+  const { active, start, stop } = usePlayback();
+
+  function fail() {
+    stop();
+    toast.error(t('cannotPlay'));
+  }
+
+  return (
+    <Photo uri={pictureUrl(video, 'feed')} thumbhash={video.thumbhash} aspectRatio={frameAspectOf(video)} fit="contain">
+      {active ? (
+        <VideoPlayer url={streamUrl(video)} onError={fail} />
+      ) : (
+        <Touchable aria-label={t('playVideo')} onPress={start} style={[StyleSheet.absoluteFill, styles.cover]}>
+          <View style={styles.play}>
+            <Icon icon={Play} color="onPhoto" filled size={26} />
+          </View>
+          <Badge tone="photo" mono label={playingTime(video.durationMs ?? 0)} style={styles.length} />
+        </Touchable>
+      )}
+    </Photo>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  cover: { alignItems: 'center', justifyContent: 'center' },
+  play: { padding: space.lg, borderRadius: radius.round, backgroundColor: colors.overPhoto },
+  length: { position: 'absolute', top: space.md, right: space.md },
+}));

@@ -1,0 +1,113 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import type { Audience, FeedCardType, FeedItem } from '@spotter/domain/feed/endpoints';
+import type { InfiniteData } from '@tanstack/react-query';
+import { useScrollToTop } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
+import Users from 'lucide-react-native/icons/users';
+import { Suspense, useRef, useState, type ComponentType, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PostCard, PostSkeleton } from '@/features/posts';
+import { isOnline } from '@/platform/online';
+import { useApiPages } from '@/platform/queries';
+import { queryClient } from '@/platform/query-client';
+import { Chip } from '@/ui/chip';
+import { IconButton } from '@/ui/icon-button';
+import { PagedList } from '@/ui/paged-list';
+import { Screen } from '@/ui/screen';
+import { VStack } from '@/ui/stack';
+import { space } from '@/ui/tokens';
+import { useTexts } from './texts';
+
+export interface FeedSlots {
+  /** In the header, after the search. */
+  actions?: ReactNode;
+  /** Above the posts. */
+  top?: ReactNode;
+  /** Each loads and shows the item with that id. */
+  cards?: Partial<Record<FeedCardType, ComponentType<{ id: string }>>>;
+  /** Offered a place below every item, by its position. It brings its own margins. */
+  between?: ComponentType<{ index: number }>;
+}
+
+/** A refetch goes through every loaded page in turn, although whoever pulls is at the top. */
+const keepFirstPage = () =>
+  queryClient.setQueriesData<InfiniteData<unknown>>(
+    { queryKey: ['GET /feed'], type: 'active' },
+    (feed) => feed && { pages: feed.pages.slice(0, 1), pageParams: feed.pageParams.slice(0, 1) },
+  );
+
+const typeOf = (item: FeedItem) => item.type;
+
+export function FeedScreen({ actions, top, cards, between: Between }: FeedSlots) {
+  const t = useTexts();
+  const [audience, setAudience] = useState<Audience>('everyone');
+  const feed = useApiPages('GET /feed', { query: { audience } });
+  const list = useRef<FlashListRef<FeedItem>>(null);
+  const ofFriends = audience === 'friends';
+  useScrollToTop(list);
+
+  function refresh() {
+    if (isOnline()) keepFirstPage();
+    return feed.refetch();
+  }
+
+  function toggleAudience() {
+    setAudience(ofFriends ? 'everyone' : 'friends');
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function renderItem(item: FeedItem, index: number) {
+    const Card = item.type === 'post' ? undefined : cards?.[item.type];
+    return (
+      <View>
+        {item.type === 'post' && <PostCard post={item.post} />}
+        {Card && (
+          <View style={styles.card}>
+            <Suspense>
+              <Card key={item.id} id={item.id} />
+            </Suspense>
+          </View>
+        )}
+        {Between && <Between index={index} />}
+      </View>
+    );
+  }
+
+  return (
+    <Screen
+      tab
+      title={t('feed')}
+      scroll={false}
+      actions={
+        <>
+          <Chip icon={Users} label={t('friends')} selected={ofFriends} onPress={toggleAudience} />
+          <IconButton icon={Search} label={t('search')} href="/search" style={styles.search} />
+          {actions}
+        </>
+      }
+    >
+      <PagedList
+        ref={list}
+        testID="feed"
+        query={{ ...feed, refetch: refresh }}
+        header={<VStack style={styles.top}>{top}</VStack>}
+        skeleton={<PostSkeleton />}
+        empty={
+          ofFriends
+            ? { icon: Users, text: t('emptyFriends'), action: { label: t('findFriends'), href: '/friends' } }
+            : { text: t('empty'), action: { label: t('post'), href: '/compose' } }
+        }
+        padded={false}
+        separator="none"
+        getItemType={typeOf}
+        renderItem={renderItem}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginLeft: space.xs },
+  top: { paddingHorizontal: space.gutter },
+  card: { paddingHorizontal: space.gutter, paddingBottom: space.lg },
+});

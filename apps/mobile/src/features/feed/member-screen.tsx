@@ -1,0 +1,100 @@
+import type { Profile } from '@spotter/domain/account/endpoints';
+import { useLocalSearchParams } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Search from 'lucide-react-native/icons/search';
+import Share from 'lucide-react-native/icons/share';
+import type { ComponentType } from 'react';
+import { StyleSheet } from 'react-native';
+import { blockItem, FriendButton } from '@/features/friends';
+import { reportItem } from '@/features/moderation';
+import { EndlessPhotoGrid, searchLink } from '@/features/posts';
+import { useFormat } from '@/platform/format';
+import { useMe } from '@/platform/me';
+import { useApiQuery } from '@/platform/queries';
+import { shareLink } from '@/platform/share';
+import { Avatar } from '@/ui/avatar';
+import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { showMenu } from '@/ui/dialogs';
+import { goBack } from '@/ui/go-back';
+import { IconButton } from '@/ui/icon-button';
+import { Screen } from '@/ui/screen';
+import { HStack, VStack } from '@/ui/stack';
+import { StateView } from '@/ui/state-view';
+import { Text } from '@/ui/text';
+import { useCommonTexts } from '@/ui/texts';
+import { space } from '@/ui/tokens';
+import { useTexts } from './texts';
+
+interface MemberScreenProps {
+  /** Stands beside the friend button on another member's page. */
+  contact?: ComponentType<{ member: Profile }>;
+}
+
+function MemberHeader({ member, isOwn, contact: Contact }: MemberScreenProps & { member: Profile; isOwn: boolean }) {
+  const t = useTexts();
+  const format = useFormat();
+  return (
+    <VStack style={styles.header}>
+      <HStack gap="lg">
+        <Avatar member={member} size={72} />
+        <VStack grow gap="xs">
+          <Text variant="section">{member.displayName}</Text>
+          <Text variant="caption" color="muted">
+            {t('memberSince', { month: format.month(member.createdAt) })}
+            {!!member.homeAirport && ' · '}
+            <Text mono strong color="text">
+              {member.homeAirport}
+            </Text>
+          </Text>
+          {member.role !== 'user' && <Badge tone="accent" label={t(member.role)} />}
+        </VStack>
+      </HStack>
+      {!!member.bio && <Text selectable>{member.bio}</Text>}
+      <HStack wrap>
+        {isOwn ? <Button compact variant="secondary" label={t('editProfile')} href="/settings/profile" /> : <FriendButton member={member} />}
+        {!isOwn && Contact && <Contact member={member} />}
+      </HStack>
+    </VStack>
+  );
+}
+
+export function MemberScreen({ contact }: MemberScreenProps) {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const profile = useApiQuery('GET /members/:id', { params: { id } });
+  const isOwn = useMe().id === id;
+
+  const openMenu = (member: Profile) =>
+    showMenu(
+      [
+        { label: common('share'), icon: Share, onPress: () => shareLink(`/member/${id}`, member.displayName) },
+        !isOwn && reportItem('profile', id),
+        !isOwn && blockItem(member, goBack),
+      ],
+      member.displayName,
+    );
+  const actions = profile.data && (
+    <>
+      <IconButton icon={Search} label={t('searchPosts')} href={searchLink({ author: id })} />
+      <IconButton icon={Ellipsis} label={common('more')} onPress={() => profile.data && openMenu(profile.data)} />
+    </>
+  );
+
+  return (
+    <Screen title={t('author')} scroll={false} actions={actions}>
+      <StateView query={profile}>
+        {(member) => (
+          <EndlessPhotoGrid
+            filter={{ author: id }}
+            header={<MemberHeader member={member} isOwn={isOwn} contact={contact} />}
+            empty={isOwn ? undefined : { text: t('nothingPosted', { name: member.displayName }) }}
+          />
+        )}
+      </StateView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingHorizontal: space.gutter, paddingVertical: space.xs } });

@@ -1,0 +1,102 @@
+import type { MemberSummary } from '@spotter/domain/account/member';
+import type { Comment } from '@spotter/domain/posts/post';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Trash from 'lucide-react-native/icons/trash';
+import { StyleSheet } from 'react-native';
+import { blockItem } from '@/features/friends';
+import { reportItem } from '@/features/moderation';
+import { useFormat } from '@/platform/format';
+import { useMe } from '@/platform/me';
+import { discard, retry, useStatusText, type OutboxItem } from '@/platform/outbox';
+import { toast } from '@/platform/toast';
+import { useNow } from '@/platform/use-now';
+import { Avatar } from '@/ui/avatar';
+import { showMenu, type MenuItem } from '@/ui/dialogs';
+import { IconButton } from '@/ui/icon-button';
+import { HStack, VStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { useCommonTexts } from '@/ui/texts';
+import { space } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { deleteComment, type UnsentComment } from './comments';
+import { useTexts } from './texts';
+
+interface FrameProps {
+  author: MemberSummary;
+  note: string;
+  failed?: boolean;
+  body: string;
+  menu: () => (MenuItem | false)[];
+}
+
+function Frame({ author, note, failed, body, menu }: FrameProps) {
+  const t = useTexts();
+  return (
+    <HStack testID="comment" gap="sm" align="flex-start" style={styles.row}>
+      <Touchable href={`/member/${author.id}`} aria-label={author.displayName} style={styles.avatar}>
+        <Avatar member={author} size={32} />
+      </Touchable>
+      <VStack grow gap="none" style={styles.words}>
+        <Text variant="caption" color={failed ? 'danger' : 'muted'}>
+          <Text strong color="text">
+            {author.displayName}
+          </Text>
+          {` · ${note}`}
+        </Text>
+        <Text selectable>{body}</Text>
+      </VStack>
+      <IconButton icon={Ellipsis} color="muted" label={t('commentMenu', { name: author.displayName })} onPress={() => showMenu(menu())} />
+    </HStack>
+  );
+}
+
+interface CommentRowProps {
+  comment: Comment;
+  isOwnPost: boolean;
+  onEdit: (comment: Comment) => void;
+}
+
+export function CommentRow({ comment, isOwnPost, onEdit }: CommentRowProps) {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const when = useFormat().relative(comment.createdAt, useNow(60_000));
+  const isOwn = useMe().id === comment.author.id;
+  const remove = () => deleteComment(comment).catch(toast.error);
+  return (
+    <Frame
+      author={comment.author}
+      note={comment.editedAt ? `${when} · ${t('edited')}` : when}
+      body={comment.body}
+      menu={() => [
+        isOwn ? { label: common('edit'), icon: Pencil, onPress: () => onEdit(comment) } : reportItem('comment', comment.id),
+        !isOwn && blockItem(comment.author),
+        (isOwn || isOwnPost) && { label: common('delete'), icon: Trash, danger: true, onPress: remove },
+      ]}
+    />
+  );
+}
+
+export function UnsentCommentRow({ item }: { item: OutboxItem<UnsentComment> }) {
+  const common = useCommonTexts();
+  const statusText = useStatusText();
+  return (
+    <Frame
+      author={useMe()}
+      note={statusText(item)}
+      failed={item.failed}
+      body={item.meta.body}
+      menu={() => [
+        item.failed && { label: common('retry'), icon: RotateCw, onPress: () => retry(item.id) },
+        { label: common('discard'), icon: Trash, danger: true, onPress: () => discard(item.id) },
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingLeft: 10, paddingRight: space.sm, paddingVertical: space.xs },
+  avatar: { padding: 6 },
+  words: { paddingTop: 2 },
+});

@@ -1,0 +1,3 @@
+export { EndlessPhotoGrid, PhotoGrid } from './photo-grid';
+export { PostCard, PostSkeleton } from './post-card';
+export { searchLink } from './search-link';

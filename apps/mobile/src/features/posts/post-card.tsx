@@ -1,0 +1,110 @@
+import type { Post } from '@spotter/domain/posts/post';
+import { router } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRecyclingState } from '@shopify/flash-list';
+import { Carousel, openViewer } from '@/features/attachments';
+import { useFormat } from '@/platform/format';
+import { useMe } from '@/platform/me';
+import { useNow } from '@/platform/use-now';
+import { Avatar } from '@/ui/avatar';
+import { goBack } from '@/ui/go-back';
+import { IconButton } from '@/ui/icon-button';
+import { Skeleton } from '@/ui/skeleton';
+import { HStack, VStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { useCommonTexts } from '@/ui/texts';
+import { radius, size, space } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { CountButton } from './count-button';
+import { LikeButton } from './like-button';
+import { PostChips } from './post-chips';
+import { showPostMenu, subjectOf } from './post-menu';
+import { useTexts } from './texts';
+
+const CAPTION_LINES = 3;
+
+function Byline({ post: { author, place, publishedAt } }: { post: Post }) {
+  const when = useFormat().relative(publishedAt, useNow(60_000));
+  return (
+    <Touchable href={`/member/${author.id}`} style={styles.byline}>
+      <Avatar member={author} size={36} />
+      <VStack grow gap="none">
+        <Text strong numberOfLines={1}>
+          {author.displayName}
+        </Text>
+        <Text variant="caption" color="muted" numberOfLines={1}>
+          {place?.spot ? `${place.spot.name} · ${when}` : when}
+        </Text>
+      </VStack>
+    </Touchable>
+  );
+}
+
+interface PostCardProps {
+  post: Post;
+  /** On the post's own page: what follows the caption, for the file in view, and where the comment field is. */
+  opened?: { facts: (page: number) => ReactNode; onComment: () => void };
+}
+
+export const PostCard = memo(function PostCard({ post, opened }: PostCardProps) {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const isOwn = useMe().id === post.author.id;
+  const [page, setPage] = useRecyclingState(0, [post.id]);
+  const href = `/post/${post.id}`;
+
+  return (
+    <View role="article" testID="post" style={styles.card}>
+      <HStack style={styles.line}>
+        <Byline post={post} />
+        <IconButton icon={Ellipsis} color="muted" label={common('more')} onPress={() => showPostMenu(post, { isOwn, page, onGone: opened && goBack })} />
+      </HStack>
+      <Carousel
+        key={post.id}
+        media={post.media}
+        subject={subjectOf(post)}
+        onOpen={(index) => (opened ? openViewer(post.media, index) : router.navigate(href))}
+        onPage={(index) => setPage(index, true)}
+      />
+      <HStack gap="none" align="flex-start" style={styles.line}>
+        <VStack grow>
+          <PostChips post={post} />
+        </VStack>
+        <LikeButton post={post} />
+        <CountButton icon={MessageCircle} label={t('comments')} count={post.commentCount} {...(opened ? { onPress: opened.onComment } : { href })} />
+      </HStack>
+      {!!post.caption && (
+        <Text
+          selectable={!!opened}
+          numberOfLines={opened ? undefined : CAPTION_LINES}
+          onPress={opened ? undefined : () => router.navigate(href)}
+          style={styles.caption}
+        >
+          {post.caption}
+        </Text>
+      )}
+      {opened?.facts(page)}
+    </View>
+  );
+});
+
+export const PostSkeleton = () =>
+  [0, 1].map((index) => (
+    <VStack key={index} gap="sm" style={styles.card}>
+      <HStack style={styles.line}>
+        <Skeleton width={36} height={36} radius="round" />
+        <Skeleton width="40%" height={14} />
+      </HStack>
+      <Skeleton width="100%" aspectRatio={3 / 2} />
+    </VStack>
+  ));
+
+const styles = StyleSheet.create({
+  card: { gap: space.xs, paddingBottom: space.lg },
+  line: { paddingLeft: space.gutter, paddingRight: space.sm },
+  byline: { flex: 1, minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.md, borderRadius: radius.button },
+  caption: { paddingHorizontal: space.gutter },
+});

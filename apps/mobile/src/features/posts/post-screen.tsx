@@ -1,0 +1,120 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import type { Comment, Post, PostDetail } from '@spotter/domain/posts/post';
+import { useLocalSearchParams } from 'expo-router';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Share from 'lucide-react-native/icons/share';
+import { useRef, useState } from 'react';
+import { StyleSheet, View, type TextInputInstance } from 'react-native';
+import { errorCode } from '@/platform/error-text';
+import { useMe } from '@/platform/me';
+import type { OutboxItem } from '@/platform/outbox';
+import { useApiPages, useApiQuery } from '@/platform/queries';
+import { Button } from '@/ui/button';
+import { IconButton } from '@/ui/icon-button';
+import { Notice } from '@/ui/notice';
+import { PagedList } from '@/ui/paged-list';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { SkeletonRows } from '@/ui/skeleton';
+import { StateView } from '@/ui/state-view';
+import { useCommonTexts } from '@/ui/texts';
+import { space } from '@/ui/tokens';
+import { listedPost } from './cache';
+import { CommentField } from './comment-field';
+import { CommentRow, UnsentCommentRow } from './comment-row';
+import { useUnsentComments, type UnsentComment } from './comments';
+import { PostCard, PostSkeleton } from './post-card';
+import { PostFacts } from './post-facts';
+import { sharePost } from './post-menu';
+import { useTexts } from './texts';
+
+type Entry = Comment | OutboxItem<UnsentComment>;
+
+/** An unsent edit stands in place of its comment, and unsent new ones follow at the end. */
+function withUnsent(comments: Comment[] | undefined, unsent: OutboxItem<UnsentComment>[]): Entry[] | undefined {
+  if (unsent.length === 0) return comments;
+  const byId = new Map<string, Entry>(comments?.map((comment) => [comment.id, comment]));
+  for (const item of unsent) byId.set(item.meta.id, item);
+  return [...byId.values()];
+}
+
+function PostPage({ post, detail, refetch }: { post: Post; detail?: PostDetail; refetch: () => unknown }) {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const isOwn = useMe().id === post.author.id;
+  const comments = useApiPages('GET /posts/:id/comments', { params: { id: post.id } });
+  const entries = withUnsent(comments.data, useUnsentComments(post.id));
+  const [editing, setEditing] = useState<Comment>();
+  const list = useRef<FlashListRef<Entry>>(null);
+  const field = useRef<TextInputInstance>(null);
+  const focusField = () => field.current?.focus();
+
+  function edit(comment: Comment) {
+    setEditing(comment);
+    focusField();
+  }
+
+  function finishWriting() {
+    if (!editing) list.current?.scrollToEnd();
+    setEditing(undefined);
+  }
+
+  const why = isOwn && <Button variant="text" label={t('why')} href="/settings/decisions" />;
+  const header = (
+    <View>
+      {detail?.hidden && (
+        <View style={styles.gutter}>
+          <Notice tone="danger" icon={EyeOff} text={t('hidden')} action={why} />
+        </View>
+      )}
+      <PostCard post={post} opened={{ facts: (page) => detail && <PostFacts post={detail} page={page} />, onComment: focusField }} />
+      <View style={styles.gutter}>
+        <Section title={t('comments')} />
+      </View>
+    </View>
+  );
+
+  return (
+    <Screen
+      title={t('post')}
+      scroll={false}
+      actions={<IconButton icon={Share} label={common('share')} onPress={() => sharePost(post)} />}
+      footer={!detail?.hidden && <CommentField ref={field} postId={post.id} editing={editing} onDone={finishWriting} />}
+    >
+      <PagedList
+        ref={list}
+        query={{ ...comments, data: entries, refetch: () => Promise.all([refetch(), comments.refetch()]) }}
+        header={header}
+        padded={false}
+        separator="none"
+        skeleton={
+          <View style={styles.gutter}>
+            <SkeletonRows count={2} />
+          </View>
+        }
+        empty={{ icon: MessageCircle, text: t('noComments') }}
+        renderItem={(entry) =>
+          'meta' in entry ? <UnsentCommentRow item={entry} /> : <CommentRow comment={entry} isOwnPost={isOwn} onEdit={edit} />
+        }
+      />
+    </Screen>
+  );
+}
+
+export function PostScreen() {
+  const t = useTexts();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useApiQuery('GET /posts/:id', { params: { id } });
+  const post = errorCode(query.error) === 'not_found' ? undefined : (query.data ?? listedPost(id));
+  if (post) return <PostPage key={id} post={post} detail={query.data} refetch={query.refetch} />;
+  return (
+    <Screen title={t('post')} padded={false}>
+      <StateView query={query} skeleton={<PostSkeleton />}>
+        {() => null}
+      </StateView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ gutter: { paddingHorizontal: space.gutter } });

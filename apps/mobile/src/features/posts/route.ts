@@ -1,0 +1,14 @@
+import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
+import type { Post } from '@spotter/domain/posts/post';
+import { api } from '@/platform/api';
+import { openDirections } from '@/platform/open-external';
+import { toast } from '@/platform/toast';
+
+export const hasPlace = ({ place, airport }: Post) => Boolean(place ?? airport);
+
+/** To the spot or the shared point, or else to the airport. */
+export function openRouteTo({ place, airport }: Post) {
+  const known = place ?? regionalAirport(airport);
+  if (known) openDirections(known);
+  else if (airport) api('GET /airports/:iata', { params: { iata: airport } }).then(openDirections, toast.error);
+}

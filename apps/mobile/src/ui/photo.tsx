@@ -1,3 +1,4 @@
+import { cacheKeyOf } from '@spotter/domain/attachments/files';
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
@@ -41,12 +42,11 @@ export function Photo(props: PhotoProps) {
     <View testID={testID} style={[styles.frame, shape, { backgroundColor: colors.raised }, style]}>
       {uri && uri !== failedUri ? (
         <Image
-          // A signed address changes its query, while the picture stays the same.
-          source={{ uri, cacheKey: uri.split('?')[0] }}
+          source={{ uri, cacheKey: cacheKeyOf(uri) }}
           placeholder={thumbhash ? { thumbhash } : undefined}
           placeholderContentFit={fit ?? 'cover'}
           contentFit={fit ?? 'cover'}
-          recyclingKey={uri.split('?')[0]}
+          recyclingKey={cacheKeyOf(uri)}
           accessibilityLabel={alt}
           onError={() => setFailedUri(uri)}
           style={StyleSheet.absoluteFill}

@@ -13,3 +13,6 @@ interface Served {
 export const pictureUrl = ({ baseUrl }: Served, size: PictureSize) => `${baseUrl}/${size}`;
 export const streamUrl = ({ baseUrl }: Served) => `${baseUrl}/${STREAM_FILE}`;
 export const audioUrl = ({ baseUrl }: Served) => `${baseUrl}/${AUDIO_FILE}`;
+
+/** What stays the same of a link while its signature changes from day to day. */
+export const cacheKeyOf = (url: string) => url.replace(/\?.*/, '').replace(/(\/files\/[^./]+)[^/]*/, '$1');

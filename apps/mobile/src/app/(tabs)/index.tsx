@@ -1,1 +1,19 @@
-export { NotFoundScreen as default } from '@/features/navigation/not-found-screen';
+import { FeedScreen, type FeedSlots } from '@/features/feed/feed-screen';
+import { PendingPosts } from '@/features/posts/composer/pending-posts';
+import { TodayCard } from '@/features/sightings/today-card';
+
+// prettier-ignore
+const top = (
+  <>
+    <TodayCard />
+    <PendingPosts />
+  </>
+);
+
+// prettier-ignore
+const cards: FeedSlots['cards'] = {
+};
+
+export default function FeedRoute() {
+  return <FeedScreen top={top} cards={cards} />;
+}

@@ -31,7 +31,11 @@ interface MemberScreenProps {
   contact?: ComponentType<{ member: Profile }>;
 }
 
-function MemberHeader({ member, isOwn, contact: Contact }: MemberScreenProps & { member: Profile; isOwn: boolean }) {
+function MemberHeader({
+  member,
+  isOwn,
+  contact: Contact,
+}: MemberScreenProps & { member: Profile; isOwn: boolean }) {
   const t = useTexts();
   const format = useFormat();
   return (
@@ -52,7 +56,11 @@ function MemberHeader({ member, isOwn, contact: Contact }: MemberScreenProps & {
       </HStack>
       {!!member.bio && <Text selectable>{member.bio}</Text>}
       <HStack wrap>
-        {isOwn ? <Button compact variant="secondary" label={t('editProfile')} href="/settings/profile" /> : <FriendButton member={member} />}
+        {isOwn ? (
+          <Button compact variant="secondary" label={t('editProfile')} href="/settings/profile" />
+        ) : (
+          <FriendButton member={member} />
+        )}
         {!isOwn && Contact && <Contact member={member} />}
       </HStack>
     </VStack>
@@ -69,7 +77,11 @@ export function MemberScreen({ contact }: MemberScreenProps) {
   const openMenu = (member: Profile) =>
     showMenu(
       [
-        { label: common('share'), icon: Share, onPress: () => shareLink(`/member/${id}`, member.displayName) },
+        {
+          label: common('share'),
+          icon: Share,
+          onPress: () => shareLink(`/member/${id}`, member.displayName),
+        },
         !isOwn && reportItem('profile', id),
         !isOwn && blockItem(member, goBack),
       ],
@@ -78,7 +90,11 @@ export function MemberScreen({ contact }: MemberScreenProps) {
   const actions = profile.data && (
     <>
       <IconButton icon={Search} label={t('searchPosts')} href={searchLink({ author: id })} />
-      <IconButton icon={Ellipsis} label={common('more')} onPress={() => profile.data && openMenu(profile.data)} />
+      <IconButton
+        icon={Ellipsis}
+        label={common('more')}
+        onPress={() => profile.data && openMenu(profile.data)}
+      />
     </>
   );
 

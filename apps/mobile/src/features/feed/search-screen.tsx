@@ -24,10 +24,19 @@ import { space } from '@/ui/tokens';
 import { useSuggestions, type Suggestion } from './search-suggestions';
 import { useTexts } from './texts';
 
-const ICONS = { registration: Tag, aircraftType: Plane, airline: Building, airport: MapPin, author: User, spot: Camera, words: Search };
+const ICONS = {
+  registration: Tag,
+  aircraftType: Plane,
+  airline: Building,
+  airport: MapPin,
+  author: User,
+  spot: Camera,
+  words: Search,
+};
 const KINDS = Object.keys(ICONS) as (keyof PostFilter)[];
 
-const without = (kinds: (keyof PostFilter)[]) => router.setParams(Object.fromEntries(kinds.map((kind) => [kind, undefined])));
+const without = (kinds: (keyof PostFilter)[]) =>
+  router.setParams(Object.fromEntries(kinds.map((kind) => [kind, undefined])));
 
 function Results({ filter }: { filter: PostFilter }) {
   const t = useTexts();
@@ -46,7 +55,13 @@ function Results({ filter }: { filter: PostFilter }) {
       <View style={styles.gutter}>
         <ChipRow wrap>
           {KINDS.filter((kind) => filter[kind]).map((kind) => (
-            <Chip key={kind} selected icon={ICONS[kind]} label={labels[kind] ?? t(kind)} onRemove={() => without([kind])} />
+            <Chip
+              key={kind}
+              selected
+              icon={ICONS[kind]}
+              label={labels[kind] ?? t(kind)}
+              onRemove={() => without([kind])}
+            />
           ))}
         </ChipRow>
       </View>
@@ -54,7 +69,11 @@ function Results({ filter }: { filter: PostFilter }) {
         key={JSON.stringify(filter)}
         query={posts}
         skeleton={<PostSkeleton />}
-        empty={{ icon: Search, text: t('noMatch'), action: { label: t('clearFilters'), onPress: () => without(KINDS) } }}
+        empty={{
+          icon: Search,
+          text: t('noMatch'),
+          action: { label: t('clearFilters'), onPress: () => without(KINDS) },
+        }}
         padded={false}
         separator="none"
         renderItem={(post) => <PostCard post={post} />}
@@ -67,7 +86,9 @@ function Results({ filter }: { filter: PostFilter }) {
 export function SearchScreen() {
   const t = useTexts();
   const params = useLocalSearchParams<PostFilter>();
-  const filter: PostFilter = Object.fromEntries(KINDS.filter((kind) => params[kind]).map((kind) => [kind, params[kind]]));
+  const filter: PostFilter = Object.fromEntries(
+    KINDS.filter((kind) => params[kind]).map((kind) => [kind, params[kind]]),
+  );
   const isFiltered = Object.keys(filter).length > 0;
   const [typed, setTyped] = useState('');
   const text = typed.trim();
@@ -82,7 +103,13 @@ export function SearchScreen() {
   const suggestions = (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.gutter}>
       {members.map((member) => (
-        <Row key={member.id} leading={<Avatar member={member} />} title={member.displayName} subtitle={t('author')} href={`/member/${member.id}`} />
+        <Row
+          key={member.id}
+          leading={<Avatar member={member} />}
+          title={member.displayName}
+          subtitle={t('author')}
+          href={`/member/${member.id}`}
+        />
       ))}
       {filters.map((suggestion) => {
         const { kind, value, title, detail } = suggestion;
@@ -119,7 +146,13 @@ export function SearchScreen() {
             onSubmitEditing={() => text && filters[0] && apply(filters[0])}
           />
         </View>
-        {text ? suggestions : isFiltered ? <Results filter={filter} /> : <EndlessPhotoGrid filter={filter} header={newest} />}
+        {text ? (
+          suggestions
+        ) : isFiltered ? (
+          <Results filter={filter} />
+        ) : (
+          <EndlessPhotoGrid filter={filter} header={newest} />
+        )}
       </VStack>
     </Screen>
   );

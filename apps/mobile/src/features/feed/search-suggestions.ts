@@ -29,7 +29,12 @@ export function useSuggestions(text: string) {
 
   const typed = unlistedRegistration(text);
   const isListed = aircraft.some(({ registration }) => registration === typed);
-  const suggest = (kind: Suggestion['kind'], value: string, title: string, detail?: string) => ({ kind, value, title, detail });
+  const suggest = (kind: Suggestion['kind'], value: string, title: string, detail?: string) => ({
+    kind,
+    value,
+    title,
+    detail,
+  });
   const all: Suggestion[] = [
     ...airports.map(({ iata, city, name }) => suggest('airport', iata, `${iata} · ${city}`, name)),
     ...types.map(({ icao, name }) => suggest('aircraftType', icao, name, icao)),
@@ -37,7 +42,12 @@ export function useSuggestions(text: string) {
     ...aircraft.map((one) => suggest('registration', one.registration, one.registration, aircraftLine(one))),
     ...(typed && !isListed ? [suggest('registration', typed, typed)] : []),
   ];
-  const isExact = ({ value, title }: Suggestion) => [value, title].map(registrationKey).includes(registrationKey(text));
-  const filters = [...all.filter(isExact), suggest('words', text, text), ...all.filter((one) => !isExact(one))];
+  const isExact = ({ value, title }: Suggestion) =>
+    [value, title].map(registrationKey).includes(registrationKey(text));
+  const filters = [
+    ...all.filter(isExact),
+    suggest('words', text, text),
+    ...all.filter((one) => !isExact(one)),
+  ];
   return { filters, members };
 }

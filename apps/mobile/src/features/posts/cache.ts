@@ -10,7 +10,9 @@ export function changeCachedPost(id: string, change: (post: Post) => Partial<Pos
   updateAnswers('GET /posts/:id', changed);
   updateItems('GET /posts', (posts) => posts.map(changed));
   updateItems('GET /feed', (items) =>
-    items.map((item) => (item.type === 'post' && item.id === id ? { ...item, post: changed(item.post) } : item)),
+    items.map((item) =>
+      item.type === 'post' && item.id === id ? { ...item, post: changed(item.post) } : item,
+    ),
   );
 }
 

@@ -38,9 +38,12 @@ export function CommentField({ ref, postId, editing, onDone }: CommentFieldProps
   const setText = (next?: string) => setTexts((all) => ({ ...all, [slot]: next }));
   const label = t(editing ? 'editComment' : 'writeComment');
 
-  usePreventRemove(Object.values(texts).some((typed) => typed?.trim()), async ({ repeat }) => {
-    if (await confirmDiscard()) repeat();
-  });
+  usePreventRemove(
+    Object.values(texts).some((typed) => typed?.trim()),
+    async ({ repeat }) => {
+      if (await confirmDiscard()) repeat();
+    },
+  );
 
   function finish() {
     setText(undefined);
@@ -72,9 +75,19 @@ export function CommentField({ ref, postId, editing, onDone }: CommentFieldProps
           numberOfLines={Math.min(MAX_LINES, linesOf(text))}
         />
       </VStack>
-      <IconButton variant="primary" icon={Send} label={t('send')} disabled={!text.trim()} onPress={send} style={styles.button} />
+      <IconButton
+        variant="primary"
+        icon={Send}
+        label={t('send')}
+        disabled={!text.trim()}
+        onPress={send}
+        style={styles.button}
+      />
     </HStack>
   );
 }
 
-const styles = StyleSheet.create({ input: { maxHeight: 160, lineHeight: LINE_HEIGHT }, button: { marginBottom: 2 } });
+const styles = StyleSheet.create({
+  input: { maxHeight: 160, lineHeight: LINE_HEIGHT },
+  button: { marginBottom: 2 },
+});

@@ -47,7 +47,12 @@ function Frame({ author, note, failed, body, menu }: FrameProps) {
         </Text>
         <Text selectable>{body}</Text>
       </VStack>
-      <IconButton icon={Ellipsis} color="muted" label={t('commentMenu', { name: author.displayName })} onPress={() => showMenu(menu())} />
+      <IconButton
+        icon={Ellipsis}
+        color="muted"
+        label={t('commentMenu', { name: author.displayName })}
+        onPress={() => showMenu(menu())}
+      />
     </HStack>
   );
 }
@@ -70,7 +75,9 @@ export function CommentRow({ comment, isOwnPost, onEdit }: CommentRowProps) {
       note={comment.editedAt ? `${when} · ${t('edited')}` : when}
       body={comment.body}
       menu={() => [
-        isOwn ? { label: common('edit'), icon: Pencil, onPress: () => onEdit(comment) } : reportItem('comment', comment.id),
+        isOwn
+          ? { label: common('edit'), icon: Pencil, onPress: () => onEdit(comment) }
+          : reportItem('comment', comment.id),
         !isOwn && blockItem(comment.author),
         (isOwn || isOwnPost) && { label: common('delete'), icon: Trash, danger: true, onPress: remove },
       ]}

@@ -37,7 +37,11 @@ export function sendComment(postId: string, body: string, editedId?: string) {
 }
 
 export async function deleteComment({ id, postId }: Comment) {
-  const question = { title: useTexts.translate('deleteComment'), action: useCommonTexts.translate('delete'), danger: true };
+  const question = {
+    title: useTexts.translate('deleteComment'),
+    action: useCommonTexts.translate('delete'),
+    danger: true,
+  };
   if (!(await confirm(question))) return;
   await api('DELETE /comments/:id', { params: { id } });
   count(postId, -1);

@@ -18,7 +18,10 @@ const withLike = (post: Likes, liked: boolean): Likes => ({
 
 onSent(({ lane, meta }, answer) => {
   if (!lane.startsWith(LANE)) return;
-  changeCachedPost(lane.slice(LANE.length), (post) => (answer as Likes | undefined) ?? withLike(post, meta as boolean));
+  changeCachedPost(
+    lane.slice(LANE.length),
+    (post) => (answer as Likes | undefined) ?? withLike(post, meta as boolean),
+  );
 });
 
 /** An unsent like is read from the outbox, so every list agrees on it, also after a restart. */

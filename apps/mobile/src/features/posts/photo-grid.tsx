@@ -31,7 +31,9 @@ function Tile({ post }: { post: Post }) {
     <Touchable href={`/post/${id}`} aria-label={subjectOf(post)} style={styles.tile}>
       <Photo uri={cover && pictureUrl(cover, 'thumb')} thumbhash={cover?.thumbhash} aspectRatio={TILE_SHAPE}>
         {cover?.kind === 'video' && <Badge tone="photo" icon={Play} label={t('video')} style={styles.mark} />}
-        {media.length > 1 && <Badge tone="photo" icon={Images} label={String(media.length)} style={styles.mark} />}
+        {media.length > 1 && (
+          <Badge tone="photo" icon={Images} label={String(media.length)} style={styles.mark} />
+        )}
       </Photo>
     </Touchable>
   );

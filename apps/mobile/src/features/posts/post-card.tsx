@@ -60,7 +60,12 @@ export const PostCard = memo(function PostCard({ post, opened }: PostCardProps) 
     <View role="article" testID="post" style={styles.card}>
       <HStack style={styles.line}>
         <Byline post={post} />
-        <IconButton icon={Ellipsis} color="muted" label={common('more')} onPress={() => showPostMenu(post, { isOwn, page, onGone: opened && goBack })} />
+        <IconButton
+          icon={Ellipsis}
+          color="muted"
+          label={common('more')}
+          onPress={() => showPostMenu(post, { isOwn, page, onGone: opened && goBack })}
+        />
       </HStack>
       <Carousel
         key={post.id}
@@ -74,7 +79,12 @@ export const PostCard = memo(function PostCard({ post, opened }: PostCardProps) 
           <PostChips post={post} />
         </VStack>
         <LikeButton post={post} />
-        <CountButton icon={MessageCircle} label={t('comments')} count={post.commentCount} {...(opened ? { onPress: opened.onComment } : { href })} />
+        <CountButton
+          icon={MessageCircle}
+          label={t('comments')}
+          count={post.commentCount}
+          {...(opened ? { onPress: opened.onComment } : { href })}
+        />
       </HStack>
       {!!post.caption && (
         <Text
@@ -105,6 +115,13 @@ export const PostSkeleton = () =>
 const styles = StyleSheet.create({
   card: { gap: space.xs, paddingBottom: space.lg },
   line: { paddingLeft: space.gutter, paddingRight: space.sm },
-  byline: { flex: 1, minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.md, borderRadius: radius.button },
+  byline: {
+    flex: 1,
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    borderRadius: radius.button,
+  },
   caption: { paddingHorizontal: space.gutter },
 });

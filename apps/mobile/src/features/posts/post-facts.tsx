@@ -15,7 +15,8 @@ import { hasPlace, openRouteTo } from './route';
 import { searchLink } from './search-link';
 import { useTexts } from './texts';
 
-const joined = (separator: string, ...parts: (string | null | undefined)[]) => parts.filter(Boolean).join(separator);
+const joined = (separator: string, ...parts: (string | null | undefined)[]) =>
+  parts.filter(Boolean).join(separator);
 
 export function PostFacts({ post, page }: { post: PostDetail; page: number }) {
   const t = useTexts();
@@ -31,7 +32,13 @@ export function PostFacts({ post, page }: { post: PostDetail; page: number }) {
   return (
     <Card list style={styles.card}>
       {!!(registration ?? aircraft) && (
-        <Row icon={Plane} mono={!!registration} title={registration ?? aircraft} subtitle={registration && aircraft} href={aircraftLink} />
+        <Row
+          icon={Plane}
+          mono={!!registration}
+          title={registration ?? aircraft}
+          subtitle={registration && aircraft}
+          href={aircraftLink}
+        />
       )}
       {hasPlace(post) && (
         <Row
@@ -39,12 +46,27 @@ export function PostFacts({ post, page }: { post: PostDetail; page: number }) {
           title={joined(' · ', place?.spot?.name, airport) || t('sharedPoint')}
           subtitle={privacy}
           href={place?.spot ? `/spot/${place.spot.id}` : undefined}
-          action={<IconButton icon={Navigation} color="accent" label={t('route')} onPress={() => openRouteTo(post)} />}
+          action={
+            <IconButton
+              icon={Navigation}
+              color="accent"
+              label={t('route')}
+              onPress={() => openRouteTo(post)}
+            />
+          }
         />
       )}
-      <Row icon={Calendar} title={`${format.date(takenAt.slice(0, 10))}, ${takenAt.slice(11, 16)}`} subtitle={t('taken')} />
+      <Row
+        icon={Calendar}
+        title={`${format.date(takenAt.slice(0, 10))}, ${takenAt.slice(11, 16)}`}
+        subtitle={t('taken')}
+      />
       {camera && (
-        <Row icon={Aperture} title={cameraName(camera) || t('camera')} subtitle={joined('\n', cameraSettings(camera, format.locale), camera.lens)} />
+        <Row
+          icon={Aperture}
+          title={cameraName(camera) || t('camera')}
+          subtitle={joined('\n', cameraSettings(camera, format.locale), camera.lens)}
+        />
       )}
     </Card>
   );

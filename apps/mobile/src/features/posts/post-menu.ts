@@ -25,7 +25,12 @@ export const subjectOf = (post: Post) => post.registration ?? t('postBy', { name
 export const sharePost = (post: Post) => shareLink(`/post/${post.id}`, subjectOf(post));
 
 async function deletePost({ id }: Post, onGone?: () => void) {
-  const question = { title: t('deleteTitle'), message: t('deleteMessage'), action: common('delete'), danger: true };
+  const question = {
+    title: t('deleteTitle'),
+    message: t('deleteMessage'),
+    action: common('delete'),
+    danger: true,
+  };
   if (!(await confirm(question))) return;
   await api('DELETE /posts/:id', { params: { id } });
   onGone?.();
@@ -54,9 +59,18 @@ export function showPostMenu(post: Post, { isOwn, page, onGone }: MenuOptions) {
       hasPlace(post) && { label: t('route'), icon: Navigation, onPress: () => openRouteTo(post) },
       ...(isOwn
         ? [
-            { label: common('edit'), icon: Pencil, onPress: () => router.navigate(`/compose?edit=${post.id}`) },
+            {
+              label: common('edit'),
+              icon: Pencil,
+              onPress: () => router.navigate(`/compose?edit=${post.id}`),
+            },
             file && { label: t('original'), icon: Download, onPress: () => downloadOriginal(file.id) },
-            { label: common('delete'), icon: Trash, danger: true, onPress: () => deletePost(post, onGone).catch(toast.error) },
+            {
+              label: common('delete'),
+              icon: Trash,
+              danger: true,
+              onPress: () => deletePost(post, onGone).catch(toast.error),
+            },
           ]
         : [reportItem('post', post.id), blockItem(post.author, onGone)]),
     ],

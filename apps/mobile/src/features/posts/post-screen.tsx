@@ -32,7 +32,10 @@ import { useTexts } from './texts';
 type Entry = Comment | OutboxItem<UnsentComment>;
 
 /** An unsent edit stands in place of its comment, and unsent new ones follow at the end. */
-function withUnsent(comments: Comment[] | undefined, unsent: OutboxItem<UnsentComment>[]): Entry[] | undefined {
+function withUnsent(
+  comments: Comment[] | undefined,
+  unsent: OutboxItem<UnsentComment>[],
+): Entry[] | undefined {
   if (unsent.length === 0) return comments;
   const byId = new Map<string, Entry>(comments?.map((comment) => [comment.id, comment]));
   for (const item of unsent) byId.set(item.meta.id, item);
@@ -68,7 +71,10 @@ function PostPage({ post, detail, refetch }: { post: Post; detail?: PostDetail; 
           <Notice tone="danger" icon={EyeOff} text={t('hidden')} action={why} />
         </View>
       )}
-      <PostCard post={post} opened={{ facts: (page) => detail && <PostFacts post={detail} page={page} />, onComment: focusField }} />
+      <PostCard
+        post={post}
+        opened={{ facts: (page) => detail && <PostFacts post={detail} page={page} />, onComment: focusField }}
+      />
       <View style={styles.gutter}>
         <Section title={t('comments')} />
       </View>
@@ -80,7 +86,11 @@ function PostPage({ post, detail, refetch }: { post: Post; detail?: PostDetail; 
       title={t('post')}
       scroll={false}
       actions={<IconButton icon={Share} label={common('share')} onPress={() => sharePost(post)} />}
-      footer={!detail?.hidden && <CommentField ref={field} postId={post.id} editing={editing} onDone={finishWriting} />}
+      footer={
+        !detail?.hidden && (
+          <CommentField ref={field} postId={post.id} editing={editing} onDone={finishWriting} />
+        )
+      }
     >
       <PagedList
         ref={list}
@@ -95,7 +105,11 @@ function PostPage({ post, detail, refetch }: { post: Post; detail?: PostDetail; 
         }
         empty={{ icon: MessageCircle, text: t('noComments') }}
         renderItem={(entry) =>
-          'meta' in entry ? <UnsentCommentRow item={entry} /> : <CommentRow comment={entry} isOwnPost={isOwn} onEdit={edit} />
+          'meta' in entry ? (
+            <UnsentCommentRow item={entry} />
+          ) : (
+            <CommentRow comment={entry} isOwnPost={isOwn} onEdit={edit} />
+          )
         }
       />
     </Screen>

@@ -10,5 +10,6 @@ export const hasPlace = ({ place, airport }: Post) => Boolean(place ?? airport);
 export function openRouteTo({ place, airport }: Post) {
   const known = place ?? regionalAirport(airport);
   if (known) openDirections(known);
-  else if (airport) api('GET /airports/:iata', { params: { iata: airport } }).then(openDirections, toast.error);
+  else if (airport)
+    api('GET /airports/:iata', { params: { iata: airport } }).then(openDirections, toast.error);
 }

@@ -13,7 +13,13 @@ import { useTexts } from './texts';
 import { VideoView } from './video-view';
 
 /** Any kind of file in a message or a reply, as wide as its parent. */
-export function AttachmentView({ attachment, onLongPress }: { attachment: Attachment; onLongPress?: () => void }) {
+export function AttachmentView({
+  attachment,
+  onLongPress,
+}: {
+  attachment: Attachment;
+  onLongPress?: () => void;
+}) {
   const t = useTexts();
   const { id, status, kind, thumbhash } = attachment;
   if (status === 'failed') return <Notice text={t('failed')} />;
@@ -25,7 +31,11 @@ export function AttachmentView({ attachment, onLongPress }: { attachment: Attach
         <VideoView key={id} video={attachment} />
       ) : (
         <Touchable aria-label={t('photo')} onPress={() => openViewer([attachment])} onLongPress={onLongPress}>
-          <Photo uri={pictureUrl(attachment, 'feed')} thumbhash={thumbhash} aspectRatio={frameAspectOf(attachment)} />
+          <Photo
+            uri={pictureUrl(attachment, 'feed')}
+            thumbhash={thumbhash}
+            aspectRatio={frameAspectOf(attachment)}
+          />
         </Touchable>
       )}
     </View>

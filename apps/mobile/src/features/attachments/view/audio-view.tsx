@@ -29,16 +29,29 @@ export function AudioView({ audio }: { audio: Attachment }) {
 
   return (
     <HStack>
-      <IconButton filled variant="primary" icon={active ? Pause : Play} label={t(active ? 'pause' : 'play')} onPress={active ? stop : start} />
+      <IconButton
+        filled
+        variant="primary"
+        icon={active ? Pause : Play}
+        label={t(active ? 'pause' : 'play')}
+        onPress={active ? stop : start}
+      />
       <View aria-hidden style={styles.waveform}>
         {bars.map((loudness, index) => (
-          <View key={index} style={[styles.bar, index < playedBars && styles.played, { height: `${loudness}%` }]} />
+          <View
+            key={index}
+            style={[styles.bar, index < playedBars && styles.played, { height: `${loudness}%` }]}
+          />
         ))}
       </View>
       <Text variant="caption" mono color="muted">
         {playingTime(positionMs || durationMs)}
       </Text>
-      <Suspense>{active && <Sound url={audioUrl(audio)} startMs={positionMs} onProgress={setPositionMs} onEnd={rewind} />}</Suspense>
+      <Suspense>
+        {active && (
+          <Sound url={audioUrl(audio)} startMs={positionMs} onProgress={setPositionMs} onEnd={rewind} />
+        )}
+      </Suspense>
     </HStack>
   );
 }

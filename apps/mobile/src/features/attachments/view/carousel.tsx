@@ -42,7 +42,12 @@ export function Carousel({ media, subject, onOpen, onPage }: CarouselProps) {
       onPress={() => onOpen(index)}
       style={width > 0 && { width }}
     >
-      <Photo uri={index <= page + 1 ? pictureUrl(photo, 'feed') : null} thumbhash={photo.thumbhash} aspectRatio={aspectRatio} fit="contain" />
+      <Photo
+        uri={index <= page + 1 ? pictureUrl(photo, 'feed') : null}
+        thumbhash={photo.thumbhash}
+        aspectRatio={aspectRatio}
+        fit="contain"
+      />
     </Touchable>
   );
   if (media.length === 1) return slide(first, 0);
@@ -52,10 +57,13 @@ export function Carousel({ media, subject, onOpen, onPage }: CarouselProps) {
     setPage(nearest);
     onPage?.(nearest);
   }
-  const turn = (by: number) => () => scroller.current?.scrollTo({ x: (page + by) * width });
+  const turn = (by: number) => scroller.current?.scrollTo({ x: (page + by) * width });
 
   return (
-    <View style={{ aspectRatio }} onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}>
+    <View
+      style={{ aspectRatio }}
+      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
+    >
       <ScrollView
         ref={scroller}
         horizontal
@@ -68,10 +76,22 @@ export function Carousel({ media, subject, onOpen, onPage }: CarouselProps) {
       </ScrollView>
       <Badge tone="photo" mono label={`${page + 1}/${media.length}`} style={styles.counter} />
       {wide && page > 0 && (
-        <IconButton variant="photo" icon={ChevronLeft} label={t('previous')} onPress={turn(-1)} style={[styles.arrow, { left: space.md }]} />
+        <IconButton
+          variant="photo"
+          icon={ChevronLeft}
+          label={t('previous')}
+          onPress={() => turn(-1)}
+          style={[styles.arrow, { left: space.md }]}
+        />
       )}
       {wide && page < media.length - 1 && (
-        <IconButton variant="photo" icon={ChevronRight} label={t('next')} onPress={turn(1)} style={[styles.arrow, { right: space.md }]} />
+        <IconButton
+          variant="photo"
+          icon={ChevronRight}
+          label={t('next')}
+          onPress={() => turn(1)}
+          style={[styles.arrow, { right: space.md }]}
+        />
       )}
     </View>
   );

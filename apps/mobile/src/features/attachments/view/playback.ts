@@ -19,7 +19,10 @@ export function usePlayback() {
   const focused = useIsFocused();
   const active = useCurrent((current) => current === id);
 
-  useEffect(() => () => useCurrent.setState((current) => (current === id ? null : current), true), [id, focused]);
+  useEffect(
+    () => () => useCurrent.setState((current) => (current === id ? null : current), true),
+    [id, focused],
+  );
 
   return { active, start: () => useCurrent.setState(id, true), stop: () => useCurrent.setState(null, true) };
 }

@@ -18,7 +18,9 @@ export default function Sound({ url, startMs, onProgress, onEnd }: SoundProps) {
     await player.seekTo(startMs / 1000);
     player.play();
   });
-  const report = useEffectEvent(() => (didJustFinish ? onEnd() : currentTime > 0 && onProgress(currentTime * 1000)));
+  const report = useEffectEvent(() =>
+    didJustFinish ? onEnd() : currentTime > 0 && onProgress(currentTime * 1000),
+  );
 
   useEffect(() => void (isLoaded && begin()), [isLoaded]);
   useEffect(() => void report(), [currentTime, didJustFinish]);

@@ -27,5 +27,16 @@ export function VideoPlayer({ url, loop, muted, controls = true, onError }: Vide
     return () => void attached.then((hls) => hls?.destroy());
   }, [url]);
 
-  return <video ref={video} autoPlay playsInline loop={loop} muted={muted} controls={controls} onError={onError} style={FILL} />;
+  return (
+    <video
+      ref={video}
+      autoPlay
+      playsInline
+      loop={loop}
+      muted={muted}
+      controls={controls}
+      onError={onError}
+      style={FILL}
+    />
+  );
 }

@@ -26,11 +26,20 @@ export function VideoView({ video }: { video: Attachment }) {
   }
 
   return (
-    <Photo uri={pictureUrl(video, 'feed')} thumbhash={video.thumbhash} aspectRatio={frameAspectOf(video)} fit="contain">
+    <Photo
+      uri={pictureUrl(video, 'feed')}
+      thumbhash={video.thumbhash}
+      aspectRatio={frameAspectOf(video)}
+      fit="contain"
+    >
       {active ? (
         <VideoPlayer url={streamUrl(video)} onError={fail} />
       ) : (
-        <Touchable aria-label={t('playVideo')} onPress={start} style={[StyleSheet.absoluteFill, styles.cover]}>
+        <Touchable
+          aria-label={t('playVideo')}
+          onPress={start}
+          style={[StyleSheet.absoluteFill, styles.cover]}
+        >
           <View style={styles.play}>
             <Icon icon={Play} color="onPhoto" filled size={26} />
           </View>

@@ -42,7 +42,14 @@ export function Viewer({ photos, first, onClose }: ViewerProps) {
   }, []);
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent supportedOrientations={['portrait', 'landscape']} aria-label={label} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
       <StatusBar style="light" />
       <View style={styles.viewer} onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}>
         {photo && stage && (
@@ -51,15 +58,35 @@ export function Viewer({ photos, first, onClose }: ViewerProps) {
             attachment={photo}
             label={label}
             stage={stage}
-            onSwipe={(direction) => (direction === 'vertical' ? onClose() : step(direction === 'left' ? 1 : -1))}
+            onSwipe={(direction) =>
+              direction === 'vertical' ? onClose() : step(direction === 'left' ? 1 : -1)
+            }
           />
         )}
-        <IconButton variant="photo" icon={X} label={common('close')} onPress={onClose} style={[styles.corner, { top: insets.top + space.sm }]} />
+        <IconButton
+          variant="photo"
+          icon={X}
+          label={common('close')}
+          onPress={onClose}
+          style={[styles.corner, { top: insets.top + space.sm }]}
+        />
         {photos.length > 1 && (
           <HStack style={[styles.corner, { bottom: insets.bottom + space.lg }]}>
-            <IconButton variant="photo" icon={ChevronLeft} label={t('previous')} disabled={index === 0} onPress={() => step(-1)} />
+            <IconButton
+              variant="photo"
+              icon={ChevronLeft}
+              label={t('previous')}
+              disabled={index === 0}
+              onPress={() => step(-1)}
+            />
             <Badge tone="photo" mono label={`${index + 1}/${photos.length}`} />
-            <IconButton variant="photo" icon={ChevronRight} label={t('next')} disabled={index === photos.length - 1} onPress={() => step(1)} />
+            <IconButton
+              variant="photo"
+              icon={ChevronRight}
+              label={t('next')}
+              disabled={index === photos.length - 1}
+              onPress={() => step(1)}
+            />
           </HStack>
         )}
       </View>

@@ -86,7 +86,8 @@ export function zoomGestures({ stage, photo, maxScale, onZoom, onSwipe }: Stage)
       },
       onResponderMove: move,
       onResponderRelease: release,
-      onWheel: ({ deltaY, clientX, clientY }: WheelEvent) => zoomBy(2 ** (-deltaY / 300), fromMiddle(clientX, clientY), false),
+      onWheel: ({ deltaY, clientX, clientY }: WheelEvent) =>
+        zoomBy(2 ** (-deltaY / 300), fromMiddle(clientX, clientY), false),
     },
   };
 }

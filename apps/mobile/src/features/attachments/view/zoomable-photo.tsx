@@ -43,7 +43,13 @@ export function ZoomablePhoto({ attachment, label, stage, onSwipe }: Props) {
 
   // Not kept on disk: they are large, and just after publishing the server answers with the feed's size.
   const sharper = (size: 'screen' | 'full') => (
-    <Image source={pictureUrl(attachment, size)} cachePolicy="none" allowDownscaling={false} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+    <Image
+      source={pictureUrl(attachment, size)}
+      cachePolicy="none"
+      allowDownscaling={false}
+      accessibilityLabel=""
+      style={StyleSheet.absoluteFill}
+    />
   );
 
   return (

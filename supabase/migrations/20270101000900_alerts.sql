@@ -88,7 +88,7 @@ alter table public.sightings add column match_keys text[] not null generated alw
 create view private.alert_flights as
 select
   id, airport, direction, scheduled_at, expected_at, flight_no, registration, livery,
-  coalesce(type_icao, type_name) as type, coalesce(airline_name, airline_icao) as airline,
+  coalesce(type_icao, type_name) as type, coalesce(airline_icao, airline_name) as airline,
   concat(registration, '/', coalesce(type_icao, type_name)) as aircraft,
   case when status in ('cancelled', 'diverted') then status::text end as withdrawal,
   expected_at < (select private.now()) or status in ('landed', 'departed')

@@ -7,6 +7,7 @@ import { MemberProvider } from '@/features/account/member-provider';
 import { AppFrame } from '@/features/navigation/app-frame';
 import { CrashBoundary } from '@/features/navigation/crash-boundary';
 import { FirstVisitTip } from '@/features/onboarding/first-visit-tip';
+import { FollowNotifications } from '@/features/notifications/follow-notifications';
 import { queryClient } from '@/platform/query-client';
 import { startSession } from '@/platform/session';
 import { Appearance } from '@/ui/appearance';
@@ -20,6 +21,7 @@ startSession();
 // prettier-ignore
 const background = (
   <>
+    <FollowNotifications />
   </>
 );
 

@@ -27,7 +27,8 @@ const ruleFields = z.object({
 
 export const ruleInput = ruleFields.refine(({ kind, value }) => kind === 'livery' || value !== '', {
   path: ['value'],
-  message: 'required',
+  message: 'Say what to watch for.',
+  params: { code: 'no_subject' },
 });
 
 export const rule = ruleFields.extend({

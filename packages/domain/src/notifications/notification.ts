@@ -39,6 +39,7 @@ export const notificationSettings = z
   .refine(({ nightStart, nightEnd }) => nightStart !== nightEnd, {
     path: ['nightEnd'],
     message: 'Night mode cannot end when it starts.',
+    params: { code: 'empty_night' },
   });
 
 export type Category = z.infer<typeof category>;

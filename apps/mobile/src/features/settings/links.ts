@@ -1,4 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Database from 'lucide-react-native/icons/database';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -15,6 +16,7 @@ import type { HubLink } from '@/ui/link-list';
 
 // prettier-ignore
 export const APP_LINKS: HubLink[] = [
+  { href: '/settings/notifications', icon: Bell, de: ['Push und Nachtruhe'], en: ['Push and night mode'] },
   { href: '/settings/home-airport', icon: TowerControl, de: ['Heimatflughafen'], en: ['Home airport'] },
   { href: '/onboarding', icon: Route, de: ['Erste Schritte'], en: ['First steps'] },
   { href: '/settings/uploads', icon: CloudUpload, de: ['Postausgang', 'Was noch gesendet wird'], en: ['Outbox', 'What is still being sent'] },

@@ -1,0 +1,67 @@
+import Settings from 'lucide-react-native/icons/settings';
+import { PushOffer, useMarkRead } from '@/features/notifications';
+import { useApiPages, useApiQuery } from '@/platform/queries';
+import { IconButton } from '@/ui/icon-button';
+import { PagedList } from '@/ui/paged-list';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { StateView } from '@/ui/state-view';
+import { HistoryRow } from './history-row';
+import { NightLine } from './night-line';
+import { RuleList } from './rule-list';
+import { useTexts } from './texts';
+
+export function AlertsScreen() {
+  const t = useTexts();
+  const rules = useApiQuery('GET /alerts/rules', {}, { staleTime: 0 });
+  const bundles = useApiPages('GET /alerts/history', {}, { staleTime: 0 });
+  useMarkRead(bundles.data);
+  const history = bundles.data?.flatMap(({ id, createdAt, alerts }) =>
+    alerts.map((alert) => ({ id: `${id} ${alert.sightingId}`, toldAt: createdAt, alert })),
+  );
+
+  const header = (
+    <>
+      <StateView query={rules}>
+        {(answer) => (
+          <>
+            <RuleList rules={answer.rules} />
+            <NightLine held={answer.held} />
+            {answer.rules.some(({ active }) => active) && <PushOffer />}
+          </>
+        )}
+      </StateView>
+      <Section title={t('history')} />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      scroll={false}
+      actions={<IconButton icon={Settings} label={t('settings')} href="/settings/notifications" />}
+    >
+      <PagedList
+        query={{
+          ...bundles,
+          data: history,
+          refetch: () => Promise.all([rules.refetch(), bundles.refetch()]),
+        }}
+        header={header}
+        separator="none"
+        empty={{
+          text: t('noHistory'),
+          action: { label: t('seeToday'), variant: 'secondary', href: '/today' },
+        }}
+        renderItem={({ alert, toldAt }, index) => (
+          <HistoryRow
+            alert={alert}
+            toldAt={toldAt}
+            first={index === 0}
+            last={index + 1 === history?.length}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

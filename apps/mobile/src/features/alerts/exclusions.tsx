@@ -1,0 +1,79 @@
+import type { RuleInput } from '@spotter/domain/alerts/rule';
+import { readSubject } from '@spotter/domain/alerts/subject';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { textOfCode } from '@/platform/error-text';
+import { Button } from '@/ui/button';
+import { Chip, ChipRow } from '@/ui/chip';
+import { Labelled } from '@/ui/input';
+import { Sheet } from '@/ui/sheet';
+import { KIND_ICONS } from './kinds';
+import { KindChips, SubjectField } from './subject-fields';
+import { useTexts } from './texts';
+
+type Exclusion = RuleInput['exclude'][number];
+
+const KINDS = ['airline', 'type', 'registration'] as const;
+
+function ExclusionSheet({ onAdd, onClose }: { onAdd: (exclusion: Exclusion) => void; onClose: () => void }) {
+  const t = useTexts();
+  const [{ kind, value, error }, setDraft] = useState<Exclusion & { error?: string }>({
+    kind: 'airline',
+    value: '',
+  });
+
+  function add() {
+    const subject = readSubject(kind, value);
+    if (!subject)
+      return setDraft({ kind, value, error: textOfCode(value ? `unknown_${kind}` : 'no_subject') });
+    onAdd({ kind, value: subject.value });
+    onClose();
+  }
+
+  return (
+    <Sheet title={t('addExclusion')} dirty={value !== ''} onClose={onClose}>
+      <KindChips kinds={KINDS} value={kind} onChange={(chosen) => setDraft({ kind: chosen, value: '' })} />
+      <SubjectField
+        kind={kind}
+        value={value}
+        error={error}
+        onChange={(typed) => setDraft({ kind, value: typed })}
+      />
+      <Button label={t('excludeAction')} onPress={add} />
+    </Sheet>
+  );
+}
+
+export function Exclusions({
+  value,
+  onChange,
+}: {
+  value: Exclusion[];
+  onChange: (value: Exclusion[]) => void;
+}) {
+  const t = useTexts();
+  const [adding, setAdding] = useState(false);
+  const without = (one: Exclusion) =>
+    value.filter((other) => other.kind !== one.kind || other.value !== one.value);
+  return (
+    <Labelled label={t('exclude')}>
+      <ChipRow wrap>
+        {value.map((exclusion) => (
+          <Chip
+            key={exclusion.kind + exclusion.value}
+            icon={KIND_ICONS[exclusion.kind]}
+            label={readSubject(exclusion.kind, exclusion.value)?.label ?? exclusion.value}
+            onRemove={() => onChange(without(exclusion))}
+          />
+        ))}
+        <Chip icon={Plus} label={t('addExclusion')} onPress={() => setAdding(true)} />
+      </ChipRow>
+      {adding && (
+        <ExclusionSheet
+          onAdd={(added) => onChange([...without(added), added])}
+          onClose={() => setAdding(false)}
+        />
+      )}
+    </Labelled>
+  );
+}

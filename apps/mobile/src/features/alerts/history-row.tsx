@@ -1,0 +1,76 @@
+import { aircraftNameOf, type Alert } from '@spotter/domain/alerts/alert';
+import { alertSentence } from '@spotter/domain/alerts/alert-text';
+import { skyAt } from '@spotter/domain/illustration/sky';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { View } from 'react-native';
+import { useFormat } from '@/platform/format';
+import { useMe } from '@/platform/me';
+import { useLanguage } from '@/platform/texts';
+import { useNow } from '@/platform/use-now';
+import { AircraftIllustration } from '@/ui/aircraft-illustration';
+import { Divider } from '@/ui/card';
+import { Icon } from '@/ui/icon';
+import { Photo } from '@/ui/photo';
+import { Row } from '@/ui/row';
+import { Text } from '@/ui/text';
+import { makeStyles } from '@/ui/theme';
+import { radius, space } from '@/ui/tokens';
+
+/** As long as sightings, and with them their pages, are kept. */
+const WEEK = 7 * 24 * 3_600_000;
+
+interface HistoryRowProps {
+  alert: Alert;
+  toldAt: string;
+  first: boolean;
+  last: boolean;
+}
+
+/** One row of a list that looks like a card, which a recycling list cannot be wrapped in. */
+export function HistoryRow({ alert, toldAt, first, last }: HistoryRowProps) {
+  const styles = useStyles();
+  const format = useFormat();
+  const reader = { language: useLanguage(), timeZone: useMe().timeZone };
+  const now = useNow();
+  const { sightingId, registration, type, airline, livery, direction, airport, expectedAt } = alert;
+  const recent = now - Date.parse(expectedAt) < WEEK;
+  const olderPage = registration ? `/aircraft/${encodeURIComponent(registration)}` : undefined;
+  const earlier = recent ? format.weekday(toldAt) : format.date(toldAt);
+  const drawing = (
+    <AircraftIllustration
+      typeIcao={type}
+      airlineIcao={airline}
+      livery={livery}
+      sky={skyAt(parseInt(format.time(expectedAt), 10))}
+      phase={direction === 'arr' ? 'landing' : 'takeoff'}
+      seed={airport}
+      width={360}
+      height={240}
+    />
+  );
+  return (
+    <View style={[styles.slice, first && styles.first, last && styles.last]}>
+      {!first && <Divider />}
+      <Row
+        mono
+        testID="alert"
+        href={recent ? `/flight/${sightingId}` : olderPage}
+        leading={<Photo fallback={drawing} width={66} height={44} radius="thumbnail" />}
+        title={aircraftNameOf(alert)}
+        badge={livery && <Icon icon={Sparkles} color="livery" size={16} />}
+        subtitle={[alertSentence(alert, reader), livery].filter(Boolean).join(' · ')}
+        trailing={
+          <Text variant="caption" mono color="muted">
+            {format.date(toldAt) === format.date(now) ? format.time(toldAt) : earlier}
+          </Text>
+        }
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  slice: { backgroundColor: colors.surface, paddingHorizontal: space.md },
+  first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+}));

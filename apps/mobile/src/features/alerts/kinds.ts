@@ -1,0 +1,13 @@
+import type { RuleKind } from '@spotter/domain/alerts/rule';
+import Building2 from 'lucide-react-native/icons/building-2';
+import Plane from 'lucide-react-native/icons/plane';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Tag from 'lucide-react-native/icons/tag';
+import type { IconType } from '@/ui/icon';
+
+export const KIND_ICONS: Record<RuleKind, IconType> = {
+  registration: Tag,
+  type: Plane,
+  airline: Building2,
+  livery: Sparkles,
+};

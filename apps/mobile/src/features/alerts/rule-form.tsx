@@ -1,0 +1,114 @@
+import { ruleInput, type RuleInput } from '@spotter/domain/alerts/rule';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useController, useWatch } from 'react-hook-form';
+import { AirportsPicker } from '@/features/aircraft';
+import { ForesightNote } from '@/features/sightings';
+import { errorCode } from '@/platform/error-text';
+import { useApiMutation } from '@/platform/queries';
+import { toast } from '@/platform/toast';
+import { confirm } from '@/ui/dialogs';
+import { SwitchField } from '@/ui/field';
+import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
+import { goBack } from '@/ui/go-back';
+import { IconButton } from '@/ui/icon-button';
+import { Labelled } from '@/ui/input';
+import { Screen } from '@/ui/screen';
+import { Segmented } from '@/ui/segmented';
+import { useCommonTexts } from '@/ui/texts';
+import { Exclusions } from './exclusions';
+import { LeadStepper } from './lead-stepper';
+import { offerPremium } from './premium-prompt';
+import { RulePreview } from './rule-preview';
+import { KindChips, SubjectField } from './subject-fields';
+import { useTexts } from './texts';
+
+const KINDS = ['registration', 'type', 'airline', 'livery'] as const;
+
+interface RuleFormProps {
+  id: string;
+  initial: RuleInput;
+  stored?: { automatic: boolean };
+}
+
+export function RuleForm({ id, initial, stored }: RuleFormProps) {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const save = useApiMutation('PUT /alerts/rules/:id', {
+    invalidates: ['GET /alerts/rules'],
+    onError: (error) => errorCode(error) === 'rule_limit' && offerPremium(),
+  });
+  const remove = useApiMutation('DELETE /alerts/rules/:id', {
+    invalidates: ['GET /alerts/rules'],
+    onSuccess: () => goBack('/alerts'),
+  });
+  const form = useForm(ruleInput, {
+    defaultValues: initial,
+    async onSubmit(body) {
+      await save.mutateAsync({ params: { id }, body });
+      toast.success(stored ? common('saved') : t('created'));
+      goBack('/alerts');
+    },
+  });
+  useDiscardGuard(form);
+
+  const { control } = form;
+  const { kind, value, airports, leadHours, direction, exclude } = useWatch({ control }) as RuleInput;
+  const subject = useController({ control, name: 'value' });
+  const places = useController({ control, name: 'airports' });
+  const edited = { shouldDirty: true };
+
+  async function askToDelete() {
+    if (!(await confirm({ title: t('deleteQuestion'), action: common('delete'), danger: true }))) return;
+    form.reset();
+    remove.mutate({ params: { id } });
+  }
+
+  return (
+    <Screen
+      title={t(stored ? 'edit' : 'add')}
+      width="form"
+      back="close"
+      actions={
+        stored && !stored.automatic && <IconButton icon={Trash2} label={t('delete')} onPress={askToDelete} />
+      }
+      footer={<SubmitButton form={form} label={stored ? common('save') : t('create')} />}
+    >
+      <Labelled label={t('kind')}>
+        <KindChips
+          kinds={stored?.automatic ? ['livery'] : KINDS}
+          value={kind}
+          onChange={(chosen) => {
+            form.setValue('kind', chosen, edited);
+            form.setValue('value', '', edited);
+            form.clearErrors();
+          }}
+        />
+      </Labelled>
+      <SubjectField
+        kind={kind}
+        value={value}
+        error={subject.fieldState.error?.message}
+        onChange={subject.field.onChange}
+      />
+      <AirportsPicker
+        label={t('airports')}
+        value={airports}
+        error={places.fieldState.error?.message}
+        onChange={places.field.onChange}
+      />
+      <RulePreview kind={kind} value={value} airports={airports} direction={direction} exclude={exclude} />
+      <ForesightNote kind={kind} value={value} />
+      <LeadStepper value={leadHours} onChange={(hours) => form.setValue('leadHours', hours, edited)} />
+      <Labelled label={t('direction')}>
+        <Segmented
+          aria-label={t('direction')}
+          options={(['both', 'arr', 'dep'] as const).map((option) => ({ value: option, label: t(option) }))}
+          value={direction ?? 'both'}
+          onChange={(chosen) => form.setValue('direction', chosen === 'both' ? null : chosen, edited)}
+        />
+      </Labelled>
+      <Exclusions value={exclude} onChange={(exclusions) => form.setValue('exclude', exclusions, edited)} />
+      <SwitchField control={control} name="wakeMe" label={t('wakeMe')} hint={t('wakeMeHint')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import { countedRules, FREE_ACTIVE_RULES, type Rule } from '@spotter/domain/alerts/rule';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { errorCode } from '@/platform/error-text';
+import { useMe } from '@/platform/me';
+import { updateAnswers, useApiMutation } from '@/platform/queries';
+import { toast } from '@/platform/toast';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Row } from '@/ui/row';
+import { Section } from '@/ui/section';
+import { Switch } from '@/ui/switch';
+import { Text } from '@/ui/text';
+import { KIND_ICONS } from './kinds';
+import { offerPremium } from './premium-prompt';
+import { useTexts } from './texts';
+
+function RuleRow({ rule }: { rule: Rule }) {
+  const t = useTexts();
+  const { id, kind, label, airports, leadHours, direction, exclude, wakeMe, active, automatic } = rule;
+  const save = useApiMutation('PUT /alerts/rules/:id', {
+    onSuccess: (saved) =>
+      updateAnswers('GET /alerts/rules', (old) => ({
+        ...old,
+        rules: old.rules.map((each) => (each.id === id ? saved : each)),
+      })),
+    onError: (error) => (errorCode(error) === 'rule_limit' ? offerPremium() : toast.error(error)),
+  });
+  const name = label || t('liveries');
+  const details = [
+    airports.join(', ') || t('allAirports'),
+    active ? t('lead', { count: leadHours }) : t('paused'),
+    direction && t(direction === 'arr' ? 'onlyArr' : 'onlyDep'),
+    exclude.length > 0 && t('without', { names: exclude.map((each) => each.label).join(', ') }),
+    wakeMe && t('wakes'),
+    automatic && t('included'),
+  ];
+  return (
+    <Row
+      testID="rule"
+      href={`/alerts/${id}`}
+      icon={KIND_ICONS[kind]}
+      title={name}
+      subtitle={details.filter(Boolean).join(' · ')}
+      action={
+        <Switch
+          label={t('ruleActive', { name })}
+          value={save.isPending ? !active : active}
+          onChange={(on) => save.mutate({ params: { id }, body: { ...rule, active: on } })}
+        />
+      }
+    />
+  );
+}
+
+export function RuleList({ rules }: { rules: Rule[] }) {
+  const t = useTexts();
+  const { premium } = useMe();
+  const count = countedRules(rules);
+  const full = !premium && count >= FREE_ACTIVE_RULES;
+  const tally = premium
+    ? t('active', { count: rules.filter(({ active }) => active).length })
+    : t('activeOfLimit', { count, limit: FREE_ACTIVE_RULES });
+  return (
+    <>
+      <Section title={t('rules')} aside={tally}>
+        {rules.length === 0 ? (
+          <Text color="muted">{t('noRules')}</Text>
+        ) : (
+          <Card list>
+            {rules.map((rule) => (
+              <RuleRow key={rule.id} rule={rule} />
+            ))}
+          </Card>
+        )}
+      </Section>
+      <Button
+        icon={Plus}
+        label={t('add')}
+        onPress={full ? offerPremium : () => router.navigate('/alerts/new')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import type { RuleInput } from '@spotter/domain/alerts/rule';
+import { readSubject } from '@spotter/domain/alerts/subject';
+import History from 'lucide-react-native/icons/history';
+import { useApiQuery } from '@/platform/queries';
+import { useDebounced } from '@/platform/use-debounced';
+import { Notice } from '@/ui/notice';
+import { useTexts } from './texts';
+
+type Matching = Pick<RuleInput, 'kind' | 'value' | 'airports' | 'direction' | 'exclude'>;
+
+/** Shows before saving whether a rule would be silent or a flood. */
+export function RulePreview(rule: Matching) {
+  const t = useTexts();
+  const body: Matching = JSON.parse(useDebounced(JSON.stringify(rule)));
+  const enabled = readSubject(body.kind, body.value) !== null;
+  const { data } = useApiQuery(
+    'POST /alerts/preview',
+    { body },
+    { enabled, keepPrevious: true, persist: false },
+  );
+  if (!enabled || !data?.days) return null;
+  return (
+    <Notice
+      icon={History}
+      text={t('preview', { count: data.days, alerts: t('alerts', { count: data.count }) })}
+    />
+  );
+}

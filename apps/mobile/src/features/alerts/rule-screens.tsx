@@ -1,0 +1,39 @@
+import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
+import { ruleInput, ruleKind } from '@spotter/domain/alerts/rule';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useMe } from '@/platform/me';
+import { newId } from '@/platform/new-id';
+import { useApiQuery } from '@/platform/queries';
+import { Screen } from '@/ui/screen';
+import { EmptyState, StateView } from '@/ui/state-view';
+import { RuleForm } from './rule-form';
+import { useTexts } from './texts';
+
+export function NewRuleScreen() {
+  const { homeAirport } = useMe();
+  const { kind, value = '', airport = homeAirport ?? '' } = useLocalSearchParams<Record<string, string>>();
+  const [id] = useState(newId);
+  const initial = {
+    ...ruleInput.parse({ kind: 'livery' }),
+    kind: ruleKind.catch('registration').parse(kind),
+    value,
+    airports: regionalAirport(airport) ? [airport] : [],
+  };
+  return <RuleForm id={id} initial={initial} />;
+}
+
+export function EditRuleScreen() {
+  const t = useTexts();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const rules = useApiQuery('GET /alerts/rules');
+  const rule = rules.data?.rules.find((each) => each.id === id);
+  if (rule) return <RuleForm id={id} initial={ruleInput.parse(rule)} stored={rule} />;
+  return (
+    <Screen title={t('edit')} width="form">
+      <StateView query={rules}>
+        {() => <EmptyState text={t('gone')} action={{ label: t('title'), href: '/alerts' }} />}
+      </StateView>
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { notificationAdded, notificationsRead } from '@spotter/domain/notifications/events';
+import { router, usePathname } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import { api } from '@/platform/api';
+import { useLiveEvent } from '@/platform/live';
+import { devicePush, renewPush } from '@/platform/push';
+import { invalidate, updateAnswers } from '@/platform/queries';
+import { toast } from '@/platform/toast';
+import { markRead } from './queries';
+import { useTexts } from './texts';
+
+/** Keeps the bell and the lists live, announces an alert while the app is open, and opens tapped pushes. */
+export function FollowNotifications() {
+  const t = useTexts();
+  const path = usePathname();
+  const announced = useRef('');
+
+  useEffect(() => {
+    // Offline, the address that the server has stays in use.
+    renewPush().catch(() => {});
+    return devicePush.onOpen((link) => router.navigate(link));
+  }, []);
+
+  useLiveEvent(notificationsRead, () => invalidate('GET /notifications/unread'));
+  useLiveEvent(notificationAdded, async () => {
+    void invalidate('GET /notifications', 'GET /alerts/history', 'GET /alerts/rules');
+    const unread = await api('GET /notifications/unread').catch(() => null);
+    if (!unread?.newest) return;
+    updateAnswers('GET /notifications/unread', () => unread);
+
+    const { id, category, title, body, link } = unread.newest;
+    // During a push outage the same bundle is made again every few minutes.
+    if (category === 'alerts' && announced.current !== title + body) {
+      announced.current = title + body;
+      const view = { label: t('show'), onPress: () => router.navigate(link) };
+      toast.info(body.includes('\n') ? title : `${title}: ${body}`, link === path ? undefined : view);
+    }
+    if (link === path) void markRead([id]);
+  });
+  return null;
+}

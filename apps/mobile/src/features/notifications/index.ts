@@ -1,0 +1,3 @@
+export { InboxBell } from './inbox-bell';
+export { PushOffer } from './push-offer';
+export { useMarkRead } from './queries';

@@ -1,0 +1,162 @@
+import {
+  category,
+  notificationSettings,
+  type NotificationSettings,
+} from '@spotter/domain/notifications/notification';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Moon from 'lucide-react-native/icons/moon';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { api } from '@/platform/api';
+import { textOfCode } from '@/platform/error-text';
+import { invalidate, updateAnswers, useApiQuery } from '@/platform/queries';
+import { toast } from '@/platform/toast';
+import { Card } from '@/ui/card';
+import { DateInput } from '@/ui/date-input';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { HStack, VStack } from '@/ui/stack';
+import { StateView } from '@/ui/state-view';
+import { Switch } from '@/ui/switch';
+import { Text } from '@/ui/text';
+import { CATEGORY_ICONS } from './categories';
+import { useTexts } from './texts';
+import { usePush } from './use-push';
+
+interface Editing {
+  settings: NotificationSettings;
+  change: (part: Partial<NotificationSettings>) => void;
+}
+
+function ThisDevice() {
+  const t = useTexts();
+  const { state = 'off', reason, turn, busy } = usePush();
+  const blocked = state === 'denied' || state === 'unsupported';
+  return (
+    <Card list>
+      <Row
+        icon={Smartphone}
+        title={t('onThisDevice')}
+        subtitle={blocked ? t(state) : reason}
+        action={
+          !blocked && (
+            <Switch label={t('onThisDevice')} value={state === 'on'} disabled={busy} onChange={turn} />
+          )
+        }
+      />
+    </Card>
+  );
+}
+
+function NightWindow({ settings, change }: Editing) {
+  const t = useTexts();
+  // A time that is half typed stays here until it is one that can be saved.
+  const [typed, setTyped] = useState<Partial<NotificationSettings>>({});
+  const { nightStart, nightEnd } = { ...settings, ...typed };
+
+  function type(part: Partial<NotificationSettings>) {
+    const times = { nightStart, nightEnd, ...part };
+    const valid = notificationSettings.safeParse({ ...settings, ...times }).success;
+    setTyped(valid ? {} : times);
+    if (valid) change(times);
+  }
+
+  return (
+    <HStack align="flex-start" gap="md">
+      <VStack grow>
+        <DateInput
+          mode="time"
+          label={t('from')}
+          value={nightStart}
+          onChange={(time) => type({ nightStart: time })}
+        />
+      </VStack>
+      <VStack grow>
+        <DateInput
+          mode="time"
+          label={t('until')}
+          value={nightEnd}
+          error={nightStart === nightEnd ? textOfCode('empty_night') : undefined}
+          onChange={(time) => type({ nightEnd: time })}
+        />
+      </VStack>
+    </HStack>
+  );
+}
+
+function Categories({ settings: { muted }, change }: Editing) {
+  const t = useTexts();
+  return (
+    <Section title={t('categories')}>
+      <Text variant="caption" color="muted">
+        {t('categoriesHint')}
+      </Text>
+      <Card list>
+        {category.options.map((name) => (
+          <Row
+            key={name}
+            icon={CATEGORY_ICONS[name]}
+            title={t(name)}
+            subtitle={name === 'preview' && t('previewHint')}
+            action={
+              <Switch
+                label={t(name)}
+                value={!muted.includes(name)}
+                onChange={(on) =>
+                  change({ muted: on ? muted.filter((other) => other !== name) : [...muted, name] })
+                }
+              />
+            }
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+export function NotificationSettingsScreen() {
+  const t = useTexts();
+  const query = useApiQuery('GET /notifications/settings');
+  const save = useMutation({
+    // Quick taps are sent in turn, so that the last one holds.
+    scope: { id: 'notification settings' },
+    mutationFn: (body: NotificationSettings) => api('PUT /notifications/settings', { body }),
+    onMutate: (body) => updateAnswers('GET /notifications/settings', () => body),
+    onError(error) {
+      toast.error(error);
+      void invalidate('GET /notifications/settings');
+    },
+  });
+
+  return (
+    <Screen title={t('settings')} width="form">
+      <ThisDevice />
+      <StateView query={query}>
+        {(settings) => {
+          const change: Editing['change'] = (part) => save.mutate({ ...settings, ...part });
+          return (
+            <>
+              <Card list>
+                <Row
+                  icon={Moon}
+                  title={t('night')}
+                  subtitle={t('nightHint')}
+                  action={
+                    <Switch
+                      label={t('night')}
+                      value={settings.nightMode}
+                      onChange={(nightMode) => change({ nightMode })}
+                    />
+                  }
+                />
+              </Card>
+              {settings.nightMode && <NightWindow settings={settings} change={change} />}
+              <Categories settings={settings} change={change} />
+            </>
+          );
+        }}
+      </StateView>
+    </Screen>
+  );
+}

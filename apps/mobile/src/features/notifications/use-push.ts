@@ -1,0 +1,27 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { devicePush, pushState, turnPushOff, turnPushOn } from '@/platform/push';
+import { toast } from '@/platform/toast';
+import { useTexts } from './texts';
+
+export function usePush() {
+  const t = useTexts();
+  // Asked again when the app comes back to the front, which may be from the system's settings.
+  const state = useQuery({
+    queryKey: ['push state'],
+    queryFn: pushState,
+    staleTime: 0,
+    meta: { persist: false },
+  });
+  const change = useMutation({
+    mutationFn: (on: boolean) => (on ? turnPushOn() : turnPushOff()),
+    onError: () => toast.error(t('failed')),
+    onSettled: () => state.refetch(),
+  });
+  const { vendor } = devicePush;
+  return {
+    state: state.data,
+    reason: vendor ? `${t('reason')} ${t('vendor', { vendor })}` : t('reason'),
+    turn: change.mutate,
+    busy: change.isPending,
+  };
+}

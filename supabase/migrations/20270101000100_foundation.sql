@@ -26,6 +26,13 @@ create function private.fold(words text) returns text
 language sql immutable strict parallel safe set search_path = ''
 return lower(extensions.unaccent('extensions.unaccent'::regdictionary, words));
 
+create function private.mark_edited() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  new.edited_at := private.now();
+  return new;
+end $$;
+
 create type public.moderation_state as enum ('visible', 'cleared', 'hidden', 'removed');
 
 

@@ -229,15 +229,8 @@ create policy change on public.comments for update to authenticated
 create policy remove on public.comments for delete to authenticated
   using ((select auth.uid()) in (author_id, (select posts.author_id from public.posts where id = post_id)));
 
-create function private.mark_comment_edited() returns trigger
-language plpgsql set search_path = '' as $$
-begin
-  new.edited_at := private.now();
-  return new;
-end $$;
-
 create trigger mark_edited before update of body on public.comments
-  for each row when (new.body <> old.body) execute function private.mark_comment_edited();
+  for each row when (new.body <> old.body) execute function private.mark_edited();
 
 create function private.count_comment() returns trigger
 language plpgsql security definer set search_path = '' as $$

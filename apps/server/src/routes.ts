@@ -3,6 +3,8 @@ import { attachmentRoutes } from './features/attachments/routes.ts';
 import { dataRightsRoutes } from './features/data-rights/routes.ts';
 import { feedRoutes } from './features/feed/routes.ts';
 import { aircraftRoutes } from './features/aircraft/routes.ts';
+import { forumRoutes } from './features/forum/routes.ts';
+import { pollRoutes } from './features/polls/routes.ts';
 import { friendRoutes } from './features/friends/routes.ts';
 import { healthRoutes } from './features/health/routes.ts';
 import { logbookRoutes } from './features/logbook/routes.ts';
@@ -37,4 +39,6 @@ export const routes = [
   ...onboardingRoutes,
   ...legalRoutes,
   ...logbookRoutes,
+  ...forumRoutes,
+  ...pollRoutes,
 ];

@@ -5,6 +5,8 @@ import { logbookEndpoints } from '../logbook/endpoints.ts';
 import { postEndpoints } from '../posts/endpoints.ts';
 import { feedEndpoints } from '../feed/endpoints.ts';
 import { dataRightsEndpoints } from '../data-rights/endpoints.ts';
+import { forumEndpoints } from '../forum/endpoints.ts';
+import { pollEndpoints } from '../polls/endpoints.ts';
 import { friendEndpoints } from '../friends/endpoints.ts';
 import { healthEndpoints } from '../health/endpoints.ts';
 import { moderationEndpoints } from '../moderation/endpoints.ts';
@@ -37,4 +39,6 @@ export const endpoints = {
   ...onboardingEndpoints,
   ...legalEndpoints,
   ...logbookEndpoints,
+  ...forumEndpoints,
+  ...pollEndpoints,
 };

@@ -1,6 +1,3 @@
 /** How long a deletion request can be withdrawn. The purge follows within the hour. */
 export const DELETION_GRACE_DAYS = 14;
 export const EXPORT_KEPT_DAYS = 7;
-
-export const daysAfter = (time: Date | string, days: number) =>
-  new Date(new Date(time).getTime() + days * 86_400_000);

@@ -1,4 +1,5 @@
-import { daysAfter, DELETION_GRACE_DAYS as days } from '@spotter/domain/data-rights/periods';
+import { DELETION_GRACE_DAYS as days } from '@spotter/domain/data-rights/periods';
+import { daysAfter } from '@spotter/domain/time/days-after';
 import { useFormat } from '@/platform/format';
 import { useMe } from '@/platform/me';
 import { useApiMutation } from '@/platform/queries';

@@ -1,3 +1,5 @@
+import ChartBar from 'lucide-react-native/icons/chart-bar';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { LinkList, type HubLink } from '@/ui/link-list';
 import { Screen } from '@/ui/screen';
@@ -5,6 +7,8 @@ import { useTexts } from './texts';
 
 // prettier-ignore
 const PEOPLE: HubLink[] = [
+  { href: '/forum', icon: MessagesSquare, de: ['Forum', 'Fragen, Tipps und Fachsimpeln'], en: ['Forum', 'Questions, tips and shop talk'] },
+  { href: '/polls', icon: ChartBar, de: ['Umfragen', 'Abstimmen und selbst fragen'], en: ['Polls', 'Vote, or ask your own'] },
   { href: '/friends', icon: UserPlus, de: ['Freunde', 'Spotter finden, Anfragen beantworten'], en: ['Friends', 'Find spotters, answer requests'] },
 ];
 

@@ -2,6 +2,11 @@ import { ApiError } from '@spotter/domain/api/errors';
 import { sql, type SelectQueryBuilder, type StringReference } from 'kysely';
 import { z } from 'zod';
 
+export interface PageRequest {
+  cursor?: string;
+  limit: number;
+}
+
 const cursorValues = z.array(z.union([z.string(), z.number(), z.boolean()]));
 
 export const cursorOf = (values: unknown[]) => JSON.stringify(values);
@@ -20,7 +25,7 @@ export function readCursor(cursor: string, length: number) {
  */
 export async function paginate<Tables, Table extends keyof Tables, Row extends Record<string, unknown>>(
   query: SelectQueryBuilder<Tables, Table, Row>,
-  { cursor, limit }: { cursor?: string; limit: number },
+  { cursor, limit }: PageRequest,
   by: StringReference<Tables, Table>[],
   direction: 'asc' | 'desc' = 'desc',
 ) {

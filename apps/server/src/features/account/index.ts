@@ -1,1 +1,1 @@
-export { memberSummaries, summaryColumns, toMemberSummary } from './member-summary.ts';
+export { memberSummaries, summaryColumns, toMemberSummary, withAuthors } from './member-summary.ts';

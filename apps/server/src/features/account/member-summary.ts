@@ -24,3 +24,12 @@ export async function memberSummaries(reader: Reader, ids: (string | null)[]) {
   const byId = new Map<string | null, MemberSummary>(summaries.map((summary) => [summary.id, summary]));
   return (id: string | null) => byId.get(id) ?? null;
 }
+
+/** Replaces each row's `authorId` with its `author`. */
+export async function withAuthors<Row extends { authorId: string | null }>(reader: Reader, rows: Row[]) {
+  const summaryOf = await memberSummaries(
+    reader,
+    rows.map(({ authorId }) => authorId),
+  );
+  return rows.map(({ authorId, ...row }) => ({ ...row, author: summaryOf(authorId) }));
+}

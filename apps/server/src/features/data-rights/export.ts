@@ -1,4 +1,5 @@
-import { daysAfter, EXPORT_KEPT_DAYS } from '@spotter/domain/data-rights/periods';
+import { EXPORT_KEPT_DAYS } from '@spotter/domain/data-rights/periods';
+import { daysAfter } from '@spotter/domain/time/days-after';
 import type { Context } from '../../core/context.ts';
 import { storage } from '../../services/storage/index.ts';
 import { notify } from '../notifications/index.ts';

@@ -1,4 +1,5 @@
-import { daysAfter, DELETION_GRACE_DAYS } from '@spotter/domain/data-rights/periods';
+import { DELETION_GRACE_DAYS } from '@spotter/domain/data-rights/periods';
+import { daysAfter } from '@spotter/domain/time/days-after';
 import { sql } from 'kysely';
 import type { Context } from '../../core/context.ts';
 import { erasers } from './erasers.ts';

@@ -2,11 +2,9 @@ import type { OwnCase } from '@spotter/domain/moderation/endpoints';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../core/database/connect.ts';
-import { paginate } from '../../core/database/paging.ts';
+import { paginate, type PageRequest } from '../../core/database/paging.ts';
 import type { Scope } from '../../core/http/implement.ts';
 import { toAttachment, type StoredAttachment } from '../attachments/index.ts';
-
-type Page = Parameters<typeof paginate>[1];
 
 const SHOWN_REPORTS = 10;
 
@@ -16,13 +14,13 @@ const cases = (db: Db) =>
     .select(['id', 'targetType', 'excerpt', 'link', 'state', 'reason', 'appeal', 'waitingSince', 'updatedAt'])
     .$narrowType<{ targetType: OwnCase['targetType'] }>();
 
-export const listOwnCases = ({ db, member }: Scope, page: Page) =>
+export const listOwnCases = ({ db, member }: Scope, page: PageRequest) =>
   paginate(cases(db).where('authorId', '=', member.id).where('state', '!=', 'visible'), page, [
     'updatedAt',
     'id',
   ]);
 
-export async function listCases(scope: Scope, { decided, ...page }: Page & { decided: boolean }) {
+export async function listCases(scope: Scope, { decided, ...page }: PageRequest & { decided: boolean }) {
   const query = cases(scope.db).select((eb) => {
     const reports = eb
       .selectFrom('reports')

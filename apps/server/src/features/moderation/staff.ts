@@ -1,11 +1,9 @@
 import type { ManagedMember } from '@spotter/domain/moderation/endpoints';
 import { sql } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
-import { paginate } from '../../core/database/paging.ts';
+import { paginate, type PageRequest } from '../../core/database/paging.ts';
 
-type Page = Parameters<typeof paginate>[1];
-
-export function listMembers(db: Db, { q, ...page }: Page & { q: string }) {
+export function listMembers(db: Db, { q, ...page }: PageRequest & { q: string }) {
   const members = db
     .selectFrom(sql<ManagedMember>`private.members_for_staff()`.as('members'))
     .selectAll()
@@ -13,7 +11,7 @@ export function listMembers(db: Db, { q, ...page }: Page & { q: string }) {
   return paginate(members, page, ['createdAt', 'id']);
 }
 
-export function listStaffActions(db: Db, page: Page) {
+export function listStaffActions(db: Db, page: PageRequest) {
   const targetId = sql`case when target ~ '^[0-9a-f-]{36}$' then target::uuid end`;
   const actions = db.selectFrom('staffActions').select([
     'id',

@@ -1,0 +1,1 @@
+export { ThreadFormScreen as default } from '@/features/forum/thread-form-screen';

@@ -1,0 +1,37 @@
+import type { Reply } from '@spotter/domain/forum/endpoints';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useFormat } from '@/platform/format';
+import { Avatar } from '@/ui/avatar';
+import { Badge } from '@/ui/badge';
+import { IconButton } from '@/ui/icon-button';
+import { Row } from '@/ui/row';
+import { VStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { useCommonTexts } from '@/ui/texts';
+import { AttachmentView } from '../attachments';
+import { useTexts } from './texts';
+
+/** A topic's opening text, or a reply. */
+export function Contribution({ item, onMenu }: { item: Reply; onMenu: () => void }) {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const format = useFormat();
+  const { author, body, image } = item;
+  const menu = <IconButton icon={Ellipsis} label={common('more')} onPress={onMenu} />;
+  if (!author) return <Row title={format.relative(item.createdAt)} action={menu} />;
+  return (
+    <VStack gap="sm">
+      <Row
+        href={`/member/${author.id}`}
+        leading={<Avatar member={author} size={36} />}
+        title={author.displayName}
+        subtitle={[format.relative(item.createdAt), item.editedAt && t('edited')].filter(Boolean).join(' · ')}
+        trailing={false}
+        action={menu}
+      />
+      {item.withheld && <Badge tone="danger" label={t('withheld')} />}
+      {!!body && <Text selectable>{body}</Text>}
+      {image && <AttachmentView attachment={image} alt={t('imageBy', { name: author.displayName })} />}
+    </VStack>
+  );
+}

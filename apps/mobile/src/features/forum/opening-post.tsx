@@ -1,0 +1,79 @@
+import type { Thread } from '@spotter/domain/forum/endpoints';
+import { router } from 'expo-router';
+import FolderInput from 'lucide-react-native/icons/folder-input';
+import Lock from 'lucide-react-native/icons/lock';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Pin from 'lucide-react-native/icons/pin';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useMe } from '@/platform/me';
+import { useApiMutation } from '@/platform/queries';
+import { shareLink } from '@/platform/share';
+import { Divider } from '@/ui/card';
+import { confirm, showMenu } from '@/ui/dialogs';
+import { goBack } from '@/ui/go-back';
+import { VStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { useCommonTexts } from '@/ui/texts';
+import { reportItem } from '../moderation';
+import { Contribution } from './contribution';
+import { THREAD_VIEWS, useCategories } from './queries';
+import { useTexts } from './texts';
+import { ThreadFigures } from './thread-figures';
+
+function useModeratorItems({ id, pinned, locked }: Thread) {
+  const t = useTexts();
+  const categories = useCategories();
+  const { mutate } = useApiMutation('PATCH /admin/threads/:id', { invalidates: THREAD_VIEWS });
+  const set = (body: Partial<Pick<Thread, 'pinned' | 'locked' | 'categoryId'>>) => () =>
+    mutate({ params: { id }, body });
+  const targets = categories.map(({ value, label }) => ({ label, onPress: set({ categoryId: value }) }));
+  return [
+    { label: t(pinned ? 'unpin' : 'pin'), icon: Pin, onPress: set({ pinned: !pinned }) },
+    { label: t(locked ? 'unlock' : 'lock'), icon: Lock, onPress: set({ locked: !locked }) },
+    { label: t('move'), icon: FolderInput, onPress: () => showMenu(targets, t('move')) },
+  ];
+}
+
+export function OpeningPost({ thread }: { thread: Thread }) {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const me = useMe();
+  const moderatorItems = useModeratorItems(thread);
+  const remove = useApiMutation('DELETE /threads/:id', {
+    invalidates: ['GET /threads', 'GET /feed'],
+    onSuccess: () => goBack('/forum'),
+  });
+  const { id, title, author } = thread;
+  const isOwn = me.id === author?.id;
+
+  async function askAndDelete() {
+    const question = {
+      title: t('deleteTopic'),
+      message: t('deleteTopicHint'),
+      action: common('delete'),
+      danger: true,
+    };
+    if (await confirm(question)) remove.mutate({ params: { id } });
+  }
+
+  const show = () =>
+    showMenu([
+      { label: common('share'), icon: Share, onPress: () => shareLink(`/thread/${id}`, title) },
+      isOwn && { label: common('edit'), icon: Pencil, onPress: () => router.push(`/thread/edit?id=${id}`) },
+      ...(me.role === 'user' ? [] : moderatorItems),
+      isOwn && { label: common('delete'), icon: Trash, danger: true, onPress: askAndDelete },
+      author && !isOwn && reportItem('thread', id),
+    ]);
+
+  return (
+    <VStack gap="xs">
+      <Text variant="section" role="heading" aria-level={2}>
+        {title || t('deletedTopic')}
+      </Text>
+      <Contribution item={thread} onMenu={show} />
+      <ThreadFigures thread={thread} />
+      <Divider />
+    </VStack>
+  );
+}

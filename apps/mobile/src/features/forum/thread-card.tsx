@@ -1,0 +1,61 @@
+import { pictureUrl } from '@spotter/domain/attachments/files';
+import type { Thread } from '@spotter/domain/forum/endpoints';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '@/platform/format';
+import { useApiQuery } from '@/platform/queries';
+import { Card } from '@/ui/card';
+import { Photo } from '@/ui/photo';
+import { Skeleton } from '@/ui/skeleton';
+import { VStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { useCategories } from './queries';
+import { useTexts } from './texts';
+import { ThreadFigures } from './thread-figures';
+
+export function ThreadCard({ thread, label }: { thread: Thread; label?: string }) {
+  const t = useTexts();
+  const format = useFormat();
+  const category = useCategories().find(({ value }) => value === thread.categoryId);
+  const origin = [label, category?.label, thread.author?.displayName, format.relative(thread.createdAt)];
+  return (
+    <Card style={styles.card}>
+      <Touchable href={`/thread/${thread.id}`} style={styles.link}>
+        <VStack grow gap="xs">
+          <Text variant="caption" color="muted">
+            {origin.filter(Boolean).join(' · ')}
+          </Text>
+          <Text variant="headline">{thread.title || t('deletedTopic')}</Text>
+          {!!thread.body && (
+            <Text color="muted" numberOfLines={2}>
+              {thread.body}
+            </Text>
+          )}
+        </VStack>
+        {thread.image && (
+          <Photo
+            uri={pictureUrl(thread.image, 'thumb')}
+            thumbhash={thread.image.thumbhash}
+            width={72}
+            height={72}
+            radius="thumbnail"
+          />
+        )}
+      </Touchable>
+      <ThreadFigures thread={thread} />
+    </Card>
+  );
+}
+
+export function FeedThreadCard({ id }: { id: string }) {
+  const t = useTexts();
+  const { data: thread, isLoading } = useApiQuery('GET /threads/:id', { params: { id } });
+  if (isLoading) return <Skeleton height={150} radius="card" />;
+  return thread?.author ? <ThreadCard thread={thread} label={t('forum')} /> : null;
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingBottom: space.xs },
+  link: { flexDirection: 'row', gap: space.md },
+});

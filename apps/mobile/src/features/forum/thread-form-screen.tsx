@@ -1,0 +1,86 @@
+import { threadInput, type Thread } from '@spotter/domain/forum/endpoints';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { newId } from '@/platform/new-id';
+import { useApiMutation, useApiQuery } from '@/platform/queries';
+import { Chip, ChipRow } from '@/ui/chip';
+import { TextField } from '@/ui/field';
+import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
+import { goBack } from '@/ui/go-back';
+import { Labelled } from '@/ui/input';
+import { Screen } from '@/ui/screen';
+import { VStack } from '@/ui/stack';
+import { StateView } from '@/ui/state-view';
+import { useCommonTexts } from '@/ui/texts';
+import { THREAD_VIEWS, useCategories } from './queries';
+import { useTexts } from './texts';
+import { useImage } from './use-image';
+
+function ThreadForm({ thread, categoryId }: { thread?: Thread; categoryId?: string }) {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const categories = useCategories();
+  const [id] = useState(() => thread?.id ?? newId());
+  const save = useApiMutation('PUT /threads/:id', {
+    invalidates: [...THREAD_VIEWS, 'GET /feed'],
+    onError: false,
+  });
+  const form = useForm(threadInput, {
+    defaultValues: {
+      categoryId,
+      title: thread?.title ?? '',
+      body: thread?.body ?? '',
+      imageId: thread?.image?.id ?? null,
+    },
+    async onSubmit(body) {
+      await save.mutateAsync({ params: { id }, body });
+      if (thread) goBack(`/thread/${id}`);
+      else router.replace(`/thread/${id}`);
+    },
+  });
+  useDiscardGuard(form);
+  const { control } = form;
+  const category = useController({ control, name: 'categoryId' });
+  const image = useImage(thread?.image ?? null, (imageId) =>
+    form.setValue('imageId', imageId, { shouldDirty: true }),
+  );
+
+  return (
+    <VStack gap="lg">
+      <Labelled label={t('category')} error={category.fieldState.error?.message}>
+        <ChipRow wrap>
+          {categories.map(({ value, label }) => (
+            <Chip
+              key={value}
+              label={label}
+              selected={value === category.field.value}
+              onPress={() => category.field.onChange(value)}
+            />
+          ))}
+        </ChipRow>
+      </Labelled>
+      <TextField control={control} name="title" label={t('title')} />
+      <TextField control={control} name="body" label={t('text')} multiline />
+      {image.field}
+      <SubmitButton form={form} label={thread ? common('save') : t('start')} disabled={image.uploading} />
+    </VStack>
+  );
+}
+
+export function ThreadFormScreen() {
+  const t = useTexts();
+  const { id = '', category } = useLocalSearchParams<{ id?: string; category?: string }>();
+  const query = useApiQuery('GET /threads/:id', { params: { id } }, { enabled: !!id });
+  return (
+    <Screen title={t(id ? 'editTopic' : 'start')} back="close" width="form">
+      {id ? (
+        <StateView query={query}>
+          {(thread) => <ThreadForm thread={thread} categoryId={thread.categoryId} />}
+        </StateView>
+      ) : (
+        <ThreadForm categoryId={category} />
+      )}
+    </Screen>
+  );
+}

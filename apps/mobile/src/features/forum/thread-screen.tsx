@@ -1,0 +1,81 @@
+import type { Reply, Thread } from '@spotter/domain/forum/endpoints';
+import { useLocalSearchParams } from 'expo-router';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useMe } from '@/platform/me';
+import { useApiMutation, useApiPages, useApiQuery } from '@/platform/queries';
+import { Button } from '@/ui/button';
+import { confirm, showMenu } from '@/ui/dialogs';
+import { Notice } from '@/ui/notice';
+import { PagedList } from '@/ui/paged-list';
+import { Screen } from '@/ui/screen';
+import { StateView } from '@/ui/state-view';
+import { useCommonTexts } from '@/ui/texts';
+import { useState } from 'react';
+import { reportItem } from '../moderation';
+import { Contribution } from './contribution';
+import { OpeningPost } from './opening-post';
+import { THREAD_VIEWS, useCategories } from './queries';
+import { ReplySheet } from './reply-sheet';
+import { useTexts } from './texts';
+
+function Replies({ thread, onEdit }: { thread: Thread; onEdit?: (reply: Reply) => void }) {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const me = useMe();
+  const request = { params: { id: thread.id }, query: { limit: 100 } };
+  const replies = useApiPages('GET /threads/:id/replies', request, { staleTime: 0 });
+  const remove = useApiMutation('DELETE /replies/:id', {
+    invalidates: ['GET /threads/:id/replies', ...THREAD_VIEWS],
+  });
+
+  async function askAndDelete({ id }: Reply) {
+    if (await confirm({ title: t('deleteReply'), action: common('delete'), danger: true }))
+      remove.mutate({ params: { id } });
+  }
+
+  const menuOf = (reply: Reply) =>
+    reply.author?.id === me.id
+      ? [
+          onEdit && { label: common('edit'), icon: Pencil, onPress: () => onEdit(reply) },
+          { label: common('delete'), icon: Trash, danger: true, onPress: () => askAndDelete(reply) },
+        ]
+      : [reportItem('reply', reply.id)];
+
+  return (
+    <PagedList
+      query={replies}
+      header={<OpeningPost thread={thread} />}
+      separator="gap"
+      empty={{ icon: MessageSquare, text: t('noReplies') }}
+      renderItem={(reply) => <Contribution item={reply} onMenu={() => showMenu(menuOf(reply))} />}
+    />
+  );
+}
+
+export function ThreadScreen() {
+  const t = useTexts();
+  const { role } = useMe();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useApiQuery('GET /threads/:id', { params: { id } }, { staleTime: 0 });
+  const category = useCategories().find(({ value }) => value === query.data?.categoryId);
+  const [writing, setWriting] = useState<{ reply?: Reply }>();
+  const canWrite = !query.data?.locked || role !== 'user';
+  const footer = canWrite ? (
+    <Button icon={MessageSquare} label={t('reply')} onPress={() => setWriting({})} />
+  ) : (
+    <Notice text={t('lockedNotice')} />
+  );
+
+  return (
+    <Screen title={category?.label ?? t('topic')} scroll={false} footer={query.data && footer}>
+      <StateView query={query}>
+        {(thread) => (
+          <Replies thread={thread} onEdit={canWrite ? (reply) => setWriting({ reply }) : undefined} />
+        )}
+      </StateView>
+      {writing && <ReplySheet threadId={id} reply={writing.reply} onClose={() => setWriting(undefined)} />}
+    </Screen>
+  );
+}

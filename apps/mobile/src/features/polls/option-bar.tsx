@@ -1,0 +1,52 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { View } from 'react-native';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { makeStyles } from '@/ui/theme';
+import { radius, size, space } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+interface OptionBarProps {
+  label: string;
+  percent: number;
+  chosen: boolean;
+  /** Left out once the poll has closed. */
+  onChoose?: () => void;
+}
+
+export function OptionBar({ label, percent, chosen, onChoose }: OptionBarProps) {
+  const styles = useStyles();
+  const content = (
+    <>
+      <View style={[styles.fill, chosen && styles.chosenFill, { width: `${percent}%` }]} />
+      <View style={styles.content}>
+        {chosen && <Icon icon={CircleCheck} color="accent" size={18} />}
+        <Text style={styles.label}>{label}</Text>
+        <Text mono strong>
+          {percent} %
+        </Text>
+      </View>
+    </>
+  );
+  if (!onChoose) return <View style={styles.bar}>{content}</View>;
+  return (
+    <Touchable role="radio" aria-checked={chosen} onPress={onChoose} style={styles.bar}>
+      {content}
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: { borderRadius: radius.button, backgroundColor: colors.raised, overflow: 'hidden' },
+  fill: { position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.outline, opacity: 0.25 },
+  chosenFill: { backgroundColor: colors.accent },
+  content: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,66 @@
+import type { Poll } from '@spotter/domain/polls/endpoints';
+import { percentages } from '@spotter/domain/polls/rules';
+import { useFormat } from '@/platform/format';
+import { useApiQuery } from '@/platform/queries';
+import { useNow } from '@/platform/use-now';
+import { Badge } from '@/ui/badge';
+import { Card } from '@/ui/card';
+import { Skeleton } from '@/ui/skeleton';
+import { HStack, VStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { OptionBar } from './option-bar';
+import { PollMenu } from './poll-menu';
+import { useLiveResults, useVote } from './queries';
+import { useTexts } from './texts';
+
+export function PollCard({ poll }: { poll: Poll }) {
+  const t = useTexts();
+  const format = useFormat();
+  const now = useNow();
+  const vote = useVote();
+  useLiveResults(poll.id);
+
+  const open = !poll.closed && Date.parse(poll.closesAt) > now;
+  const shares = percentages(poll.counts);
+  const chosen =
+    vote.isPending && vote.variables.params.id === poll.id ? vote.variables.body.option : poll.ownVote;
+  const facts = [
+    poll.author?.displayName,
+    t('votes', { count: poll.counts.reduce((sum, count) => sum + count, 0) }),
+    open ? t('closes', { when: format.relative(poll.closesAt, now) }) : t('closed'),
+  ];
+
+  return (
+    <Card>
+      <VStack>
+        <HStack align="flex-start" gap="lg">
+          <VStack grow gap="none">
+            <Text variant="headline">{poll.question}</Text>
+            <Text variant="caption" color="muted">
+              {facts.filter(Boolean).join(' · ')}
+            </Text>
+          </VStack>
+          <PollMenu poll={poll} open={open} />
+        </HStack>
+        {poll.withheld && <Badge tone="danger" label={t('withheld')} />}
+        <VStack gap="sm" role={open ? 'radiogroup' : 'group'} aria-label={poll.question}>
+          {poll.options.map((label, option) => (
+            <OptionBar
+              key={label}
+              label={label}
+              percent={shares[option] ?? 0}
+              chosen={option === chosen}
+              onChoose={open ? () => vote.mutate({ params: { id: poll.id }, body: { option } }) : undefined}
+            />
+          ))}
+        </VStack>
+      </VStack>
+    </Card>
+  );
+}
+
+export function FeedPollCard({ id }: { id: string }) {
+  const { data: poll, isLoading } = useApiQuery('GET /polls/:id', { params: { id } });
+  if (isLoading) return <Skeleton height={180} radius="card" />;
+  return poll ? <PollCard poll={poll} /> : null;
+}

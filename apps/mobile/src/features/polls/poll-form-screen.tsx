@@ -1,0 +1,119 @@
+import { day } from '@spotter/domain/api/schemas';
+import { pollInput, type Poll } from '@spotter/domain/polls/endpoints';
+import { MAX_OPTIONS, MIN_OPTIONS } from '@spotter/domain/polls/rules';
+import { daysAfter } from '@spotter/domain/time/days-after';
+import { lightFormat } from 'date-fns/lightFormat';
+import { useLocalSearchParams } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { newId } from '@/platform/new-id';
+import { useApiMutation, useApiQuery } from '@/platform/queries';
+import { Button } from '@/ui/button';
+import { DateField, TextField } from '@/ui/field';
+import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
+import { goBack } from '@/ui/go-back';
+import { IconButton } from '@/ui/icon-button';
+import { Screen } from '@/ui/screen';
+import { HStack, VStack } from '@/ui/stack';
+import { StateView } from '@/ui/state-view';
+import { useCommonTexts } from '@/ui/texts';
+import { POLL_LISTS } from './queries';
+import { useTexts } from './texts';
+
+const DEFAULT_DAYS = 3;
+const fields = pollInput.omit({ closesAt: true }).extend({ day, time: z.iso.time() });
+
+function valuesOf(poll?: Poll) {
+  const closesAt = poll ? new Date(poll.closesAt) : daysAfter(Date.now(), DEFAULT_DAYS);
+  return {
+    question: poll?.question ?? '',
+    options: poll?.options ?? ['', ''],
+    day: lightFormat(closesAt, 'yyyy-MM-dd'),
+    time: poll ? lightFormat(closesAt, 'HH:mm') : '20:00',
+  };
+}
+
+function PollForm({ poll }: { poll?: Poll }) {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const [id] = useState(() => poll?.id ?? newId());
+  const save = useApiMutation('PUT /polls/:id', { invalidates: [...POLL_LISTS], onError: false });
+  const form = useForm(fields, {
+    defaultValues: valuesOf(poll),
+    async onSubmit({ day, time, ...wording }) {
+      await save.mutateAsync({
+        params: { id },
+        body: { ...wording, closesAt: new Date(`${day}T${time}`).toISOString() },
+      });
+      goBack('/polls');
+    },
+  });
+  useDiscardGuard(form);
+  const { control } = form;
+  const options = useWatch({ control, name: 'options' });
+  const setOptions = (changed: string[]) => form.setValue('options', changed, { shouldDirty: true });
+  const editable = !poll?.counts.some(Boolean);
+
+  return (
+    <VStack gap="lg">
+      <TextField
+        control={control}
+        name="question"
+        label={t('question')}
+        readOnly={!editable}
+        maxLength={200}
+      />
+      {options.map((_, index) => (
+        <TextField
+          key={index}
+          control={control}
+          name={`options.${index}`}
+          label={t('option', { number: index + 1 })}
+          readOnly={!editable}
+          maxLength={80}
+          trailing={
+            editable &&
+            options.length > MIN_OPTIONS && (
+              <IconButton
+                icon={X}
+                label={t('removeOption', { number: index + 1 })}
+                onPress={() => setOptions(options.filter((_, other) => other !== index))}
+              />
+            )
+          }
+        />
+      ))}
+      {editable && options.length < MAX_OPTIONS && (
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label={t('addOption')}
+          onPress={() => setOptions([...options, ''])}
+        />
+      )}
+      <HStack align="flex-start" gap="md">
+        <VStack grow>
+          <DateField control={control} name="day" label={t('closingDay')} />
+        </VStack>
+        <VStack grow>
+          <DateField control={control} name="time" mode="time" label={t('closingTime')} />
+        </VStack>
+      </HStack>
+      <SubmitButton form={form} label={poll ? common('save') : t('start')} />
+    </VStack>
+  );
+}
+
+export function PollFormScreen() {
+  const t = useTexts();
+  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const query = useApiQuery('GET /polls/:id', { params: { id } }, { enabled: !!id });
+  return (
+    <Screen title={t(id ? 'edit' : 'start')} back="close" width="form">
+      {id ? <StateView query={query}>{(poll) => <PollForm poll={poll} />}</StateView> : <PollForm />}
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useApiQuery } from '@/platform/queries';
+import { Screen } from '@/ui/screen';
+import { StateView } from '@/ui/state-view';
+import { PollCard } from './poll-card';
+import { useTexts } from './texts';
+
+export function PollScreen() {
+  const t = useTexts();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useApiQuery('GET /polls/:id', { params: { id } });
+  return (
+    <Screen title={t('poll')} onRefresh={query.refetch}>
+      <StateView query={query}>{(poll) => <PollCard poll={poll} />}</StateView>
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import type { Poll } from '@spotter/domain/polls/endpoints';
+import { pollChanged } from '@spotter/domain/polls/events';
+import { useLiveEvent } from '@/platform/live';
+import { updateAnswers, updateItems, useApiMutation } from '@/platform/queries';
+
+export const POLL_LISTS = ['GET /polls', 'GET /polls/:id', 'GET /feed'] as const;
+
+function updatePoll(change: Partial<Poll>) {
+  const changed = (poll: Poll) => (poll.id === change.id ? { ...poll, ...change } : poll);
+  updateAnswers('GET /polls/:id', changed);
+  updateItems('GET /polls', (polls) => polls.map(changed));
+}
+
+export function useLiveResults(id: string) {
+  useLiveEvent(pollChanged, (change) => change.id === id && updatePoll(change), 'community');
+}
+
+export const useVote = () => useApiMutation('PUT /polls/:id/vote', { onSuccess: updatePoll });

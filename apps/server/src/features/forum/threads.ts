@@ -1,0 +1,44 @@
+import type { Thread, ThreadQuery } from '@spotter/domain/forum/endpoints';
+import { sql } from 'kysely';
+import type { Db } from '../../core/database/connect.ts';
+import { paginate } from '../../core/database/paging.ts';
+import type { Scope } from '../../core/http/implement.ts';
+import { isWithheld } from '../moderation/index.ts';
+import { present, writtenColumns } from './present.ts';
+
+const EXCERPT_LENGTH = 240;
+const ORDER = {
+  new: ['pinned', 'createdAt', 'id'],
+  top: ['pinned', 'upvoteCount', 'createdAt', 'id'],
+} as const;
+
+const threads = (db: Db) =>
+  db
+    .selectFrom('threads')
+    .select([...writtenColumns, 'categoryId', 'title', 'pinned', 'locked', 'upvoteCount', 'replyCount'])
+    .select(sql<boolean>`exists (select from thread_upvotes where thread_id = threads.id)`.as('upvoted'));
+
+export async function listThreads(scope: Scope, { categoryId, sort, q, ...page }: ThreadQuery) {
+  let listed = threads(scope.db)
+    .select(sql<string>`left(body, ${EXCERPT_LENGTH})`.as('body'))
+    .where(isWithheld, '=', false);
+  if (categoryId) listed = listed.where('categoryId', '=', categoryId);
+  if (q) listed = listed.where(sql<boolean>`id in (select unnest(private.matching_threads(${q})))`);
+  const { items, nextCursor } = await paginate(listed, page, [...ORDER[sort]]);
+  return { items: await present(scope, items), nextCursor };
+}
+
+export async function readThread(scope: Scope, id: string) {
+  const row = await threads(scope.db).select('body').where('id', '=', id).executeTakeFirstOrThrow();
+  const [thread] = await present(scope, [row]);
+  return thread as Thread;
+}
+
+export function setUpvote(db: Db, threadId: string, upvoted: boolean) {
+  if (!upvoted) return db.deleteFrom('threadUpvotes').where('threadId', '=', threadId).execute();
+  return db
+    .insertInto('threadUpvotes')
+    .values({ threadId })
+    .onConflict((repeat) => repeat.doNothing())
+    .execute();
+}

@@ -1,0 +1,1 @@
+export { isWithheld } from './withheld.ts';

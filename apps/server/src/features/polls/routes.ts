@@ -1,0 +1,19 @@
+import { pollEndpoints } from '@spotter/domain/polls/endpoints';
+import { sql } from 'kysely';
+import { implement } from '../../core/http/implement.ts';
+import { listPolls, readPoll, savePoll, vote } from './polls.ts';
+
+export const pollRoutes = implement(pollEndpoints, {
+  'GET /polls': (scope) => listPolls(scope, scope.query),
+  'GET /polls/:id': (scope) => readPoll(scope, scope.params.id),
+  'PUT /polls/:id': (scope) => savePoll(scope, scope.params.id, scope.body),
+  'POST /polls/:id/close': ({ db, params }) =>
+    db
+      .updateTable('polls')
+      .set({ closesAt: sql`least(closes_at, private.now())` })
+      .where('id', '=', params.id)
+      .returning('id')
+      .executeTakeFirstOrThrow(),
+  'DELETE /polls/:id': ({ db, params }) => db.deleteFrom('polls').where('id', '=', params.id).execute(),
+  'PUT /polls/:id/vote': (scope) => vote(scope, scope.params.id, scope.body.option),
+});

@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from './support/test.ts';
+
+test('three reports hide a topic, a moderator removes it, and the appeal brings it back', async ({
+  member,
+}) => {
+  const [author, reporter, moderator] = await Promise.all([member(), member(), member({ role: 'mod' })]);
+  const [{ id: categoryId }] = await author.api('GET /forum/categories');
+  const params = { id: randomUUID() };
+  await author.api('PUT /threads/:id', {
+    params,
+    body: { categoryId, title: 'Objektiv zu verkaufen', body: '' },
+  });
+  for (const { api } of [reporter, moderator, await member()]) {
+    await api('POST /reports', { body: { targetType: 'thread', targetId: params.id, reason: 'spam' } });
+  }
+  expect((await reporter.api('GET /threads')).items).toEqual([]);
+
+  async function decide(verb, reason) {
+    await moderator.page.goto('/admin/reports');
+    await moderator.page.getByRole('button', { name: verb }).click();
+    await moderator.page.getByLabel('Begründung').fill(reason);
+    await moderator.page.getByRole('dialog').getByRole('button', { name: verb }).click();
+    await expect(moderator.page.getByText('Nichts zu prüfen.')).toBeVisible();
+  }
+  await decide('Entfernen', 'Kein Marktplatz');
+
+  await author.page.goto('/inbox');
+  await author.page.getByText('Kein Marktplatz').first().click();
+  await author.page.getByRole('button', { name: 'Widerspruch einlegen' }).click();
+  await author.page.getByLabel('Begründung').fill('Ich verschenke es');
+  await author.page.getByRole('dialog').getByRole('button', { name: 'Widerspruch einlegen' }).click();
+  await expect(author.page.getByText('Dein Widerspruch wird geprüft.')).toBeVisible();
+
+  await decide('Freigeben', 'Dann passt es');
+  expect((await reporter.api('GET /threads')).items).toHaveLength(1);
+  await moderator.page.goto('/admin/log');
+  await expect(moderator.page.getByText(/Objektiv zu verkaufen.* freigegeben/s)).toBeVisible();
+});
+
+test('a suspension closes the open app at once and leaves the reason in reach', async ({ member }) => {
+  const [anna, admin] = await Promise.all([member({ displayName: 'Anna' }), member({ role: 'admin' })]);
+  await anna.page.goto('/community');
+  await admin.page.goto('/admin/members');
+  await admin.page.getByRole('button', { name: /Anna/ }).click();
+  await admin.page.getByText('Konto sperren').click();
+  await admin.page.getByLabel('Begründung').fill('Beleidigungen');
+  await admin.page.getByRole('button', { name: 'Konto sperren' }).click();
+
+  await anna.page.getByRole('link', { name: 'Begründung und Widerspruch' }).click();
+  await expect(anna.page.getByText('Beleidigungen')).toBeVisible();
+});

@@ -1,0 +1,121 @@
+import { z } from 'zod';
+import { memberSummary } from '../account/member.ts';
+import type { Endpoints } from '../api/endpoint.ts';
+import { byId, id, instant, optionalText, pageOf, pageQuery, requiredText } from '../api/schemas.ts';
+import { attachment } from '../attachments/attachment.ts';
+
+export const categoryInput = z.object({ nameDe: requiredText(40), nameEn: requiredText(40) });
+const category = categoryInput.extend({ id });
+
+const content = { body: optionalText(10_000), imageId: id.nullable().default(null) };
+export const threadInput = z.object({ categoryId: id, title: requiredText(120), ...content });
+export const replyInput = z
+  .object({ threadId: id, ...content })
+  .refine(({ body, imageId }) => body || imageId, {
+    path: ['body'],
+    error: 'A reply needs words or an image.',
+    params: { code: 'reply_empty' },
+  });
+
+const written = z.object({
+  id,
+  /** Null for a deleted topic whose replies remain. */
+  author: memberSummary.nullable(),
+  body: z.string(),
+  image: attachment.nullable(),
+  /** Hidden or removed by moderation. Only its author and moderators get it then. */
+  withheld: z.boolean(),
+  createdAt: instant,
+  editedAt: instant.nullable(),
+});
+
+const thread = written.extend({
+  categoryId: id,
+  title: z.string(),
+  pinned: z.boolean(),
+  locked: z.boolean(),
+  upvoteCount: z.number(),
+  upvoted: z.boolean(),
+  replyCount: z.number(),
+});
+
+const threadQuery = pageQuery.extend({
+  categoryId: id.optional(),
+  sort: z.enum(['new', 'top']).default('new'),
+  q: optionalText(100).default(''),
+});
+
+export type ForumCategory = z.infer<typeof category>;
+export type Thread = z.infer<typeof thread>;
+export type Reply = z.infer<typeof written>;
+export type ThreadQuery = z.infer<typeof threadQuery>;
+
+export const forumEndpoints = {
+  'GET /forum/categories': {
+    summary: 'The categories, in order',
+    access: 'member',
+    response: z.array(category),
+  },
+  'PUT /admin/forum/categories/:id': {
+    summary: 'Add or rename a category',
+    access: 'moderator',
+    params: byId,
+    body: categoryInput,
+  },
+  'PUT /admin/forum/category-order': {
+    summary: 'Put the categories in this order',
+    access: 'moderator',
+    body: z.object({ ids: z.array(id).max(100) }),
+  },
+  'DELETE /admin/forum/categories/:id': {
+    summary: 'Delete an empty category',
+    access: 'moderator',
+    params: byId,
+  },
+  'GET /threads': {
+    summary: 'Topics, pinned ones first, with the start of their text',
+    access: 'member',
+    query: threadQuery,
+    response: pageOf(thread),
+  },
+  'GET /threads/:id': { summary: 'A topic', access: 'member', params: byId, response: thread },
+  'PUT /threads/:id': {
+    summary: 'Start or edit a topic',
+    access: 'member',
+    params: byId,
+    body: threadInput,
+    limit: { count: 30, seconds: 3600 },
+  },
+  'DELETE /threads/:id': {
+    summary: "Delete a topic. Others' replies remain.",
+    access: 'member',
+    params: byId,
+  },
+  'PATCH /admin/threads/:id': {
+    summary: 'Pin, lock or move a topic',
+    access: 'moderator',
+    params: byId,
+    body: z.object({ pinned: z.boolean(), locked: z.boolean(), categoryId: id }).partial(),
+  },
+  'PUT /threads/:id/upvote': {
+    summary: 'Give or take back the one upvote',
+    access: 'member',
+    params: byId,
+    body: z.object({ upvoted: z.boolean() }),
+  },
+  'GET /threads/:id/replies': {
+    summary: "A topic's replies, oldest first",
+    access: 'member',
+    params: byId,
+    query: pageQuery,
+    response: pageOf(written),
+  },
+  'PUT /replies/:id': {
+    summary: 'Write or edit a reply',
+    access: 'member',
+    params: byId,
+    body: replyInput,
+    limit: { count: 120, seconds: 3600 },
+  },
+  'DELETE /replies/:id': { summary: 'Delete a reply', access: 'member', params: byId },
+} satisfies Endpoints;

@@ -9,7 +9,7 @@ import { startTestServer } from '../../testing/server.ts';
 const RUNS = Number(process.env.FUZZ_RUNS ?? 12);
 const SEED = Number(process.env.FUZZ_SEED ?? 1);
 
-const server = await startTestServer();
+const server = await startTestServer({ settings: { DEMO: '1' } });
 afterAll(server.stop);
 
 const owner = await server.member({ role: 'admin' });

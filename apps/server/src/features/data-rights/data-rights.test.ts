@@ -9,7 +9,7 @@ import { fillEveryFeature } from '../../testing/every-feature.ts';
 import { download, statusOf } from '../../testing/media.ts';
 import { startTestServer } from '../../testing/server.ts';
 
-const server = await startTestServer();
+const server = await startTestServer({ settings: { DEMO: '1' } });
 afterAll(server.stop);
 
 async function exportOf(member) {

@@ -16,7 +16,7 @@ test('a topic with an image reaches the feed, gets an upvote and a reply, and is
   ).setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer: await plainImage().jpeg().toBuffer() });
   await expect(anna.page.getByRole('button', { name: 'Foto wählen' })).toBeHidden();
   await anna.page.getByRole('button', { name: 'Thema starten' }).click();
-  await expect(anna.page.getByRole('img', { name: /^Bild von/ })).toBeVisible();
+  await expect(anna.page.getByRole('button', { name: 'Foto', exact: true })).toBeVisible();
 
   await ben.page.goto('/');
   await ben.page.getByRole('button', { name: 'Hochstimmen, 0 Stimmen' }).click();

@@ -35,12 +35,17 @@ const account: Use = async ({ member, friend, stranger, photo, write, secret }) 
 const notifications: Use = async ({ member, secret }) => {
   const body = { muted: [], nightMode: true, nightStart: '00:01', nightEnd: '00:00' };
   await member.api('PUT /notifications/settings', { body });
-  await member.api('POST /push/devices', { body: { kind: 'expo', address: secret('ExponentPushToken[ozelot]') } });
+  await member.api('POST /push/devices', {
+    body: { kind: 'expo', address: secret('ExponentPushToken[ozelot]') },
+  });
 };
 
 const alerts: Use = async ({ server, member }) => {
   const body = { kind: 'type' as const, value: 'A320', leadHours: 12 };
-  await member.api('PUT /alerts/rules/:id', { params: fresh(), body: { ...body, wakeMe: true, direction: 'arr' } });
+  await member.api('PUT /alerts/rules/:id', {
+    params: fresh(),
+    body: { ...body, wakeMe: true, direction: 'arr' },
+  });
   await member.api('PUT /alerts/rules/:id', { params: fresh(), body });
   await server.runScheduled('sightings.scan');
 };
@@ -53,39 +58,74 @@ const posts: Use = async ({ server, member, friend, write, secret }) => {
   await member.api('PUT /posts/:id/like', { params: { id: postId } });
   await member.api('PUT /comments/:id', { params: fresh(), body: { postId, body: write('comment') } });
   return async () =>
-    expect(await friend.api('GET /posts/:id', { params: { id: postId } })).toMatchObject({ likeCount: 0, commentCount: 0 });
+    expect(await friend.api('GET /posts/:id', { params: { id: postId } })).toMatchObject({
+      likeCount: 0,
+      commentCount: 0,
+    });
 };
 
 const spots: Use = async ({ server, member, write }) => {
   const params = fresh();
   const photoId = await uploadAttachment(member, 'spot');
-  await member.api('PUT /spots/:id', { params, body: { name: 'Stays for the community', photoId, position: { ...AT_FRA, accuracy: 5 } } });
+  await member.api('PUT /spots/:id', {
+    params,
+    body: { name: 'Stays for the community', photoId, position: { ...AT_FRA, accuracy: 5 } },
+  });
   await member.api('PUT /spots/:id/rating', { params, body: { stars: 4 } });
   await member.api('PUT /spots/:id/check-in', { params });
-  const place = await server.db.insertInto('places').values({ ...AT_FRA, airport: 'FRA', category: 'bakery', source: 'osm', sourceId: 'node/1', name: 'Bakery', updatedAt: server.clock.now().toISOString() }).returning('id').executeTakeFirstOrThrow();
+  const place = await server.db
+    .insertInto('places')
+    .values({
+      ...AT_FRA,
+      airport: 'FRA',
+      category: 'bakery',
+      source: 'osm',
+      sourceId: 'node/1',
+      name: 'Bakery',
+      updatedAt: server.clock.now().toISOString(),
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
   const price = { label: write('coffee'), cents: 250, currency: 'EUR' as const, placeId: place.id };
   await member.api('PUT /place-prices/:id', { params: fresh(), body: price });
 };
 
 const liveries: Use = ({ member, write }) =>
-  member.api('PUT /livery-proposals/:id', { params: fresh(), body: { registration: 'D-AOZE', name: write('livery') } });
+  member.api('PUT /livery-proposals/:id', {
+    params: fresh(),
+    body: { registration: 'D-AOZE', name: write('livery') },
+  });
 
 const forum: Use = async ({ member, friend, write }) => {
   const [{ id: categoryId = '' } = {}] = await member.api('GET /forum/categories');
   const params = fresh();
   const imageId = await uploadAttachment(member, 'forum');
-  await member.api('PUT /threads/:id', { params, body: { categoryId, title: write('title'), body: write('topic'), imageId } });
+  await member.api('PUT /threads/:id', {
+    params,
+    body: { categoryId, title: write('title'), body: write('topic'), imageId },
+  });
   await member.api('PUT /threads/:id/upvote', { params, body: { upvoted: true } });
-  await friend.api('PUT /replies/:id', { params: fresh(), body: { threadId: params.id, body: 'Still here' } });
-  await member.api('PUT /replies/:id', { params: fresh(), body: { threadId: params.id, body: write('reply') } });
+  await friend.api('PUT /replies/:id', {
+    params: fresh(),
+    body: { threadId: params.id, body: 'Still here' },
+  });
+  await member.api('PUT /replies/:id', {
+    params: fresh(),
+    body: { threadId: params.id, body: write('reply') },
+  });
   return async () =>
-    expect((await friend.api('GET /threads/:id/replies', { params })).items).toMatchObject([{ body: 'Still here' }]);
+    expect((await friend.api('GET /threads/:id/replies', { params })).items).toMatchObject([
+      { body: 'Still here' },
+    ]);
 };
 
 const polls: Use = async ({ server, member, write }) => {
   const params = fresh();
   const closesAt = new Date(server.clock.now().getTime() + 3_600_000).toISOString();
-  await member.api('PUT /polls/:id', { params, body: { question: write('question'), options: ['a', 'b'], closesAt } });
+  await member.api('PUT /polls/:id', {
+    params,
+    body: { question: write('question'), options: ['a', 'b'], closesAt },
+  });
   await member.api('PUT /polls/:id/vote', { params, body: { option: 1 } });
 };
 
@@ -95,7 +135,10 @@ const moderation: Use = async ({ member, friend, write }) => {
   await friend.api('POST /reports', { body: { ...report, targetId: member.id } });
   const { items } = await member.api('GET /admin/cases');
   const params = { id: items.find(({ authorId }) => authorId === member.id)?.id ?? '' };
-  await member.api('PUT /admin/cases/:id/decision', { params, body: { decision: 'cleared', reason: write('reason') } });
+  await member.api('PUT /admin/cases/:id/decision', {
+    params,
+    body: { decision: 'cleared', reason: write('reason') },
+  });
 };
 
 // prettier-ignore

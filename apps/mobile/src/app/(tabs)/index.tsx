@@ -1,3 +1,4 @@
+import { lazy } from 'react';
 import { FeedScreen, type FeedSlots } from '@/features/feed/feed-screen';
 import { PendingPosts } from '@/features/posts/composer/pending-posts';
 import { TodayCard } from '@/features/sightings/today-card';
@@ -12,6 +13,8 @@ const top = (
 
 // prettier-ignore
 const cards: FeedSlots['cards'] = {
+  poll: lazy(() => import('@/features/polls/feed-card')),
+  thread: lazy(() => import('@/features/forum/feed-card')),
 };
 
 export default function FeedRoute() {

@@ -31,7 +31,7 @@ export function Contribution({ item, onMenu }: { item: Reply; onMenu: () => void
       />
       {item.withheld && <Badge tone="danger" label={t('withheld')} />}
       {!!body && <Text selectable>{body}</Text>}
-      {image && <AttachmentView attachment={image} alt={t('imageBy', { name: author.displayName })} />}
+      {image && <AttachmentView attachment={image} />}
     </VStack>
   );
 }

@@ -2,10 +2,8 @@ import { pictureUrl } from '@spotter/domain/attachments/files';
 import type { Thread } from '@spotter/domain/forum/endpoints';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '@/platform/format';
-import { useApiQuery } from '@/platform/queries';
 import { Card } from '@/ui/card';
 import { Photo } from '@/ui/photo';
-import { Skeleton } from '@/ui/skeleton';
 import { VStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
@@ -46,13 +44,6 @@ export function ThreadCard({ thread, label }: { thread: Thread; label?: string }
       <ThreadFigures thread={thread} />
     </Card>
   );
-}
-
-export function FeedThreadCard({ id }: { id: string }) {
-  const t = useTexts();
-  const { data: thread, isLoading } = useApiQuery('GET /threads/:id', { params: { id } });
-  if (isLoading) return <Skeleton height={150} radius="card" />;
-  return thread?.author ? <ThreadCard thread={thread} label={t('forum')} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,9 @@
-import { pictureUrl } from '@spotter/domain/attachments/files';
 import type { ModerationCase } from '@spotter/domain/moderation/endpoints';
 import { Button } from '@/ui/button';
 import { Card, Divider } from '@/ui/card';
-import { Photo } from '@/ui/photo';
 import { HStack, VStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { AttachmentView } from '../attachments';
 import { CaseSummary } from './case-summary';
 import { useCaseTexts } from './case-texts';
 import type { Decision } from './decision-sheet';
@@ -34,13 +33,7 @@ export function CaseCard({
       <VStack>
         <CaseSummary item={item} authorName={item.authorName} />
         {item.attachments.map((attachment) => (
-          <Photo
-            key={attachment.id}
-            uri={pictureUrl(attachment, 'feed')}
-            alt={t('attachment')}
-            aspectRatio={3 / 2}
-            fit="contain"
-          />
+          <AttachmentView key={attachment.id} attachment={attachment} />
         ))}
         {item.reportCount > 0 && (
           <VStack gap="xs">

@@ -1,11 +1,9 @@
 import type { Poll } from '@spotter/domain/polls/endpoints';
 import { percentages } from '@spotter/domain/polls/rules';
 import { useFormat } from '@/platform/format';
-import { useApiQuery } from '@/platform/queries';
 import { useNow } from '@/platform/use-now';
 import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
-import { Skeleton } from '@/ui/skeleton';
 import { HStack, VStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { OptionBar } from './option-bar';
@@ -57,10 +55,4 @@ export function PollCard({ poll }: { poll: Poll }) {
       </VStack>
     </Card>
   );
-}
-
-export function FeedPollCard({ id }: { id: string }) {
-  const { data: poll, isLoading } = useApiQuery('GET /polls/:id', { params: { id } });
-  if (isLoading) return <Skeleton height={180} radius="card" />;
-  return poll ? <PollCard poll={poll} /> : null;
 }

@@ -19,16 +19,23 @@ const { secrets } = await fillEveryFeature(server, owner);
 async function existingIds() {
   const { rows: tables } = await sql`
     select table_name from information_schema.columns
-    where table_schema = 'public' and column_name = 'id' and data_type = 'uuid' order by 1`.execute(server.db);
+    where table_schema = 'public' and column_name = 'id' and data_type = 'uuid' order by 1`.execute(
+    server.db,
+  );
   const ids = [];
   for (const { tableName } of tables) {
-    const { rows } = await sql`select id from ${sql.table(tableName)} order by ctid limit 2`.execute(server.db);
+    const { rows } = await sql`select id from ${sql.table(tableName)} order by ctid limit 2`.execute(
+      server.db,
+    );
     ids.push(...rows.map(({ id }) => id));
   }
   return ids;
 }
 
-const known = { ids: await existingIds(), words: ['FRA', 'MUC', 'D-ABYT', 'A388', 'DLH', 'LH400', '07:00', 'Ozelot'] };
+const known = {
+  ids: await existingIds(),
+  words: ['FRA', 'MUC', 'D-ABYT', 'A388', 'DLH', 'LH400', '07:00', 'Ozelot'],
+};
 const operations = await documentedOperations(server.url);
 const isForStaff = ({ access }) => access === 'moderator' || access === 'admin';
 
@@ -40,12 +47,14 @@ async function faultsOf({ call }, token, requests) {
     const response = await call(values, token);
     const answer = await response.text();
     const leaked = secrets.filter((secret) => answer.includes(secret));
-    if (response.status === 500 || leaked.length > 0) faults.push({ status: response.status, leaked, values });
+    if (response.status === 500 || leaked.length > 0)
+      faults.push({ status: response.status, leaked, values });
   }
   return faults.slice(0, 2);
 }
 
-const sample = ({ schema }, spoil) => fc.sample(valuesOf(schema, known, spoil), { numRuns: RUNS, seed: SEED });
+const sample = ({ schema }, spoil) =>
+  fc.sample(valuesOf(schema, known, spoil), { numRuns: RUNS, seed: SEED });
 
 /** Each id in the path, whatever its table. */
 const withEveryId = (values) =>

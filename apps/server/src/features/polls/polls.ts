@@ -14,7 +14,11 @@ const polls = (db: Db) =>
     .selectFrom('polls')
     .leftJoin('pollVotes', 'pollId', 'polls.id')
     .select(['id', 'authorId', 'question', 'options', 'optionIndex as ownVote', 'closesAt', 'createdAt'])
-    .select([sql<number[]>`counts[1:cardinality(options)]`.as('counts'), sql<boolean>`closes_at <= private.now()`.as('closed'), isWithheld.as('withheld')]);
+    .select([
+      sql<number[]>`counts[1:cardinality(options)]`.as('counts'),
+      sql<boolean>`closes_at <= private.now()`.as('closed'),
+      isWithheld.as('withheld'),
+    ]);
 
 export async function listPolls(scope: Scope, page: PageRequest) {
   const listed = polls(scope.db).where(isWithheld, '=', false);

@@ -1,0 +1,9 @@
+import { useApiQuery } from '@/platform/queries';
+import { Skeleton } from '@/ui/skeleton';
+import { PollCard } from './poll-card';
+
+export default function FeedPollCard({ id }: { id: string }) {
+  const { data: poll, isLoading } = useApiQuery('GET /polls/:id', { params: { id } });
+  if (isLoading) return <Skeleton height={180} radius="card" />;
+  return poll ? <PollCard poll={poll} /> : null;
+}

@@ -13,6 +13,7 @@ import { locationRoutes } from './features/friends/locations/routes.ts';
 import { notificationRoutes } from './features/notifications/routes.ts';
 import { postRoutes } from './features/posts/routes.ts';
 import { sightingRoutes } from './features/sightings/routes.ts';
+import { tripRoutes } from './features/trips/routes.ts';
 import { spotRoutes } from './features/spots/routes.ts';
 import { placeRoutes } from './features/places/routes.ts';
 import { alertRoutes } from './features/alerts/routes.ts';
@@ -29,6 +30,7 @@ export const routes = [
   ...locationRoutes,
   ...notificationRoutes,
   ...sightingRoutes,
+  ...tripRoutes,
   ...attachmentRoutes,
   ...spotRoutes,
   ...placeRoutes,

@@ -13,6 +13,7 @@ import { moderationEndpoints } from '../moderation/endpoints.ts';
 import { liveLocationEndpoints } from '../friends/live-location.ts';
 import { notificationEndpoints } from '../notifications/endpoints.ts';
 import { sightingEndpoints } from '../sightings/endpoints.ts';
+import { tripEndpoints } from '../trips/endpoints.ts';
 import { spotEndpoints } from '../spots/endpoints.ts';
 import { placeEndpoints } from '../places/endpoints.ts';
 import { alertEndpoints } from '../alerts/endpoints.ts';
@@ -31,6 +32,7 @@ export const endpoints = {
   ...liveLocationEndpoints,
   ...notificationEndpoints,
   ...sightingEndpoints,
+  ...tripEndpoints,
   ...spotEndpoints,
   ...placeEndpoints,
   ...alertEndpoints,

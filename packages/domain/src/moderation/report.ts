@@ -10,6 +10,7 @@ export const targetType = z.enum([
   'poll',
   'spot',
   'event',
+  'trip',
   'profile',
 ]);
 export const reportReason = z.enum(['spam', 'abuse', 'privacy', 'copyright', 'illegal', 'other']);

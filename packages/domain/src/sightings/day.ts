@@ -13,7 +13,8 @@ export function berlinHour(now: Date, hour: number, days = 0) {
   );
 }
 
-export const berlinHourOf = (time: Date | string) => new TZDate(new Date(time), 'Europe/Berlin').getHours();
+export const berlinDayOf = (time: Date | string) =>
+  new TZDate(new Date(time), 'Europe/Berlin').toISOString().slice(0, 10);
 
 const later = (a: Date, b: number) => new Date(Math.max(+a, b));
 

@@ -11,6 +11,8 @@ export interface Flying extends Position {
 const KM_PER_NAUTICAL_MILE = 1.852;
 /** Within this distance an arrival is vectored, and may point anywhere. */
 const TERMINAL_AREA_KM = 80;
+/** This close to its destination, no arrival still climbs. */
+const DESCENT_KM = 250;
 const MAX_COURSE_ERROR = 45;
 const LEVEL_FEET_PER_MINUTE = 300;
 /** Half as steep again as the usual descent of three degrees. */
@@ -31,7 +33,7 @@ function detourOf(aircraft: Flying, from: Point, to: Point) {
   const descends = aircraft.feetPerMinute < -LEVEL_FEET_PER_MINUTE;
   const isTooHigh = aircraft.altitudeFeet > APPROACH_FEET + left * MAX_DESCENT_FEET_PER_KM;
   const landsElsewhere = descends && aircraft.altitudeFeet < APPROACH_FEET && left > 2 * TERMINAL_AREA_KM;
-  const leavesAgain = climbs && left < 2 * TERMINAL_AREA_KM && left < flown;
+  const leavesAgain = climbs && left < DESCENT_KM && left < flown;
   if (isTooHigh || landsElsewhere || leavesAgain) return null;
 
   const courseError = angleBetween(aircraft.track, bearing(aircraft, to));

@@ -1,5 +1,6 @@
 import { FlightScreen } from '@/features/sightings/flight-screen';
+import { OnBoard } from '@/features/trips/on-board';
 
 export default function FlightRoute() {
-  return <FlightScreen />;
+  return <FlightScreen cards={(sighting) => <OnBoard sighting={sighting} />} />;
 }

@@ -1,5 +1,6 @@
 import ChartBar from 'lucide-react-native/icons/chart-bar';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Luggage from 'lucide-react-native/icons/luggage';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { LinkList, type HubLink } from '@/ui/link-list';
 import { Screen } from '@/ui/screen';
@@ -14,6 +15,7 @@ const PEOPLE: HubLink[] = [
 
 // prettier-ignore
 const AIRCRAFT: HubLink[] = [
+  { href: '/trips', icon: Luggage, de: ['Community-Flüge', 'Wer wann fliegt, und dein eigener Flug'], en: ['Community flights', 'Who flies when, and your own flight'] },
 ];
 
 // prettier-ignore

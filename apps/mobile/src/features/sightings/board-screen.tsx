@@ -6,6 +6,7 @@ import { ChipRow } from '@/ui/chip';
 import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { DirectionChips } from './direction-chips';
+import { isSimulated } from './flight-words';
 import { SightingRow } from './sighting-row';
 import { useTexts } from './texts';
 
@@ -15,7 +16,7 @@ export function BoardScreen() {
   const airport = useLocalSearchParams<{ airport: string }>().airport.toUpperCase();
   const [direction, setDirection] = useState<Direction>();
   const flights = useApiPages('GET /sightings', { query: { airport, direction } }, { keepPrevious: true });
-  const isDemo = flights.data?.[0]?.source === 'demo';
+  const isDemo = isSimulated(flights.data?.[0]?.source);
   return (
     <Screen
       title={t('flightsAt', { airport })}

@@ -16,7 +16,8 @@ export function FlightAircraft({ registration, exceptId }: { registration: strin
       <Card list>
         <Row
           icon={Images}
-          title={t('aboutAircraft', { registration })}
+          title={t('aboutAircraft')}
+          subtitle={registration}
           href={`/aircraft/${encodeURIComponent(registration)}`}
         />
       </Card>

@@ -25,7 +25,7 @@ import { FlightAircraft } from './flight-aircraft';
 import { FlightFacts } from './flight-facts';
 import { FlightPicture } from './flight-picture';
 import { FlightSummary } from './flight-summary';
-import { dotted, nameOf } from './flight-words';
+import { dotted, isSimulated, nameOf } from './flight-words';
 import { useSighting } from './queries';
 import { SourceCredit } from './source-credit';
 import { useTexts } from './texts';
@@ -50,7 +50,7 @@ function Hero({ sighting }: { sighting: Sighting }) {
       alt={dotted(sighting.airlineName, sighting.typeName)}
     >
       <HStack justify="flex-end" style={styles.captions}>
-        {sighting.source === 'demo' && <Badge tone="photo" label={t('demoFlights')} />}
+        {isSimulated(sighting.source) && <Badge tone="photo" label={t('demoFlights')} />}
         {photo ? (
           <Touchable href={`/post/${photo.postId}`} style={styles.credit}>
             <Badge tone="photo" label={t('photoBy', { name: photo.authorName })} />

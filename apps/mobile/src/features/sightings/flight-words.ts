@@ -13,3 +13,5 @@ export const shortTypeOf = ({ typeName }: Sighting) =>
   typeName?.replace(/^Airbus /, '').replace(/^Boeing /, 'B');
 
 export const dotted = (...parts: (string | null | undefined | false)[]) => parts.filter(Boolean).join(' · ');
+
+export const isSimulated = (source?: string) => !!source?.startsWith('demo');

@@ -28,6 +28,7 @@ function SourceCard({ source }: { source: SourceHealth }) {
   const state = stateOf(source);
   const titles: Record<string, string> = {
     demo: t('demo'),
+    'demo-positions': t('demoPositions'),
     file: t('file'),
     receiver: t('receiver'),
     aerodatabox: 'AeroDataBox',

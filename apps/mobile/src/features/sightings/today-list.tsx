@@ -10,6 +10,7 @@ import { HStack, VStack } from '@/ui/stack';
 import type { EmptyProps, QueryState } from '@/ui/state-view';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
+import { isSimulated } from './flight-words';
 import { ForesightNote } from './foresight-note';
 import { SightingRow } from './sighting-row';
 import { SourceCredit } from './source-credit';
@@ -65,7 +66,7 @@ interface TodayListProps {
 export function TodayList({ query, sightings, empty, now }: TodayListProps) {
   const t = useTexts();
   const sources = query.data?.sources ?? [];
-  const note = sources.some(({ name }) => name === 'demo') ? t('demoFlights') : undefined;
+  const note = sources.some(({ name }) => isSimulated(name)) ? t('demoFlights') : undefined;
   const { error, isPaused, refetch } = query;
   return (
     <PagedList

@@ -2,30 +2,21 @@ import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import type { Sighting } from '@spotter/domain/sightings/sighting';
 import { currentPosition } from '@spotter/domain/sightings/timing';
 import { router } from 'expo-router';
-import Navigation2 from 'lucide-react-native/icons/navigation-2';
+import Plane from 'lucide-react-native/icons/plane';
+import { useState } from 'react';
 import { View } from 'react-native';
-import { Map, usePanelPadding } from '@/ui/map';
+import { useMe } from '@/platform/me';
+import { Icon } from '@/ui/icon';
+import { degreesPerPixel, Map, usePanelPadding, type MapMarker } from '@/ui/map';
 import { MapPin } from '@/ui/map-pin';
+import { makeStyles } from '@/ui/theme';
+import { radius, size, space } from '@/ui/tokens';
+import { airportPins, makeRoom, type AirportPin } from './airport-pins';
 import { dotted, nameOf } from './flight-words';
 import { useTexts } from './texts';
 
 export const PANEL_SHARE = 0.4;
-
-function airportPins(sightings: Sighting[]) {
-  return [...new Set(sightings.map(({ airport }) => airport))].flatMap((code) => {
-    const airport = regionalAirport(code);
-    const here = sightings.filter((sighting) => sighting.airport === code);
-    const hasLivery = here.some(({ livery }) => livery);
-    return airport ? [{ id: code, lat: airport.lat, lng: airport.lng, count: here.length, hasLivery }] : [];
-  });
-}
-
-function aircraftPins(sightings: Sighting[], now: number) {
-  return sightings.flatMap((sighting) => {
-    const position = currentPosition(sighting, now);
-    return position ? [{ id: sighting.id, ...position, sighting }] : [];
-  });
-}
+const ICON_HEADING = 45;
 
 interface TodayMapProps {
   sightings: Sighting[];
@@ -36,44 +27,68 @@ interface TodayMapProps {
 
 export function TodayMap({ sightings, airport, onAirport, now }: TodayMapProps) {
   const t = useTexts();
+  const styles = useStyles();
   const padding = usePanelPadding(PANEL_SHARE);
-  const aircraft = aircraftPins(sightings, now).filter(
-    ({ sighting }) => !airport || sighting.airport === airport,
-  );
-  const lines = aircraft.flatMap((pin) => {
-    const goal = regionalAirport(pin.sighting.airport);
-    return goal ? [{ id: pin.id, points: [pin, goal], dashed: true }] : [];
+  const [zoom, setZoom] = useState(4);
+  const { labelled, crowded } = makeRoom(airportPins(sightings), degreesPerPixel(zoom), [
+    airport,
+    useMe().homeAirport,
+  ]);
+  const labelOf = ({ id, count }: AirportPin) => t('pin', { airport: id, count });
+
+  const inbound = sightings.flatMap((sighting) => {
+    const position = currentPosition(sighting, now);
+    const goal = regionalAirport(sighting.airport);
+    return position && goal && (!airport || airport === goal.iata) ? [{ sighting, position, goal }] : [];
   });
+  const aircraft = inbound.map(({ sighting, position }): MapMarker => ({
+    id: sighting.id,
+    lat: position.lat,
+    lng: position.lng,
+    label: dotted(nameOf(sighting), t('airborne')),
+    selected: false,
+    onPress: () => router.navigate(`/flight/${sighting.id}`),
+    content: (
+      <View style={[styles.aircraft, { transform: [{ rotate: `${position.track - ICON_HEADING}deg` }] }]}>
+        <Icon filled icon={Plane} color={sighting.livery ? 'livery' : 'accent'} />
+      </View>
+    ),
+  }));
+  const dots = crowded.map((pin): MapMarker => ({
+    ...pin,
+    label: labelOf(pin),
+    selected: false,
+    content: <View style={[styles.dot, pin.hasLivery && styles.liveryDot]} />,
+  }));
+
   return (
     <Map
       label={t('map')}
-      padding={padding}
-      pins={[...aircraft, ...airportPins(sightings).sort((a, b) => a.count - b.count)]}
-      lines={lines}
+      padding={{ ...padding, right: space.gutter }}
+      pins={labelled}
+      markers={[...dots, ...aircraft]}
+      lines={inbound.map(({ sighting, position, goal }) => ({
+        id: sighting.id,
+        points: [position, goal],
+        dashed: true,
+      }))}
       selectedId={airport}
-      pinLabel={(pin) =>
-        'sighting' in pin
-          ? dotted(nameOf(pin.sighting), t('airborne'))
-          : t('pin', { airport: pin.id, count: pin.count })
-      }
-      renderPin={(pin) =>
-        'sighting' in pin ? (
-          <View style={{ transform: [{ rotate: `${pin.track}deg` }] }}>
-            <MapPin filled icon={Navigation2} tone={pin.sighting.livery ? 'livery' : 'accent'} />
-          </View>
-        ) : (
-          <MapPin
-            mono
-            label={`${pin.id} ${pin.count}`}
-            tone={pin.id === airport ? 'selected' : pin.hasLivery ? 'livery' : 'neutral'}
-          />
-        )
-      }
-      onPinPress={(pin) =>
-        'sighting' in pin
-          ? router.navigate(`/flight/${pin.id}`)
-          : onAirport(pin.id === airport ? undefined : pin.id)
-      }
+      pinLabel={labelOf}
+      renderPin={({ id, count, hasLivery }) => (
+        <MapPin
+          mono
+          label={`${id} ${count}`}
+          tone={id === airport ? 'selected' : hasLivery ? 'livery' : 'neutral'}
+        />
+      )}
+      onPinPress={({ id }) => onAirport(id === airport ? undefined : id)}
+      onRegionChange={(region) => setZoom(region.zoom)}
     />
   );
 }
+
+const useStyles = makeStyles((colors) => ({
+  aircraft: { width: size.target, height: size.target, alignItems: 'center', justifyContent: 'center' },
+  dot: { width: 8, height: 8, borderRadius: radius.round, backgroundColor: colors.outline },
+  liveryDot: { backgroundColor: colors.livery },
+}));

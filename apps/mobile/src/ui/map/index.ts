@@ -1,4 +1,4 @@
-export { AIRPORT_ZOOM } from './camera';
+export { AIRPORT_ZOOM, degreesPerPixel } from './camera';
 export { isGoogleMap } from './engine-name';
 export { Map } from './map';
 export type { MapHandle, MapLine, MapMarker, MapPoint, MapRegion, MapView } from './types';

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 const address = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
 
+export const FILE_TIME_ZONES = ['UTC', 'Europe/Berlin'] as const;
+
 export const flightSettings = {
   SCAN_AIRPORTS: z
     .string()
@@ -28,7 +30,7 @@ export const flightSettings = {
     .optional()
     .describe('A JSON, JSON Lines or CSV file of flights, read at each scan.'),
   FLIGHTS_FILE_TIME_ZONE: z
-    .enum(['UTC', 'Europe/Berlin'])
+    .enum(FILE_TIME_ZONES)
     .optional()
     .describe('For times in that file that have no offset.'),
   ADSB: z.stringbool().default(true).describe('Infers arrivals from live positions. `0` turns it off.'),

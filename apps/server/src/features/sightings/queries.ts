@@ -7,14 +7,35 @@ import { sql } from 'kysely';
 import type { Context } from '../../core/context.ts';
 import type { Db } from '../../core/database/connect.ts';
 import { paginate } from '../../core/database/paging.ts';
+import { toAttachment, type StoredAttachment } from '../attachments/index.ts';
 
 export type Reader = Pick<Context, 'db' | 'use' | 'settings'> & { now: Date };
+
+interface StoredPhoto {
+  postId: string;
+  authorName: string;
+  file: StoredAttachment;
+}
+
+const LIVERY = sql<{ name: string }>`
+  private.livery_on(sightings.registration_key, (sightings.expected_at at time zone 'Europe/Berlin')::date)
+`;
+
+/** The newest that the reader may see, and none of the paint from before the livery. */
+const PHOTO = sql<StoredPhoto | null>`(
+  select json_build_object('postId', posts.id, 'authorName', display_name, 'file', media -> 0)
+  from public.posts join public.profiles on profiles.id = author_id
+  where posts.registration_key = sightings.registration_key and listed and media -> 0 ->> 'kind' = 'image'
+    and taken_at >= coalesce(livery.starts_on, '-infinity')
+  order by published_at desc, posts.id desc limit 1
+)`;
 
 /** Narrow it by the columns of `sightings`, then pass the rows to `toSightings`. */
 export const selectSightings = (db: Db) =>
   db
     .selectFrom('sightings')
     .leftJoin('aircraftTypes', 'aircraftTypes.icao', 'sightings.typeIcao')
+    .leftJoinLateral(LIVERY.as('livery'), (join) => join.onTrue())
     .select([
       'sightings.id',
       'sightings.airport',
@@ -24,7 +45,7 @@ export const selectSightings = (db: Db) =>
       'sightings.status',
       'sightings.flightNo',
       'callsign',
-      'registration',
+      'sightings.registration',
       'previousRegistration',
       'typeIcao',
       sql<string | null>`coalesce(aircraft_types.name, type_name)`.as('typeName'),
@@ -36,21 +57,25 @@ export const selectSightings = (db: Db) =>
       'inferred',
       sql<Position | null>`position`.as('position'),
       'source',
-      sql<string | null>`(
-        select name from private.livery_on(sightings.registration_key, (expected_at at time zone 'Europe/Berlin')::date)
-      )`.as('livery'),
+      'livery.name as livery',
+      PHOTO.as('photo'),
       sql<
         Sighting['reasons']
       >`array(select reason::text from public.highlights where sighting_id = sightings.id)`.as('reasons'),
     ]);
 
-export async function toSightings(_: Reader, rows: Omit<Sighting, 'photo'>[]): Promise<Sighting[]> {
-  return rows.map((row) => ({ ...row, photo: null }));
-}
+export const toSightings = (
+  reader: Reader,
+  rows: (Omit<Sighting, 'photo'> & { photo: StoredPhoto | null })[],
+): Sighting[] =>
+  rows.map(({ photo, ...row }) => ({
+    ...row,
+    photo: photo && { ...photo, file: toAttachment(reader, photo.file) },
+  }));
 
 export async function sightingById(reader: Reader, id: string) {
   const row = await selectSightings(reader.db).where('sightings.id', '=', id).executeTakeFirstOrThrow();
-  return (await toSightings(reader, [row]))[0] as Sighting;
+  return toSightings(reader, [row])[0] as Sighting;
 }
 
 export async function listSightings(reader: Reader, query: SightingsQuery) {
@@ -59,7 +84,8 @@ export async function listSightings(reader: Reader, query: SightingsQuery) {
   if (to) sightings = sightings.where('expectedAt', '<', to);
   if (airport) sightings = sightings.where('sightings.airport', '=', airport);
   if (direction) sightings = sightings.where('direction', '=', direction);
-  if (registration) sightings = sightings.where('registrationKey', '=', registrationKey(registration));
+  if (registration)
+    sightings = sightings.where('sightings.registrationKey', '=', registrationKey(registration));
   const page = await paginate(sightings, query, ['sightings.expectedAt', 'sightings.id'], 'asc');
-  return { ...page, items: await toSightings(reader, page.items) };
+  return { ...page, items: toSightings(reader, page.items) };
 }

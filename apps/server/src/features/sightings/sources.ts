@@ -4,6 +4,7 @@ import { aeroDataBox } from '../../services/flights/aerodatabox.ts';
 import { flightFile } from '../../services/flights/file.ts';
 import { receiver } from '../../services/flights/receiver.ts';
 import type { Airframe } from '../../services/flights/simulated/visits.ts';
+import { simulatedPositions } from '../../services/flights/simulated/positions.ts';
 import { simulatedTimetable } from '../../services/flights/simulated/timetable.ts';
 import type { FlightSource } from '../../services/flights/source.ts';
 import { liveSource } from './live-source.ts';
@@ -25,15 +26,16 @@ function aircraftFeed({ settings }: Context) {
   return staysLocal && !settings.ADSB_LOL_URL ? null : adsbLol(settings);
 }
 
-/** Every source that the settings turn on. The demo simulates a timetable unless it is given one. */
+/** Every source that the settings turn on. The demo simulates its flights unless it is given a source. */
 export const flightSources = defineService((context): FlightSource[] => {
   const { settings } = context;
   const timetables = [
     ...(settings.AERODATABOX_KEY ? [aeroDataBox(settings.AERODATABOX_KEY, settings)] : []),
     ...(settings.FLIGHTS_FILE ? [flightFile(settings.FLIGHTS_FILE, settings.FLIGHTS_FILE_TIME_ZONE)] : []),
   ];
-  if (settings.DEMO && timetables.length === 0)
-    timetables.push(simulatedTimetable(() => listedAirframes(context)));
   const feed = aircraftFeed(context);
-  return feed ? [...timetables, liveSource(context, feed)] : timetables;
+  if (feed) return [...timetables, liveSource(context, feed)];
+  if (!settings.DEMO || timetables.length > 0) return timetables;
+  const simulated = simulatedTimetable(() => listedAirframes(context));
+  return [simulated, simulatedPositions(simulated)];
 });

@@ -1,12 +1,31 @@
 import { RARE_TYPES } from '@spotter/domain/sightings/rarity';
+import { sql } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
 import type { Watchlist } from '../../services/flights/aircraft-feed.ts';
 
+/** What the livery list, members' rules and members' trips ask for. Within each list, the most wanted come first. */
 export async function readWatchlist(db: Db): Promise<Watchlist> {
-  const liveries = await db
-    .selectFrom('liveries')
-    .select('registration')
-    .where('state', '=', 'verified')
-    .execute();
-  return { registrations: liveries.map(({ registration }) => registration), types: RARE_TYPES, airlines: [] };
+  const { rows } = await sql<{ kind: string; value: string }>`
+    with rules as (select kind, value, count(*) as watchers from public.alert_rules where active group by kind, value)
+    select kind, value from (
+      select 'registration' as kind, registration as value, 1 as watchers from public.liveries
+      where state = 'verified' and (ends_on is null or ends_on >= private.now()::date)
+      union all
+      select kind, value, watchers from rules where kind in ('registration', 'airline')
+      union all
+      select kind, coalesce(icao, value), watchers from rules left join public.aircraft_types on family = value
+      where kind = 'type'
+      union all
+      select 'callsign', callsign, 1 from public.trips join public.airports on iata = to_airport and scanned
+      where callsign is not null and day between private.now()::date - 1 and private.now()::date + 1
+    ) as wanted
+    group by kind, value order by sum(watchers) desc, value
+  `.execute(db);
+  const valuesOf = (kind: string) => rows.filter((row) => row.kind === kind).map(({ value }) => value);
+  return {
+    registrations: valuesOf('registration'),
+    types: [...new Set([...valuesOf('type'), ...RARE_TYPES])],
+    airlines: valuesOf('airline'),
+    callsigns: valuesOf('callsign'),
+  };
 }

@@ -19,9 +19,10 @@ function lookups(by: string, items: string[]) {
   });
 }
 
-const callsFor = ({ registrations, types, airlines }: Watchlist) => [
+const callsFor = ({ registrations, types, airlines, callsigns }: Watchlist) => [
   ...lookups('reg', registrations),
   ...lookups('type', types),
+  ...lookups('callsign', callsigns),
   ...(airlines.length > 0 ? REGION : []),
 ];
 

@@ -5,6 +5,7 @@ export interface Watchlist {
   registrations: string[];
   types: string[];
   airlines: string[];
+  callsigns: string[];
 }
 
 export interface Sweep {

@@ -3,15 +3,19 @@ import { TABLE_LIMITS } from '@spotter/domain/table/table-error';
 import { readFile, stat } from 'node:fs/promises';
 import { withinWindow, type FlightSource } from './source.ts';
 
+export async function readFlightsAt(path: string, now: Date, timeZone?: string) {
+  const { size } = await stat(path);
+  if (size > TABLE_LIMITS.bytes)
+    throw new Error(`The file is larger than ${TABLE_LIMITS.bytes / 2 ** 20} MB.`);
+  return readFlightFile(await readFile(path), now, timeZone);
+}
+
 /** Read anew at each scan, so another program can keep it up to date. */
 export const flightFile = (path: string, timeZone?: string): FlightSource => ({
   name: 'file',
   kind: 'timetable',
   async read(request) {
-    const { size } = await stat(path);
-    if (size > TABLE_LIMITS.bytes)
-      throw new Error(`The file is larger than ${TABLE_LIMITS.bytes / 2 ** 20} MB.`);
-    const { flights, problems } = await readFlightFile(await readFile(path), request.now, timeZone);
+    const { flights, problems } = await readFlightsAt(path, request.now, timeZone);
     return { flights: withinWindow(flights, request), problems };
   },
 });

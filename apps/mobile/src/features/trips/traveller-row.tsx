@@ -1,0 +1,19 @@
+import type { Trip } from '@spotter/domain/trips/trip';
+import Luggage from 'lucide-react-native/icons/luggage';
+import { Avatar } from '@/ui/avatar';
+import { Row } from '@/ui/row';
+import { useTravellerName } from './trip-row';
+
+export function TravellerRow({ trip, subtitle, href }: { trip: Trip; subtitle: string; href?: string }) {
+  const travellerName = useTravellerName();
+  const { traveller } = trip;
+  return (
+    <Row
+      title={travellerName(trip)}
+      subtitle={subtitle}
+      icon={traveller ? undefined : Luggage}
+      leading={traveller && <Avatar member={traveller} />}
+      href={href}
+    />
+  );
+}

@@ -1,0 +1,97 @@
+import { tripInput, type Trip } from '@spotter/domain/trips/trip';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { Controller } from 'react-hook-form';
+import { AirportPicker } from '@/features/aircraft';
+import { useMe } from '@/platform/me';
+import { newId } from '@/platform/new-id';
+import { useApiMutation, useApiQuery } from '@/platform/queries';
+import { toast } from '@/platform/toast';
+import { DateField, TextField } from '@/ui/field';
+import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
+import { goBack } from '@/ui/go-back';
+import { RadioField } from '@/ui/radio-field';
+import { Screen } from '@/ui/screen';
+import { StateView } from '@/ui/state-view';
+import { useCommonTexts } from '@/ui/texts';
+import { CHANGED_BY_TRIPS } from './queries';
+import { useTexts } from './texts';
+
+function TripForm({ trip }: { trip?: Trip }) {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const { homeAirport } = useMe();
+  const [id] = useState(() => trip?.id ?? newId());
+  const save = useApiMutation('PUT /trips/:id', { invalidates: CHANGED_BY_TRIPS, onError: false });
+  const form = useForm(tripInput, {
+    defaultValues: {
+      flightNo: trip?.flightNo ?? '',
+      day: trip?.day ?? '',
+      fromAirport: trip?.fromAirport ?? homeAirport ?? '',
+      toAirport: trip?.toAirport ?? '',
+      nameShownTo: trip?.nameShownTo ?? 'friends',
+    },
+    async onSubmit(body) {
+      await save.mutateAsync({ params: { id }, body });
+      toast.success(common('saved'));
+      goBack('/trips');
+    },
+  });
+  useDiscardGuard(form);
+  const { control } = form;
+  const audiences = (['friends', 'members', 'nobody'] as const).map((value) => ({ value, label: t(value) }));
+
+  return (
+    <Screen
+      width="form"
+      back="close"
+      title={t(trip ? 'edit' : 'add')}
+      footer={<SubmitButton form={form} label={common('save')} />}
+    >
+      <TextField
+        control={control}
+        name="flightNo"
+        label={t('flightNo')}
+        placeholder="LH 400"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        maxLength={20}
+      />
+      <DateField control={control} name="day" label={t('day')} hint={t('dayHint')} />
+      {(['fromAirport', 'toAirport'] as const).map((name) => (
+        <Controller
+          key={name}
+          control={control}
+          name={name}
+          render={({ field, fieldState }) => (
+            <AirportPicker
+              label={t(name)}
+              value={field.value || null}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
+      ))}
+      <RadioField
+        control={control}
+        name="nameShownTo"
+        label={t('nameShownTo')}
+        hint={t('nameHint')}
+        options={audiences}
+      />
+    </Screen>
+  );
+}
+
+export function TripFormScreen() {
+  const t = useTexts();
+  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const trip = useApiQuery('GET /trips/:id', { params: { id } }, { enabled: !!id });
+  if (!id || trip.data) return <TripForm trip={trip.data} />;
+  return (
+    <Screen width="form" back="close" title={t('edit')}>
+      <StateView query={trip}>{() => null}</StateView>
+    </Screen>
+  );
+}

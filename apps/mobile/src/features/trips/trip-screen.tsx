@@ -1,0 +1,124 @@
+import type { ApiResponse } from '@spotter/domain/api/client';
+import { pictureUrl } from '@spotter/domain/attachments/files';
+import type { Trip } from '@spotter/domain/trips/trip';
+import { router, useLocalSearchParams } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import PlaneLanding from 'lucide-react-native/icons/plane-landing';
+import PlaneTakeoff from 'lucide-react-native/icons/plane-takeoff';
+import Share from 'lucide-react-native/icons/share';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { StyleSheet } from 'react-native';
+import { reportItem } from '@/features/moderation';
+import { AIRPORT_ZONE, dotted } from '@/features/sightings';
+import { useFormat } from '@/platform/format';
+import { useApiMutation, useApiQuery } from '@/platform/queries';
+import { shareLink } from '@/platform/share';
+import { toast } from '@/platform/toast';
+import { Card } from '@/ui/card';
+import { confirm, showMenu } from '@/ui/dialogs';
+import { goBack } from '@/ui/go-back';
+import { IconButton } from '@/ui/icon-button';
+import { Notice } from '@/ui/notice';
+import { Photo } from '@/ui/photo';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { HStack, VStack } from '@/ui/stack';
+import { StateView } from '@/ui/state-view';
+import { Text } from '@/ui/text';
+import { useCommonTexts } from '@/ui/texts';
+import { Touchable } from '@/ui/touchable';
+import { CHANGED_BY_TRIPS } from './queries';
+import { useTexts } from './texts';
+import { TravellerRow } from './traveller-row';
+
+function TripMenu({ trip: { id, mine, flightNo } }: { trip: Trip }) {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const remove = useApiMutation('DELETE /trips/:id', {
+    invalidates: CHANGED_BY_TRIPS,
+    onSuccess() {
+      toast.success(t('deleted'));
+      goBack('/trips');
+    },
+  });
+  const askToDelete = async () =>
+    (await confirm({ title: t('deleteTitle'), action: common('delete'), danger: true })) &&
+    remove.mutate({ params: { id } });
+  const open = () =>
+    showMenu([
+      { label: common('share'), icon: Share, onPress: () => shareLink(`/trip/${id}`, flightNo) },
+      mine && { label: common('edit'), icon: Pencil, onPress: () => router.navigate(`/trip/edit?id=${id}`) },
+      mine && { label: common('delete'), icon: Trash2, danger: true, onPress: askToDelete },
+      !mine && reportItem('trip', id),
+    ]);
+  return <IconButton icon={Ellipsis} label={common('more')} onPress={open} />;
+}
+
+function TripDetails({ trip }: { trip: ApiResponse<'GET /trips/:id'> }) {
+  const t = useTexts();
+  const format = useFormat();
+  const { traveller, nameShownTo, movements, photos } = trip;
+  return (
+    <>
+      <VStack gap="xs">
+        <Text variant="board">{`${trip.fromAirport} → ${trip.toAirport}`}</Text>
+        <Text color="muted">{dotted(trip.airlineName, format.day(trip.day))}</Text>
+      </VStack>
+      <Card list>
+        <TravellerRow
+          trip={trip}
+          subtitle={nameShownTo ? t('shownTo', { audience: t(nameShownTo) }) : t('onBoard')}
+          href={traveller && !trip.mine ? `/member/${traveller.id}` : undefined}
+        />
+        {movements.map(({ direction, airport, expectedAt, registration, typeIcao, sightingId }) => (
+          <Row
+            key={direction}
+            icon={direction === 'dep' ? PlaneTakeoff : PlaneLanding}
+            title={t(direction, { airport })}
+            subtitle={dotted(
+              format.dateTime(expectedAt, AIRPORT_ZONE),
+              registration ?? t('aircraftOpen'),
+              typeIcao,
+            )}
+            href={sightingId ? `/flight/${sightingId}` : undefined}
+          />
+        ))}
+      </Card>
+      {movements.length === 0 && <Notice text={t('notFound')} />}
+      <Section title={t('photos')}>
+        {photos.length === 0 && <Text color="muted">{t(trip.mine ? 'noPhotosMine' : 'noPhotos')}</Text>}
+        <HStack wrap>
+          {photos.map(({ postId, file }) => (
+            <Touchable key={postId} href={`/post/${postId}`} aria-label={t('openPhoto')} style={styles.photo}>
+              <Photo
+                uri={pictureUrl(file, 'thumb')}
+                thumbhash={file.thumbhash}
+                aspectRatio={1.5}
+                radius="thumbnail"
+              />
+            </Touchable>
+          ))}
+        </HStack>
+      </Section>
+    </>
+  );
+}
+
+export function TripScreen() {
+  const t = useTexts();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useApiQuery('GET /trips/:id', { params: { id } });
+  return (
+    <Screen
+      title={query.data?.flightNo ?? t('flight')}
+      onRefresh={query.refetch}
+      actions={query.data && <TripMenu trip={query.data} />}
+    >
+      <StateView query={query}>{(trip) => <TripDetails trip={trip} />}</StateView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ photo: { width: '48%' } });

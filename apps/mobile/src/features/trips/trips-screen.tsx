@@ -1,0 +1,59 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '@/platform/format';
+import { useApiPages } from '@/platform/queries';
+import { Button } from '@/ui/button';
+import { Divider } from '@/ui/card';
+import { PagedList } from '@/ui/paged-list';
+import { Screen } from '@/ui/screen';
+import { Segmented } from '@/ui/segmented';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+import { useTexts } from './texts';
+import { TripCalendar } from './trip-calendar';
+import { TripRow } from './trip-row';
+
+export function TripsScreen() {
+  const t = useTexts();
+  const format = useFormat();
+  const [from, setFrom] = useState<string>();
+  const [whose, setWhose] = useState<'everyone' | 'mine'>('everyone');
+  const mine = whose === 'mine';
+  const trips = useApiPages('GET /trips', { query: { from, mine } }, { keepPrevious: true });
+  const options = (['everyone', 'mine'] as const).map((value) => ({ value, label: t(value) }));
+
+  return (
+    <Screen
+      title={t('title')}
+      scroll={false}
+      footer={<Button icon={Plus} label={t('add')} href="/trip/edit" />}
+    >
+      <PagedList
+        query={trips}
+        separator="none"
+        empty={{ text: t('empty') }}
+        header={
+          <>
+            <Segmented aria-label={t('title')} options={options} value={whose} onChange={setWhose} />
+            <TripCalendar mine={mine} selected={from} onSelect={setFrom} />
+          </>
+        }
+        renderItem={(trip, index) => (
+          <>
+            {trips.data?.[index - 1]?.day === trip.day ? (
+              <Divider />
+            ) : (
+              <Text variant="headline" role="heading" aria-level={2} style={styles.day}>
+                {format.day(trip.day)}
+              </Text>
+            )}
+            <TripRow trip={trip} />
+          </>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ day: { paddingTop: space.md } });

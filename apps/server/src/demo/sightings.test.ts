@@ -1,0 +1,40 @@
+import { hasPassed } from '@spotter/domain/sightings/timing';
+import { afterAll, expect, test } from 'vitest';
+import { scanFlights } from '../features/sightings/jobs.ts';
+import { MAIN_AIRPORTS } from '../services/flights/simulated/network.ts';
+import { startTestServer } from '../testing/server.ts';
+import { seedSightings } from './sightings.ts';
+
+// The night in which the clocks go forward lies within the day that is scanned.
+const server = await startTestServer({ now: '2027-03-27T09:10:00Z', settings: { DEMO: '1' } });
+afterAll(server.stop);
+const member = await server.member();
+await seedSightings(server.context);
+
+test('the demo opens with flights at every focus airport, delays, swaps and aircraft in the air', async () => {
+  const focus = await server.db.selectFrom('airports').select('iata').where('focus', '=', true).execute();
+  const flights = await server.db.selectFrom('sightings').selectAll().execute();
+  expect(flights.map(({ airport }) => airport)).toEqual(
+    expect.arrayContaining(focus.map(({ iata }) => iata)),
+  );
+  for (const field of ['estimatedAt', 'previousRegistration', 'position'])
+    expect(flights.some((each) => each[field])).toBe(true);
+  expect(flights.filter(({ inferred }) => inferred)).toEqual([]);
+});
+
+test('at every hour, each main airport expects a livery within the lead of a new rule', async () => {
+  for (let hour = 0; hour < 24; hour++) {
+    server.clock.advance({ hours: 1 });
+    await scanFlights(server.context);
+    const now = +server.clock.now();
+    const { highlights } = await member.api('GET /today');
+    const due = highlights.filter(
+      (each) =>
+        each.livery && !hasPassed(each, now + 600_000) && Date.parse(each.expectedAt) <= now + 4 * 3_600_000,
+    );
+    expect(
+      MAIN_AIRPORTS.filter((code) => !due.some(({ airport }) => airport === code)),
+      `after ${hour} hours`,
+    ).toEqual([]);
+  }
+});

@@ -1,0 +1,108 @@
+import { airlineOfFlight } from '@spotter/domain/aircraft/airlines';
+import { ApiError } from '@spotter/domain/api/errors';
+import { berlinDayOf } from '@spotter/domain/sightings/day';
+import { parseFlightNumber } from '@spotter/domain/sightings/flight-number';
+import type { TripsQuery } from '@spotter/domain/trips/endpoints';
+import type { Trip, TripInput } from '@spotter/domain/trips/trip';
+import { sql } from 'kysely';
+import type { Db } from '../../core/database/connect.ts';
+import { paginate } from '../../core/database/paging.ts';
+import type { Scope } from '../../core/http/implement.ts';
+import { memberSummaries } from '../account/index.ts';
+import { toAttachment, type StoredAttachment } from '../attachments/index.ts';
+
+type ListedTrip = Omit<Trip, 'traveller' | 'movements' | 'airlineIcao' | 'airlineName'> & {
+  travellerId: string | null;
+};
+
+const MAX_PHOTOS = 24;
+
+const listedTrips = (db: Db) => db.selectFrom(sql<ListedTrip>`private.listed_trips`.as('listed'));
+
+async function toTrips(scope: Scope, rows: ListedTrip[]): Promise<Trip[]> {
+  if (rows.length === 0) return [];
+  const summaryOf = await memberSummaries(
+    scope,
+    rows.map(({ travellerId }) => travellerId),
+  );
+  const movements = await scope.db
+    .selectFrom('tripMovements')
+    .select(['tripId', 'direction', 'sightingId', 'airport', 'expectedAt', 'registration', 'typeIcao'])
+    .where(
+      'tripId',
+      'in',
+      rows.map(({ id }) => id),
+    )
+    .orderBy('expectedAt')
+    .execute();
+  return rows.map(({ travellerId, ...row }) => {
+    const airline = airlineOfFlight(row.flightNo);
+    return {
+      ...row,
+      airlineIcao: airline?.icao ?? null,
+      airlineName: airline?.name ?? null,
+      traveller: summaryOf(travellerId),
+      movements: movements.flatMap(({ tripId, ...movement }) => (tripId === row.id ? [movement] : [])),
+    };
+  });
+}
+
+export async function listTrips(scope: Scope, query: TripsQuery) {
+  const { from = berlinDayOf(scope.now), mine, sighting } = query;
+  let trips = listedTrips(scope.db).selectAll();
+  trips = sighting
+    ? trips.where(
+        'id',
+        'in',
+        scope.db.selectFrom('tripMovements').select('tripId').where('sightingId', '=', sighting),
+      )
+    : trips.where('day', '>=', from);
+  if (mine) trips = trips.where('mine', '=', true);
+  const page = await paginate(trips, query, ['listed.day', 'listed.id'], 'asc');
+  return { ...page, items: await toTrips(scope, page.items) };
+}
+
+export async function tripById(scope: Scope, id: string) {
+  const row = await listedTrips(scope.db).selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+  return (await toTrips(scope, [row]))[0] as Trip;
+}
+
+export const countTripsByDay = (db: Db, { month, mine = false }: { month: string; mine?: boolean }) =>
+  listedTrips(db)
+    .select(['day', (eb) => eb.fn.countAll<number>().as('count')])
+    .where('day', '>=', `${month}-01`)
+    .where('day', '<', sql<string>`(${`${month}-01`}::date + interval '1 month')::date`)
+    .$if(mine, (trips) => trips.where('mine', '=', true))
+    .groupBy('day')
+    .orderBy('day')
+    .execute();
+
+export async function photosOfTrip(scope: Scope, id: string) {
+  const { rows } = await sql<{ postId: string; file: StoredAttachment }>`
+    select post_id, media -> 0 as file from private.trip_photos join public.posts on posts.id = post_id
+    where trip_id = ${id} order by published_at desc limit ${MAX_PHOTOS}
+  `.execute(scope.db);
+  return rows.map(({ postId, file }) => ({ postId, file: toAttachment(scope, file) }));
+}
+
+export async function saveTrip(db: Db, id: string, input: TripInput) {
+  const ends = await db
+    .selectFrom('airports')
+    .select('iata')
+    .where('iata', 'in', [input.fromAirport, input.toAirport])
+    .execute();
+  for (const field of ['fromAirport', 'toAirport'] as const) {
+    if (ends.some(({ iata }) => iata === input[field])) continue;
+    throw new ApiError('invalid_input', `No airport has the code ${input[field]}.`, { [field]: 'unknown' });
+  }
+  const airline = airlineOfFlight(input.flightNo);
+  const trip = {
+    ...input,
+    callsign: airline ? `${airline.icao}${parseFlightNumber(input.flightNo)?.number}` : null,
+  };
+  await db
+    .insertInto('trips')
+    .values({ id, ...trip })
+    .onConflict((known) => known.column('id').doUpdateSet(trip))
+    .execute();
+}

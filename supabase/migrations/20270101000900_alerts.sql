@@ -87,7 +87,7 @@ alter table public.sightings add column match_keys text[] not null generated alw
 -- Sightings as the rules see them.
 create view private.alert_flights as
 select
-  id, airport, direction, scheduled_at, expected_at, flight_no, registration, livery,
+  id, airport, direction, scheduled_at, expected_at, status, flight_no, registration, livery,
   coalesce(type_icao, type_name) as type, coalesce(airline_icao, airline_name) as airline,
   concat(registration, '/', coalesce(type_icao, type_name)) as aircraft,
   case when status in ('cancelled', 'diverted') then status::text end as withdrawal,
@@ -268,7 +268,9 @@ begin
   perform pg_advisory_xact_lock(hashtext('queue_alerts'));
   perform private.recall_alerts(member);
 
-  with members as materialized (
+  -- Postgres can only guess the sizes of these steps. They meet through indexed tables or hashed `in` lists, which
+  -- stay linear when the guess is far off.
+  with members as not materialized (
     select id as user_id, asleep from private.recipients
     where not suspended and not leaving and (member is null or id = member)
   ), flights as not materialized (
@@ -277,27 +279,32 @@ begin
   ),
 
   -- Matches within their lead, of which the member has not heard.
-  wanted as (
-    select user_id, match_key, place, direction, excluded_keys, wake_me, lead_hours * 3600 as lead_seconds
+  wanted as materialized (
+    select user_id, match_key || '@' || place as key, direction, excluded_keys, wake_me, lead_hours * 3600 as lead_seconds
     from public.alert_rules, unnest(coalesce(nullif(airports, '{}'), '{*}')) as place
     where active and (member is null or user_id = member)
   ), offered as materialized (
-    select id as sighting_id, match_key, place, direction, keys, ceil(extract(epoch from expected_at - moment))::integer as seconds_left
+    select id as sighting_id, match_key || '@' || place as key, direction, keys,
+      ceil(extract(epoch from expected_at - moment))::integer as seconds_left
     from flights, unnest(keys) as match_key, unnest(array[airport, '*']) as place
-    where not passed and withdrawal is null and expected_at <= moment + interval '12 hours'
+    where expected_at between moment and moment + interval '12 hours'
+      and status not in ('cancelled', 'diverted') and passed is not true
+  ), matches as materialized (
+    select user_id, sighting_id, wake_me, seconds_left <= lead_seconds as is_due,
+      seconds_left * 4 <= lead_seconds * 3 as is_urgent
+    from wanted join offered using (key)
+    where (seconds_left <= lead_seconds or wake_me) and (excluded_keys = '{}' or not excluded_keys && keys)
+      and (wanted.direction is null or wanted.direction = offered.direction)
   ), due as materialized (
     select user_id, sighting_id, bool_or(wake_me) as wakes,
-      bool_or(seconds_left <= lead_seconds and (wake_me or not asleep)) as audible,
-      bool_or(seconds_left * 4 <= lead_seconds * 3 and (wake_me or not asleep)) as urgent
-    from wanted join offered using (match_key, place) join members using (user_id)
-    where (seconds_left <= lead_seconds or wake_me) and not excluded_keys && keys
-      and (wanted.direction is null or wanted.direction = offered.direction)
-      and not exists (
-        select from private.alert_deliveries as told
-        where (told.user_id, told.sighting_id) = (wanted.user_id, offered.sighting_id) and change in ('new', 'retimed')
-      )
+      bool_or(is_due and (wake_me or not asleep)) as audible, bool_or(is_urgent and (wake_me or not asleep)) as urgent
+    from matches join members using (user_id)
+    where not exists (
+      select from private.alert_deliveries as told
+      where (told.user_id, told.sighting_id) = (matches.user_id, matches.sighting_id) and change in ('new', 'retimed')
+    )
     group by user_id, sighting_id
-    having bool_or(seconds_left <= lead_seconds)
+    having bool_or(is_due)
   ),
 
   -- Movements that are no longer as they were told, and those that were held for a member who is now awake.
@@ -317,7 +324,7 @@ begin
         select from private.alert_deliveries as told
         where (told.user_id, told.sighting_id) = (held.user_id, held.sighting_id) and change in ('new', 'retimed')
       )
-      and not exists (select from due where (due.user_id, due.sighting_id) = (held.user_id, held.sighting_id))
+      and (user_id, sighting_id) not in (select user_id, sighting_id from due)
   ), follow_ups as materialized (
     select revisited.*, coalesce((told).wakes or rules.wakes, false) and (told).change is not null as wakes,
       private.alert_change(flight, told, rules.matched, rules.ruled_out) as change
@@ -336,14 +343,12 @@ begin
     union all
     select user_id, sighting_id, change, wakes, true, private.alert_copy(change, flight, told) from follow_ups
     where change is not null and (wakes or not asleep)
-  ), hurried as (
-    select user_id from ready where urgent and not all_due
-    union
-    select user_id from private.held_alerts join members using (user_id) where (retry or not asleep) and not all_due
   ), sending as materialized (
-    select * from ready where all_due
-    union all
-    select * from ready where user_id in (select user_id from hurried)
+    select * from ready where all_due or user_id in (
+      select user_id from ready where urgent
+      union all
+      select user_id from private.held_alerts join members using (user_id) where retry or not asleep
+    )
   ), announced as materialized (
     select id as sighting_id, expected_at, passed, registration, type, aircraft, private.alert_copy('new', flight) as announcement
     from flights where id in (select sighting_id from sending)
@@ -371,11 +376,9 @@ begin
   ), held as (
     insert into private.held_alerts select user_id, sighting_id from due where not audible on conflict do nothing
   ), released as (
-    delete from private.held_alerts as held
-    where user_id in (select user_id from members where not asleep)
-  ), woken as (
-    delete from private.held_alerts as held using sending
-    where (held.user_id, held.sighting_id) = (sending.user_id, sending.sighting_id) and sending.wakes
+    delete from private.held_alerts as held using members
+    where members.user_id = held.user_id
+      and (not asleep or (held.user_id, sighting_id) in (select user_id, sighting_id from sending))
   )
   select count(*) into queued from bundles;
 

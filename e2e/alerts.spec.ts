@@ -1,0 +1,141 @@
+import { randomUUID } from 'node:crypto';
+import { provide } from '../apps/server/src/core/context.ts';
+import { flightSources } from '../apps/server/src/features/sightings/jobs.ts';
+import { withinWindow } from '../apps/server/src/services/flights/source.ts';
+import { pushRecorder } from '../apps/server/src/testing/push-recorder.ts';
+import { expect, test } from './support/test.ts';
+
+const flight = (registration, scheduledAt, more = {}) => ({
+  registration,
+  airline: 'Lufthansa',
+  type: 'B748',
+  airport: 'FRA',
+  direction: 'arr',
+  scheduledAt,
+  ...more,
+});
+const board = [
+  flight('D-ABYT', '2026-10-10T13:00:00Z'),
+  flight('D-ABYA', '2026-10-11T08:30:00Z'),
+  flight('D-ABYC', '2026-10-11T08:45:00Z'),
+];
+const timetable = {
+  name: 'test',
+  kind: 'timetable',
+  read: async (request) => ({ flights: withinWindow(board, request) }),
+};
+const pushes = pushRecorder();
+
+test.use({ community: { services: [pushes.service, provide(flightSources, [timetable])] } });
+test.beforeEach(() => void pushes.take());
+
+const addRule = (member, body) =>
+  member.api('PUT /alerts/rules/:id', {
+    params: { id: randomUUID() },
+    body: { kind: 'registration', ...body },
+  });
+
+async function createInBrowser(page, registration) {
+  await page.getByRole('button', { name: 'Neuer Alarm' }).click();
+  await page.getByRole('textbox', { name: 'Kennung' }).fill(registration);
+  await page.getByRole('button', { name: 'Alarm anlegen' }).click();
+}
+
+async function scan(server) {
+  await server.runScheduled('sightings.scan');
+  await server.jobsDone();
+}
+
+test('acceptance 7: a fourth active rule is blocked with a premium prompt', async ({
+  member,
+  browserErrors,
+}) => {
+  const lena = await member({ homeAirport: 'FRA' });
+  const { page } = lena;
+  for (const value of ['D-AIMA', 'D-AIMB']) await addRule(lena, { value });
+  await page.goto('/alerts');
+  await createInBrowser(page, 'daimc');
+  await expect(page.getByText('3 von 3 aktiv')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Neuer Alarm' }).click();
+  await expect(page.getByText('Mehr Alarme mit Premium')).toBeVisible();
+
+  // A link from a flight goes straight to the form, and there the server refuses.
+  await page.goto('/alerts/new?kind=registration&value=D-AIMD');
+  await page.getByRole('button', { name: 'Alarm anlegen' }).click();
+  await page.getByRole('button', { name: 'Premium ansehen' }).click();
+  await expect(page).toHaveURL('/premium');
+  expect((await lena.api('GET /alerts/rules')).rules.map(({ value }) => value)).not.toContain('D-AIMD');
+  browserErrors.splice(0, Infinity, ...browserErrors.filter((error) => !error.includes('422')));
+});
+
+test('acceptance 8: a sighting three hours out gives one push, and a second scan none', async ({
+  member,
+  server,
+}) => {
+  const lena = await member();
+  const { page } = lena;
+  await pushes.addPhone(lena);
+  await page.goto('/alerts');
+  await createInBrowser(page, 'dabyt');
+  await expect(page.getByTestId('rule')).toContainText('4 Std. vorher');
+
+  await scan(server);
+  await expect(page.getByTestId('alert')).toContainText('Landet 15:00 in FRA');
+  expect(pushes.take()).toMatchObject([{ alerts: [{ change: 'new', registration: 'D-ABYT' }] }]);
+
+  await scan(server);
+  expect(pushes.take()).toEqual([]);
+  await page.goto('/inbox');
+  await page.getByTestId('notification').click();
+  await expect(page).toHaveURL(/\/flight\//);
+  await expect(page.getByText('D-ABYT').filter({ visible: true }).first()).toBeVisible();
+});
+
+test('acceptance 9: alerts at 23:00 arrive at 07:00 as one push', async ({ member, server }) => {
+  const lena = await member();
+  const { page } = lena;
+  await pushes.addPhone(lena);
+  for (const value of ['D-ABYA', 'D-ABYC']) await addRule(lena, { value, leadHours: 12 });
+  await server.moveClock('2026-10-10T21:00:00Z');
+  await scan(server);
+  await page.goto('/alerts');
+  await expect(page.getByText('22:00–07:00')).toBeVisible();
+  await expect(page.getByText('2 Alarme warten bis 07:00.')).toBeVisible();
+
+  await server.moveClock('2026-10-11T04:00:00Z');
+  await scan(server);
+  expect(pushes.take()).toEqual([]);
+
+  await server.moveClock('2026-10-11T05:00:00Z');
+  await scan(server);
+  expect(pushes.take()).toMatchObject([{ title: '2 Alarme' }]);
+  await page.reload();
+  await expect(page.getByTestId('alert')).toHaveText([/D-ABYA.*07:00/, /D-ABYC.*07:00/]);
+});
+
+test('a rule is narrowed, paused and deleted', async ({ member, server }) => {
+  const { page } = await member();
+  await scan(server);
+  await server.moveClock({ hours: 4 });
+  await page.goto('/alerts/new?kind=type&value=Boeing 747&airport=FRA');
+  await expect(page.getByText('hätte diese Regel 1 Alarm ausgelöst')).toBeVisible();
+  await page.getByRole('button', { name: 'Ausnahme hinzufügen' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Kennung' }).last().click();
+  await page.getByRole('textbox', { name: 'Kennung' }).fill('dabyt');
+  await page.getByRole('button', { name: 'Ausnehmen' }).click();
+  await expect(page.getByText('hätte diese Regel 0 Alarme ausgelöst')).toBeVisible();
+  await page.getByRole('button', { name: 'Eine Stunde mehr' }).click();
+  await page.getByRole('tab', { name: 'Ankunft' }).click();
+  await page.getByRole('switch', { name: 'Weck mich' }).click();
+  await page.getByRole('button', { name: 'Alarm anlegen' }).click();
+
+  const rule = page.getByTestId('rule');
+  await expect(rule).toContainText('FRA · 5 Std. vorher · nur Ankünfte · ohne D-ABYT · weckt dich');
+  await page.getByRole('switch', { name: 'Boeing 747 aktiv' }).click();
+  await expect(rule).toContainText('pausiert');
+  await rule.click();
+  await page.getByRole('button', { name: 'Alarm löschen' }).click();
+  await page.getByRole('button', { name: 'Löschen', exact: true }).click();
+  await expect(page.getByText('Sag uns, worauf du wartest.')).toBeVisible();
+});

@@ -1,6 +1,8 @@
 import { defineConfig } from 'vitest/config';
 
 const REAL_DATA = '**/*.real.test.ts';
+const SLOW = '**/*.full.test.ts';
+const RUN_AGAIN_IN_DENO = 'account,friends,moderation,posts,feed,spots,locations,chat,forum,events,polls';
 const withDatabase = {
   globalSetup: 'apps/server/src/testing/global-setup.ts',
   testTimeout: 120_000,
@@ -22,7 +24,19 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['apps/server/src/**/*.test.ts'],
-          exclude: [REAL_DATA],
+          exclude: [REAL_DATA, SLOW],
+          ...withDatabase,
+        },
+      },
+      { test: { name: 'full', include: [`apps/server/src/${SLOW}`], ...withDatabase, testTimeout: 300_000, hookTimeout: 300_000 } },
+      {
+        test: {
+          name: 'deno',
+          include: [`apps/server/src/features/{${RUN_AGAIN_IN_DENO}}/*.test.ts`],
+          exclude: [REAL_DATA, SLOW],
+          // Only where it is asked for by name, so that a plain run of these files stays quick.
+          ...(!process.argv.includes('--project=deno') && { include: [] }),
+          env: { API_IN_DENO: '1' },
           ...withDatabase,
         },
       },

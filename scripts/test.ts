@@ -24,11 +24,12 @@ const SUITES: Record<string, Step[]> = {
     { name: 'server types', command: ['tsc', '-p', '.'] },
     { name: 'unused code', command: ['knip', '--no-progress'] },
     { name: 'import rules', command: ['depcruise', 'apps/server/src', 'apps/mobile/src', 'packages'] },
+    { name: 'settings reference', command: ['node', 'scripts/settings-reference.ts', '--verify'] },
     { name: 'format', command: ['prettier', '--check', '--log-level=warn', '.'] },
   ],
   full: [
     journeys('other journeys', '--grep-invert', ACCEPTANCE),
-    vitest('builds, hosting and faults', 'full'),
+    vitest('builds, hosting, faults and the API in Deno', 'full', 'deno'),
   ],
   real: [
     { name: 'alert scenarios', command: ['node', '../shared/scenarios/check.mjs'] },

@@ -28,5 +28,7 @@ export const tasks = {
   screenshot: { entry: 'scripts/screenshot.ts', needs: () => BROWSER },
   bench: { entry: 'scripts/bench.ts', needs: () => BROWSER },
   dev: { entry: 'scripts/dev.ts', needs: () => SERVER },
+  build: { entry: 'scripts/build.ts', needs: () => [] },
+  'settings-reference': { entry: 'scripts/settings-reference.ts', needs: () => [] },
   'database-types': { entry: 'scripts/database-types.ts', needs: () => ['postgres'] },
 };

@@ -20,6 +20,8 @@ const commands: [name: string, summary: string, load: Load][] = [
   ['liveries', 'Import or export the livery list', () => import('./liveries.ts')],
   ['logbook', 'Check a logbook file', () => import('./logbook.ts')],
   ['import', 'Load the public tables of airports, airlines, types, aircraft and routes', () => import('./import.ts')],
+  ['backup', 'Copy the database, media and secrets to a folder', () => import('./backup.ts')],
+  ['restore', 'Bring a backup back', () => import('./restore.ts')],
 ];
 
 const program = new Command('spotter')

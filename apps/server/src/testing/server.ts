@@ -20,6 +20,7 @@ import { runDueJobs } from '../core/queue/requests.ts';
 import { readSettings, type Environment } from '../core/settings/index.ts';
 import { routes } from '../routes.ts';
 import { diskStorageServer } from '../services/storage/disk-server.ts';
+import { apiInDeno } from './api-in-deno.ts';
 import { recordBroadcasts } from './broadcasts.ts';
 import { copyDatabase } from './database-copy.ts';
 import { createMember, type MemberTraits } from './members.ts';
@@ -55,8 +56,7 @@ export async function startTestServer({ now = '2027-02-06T11:00:00Z', settings, 
   const url = `http://127.0.0.1:${(http.address() as AddressInfo).port}`;
 
   const clock = movableClock(now);
-  const context = createContext(
-    readSettings({
+  const environment = {
       DATABASE_URL: database.url,
       DATA_DIR: dataDir,
       PUBLIC_URL: url,
@@ -65,10 +65,11 @@ export async function startTestServer({ now = '2027-02-06T11:00:00Z', settings, 
       LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
       OFFLINE: '1',
       ...settings,
-    }),
-    { clock, services },
-  );
-  app.route('/', createApi(context, routes)).route('/', diskStorageServer(context));
+    };
+  const context = createContext(readSettings(environment), { clock, services });
+  // Faked services live in this process, so a test that has some keeps the API here too.
+  const deno = process.env.API_IN_DENO && !services ? await apiInDeno(environment, clock) : undefined;
+  app.route('/', deno?.api ?? createApi(context, routes)).route('/', diskStorageServer(context));
   const broadcasts = await recordBroadcasts(context);
 
   /** Queries the tables as Supabase's REST layer would, with only the policies in the way. */
@@ -87,6 +88,7 @@ export async function startTestServer({ now = '2027-02-06T11:00:00Z', settings, 
 
   async function stop() {
     http.close().closeAllConnections();
+    await deno?.stop();
     await broadcasts.stop();
     await context.db.destroy();
     await Promise.all([database.drop(), rm(dataDir, { recursive: true, force: true })]);

@@ -6,6 +6,7 @@ import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { UserError } from '../../core/user-error.ts';
 import { fingerprintOf } from '../fingerprint.ts';
+import { withLock } from '../lock.ts';
 import { isCheckout, projectRoot } from '../project.ts';
 
 const app = join(projectRoot, 'apps/mobile');
@@ -45,9 +46,7 @@ async function exportWebApp(folder: string) {
   if (code !== 0) throw new UserError('The web app could not be built. The cause is printed above.');
 }
 
-/** Builds the web app, unless the last build was made from the same sources. */
-export async function ensureWebBuild() {
-  if (!isCheckout) return;
+async function buildIfStale() {
   const fingerprint = fingerprintOf(SOURCES);
   const built = fingerprintFile(webFolder);
   if (existsSync(built) && readFileSync(built, 'utf8') === fingerprint) return;
@@ -67,4 +66,9 @@ export async function ensureWebBuild() {
   } finally {
     await rm(draft, { recursive: true, force: true });
   }
+}
+
+/** Builds the web app, unless the last build was made from the same sources. */
+export async function ensureWebBuild() {
+  if (isCheckout) await withLock(projectRoot, 'web', buildIfStale);
 }

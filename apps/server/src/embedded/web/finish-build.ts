@@ -1,7 +1,9 @@
-import { chmod, readdir, readFile, stat, writeFile } from 'node:fs/promises';
+import { chmod, mkdir, readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import { join, relative } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import sharp from 'sharp';
+import { projectRoot } from '../project.ts';
 
 const COMPRESSIBLE = /\.(m?js|css|json|geojson|svg|wasm|ttf|otf|webmanifest)$/;
 const APP_FILE = /^\/(_expo\/|assets\/.*\.(ttf|otf|woff2)$)/;
@@ -21,10 +23,18 @@ async function precompress(file: string, loadedFirst: boolean) {
   await writeFile(`${file}.gz`, await promisify(gzip)(content));
 }
 
+async function drawIcons(folder: string) {
+  await mkdir(folder, { recursive: true });
+  const icon = sharp(join(projectRoot, 'apps/mobile/assets/icon.png'));
+  await Promise.all([192, 512].map((size) => icon.clone().resize(size).toFile(join(folder, `${size}.png`))));
+}
+
 /** Turns Expo's export into an installable app that opens offline, with its files compressed ahead of time. */
 export async function finishBuild(folder: string, version: string) {
   const page = (await readFile(join(folder, 'index.html'), 'utf8')).replace('</head>', INSTALLABLE);
   await writeFile(join(folder, 'index.html'), page);
+
+  await drawIcons(join(folder, 'icons'));
 
   const entries = await readdir(folder, { recursive: true, withFileTypes: true });
   const files = await Promise.all(

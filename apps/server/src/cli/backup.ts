@@ -1,0 +1,10 @@
+import type { Command } from 'commander';
+import { resolve } from 'node:path';
+import { backUp } from '../backup/back-up.ts';
+import { withCommunity } from './community.ts';
+
+export default (command: Command) =>
+  command.argument('<folder>', 'a new or empty folder').action(async (folder: string) => {
+    const { files } = await withCommunity((context) => backUp(context, resolve(folder)));
+    console.log(`${folder} holds the database, the secrets and ${Object.keys(files).length} media files.`);
+  });

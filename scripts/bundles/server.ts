@@ -1,0 +1,34 @@
+import { build, type Plugin } from 'esbuild';
+import { globSync } from 'node:fs';
+import { readFile, rm } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+import { projectRoot } from '../../apps/server/src/embedded/project.ts';
+import { bundling } from './common.ts';
+
+/** A worker thread's file, named `*-thread.ts`, is an entry of its own and found by its built name. */
+const threads: Plugin = {
+  name: 'threads',
+  setup(build) {
+    build.onLoad({ filter: /apps\/server\/src\/.*\.ts$/ }, async ({ path }) => ({
+      contents: (await readFile(path, 'utf8')).replaceAll(/-thread\.ts(?=', import\.meta\.url)/g, '-thread.js'),
+      loader: 'ts',
+    }));
+  },
+};
+
+/** Node strips no types below `node_modules`, so the package ships built code. Only sharp, being native, stays outside. */
+export async function bundleServer() {
+  const outdir = join(projectRoot, 'dist/server');
+  const entries = globSync(['apps/server/src/cli/main.ts', 'apps/server/src/**/*-thread.ts'], { cwd: projectRoot });
+  await rm(outdir, { recursive: true, force: true });
+  await build({
+    ...bundling,
+    entryPoints: entries.map((file) => ({ in: file, out: basename(file, '.ts') })),
+    outdir,
+    splitting: true,
+    external: ['sharp'],
+    // Packages that were written as CommonJS look for their own folder.
+    define: { __dirname: 'import.meta.dirname', __filename: 'import.meta.filename' },
+    plugins: [...bundling.plugins, threads],
+  });
+}

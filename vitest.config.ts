@@ -28,7 +28,15 @@ export default defineConfig({
           ...withDatabase,
         },
       },
-      { test: { name: 'full', include: [`apps/server/src/${SLOW}`], ...withDatabase, testTimeout: 300_000, hookTimeout: 300_000 } },
+      {
+        test: {
+          name: 'full',
+          include: [`apps/server/src/${SLOW}`],
+          ...withDatabase,
+          testTimeout: 300_000,
+          hookTimeout: 300_000,
+        },
+      },
       {
         test: {
           name: 'deno',

@@ -8,7 +8,8 @@ import { projectRoot } from '../apps/server/src/embedded/project.ts';
 const settings = Object.entries<z.ZodType>(settingsSchema.shape).map(([name, schema]) => {
   const fallback = schema.safeParse(undefined).data;
   const inner = schema instanceof z.ZodDefault ? schema.unwrap() : schema;
-  const choices = inner instanceof z.ZodEnum ? ` One of ${inner.options.map((each) => `\`${each}\``).join(', ')}.` : '';
+  const choices =
+    inner instanceof z.ZodEnum ? ` One of ${inner.options.map((each) => `\`${each}\``).join(', ')}.` : '';
   return {
     name,
     fallback: String(typeof fallback === 'boolean' ? Number(fallback) : (fallback ?? '')),

@@ -11,7 +11,8 @@ import type { Environment } from '../../apps/server/src/core/settings/index.ts';
 import { seedDemo } from '../../apps/server/src/demo/seed.ts';
 import { mailer } from '../../apps/server/src/embedded/auth/mailer.ts';
 import { previewSettings } from '../../apps/server/src/embedded/community.ts';
-import { openPort } from '../../apps/server/src/embedded/server.ts';
+import { openPort } from '../../apps/server/src/embedded/port.ts';
+import { serveOn } from '../../apps/server/src/embedded/server.ts';
 import { jobs } from '../../apps/server/src/jobs.ts';
 import { copyDatabase } from '../../apps/server/src/testing/database-copy.ts';
 import { readMail, type Mail } from '../../apps/server/src/testing/mail.ts';
@@ -41,7 +42,7 @@ export async function startCommunity({
   const unread: Mail[] = [];
   const context = createContext(
     previewSettings({
-      PORT: String(port.port),
+      PORT: String(port.number),
       DATABASE_URL: database.url,
       DATA_DIR: folder,
       DEMO: String(demo),
@@ -56,7 +57,10 @@ export async function startCommunity({
   );
   const { db } = context;
   const demoMembers = demo ? await seedDemo(context) : undefined;
-  const [worker] = await Promise.all([startWorker(context, jobs, { schedules: false }), port.serve(context)]);
+  const [worker, server] = await Promise.all([
+    startWorker(context, jobs, { schedules: false }),
+    serveOn(port, context),
+  ]);
 
   async function unfinishedJobs() {
     const { rows } = await sql<{ name: string }>`
@@ -91,7 +95,7 @@ export async function startCommunity({
       return mail as Mail;
     },
     async stop() {
-      await Promise.all([port.close(0), worker.stop()]);
+      await Promise.all([server.stop(0), worker.stop()]);
       await db.destroy();
       await Promise.all([database.drop(), rm(folder, { recursive: true, force: true })]);
     },

@@ -10,7 +10,10 @@ const threads: Plugin = {
   name: 'threads',
   setup(build) {
     build.onLoad({ filter: /apps\/server\/src\/.*\.ts$/ }, async ({ path }) => ({
-      contents: (await readFile(path, 'utf8')).replaceAll(/-thread\.ts(?=', import\.meta\.url)/g, '-thread.js'),
+      contents: (await readFile(path, 'utf8')).replaceAll(
+        /-thread\.ts(?=', import\.meta\.url)/g,
+        '-thread.js',
+      ),
       loader: 'ts',
     }));
   },
@@ -19,7 +22,9 @@ const threads: Plugin = {
 /** Node strips no types below `node_modules`, so the package ships built code. Only sharp, being native, stays outside. */
 export async function bundleServer() {
   const outdir = join(projectRoot, 'dist/server');
-  const entries = globSync(['apps/server/src/cli/main.ts', 'apps/server/src/**/*-thread.ts'], { cwd: projectRoot });
+  const entries = globSync(['apps/server/src/cli/main.ts', 'apps/server/src/**/*-thread.ts'], {
+    cwd: projectRoot,
+  });
   await rm(outdir, { recursive: true, force: true });
   await build({
     ...bundling,

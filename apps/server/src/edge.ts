@@ -13,7 +13,11 @@ export function createEdgeApi(environment: Environment) {
   }
   if (!environment.PUBLIC_URL) throw new UserError('PUBLIC_URL is needed: links lead to the web app there.');
   // Many instances run at once, behind Supabase's gateway.
-  const defaults = { DATABASE_URL: environment.SUPABASE_DB_URL, DATABASE_POOL_SIZE: '3', TRUSTED_PROXIES: '1' };
+  const defaults = {
+    DATABASE_URL: environment.SUPABASE_DB_URL,
+    DATABASE_POOL_SIZE: '3',
+    TRUSTED_PROXIES: '1',
+  };
   const api = createApi(createContext(readSettings({ ...defaults, ...environment })), routes, '/');
   // The gateway takes `/functions/v1` off the path. Plain Deno does not.
   return new Hono().route('/api', api).route(API_PATH, api);

@@ -4,7 +4,15 @@ import { dirname, join } from 'node:path';
 import type { Context } from '../core/context.ts';
 import { UserError } from '../core/user-error.ts';
 import { storage } from '../services/storage/index.ts';
-import { copyDataFolderFiles, DUMP, forEachKey, MANIFEST, MEDIA, storedKeys, type Manifest } from './contents.ts';
+import {
+  copyDataFolderFiles,
+  DUMP,
+  forEachKey,
+  MANIFEST,
+  MEDIA,
+  storedKeys,
+  type Manifest,
+} from './contents.ts';
 import { runPostgresClient } from './postgres-client.ts';
 
 async function copyMedia(context: Context, folder: string) {
@@ -32,7 +40,11 @@ export async function backUp(context: Context, folder: string) {
   const draft = await mkdtemp(`${folder}.unfinished-`);
   try {
     // The database first: every file that it names is stored by then.
-    await runPostgresClient('pg_dump', ['--format=custom', '--no-owner', `--file=${join(draft, DUMP)}`], settings.DATABASE_URL);
+    await runPostgresClient(
+      'pg_dump',
+      ['--format=custom', '--no-owner', `--file=${join(draft, DUMP)}`],
+      settings.DATABASE_URL,
+    );
     const manifest: Manifest = {
       kind: settings.DEMO ? 'demo' : 'community',
       madeAt: clock.now().toISOString(),

@@ -24,14 +24,18 @@ async function checkTarget({ db, settings }: Context, replace: boolean) {
   const [{ members, inUse } = { members: 0, inUse: false }] = rows;
   if (inUse) throw new UserError('A server or worker is using this database. Stop it first.');
   if (members > 0 && !replace) {
-    throw new UserError(`This community has members (${members}). Add --replace to overwrite it with the backup.`);
+    throw new UserError(
+      `This community has members (${members}). Add --replace to overwrite it with the backup.`,
+    );
   }
 }
 
 function checkMedia(folder: string, { files }: Manifest) {
   for (const [key, bytes] of Object.entries(files)) {
     if (statSync(join(folder, MEDIA, key), { throwIfNoEntry: false })?.size !== bytes) {
-      throw new UserError(`The backup is damaged: ${key} is missing or has the wrong size. Nothing was changed.`);
+      throw new UserError(
+        `The backup is damaged: ${key} is missing or has the wrong size. Nothing was changed.`,
+      );
     }
   }
 }
@@ -46,9 +50,15 @@ export async function restore(context: Context, folder: string, manifest: Manife
   const script = join(DATA_DIR, 'restore.sql');
   try {
     await runPostgresClient('pg_restore', ['--no-owner', `--file=${script}`, join(folder, DUMP)]);
-    await forEachKey(Object.keys(manifest.files), (key) => media.write(key, createReadStream(join(folder, MEDIA, key))));
+    await forEachKey(Object.keys(manifest.files), (key) =>
+      media.write(key, createReadStream(join(folder, MEDIA, key))),
+    );
     const allOrNothing = ['--no-psqlrc', '--quiet', '--single-transaction', '--set=ON_ERROR_STOP=1'];
-    await runPostgresClient('psql', [...allOrNothing, '-c', EMPTY_THE_DATABASE, '-f', script, '-c', 'analyze'], DATABASE_URL);
+    await runPostgresClient(
+      'psql',
+      [...allOrNothing, '-c', EMPTY_THE_DATABASE, '-f', script, '-c', 'analyze'],
+      DATABASE_URL,
+    );
   } finally {
     await rm(script, { force: true });
   }

@@ -1,10 +1,12 @@
 import { mkdir } from 'node:fs/promises';
-import type { Context } from '../core/context.ts';
 import type { Environment } from '../core/settings/index.ts';
 import { UserError } from '../core/user-error.ts';
+import { openDemo } from '../demo/open.ts';
 import { folderOf, openCommunity, previewSettings, type Kind } from '../embedded/community.ts';
 import { checkReadyToServe } from '../embedded/exposure.ts';
 import { tryLock } from '../embedded/lock.ts';
+import { openPort } from '../embedded/port.ts';
+import { ensureWebBuild } from '../embedded/web/build.ts';
 
 interface Parts {
   http?: boolean;
@@ -13,13 +15,15 @@ interface Parts {
   build?: boolean;
 }
 
+const STOP_DEADLINE_MS = 25_000;
+
 /** `disconnect` comes when the launcher, or a script that started us, was killed. */
-function stopRequest() {
-  const { promise, resolve } = Promise.withResolvers<undefined>();
+function stopSignal() {
+  const controller = new AbortController();
   for (const event of ['SIGINT', 'SIGTERM', 'SIGHUP', 'disconnect'])
-    process.on(event, () => resolve(undefined));
+    process.on(event, () => controller.abort());
   process.channel?.unref();
-  return promise;
+  return controller.signal;
 }
 
 export async function lockDataFolder(kind: Kind, environment: Environment) {
@@ -31,57 +35,48 @@ export async function lockDataFolder(kind: Kind, environment: Environment) {
   return unlock;
 }
 
-async function startJobs(context: Context) {
-  const [{ startWorker }, { jobs }] = await Promise.all([
-    import('../core/queue/worker.ts'),
-    import('../jobs.ts'),
-  ]);
-  await (await import('../features/sightings/jobs.ts')).scanNewSources(context);
-  return startWorker(context, jobs);
-}
-
 /** Starts the parts, runs until it is told to stop, and then stops them in reverse order. */
 export async function runServer(kind: Kind, given: Environment, { http, worker, build }: Parts) {
   const preview = previewSettings(given);
   if (kind === 'community' && http) checkReadyToServe(preview, given);
-  const stopping = stopRequest();
+  const signal = stopSignal();
+  const stopRequested = new Promise((resolve) => signal.addEventListener('abort', resolve));
   const stops: (() => unknown)[] = [];
 
   async function start() {
     if (http && worker) stops.push(await lockDataFolder(kind, given));
-    const port = http
-      ? await (await import('../embedded/server.ts')).openPort(preview.HOST, preview.PORT)
-      : undefined;
-    const closePort = () => port?.close();
-    stops.push(closePort);
+    const port = http ? await openPort(preview.HOST, preview.PORT) : undefined;
+    const environment = { ...given, PORT: String(port?.number ?? preview.PORT) };
 
-    const environment = { ...given, PORT: String(port?.port ?? preview.PORT) };
-    const open =
-      kind === 'demo'
-        ? (await import('../demo/open.ts')).openDemo(environment)
-        : openCommunity(kind, environment);
-    const building = build && (await import('../embedded/web/build.ts')).ensureWebBuild();
-    // The database stops after the port, whose last requests still need it.
-    const opened = open.then((community) => stops.splice(stops.indexOf(closePort), 0, community.close));
-    await Promise.allSettled([opened, building]);
-    const [{ context }] = await Promise.all([open, building]);
+    // The code loads and the web app builds while PostgreSQL starts.
+    const slowSteps = [
+      (kind === 'demo' ? openDemo(environment) : openCommunity(kind, environment)).then((community) => {
+        stops.push(community.close);
+        return community;
+      }),
+      port && import('../embedded/server.ts'),
+      worker ? import('./start-jobs.ts') : undefined,
+      build && ensureWebBuild(signal),
+    ] as const;
+    await Promise.allSettled(slowSteps);
+    const [{ context }, server, jobs] = await Promise.all(slowSteps);
 
-    if (port) {
-      await port.serve(context);
-      console.log(
-        `Ready on ${kind === 'demo' ? context.settings.PUBLIC_URL : `http://localhost:${port.port}`}`,
-      );
-    }
-    if (worker) stops.push((await startJobs(context)).stop);
-    if (!port) console.log('The worker is running.');
+    if (jobs) stops.push((await jobs.startJobs(context)).stop);
+    if (port && server) stops.push((await server.serveOn(port, context)).stop);
+    const url = kind === 'demo' ? context.settings.PUBLIC_URL : `http://localhost:${port?.number}`;
+    console.log(port ? `Ready on ${url}` : 'The worker is running.');
   }
 
   try {
     await start();
-    await stopping;
+    await stopRequested;
+  } catch (error) {
+    if (!signal.aborted) throw error;
   } finally {
+    // A job that is cut short runs again after the next start.
+    setTimeout(() => process.exit(1), STOP_DEADLINE_MS).unref();
     for (const stop of stops.reverse()) await stop();
+    // Not before the caller has printed any error.
+    setImmediate(() => process.exit());
   }
-  // A job that was cut short may still hold a timer or a child. It runs again after the next start.
-  process.exit();
 }

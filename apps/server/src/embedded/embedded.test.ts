@@ -12,22 +12,23 @@ import { readMail } from '../testing/mail.ts';
 import { createMember } from '../testing/members.ts';
 import { mailer } from './auth/mailer.ts';
 import { previewSettings } from './community.ts';
+import { openPort } from './port.ts';
 import { parseFrame } from './realtime/frames.ts';
-import { openPort } from './server.ts';
+import { serveOn } from './server.ts';
 
 const database = await copyDatabase(inject('templateUrl'));
 const port = await openPort('127.0.0.1', 0);
 const mails = [];
 const context = createContext(
   previewSettings({
-    PORT: String(port.port),
+    PORT: String(port.number),
     DATABASE_URL: database.url,
     SMTP_URL: 'smtp://127.0.0.1',
     LOG_LEVEL: 'error',
   }),
   { services: [provide(mailer, { send: async (mail) => void mails.push(readMail(mail)) })] },
 );
-await port.serve(context);
+const server = await serveOn(port, context);
 const url = context.settings.PUBLIC_URL;
 
 const clients = [];
@@ -41,7 +42,7 @@ function newClient(options = {}) {
 beforeEach(() => context.db.deleteFrom('private.rateCounters').execute());
 afterAll(async () => {
   await Promise.all(clients.map((client) => client.realtime.disconnect()));
-  await port.close(0);
+  await server.stop(0);
   await context.db.destroy();
   await database.drop();
 });

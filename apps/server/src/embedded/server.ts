@@ -1,71 +1,38 @@
 import { getRequestListener } from '@hono/node-server';
 import { Hono } from 'hono';
-import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import type { Context } from '../core/context.ts';
 import { createApi } from '../core/http/api.ts';
-import { UserError } from '../core/user-error.ts';
 import { routes } from '../routes.ts';
 import { diskStorageServer } from '../services/storage/disk-server.ts';
 import { createAuthServer } from './auth/server.ts';
 import { monitoring } from './monitoring.ts';
+import type { Port } from './port.ts';
 import { startRealtime } from './realtime/server.ts';
 import { webFolder } from './web/build.ts';
 import { webServer } from './web/server.ts';
 
 const GRACE_MS = 5000;
-/** Longer than a proxy's, so that it is never we who close a connection that is about to be used. */
-const KEEP_ALIVE_MS = 130_000;
-/** A long video over a weak connection. */
-const REQUEST_MS = 3_600_000;
 
-const stillStarting: RequestListener = (_, response) =>
-  response.writeHead(503, { 'retry-after': '2', refresh: '2' }).end('Starting …');
+/** Serves the API, the media and the web app, and without a hosted project also Auth and Realtime. */
+export async function serveOn(port: Port, context: Context) {
+  const isHosted = Boolean(context.settings.SUPABASE_URL);
+  const auth = isHosted ? undefined : createAuthServer(context);
+  const realtime = isHosted ? undefined : await startRealtime(context, port.http);
+  const parts = [
+    monitoring(context, () => realtime?.connections() ?? 0),
+    createApi(context, routes),
+    diskStorageServer(context),
+    auth?.app,
+    webServer(context.settings, webFolder),
+  ];
+  const app = new Hono();
+  for (const part of parts) if (part) app.route('/', part);
+  port.answerWith(getRequestListener(app.fetch));
 
-/** Takes the port first, so that a busy one is found before any slow work. `serve` then puts the app on it. */
-export async function openPort(host: string, port: number) {
-  let listener = stillStarting;
-  const options = { keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: REQUEST_MS };
-  const http = createServer(options, (request, response) => listener(request, response));
-  await once(http.listen(port, host), 'listening').catch((error: NodeJS.ErrnoException) => {
-    throw new UserError(
-      error.code === 'EADDRINUSE'
-        ? `Port ${port} is in use. Stop the program that has it, or choose another with PORT.`
-        : `HOST ${host} and PORT ${port} cannot be used: ${error.message}`,
-    );
-  });
-  const parts: (() => Promise<unknown>)[] = [];
-  let realtime: Awaited<ReturnType<typeof startRealtime>> | undefined;
-
-  async function serve(context: Context, web = webFolder) {
-    const app = new Hono()
-      .route(
-        '/',
-        monitoring(context, () => realtime?.connections() ?? 0),
-      )
-      .route('/', createApi(context, routes))
-      .route('/', diskStorageServer(context));
-    if (!context.settings.SUPABASE_URL) {
-      const auth = createAuthServer(context);
-      app.route('/', auth.app);
-      parts.push(auth.close);
-      realtime = await startRealtime(context, http);
-    }
-    listener = getRequestListener(app.route('/', webServer(context.settings, web)).fetch);
-  }
-
-  /** Lets the requests that are under way finish, for a while. */
-  async function close(graceMs = GRACE_MS) {
-    const closed = once(http.close(), 'close');
-    const idleSweep = setInterval(() => http.closeIdleConnections(), 50);
-    const deadline = setTimeout(() => http.closeAllConnections(), graceMs);
-    await realtime?.stop();
-    await closed;
-    clearInterval(idleSweep);
-    clearTimeout(deadline);
-    await Promise.all(parts.map((closePart) => closePart()));
-  }
-
-  return { port: (http.address() as AddressInfo).port, serve, close };
+  return {
+    async stop(graceMs = GRACE_MS) {
+      await Promise.all([port.close(graceMs), realtime?.stop()]);
+      await auth?.close();
+    },
+  };
 }

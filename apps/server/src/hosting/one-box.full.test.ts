@@ -38,9 +38,15 @@ describe('a community on one machine', () => {
     const token = await signIn(server.url, admin);
     expect(await me(server.url, token)).toMatchObject({ role: 'admin' });
 
-    expect(await runCli(['serve'], settings)).toMatchObject({ code: 1, stderr: expect.stringMatching(/^A server is already running/) });
+    expect(await runCli(['serve'], settings)).toMatchObject({
+      code: 1,
+      stderr: expect.stringMatching(/^A server is already running/),
+    });
     const { port } = new URL(server.url);
-    expect(await runCli(['serve'], { ...settingsOf('other'), PORT: port })).toMatchObject({ code: 1, stderr: expect.stringMatching(/^Port \d+ is in use/) });
+    expect(await runCli(['serve'], { ...settingsOf('other'), PORT: port })).toMatchObject({
+      code: 1,
+      stderr: expect.stringMatching(/^Port \d+ is in use/),
+    });
 
     expect(await server.stop('SIGINT')).toBe(0);
     expect(existsSync(postgresPidFile('club'))).toBe(false);
@@ -84,7 +90,9 @@ test('a backup brings back members, sessions and media, and a damaged one change
   await writeFile(photoIn('original'), 'pixels');
   expect((await runCli(['backup', backup], settingsOf('original'))).code).toBe(0);
   expect((await runCli(['backup', backup], settingsOf('original'))).stderr).toContain('is not empty');
-  expect((await runCli(['restore', '--replace', backup], settingsOf('original'))).stderr).toContain('already running');
+  expect((await runCli(['restore', '--replace', backup], settingsOf('original'))).stderr).toContain(
+    'already running',
+  );
 
   expect(await runCli(['restore', backup], settingsOf('copy'))).toMatchObject({ code: 0 });
   expect((await runCli(['restore', backup], settingsOf('copy'))).stderr).toContain('--replace');

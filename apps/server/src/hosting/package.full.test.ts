@@ -28,7 +28,9 @@ test('the tarball, installed in an empty folder, serves the demo', { timeout: 90
 
   const { demo } = await (await fetch(`${server.url}/config.json`)).json();
   const body = JSON.stringify(demo.accounts[0]);
-  const session = await (await fetch(`${server.url}/auth/v1/token?grant_type=password`, { method: 'POST', body })).json();
+  const session = await (
+    await fetch(`${server.url}/auth/v1/token?grant_type=password`, { method: 'POST', body })
+  ).json();
   const headers = { authorization: `Bearer ${session.access_token}` };
   expect((await fetch(`${server.url}/functions/v1/api/me`, { headers })).status).toBe(200);
 

@@ -28,9 +28,13 @@ log_disconnections = 0
 `;
   await writeFile(join(folder, 'pgbouncer.ini'), config);
 
-  const child = spawn('pgbouncer', [...(process.getuid?.() === 0 ? ['--user=nobody'] : []), join(folder, 'pgbouncer.ini')], {
-    env: { PATH: `${process.env.PATH}:/usr/sbin` },
-  });
+  const child = spawn(
+    'pgbouncer',
+    [...(process.getuid?.() === 0 ? ['--user=nobody'] : []), join(folder, 'pgbouncer.ini')],
+    {
+      env: { PATH: `${process.env.PATH}:/usr/sbin` },
+    },
+  );
   await new Promise((resolve, reject) => {
     let log = '';
     child.stderr.on('data', (text) => (log += text).includes('process up') && resolve(undefined));

@@ -57,15 +57,15 @@ export async function startTestServer({ now = '2027-02-06T11:00:00Z', settings, 
 
   const clock = movableClock(now);
   const environment = {
-      DATABASE_URL: database.url,
-      DATA_DIR: dataDir,
-      PUBLIC_URL: url,
-      JWT_SECRET: 'a secret that only signs test tokens',
-      SIGNING_SECRET: 'a secret that only signs test links',
-      LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
-      OFFLINE: '1',
-      ...settings,
-    };
+    DATABASE_URL: database.url,
+    DATA_DIR: dataDir,
+    PUBLIC_URL: url,
+    JWT_SECRET: 'a secret that only signs test tokens',
+    SIGNING_SECRET: 'a secret that only signs test links',
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
+    OFFLINE: '1',
+    ...settings,
+  };
   const context = createContext(readSettings(environment), { clock, services });
   // Faked services live in this process, so a test that has some keeps the API here too.
   const deno = process.env.API_IN_DENO && !services ? await apiInDeno(environment, clock) : undefined;

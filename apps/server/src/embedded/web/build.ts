@@ -30,10 +30,11 @@ export function spawnExpo(args: string[], options: SpawnOptions) {
   });
 }
 
-async function exportWebApp(folder: string) {
+async function exportWebApp(folder: string, signal?: AbortSignal) {
   const expo = spawnExpo(['export', '--platform', 'web', '--output-dir', folder], {
     env: { NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: ['ignore', 'pipe', process.stderr],
+    signal,
   });
   // Expo ends with a long list of every file that it wrote.
   let listing = false;
@@ -46,7 +47,7 @@ async function exportWebApp(folder: string) {
   if (code !== 0) throw new UserError('The web app could not be built. The cause is printed above.');
 }
 
-async function buildIfStale() {
+async function buildIfStale(signal?: AbortSignal) {
   const fingerprint = fingerprintOf(SOURCES);
   const built = fingerprintFile(webFolder);
   if (existsSync(built) && readFileSync(built, 'utf8') === fingerprint) return;
@@ -56,7 +57,7 @@ async function buildIfStale() {
   await mkdir(join(app, 'dist'), { recursive: true });
   const draft = await mkdtemp(join(app, 'dist/web-'));
   try {
-    await exportWebApp(draft);
+    await exportWebApp(draft, signal);
     const { finishBuild } = await import('./finish-build.ts');
     await finishBuild(draft, fingerprint);
     await writeFile(fingerprintFile(draft), fingerprint);
@@ -69,6 +70,6 @@ async function buildIfStale() {
 }
 
 /** Builds the web app, unless the last build was made from the same sources. */
-export async function ensureWebBuild() {
-  if (isCheckout) await withLock(projectRoot, 'web', buildIfStale);
+export async function ensureWebBuild(signal?: AbortSignal) {
+  if (isCheckout) await withLock(projectRoot, 'web', () => buildIfStale(signal));
 }

@@ -26,7 +26,14 @@ async function precompress(file: string, loadedFirst: boolean) {
 async function drawIcons(folder: string) {
   await mkdir(folder, { recursive: true });
   const icon = sharp(join(projectRoot, 'apps/mobile/assets/icon.png'));
-  await Promise.all([192, 512].map((size) => icon.clone().resize(size).toFile(join(folder, `${size}.png`))));
+  await Promise.all(
+    [192, 512].map((size) =>
+      icon
+        .clone()
+        .resize(size)
+        .toFile(join(folder, `${size}.png`)),
+    ),
+  );
 }
 
 /** Turns Expo's export into an installable app that opens offline, with its files compressed ahead of time. */

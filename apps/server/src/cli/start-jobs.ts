@@ -1,0 +1,9 @@
+import type { Context } from '../core/context.ts';
+import { startWorker } from '../core/queue/worker.ts';
+import { scanNewSources } from '../features/sightings/jobs.ts';
+import { jobs } from '../jobs.ts';
+
+export async function startJobs(context: Context) {
+  await scanNewSources(context);
+  return startWorker(context, jobs);
+}

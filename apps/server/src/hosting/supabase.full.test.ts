@@ -204,9 +204,14 @@ describe('with tables queried directly, the policies alone', () => {
   test("let a stranger see the community, but nobody's private rows, and delete nothing", async () => {
     const { id } = await createMember(context);
     // What every new account starts with is the stranger's own.
-    for (const { tableName, memberRows } of await context.db.selectFrom('private.dataCatalogue').selectAll().execute()) {
+    for (const { tableName, memberRows } of await context.db
+      .selectFrom('private.dataCatalogue')
+      .selectAll()
+      .execute()) {
       if (!memberRows || tableName === 'public.profiles') continue;
-      await context.db.executeQuery(CompiledQuery.raw(`delete from ${tableName} where $1::uuid is not null and (${memberRows})`, [id]));
+      await context.db.executeQuery(
+        CompiledQuery.raw(`delete from ${tableName} where $1::uuid is not null and (${memberRows})`, [id]),
+      );
     }
     const visible = await reached('authenticated', id, read);
     expect(visible).toContain('profiles');

@@ -13,7 +13,6 @@ export const replyInput = z
   .object({ threadId: id, ...content })
   .refine(({ body, imageId }) => body || imageId, {
     path: ['body'],
-    error: 'A reply needs words or an image.',
     params: { code: 'reply_empty' },
   });
 

@@ -16,7 +16,6 @@ export const pollInput = z.object({
         context.addIssue({
           code: 'custom',
           path: [index],
-          message: 'This option is there twice.',
           params: { code: 'option_twice' },
         });
       }),

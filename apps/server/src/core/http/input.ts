@@ -17,9 +17,13 @@ function checkStorable(value: unknown, depth = 0) {
 
 const MAX_REPORTED_FAULTS = 20;
 
+/** A refinement carries a code that forms translate, and no message of its own. */
+const nameRefinement = (issue: z.core.$ZodRawIssue) =>
+  issue.code === 'custom' ? (issue.params?.code as string | undefined)?.replaceAll('_', ' ') : undefined;
+
 function parse(schema: z.ZodType, value: unknown, part: string) {
   checkStorable(value);
-  const { data, error } = schema.safeParse(value);
+  const { data, error } = schema.safeParse(value, { error: nameRefinement });
   if (!error) return data;
   const faults = error.issues
     .slice(0, MAX_REPORTED_FAULTS)

@@ -1,5 +1,6 @@
 import { lazy } from 'react';
 import { FeedScreen, type FeedSlots } from '@/features/feed/feed-screen';
+import { InboxBell } from '@/features/notifications/inbox-bell';
 import { PendingPosts } from '@/features/posts/composer/pending-posts';
 import { TodayCard } from '@/features/sightings/today-card';
 
@@ -18,5 +19,5 @@ const cards: FeedSlots['cards'] = {
 };
 
 export default function FeedRoute() {
-  return <FeedScreen top={top} cards={cards} />;
+  return <FeedScreen actions={<InboxBell />} top={top} cards={cards} />;
 }

@@ -64,6 +64,7 @@ export function Carousel({ media, subject, onOpen, onPage }: CarouselProps) {
       style={{ aspectRatio }}
       onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
     >
+      {width === 0 && slide(first, 0)}
       <ScrollView
         ref={scroller}
         horizontal

@@ -1,5 +1,3 @@
-import { GeistMono_500Medium } from '@expo-google-fonts/geist-mono/500Medium';
-import { GeistMono_600SemiBold } from '@expo-google-fonts/geist-mono/600SemiBold';
 import { useFonts } from 'expo-font';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -8,9 +6,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useLanguage } from '@/platform/texts';
 import { useColors, useScheme } from './theme';
-import { fonts } from './tokens';
-
-const FONT_FILES = { [fonts.mono]: GeistMono_500Medium, [fonts.monoStrong]: GeistMono_600SemiBold };
+import { FONT_FILES } from './font-files';
 
 /** Carries fonts, theme and language to what lies outside our own views. */
 export function Appearance({ children }: { children: ReactNode }) {

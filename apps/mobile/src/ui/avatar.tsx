@@ -9,8 +9,8 @@ interface AvatarProps {
 }
 
 function initialsOf(name: string) {
-  const words = name.trim().split(/\s+/).slice(0, 2);
-  return words.map(([first]) => first?.toUpperCase()).join('');
+  const words = name.split(/\s+/).filter((word) => /^[\p{L}\p{N}]/u.test(word)).slice(0, 2);
+  return (words.length > 0 ? words : [name]).map(([first]) => first?.toUpperCase()).join('');
 }
 
 export function Avatar({ member, size = 40 }: AvatarProps) {

@@ -1,0 +1,33 @@
+import { expect, makeFriends, test } from './support/test.ts';
+
+test('a member is found by name, sees the request arrive and accepts it', async ({ member }) => {
+  const [lena, jonas] = await Promise.all([member({ displayName: 'Lena Brandt' }), member({ displayName: 'Jonas Müller' })]);
+  const joined = jonas.page.waitForEvent('websocket').then((socket) => socket.waitForEvent('framereceived'));
+  await jonas.page.goto('/friends');
+  await expect(jonas.page.getByText('Noch keine Freunde.')).toBeVisible();
+  await joined;
+
+  await lena.page.goto('/friends');
+  await lena.page.getByLabel('Spotter nach Namen suchen').fill('müller');
+  await lena.page.getByRole('button', { name: 'Hinzufügen' }).click();
+  await expect(lena.page.getByRole('button', { name: 'Angefragt' })).toBeVisible();
+
+  await jonas.page.getByRole('button', { name: 'Annehmen' }).click();
+  await expect(lena.page.getByRole('button', { name: 'Befreundet' })).toBeVisible();
+});
+
+test('a block ends the friendship and can be lifted in the settings', async ({ member }) => {
+  const [lena, jonas] = await Promise.all([member(), member({ displayName: 'Jonas' })]);
+  await makeFriends(lena, jonas);
+  const { page } = lena;
+  await page.goto('/friends');
+  await page.getByRole('button', { name: 'Befreundet' }).click();
+  await page.getByRole('button', { name: 'Blockieren' }).click();
+  await page.getByRole('dialog', { name: 'Jonas blockieren?' }).getByRole('button', { name: 'Blockieren' }).click();
+  await expect(page.getByText('Noch keine Freunde.')).toBeVisible();
+
+  await page.goto('/settings/blocked');
+  await page.getByRole('button', { name: 'Freigeben' }).click();
+  await expect(page.getByText('Du hast niemanden blockiert.')).toBeVisible();
+  expect(await jonas.api('GET /friends')).toEqual([]);
+});

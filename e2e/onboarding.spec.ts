@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
-import { expect, test, type Server } from './support/test.ts';
+import { expect, test } from './support/test.ts';
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
-async function signUp(page: Page, server: Server) {
+async function signUp(page: Page) {
   await page.goto('/');
   await page.getByRole('tab', { name: 'Registrieren' }).click();
   await page.getByLabel('Name').fill('Lena Brandt');
@@ -14,8 +14,8 @@ async function signUp(page: Page, server: Server) {
   await expect(page.getByText('0/5 geschafft')).toBeVisible();
 }
 
-test('acceptance 1: completing the profile ticks pin 1 of 5, and Skip opens the feed', async ({ page, server }) => {
-  await signUp(page, server);
+test('acceptance 1: completing the profile ticks pin 1 of 5, and Skip opens the feed', async ({ page }) => {
+  await signUp(page);
   await button(page, 'Profil ausfüllen').click();
   await page.getByLabel('Über dich').fill('Am liebsten Frachter.');
   await button(page, 'Speichern').click();
@@ -30,8 +30,8 @@ test('acceptance 1: completing the profile ticks pin 1 of 5, and Skip opens the 
   await expect(page.getByText('1/5 geschafft')).toBeVisible();
 });
 
-test("an area's tip shows once, also across devices", async ({ page, server, browser, watch }) => {
-  await signUp(page, server);
+test("an area's tip shows once, also across devices", async ({ page, browser, watch }) => {
+  await signUp(page);
   const remembered = page.waitForResponse(/onboarding\/tips\/community/);
   await page.goto('/community');
   await expect(page.getByRole('note')).toContainText('Hier triffst du andere Spotter.');

@@ -10,8 +10,6 @@ for (const file of ['maplibre-gl.mjs', 'maplibre-gl-worker.mjs', 'maplibre-gl.cs
 
 const config = getDefaultConfig(__dirname);
 
-config.resolver.assetExts.push('woff2');
-
 // Metro would bundle zod's sixty translations, a third of a megabyte. The app words its own messages.
 config.resolver.resolveRequest = (context, name, platform) =>
   /[\\/]zod[\\/]/.test(context.originModulePath) && /locales\/index\.c?js$/.test(name)

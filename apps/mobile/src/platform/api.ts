@@ -1,7 +1,8 @@
 import { createApiClient, type Transport } from '@spotter/domain/api/client';
 import { ApiError } from '@spotter/domain/api/errors';
 import { isAuthRetryableFetchError } from '@supabase/supabase-js';
-import { reportUnreachable } from './online';
+import { fetchInTime } from './fetch-in-time';
+import { reportUnreachable, unlessOffline } from './online';
 import { getServerConfig } from './server-config';
 import { getSupabase } from './supabase';
 
@@ -9,7 +10,7 @@ const send: Transport = async (path, init) => {
   const { supabaseUrl, publishableKey } = await getServerConfig();
   const { auth } = await getSupabase();
   const sendAs = (token?: string) =>
-    fetch(`${supabaseUrl}${path}`, {
+    fetchInTime(`${supabaseUrl}${path}`, {
       ...init,
       headers: {
         ...init.headers,
@@ -18,13 +19,13 @@ const send: Transport = async (path, init) => {
       },
     });
 
-  const { data, error } = await auth.getSession();
+  const { data, error } = await unlessOffline(auth.getSession());
   if (isAuthRetryableFetchError(error)) throw error;
   const response = await sendAs(data.session?.access_token);
   if (response.status !== 401 || !data.session) return response;
 
   // The device's clock may be wrong, or the account gone. A refused refresh ends the session.
-  const renewed = (await auth.refreshSession()).data.session;
+  const renewed = (await unlessOffline(auth.refreshSession())).data.session;
   return renewed ? sendAs(renewed.access_token) : response;
 };
 

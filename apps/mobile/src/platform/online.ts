@@ -2,9 +2,11 @@ import { API_PATH } from '@spotter/domain/api/endpoint';
 import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { watchDeviceNetwork } from './device-network';
+import { fetchInTime } from './fetch-in-time';
 import { getServerConfig } from './server-config';
 
 const PROBE_INTERVAL = 3000;
+const PATIENCE = 500;
 let probe: ReturnType<typeof setTimeout> | undefined;
 
 export const isOnline = () => onlineManager.isOnline();
@@ -12,9 +14,30 @@ export const onOnlineChange = (listener: (online: boolean) => void) => onlineMan
 /** False without a network, and also while the server does not answer. */
 export const useOnline = () => useSyncExternalStore(onOnlineChange, isOnline);
 
+export const whenOnline = () =>
+  new Promise<void>((resolve) => {
+    if (isOnline()) return resolve();
+    const stop = onOnlineChange(() => {
+      stop();
+      resolve();
+    });
+  });
+
+/** Gives up on work that is still waiting while there is no connection. */
+export function unlessOffline<Result>(work: Promise<Result>) {
+  return new Promise<Result>((resolve, reject) => {
+    const watch = setInterval(() => isOnline() || giveUp(), PATIENCE);
+    function giveUp() {
+      clearInterval(watch);
+      reject(new Error('There is no connection.'));
+    }
+    work.then(resolve, reject).finally(() => clearInterval(watch));
+  });
+}
+
 async function serverAnswers() {
   const { supabaseUrl } = await getServerConfig();
-  return (await fetch(`${supabaseUrl}${API_PATH}/health`)).ok;
+  return (await fetchInTime(`${supabaseUrl}${API_PATH}/health`)).ok;
 }
 
 export function reportUnreachable() {

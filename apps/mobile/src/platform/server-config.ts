@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fetchInTime } from './fetch-in-time';
 import { serverAddress } from './server-address';
 
 export interface DemoAccount {
@@ -20,10 +21,8 @@ const TIMEOUT = 5000;
 let loading: Promise<ServerConfig> | undefined;
 
 async function load(): Promise<ServerConfig> {
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), TIMEOUT);
   try {
-    const response = await fetch(`${serverAddress}/config.json`, { signal: controller.signal });
+    const response = await fetchInTime(`${serverAddress}/config.json`, {}, TIMEOUT);
     if (!response.ok) throw new Error(`config.json answered ${response.status}.`);
     const config = await response.json();
     await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(config));
@@ -33,8 +32,6 @@ async function load(): Promise<ServerConfig> {
     if (lastKnown) return JSON.parse(lastKnown);
     loading = undefined;
     throw error;
-  } finally {
-    clearTimeout(timer);
   }
 }
 

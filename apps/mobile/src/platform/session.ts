@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Session } from '@supabase/supabase-js';
 import { Image } from 'expo-image';
 import { create } from 'zustand';
-import { onOnlineChange, reportUnreachable } from './online';
+import { isOnline, reportUnreachable, unlessOffline, whenOnline } from './online';
 import { clearCache, openCache } from './query-client';
 import { sessionStorage } from './session-storage';
 import { getSupabase, SESSION_KEY } from './supabase';
@@ -11,6 +11,8 @@ interface SessionState {
   status: 'loading' | 'signedOut' | 'signedIn';
   userId?: string;
   email?: string;
+  /** The member signed out, so the next sign-in does not lead back to their screen. */
+  leftByChoice?: boolean;
 }
 
 export interface SignOutStep {
@@ -50,13 +52,13 @@ async function enter({ user }: Session) {
     await AsyncStorage.setItem(OWNER_KEY, user.id);
     await openCache(user.id);
   }
-  useSession.setState({ status: 'signedIn', userId: user.id, email: user.email });
+  useSession.setState({ status: 'signedIn', userId: user.id, email: user.email }, true);
 }
 
 // Unsent work survives a session that the server ended, since the same member usually signs in again.
 async function leave() {
   const wasSignedIn = useSession.getState().status === 'signedIn';
-  useSession.setState({ status: 'signedOut' }, true);
+  useSession.setState({ status: 'signedOut', userId: undefined, email: undefined });
   if (wasSignedIn) await clearCache();
 }
 
@@ -74,10 +76,7 @@ async function followAuth() {
     });
   } catch {
     reportUnreachable();
-    const stop = onOnlineChange(() => {
-      stop();
-      void followAuth();
-    });
+    void whenOnline().then(followAuth);
   }
 }
 
@@ -97,8 +96,9 @@ export async function signOutWarnings() {
 
 export async function signOut() {
   await runSteps('beforeSignOut');
-  await (await getSupabase()).auth.signOut({ scope: 'local' });
-  // Without a network, supabase-js may keep the session that it could not revoke.
+  useSession.setState({ leftByChoice: true });
+  // Without a network the session cannot be revoked, only forgotten.
+  if (isOnline()) await unlessOffline((await getSupabase()).auth.signOut({ scope: 'local' })).catch(console.warn);
   await sessionStorage.removeItem(SESSION_KEY);
   await inTurn(async () => {
     await leave();

@@ -55,7 +55,7 @@ export function Screen(props: ScreenProps) {
   }, [focused, title]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView testID="screen" behavior="padding" style={styles.screen}>
       <View style={styles.columns}>
         <View
           role="main"

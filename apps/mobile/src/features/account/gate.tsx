@@ -17,7 +17,8 @@ const ROUTES_WHILE_PAUSED = ['settings/data', 'settings/decisions'];
 
 function ToSignIn() {
   const [next] = useState(useUnstableGlobalHref());
-  return <Redirect href={{ pathname: '/sign-in', params: next === '/' ? {} : { next } }} />;
+  const leftByChoice = useSession((session) => session.leftByChoice);
+  return <Redirect href={{ pathname: '/sign-in', params: leftByChoice || next === '/' ? {} : { next } }} />;
 }
 
 function WaitingForMember() {

@@ -9,6 +9,6 @@ export async function askAndSignOut() {
   if (message && !(await confirm({ title: t('signOutTitle'), message, action: t('signOut'), danger: true })))
     return;
   // The next member must not find this one's screens behind the back button.
-  router.dismissTo('/');
+  if (router.canDismiss()) router.dismissAll();
   await signOut();
 }

@@ -60,7 +60,7 @@ export const useTexts = defineTexts('account', {
     changeEmail: 'E-Mail ändern',
     emailChanged: 'Deine E-Mail-Adresse ist geändert.',
     emailPending:
-      'Bestätige die Änderung mit dem Link, den wir dir geschickt haben. Schau in beide Postfächer.',
+      'Bestätige die Änderung mit dem Link, den wir dir geschickt haben. Kommt auch an die bisherige Adresse einer, öffne beide.',
   },
   en: {
     pausedTitle: 'Account paused',
@@ -118,7 +118,7 @@ export const useTexts = defineTexts('account', {
     passwordChanged: 'Your password is changed.',
     changeEmail: 'Change email',
     emailChanged: 'Your email address is changed.',
-    emailPending: 'Confirm the change with the link that we sent you. Check both inboxes.',
+    emailPending: 'Confirm the change with the link that we sent you. If one also reaches your current address, open both.',
   },
 });
 

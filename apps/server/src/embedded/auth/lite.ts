@@ -35,6 +35,8 @@ export function createLite({ settings, use }: Context) {
       additional_redirect_urls: ['spotter://**', ...(settings.DEMO ? ['exp://**'] : [])],
       minimum_password_length: 8,
       email: {
+        // With it on, this library asks only the old address, so anyone could claim an address of another.
+        double_confirm_changes: false,
         enable_confirmations: Boolean(settings.SMTP_URL),
         template: {
           confirmation: template('Bestätige deine E-Mail-Adresse · Confirm your email address'),

@@ -1,0 +1,53 @@
+import { endpoints } from '@spotter/domain/api/catalog';
+import { act, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { api } from '@/platform/api';
+import { queryClient } from '@/platform/query-client';
+import { useSession } from '@/platform/session';
+import { SAMPLE_ID, sampleAnswer } from './sample-answer';
+
+jest.mock('@/platform/api', () => ({ api: jest.fn() }));
+jest.mock('@/platform/live', () => ({ useLiveEvent: () => {}, listen: () => () => {} }));
+jest.mock('@/platform/session', () => ({ ...jest.requireActual('@/platform/session'), startSession: () => {} }));
+jest.mock('@/platform/server-config', () => ({ getServerConfig: async () => ({}) }));
+
+const APP = join(__dirname, '../app');
+const PARAMS = { registration: 'D-ABYT', airport: 'FRA', page: 'terms' };
+const SIGNED_OUT = ['/sign-in', '/mail-link'];
+const ADMIN = { role: 'admin', suspendedAt: null, deletionRequestedAt: null };
+
+const paths = readdirSync(APP, { recursive: true, encoding: 'utf8' })
+  .filter((file) => file.endsWith('.tsx') && !/_layout|\+native|\.web\./.test(file))
+  .map((file) =>
+    `/${file}`
+      .replace(/\/\(\w+\)|(\/index)?\.tsx$/g, '')
+      .replace(/\[(\w+)\]/g, (_, name) => PARAMS[name] ?? SAMPLE_ID)
+      .replace('+', ''),
+  )
+  .map((path) => path || '/');
+
+jest.mocked(api).mockImplementation(async (key) => {
+  const { response } = endpoints[key];
+  return key === 'GET /me' ? { ...sampleAnswer(response), ...ADMIN } : response && sampleAnswer(response);
+});
+
+afterEach(() => queryClient.clear());
+
+test.each(paths)('%s renders with the answers of its endpoints', async (path) => {
+  const errors = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const signedOut = SIGNED_OUT.includes(path);
+  useSession.setState(signedOut ? { status: 'signedOut' } : { status: 'signedIn', userId: SAMPLE_ID }, true);
+
+  await renderRouter(APP, { initialUrl: path });
+  // Each round lets one more query that depends on another get its answer.
+  for (let round = 0; round < 5; round++) await act(() => jest.advanceTimersByTimeAsync(100));
+
+  const faults = errors.mock.calls.map(String).filter((message) => !message.includes('act('));
+  errors.mockRestore();
+  expect(faults).toEqual([]);
+  expect(screen.getAllByTestId('screen').length).toBeGreaterThan(0);
+  // The gate shows a screen of this name while it waits, and so does a crash.
+  expect(screen.queryByRole('heading', { name: 'Spotter' })).toBeNull();
+});

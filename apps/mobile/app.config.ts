@@ -39,6 +39,7 @@ const devicePlugins: Plugins = [
       locationWhenInUsePermission: reasons.NSLocationWhenInUseUsageDescription,
       locationAlwaysAndWhenInUsePermission: false,
       locationAlwaysPermission: false,
+      locationFullAccuracyPermission: false,
       motionUsagePermission: false,
     },
   ],

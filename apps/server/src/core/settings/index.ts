@@ -7,6 +7,7 @@ import { pushSettings } from './push.ts';
 import { storageSettings } from './storage.ts';
 import { fieldSettings } from './field.ts';
 import { legalSettings } from './legal.ts';
+import { phoneSettings } from './phones.ts';
 
 // prettier-ignore
 export const settingsSchema = z.object({
@@ -17,6 +18,7 @@ export const settingsSchema = z.object({
   ...hostingSettings,
   ...fieldSettings,
   ...legalSettings,
+  ...phoneSettings,
 });
 
 export type Environment = Record<string, string | undefined>;

@@ -4,6 +4,7 @@ import { cors } from 'hono/cors';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Settings } from '../../core/settings/index.ts';
+import { appLinks } from './app-links.ts';
 import { clientConfig } from './client-config.ts';
 import { contentPolicy } from './content-policy.ts';
 import { previewTags } from './link-preview.ts';
@@ -23,6 +24,7 @@ export function webServer(settings: Settings, folder: string) {
   };
 
   return new Hono()
+    .route('/.well-known', appLinks(settings))
     .get('/config.json', cors(), (http) =>
       http.json(clientConfig(settings), 200, { 'cache-control': 'no-cache' }),
     )

@@ -32,7 +32,10 @@ const storedOnDevice = (page: Page) =>
     return JSON.stringify(stored);
   });
 
-test('a deep link survives the sign-in, and a wrong password is told on the form', async ({ member, page }) => {
+test('a deep link survives the sign-in, and a wrong password is told on the form', async ({
+  member,
+  page,
+}) => {
   const lena = await member();
   await page.goto('/settings/blocked');
   await signIn(page, lena.email, 'not the password');
@@ -47,10 +50,12 @@ test('a sign-in link cannot send anyone to another site', async ({ member, page,
   const lena = await member();
   await page.goto('/sign-in?next=//elsewhere.example');
   await signIn(page, lena.email, lena.password);
-  await expect(page).toHaveURL(`${server.url}/onboarding`);
+  await expect(page).toHaveURL(`${server.url}/`);
 });
 
-test('the sign-up names each fault beside its field, and the terms can be read without losing input', async ({ page }) => {
+test('the sign-up names each fault beside its field, and the terms can be read without losing input', async ({
+  page,
+}) => {
   await page.goto('/');
   await page.getByRole('tab', { name: 'Registrieren' }).click();
   await field(page, 'E-Mail').fill('lena');
@@ -69,7 +74,10 @@ test('the sign-up names each fault beside its field, and the terms can be read w
   await expect(field(page, 'E-Mail')).toHaveValue('lena');
 });
 
-test('a magic link makes an account, which then asks for the terms; a used link says so', async ({ page, server }) => {
+test('a magic link makes an account, which then asks for the terms; a used link says so', async ({
+  page,
+  server,
+}) => {
   await page.goto('/friends');
   await askForMail(page, 'Ohne Passwort anmelden', 'neu@members.example');
   const { link } = await server.nextMail('neu@members.example');
@@ -98,7 +106,7 @@ test('a code resets a forgotten password', async ({ member, page, server }) => {
   await page.goto('/settings');
   await button(page, 'Abmelden').click();
   await signIn(page, lena.email, 'ein neues Passwort');
-  await expect(page).toHaveURL(/onboarding/);
+  await expect(page.getByRole('heading', { name: 'Feed' })).toBeVisible();
 });
 
 test('an email address changes once it is confirmed', async ({ member, server }) => {
@@ -154,7 +162,9 @@ test('the profile takes a picture, and asks before typed text is lost', async ({
   await button(page, 'Zurück').last().click();
   await button(page, 'Abbrechen').click();
 
-  const buffer = await sharp({ create: { width: 400, height: 400, channels: 3, background: 'teal' } }).jpeg().toBuffer();
+  const buffer = await sharp({ create: { width: 400, height: 400, channels: 3, background: 'teal' } })
+    .jpeg()
+    .toBuffer();
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Foto wählen').click();
   await (await chooser).setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer });
@@ -164,7 +174,9 @@ test('the profile takes a picture, and asks before typed text is lost', async ({
   expect(await api('GET /me')).toMatchObject({ bio: 'Am liebsten Frachter.', avatarUrl: expect.any(String) });
 });
 
-test('language and theme hold at once and after a reload, and the server follows the device', async ({ member }) => {
+test('language and theme hold at once and after a reload, and the server follows the device', async ({
+  member,
+}) => {
   const { page, api } = await member({}, { ...WIDE, timezoneId: 'Europe/Lisbon' });
   await page.goto('/settings');
   await page.getByRole('tab', { name: 'Dunkel' }).click();

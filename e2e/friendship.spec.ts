@@ -1,7 +1,10 @@
 import { expect, makeFriends, test } from './support/test.ts';
 
 test('a member is found by name, sees the request arrive and accepts it', async ({ member }) => {
-  const [lena, jonas] = await Promise.all([member({ displayName: 'Lena Brandt' }), member({ displayName: 'Jonas Müller' })]);
+  const [lena, jonas] = await Promise.all([
+    member({ displayName: 'Lena Brandt' }),
+    member({ displayName: 'Jonas Müller' }),
+  ]);
   const joined = jonas.page.waitForEvent('websocket').then((socket) => socket.waitForEvent('framereceived'));
   await jonas.page.goto('/friends');
   await expect(jonas.page.getByText('Noch keine Freunde.')).toBeVisible();
@@ -23,7 +26,10 @@ test('a block ends the friendship and can be lifted in the settings', async ({ m
   await page.goto('/friends');
   await page.getByRole('button', { name: 'Befreundet' }).click();
   await page.getByRole('button', { name: 'Blockieren' }).click();
-  await page.getByRole('dialog', { name: 'Jonas blockieren?' }).getByRole('button', { name: 'Blockieren' }).click();
+  await page
+    .getByRole('dialog', { name: 'Jonas blockieren?' })
+    .getByRole('button', { name: 'Blockieren' })
+    .click();
   await expect(page.getByText('Noch keine Freunde.')).toBeVisible();
 
   await page.goto('/settings/blocked');

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { photo, pick, pressPublish } from './support/composer.ts';
 import { expect, test } from './support/test.ts';
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
@@ -30,6 +31,42 @@ test('acceptance 1: completing the profile ticks pin 1 of 5, and Skip opens the 
   await expect(page.getByText('1/5 geschafft')).toBeVisible();
 });
 
+test('a newcomer ticks all five pins, in any order', async ({ page, member }) => {
+  await member({ displayName: 'Jonas' });
+  await signUp(page);
+  const begin = async (pin: string, action: string) => {
+    await button(page, `${pin}, offen`).click();
+    await button(page, action).click();
+  };
+
+  await begin('Freund finden', 'Spotter suchen');
+  await page.getByLabel('Spotter nach Namen suchen').fill('Jonas');
+  await button(page, 'Hinzufügen').click();
+  await expect(button(page, 'Angefragt')).toBeVisible();
+  await button(page, 'Zurück').click();
+
+  await begin('Heimatflughafen', 'Flughafen wählen');
+  await page.getByRole('button', { name: /^FRA/ }).click();
+  await expect(page.getByText('2/5 geschafft')).toBeVisible();
+
+  await begin('Erster Alarm', 'Alarm anlegen');
+  await page.getByRole('textbox', { name: 'Kennung' }).fill('D-ABYT');
+  await button(page, 'Alarm anlegen').click();
+  await expect(page.getByText('3/5 geschafft')).toBeVisible();
+
+  await begin('Erster Beitrag', 'Foto teilen');
+  await pick(page, await photo('first'));
+  await expect(button(page, 'Entfernen')).toBeVisible();
+  await pressPublish(page);
+  await page.getByRole('link', { name: /Erste Schritte/ }).click();
+
+  await begin('Profil', 'Profil ausfüllen');
+  await button(page, 'Speichern').click();
+  await expect(page.getByText('5/5 geschafft').last()).toBeVisible({ timeout: 90_000 });
+  await button(page, 'Zum Feed').click();
+  await expect(page.getByRole('heading', { name: 'Feed' })).toBeVisible();
+});
+
 test("an area's tip shows once, also across devices", async ({ page, browser, watch }) => {
   await signUp(page);
   const remembered = page.waitForResponse(/onboarding\/tips\/community/);
@@ -39,7 +76,9 @@ test("an area's tip shows once, also across devices", async ({ page, browser, wa
   await button(page, 'Tipp ausblenden').click();
   await expect(page.getByRole('note')).toBeHidden();
 
-  await using device = await watch(await browser.newContext({ storageState: await page.context().storageState() }));
+  await using device = await watch(
+    await browser.newContext({ storageState: await page.context().storageState() }),
+  );
   const other = await device.newPage();
   await other.goto('/profile');
   await expect(other.getByRole('note')).toContainText('Deine Beiträge');

@@ -47,7 +47,11 @@ async function settle(page: Page) {
 async function capture(page: Page, route: string) {
   const [path = '/', ...taps] = route.split(' > ');
   await page.goto(path);
-  await page.getByRole('main').first().waitFor().catch(() => {});
+  await page
+    .getByRole('main')
+    .first()
+    .waitFor()
+    .catch(() => {});
   await settle(page);
   for (const name of taps) {
     const target = page.getByLabel(name).or(page.getByText(name)).filter({ visible: true }).first();

@@ -96,9 +96,12 @@ export const test = base.extend<Fixtures>({
         .returningAll()
         .executeTakeFirstOrThrow();
 
-      // Tips would move and cover what a journey taps. Whoever signs up in the browser gets them.
-      const seenTips = TIP_AREAS.map((area) => ({ userId: id, mark: `tip:${area}` }));
-      await server.db.insertInto('onboardingMarks').values(seenTips).execute();
+      // Tips and first steps would move and cover what a journey taps. Whoever signs up in the browser gets them.
+      const marks = ['skipped', ...TIP_AREAS.map((area) => `tip:${area}`)];
+      await server.db
+        .insertInto('onboardingMarks')
+        .values(marks.map((mark) => ({ userId: id, mark })))
+        .execute();
 
       const session = await signInWithPassword(server.url, account);
       const authorization = `Bearer ${session.access_token}`;

@@ -98,7 +98,8 @@ export async function signOut() {
   await runSteps('beforeSignOut');
   useSession.setState({ leftByChoice: true });
   // Without a network the session cannot be revoked, only forgotten.
-  if (isOnline()) await unlessOffline((await getSupabase()).auth.signOut({ scope: 'local' })).catch(console.warn);
+  if (isOnline())
+    await unlessOffline((await getSupabase()).auth.signOut({ scope: 'local' })).catch(console.warn);
   await sessionStorage.removeItem(SESSION_KEY);
   await inTurn(async () => {
     await leave();

@@ -10,7 +10,10 @@ import { SAMPLE_ID, sampleAnswer } from './sample-answer';
 
 jest.mock('@/platform/api', () => ({ api: jest.fn() }));
 jest.mock('@/platform/live', () => ({ useLiveEvent: () => {}, listen: () => () => {} }));
-jest.mock('@/platform/session', () => ({ ...jest.requireActual('@/platform/session'), startSession: () => {} }));
+jest.mock('@/platform/session', () => ({
+  ...jest.requireActual('@/platform/session'),
+  startSession: () => {},
+}));
 jest.mock('@/platform/server-config', () => ({ getServerConfig: async () => ({}) }));
 
 const APP = join(__dirname, '../app');

@@ -2,7 +2,12 @@ import { z } from 'zod';
 
 export const SAMPLE_ID = '11111111-1111-4111-8111-111111111111';
 
-const BY_FORMAT = { uuid: SAMPLE_ID, 'date-time': new Date().toISOString(), date: '2026-10-10', time: '12:00' };
+const BY_FORMAT = {
+  uuid: SAMPLE_ID,
+  'date-time': new Date().toISOString(),
+  date: '2026-10-10',
+  time: '12:00',
+};
 
 /** Strings whose form the schemas do not describe, by the name of their field. */
 const BY_NAME: [RegExp, string][] = [
@@ -25,7 +30,9 @@ function sample(schema, name = '') {
 
   switch ([schema.type].flat()[0]) {
     case 'object':
-      return Object.fromEntries(Object.entries(schema.properties ?? {}).map(([key, field]) => [key, sample(field, key)]));
+      return Object.fromEntries(
+        Object.entries(schema.properties ?? {}).map(([key, field]) => [key, sample(field, key)]),
+      );
     case 'array':
       return (schema.prefixItems ?? [schema.items]).map((item) => sample(item, name));
     case 'string':

@@ -9,7 +9,10 @@ interface AvatarProps {
 }
 
 function initialsOf(name: string) {
-  const words = name.split(/\s+/).filter((word) => /^[\p{L}\p{N}]/u.test(word)).slice(0, 2);
+  const words = name
+    .split(/\s+/)
+    .filter((word) => /^[\p{L}\p{N}]/u.test(word))
+    .slice(0, 2);
   return (words.length > 0 ? words : [name]).map(([first]) => first?.toUpperCase()).join('');
 }
 

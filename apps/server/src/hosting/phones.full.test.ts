@@ -8,7 +8,12 @@ import { projectRoot } from '../embedded/project.ts';
 
 const APP = join(projectRoot, 'apps/mobile');
 const HERMES_MAGIC = 'c61fbc03c103191f';
-const VENDORS = ['react-native-google-cast', 'react-native-google-mobile-ads', 'react-native-moengage', 'react-native-nami-sdk'];
+const VENDORS = [
+  'react-native-google-cast',
+  'react-native-google-mobile-ads',
+  'react-native-moengage',
+  'react-native-nami-sdk',
+];
 
 const WITH_VENDORS = {
   EXPO_PUBLIC_SERVER_URL: 'https://spotter.example',
@@ -31,12 +36,21 @@ const ANDROID_PERMISSIONS = [
 const IOS_PERMISSIONS = ['LocationWhenInUse', 'Microphone', 'PhotoLibrary'];
 
 async function run(program: string, args: string[], cwd: string, settings = {}) {
-  const env = { ...process.env, NODE_ENV: 'production', CI: '1', EXPO_OFFLINE: '1', EXPO_NO_DOTENV: '1', EXPO_NO_TELEMETRY: '1', ...settings };
+  const env = {
+    ...process.env,
+    NODE_ENV: 'production',
+    CI: '1',
+    EXPO_OFFLINE: '1',
+    EXPO_NO_DOTENV: '1',
+    EXPO_NO_TELEMETRY: '1',
+    ...settings,
+  };
   const command = join(projectRoot, 'node_modules/.bin', program);
   return (await promisify(execFile)(command, args, { cwd, env, maxBuffer: 2 ** 26 })).stdout;
 }
 
-const namesIn = (text: string, pattern: RegExp) => [...new Set([...text.matchAll(pattern)].map(([, name]) => name))].sort();
+const namesIn = (text: string, pattern: RegExp) =>
+  [...new Set([...text.matchAll(pattern)].map(([, name]) => name))].sort();
 
 /** Works on a copy, because prebuild would overwrite a developer's own `ios` and `android` folders. */
 async function prebuild(settings = {}) {
@@ -57,8 +71,14 @@ async function prebuild(settings = {}) {
     entitlements: await read('ios/Spotter/Spotter.entitlements'),
     android: namesIn(manifest, /<uses-permission android:name="[\w.]+\.(\w+)"(?![^>]*"remove")/g),
     ios: namesIn(plist, /<key>NS(\w+)UsageDescription/g),
-    german: namesIn(await read('ios/Spotter/Supporting/de.lproj/InfoPlist.strings'), /NS(\w+)UsageDescription/g),
-    english: namesIn(await read('ios/Spotter/Supporting/en.lproj/InfoPlist.strings'), /NS(\w+)UsageDescription/g),
+    german: namesIn(
+      await read('ios/Spotter/Supporting/de.lproj/InfoPlist.strings'),
+      /NS(\w+)UsageDescription/g,
+    ),
+    english: namesIn(
+      await read('ios/Spotter/Supporting/en.lproj/InfoPlist.strings'),
+      /NS(\w+)UsageDescription/g,
+    ),
   };
 }
 
@@ -92,22 +112,27 @@ test.each(['ios', 'android'])('on %s, vendor SDKs are linked only when configure
   expect(await linkedVendors(platform, WITH_VENDORS)).toEqual(VENDORS);
 });
 
-test('both Hermes bundles export, and hold no server code, web engine or secret', { timeout: 900_000 }, async () => {
-  await using folder = await mkdtempDisposable(join(tmpdir(), 'spotter-export-'));
-  const secret = 'a-secret-of-the-server';
-  const args = ['export', '-p', 'ios', '-p', 'android', '--source-maps', '--output-dir', folder.path];
-  await run('expo', args, APP, { DATABASE_URL: secret, MOENGAGE_PUSH_KEY: secret, JWT_SECRET: secret });
+test(
+  'both Hermes bundles export, and hold no server code, web engine or secret',
+  { timeout: 900_000 },
+  async () => {
+    await using folder = await mkdtempDisposable(join(tmpdir(), 'spotter-export-'));
+    const secret = 'a-secret-of-the-server';
+    const args = ['export', '-p', 'ios', '-p', 'android', '--source-maps', '--output-dir', folder.path];
+    await run('expo', args, APP, { DATABASE_URL: secret, MOENGAGE_PUSH_KEY: secret, JWT_SECRET: secret });
 
-  const bundles = await Array.fromAsync(glob(join(folder.path, '_expo/static/js/{ios,android}/*.hbc')));
-  expect(bundles).toHaveLength(2);
-  for (const path of bundles) {
-    const bundle = await readFile(path);
-    expect(bundle.toString('hex', 0, 8)).toBe(HERMES_MAGIC);
-    expect(bundle.includes(secret)).toBe(false);
+    const bundles = await Array.fromAsync(glob(join(folder.path, '_expo/static/js/{ios,android}/*.hbc')));
+    expect(bundles).toHaveLength(2);
+    for (const path of bundles) {
+      const bundle = await readFile(path);
+      expect(bundle.toString('hex', 0, 8)).toBe(HERMES_MAGIC);
+      expect(bundle.includes(secret)).toBe(false);
 
-    const { sources } = JSON.parse(await readFile(`${path}.map`, 'utf8'));
-    expect(sources).toContainEqual(expect.stringContaining('platform/session.ts'));
-    const foreign = /apps\/server|\/testing\/|\.web\.tsx?$|node_modules\/(kysely|hono|pg|maplibre-gl|canvaskit-wasm|hls\.js)\//;
-    expect(sources.filter((source) => foreign.test(source))).toEqual([]);
-  }
-});
+      const { sources } = JSON.parse(await readFile(`${path}.map`, 'utf8'));
+      expect(sources).toContainEqual(expect.stringContaining('platform/session.ts'));
+      const foreign =
+        /apps\/server|\/testing\/|\.web\.tsx?$|node_modules\/(kysely|hono|pg|maplibre-gl|canvaskit-wasm|hls\.js)\//;
+      expect(sources.filter((source) => foreign.test(source))).toEqual([]);
+    }
+  },
+);

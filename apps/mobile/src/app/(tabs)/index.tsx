@@ -1,12 +1,14 @@
 import { lazy } from 'react';
 import { FeedScreen, type FeedSlots } from '@/features/feed/feed-screen';
 import { InboxBell } from '@/features/notifications/inbox-bell';
+import { ResumeCard } from '@/features/onboarding/resume-card';
 import { PendingPosts } from '@/features/posts/composer/pending-posts';
 import { TodayCard } from '@/features/sightings/today-card';
 
 // prettier-ignore
 const top = (
   <>
+    <ResumeCard />
     <TodayCard />
     <PendingPosts />
   </>

@@ -118,7 +118,8 @@ export const useTexts = defineTexts('account', {
     passwordChanged: 'Your password is changed.',
     changeEmail: 'Change email',
     emailChanged: 'Your email address is changed.',
-    emailPending: 'Confirm the change with the link that we sent you. If one also reaches your current address, open both.',
+    emailPending:
+      'Confirm the change with the link that we sent you. If one also reaches your current address, open both.',
   },
 });
 

@@ -19,7 +19,7 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { crashed:
     if (!this.state.crashed) return this.props.children;
     const action = { label: useCommonTexts.translate('retry'), onPress: this.retry };
     return (
-      <Screen title="Spotter">
+      <Screen title="Spotter" width="form">
         <EmptyState icon={CircleAlert} text={useTexts.translate('crashed')} action={action} />
       </Screen>
     );

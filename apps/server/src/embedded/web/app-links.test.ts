@@ -13,6 +13,9 @@ test('the phone apps are named once their signatures are set', async () => {
   ]);
 });
 
-test.each(['/apple-app-site-association', '/assetlinks.json'])('without them, %s is missing', async (path) => {
-  expect((await appLinks({ APP_ID }).request(path)).status).toBe(404);
-});
+test.each(['/apple-app-site-association', '/assetlinks.json'])(
+  'without them, %s is missing',
+  async (path) => {
+    expect((await appLinks({ APP_ID }).request(path)).status).toBe(404);
+  },
+);

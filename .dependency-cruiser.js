@@ -7,6 +7,7 @@ const forbid = (name, from, to) => ({ name, severity: 'error', from: { pathNot: 
 export default {
   forbidden: [
     forbid('no-cycles', {}, { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
+    forbid('own-imports-resolve', {}, { path: '^(\\.|@/|@spotter/)', couldNotResolve: true }),
     forbid('domain-stands-alone', { path: '^packages/domain' }, { path: '^apps/' }),
     forbid('domain-runs-everywhere', { path: '^packages/domain' }, { dependencyTypes: ['core'] }),
     forbid('app-holds-no-server-code', { path: APP }, { path: '^apps/server' }),
@@ -49,6 +50,7 @@ export default {
     ),
   ],
   options: {
+    tsConfig: { fileName: `${import.meta.dirname}/apps/mobile/tsconfig.json` },
     doNotFollow: { path: 'node_modules' },
     enhancedResolveOptions: {
       exportsFields: ['exports'],

@@ -13,7 +13,7 @@ function hasOwnDatabase() {
 function cliNeeds([command, ...rest]) {
   if (!command || [command, ...rest].some((arg) => /^(-h|--help|help|-V|--version)$/.test(arg))) return [];
   const usesPostgres = ['start', 'backup', 'restore', 'replay'].includes(command) || !hasOwnDatabase();
-  const usesFfmpeg = ['start', 'serve', 'worker'].includes(command);
+  const usesFfmpeg = ['start', 'serve', 'worker', 'doctor'].includes(command);
   return [...(usesPostgres ? ['postgres'] : []), ...(usesFfmpeg ? ['ffmpeg'] : [])];
 }
 

@@ -20,6 +20,7 @@ const commands: [name: string, summary: string, load: Load][] = [
   ['liveries', 'Import or export the livery list', () => import('./liveries.ts')],
   ['logbook', 'Check a logbook file', () => import('./logbook.ts')],
   ['import', 'Load the public tables of airports, airlines, types, aircraft and routes', () => import('./import.ts')],
+  ['doctor', 'Show which provider serves each capability, and try it', () => import('./doctor.ts')],
   ['backup', 'Copy the database, media and secrets to a folder', () => import('./backup.ts')],
   ['restore', 'Bring a backup back', () => import('./restore.ts')],
 ];

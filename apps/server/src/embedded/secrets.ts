@@ -9,12 +9,10 @@ export const newSecrets = () => ({
   SIGNING_SECRET: randomBytes(32).toString('hex'),
 });
 
-export const secretsFile = (folder: string) => join(folder, 'secrets.json');
-
 /** Generated at the first start, and kept in the data folder. */
 export const secretsOf = (folder: string) =>
   withLock(folder, 'secrets', async () => {
-    const file = secretsFile(folder);
+    const file = join(folder, 'secrets.json');
     if (!existsSync(file)) {
       await writeFile(`${file}.new`, JSON.stringify(newSecrets()), { mode: 0o600, flush: true });
       await rename(`${file}.new`, file);

@@ -21,6 +21,9 @@ const OFFENDERS = {
   'has row security': `select name from ${REAL_TABLES} and not relrowsecurity`,
   'has a policy if Supabase exposes it': `select name from ${REAL_TABLES}
     and nspname = 'public' and not exists (select from pg_policy where polrelid = tables.oid)`,
+  'has one permissive policy for each action': `select distinct tablename as name
+    from pg_policies, unnest('{SELECT,INSERT,UPDATE,DELETE}'::text[]) as action
+    where permissive = 'PERMISSIVE' and cmd in (action, 'ALL') group by tablename, action having count(*) > 1`,
   'is closed to signed-out callers': `select name from ${TABLES}
     where has_any_column_privilege('anon', oid, 'select, insert, update') or has_table_privilege('anon', oid, 'delete, truncate')`,
   'is, as an exposed view, run with the rights of its reader': `select name from ${TABLES}

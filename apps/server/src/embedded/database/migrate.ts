@@ -14,8 +14,6 @@ const HISTORY = `
     version text primary key, statements text[], name text
   )`;
 
-export class MigrationsChanged extends UserError {}
-
 async function readMigrations() {
   const files = (await readdir(MIGRATIONS)).filter((file) => file.endsWith('.sql')).sort();
   return Promise.all(
@@ -37,7 +35,7 @@ async function pendingMigrations(client: pg.Client) {
     return migration?.version !== version || (statements.length === 1 && statements[0] !== migration.source);
   });
   if (changed) {
-    throw new MigrationsChanged(
+    throw new UserError(
       `This database was made by other migrations: they differ from "${changed.name}" on. Nothing was changed.`,
     );
   }

@@ -1,7 +1,6 @@
 import type { Settings } from '../../core/settings/index.ts';
 
 const MAP_TILES = 'https://tiles.openfreemap.org';
-const CLOUD_STORAGE = 'https://storage.googleapis.com';
 const GIPHY = 'https://*.giphy.com';
 const YOUTUBE = ['https://www.youtube-nocookie.com', 'https://www.youtube.com'];
 
@@ -11,7 +10,8 @@ export function contentPolicy(settings: Settings) {
     url ? new URL(url).origin : [],
   );
   const sockets = servers.map((origin) => origin.replace(/^http/, 'ws'));
-  const files = ["'self'", 'blob:', 'data:', ...servers, CLOUD_STORAGE, GIPHY];
+  const bucket = settings.GCS_BUCKET ? [new URL(settings.GCS_URL).origin] : [];
+  const files = ["'self'", 'blob:', 'data:', ...servers, ...bucket, GIPHY];
   const directives = {
     'default-src': ["'none'"],
     // CanvasKit and the HEIC decoder are WebAssembly.

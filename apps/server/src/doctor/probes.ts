@@ -1,0 +1,50 @@
+import { sql } from 'kysely';
+import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { text } from 'node:stream/consumers';
+import { promisify } from 'node:util';
+import type { Context } from '../core/context.ts';
+import type { Settings } from '../core/settings/index.ts';
+import { storage } from '../services/storage/index.ts';
+
+const PATIENCE_MS = 15_000;
+
+export async function databaseVersion({ db }: Context) {
+  const { rows } = await sql<{ serverVersion: string }>`show server_version`.execute(db);
+  return `version ${rows[0]?.serverVersion}`;
+}
+
+export async function jobBacklog({ db }: Context) {
+  const { rows } = await sql<{ count: number }>`
+    select count(*) from private.job_requests where run_at < private.now() - interval '5 minutes'
+  `.execute(db);
+  if (rows[0]?.count) throw new Error(`${rows[0].count} jobs have waited over five minutes. Is a worker running?`);
+  return 'nothing is overdue';
+}
+
+export async function mediaRoundTrip({ use }: Context) {
+  const media = use(storage);
+  const key = `doctor/${randomUUID()}.txt`;
+  await media.write(key, Buffer.from(key));
+  const readBack = await text(await media.read(key));
+  await media.remove(key);
+  if (readBack !== key) throw new Error('A file came back changed.');
+  return 'wrote, read and removed a file';
+}
+
+export async function ffmpegEncoders() {
+  const { stdout } = await promisify(execFile)('ffmpeg', ['-hide_banner', '-encoders']);
+  if (!stdout.includes('libx264')) throw new Error('This build has no libx264.');
+  return 'has libx264';
+}
+
+/** For a service that has no call without cost or effect. */
+export async function hostAnswers(url: string) {
+  await fetch(url, { method: 'HEAD', signal: AbortSignal.timeout(PATIENCE_MS) });
+  return 'its host answers; the keys were not tried';
+}
+
+export function requireSettings(settings: Settings, ...names: (keyof Settings)[]) {
+  const missing = names.filter((name) => !settings[name]);
+  if (missing.length > 0) throw new Error(`Set ${missing.join(' and ')}.`);
+}

@@ -1,0 +1,22 @@
+import type { KnipConfig } from 'knip';
+
+export default {
+  ignoreIssues: { '**/*.generated.ts': ['exports', 'types'] },
+  ignoreExportsUsedInFile: { interface: true, type: true },
+  ignoreBinaries: ['pg_config', 'pgbouncer'],
+  workspaces: {
+    '.': {
+      entry: ['scripts/*.{js,ts}', 'scripts/reference-data/generate.ts', 'bench/*.ts', 'supabase/functions/api/index.ts'],
+      // Programs that tests and scripts/test.ts start by name.
+      ignoreDependencies: ['deno', 'dependency-cruiser', 'supabase', 'geojson'],
+    },
+    'apps/server': {
+      entry: ['src/cli/main.ts', 'src/**/*-thread.ts', 'src/testing/deno-api.ts', 'src/**/*.test.ts'],
+    },
+    'apps/mobile': {
+      entry: ['src/app/**/*.tsx', 'src/**/*.{web,ios,android,native}.{ts,tsx}', 'public/*.js'],
+      // Expo, Jest and Skia bring or load these, and must decide their versions.
+      ignoreDependencies: ['babel-plugin-react-compiler', 'babel-preset-expo', 'babel-jest', 'canvaskit-wasm'],
+    },
+  },
+} satisfies KnipConfig;

@@ -6,7 +6,12 @@ export default {
   ignoreBinaries: ['pg_config', 'pgbouncer'],
   workspaces: {
     '.': {
-      entry: ['scripts/*.{js,ts}', 'scripts/reference-data/generate.ts', 'bench/*.ts', 'supabase/functions/api/index.ts'],
+      entry: [
+        'scripts/*.{js,ts}',
+        'scripts/reference-data/generate.ts',
+        'bench/*.ts',
+        'supabase/functions/api/index.ts',
+      ],
       // Programs that tests and scripts/test.ts start by name.
       ignoreDependencies: ['deno', 'dependency-cruiser', 'supabase', 'geojson'],
     },
@@ -16,7 +21,12 @@ export default {
     'apps/mobile': {
       entry: ['src/app/**/*.tsx', 'src/**/*.{web,ios,android,native}.{ts,tsx}', 'public/*.js'],
       // Expo, Jest and Skia bring or load these, and must decide their versions.
-      ignoreDependencies: ['babel-plugin-react-compiler', 'babel-preset-expo', 'babel-jest', 'canvaskit-wasm'],
+      ignoreDependencies: [
+        'babel-plugin-react-compiler',
+        'babel-preset-expo',
+        'babel-jest',
+        'canvaskit-wasm',
+      ],
     },
   },
 } satisfies KnipConfig;

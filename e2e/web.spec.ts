@@ -5,7 +5,9 @@ test('the app is installable, and opens offline on a screen that was never visit
   await page.goto('/today');
   await page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 90_000 });
 
-  const manifest = await (await page.request.get((await page.locator('link[rel=manifest]').getAttribute('href'))!)).json();
+  const manifest = await (
+    await page.request.get((await page.locator('link[rel=manifest]').getAttribute('href'))!)
+  ).json();
   expect(manifest).toMatchObject({ display: 'standalone', start_url: '/' });
   for (const { src, type } of manifest.icons) {
     expect((await page.request.get(src)).headers()['content-type']).toBe(type);
@@ -16,13 +18,18 @@ test('the app is installable, and opens offline on a screen that was never visit
   await expect(page.getByRole('button', { name: 'Abmelden' })).toBeVisible();
 });
 
-test('scripts are hashed, compressed ahead of time and kept; the page is asked for again', async ({ request }) => {
+test('scripts are hashed, compressed ahead of time and kept; the page is asked for again', async ({
+  request,
+}) => {
   const page = await request.get('/aircraft/D-ABYT');
   expect(page.headers()['cache-control']).toBe('no-cache');
   const [, script] = /src="(\/_expo[^"]+-[0-9a-f]{32}\.js)"/.exec(await page.text())!;
   for (const encoding of ['br', 'gzip']) {
     const answer = await request.get(script, { headers: { 'accept-encoding': encoding } });
-    expect(answer.headers()).toMatchObject({ 'content-encoding': encoding, 'cache-control': expect.stringContaining('immutable') });
+    expect(answer.headers()).toMatchObject({
+      'content-encoding': encoding,
+      'cache-control': expect.stringContaining('immutable'),
+    });
   }
   expect((await request.get('/_expo/static/js/web/gone.js')).status()).toBe(404);
 });
@@ -30,7 +37,9 @@ test('scripts are hashed, compressed ahead of time and kept; the page is asked f
 test('a script that is not ours does not run', async ({ page, browserErrors }) => {
   await page.goto('/sign-in');
   await page.evaluate(() => {
-    document.head.append(Object.assign(document.createElement('script'), { textContent: 'window.ran = true' }));
+    document.head.append(
+      Object.assign(document.createElement('script'), { textContent: 'window.ran = true' }),
+    );
   });
   await expect.poll(() => browserErrors).toEqual([expect.stringContaining('Content Security Policy')]);
   browserErrors.length = 0;

@@ -21,9 +21,14 @@ function examineAll(context: Context) {
   }
   const findings = Object.entries(capabilities(context)).flatMap(([capability, entries]) => {
     const providers = entries.filter((entry): entry is Provider => Boolean(entry));
-    return (providers.length > 0 ? providers : [['off'] as Provider]).map((each) => examine(capability, each));
+    return (providers.length > 0 ? providers : [['off'] as Provider]).map((each) =>
+      examine(capability, each),
+    );
   });
-  return Promise.all([examine('Settings', [context.settings.DEMO ? 'demo' : 'community', readyToServe]), ...findings]);
+  return Promise.all([
+    examine('Settings', [context.settings.DEMO ? 'demo' : 'community', readyToServe]),
+    ...findings,
+  ]);
 }
 
 export default (command: Command) =>

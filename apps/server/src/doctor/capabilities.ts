@@ -6,7 +6,14 @@ import { fetchJson } from '../services/fetch-json.ts';
 import type { FlightSource } from '../services/flights/source.ts';
 import { googleSearch, placeProviders } from '../services/places/index.ts';
 import { weatherSource } from '../services/weather/index.ts';
-import { databaseVersion, ffmpegEncoders, hostAnswers, jobBacklog, mediaRoundTrip, requireSettings } from './probes.ts';
+import {
+  databaseVersion,
+  ffmpegEncoders,
+  hostAnswers,
+  jobBacklog,
+  mediaRoundTrip,
+  requireSettings,
+} from './probes.ts';
 
 /** The probe tells what it found, or throws what is wrong. */
 export type Provider = [name: string, probe?: () => Promise<string>];

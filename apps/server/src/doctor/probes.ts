@@ -18,7 +18,8 @@ export async function jobBacklog({ db }: Context) {
   const { rows } = await sql<{ count: number }>`
     select count(*) from private.job_requests where run_at < private.now() - interval '5 minutes'
   `.execute(db);
-  if (rows[0]?.count) throw new Error(`${rows[0].count} jobs have waited over five minutes. Is a worker running?`);
+  if (rows[0]?.count)
+    throw new Error(`${rows[0].count} jobs have waited over five minutes. Is a worker running?`);
   return 'nothing is overdue';
 }
 

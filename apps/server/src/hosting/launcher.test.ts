@@ -25,7 +25,8 @@ function machineWith(programs) {
     writeFileSync(join(root, file), content, { mode: 0o755 });
   }
   const env = { PATH: join(root, 'bin'), DATABASE_URL: 'postgres://unused' };
-  return (...args) => spawnSync(process.execPath, ['scripts/spotter.js', ...args], { cwd: root, env, encoding: 'utf8' });
+  return (...args) =>
+    spawnSync(process.execPath, ['scripts/spotter.js', ...args], { cwd: root, env, encoding: 'utf8' });
 }
 
 test('a missing program is fetched once, and standard output stays with the command', () => {
@@ -39,7 +40,11 @@ test('a missing program is fetched once, and standard output stays with the comm
 test('where fetching fails, it gives the line that installs the program, and tries again next time', () => {
   const spotter = machineWith({ micromamba: `${FETCHING_MICROMAMBA}exit 1` });
   for (const result of [spotter('worker'), spotter('worker')]) {
-    expect(result).toMatchObject({ status: 1, stdout: '', stderr: expect.stringMatching(/(apt-get|brew) install ffmpeg\n$/) });
+    expect(result).toMatchObject({
+      status: 1,
+      stdout: '',
+      stderr: expect.stringMatching(/(apt-get|brew) install ffmpeg\n$/),
+    });
   }
 });
 

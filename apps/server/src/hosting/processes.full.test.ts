@@ -55,12 +55,17 @@ afterAll(async () => {
 /** Even turns go to the first API process and odd ones to the second. */
 const apiOf = ({ token }, turn) =>
   createApiClient((path, init) =>
-    fetch(processes[turn % 2].url + path, { ...init, headers: { ...init.headers, authorization: `Bearer ${token}` } }),
+    fetch(processes[turn % 2].url + path, {
+      ...init,
+      headers: { ...init.headers, authorization: `Bearer ${token}` },
+    }),
   );
-const addRule = (api, value) => api('PUT /alerts/rules/:id', { params: { id: randomUUID() }, body: { kind: 'registration', value } });
+const addRule = (api, value) =>
+  api('PUT /alerts/rules/:id', { params: { id: randomUUID() }, body: { kind: 'registration', value } });
 const times = (count, make) => Array.from({ length: count }, (_, turn) => make(turn));
 const eventually = (check) => vi.waitFor(check, { timeout: 120_000, interval: 200 });
-const succeeded = async (attempts) => (await Promise.allSettled(attempts)).filter(({ status }) => status === 'fulfilled');
+const succeeded = async (attempts) =>
+  (await Promise.allSettled(attempts)).filter(({ status }) => status === 'fulfilled');
 
 test('a live message crosses from one API process to the other', async () => {
   const [anna, ben] = [await createMember(context), await createMember(context)];
@@ -69,7 +74,9 @@ test('a live message crosses from one API process to the other', async () => {
   await realtime.setAuth(anna.token);
   const heard = vi.fn();
   const channel = realtime.channel(`user:${anna.id}`, { config: { private: true } });
-  await new Promise((resolve) => channel.on('broadcast', { event: 'friends-changed' }, heard).subscribe(resolve));
+  await new Promise((resolve) =>
+    channel.on('broadcast', { event: 'friends-changed' }, heard).subscribe(resolve),
+  );
 
   await apiOf(ben, 1)('PUT /friends/:id', { params: { id: anna.id } });
   await eventually(() => expect(heard).toHaveBeenCalledOnce());
@@ -77,10 +84,16 @@ test('a live message crosses from one API process to the other', async () => {
 
 test('limits hold across processes', async () => {
   const member = await createMember(context);
-  expect(await succeeded(times(12, (turn) => addRule(apiOf(member, turn), `HB-JN${'ABCDEFGHIJKL'[turn]}`)))).toHaveLength(FREE_ACTIVE_RULES);
+  expect(
+    await succeeded(times(12, (turn) => addRule(apiOf(member, turn), `HB-JN${'ABCDEFGHIJKL'[turn]}`))),
+  ).toHaveLength(FREE_ACTIVE_RULES);
 
   const body = JSON.stringify({ email: member.email, password: 'a wrong guess' });
-  const guesses = await Promise.all(times(14, (turn) => fetch(`${processes[turn % 2].url}/auth/v1/token?grant_type=password`, { method: 'POST', body })));
+  const guesses = await Promise.all(
+    times(14, (turn) =>
+      fetch(`${processes[turn % 2].url}/auth/v1/token?grant_type=password`, { method: 'POST', body }),
+    ),
+  );
   expect(guesses.filter(({ status }) => status !== 429)).toHaveLength(10);
 });
 
@@ -88,13 +101,21 @@ test('each alert is pushed once, though both workers scan at the same time', asy
   const devices = times(20, (turn) => `ExponentPushToken[device-${turn}]`);
   for (const [turn, address] of devices.entries()) {
     const api = apiOf(await createMember(context), turn);
-    await api('PUT /notifications/settings', { body: { ...(await api('GET /notifications/settings')), nightMode: false } });
+    await api('PUT /notifications/settings', {
+      body: { ...(await api('GET /notifications/settings')), nightMode: false },
+    });
     await api('POST /push/devices', { body: { kind: 'expo', address } });
     await addRule(api, 'D-ABYT');
   }
 
   const scheduledAt = new Date(Date.now() + 2 * 3_600_000).toISOString();
-  const flight = { airport: 'FRA', direction: 'arr', scheduledAt, registration: 'D-ABYT', flightNo: 'LH 401' };
+  const flight = {
+    airport: 'FRA',
+    direction: 'arr',
+    scheduledAt,
+    registration: 'D-ABYT',
+    flightNo: 'LH 401',
+  };
   await writeFile(settings.FLIGHTS_FILE, JSON.stringify([flight]));
   await Promise.all(times(6, () => enqueue(context.db, scanJob, {})));
 

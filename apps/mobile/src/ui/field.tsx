@@ -1,10 +1,13 @@
+import X from 'lucide-react-native/icons/x';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { DateInput, type DateInputProps } from './date-input';
+import { IconButton } from './icon-button';
 import { Input, Labelled, type InputProps, type LabelProps } from './input';
 import { Segmented, type Option } from './segmented';
 import { HStack, VStack } from './stack';
 import { Switch } from './switch';
 import { Text } from './text';
+import { useCommonTexts } from './texts';
 
 export interface Bound<Values extends FieldValues> {
   control: Control<Values, unknown, FieldValues>;
@@ -43,6 +46,36 @@ export function DateField<Values extends FieldValues>(
       onChange={field.onChange}
       error={fieldState.error?.message}
     />
+  );
+}
+
+/** Null while it is empty. It has a button to clear it, which the phones' own pickers lack. */
+export function OptionalDateField<Values extends FieldValues>(
+  props: Bound<Values> & LabelProps & Partial<Pick<DateInputProps, 'mode'>>,
+) {
+  const { control, name, mode = 'date', ...label } = props;
+  const t = useCommonTexts();
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <HStack align="flex-end">
+      <VStack grow>
+        <DateInput
+          {...label}
+          mode={mode}
+          value={field.value ?? ''}
+          onChange={(value) => field.onChange(value || null)}
+          error={fieldState.error?.message}
+        />
+      </VStack>
+      {!!field.value && (
+        <IconButton
+          icon={X}
+          color="muted"
+          label={`${label.label}: ${t('remove')}`}
+          onPress={() => field.onChange(null)}
+        />
+      )}
+    </HStack>
   );
 }
 

@@ -22,6 +22,8 @@ const ruleFields = z.object({
   direction: direction.nullable().default(null),
   exclude: z.array(exclusion).max(50).default([]),
   wakeMe: z.boolean().default(false),
+  /** Only aircraft that the member has never logged. */
+  newOnly: z.boolean().default(false),
   active: z.boolean().default(true),
 });
 

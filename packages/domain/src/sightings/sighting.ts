@@ -33,6 +33,10 @@ export const sighting = z.object({
   /** The community's latest photo of the aircraft. */
   photo: z.object({ postId: id, authorName: z.string(), file: attachment }).nullable(),
   source: z.string(),
+  /** The caller has never logged this aircraft. */
+  newForMe: z.boolean(),
+  /** The caller has marked this flight as seen. */
+  logged: z.boolean(),
 });
 
 export const flightSource = z.object({ name: z.string(), kind: z.enum(['timetable', 'live']) });

@@ -14,6 +14,8 @@ const isUtf8 = isutf8 as unknown as (bytes: Uint8Array) => boolean;
 /** Also takes off the apostrophe that `writeCsv` puts before what a spreadsheet would run as a formula. */
 export const cleanCell = (cell: string) => cell.trim().replace(/^'(?='*[=+\-@\t])/, '');
 
+const isBinary = (sample: string) => (sample.match(/(?![\t\n])\p{Cc}/gu)?.length ?? 0) > sample.length / 20;
+
 function splitLine(line: string, delimiter: string) {
   const { data, errors } = Papa.parse<string[]>(line, { delimiter, newline: '\n' });
   return errors.length ? line.split(delimiter) : (data[0] ?? []);
@@ -49,8 +51,10 @@ function split(whole: string, delimiter: string, limits: TableLimits) {
 }
 
 export function readDelimited(bytes: Uint8Array, columns: Columns<string>, limits: TableLimits) {
-  const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252').replace(/\r+\n?/g, '\n');
-  if (text.includes('\0')) {
+  const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252')
+    .replace(/\0/g, '')
+    .replace(/\r+\n?/g, '\n');
+  if (isBinary(text.slice(0, SAMPLE_LENGTH))) {
     throw new TableError(
       'table_unreadable',
       'The file is neither text nor a workbook. Save it as CSV (UTF-8) or XLSX.',

@@ -58,7 +58,7 @@ test('a stray quote costs no other row', async () =>
 test.each([
   ['table_empty', ' \n\n'],
   ['table_columns_missing', 'a,b\n1,2'],
-  ['table_unreadable', new Uint8Array([0xff, 0xd8, 0, 0])],
+  ['table_unreadable', new Uint8Array([0xff, 0xd8, 0xff, 0xe0, 0, 0x10, 1, 2])],
   ['table_unreadable', workbook(row(1, 'name')).slice(0, 100)],
   ['table_unsupported', new Uint8Array([0xd0, 0xcf, 0x11, 0xe0])],
   ['table_too_large', workbook(`<row r="1048576">${cell('XFD1048576', 'x')}</row>`)],

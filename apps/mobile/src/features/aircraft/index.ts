@@ -1,3 +1,4 @@
+export { AircraftThumbnail } from './aircraft-thumbnail';
 export { AirlinePicker } from './airline-picker';
 export { AirportPicker, AirportSheet, AirportsPicker } from './airport-picker';
 export { AircraftFields } from './fields';

@@ -108,6 +108,7 @@ export function RuleForm({ id, initial, stored }: RuleFormProps) {
         />
       </Labelled>
       <Exclusions value={exclude} onChange={(exclusions) => form.setValue('exclude', exclusions, edited)} />
+      <SwitchField control={control} name="newOnly" label={t('newOnly')} hint={t('newOnlyHint')} />
       <SwitchField control={control} name="wakeMe" label={t('wakeMe')} hint={t('wakeMeHint')} />
     </Screen>
   );

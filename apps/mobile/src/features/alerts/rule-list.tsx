@@ -32,6 +32,7 @@ function RuleRow({ rule }: { rule: Rule }) {
     active ? t('lead', { count: leadHours }) : t('paused'),
     direction && t(direction === 'arr' ? 'onlyArr' : 'onlyDep'),
     exclude.length > 0 && t('without', { names: exclude.map((each) => each.label).join(', ') }),
+    rule.newOnly && t('onlyNew'),
     wakeMe && t('wakes'),
     automatic && t('included'),
   ];

@@ -2,6 +2,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 import Radar from 'lucide-react-native/icons/radar';
@@ -14,6 +15,7 @@ import { useTexts } from './texts';
 // prettier-ignore
 const FOR_MODERATORS: HubLink[] = [
   { href: '/admin/reports', icon: Flag, de: ['Meldungen', 'Prüfen, entfernen, freigeben'], en: ['Reports', 'Review, remove, clear'] },
+  { href: '/admin/liveries', icon: Sparkles, de: ['Sonderlackierungen', 'Vorschläge prüfen, Import und Export'], en: ['Special liveries', 'Verify proposals, import and export'] },
   { href: '/admin/members', icon: Users, de: ['Mitglieder', 'Rollen und Sperren'], en: ['Members', 'Roles and suspensions'] },
   { href: '/admin/forum', icon: MessagesSquare, de: ['Forum', 'Kategorien verwalten'], en: ['Forum', 'Manage categories'] },
   { href: '/admin/log', icon: ScrollText, de: ['Protokoll', 'Wer was geändert hat'], en: ['Log', 'Who changed what'] },

@@ -1,6 +1,8 @@
 import ChartBar from 'lucide-react-native/icons/chart-bar';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Luggage from 'lucide-react-native/icons/luggage';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { LinkList, type HubLink } from '@/ui/link-list';
 import { Screen } from '@/ui/screen';
@@ -15,6 +17,8 @@ const PEOPLE: HubLink[] = [
 
 // prettier-ignore
 const AIRCRAFT: HubLink[] = [
+  { href: '/liveries', icon: Sparkles, de: ['Sonderlackierungen', 'Die geprüfte Liste durchsuchen und ergänzen'], en: ['Special liveries', 'Search the verified list and add to it'] },
+  { href: '/logbook', icon: NotebookPen, de: ['Logbuch', 'Deine Sichtungen, Import und Export'], en: ['Logbook', 'Your sightings, import and export'] },
   { href: '/trips', icon: Luggage, de: ['Community-Flüge', 'Wer wann fliegt, und dein eigener Flug'], en: ['Community flights', 'Who flies when, and your own flight'] },
 ];
 

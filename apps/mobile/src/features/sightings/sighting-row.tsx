@@ -1,7 +1,8 @@
 import { isWithdrawn } from '@spotter/domain/sightings/movement';
 import type { Sighting } from '@spotter/domain/sightings/sighting';
 import { delayMinutes } from '@spotter/domain/sightings/timing';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { NewForMeBadge, SeenMark } from '@/features/logbook';
 import { useFormat } from '@/platform/format';
 import { Row } from '@/ui/row';
 import { VStack } from '@/ui/stack';
@@ -37,35 +38,47 @@ export function SightingRow({ sighting }: { sighting: Sighting }) {
   const format = useFormat();
   const { id, expectedAt, airport, status } = sighting;
   return (
-    <Row
-      tall
-      mono
-      testID="sighting"
-      href={`/flight/${id}`}
-      leading={<FlightPicture sighting={sighting} width={84} height={56} radius="thumbnail" />}
-      title={nameOf(sighting) ?? t('unknownAircraft')}
-      badge={<ChangeBadge sighting={sighting} />}
-      subtitle={<Subtitle sighting={sighting} />}
-      trailing={
-        <VStack gap="none" align="flex-end">
-          <Text
-            variant="section"
-            mono
-            color={delayMinutes(sighting) ? 'danger' : 'text'}
-            style={isWithdrawn(status) && styles.struck}
-          >
-            {format.time(expectedAt, AIRPORT_ZONE)}
-          </Text>
-          <Text variant="caption" mono color="muted">
-            {timeLabelOf(sighting)}{' '}
-            <Text mono strong color="text">
-              {airport}
+    <View>
+      <Row
+        tall
+        mono
+        testID="sighting"
+        href={`/flight/${id}`}
+        leading={<FlightPicture sighting={sighting} width={84} height={56} radius="thumbnail" />}
+        title={nameOf(sighting) ?? t('unknownAircraft')}
+        badge={
+          <>
+            <ChangeBadge sighting={sighting} />
+            <NewForMeBadge sighting={sighting} />
+          </>
+        }
+        subtitle={<Subtitle sighting={sighting} />}
+        trailing={
+          <VStack gap="none" align="flex-end">
+            <Text
+              variant="section"
+              mono
+              color={delayMinutes(sighting) ? 'danger' : 'text'}
+              style={isWithdrawn(status) && styles.struck}
+            >
+              {format.time(expectedAt, AIRPORT_ZONE)}
             </Text>
-          </Text>
-        </VStack>
-      }
-    />
+            <Text variant="caption" mono color="muted">
+              {timeLabelOf(sighting)}{' '}
+              <Text mono strong color="text">
+                {airport}
+              </Text>
+            </Text>
+          </VStack>
+        }
+      />
+      <SeenMark sighting={sighting} style={styles.seen} />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ struck: { textDecorationLine: 'line-through' } });
+const styles = StyleSheet.create({
+  // Over the picture's lower left corner.
+  seen: { position: 'absolute', left: -7, top: '50%', marginTop: -9 },
+  struck: { textDecorationLine: 'line-through' },
+});

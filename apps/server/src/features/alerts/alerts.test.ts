@@ -194,3 +194,18 @@ test('a purge leaves no trace in the engine', async () => {
   await sql`delete from auth.users where id = ${lena.id}`.execute(server.db);
   expect(await deliveries()).toEqual([]);
 });
+
+test('a rule for new aircraft skips those in the logbook, and waits for a registration', async () => {
+  const lena = await server.member();
+  const entries = [{ id: randomUUID(), registration: 'dabcd', day: '2020-01-01' }];
+  await lena.api('PUT /logbook/entries', { body: { entries } });
+  await save(lena, { kind: 'airline', value: 'DLH', newOnly: true });
+  await scan([
+    flight('06T13:00'),
+    flight('06T13:10', { registration: 'D-AIDV' }),
+    flight('06T13:20', { registration: undefined, flightNo: 'LH1' }),
+  ]);
+  expect(await historyOf(lena)).toMatchObject([{ registration: 'D-AIDV' }]);
+  const { items } = await lena.api('GET /sightings', { query: { airport: 'FRA' } });
+  expect(items.map(({ newForMe }) => newForMe)).toEqual([false, true, false]);
+});

@@ -35,6 +35,7 @@ export async function sendEveningPreviews({ db }: Context) {
       select from alert_rules as rule
       where rule.user_id = readers.id and active and not wake_me and match_key = any (keys)
         and private.rule_matches(match_key, airports, rule.direction, excluded_keys, keys, airport, flight.direction)
+        and (not new_only or private.is_new_for(readers.id, flight.registration))
     ) and not exists (select from private.alert_deliveries where user_id = readers.id and sighting_id = flight.id)
     group by readers.id, time_zone, day
   `.execute(db);

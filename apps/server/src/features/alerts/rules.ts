@@ -19,6 +19,7 @@ const columns = [
   'direction',
   'exclude',
   'wakeMe',
+  'newOnly',
   'active',
   'automatic',
 ] as const;
@@ -75,7 +76,7 @@ export async function saveRule({ db, member }: Scope, id: string, input: RuleInp
 export function previewRule(db: Db, input: RuleInput) {
   const { kind, value, airports, direction, exclude } = ruleRow(input);
   const preview = sql<{ count: number; days: number }>`
-    private.preview_rule(${kind}, ${value}, ${airports}, ${direction}, ${exclude}, ${PREVIEW_DAYS})
+    private.preview_rule(${kind}, ${value}, ${airports}, ${direction}, ${exclude}, ${input.newOnly}, ${PREVIEW_DAYS})
   `;
   return db.selectFrom(preview.as('preview')).selectAll().executeTakeFirstOrThrow();
 }

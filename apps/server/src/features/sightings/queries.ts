@@ -57,6 +57,10 @@ export const selectSightings = (db: Db) =>
       'inferred',
       sql<Position | null>`position`.as('position'),
       'source',
+      sql<boolean>`private.is_new_for(auth.uid(), sightings.registration)`.as('newForMe'),
+      sql<boolean>`(
+        select count(*) > 0 from log_entries where member_id = (select auth.uid()) and log_entries.id = sightings.id
+      )`.as('logged'),
       'livery.name as livery',
       PHOTO.as('photo'),
       sql<

@@ -1,0 +1,1 @@
+export { ProposalsScreen as default } from '@/features/aircraft/liveries/proposals-screen';

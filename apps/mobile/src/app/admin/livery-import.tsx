@@ -1,0 +1,1 @@
+export { LiveryImportScreen as default } from '@/features/aircraft/liveries/livery-import-screen';

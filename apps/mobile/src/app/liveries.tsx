@@ -1,0 +1,1 @@
+export { LiveriesScreen as default } from '@/features/aircraft/liveries/liveries-screen';

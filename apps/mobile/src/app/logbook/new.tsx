@@ -1,0 +1,1 @@
+export { QuickEntryScreen as default } from '@/features/logbook/quick-entry-screen';

@@ -1,0 +1,153 @@
+import { LIVERY_KINDS, type Livery, type LiveryKind } from '@spotter/domain/aircraft/livery';
+import { router, useLocalSearchParams } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useMe } from '@/platform/me';
+import { useApiMutation, useApiPages, useApiQuery } from '@/platform/queries';
+import { useDebounced } from '@/platform/use-debounced';
+import { Badge } from '@/ui/badge';
+import { Card } from '@/ui/card';
+import { Chip, ChipRow } from '@/ui/chip';
+import { confirm, showMenu } from '@/ui/dialogs';
+import { IconButton } from '@/ui/icon-button';
+import { SearchInput } from '@/ui/input';
+import { PagedList } from '@/ui/paged-list';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { useCommonTexts } from '@/ui/texts';
+import { LiveryRow } from './livery-row';
+import { openLiverySheet } from './livery-sheet';
+import { LIVERY_CHANGES } from './queries';
+import { useTexts } from './texts';
+
+function OwnProposals() {
+  const t = useTexts();
+  const { data = [] } = useApiPages('GET /livery-proposals');
+  const withdraw = useApiMutation('DELETE /livery-proposals/:id', { invalidates: LIVERY_CHANGES });
+  if (!data.length) return null;
+  const offer = (id: string) =>
+    showMenu([
+      { label: t('withdraw'), icon: Trash, danger: true, onPress: () => withdraw.mutate({ params: { id } }) },
+    ]);
+  return (
+    <Section title={t('ownProposals')}>
+      <Card list>
+        {data.map((proposal) => (
+          <LiveryRow
+            key={proposal.id}
+            livery={proposal}
+            badge={<Badge label={t('waiting')} />}
+            action={
+              <IconButton
+                icon={Ellipsis}
+                color="muted"
+                label={t('actionsFor', { registration: proposal.registration })}
+                onPress={() => offer(proposal.id)}
+              />
+            }
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+function LiveryMenu({ livery, isStaff }: { livery: Livery; isStaff: boolean }) {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const remove = useApiMutation('DELETE /liveries/:id', { invalidates: LIVERY_CHANGES });
+  const { id, registration, endsOn } = livery;
+
+  async function strike() {
+    const question = {
+      title: t('strikeTitle'),
+      message: t('strikeMessage'),
+      action: common('delete'),
+      danger: true,
+    };
+    if (await confirm(question)) remove.mutate({ params: { id } });
+  }
+
+  const open = () =>
+    showMenu(
+      [
+        {
+          label: t('setAlert'),
+          icon: Bell,
+          onPress: () =>
+            router.push(`/alerts/new?kind=registration&value=${encodeURIComponent(registration)}`),
+        },
+        !isStaff &&
+          !endsOn && {
+            label: t('reportEnded'),
+            icon: CalendarX,
+            onPress: () => openLiverySheet({ action: 'reportEnded', livery }),
+          },
+        isStaff && {
+          label: common('edit'),
+          icon: Pencil,
+          onPress: () => openLiverySheet({ action: 'edit', livery }),
+        },
+        isStaff && { label: common('delete'), icon: Trash, danger: true, onPress: strike },
+      ],
+      registration,
+    );
+  return (
+    <IconButton icon={Ellipsis} color="muted" label={t('actionsFor', { registration })} onPress={open} />
+  );
+}
+
+export function LiveriesScreen() {
+  const t = useTexts();
+  const isStaff = useMe().role !== 'user';
+  const [text, setText] = useState(useLocalSearchParams<{ q?: string }>().q ?? '');
+  const [filter, setFilter] = useState<'all' | 'ended' | LiveryKind>('all');
+  const q = useDebounced(text.trim());
+  const query = {
+    q,
+    kind: LIVERY_KINDS.find((kind) => kind === filter),
+    show: filter === 'ended' ? 'ended' : q ? 'all' : 'current',
+  } as const;
+  const options = { keepPrevious: true, persist: !q };
+  const liveries = useApiPages('GET /liveries', { query: { ...query, limit: 50 } }, options);
+  const count = useApiQuery('GET /liveries', { query: { ...query, limit: 1 } }, options).data?.total;
+  const action = isStaff ? 'add' : 'propose';
+  const create = { label: t(action), onPress: () => openLiverySheet({ action }) };
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={count === undefined ? undefined : t('total', { count })}
+      scroll={false}
+      actions={<IconButton icon={Plus} {...create} />}
+    >
+      <PagedList
+        query={liveries}
+        header={
+          <>
+            <SearchInput label={t('search')} maxLength={80} value={text} onChangeText={setText} />
+            <ChipRow>
+              {(['all', ...LIVERY_KINDS, 'ended'] as const).map((name) => (
+                <Chip key={name} label={t(name)} selected={name === filter} onPress={() => setFilter(name)} />
+              ))}
+            </ChipRow>
+            {!isStaff && <OwnProposals />}
+          </>
+        }
+        empty={{ text: t('empty'), action: create }}
+        renderItem={(livery) => (
+          <LiveryRow
+            livery={livery}
+            href={`/aircraft/${encodeURIComponent(livery.registration)}`}
+            action={<LiveryMenu livery={livery} isStaff={isStaff} />}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import type { Livery } from '@spotter/domain/aircraft/livery';
+import type { ComponentProps } from 'react';
+import { useFormat } from '@/platform/format';
+import { Row } from '@/ui/row';
+import { AircraftThumbnail } from '../aircraft-thumbnail';
+import { aircraftLine } from '../names';
+import { useTexts } from './texts';
+
+interface LiveryRowProps extends Pick<ComponentProps<typeof Row>, 'href' | 'badge' | 'action'> {
+  livery: Omit<Livery, 'id'>;
+}
+
+export function LiveryRow({ livery, ...row }: LiveryRowProps) {
+  const t = useTexts();
+  const format = useFormat();
+  const { registration, name, type, airline, startsOn, endsOn } = livery;
+  const period = [
+    startsOn && t('since', { day: format.date(startsOn) }),
+    endsOn && t('until', { day: format.date(endsOn) }),
+  ];
+  return (
+    <Row
+      {...row}
+      tall
+      mono
+      leading={<AircraftThumbnail type={type} airline={airline} livery={name} />}
+      title={registration}
+      subtitle={[[name, ...period].filter(Boolean).join(' · '), aircraftLine(livery)]
+        .filter(Boolean)
+        .join('\n')}
+    />
+  );
+}

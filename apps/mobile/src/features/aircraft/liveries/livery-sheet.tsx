@@ -1,0 +1,100 @@
+import { LIVERY_KINDS, proposalInput, type Livery } from '@spotter/domain/aircraft/livery';
+import { useState } from 'react';
+import { useController, useFormState, type FieldValues } from 'react-hook-form';
+import { api } from '@/platform/api';
+import { newId } from '@/platform/new-id';
+import { invalidate } from '@/platform/queries';
+import { toast } from '@/platform/toast';
+import { Chip, ChipRow } from '@/ui/chip';
+import { present } from '@/ui/dialogs';
+import { OptionalDateField, TextField, type Bound } from '@/ui/field';
+import { SubmitButton, useForm } from '@/ui/form';
+import { Labelled } from '@/ui/input';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { useCommonTexts } from '@/ui/texts';
+import { AircraftFields } from '../fields';
+import { LIVERY_CHANGES } from './queries';
+import { useTexts } from './texts';
+
+/** Members propose and report; moderators add and edit. */
+type Task =
+  { action: 'propose' | 'add'; livery?: undefined } | { action: 'reportEnded' | 'edit'; livery: Livery };
+
+const BLANK = { registration: '', name: '', kind: 'other' } as const;
+
+function KindField<Values extends FieldValues>(bound: Bound<Values>) {
+  const t = useTexts();
+  const { field } = useController(bound);
+  return (
+    <Labelled label={t('kind')}>
+      <ChipRow wrap>
+        {LIVERY_KINDS.map((kind) => (
+          <Chip
+            key={kind}
+            label={t(kind)}
+            selected={kind === field.value}
+            onPress={() => field.onChange(kind)}
+          />
+        ))}
+      </ChipRow>
+    </Labelled>
+  );
+}
+
+function LiverySheet({ action, livery, onClose }: Task & { onClose: () => void }) {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const [id] = useState(() => (action === 'edit' ? livery.id : newId()));
+  const isProposal = action === 'propose' || action === 'reportEnded';
+  const form = useForm(proposalInput, {
+    defaultValues: {
+      ...(livery ?? BLANK),
+      evidence: '',
+      endsLiveryId: action === 'reportEnded' ? livery.id : null,
+    },
+    async onSubmit(body) {
+      await api(isProposal ? 'PUT /livery-proposals/:id' : 'PUT /liveries/:id', { params: { id }, body });
+      void invalidate(...LIVERY_CHANGES);
+      onClose();
+      toast.success(isProposal ? t('sent') : common('saved'));
+    },
+  });
+  const { control } = form;
+  const { isDirty } = useFormState({ control });
+
+  return (
+    <Sheet
+      title={t(action)}
+      dirty={isDirty}
+      onClose={onClose}
+      footer={<SubmitButton form={form} label={isProposal ? t('send') : common('save')} />}
+    >
+      {action === 'reportEnded' ? (
+        <>
+          <Text>{`${livery.registration} · ${livery.name}`}</Text>
+          <OptionalDateField control={control} name="endsOn" label={t('lastDay')} />
+        </>
+      ) : (
+        <>
+          <AircraftFields control={control} />
+          <TextField control={control} name="name" label={t('name')} />
+          <KindField control={control} name="kind" />
+          <OptionalDateField control={control} name="startsOn" label={t('startsOn')} />
+          <OptionalDateField control={control} name="endsOn" label={t('endsOn')} />
+        </>
+      )}
+      {isProposal && (
+        <TextField
+          multiline
+          control={control}
+          name="evidence"
+          label={t('evidence')}
+          hint={t('evidenceHint')}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+export const openLiverySheet = (task: Task) => present((close) => <LiverySheet {...task} onClose={close} />);

@@ -1,0 +1,82 @@
+import type { Proposal } from '@spotter/domain/aircraft/livery';
+import Download from 'lucide-react-native/icons/download';
+import List from 'lucide-react-native/icons/list';
+import Upload from 'lucide-react-native/icons/upload';
+import { api } from '@/platform/api';
+import { useApiMutation, useApiPages } from '@/platform/queries';
+import { saveCsv } from '@/platform/save-csv';
+import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Chip, ChipRow } from '@/ui/chip';
+import { PagedList } from '@/ui/paged-list';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { HStack, VStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { LiveryRow } from './livery-row';
+import { LIVERY_CHANGES } from './queries';
+import { useTexts } from './texts';
+
+function ProposalCard({ proposal }: { proposal: Proposal }) {
+  const t = useTexts();
+  const { id, endsLiveryId, evidence, proposer, replaces } = proposal;
+  const decision = useApiMutation('POST /livery-proposals/:id/decision', { invalidates: LIVERY_CHANGES });
+  const decide = (verified: boolean) => decision.mutate({ params: { id }, body: { verified } });
+  return (
+    <Card>
+      <VStack gap="sm">
+        <LiveryRow
+          livery={proposal}
+          badge={<Badge tone="accent" label={t(endsLiveryId ? 'hasEnded' : 'isNew')} />}
+        />
+        {!!evidence && <Text selectable>{evidence}</Text>}
+        {!!replaces && <Text strong>{t('replaces', { name: replaces })}</Text>}
+        {!!proposer && (
+          <Text variant="caption" color="muted">
+            {t('by', { name: proposer })}
+          </Text>
+        )}
+        <HStack wrap>
+          <Button
+            grow
+            variant="secondary"
+            label={t('decline')}
+            disabled={decision.isPending}
+            onPress={() => decide(false)}
+          />
+          <Button grow label={t('verify')} disabled={decision.isPending} onPress={() => decide(true)} />
+        </HStack>
+      </VStack>
+    </Card>
+  );
+}
+
+export function ProposalsScreen() {
+  const t = useTexts();
+  const proposals = useApiPages('GET /livery-proposals', {}, { staleTime: 0 });
+  return (
+    <Screen title={t('title')} scroll={false}>
+      <PagedList
+        query={proposals}
+        separator="gap"
+        header={
+          <>
+            <ChipRow>
+              <Chip icon={List} label={t('toList')} href="/liveries" />
+              <Chip icon={Upload} label={t('import')} href="/admin/livery-import" />
+              <Chip
+                icon={Download}
+                label={t('export')}
+                onPress={() => saveCsv('liveries.csv', api('GET /liveries/export'))}
+              />
+            </ChipRow>
+            <Section title={t('proposals')} />
+          </>
+        }
+        empty={{ text: t('noProposals'), action: { label: t('toList'), href: '/liveries' } }}
+        renderItem={(proposal) => <ProposalCard proposal={proposal} />}
+      />
+    </Screen>
+  );
+}

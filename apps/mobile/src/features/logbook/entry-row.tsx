@@ -1,0 +1,55 @@
+import type { Entry } from '@spotter/domain/logbook/entry';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactNode } from 'react';
+import { AircraftThumbnail, airlineName, typeName } from '@/features/aircraft';
+import { Icon } from '@/ui/icon';
+import { Row } from '@/ui/row';
+import { VStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { useTexts } from './texts';
+
+interface EntryRowProps {
+  /** Also one that is not saved yet. */
+  entry: Partial<Omit<Entry, 'flightNo'>>;
+  href?: string;
+  badge?: ReactNode;
+  /** Shown in place of the time. */
+  when?: string;
+}
+
+export const entryLink = ({ id, postId }: Entry) => (postId ? `/post/${postId}` : `/logbook/${id}`);
+
+export function EntryRow({ entry, href, badge, when = entry.time?.slice(0, 5) }: EntryRowProps) {
+  const t = useTexts();
+  const { registration, airline, operator, type, model, livery, place, note, airport } = entry;
+  const aircraft = [airline ? airlineName(airline) : operator, type ? typeName(type) : model];
+  const lines = [aircraft, [place, note?.replace(/\s+/g, ' ')]].map((parts) =>
+    parts.filter(Boolean).join(' · '),
+  );
+  return (
+    <Row
+      tall
+      testID="entry"
+      href={href}
+      mono={!!registration}
+      leading={<AircraftThumbnail {...entry} />}
+      title={registration ?? t('noRegistration')}
+      badge={badge ?? (!!livery && <Icon icon={Sparkles} color="livery" size={16} />)}
+      subtitle={lines.filter(Boolean).join('\n')}
+      trailing={
+        <VStack gap="none" align="flex-end">
+          {!!airport && (
+            <Text mono strong>
+              {airport}
+            </Text>
+          )}
+          {!!when && (
+            <Text variant="caption" mono color="muted">
+              {when}
+            </Text>
+          )}
+        </VStack>
+      }
+    />
+  );
+}

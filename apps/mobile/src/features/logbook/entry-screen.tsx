@@ -1,0 +1,92 @@
+import { entryInput, type Entry } from '@spotter/domain/logbook/entry';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import Plane from 'lucide-react-native/icons/plane';
+import Trash from 'lucide-react-native/icons/trash';
+import { AircraftFields } from '@/features/aircraft';
+import { useApiQuery } from '@/platform/queries';
+import { toast } from '@/platform/toast';
+import { confirm } from '@/ui/dialogs';
+import { TextField } from '@/ui/field';
+import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
+import { goBack } from '@/ui/go-back';
+import { IconButton } from '@/ui/icon-button';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { StateView } from '@/ui/state-view';
+import { useCommonTexts } from '@/ui/texts';
+import { entryLink } from './entry-row';
+import { deleteEntry, listedEntry, saveEntries } from './queries';
+import { SightingFields } from './sighting-fields';
+import { useTexts } from './texts';
+
+function EntryForm({ entry }: { entry: Entry }) {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const { id, place, model, operator } = entry;
+  const registration = entry.registration ?? '';
+  const form = useForm(entryInput, {
+    defaultValues: { ...entry, registration },
+    async onSubmit(values) {
+      // A code takes the place of the file's words.
+      const words = {
+        place: values.airport ? '' : place,
+        model: values.type ? '' : model,
+        operator: values.airline ? '' : operator,
+      };
+      await saveEntries([{ ...values, ...words, id }]);
+      goBack('/logbook');
+    },
+  });
+  useDiscardGuard(form);
+  const words = [place, model, operator].filter(Boolean).join(' · ');
+
+  async function remove() {
+    if (!(await confirm({ title: t('deleteTitle'), action: common('delete'), danger: true }))) return;
+    form.reset();
+    await deleteEntry(id).then(() => goBack('/logbook'), toast.error);
+  }
+
+  return (
+    <Screen
+      title={registration}
+      width="form"
+      actions={
+        <>
+          <IconButton
+            icon={Plane}
+            label={t('aircraftPage')}
+            href={`/aircraft/${encodeURIComponent(registration)}`}
+          />
+          <IconButton icon={Trash} label={common('delete')} onPress={remove} />
+        </>
+      }
+      footer={<SubmitButton form={form} label={common('save')} />}
+    >
+      {!!words && <Notice text={t('asImported', { words })} />}
+      <AircraftFields control={form.control} />
+      <TextField
+        control={form.control}
+        name="flightNo"
+        mono
+        autoCapitalize="characters"
+        label={t('flightNo')}
+      />
+      <SightingFields control={form.control} />
+    </Screen>
+  );
+}
+
+export function EntryScreen() {
+  const t = useTexts();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useApiQuery('GET /logbook/entries/:id', { params: { id } }, { persist: false, staleTime: 0 });
+  // The form keeps the values that it starts with, so it waits for fresh ones unless there is no network.
+  const entry = query.isFetchedAfterMount ? query.data : query.isPaused ? listedEntry(id) : undefined;
+  if (entry?.postId) return <Redirect href={entryLink(entry)} />;
+  if (entry) return <EntryForm entry={entry} />;
+  return (
+    <Screen title={t('entry')}>
+      <StateView query={{ ...query, data: undefined }}>{() => null}</StateView>
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { LOGBOOK_COLUMNS, type LogbookField, type LogbookTable } from '@spotter/domain/logbook/columns';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { Card } from '@/ui/card';
+import { showMenu } from '@/ui/dialogs';
+import { Icon } from '@/ui/icon';
+import { Row } from '@/ui/row';
+import { Text } from '@/ui/text';
+import { useTexts } from './texts';
+
+const FIELDS = Object.keys(LOGBOOK_COLUMNS) as LogbookField[];
+const SAMPLE_ROWS = 200;
+const MAX_COLUMNS = 40;
+
+interface ColumnMappingProps {
+  table: LogbookTable;
+  onChange: (table: LogbookTable) => void;
+}
+
+/** A row for each column of the file, with what it is read as. */
+export function ColumnMapping({ table, onChange }: ColumnMappingProps) {
+  const t = useTexts();
+  const { titles, mapping } = table;
+  const sample = table.rows.slice(0, SAMPLE_ROWS);
+  const width = Math.min(MAX_COLUMNS, Math.max(titles.length, ...sample.map(({ cells }) => cells.length)));
+  const columns = Array.from({ length: width }, (_, column) => ({
+    column,
+    title: titles[column] || t('column', { number: column + 1 }),
+    examples: [...new Set(sample.flatMap(({ cells }) => cells[column] || []))]
+      .slice(0, 2)
+      .join(' · ')
+      .slice(0, 60),
+    field: FIELDS.find((field) => mapping[field] === column),
+  }));
+
+  function assign(column: number, field?: LogbookField) {
+    const others = Object.fromEntries(Object.entries(mapping).filter(([, at]) => at !== column));
+    onChange({ ...table, mapping: field ? { ...others, [field]: column } : others });
+  }
+
+  const offer = (column: number, title: string) =>
+    showMenu(
+      [
+        ...FIELDS.map((field) => ({ label: t(field), onPress: () => assign(column, field) })),
+        { label: t('unused'), onPress: () => assign(column) },
+      ],
+      title,
+    );
+
+  return (
+    <Card list>
+      {columns
+        .filter(({ column, examples }) => examples || titles[column])
+        .map(({ column, title, examples, field }) => (
+          <Row
+            key={column}
+            title={title}
+            subtitle={examples}
+            onPress={() => offer(column, title)}
+            trailing={
+              <>
+                <Text color={field ? 'accent' : 'muted'} strong={!!field}>
+                  {t(field ?? 'unused')}
+                </Text>
+                <Icon icon={ChevronDown} color="muted" size={18} />
+              </>
+            }
+          />
+        ))}
+    </Card>
+  );
+}

@@ -1,0 +1,37 @@
+import type { EntryInput } from '@spotter/domain/logbook/entry';
+import { importBatches } from '@spotter/domain/logbook/import-batches';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { api } from '@/platform/api';
+import { newId } from '@/platform/new-id';
+import { invalidate } from '@/platform/queries';
+import { LOGBOOK_CHANGES } from '../queries';
+
+const MAX_FILE_NAME = 200;
+
+/** Sends the entries batch by batch. After a failure, `start` goes on with the batch that failed. */
+export function useImport(name: string) {
+  const [id] = useState(newId);
+  const [progress, setProgress] = useState({ batches: 0, sent: 0, added: 0 });
+
+  async function send(entries: EntryInput[]) {
+    const fileName = name.slice(0, MAX_FILE_NAME);
+    for (const batch of importBatches(entries).slice(progress.batches)) {
+      const { added } = await api('POST /logbook/imports/:id/entries', {
+        params: { id },
+        body: { fileName, entries: batch },
+      });
+      setProgress((old) => ({
+        batches: old.batches + 1,
+        sent: old.sent + batch.length,
+        added: old.added + added,
+      }));
+    }
+  }
+
+  const { mutate, status, error } = useMutation({
+    mutationFn: send,
+    onSettled: () => void invalidate(...LOGBOOK_CHANGES),
+  });
+  return { id, ...progress, status, error, start: mutate };
+}

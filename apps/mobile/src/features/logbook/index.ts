@@ -1,0 +1,1 @@
+export { NewForMeBadge, SeenMark } from './seen-it';

@@ -1,0 +1,127 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
+import Images from 'lucide-react-native/icons/images';
+import Plus from 'lucide-react-native/icons/plus';
+import Upload from 'lucide-react-native/icons/upload';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { api } from '@/platform/api';
+import { useFormat } from '@/platform/format';
+import { useStatusText } from '@/platform/outbox';
+import { useApiPages, useApiQuery } from '@/platform/queries';
+import { saveCsv } from '@/platform/save-csv';
+import { useLanguage } from '@/platform/texts';
+import { useDebounced } from '@/platform/use-debounced';
+import { Badge } from '@/ui/badge';
+import { Chip, ChipRow } from '@/ui/chip';
+import { IconButton } from '@/ui/icon-button';
+import { SearchInput } from '@/ui/input';
+import { PagedList } from '@/ui/paged-list';
+import { Screen } from '@/ui/screen';
+import { VStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+import { entryLink, EntryRow } from './entry-row';
+import { useUnsentChanges } from './queries';
+import { useTexts } from './texts';
+
+const UNSENT_SHOWN = 30;
+
+function useTotalsText() {
+  const t = useTexts();
+  const format = useFormat();
+  const { data } = useApiQuery('GET /logbook/totals');
+  const counted = (name: 'entries' | 'aircraft', count: number) =>
+    t(name, { count, number: format.number(count) });
+  return data && `${counted('entries', data.entries)} · ${counted('aircraft', data.aircraft)}`;
+}
+
+function Tools() {
+  const t = useTexts();
+  const separator = useLanguage() === 'de' ? ';' : ',';
+  return (
+    <ChipRow>
+      <Chip icon={Images} label={t('dayOfPhotos')} href="/logbook/day" />
+      <Chip icon={Upload} label={t('import')} href="/logbook/import" />
+      <Chip
+        icon={Download}
+        label={t('export')}
+        onPress={() => saveCsv(t('fileName'), api('GET /logbook/export', { query: { separator } }))}
+      />
+    </ChipRow>
+  );
+}
+
+export function LogbookScreen() {
+  const t = useTexts();
+  const format = useFormat();
+  const statusText = useStatusText();
+  const [text, setText] = useState(useLocalSearchParams<{ q?: string }>().q ?? '');
+  const q = useDebounced(text.trim());
+  const query = useApiPages(
+    'GET /logbook/entries',
+    { query: { q, limit: 50 } },
+    { keepPrevious: true, persist: !q },
+  );
+  const changes = useUnsentChanges();
+  const entries = query.data?.filter(
+    ({ id }) => !changes.has(id) || changes.get(id)?.item.status === 'failed',
+  );
+  const unsent = [...changes.values()].flatMap(({ entry, item }) => (entry ? { entry, item } : []));
+  const add = { label: t('add'), onPress: () => router.push('/logbook/new') };
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={useTotalsText()}
+      scroll={false}
+      actions={<IconButton icon={Plus} {...add} />}
+    >
+      <PagedList
+        query={{ ...query, data: entries }}
+        separator="none"
+        header={
+          <>
+            <SearchInput label={t('search')} maxLength={80} value={text} onChangeText={setText} />
+            <Tools />
+            {unsent.length > 0 && (
+              <VStack gap="none">
+                {unsent.slice(-UNSENT_SHOWN).map(({ entry, item }) => (
+                  <EntryRow
+                    key={entry.id}
+                    entry={entry}
+                    href={item.status === 'failed' ? '/settings/uploads' : undefined}
+                    badge={
+                      <Badge
+                        tone={item.status === 'failed' ? 'danger' : 'neutral'}
+                        label={statusText(item)}
+                      />
+                    }
+                  />
+                ))}
+              </VStack>
+            )}
+          </>
+        }
+        {...(unsent.length > 0 && { ListEmptyComponent: null })}
+        empty={
+          q
+            ? { text: t('nothingFound'), action: { label: t('showAll'), onPress: () => setText('') } }
+            : { text: t('empty'), action: add }
+        }
+        renderItem={(entry, index) => (
+          <>
+            {entry.day !== entries?.[index - 1]?.day && (
+              <Text variant="caption" strong color="muted" role="heading" aria-level={2} style={styles.day}>
+                {`${format.weekday(entry.day)}, ${format.date(entry.day)}`}
+              </Text>
+            )}
+            <EntryRow entry={entry} href={entryLink(entry)} />
+          </>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ day: { paddingTop: space.md } });

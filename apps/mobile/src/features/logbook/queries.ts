@@ -1,0 +1,49 @@
+import type { ApiKey, ApiRequest } from '@spotter/domain/api/client';
+import type { Entry } from '@spotter/domain/logbook/entry';
+import type { InfiniteData } from '@tanstack/react-query';
+import { call, enqueue, useOutbox } from '@/platform/outbox';
+import { queryClient } from '@/platform/query-client';
+import { useTexts } from './texts';
+
+export type NewEntry = ApiRequest<'PUT /logbook/entries'>['body']['entries'][number];
+
+/** The answers that change with the logbook. */
+// prettier-ignore
+export const LOGBOOK_CHANGES: ApiKey[] = [
+  'GET /logbook/entries',
+  'GET /logbook/entries/:id',
+  'GET /logbook/totals',
+  'GET /logbook/imports',
+  'GET /today',
+  'GET /sightings',
+  'GET /sightings/:id',
+];
+
+const LANE = 'logbook';
+const queued = () => ({ lane: LANE, label: useTexts.translate('title'), invalidates: LOGBOOK_CHANGES });
+
+/** Both go through the outbox, so they work at a fence with no signal. */
+export const saveEntries = (entries: NewEntry[]) =>
+  enqueue({ ...queued(), call: call('PUT /logbook/entries', { body: { entries } }) });
+
+export const deleteEntry = (id: string) =>
+  enqueue({ ...queued(), call: call('DELETE /logbook/entries/:id', { params: { id } }) });
+
+/** By id, the latest change that the server has not confirmed. A deletion has no `entry`. */
+export function useUnsentChanges() {
+  const changes = useOutbox(LANE).flatMap((item) => {
+    if (item.call?.key === 'DELETE /logbook/entries/:id')
+      return { id: item.call.request.params.id, item, entry: undefined as NewEntry | undefined };
+    return item.call?.key === 'PUT /logbook/entries'
+      ? item.call.request.body.entries.map((entry) => ({ id: entry.id, item, entry }))
+      : [];
+  });
+  return new Map(changes.map((change) => [change.id, change]));
+}
+
+/** From any list that is kept on the device. */
+export const listedEntry = (id: string) =>
+  queryClient
+    .getQueriesData<InfiniteData<{ items: Entry[] }>>({ queryKey: ['GET /logbook/entries', 'pages'] })
+    .flatMap(([, data]) => data?.pages.flatMap(({ items }) => items) ?? [])
+    .find((entry) => entry.id === id);

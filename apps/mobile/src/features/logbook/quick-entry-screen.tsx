@@ -1,0 +1,93 @@
+import { entryInput, MAX_ENTRIES_AT_ONCE, splitRegistrations } from '@spotter/domain/logbook/entry';
+import { useLocalSearchParams } from 'expo-router';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { useMe } from '@/platform/me';
+import { newId } from '@/platform/new-id';
+import { toast } from '@/platform/toast';
+import { useNow } from '@/platform/use-now';
+import { Badge } from '@/ui/badge';
+import { TextField } from '@/ui/field';
+import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
+import { goBack } from '@/ui/go-back';
+import { Screen } from '@/ui/screen';
+import { HStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { saveEntries } from './queries';
+import { SightingFields } from './sighting-fields';
+import { useTexts } from './texts';
+
+const quickEntry = entryInput.pick({ day: true, time: true, airport: true, note: true }).extend({
+  typed: z
+    .string()
+    .trim()
+    .min(1)
+    .transform(splitRegistrations)
+    .refine(({ registrations, refused }) => registrations.length > 0 && !refused.length, {
+      params: { code: 'invalid_registration' },
+    })
+    .refine(({ registrations }) => registrations.length <= MAX_ENTRIES_AT_ONCE, {
+      params: { code: 'too_many_registrations' },
+    }),
+});
+
+const localDay = (now: number) =>
+  new Date(now - new Date(now).getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
+
+export function QuickEntryScreen() {
+  const t = useTexts();
+  const { homeAirport } = useMe();
+  const now = useNow();
+  const given = useLocalSearchParams<{ registration?: string; day?: string }>();
+  const form = useForm(quickEntry, {
+    defaultValues: {
+      typed: given.registration ?? '',
+      day: given.day ?? localDay(now),
+      airport: homeAirport,
+      note: '',
+    },
+    async onSubmit({ typed: { registrations }, ...shared }) {
+      await saveEntries(registrations.map((registration) => ({ ...shared, id: newId(), registration })));
+      toast.success(t('logged', { count: registrations.length, registration: registrations[0] }));
+      goBack('/logbook');
+    },
+  });
+  useDiscardGuard(form);
+  const { control } = form;
+  const { registrations, refused } = splitRegistrations(useWatch({ control, name: 'typed' }));
+
+  return (
+    <Screen
+      title={t('add')}
+      back="close"
+      width="form"
+      footer={<SubmitButton form={form} label={t('saveEntries', { count: registrations.length })} />}
+    >
+      <TextField
+        control={control}
+        name="typed"
+        autoFocus
+        multiline
+        mono
+        autoCapitalize="characters"
+        autoCorrect={false}
+        placeholder="D-ABYT HB-JMJ 54+01"
+        label={t('registrations')}
+        hint={t('registrationsHint')}
+      />
+      {registrations.length > 0 && (
+        <HStack wrap>
+          {registrations.slice(0, MAX_ENTRIES_AT_ONCE).map((registration) => (
+            <Badge key={registration} mono tone="accent" label={registration} />
+          ))}
+        </HStack>
+      )}
+      {refused.length > 0 && (
+        <Text variant="caption" color="muted">
+          {t('refused', { texts: refused.join(', ') })}
+        </Text>
+      )}
+      <SightingFields control={control} />
+    </Screen>
+  );
+}

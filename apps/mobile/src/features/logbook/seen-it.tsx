@@ -1,0 +1,86 @@
+import { berlinDayOf } from '@spotter/domain/sightings/day';
+import type { Sighting } from '@spotter/domain/sightings/sighting';
+import Check from 'lucide-react-native/icons/check';
+import Eye from 'lucide-react-native/icons/eye';
+import { View, type ViewProps } from 'react-native';
+import { formats } from '@/platform/format';
+import { toast } from '@/platform/toast';
+import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { HStack } from '@/ui/stack';
+import { makeStyles } from '@/ui/theme';
+import { size } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { deleteEntry, saveEntries, useUnsentChanges } from './queries';
+import { useTexts } from './texts';
+
+function useSeenIt(sighting: Sighting) {
+  const t = useTexts();
+  const { id, registration, airport, expectedAt, flightNo } = sighting;
+  const unsent = useUnsentChanges().get(id);
+  const seen = unsent && unsent.item.status !== 'failed' ? !!unsent.entry : sighting.logged;
+
+  async function log(registration: string) {
+    // Every scanned airport keeps this time.
+    const [day, time] = [berlinDayOf(expectedAt), formats.de.time(expectedAt, 'Europe/Berlin')];
+    const [type, airline] = [sighting.typeIcao ?? undefined, sighting.airlineIcao ?? undefined];
+    // The flight's own id, so that a second tap or a second device adds nothing.
+    await saveEntries([{ id, registration, day, time, airport, flightNo, type, airline }]);
+    toast.success(t('logged', { count: 1, registration }));
+  }
+
+  const toggle = () => registration && (seen ? deleteEntry(id) : log(registration)).catch(toast.error);
+  return { seen, toggle, label: t(seen ? 'unmarkSeen' : 'markSeen', { registration }) };
+}
+
+/** Lies over a corner of the flight's picture. */
+export function SeenMark({ sighting, style }: { sighting: Sighting } & Pick<ViewProps, 'style'>) {
+  const styles = useStyles();
+  const { seen, toggle, label } = useSeenIt(sighting);
+  if (!sighting.registration) return null;
+  return (
+    <Touchable aria-label={label} onPress={toggle} style={[styles.target, style]}>
+      <View style={[styles.disc, seen && styles.seen]}>
+        <Icon icon={seen ? Check : Eye} color={seen ? 'onAccent' : 'onPhoto'} size={15} />
+      </View>
+    </Touchable>
+  );
+}
+
+export function NewForMeBadge({ sighting, long }: { sighting: Sighting; long?: boolean }) {
+  const t = useTexts();
+  const { seen } = useSeenIt(sighting);
+  return sighting.newForMe && !seen && <Badge tone="accent" label={t(long ? 'newForMe' : 'isNew')} />;
+}
+
+export function SeenItButton({ sighting }: { sighting: Sighting }) {
+  const t = useTexts();
+  const { seen, toggle } = useSeenIt(sighting);
+  if (!sighting.registration) return null;
+  return (
+    <HStack wrap gap="md">
+      <Button
+        compact
+        variant="secondary"
+        icon={seen ? Check : Eye}
+        label={t(seen ? 'inLogbook' : 'seenIt')}
+        onPress={toggle}
+      />
+      <NewForMeBadge long sighting={sighting} />
+    </HStack>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  target: { width: size.target, height: size.target, alignItems: 'center', justifyContent: 'center' },
+  disc: {
+    width: 24,
+    height: 24,
+    borderRadius: 12,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.overPhoto,
+  },
+  seen: { backgroundColor: colors.accent },
+}));

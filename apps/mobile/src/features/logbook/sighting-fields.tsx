@@ -1,0 +1,19 @@
+import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
+import { AirportPicker } from '@/features/aircraft';
+import { DateField, OptionalDateField, TextField, type Bound } from '@/ui/field';
+import { useTexts } from './texts';
+
+/** Where and when, and the note. */
+export function SightingFields<Values extends FieldValues>({ control }: Pick<Bound<Values>, 'control'>) {
+  const t = useTexts();
+  const bind = (name: string) => ({ control, name: name as FieldPath<Values> });
+  const airport = useController(bind('airport')).field;
+  return (
+    <>
+      <AirportPicker clearable label={t('airport')} value={airport.value} onChange={airport.onChange} />
+      <DateField {...bind('day')} label={t('day')} />
+      <OptionalDateField {...bind('time')} mode="time" label={t('time')} />
+      <TextField {...bind('note')} multiline label={t('note')} />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import type { DateOrder, DateOrderError } from '@spotter/domain/table/dates';
+import Check from 'lucide-react-native/icons/check';
+import { useFormat } from '@/platform/format';
+import { Button } from '../button';
+import { Card } from '../card';
+import { HStack, VStack } from '../stack';
+import { Text } from '../text';
+import { useImportTexts } from './texts';
+
+interface DateOrderQuestionProps {
+  question: DateOrderError;
+  answer: DateOrder | undefined;
+  onAnswer: (order: DateOrder) => void;
+}
+
+export function DateOrderQuestion({ question, answer, onAnswer }: DateOrderQuestionProps) {
+  const t = useImportTexts();
+  const format = useFormat();
+  return (
+    <Card>
+      <VStack>
+        <Text variant="headline">{t('orderTitle')}</Text>
+        <Text color="muted">{t('orderQuestion', { example: question.example })}</Text>
+        <HStack wrap>
+          {question.readings.map(({ order, day }) => (
+            <Button
+              key={order}
+              grow
+              variant={order === answer ? 'primary' : 'secondary'}
+              icon={order === answer ? Check : undefined}
+              label={format.date(day)}
+              onPress={() => onAnswer(order)}
+            />
+          ))}
+        </HStack>
+      </VStack>
+    </Card>
+  );
+}

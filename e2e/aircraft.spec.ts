@@ -1,0 +1,39 @@
+import { expect, test } from './support/test.ts';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+test('a member proposes a livery, and it is listed once a moderator verifies it', async ({ member }) => {
+  const { page } = await member();
+  await page.goto('/liveries?q=sonnenflug');
+  await button(page, 'Lackierung vorschlagen').first().click();
+  await page.getByLabel('Registrierung', { exact: true }).fill('daxrt');
+  await button(page, 'Typ: Auswählen').click();
+  await page.getByLabel('Modell oder Code').fill('74H');
+  await page.getByText('Boeing 747-8', { exact: true }).click();
+  await page.getByLabel('Name der Lackierung').fill('Sonnenflug');
+  await button(page, 'Vorschlag senden').click();
+  await expect(page.getByText('Wird geprüft')).toBeVisible();
+
+  const moderator = await member({ role: 'mod' });
+  await moderator.page.goto('/admin/liveries');
+  await button(moderator.page, 'Bestätigen').click();
+  await expect(moderator.page.getByText('Keine offenen Vorschläge.')).toBeVisible();
+
+  await page.reload();
+  await expect(page.getByRole('link', { name: /D-AXRT.*Sonnenflug.*Boeing 747-8/ })).toBeVisible();
+});
+
+test('a moderator previews a list with a bad row, then imports it', async ({ member }) => {
+  const { page, api } = await member({ role: 'mod' });
+  await page.goto('/admin/livery-import');
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Datei wählen').click();
+  const buffer = Buffer.from('Kennung;Lackierung\ndaxkm;Alpenglühen\nD!;Nichts');
+  await (await chooser).setFiles({ name: 'liste.csv', mimeType: 'text/csv', buffer });
+  await expect(page.getByText('„D!“ ist keine Registrierung.')).toBeVisible();
+  await button(page, '1 Änderung übernehmen').click();
+  await expect(page.getByText('Gespeichert')).toBeVisible();
+  expect((await api('GET /liveries', { query: { q: 'daxkm' } })).items).toMatchObject([
+    { name: 'Alpenglühen' },
+  ]);
+});

@@ -1,6 +1,8 @@
 import { rateLimitSweep } from './core/http/rate-limit.ts';
 import { attachmentJobs } from './features/attachments/jobs.ts';
 import { dataRightsJobs } from './features/data-rights/jobs.ts';
+import { eventJobs } from './features/events/jobs.ts';
+import { liveJobs } from './features/live/jobs.ts';
 import { moderationJobs } from './features/moderation/jobs.ts';
 import { locationJobs } from './features/friends/locations/jobs.ts';
 import { notificationJobs } from './features/notifications/jobs.ts';
@@ -13,6 +15,8 @@ import { alertJobs } from './features/alerts/jobs.ts';
 // prettier-ignore
 export const jobs = [
   rateLimitSweep,
+  ...eventJobs,
+  ...liveJobs,
   ...moderationJobs,
   ...dataRightsJobs,
   ...locationJobs,

@@ -3,6 +3,8 @@ import { attachmentRoutes } from './features/attachments/routes.ts';
 import { dataRightsRoutes } from './features/data-rights/routes.ts';
 import { feedRoutes } from './features/feed/routes.ts';
 import { aircraftRoutes } from './features/aircraft/routes.ts';
+import { eventRoutes } from './features/events/routes.ts';
+import { liveRoutes } from './features/live/routes.ts';
 import { forumRoutes } from './features/forum/routes.ts';
 import { pollRoutes } from './features/polls/routes.ts';
 import { friendRoutes } from './features/friends/routes.ts';
@@ -41,6 +43,8 @@ export const routes = [
   ...onboardingRoutes,
   ...legalRoutes,
   ...logbookRoutes,
+  ...eventRoutes,
+  ...liveRoutes,
   ...forumRoutes,
   ...pollRoutes,
 ];

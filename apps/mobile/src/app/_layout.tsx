@@ -4,6 +4,7 @@ import { SplashScreen, Stack } from 'expo-router';
 import { lazy, Suspense } from 'react';
 import { Gate } from '@/features/account/gate';
 import { MemberProvider } from '@/features/account/member-provider';
+import { LiveBanner } from '@/features/live/live-banner';
 import { AppFrame } from '@/features/navigation/app-frame';
 import { CrashBoundary } from '@/features/navigation/crash-boundary';
 import { FirstVisitTip } from '@/features/onboarding/first-visit-tip';
@@ -29,6 +30,7 @@ const background = (
 // prettier-ignore
 const aside = (
   <>
+    <LiveBanner />
     <Suspense><TodayAside /></Suspense>
   </>
 );

@@ -1,3 +1,4 @@
+import { daysAfter } from '@spotter/domain/time/days-after';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { plainImage, uploadAttachment } from './media.ts';
@@ -129,6 +130,28 @@ const polls: Use = async ({ server, member, write }) => {
   await member.api('PUT /polls/:id/vote', { params, body: { option: 1 } });
 };
 
+const events: Use = async ({ server, member, friend, write }) => {
+  const times = {
+    startsAt: server.clock.now().toISOString(),
+    endsAt: daysAfter(server.clock.now(), 30).toISOString(),
+  };
+  await member.api('PUT /events/:id', {
+    params: fresh(),
+    body: { title: write('event'), location: 'Gate', ...times },
+  });
+  const params = fresh();
+  await friend.api('PUT /events/:id', { params, body: { title: 'Still on', location: 'Gate', ...times } });
+  await member.api('PUT /events/:id/rsvp', { params, body: { answer: 'going' } });
+  return async () => expect(await friend.api('GET /events/:id', { params })).toMatchObject({ goingCount: 1 });
+};
+
+const live: Use = async ({ server, member }) => {
+  const params = fresh();
+  const stream = { title: 'Noon', videoId: 'abc-DEF_123', startsAt: server.clock.now().toISOString() };
+  await member.api('PUT /admin/streams/:id', { params, body: { ...stream, state: 'scheduled' } });
+  await member.api('PUT /streams/:id/reminder', { params, body: { reminded: true } });
+};
+
 const moderation: Use = async ({ member, friend, write }) => {
   const report = { targetType: 'profile', reason: 'spam' } as const;
   await member.api('POST /reports', { body: { ...report, targetId: friend.id, note: write('report') } });
@@ -151,6 +174,8 @@ const USES = [
   liveries,
   forum,
   polls,
+  events,
+  live,
   moderation,
 ];
 

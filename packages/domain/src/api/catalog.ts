@@ -5,6 +5,8 @@ import { logbookEndpoints } from '../logbook/endpoints.ts';
 import { postEndpoints } from '../posts/endpoints.ts';
 import { feedEndpoints } from '../feed/endpoints.ts';
 import { dataRightsEndpoints } from '../data-rights/endpoints.ts';
+import { eventEndpoints } from '../events/endpoints.ts';
+import { liveEndpoints } from '../live/endpoints.ts';
 import { forumEndpoints } from '../forum/endpoints.ts';
 import { pollEndpoints } from '../polls/endpoints.ts';
 import { friendEndpoints } from '../friends/endpoints.ts';
@@ -41,6 +43,8 @@ export const endpoints = {
   ...onboardingEndpoints,
   ...legalEndpoints,
   ...logbookEndpoints,
+  ...eventEndpoints,
+  ...liveEndpoints,
   ...forumEndpoints,
   ...pollEndpoints,
 };

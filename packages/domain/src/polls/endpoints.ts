@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { memberSummary } from '../account/member.ts';
 import type { Endpoints } from '../api/endpoint.ts';
 import { byId, id, instant, pageOf, pageQuery, requiredText } from '../api/schemas.ts';
-import { MAX_OPTIONS, MIN_OPTIONS } from './rules.ts';
+import { MAX_OPTIONS, MIN_OPTIONS } from './limits.ts';
 
 export const pollInput = z.object({
   question: requiredText(200),

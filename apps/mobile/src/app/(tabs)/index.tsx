@@ -2,6 +2,7 @@ import { lazy } from 'react';
 import { FeedScreen, type FeedSlots } from '@/features/feed/feed-screen';
 import { InboxBell } from '@/features/notifications/inbox-bell';
 import { ResumeCard } from '@/features/onboarding/resume-card';
+import { LiveBanner } from '@/features/live/live-banner';
 import { PendingPosts } from '@/features/posts/composer/pending-posts';
 import { TodayCard } from '@/features/sightings/today-card';
 
@@ -9,6 +10,7 @@ import { TodayCard } from '@/features/sightings/today-card';
 const top = (
   <>
     <ResumeCard />
+    <LiveBanner />
     <TodayCard />
     <PendingPosts />
   </>

@@ -1,3 +1,5 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Radio from 'lucide-react-native/icons/radio';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Luggage from 'lucide-react-native/icons/luggage';
@@ -24,6 +26,8 @@ const AIRCRAFT: HubLink[] = [
 
 // prettier-ignore
 const PROGRAMME: HubLink[] = [
+  { href: '/events', icon: CalendarDays, de: ['Events', 'Treffen planen und zusagen'], en: ['Events', 'Plan and join meet-ups'] },
+  { href: '/live', icon: Radio, de: ['Live', 'Streams und Sendeplan'], en: ['Live', 'Streams and schedule'] },
 ];
 
 export function CommunityScreen() {

@@ -1,5 +1,4 @@
 import type { Poll } from '@spotter/domain/polls/endpoints';
-import { percentages } from '@spotter/domain/polls/rules';
 import { useFormat } from '@/platform/format';
 import { useNow } from '@/platform/use-now';
 import { Badge } from '@/ui/badge';
@@ -19,12 +18,12 @@ export function PollCard({ poll }: { poll: Poll }) {
   useLiveResults(poll.id);
 
   const open = !poll.closed && Date.parse(poll.closesAt) > now;
-  const shares = percentages(poll.counts);
+  const total = poll.counts.reduce((sum, count) => sum + count, 0);
   const chosen =
     vote.isPending && vote.variables.params.id === poll.id ? vote.variables.body.option : poll.ownVote;
   const facts = [
     poll.author?.displayName,
-    t('votes', { count: poll.counts.reduce((sum, count) => sum + count, 0) }),
+    t('votes', { count: total }),
     open ? t('closes', { when: format.relative(poll.closesAt, now) }) : t('closed'),
   ];
 
@@ -46,7 +45,7 @@ export function PollCard({ poll }: { poll: Poll }) {
             <OptionBar
               key={label}
               label={label}
-              percent={shares[option] ?? 0}
+              percent={total && Math.round((100 * (poll.counts[option] ?? 0)) / total)}
               chosen={option === chosen}
               onChoose={open ? () => vote.mutate({ params: { id: poll.id }, body: { option } }) : undefined}
             />

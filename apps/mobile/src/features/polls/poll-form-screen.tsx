@@ -1,40 +1,34 @@
-import { day } from '@spotter/domain/api/schemas';
 import { pollInput, type Poll } from '@spotter/domain/polls/endpoints';
-import { MAX_OPTIONS, MIN_OPTIONS } from '@spotter/domain/polls/rules';
+import { MAX_OPTIONS, MIN_OPTIONS } from '@spotter/domain/polls/limits';
 import { daysAfter } from '@spotter/domain/time/days-after';
-import { lightFormat } from 'date-fns/lightFormat';
 import { useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { z } from 'zod';
 import { newId } from '@/platform/new-id';
 import { useApiMutation, useApiQuery } from '@/platform/queries';
 import { Button } from '@/ui/button';
-import { DateField, TextField } from '@/ui/field';
+import { DateTimeFields, dayAndTime, dayAndTimeOf } from '@/ui/date-time-fields';
+import { TextField } from '@/ui/field';
 import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
 import { goBack } from '@/ui/go-back';
 import { IconButton } from '@/ui/icon-button';
 import { Screen } from '@/ui/screen';
-import { HStack, VStack } from '@/ui/stack';
+import { VStack } from '@/ui/stack';
 import { StateView } from '@/ui/state-view';
 import { useCommonTexts } from '@/ui/texts';
 import { POLL_LISTS } from './queries';
 import { useTexts } from './texts';
 
 const DEFAULT_DAYS = 3;
-const fields = pollInput.omit({ closesAt: true }).extend({ day, time: z.iso.time() });
+const fields = pollInput.extend({ closesAt: dayAndTime });
 
-function valuesOf(poll?: Poll) {
-  const closesAt = poll ? new Date(poll.closesAt) : daysAfter(Date.now(), DEFAULT_DAYS);
-  return {
-    question: poll?.question ?? '',
-    options: poll?.options ?? ['', ''],
-    day: lightFormat(closesAt, 'yyyy-MM-dd'),
-    time: poll ? lightFormat(closesAt, 'HH:mm') : '20:00',
-  };
-}
+const valuesOf = (poll?: Poll) => ({
+  question: poll?.question ?? '',
+  options: poll?.options ?? ['', ''],
+  closesAt: poll ? dayAndTimeOf(poll.closesAt) : dayAndTimeOf(daysAfter(Date.now(), DEFAULT_DAYS), '20:00'),
+});
 
 function PollForm({ poll }: { poll?: Poll }) {
   const t = useTexts();
@@ -43,11 +37,8 @@ function PollForm({ poll }: { poll?: Poll }) {
   const save = useApiMutation('PUT /polls/:id', { invalidates: [...POLL_LISTS], onError: false });
   const form = useForm(fields, {
     defaultValues: valuesOf(poll),
-    async onSubmit({ day, time, ...wording }) {
-      await save.mutateAsync({
-        params: { id },
-        body: { ...wording, closesAt: new Date(`${day}T${time}`).toISOString() },
-      });
+    async onSubmit(body) {
+      await save.mutateAsync({ params: { id }, body });
       goBack('/polls');
     },
   });
@@ -94,14 +85,7 @@ function PollForm({ poll }: { poll?: Poll }) {
           onPress={() => setOptions([...options, ''])}
         />
       )}
-      <HStack align="flex-start" gap="md">
-        <VStack grow>
-          <DateField control={control} name="day" label={t('closingDay')} />
-        </VStack>
-        <VStack grow>
-          <DateField control={control} name="time" mode="time" label={t('closingTime')} />
-        </VStack>
-      </HStack>
+      <DateTimeFields control={control} name="closesAt" label={t('closingDay')} />
       <SubmitButton form={form} label={poll ? common('save') : t('start')} />
     </VStack>
   );

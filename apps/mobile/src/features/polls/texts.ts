@@ -1,4 +1,4 @@
-import { MAX_POLL_DAYS } from '@spotter/domain/polls/rules';
+import { MAX_POLL_DAYS } from '@spotter/domain/polls/limits';
 import { defineErrorTexts } from '@/platform/error-text';
 import { defineTexts } from '@/platform/texts';
 
@@ -19,7 +19,6 @@ export const useTexts = defineTexts('polls', {
     addOption: 'Antwort hinzufügen',
     removeOption: 'Antwort {{number}} entfernen',
     closingDay: 'Endet am',
-    closingTime: 'Uhrzeit',
     closeNow: 'Jetzt beenden',
     closeQuestion: 'Umfrage jetzt beenden?',
     deleteQuestion: 'Umfrage mit allen Stimmen löschen?',
@@ -40,7 +39,6 @@ export const useTexts = defineTexts('polls', {
     addOption: 'Add an option',
     removeOption: 'Remove option {{number}}',
     closingDay: 'Closes on',
-    closingTime: 'Time',
     closeNow: 'Close now',
     closeQuestion: 'Close the poll now?',
     deleteQuestion: 'Delete the poll and all its votes?',

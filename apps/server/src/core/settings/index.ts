@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { UserError } from '../user-error.ts';
 import { flightSettings } from './flights.ts';
 import { hostingSettings } from './hosting.ts';
+import { liveSettings } from './live.ts';
 import { serverSettings } from './server.ts';
 import { pushSettings } from './push.ts';
 import { storageSettings } from './storage.ts';
@@ -19,6 +20,7 @@ export const settingsSchema = z.object({
   ...fieldSettings,
   ...legalSettings,
   ...phoneSettings,
+  ...liveSettings,
 });
 
 export type Environment = Record<string, string | undefined>;

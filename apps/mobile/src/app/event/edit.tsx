@@ -1,0 +1,1 @@
+export { EventFormScreen as default } from '@/features/events/event-form-screen';

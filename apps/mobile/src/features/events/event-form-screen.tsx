@@ -1,0 +1,118 @@
+import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
+import { eventDetails, isEventSpan, type CommunityEvent } from '@spotter/domain/events/endpoints';
+import { daysAfter } from '@spotter/domain/time/days-after';
+import { router, useLocalSearchParams } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useMe } from '@/platform/me';
+import { newId } from '@/platform/new-id';
+import { useApiMutation, useApiQuery } from '@/platform/queries';
+import { Button } from '@/ui/button';
+import { DateTimeFields, dayAndTime, dayAndTimeOf } from '@/ui/date-time-fields';
+import { TextField } from '@/ui/field';
+import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
+import { goBack } from '@/ui/go-back';
+import { IconButton } from '@/ui/icon-button';
+import { LocationPicker } from '@/ui/location-picker';
+import { Screen } from '@/ui/screen';
+import { HStack, VStack } from '@/ui/stack';
+import { StateView } from '@/ui/state-view';
+import { useCommonTexts } from '@/ui/texts';
+import { EVENT_VIEWS } from './queries';
+import { useTexts } from './texts';
+
+const fields = eventDetails
+  .extend({ startsAt: dayAndTime, endsAt: dayAndTime })
+  .refine(({ startsAt, endsAt }) => isEventSpan(startsAt, endsAt), {
+    path: ['endsAt', 'time'],
+    params: { code: 'bad_event_end' },
+  });
+
+function valuesOf(event?: CommunityEvent) {
+  const tomorrow = daysAfter(Date.now(), 1);
+  return {
+    title: event?.title ?? '',
+    description: event?.description ?? '',
+    location: event?.location ?? '',
+    point: event?.point ?? null,
+    startsAt: event ? dayAndTimeOf(event.startsAt) : dayAndTimeOf(tomorrow, '10:00'),
+    endsAt: event ? dayAndTimeOf(event.endsAt) : dayAndTimeOf(tomorrow, '14:00'),
+  };
+}
+
+function EventForm({ event }: { event?: CommunityEvent }) {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const { homeAirport } = useMe();
+  const [id] = useState(() => event?.id ?? newId());
+  const [picking, setPicking] = useState(false);
+  const save = useApiMutation('PUT /events/:id', { invalidates: EVENT_VIEWS, onError: false });
+  const form = useForm(fields, {
+    defaultValues: valuesOf(event),
+    async onSubmit(body) {
+      await save.mutateAsync({ params: { id }, body });
+      if (event) goBack(`/event/${id}`);
+      else router.replace(`/event/${id}`);
+    },
+  });
+  useDiscardGuard(form);
+  const { control, subscribe, setValue } = form;
+  const { field: point } = useController({ control, name: 'point' });
+
+  // Most events last a few hours, so the end follows the start's day until it is set itself.
+  useEffect(
+    () =>
+      subscribe({
+        name: 'startsAt.day',
+        formState: { values: true, dirtyFields: true },
+        callback({ values, dirtyFields }) {
+          if (!event && !dirtyFields?.endsAt?.day && values.endsAt.day !== values.startsAt.day) {
+            setValue('endsAt.day', values.startsAt.day);
+          }
+        },
+      }),
+    [event, subscribe, setValue],
+  );
+
+  return (
+    <VStack gap="lg">
+      <TextField control={control} name="title" label={t('title')} />
+      <DateTimeFields control={control} name="startsAt" label={t('starts')} />
+      <DateTimeFields control={control} name="endsAt" label={t('ends')} />
+      <TextField control={control} name="location" label={t('location')} />
+      <HStack>
+        <Button
+          grow
+          variant="secondary"
+          icon={MapPin}
+          label={t(point.value ? 'movePoint' : 'setPoint')}
+          onPress={() => setPicking(true)}
+        />
+        {point.value && <IconButton icon={X} label={t('clearPoint')} onPress={() => point.onChange(null)} />}
+      </HStack>
+      <TextField control={control} name="description" label={t('description')} multiline />
+      <SubmitButton form={form} label={event ? common('save') : t('plan')} />
+      {picking && (
+        <LocationPicker
+          value={point.value}
+          near={regionalAirport(homeAirport ?? '')}
+          onPick={point.onChange}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </VStack>
+  );
+}
+
+export function EventFormScreen() {
+  const t = useTexts();
+  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const query = useApiQuery('GET /events/:id', { params: { id } }, { enabled: !!id });
+  return (
+    <Screen title={t(id ? 'edit' : 'plan')} back="close" width="form">
+      {id ? <StateView query={query}>{(event) => <EventForm event={event} />}</StateView> : <EventForm />}
+    </Screen>
+  );
+}

@@ -1,0 +1,126 @@
+import { rsvpAnswer, type CommunityEvent } from '@spotter/domain/events/endpoints';
+import { useLocalSearchParams } from 'expo-router';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPinIcon from 'lucide-react-native/icons/map-pin';
+import Navigation from 'lucide-react-native/icons/navigation';
+import { StyleSheet, View } from 'react-native';
+import { saveFile } from '@/platform/files';
+import { useFormat } from '@/platform/format';
+import { openDirections } from '@/platform/open-external';
+import { useApiMutation, useApiQuery } from '@/platform/queries';
+import { toast } from '@/platform/toast';
+import { useNow } from '@/platform/use-now';
+import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Labelled } from '@/ui/input';
+import { Map } from '@/ui/map';
+import { MapPin } from '@/ui/map-pin';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { Segmented } from '@/ui/segmented';
+import { HStack, VStack } from '@/ui/stack';
+import { StateView } from '@/ui/state-view';
+import { Text } from '@/ui/text';
+import { radius } from '@/ui/tokens';
+import { Attendees } from './attendees';
+import { EventMenu } from './event-menu';
+import { EVENT_VIEWS } from './queries';
+import { useTexts } from './texts';
+
+function Rsvp({ event }: { event: CommunityEvent }) {
+  const t = useTexts();
+  const rsvp = useApiMutation('PUT /events/:id/rsvp', { invalidates: EVENT_VIEWS });
+  const sent = rsvp.isError ? undefined : rsvp.variables?.body.answer;
+  return (
+    <Labelled label={t('areYouGoing')}>
+      <Segmented
+        aria-label={t('areYouGoing')}
+        options={rsvpAnswer.options.map((value) => ({ value, label: t(value) }))}
+        value={sent ?? event.ownAnswer ?? undefined}
+        onChange={(answer) => rsvp.mutate({ params: { id: event.id }, body: { answer } })}
+      />
+    </Labelled>
+  );
+}
+
+function Details({ event, isOn }: { event: CommunityEvent; isOn: boolean }) {
+  const t = useTexts();
+  const format = useFormat();
+  const { id, startsAt, endsAt, location, point } = event;
+  const calendar = useApiMutation('GET /events/:id/calendar.ics', {
+    onSuccess: async (file) => saveFile('event.ics', await file.text(), 'text/calendar').catch(toast.error),
+  });
+  const end = format.date(startsAt) === format.date(endsAt) ? format.time(endsAt) : format.dateTime(endsAt);
+
+  return (
+    <VStack gap="lg">
+      <VStack gap="xs">
+        {(event.cancelled || event.withheld) && (
+          <Badge tone="danger" label={t(event.withheld ? 'withheld' : 'cancelled')} />
+        )}
+        <Text variant="title" role="heading" aria-level={2}>
+          {event.title}
+        </Text>
+        {event.author && <Text color="muted">{t('organiser', { name: event.author.displayName })}</Text>}
+      </VStack>
+      {isOn && <Rsvp event={event} />}
+      <Card list>
+        <Row icon={Clock} title={format.day(startsAt)} subtitle={`${format.time(startsAt)} – ${end}`} />
+        <Row icon={MapPinIcon} title={location} />
+      </Card>
+      {point && (
+        <View style={styles.map}>
+          <Map
+            key={`${point.lat},${point.lng}`}
+            label={t('map')}
+            interactive={false}
+            initialView={{ center: point, zoom: 11.5 }}
+            markers={[{ id, ...point, label: location, content: <MapPin icon={MapPinIcon} tone="accent" /> }]}
+          />
+        </View>
+      )}
+      <HStack wrap>
+        <Button
+          grow
+          variant="secondary"
+          icon={CalendarPlus}
+          label={t('addToCalendar')}
+          loading={calendar.isPending}
+          onPress={() => calendar.mutate({ params: { id } })}
+        />
+        {point && (
+          <Button
+            grow
+            variant="secondary"
+            icon={Navigation}
+            label={t('route')}
+            onPress={() => openDirections(point)}
+          />
+        )}
+      </HStack>
+      {!!event.description && <Text selectable>{event.description}</Text>}
+      <Attendees eventId={id} />
+    </VStack>
+  );
+}
+
+export function EventScreen() {
+  const t = useTexts();
+  const now = useNow();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useApiQuery('GET /events/:id', { params: { id } }, { staleTime: 0 });
+  const isOn = !!query.data && !query.data.cancelled && Date.parse(query.data.endsAt) > now;
+  return (
+    <Screen
+      title={t('event')}
+      onRefresh={query.refetch}
+      actions={query.data && <EventMenu event={query.data} isOn={isOn} />}
+    >
+      <StateView query={query}>{(event) => <Details event={event} isOn={isOn} />}</StateView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ map: { height: 180, borderRadius: radius.card, overflow: 'hidden' } });

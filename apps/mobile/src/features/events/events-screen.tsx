@@ -1,0 +1,56 @@
+import type { CommunityEvent } from '@spotter/domain/events/endpoints';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useFormat } from '@/platform/format';
+import { useApiPages } from '@/platform/queries';
+import { Badge } from '@/ui/badge';
+import { DateTile } from '@/ui/date-tile';
+import { IconButton } from '@/ui/icon-button';
+import { PagedList } from '@/ui/paged-list';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { Segmented } from '@/ui/segmented';
+import { useTexts } from './texts';
+
+const LISTS = ['coming', 'past'] as const;
+
+function EventRow({ event }: { event: CommunityEvent }) {
+  const t = useTexts();
+  const format = useFormat();
+  const { cancelled, ownAnswer } = event;
+  const status = cancelled ? 'cancelled' : ownAnswer !== 'no' && ownAnswer;
+  return (
+    <Row
+      tall
+      href={`/event/${event.id}`}
+      leading={<DateTile instant={event.startsAt} />}
+      title={event.title}
+      subtitle={`${format.dateTime(event.startsAt)} · ${t('goingCount', { count: event.goingCount })}\n${event.location}`}
+      trailing={status ? <Badge tone={cancelled ? 'danger' : 'accent'} label={t(status)} /> : undefined}
+    />
+  );
+}
+
+export function EventsScreen() {
+  const t = useTexts();
+  const [list, setList] = useState<(typeof LISTS)[number]>('coming');
+  const past = list === 'past';
+  const events = useApiPages('GET /events', { query: { past } });
+  const plan = { label: t('plan'), href: '/event/edit' };
+  return (
+    <Screen title={t('events')} scroll={false} actions={<IconButton icon={Plus} {...plan} />}>
+      <PagedList
+        query={events}
+        header={
+          <Segmented
+            options={LISTS.map((value) => ({ value, label: t(value) }))}
+            value={list}
+            onChange={setList}
+          />
+        }
+        empty={{ text: t(past ? 'emptyPast' : 'empty'), action: plan }}
+        renderItem={(event) => <EventRow event={event} />}
+      />
+    </Screen>
+  );
+}

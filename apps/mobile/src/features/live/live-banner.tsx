@@ -1,0 +1,40 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Radio from 'lucide-react-native/icons/radio';
+import { StyleSheet } from 'react-native';
+import { Badge } from '@/ui/badge';
+import { Card } from '@/ui/card';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+import { useStreams } from './queries';
+import { useTexts } from './texts';
+
+export function LiveBanner() {
+  const t = useTexts();
+  const stream = useStreams().data?.findLast(({ state }) => state === 'live');
+  if (!stream) return null;
+  return (
+    <Card href={`/live?stream=${stream.id}`} style={styles.banner}>
+      <Badge tone="live" icon={Radio} label={t('badge')} style={styles.badge} />
+      <Text strong numberOfLines={1} style={styles.title}>
+        {stream.title}
+      </Text>
+      <Text strong color="accent">
+        {t('watch')}
+      </Text>
+      <Icon icon={ChevronRight} color="accent" size={16} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.md,
+    paddingHorizontal: space.md,
+  },
+  badge: { flexShrink: 0 },
+  title: { flex: 1 },
+});

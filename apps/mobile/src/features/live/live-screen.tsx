@@ -1,0 +1,97 @@
+import type { Stream } from '@spotter/domain/live/endpoints';
+import { router, useLocalSearchParams } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import Radio from 'lucide-react-native/icons/radio';
+import { useFormat } from '@/platform/format';
+import { useApiMutation } from '@/platform/queries';
+import { toast } from '@/platform/toast';
+import { Badge } from '@/ui/badge';
+import { Card } from '@/ui/card';
+import { DateTile } from '@/ui/date-tile';
+import { IconButton } from '@/ui/icon-button';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { HStack, VStack } from '@/ui/stack';
+import { StateView } from '@/ui/state-view';
+import { Text } from '@/ui/text';
+import { Player } from './player';
+import { useStreams } from './queries';
+import { useTexts } from './texts';
+
+function ReminderButton({ stream: { id, title, reminded } }: { stream: Stream }) {
+  const t = useTexts();
+  const reminder = useApiMutation('PUT /streams/:id/reminder', {
+    invalidates: ['GET /streams'],
+    onSuccess: (_, { body }) => body.reminded && toast.success(t('willRemind')),
+  });
+  return (
+    <IconButton
+      icon={Bell}
+      label={t(reminded ? 'stopReminding' : 'remind', { title })}
+      filled={reminded}
+      color={reminded ? 'accent' : undefined}
+      onPress={() => reminder.mutate({ params: { id }, body: { reminded: !reminded } })}
+    />
+  );
+}
+
+function StreamList({ title, streams }: { title: string; streams: Stream[] }) {
+  const t = useTexts();
+  const format = useFormat();
+  if (streams.length === 0) return null;
+  return (
+    <Section title={title}>
+      <Card list>
+        {streams.map((stream) => (
+          <Row
+            key={stream.id}
+            leading={<DateTile instant={stream.startsAt} />}
+            title={stream.title}
+            subtitle={format.dateTime(stream.startsAt)}
+            badge={stream.state === 'live' && <Badge tone="live" label={t('badge')} />}
+            action={stream.state === 'scheduled' && <ReminderButton stream={stream} />}
+            onPress={stream.state === 'scheduled' ? undefined : () => router.setParams({ stream: stream.id })}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+function Programme({ streams }: { streams: Stream[] }) {
+  const t = useTexts();
+  const { stream: chosen } = useLocalSearchParams<{ stream?: string }>();
+  const shown = streams.find(({ id }) => id === chosen) ?? streams.findLast(({ state }) => state === 'live');
+  const others = streams.filter((stream) => stream !== shown);
+  return (
+    <VStack gap="xl">
+      {shown && (
+        <VStack>
+          <Player key={shown.id} stream={shown} />
+          <HStack wrap>
+            <Badge tone={shown.state === 'live' ? 'live' : 'neutral'} icon={Radio} label={t(shown.state)} />
+            <Text variant="headline">{shown.title}</Text>
+          </HStack>
+        </VStack>
+      )}
+      <StreamList title={t('schedule')} streams={others.filter(({ state }) => state !== 'ended')} />
+      <StreamList title={t('replays')} streams={others.filter(({ state }) => state === 'ended').reverse()} />
+    </VStack>
+  );
+}
+
+export function LiveScreen() {
+  const t = useTexts();
+  const query = useStreams();
+  return (
+    <Screen title={t('title')} onRefresh={query.refetch}>
+      <StateView
+        query={query}
+        empty={{ icon: Radio, text: t('empty'), action: { label: t('toToday'), href: '/today' } }}
+      >
+        {(streams) => <Programme streams={streams} />}
+      </StateView>
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import type { Stream } from '@spotter/domain/live/endpoints';
+import { watchUrl } from '@spotter/domain/live/video-id';
+import { useIsFocused } from 'expo-router';
+import Play from 'lucide-react-native/icons/play';
+import { useState } from 'react';
+import { Platform, View } from 'react-native';
+import { openExternal } from '@/platform/open-external';
+import { Button } from '@/ui/button';
+import { VStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { makeStyles } from '@/ui/theme';
+import { radius, space } from '@/ui/tokens';
+import { Embed } from './embed';
+import { useTexts } from './texts';
+
+export function Player({ stream: { videoId, title, embeddable } }: { stream: Stream }) {
+  const t = useTexts();
+  const styles = useStyles();
+  // A browser would send YouTube the member's cookies, so there it waits for a click.
+  const [wanted, setWanted] = useState(Platform.OS !== 'web');
+  // YouTube's terms forbid playing out of sight.
+  const inSight = useIsFocused();
+
+  function content() {
+    if (videoId.startsWith('demo-')) {
+      return (
+        <Text center color="muted" style={styles.waiting}>
+          {t('demo')}
+        </Text>
+      );
+    }
+    if (embeddable && wanted) return inSight && <Embed videoId={videoId} title={title} />;
+    return (
+      <VStack align="center" style={styles.waiting}>
+        <Button
+          icon={Play}
+          label={t(embeddable ? 'play' : 'openOnYouTube')}
+          onPress={() => (embeddable ? setWanted(true) : openExternal(watchUrl(videoId)))}
+        />
+        <Text center variant="caption" color="muted">
+          {t('playHint')}
+        </Text>
+      </VStack>
+    );
+  }
+
+  return <View style={styles.frame}>{content()}</View>;
+}
+
+const useStyles = makeStyles((colors) => ({
+  frame: {
+    width: '100%',
+    aspectRatio: 16 / 9,
+    // YouTube's least size for a player.
+    minHeight: 200,
+    justifyContent: 'center',
+    borderRadius: radius.card,
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+  },
+  waiting: { padding: space.lg },
+}));

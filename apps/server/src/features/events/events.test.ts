@@ -1,0 +1,115 @@
+import ICAL from 'ical.js';
+import { randomUUID } from 'node:crypto';
+import { afterAll, expect, test } from 'vitest';
+import { startTestServer } from '../../testing/server.ts';
+
+const server = await startTestServer();
+afterAll(server.stop);
+
+const members = (count) => Promise.all(Array.from({ length: count }, () => server.member()));
+const MEETING = {
+  title: 'Treffen',
+  location: 'Zeppelinheim',
+  startsAt: '2027-05-22T08:00:00Z',
+  endsAt: '2027-05-22T12:00:00Z',
+};
+
+async function save(author, event = {}, params = { id: randomUUID() }) {
+  await author.api('PUT /events/:id', { params, body: { ...MEETING, ...event } });
+  return params;
+}
+const rsvp = (member, params, answer) => member.api('PUT /events/:id/rsvp', { params, body: { answer } });
+async function notices(member) {
+  const rows = await server.db
+    .selectFrom('notifications')
+    .selectAll()
+    .where('userId', '=', member.id)
+    .orderBy('createdAt')
+    .execute();
+  return rows.map((row) => /"(Bald|Geändert|Abgesagt): /.exec(JSON.stringify(row))?.[1]);
+}
+
+test('the calendar file keeps times across a clock change, and text as text', async () => {
+  const [author] = await members(1);
+  const event = {
+    title: 'Nachtspotten, Köln; „Süd“ \\ Nord',
+    description: `Zeile 1\nEND:VEVENT\rBEGIN:VEVENT\r\n${'Grüße 🛫, '.repeat(30)}Ende`,
+    location: 'Straße 1, Tor A\nURL:https://elsewhere.example',
+    startsAt: '2027-03-28T01:30:00+01:00',
+    endsAt: '2027-03-28T03:30:00+02:00',
+  };
+  const file = await author.api('GET /events/:id/calendar.ics', { params: await save(author, event) });
+  const entries = new ICAL.Component(ICAL.parse(await file.text())).getAllSubcomponents('vevent');
+  expect(entries).toHaveLength(1);
+  const read = new ICAL.Event(entries[0]);
+  expect(read).toMatchObject({
+    summary: event.title,
+    location: event.location,
+    description: event.description.replace(/\r\n?/g, '\n'),
+  });
+  expect([read.startDate, read.endDate].map(String)).toEqual([
+    '2027-03-28T00:30:00Z',
+    '2027-03-28T01:30:00Z',
+  ]);
+});
+
+test('others see who is coming, never who declined', async () => {
+  const [author, unsure, declining] = await members(3);
+  const params = await save(author);
+  await rsvp(unsure, params, 'going');
+  await rsvp(unsure, params, 'maybe');
+  await rsvp(declining, params, 'no');
+  expect((await declining.api('GET /events/:id/attendees', { params })).items).toMatchObject([
+    { id: author.id, answer: 'going' },
+    { id: unsure.id, answer: 'maybe' },
+  ]);
+  expect(await declining.api('GET /events/:id', { params })).toMatchObject({
+    goingCount: 1,
+    ownAnswer: 'no',
+  });
+  expect(
+    await author.direct((db) => db.selectFrom('rsvps').selectAll().where('answer', '=', 'no').execute()),
+  ).toEqual([]);
+});
+
+test('only its author changes an event, and a blocked member cannot see or join it', async () => {
+  const [author, stranger, blocked] = await members(3);
+  const params = await save(author);
+  await expect(save(stranger, {}, params)).rejects.toMatchObject({ code: 'forbidden' });
+  await expect(stranger.api('POST /events/:id/cancel', { params })).rejects.toMatchObject({
+    code: 'not_found',
+  });
+  await expect(save(author, { endsAt: MEETING.startsAt }, params)).rejects.toMatchObject({
+    code: 'invalid_input',
+  });
+  await expect(author.api('DELETE /events/:id', { params })).rejects.toMatchObject({ code: 'cancel_first' });
+
+  await author.api('PUT /blocks/:id', { params: { id: blocked.id } });
+  await expect(blocked.api('GET /events/:id/calendar.ics', { params })).rejects.toMatchObject({
+    code: 'not_found',
+  });
+  await expect(rsvp(blocked, params, 'going')).rejects.toMatchObject({ code: 'forbidden' });
+  expect((await blocked.api('GET /events/:id/attendees', { params })).items).toEqual([]);
+});
+
+test('attendees hear once each of a new place, the day before, and the cancellation', async () => {
+  const [author, guest, declining] = await members(3);
+  const params = await save(author);
+  await rsvp(guest, params, 'maybe');
+  await rsvp(declining, params, 'no');
+  await save(author, { description: 'Mit Kuchen' }, params);
+  await server.runScheduled('events.remind');
+  expect(await notices(guest)).toEqual([]);
+
+  for (const step of [
+    () => save(author, { location: 'Kelsterbach' }, params),
+    () => (server.clock.set('2027-05-21T09:00:00Z'), server.runScheduled('events.remind')),
+    () => author.api('POST /events/:id/cancel', { params }),
+  ]) {
+    await step();
+    await step();
+    server.clock.advance({ minutes: 1 });
+  }
+  expect(await notices(guest)).toEqual(['Geändert', 'Bald', 'Abgesagt']);
+  expect(await notices(declining)).toEqual([]);
+});

@@ -1,0 +1,1 @@
+export { listEvents, readEvent } from './events.ts';

@@ -1,0 +1,25 @@
+import { daysAfter } from '@spotter/domain/time/days-after';
+import type { Context } from '../../core/context.ts';
+import { schedule } from '../../core/queue/job.ts';
+import { isWithheld } from '../moderation/index.ts';
+import { tellAttendees } from './notices.ts';
+
+/** A day ahead, so that night mode cannot hold it past an early start. The notice's key keeps it to one. */
+async function remindAttendees({ db, clock }: Context) {
+  const soon = await db
+    .selectFrom('events')
+    .selectAll()
+    .where('startsAt', '>', clock.now().toISOString())
+    .where('startsAt', '<=', daysAfter(clock.now(), 1).toISOString())
+    .where('cancelled', '=', false)
+    .where(isWithheld, '=', false)
+    .where(
+      'authorId',
+      'not in',
+      db.selectFrom('profiles').select('id').where('deletionRequestedAt', 'is not', null),
+    )
+    .execute();
+  for (const event of soon) await tellAttendees(db, event, 'reminder');
+}
+
+export const eventJobs = [schedule('events.remind', '*/15 * * * *', remindAttendees)];

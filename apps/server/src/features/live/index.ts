@@ -1,0 +1,1 @@
+export { listStreams } from './streams.ts';

@@ -1,0 +1,16 @@
+import { liveEndpoints } from '@spotter/domain/live/endpoints';
+import { implement } from '../../core/http/implement.ts';
+import { listStreams, setReminder } from './streams.ts';
+
+export const liveRoutes = implement(liveEndpoints, {
+  'GET /streams': ({ db }) => listStreams(db),
+  'PUT /streams/:id/reminder': ({ db, params, body }) => setReminder(db, params.id, body.reminded),
+  'PUT /admin/streams/:id': ({ db, params, body }) =>
+    db
+      .insertInto('streams')
+      .values({ ...params, ...body })
+      .onConflict((known) => known.column('id').doUpdateSet(body))
+      .execute(),
+  'DELETE /admin/streams/:id': ({ db, params }) =>
+    db.deleteFrom('streams').where('id', '=', params.id).execute(),
+});

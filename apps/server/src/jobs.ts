@@ -11,6 +11,7 @@ import { sightingJobs } from './features/sightings/jobs.ts';
 import { spotJobs } from './features/spots/jobs.ts';
 import { placeJobs } from './features/places/jobs.ts';
 import { alertJobs } from './features/alerts/jobs.ts';
+import { billingJobs } from './features/billing/jobs.ts';
 
 // prettier-ignore
 export const jobs = [
@@ -27,4 +28,5 @@ export const jobs = [
   ...placeJobs,
   ...postJobs,
   ...alertJobs,
+  ...billingJobs,
 ];

@@ -21,6 +21,7 @@ import { placeRoutes } from './features/places/routes.ts';
 import { alertRoutes } from './features/alerts/routes.ts';
 import { onboardingRoutes } from './features/onboarding/routes.ts';
 import { legalRoutes } from './features/account/legal-routes.ts';
+import { billingRoutes } from './features/billing/routes.ts';
 
 // prettier-ignore
 export const routes = [
@@ -47,4 +48,5 @@ export const routes = [
   ...liveRoutes,
   ...forumRoutes,
   ...pollRoutes,
+  ...billingRoutes,
 ];

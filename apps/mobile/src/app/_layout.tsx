@@ -1,4 +1,5 @@
 import '@/platform/outbox';
+import '@/platform/store';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { SplashScreen, Stack } from 'expo-router';
 import { lazy, Suspense } from 'react';

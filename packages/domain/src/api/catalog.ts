@@ -21,6 +21,7 @@ import { placeEndpoints } from '../places/endpoints.ts';
 import { alertEndpoints } from '../alerts/endpoints.ts';
 import { onboardingEndpoints } from '../onboarding/endpoints.ts';
 import { legalEndpoints } from '../account/legal.ts';
+import { billingEndpoints } from '../billing/endpoints.ts';
 
 export const endpoints = {
   ...healthEndpoints,
@@ -47,4 +48,5 @@ export const endpoints = {
   ...liveEndpoints,
   ...forumEndpoints,
   ...pollEndpoints,
+  ...billingEndpoints,
 };

@@ -1,4 +1,5 @@
 import { lazy } from 'react';
+import { FeedAd } from '@/features/billing/feed-ad';
 import { FeedScreen, type FeedSlots } from '@/features/feed/feed-screen';
 import { InboxBell } from '@/features/notifications/inbox-bell';
 import { ResumeCard } from '@/features/onboarding/resume-card';
@@ -23,5 +24,5 @@ const cards: FeedSlots['cards'] = {
 };
 
 export default function FeedRoute() {
-  return <FeedScreen actions={<InboxBell />} top={top} cards={cards} />;
+  return <FeedScreen actions={<InboxBell />} top={top} cards={cards} between={FeedAd} />;
 }

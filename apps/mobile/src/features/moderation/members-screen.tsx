@@ -5,6 +5,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Shield from 'lucide-react-native/icons/shield';
 import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
+import { grantPremiumItem } from '@/features/billing';
 import { useFormat } from '@/platform/format';
 import { useMe } from '@/platform/me';
 import { useApiMutation, useApiPages } from '@/platform/queries';
@@ -45,6 +46,7 @@ export function MembersScreen() {
           icon: Shield,
           onPress: () => setRole.mutate({ params: { id }, body: { role } }),
         })),
+        isAdmin && grantPremiumItem({ id, displayName }),
         id !== me.id &&
           (isAdmin || current === 'user') && {
             label,

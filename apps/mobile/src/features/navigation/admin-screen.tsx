@@ -2,6 +2,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Radio from 'lucide-react-native/icons/radio';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -24,6 +25,7 @@ const FOR_MODERATORS: HubLink[] = [
 
 // prettier-ignore
 const FOR_ADMINS: HubLink[] = [
+  { href: '/admin/ads', icon: Megaphone, de: ['Eigene Anzeigen'], en: ['House ads'] },
   { href: '/admin/flights', icon: Radar, de: ['Flugdaten', 'Zustand der Quellen, jetzt scannen'], en: ['Flight data', 'Health of the sources, scan now'] },
   { href: '/admin/streams', icon: Radio, de: ['Streams', 'Sendeplan und Live-Status'], en: ['Streams', 'Schedule and live state'] },
   { href: '/admin/jobs', icon: TriangleAlert, de: ['Fehlgeschlagene Jobs'], en: ['Failed jobs'] },

@@ -1,3 +1,2 @@
-export { InboxBell } from './inbox-bell';
 export { PushOffer } from './push-offer';
 export { useMarkRead } from './queries';

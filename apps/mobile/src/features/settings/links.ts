@@ -2,8 +2,10 @@ import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Database from 'lucide-react-native/icons/database';
+import Gem from 'lucide-react-native/icons/gem';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -24,6 +26,8 @@ export const APP_LINKS: HubLink[] = [
 
 // prettier-ignore
 export const ACCOUNT_LINKS: HubLink[] = [
+  { href: '/premium', icon: Gem, de: ['Premium', 'Abo und Käufe'], en: ['Premium', 'Subscription and purchases'] },
+  { href: '/settings/ads', icon: Megaphone, de: ['Anzeigen und Einwilligung'], en: ['Ads and consent'] },
   { href: '/settings/email', icon: Mail, de: ['E-Mail ändern'], en: ['Change email'] },
   { href: '/settings/password', icon: KeyRound, de: ['Passwort ändern'], en: ['Change password'] },
   { href: '/settings/blocked', icon: Ban, de: ['Blockierte Mitglieder'], en: ['Blocked members'] },

@@ -38,7 +38,7 @@ test('only these operations are public', () => {
       .filter(({ access }) => access === 'public')
       .map(({ name }) => name)
       .sort(),
-  ).toEqual(['GET /files/{token}/{name}', 'GET /health', 'GET /legal/{page}']);
+  ).toEqual(['GET /files/{token}/{name}', 'GET /health', 'GET /legal/{page}', 'POST /webhooks/nami']);
 });
 
 test.each(operations.filter(({ access }) => access !== 'public'))(

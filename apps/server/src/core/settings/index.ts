@@ -9,6 +9,7 @@ import { storageSettings } from './storage.ts';
 import { fieldSettings } from './field.ts';
 import { legalSettings } from './legal.ts';
 import { phoneSettings } from './phones.ts';
+import { billingSettings } from './billing.ts';
 
 // prettier-ignore
 export const settingsSchema = z.object({
@@ -21,6 +22,7 @@ export const settingsSchema = z.object({
   ...legalSettings,
   ...phoneSettings,
   ...liveSettings,
+  ...billingSettings,
 });
 
 export type Environment = Record<string, string | undefined>;

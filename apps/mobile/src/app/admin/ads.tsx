@@ -1,0 +1,1 @@
+export { HouseAdsScreen as default } from '@/features/billing/house-ads-screen';

@@ -1,0 +1,1 @@
+export { PremiumScreen as default } from '@/features/billing/premium-screen';

@@ -1,0 +1,1 @@
+export { AdSettingsScreen as default } from '@/features/billing/ad-settings-screen';

@@ -1,0 +1,99 @@
+import { houseAdInput, type HouseAd } from '@spotter/domain/billing/house-ad';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import { AttachmentField } from '@/features/attachments';
+import { newId } from '@/platform/new-id';
+import { useApiMutation, useApiQuery } from '@/platform/queries';
+import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { confirm } from '@/ui/dialogs';
+import { SwitchField, TextField } from '@/ui/field';
+import { SubmitButton, useForm } from '@/ui/form';
+import { IconButton } from '@/ui/icon-button';
+import { PagedList } from '@/ui/paged-list';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { Sheet } from '@/ui/sheet';
+import { useCommonTexts } from '@/ui/texts';
+import { useAdminTexts } from './admin-texts';
+
+const BLANK = { advertiser: '', title: '', body: '', link: '', imageId: null, image: null, active: true };
+
+function AdSheet({ ad, onClose }: { ad: HouseAd; onClose: () => void }) {
+  const t = useAdminTexts();
+  const common = useCommonTexts();
+  const [image, setImage] = useState(ad.image);
+  const [uploading, setUploading] = useState(false);
+  const params = { id: ad.id };
+  const isNew = ad.title === '';
+  const written = { invalidates: ['GET /admin/ads' as const, 'GET /ads' as const], onSuccess: onClose };
+  const save = useApiMutation('PUT /admin/ads/:id', { ...written, onError: false });
+  const remove = useApiMutation('DELETE /admin/ads/:id', written);
+  const form = useForm(houseAdInput, {
+    defaultValues: ad,
+    onSubmit: (body) => save.mutateAsync({ params, body }),
+  });
+  const { control } = form;
+  const { isDirty } = useFormState({ control });
+
+  async function askToDelete() {
+    if (await confirm({ title: t('deleteQuestion'), action: common('delete'), danger: true }))
+      remove.mutate({ params });
+  }
+
+  return (
+    <Sheet title={t(isNew ? 'add' : 'edit')} dirty={isDirty} onClose={onClose}>
+      <TextField control={control} name="advertiser" label={t('advertiser')} />
+      <TextField control={control} name="title" label={t('title')} />
+      <TextField control={control} name="body" label={t('body')} multiline />
+      <TextField
+        control={control}
+        name="link"
+        label={t('link')}
+        hint={t('linkHint')}
+        inputMode="url"
+        autoCapitalize="none"
+      />
+      <AttachmentField
+        purpose="ad"
+        label={t('image')}
+        value={image}
+        onBusyChange={setUploading}
+        onChange={(chosen) => {
+          setImage(chosen);
+          form.setValue('imageId', chosen?.id ?? null, { shouldDirty: true });
+        }}
+      />
+      <SwitchField control={control} name="active" label={t('active')} />
+      <SubmitButton form={form} label={common('save')} disabled={uploading} />
+      {!isNew && <Button variant="danger" label={common('delete')} onPress={askToDelete} />}
+    </Sheet>
+  );
+}
+
+export function HouseAdsScreen() {
+  const t = useAdminTexts();
+  const ads = useApiQuery('GET /admin/ads', {}, { persist: false });
+  const [editing, setEditing] = useState<HouseAd>();
+  const add = { label: t('add'), onPress: () => setEditing({ ...BLANK, id: newId() }) };
+  return (
+    <Screen title={t('screen')} scroll={false} actions={<IconButton icon={Plus} {...add} />}>
+      <PagedList
+        query={ads}
+        empty={{ icon: Megaphone, text: t('empty'), action: add }}
+        renderItem={(ad) => (
+          <Row
+            icon={Megaphone}
+            title={ad.title}
+            subtitle={`${ad.advertiser} · ${ad.link}`}
+            badge={!ad.active && <Badge label={t('paused')} />}
+            onPress={() => setEditing(ad)}
+          />
+        )}
+      />
+      {editing && <AdSheet ad={editing} onClose={() => setEditing(undefined)} />}
+    </Screen>
+  );
+}

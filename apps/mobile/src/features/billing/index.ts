@@ -1,0 +1,1 @@
+export { grantPremiumItem } from './grant-premium';

@@ -1,0 +1,3 @@
+import type { AdNetwork } from './types';
+
+export const adNetwork: AdNetwork | undefined = undefined;

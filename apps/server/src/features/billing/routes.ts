@@ -1,0 +1,31 @@
+import { billingEndpoints } from '@spotter/domain/billing/endpoints';
+import { sql } from 'kysely';
+import { afterCommit, implement } from '../../core/http/implement.ts';
+import { readNamiEvent } from '../../services/subscriptions/nami.ts';
+import { recordSubscription, runningSources, setTestPurchase } from './entitlements.ts';
+import { listHouseAds } from './house-ads.ts';
+
+export const billingRoutes = implement(billingEndpoints, {
+  'GET /premium': async ({ db, now, settings }) => ({
+    sources: await runningSources(db, now),
+    testPurchase: settings.DEMO,
+  }),
+  'PUT /premium/test-purchase': ({ member, body }) =>
+    afterCommit((context) => setTestPurchase(context, member.id, body.active)),
+  'PUT /admin/members/:id/premium': ({ db, params, body }) =>
+    sql`select private.grant_premium(${params.id}, ${body.until})`.execute(db),
+  'POST /webhooks/nami': async ({ context, request }) => {
+    const state = await readNamiEvent(request, context.settings.NAMI_WEBHOOK_SECRET);
+    if (state) await recordSubscription(context.db, state);
+  },
+  'GET /ads': (scope) => (scope.member.premium ? [] : listHouseAds(scope, { onlyActive: true })),
+  'GET /admin/ads': (scope) => listHouseAds(scope, { onlyActive: false }),
+  'PUT /admin/ads/:id': ({ db, params, body }) =>
+    db
+      .insertInto('houseAds')
+      .values({ ...params, ...body })
+      .onConflict((known) => known.column('id').doUpdateSet(body))
+      .execute(),
+  'DELETE /admin/ads/:id': ({ db, params }) =>
+    db.deleteFrom('houseAds').where('id', '=', params.id).execute(),
+});

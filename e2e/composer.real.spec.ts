@@ -10,7 +10,7 @@ import { expect, test, type Member } from './support/test.ts';
 interface Expected {
   mime: string;
   lat: number | null;
-  lng: number;
+  lng: number | null;
   DateTimeOriginal: string | null;
   offset: string | null;
   orientation: number | null;
@@ -68,7 +68,7 @@ for (const [name, expected] of Object.entries(expectations)) {
     const file = post.media[0]!;
     expect((await originalOf(server, file.id)).equals(readFileSync(`${FOLDER}/${name}`))).toBe(true);
     expect({ width: file.width, height: file.height }).toEqual(uprightSize(expected));
-    const point = { lat: expect.closeTo(expected.lat ?? 0, 4), lng: expect.closeTo(expected.lng, 4) };
+    const point = { lat: expect.closeTo(expected.lat ?? 0, 4), lng: expect.closeTo(expected.lng ?? 0, 4) };
     expect(post.location).toEqual(expected.lat ? { ...point, source: 'exif', shared: false } : null);
     if (expected.DateTimeOriginal) {
       expect(post.takenAt.replace(/\D/g, '')).toBe(expected.DateTimeOriginal.replace(/\D/g, ''));

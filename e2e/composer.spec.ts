@@ -1,4 +1,5 @@
 import { pictureUrl } from '@spotter/domain/attachments/files';
+import { rm, writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { download, recording } from '../apps/server/src/testing/media.ts';
 import {
@@ -70,11 +71,14 @@ test('acceptance 12: a post is queued in airplane mode and published after recon
 
 test('killing the app after 2 of 5 files ends in one post with 5 files', async ({ member }) => {
   const anna = await member();
-  let started = 0;
+  let [started, stored] = [0, 0];
+  anna.page.on('response', (response) => isUpload(new URL(response.url())) && stored++);
   await anna.page.route(isUpload, (route) => (++started <= 2 ? route.continue() : undefined));
   await compose(anna.page, await photos(5));
   await pressPublish(anna.page);
   await expect(anna.page.locator('[aria-label^="Datei"][aria-valuenow="100"]')).toHaveCount(2);
+
+  await expect.poll(() => stored).toBe(2);
 
   const context = anna.page.context();
   await anna.page.close();
@@ -159,6 +163,19 @@ test('a reordered draft survives a restart, is published byte for byte, and can 
     aircraftType: 'A359',
     location: { shared: true },
   });
+});
+
+test('a draft no longer needs the card that its photo came from', async ({ member }) => {
+  const anna = await member();
+  const path = test.info().outputPath('card.jpg');
+  await writeFile(path, (await photo('card')).buffer);
+  await compose(anna.page, path);
+  await expect(anna.page).toHaveURL(/draft=/);
+  await rm(path);
+
+  await anna.page.reload();
+  await pressPublish(anna.page);
+  expect((await onlyPost(anna)).media).toHaveLength(1);
 });
 
 test('dropped and pasted files are added, and one that is no picture is named', async ({ member }) => {

@@ -123,6 +123,25 @@ test('a swipe crops a turned photo upright, in its true colours, and keeps its c
   expect(post.cameras[0]).toMatchObject({ model: 'EOS R5' });
 });
 
+test('a pinch zooms the crop, and redo brings it back after an undo', async ({ member }) => {
+  const { page } = await member();
+  await compose(page, await photo('pinched'));
+  const { x, y, width, height } = (await (await openStudio(page)).boundingBox())!;
+  const touch = await page.context().newCDPSession(page);
+  const apart = (span: number) =>
+    [-1, 1].map((side) => ({ id: side + 1, x: x + width / 2 + (side * span) / 2, y: y + height / 2 }));
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: apart(100) });
+  for (const span of [140, 200])
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: apart(span) });
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+  await expect(page.getByText('300 × 200 px')).toBeVisible();
+  await tap(page, 'Rückgängig');
+  await expect(page.getByText('600 × 400 px')).toBeVisible();
+  await tap(page, 'Wiederholen');
+  await expect(page.getByText('300 × 200 px')).toBeVisible();
+});
+
 test('an edit can be reopened, and once it is taken back the photo uploads byte for byte', async ({
   member,
   server,

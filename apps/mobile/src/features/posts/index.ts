@@ -1,3 +1,4 @@
+export { createDraft } from './composer/drafts';
 export { EndlessPhotoGrid, PhotoGrid } from './photo-grid';
 export { PostCard, PostSkeleton } from './post-card';
 export { searchLink } from './search-link';

@@ -13,7 +13,7 @@ interface FrameOverlayProps {
 
 const BRACKET = 22;
 const BEYOND_ANY_SCREEN = 10_000;
-const { onPhoto, scrim, accent } = palettes.dark;
+const { onPhoto, scrim, bg } = palettes.dark;
 
 /** Dims what is cut away, and marks thirds, corners and the selected layer. */
 export function FrameOverlay({ frame, corner: { x, y }, cropping, selected }: FrameOverlayProps) {
@@ -29,6 +29,14 @@ export function FrameOverlay({ frame, corner: { x, y }, cropping, selected }: Fr
     }),
   );
   const box = selected && boxOf(selected, frame);
+  const marker = box && {
+    x: x + box.left - 4,
+    y: y + box.top - 4,
+    width: box.width + 8,
+    height: box.height + 8,
+    rx: 6,
+    fill: 'none',
+  };
 
   return (
     <View aria-hidden style={styles.overlay}>
@@ -40,20 +48,8 @@ export function FrameOverlay({ frame, corner: { x, y }, cropping, selected }: Fr
         />
         {cropping && <Path d={outline + thirds.join('')} fill="none" stroke={onPhoto} strokeOpacity={0.45} />}
         {cropping && <Path d={brackets.join('')} fill="none" stroke={onPhoto} strokeWidth={3} />}
-        {box && (
-          <Rect
-            testID="selected-layer"
-            x={x + box.left - 4}
-            y={y + box.top - 4}
-            width={box.width + 8}
-            height={box.height + 8}
-            rx={6}
-            fill="none"
-            stroke={accent}
-            strokeWidth={2}
-            strokeDasharray="6 4"
-          />
-        )}
+        {marker && <Rect {...marker} stroke={bg} strokeWidth={2} />}
+        {marker && <Rect {...marker} stroke={onPhoto} strokeWidth={2} strokeDasharray="6 5" />}
       </Svg>
     </View>
   );

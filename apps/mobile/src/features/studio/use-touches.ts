@@ -24,20 +24,23 @@ export function useTouches(handlers: TouchHandlers): ViewProps {
   const last = useRef({ x: 0, y: 0, span: 0, fingers: 0 });
   const origin = useRef({ x: 0, y: 0 });
 
+  const regrip = (event: GestureResponderEvent) => void (last.current = gripOf(event));
+
   return {
     onStartShouldSetResponder: () => true,
     onResponderTerminationRequest: () => false,
     onResponderGrant(event) {
       const { pageX, pageY, locationX, locationY } = event.nativeEvent;
       origin.current = { x: pageX - locationX, y: pageY - locationY };
-      last.current = gripOf(event);
+      regrip(event);
       handlers.start({ x: locationX, y: locationY });
     },
+    // A finger that joins or leaves moves the middle, but must not move the picture.
+    onResponderStart: regrip,
+    onResponderEnd: regrip,
     onResponderMove(event) {
       const before = last.current;
       const grip = (last.current = gripOf(event));
-      // A finger that joins or leaves moves the middle, but must not move the picture.
-      if (grip.fingers !== before.fingers) return;
       handlers.move({
         at: { x: grip.x - origin.current.x, y: grip.y - origin.current.y },
         by: { x: grip.x - before.x, y: grip.y - before.y },

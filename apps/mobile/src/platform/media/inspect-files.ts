@@ -27,7 +27,7 @@ async function inspect(chosen: ChosenFile, options: InspectOptions): Promise<Pic
     const video = await readVideo(source);
     // A clip trimmed to the limit often runs a few frames over it.
     const maxMs = options.maxVideoMs ?? MAX_VIDEO_MS;
-    const isTooLong = (video.durationMs ?? 0) >= maxMs + 1000;
+    const isTooLong = (video.durationMs ?? 0) > maxMs + 1000;
     return isTooLong
       ? { name, reason: 'too_long', limit: maxMs / 60_000 }
       : { ...media, ...video, camera: null };

@@ -24,7 +24,10 @@ export async function makePreview(
   const player = createVideoPlayer(null);
   try {
     await player.replaceAsync(file as string);
-    const [frame] = await player.generateThumbnailsAsync(timeMs / 1000, { maxWidth: edge, maxHeight: edge });
+    const [frame] = await player.generateThumbnailsAsync([timeMs / 1000], {
+      maxWidth: edge,
+      maxHeight: edge,
+    });
     return { source: frame, release: () => frame?.release() };
   } finally {
     player.release();

@@ -60,7 +60,9 @@ export function createOutbox({ records, ...ports }: OutboxPorts) {
     const before = shown.get(item.id);
     const isSame =
       before?.createdAt === view.createdAt &&
-      (['status', 'waitsFor', 'error', 'attempts'] as const).every((name) => before[name] === view[name]) &&
+      (['status', 'waitsFor', 'error', 'attempts', 'handedOver'] as const).every(
+        (name) => before[name] === view[name],
+      ) &&
       (!activity || before.sentBytes === activity.sentBytes);
     return isSame ? before : view;
   }
@@ -104,6 +106,12 @@ export function createOutbox({ records, ...ports }: OutboxPorts) {
   const current = ({ id, createdAt }: StoredItem) =>
     items.find((item) => item.id === id && item.createdAt === createdAt);
 
+  const amend = (item: StoredItem, change: Partial<StoredItem>) =>
+    inTurn(async () => {
+      const stored = current(item);
+      if (stored) await records.put({ ...stored, ...change });
+    });
+
   async function remove(item: StoredItem, keepFiles = false) {
     await records.remove(item.id);
     const fileIds = [...filesOf(item).map(({ id }) => id), ...(item.companions ?? [])];
@@ -117,9 +125,13 @@ export function createOutbox({ records, ...ports }: OutboxPorts) {
     const { signal } = running.controller;
     attempts.set(item.id, running);
     try {
-      const answer = await sendItem(item, ports.wire, signal, (activity) => {
-        running.activity = activity;
-        show();
+      const answer = await sendItem(item, ports.wire, {
+        signal,
+        report(activity) {
+          running.activity = activity;
+          show();
+        },
+        beforeFinish: () => amend(item, { handedOver: true }),
       });
       if (stopped) return 0;
       await ports.onSent(item, answer);
@@ -131,10 +143,10 @@ export function createOutbox({ records, ...ports }: OutboxPorts) {
       running.activity = undefined;
       const error = connection.online ? codeOf(cause) : 'offline';
       const counted = item.attempts + (isWaitedOut(error) ? 0 : 1);
-      const tried = { ...item, error, attempts: counted, failed: givesUp(error, counted) };
-      await inTurn(async () => current(item) && records.put(tried));
+      const tried = { error, attempts: counted, failed: givesUp(error, counted) };
+      await amend(item, tried);
       if (tried.failed) {
-        ports.onFailed(tried);
+        ports.onFailed({ ...item, ...tried });
         return 0;
       }
       await pause(backOffMs(waits + 1), signal);

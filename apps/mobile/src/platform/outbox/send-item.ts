@@ -11,6 +11,12 @@ export interface Wire {
   put(file: DeviceFile, options: PutOptions): Promise<number>;
 }
 
+interface Attempt {
+  signal: AbortSignal;
+  report(activity: Activity): void;
+  beforeFinish(): Promise<void>;
+}
+
 type UploadState = PostUpload | AttachmentUpload;
 
 const ALREADY_STORED = 412;
@@ -19,12 +25,7 @@ const STALL_MS = 60_000;
 const LONGEST_CHECK_PAUSE_MS = 5000;
 
 /** One attempt at an item. It keeps no progress: the server says which files it still lacks. */
-export async function sendItem(
-  item: NewItem,
-  wire: Wire,
-  signal: AbortSignal,
-  report: (activity: Activity) => void,
-) {
+export async function sendItem(item: NewItem, wire: Wire, { signal, report, beforeFinish }: Attempt) {
   let activity: Activity = { status: 'sending', sentBytes: {} };
   const update = (change: Partial<Activity>) => report((activity = { ...activity, ...change }));
   const progress = (id: string, bytes: number) =>
@@ -73,6 +74,7 @@ export async function sendItem(
     );
     for (const result of results) if (result.status === 'rejected') throw result.reason;
 
+    await beforeFinish();
     let state = (await ask(finish)) as UploadState;
     for (let wait = 250; check && state.status === 'processing'; wait *= 1.3) {
       update({ status: 'processing' });

@@ -5,7 +5,9 @@ const store = createStore('kept-files', 'files');
 
 export const fileStore: typeof phoneStore = {
   async keep(id, content) {
-    await set(id, content instanceof Uint8Array ? new Blob([content]) : content, store);
+    // A picked file is only a reference, which dies when the memory card is pulled.
+    const bytes = content instanceof Uint8Array ? content : (content as Blob).stream();
+    await set(id, await new Response(bytes).blob(), store);
     // Otherwise the browser may evict unsent photos when the disk runs low.
     void navigator.storage?.persist?.();
   },

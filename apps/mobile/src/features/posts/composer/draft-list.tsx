@@ -13,17 +13,14 @@ import { DraftPicture } from './draft-picture';
 import { deleteDraft } from './drafts';
 import { useTexts } from './texts';
 
-export async function askToDelete(draft: Draft) {
+export function confirmDeletion() {
   const t = useTexts.translate;
   const action = useCommonTexts.translate('delete');
-  const confirmed = await confirm({
-    title: t('deleteDraftTitle'),
-    message: t('deleteDraftMessage'),
-    action,
-    danger: true,
-  });
-  if (confirmed) await deleteDraft(draft).catch(toast.error);
-  return confirmed;
+  return confirm({ title: t('deleteDraftTitle'), message: t('deleteDraftMessage'), action, danger: true });
+}
+
+async function askToDelete(draft: Draft) {
+  if (await confirmDeletion()) await deleteDraft(draft).catch(toast.error);
 }
 
 export function DraftList({ drafts, onOpen }: { drafts: Draft[]; onOpen: (draft: Draft) => void }) {

@@ -11,19 +11,19 @@ import { StateView } from '@/ui/state-view';
 import { useCommonTexts } from '@/ui/texts';
 import { DetailsFields, faultOf } from './details-fields';
 import type { Details } from './draft';
-import { POST_LISTS } from './publish';
+import { refreshEverywhere } from './publish';
 import { useSuggested } from './suggestions';
 import { useTexts } from './texts';
 
+/** What the post says stays. A gap is filled only once the field that suggests it is changed. */
 function detailsOf(post: PostDetail, changes: Partial<Details>): Details {
-  const { caption, aircraftType, airline } = post;
-  // Another registration is another aircraft, whose type and airline are suggested afresh.
-  const aircraft = changes.registration === undefined && { aircraftType, airline };
+  const kept = (value: string | null, source: unknown) => value ?? (source ? undefined : null);
   return {
-    caption,
+    caption: post.caption,
     registration: post.registration ?? '',
-    airport: post.airport ?? undefined,
-    ...aircraft,
+    airport: kept(post.airport, changes.location),
+    aircraftType: kept(post.aircraftType, changes.registration),
+    airline: kept(post.airline, changes.registration),
     ...changes,
   };
 }
@@ -36,7 +36,7 @@ function EditForm({ post }: { post: PostDetail }) {
   const details = detailsOf(post, changes);
   const location = changes.location === undefined ? post.location : changes.location;
   const suggested = useSuggested(details, location);
-  const save = useApiMutation('PATCH /posts/:id', { invalidates: [...POST_LISTS, 'GET /posts/:id'] });
+  const save = useApiMutation('PATCH /posts/:id', { onSuccess: refreshEverywhere });
 
   usePreventRemove(Object.keys(changes).length > 0 && !save.isSuccess, async ({ repeat }) => {
     if (await confirmDiscard()) repeat();

@@ -9,7 +9,8 @@ import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { DetailsFields, faultOf } from './details-fields';
 import { isEmpty, locationOf, timeOf, type Draft } from './draft';
-import { askToDelete, DraftList } from './draft-list';
+import { confirmDeletion, DraftList } from './draft-list';
+import { deleteDraft } from './drafts';
 import { MediaField } from './media-field';
 import { publish } from './publish';
 import { useSuggested } from './suggestions';
@@ -42,7 +43,7 @@ export function NewPost({ initial, otherDrafts, onOpen }: NewPostProps) {
     setState(fault ? 'refused' : 'publishing');
     if (fault) return toast.error(t(fault));
     try {
-      await publish({ ...draft, ...suggested.filled });
+      await editor.release(() => publish({ ...draft, ...suggested.filled }));
       router.dismissTo('/');
     } catch (error) {
       setState('editing');
@@ -55,7 +56,10 @@ export function NewPost({ initial, otherDrafts, onOpen }: NewPostProps) {
     goBack();
   }
 
-  const remove = async () => (await askToDelete(draft)) && goBack();
+  async function remove() {
+    if (await confirmDeletion())
+      await editor.release(() => deleteDraft(draft)).then(() => goBack(), toast.error);
+  }
 
   return (
     <Screen

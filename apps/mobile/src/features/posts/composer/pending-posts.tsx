@@ -43,7 +43,7 @@ function PendingPost({ item }: { item: OutboxItem<Draft> }) {
             </Text>
           </HStack>
         </VStack>
-        {(status === 'waiting' || status === 'sending') && (
+        {status !== 'failed' && !item.handedOver && (
           <IconButton icon={X} color="muted" label={t('stop')} onPress={openDraft} />
         )}
       </HStack>

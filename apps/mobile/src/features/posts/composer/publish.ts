@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { call, discard, enqueue, onSent } from '@/platform/outbox';
+import { queryClient } from '@/platform/query-client';
 import { toast } from '@/platform/toast';
 import { toNewPost, uploadOf, type Draft } from './draft';
 import { forgetDraft, saveDraft } from './drafts';
 import { useTexts } from './texts';
 
 export const POST_LANES = 'new-post:';
-export const POST_LISTS = ['GET /feed', 'GET /posts'] as const;
 
 const t = useTexts.translate;
 
@@ -27,7 +27,7 @@ export async function publish(draft: Draft) {
       },
     ],
     companions: draft.files.filter(({ edited }) => edited).map(({ id }) => id),
-    invalidates: [...POST_LISTS],
+    invalidates: ['GET /feed'],
   });
   await forgetDraft(draft.id);
 }
@@ -39,7 +39,11 @@ export async function reopen(draft: Draft) {
   router.navigate(`/compose?draft=${draft.id}`);
 }
 
+/** A post shows in the archive, the logbook, the collection and Today too. Only what is on screen is fetched. */
+export const refreshEverywhere = () => queryClient.invalidateQueries();
+
 onSent(({ id, lane }) => {
   if (!lane.startsWith(POST_LANES)) return;
+  void refreshEverywhere();
   toast.success(t('published'), { label: t('view'), onPress: () => router.navigate(`/post/${id}`) });
 });

@@ -22,10 +22,12 @@ export function useDraft(initial: Draft) {
   const [problems, setProblems] = useState<string[]>([]);
   const [readings, setReadings] = useState(0);
   const latest = useRef(initial);
+  const isReleased = useRef(false);
   const lastReading = useRef<Promise<unknown>>(undefined);
   const report = (error: unknown) => setProblems([errorText(error)]);
 
-  function store(next: Draft) {
+  async function store(next: Draft) {
+    if (isReleased.current) return;
     latest.current = next;
     setDraft(next);
     return isEmpty(next) ? forgetDraft(next.id) : saveDraft(next);
@@ -62,6 +64,14 @@ export function useDraft(initial: Draft) {
     isReading: readings > 0,
     change,
     add,
+    /** Once `handOver` has published or deleted it, a late change, such as a field's blur, must not store it again. */
+    async release(handOver: () => Promise<void>) {
+      isReleased.current = true;
+      await handOver().catch((error: unknown) => {
+        isReleased.current = false;
+        throw error;
+      });
+    },
     async pick() {
       const room = MAX_POST_IMAGES - draft.files.length;
       await add(

@@ -1,0 +1,126 @@
+import { AIRPORT_ZONE } from '@spotter/domain/logbook/day/camera-clock';
+import { MAX_POST_IMAGES } from '@spotter/domain/posts/limits';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Search from 'lucide-react-native/icons/search';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { StyleSheet, View } from 'react-native';
+import { LocalPicture } from '@/features/attachments';
+import { useFormat } from '@/platform/format';
+import { toast } from '@/platform/toast';
+import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Icon } from '@/ui/icon';
+import { IconButton } from '@/ui/icon-button';
+import { Row } from '@/ui/row';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { FrameStrip } from './frame-strip';
+import { MovementRow, useMovementText } from './movement-row';
+import { useTexts } from './texts';
+import type { Choice, DayBurst, Movement, Shot } from './types';
+
+interface BurstCardProps {
+  burst: DayBurst;
+  correctionMs: number;
+  suggestions: Movement[];
+  choice?: Choice;
+  onConfirm: (movement: Movement) => void;
+  onChange: (choice: Choice | undefined) => void;
+  onOpen: () => void;
+}
+
+const SHOWN_SUGGESTIONS = 3;
+
+function Confirmed({
+  burst,
+  choice,
+  onChange,
+}: Pick<BurstCardProps, 'burst' | 'onChange'> & { choice: Choice }) {
+  const t = useTexts();
+  const describe = useMovementText();
+
+  function toggle(frame: Shot) {
+    const others = choice.frames.filter((each) => each !== frame);
+    if (others.length === MAX_POST_IMAGES) return toast.error(t('frameLimit'));
+    onChange({ ...choice, frames: others.length < choice.frames.length ? others : [...others, frame] });
+  }
+
+  return (
+    <>
+      <Row
+        mono
+        title={choice.registration}
+        subtitle={choice.movement && describe(choice.movement)}
+        leading={<Icon icon={CircleCheck} color="accent" />}
+        action={
+          <IconButton icon={Undo} color="muted" label={t('undo')} onPress={() => onChange(undefined)} />
+        }
+      />
+      <FrameStrip frames={burst.frames} marked={choice.frames} onPress={toggle} />
+      <Text variant="caption" color="muted">
+        {t('framesHint')}
+      </Text>
+    </>
+  );
+}
+
+export function BurstCard({
+  burst,
+  correctionMs,
+  suggestions,
+  choice,
+  onConfirm,
+  onChange,
+  onOpen,
+}: BurstCardProps) {
+  const t = useTexts();
+  const time = useFormat().time(burst.at + correctionMs, AIRPORT_ZONE);
+  const middle = burst.frames.find(({ at }) => at === burst.at);
+
+  return (
+    <Card testID="burst" style={styles.card}>
+      {middle && (
+        <Touchable aria-label={t('enlarge', { time })} onPress={onOpen}>
+          <LocalPicture media={middle} edge={1024} style={styles.picture}>
+            <Badge
+              mono
+              tone="photo"
+              label={`${time} · ${t('photos', { count: burst.frames.length })}`}
+              style={styles.time}
+            />
+          </LocalPicture>
+        </Touchable>
+      )}
+      {choice ? (
+        <Confirmed burst={burst} choice={choice} onChange={onChange} />
+      ) : (
+        <View>
+          {suggestions.slice(0, SHOWN_SUGGESTIONS).map((movement, rank) => (
+            <MovementRow
+              key={movement.id}
+              movement={movement}
+              leading={<Icon icon={Circle} color="outline" />}
+              badge={rank === 0 && <Badge tone="accent" label={t('best')} />}
+              onPress={() => onConfirm(movement)}
+            />
+          ))}
+          <Button
+            variant="text"
+            icon={Search}
+            label={t(suggestions.length > 0 ? 'other' : 'enter')}
+            onPress={onOpen}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.md, gap: space.sm, marginBottom: space.md },
+  picture: { aspectRatio: 16 / 9 },
+  time: { position: 'absolute', top: space.sm, left: space.sm },
+});

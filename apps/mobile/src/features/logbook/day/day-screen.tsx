@@ -1,0 +1,73 @@
+import { groupBursts, MAX_DAY_PHOTOS } from '@spotter/domain/logbook/day/bursts';
+import { instantOf } from '@spotter/domain/logbook/day/camera-clock';
+import Images from 'lucide-react-native/icons/images';
+import { useState } from 'react';
+import { api } from '@/platform/api';
+import { useMe } from '@/platform/me';
+import { chooseFiles } from '@/platform/media/choose-files';
+import { inspectFiles } from '@/platform/media/inspect-files';
+import type { ChosenFile, PickedMedia } from '@/platform/media/types';
+import { useDroppedFiles } from '@/platform/media/use-dropped-files';
+import { Card } from '@/ui/card';
+import { Notice } from '@/ui/notice';
+import { ProgressBar } from '@/ui/progress-bar';
+import { Screen } from '@/ui/screen';
+import { EmptyState } from '@/ui/state-view';
+import { Text } from '@/ui/text';
+import { DayMatcher, type Day } from './day-matcher';
+import { useTexts } from './texts';
+
+const KINDS = ['image'] as const;
+
+async function airportOf(photos: PickedMedia[]) {
+  const point = photos.find(({ capture }) => capture.point)?.capture.point;
+  const place = point && (await api('POST /posts/place', { body: point }).catch(() => null));
+  return place?.airport;
+}
+
+function PhotoChooser({ onRead }: { onRead: (day: Day) => void }) {
+  const t = useTexts();
+  const { homeAirport } = useMe();
+  const [progress, setProgress] = useState<{ done: number; total: number }>();
+  const [problem, setProblem] = useState<string>();
+
+  async function read(files: ChosenFile[]) {
+    if (files.length === 0 || progress) return;
+    if (files.length > MAX_DAY_PHOTOS) return setProblem(t('tooMany', { limit: MAX_DAY_PHOTOS }));
+    const onProgress = (done: number) => setProgress({ done, total: files.length });
+    onProgress(0);
+    const { picked, refused } = await inspectFiles(files, { kinds: KINDS, onProgress });
+    const shots = picked.flatMap((photo) =>
+      photo.capture.takenAt ? [{ ...photo, at: instantOf(photo.capture.takenAt) }] : [],
+    );
+    const skipped = [...refused, ...picked.filter(({ capture }) => !capture.takenAt)].map(({ name }) => name);
+    const airport = (await airportOf(shots)) ?? homeAirport;
+    setProgress(undefined);
+    if (shots.length === 0) return setProblem(t('noTimes'));
+    onRead({ bursts: groupBursts(shots), airport, skipped });
+  }
+
+  useDroppedFiles(read);
+  const choose = async () => read(await chooseFiles({ kinds: KINDS, limit: MAX_DAY_PHOTOS }));
+
+  return (
+    <Screen title={t('title')} width="form">
+      {progress ? (
+        <Card>
+          <Text>{t('reading', progress)}</Text>
+          <ProgressBar label={t('reading', progress)} share={progress.done / progress.total} />
+        </Card>
+      ) : (
+        <>
+          <EmptyState icon={Images} text={t('intro')} action={{ label: t('choose'), onPress: choose }} />
+          {problem && <Notice tone="danger" text={problem} />}
+        </>
+      )}
+    </Screen>
+  );
+}
+
+export function DayScreen() {
+  const [day, setDay] = useState<Day>();
+  return day ? <DayMatcher {...day} /> : <PhotoChooser onRead={setDay} />;
+}

@@ -1,0 +1,32 @@
+import { AIRPORT_ZONE } from '@spotter/domain/logbook/day/camera-clock';
+import type { ComponentProps } from 'react';
+import { useFormat } from '@/platform/format';
+import { Row } from '@/ui/row';
+import { useTexts } from './texts';
+import type { Movement } from './types';
+
+export function useMovementText() {
+  const t = useTexts();
+  const format = useFormat();
+  return ({ direction, at, airlineName, typeName, typeIcao }: Movement) =>
+    [`${t(direction)} ${format.time(at, AIRPORT_ZONE)}`, airlineName, typeIcao ?? typeName]
+      .filter(Boolean)
+      .join(' · ');
+}
+
+export function MovementRow({
+  movement,
+  ...row
+}: { movement: Movement } & Partial<ComponentProps<typeof Row>>) {
+  const t = useTexts();
+  const describe = useMovementText();
+  const { registration } = movement;
+  return (
+    <Row
+      mono={registration !== null}
+      title={registration ?? t('unknown')}
+      subtitle={describe(movement)}
+      {...row}
+    />
+  );
+}

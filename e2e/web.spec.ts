@@ -16,6 +16,7 @@ test('the app is installable, and opens offline on a screen that was never visit
   await page.context().setOffline(true);
   await page.goto('/settings');
   await expect(page.getByRole('button', { name: 'Abmelden' })).toBeVisible();
+  expect(await page.evaluate(async () => (await fetch('/map/outline.generated.json')).status)).toBe(200);
 });
 
 test('scripts are hashed, compressed ahead of time and kept; the page is asked for again', async ({
@@ -23,6 +24,10 @@ test('scripts are hashed, compressed ahead of time and kept; the page is asked f
 }) => {
   const page = await request.get('/aircraft/D-ABYT');
   expect(page.headers()['cache-control']).toBe('no-cache');
+  const unchanged = await request.get('/aircraft/D-ABYT', {
+    headers: { 'if-none-match': page.headers().etag },
+  });
+  expect(unchanged.status()).toBe(304);
   const [, script] = /src="(\/_expo[^"]+-[0-9a-f]{32}\.js)"/.exec(await page.text())!;
   for (const encoding of ['br', 'gzip']) {
     const answer = await request.get(script, { headers: { 'accept-encoding': encoding } });

@@ -10,6 +10,7 @@ import { publish } from '../core/live.ts';
 import { copyDatabase } from '../testing/database-copy.ts';
 import { readMail } from '../testing/mail.ts';
 import { createMember } from '../testing/members.ts';
+import { createAccount } from './auth/accounts.ts';
 import { mailer } from './auth/mailer.ts';
 import { previewSettings } from './community.ts';
 import { openPort } from './port.ts';
@@ -122,6 +123,14 @@ describe('Auth', () => {
     await auth.signInWithOtp({ email });
     expect((await auth.verifyOtp({ email, token: mails.at(-1).code, type: 'magiclink' })).error).toBeNull();
     expect((await auth.signInWithPassword({ email, password })).error.code).toBe('invalid_credentials');
+  });
+
+  test('signing in with the right password uses up no limit', async () => {
+    const email = 'often@club.example';
+    await createAccount(context.db, { email, password, cost: 4 });
+    const { auth } = newClient();
+    for (let count = 0; count < 12; count++)
+      expect((await auth.signInWithPassword({ email, password })).error).toBeNull();
   });
 
   test.each([

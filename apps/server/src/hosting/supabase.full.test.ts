@@ -51,7 +51,7 @@ const supabase = (...args) =>
     [...args, `--remote=${ownerUrl}?sslmode=disable`],
     {
       cwd: projectRoot,
-      env: { PATH: process.env.PATH, HOME: folder, DO_NOT_TRACK: '1', PUBLIC_URL: 'https://spotter.example' },
+      env: { PATH: process.env.PATH, HOME: folder, DO_NOT_TRACK: '1' },
     },
   );
 

@@ -27,8 +27,8 @@ const fields = z
 type Fields = z.infer<typeof fields>;
 
 /** The only parts of Supabase Auth that are served, and what each counts against. */
-const ENDPOINTS: Record<string, (body: Fields) => keyof typeof LIMITS> = {
-  'POST /signup': () => 'mail',
+const ENDPOINTS: Record<string, (body: Fields, confirmsByMail: boolean) => keyof typeof LIMITS> = {
+  'POST /signup': (_, confirmsByMail) => (confirmsByMail ? 'mail' : 'session'),
   'POST /otp': () => 'mail',
   'POST /recover': () => 'mail',
   'POST /resend': () => 'mail',
@@ -59,11 +59,21 @@ export function createAuthServer(context: Context) {
   // Loaded on first use, since it is large and a start should be quick.
   let lite: Promise<ReturnType<typeof import('./lite.ts').createLite>> | undefined;
 
+  /** Counts the attempt, and gives the function that takes it back. */
   async function limit(http: HonoContext, kind: keyof typeof LIMITS, email?: string) {
     const limits = LIMITS[kind];
-    await spend(db, `auth ${kind}`, clientAddress(http, settings.TRUSTED_PROXIES), limits.address);
-    if (!email || !('account' in limits)) return;
-    await spend(db, `auth ${kind}`, createHash('sha256').update(email).digest('hex'), limits.account);
+    const bucket = `auth ${kind}`;
+    const counters = new Map([[clientAddress(http, settings.TRUSTED_PROXIES), limits.address]]);
+    if (email && 'account' in limits)
+      counters.set(createHash('sha256').update(email).digest('hex'), limits.account);
+    for (const [caller, allowed] of counters) await spend(db, bucket, caller, allowed);
+    return () =>
+      db
+        .updateTable('private.rateCounters')
+        .set((eb) => ({ used: eb('used', '-', 1) }))
+        .where('bucket', '=', bucket)
+        .where('caller', 'in', [...counters.keys()])
+        .execute();
   }
 
   /** Anyone can sign up with another's address. Their password must not work once the owner confirms it. */
@@ -85,7 +95,8 @@ export function createAuthServer(context: Context) {
     if (!body) return refuse(http, 400, 'validation_failed', 'The body is not a valid request.');
 
     const email = body.email?.toLowerCase();
-    await limit(http, kindOf(body), email);
+    const kind = kindOf(body, Boolean(settings.SMTP_URL));
+    const takeBack = await limit(http, kind, email);
     if (email && key === 'POST /signup') await forgetUnconfirmed(email);
     if (email && (key === 'POST /otp' || key === 'POST /recover')) await clearUnconfirmedPassword(email);
 
@@ -99,9 +110,12 @@ export function createAuthServer(context: Context) {
       'content-type': 'application/json',
       authorization: http.req.header('authorization') ?? '',
     };
-    return (await lite).fetch(
-      new Request(url, { method, headers, body: method === 'GET' ? null : JSON.stringify(body) }),
-    );
+    const response = await (
+      await lite
+    ).fetch(new Request(url, { method, headers, body: method === 'GET' ? null : JSON.stringify(body) }));
+    // The right password was no guess.
+    if (response.ok && key === 'POST /token' && kind === 'password') await takeBack();
+    return response;
   }
 
   const tooLarge = (http: HonoContext) =>

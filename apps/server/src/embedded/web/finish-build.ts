@@ -7,6 +7,7 @@ import { projectRoot } from '../project.ts';
 
 const COMPRESSIBLE = /\.(m?js|css|json|geojson|svg|wasm|ttf|otf|webmanifest)$/;
 const APP_FILE = /^\/(_expo\/|assets\/.*\.(ttf|otf|woff2)$)/;
+const MAP_FILE = /^\/(map|vendor\/maplibre)\//;
 /** Larger chunks are libraries that one screen loads on demand. They are kept once they have been used. */
 const MAX_PRECACHED_BYTES = 400 * 1024;
 
@@ -56,7 +57,8 @@ export async function finishBuild(folder: string, version: string) {
 
   const precached = files
     .filter(
-      ({ path, size, loadedFirst }) => loadedFirst || (APP_FILE.test(path) && size <= MAX_PRECACHED_BYTES),
+      ({ path, size, loadedFirst }) =>
+        loadedFirst || MAP_FILE.test(path) || (APP_FILE.test(path) && size <= MAX_PRECACHED_BYTES),
     )
     .map(({ path }) => path);
   await writeFile(join(folder, 'build.js'), `self.build = ${JSON.stringify({ version, precached })};\n`);

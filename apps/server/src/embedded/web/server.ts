@@ -1,6 +1,8 @@
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
+import { except } from 'hono/combine';
 import { cors } from 'hono/cors';
+import { etag } from 'hono/etag';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Settings } from '../../core/settings/index.ts';
@@ -28,24 +30,28 @@ export function webServer(settings: Settings, folder: string) {
     .get('/config.json', cors(), (http) =>
       http.json(clientConfig(settings), 200, { 'cache-control': 'no-cache' }),
     )
-    .get('*', async (http) => {
-      const { path } = http.req;
-      const headers = { ...guards, 'cache-control': 'no-cache' };
-      if (!NOT_A_PAGE.test(path)) {
-        const page = await readFile(join(folder, 'index.html'), 'utf8').catch(() => undefined);
-        if (!page) return http.text('The web app is not built.', 404);
-        const tags = await previewTags(settings.PUBLIC_URL, path);
-        return http.html(
-          page.replace('</head>', (end) => tags + end),
-          200,
-          headers,
-        );
-      }
-      files ??= serveStatic({ root: folder, precompressed: true });
-      const response = await files(http, async () => {});
-      if (!response) return http.text('Not found', 404);
-      if (HASHED.test(path)) headers['cache-control'] = 'public, max-age=31536000, immutable';
-      for (const [name, value] of Object.entries(headers)) response.headers.set(name, value);
-      return response;
-    });
+    .get(
+      '*',
+      except(({ req }) => HASHED.test(req.path), etag()),
+      async (http) => {
+        const { path } = http.req;
+        const headers = { ...guards, 'cache-control': 'no-cache' };
+        if (!NOT_A_PAGE.test(path)) {
+          const page = await readFile(join(folder, 'index.html'), 'utf8').catch(() => undefined);
+          if (!page) return http.text('The web app is not built.', 404);
+          const tags = await previewTags(settings.PUBLIC_URL, path);
+          return http.html(
+            page.replace('</head>', (end) => tags + end),
+            200,
+            headers,
+          );
+        }
+        files ??= serveStatic({ root: folder, precompressed: true });
+        const response = await files(http, async () => {});
+        if (!response) return http.text('Not found', 404);
+        if (HASHED.test(path)) headers['cache-control'] = 'public, max-age=31536000, immutable';
+        for (const [name, value] of Object.entries(headers)) response.headers.set(name, value);
+        return response;
+      },
+    );
 }

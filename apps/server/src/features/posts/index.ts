@@ -1,2 +1,1 @@
-export { aircraftPictureOf } from './aircraft-picture.ts';
 export { selectPosts, toPost } from './read.ts';

@@ -8,7 +8,7 @@ export interface TableLimits {
 
 export const TABLE_LIMITS: TableLimits = { bytes: 40 * 1024 * 1024, rows: 250_000, cells: 10_000_000 };
 
-export type TableErrorCode =
+type TableErrorCode =
   | 'table_empty'
   | 'table_too_large'
   | 'table_unreadable'
@@ -18,8 +18,6 @@ export type TableErrorCode =
 
 /** The file as a whole cannot be read. The API passes it on like any other refusal. */
 export class TableError extends ApiError {
-  declare readonly code: TableErrorCode;
-
   // eslint-disable-next-line @typescript-eslint/no-useless-constructor -- narrows the code
   constructor(code: TableErrorCode, message: string) {
     super(code, message);

@@ -65,16 +65,20 @@ language sql stable set search_path = '' as $$
   limit 1
 $$;
 
+-- A small airfield beside a large airport must be much nearer to win.
+create function private.airport_near(at_lat float8, at_lng float8) returns text
+language sql stable set search_path = '' as $$
+  select iata from public.airports
+  where not closed and lat between at_lat - 0.23 and at_lat + 0.23
+    and private.metres_apart(lat, lng, at_lat, at_lng) <= 25000
+  order by private.metres_apart(lat, lng, at_lat, at_lng) / size
+  limit 1
+$$;
+
 create function private.assign_spot_airport() returns trigger
 language plpgsql security definer set search_path = '' as $$
 begin
-  select iata into new.airport from public.airports
-  where not closed
-    and lat between new.lat - 0.23 and new.lat + 0.23
-    and private.metres_apart(lat, lng, new.lat, new.lng) <= 25000
-  -- A small airfield beside a large airport must be much nearer to win.
-  order by private.metres_apart(lat, lng, new.lat, new.lng) / size
-  limit 1;
+  new.airport := private.airport_near(new.lat, new.lng);
   if new.airport is null then
     perform private.refuse('no_airport', 'There is no airport within 25 km of this point.');
   end if;

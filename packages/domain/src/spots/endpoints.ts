@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import type { Endpoints } from '../api/endpoint.ts';
-import { byId, iataCode, instant, point, requiredText } from '../api/schemas.ts';
+import { byId, iataCode, instant, point, queryNumber, requiredText } from '../api/schemas.ts';
 import { advice } from './forecast/advice.ts';
+import { dayPlan } from './forecast/day-plan.ts';
 import { runwayHabits } from './forecast/habits.ts';
-import { spot, spotInput, spotSummary } from './spot.ts';
+import { importedSpot, importOutcome, MAX_IMPORTED_SPOTS, spot, spotInput, spotSummary } from './spot.ts';
 
 const byAirport = z.object({ airport: iataCode });
 
@@ -12,6 +13,12 @@ export const spotEndpoints = {
     summary: 'The airports that have spots',
     access: 'member',
     response: z.array(point.extend({ airport: iataCode, spots: z.number() })),
+  },
+  'GET /spot-surroundings': {
+    summary: 'The runway names and the spots of the airport that a spot at this point would belong to',
+    access: 'member',
+    query: z.object({ lat: queryNumber.min(-90).max(90), lng: queryNumber.min(-180).max(180) }),
+    response: z.object({ runways: z.array(z.string()), spots: z.array(spotSummary) }),
   },
   'GET /spots': {
     summary: "An airport's spots, best rated first",
@@ -29,6 +36,13 @@ export const spotEndpoints = {
     limit: { count: 60, seconds: 3600 },
   },
   'DELETE /spots/:id': { summary: 'Delete a spot', access: 'member', params: byId },
+  'POST /spots/import': {
+    summary: 'Add a list of spots, skipping those that are known by name',
+    access: 'moderator',
+    body: z.object({ spots: z.array(importedSpot).max(MAX_IMPORTED_SPOTS), dryRun: z.boolean() }),
+    response: z.array(importOutcome),
+    maxBodyBytes: 4 * 2 ** 20,
+  },
   'PUT /spots/:id/closure': {
     summary: 'Close a spot with a reason, or reopen it with null',
     access: 'moderator',
@@ -64,6 +78,12 @@ export const spotEndpoints = {
     params: byAirport,
     query: z.object({ direction: z.enum(['arr', 'dep']), at: instant }),
     response: advice,
+  },
+  'GET /airports/:airport/plan': {
+    summary: "Today's and tomorrow's highlights at an airport, each with its best spot",
+    access: 'member',
+    params: byAirport,
+    response: dayPlan,
   },
   'GET /airports/:airport/habits': {
     summary: "An airport's runway names and how it prefers to use them",

@@ -5,7 +5,7 @@ import { attachment } from '../attachments/attachment.ts';
 
 export const MAX_FIX_METRES = 50;
 export const NEARBY_SPOT_METRES = 150;
-export const MAX_AIRPORT_METRES = 25_000;
+export const MAX_IMPORTED_SPOTS = 2000;
 
 export const runwayName = z.string().regex(/^(0[1-9]|[12]\d|3[0-6])[LCR]?$/);
 const focalLength = z.number().int().min(8).max(2000).nullable();
@@ -23,12 +23,22 @@ export const spotDetails = z
   })
   .refine(({ focalMin, focalMax }) => !focalMin || !focalMax || focalMin <= focalMax, {
     path: ['focalMax'],
-    message: 'The longest focal length is below the shortest.',
+    error: 'The longest focal length is below the shortest.',
+params: { code: 'focal_order' },
   });
 
 export const spotInput = spotDetails.safeExtend({
   /** Members give the GPS fix's accuracy in metres. Moderators may place and move a spot without one. */
   position: point.extend({ accuracy: z.number().min(0).optional() }).optional(),
+});
+
+export const importedSpot = spotDetails.safeExtend({ ...point.shape, line: z.number().int().min(0).max(1e7) });
+
+export const importOutcome = z.object({
+  line: z.number(),
+  name: z.string(),
+  airport: iataCode.nullable(),
+  outcome: z.enum(['new', 'known', 'no_airport']),
 });
 
 export const spotSummary = point.extend({
@@ -59,7 +69,8 @@ export const spot = spotSummary.extend({
   goodLight: z.array(z.object({ from: instant, to: instant })),
 });
 
-export type SpotDetails = z.output<typeof spotDetails>;
+export type ImportedSpot = z.output<typeof importedSpot>;
+export type ImportOutcome = z.infer<typeof importOutcome>;
 export type SpotInput = z.output<typeof spotInput>;
 export type SpotSummary = z.infer<typeof spotSummary>;
 export type Spot = z.infer<typeof spot>;

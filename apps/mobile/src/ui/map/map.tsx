@@ -6,7 +6,7 @@ import { clusterPins, type PinCluster, type PlacedPin } from './clusters';
 import { useTexts } from './texts';
 import type { MapHandle, MapLine, MapMarker, MapPadding, MapPoint, MapRegion, MapView } from './types';
 
-interface MapProps<Pin extends MapPoint> {
+export interface MapProps<Pin extends MapPoint> {
   ref?: Ref<MapHandle>;
   /** What a screen reader calls the map. */
   label: string;

@@ -1,4 +1,5 @@
 import type { RunwayCourse } from '@spotter/domain/spots/forecast/runway';
+import { runwayName } from '@spotter/domain/spots/spot';
 import type { Db } from '../../core/database/connect.ts';
 
 /** Where an airport lies, and each direction of each of its runways. */
@@ -24,3 +25,9 @@ export async function airportLayout(db: Db, iata: string) {
   });
   return { ...airport, runways };
 }
+
+export const runwayNames = async (db: Db, iata: string) =>
+  (await airportLayout(db, iata)).runways
+    .map(({ name }) => name)
+    .filter((name) => runwayName.safeParse(name).success)
+    .sort();

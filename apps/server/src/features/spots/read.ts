@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 
+import type { Point } from '@spotter/domain/api/schemas';
 import { goodLightSpans } from '@spotter/domain/spots/forecast/light';
 import { lineOfSight } from '@spotter/domain/spots/forecast/ranking';
 import type { Spot, SpotSummary } from '@spotter/domain/spots/spot';
@@ -9,7 +10,7 @@ import type { Db } from '../../core/database/connect.ts';
 import type { Scope } from '../../core/http/implement.ts';
 import { memberSummaries } from '../account/index.ts';
 import { attachmentOf, toAttachment } from '../attachments/index.ts';
-import { airportLayout } from './layout.ts';
+import { airportLayout, runwayNames } from './layout.ts';
 
 const SHOWN = ['visible', 'cleared'] as const;
 
@@ -57,6 +58,12 @@ export const airportsWithSpots = (db: Db) =>
     .groupBy('iata')
     .orderBy('spots', 'desc')
     .execute();
+
+export async function surroundingsOf(db: Db, { lat, lng }: Point) {
+  const { airport } = await db.selectNoFrom(sql<string | null>`private.airport_near(${lat}, ${lng})`.as('airport')).executeTakeFirstOrThrow();
+  if (!airport) return { runways: [], spots: [] };
+  return { runways: await runwayNames(db, airport), spots: await spotsAt(db, airport) };
+}
 
 async function goodLightToday({ db, now }: Scope, spot: SpotSummary) {
   const { runways, timeZone } = await airportLayout(db, spot.airport);

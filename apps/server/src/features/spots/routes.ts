@@ -2,9 +2,11 @@ import { spotEndpoints } from '@spotter/domain/spots/endpoints';
 import { advise } from '@spotter/domain/spots/forecast/advise';
 import { implement, type Scope } from '../../core/http/implement.ts';
 import { loadAirfield } from './forecast/airfield.ts';
+import { planDay } from './forecast/day-plan.ts';
 import { readHabits, saveHabits } from './forecast/habits.ts';
-import { airportLayout } from './layout.ts';
-import { airportsWithSpots, readSpot, spotsAt } from './read.ts';
+import { importSpots } from './import.ts';
+import { runwayNames } from './layout.ts';
+import { airportsWithSpots, readSpot, spotsAt, surroundingsOf } from './read.ts';
 import { checkIn, deleteSpot, rateSpot, saveSpot } from './write.ts';
 
 /** Answers a write with the spot as it is afterwards. */
@@ -22,11 +24,13 @@ const deleteOwn = (table: 'spotRatings' | 'checkIns') =>
 
 export const spotRoutes = implement(spotEndpoints, {
   'GET /spot-airports': ({ db }) => airportsWithSpots(db),
-  'GET /spots': ({ db, query }) => spotsAt(db, query.airport),
+  'GET /spot-surroundings': ({ db, query }) => surroundingsOf(db, query),
+'GET /spots': ({ db, query }) => spotsAt(db, query.airport),
   'GET /spots/:id': (scope) => readSpot(scope, scope.params.id),
   'PUT /spots/:id': thenRead((scope) => saveSpot(scope, scope.params.id, scope.body)),
   'DELETE /spots/:id': (scope) => deleteSpot(scope, scope.params.id),
-  'PUT /spots/:id/closure': thenRead(({ db, params, body }) =>
+  'POST /spots/import': ({ db, body }) => importSpots(db, body.spots, body),
+'PUT /spots/:id/closure': thenRead(({ db, params, body }) =>
     db.updateTable('spots').set({ closedReason: body.reason }).where('id', '=', params.id).execute(),
   ),
   'PUT /spots/:id/rating': thenRead((scope) => rateSpot(scope, scope.params.id, scope.body.stars)),
@@ -36,8 +40,9 @@ export const spotRoutes = implement(spotEndpoints, {
 
   'GET /airports/:airport/advice': async (scope) =>
     advise(await loadAirfield(scope, scope.params.airport), scope.query.direction, new Date(scope.query.at)),
-  'GET /airports/:airport/habits': async ({ db, params }) => ({
-    runways: (await airportLayout(db, params.airport)).runways.map(({ name }) => name).sort(),
+  'GET /airports/:airport/plan': (scope) => planDay(scope, scope.params.airport),
+'GET /airports/:airport/habits': async ({ db, params }) => ({
+    runways: await runwayNames(db, params.airport),
     habits: await readHabits(db, params.airport),
   }),
   'PUT /airports/:airport/habits': ({ db, params, body }) => saveHabits(db, params.airport, body.habits),

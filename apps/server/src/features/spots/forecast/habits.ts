@@ -1,7 +1,7 @@
 import { ApiError } from '@spotter/domain/api/errors';
 import { runwayHabits, type RunwayHabit } from '@spotter/domain/spots/forecast/habits';
 import type { Db } from '../../../core/database/connect.ts';
-import { airportLayout } from '../layout.ts';
+import { runwayNames } from '../layout.ts';
 
 export async function readHabits(db: Db, airport: string) {
   const row = await db
@@ -13,10 +13,10 @@ export async function readHabits(db: Db, airport: string) {
 }
 
 export async function saveHabits(db: Db, airport: string, habits: RunwayHabit[]) {
-  const { runways } = await airportLayout(db, airport);
+  const known = await runwayNames(db, airport);
   const unknown = habits
     .flatMap(({ arrivals, departures }) => [...arrivals, ...departures])
-    .find((wanted) => !runways.some(({ name }) => name === wanted));
+    .find((wanted) => !known.includes(wanted));
   if (unknown) throw new ApiError('invalid_input', `${airport} has no runway ${unknown}.`);
   const stored = { habits: JSON.stringify(habits) };
   await db

@@ -1,0 +1,1 @@
+export { SpotScreen as default } from '@/features/spots/spot-screen';

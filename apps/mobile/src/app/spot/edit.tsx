@@ -1,0 +1,1 @@
+export { EditSpotScreen as default } from '@/features/spots/spot-form';

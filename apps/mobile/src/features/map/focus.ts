@@ -1,0 +1,86 @@
+import { regionalAirport, regionalAirports } from '@spotter/domain/aircraft/regional-airports';
+import type { Point } from '@spotter/domain/api/schemas';
+import { distanceMetres } from '@spotter/domain/geo/sphere';
+import { useIsFocused } from 'expo-router';
+import { createContext, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useLocation } from '@/platform/location';
+import { useMe } from '@/platform/me';
+import { useApiQuery } from '@/platform/queries';
+import { AIRPORT_ZOOM, type MapHandle, type MapRegion, type MapView } from '@/ui/map';
+
+const FALLBACK_AIRPORT = 'FRA';
+const AIRPORT_REACH_METRES = 15_000;
+/** Further out than this, the map shows airports in place of what lies around one. */
+const OVERVIEW_ZOOM = 9;
+const WHOLE_AIRPORT_ZOOM = AIRPORT_ZOOM - 0.8;
+
+type Located = Point & { iata: string };
+
+function airportAround(point: Point, airports: Located[]) {
+  const byDistance = airports.map((airport) => ({ airport, metres: distanceMetres(point, airport) })).sort((a, b) => a.metres - b.metres);
+  return byDistance.find(({ metres }) => metres <= AIRPORT_REACH_METRES)?.airport.iata;
+}
+
+/** The airport and the view that the map's layers share. The airport follows the map as it is moved. */
+export function useFocusState(linkedAirport: string | undefined) {
+  const { homeAirport } = useMe();
+  const map = useRef<MapHandle>(null);
+  const [wanted, setWanted] = useState({ iata: linkedAirport ?? homeAirport ?? FALLBACK_AIRPORT });
+  const [airport, setAirport] = useState(wanted.iata);
+  const [region, setRegion] = useState<MapRegion>();
+  const { fix } = useLocation(useIsFocused());
+
+  const foreign = useApiQuery('GET /airports/:iata', { params: wanted }, { enabled: !regionalAirport(wanted.iata) }).data;
+  const target: Located | undefined = regionalAirport(wanted.iata) ?? foreign;
+  const spotAirports = useApiQuery('GET /spot-airports').data ?? [];
+  const known = [
+    ...regionalAirports.filter(({ scanned }) => scanned),
+    ...spotAirports.map((place) => ({ ...place, iata: place.airport })),
+    ...(target ? [target] : []),
+  ];
+
+  function showAirport(iata: string) {
+    setWanted({ iata });
+    setAirport(iata);
+  }
+
+  const [followedLink, setFollowedLink] = useState(linkedAirport);
+  if (linkedAirport !== followedLink) {
+    setFollowedLink(linkedAirport);
+    if (linkedAirport) showAirport(linkedAirport);
+  }
+
+  // A member who opens the map at an airport wants that one. Anywhere else, the home airport is more use.
+  const [hadFix, setHadFix] = useState(false);
+  if (fix && !hadFix) {
+    setHadFix(true);
+    const here = airportAround(fix, known);
+    if (here && here !== airport && !linkedAirport && airport === (homeAirport ?? FALLBACK_AIRPORT)) showAirport(here);
+  }
+
+  const airportView = target && { center: { lat: target.lat, lng: target.lng }, zoom: WHOLE_AIRPORT_ZOOM };
+  const flyToAirport = useEffectEvent(() => airportView && map.current?.moveTo(airportView));
+  const located = target !== undefined;
+  useEffect(() => {
+    flyToAirport();
+  }, [wanted, located]);
+
+  return {
+    map,
+    airport,
+    spotAirports,
+    fix,
+    view: region ?? airportView,
+    overview: region !== undefined && region.zoom < OVERVIEW_ZOOM,
+    showAirport,
+    moveTo: (view: MapView) => map.current?.moveTo(view),
+    /** Centres a point, from close enough to see what is around it. */
+    showPoint: (center: Point) => map.current?.moveTo({ center: { lat: center.lat, lng: center.lng }, zoom: Math.max(region?.zoom ?? 0, AIRPORT_ZOOM) }),
+    followRegion(next: MapRegion) {
+      setRegion(next);
+      if (next.zoom >= OVERVIEW_ZOOM) setAirport((current) => airportAround(next.center, known) ?? current);
+    },
+  };
+}
+
+export const FocusContext = createContext<ReturnType<typeof useFocusState> | null>(null);

@@ -1,0 +1,3 @@
+export { AirportHeading } from './airport-heading';
+export { LayerMap, useMapFocus } from './layer-map';
+export { LocationNotice } from './location-notice';

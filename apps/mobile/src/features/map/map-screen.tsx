@@ -1,0 +1,41 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Screen } from '@/ui/screen';
+import { Segmented } from '@/ui/segmented';
+import { useLayout } from '@/ui/theme';
+import { size, space } from '@/ui/tokens';
+import { FocusContext, useFocusState } from './focus';
+import { useTexts } from './texts';
+
+const LAYERS = ['spots', 'places', 'friends'] as const;
+
+export function MapScreen(layers: Record<(typeof LAYERS)[number], ReactNode>) {
+  const t = useTexts();
+  const { wide } = useLayout();
+  const link = useLocalSearchParams<{ layer?: string; airport?: string }>();
+  const layer = LAYERS.find((name) => name === link.layer) ?? 'spots';
+  const focus = useFocusState(link.airport?.match(/^[a-z]{3}$/i)?.[0].toUpperCase());
+
+  const switcher = (
+    <View style={[styles.header, wide && styles.wide]}>
+      <Segmented
+        aria-label={t('title')}
+        options={LAYERS.map((value) => ({ value, label: t(value) }))}
+        value={layer}
+        onChange={(next) => router.setParams({ layer: next })}
+      />
+    </View>
+  );
+
+  return (
+    <Screen tab title={t('title')} over="map" header={switcher} scroll={false} width="full">
+      <FocusContext value={focus}>{layers[layer]}</FocusContext>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { marginHorizontal: space.gutter, marginVertical: space.md },
+  wide: { width: size.panel },
+});

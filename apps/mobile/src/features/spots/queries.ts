@@ -1,0 +1,18 @@
+import type { Spot } from '@spotter/domain/spots/spot';
+import { useIsFocused } from 'expo-router';
+import { invalidate, updateAnswers, useApiQuery } from '@/platform/queries';
+
+/** Check-ins lapse without any event, so what shows them is read again each minute. */
+const useMinutely = () => ({ refetchInterval: useIsFocused() && 60_000 });
+
+export const useSpots = (airport: string) => useApiQuery('GET /spots', { query: { airport } }, useMinutely());
+export const useSpot = (id: string) => useApiQuery('GET /spots/:id', { params: { id } }, useMinutely());
+
+export const refreshSpotLists = () =>
+  invalidate('GET /spots', 'GET /spot-airports', 'GET /airports/:airport/advice', 'GET /airports/:airport/plan');
+
+/** Shows the spot that a write answered with. */
+export function showChangedSpot(changed: Spot) {
+  updateAnswers('GET /spots/:id', (spot) => (spot.id === changed.id ? changed : spot));
+  void refreshSpotLists();
+}

@@ -1,0 +1,123 @@
+import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
+import type { Point } from '@spotter/domain/api/schemas';
+import { MAX_FIX_METRES, spotDetails, type Spot } from '@spotter/domain/spots/spot';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { Controller } from 'react-hook-form';
+import { AttachmentField } from '@/features/attachments';
+import { api } from '@/platform/api';
+import { useLocation } from '@/platform/location';
+import { useMe } from '@/platform/me';
+import { newId } from '@/platform/new-id';
+import { useApiQuery } from '@/platform/queries';
+import { SwitchField, TextField } from '@/ui/field';
+import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
+import { goBack } from '@/ui/go-back';
+import { AIRPORT_ZOOM } from '@/ui/map';
+import { Screen } from '@/ui/screen';
+import { HStack, VStack } from '@/ui/stack';
+import { StateView } from '@/ui/state-view';
+import { useCommonTexts } from '@/ui/texts';
+import { NumberField } from './number-field';
+import { PositionField } from './position-field';
+import { showChangedSpot, useSpot } from './queries';
+import { RunwayChips } from './runway-chips';
+import { useTexts } from './texts';
+
+const BLANK = { name: '', description: '', runways: [], focalMin: null, focalMax: null, ladder: false, accessNotes: '' };
+
+/** The runways and the other spots of the airport at a position. */
+function useSurroundings(position: Point | null) {
+  // Rounded to about a kilometre, so that a wavering fix asks only once.
+  const query = { lat: Number(position?.lat.toFixed(2) ?? 0), lng: Number(position?.lng.toFixed(2) ?? 0) };
+  return useApiQuery('GET /spot-surroundings', { query }, { enabled: position !== null, keepPrevious: true, persist: false }).data;
+}
+
+function SpotForm({ spot, start }: { spot?: Spot; start?: Point }) {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const moderator = useMe().role !== 'user';
+  const [id] = useState(() => spot?.id ?? newId());
+  const [placed, setPlaced] = useState<Point>();
+  const [photo, setPhoto] = useState(spot?.photo ?? null);
+  const [uploading, setUploading] = useState(false);
+  const { fix } = useLocation(!spot);
+  const position = placed ?? spot ?? fix;
+  const surroundings = useSurroundings(position);
+  const located = Boolean(placed ?? spot) || (fix !== null && fix.accuracy <= MAX_FIX_METRES);
+
+  const form = useForm(spotDetails, {
+    defaultValues: { ...(spot ?? BLANK), photoId: spot?.photo?.id ?? null },
+    async onSubmit(details) {
+      const body = { ...details, position: placed ?? (spot ? undefined : (fix ?? undefined)) };
+      showChangedSpot(await api('PUT /spots/:id', { params: { id }, body }));
+      if (spot) goBack(`/spot/${id}`);
+      else router.replace(`/spot/${id}`);
+    },
+  });
+  useDiscardGuard(form);
+  const { control } = form;
+  const center = spot ?? start;
+
+  return (
+    <Screen
+      title={t(spot ? 'editTitle' : 'add')}
+      back="close"
+      width="form"
+      footer={<SubmitButton form={form} label={spot ? common('save') : t('add')} disabled={!located || uploading} />}
+    >
+      {(moderator || !spot) && (
+        <PositionField
+          position={position}
+          initialView={center && { center: { lat: center.lat, lng: center.lng }, zoom: AIRPORT_ZOOM }}
+          neighbours={surroundings?.spots.filter((other) => other.id !== id) ?? []}
+          onPlace={moderator ? setPlaced : undefined}
+        />
+      )}
+      <TextField control={control} name="name" label={t('name')} />
+      <TextField control={control} name="description" label={t('description')} multiline />
+      <AttachmentField
+        purpose="spot"
+        label={t('photo')}
+        value={photo}
+        onBusyChange={setUploading}
+        onChange={(next) => {
+          setPhoto(next);
+          form.setValue('photoId', next?.id ?? null, { shouldDirty: true });
+        }}
+      />
+      {!!surroundings?.runways.length && (
+        <Controller
+          control={control}
+          name="runways"
+          render={({ field }) => <RunwayChips label={t('runways')} hint={t('runwaysHint')} options={surroundings.runways} value={field.value ?? []} onChange={field.onChange} />}
+        />
+      )}
+      <HStack gap="md" align="flex-start">
+        {(['focalMin', 'focalMax'] as const).map((name) => (
+          <VStack key={name} grow>
+            <NumberField control={control} name={name} label={t(name)} />
+          </VStack>
+        ))}
+      </HStack>
+      <SwitchField control={control} name="ladder" label={t('ladder')} />
+      <TextField control={control} name="accessNotes" label={t('access')} hint={t('accessHint')} multiline />
+    </Screen>
+  );
+}
+
+export function NewSpotScreen() {
+  const { homeAirport } = useMe();
+  return <SpotForm start={regionalAirport(useLocalSearchParams<{ airport?: string }>().airport ?? homeAirport)} />;
+}
+
+export function EditSpotScreen() {
+  const t = useTexts();
+  const query = useSpot(useLocalSearchParams<{ id: string }>().id);
+  if (query.data) return <SpotForm spot={query.data} />;
+  return (
+    <Screen title={t('editTitle')} back="close" width="form">
+      <StateView query={query}>{() => null}</StateView>
+    </Screen>
+  );
+}

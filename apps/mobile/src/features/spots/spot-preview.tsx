@@ -1,0 +1,116 @@
+import { pictureUrl } from '@spotter/domain/attachments/files';
+import type { Spot, SpotSummary } from '@spotter/domain/spots/spot';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Star from 'lucide-react-native/icons/star';
+import X from 'lucide-react-native/icons/x';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useMapFocus } from '@/features/map';
+import { useApiPages } from '@/platform/queries';
+import { Button } from '@/ui/button';
+import { ChipRow } from '@/ui/chip';
+import { present } from '@/ui/dialogs';
+import { Icon } from '@/ui/icon';
+import { IconButton } from '@/ui/icon-button';
+import { Photo } from '@/ui/photo';
+import { Sheet } from '@/ui/sheet';
+import { HStack, VStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { useCommonTexts } from '@/ui/texts';
+import { space } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { useSpot } from './queries';
+import { SpotActions, StarPicker } from './spot-actions';
+import { FactChips, SpotByline, StatusBadge } from './spot-facts';
+import { useTexts } from './texts';
+
+const THUMBNAILS = 3;
+
+function Thumbnails({ spot }: { spot: Spot }) {
+  const t = useTexts();
+  const posts = useApiPages('GET /posts', { query: { spot: spot.id } }).data ?? [];
+  const pictures = [
+    { href: `/spot/${spot.id}`, label: t('details'), file: spot.photo },
+    ...posts.map((post) => ({ href: `/post/${post.id}`, label: t('photoOf', { name: post.author.displayName }), file: post.media[0] })),
+  ].filter(({ file }) => file);
+  if (pictures.length === 0) {
+    return spot.description ? <Text color="muted" numberOfLines={2}>{spot.description}</Text> : null;
+  }
+  return (
+    <HStack>
+      {Array.from({ length: THUMBNAILS }, (_, position) => {
+        const picture = pictures[position];
+        if (!picture?.file) return <View key={position} style={styles.grow} />;
+        return (
+          <Touchable key={position} href={picture.href} aria-label={picture.label} style={styles.grow}>
+            <Photo aspectRatio={1.55} radius="thumbnail" uri={pictureUrl(picture.file, 'thumb')} thumbhash={picture.file.thumbhash} />
+          </Touchable>
+        );
+      })}
+    </HStack>
+  );
+}
+
+/** Offline, a spot that was never opened still has what the list knew. */
+const withoutDetails = (summary: SpotSummary): Spot => ({
+  ...summary,
+  description: '',
+  accessNotes: '',
+  closedReason: null,
+  photo: null,
+  creatorId: null,
+  myStars: null,
+  checkedIn: false,
+  friendsPresent: [],
+  goodLight: [],
+});
+
+export function SpotPreview({ summary, onClose }: { summary: SpotSummary; onClose: () => void }) {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const { fix } = useMapFocus();
+  const spot = useSpot(summary.id).data ?? withoutDetails(summary);
+  const askForStars = () =>
+    present((close) => (
+      <Sheet wide="prompt" title={t('yourRating')} onClose={close}>
+        <StarPicker spot={spot} onRated={close} />
+      </Sheet>
+    ));
+
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <HStack style={styles.heading} align="flex-start">
+        <Touchable href={`/spot/${spot.id}`} style={styles.grow}>
+          <HStack gap="xs" wrap>
+            <Text variant="section" style={styles.name}>
+              {spot.name}
+            </Text>
+            <Icon icon={ChevronRight} color="muted" size={20} />
+            <StatusBadge spot={spot} />
+          </HStack>
+          <SpotByline spot={spot} from={fix} />
+        </Touchable>
+        <IconButton icon={X} label={common('close')} onPress={onClose} />
+      </HStack>
+      <View style={styles.gutter}>
+        <Thumbnails spot={spot} />
+      </View>
+      <ChipRow>
+        <FactChips spot={spot} />
+      </ChipRow>
+      <VStack gap="xs" style={styles.gutter}>
+        <SpotActions spot={spot}>
+          <IconButton variant="secondary" icon={Star} filled={spot.myStars !== null} label={t('rate')} onPress={askForStars} />
+        </SpotActions>
+        <Button variant="plain" label={t('details')} href={`/spot/${spot.id}`} />
+      </VStack>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.sm, paddingBottom: space.sm },
+  heading: { paddingLeft: space.gutter, paddingRight: space.xs },
+  gutter: { paddingHorizontal: space.gutter },
+  grow: { flex: 1 },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,86 @@
+import { pictureUrl } from '@spotter/domain/attachments/files';
+import type { Spot } from '@spotter/domain/spots/spot';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
+import { useLocation } from '@/platform/location';
+import { Avatar } from '@/ui/avatar';
+import { Card } from '@/ui/card';
+import { ChipRow } from '@/ui/chip';
+import { Notice } from '@/ui/notice';
+import { Photo } from '@/ui/photo';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { HStack, VStack } from '@/ui/stack';
+import { StateView } from '@/ui/state-view';
+import { Text } from '@/ui/text';
+import { InsetMap } from './inset-map';
+import { useSpot } from './queries';
+import { SpotActions, StarPicker } from './spot-actions';
+import { FactChips, SpotByline, StatusBadge } from './spot-facts';
+import { SpotMenu } from './spot-menu';
+import { SpotPhotos } from './spot-photos';
+import { SpotPin } from './spot-pin';
+import { useTexts } from './texts';
+
+function SpotDetails({ spot }: { spot: Spot }) {
+  const t = useTexts();
+  const { fix } = useLocation(useIsFocused());
+  return (
+    <>
+      {spot.photo && <Photo aspectRatio={3 / 2} radius="card" alt={spot.name} uri={pictureUrl(spot.photo, 'feed')} thumbhash={spot.photo.thumbhash} />}
+      <InsetMap
+        key={`${spot.lat} ${spot.lng}`}
+        height={190}
+        label={t('map')}
+        interactive={false}
+        initialView={{ center: { lat: spot.lat, lng: spot.lng }, zoom: 12.4 }}
+        pins={[spot]}
+        renderPin={() => <SpotPin spot={spot} selected />}
+      />
+      <VStack gap="xs">
+        <HStack wrap justify="space-between">
+          <Text variant="title" role="heading">
+            {spot.name}
+          </Text>
+          <StatusBadge spot={spot} />
+        </HStack>
+        <SpotByline spot={spot} from={fix} />
+      </VStack>
+      {spot.closedReason && <Notice tone="danger" icon={Ban} text={t('closedBecause', { reason: spot.closedReason })} />}
+      <ChipRow wrap>
+        <FactChips spot={spot} />
+      </ChipRow>
+      {!!spot.description && <Text>{spot.description}</Text>}
+      {spot.friendsPresent.length > 0 && (
+        <Section title={t('friendsHere')}>
+          <Card list>
+            {spot.friendsPresent.map((friend) => (
+              <Row key={friend.id} leading={<Avatar member={friend} />} title={friend.displayName} href={`/member/${friend.id}`} />
+            ))}
+          </Card>
+        </Section>
+      )}
+      {!!spot.accessNotes && (
+        <Section title={t('access')}>
+          <Text>{spot.accessNotes}</Text>
+        </Section>
+      )}
+      <Section title={t('yourRating')}>
+        <StarPicker spot={spot} />
+      </Section>
+      <SpotPhotos spotId={spot.id} />
+    </>
+  );
+}
+
+export function SpotScreen() {
+  const t = useTexts();
+  const query = useSpot(useLocalSearchParams<{ id: string }>().id);
+  const { data } = query;
+  return (
+    <Screen title={t('spot')} onRefresh={query.refetch} actions={data && <SpotMenu spot={data} />} footer={data && <SpotActions spot={data} />}>
+      <StateView query={query}>{(spot) => <SpotDetails spot={spot} />}</StateView>
+    </Screen>
+  );
+}

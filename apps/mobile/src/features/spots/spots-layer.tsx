@@ -1,0 +1,50 @@
+import type { SpotSummary } from '@spotter/domain/spots/spot';
+import { router, useLocalSearchParams } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import { LayerMap, useMapFocus } from '@/features/map';
+import { IconButton } from '@/ui/icon-button';
+import type { MapPoint } from '@/ui/map';
+import { MapPin } from '@/ui/map-pin';
+import { useSpots } from './queries';
+import { SpotList } from './spot-list';
+import { SpotPin } from './spot-pin';
+import { SpotPreview } from './spot-preview';
+import { useTexts } from './texts';
+
+type Pin = SpotSummary | (MapPoint & { airport: string; spots: number });
+
+const select = (id: string | undefined) => router.setParams({ spot: id });
+
+export function SpotsLayer() {
+  const t = useTexts();
+  const { airport, overview, spotAirports, showAirport, showPoint } = useMapFocus();
+  const spots = useSpots(airport);
+  const link = useLocalSearchParams<{ spot?: string }>();
+  const selected = spots.data?.find(({ id }) => id === link.spot);
+  const pins: Pin[] | undefined = overview ? spotAirports.map((place) => ({ ...place, id: place.airport, count: place.spots })) : spots.data;
+
+  function open(pin: Pin) {
+    if ('spots' in pin) return showAirport(pin.airport);
+    select(pin.id);
+    showPoint(pin);
+  }
+
+  return (
+    <LayerMap
+      label={t('map')}
+      pins={pins}
+      selectedId={selected?.id}
+      pinLabel={(pin) =>
+        'spots' in pin ? `${pin.airport}, ${t('spots', { count: pin.spots })}` : [pin.name, pin.present > 0 && t('active')].filter(Boolean).join(', ')
+      }
+      renderPin={(pin) => ('spots' in pin ? <MapPin mono label={`${pin.airport} ${pin.spots}`} /> : <SpotPin spot={pin} selected={pin === selected} />)}
+      renderCluster={({ count }) => <MapPin icon={Camera} label={String(count)} />}
+      onPinPress={open}
+      onPress={() => select(undefined)}
+      action={<IconButton variant="map" icon={MapPinPlus} label={t('add')} href={`/spot/new?airport=${airport}`} />}
+    >
+      {selected ? <SpotPreview key={selected.id} summary={selected} onClose={() => select(undefined)} /> : <SpotList query={spots} onOpen={open} />}
+    </LayerMap>
+  );
+}

@@ -1,0 +1,1 @@
+export { importSpots } from './import.ts';

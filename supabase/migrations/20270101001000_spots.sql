@@ -203,7 +203,7 @@ from (values
   ('MUC', 1, 'West', '{26R,26L}', '{26L,26R}', 5, '[]'),
   ('MUC', 2, 'Ost', '{08L,08R}', '{08R,08L}', 5, '[]'),
   ('ZRH', 1, 'Ost am Abend', '{28}', '{32,34}', 5,
-    '[{"days": "weekdays", "from": "21:00", "to": "24:00"}, {"days": "weekend", "from": "20:00", "to": "24:00"}]'),
+    '[{"days": "weekdays", "from": "21:00", "to": "00:00"}, {"days": "weekend", "from": "20:00", "to": "00:00"}]'),
   ('ZRH', 2, 'Süd am Tagesrand', '{34}', '{32,34}', 10,
     '[{"days": "weekdays", "from": "21:00", "to": "07:00"}, {"days": "weekend", "from": "20:00", "to": "09:00"}]'),
   ('ZRH', 3, 'Nord', '{14}', '{28,16}', 5, '[]'),

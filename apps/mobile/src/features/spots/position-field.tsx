@@ -66,7 +66,7 @@ export function PositionField({ position, initialView, neighbours, onPlace }: Po
       {closest && closest.metres <= NEARBY_SPOT_METRES && (
         <Notice
           text={t('nearby', { name: closest.spot.name, distance: format.distance(closest.metres) })}
-          action={<Button compact variant="plain" label={t('view')} href={`/spot/${closest.spot.id}`} />}
+          action={<Button compact variant="text" label={t('view')} href={`/spot/${closest.spot.id}`} />}
         />
       )}
     </VStack>

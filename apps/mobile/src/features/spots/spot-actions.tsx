@@ -61,7 +61,7 @@ export function StarPicker({ spot, onRated }: { spot: Spot; onRated?: () => void
           onPress={() => rate.mutate({ params, body: { stars } })}
         />
       ))}
-      {spot.myStars !== null && <Button compact variant="plain" label={t('withdrawRating')} onPress={() => withdraw.mutate({ params })} />}
+      {spot.myStars !== null && <Button compact variant="text" label={t('withdrawRating')} onPress={() => withdraw.mutate({ params })} />}
     </HStack>
   );
 }

@@ -101,7 +101,7 @@ export function SpotPreview({ summary, onClose }: { summary: SpotSummary; onClos
         <SpotActions spot={spot}>
           <IconButton variant="secondary" icon={Star} filled={spot.myStars !== null} label={t('rate')} onPress={askForStars} />
         </SpotActions>
-        <Button variant="plain" label={t('details')} href={`/spot/${spot.id}`} />
+        <Button variant="text" label={t('details')} href={`/spot/${spot.id}`} />
       </VStack>
     </ScrollView>
   );

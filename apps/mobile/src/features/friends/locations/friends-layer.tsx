@@ -1,0 +1,77 @@
+import { distanceMetres } from '@spotter/domain/geo/sphere';
+import Navigation from 'lucide-react-native/icons/navigation';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { View } from 'react-native';
+import { LayerMap, PanelContent, useMapFocus } from '@/features/map';
+import { useFormat } from '@/platform/format';
+import { openDirections } from '@/platform/open-external';
+import { Avatar } from '@/ui/avatar';
+import { Button } from '@/ui/button';
+import { IconButton } from '@/ui/icon-button';
+import { Row } from '@/ui/row';
+import { StateView } from '@/ui/state-view';
+import { Text } from '@/ui/text';
+import { makeStyles } from '@/ui/theme';
+import { radius } from '@/ui/tokens';
+import { SharingControl } from './sharing-control';
+import { useTexts } from './texts';
+import { useFriendLocations } from './use-friend-locations';
+
+type Friend = ReturnType<typeof useFriendLocations>['friends'][number];
+
+function Portrait({ friend }: { friend: Friend }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.ring, friend.stale && styles.staleRing]}>
+      <View style={friend.stale && styles.greyed}>
+        <Avatar member={friend.member} size={38} />
+      </View>
+    </View>
+  );
+}
+
+export function FriendsLayer() {
+  const t = useTexts();
+  const format = useFormat();
+  const { fix, showPoint } = useMapFocus();
+  const { query, now, friends, sharingUntil } = useFriendLocations();
+  const freshness = ({ stale, updatedAt }: Friend) => (stale ? t('lastSeen', { age: format.relative(updatedAt, now) }) : t('live'));
+
+  return (
+    <LayerMap
+      label={t('map')}
+      pins={friends}
+      pinLabel={(friend) => `${friend.member.displayName}, ${freshness(friend)}`}
+      renderPin={(friend) => <Portrait friend={friend} />}
+      onPinPress={showPoint}
+    >
+      <PanelContent>
+        <SharingControl until={sharingUntil} />
+        <StateView query={query}>
+          {() => (
+            <View>
+              {friends.length === 0 && <Text color="muted">{t('nobody')}</Text>}
+              {friends.map((friend) => (
+                <Row
+                  key={friend.id}
+                  leading={<Portrait friend={friend} />}
+                  title={friend.member.displayName}
+                  subtitle={[freshness(friend), fix && format.distance(distanceMetres(fix, friend))].filter(Boolean).join(' · ')}
+                  onPress={() => showPoint(friend)}
+                  action={<IconButton icon={Navigation} color="accent" label={t('routeTo', { name: friend.member.displayName })} onPress={() => openDirections(friend)} />}
+                />
+              ))}
+            </View>
+          )}
+        </StateView>
+        <Button variant="secondary" icon={UserPlus} label={t('manage')} href="/friends" />
+      </PanelContent>
+    </LayerMap>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  ring: { borderWidth: 3, borderRadius: radius.round, borderColor: colors.accent, backgroundColor: colors.surface },
+  staleRing: { borderColor: colors.outline },
+  greyed: { filter: 'grayscale(1)' },
+}));

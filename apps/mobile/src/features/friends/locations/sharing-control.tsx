@@ -1,0 +1,48 @@
+import type { Point } from '@spotter/domain/api/schemas';
+import { useMutation } from '@tanstack/react-query';
+import Radio from 'lucide-react-native/icons/radio';
+import { LocationNotice } from '@/features/map';
+import { useFormat } from '@/platform/format';
+import { useLocation } from '@/platform/location';
+import { toast } from '@/platform/toast';
+import { Button } from '@/ui/button';
+import { showMenu } from '@/ui/dialogs';
+import { Row } from '@/ui/row';
+import { VStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { startSharing, stopSharing, useSharing } from './sharing';
+import { useTexts } from './texts';
+
+const MINUTES = [30, 60, 120, 240, 480];
+
+export function SharingControl({ until }: { until: string | null }) {
+  const t = useTexts();
+  const format = useFormat();
+  const { permission, fix } = useLocation(false);
+  const fromHere = useSharing().until !== null;
+  const start = useMutation({ mutationFn: (share: [Point, number]) => startSharing(...share), onError: toast.error });
+  const stop = useMutation({ mutationFn: stopSharing, onError: toast.error });
+
+  if (until) {
+    return (
+      <Row
+        icon={Radio}
+        title={t('sharingUntil', { time: format.time(until) })}
+        subtitle={t(fromHere ? 'sharingHint' : 'sharingElsewhere')}
+        action={<Button compact variant="danger" label={t('stop')} loading={stop.isPending} onPress={() => stop.mutate()} />}
+      />
+    );
+  }
+  if (permission !== 'granted') return <LocationNotice reason={t('needsLocation')} />;
+
+  const chooseSpan = () =>
+    fix && showMenu(MINUTES.map((minutes) => ({ label: format.duration(minutes * 60_000), onPress: () => start.mutate([fix, minutes]) })), t('howLong'));
+  return (
+    <VStack gap="xs">
+      <Button icon={Radio} label={t('share')} disabled={!fix} loading={start.isPending} onPress={chooseSpan} />
+      <Text variant="caption" color="muted">
+        {t(fix ? 'shareHint' : 'waitingForFix')}
+      </Text>
+    </VStack>
+  );
+}

@@ -1,0 +1,34 @@
+import { locationGone, locationMoved } from '@spotter/domain/friends/live-location';
+import { isStale, SEND_EVERY_MS } from '@spotter/domain/friends/location-timing';
+import { useIsFocused } from 'expo-router';
+import { useLiveEvent } from '@/platform/live';
+import { invalidate, updateAnswers, useApiQuery } from '@/platform/queries';
+import { useNow } from '@/platform/use-now';
+
+/** Events move the pins at once; reading again each 15 s repairs what an event missed. Nothing goes to disk. */
+export function useFriendLocations() {
+  const query = useApiQuery('GET /locations', {}, { persist: false, staleTime: 0, refetchInterval: useIsFocused() && SEND_EVERY_MS });
+  const { data, dataUpdatedAt } = query;
+
+  useLiveEvent(locationMoved, ({ memberId, ...location }) => {
+    if (!data?.friends.some(({ member }) => member.id === memberId)) return invalidate('GET /locations');
+    updateAnswers('GET /locations', (old) => ({
+      ...old,
+      now: location.updatedAt,
+      friends: old.friends.map((friend) => (friend.member.id === memberId ? { ...friend, ...location } : friend)),
+    }));
+  });
+  useLiveEvent(locationGone, ({ memberId }) => {
+    updateAnswers('GET /locations', (old) => ({ ...old, friends: old.friends.filter(({ member }) => member.id !== memberId) }));
+    void invalidate('GET /locations');
+  });
+
+  // The server's time, so that a wrong clock on this device neither greys nor keeps a pin.
+  const elapsed = Math.max(0, useNow(1000) - dataUpdatedAt);
+  const now = data ? Date.parse(data.now) + elapsed : 0;
+  const isRunning = (until: string) => Date.parse(until) > now;
+  const friends = (data?.friends ?? [])
+    .filter(({ sharingUntil }) => isRunning(sharingUntil))
+    .map((friend) => ({ ...friend, id: friend.member.id, stale: isStale(friend.updatedAt, now) }));
+  return { query, now, friends, sharingUntil: data?.sharingUntil && isRunning(data.sharingUntil) ? data.sharingUntil : null };
+}

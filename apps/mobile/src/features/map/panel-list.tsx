@@ -1,0 +1,16 @@
+import { FlatList, ScrollView, StyleSheet, type FlatListProps, type ScrollViewProps } from 'react-native';
+import { Divider } from '@/ui/card';
+import { space } from '@/ui/tokens';
+
+export function PanelList<Item>(props: FlatListProps<Item>) {
+  return <FlatList ItemSeparatorComponent={Divider} contentContainerStyle={styles.list} {...props} />;
+}
+
+export function PanelContent(props: ScrollViewProps) {
+  return <ScrollView contentContainerStyle={[styles.list, styles.spaced]} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
+  spaced: { gap: space.sm },
+});

@@ -1,0 +1,73 @@
+import type { Place, PlaceSource } from '@spotter/domain/places/place';
+import Navigation from 'lucide-react-native/icons/navigation';
+import X from 'lucide-react-native/icons/x';
+import { PanelContent } from '@/features/map';
+import { useFormat } from '@/platform/format';
+import { openDirections } from '@/platform/open-external';
+import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { IconButton } from '@/ui/icon-button';
+import { HStack, VStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { useCommonTexts } from '@/ui/texts';
+import { MemberPrices } from './member-prices';
+import { usePlaceWords } from './place-words';
+import { useTexts } from './texts';
+
+function Origin({ source, updatedAt }: { source: PlaceSource; updatedAt: string }) {
+  const t = useTexts();
+  const format = useFormat();
+  return (
+    <Text variant="caption" color="muted">
+      {t('origin', { source: t(source), age: format.relative(updatedAt) })}
+    </Text>
+  );
+}
+
+export function PlaceDetails({ place, onClose }: { place: Place; onClose: () => void }) {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const words = usePlaceWords();
+  const { fuel, hours } = place;
+  const [opening, cost] = [words.opening(place), words.cost(place)];
+  return (
+    <PanelContent>
+      <HStack align="flex-start">
+        <VStack grow gap="xs">
+          <Text variant="section" role="heading">
+            {words.name(place)}
+          </Text>
+          <HStack wrap>
+            {!!opening && <Badge tone={place.opening?.open ? 'accent' : 'danger'} label={opening} />}
+            {!!cost && <Badge label={cost} />}
+          </HStack>
+        </VStack>
+        <IconButton icon={X} label={common('close')} onPress={onClose} />
+      </HStack>
+      {fuel && (
+        <HStack gap="xl" wrap>
+          {fuel.prices.map(({ fuel: kind, amount }) => (
+            <VStack key={kind} gap="none">
+              <Text variant="caption" color="muted">
+                {t(kind)}
+              </Text>
+              <Text variant="headline" mono>
+                {words.money(amount, fuel.currency, 3)}
+              </Text>
+            </VStack>
+          ))}
+        </HStack>
+      )}
+      {fuel && fuel.source !== place.source && <Origin {...fuel} />}
+      <VStack gap="none">
+        <Text variant="caption" color="muted">
+          {t('hours')}
+        </Text>
+        <Text>{hours === '24/7' ? t('always') : (hours ?? t('noHours'))}</Text>
+      </VStack>
+      <Origin {...place} />
+      <Button icon={Navigation} label={t('route')} onPress={() => openDirections(place)} />
+      {place.source !== 'google' && <MemberPrices placeId={place.id} />}
+    </PanelContent>
+  );
+}

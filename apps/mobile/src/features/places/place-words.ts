@@ -1,0 +1,41 @@
+import type { Place, PlaceCategory } from '@spotter/domain/places/place';
+import Croissant from 'lucide-react-native/icons/croissant';
+import Fuel from 'lucide-react-native/icons/fuel';
+import Sandwich from 'lucide-react-native/icons/sandwich';
+import SquareParking from 'lucide-react-native/icons/square-parking';
+import Toilet from 'lucide-react-native/icons/toilet';
+import { useFormat } from '@/platform/format';
+import { useNow } from '@/platform/use-now';
+import type { IconType } from '@/ui/icon';
+import { useTexts } from './texts';
+
+export const CATEGORY_ICONS: Record<PlaceCategory, IconType> = {
+  parking: SquareParking,
+  fuel: Fuel,
+  restroom: Toilet,
+  bakery: Croissant,
+  snack: Sandwich,
+};
+
+const HALF_A_DAY = 12 * 3_600_000;
+
+export function usePlaceWords() {
+  const t = useTexts();
+  const format = useFormat();
+  const now = useNow();
+  return {
+    name: ({ name, category }: Place) => name || t(`${category}Name`),
+    money: (amount: number, currency: string, digits = 2) => `${format.number(amount, digits)} ${currency === 'EUR' ? '€' : currency}`,
+    cost: ({ charge, fee }: Place) => charge ?? (fee === null ? null : t(fee ? 'paid' : 'free')),
+    /** Nothing once the stated change has passed, as it can in an answer that was kept offline. */
+    opening({ opening }: Place) {
+      if (!opening) return null;
+      const { open, until } = opening;
+      if (!until) return t(open ? 'open' : 'closed');
+      const remaining = Date.parse(until) - now;
+      if (remaining <= 0) return null;
+      const time = remaining < HALF_A_DAY ? format.time(until) : `${format.weekday(until)} ${format.time(until)}`;
+      return t(open ? 'openUntil' : 'closedUntil', { time });
+    },
+  };
+}

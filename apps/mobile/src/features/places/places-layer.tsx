@@ -1,0 +1,94 @@
+import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
+import { distanceMetres } from '@spotter/domain/geo/sphere';
+import { PLACE_CATEGORIES, type Place, type PlaceCategory } from '@spotter/domain/places/place';
+import MapPinIcon from 'lucide-react-native/icons/map-pin';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AirportHeading, LayerMap, PanelList, useMapFocus } from '@/features/map';
+import { useFormat } from '@/platform/format';
+import { Chip, ChipRow } from '@/ui/chip';
+import { MapPin } from '@/ui/map-pin';
+import { Notice } from '@/ui/notice';
+import { Row } from '@/ui/row';
+import { EmptyState, StateView } from '@/ui/state-view';
+import { space } from '@/ui/tokens';
+import { PlaceDetails } from './place-details';
+import { CATEGORY_ICONS, usePlaceWords } from './place-words';
+import { useTexts } from './texts';
+import { usePlaces } from './use-places';
+
+const headlinePrice = ({ fuel }: Place) => fuel?.prices.find((price) => price.fuel === 'e10') ?? fuel?.prices[0];
+
+export function PlacesLayer() {
+  const t = useTexts();
+  const format = useFormat();
+  const words = usePlaceWords();
+  const { airport, fix, showPoint } = useMapFocus();
+  const [categories, setCategories] = useState<PlaceCategory[]>([]);
+  const [selectedId, setSelectedId] = useState<string>();
+  const { stored, places } = usePlaces(airport, categories);
+  const selected = places.find(({ id }) => id === selectedId);
+  const origin = fix ?? regionalAirport(airport);
+  const byDistance = places.map((place) => ({ ...place, metres: distanceMetres(origin ?? place, place) })).sort((a, b) => a.metres - b.metres);
+
+  const toggle = (category: PlaceCategory) =>
+    setCategories(categories.includes(category) ? categories.filter((other) => other !== category) : [...categories, category]);
+
+  function open(place: Place) {
+    setSelectedId(place.id);
+    showPoint(place);
+  }
+
+  function summary(place: Place) {
+    const price = headlinePrice(place);
+    const cost = price && place.fuel ? `${t(price.fuel)} ${words.money(price.amount, place.fuel.currency, 3)}` : words.cost(place);
+    return [words.opening(place), cost].filter(Boolean).join(' · ');
+  }
+
+  const emptyAction = categories.length > 0 ? { label: t('showAll'), onPress: () => setCategories([]) } : { label: t('retry'), onPress: () => stored.refetch() };
+
+  const list = (
+    <>
+      <AirportHeading />
+      <View style={styles.gutter}>
+        <ChipRow>
+          {PLACE_CATEGORIES.map((category) => (
+            <Chip key={category} icon={CATEGORY_ICONS[category]} label={t(category)} selected={categories.includes(category)} onPress={() => toggle(category)} />
+          ))}
+        </ChipRow>
+      </View>
+      <StateView query={stored}>
+        {({ loading, failing }) => (
+          <PanelList
+            data={byDistance}
+            ListHeaderComponent={failing.length > 0 ? <Notice text={t('failing', { sources: failing.map((source) => (source === 'osm' ? 'OpenStreetMap' : t(source))).join(', ') })} /> : null}
+            ListEmptyComponent={loading ? <Notice text={t('loading')} /> : <EmptyState icon={MapPinIcon} text={t('empty')} action={emptyAction} />}
+            renderItem={({ item }) => (
+              <Row icon={CATEGORY_ICONS[item.category]} title={words.name(item)} subtitle={summary(item)} trailing={fix ? format.distance(item.metres) : undefined} onPress={() => open(item)} />
+            )}
+          />
+        )}
+      </StateView>
+    </>
+  );
+
+  return (
+    <LayerMap
+      label={t('map')}
+      pins={places}
+      selectedId={selectedId}
+      pinLabel={words.name}
+      renderPin={(place) => {
+        const price = headlinePrice(place);
+        return <MapPin icon={CATEGORY_ICONS[place.category]} label={price && format.number(price.amount, 3)} tone={place.id === selectedId ? 'selected' : 'neutral'} />;
+      }}
+      renderCluster={({ count }) => <MapPin label={String(count)} />}
+      onPinPress={open}
+      onPress={() => setSelectedId(undefined)}
+    >
+      {selected ? <PlaceDetails key={selected.id} place={selected} onClose={() => setSelectedId(undefined)} /> : list}
+    </LayerMap>
+  );
+}
+
+const styles = StyleSheet.create({ gutter: { paddingHorizontal: space.gutter } });

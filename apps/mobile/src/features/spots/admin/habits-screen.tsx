@@ -1,0 +1,72 @@
+import type { ApiResponse } from '@spotter/domain/api/client';
+import { spotEndpoints } from '@spotter/domain/spots/endpoints';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useFieldArray, useFormState } from 'react-hook-form';
+import { AirportPicker } from '@/features/aircraft';
+import { api } from '@/platform/api';
+import { useMe } from '@/platform/me';
+import { invalidate, useApiQuery } from '@/platform/queries';
+import { toast } from '@/platform/toast';
+import { Button } from '@/ui/button';
+import { confirmDiscard } from '@/ui/dialogs';
+import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
+import { Screen } from '@/ui/screen';
+import { StateView } from '@/ui/state-view';
+import { Text } from '@/ui/text';
+import { useCommonTexts } from '@/ui/texts';
+import { refreshSpotLists } from '../queries';
+import { HabitCard } from './habit-card';
+import { useTexts } from './texts';
+
+interface HabitsFormProps extends ApiResponse<'GET /airports/:airport/habits'> {
+  airport: string;
+  onAirportChange: (airport: string) => void;
+}
+
+function HabitsForm({ airport, runways, habits, onAirportChange }: HabitsFormProps) {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const form = useForm(spotEndpoints['PUT /airports/:airport/habits'].body, {
+    defaultValues: { habits },
+    async onSubmit(body) {
+      await api('PUT /airports/:airport/habits', { params: { airport }, body });
+      toast.success(common('saved'));
+      void refreshSpotLists();
+      await invalidate('GET /airports/:airport/habits');
+    },
+  });
+  useDiscardGuard(form);
+  const { control } = form;
+  const { isDirty } = useFormState({ control });
+  const { fields, append, remove, swap } = useFieldArray({ control, name: 'habits' });
+
+  async function changeAirport(next: string | null) {
+    if (next && (!isDirty || (await confirmDiscard()))) onAirportChange(next);
+  }
+
+  return (
+    <Screen title={t('habitsTitle')} width="form" footer={<SubmitButton form={form} label={common('save')} />}>
+      <AirportPicker scanned label={t('airport')} value={airport} onChange={changeAirport} />
+      <Text color="muted">{t('habitsHelp')}</Text>
+      {fields.map(({ id }, position) => (
+        <HabitCard key={id} control={control} position={position} runways={runways} onMoveUp={() => swap(position, position - 1)} onRemove={() => remove(position)} />
+      ))}
+      <Button variant="secondary" icon={Plus} label={t('addHabit')} onPress={() => append({ name: '', arrivals: [], departures: [], maxTailwind: 5, hours: [] })} />
+    </Screen>
+  );
+}
+
+export function HabitsScreen() {
+  const t = useTexts();
+  const [airport, setAirport] = useState(useMe().homeAirport ?? 'FRA');
+  const query = useApiQuery('GET /airports/:airport/habits', { params: { airport } }, { persist: false });
+  if (query.data) {
+    return <HabitsForm key={airport + JSON.stringify(query.data)} {...query.data} airport={airport} onAirportChange={setAirport} />;
+  }
+  return (
+    <Screen title={t('habitsTitle')} width="form">
+      <StateView query={query}>{() => null}</StateView>
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import { ApiError } from '@spotter/domain/api/errors';
+import { MAX_IMPORTED_SPOTS } from '@spotter/domain/spots/spot';
+import { useMutation } from '@tanstack/react-query';
+import FileUp from 'lucide-react-native/icons/file-up';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import { api } from '@/platform/api';
+import { errorCode, errorText } from '@/platform/error-text';
+import { pickFile } from '@/platform/files';
+import { useApiMutation } from '@/platform/queries';
+import { toast } from '@/platform/toast';
+import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Notice } from '@/ui/notice';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { refreshSpotLists } from '../queries';
+import { useTexts } from './texts';
+
+const ROWS_SHOWN = 200;
+
+async function previewFile() {
+  const file = await pickFile();
+  if (!file) return null;
+  const { readSpotFile } = await import('@spotter/domain/spots/spot-file');
+  const { spots, problems } = await readSpotFile(await file.bytes());
+  if (spots.length > MAX_IMPORTED_SPOTS) throw new ApiError('too_large', 'The file has too many spots.');
+  const outcomes = await api('POST /spots/import', { body: { spots, dryRun: true } });
+  return { name: file.name, spots, problems, outcomes };
+}
+
+export function ImportScreen() {
+  const t = useTexts();
+  const preview = useMutation({ mutationFn: previewFile });
+  const { name, spots = [], problems = [], outcomes = [] } = preview.data ?? {};
+  const countNew = (rows: typeof outcomes) => rows.filter(({ outcome }) => outcome === 'new').length;
+  const commit = useApiMutation('POST /spots/import', {
+    onSuccess(done) {
+      toast.success(t('imported', { count: countNew(done) }));
+      preview.reset();
+      void refreshSpotLists();
+    },
+  });
+  const failure = preview.error && (errorCode(preview.error) === 'too_large' ? t('tooMany', { limit: MAX_IMPORTED_SPOTS }) : errorText(preview.error));
+  const count = countNew(outcomes);
+
+  return (
+    <Screen
+      title={t('importTitle')}
+      width="form"
+      footer={count > 0 && <Button label={t('import', { count })} loading={commit.isPending} onPress={() => commit.mutate({ body: { spots, dryRun: false } })} />}
+    >
+      <Button variant="secondary" icon={MapPinPlus} label={t('placeOne')} href="/spot/new" />
+      <Text color="muted">{t('importHelp')}</Text>
+      <Button variant="secondary" icon={FileUp} label={t('pickFile')} loading={preview.isPending} onPress={() => preview.mutate()} />
+      {!!failure && <Notice tone="danger" text={failure} />}
+      {!!name && outcomes.length + problems.length === 0 && <Notice text={t('noRows')} />}
+      {problems.length > 0 && (
+        <Section title={t('problems')} aside={String(problems.length)}>
+          <Card list>
+            {problems.slice(0, ROWS_SHOWN).map(({ line, field, value }, position) => (
+              <Row key={position} danger title={t('line', { line })} subtitle={t('unreadable', { field: t(field), value })} />
+            ))}
+          </Card>
+        </Section>
+      )}
+      {!!name && outcomes.length > 0 && (
+        <Section title={name} aside={String(outcomes.length)}>
+          <Card list>
+            {outcomes.slice(0, ROWS_SHOWN).map((row, position) => (
+              <Row key={position} title={row.name} subtitle={t(row.outcome)} danger={row.outcome === 'no_airport'} trailing={row.airport && <Badge mono label={row.airport} />} />
+            ))}
+          </Card>
+        </Section>
+      )}
+    </Screen>
+  );
+}

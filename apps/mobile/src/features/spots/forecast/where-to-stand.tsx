@@ -1,0 +1,131 @@
+import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
+import { isWithdrawn } from '@spotter/domain/sightings/movement';
+import type { Sighting } from '@spotter/domain/sightings/sighting';
+import type { Advice, RankedSpot } from '@spotter/domain/spots/forecast/advice';
+import Camera from 'lucide-react-native/icons/camera';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Navigation from 'lucide-react-native/icons/navigation';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useFormat } from '@/platform/format';
+import { openDirections } from '@/platform/open-external';
+import { useApiQuery } from '@/platform/queries';
+import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { Card, Divider } from '@/ui/card';
+import { Icon } from '@/ui/icon';
+import { Skeleton } from '@/ui/skeleton';
+import { HStack, VStack } from '@/ui/stack';
+import { StateView } from '@/ui/state-view';
+import { Text } from '@/ui/text';
+import { makeStyles } from '@/ui/theme';
+import { radius } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { focalRange, Rating } from '../spot-facts';
+import { AdviceFigures } from './advice-figures';
+import { Dial } from './dial';
+import { useTexts } from './texts';
+
+const isAhead = ({ status }: Sighting) => !isWithdrawn(status) && status !== 'landed' && status !== 'departed';
+
+const useAdvice = (sighting: Sighting) =>
+  useApiQuery(
+    'GET /airports/:airport/advice',
+    { params: { airport: sighting.airport }, query: { direction: sighting.direction, at: sighting.expectedAt } },
+    { enabled: isAhead(sighting) },
+  );
+
+function Suggestion({ ranked, sighting, best }: { ranked: RankedSpot; sighting: Sighting; best: boolean }) {
+  const t = useTexts();
+  const format = useFormat();
+  const styles = useStyles();
+  const { spot, light, view, runway, metres } = ranked;
+  const range = focalRange(spot);
+  const sight = t(view === 'listed' ? `listed_${sighting.direction}` : 'nearby', { runway, distance: format.distance(metres) });
+  const reason = [`${t(light)}, ${sight}`, range && t('lens', { range }), spot.ladder && t('ladder')];
+  return (
+    <Touchable href={`/spot/${spot.id}`}>
+      <VStack gap="sm">
+        <HStack gap="md">
+          <View style={[styles.token, best && styles.best]}>
+            <Icon icon={Camera} size={20} color={best ? 'onAccent' : 'text'} />
+          </View>
+          <VStack grow gap="none">
+            {best && (
+              <Text variant="caption" color="muted">
+                {t('bestSpot')}
+              </Text>
+            )}
+            <Text variant="headline">{spot.name}</Text>
+          </VStack>
+          <Rating spot={spot} />
+          <Icon icon={ChevronRight} color="muted" size={18} />
+        </HStack>
+        <Text color="muted">{reason.filter(Boolean).join(' ')}</Text>
+      </VStack>
+    </Touchable>
+  );
+}
+
+function Forecast({ advice, sighting }: { advice: Advice; sighting: Sighting }) {
+  const t = useTexts();
+  const [showsAll, setShowsAll] = useState(false);
+  const { runway: { basis, uncertain, names }, spots } = advice;
+  const remark = basis === 'wind' || basis === 'preference' ? undefined : t(basis);
+  const remarks = [remark, uncertain && names.length > 0 && t('uncertain'), names.length > 0 && spots.length === 0 && t('noSpot')].filter(Boolean);
+  return (
+    <VStack>
+      <HStack gap="lg" wrap>
+        <Dial advice={advice} direction={sighting.direction} />
+        <AdviceFigures advice={advice} sighting={sighting} />
+      </HStack>
+      {remarks.length > 0 && <Text color="muted">{remarks.join(' ')}</Text>}
+      {spots.slice(0, showsAll ? undefined : 1).map((ranked, rank) => (
+        <VStack key={ranked.spot.id}>
+          <Divider />
+          <Suggestion ranked={ranked} sighting={sighting} best={rank === 0} />
+        </VStack>
+      ))}
+      <HStack justify="space-between" wrap>
+        {!showsAll && spots.length > 1 ? (
+          <Button compact variant="text" label={t('otherSpots', { count: spots.length - 1 })} onPress={() => setShowsAll(true)} />
+        ) : (
+          <Button compact variant="text" label={t('toMap')} href={`/map?layer=spots&airport=${sighting.airport}`} />
+        )}
+        <Button compact variant="text" label={t('plan')} href={`/plan/${sighting.airport}`} />
+      </HStack>
+    </VStack>
+  );
+}
+
+export function WhereToStand({ sighting }: { sighting: Sighting }) {
+  const t = useTexts();
+  const query = useAdvice(sighting);
+  if (!isAhead(sighting)) return null;
+  return (
+    <Card>
+      <HStack justify="space-between" wrap>
+        <Text variant="section" role="heading">
+          {t('title')}
+        </Text>
+        <Badge label={t(query.data?.weather?.simulated ? 'simulatedForecast' : 'forecast')} />
+      </HStack>
+      <StateView query={query} skeleton={<Skeleton height={300} radius="card" />}>
+        {(advice) => <Forecast advice={advice} sighting={sighting} />}
+      </StateView>
+    </Card>
+  );
+}
+
+/** Leads to the best spot, or to the airport while there is none. */
+export function RouteToBestSpot({ sighting }: { sighting: Sighting }) {
+  const t = useTexts();
+  const target = useAdvice(sighting).data?.spots[0]?.spot ?? regionalAirport(sighting.airport);
+  if (!target) return null;
+  return <Button grow icon={Navigation} label={t('route')} aria-label={t('routeTo', { name: target.name })} onPress={() => openDirections(target)} />;
+}
+
+const useStyles = makeStyles((colors) => ({
+  token: { width: 40, height: 40, borderRadius: radius.round, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.raised },
+  best: { backgroundColor: colors.accent },
+}));

@@ -1,0 +1,3 @@
+export function SpotPhotos({ spotId }: { spotId: string }) {
+  return spotId ? null : null;
+}

@@ -52,7 +52,7 @@ create policy remove on public.spots for delete to authenticated
 
 -- Treats the earth as flat, which is exact enough over the few kilometres around an airport.
 create function private.metres_apart(lat_a float8, lng_a float8, lat_b float8, lng_b float8) returns float8
-language sql immutable parallel safe
+language sql immutable parallel safe set search_path = ''
 return 111195 * sqrt((lat_a - lat_b) ^ 2 + ((lng_a - lng_b) * cosd(lat_a)) ^ 2);
 
 create function private.spot_near(at_lat float8, at_lng float8) returns uuid

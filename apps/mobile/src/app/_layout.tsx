@@ -6,6 +6,7 @@ import { lazy, Suspense } from 'react';
 import { Gate } from '@/features/account/gate';
 import { MemberProvider } from '@/features/account/member-provider';
 import { LiveBanner } from '@/features/live/live-banner';
+import { SharingRunner } from '@/features/friends/locations/sharing-runner';
 import { AppFrame } from '@/features/navigation/app-frame';
 import { CrashBoundary } from '@/features/navigation/crash-boundary';
 import { FirstVisitTip } from '@/features/onboarding/first-visit-tip';
@@ -23,6 +24,7 @@ startSession();
 // prettier-ignore
 const background = (
   <>
+    <SharingRunner />
     <FollowNotifications />
   </>
 );

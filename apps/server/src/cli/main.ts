@@ -16,6 +16,7 @@ const commands: [name: string, summary: string, load: Load][] = [
   ['migrate', 'Bring the database up to date', () => import('./migrate.ts')],
   ['admin', 'Make someone an admin, with a new account if they have none', () => import('./admin.ts')],
   ['check-flights', 'Show how the scan reads a file of flights', () => import('./check-flights.ts')],
+  ['spots', 'Import spots from a file', () => import('./spots.ts')],
   ['replay', 'Run a recorded day through the scan and the alerts', () => import('./replay.ts')],
   ['liveries', 'Import or export the livery list', () => import('./liveries.ts')],
   ['logbook', 'Check a logbook file', () => import('./logbook.ts')],

@@ -15,7 +15,10 @@ export default (command: Command) =>
     .action(async (file: string, { dryRun = false }) => {
       const { spots, problems } = await readSpotFile(await readFile(file));
       const outcomes = await withCommunity(({ db }) => importSpots(db, spots, { dryRun }));
-      for (const { name, airport, outcome } of outcomes) console.log(`${airport ?? '---'} ${name}: ${OUTCOMES[outcome]}`);
-      for (const { line, field, value } of problems) console.error(`Line ${line}: cannot read the ${field} "${value}".`);
-      if (problems.length > 0 || outcomes.some(({ outcome }) => outcome === 'no_airport')) process.exitCode = 1;
+      for (const { name, airport, outcome } of outcomes)
+        console.log(`${airport ?? '---'} ${name}: ${OUTCOMES[outcome]}`);
+      for (const { line, field, value } of problems)
+        console.error(`Line ${line}: cannot read the ${field} "${value}".`);
+      if (problems.length > 0 || outcomes.some(({ outcome }) => outcome === 'no_airport'))
+        process.exitCode = 1;
     });

@@ -8,6 +8,7 @@ export const targetType = z.enum([
   'thread',
   'reply',
   'poll',
+  'place_price',
   'spot',
   'event',
   'trip',

@@ -20,6 +20,12 @@ export const priceInput = z.object({
   cents: z.number().int().min(0).max(99_999),
   currency,
 });
+/** A price as it is typed: "3", "3,5" or "3.50". */
+export const typedCents = z
+  .string()
+  .trim()
+  .regex(/^\d{1,3}([.,]\d{0,2})?$/)
+  .transform((text) => Math.round(Number(text.replace(',', '.')) * 100));
 export const memberPrice = priceInput.extend({ id, authorId: id, updatedAt: instant });
 
 export const place = point.extend({

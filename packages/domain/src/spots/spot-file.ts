@@ -46,7 +46,8 @@ function readPosition({ lat, lng, position }: Record<Field, string>) {
 
 function readFocalLengths(text: string) {
   if (text === '' || text === '-') return {};
-  const [, shortest, longest = shortest] = /^(\d+)\s*(?:mm)?\s*(?:(?:[-–—]|bis|to)\s*(\d+)\s*(?:mm)?)?$/i.exec(text) ?? [];
+  const [, shortest, longest = shortest] =
+    /^(\d+)\s*(?:mm)?\s*(?:(?:[-–—]|bis|to)\s*(\d+)\s*(?:mm)?)?$/i.exec(text) ?? [];
   return { focalMin: Number(shortest), focalMax: Number(longest) };
 }
 
@@ -61,7 +62,12 @@ const readRunways = (text: string) => [
   ),
 ];
 
-const FIELD_OF_PATH: Record<string, SpotFileProblem['field']> = { lat: 'position', lng: 'position', focalMin: 'focal', focalMax: 'focal' };
+const FIELD_OF_PATH: Record<string, SpotFileProblem['field']> = {
+  lat: 'position',
+  lng: 'position',
+  focalMin: 'focal',
+  focalMax: 'focal',
+};
 
 /** Reads a CSV or XLSX list of spots. A row with a problem is left out and named. */
 export async function readSpotFile(bytes: Uint8Array) {
@@ -79,7 +85,11 @@ export async function readSpotFile(bytes: Uint8Array) {
     });
     const path = String(error?.issues[0]?.path[0]);
     const field = overflows ? 'row' : (FIELD_OF_PATH[path] ?? (path as SpotFileProblem['field']));
-    const written = { ...values, row: values.name, position: values.position || `${values.lat} ${values.lng}`.trim() };
+    const written = {
+      ...values,
+      row: values.name,
+      position: values.position || `${values.lat} ${values.lng}`.trim(),
+    };
     if (data && !overflows) spots.push(data);
     else problems.push({ line, field, value: written[field].slice(0, 60) });
   }

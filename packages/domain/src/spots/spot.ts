@@ -24,7 +24,7 @@ export const spotDetails = z
   .refine(({ focalMin, focalMax }) => !focalMin || !focalMax || focalMin <= focalMax, {
     path: ['focalMax'],
     error: 'The longest focal length is below the shortest.',
-params: { code: 'focal_order' },
+    params: { code: 'focal_order' },
   });
 
 export const spotInput = spotDetails.safeExtend({
@@ -32,7 +32,10 @@ export const spotInput = spotDetails.safeExtend({
   position: point.extend({ accuracy: z.number().min(0).optional() }).optional(),
 });
 
-export const importedSpot = spotDetails.safeExtend({ ...point.shape, line: z.number().int().min(0).max(1e7) });
+export const importedSpot = spotDetails.safeExtend({
+  ...point.shape,
+  line: z.number().int().min(0).max(1e7),
+});
 
 export const importOutcome = z.object({
   line: z.number(),

@@ -1,5 +1,6 @@
 import { SeenItButton } from '@/features/logbook/seen-it';
 import { FlightScreen } from '@/features/sightings/flight-screen';
+import { RouteToBestSpot, WhereToStand } from '@/features/spots/forecast/where-to-stand';
 import { OnBoard } from '@/features/trips/on-board';
 
 export default function FlightRoute() {
@@ -7,10 +8,12 @@ export default function FlightRoute() {
     <FlightScreen
       cards={(sighting) => (
         <>
+          <WhereToStand sighting={sighting} />
           <SeenItButton sighting={sighting} />
           <OnBoard sighting={sighting} />
         </>
       )}
+      routeButton={(sighting) => <RouteToBestSpot sighting={sighting} />}
     />
   );
 }

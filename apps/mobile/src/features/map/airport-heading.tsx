@@ -17,10 +17,15 @@ export function AirportHeading({ children }: { children?: ReactNode }) {
   const t = useTexts();
   const { airport, showAirport } = useMapFocus();
   const city = regionalAirport(airport)?.city;
-  const choose = () => present((close) => <AirportSheet title={t('airport')} onChoose={showAirport} onClose={close} />);
+  const choose = () =>
+    present((close) => <AirportSheet title={t('airport')} onChoose={showAirport} onClose={close} />);
   return (
     <HStack justify="space-between" style={styles.line}>
-      <Touchable aria-label={t('changeAirport', { airport: city ?? airport })} onPress={choose} style={styles.airport}>
+      <Touchable
+        aria-label={t('changeAirport', { airport: city ?? airport })}
+        onPress={choose}
+        style={styles.airport}
+      >
         {!!city && (
           <Text variant="section" numberOfLines={1} style={styles.city}>
             {city}

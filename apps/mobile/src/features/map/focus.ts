@@ -17,7 +17,9 @@ const WHOLE_AIRPORT_ZOOM = AIRPORT_ZOOM - 0.8;
 type Located = Point & { iata: string };
 
 function airportAround(point: Point, airports: Located[]) {
-  const byDistance = airports.map((airport) => ({ airport, metres: distanceMetres(point, airport) })).sort((a, b) => a.metres - b.metres);
+  const byDistance = airports
+    .map((airport) => ({ airport, metres: distanceMetres(point, airport) }))
+    .sort((a, b) => a.metres - b.metres);
   return byDistance.find(({ metres }) => metres <= AIRPORT_REACH_METRES)?.airport.iata;
 }
 
@@ -30,7 +32,11 @@ export function useFocusState(linkedAirport: string | undefined) {
   const [region, setRegion] = useState<MapRegion>();
   const { fix } = useLocation(useIsFocused());
 
-  const foreign = useApiQuery('GET /airports/:iata', { params: wanted }, { enabled: !regionalAirport(wanted.iata) }).data;
+  const foreign = useApiQuery(
+    'GET /airports/:iata',
+    { params: wanted },
+    { enabled: !regionalAirport(wanted.iata) },
+  ).data;
   const target: Located | undefined = regionalAirport(wanted.iata) ?? foreign;
   const spotAirports = useApiQuery('GET /spot-airports').data ?? [];
   const known = [
@@ -55,7 +61,8 @@ export function useFocusState(linkedAirport: string | undefined) {
   if (fix && !hadFix) {
     setHadFix(true);
     const here = airportAround(fix, known);
-    if (here && here !== airport && !linkedAirport && airport === (homeAirport ?? FALLBACK_AIRPORT)) showAirport(here);
+    if (here && here !== airport && !linkedAirport && airport === (homeAirport ?? FALLBACK_AIRPORT))
+      showAirport(here);
   }
 
   const airportView = target && { center: { lat: target.lat, lng: target.lng }, zoom: WHOLE_AIRPORT_ZOOM };
@@ -75,7 +82,11 @@ export function useFocusState(linkedAirport: string | undefined) {
     showAirport,
     moveTo: (view: MapView) => map.current?.moveTo(view),
     /** Centres a point, from close enough to see what is around it. */
-    showPoint: (center: Point) => map.current?.moveTo({ center: { lat: center.lat, lng: center.lng }, zoom: Math.max(region?.zoom ?? 0, AIRPORT_ZOOM) }),
+    showPoint: (center: Point) =>
+      map.current?.moveTo({
+        center: { lat: center.lat, lng: center.lng },
+        zoom: Math.max(region?.zoom ?? 0, AIRPORT_ZOOM),
+      }),
     followRegion(next: MapRegion) {
       setRegion(next);
       if (next.zoom >= OVERVIEW_ZOOM) setAirport((current) => airportAround(next.center, known) ?? current);

@@ -55,7 +55,14 @@ export function LayerMap<Pin extends MapPoint>({ action, children, ...props }: L
 
   return (
     <>
-      <Map {...props} ref={map} initialView={view} padding={padding} markers={fix ? [{ ...fix, id: 'own', label: t('you'), content: dot }] : []} onRegionChange={followRegion} />
+      <Map
+        {...props}
+        ref={map}
+        initialView={view}
+        padding={padding}
+        markers={fix ? [{ ...fix, id: 'own', label: t('you'), content: dot }] : []}
+        onRegionChange={followRegion}
+      />
       <View style={[styles.buttons, { bottom: padding.bottom + space.gutter }]}>
         <IconButton variant="map" icon={LocateFixed} label={t('locate')} onPress={locate} />
         {action}
@@ -68,5 +75,12 @@ export function LayerMap<Pin extends MapPoint>({ action, children, ...props }: L
 const useStyles = makeStyles((colors) => ({
   buttons: { position: 'absolute', right: space.gutter, gap: space.sm },
   halo: { padding: 9, borderRadius: radius.round, backgroundColor: `${colors.accent}33` },
-  dot: { width: 18, height: 18, borderRadius: radius.round, borderWidth: 3, borderColor: colors.onPhoto, backgroundColor: colors.accent },
+  dot: {
+    width: 18,
+    height: 18,
+    borderRadius: radius.round,
+    borderWidth: 3,
+    borderColor: colors.onPhoto,
+    backgroundColor: colors.accent,
+  },
 }));

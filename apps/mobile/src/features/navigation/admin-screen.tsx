@@ -8,6 +8,8 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 import Radar from 'lucide-react-native/icons/radar';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+import Wind from 'lucide-react-native/icons/wind';
 import { useMe } from '@/platform/me';
 import { LinkList, type HubLink } from '@/ui/link-list';
 import { Screen } from '@/ui/screen';
@@ -18,6 +20,7 @@ import { useTexts } from './texts';
 const FOR_MODERATORS: HubLink[] = [
   { href: '/admin/reports', icon: Flag, de: ['Meldungen', 'Prüfen, entfernen, freigeben'], en: ['Reports', 'Review, remove, clear'] },
   { href: '/admin/liveries', icon: Sparkles, de: ['Sonderlackierungen', 'Vorschläge prüfen, Import und Export'], en: ['Special liveries', 'Verify proposals, import and export'] },
+  { href: '/admin/spots', icon: MapPinned, de: ['Spots', 'Setzen und importieren'], en: ['Spots', 'Place and import'] },
   { href: '/admin/members', icon: Users, de: ['Mitglieder', 'Rollen und Sperren'], en: ['Members', 'Roles and suspensions'] },
   { href: '/admin/forum', icon: MessagesSquare, de: ['Forum', 'Kategorien verwalten'], en: ['Forum', 'Manage categories'] },
   { href: '/admin/log', icon: ScrollText, de: ['Protokoll', 'Wer was geändert hat'], en: ['Log', 'Who changed what'] },
@@ -28,6 +31,7 @@ const FOR_ADMINS: HubLink[] = [
   { href: '/admin/ads', icon: Megaphone, de: ['Eigene Anzeigen'], en: ['House ads'] },
   { href: '/admin/flights', icon: Radar, de: ['Flugdaten', 'Zustand der Quellen, jetzt scannen'], en: ['Flight data', 'Health of the sources, scan now'] },
   { href: '/admin/streams', icon: Radio, de: ['Streams', 'Sendeplan und Live-Status'], en: ['Streams', 'Schedule and live state'] },
+  { href: '/admin/runways', icon: Wind, de: ['Pistennutzung', 'Grundlage für „Wo stehen?“'], en: ['Runway use', 'The basis of "Where to stand"'] },
   { href: '/admin/jobs', icon: TriangleAlert, de: ['Fehlgeschlagene Jobs'], en: ['Failed jobs'] },
 ];
 

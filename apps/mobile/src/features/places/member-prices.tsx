@@ -40,7 +40,11 @@ function PriceSheet({ placeId, currency, price, onClose }: PriceSheetProps) {
   const format = useFormat();
   const [id] = useState(() => price?.id ?? newId());
   const form = useForm(typedPrice, {
-    defaultValues: { label: price?.label ?? '', cents: price ? format.number(price.cents / 100, 2) : '', currency },
+    defaultValues: {
+      label: price?.label ?? '',
+      cents: price ? format.number(price.cents / 100, 2) : '',
+      currency,
+    },
     async onSubmit(values) {
       await api('PUT /place-prices/:id', { params: { id }, body: { ...values, placeId } });
       void invalidate('GET /places/:id/prices');
@@ -50,7 +54,12 @@ function PriceSheet({ placeId, currency, price, onClose }: PriceSheetProps) {
   const { control } = form;
   const { isDirty } = useFormState({ control });
   return (
-    <Sheet title={t(price ? 'editPrice' : 'addPrice')} dirty={isDirty} onClose={onClose} footer={<SubmitButton form={form} label={common('save')} />}>
+    <Sheet
+      title={t(price ? 'editPrice' : 'addPrice')}
+      dirty={isDirty}
+      onClose={onClose}
+      footer={<SubmitButton form={form} label={common('save')} />}
+    >
       <TextField control={control} name="label" label={t('priceLabel')} hint={t('priceExample')} />
       <TextField control={control} name="cents" label={t('amount', { currency })} inputMode="decimal" />
     </Sheet>
@@ -67,13 +76,19 @@ export function MemberPrices({ placeId }: { placeId: string }) {
   const prices = useApiQuery('GET /places/:id/prices', { params: { id: placeId } }).data?.items ?? [];
   const remove = useApiMutation('DELETE /place-prices/:id', { invalidates: ['GET /places/:id/prices'] });
 
-  const edit = (price?: MemberPrice) => present((close) => <PriceSheet placeId={placeId} currency={currency} price={price} onClose={close} />);
+  const edit = (price?: MemberPrice) =>
+    present((close) => <PriceSheet placeId={placeId} currency={currency} price={price} onClose={close} />);
   const openMenu = (price: MemberPrice) =>
     showMenu(
       price.authorId === me.id
         ? [
             { icon: Pencil, label: common('edit'), onPress: () => edit(price) },
-            { icon: Trash, label: common('delete'), danger: true, onPress: () => remove.mutate({ params: { id: price.id } }) },
+            {
+              icon: Trash,
+              label: common('delete'),
+              danger: true,
+              onPress: () => remove.mutate({ params: { id: price.id } }),
+            },
           ]
         : [reportItem('place_price', price.id)],
     );
@@ -90,7 +105,11 @@ export function MemberPrices({ placeId }: { placeId: string }) {
           key={price.id}
           title={price.label}
           subtitle={format.relative(price.updatedAt)}
-          trailing={<Text mono strong>{words.money(price.cents / 100, price.currency)}</Text>}
+          trailing={
+            <Text mono strong>
+              {words.money(price.cents / 100, price.currency)}
+            </Text>
+          }
           action={<IconButton icon={Ellipsis} label={common('more')} onPress={() => openMenu(price)} />}
         />
       ))}

@@ -25,7 +25,8 @@ export function usePlaceWords() {
   const now = useNow();
   return {
     name: ({ name, category }: Place) => name || t(`${category}Name`),
-    money: (amount: number, currency: string, digits = 2) => `${format.number(amount, digits)} ${currency === 'EUR' ? '€' : currency}`,
+    money: (amount: number, currency: string, digits = 2) =>
+      `${format.number(amount, digits)} ${currency === 'EUR' ? '€' : currency}`,
     cost: ({ charge, fee }: Place) => charge ?? (fee === null ? null : t(fee ? 'paid' : 'free')),
     /** Nothing once the stated change has passed, as it can in an answer that was kept offline. */
     opening({ opening }: Place) {
@@ -34,7 +35,8 @@ export function usePlaceWords() {
       if (!until) return t(open ? 'open' : 'closed');
       const remaining = Date.parse(until) - now;
       if (remaining <= 0) return null;
-      const time = remaining < HALF_A_DAY ? format.time(until) : `${format.weekday(until)} ${format.time(until)}`;
+      const time =
+        remaining < HALF_A_DAY ? format.time(until) : `${format.weekday(until)} ${format.time(until)}`;
       return t(open ? 'openUntil' : 'closedUntil', { time });
     },
   };

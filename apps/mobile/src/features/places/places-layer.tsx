@@ -17,7 +17,8 @@ import { CATEGORY_ICONS, usePlaceWords } from './place-words';
 import { useTexts } from './texts';
 import { usePlaces } from './use-places';
 
-const headlinePrice = ({ fuel }: Place) => fuel?.prices.find((price) => price.fuel === 'e10') ?? fuel?.prices[0];
+const headlinePrice = ({ fuel }: Place) =>
+  fuel?.prices.find((price) => price.fuel === 'e10') ?? fuel?.prices[0];
 
 export function PlacesLayer() {
   const t = useTexts();
@@ -29,10 +30,16 @@ export function PlacesLayer() {
   const { stored, places } = usePlaces(airport, categories);
   const selected = places.find(({ id }) => id === selectedId);
   const origin = fix ?? regionalAirport(airport);
-  const byDistance = places.map((place) => ({ ...place, metres: distanceMetres(origin ?? place, place) })).sort((a, b) => a.metres - b.metres);
+  const byDistance = places
+    .map((place) => ({ ...place, metres: distanceMetres(origin ?? place, place) }))
+    .sort((a, b) => a.metres - b.metres);
 
   const toggle = (category: PlaceCategory) =>
-    setCategories(categories.includes(category) ? categories.filter((other) => other !== category) : [...categories, category]);
+    setCategories(
+      categories.includes(category)
+        ? categories.filter((other) => other !== category)
+        : [...categories, category],
+    );
 
   function open(place: Place) {
     setSelectedId(place.id);
@@ -41,11 +48,17 @@ export function PlacesLayer() {
 
   function summary(place: Place) {
     const price = headlinePrice(place);
-    const cost = price && place.fuel ? `${t(price.fuel)} ${words.money(price.amount, place.fuel.currency, 3)}` : words.cost(place);
+    const cost =
+      price && place.fuel
+        ? `${t(price.fuel)} ${words.money(price.amount, place.fuel.currency, 3)}`
+        : words.cost(place);
     return [words.opening(place), cost].filter(Boolean).join(' · ');
   }
 
-  const emptyAction = categories.length > 0 ? { label: t('showAll'), onPress: () => setCategories([]) } : { label: t('retry'), onPress: () => stored.refetch() };
+  const emptyAction =
+    categories.length > 0
+      ? { label: t('showAll'), onPress: () => setCategories([]) }
+      : { label: t('retry'), onPress: () => stored.refetch() };
 
   const list = (
     <>
@@ -53,7 +66,13 @@ export function PlacesLayer() {
       <View style={styles.gutter}>
         <ChipRow>
           {PLACE_CATEGORIES.map((category) => (
-            <Chip key={category} icon={CATEGORY_ICONS[category]} label={t(category)} selected={categories.includes(category)} onPress={() => toggle(category)} />
+            <Chip
+              key={category}
+              icon={CATEGORY_ICONS[category]}
+              label={t(category)}
+              selected={categories.includes(category)}
+              onPress={() => toggle(category)}
+            />
           ))}
         </ChipRow>
       </View>
@@ -61,10 +80,32 @@ export function PlacesLayer() {
         {({ loading, failing }) => (
           <PanelList
             data={byDistance}
-            ListHeaderComponent={failing.length > 0 ? <Notice text={t('failing', { sources: failing.map((source) => (source === 'osm' ? 'OpenStreetMap' : t(source))).join(', ') })} /> : null}
-            ListEmptyComponent={loading ? <Notice text={t('loading')} /> : <EmptyState icon={MapPinIcon} text={t('empty')} action={emptyAction} />}
+            ListHeaderComponent={
+              failing.length > 0 ? (
+                <Notice
+                  text={t('failing', {
+                    sources: failing
+                      .map((source) => (source === 'osm' ? 'OpenStreetMap' : t(source)))
+                      .join(', '),
+                  })}
+                />
+              ) : undefined
+            }
+            ListEmptyComponent={
+              loading ? (
+                <Notice text={t('loading')} />
+              ) : (
+                <EmptyState icon={MapPinIcon} text={t('empty')} action={emptyAction} />
+              )
+            }
             renderItem={({ item }) => (
-              <Row icon={CATEGORY_ICONS[item.category]} title={words.name(item)} subtitle={summary(item)} trailing={fix ? format.distance(item.metres) : undefined} onPress={() => open(item)} />
+              <Row
+                icon={CATEGORY_ICONS[item.category]}
+                title={words.name(item)}
+                subtitle={summary(item)}
+                trailing={fix ? format.distance(item.metres) : undefined}
+                onPress={() => open(item)}
+              />
             )}
           />
         )}
@@ -80,13 +121,23 @@ export function PlacesLayer() {
       pinLabel={words.name}
       renderPin={(place) => {
         const price = headlinePrice(place);
-        return <MapPin icon={CATEGORY_ICONS[place.category]} label={price && format.number(price.amount, 3)} tone={place.id === selectedId ? 'selected' : 'neutral'} />;
+        return (
+          <MapPin
+            icon={CATEGORY_ICONS[place.category]}
+            label={price && format.number(price.amount, 3)}
+            tone={place.id === selectedId ? 'selected' : 'neutral'}
+          />
+        );
       }}
       renderCluster={({ count }) => <MapPin label={String(count)} />}
       onPinPress={open}
       onPress={() => setSelectedId(undefined)}
     >
-      {selected ? <PlaceDetails key={selected.id} place={selected} onClose={() => setSelectedId(undefined)} /> : list}
+      {selected ? (
+        <PlaceDetails key={selected.id} place={selected} onClose={() => setSelectedId(undefined)} />
+      ) : (
+        list
+      )}
     </LayerMap>
   );
 }

@@ -3,7 +3,11 @@ import type { Bound } from '@/ui/field';
 import { Input, type LabelProps } from '@/ui/input';
 
 /** A whole number, or null while it is empty. */
-export function NumberField<Values extends FieldValues>({ control, name, ...label }: Bound<Values> & LabelProps) {
+export function NumberField<Values extends FieldValues>({
+  control,
+  name,
+  ...label
+}: Bound<Values> & LabelProps) {
   const { field, fieldState } = useController({ control, name });
   return (
     <Input

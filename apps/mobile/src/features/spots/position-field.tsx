@@ -33,11 +33,14 @@ export function PositionField({ position, initialView, neighbours, onPlace }: Po
 
   const followsFix = accuracy !== undefined;
   useEffect(() => {
-    if (followsFix && lat !== undefined && lng !== undefined) map.current?.moveTo({ center: { lat, lng }, zoom: 14 });
+    if (followsFix && lat !== undefined && lng !== undefined)
+      map.current?.moveTo({ center: { lat, lng }, zoom: 14 });
   }, [followsFix, lat, lng]);
 
   const [closest] = position
-    ? neighbours.map((spot) => ({ spot, metres: distanceMetres(position, spot) })).sort((a, b) => a.metres - b.metres)
+    ? neighbours
+        .map((spot) => ({ spot, metres: distanceMetres(position, spot) }))
+        .sort((a, b) => a.metres - b.metres)
     : [];
 
   return (
@@ -50,10 +53,28 @@ export function PositionField({ position, initialView, neighbours, onPlace }: Po
         interactive={onPlace !== undefined}
         pins={neighbours}
         renderPin={(spot) => <SpotPin spot={spot} />}
-        markers={position ? [{ ...position, id: 'new', label: t('position'), selected: true, content: <MapPin icon={MapPinIcon} tone="accent" /> }] : []}
+        markers={
+          position
+            ? [
+                {
+                  ...position,
+                  id: 'new',
+                  label: t('position'),
+                  selected: true,
+                  content: <MapPin icon={MapPinIcon} tone="accent" />,
+                },
+              ]
+            : []
+        }
         onPress={onPlace}
       />
-      {onPlace ? <Text variant="caption" color="muted">{t('tapToPlace')}</Text> : <LocationNotice reason={t('needsLocation')} />}
+      {onPlace ? (
+        <Text variant="caption" color="muted">
+          {t('tapToPlace')}
+        </Text>
+      ) : (
+        <LocationNotice reason={t('needsLocation')} />
+      )}
       {!position && permission === 'granted' && <Notice text={t('waitingForFix')} />}
       {followsFix &&
         (accuracy <= MAX_FIX_METRES ? (
@@ -61,7 +82,10 @@ export function PositionField({ position, initialView, neighbours, onPlace }: Po
             {t('fixGood', { metres: Math.round(accuracy) })}
           </Text>
         ) : (
-          <Notice tone="danger" text={t('fixRough', { metres: format.number(accuracy), limit: MAX_FIX_METRES })} />
+          <Notice
+            tone="danger"
+            text={t('fixRough', { metres: format.number(accuracy), limit: MAX_FIX_METRES })}
+          />
         ))}
       {closest && closest.metres <= NEARBY_SPOT_METRES && (
         <Notice

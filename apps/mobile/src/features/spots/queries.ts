@@ -9,7 +9,12 @@ export const useSpots = (airport: string) => useApiQuery('GET /spots', { query: 
 export const useSpot = (id: string) => useApiQuery('GET /spots/:id', { params: { id } }, useMinutely());
 
 export const refreshSpotLists = () =>
-  invalidate('GET /spots', 'GET /spot-airports', 'GET /airports/:airport/advice', 'GET /airports/:airport/plan');
+  invalidate(
+    'GET /spots',
+    'GET /spot-airports',
+    'GET /airports/:airport/advice',
+    'GET /airports/:airport/plan',
+  );
 
 /** Shows the spot that a write answered with. */
 export function showChangedSpot(changed: Spot) {

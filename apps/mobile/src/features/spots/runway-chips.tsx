@@ -9,7 +9,8 @@ interface RunwayChipsProps extends LabelProps {
 }
 
 export function RunwayChips({ options, value, onChange, ...label }: RunwayChipsProps) {
-  const toggle = (name: string) => onChange(value.includes(name) ? value.filter((other) => other !== name) : [...value, name]);
+  const toggle = (name: string) =>
+    onChange(value.includes(name) ? value.filter((other) => other !== name) : [...value, name]);
   return (
     <Labelled {...label}>
       <ChipRow wrap>

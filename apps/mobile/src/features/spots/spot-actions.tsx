@@ -33,7 +33,13 @@ export function SpotActions({ spot, children }: { spot: Spot; children?: ReactNo
         loading={toggle.isPending}
         onPress={() => toggle.mutate({ params: { id: spot.id } })}
       />
-      <Button grow variant="secondary" icon={Navigation} label={t('route')} onPress={() => openDirections(spot)} />
+      <Button
+        grow
+        variant="secondary"
+        icon={Navigation}
+        label={t('route')}
+        onPress={() => openDirections(spot)}
+      />
       {children}
     </HStack>
   );
@@ -61,7 +67,14 @@ export function StarPicker({ spot, onRated }: { spot: Spot; onRated?: () => void
           onPress={() => rate.mutate({ params, body: { stars } })}
         />
       ))}
-      {spot.myStars !== null && <Button compact variant="text" label={t('withdrawRating')} onPress={() => withdraw.mutate({ params })} />}
+      {spot.myStars !== null && (
+        <Button
+          compact
+          variant="text"
+          label={t('withdrawRating')}
+          onPress={() => withdraw.mutate({ params })}
+        />
+      )}
     </HStack>
   );
 }

@@ -38,7 +38,9 @@ export function StatusBadge({ spot, short }: { spot: SpotSummary; short?: boolea
   const t = useTexts();
   if (spot.closed) return <Badge tone="danger" icon={Ban} label={t('closed')} />;
   if (spot.present === 0) return null;
-  return <Badge tone="accent" icon={Users} label={short ? t('active') : t('activeNow', { count: spot.present })} />;
+  return (
+    <Badge tone="accent" icon={Users} label={short ? t('active') : t('activeNow', { count: spot.present })} />
+  );
 }
 
 export function SpotByline({ spot, from }: { spot: SpotSummary; from: Point | null }) {
@@ -65,7 +67,11 @@ export function FactChips({ spot }: { spot: SpotSummary | Spot }) {
       {spot.runways.length > 0 && <Chip mono icon={PlaneLanding} label={spot.runways.join(' ')} />}
       {'goodLight' in spot &&
         spot.goodLight.map(({ from, to }) => (
-          <Chip key={from} icon={Sun} label={t('lightHours', { from: format.time(from), to: format.time(to) })} />
+          <Chip
+            key={from}
+            icon={Sun}
+            label={t('lightHours', { from: format.time(from), to: format.time(to) })}
+          />
         ))}
       {focal && <Chip icon={Aperture} label={focal} />}
       {spot.ladder && <Chip icon={ChevronsUp} label={t('ladder')} />}

@@ -24,13 +24,25 @@ import { showChangedSpot, useSpot } from './queries';
 import { RunwayChips } from './runway-chips';
 import { useTexts } from './texts';
 
-const BLANK = { name: '', description: '', runways: [], focalMin: null, focalMax: null, ladder: false, accessNotes: '' };
+const BLANK = {
+  name: '',
+  description: '',
+  runways: [],
+  focalMin: null,
+  focalMax: null,
+  ladder: false,
+  accessNotes: '',
+};
 
 /** The runways and the other spots of the airport at a position. */
 function useSurroundings(position: Point | null) {
   // Rounded to about a kilometre, so that a wavering fix asks only once.
   const query = { lat: Number(position?.lat.toFixed(2) ?? 0), lng: Number(position?.lng.toFixed(2) ?? 0) };
-  return useApiQuery('GET /spot-surroundings', { query }, { enabled: position !== null, keepPrevious: true, persist: false }).data;
+  return useApiQuery(
+    'GET /spot-surroundings',
+    { query },
+    { enabled: position !== null, keepPrevious: true, persist: false },
+  ).data;
 }
 
 function SpotForm({ spot, start }: { spot?: Spot; start?: Point }) {
@@ -64,7 +76,9 @@ function SpotForm({ spot, start }: { spot?: Spot; start?: Point }) {
       title={t(spot ? 'editTitle' : 'add')}
       back="close"
       width="form"
-      footer={<SubmitButton form={form} label={spot ? common('save') : t('add')} disabled={!located || uploading} />}
+      footer={
+        <SubmitButton form={form} label={spot ? common('save') : t('add')} disabled={!located || uploading} />
+      }
     >
       {(moderator || !spot) && (
         <PositionField
@@ -90,7 +104,15 @@ function SpotForm({ spot, start }: { spot?: Spot; start?: Point }) {
         <Controller
           control={control}
           name="runways"
-          render={({ field }) => <RunwayChips label={t('runways')} hint={t('runwaysHint')} options={surroundings.runways} value={field.value ?? []} onChange={field.onChange} />}
+          render={({ field }) => (
+            <RunwayChips
+              label={t('runways')}
+              hint={t('runwaysHint')}
+              options={surroundings.runways}
+              value={field.value ?? []}
+              onChange={field.onChange}
+            />
+          )}
         />
       )}
       <HStack gap="md" align="flex-start">
@@ -108,7 +130,9 @@ function SpotForm({ spot, start }: { spot?: Spot; start?: Point }) {
 
 export function NewSpotScreen() {
   const { homeAirport } = useMe();
-  return <SpotForm start={regionalAirport(useLocalSearchParams<{ airport?: string }>().airport ?? homeAirport)} />;
+  return (
+    <SpotForm start={regionalAirport(useLocalSearchParams<{ airport?: string }>().airport ?? homeAirport)} />
+  );
 }
 
 export function EditSpotScreen() {

@@ -2,8 +2,7 @@ import { distanceMetres } from '@spotter/domain/geo/sphere';
 import type { SpotSummary } from '@spotter/domain/spots/spot';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Camera from 'lucide-react-native/icons/camera';
-import { FlatList } from 'react-native';
-import { AirportHeading, useMapFocus } from '@/features/map';
+import { AirportHeading, PanelList, useMapFocus } from '@/features/map';
 import { useFormat } from '@/platform/format';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/row';
@@ -21,19 +20,41 @@ export function SpotList({ query, onOpen }: SpotListProps) {
   const format = useFormat();
   const { airport, fix } = useMapFocus();
   const facts = (spot: SpotSummary) =>
-    [spot.runways.join(' '), focalRange(spot), fix && format.distance(distanceMetres(fix, spot))].filter(Boolean).join(' · ');
+    [spot.runways.join(' '), focalRange(spot), fix && format.distance(distanceMetres(fix, spot))]
+      .filter(Boolean)
+      .join(' · ');
 
   return (
     <>
       <AirportHeading>
-        <Button compact variant="secondary" icon={CalendarClock} label={t('plan')} href={`/plan/${airport}`} />
+        <Button
+          compact
+          variant="secondary"
+          icon={CalendarClock}
+          label={t('plan')}
+          href={`/plan/${airport}`}
+        />
       </AirportHeading>
-      <StateView query={query} empty={{ icon: Camera, text: t('empty'), action: { label: t('add'), href: `/spot/new?airport=${airport}` } }}>
+      <StateView
+        query={query}
+        empty={{
+          icon: Camera,
+          text: t('empty'),
+          action: { label: t('add'), href: `/spot/new?airport=${airport}` },
+        }}
+      >
         {(spots) => (
-          <FlatList
+          <PanelList
             data={spots}
             renderItem={({ item: spot }) => (
-              <Row icon={Camera} title={spot.name} subtitle={facts(spot)} badge={<StatusBadge short spot={spot} />} trailing={<Rating spot={spot} />} onPress={() => onOpen(spot)} />
+              <Row
+                icon={Camera}
+                title={spot.name}
+                subtitle={facts(spot)}
+                badge={<StatusBadge short spot={spot} />}
+                trailing={<Rating spot={spot} />}
+                onPress={() => onOpen(spot)}
+              />
             )}
           />
         )}

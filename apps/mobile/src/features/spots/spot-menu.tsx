@@ -34,8 +34,19 @@ function CloseSheet({ id, onClose }: { id: string; onClose: () => void }) {
   });
   const { isDirty } = useFormState({ control: form.control });
   return (
-    <Sheet title={t('close')} dirty={isDirty} onClose={onClose} footer={<SubmitButton form={form} label={t('close')} />}>
-      <TextField control={form.control} name="reason" label={t('closeReason')} hint={t('closeHint')} multiline />
+    <Sheet
+      title={t('close')}
+      dirty={isDirty}
+      onClose={onClose}
+      footer={<SubmitButton form={form} label={t('close')} />}
+    >
+      <TextField
+        control={form.control}
+        name="reason"
+        label={t('closeReason')}
+        hint={t('closeHint')}
+        multiline
+      />
     </Sheet>
   );
 }
@@ -55,19 +66,35 @@ export function SpotMenu({ spot }: { spot: Spot }) {
   });
 
   async function askToDelete() {
-    const question = { title: t('deleteTitle'), message: t('deleteMessage'), action: common('delete'), danger: true };
+    const question = {
+      title: t('deleteTitle'),
+      message: t('deleteMessage'),
+      action: common('delete'),
+      danger: true,
+    };
     if (await confirm(question)) remove.mutate({ params });
   }
 
   const open = () =>
     showMenu([
-      { icon: MapIcon, label: t('onMap'), onPress: () => router.navigate(`/map?layer=spots&airport=${spot.airport}&spot=${spot.id}`) },
+      {
+        icon: MapIcon,
+        label: t('onMap'),
+        onPress: () => router.navigate(`/map?layer=spots&airport=${spot.airport}&spot=${spot.id}`),
+      },
       { icon: Share, label: common('share'), onPress: () => shareLink(`/spot/${spot.id}`, spot.name) },
-      (own || moderator) && { icon: Pencil, label: common('edit'), onPress: () => router.push(`/spot/edit?id=${spot.id}`) },
+      (own || moderator) && {
+        icon: Pencil,
+        label: common('edit'),
+        onPress: () => router.push(`/spot/edit?id=${spot.id}`),
+      },
       moderator && {
         icon: Ban,
         label: t(spot.closed ? 'reopen' : 'close'),
-        onPress: () => (spot.closed ? reopen.mutate({ params, body: { reason: null } }) : present((close) => <CloseSheet id={spot.id} onClose={close} />)),
+        onPress: () =>
+          spot.closed
+            ? reopen.mutate({ params, body: { reason: null } })
+            : present((close) => <CloseSheet id={spot.id} onClose={close} />),
       },
       (own || moderator) && { icon: Trash, label: common('delete'), danger: true, onPress: askToDelete },
       !own && reportItem('spot', spot.id),

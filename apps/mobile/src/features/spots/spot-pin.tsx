@@ -14,7 +14,17 @@ export function SpotPin({ spot, selected }: { spot: SpotSummary; selected?: bool
   const tone = selected ? 'selected' : 'neutral';
   if (spot.closed) return <MapPin icon={Ban} tone={tone} />;
   if (spot.present > 0) {
-    return <MapPin icon={Users} label={[stars, t('active')].filter(Boolean).join(' · ')} tone={selected ? tone : 'accent'} />;
+    return (
+      <MapPin
+        icon={Users}
+        label={[stars, t('active')].filter(Boolean).join(' · ')}
+        tone={selected ? tone : 'accent'}
+      />
+    );
   }
-  return stars ? <MapPin icon={Star} filled label={stars} tone={tone} /> : <MapPin icon={Camera} tone={tone} />;
+  return stars ? (
+    <MapPin icon={Star} filled label={stars} tone={tone} />
+  ) : (
+    <MapPin icon={Camera} tone={tone} />
+  );
 }

@@ -3,8 +3,8 @@ import type { Spot, SpotSummary } from '@spotter/domain/spots/spot';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Star from 'lucide-react-native/icons/star';
 import X from 'lucide-react-native/icons/x';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useMapFocus } from '@/features/map';
+import { StyleSheet, View } from 'react-native';
+import { PanelContent, useMapFocus } from '@/features/map';
 import { useApiPages } from '@/platform/queries';
 import { Button } from '@/ui/button';
 import { ChipRow } from '@/ui/chip';
@@ -30,10 +30,18 @@ function Thumbnails({ spot }: { spot: Spot }) {
   const posts = useApiPages('GET /posts', { query: { spot: spot.id } }).data ?? [];
   const pictures = [
     { href: `/spot/${spot.id}`, label: t('details'), file: spot.photo },
-    ...posts.map((post) => ({ href: `/post/${post.id}`, label: t('photoOf', { name: post.author.displayName }), file: post.media[0] })),
+    ...posts.map((post) => ({
+      href: `/post/${post.id}`,
+      label: t('photoOf', { name: post.author.displayName }),
+      file: post.media[0],
+    })),
   ].filter(({ file }) => file);
   if (pictures.length === 0) {
-    return spot.description ? <Text color="muted" numberOfLines={2}>{spot.description}</Text> : null;
+    return spot.description ? (
+      <Text color="muted" numberOfLines={2}>
+        {spot.description}
+      </Text>
+    ) : null;
   }
   return (
     <HStack>
@@ -42,7 +50,12 @@ function Thumbnails({ spot }: { spot: Spot }) {
         if (!picture?.file) return <View key={position} style={styles.grow} />;
         return (
           <Touchable key={position} href={picture.href} aria-label={picture.label} style={styles.grow}>
-            <Photo aspectRatio={1.55} radius="thumbnail" uri={pictureUrl(picture.file, 'thumb')} thumbhash={picture.file.thumbhash} />
+            <Photo
+              aspectRatio={1.55}
+              radius="thumbnail"
+              uri={pictureUrl(picture.file, 'thumb')}
+              thumbhash={picture.file.thumbhash}
+            />
           </Touchable>
         );
       })}
@@ -77,7 +90,7 @@ export function SpotPreview({ summary, onClose }: { summary: SpotSummary; onClos
     ));
 
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <PanelContent>
       <HStack style={styles.heading} align="flex-start">
         <Touchable href={`/spot/${spot.id}`} style={styles.grow}>
           <HStack gap="xs" wrap>
@@ -91,26 +104,28 @@ export function SpotPreview({ summary, onClose }: { summary: SpotSummary; onClos
         </Touchable>
         <IconButton icon={X} label={common('close')} onPress={onClose} />
       </HStack>
-      <View style={styles.gutter}>
-        <Thumbnails spot={spot} />
-      </View>
+      <Thumbnails spot={spot} />
       <ChipRow>
         <FactChips spot={spot} />
       </ChipRow>
-      <VStack gap="xs" style={styles.gutter}>
+      <VStack gap="xs">
         <SpotActions spot={spot}>
-          <IconButton variant="secondary" icon={Star} filled={spot.myStars !== null} label={t('rate')} onPress={askForStars} />
+          <IconButton
+            variant="secondary"
+            icon={Star}
+            filled={spot.myStars !== null}
+            label={t('rate')}
+            onPress={askForStars}
+          />
         </SpotActions>
         <Button variant="text" label={t('details')} href={`/spot/${spot.id}`} />
       </VStack>
-    </ScrollView>
+    </PanelContent>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: space.sm, paddingBottom: space.sm },
-  heading: { paddingLeft: space.gutter, paddingRight: space.xs },
-  gutter: { paddingHorizontal: space.gutter },
+  heading: { marginRight: -space.md },
   grow: { flex: 1 },
   name: { flexShrink: 1 },
 });

@@ -2,6 +2,8 @@ import { pictureUrl } from '@spotter/domain/attachments/files';
 import type { Spot } from '@spotter/domain/spots/spot';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
+import Camera from 'lucide-react-native/icons/camera';
+import { PhotoGrid } from '@/features/posts';
 import { useLocation } from '@/platform/location';
 import { Avatar } from '@/ui/avatar';
 import { Card } from '@/ui/card';
@@ -19,7 +21,6 @@ import { useSpot } from './queries';
 import { SpotActions, StarPicker } from './spot-actions';
 import { FactChips, SpotByline, StatusBadge } from './spot-facts';
 import { SpotMenu } from './spot-menu';
-import { SpotPhotos } from './spot-photos';
 import { SpotPin } from './spot-pin';
 import { useTexts } from './texts';
 
@@ -28,7 +29,15 @@ function SpotDetails({ spot }: { spot: Spot }) {
   const { fix } = useLocation(useIsFocused());
   return (
     <>
-      {spot.photo && <Photo aspectRatio={3 / 2} radius="card" alt={spot.name} uri={pictureUrl(spot.photo, 'feed')} thumbhash={spot.photo.thumbhash} />}
+      {spot.photo && (
+        <Photo
+          aspectRatio={3 / 2}
+          radius="card"
+          alt={spot.name}
+          uri={pictureUrl(spot.photo, 'feed')}
+          thumbhash={spot.photo.thumbhash}
+        />
+      )}
       <InsetMap
         key={`${spot.lat} ${spot.lng}`}
         height={190}
@@ -47,7 +56,9 @@ function SpotDetails({ spot }: { spot: Spot }) {
         </HStack>
         <SpotByline spot={spot} from={fix} />
       </VStack>
-      {spot.closedReason && <Notice tone="danger" icon={Ban} text={t('closedBecause', { reason: spot.closedReason })} />}
+      {spot.closedReason && (
+        <Notice tone="danger" icon={Ban} text={t('closedBecause', { reason: spot.closedReason })} />
+      )}
       <ChipRow wrap>
         <FactChips spot={spot} />
       </ChipRow>
@@ -56,7 +67,12 @@ function SpotDetails({ spot }: { spot: Spot }) {
         <Section title={t('friendsHere')}>
           <Card list>
             {spot.friendsPresent.map((friend) => (
-              <Row key={friend.id} leading={<Avatar member={friend} />} title={friend.displayName} href={`/member/${friend.id}`} />
+              <Row
+                key={friend.id}
+                leading={<Avatar member={friend} />}
+                title={friend.displayName}
+                href={`/member/${friend.id}`}
+              />
             ))}
           </Card>
         </Section>
@@ -69,7 +85,16 @@ function SpotDetails({ spot }: { spot: Spot }) {
       <Section title={t('yourRating')}>
         <StarPicker spot={spot} />
       </Section>
-      <SpotPhotos spotId={spot.id} />
+      <Section title={t('photos')}>
+        <PhotoGrid
+          filter={{ spot: spot.id }}
+          empty={{
+            icon: Camera,
+            text: t('noPhotos'),
+            action: { label: t('post'), variant: 'secondary', href: `/compose?airport=${spot.airport}` },
+          }}
+        />
+      </Section>
     </>
   );
 }
@@ -79,7 +104,12 @@ export function SpotScreen() {
   const query = useSpot(useLocalSearchParams<{ id: string }>().id);
   const { data } = query;
   return (
-    <Screen title={t('spot')} onRefresh={query.refetch} actions={data && <SpotMenu spot={data} />} footer={data && <SpotActions spot={data} />}>
+    <Screen
+      title={t('spot')}
+      onRefresh={query.refetch}
+      actions={data && <SpotMenu spot={data} />}
+      footer={data && <SpotActions spot={data} />}
+    >
       <StateView query={query}>{(spot) => <SpotDetails spot={spot} />}</StateView>
     </Screen>
   );

@@ -22,7 +22,9 @@ export function SpotsLayer() {
   const spots = useSpots(airport);
   const link = useLocalSearchParams<{ spot?: string }>();
   const selected = spots.data?.find(({ id }) => id === link.spot);
-  const pins: Pin[] | undefined = overview ? spotAirports.map((place) => ({ ...place, id: place.airport, count: place.spots })) : spots.data;
+  const pins: Pin[] | undefined = overview
+    ? spotAirports.map((place) => ({ ...place, id: place.airport, count: place.spots }))
+    : spots.data;
 
   function open(pin: Pin) {
     if ('spots' in pin) return showAirport(pin.airport);
@@ -36,15 +38,29 @@ export function SpotsLayer() {
       pins={pins}
       selectedId={selected?.id}
       pinLabel={(pin) =>
-        'spots' in pin ? `${pin.airport}, ${t('spots', { count: pin.spots })}` : [pin.name, pin.present > 0 && t('active')].filter(Boolean).join(', ')
+        'spots' in pin
+          ? `${pin.airport}, ${t('spots', { count: pin.spots })}`
+          : [pin.name, pin.present > 0 && t('active')].filter(Boolean).join(', ')
       }
-      renderPin={(pin) => ('spots' in pin ? <MapPin mono label={`${pin.airport} ${pin.spots}`} /> : <SpotPin spot={pin} selected={pin === selected} />)}
+      renderPin={(pin) =>
+        'spots' in pin ? (
+          <MapPin mono label={`${pin.airport} ${pin.spots}`} />
+        ) : (
+          <SpotPin spot={pin} selected={pin === selected} />
+        )
+      }
       renderCluster={({ count }) => <MapPin icon={Camera} label={String(count)} />}
       onPinPress={open}
       onPress={() => select(undefined)}
-      action={<IconButton variant="map" icon={MapPinPlus} label={t('add')} href={`/spot/new?airport=${airport}`} />}
+      action={
+        <IconButton variant="map" icon={MapPinPlus} label={t('add')} href={`/spot/new?airport=${airport}`} />
+      }
     >
-      {selected ? <SpotPreview key={selected.id} summary={selected} onClose={() => select(undefined)} /> : <SpotList query={spots} onOpen={open} />}
+      {selected ? (
+        <SpotPreview key={selected.id} summary={selected} onClose={() => select(undefined)} />
+      ) : (
+        <SpotList query={spots} onOpen={open} />
+      )}
     </LayerMap>
   );
 }

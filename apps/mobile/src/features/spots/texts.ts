@@ -55,7 +55,8 @@ export const useTexts = defineTexts('spots', {
     needsLocation: 'Spots legst du vor Ort an, dafür braucht die App deinen Standort.',
     waitingForFix: 'Warte auf GPS …',
     fixGood: 'Dein Standort, auf {{metres}} m genau.',
-    fixRough: 'Dein Standort ist erst auf {{metres}} m genau, nötig sind {{limit}} m. Unter freiem Himmel wird es besser.',
+    fixRough:
+      'Dein Standort ist erst auf {{metres}} m genau, nötig sind {{limit}} m. Unter freiem Himmel wird es besser.',
     tapToPlace: 'Als Moderator kannst du den Spot mit einem Tipp auf die Karte setzen.',
     nearby: '„{{name}}“ liegt nur {{distance}} entfernt. Meinst du diesen Spot?',
     view: 'Ansehen',
@@ -113,7 +114,8 @@ export const useTexts = defineTexts('spots', {
     needsLocation: 'Spots are added on site, so the app needs your position.',
     waitingForFix: 'Waiting for GPS …',
     fixGood: 'Your position, to within {{metres}} m.',
-    fixRough: 'Your position is only good to {{metres}} m, and {{limit}} m are needed. It improves under open sky.',
+    fixRough:
+      'Your position is only good to {{metres}} m, and {{limit}} m are needed. It improves under open sky.',
     tapToPlace: 'As a moderator you can place the spot by tapping the map.',
     nearby: '"{{name}}" is only {{distance}} away. Is that the spot you mean?',
     view: 'View',

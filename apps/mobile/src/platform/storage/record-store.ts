@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-export type Shelf = 'outbox' | 'drafts';
+export type Shelf = 'outbox' | 'drafts' | 'plans';
 
 export interface RecordStore<Entry> {
   all(): Promise<Entry[]>;

@@ -60,7 +60,9 @@ export const airportsWithSpots = (db: Db) =>
     .execute();
 
 export async function surroundingsOf(db: Db, { lat, lng }: Point) {
-  const { airport } = await db.selectNoFrom(sql<string | null>`private.airport_near(${lat}, ${lng})`.as('airport')).executeTakeFirstOrThrow();
+  const { airport } = await db
+    .selectNoFrom(sql<string | null>`private.airport_near(${lat}, ${lng})`.as('airport'))
+    .executeTakeFirstOrThrow();
   if (!airport) return { runways: [], spots: [] };
   return { runways: await runwayNames(db, airport), spots: await spotsAt(db, airport) };
 }

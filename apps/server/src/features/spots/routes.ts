@@ -25,12 +25,12 @@ const deleteOwn = (table: 'spotRatings' | 'checkIns') =>
 export const spotRoutes = implement(spotEndpoints, {
   'GET /spot-airports': ({ db }) => airportsWithSpots(db),
   'GET /spot-surroundings': ({ db, query }) => surroundingsOf(db, query),
-'GET /spots': ({ db, query }) => spotsAt(db, query.airport),
+  'GET /spots': ({ db, query }) => spotsAt(db, query.airport),
   'GET /spots/:id': (scope) => readSpot(scope, scope.params.id),
   'PUT /spots/:id': thenRead((scope) => saveSpot(scope, scope.params.id, scope.body)),
   'DELETE /spots/:id': (scope) => deleteSpot(scope, scope.params.id),
   'POST /spots/import': ({ db, body }) => importSpots(db, body.spots, body),
-'PUT /spots/:id/closure': thenRead(({ db, params, body }) =>
+  'PUT /spots/:id/closure': thenRead(({ db, params, body }) =>
     db.updateTable('spots').set({ closedReason: body.reason }).where('id', '=', params.id).execute(),
   ),
   'PUT /spots/:id/rating': thenRead((scope) => rateSpot(scope, scope.params.id, scope.body.stars)),
@@ -41,7 +41,7 @@ export const spotRoutes = implement(spotEndpoints, {
   'GET /airports/:airport/advice': async (scope) =>
     advise(await loadAirfield(scope, scope.params.airport), scope.query.direction, new Date(scope.query.at)),
   'GET /airports/:airport/plan': (scope) => planDay(scope, scope.params.airport),
-'GET /airports/:airport/habits': async ({ db, params }) => ({
+  'GET /airports/:airport/habits': async ({ db, params }) => ({
     runways: await runwayNames(db, params.airport),
     habits: await readHabits(db, params.airport),
   }),

@@ -2,15 +2,15 @@ import { z } from 'zod';
 import { requiredText } from '../../api/schemas.ts';
 import { runwayName } from '../spot.ts';
 
-const clockTime = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/);
+const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 const runwayList = z.array(runwayName).min(1).max(6);
 
-export const habitHours = z
+const habitHours = z
   .object({ days: z.enum(['daily', 'weekdays', 'weekend']), from: clockTime, to: clockTime })
   .refine(({ from, to }) => from !== to, { path: ['to'], message: 'The span is empty.' });
 
 /** One way in which an airport uses its runways. The first runway of each list is the main one. */
-export const runwayHabit = z.object({
+const runwayHabit = z.object({
   name: requiredText(40),
   arrivals: runwayList,
   departures: runwayList,

@@ -35,7 +35,8 @@ export function FriendsLayer() {
   const format = useFormat();
   const { fix, showPoint } = useMapFocus();
   const { query, now, friends, sharingUntil } = useFriendLocations();
-  const freshness = ({ stale, updatedAt }: Friend) => (stale ? t('lastSeen', { age: format.relative(updatedAt, now) }) : t('live'));
+  const freshness = ({ stale, updatedAt }: Friend) =>
+    stale ? t('lastSeen', { age: format.relative(updatedAt, now) }) : t('live');
 
   return (
     <LayerMap
@@ -56,9 +57,18 @@ export function FriendsLayer() {
                   key={friend.id}
                   leading={<Portrait friend={friend} />}
                   title={friend.member.displayName}
-                  subtitle={[freshness(friend), fix && format.distance(distanceMetres(fix, friend))].filter(Boolean).join(' · ')}
+                  subtitle={[freshness(friend), fix && format.distance(distanceMetres(fix, friend))]
+                    .filter(Boolean)
+                    .join(' · ')}
                   onPress={() => showPoint(friend)}
-                  action={<IconButton icon={Navigation} color="accent" label={t('routeTo', { name: friend.member.displayName })} onPress={() => openDirections(friend)} />}
+                  action={
+                    <IconButton
+                      icon={Navigation}
+                      color="accent"
+                      label={t('routeTo', { name: friend.member.displayName })}
+                      onPress={() => openDirections(friend)}
+                    />
+                  }
                 />
               ))}
             </View>
@@ -71,7 +81,12 @@ export function FriendsLayer() {
 }
 
 const useStyles = makeStyles((colors) => ({
-  ring: { borderWidth: 3, borderRadius: radius.round, borderColor: colors.accent, backgroundColor: colors.surface },
+  ring: {
+    borderWidth: 3,
+    borderRadius: radius.round,
+    borderColor: colors.accent,
+    backgroundColor: colors.surface,
+  },
   staleRing: { borderColor: colors.outline },
   greyed: { filter: 'grayscale(1)' },
 }));

@@ -20,7 +20,10 @@ export function SharingControl({ until }: { until: string | null }) {
   const format = useFormat();
   const { permission, fix } = useLocation(false);
   const fromHere = useSharing().until !== null;
-  const start = useMutation({ mutationFn: (share: [Point, number]) => startSharing(...share), onError: toast.error });
+  const start = useMutation({
+    mutationFn: (share: [Point, number]) => startSharing(...share),
+    onError: toast.error,
+  });
   const stop = useMutation({ mutationFn: stopSharing, onError: toast.error });
 
   if (until) {
@@ -29,17 +32,38 @@ export function SharingControl({ until }: { until: string | null }) {
         icon={Radio}
         title={t('sharingUntil', { time: format.time(until) })}
         subtitle={t(fromHere ? 'sharingHint' : 'sharingElsewhere')}
-        action={<Button compact variant="danger" label={t('stop')} loading={stop.isPending} onPress={() => stop.mutate()} />}
+        action={
+          <Button
+            compact
+            variant="danger"
+            label={t('stop')}
+            loading={stop.isPending}
+            onPress={() => stop.mutate()}
+          />
+        }
       />
     );
   }
   if (permission !== 'granted') return <LocationNotice reason={t('needsLocation')} />;
 
   const chooseSpan = () =>
-    fix && showMenu(MINUTES.map((minutes) => ({ label: format.duration(minutes * 60_000), onPress: () => start.mutate([fix, minutes]) })), t('howLong'));
+    fix &&
+    showMenu(
+      MINUTES.map((minutes) => ({
+        label: format.duration(minutes * 60_000),
+        onPress: () => start.mutate([fix, minutes]),
+      })),
+      t('howLong'),
+    );
   return (
     <VStack gap="xs">
-      <Button icon={Radio} label={t('share')} disabled={!fix} loading={start.isPending} onPress={chooseSpan} />
+      <Button
+        icon={Radio}
+        label={t('share')}
+        disabled={!fix}
+        loading={start.isPending}
+        onPress={chooseSpan}
+      />
       <Text variant="caption" color="muted">
         {t(fix ? 'shareHint' : 'waitingForFix')}
       </Text>

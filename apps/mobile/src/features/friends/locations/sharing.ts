@@ -8,7 +8,10 @@ import { onSignOut } from '@/platform/session';
 
 /** Only the device that started a share sends, so that a computer at home never gives the home away. */
 export const useSharing = create<{ until: number | null }>()(
-  persist((): { until: number | null } => ({ until: null }), { name: 'location-sharing', storage: createJSONStorage(() => AsyncStorage) }),
+  persist((): { until: number | null } => ({ until: null }), {
+    name: 'location-sharing',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
 );
 
 export const stopSending = () => useSharing.setState({ until: null });

@@ -7,7 +7,11 @@ import { useNow } from '@/platform/use-now';
 
 /** Events move the pins at once; reading again each 15 s repairs what an event missed. Nothing goes to disk. */
 export function useFriendLocations() {
-  const query = useApiQuery('GET /locations', {}, { persist: false, staleTime: 0, refetchInterval: useIsFocused() && SEND_EVERY_MS });
+  const query = useApiQuery(
+    'GET /locations',
+    {},
+    { persist: false, staleTime: 0, refetchInterval: useIsFocused() && SEND_EVERY_MS },
+  );
   const { data, dataUpdatedAt } = query;
 
   useLiveEvent(locationMoved, ({ memberId, ...location }) => {
@@ -15,11 +19,16 @@ export function useFriendLocations() {
     updateAnswers('GET /locations', (old) => ({
       ...old,
       now: location.updatedAt,
-      friends: old.friends.map((friend) => (friend.member.id === memberId ? { ...friend, ...location } : friend)),
+      friends: old.friends.map((friend) =>
+        friend.member.id === memberId ? { ...friend, ...location } : friend,
+      ),
     }));
   });
   useLiveEvent(locationGone, ({ memberId }) => {
-    updateAnswers('GET /locations', (old) => ({ ...old, friends: old.friends.filter(({ member }) => member.id !== memberId) }));
+    updateAnswers('GET /locations', (old) => ({
+      ...old,
+      friends: old.friends.filter(({ member }) => member.id !== memberId),
+    }));
     void invalidate('GET /locations');
   });
 
@@ -30,5 +39,10 @@ export function useFriendLocations() {
   const friends = (data?.friends ?? [])
     .filter(({ sharingUntil }) => isRunning(sharingUntil))
     .map((friend) => ({ ...friend, id: friend.member.id, stale: isStale(friend.updatedAt, now) }));
-  return { query, now, friends, sharingUntil: data?.sharingUntil && isRunning(data.sharingUntil) ? data.sharingUntil : null };
+  return {
+    query,
+    now,
+    friends,
+    sharingUntil: data?.sharingUntil && isRunning(data.sharingUntil) ? data.sharingUntil : null,
+  };
 }

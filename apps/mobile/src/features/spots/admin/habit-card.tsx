@@ -31,7 +31,11 @@ export function HabitCard({ control, position, runways, onMoveUp, onRemove }: Ha
     <Card>
       <HStack gap="none" align="flex-end">
         <VStack grow>
-          <TextField control={control} name={`${habit}.name`} label={t('habitName', { position: position + 1 })} />
+          <TextField
+            control={control}
+            name={`${habit}.name`}
+            label={t('habitName', { position: position + 1 })}
+          />
         </VStack>
         {position > 0 && <IconButton icon={ArrowUp} label={t('moveUp')} onPress={onMoveUp} />}
         <IconButton icon={Trash} label={t('removeHabit')} onPress={onRemove} />
@@ -42,7 +46,14 @@ export function HabitCard({ control, position, runways, onMoveUp, onRemove }: Ha
           control={control}
           name={`${habit}.${list}`}
           render={({ field: { value, onChange }, fieldState }) => (
-            <RunwayChips label={t(list)} hint={value.length > 1 ? t('order', { names: value.join(', ') }) : undefined} error={fieldState.error?.message} options={runways} value={value} onChange={onChange} />
+            <RunwayChips
+              label={t(list)}
+              hint={value.length > 1 ? t('order', { names: value.join(', ') }) : undefined}
+              error={fieldState.error?.message}
+              options={runways}
+              value={value}
+              onChange={onChange}
+            />
           )}
         />
       ))}
@@ -50,18 +61,33 @@ export function HabitCard({ control, position, runways, onMoveUp, onRemove }: Ha
       {hours.fields.map(({ id }, span) => (
         <VStack key={id}>
           <Divider />
-          <SegmentedField control={control} name={`${habit}.hours.${span}.days`} label={t('days')} options={DAYS.map((value) => ({ value, label: t(value) }))} />
+          <SegmentedField
+            control={control}
+            name={`${habit}.hours.${span}.days`}
+            label={t('days')}
+            options={DAYS.map((value) => ({ value, label: t(value) }))}
+          />
           <HStack align="flex-end">
             {(['from', 'to'] as const).map((end) => (
               <VStack key={end} grow>
-                <DateField control={control} name={`${habit}.hours.${span}.${end}`} mode="time" label={t(end)} />
+                <DateField
+                  control={control}
+                  name={`${habit}.hours.${span}.${end}`}
+                  mode="time"
+                  label={t(end)}
+                />
               </VStack>
             ))}
             <IconButton icon={X} label={t('removeHours')} onPress={() => hours.remove(span)} />
           </HStack>
         </VStack>
       ))}
-      <Button compact variant="text" label={t('addHours')} onPress={() => hours.append({ days: 'daily', from: '22:00', to: '06:00' })} />
+      <Button
+        compact
+        variant="text"
+        label={t('addHours')}
+        onPress={() => hours.append({ days: 'daily', from: '22:00', to: '06:00' })}
+      />
     </Card>
   );
 }

@@ -46,13 +46,29 @@ function HabitsForm({ airport, runways, habits, onAirportChange }: HabitsFormPro
   }
 
   return (
-    <Screen title={t('habitsTitle')} width="form" footer={<SubmitButton form={form} label={common('save')} />}>
+    <Screen
+      title={t('habitsTitle')}
+      width="form"
+      footer={<SubmitButton form={form} label={common('save')} />}
+    >
       <AirportPicker scanned label={t('airport')} value={airport} onChange={changeAirport} />
       <Text color="muted">{t('habitsHelp')}</Text>
       {fields.map(({ id }, position) => (
-        <HabitCard key={id} control={control} position={position} runways={runways} onMoveUp={() => swap(position, position - 1)} onRemove={() => remove(position)} />
+        <HabitCard
+          key={id}
+          control={control}
+          position={position}
+          runways={runways}
+          onMoveUp={() => swap(position, position - 1)}
+          onRemove={() => remove(position)}
+        />
       ))}
-      <Button variant="secondary" icon={Plus} label={t('addHabit')} onPress={() => append({ name: '', arrivals: [], departures: [], maxTailwind: 5, hours: [] })} />
+      <Button
+        variant="secondary"
+        icon={Plus}
+        label={t('addHabit')}
+        onPress={() => append({ name: '', arrivals: [], departures: [], maxTailwind: 5, hours: [] })}
+      />
     </Screen>
   );
 }
@@ -62,7 +78,14 @@ export function HabitsScreen() {
   const [airport, setAirport] = useState(useMe().homeAirport ?? 'FRA');
   const query = useApiQuery('GET /airports/:airport/habits', { params: { airport } }, { persist: false });
   if (query.data) {
-    return <HabitsForm key={airport + JSON.stringify(query.data)} {...query.data} airport={airport} onAirportChange={setAirport} />;
+    return (
+      <HabitsForm
+        key={airport + JSON.stringify(query.data)}
+        {...query.data}
+        airport={airport}
+        onAirportChange={setAirport}
+      />
+    );
   }
   return (
     <Screen title={t('habitsTitle')} width="form">

@@ -43,25 +43,48 @@ export function ImportScreen() {
       void refreshSpotLists();
     },
   });
-  const failure = preview.error && (errorCode(preview.error) === 'too_large' ? t('tooMany', { limit: MAX_IMPORTED_SPOTS }) : errorText(preview.error));
+  const failure =
+    preview.error &&
+    (errorCode(preview.error) === 'too_large'
+      ? t('tooMany', { limit: MAX_IMPORTED_SPOTS })
+      : errorText(preview.error));
   const count = countNew(outcomes);
 
   return (
     <Screen
       title={t('importTitle')}
       width="form"
-      footer={count > 0 && <Button label={t('import', { count })} loading={commit.isPending} onPress={() => commit.mutate({ body: { spots, dryRun: false } })} />}
+      footer={
+        count > 0 && (
+          <Button
+            label={t('import', { count })}
+            loading={commit.isPending}
+            onPress={() => commit.mutate({ body: { spots, dryRun: false } })}
+          />
+        )
+      }
     >
       <Button variant="secondary" icon={MapPinPlus} label={t('placeOne')} href="/spot/new" />
       <Text color="muted">{t('importHelp')}</Text>
-      <Button variant="secondary" icon={FileUp} label={t('pickFile')} loading={preview.isPending} onPress={() => preview.mutate()} />
+      <Button
+        variant="secondary"
+        icon={FileUp}
+        label={t('pickFile')}
+        loading={preview.isPending}
+        onPress={() => preview.mutate()}
+      />
       {!!failure && <Notice tone="danger" text={failure} />}
       {!!name && outcomes.length + problems.length === 0 && <Notice text={t('noRows')} />}
       {problems.length > 0 && (
         <Section title={t('problems')} aside={String(problems.length)}>
           <Card list>
             {problems.slice(0, ROWS_SHOWN).map(({ line, field, value }, position) => (
-              <Row key={position} danger title={t('line', { line })} subtitle={t('unreadable', { field: t(field), value })} />
+              <Row
+                key={position}
+                danger
+                title={t('line', { line })}
+                subtitle={t('unreadable', { field: t(field), value })}
+              />
             ))}
           </Card>
         </Section>
@@ -70,7 +93,13 @@ export function ImportScreen() {
         <Section title={name} aside={String(outcomes.length)}>
           <Card list>
             {outcomes.slice(0, ROWS_SHOWN).map((row, position) => (
-              <Row key={position} title={row.name} subtitle={t(row.outcome)} danger={row.outcome === 'no_airport'} trailing={row.airport && <Badge mono label={row.airport} />} />
+              <Row
+                key={position}
+                title={row.name}
+                subtitle={t(row.outcome)}
+                danger={row.outcome === 'no_airport'}
+                trailing={row.airport && <Badge mono label={row.airport} />}
+              />
             ))}
           </Card>
         </Section>

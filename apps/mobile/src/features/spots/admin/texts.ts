@@ -1,4 +1,3 @@
-import { defineErrorTexts } from '@/platform/error-text';
 import { defineTexts } from '@/platform/texts';
 
 export const useTexts = defineTexts('spots-admin', {
@@ -29,7 +28,8 @@ export const useTexts = defineTexts('spots-admin', {
     accessNotes: 'Zugang',
     row: 'Zeile mit zu vielen Spalten',
     habitsTitle: 'Pistennutzung',
-    habitsHelp: 'Es gilt das erste Konzept, dessen Zeit und Rückenwind passen. Ohne Konzepte entscheidet allein der Wind.',
+    habitsHelp:
+      'Es gilt das erste Konzept, dessen Zeit und Rückenwind passen. Ohne Konzepte entscheidet allein der Wind.',
     airport: 'Flughafen',
     habitName: 'Konzept {{position}}',
     arrivals: 'Landungen',
@@ -94,9 +94,4 @@ export const useTexts = defineTexts('spots-admin', {
     removeHabit: 'Remove plan',
     moveUp: 'Move up',
   },
-});
-
-defineErrorTexts({
-  de: { spot_file_columns: 'Die Datei braucht eine Kopfzeile mit Name, Breite und Länge.' },
-  en: { spot_file_columns: 'The file needs a header with Name, Latitude and Longitude.' },
 });

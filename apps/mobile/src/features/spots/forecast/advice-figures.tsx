@@ -36,18 +36,30 @@ function WindFigure({ weather }: Pick<Advice, 'weather'>) {
   return <Figure label={label} note={knots === 0 ? t('windCalm') : `${t('windVariable')}, ${knots} kt`} />;
 }
 
-export function AdviceFigures({ advice: { runway, weather, sun }, sighting }: { advice: Advice; sighting: Sighting }) {
+export function AdviceFigures({
+  advice: { runway, weather, sun },
+  sighting,
+}: {
+  advice: Advice;
+  sighting: Sighting;
+}) {
   const t = useTexts();
   const format = useFormat();
   const [main, ...others] = runway.names;
   const runwayNote = others.length > 0 ? t('or', { names: others.join(', ') }) : t(sighting.direction);
-  const sunLabel = t('sunAt', { time: format.time(sighting.expectedAt, regionalAirport(sighting.airport)?.timeZone) });
+  const sunLabel = t('sunAt', {
+    time: format.time(sighting.expectedAt, regionalAirport(sighting.airport)?.timeZone),
+  });
   return (
     <VStack gap="sm" style={styles.figures}>
       <Figure label={t('runway')} value={main} note={main ? runwayNote : t('unknown')} />
       <WindFigure weather={weather} />
       {sun.altitude >= 0 ? (
-        <Figure label={sunLabel} value={degrees(sun.azimuth)} note={t('sunHigh', { degrees: Math.round(sun.altitude) })} />
+        <Figure
+          label={sunLabel}
+          value={degrees(sun.azimuth)}
+          note={t('sunHigh', { degrees: Math.round(sun.altitude) })}
+        />
       ) : (
         <Figure label={sunLabel} note={t('sunDown')} />
       )}

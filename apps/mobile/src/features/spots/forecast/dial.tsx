@@ -28,16 +28,27 @@ const step = ({ x, y }: Spot, degrees: number, length: number): Spot => ({
 const between = (a: Spot, b: Spot) => ({ x1: a.x, y1: a.y, x2: b.x, y2: b.y });
 
 function cone(from: Spot, facing: number, length: number) {
-  const [left, right] = [step(from, facing - CONE_DEGREES, length), step(from, facing + CONE_DEGREES, length)];
+  const [left, right] = [
+    step(from, facing - CONE_DEGREES, length),
+    step(from, facing + CONE_DEGREES, length),
+  ];
   return `M${from.x} ${from.y}L${left.x} ${left.y}A${length} ${length} 0 0 1 ${right.x} ${right.y}Z`;
 }
 
 function Token({ at, style, children }: { at: Spot; style?: ViewStyle; children: ReactNode }) {
-  return <View style={[styles.token, { left: at.x - TOKEN / 2, top: at.y - TOKEN / 2 }, style]}>{children}</View>;
+  return (
+    <View style={[styles.token, { left: at.x - TOKEN / 2, top: at.y - TOKEN / 2 }, style]}>{children}</View>
+  );
 }
 
 /** Runway, aircraft, sun and best spot as seen from above, north up. It is a sketch, not to scale. */
-export function Dial({ advice: { runway, sun, spots }, direction }: { advice: Advice; direction: Direction }) {
+export function Dial({
+  advice: { runway, sun, spots },
+  direction,
+}: {
+  advice: Advice;
+  direction: Direction;
+}) {
   const t = useTexts();
   const colors = useColors();
   const { heading } = runway;
@@ -54,14 +65,30 @@ export function Dial({ advice: { runway, sun, spots }, direction }: { advice: Ad
         {Array.from({ length: 24 }, (_, tick) => tick * 15)
           .filter((degrees) => degrees % 90 !== 0)
           .map((degrees) => (
-            <Line key={degrees} {...between(step(CENTRE, degrees, RADIUS - 8), step(CENTRE, degrees, RADIUS - 4))} stroke={colors.outline} />
+            <Line
+              key={degrees}
+              {...between(step(CENTRE, degrees, RADIUS - 8), step(CENTRE, degrees, RADIUS - 4))}
+              stroke={colors.outline}
+            />
           ))}
         {camera && <Path d={cone(camera, facing ?? 0, 62)} fill={colors.accent} opacity={0.25} />}
-        {sunAt && <Line {...between(sunAt, step(CENTRE, sun.azimuth, 12))} stroke={colors.text} strokeWidth={1.5} strokeDasharray="2 4" />}
+        {sunAt && (
+          <Line
+            {...between(sunAt, step(CENTRE, sun.azimuth, 12))}
+            stroke={colors.text}
+            strokeWidth={1.5}
+            strokeDasharray="2 4"
+          />
+        )}
         {heading !== null && (
           <>
             <Line {...between(along(-48), along(28))} stroke={colors.text} strokeWidth={9} />
-            <Line {...between(along(-44), along(25))} stroke={colors.raised} strokeWidth={1} strokeDasharray="5 4" />
+            <Line
+              {...between(along(-44), along(25))}
+              stroke={colors.raised}
+              strokeWidth={1}
+              strokeDasharray="5 4"
+            />
           </>
         )}
       </Svg>
@@ -93,5 +120,12 @@ export function Dial({ advice: { runway, sun, spots }, direction }: { advice: Ad
 
 const styles = StyleSheet.create({
   dial: { width: 2 * RADIUS, height: 2 * RADIUS },
-  token: { position: 'absolute', width: TOKEN, height: TOKEN, borderRadius: TOKEN / 2, alignItems: 'center', justifyContent: 'center' },
+  token: {
+    position: 'absolute',
+    width: TOKEN,
+    height: TOKEN,
+    borderRadius: TOKEN / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -28,7 +28,13 @@ function Standpoint({ advice: { runway, spots } }: Pick<DayPlan['entries'][numbe
   const { basis, names } = runway;
   if (!best) {
     const known = basis === 'wind' || basis === 'preference' || basis === 'timetable';
-    return <Row icon={Wind} title={known ? t('runwayShort', { name: names[0] }) : t('runwayUnknown')} subtitle={t(known ? 'noSpot' : basis)} />;
+    return (
+      <Row
+        icon={Wind}
+        title={known ? t('runwayShort', { name: names[0] }) : t('runwayUnknown')}
+        subtitle={t(known ? 'noSpot' : basis)}
+      />
+    );
   }
   const { spot, light } = best;
   return (
@@ -36,8 +42,17 @@ function Standpoint({ advice: { runway, spots } }: Pick<DayPlan['entries'][numbe
       icon={Camera}
       href={`/spot/${spot.id}`}
       title={spot.name}
-      subtitle={[t('runwayShort', { name: best.runway }), t(light), focalRange(spot)].filter(Boolean).join(' · ')}
-      action={<IconButton icon={Navigation} color="accent" label={t('routeTo', { name: spot.name })} onPress={() => openDirections(spot)} />}
+      subtitle={[t('runwayShort', { name: best.runway }), t(light), focalRange(spot)]
+        .filter(Boolean)
+        .join(' · ')}
+      action={
+        <IconButton
+          icon={Navigation}
+          color="accent"
+          label={t('routeTo', { name: spot.name })}
+          onPress={() => openDirections(spot)}
+        />
+      }
     />
   );
 }
@@ -75,7 +90,9 @@ export function PlanScreen() {
   const { saved, save, remove } = useSavedPlan(airport, query.data);
   const { error, isPaused, refetch } = query;
   const data = query.data ?? saved;
-  const button = saved ? { icon: Check, label: t('savedOffline'), onPress: remove } : { icon: Download, label: t('saveOffline'), onPress: save };
+  const button = saved
+    ? { icon: Check, label: t('savedOffline'), onPress: remove }
+    : { icon: Download, label: t('saveOffline'), onPress: save };
   return (
     <Screen
       title={t('planOf', { airport })}

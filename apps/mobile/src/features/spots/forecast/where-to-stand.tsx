@@ -26,12 +26,16 @@ import { AdviceFigures } from './advice-figures';
 import { Dial } from './dial';
 import { useTexts } from './texts';
 
-const isAhead = ({ status }: Sighting) => !isWithdrawn(status) && status !== 'landed' && status !== 'departed';
+const isAhead = ({ status }: Sighting) =>
+  !isWithdrawn(status) && status !== 'landed' && status !== 'departed';
 
 const useAdvice = (sighting: Sighting) =>
   useApiQuery(
     'GET /airports/:airport/advice',
-    { params: { airport: sighting.airport }, query: { direction: sighting.direction, at: sighting.expectedAt } },
+    {
+      params: { airport: sighting.airport },
+      query: { direction: sighting.direction, at: sighting.expectedAt },
+    },
     { enabled: isAhead(sighting) },
   );
 
@@ -41,7 +45,10 @@ function Suggestion({ ranked, sighting, best }: { ranked: RankedSpot; sighting: 
   const styles = useStyles();
   const { spot, light, view, runway, metres } = ranked;
   const range = focalRange(spot);
-  const sight = t(view === 'listed' ? `listed_${sighting.direction}` : 'nearby', { runway, distance: format.distance(metres) });
+  const sight = t(view === 'listed' ? `listed_${sighting.direction}` : 'nearby', {
+    runway,
+    distance: format.distance(metres),
+  });
   const reason = [`${t(light)}, ${sight}`, range && t('lens', { range }), spot.ladder && t('ladder')];
   return (
     <Touchable href={`/spot/${spot.id}`}>
@@ -70,9 +77,16 @@ function Suggestion({ ranked, sighting, best }: { ranked: RankedSpot; sighting: 
 function Forecast({ advice, sighting }: { advice: Advice; sighting: Sighting }) {
   const t = useTexts();
   const [showsAll, setShowsAll] = useState(false);
-  const { runway: { basis, uncertain, names }, spots } = advice;
+  const {
+    runway: { basis, uncertain, names },
+    spots,
+  } = advice;
   const remark = basis === 'wind' || basis === 'preference' ? undefined : t(basis);
-  const remarks = [remark, uncertain && names.length > 0 && t('uncertain'), names.length > 0 && spots.length === 0 && t('noSpot')].filter(Boolean);
+  const remarks = [
+    remark,
+    uncertain && names.length > 0 && t('uncertain'),
+    names.length > 0 && spots.length === 0 && t('noSpot'),
+  ].filter(Boolean);
   return (
     <VStack>
       <HStack gap="lg" wrap>
@@ -88,9 +102,19 @@ function Forecast({ advice, sighting }: { advice: Advice; sighting: Sighting }) 
       ))}
       <HStack justify="space-between" wrap>
         {!showsAll && spots.length > 1 ? (
-          <Button compact variant="text" label={t('otherSpots', { count: spots.length - 1 })} onPress={() => setShowsAll(true)} />
+          <Button
+            compact
+            variant="text"
+            label={t('otherSpots', { count: spots.length - 1 })}
+            onPress={() => setShowsAll(true)}
+          />
         ) : (
-          <Button compact variant="text" label={t('toMap')} href={`/map?layer=spots&airport=${sighting.airport}`} />
+          <Button
+            compact
+            variant="text"
+            label={t('toMap')}
+            href={`/map?layer=spots&airport=${sighting.airport}`}
+          />
         )}
         <Button compact variant="text" label={t('plan')} href={`/plan/${sighting.airport}`} />
       </HStack>
@@ -122,10 +146,25 @@ export function RouteToBestSpot({ sighting }: { sighting: Sighting }) {
   const t = useTexts();
   const target = useAdvice(sighting).data?.spots[0]?.spot ?? regionalAirport(sighting.airport);
   if (!target) return null;
-  return <Button grow icon={Navigation} label={t('route')} aria-label={t('routeTo', { name: target.name })} onPress={() => openDirections(target)} />;
+  return (
+    <Button
+      grow
+      icon={Navigation}
+      label={t('route')}
+      aria-label={t('routeTo', { name: target.name })}
+      onPress={() => openDirections(target)}
+    />
+  );
 }
 
 const useStyles = makeStyles((colors) => ({
-  token: { width: 40, height: 40, borderRadius: radius.round, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.raised },
+  token: {
+    width: 40,
+    height: 40,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.raised,
+  },
   best: { backgroundColor: colors.accent },
 }));

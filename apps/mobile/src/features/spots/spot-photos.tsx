@@ -1,3 +1,0 @@
-export function SpotPhotos({ spotId }: { spotId: string }) {
-  return spotId ? null : null;
-}

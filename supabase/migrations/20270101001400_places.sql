@@ -55,9 +55,11 @@ call private.declare_reportable('place_price', 'public.place_prices', 'author_id
 grant select, delete, insert (id, place_id, label, cents, currency), update (label, cents, currency, updated_at)
   on public.place_prices to authenticated;
 create policy read on public.place_prices for select to authenticated using (
-  (select private.is_moderator())
+  author_id = (select auth.uid())
+  or (select private.is_moderator())
   or (moderation in ('visible', 'cleared') and author_id <> all ((select private.unseen_members())::uuid[]))
 );
-create policy own on public.place_prices to authenticated
-  using (author_id = (select auth.uid()))
-  with check (author_id = (select auth.uid()) and updated_at = (select private.now()));
+create policy add on public.place_prices for insert to authenticated with check (author_id = (select auth.uid()));
+create policy change on public.place_prices for update to authenticated
+  using (author_id = (select auth.uid())) with check (updated_at = (select private.now()));
+create policy remove on public.place_prices for delete to authenticated using (author_id = (select auth.uid()));

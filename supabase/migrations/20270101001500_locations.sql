@@ -11,11 +11,14 @@ create table public.live_locations (
 call private.declare_member_data('public.live_locations', 'user_id = $1');
 grant select, delete, insert (lat, lng, sharing_until), update (lat, lng, updated_at, sharing_until)
   on public.live_locations to authenticated;
-create policy own on public.live_locations to authenticated
-  using (user_id = (select auth.uid()))
-  with check (user_id = (select auth.uid()) and updated_at = (select private.now()));
-create policy friends on public.live_locations for select to authenticated
-  using (user_id = any ((select private.friend_ids())::uuid[]) and sharing_until > (select private.now()));
+create policy read on public.live_locations for select to authenticated using (
+  user_id = (select auth.uid())
+  or (user_id = any ((select private.friend_ids())::uuid[]) and sharing_until > (select private.now()))
+);
+create policy add on public.live_locations for insert to authenticated with check (user_id = (select auth.uid()));
+create policy change on public.live_locations for update to authenticated
+  using (user_id = (select auth.uid())) with check (updated_at = (select private.now()));
+create policy remove on public.live_locations for delete to authenticated using (user_id = (select auth.uid()));
 
 -- The recipients are worked out for each position, so an open connection gets nothing once its rights end.
 create function private.announce_location() returns trigger

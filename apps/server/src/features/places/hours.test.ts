@@ -27,14 +27,29 @@ describe.each(['UTC', 'Europe/Berlin', 'America/Los_Angeles'])('on a server in %
 
 test("Epiphany closes Bavaria's shops but not Hesse's", async () => {
   const hesse = { ...MUNICH, iata: 'FRA' };
-  expect(await opening('Mo-Sa 07:00-20:00; PH off', '2027-01-06T12:00+01:00', hesse)).toMatchObject({ open: true });
+  expect(await opening('Mo-Sa 07:00-20:00; PH off', '2027-01-06T12:00+01:00', hesse)).toMatchObject({
+    open: true,
+  });
 });
 
-test.each(['VIE AT', 'ZRH CH', 'GVA CH', 'BSL FR', 'ACH CH', 'BER DE'])('Christmas Day is a holiday at %s', async (place) => {
-  const [iata, country] = place.split(' ');
-  expect(await opening('24/7; PH off', '2026-12-25T12:00+01:00', { ...MUNICH, iata, country })).toMatchObject({ open: false });
-});
+test.each(['VIE AT', 'ZRH CH', 'GVA CH', 'BSL FR', 'ACH CH', 'BER DE'])(
+  'Christmas Day is a holiday at %s',
+  async (place) => {
+    const [iata, country] = place.split(' ');
+    expect(
+      await opening('24/7; PH off', '2026-12-25T12:00+01:00', { ...MUNICH, iata, country }),
+    ).toMatchObject({ open: false });
+  },
+);
 
-test.each(['bei gutem Wetter', 'Mo-Fr 9-5', 'Jun-Sep', '"nach Vereinbarung"', 'Mo-Su 10:00+', 'sunrise-sunset', ''])('"%s" gives no guess', async (hours) => {
+test.each([
+  'bei gutem Wetter',
+  'Mo-Fr 9-5',
+  'Jun-Sep',
+  '"nach Vereinbarung"',
+  'Mo-Su 10:00+',
+  'sunrise-sunset',
+  '',
+])('"%s" gives no guess', async (hours) => {
   expect(await opening(hours, '2027-02-05T12:00+01:00')).toBeNull();
 });

@@ -13,6 +13,7 @@ const HARMLESS: opening_hours_warning_type[] = [
   'date_past',
   'date_range_past',
   'nothing_useful',
+  'strange_24_7',
   'year_past',
 ];
 

@@ -38,7 +38,17 @@ const ELEMENTS = [
   node(4, { amenity: 'parking', name: 'Werk', access: 'private' }),
   { type: 'way', id: 1, center: { lat: 50, lon: 8.5 }, tags: { amenity: 'parking', name: 'P1', fee: 'no' } },
 ];
-const STATION = { id: 'a', name: 'MARKE GMBH', brand: '', lat: 50.0703, lng: 8.6, isOpen: true, diesel: 1.669, e5: false, e10: null };
+const STATION = {
+  id: 'a',
+  name: 'MARKE GMBH',
+  brand: '',
+  lat: 50.0703,
+  lng: 8.6,
+  isOpen: true,
+  diesel: 1.669,
+  e5: false,
+  e10: null,
+};
 
 test('the first look starts an import, and a station known twice shows once', async () => {
   overpass.answer(200, { elements: ELEMENTS });
@@ -50,12 +60,21 @@ test('the first look starts an import, and a station known twice shows once', as
   expect(places.items.map(({ name }) => name).sort()).toEqual(['Bäckerei', 'Imbiss', 'Marke', 'P1']);
   expect(named(places, 'Bäckerei').opening).toEqual({ open: true, until: '2027-02-06T12:00:00.000Z' });
   expect(named(places, 'Imbiss')).toMatchObject({ hours: 'wenn die Sonne scheint', opening: null });
-  expect(named(places, 'Marke').fuel).toMatchObject({ source: 'tankerkoenig', prices: [{ fuel: 'diesel', amount: 1.669 }] });
+  expect(named(places, 'Marke').fuel).toMatchObject({
+    source: 'tankerkoenig',
+    prices: [{ fuel: 'diesel', amount: 1.669 }],
+  });
   expect(named(places, 'P1')).toMatchObject({ lat: 50, fee: false });
-  expect(new URLSearchParams(String(overpass.last().bytes)).get('data')).toContain('nwr[shop=bakery](around:6000,50.0267,8.5584);');
-  expect(tankerkoenig.last().path).toBe('/json/list.php?lat=50.0267&lng=8.5584&rad=6&type=all&sort=dist&apikey=fuel-key');
+  expect(new URLSearchParams(String(overpass.last().bytes)).get('data')).toContain(
+    'nwr[shop=bakery](around:6000,50.0267,8.5584);',
+  );
+  expect(tankerkoenig.last().path).toBe(
+    '/json/list.php?lat=50.0267&lng=8.5584&rad=6&type=all&sort=dist&apikey=fuel-key',
+  );
   expect(eControl.last()).toBeUndefined();
-  expect(await server.takeBroadcasts()).toContainEqual(expect.objectContaining({ event: 'places.refreshed' }));
+  expect(await server.takeBroadcasts()).toContainEqual(
+    expect.objectContaining({ event: 'places.refreshed' }),
+  );
 });
 
 test('fuel prices are asked for again after ten minutes, and no sooner', async () => {
@@ -68,24 +87,39 @@ test('fuel prices are asked for again after ten minutes, and no sooner', async (
 
 test.each([
   ['are throttled', [429], [503]],
-  ['refuse with a 200', [200, { remark: 'runtime error: Query timed out', elements: [] }], [200, { ok: false, message: 'apikey' }]],
+  [
+    'refuse with a 200',
+    [200, { remark: 'runtime error: Query timed out', elements: [] }],
+    [200, { ok: false, message: 'apikey' }],
+  ],
   ['talk nonsense', [200, '<html>'], [200, { ok: true, stations: [{}] }]],
-])('when the sources %s, the stored places stay, with their age and right hours', async (_, osmAnswer, fuelAnswer) => {
-  overpass.answer(...osmAnswer);
-  tankerkoenig.answer(...fuelAnswer);
-  server.clock.advance({ hours: 14 * 24 });
-  await server.runScheduled('places.extend-schedules');
-  const places = await refreshed('FRA');
-  expect(places.failing).toEqual(['osm', 'tankerkoenig']);
-  expect(named(places, 'Bäckerei')).toMatchObject({ updatedAt: '2027-02-06T11:00:00.000Z', opening: { open: true } });
-  expect(named(places, 'Marke').fuel.updatedAt).toBe('2027-02-06T11:10:00.000Z');
-});
+])(
+  'when the sources %s, the stored places stay, with their age and right hours',
+  async (_, osmAnswer, fuelAnswer) => {
+    overpass.answer(...osmAnswer);
+    tankerkoenig.answer(...fuelAnswer);
+    server.clock.advance({ hours: 14 * 24 });
+    await server.runScheduled('places.extend-schedules');
+    const places = await refreshed('FRA');
+    expect(places.failing).toEqual(['osm', 'tankerkoenig']);
+    expect(named(places, 'Bäckerei')).toMatchObject({
+      updatedAt: '2027-02-06T11:00:00.000Z',
+      opening: { open: true },
+    });
+    expect(named(places, 'Marke').fuel.updatedAt).toBe('2027-02-06T11:10:00.000Z');
+  },
+);
 
 test("members' prices are theirs to change, respect blocks, and outlast a new import", async () => {
   const placeId = named(await read('FRA'), 'Bäckerei').id;
   const params = { id: randomUUID() };
-  const note = (member, cents) => member.api('PUT /place-prices/:id', { params, body: { placeId, label: 'Kaffee', cents, currency: 'EUR' } });
-  const seenBy = async (member) => (await member.api('GET /places/:id/prices', { params: { id: placeId } })).items;
+  const note = (member, cents) =>
+    member.api('PUT /place-prices/:id', {
+      params,
+      body: { placeId, label: 'Kaffee', cents, currency: 'EUR' },
+    });
+  const seenBy = async (member) =>
+    (await member.api('GET /places/:id/prices', { params: { id: placeId } })).items;
   await note(lena, 250);
   await note(lena, 280);
   await expect(note(jonas, 1)).rejects.toMatchObject({ code: 'forbidden' });
@@ -110,21 +144,38 @@ test('Austria has its own price service, and airports outside the region have no
   const places = await refreshed('VIE');
   expect(named(places, 'Günstig').fuel.prices.map(({ fuel }) => fuel)).toEqual(['diesel', 'e10']);
   expect(named(places, 'Teuer')).toMatchObject({ fuel: null, opening: { open: true } });
-  expect(eControl.last().path).toBe('/sprit/1.0/search/gas-stations/by-address?latitude=48.1103&longitude=16.5697&fuelType=SUP&includeClosed=false');
+  expect(eControl.last().path).toBe(
+    '/sprit/1.0/search/gas-stations/by-address?latitude=48.1103&longitude=16.5697&fuelType=SUP&includeClosed=false',
+  );
   expect(await refreshed('JFK')).toMatchObject({ items: [], loading: false });
 });
 
 test("Google's places are passed on and never stored", async () => {
-  const fuelPrices = [{ type: 'DIESEL', updateTime: '2027-02-06T10:00:00Z', price: { currencyCode: 'CHF', units: '1', nanos: 890000000 } }];
-  google.answer(200, { places: [{ id: 'g', location: { latitude: 47.4, longitude: 8.5 }, fuelOptions: { fuelPrices } }] });
+  const fuelPrices = [
+    {
+      type: 'DIESEL',
+      updateTime: '2027-02-06T10:00:00Z',
+      price: { currencyCode: 'CHF', units: '1', nanos: 890000000 },
+    },
+  ];
+  google.answer(200, {
+    places: [{ id: 'g', location: { latitude: 47.4, longitude: 8.5 }, fuelOptions: { fuelPrices } }],
+  });
   const search = () => lena.api('GET /places/google', { query: { airport: 'ZRH', category: 'fuel' } });
-  expect((await search()).items).toMatchObject([{ source: 'google', opening: null, fuel: { prices: [{ amount: 1.89 }] } }]);
+  expect((await search()).items).toMatchObject([
+    { source: 'google', opening: null, fuel: { prices: [{ amount: 1.89 }] } },
+  ]);
   expect(google.last()).toMatchObject({
     path: '/v1/places:searchNearby',
-    headers: { 'x-goog-api-key': 'places-key', 'x-goog-fieldmask': expect.stringContaining('places.fuelOptions') },
+    headers: {
+      'x-goog-api-key': 'places-key',
+      'x-goog-fieldmask': expect.stringContaining('places.fuelOptions'),
+    },
     json: { includedTypes: ['gas_station'] },
   });
-  expect(await server.db.selectFrom('places').select('id').where('airport', '=', 'ZRH').execute()).toEqual([]);
+  expect(await server.db.selectFrom('places').select('id').where('airport', '=', 'ZRH').execute()).toEqual(
+    [],
+  );
   google.answer(403, {});
   await expect(search()).rejects.toMatchObject({ code: 'unavailable' });
 });

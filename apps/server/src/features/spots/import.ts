@@ -12,8 +12,8 @@ export async function importSpots(db: Db, spots: ImportedSpot[], { dryRun }: { d
     )
     select line, name, airport, case
       when airport is null then 'no_airport'
-      when row_number() over (partition by airport, private.fold(name) order by position) > 1
-        or (airport, private.fold(name)) in (select airport, private.fold(name) from spots) then 'known'
+      when row_number() over (partition by airport, private.search_words(name) order by position) > 1
+        or (airport, private.search_words(name)) in (select airport, private.search_words(name) from spots) then 'known'
       else 'new'
     end as outcome
     from given order by position

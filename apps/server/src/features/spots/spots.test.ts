@@ -10,29 +10,46 @@ afterAll(server.stop);
 const HILL = { lat: 50.0385, lng: 8.5925 };
 const at = ({ id }) => ({ params: { id } });
 const create = (member, body = {}, id = randomUUID()) =>
-  member.api('PUT /spots/:id', { params: { id }, body: { name: 'Südhügel', position: { ...HILL, accuracy: 50 }, ...body } });
-const listedFor = async (member, { id }) => (await member.api('GET /spots', { query: { airport: 'FRA' } })).find((spot) => spot.id === id);
+  member.api('PUT /spots/:id', {
+    params: { id },
+    body: { name: 'Südhügel', position: { ...HILL, accuracy: 50 }, ...body },
+  });
+const listedFor = async (member, { id }) =>
+  (await member.api('GET /spots', { query: { airport: 'FRA' } })).find((spot) => spot.id === id);
 const members = (count) => Promise.all(Array.from({ length: count }, () => server.member()));
 
 test('a spot is created once, at its airport, with its photo and its hours of good light', async () => {
   const lena = await server.member();
-  const photo = await uploadAttachment(lena, 'spot');
+  const photoId = await uploadAttachment(lena, 'spot');
   await server.runJobs();
-  const body = { runways: ['25L'], focalMin: 70, focalMax: 200, photoId: photo.id };
+  const body = { runways: ['25L'], focalMin: 70, focalMax: 200, photoId };
   const spot = await create(lena, body);
   expect(await create(lena, body, spot.id)).toEqual(spot);
-  expect(spot).toMatchObject({ airport: 'FRA', ratingAvg: null, present: 0, photo: { id: photo.id } });
+  expect(spot).toMatchObject({ airport: 'FRA', ratingAvg: null, present: 0, photo: { id: photoId } });
   // Facing 340° in February, the sun is behind from sunrise until it passes 220° at 15:15.
   expect(spot.goodLight).toEqual([{ from: '2027-02-06T07:00:00.000Z', to: '2027-02-06T14:15:00.000Z' }]);
-  expect(await lena.api('GET /spot-surroundings', { query: HILL })).toMatchObject({ spots: [{ id: spot.id }], runways: expect.arrayContaining(['18', '25L']) });
+  expect(await lena.api('GET /spot-surroundings', { query: HILL })).toMatchObject({
+    spots: [{ id: spot.id }],
+    runways: expect.arrayContaining(['18', '25L']),
+  });
 });
 
 test('members need a fix within 50 m and an airport nearby; moderators place freely', async () => {
   const [lena, moderator] = await Promise.all([server.member(), server.member({ role: 'mod' })]);
-  await expect(create(lena, { position: { ...HILL, accuracy: 50.1 } })).rejects.toMatchObject({ code: 'fix_too_rough' });
+  await expect(create(lena, { position: { ...HILL, accuracy: 50.1 } })).rejects.toMatchObject({
+    code: 'fix_too_rough',
+  });
   await expect(create(lena, { position: HILL })).rejects.toMatchObject({ code: 'fix_too_rough' });
-  await expect(create(lena, { position: { lat: 45, lng: -30, accuracy: 5 } })).rejects.toMatchObject({ code: 'no_airport' });
-  const insert = (fixMetres) => lena.direct((db) => db.insertInto('spots').values({ id: randomUUID(), name: 'x', ...HILL, fixMetres }).execute());
+  await expect(create(lena, { position: { lat: 45, lng: -30, accuracy: 5 } })).rejects.toMatchObject({
+    code: 'no_airport',
+  });
+  const insert = (fixMetres) =>
+    lena.direct((db) =>
+      db
+        .insertInto('spots')
+        .values({ id: randomUUID(), name: 'x', ...HILL, fixMetres })
+        .execute(),
+    );
   await expect(insert(null)).rejects.toThrow('row-level security');
   await expect(insert(51)).rejects.toThrow('fix_metres');
   expect(await create(moderator, { position: HILL })).toMatchObject(HILL);
@@ -42,15 +59,22 @@ test('only its creator and moderators change a spot, and only moderators move or
   const [[lena, stranger], moderator] = await Promise.all([members(2), server.member({ role: 'mod' })]);
   const spot = await create(lena);
   const moved = { position: { lat: 50.04, lng: 8.6 } };
-  expect(await create(lena, { name: 'Hügel', position: undefined }, spot.id)).toMatchObject({ name: 'Hügel', ...HILL });
+  expect(await create(lena, { name: 'Hügel', position: undefined }, spot.id)).toMatchObject({
+    name: 'Hügel',
+    ...HILL,
+  });
   await expect(create(stranger, {}, spot.id)).rejects.toMatchObject({ code: 'forbidden' });
   await expect(stranger.api('DELETE /spots/:id', at(spot))).rejects.toMatchObject({ code: 'forbidden' });
   await expect(create(lena, moved, spot.id)).rejects.toMatchObject({ code: 'forbidden' });
   expect(await create(moderator, moved, spot.id)).toMatchObject(moved.position);
 
   await moderator.api('PUT /spots/:id/closure', { ...at(spot), body: { reason: 'Baustelle' } });
-  await expect(stranger.api('PUT /spots/:id/check-in', at(spot))).rejects.toMatchObject({ code: 'spot_closed' });
-  await expect(lena.direct((db) => db.updateTable('spots').set({ closedReason: null }).execute())).rejects.toThrow('Only moderators');
+  await expect(stranger.api('PUT /spots/:id/check-in', at(spot))).rejects.toMatchObject({
+    code: 'spot_closed',
+  });
+  await expect(
+    lena.direct((db) => db.updateTable('spots').set({ closedReason: null }).execute()),
+  ).rejects.toThrow('Only moderators');
   await lena.api('DELETE /spots/:id', at(spot));
   expect(await listedFor(stranger, spot)).toBeUndefined();
 });
@@ -60,8 +84,12 @@ test('blocked and signed-out callers see and touch nothing', async () => {
   const spot = await create(lena);
   await lena.api('PUT /blocks/:id', at(blocked));
   expect(await listedFor(blocked, spot)).toBeUndefined();
-  await expect(blocked.api('PUT /spots/:id/rating', { ...at(spot), body: { stars: 1 } })).rejects.toMatchObject({ code: 'not_found' });
-  await expect(server.signedOut.api('GET /spots/:id', at(spot))).rejects.toMatchObject({ code: 'unauthorized' });
+  await expect(
+    blocked.api('PUT /spots/:id/rating', { ...at(spot), body: { stars: 1 } }),
+  ).rejects.toMatchObject({ code: 'not_found' });
+  await expect(server.signedOut.api('GET /spots/:id', at(spot))).rejects.toMatchObject({
+    code: 'unauthorized',
+  });
 });
 
 test('a new rating replaces the old one, also when many rate at once', async () => {
@@ -70,7 +98,11 @@ test('a new rating replaces the old one, also when many rate at once', async () 
   const rate = (member, stars) => member.api('PUT /spots/:id/rating', { ...at(spot), body: { stars } });
   await Promise.all([...raters, ...raters].map((member) => rate(member, 5)));
   expect(await rate(raters[1], 2)).toMatchObject({ ratingCount: 4, ratingAvg: 4.3, myStars: 2 });
-  expect(await raters[1].api('DELETE /spots/:id/rating', at(spot))).toMatchObject({ ratingCount: 3, ratingAvg: 5, myStars: null });
+  expect(await raters[1].api('DELETE /spots/:id/rating', at(spot))).toMatchObject({
+    ratingCount: 3,
+    ratingAvg: 5,
+    myStars: null,
+  });
   await server.db.deleteFrom('profiles').where('id', '=', raters[0].id).execute();
   expect(await listedFor(raters[1], spot)).toMatchObject({ ratingCount: 2 });
 });
@@ -79,10 +111,17 @@ test('a check-in counts for 60 minutes; strangers see a number and friends a nam
   const [lena, friend, stranger] = await members(3);
   await makeFriends(lena, friend);
   const spot = await create(lena);
-  expect(await lena.api('PUT /spots/:id/check-in', at(spot))).toMatchObject({ checkedIn: true, friendsPresent: [] });
+  expect(await lena.api('PUT /spots/:id/check-in', at(spot))).toMatchObject({
+    checkedIn: true,
+    friendsPresent: [],
+  });
 
   server.clock.advance({ minutes: 60 });
-  expect(await friend.api('GET /spots/:id', at(spot))).toMatchObject({ present: 1, checkedIn: false, friendsPresent: [{ id: lena.id }] });
+  expect(await friend.api('GET /spots/:id', at(spot))).toMatchObject({
+    present: 1,
+    checkedIn: false,
+    friendsPresent: [{ id: lena.id }],
+  });
   expect(await stranger.api('GET /spots/:id', at(spot))).toMatchObject({ present: 1, friendsPresent: [] });
   expect(await stranger.direct((db) => db.selectFrom('checkIns').selectAll().execute())).toEqual([]);
 
@@ -94,13 +133,19 @@ test('a check-in counts for 60 minutes; strangers see a number and friends a nam
 
 test('an import previews, adds what is new, and can be sent again', async () => {
   const [lena, moderator] = await Promise.all([server.member(), server.member({ role: 'mod' })]);
-  const file = 'Name;Breite;Länge\nGrillhügel;47,476;8,531\nGRILLHUEGEL;47,476;8,531\nVertauscht;8,531;47,476';
+  const file =
+    'Name;Breite;Länge\nGrillhügel;47,476;8,531\nGRILLHUEGEL;47,476;8,531\nVertauscht;8,531;47,476';
   const { spots } = await readSpotFile(new TextEncoder().encode(file));
-  const send = async (member, dryRun) => (await member.api('POST /spots/import', { body: { spots, dryRun } })).map(({ outcome }) => outcome);
-  const names = async () => (await lena.api('GET /spots', { query: { airport: 'ZRH' } })).map(({ name }) => name);
+  const send = async (member, dryRun) =>
+    (await member.api('POST /spots/import', { body: { spots, dryRun } })).map(({ outcome }) => outcome);
+  const names = async () =>
+    (await lena.api('GET /spots', { query: { airport: 'ZRH' } })).map(({ name }) => name);
 
   await expect(send(lena, false)).rejects.toMatchObject({ code: 'forbidden' });
   expect([await send(moderator, true), await names()]).toEqual([['new', 'known', 'no_airport'], []]);
   await send(moderator, false);
-  expect([await send(moderator, false), await names()]).toEqual([['known', 'known', 'no_airport'], ['Grillhügel']]);
+  expect([await send(moderator, false), await names()]).toEqual([
+    ['known', 'known', 'no_airport'],
+    ['Grillhügel'],
+  ]);
 });

@@ -15,7 +15,12 @@ const spot = (name, { along = 0, south = 300, ...traits } = {}) => ({
   ...traits,
 });
 const order = (spots, direction = 'arr') =>
-  rankSpots(spots, { runways: [runway], direction, sun: { azimuth: 180, altitude: 40 }, overcast: false }).map((ranked) => ranked.spot.name);
+  rankSpots(spots, {
+    runways: [runway],
+    direction,
+    sun: { azimuth: 180, altitude: 40 },
+    overcast: false,
+  }).map((ranked) => ranked.spot.name);
 
 test('the midsummer sun culminates over Frankfurt at 90° − 50° + 23.4°', () => {
   const { azimuth, altitude } = sunAt(new Date('2027-06-21T11:27:30Z'), start);

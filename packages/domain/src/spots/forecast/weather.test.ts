@@ -11,9 +11,12 @@ test.each([
   expect(readMetar(report)).toEqual({ wind: { direction, knots }, overcast });
 });
 
-test.each(['EDAC 272150Z AUTO /////KT 9999 BECMG 27010KT', 'EDDF 211020Z NIL', 'EDDF 211020Z 99010KT'])('finds no wind in %s', (report) => {
-  expect(readMetar(report)).toBeNull();
-});
+test.each(['EDAC 272150Z AUTO /////KT 9999 BECMG 27010KT', 'EDDF 211020Z NIL', 'EDDF 211020Z 99010KT'])(
+  'finds no wind in %s',
+  (report) => {
+    expect(readMetar(report)).toBeNull();
+  },
+);
 
 test('any text gives a possible wind or none', async () => {
   const group = fc.stringMatching(/^[\dVRB/]{3}P?\d{2,3}(G\d\d)?(KT|MPS|X)$/);
@@ -27,7 +30,10 @@ test('any text gives a possible wind or none', async () => {
 });
 
 test('with no forecast, an observation counts for three hours', () => {
-  const weather = { observed: { wind: { direction: 250, knots: 8 }, overcast: false, at: '2027-05-21T10:00:00Z' }, forecast: [] };
+  const weather = {
+    observed: { wind: { direction: 250, knots: 8 }, overcast: false, at: '2027-05-21T10:00:00Z' },
+    forecast: [],
+  };
   expect(conditionsAt(weather, new Date('2027-05-21T13:00:00Z'))).toMatchObject({ source: 'metar' });
   expect(conditionsAt(weather, new Date('2027-05-21T13:01:00Z'))).toBeNull();
 });

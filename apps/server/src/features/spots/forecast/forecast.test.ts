@@ -7,7 +7,10 @@ import { startTestServer } from '../../../testing/server.ts';
 import { loadAirfield } from './airfield.ts';
 
 const vendor = await startLoopbackVendor();
-const server = await startTestServer({ now: '2027-05-21T10:00:00Z', settings: { OFFLINE: '0', WEATHER_URL: vendor.url } });
+const server = await startTestServer({
+  now: '2027-05-21T10:00:00Z',
+  settings: { OFFLINE: '0', WEATHER_URL: vendor.url },
+});
 const [lena, admin] = await Promise.all([server.member(), server.member({ role: 'admin' })]);
 afterAll(vendor.stop);
 afterAll(server.stop);
@@ -71,7 +74,10 @@ const SPOTS = [
   ['ZRH east', 47.4849, 8.5376, '14'], ['ZRH west', 47.4813, 8.5318, '14'],
   ['VIE east', 48.0893, 16.5952, '34'], ['VIE west', 48.0879, 16.5874, '34'],
 ];
-await server.db.insertInto('spots').values(SPOTS.map(([name, lat, lng, runway]) => ({ id: randomUUID(), name, lat, lng, runways: [runway] }))).execute();
+await server.db
+  .insertInto('spots')
+  .values(SPOTS.map(([name, lat, lng, runway]) => ({ id: randomUUID(), name, lat, lng, runways: [runway] })))
+  .execute();
 
 // On 21 May the sun stands in the south at about 13:20, in the east at 08:30 and in the west at 18:15.
 // prettier-ignore
@@ -94,14 +100,31 @@ test.each([
 });
 
 const epoch = (time) => Date.parse(`2027-05-${time}:00Z`) / 1000;
-const period = (from, to, change) => ({ timeFrom: epoch(from), timeTo: epoch(to), timeBec: null, fcstChange: null, wdir: null, wspd: null, clouds: [], ...change });
-const ask = (time) => lena.api('GET /airports/:airport/advice', { params: { airport: 'FRA' }, query: { direction: 'arr', at: `2027-05-${time}:00Z` } });
+const period = (from, to, change) => ({
+  timeFrom: epoch(from),
+  timeTo: epoch(to),
+  timeBec: null,
+  fcstChange: null,
+  wdir: null,
+  wspd: null,
+  clouds: [],
+  ...change,
+});
+const ask = (time) =>
+  lena.api('GET /airports/:airport/advice', {
+    params: { airport: 'FRA' },
+    query: { direction: 'arr', at: `2027-05-${time}:00Z` },
+  });
 
 test('the advice follows the METAR, then the lasting changes of the TAF, and then says that it cannot tell', async () => {
   expect((await ask('21T10:30')).runway).toMatchObject({ names: [], basis: 'no_weather' });
   // One answer serves both calls, since each reader skips the rows that are not its own.
   vendor.answer(200, [
-    { icaoId: 'EDDF', obsTime: epoch('21T09:50'), rawOb: 'METAR EDDF 210950Z 24011KT CAVOK 18/09 Q1015 BECMG 07010KT' },
+    {
+      icaoId: 'EDDF',
+      obsTime: epoch('21T09:50'),
+      rawOb: 'METAR EDDF 210950Z 24011KT CAVOK 18/09 Q1015 BECMG 07010KT',
+    },
     { icaoId: 'EDDM', obsTime: 'soon' },
     {
       icaoId: 'EDDF',
@@ -110,7 +133,12 @@ test('the advice follows the METAR, then the lasting changes of the TAF, and the
       fcsts: [
         period('21T06:00', '21T16:00', { wdir: 260, wspd: 8 }),
         period('21T12:00', '21T15:00', { fcstChange: 'TEMPO', wdir: 80, wspd: 25 }),
-        period('21T16:00', '21T22:00', { fcstChange: 'BECMG', timeBec: epoch('21T18:00'), wdir: 60, wspd: 12 }),
+        period('21T16:00', '21T22:00', {
+          fcstChange: 'BECMG',
+          timeBec: epoch('21T18:00'),
+          wdir: 60,
+          wspd: 12,
+        }),
         period('21T22:00', '22T12:00', { fcstChange: 'BECMG', clouds: [{ cover: 'OVC', base: 800 }] }),
       ],
     },
@@ -118,7 +146,12 @@ test('the advice follows the METAR, then the lasting changes of the TAF, and the
   await server.runScheduled('spots.refresh-weather');
   expect(vendor.last().path).toMatch(/^\/api\/data\/metar\?ids=.*EDDF.*&format=json$/);
 
-  expect((await ask('21T10:30')).weather).toEqual({ wind: { direction: 240, knots: 11 }, overcast: false, source: 'metar', simulated: false });
+  expect((await ask('21T10:30')).weather).toEqual({
+    wind: { direction: 240, knots: 11 },
+    overcast: false,
+    source: 'metar',
+    simulated: false,
+  });
   expect((await ask('21T13:00')).weather).toMatchObject({ wind: { direction: 260 }, source: 'taf' });
   expect((await ask('21T17:30')).runway.names).toEqual(['07R', '07L']);
   expect((await ask('22T08:00')).weather).toMatchObject({ wind: { direction: 60 }, overcast: true });
@@ -132,13 +165,36 @@ test('the advice follows the METAR, then the lasting changes of the TAF, and the
 });
 
 test("the day plan lists an airport's coming highlights in order, each with its best spot", async () => {
-  const flight = (airport, time, status = 'scheduled') => ({ id: randomUUID(), airport, direction: 'arr', scheduledAt: `2027-05-${time}:00Z`, status, source: 'file' });
-  const flights = [flight('FRA', '22T21:30'), flight('FRA', '21T11:00'), flight('FRA', '21T08:00'), flight('FRA', '22T22:00'), flight('FRA', '21T12:00', 'cancelled'), flight('MUC', '21T11:00')];
-  await server.db.insertInto('sightings').values([...flights, flight('FRA', '21T13:00')]).execute();
-  await server.db.insertInto('highlights').values(flights.map(({ id }) => ({ sightingId: id, reason: 'rare' }))).execute();
+  const flight = (airport, time, status = 'scheduled') => ({
+    id: randomUUID(),
+    airport,
+    direction: 'arr',
+    scheduledAt: `2027-05-${time}:00Z`,
+    status,
+    source: 'file',
+  });
+  const flights = [
+    flight('FRA', '22T21:30'),
+    flight('FRA', '21T11:00'),
+    flight('FRA', '21T08:00'),
+    flight('FRA', '22T22:00'),
+    flight('FRA', '21T12:00', 'cancelled'),
+    flight('MUC', '21T11:00'),
+  ];
+  await server.db
+    .insertInto('sightings')
+    .values([...flights, flight('FRA', '21T13:00')])
+    .execute();
+  await server.db
+    .insertInto('highlights')
+    .values(flights.map(({ id }) => ({ sightingId: id, reason: 'rare' })))
+    .execute();
   const { entries } = await lena.api('GET /airports/:airport/plan', { params: { airport: 'FRA' } });
   expect(entries).toMatchObject([
-    { sighting: { id: flights[1].id }, advice: { spots: [{ spot: { name: 'FRA south' }, light: 'behind' }] } },
+    {
+      sighting: { id: flights[1].id },
+      advice: { spots: [{ spot: { name: 'FRA south' }, light: 'behind' }] },
+    },
     { sighting: { id: flights[0].id }, advice: { spots: [], runway: { basis: 'no_weather' } } },
   ]);
 });

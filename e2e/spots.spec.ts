@@ -1,0 +1,148 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test, type Member } from './support/test.ts';
+
+const AT_THE_FENCE = { latitude: 50.0385, longitude: 8.5925, accuracy: 12 };
+
+const addSpot = ({ api }: Member) =>
+  api('PUT /spots/:id', {
+    params: { id: randomUUID() },
+    body: { name: 'Südhügel', runways: ['25L'], position: { lat: 50.0385, lng: 8.5925, accuracy: 5 } },
+  });
+
+test('acceptance 11: a spot is active 30 minutes after a check-in, and no longer after 61', async ({
+  member,
+  server,
+}) => {
+  const lena = await member({ homeAirport: 'FRA' });
+  const spot = await addSpot(lena);
+  const { page } = lena;
+  await page.goto('/map');
+  await page.getByRole('button', { name: 'Südhügel', exact: true }).click();
+  await page.getByRole('button', { name: 'Einchecken' }).click();
+  await expect(page.getByText('Jetzt aktiv · 1 vor Ort')).toBeVisible();
+
+  await server.moveClock({ minutes: 30 });
+  const jonas = await member({ homeAirport: 'FRA' });
+  await jonas.page.goto(`/map?spot=${spot.id}`);
+  await expect(jonas.page.getByRole('button', { name: 'Südhügel, aktiv' })).toBeVisible();
+  await expect(jonas.page.getByText('Jetzt aktiv · 1 vor Ort')).toBeVisible();
+
+  await server.moveClock({ minutes: 31 });
+  await jonas.page.reload();
+  await expect(jonas.page.getByRole('button', { name: 'Südhügel', exact: true })).toBeVisible();
+  await expect(jonas.page.getByText('aktiv')).toHaveCount(0);
+});
+
+test('a member waits for a good fix, is warned of a spot close by, and creates, rates and edits their own', async ({
+  member,
+}) => {
+  const lena = await member({ homeAirport: 'FRA' }, { geolocation: { ...AT_THE_FENCE, accuracy: 120 } });
+  await addSpot(lena);
+  const { page } = lena;
+  await page.goto('/spot/new');
+  await expect(page.getByText('erst auf 120 m genau')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Spot anlegen' })).toBeDisabled();
+
+  await page.context().setGeolocation({ ...AT_THE_FENCE, latitude: 50.0394 });
+  await expect(page.getByText('„Südhügel“ liegt nur 100 m entfernt')).toBeVisible();
+  await page.getByLabel('Name').fill('Zaunecke');
+  await page.getByRole('button', { name: '25C' }).click();
+  await page.getByLabel('Brennweite ab').fill('70');
+  await page.getByRole('button', { name: 'Spot anlegen' }).click();
+  await expect(page.getByRole('heading', { name: 'Zaunecke' })).toBeVisible();
+
+  await page.getByRole('button', { name: '5 Sterne geben' }).click();
+  await expect(page.getByRole('img', { name: '5,0 von 5 Sternen' })).toBeVisible();
+  await page.getByRole('button', { name: '3 Sterne geben' }).click();
+  await expect(page.getByRole('img', { name: '3,0 von 5 Sternen' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Mehr' }).click();
+  await page.getByText('Bearbeiten').click();
+  await page.getByLabel('Brennweite bis').fill('200');
+  await page.getByRole('button', { name: 'Speichern' }).click();
+  await expect(page.getByText('70–200 mm')).toBeVisible();
+});
+
+test('without location the map opens at the home airport, works by keyboard, and explains what is off', async ({
+  member,
+}) => {
+  const reto = await member({ homeAirport: 'ZRH' });
+  await addSpot(reto);
+  const { page } = reto;
+  await page.goto('/map');
+  await page.getByRole('button', { name: 'Zürich, Flughafen wechseln' }).click();
+  await page.getByRole('dialog').getByText('Frankfurt').first().click();
+  await page.getByRole('button', { name: 'Südhügel', exact: true }).press('Enter');
+  await expect(page.getByRole('button', { name: 'Einchecken' })).toBeVisible();
+
+  await page.getByRole('link', { name: 'Spot anlegen' }).click();
+  await expect(page.getByText('Spots legst du vor Ort an')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Spot anlegen' })).toBeDisabled();
+});
+
+test('a moderator imports spots, places one on the map and closes it', async ({ member }) => {
+  const { page } = await member({ role: 'mod', homeAirport: 'FRA' });
+  await page.goto('/admin/spots');
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Datei wählen' }).click();
+  const buffer = Buffer.from('Name;Breite;Länge\nSüdhügel;50,0385;8,5925\nIrgendwo;oben;links');
+  await (await chooser).setFiles({ name: 'spots.csv', mimeType: 'text/csv', buffer });
+  await expect(page.getByText('Position nicht lesbar: „oben links“')).toBeVisible();
+  await page.getByRole('button', { name: '1 Spot importieren' }).click();
+  await expect(page.getByText('1 Spot importiert')).toBeVisible();
+
+  await page.getByRole('link', { name: 'Einen Spot auf der Karte setzen' }).click();
+  await page.getByRole('region', { name: 'Position' }).click();
+  await page.getByLabel('Name').fill('Vorfeldblick');
+  await page.getByRole('button', { name: 'Spot anlegen' }).click();
+  await page.getByRole('button', { name: 'Mehr' }).click();
+  await page.getByText('Spot schließen').click();
+  await page.getByLabel('Grund').fill('Baustelle');
+  await page.getByRole('button', { name: 'Spot schließen' }).click();
+  await expect(page.getByText('Dieser Spot ist geschlossen: Baustelle')).toBeVisible();
+});
+
+test("a flight shows where to stand by the admin's habits, and its day plan opens without the server", async ({
+  member,
+  server,
+  browserErrors,
+}) => {
+  const admin = await member({ role: 'admin', homeAirport: 'FRA' });
+  await addSpot(admin);
+  const flight = {
+    id: randomUUID(),
+    airport: 'FRA',
+    direction: 'arr',
+    scheduledAt: '2026-10-10T11:00:00Z',
+    registration: 'D-ABYN',
+    source: 'file',
+  } as const;
+  const observed = { at: '2026-10-10T10:00:00Z', wind: { direction: 70, knots: 9 }, overcast: false };
+  await server.db.insertInto('sightings').values(flight).execute();
+  await server.db.insertInto('highlights').values({ sightingId: flight.id, reason: 'rare' }).execute();
+  await server.db
+    .insertInto('airportWeather')
+    .values({ airport: 'FRA', report: JSON.stringify({ observed, forecast: [] }) })
+    .execute();
+
+  const { page } = admin;
+  await page.goto(`/flight/${flight.id}`);
+  await expect(page.getByText('07R oder 07L')).toBeVisible();
+  await expect(page.getByText('noch kein Spot eingetragen')).toBeVisible();
+
+  await page.goto('/admin/runways');
+  await page.getByLabel('Bis Rückenwind').first().fill('15');
+  await page.getByRole('button', { name: 'Speichern' }).click();
+  await expect(page.getByText('Gespeichert')).toBeVisible();
+  await page.goto(`/flight/${flight.id}`);
+  await expect(page.getByText('Sonne im Rücken, Sicht auf den Anflug der 25L')).toBeVisible();
+
+  await page.getByRole('link', { name: 'Tagesplan' }).click();
+  await page.getByRole('button', { name: 'Offline speichern' }).click();
+  await expect(page.getByRole('button', { name: 'Offline gespeichert' })).toBeVisible();
+  await page.route('**/airports/FRA/plan', (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText('Piste 25L · Sonne im Rücken')).toBeVisible();
+  await page.close();
+  expect(browserErrors.splice(0).filter((error) => !error.includes('ERR_FAILED'))).toEqual([]);
+});

@@ -2,9 +2,18 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
+const DATE_FNS_INDEX = {
+  name: 'date-fns',
+  message: "Import from 'date-fns/addDays' and so on. The index takes Node 1.6 s and 200 MB to load.",
+};
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '.tools/', '.data/', 'test-results/', '**/*.generated.ts']),
-  { ignores: ['apps/mobile/**'], extends: [typescript.configs.strict] },
+  {
+    ignores: ['apps/mobile/**'],
+    extends: [typescript.configs.strict],
+    rules: { 'no-restricted-imports': ['error', DATE_FNS_INDEX] },
+  },
   {
     files: ['apps/mobile/**/*.{js,ts,tsx}'],
     extends: [expo],
@@ -16,6 +25,7 @@ export default defineConfig(
       'import/no-named-as-default-member': 'off',
       'no-restricted-imports': [
         'error',
+        DATE_FNS_INDEX,
         { name: 'lucide-react-native', message: 'Import icons one by one.', allowTypeImports: true },
       ],
     },

@@ -1,5 +1,5 @@
 import { ApiError } from '@spotter/domain/api/errors';
-import { addMonths } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
 import { sql } from 'kysely';
 import type { Context } from '../../core/context.ts';
 import type { Db } from '../../core/database/connect.ts';

@@ -1,6 +1,6 @@
 import { placesRefreshed } from '@spotter/domain/places/endpoints';
 import type { OpeningSchedule } from '@spotter/domain/places/opening';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { sql } from 'kysely';
 import { setImmediate } from 'node:timers/promises';
 import type { Context } from '../../core/context.ts';

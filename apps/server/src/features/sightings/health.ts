@@ -1,7 +1,7 @@
 import type { SourceHealth } from '@spotter/domain/sightings/endpoints';
 import type { BoardRow } from '@spotter/domain/sightings/movement';
 import type { FlightSourceInfo } from '@spotter/domain/sightings/sighting';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import type { Db } from '../../core/database/connect.ts';
 
 export interface Reading {

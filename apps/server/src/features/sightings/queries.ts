@@ -2,7 +2,7 @@ import { registrationKey } from '@spotter/domain/aircraft/registration';
 import type { SightingsQuery } from '@spotter/domain/sightings/endpoints';
 import type { Position } from '@spotter/domain/sightings/flight-record';
 import type { Sighting } from '@spotter/domain/sightings/sighting';
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import { sql } from 'kysely';
 import type { Context } from '../../core/context.ts';
 import type { Db } from '../../core/database/connect.ts';

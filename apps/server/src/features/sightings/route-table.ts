@@ -1,5 +1,6 @@
 import { airportByCode } from '@spotter/domain/aircraft/airports';
-import { addDays, addHours } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
 import { sql } from 'kysely';
 import Papa from 'papaparse';
 import type { Context } from '../../core/context.ts';

@@ -1,6 +1,6 @@
 import { spanOfToday } from '@spotter/domain/sightings/day';
 import type { Today } from '@spotter/domain/sightings/endpoints';
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import { readScanState } from './health.ts';
 import { selectSightings, toSightings, type Reader } from './queries.ts';
 

@@ -4,7 +4,7 @@ import type { Point } from '@spotter/domain/api/schemas';
 import { goodLightSpans } from '@spotter/domain/spots/forecast/light';
 import { lineOfSight } from '@spotter/domain/spots/forecast/ranking';
 import type { Spot, SpotSummary } from '@spotter/domain/spots/spot';
-import { startOfDay } from 'date-fns';
+import { startOfDay } from 'date-fns/startOfDay';
 import { sql } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
 import type { Scope } from '../../core/http/implement.ts';

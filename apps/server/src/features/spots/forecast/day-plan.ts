@@ -1,7 +1,9 @@
 import { TZDate } from '@date-fns/tz';
 import { advise } from '@spotter/domain/spots/forecast/advise';
 import type { DayPlan } from '@spotter/domain/spots/forecast/day-plan';
-import { addDays, startOfDay, subMinutes } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { startOfDay } from 'date-fns/startOfDay';
+import { subMinutes } from 'date-fns/subMinutes';
 import type { Scope } from '../../../core/http/implement.ts';
 import { selectSightings, toSightings } from '../../sightings/index.ts';
 import { loadAirfield } from './airfield.ts';

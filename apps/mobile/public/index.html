@@ -30,9 +30,10 @@
       * {
         scrollbar-width: thin;
       }
-      :focus-visible {
+      /* Without specificity, so that a text field can draw the ring around its whole box. */
+      :where(:focus-visible) {
         outline: 2px solid var(--accent);
-        outline-offset: -2px;
+        outline-offset: 1px;
       }
       @media (hover: hover) {
         a:hover,

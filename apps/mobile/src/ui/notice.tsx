@@ -12,16 +12,19 @@ interface NoticeProps {
   tone?: 'info' | 'danger';
   icon?: IconType;
   action?: ReactNode;
+  compact?: boolean;
 }
 
 /** An explanation or an error in the flow of a screen. */
-export function Notice({ text, tone = 'info', icon, action }: NoticeProps) {
+export function Notice({ text, tone = 'info', icon, action, compact }: NoticeProps) {
   const styles = useStyles();
   const danger = tone === 'danger';
   return (
     <View role={danger ? 'alert' : undefined} style={[styles.notice, danger && styles.danger]}>
       <Icon icon={icon ?? (danger ? CircleAlert : Info)} color={danger ? 'danger' : 'accent'} size={18} />
-      <Text style={styles.text}>{text}</Text>
+      <Text variant={compact ? 'caption' : 'body'} style={[styles.text, compact && styles.compact]}>
+        {text}
+      </Text>
       {action}
     </View>
   );
@@ -37,5 +40,6 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.accentSoft,
   },
   danger: { backgroundColor: colors.dangerSoft },
+  compact: { paddingVertical: space.sm },
   text: { flex: 1, paddingVertical: space.md },
 }));

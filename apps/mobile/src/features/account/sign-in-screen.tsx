@@ -1,8 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSession } from '@/platform/session';
+import { AircraftIllustration } from '@/ui/aircraft-illustration';
 import { Button } from '@/ui/button';
 import { Logo } from '@/ui/logo';
+import { Photo } from '@/ui/photo';
 import { Screen } from '@/ui/screen';
 import { Segmented } from '@/ui/segmented';
 import { HStack, VStack } from '@/ui/stack';
@@ -18,6 +21,7 @@ import { SignInForm, SignUpForm, type MailStep } from './password-forms';
 import { useTexts } from './texts';
 
 const MODES = ['signIn', 'signUp'] as const;
+const HERO = { typeIcao: 'B744', sky: 'evening', phase: 'takeoff', width: 880, height: 400 } as const;
 
 export function SignInScreen() {
   const t = useTexts();
@@ -30,11 +34,20 @@ export function SignInScreen() {
   if (signedIn) return <Onward next={mail?.kind === 'recovery' ? NEW_PASSWORD_PATH : next} />;
   return (
     <Screen title={t('signIn')} header={null} width="form">
-      <VStack gap="sm" style={{ paddingTop: space.xl, marginTop: 'auto' }}>
-        <HStack gap="md">
-          <Logo size={40} />
-          <Text variant="section">Spotter</Text>
+      <Photo
+        aspectRatio={2.2}
+        radius="sheet"
+        fallback={<AircraftIllustration {...HERO} />}
+        style={styles.hero}
+      >
+        <HStack style={styles.brand}>
+          <Logo size={28} />
+          <Text variant="headline" color="onPhoto">
+            Spotter
+          </Text>
         </HStack>
+      </Photo>
+      <VStack gap="xs">
         <Text variant="title" role="heading">
           {t('claim')}
         </Text>
@@ -60,9 +73,15 @@ export function SignInScreen() {
           <Form next={next} onMailStep={setMail} />
         </>
       )}
-      <VStack style={{ marginTop: 'auto' }}>
+      <VStack style={styles.legal}>
         <LegalLinks />
       </VStack>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  hero: { marginTop: space.md },
+  brand: { padding: space.md },
+  legal: { marginTop: 'auto' },
+});

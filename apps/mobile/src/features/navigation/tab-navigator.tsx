@@ -65,8 +65,7 @@ const useStyles = makeStyles((colors) => ({
     top: -COMPOSE_SIZE - space.lg,
     width: COMPOSE_SIZE,
     height: COMPOSE_SIZE,
-    outlineWidth: 2,
-    outlineStyle: 'solid',
-    outlineColor: colors.bg,
+    borderWidth: 2,
+    borderColor: colors.bg,
   },
 }));

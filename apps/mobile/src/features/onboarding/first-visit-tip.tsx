@@ -3,7 +3,7 @@ import { usePathname } from 'expo-router';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { updateAnswers, useApiMutation, useApiQuery } from '@/platform/queries';
 import { IconButton } from '@/ui/icon-button';
 import { Notice } from '@/ui/notice';
@@ -26,25 +26,11 @@ function Tip({ area, seen }: { area: TipArea; seen: boolean }) {
 
   if (!shown) return null;
   const close = (
-    <IconButton
-      icon={X}
-      label={t('dismiss')}
-      onPress={() => setShown(false)}
-      style={{ marginRight: -space.sm }}
-    />
+    <IconButton icon={X} label={t('dismiss')} onPress={() => setShown(false)} style={styles.close} />
   );
   return (
-    <View
-      role="note"
-      style={{
-        maxWidth: size.column,
-        width: '100%',
-        alignSelf: 'flex-end',
-        padding: space.gutter,
-        paddingTop: 0,
-      }}
-    >
-      <Notice icon={Lightbulb} text={t(area)} action={close} />
+    <View role="note" style={styles.tip}>
+      <Notice compact icon={Lightbulb} text={t(area)} action={close} />
     </View>
   );
 }
@@ -58,3 +44,15 @@ export function FirstVisitTip() {
   if (!area || !data || isStale) return null;
   return <Tip key={area} area={area} seen={data.seenTips.includes(area)} />;
 }
+
+const styles = StyleSheet.create({
+  // Beside a wide map's panel, which lies at the left.
+  tip: {
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'flex-end',
+    paddingHorizontal: space.gutter,
+    paddingBottom: space.sm,
+  },
+  close: { marginRight: -space.md },
+});

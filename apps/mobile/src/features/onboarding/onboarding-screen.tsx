@@ -1,7 +1,7 @@
 import { nextStep, STEPS, type Step } from '@spotter/domain/onboarding/progress';
 import { router, useFocusEffect, useIsFocused } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { invalidate, useApiMutation, useApiQuery } from '@/platform/queries';
 import { AircraftIllustration } from '@/ui/aircraft-illustration';
 import { Button } from '@/ui/button';
@@ -24,9 +24,10 @@ const openFeed = () => router.dismissTo('/');
 function StepCard({ step }: { step?: Step }) {
   const styles = useStyles();
   const t = useTexts();
+  const roomy = useWindowDimensions().width >= 360;
   const name = step ?? 'finished';
   return (
-    <VStack gap="lg" style={styles.card}>
+    <VStack gap="lg" style={styles.cardContent}>
       <HStack gap="lg">
         <VStack grow gap="xs">
           <Text variant="caption" strong color="accent">
@@ -35,12 +36,14 @@ function StepCard({ step }: { step?: Step }) {
           <Text variant="section">{t(`${name}Title`)}</Text>
           <Text color="muted">{t(`${name}Text`)}</Text>
         </VStack>
-        <Photo
-          width={112}
-          height={84}
-          radius="thumbnail"
-          fallback={<AircraftIllustration typeIcao="B744" />}
-        />
+        {roomy && (
+          <Photo
+            width={112}
+            height={84}
+            radius="thumbnail"
+            fallback={<AircraftIllustration typeIcao="B744" />}
+          />
+        )}
       </HStack>
       <Button
         label={t(`${name}Action`)}
@@ -97,7 +100,9 @@ export function OnboardingScreen() {
         {({ done }) => (
           <View style={styles.stage}>
             <RouteChart done={done} current={chosen ?? nextStep(done)} onSelect={setChosen} />
-            <StepCard step={chosen ?? nextStep(done)} />
+            <View style={styles.card}>
+              <StepCard step={chosen ?? nextStep(done)} />
+            </View>
           </View>
         )}
       </StateView>
@@ -110,10 +115,9 @@ const column = { width: '100%', maxWidth: size.form, alignSelf: 'center' } as co
 const useStyles = makeStyles((colors) => ({
   header: { ...column, paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: space.lg },
   stage: { flexGrow: 1, marginBottom: -space.xl, borderTopWidth: 1, borderColor: colors.line },
+  cardContent: { ...column, padding: space.gutter },
   card: {
-    ...column,
     marginTop: -space.lg,
-    padding: space.gutter,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,

@@ -9,6 +9,9 @@ const SHIPPED_UNCOMPILED = [
   'standard-navigation',
   'supercluster',
   'kdbush',
+  'suncalc',
+  '@exodus/bytes',
+  'read-excel-file',
 ];
 
 const project = (platform) => ({

@@ -3,12 +3,6 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { DateInput } from './date-input';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: jest.requireActual('react-native').View,
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 async function openPicker() {
   if (Platform.OS === 'ios') return screen.getByLabelText('Beginn').props;
   await fireEvent.press(screen.getByLabelText('Beginn'));

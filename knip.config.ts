@@ -16,7 +16,7 @@ export default {
       ignoreDependencies: ['deno', 'dependency-cruiser', 'supabase', 'geojson'],
     },
     'apps/server': {
-      entry: ['src/cli/main.ts', 'src/**/*-thread.ts', 'src/testing/deno-api.ts', 'src/**/*.test.ts'],
+      entry: ['src/cli/main.ts', 'src/**/*-{thread,child}.ts', 'src/testing/deno-api.ts', 'src/**/*.test.ts'],
     },
     'apps/mobile': {
       entry: ['src/app/**/*.tsx', 'src/**/*.{web,ios,android,native}.{ts,tsx}', 'public/*.js'],

@@ -5,14 +5,14 @@ import { basename, join } from 'node:path';
 import { projectRoot } from '../../apps/server/src/embedded/project.ts';
 import { bundling } from './common.ts';
 
-/** A worker thread's file, named `*-thread.ts`, is an entry of its own and found by its built name. */
+/** The file of a thread or child process, `*-thread.ts` or `*-child.ts`, is an entry of its own and found by its built name. */
 const threads: Plugin = {
   name: 'threads',
   setup(build) {
     build.onLoad({ filter: /apps\/server\/src\/.*\.ts$/ }, async ({ path }) => ({
       contents: (await readFile(path, 'utf8')).replaceAll(
-        /-thread\.ts(?=', import\.meta\.url)/g,
-        '-thread.js',
+        /(-thread|-child)\.ts(?=', import\.meta\.url)/g,
+        '$1.js',
       ),
       loader: 'ts',
     }));
@@ -22,7 +22,7 @@ const threads: Plugin = {
 /** Node strips no types below `node_modules`, so the package ships built code. Only sharp, being native, stays outside. */
 export async function bundleServer() {
   const outdir = join(projectRoot, 'dist/server');
-  const entries = globSync(['apps/server/src/cli/main.ts', 'apps/server/src/**/*-thread.ts'], {
+  const entries = globSync(['apps/server/src/cli/main.ts', 'apps/server/src/**/*-{thread,child}.ts'], {
     cwd: projectRoot,
   });
   await rm(outdir, { recursive: true, force: true });

@@ -121,7 +121,7 @@ test('a rule is narrowed, paused and deleted', async ({ member, server }) => {
   await page.goto('/alerts/new?kind=type&value=Boeing 747&airport=FRA');
   await expect(page.getByText('hätte diese Regel 1 Alarm ausgelöst')).toBeVisible();
   await page.getByRole('button', { name: 'Ausnahme hinzufügen' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Kennung' }).last().click();
+  await page.getByRole('dialog').getByRole('tab', { name: 'Kennung' }).click();
   await page.getByRole('textbox', { name: 'Kennung' }).fill('dabyt');
   await page.getByRole('button', { name: 'Ausnehmen' }).click();
   await expect(page.getByText('hätte diese Regel 0 Alarme ausgelöst')).toBeVisible();

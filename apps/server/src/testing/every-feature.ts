@@ -152,6 +152,11 @@ const live: Use = async ({ server, member }) => {
   await member.api('PUT /streams/:id/reminder', { params, body: { reminded: true } });
 };
 
+const billing: Use = async ({ server, member }) => {
+  const until = daysAfter(server.clock.now(), 30).toISOString();
+  await member.api('PUT /admin/members/:id/premium', { params: member, body: { until } });
+};
+
 const moderation: Use = async ({ member, friend, write }) => {
   const report = { targetType: 'profile', reason: 'spam' } as const;
   await member.api('POST /reports', { body: { ...report, targetId: friend.id, note: write('report') } });
@@ -176,6 +181,7 @@ const USES = [
   polls,
   events,
   live,
+  billing,
   moderation,
 ];
 

@@ -29,7 +29,6 @@ const ruleFields = z.object({
 
 export const ruleInput = ruleFields.refine(({ kind, value }) => kind === 'livery' || value !== '', {
   path: ['value'],
-  message: 'Say what to watch for.',
   params: { code: 'no_subject' },
 });
 

@@ -8,7 +8,6 @@ export const houseAdInput = z.object({
   title: requiredText(80),
   body: optionalText(240),
   link: requiredText(500).refine((link) => /^(https:\/\/[^\s/]+|\/(?![/\\]))\S*$/.test(link), {
-    message: 'A link is an https address or a path in the app.',
     params: { code: 'bad_ad_link' },
   }),
   imageId: id.nullable(),

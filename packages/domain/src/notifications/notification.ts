@@ -38,7 +38,6 @@ export const notificationSettings = z
   })
   .refine(({ nightStart, nightEnd }) => nightStart !== nightEnd, {
     path: ['nightEnd'],
-    message: 'Night mode cannot end when it starts.',
     params: { code: 'empty_night' },
   });
 

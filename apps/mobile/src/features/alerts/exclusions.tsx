@@ -8,7 +8,7 @@ import { Chip, ChipRow } from '@/ui/chip';
 import { Labelled } from '@/ui/input';
 import { Sheet } from '@/ui/sheet';
 import { KIND_ICONS } from './kinds';
-import { KindChips, SubjectField } from './subject-fields';
+import { KindChoice, SubjectField } from './subject-fields';
 import { useTexts } from './texts';
 
 type Exclusion = RuleInput['exclude'][number];
@@ -32,7 +32,7 @@ function ExclusionSheet({ onAdd, onClose }: { onAdd: (exclusion: Exclusion) => v
 
   return (
     <Sheet title={t('addExclusion')} dirty={value !== ''} onClose={onClose}>
-      <KindChips kinds={KINDS} value={kind} onChange={(chosen) => setDraft({ kind: chosen, value: '' })} />
+      <KindChoice kinds={KINDS} value={kind} onChange={(chosen) => setDraft({ kind: chosen, value: '' })} />
       <SubjectField
         kind={kind}
         value={value}

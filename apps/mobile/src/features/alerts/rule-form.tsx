@@ -19,7 +19,7 @@ import { Exclusions } from './exclusions';
 import { LeadStepper } from './lead-stepper';
 import { offerPremium } from './premium-prompt';
 import { RulePreview } from './rule-preview';
-import { KindChips, SubjectField } from './subject-fields';
+import { KindChoice, SubjectField } from './subject-fields';
 import { useTexts } from './texts';
 
 const KINDS = ['registration', 'type', 'airline', 'livery'] as const;
@@ -74,7 +74,7 @@ export function RuleForm({ id, initial, stored }: RuleFormProps) {
       footer={<SubmitButton form={form} label={stored ? common('save') : t('create')} />}
     >
       <Labelled label={t('kind')}>
-        <KindChips
+        <KindChoice
           kinds={stored?.automatic ? ['livery'] : KINDS}
           value={kind}
           onChange={(chosen) => {

@@ -1,28 +1,25 @@
 import type { RuleKind } from '@spotter/domain/alerts/rule';
 import { AirlinePicker, RegistrationField, TypePicker } from '@/features/aircraft';
-import { Chip, ChipRow } from '@/ui/chip';
+import { Segmented } from '@/ui/segmented';
 import { Text } from '@/ui/text';
-import { KIND_ICONS } from './kinds';
 import { useTexts } from './texts';
 
-export function KindChips<Kind extends RuleKind>(props: {
+export function KindChoice<Kind extends RuleKind>(props: {
   kinds: readonly Kind[];
   value: Kind;
   onChange: (kind: Kind) => void;
 }) {
   const t = useTexts();
   return (
-    <ChipRow wrap>
-      {props.kinds.map((kind) => (
-        <Chip
-          key={kind}
-          icon={KIND_ICONS[kind]}
-          label={t(kind as RuleKind)}
-          selected={kind === props.value}
-          onPress={() => kind !== props.value && props.onChange(kind)}
-        />
-      ))}
-    </ChipRow>
+    <Segmented
+      aria-label={t('kind')}
+      options={props.kinds.map((kind) => ({
+        value: kind,
+        label: t(kind === 'registration' ? 'registrationShort' : (kind as RuleKind)),
+      }))}
+      value={props.value}
+      onChange={(kind) => kind !== props.value && props.onChange(kind)}
+    />
   );
 }
 

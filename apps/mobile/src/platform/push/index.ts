@@ -23,7 +23,7 @@ export async function pushState(): Promise<PushState> {
 async function register() {
   const device = await devicePush.subscribe(useSession.getState().userId ?? '');
   await api('POST /push/devices', { body: device });
-  await AsyncStorage.setItem(ADDRESS_KEY, 'address' in device ? device.address : '');
+  await AsyncStorage.setItem(ADDRESS_KEY, 'address' in device ? device.address : device.kind);
 }
 
 export async function turnPushOn() {

@@ -14,16 +14,21 @@ const receipts = z.object({ data: z.record(z.string(), result) });
 
 const isGone = ({ details }: z.infer<typeof result>) => details?.error === 'DeviceNotRegistered';
 
-function call({ EXPO_PUSH_URL, EXPO_ACCESS_TOKEN }: Settings, method: string, body: unknown) {
+function call<Answer>(
+  { EXPO_PUSH_URL, EXPO_ACCESS_TOKEN }: Settings,
+  method: string,
+  answer: z.ZodType<Answer>,
+  body: unknown,
+) {
   const headers: Record<string, string> = EXPO_ACCESS_TOKEN
     ? { authorization: `Bearer ${EXPO_ACCESS_TOKEN}` }
     : {};
-  return postJson(`${EXPO_PUSH_URL}/--/api/v2/push/${method}`, headers, body);
+  return postJson(`${EXPO_PUSH_URL}/--/api/v2/push/${method}`, answer, headers, body);
 }
 
 export const expoSender = (settings: Settings): PushSender => ({
   async send({ address }, message) {
-    const answer = await call(settings, 'send', [
+    const answer = await call(settings, 'send', tickets, [
       {
         to: address,
         title: message.title,
@@ -37,7 +42,7 @@ export const expoSender = (settings: Settings): PushSender => ({
         tag: message.id,
       },
     ]);
-    const [ticket] = tickets.parse(answer).data;
+    const [ticket] = answer.data;
     if (ticket.status === 'ok') return { state: 'accepted', receipt: ticket.id };
     if (isGone(ticket)) return { state: 'gone' };
     throw new Error(`Expo refused a push: ${ticket.details?.error ?? 'no reason given'}`);
@@ -46,7 +51,7 @@ export const expoSender = (settings: Settings): PushSender => ({
 
 /** Receipts that Expo does not have yet are left out. */
 export async function readExpoReceipts(settings: Settings, ids: string[]) {
-  const { data } = receipts.parse(await call(settings, 'getReceipts', { ids }));
+  const { data } = await call(settings, 'getReceipts', receipts, { ids });
   return Object.entries(data).map(([id, receipt]) => ({
     id,
     gone: isGone(receipt),

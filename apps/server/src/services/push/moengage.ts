@@ -17,8 +17,7 @@ function required(settings: Settings, name: `MOENGAGE_${'WORKSPACE_ID' | 'PUSH_K
 }
 
 /** Failures also arrive with HTTP 200. */
-function expectSuccess(body: unknown) {
-  const { status, Error_Message } = answer.parse(body);
+function expectSuccess({ status, Error_Message }: z.infer<typeof answer>) {
   if (status.toLowerCase() !== 'success') throw new Error(`MoEngage refused: ${Error_Message ?? status}`);
 }
 
@@ -47,7 +46,7 @@ export const moEngageSender = (settings: Settings): PushSender => ({
       'x-moe-pushapi-signature': createHash('sha256').update(`${workspace}|${CAMPAIGN}|${key}`).digest('hex'),
     };
     expectSuccess(
-      await postJson(`${settings.MOENGAGE_PUSH_URL}/v2.1/transaction/sendpush`, headers, {
+      await postJson(`${settings.MOENGAGE_PUSH_URL}/v2.1/transaction/sendpush`, answer, headers, {
         campaignName: CAMPAIGN,
         targetPlatform: ['ANDROID', 'IOS'],
         targetAudience: 'User',
@@ -74,7 +73,7 @@ export async function eraseAtMoEngage({ settings, clock }: Context, memberId: st
     authorization: `Basic ${btoa(`${workspace}:${required(settings, 'MOENGAGE_DATA_KEY')}`)}`,
   };
   expectSuccess(
-    await postJson(`${settings.MOENGAGE_API_URL}/v1/opengdpr_requests/${workspace}`, headers, {
+    await postJson(`${settings.MOENGAGE_API_URL}/v1/opengdpr_requests/${workspace}`, answer, headers, {
       request_type: 'erasure',
       submitted_time: clock.now().toISOString(),
       api_version: '1.0',

@@ -1,4 +1,6 @@
 import type { Alert } from '@spotter/domain/alerts/alert';
+import type { z } from 'zod';
+import { fetchJson } from '../fetch-json.ts';
 
 export interface PushMessage {
   /** The same on every try, so that a device shows a repeat in place of the first. */
@@ -26,7 +28,8 @@ export interface PushSender {
 
 /** Push services carry about 4 KB. */
 const MAX_SIGHTING_IDS = 30;
-const TIMEOUT_MS = 10_000;
+/** Well within the minute for which a worker leases a push. */
+export const TIMEOUT_SECONDS = 10;
 
 export function dataOf({ id, link, alerts }: PushMessage) {
   if (alerts.length === 0) return { type: 'notification', id, link };
@@ -34,17 +37,15 @@ export function dataOf({ id, link, alerts }: PushMessage) {
   return { type: 'alert_bundle', id, link, count: alerts.length, sightingIds };
 }
 
-export const post = (url: string, headers: Record<string, string>, body: string | Uint8Array<ArrayBuffer>) =>
-  fetch(url, { method: 'POST', headers, body, redirect: 'error', signal: AbortSignal.timeout(TIMEOUT_MS) });
-
-export async function postJson(
+export const postJson = <Answer>(
   url: string,
+  answer: z.ZodType<Answer>,
   headers: Record<string, string>,
   body: unknown,
-): Promise<unknown> {
-  const response = await post(url, { ...headers, 'content-type': 'application/json' }, JSON.stringify(body));
-  const answer = await response.text();
-  if (!response.ok)
-    throw new Error(`${new URL(url).host} answered ${response.status}: ${answer.slice(0, 200)}`);
-  return JSON.parse(answer);
-}
+) =>
+  fetchJson(url, answer, {
+    method: 'POST',
+    headers: { ...headers, 'content-type': 'application/json' },
+    body: JSON.stringify(body),
+    seconds: TIMEOUT_SECONDS,
+  });

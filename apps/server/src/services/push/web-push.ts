@@ -1,6 +1,6 @@
 import * as webPush from 'web-push';
 import type { Settings } from '../../core/settings/index.ts';
-import { dataOf, post, type PushSender } from './sender.ts';
+import { dataOf, TIMEOUT_SECONDS, type PushSender } from './sender.ts';
 import { vapidKeys } from './vapid.ts';
 
 export function webPushSender(settings: Settings): PushSender {
@@ -18,7 +18,13 @@ export function webPushSender(settings: Settings): PushSender {
         JSON.stringify({ title: message.title, body: message.body, data: dataOf(message) }),
         { vapidDetails, TTL: message.ttlSeconds, urgency: 'high', topic: message.id.replaceAll('-', '') },
       );
-      const response = await post(address, headers, new Uint8Array(body));
+      const response = await fetch(address, {
+        method: 'POST',
+        headers,
+        body: new Uint8Array(body),
+        redirect: 'error',
+        signal: AbortSignal.timeout(TIMEOUT_SECONDS * 1000),
+      });
       await response.body?.cancel();
       if (response.status === 404 || response.status === 410) return { state: 'gone' };
       if (!response.ok) throw new Error(`${new URL(address).host} answered ${response.status}.`);

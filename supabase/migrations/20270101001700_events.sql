@@ -76,3 +76,33 @@ create policy add on public.rsvps for insert to authenticated
   with check (member_id = (select auth.uid()) and exists (select from public.events where id = event_id));
 create policy change on public.rsvps for update to authenticated using (member_id = (select auth.uid()))
   with check (answer = 'no' or exists (select from public.events where id = event_id));
+
+
+-- The planning chat has the event's id and title. Whoever is going, or may be, is in it.
+create function private.follow_event() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  case tg_op
+    when 'INSERT' then insert into public.conversations (id, kind, title) values (new.id, 'event', new.title);
+    when 'UPDATE' then update public.conversations set title = new.title where id = new.id;
+    else delete from public.conversations where id = old.id;
+  end case;
+  return null;
+end $$;
+
+create trigger follow after insert or delete or update of title on public.events
+  for each row execute function private.follow_event();
+
+create function private.follow_rsvp() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  if new.answer = 'no' then
+    delete from public.conversation_members where (conversation_id, member_id) = (new.event_id, new.member_id);
+  else
+    insert into public.conversation_members (conversation_id, member_id) values (new.event_id, new.member_id)
+    on conflict do nothing;
+  end if;
+  return null;
+end $$;
+
+create trigger follow after insert or update on public.rsvps for each row execute function private.follow_rsvp();

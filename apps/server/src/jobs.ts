@@ -1,6 +1,7 @@
 import { rateLimitSweep } from './core/http/rate-limit.ts';
 import { attachmentJobs } from './features/attachments/jobs.ts';
 import { dataRightsJobs } from './features/data-rights/jobs.ts';
+import { chatJobs } from './features/chat/jobs.ts';
 import { eventJobs } from './features/events/jobs.ts';
 import { liveJobs } from './features/live/jobs.ts';
 import { moderationJobs } from './features/moderation/jobs.ts';
@@ -16,6 +17,7 @@ import { billingJobs } from './features/billing/jobs.ts';
 // prettier-ignore
 export const jobs = [
   rateLimitSweep,
+  ...chatJobs,
   ...eventJobs,
   ...liveJobs,
   ...moderationJobs,

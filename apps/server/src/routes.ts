@@ -3,6 +3,7 @@ import { attachmentRoutes } from './features/attachments/routes.ts';
 import { dataRightsRoutes } from './features/data-rights/routes.ts';
 import { feedRoutes } from './features/feed/routes.ts';
 import { aircraftRoutes } from './features/aircraft/routes.ts';
+import { chatRoutes } from './features/chat/routes.ts';
 import { eventRoutes } from './features/events/routes.ts';
 import { liveRoutes } from './features/live/routes.ts';
 import { forumRoutes } from './features/forum/routes.ts';
@@ -44,6 +45,7 @@ export const routes = [
   ...onboardingRoutes,
   ...legalRoutes,
   ...logbookRoutes,
+  ...chatRoutes,
   ...eventRoutes,
   ...liveRoutes,
   ...forumRoutes,

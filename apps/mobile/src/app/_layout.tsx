@@ -5,6 +5,7 @@ import { SplashScreen, Stack } from 'expo-router';
 import { lazy, Suspense } from 'react';
 import { Gate } from '@/features/account/gate';
 import { MemberProvider } from '@/features/account/member-provider';
+import { FollowChat } from '@/features/chat/follow-chat';
 import { LiveBanner } from '@/features/live/live-banner';
 import { SharingRunner } from '@/features/friends/locations/sharing-runner';
 import { AppFrame } from '@/features/navigation/app-frame';
@@ -26,6 +27,7 @@ const background = (
   <>
     <SharingRunner />
     <FollowNotifications />
+    <FollowChat />
   </>
 );
 

@@ -11,6 +11,7 @@ export interface DemoAccount {
 export interface ServerConfig {
   supabaseUrl: string;
   publishableKey: string;
+  giphyKey?: string;
   /** No outside host may be called, not even for map tiles. */
   offline?: boolean;
   demo?: { accounts: DemoAccount[] } | null;

@@ -1,3 +1,4 @@
+import { giphy } from '@spotter/domain/chat/giphy';
 import { z } from 'zod';
 import type { Context } from '../core/context.ts';
 import { smtpTransport } from '../embedded/auth/mailer.ts';
@@ -5,6 +6,8 @@ import { flightSources } from '../features/sightings/jobs.ts';
 import { fetchJson } from '../services/fetch-json.ts';
 import type { FlightSource } from '../services/flights/source.ts';
 import { googleSearch, placeProviders } from '../services/places/index.ts';
+import { chatCarrier } from '../services/chat/index.ts';
+import { streamPlatform } from '../services/streams/index.ts';
 import { weatherSource } from '../services/weather/index.ts';
 import {
   databaseVersion,
@@ -34,8 +37,9 @@ async function readBoard(source: FlightSource, airport: string, now: Date) {
 /** Who serves each capability under the present settings. */
 export function capabilities(context: Context): Record<string, Providers> {
   const { settings, use, clock } = context;
-  const { SUPABASE_URL, SMTP_URL } = settings;
+  const { SUPABASE_URL, SMTP_URL, GIPHY_KEY } = settings;
   const [weather, google] = [use(weatherSource), use(googleSearch)];
+  const [twilio, youTube] = [use(chatCarrier), use(streamPlatform)];
 
   async function hostedAuth() {
     requireSettings(settings, 'SUPABASE_PUBLISHABLE_KEY');
@@ -69,6 +73,9 @@ export function capabilities(context: Context): Record<string, Providers> {
       source.name,
       () => readBoard(source, settings.SCAN_AIRPORTS?.[0] ?? 'FRA', clock.now()),
     ]),
+    Chat: [twilio ? ['Twilio', () => twilio.probe().then(() => 'took the key')] : ['Realtime']],
+    GIFs: [['files'], GIPHY_KEY && ['GIPHY', async () => `${(await giphy(GIPHY_KEY).search('', 'de')).length} GIFs`]],
+    'Live state': [['set by an admin'], youTube && ['YouTube', async () => `${(await youTube.latestVideoIds()).length} videos`]],
     Weather: [weather && ['aviationweather.gov', async () => `${(await weather.read(['EDDF'])).size} report`]],
     Places: [
       ...use(placeProviders).map(({ name, country, read }): Provider => [

@@ -130,6 +130,21 @@ const polls: Use = async ({ server, member, write }) => {
   await member.api('PUT /polls/:id/vote', { params, body: { option: 1 } });
 };
 
+const chat: Use = async ({ member, friend, write, secret }) => {
+  const params = await member.api('PUT /members/:id/conversation', { params: friend });
+  const attachmentId = await uploadAttachment(member, 'chat');
+  const conversationId = params.id;
+  await member.api('PUT /messages/:id', {
+    params: fresh(),
+    body: { conversationId, body: secret(write('message')), attachmentId },
+  });
+  await friend.api('PUT /messages/:id', { params: fresh(), body: { conversationId, body: 'Still mine' } });
+  return async () =>
+    expect((await friend.api('GET /conversations/:id/messages', { params })).items).toMatchObject([
+      { body: 'Still mine' },
+    ]);
+};
+
 const events: Use = async ({ server, member, friend, write }) => {
   const times = {
     startsAt: server.clock.now().toISOString(),
@@ -179,6 +194,7 @@ const USES = [
   liveries,
   forum,
   polls,
+  chat,
   events,
   live,
   billing,

@@ -5,6 +5,7 @@ import { logbookEndpoints } from '../logbook/endpoints.ts';
 import { postEndpoints } from '../posts/endpoints.ts';
 import { feedEndpoints } from '../feed/endpoints.ts';
 import { dataRightsEndpoints } from '../data-rights/endpoints.ts';
+import { chatEndpoints } from '../chat/endpoints.ts';
 import { eventEndpoints } from '../events/endpoints.ts';
 import { liveEndpoints } from '../live/endpoints.ts';
 import { forumEndpoints } from '../forum/endpoints.ts';
@@ -44,6 +45,7 @@ export const endpoints = {
   ...onboardingEndpoints,
   ...legalEndpoints,
   ...logbookEndpoints,
+  ...chatEndpoints,
   ...eventEndpoints,
   ...liveEndpoints,
   ...forumEndpoints,

@@ -1,1 +1,6 @@
-export { CommunityScreen as default } from '@/features/navigation/community-screen';
+import { UnreadBadge } from '@/features/chat/unread-badge';
+import { CommunityScreen } from '@/features/navigation/community-screen';
+
+export default function CommunityRoute() {
+  return <CommunityScreen badges={{ '/chat': <UnreadBadge /> }} />;
+}

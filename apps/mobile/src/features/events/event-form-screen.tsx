@@ -20,6 +20,7 @@ import { Screen } from '@/ui/screen';
 import { HStack, VStack } from '@/ui/stack';
 import { StateView } from '@/ui/state-view';
 import { useCommonTexts } from '@/ui/texts';
+import { sendMessage } from '../chat';
 import { EVENT_VIEWS } from './queries';
 import { useTexts } from './texts';
 
@@ -45,6 +46,7 @@ function valuesOf(event?: CommunityEvent) {
 function EventForm({ event }: { event?: CommunityEvent }) {
   const t = useTexts();
   const common = useCommonTexts();
+  const { chat } = useLocalSearchParams<{ chat?: string }>();
   const { homeAirport } = useMe();
   const [id] = useState(() => event?.id ?? newId());
   const [picking, setPicking] = useState(false);
@@ -53,6 +55,7 @@ function EventForm({ event }: { event?: CommunityEvent }) {
     defaultValues: valuesOf(event),
     async onSubmit(body) {
       await save.mutateAsync({ params: { id }, body });
+      if (chat) await sendMessage(chat, { link: `/event/${id}`, body: body.title }, body.title);
       if (event) goBack(`/event/${id}`);
       else router.replace(`/event/${id}`);
     },

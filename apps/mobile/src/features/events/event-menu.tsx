@@ -7,11 +7,11 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useMe } from '@/platform/me';
 import { useApiMutation } from '@/platform/queries';
-import { shareLink } from '@/platform/share';
 import { confirm, showMenu } from '@/ui/dialogs';
 import { goBack } from '@/ui/go-back';
 import { IconButton } from '@/ui/icon-button';
 import { useCommonTexts } from '@/ui/texts';
+import { shareWithChats } from '../chat';
 import { reportItem } from '../moderation';
 import { EVENT_VIEWS } from './queries';
 import { useTexts } from './texts';
@@ -43,7 +43,7 @@ export function EventMenu({ event: { id, title, author }, isOn }: { event: Commu
 
   const show = () =>
     showMenu([
-      { label: common('share'), icon: Share, onPress: () => shareLink(`/event/${id}`, title) },
+      { label: common('share'), icon: Share, onPress: () => shareWithChats(`/event/${id}`, title) },
       isOwn &&
         isOn && { label: common('edit'), icon: Pencil, onPress: () => router.push(`/event/edit?id=${id}`) },
       isOwn && isOn && { label: t('cancel'), icon: CalendarX, danger: true, onPress: askAndCancel },

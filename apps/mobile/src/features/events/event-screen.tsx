@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { StyleSheet, View } from 'react-native';
 import { saveFile } from '@/platform/files';
@@ -100,6 +101,9 @@ function Details({ event, isOn }: { event: CommunityEvent; isOn: boolean }) {
           />
         )}
       </HStack>
+      {event.ownAnswer && event.ownAnswer !== 'no' && (
+        <Button icon={MessageCircle} label={t('chat')} href={`/chat/${id}`} />
+      )}
       {!!event.description && <Text selectable>{event.description}</Text>}
       <Attendees eventId={id} />
     </VStack>

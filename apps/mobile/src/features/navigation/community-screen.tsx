@@ -1,17 +1,20 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Radio from 'lucide-react-native/icons/radio';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Luggage from 'lucide-react-native/icons/luggage';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactNode } from 'react';
 import { LinkList, type HubLink } from '@/ui/link-list';
 import { Screen } from '@/ui/screen';
 import { useTexts } from './texts';
 
 // prettier-ignore
 const PEOPLE: HubLink[] = [
+  { href: '/chat', icon: MessageCircle, de: ['Chat', 'Nachrichten und Gruppen'], en: ['Chat', 'Messages and groups'] },
   { href: '/forum', icon: MessagesSquare, de: ['Forum', 'Fragen, Tipps und Fachsimpeln'], en: ['Forum', 'Questions, tips and shop talk'] },
   { href: '/polls', icon: ChartBar, de: ['Umfragen', 'Abstimmen und selbst fragen'], en: ['Polls', 'Vote, or ask your own'] },
   { href: '/friends', icon: UserPlus, de: ['Freunde', 'Spotter finden, Anfragen beantworten'], en: ['Friends', 'Find spotters, answer requests'] },
@@ -30,11 +33,11 @@ const PROGRAMME: HubLink[] = [
   { href: '/live', icon: Radio, de: ['Live', 'Streams und Sendeplan'], en: ['Live', 'Streams and schedule'] },
 ];
 
-export function CommunityScreen() {
+export function CommunityScreen({ badges }: { badges: Record<string, ReactNode> }) {
   const t = useTexts();
   return (
     <Screen tab title={t('community')}>
-      <LinkList links={PEOPLE} />
+      <LinkList links={PEOPLE} badges={badges} />
       <LinkList links={AIRCRAFT} />
       <LinkList links={PROGRAMME} />
     </Screen>

@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { errorCode } from '@/platform/error-text';
 import { openDirections } from '@/platform/open-external';
-import { shareLink } from '@/platform/share';
+import { shareWithChats } from '@/features/chat';
 import { useNow } from '@/platform/use-now';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
@@ -104,7 +104,7 @@ export function FlightScreen({ cards, actions, routeButton }: FlightScreenProps)
             variant="photo"
             icon={Share}
             label={t('share')}
-            onPress={() => shareLink(`/flight/${sighting.id}`, title)}
+            onPress={() => shareWithChats(`/flight/${sighting.id}`, title)}
           />
         </>
       }

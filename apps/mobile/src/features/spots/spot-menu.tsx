@@ -12,7 +12,7 @@ import { reportItem } from '@/features/moderation';
 import { api } from '@/platform/api';
 import { useMe } from '@/platform/me';
 import { useApiMutation } from '@/platform/queries';
-import { shareLink } from '@/platform/share';
+import { shareWithChats } from '@/features/chat';
 import { confirm, present, showMenu } from '@/ui/dialogs';
 import { TextField } from '@/ui/field';
 import { SubmitButton, useForm } from '@/ui/form';
@@ -82,7 +82,7 @@ export function SpotMenu({ spot }: { spot: Spot }) {
         label: t('onMap'),
         onPress: () => router.navigate(`/map?layer=spots&airport=${spot.airport}&spot=${spot.id}`),
       },
-      { icon: Share, label: common('share'), onPress: () => shareLink(`/spot/${spot.id}`, spot.name) },
+      { icon: Share, label: common('share'), onPress: () => shareWithChats(`/spot/${spot.id}`, spot.name) },
       (own || moderator) && {
         icon: Pencil,
         label: common('edit'),

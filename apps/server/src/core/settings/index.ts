@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { UserError } from '../user-error.ts';
 import { flightSettings } from './flights.ts';
 import { hostingSettings } from './hosting.ts';
+import { chatSettings } from './chat.ts';
 import { liveSettings } from './live.ts';
 import { serverSettings } from './server.ts';
 import { pushSettings } from './push.ts';
@@ -21,6 +22,7 @@ export const settingsSchema = z.object({
   ...fieldSettings,
   ...legalSettings,
   ...phoneSettings,
+  ...chatSettings,
   ...liveSettings,
   ...billingSettings,
 });

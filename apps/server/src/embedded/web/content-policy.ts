@@ -2,6 +2,7 @@ import type { Settings } from '../../core/settings/index.ts';
 
 const MAP_TILES = 'https://tiles.openfreemap.org';
 const GIPHY = 'https://*.giphy.com';
+const TWILIO_SOCKETS = 'wss://*.twilio.com';
 const YOUTUBE = ['https://www.youtube-nocookie.com', 'https://www.youtube.com'];
 
 /** Only our own scripts run, and a page talks only to this community and the services that it uses. */
@@ -19,7 +20,12 @@ export function contentPolicy(settings: Settings) {
     // React Native for Web writes its styles at run time.
     'style-src': ["'self'", "'unsafe-inline'"],
     'worker-src': ["'self'", 'blob:'],
-    'connect-src': [...files, ...sockets, MAP_TILES],
+    'connect-src': [
+      ...files,
+      ...sockets,
+      MAP_TILES,
+      ...(settings.TWILIO_SERVICE_SID ? [TWILIO_SOCKETS] : []),
+    ],
     'img-src': [...files, 'https://i.ytimg.com'],
     'media-src': files,
     'font-src': ["'self'", 'data:'],

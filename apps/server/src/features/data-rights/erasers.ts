@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '../../core/context.ts';
+import { chatCarrier } from '../../services/chat/index.ts';
 import { eraseAtMoEngage } from '../../services/push/moengage.ts';
 import { storage } from '../../services/storage/index.ts';
 import { STORAGE_AREAS } from '../../services/storage/storage.ts';
@@ -26,4 +27,5 @@ export const erasers: Record<string, Eraser> = {
   files: eraseFiles,
   jobHistory: eraseJobHistory,
   moEngage: eraseAtMoEngage,
+  twilio: async ({ use }, memberId) => use(chatCarrier)?.erase(memberId),
 };

@@ -1,1 +1,1 @@
-export { notify } from './notify.ts';
+export { markLinkRead, notify } from './notify.ts';

@@ -27,3 +27,9 @@ export async function notify(db: Db, { to, category, link, text, actorId, key }:
 
 /** An excerpt can end in half an emoji, which Postgres refuses in JSON. */
 const wellFormed = (_: string, value: unknown) => (typeof value === 'string' ? value.toWellFormed() : value);
+
+/** For a member who has opened the page by another way than its notices. */
+export const markLinkRead = (db: Db, link: string) =>
+  sql`select private.read_notifications(array(select id from notifications where link = ${link} and read_at is null))`.execute(
+    db,
+  );

@@ -1,0 +1,73 @@
+import type { ApiResponse } from '@spotter/domain/api/client';
+import { router } from 'expo-router';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Pencil from 'lucide-react-native/icons/pencil';
+import User from 'lucide-react-native/icons/user';
+import Users from 'lucide-react-native/icons/users';
+import { blockItem } from '@/features/friends';
+import { useApiMutation } from '@/platform/queries';
+import { confirm, present, showMenu } from '@/ui/dialogs';
+import { goBack } from '@/ui/go-back';
+import { IconButton } from '@/ui/icon-button';
+import { useCommonTexts } from '@/ui/texts';
+import { GroupSheet } from './group-sheet';
+import { useTexts } from './texts';
+
+const LISTS = ['GET /conversations', 'GET /conversations/unread'] as const;
+
+export const useLeave = () =>
+  useApiMutation('DELETE /conversations/:id/membership', {
+    invalidates: [...LISTS],
+    onSuccess: () => goBack('/chat'),
+  });
+
+export function ConversationMenu({ conversation }: { conversation: ApiResponse<'GET /conversations/:id'> }) {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const { id, kind, peer, muted, members } = conversation;
+  const params = { id };
+  const change = useApiMutation('PATCH /conversations/:id/membership', {
+    invalidates: [...LISTS, 'GET /conversations/:id'],
+  });
+  const leave = useLeave();
+
+  const memberItems = members.map((member) => ({
+    label: member.displayName,
+    icon: User,
+    onPress: () => router.push(`/member/${member.id}`),
+  }));
+  const askAndLeave = async () =>
+    (await confirm({ title: `${t('leave')}?`, action: t('leave'), danger: true })) &&
+    leave.mutate({ params });
+
+  const show = () =>
+    showMenu([
+      peer && { label: t('showProfile'), icon: User, onPress: () => router.push(`/member/${peer.id}`) },
+      kind !== 'direct' && {
+        label: t('showMembers'),
+        icon: Users,
+        onPress: () => showMenu(memberItems, t('showMembers')),
+      },
+      kind === 'group' && {
+        label: t('editGroup'),
+        icon: Pencil,
+        onPress: () => present((close) => <GroupSheet group={conversation} onClose={close} />),
+      },
+      kind === 'event'
+        ? { label: t('showEvent'), icon: CalendarDays, onPress: () => router.navigate(`/event/${id}`) }
+        : { label: t('planEvent'), icon: CalendarDays, onPress: () => router.push(`/event/edit?chat=${id}`) },
+      {
+        label: t(muted ? 'unmute' : 'mute'),
+        icon: BellOff,
+        onPress: () => change.mutate({ params, body: { muted: !muted } }),
+      },
+      // An event's chat is left by answering "no".
+      kind !== 'event' && { label: t('leave'), icon: LogOut, danger: true, onPress: askAndLeave },
+      peer && blockItem(peer),
+    ]);
+
+  return <IconButton icon={Ellipsis} label={common('more')} onPress={show} />;
+}

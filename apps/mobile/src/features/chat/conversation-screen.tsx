@@ -1,0 +1,69 @@
+import type { Conversation } from '@spotter/domain/chat/endpoints';
+import { useLocalSearchParams } from 'expo-router';
+import { useApiMutation, useApiQuery } from '@/platform/queries';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { HStack, VStack } from '@/ui/stack';
+import { StateView } from '@/ui/state-view';
+import { ConversationMenu, useLeave } from './conversation-menu';
+import { nameOf } from './conversation-row';
+import { useTypists } from './incoming';
+import { MessageInput } from './input/message-input';
+import { MessageList } from './room/message-list';
+import { useTexts } from './texts';
+
+function RequestAnswer({ conversation }: { conversation: Conversation }) {
+  const t = useTexts();
+  const params = { id: conversation.id };
+  const accept = useApiMutation('PUT /conversations/:id/membership', {
+    invalidates: ['GET /conversations', 'GET /conversations/:id'],
+  });
+  const decline = useLeave();
+  return (
+    <VStack gap="sm">
+      <Notice text={t('requestNotice', { name: nameOf(conversation) })} />
+      <HStack>
+        <Button grow variant="secondary" label={t('decline')} onPress={() => decline.mutate({ params })} />
+        <Button
+          grow
+          label={t('accept')}
+          loading={accept.isPending}
+          onPress={() => accept.mutate({ params })}
+        />
+      </HStack>
+    </VStack>
+  );
+}
+
+export function ConversationScreen() {
+  const t = useTexts();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useApiQuery('GET /conversations/:id', { params: { id } }, { staleTime: 0 });
+  const typistId = useTypists((typists) => typists[id]?.memberId);
+  const conversation = query.data;
+  if (!conversation) {
+    return (
+      <Screen title={t('chat')}>
+        <StateView query={query}>{() => null}</StateView>
+      </Screen>
+    );
+  }
+
+  const { kind, members, isRequest } = conversation;
+  const typist = members.find((member) => member.id === typistId);
+  const size = kind === 'direct' ? undefined : t('members', { count: members.length });
+  return (
+    <Screen
+      title={nameOf(conversation)}
+      subtitle={typist ? t('typing', { name: typist.displayName }) : size}
+      scroll={false}
+      actions={<ConversationMenu conversation={conversation} />}
+      footer={
+        isRequest ? <RequestAnswer conversation={conversation} /> : <MessageInput conversationId={id} />
+      }
+    >
+      <MessageList conversationId={id} showsAuthors={kind !== 'direct'} />
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { useFriends } from '@/features/friends';
+import { useApiPages, useApiQuery } from '@/platform/queries';
+import { useDebounced } from '@/platform/use-debounced';
+import { Avatar } from '@/ui/avatar';
+import { IconButton } from '@/ui/icon-button';
+import { SearchInput } from '@/ui/input';
+import { PagedList } from '@/ui/paged-list';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { Sheet } from '@/ui/sheet';
+import { VStack } from '@/ui/stack';
+import { StateView } from '@/ui/state-view';
+import { ConversationRow } from './conversation-row';
+import { GroupSheet } from './group-sheet';
+import { useOpenChat } from './message-button';
+import { useTexts } from './texts';
+
+function NewChatSheet({
+  onChoose,
+  onGroup,
+  onClose,
+}: {
+  onChoose: (id: string) => void;
+  onGroup: () => void;
+  onClose: () => void;
+}) {
+  const t = useTexts();
+  const [search, setSearch] = useState('');
+  const q = useDebounced(search.trim());
+  const friends = useFriends();
+  const found = useApiQuery(
+    'GET /members',
+    { query: { q } },
+    { enabled: !!q, keepPrevious: true, persist: false },
+  );
+  return (
+    <Sheet title={t('newChat')} onClose={onClose}>
+      <SearchInput label={t('findMember')} value={search} onChangeText={setSearch} maxLength={50} />
+      <VStack gap="none">
+        <Row icon={Users} title={t('newGroup')} onPress={onGroup} />
+        <StateView query={q ? found : friends} empty={{ icon: Users, text: t('nobody') }}>
+          {(members) =>
+            members.map((member) => (
+              <Row
+                key={member.id}
+                leading={<Avatar member={member} />}
+                title={member.displayName}
+                onPress={() => onChoose(member.id)}
+              />
+            ))
+          }
+        </StateView>
+      </VStack>
+    </Sheet>
+  );
+}
+
+export function ConversationsScreen() {
+  const t = useTexts();
+  const conversations = useApiPages('GET /conversations', {}, { staleTime: 0 });
+  const open = useOpenChat();
+  const [sheet, setSheet] = useState<'chat' | 'group'>();
+  const close = () => setSheet(undefined);
+  const start = { label: t('newChat'), onPress: () => setSheet('chat') };
+
+  function choose(id: string) {
+    close();
+    open.mutate({ params: { id } });
+  }
+
+  return (
+    <Screen title={t('chat')} scroll={false} actions={<IconButton icon={SquarePen} {...start} />}>
+      <PagedList
+        query={conversations}
+        empty={{ icon: MessageCircle, text: t('empty'), action: start }}
+        renderItem={(conversation) => (
+          <ConversationRow conversation={conversation} href={`/chat/${conversation.id}`} />
+        )}
+      />
+      {sheet === 'chat' && (
+        <NewChatSheet onChoose={choose} onGroup={() => setSheet('group')} onClose={close} />
+      )}
+      {sheet === 'group' && <GroupSheet onClose={close} />}
+    </Screen>
+  );
+}

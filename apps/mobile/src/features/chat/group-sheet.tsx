@@ -1,0 +1,77 @@
+import type { MemberSummary } from '@spotter/domain/account/member';
+import { groupInput } from '@spotter/domain/chat/endpoints';
+import { router } from 'expo-router';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useFriends } from '@/features/friends';
+import { newId } from '@/platform/new-id';
+import { useApiMutation } from '@/platform/queries';
+import { Avatar } from '@/ui/avatar';
+import { TextField } from '@/ui/field';
+import { SubmitButton, useForm } from '@/ui/form';
+import { Icon } from '@/ui/icon';
+import { Labelled } from '@/ui/input';
+import { Row } from '@/ui/row';
+import { Sheet } from '@/ui/sheet';
+import { useCommonTexts } from '@/ui/texts';
+import { useTexts } from './texts';
+
+interface GroupSheetProps {
+  group?: { id: string; title: string | null; members: MemberSummary[] };
+  onClose: () => void;
+}
+
+export function GroupSheet({ group, onClose }: GroupSheetProps) {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const [id] = useState(() => group?.id ?? newId());
+  const candidates = (useFriends().data ?? []).filter(
+    (other) => other.friendship === 'friends' && !group?.members.some((member) => member.id === other.id),
+  );
+  const save = useApiMutation('PUT /groups/:id', {
+    invalidates: ['GET /conversations', 'GET /conversations/:id'],
+    onError: false,
+  });
+  const form = useForm(groupInput, {
+    defaultValues: { title: group?.title ?? '', add: [] },
+    async onSubmit(body) {
+      await save.mutateAsync({ params: { id }, body });
+      onClose();
+      if (!group) router.push(`/chat/${id}`);
+    },
+  });
+  const { field: added } = useController({ control: form.control, name: 'add' });
+
+  return (
+    <Sheet
+      title={t(group ? 'editGroup' : 'newGroup')}
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+      footer={<SubmitButton form={form} label={group ? common('save') : t('createGroup')} />}
+    >
+      <TextField control={form.control} name="title" label={t('groupTitle')} />
+      <Labelled label={t('addFriends')} hint={candidates.length === 0 ? t('noFriendsLeft') : undefined}>
+        {candidates.map((friend) => {
+          const checked = added.value.includes(friend.id);
+          return (
+            <Row
+              key={friend.id}
+              role="checkbox"
+              aria-checked={checked}
+              leading={<Avatar member={friend} />}
+              title={friend.displayName}
+              trailing={<Icon icon={checked ? CircleCheck : Circle} color={checked ? 'accent' : 'outline'} />}
+              onPress={() =>
+                added.onChange(
+                  checked ? added.value.filter((each) => each !== friend.id) : [...added.value, friend.id],
+                )
+              }
+            />
+          );
+        })}
+      </Labelled>
+    </Sheet>
+  );
+}

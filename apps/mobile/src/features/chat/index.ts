@@ -1,0 +1,2 @@
+export { sendMessage } from './send';
+export { shareWithChats } from './share';

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import Link from 'lucide-react-native/icons/link';
+import { useApiPages } from '@/platform/queries';
+import { shareLink } from '@/platform/share';
+import { toast } from '@/platform/toast';
+import { Row } from '@/ui/row';
+import { Section } from '@/ui/section';
+import { Sheet } from '@/ui/sheet';
+import { VStack } from '@/ui/stack';
+import { StateView } from '@/ui/state-view';
+import { useCommonTexts } from '@/ui/texts';
+import { ConversationRow } from './conversation-row';
+import { sendMessage } from './send';
+import { useTexts } from './texts';
+
+export default function ShareSheet({
+  link,
+  title,
+  onClose,
+}: {
+  link: string;
+  title: string;
+  onClose: () => void;
+}) {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const conversations = useApiPages('GET /conversations');
+
+  function sendTo(id: string) {
+    onClose();
+    const open = { label: t('open'), onPress: () => router.push(`/chat/${id}`) };
+    sendMessage(id, { link, body: title }, title).then(() => toast.success(t('shared'), open), toast.error);
+  }
+
+  return (
+    <Sheet title={common('share')} onClose={onClose}>
+      <Row icon={Link} title={t('shareLink')} onPress={() => shareLink(link, title).finally(onClose)} />
+      <Section title={t('sendToChat')}>
+        <StateView
+          query={conversations}
+          empty={{ text: t('empty'), action: { label: t('newChat'), href: '/chat', onPress: onClose } }}
+        >
+          {(items) => (
+            <VStack gap="none">
+              {items.map((conversation) => (
+                <ConversationRow
+                  key={conversation.id}
+                  conversation={conversation}
+                  onPress={() => sendTo(conversation.id)}
+                />
+              ))}
+            </VStack>
+          )}
+        </StateView>
+      </Section>
+    </Sheet>
+  );
+}

@@ -1,0 +1,9 @@
+import { useApiQuery } from '@/platform/queries';
+import { Badge } from '@/ui/badge';
+import { useTexts } from './texts';
+
+export function UnreadBadge() {
+  const t = useTexts();
+  const count = useApiQuery('GET /conversations/unread').data?.count;
+  return count ? <Badge tone="accent" label={t('unread', { count })} /> : null;
+}

@@ -1,0 +1,5 @@
+import type { DeviceFile } from '../storage/types';
+
+export interface Recording {
+  stop(): Promise<DeviceFile>;
+}

@@ -1,0 +1,80 @@
+import { userTopic } from '@spotter/domain/api/live-event';
+import type { Message } from '@spotter/domain/chat/endpoints';
+import { messageAdded, messageRemoved, typingStarted } from '@spotter/domain/chat/events';
+import { LOUNGE_ID } from '@spotter/domain/chat/limits';
+import { sql } from 'kysely';
+import type { Db } from '../../core/database/connect.ts';
+import type { Scope } from '../../core/http/implement.ts';
+import { publish } from '../../core/live.ts';
+import { enqueue } from '../../core/queue/job.ts';
+import { chatCarrier } from '../../services/chat/index.ts';
+import { notify } from '../notifications/index.ts';
+import { carryJob } from './queue.ts';
+
+interface Recipient {
+  memberId: string;
+  muted: boolean;
+  requested: boolean;
+}
+
+const NOTICE_LENGTH = 140;
+const WORDLESS = { de: 'Neuer Anhang', en: 'New attachment' };
+const REQUEST = { de: 'möchte dir schreiben', en: 'would like to message you' };
+
+export const recipientsIn = async (db: Db, conversationId: string) =>
+  (await sql<Recipient>`select * from private.recipients_in(${conversationId})`.execute(db)).rows;
+
+const topicsOf = (recipients: Recipient[]) => recipients.map(({ memberId }) => userTopic(memberId));
+
+/** One broadcast for the whole room. Those with a block on the author are told first to leave it out. */
+async function deliverInLounge({ db }: Scope, message: Message) {
+  const { rows } = await sql<{ id: string }>`select unnest(private.unseen_members()) as id`.execute(db);
+  if (rows.length > 0)
+    await publish(
+      db,
+      rows.map(({ id }) => userTopic(id)),
+      messageRemoved,
+      { id: message.id },
+    );
+  await publish(db, 'lounge', messageAdded, message);
+}
+
+async function tell(
+  { db, member }: Scope,
+  recipients: Recipient[],
+  { conversationId, author, body }: Message,
+) {
+  const { title: group } = await db
+    .selectFrom('conversations')
+    .select('title')
+    .where('id', '=', conversationId)
+    .executeTakeFirstOrThrow();
+  const title = [author?.displayName, group].filter(Boolean).join(' · ');
+  // A stranger's words stay off the lock screen.
+  const isRequest = recipients.some(({ requested }) => requested);
+  const wording = (language: 'de' | 'en') => ({
+    title,
+    body: isRequest ? REQUEST[language] : body.slice(0, NOTICE_LENGTH) || WORDLESS[language],
+  });
+  await notify(db, {
+    to: recipients.filter(({ muted }) => !muted).map(({ memberId }) => memberId),
+    category: 'chat',
+    link: `/chat/${conversationId}`,
+    actorId: member.id,
+    text: { de: wording('de'), en: wording('en') },
+  });
+}
+
+export async function deliver(scope: Scope, message: Message) {
+  const { conversationId, id: messageId } = message;
+  if (conversationId === LOUNGE_ID) return deliverInLounge(scope, message);
+  const recipients = await recipientsIn(scope.db, conversationId);
+  if (scope.use(chatCarrier)) await enqueue(scope.db, carryJob, { conversationId, messageId });
+  else await publish(scope.db, topicsOf(recipients), messageAdded, message);
+  if (!message.editedAt) await tell(scope, recipients, message);
+}
+
+export async function signalTyping({ db, member }: Scope, conversationId: string) {
+  const others = (await recipientsIn(db, conversationId)).filter(({ memberId }) => memberId !== member.id);
+  await publish(db, topicsOf(others), typingStarted, { conversationId, memberId: member.id });
+}

@@ -1,0 +1,3 @@
+import { defineJob } from '../../core/queue/job.ts';
+
+export const carryJob = defineJob<{ conversationId: string; messageId: string }>('chat.carry');

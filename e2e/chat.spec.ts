@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import { plainImage } from '../apps/server/src/testing/media.ts';
+import { expect, makeFriends, test } from './support/test.ts';
+
+async function write({ page }, words) {
+  await page.getByRole('textbox', { name: 'Nachricht' }).fill(words);
+  await page.getByRole('button', { name: 'Senden', exact: true }).click();
+}
+const bubble = ({ page }, words) => page.getByTestId('message').filter({ hasText: words });
+
+async function friendsInChat(member, options?) {
+  const [anna, ben] = await Promise.all([
+    member({ displayName: 'Anna' }, options),
+    member({ displayName: 'Ben' }),
+  ]);
+  await makeFriends(anna, ben);
+  const { id } = await ben.api('PUT /members/:id/conversation', { params: { id: anna.id } });
+  const send = (body) =>
+    ben.api('PUT /messages/:id', { params: { id: randomUUID() }, body: { conversationId: id, body } });
+  await send('Erste');
+  for (const { page } of [anna, ben]) await page.goto(`/chat/${id}`);
+  for (const each of [anna, ben]) await expect(bubble(each, 'Erste')).toBeVisible();
+  return { anna, ben, send };
+}
+
+test("a stranger's request is accepted, the refused message is retried once, and typing shows", async ({
+  member,
+}) => {
+  const [anna, ben] = await Promise.all([member({ displayName: 'Anna' }), member({ displayName: 'Ben' })]);
+  await ben.page.goto('/chat');
+  await anna.page.goto(`/member/${ben.id}`);
+  await anna.page.getByRole('button', { name: 'Nachricht' }).click();
+  await write(anna, 'Hallo Ben');
+  await write(anna, 'Bist du da?');
+  await expect(anna.page.getByText('Nicht gesendet').first()).toBeVisible();
+
+  await ben.page.getByRole('link', { name: /Anna.*Anfrage.*1 ungelesen/ }).click();
+  await ben.page.getByRole('button', { name: 'Annehmen' }).click();
+  await ben.page.getByRole('textbox', { name: 'Nachricht' }).fill('J');
+  await expect(anna.page.getByText('Ben schreibt …')).toBeVisible();
+  await anna.page.getByRole('button', { name: 'Erneut versuchen' }).click();
+  await expect(bubble(ben, 'Bist du da?')).toHaveCount(1);
+
+  await bubble(anna, 'Hallo Ben').getByRole('button').click();
+  await anna.page.getByText('Löschen').click();
+  await anna.page.getByRole('button', { name: 'Löschen' }).click();
+  await expect(bubble(ben, 'Hallo Ben')).toBeHidden();
+});
+
+test('nothing is missed or reordered across a lost connection', async ({ member }) => {
+  const { anna, ben, send } = await friendsInChat(member);
+  await anna.page.context().setOffline(true);
+  await write(anna, 'Vierte');
+  await expect(anna.page.getByText('Wartet auf Netz')).toBeVisible();
+  await send('Zweite');
+  await send('Dritte');
+  await anna.page.context().setOffline(false);
+  for (const { page } of [anna, ben])
+    await expect(page.getByTestId('message')).toHaveText([/Vierte/, /Dritte/, /Zweite/, /Erste/]);
+});
+
+test('a photo and a held voice message arrive, and the voice plays', async ({ member }) => {
+  const { anna, ben } = await friendsInChat(member, { permissions: ['microphone'] });
+  const chooser = anna.page.waitForEvent('filechooser');
+  await anna.page.getByRole('button', { name: /anhängen/ }).click();
+  await (
+    await chooser
+  ).setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer: await plainImage().jpeg().toBuffer() });
+  await expect(ben.page.getByRole('button', { name: 'Foto', exact: true })).toBeVisible();
+
+  await anna.page.getByRole('button', { name: 'Halten für Sprachnachricht' }).hover();
+  await anna.page.mouse.down();
+  await expect(anna.page.getByText(/^0:(0[3-9]|[1-5]\d)$/)).toBeVisible();
+  await anna.page.mouse.up();
+  const sound = ben.page.waitForResponse(/audio\.m4a/);
+  await ben.page.getByRole('button', { name: 'Abspielen' }).click();
+  expect((await sound).ok()).toBe(true);
+  await expect(ben.page.getByRole('button', { name: 'Pause' })).toBeVisible();
+});
+
+test('a group plans an event, which lands in the chat and has a chat of its own', async ({ member }) => {
+  const [anna, ben] = await Promise.all([member(), member({ displayName: 'Ben' })]);
+  await makeFriends(anna, ben);
+  await anna.page.goto('/chat');
+  await anna.page.getByRole('button', { name: 'Neuer Chat' }).first().click();
+  await anna.page.getByText('Neue Gruppe').click();
+  await anna.page.getByLabel('Name der Gruppe').fill('Zaunteam');
+  await anna.page.getByRole('checkbox', { name: /Ben/ }).click();
+  await anna.page.getByRole('button', { name: 'Gruppe anlegen' }).click();
+  await anna.page.getByRole('button', { name: 'Mehr' }).click();
+  await anna.page.getByText('Event planen').click();
+  await anna.page.getByLabel('Titel').fill('Frühschicht');
+  await anna.page.getByLabel('Treffpunkt').fill('Tor 3');
+  await anna.page.getByRole('button', { name: 'Event planen' }).click();
+
+  await ben.page.goto('/chat');
+  await ben.page.getByRole('link', { name: /Zaunteam/ }).click();
+  await ben.page.getByRole('link', { name: /Frühschicht.*Event/ }).click();
+  await ben.page.getByText('Dabei', { exact: true }).click();
+  await ben.page.getByRole('link', { name: 'Planungs-Chat' }).click();
+  await expect(ben.page.getByRole('heading', { name: 'Frühschicht' })).toBeVisible();
+  await write(ben, 'Ich fahre');
+  await anna.page.getByRole('link', { name: 'Planungs-Chat' }).click();
+  await expect(bubble(anna, 'Ich fahre')).toBeVisible();
+});

@@ -1,0 +1,142 @@
+import { z } from 'zod';
+import { memberSummary } from '../account/member.ts';
+import type { Endpoints } from '../api/endpoint.ts';
+import { byId, id, instant, optionalText, pageOf, pageQuery, requiredText } from '../api/schemas.ts';
+import { attachment, attachmentKind } from '../attachments/attachment.ts';
+import { MAX_GROUP_MEMBERS, MAX_MESSAGE_LENGTH } from './limits.ts';
+
+const messageInput = z
+  .object({
+    conversationId: id,
+    body: optionalText(MAX_MESSAGE_LENGTH).default(''),
+    attachmentId: id.optional(),
+    gifId: z
+      .string()
+      .regex(/^[A-Za-z0-9]{1,64}$/)
+      .optional(),
+    link: z
+      .string()
+      .regex(/^\/(flight|spot|event)\/[0-9a-f-]{36}$/)
+      .optional()
+      .describe('With its title as the body.'),
+  })
+  .refine(({ body, attachmentId, gifId }) => body || attachmentId || gifId, {
+    path: ['body'],
+    params: { code: 'message_empty' },
+  });
+
+const message = z.object({
+  id,
+  conversationId: id,
+  seq: z.number(),
+  author: memberSummary.nullable(),
+  body: z.string(),
+  attachment: attachment.nullable(),
+  gifId: z.string().nullable(),
+  link: z.string().nullable(),
+  createdAt: instant,
+  editedAt: instant.nullable(),
+});
+
+const conversation = z.object({
+  id,
+  kind: z.enum(['direct', 'group', 'event', 'lounge']),
+  title: z.string().nullable(),
+  /** Null in a group, and once the other member is gone. */
+  peer: memberSummary.nullable(),
+  isRequest: z.boolean(),
+  muted: z.boolean(),
+  unread: z.number(),
+  activeAt: instant,
+  latest: z.object({ body: z.string(), kind: attachmentKind.nullable(), authorName: z.string() }).nullable(),
+});
+
+export const groupInput = z.object({ title: requiredText(120), add: z.array(id).max(MAX_GROUP_MEMBERS) });
+
+export type Message = z.infer<typeof message>;
+export type MessageInput = z.infer<typeof messageInput>;
+export type Conversation = z.infer<typeof conversation>;
+
+export const chatEndpoints = {
+  'GET /conversations': {
+    summary: 'Own conversations, latest first',
+    access: 'member',
+    query: pageQuery,
+    response: pageOf(conversation),
+  },
+  'GET /conversations/unread': {
+    summary: 'How many conversations that are not muted hold unread messages',
+    access: 'member',
+    response: z.object({ count: z.number() }),
+  },
+  'GET /conversations/:id': {
+    summary: 'A conversation and its members',
+    access: 'member',
+    params: byId,
+    response: conversation.extend({ members: z.array(memberSummary) }),
+  },
+  'PUT /members/:id/conversation': {
+    summary: 'The direct conversation with a member, made if need be',
+    access: 'member',
+    params: byId,
+    response: z.object({ id }),
+    limit: { count: 120, seconds: 3600 },
+  },
+  'PUT /groups/:id': {
+    summary: 'Make or rename a group, and add friends to it',
+    access: 'member',
+    params: byId,
+    body: groupInput,
+    limit: { count: 60, seconds: 3600 },
+  },
+  'PATCH /conversations/:id/membership': {
+    summary: 'Mute a conversation, or mark it read up to a message',
+    access: 'member',
+    params: byId,
+    body: z.object({ muted: z.boolean(), readSeq: z.int32().min(0) }).partial(),
+    limit: { count: 600, seconds: 60 },
+  },
+  'PUT /conversations/:id/membership': {
+    summary: "Accept a stranger's request",
+    access: 'member',
+    params: byId,
+  },
+  'DELETE /conversations/:id/membership': {
+    summary: 'Leave a conversation, or decline a request',
+    access: 'member',
+    params: byId,
+  },
+  'POST /conversations/:id/typing': {
+    summary: 'Show the others that one is typing',
+    access: 'member',
+    params: byId,
+  },
+  'GET /conversations/:id/messages': {
+    summary: 'Messages, newest first',
+    access: 'member',
+    params: byId,
+    query: pageQuery,
+    response: pageOf(message),
+  },
+  'GET /messages/:id': { summary: 'One message', access: 'member', params: byId, response: message },
+  'PUT /messages/:id': {
+    summary: 'Send a message. A repeat sends nothing.',
+    access: 'member',
+    params: byId,
+    body: messageInput,
+    response: message,
+  },
+  'PATCH /messages/:id': {
+    summary: 'Edit an own message',
+    access: 'member',
+    params: byId,
+    body: z.object({ body: requiredText(MAX_MESSAGE_LENGTH) }),
+    response: message,
+  },
+  'DELETE /messages/:id': { summary: 'Delete an own message, for everyone', access: 'member', params: byId },
+  'GET /chat/delivery': {
+    summary: "An access token for Twilio's client, where Twilio is set",
+    access: 'member',
+    response: z.object({ twilio: z.object({ token: z.string(), region: z.string().optional() }).nullable() }),
+  },
+} satisfies Endpoints;

@@ -126,13 +126,16 @@ begin
     from (select distinct member_id, registration_key from changed where member_id = any(members)) touched,
     lateral (
       select
-        (array_agg(registration order by seen_at desc))[1] as registration,
-        (array_agg(type order by seen_at desc) filter (where type is not null))[1] as type,
-        (array_agg(airline order by seen_at desc) filter (where airline is not null))[1] as airline,
-        (array_agg(photo_id order by seen_at desc) filter (where photo_id is not null))[1] as photo_id,
+        (array_agg(registration))[1] as registration,
+        (array_agg(type) filter (where type is not null))[1] as type,
+        (array_agg(airline) filter (where airline is not null))[1] as airline,
+        (array_agg(photo_id) filter (where photo_id is not null))[1] as photo_id,
         min(day) as first_day, max(day) as last_day, count(*) as entries, count(post_id) as posts
-      from public.log_entries entry
-      where entry.member_id = touched.member_id and entry.registration_key = touched.registration_key
+      from (
+        select * from public.log_entries entry
+        where entry.member_id = touched.member_id and entry.registration_key = touched.registration_key
+        order by seen_at desc
+      ) latest_first
     ) sums
   ), gone as (
     delete from public.logged_aircraft logged using summed

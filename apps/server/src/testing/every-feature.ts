@@ -184,6 +184,14 @@ const moderation: Use = async ({ member, friend, write }) => {
   });
 };
 
+const logbook: Use = async ({ member, write, secret }) => {
+  const entries = [{ registration: 'HB-JMJ', day: '2020-01-01', note: secret(write('log line')) }];
+  await member.api('POST /logbook/imports/:id/entries', {
+    params: fresh(),
+    body: { fileName: secret(write('file name')), entries },
+  });
+};
+
 // prettier-ignore
 const USES = [
   account,
@@ -192,6 +200,7 @@ const USES = [
   posts,
   spots,
   liveries,
+  logbook,
   forum,
   polls,
   chat,

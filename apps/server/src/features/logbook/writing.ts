@@ -48,10 +48,11 @@ export async function importEntries(db: Db, importId: string, { fileName, entrie
         md5(json_build_array(registration_key, day, time, coalesce(airport, place), note, occurrence)::text)
         placing '8' from 13) placing '8' from 17)::uuid,
       ${importId}, ${columns}
-    from ${rowsOf(entries)} line
+    -- Row security lets only plain values into an index condition, so the offset has them computed first.
+    from (select *, day + coalesce(time, '00:00') as seen_at from ${rowsOf(entries)} given offset 0) line
     where occurrence > (
       select count(*) from log_entries known
-      where known.registration_key = line.registration_key and known.seen_at = line.day + coalesce(line.time, '00:00')
+      where known.registration_key = line.registration_key and known.seen_at = line.seen_at
         and coalesce(known.airport, known.place) = coalesce(line.airport, line.place) and known.note = line.note
     )
     on conflict do nothing

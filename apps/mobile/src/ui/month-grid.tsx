@@ -26,12 +26,11 @@ interface MonthGridProps {
   /** Such as `2027-05`. */
   month: string;
   onMonthChange: (month: string) => void;
-  firstMonth?: string;
   /** Gets a day such as `2027-05-22`. */
   renderDay: (day: string) => ReactNode;
 }
 
-export function MonthGrid({ month, onMonthChange, firstMonth, renderDay }: MonthGridProps) {
+export function MonthGrid({ month, onMonthChange, renderDay }: MonthGridProps) {
   const t = useTexts();
   const format = useFormat();
   const blanks = (dateIn(month, 1).getUTCDay() + 6) % 7;
@@ -50,7 +49,7 @@ export function MonthGrid({ month, onMonthChange, firstMonth, renderDay }: Month
         <IconButton
           icon={ChevronLeft}
           label={t('previous')}
-          disabled={!!firstMonth && month <= firstMonth}
+
           onPress={turn(-1)}
         />
         <IconButton icon={ChevronRight} label={t('next')} onPress={turn(1)} />

@@ -3,7 +3,7 @@ import { type Command, Option } from 'commander';
 import { FILE_TIME_ZONES } from '../core/settings/flights.ts';
 import { UserError } from '../core/user-error.ts';
 import { readFlightsAt } from '../services/flights/file.ts';
-import { describeFailure } from '../services/flights/vendor-call.ts';
+import { describeFailure } from '../services/flights/failure.ts';
 
 export default (command: Command) =>
   command

@@ -1,17 +1,42 @@
 import type { z } from 'zod';
 
-/** An empty answer is checked as `undefined`. Errors name only the host, because an address can hold a key. */
-export async function fetchJson<Answer>(
-  url: string,
-  schema: z.ZodType<Answer>,
-  { seconds = 15, ...init }: RequestInit & { seconds?: number; headers?: Record<string, string> } = {},
-) {
+type CallOptions = Omit<RequestInit, 'headers'> & { seconds?: number; headers?: Record<string, string> };
+
+/** Its message names only the host, because an address can hold a key. */
+export class VendorRefusal extends Error {
+  readonly status: number;
+  readonly retryAfterSeconds: number | undefined;
+  readonly #body: string;
+
+  constructor(url: string, response: Response, body: string) {
+    super(`${new URL(url).host} answered ${response.status}.`);
+    this.status = response.status;
+    this.retryAfterSeconds = Number(response.headers.get('retry-after')) || undefined;
+    this.#body = body;
+  }
+
+  /** The vendor's own words, which stay out of the log. */
+  reason() {
+    return this.#body.trim().slice(0, 200);
+  }
+}
+
+export async function fetchText(url: string, { seconds = 15, ...init }: CallOptions = {}) {
   const response = await fetch(url, {
     ...init,
-    headers: { accept: 'application/json', 'user-agent': 'spotter-community/1.0', ...init.headers },
+    headers: { 'user-agent': 'spotter-community/1.0', ...init.headers },
     signal: AbortSignal.timeout(seconds * 1000),
   });
   const text = await response.text();
-  if (!response.ok) throw new Error(`${new URL(url).host} answered ${response.status}.`);
+  if (!response.ok) throw new VendorRefusal(url, response, text);
+  return text;
+}
+
+/** An empty answer is checked as `undefined`. */
+export async function fetchJson<Answer>(url: string, schema: z.ZodType<Answer>, options: CallOptions = {}) {
+  const text = await fetchText(url, {
+    ...options,
+    headers: { accept: 'application/json', ...options.headers },
+  });
   return schema.parse(text ? JSON.parse(text) : undefined);
 }

@@ -1,3 +1,4 @@
+import { berlinDayOf } from '@spotter/domain/sightings/day';
 import { daysAfter } from '@spotter/domain/time/days-after';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
@@ -172,6 +173,20 @@ const billing: Use = async ({ server, member }) => {
   await member.api('PUT /admin/members/:id/premium', { params: member, body: { until } });
 };
 
+const trips: Use = async ({ server, member }) => {
+  const { items } = await member.api('GET /sightings', { query: { airport: 'FRA', direction: 'dep' } });
+  const { flightNo, farAirport, scheduledAt = server.clock.now() } = items[0] ?? {};
+  await member.api('PUT /trips/:id', {
+    params: fresh(),
+    body: {
+      flightNo: flightNo ?? '',
+      day: berlinDayOf(scheduledAt),
+      fromAirport: 'FRA',
+      toAirport: farAirport ?? '',
+    },
+  });
+};
+
 const moderation: Use = async ({ member, friend, write }) => {
   const report = { targetType: 'profile', reason: 'spam' } as const;
   await member.api('POST /reports', { body: { ...report, targetId: friend.id, note: write('report') } });
@@ -207,6 +222,7 @@ const USES = [
   events,
   live,
   billing,
+  trips,
   moderation,
 ];
 

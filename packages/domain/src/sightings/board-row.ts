@@ -9,7 +9,7 @@ import type { BoardRow } from './movement.ts';
 /** What boards write where they have nothing to say. */
 const PLACEHOLDER = /^(|[-–?]+|n\/?a|tb[adc]|null|none|unknown|unbekannt)$/i;
 
-function given(text: string | null | undefined) {
+export function given(text: string | null | undefined) {
   // Postgres stores neither NUL nor half of a surrogate pair.
   const clean = text?.replace(/[\0\ud800-\udfff]/g, '').trim() ?? '';
   return PLACEHOLDER.test(clean) ? null : clean;

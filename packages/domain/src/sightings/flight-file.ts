@@ -1,8 +1,10 @@
 import { TZDate } from '@date-fns/tz';
 import { findAirports } from '../aircraft/airports.ts';
+import { parseRegistration } from '../aircraft/registration.ts';
 import { dateReader, readTime } from '../table/dates.ts';
 import { readRecords } from '../table/read-table.ts';
 import { fold, foldTight } from '../text/fold.ts';
+import { given } from './board-row.ts';
 import { flightRecord, type FlightRecord } from './flight-record.ts';
 
 const COLUMNS = {
@@ -42,7 +44,7 @@ const SYNONYMS = new Map(
     scheduled: 'expected delayed geplant verspatet',
   }).flatMap(([ours, others]) => others.split(' ').map((other) => [other, ours])),
 );
-const ourWord = (text: string) => SYNONYMS.get(fold(text)) ?? text.toLowerCase();
+const ourWord = (text: string) => SYNONYMS.get(fold(text)) ?? (fold(text) || text);
 
 function entryOf(json: unknown, place: string): Entry {
   if (!json || typeof json !== 'object') return { place, fault: 'This is not a record.' };
@@ -120,7 +122,7 @@ function toRecord(values: Record<Field, string>, readInstant: ReturnType<typeof 
     airport: airport.iata,
     direction: ourWord(values.direction),
     status: ourWord(values.status),
-    role: values.role.toLowerCase(),
+    role: ourWord(values.role),
   };
   const { data, error } = flightRecord.safeParse(
     Object.fromEntries(Object.entries(read).filter(([, value]) => value)),
@@ -145,6 +147,12 @@ export async function readFlightFile(bytes: Uint8Array, now: Date, timeZone?: st
     try {
       if ('fault' in entry) throw new Error(entry.fault);
       flights.push(toRecord(entry.values, readInstant));
+      const { registration } = entry.values;
+      if (given(registration) && !parseRegistration(registration)) {
+        problems.push(
+          `${entry.place}: "${registration}" is not a registration. The flight is read without one.`,
+        );
+      }
     } catch (error) {
       problems.push(`${entry.place}: ${(error as Error).message}`);
     }

@@ -199,6 +199,13 @@ describe('a position beside a timetable', () => {
     expect(summary([row('09:00', 'LH1', null, { callsign: 'DLH4AB' })], [live])).toEqual(['1 09:00 LH1 X']);
   });
 
+  test('so does the leg, when the time fits', () => {
+    const leg = { airlineIcao: 'DLH', farAirport: 'YYZ' };
+    const [near, far] = [row('09:00', 'LH1', null, leg), row('11:00', 'LH3', null, leg)];
+    expect(summary([near, far], [{ ...live, ...leg }])).toEqual(['1 09:00 LH1 X', '2 11:00 LH3 null']);
+    expect(summary([{ ...live, ...leg }], [near, far])).toEqual(['1 09:00 LH1 X', '2 11:00 LH3 null']);
+  });
+
   test('the timetable takes over again when the position is stale', () => {
     expect(apply(after([listed], [live]), [listed], new Date(at('08:45')))).toMatchObject([
       { estimatedAt: null, position: null },

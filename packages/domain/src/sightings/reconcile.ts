@@ -11,25 +11,34 @@ export interface Reconciliation {
 }
 
 /** Only movements that share one of these keys can be the same, which keeps the pairing linear. */
-function keysOf(movement: Movement | BoardRow) {
+function keysOf(movement: Movement | BoardRow, byLeg: boolean) {
   const side = `${movement.airport} ${movement.direction}`;
   const { scheduledAt, registrationKey, callsign, farAirport, airlineIcao } = movement;
-  const leg = farAirport && airlineIcao && `${airlineIcao} ${farAirport}`;
-  return [scheduledAt, registrationKey, callsign, leg, ...numbersOf(movement)].flatMap((key) =>
-    key ? [`${side} ${key}`] : [],
-  );
+  const leg = byLeg && farAirport && airlineIcao && `${airlineIcao} ${farAirport}`;
+  return [scheduledAt, registrationKey, callsign, leg, ...numbersOf(movement)]
+    .filter(Boolean)
+    .map((key) => `${side} ${key}`);
 }
 
-function indexOf(known: KnownMovement[]) {
+/** For each row, the known movements that it could be. */
+function candidatesFor(rows: BoardRow[], known: KnownMovement[]) {
+  // Many flights share a leg, so it is a key only where one side is inferred and may have nothing else.
+  const isLive = rows.some(({ inferred }) => inferred);
   const index = new Map<string, KnownMovement[]>();
   for (const movement of known) {
-    for (const key of keysOf(movement)) {
+    for (const key of keysOf(movement, isLive || movement.inferred)) {
       const holders = index.get(key);
       if (holders) holders.push(movement);
       else index.set(key, [movement]);
     }
   }
-  return (row: BoardRow) => [...new Set(keysOf(row).flatMap((key) => index.get(key) ?? []))];
+  const byRow = new Map<BoardRow, KnownMovement[]>();
+  for (const row of rows) {
+    const candidates = new Set<KnownMovement>();
+    for (const key of keysOf(row, true)) index.get(key)?.forEach((movement) => candidates.add(movement));
+    byRow.set(row, [...candidates]);
+  }
+  return (row: BoardRow) => byRow.get(row) ?? [];
 }
 
 /** Whether something left over at the same time is only another face of an updated movement. */
@@ -47,15 +56,15 @@ const isEqual = (a: KnownMovement, b: KnownMovement) =>
 /** Lays one source's board over what is known. A known movement that the board does not name is left as it is. */
 export function reconcile(known: KnownMovement[], board: BoardRow[], now: Date): Reconciliation {
   const rows = foldBoard(board);
-  const candidatesOf = indexOf(known);
-  const pairings = rows
-    .flatMap((row) =>
-      candidatesOf(row).flatMap((movement) => {
-        const cost = costOfPairing(movement, row);
-        return cost === null ? [] : [{ row, movement, cost }];
-      }),
-    )
-    .sort((a, b) => a.cost - b.cost);
+  const candidatesOf = candidatesFor(rows, known);
+  const pairings: { row: BoardRow; movement: KnownMovement; cost: number }[] = [];
+  for (const row of rows) {
+    for (const movement of candidatesOf(row)) {
+      const cost = costOfPairing(movement, row);
+      if (cost !== null) pairings.push({ row, movement, cost });
+    }
+  }
+  pairings.sort((a, b) => a.cost - b.cost);
 
   // One row to one movement, so two rows with one number stay two.
   const updates = new Map<KnownMovement, KnownMovement>();

@@ -26,7 +26,7 @@ const EVIDENCE = [
 type Evidence = (typeof EVIDENCE)[number];
 
 export const shareNumber = (a: Movement | BoardRow, b: Movement | BoardRow) =>
-  numbersOf(a).some((number) => numbersOf(b).includes(number));
+  numbersOf(a).some((number) => number === b.flightNo || b.codeshares.includes(number));
 
 function inferredEvidence(known: Movement, row: BoardRow, shift: number): Evidence | null {
   const reach = known.inferred && row.inferred ? RETIMING_REACH_MS : INFERENCE_REACH_MS;

@@ -1,4 +1,3 @@
-export { FlightPicture } from './flight-picture';
 export { ForesightNote } from './foresight-note';
 export { SightingRow } from './sighting-row';
 export { AIRPORT_ZONE, dotted } from './flight-words';

@@ -1,4 +1,5 @@
 import type { Trip } from '@spotter/domain/trips/trip';
+import type { ComponentProps } from 'react';
 import { AIRPORT_ZONE, dotted } from '@/features/sightings';
 import { useFormat } from '@/platform/format';
 import { AircraftIllustration } from '@/ui/aircraft-illustration';
@@ -12,26 +13,28 @@ export function useTravellerName() {
   return ({ mine, traveller }: Trip) => (mine ? t('you') : (traveller?.displayName ?? t('someone')));
 }
 
+export function TripPicture({ trip, ...frame }: { trip: Trip } & ComponentProps<typeof Photo>) {
+  const drawing = (
+    <AircraftIllustration
+      typeIcao={trip.movements[0]?.typeIcao}
+      airlineIcao={trip.airlineIcao}
+      phase="cruise"
+      seed={trip.flightNo}
+    />
+  );
+  return <Photo fallback={drawing} {...frame} />;
+}
+
 export function TripRow({ trip }: { trip: Trip }) {
   const format = useFormat();
   const travellerName = useTravellerName();
   const [movement] = trip.movements;
-  const drawing = (
-    <AircraftIllustration
-      typeIcao={movement?.typeIcao}
-      airlineIcao={trip.airlineIcao}
-      phase="cruise"
-      seed={trip.flightNo}
-      width={360}
-      height={240}
-    />
-  );
   return (
     <Row
       tall
       mono
       href={`/trip/${trip.id}`}
-      leading={<Photo width={84} height={56} radius="thumbnail" fallback={drawing} />}
+      leading={<TripPicture trip={trip} width={84} height={56} radius="thumbnail" />}
       title={`${trip.fromAirport} → ${trip.toAirport}`}
       subtitle={dotted(trip.flightNo, movement?.registration, travellerName(trip))}
       trailing={

@@ -32,6 +32,7 @@ import { Touchable } from '@/ui/touchable';
 import { CHANGED_BY_TRIPS } from './queries';
 import { useTexts } from './texts';
 import { TravellerRow } from './traveller-row';
+import { TripPicture } from './trip-row';
 
 function TripMenu({ trip: { id, mine, flightNo } }: { trip: Trip }) {
   const t = useTexts();
@@ -62,6 +63,7 @@ function TripDetails({ trip }: { trip: ApiResponse<'GET /trips/:id'> }) {
   const { traveller, nameShownTo, movements, photos } = trip;
   return (
     <>
+      <TripPicture trip={trip} aspectRatio={2} radius="card" />
       <VStack gap="xs">
         <Text variant="board">{`${trip.fromAirport} → ${trip.toAirport}`}</Text>
         <Text color="muted">{dotted(trip.airlineName, format.day(trip.day))}</Text>

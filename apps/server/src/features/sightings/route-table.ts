@@ -6,11 +6,11 @@ import Papa from 'papaparse';
 import type { Context } from '../../core/context.ts';
 import type { Db } from '../../core/database/connect.ts';
 import { enqueue } from '../../core/queue/job.ts';
-import { callVendor } from '../../services/flights/vendor-call.ts';
+import { fetchText } from '../../services/fetch-json.ts';
 import { routeTableJob } from './job-names.ts';
 
 const ROUTES_URL = 'https://vrs-standing-data.adsb.lol/routes.csv';
-const DOWNLOAD_TIMEOUT_MS = 5 * 60_000;
+const DOWNLOAD_SECONDS = 300;
 const FRESH_DAYS = 7;
 
 /** Whether any routes are loaded. It asks for a fresh table every week, and every hour until one has come. */
@@ -42,8 +42,8 @@ function regionalRoutes(csv: string) {
 
 export async function fetchRouteTable({ db, settings, clock }: Context) {
   if (settings.OFFLINE && !settings.ROUTES_URL) return;
-  const response = await callVendor(settings.ROUTES_URL ?? ROUTES_URL, {}, DOWNLOAD_TIMEOUT_MS);
-  const routes = regionalRoutes(await response.text());
+  const csv = await fetchText(settings.ROUTES_URL ?? ROUTES_URL, { seconds: DOWNLOAD_SECONDS });
+  const routes = regionalRoutes(csv);
   if (routes.length === 0) throw new Error('The answer is not a route table. The old one stays.');
   await db.transaction().execute(async (tx) => {
     await tx

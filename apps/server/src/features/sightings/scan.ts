@@ -9,7 +9,7 @@ import type { Db } from '../../core/database/connect.ts';
 import { publish } from '../../core/live.ts';
 import { enqueue } from '../../core/queue/job.ts';
 import type { BoardRequest, FlightSource } from '../../services/flights/source.ts';
-import { describeFailure } from '../../services/flights/vendor-call.ts';
+import { describeFailure } from '../../services/flights/failure.ts';
 import { claimTurn, readScanState, recordHealth, type Reading } from './health.ts';
 import { addNewHighlights, chooseHighlights } from './highlights.ts';
 import { scanJob } from './job-names.ts';

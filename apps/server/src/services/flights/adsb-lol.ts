@@ -1,8 +1,10 @@
 import { secondsInDay } from 'date-fns/constants';
+import { z } from 'zod';
 import type { Settings } from '../../core/settings/index.ts';
+import { fetchJson, VendorRefusal } from '../fetch-json.ts';
 import type { AircraftFeed, Watchlist } from './aircraft-feed.ts';
 import { readAircraftJson, type LiveAircraft } from './aircraft-json.ts';
-import { callVendor, describeFailure, VendorRefusal } from './vendor-call.ts';
+import { describeFailure } from './failure.ts';
 
 const ITEMS_PER_CALL = 100;
 /** Airlines cannot be looked up, so they are found in two circles that cover the region and its approaches. */
@@ -46,8 +48,10 @@ export function adsbLol(settings: Settings): AircraftFeed {
       for (const call of calls) {
         pauseSeconds += secondsPerCall;
         try {
-          const response = await callVendor(`${url}/v2/${call}`, key ? { 'x-api-key': key } : {});
-          aircraft.push(...readAircraftJson(await response.json()));
+          const answer = await fetchJson(`${url}/v2/${call}`, z.unknown(), {
+            headers: key ? { 'x-api-key': key } : {},
+          });
+          aircraft.push(...readAircraftJson(answer));
         } catch (error) {
           problems.push(describeFailure(error));
           if (error instanceof VendorRefusal && [401, 403, 429].includes(error.status)) {

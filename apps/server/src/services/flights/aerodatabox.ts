@@ -1,9 +1,11 @@
 import { scanHorizon } from '@spotter/domain/sightings/day';
 import { setTimeout as pause } from 'node:timers/promises';
+import { z } from 'zod';
 import type { Settings } from '../../core/settings/index.ts';
+import { fetchJson, VendorRefusal } from '../fetch-json.ts';
 import { readAeroDataBoxBoard, type AirportBoard } from './aerodatabox-board.ts';
 import type { FlightSource } from './source.ts';
-import { callVendor, describeFailure, VendorRefusal } from './vendor-call.ts';
+import { describeFailure } from './failure.ts';
 
 const RAPID_API_HOST = 'aerodatabox.p.rapidapi.com';
 const CHANNELS = {
@@ -44,8 +46,8 @@ export function aeroDataBox(key: string, settings: Settings): FlightSource {
       withCancelled: 'true',
     });
     const url = `${settings.AERODATABOX_URL ?? channel.url}/flights/airports/iata/${airport}?${query}`;
-    const response = await callVendor(url, channel.headers(key));
-    return readAeroDataBoxBoard(response.status === 204 ? {} : await response.json(), airport);
+    const answer = await fetchJson(url, z.unknown(), { headers: channel.headers(key), seconds: 30 });
+    return readAeroDataBoxBoard(answer ?? {}, airport);
   }
 
   return {

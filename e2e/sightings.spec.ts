@@ -1,0 +1,69 @@
+import { fakeTimetable, flight } from '../apps/server/src/testing/flights.ts';
+import { expect, test } from './support/test.ts';
+
+const at = (time: string) => `2026-10-10T${time}:00+02:00`;
+const RETRO = flight('OS201', at('15:00'), { registration: 'OE-LBO', farAirport: 'VIE' });
+const A380 = flight('EK50', at('13:30'), {
+  registration: 'A6-EUA',
+  type: 'A388',
+  airport: 'MUC',
+  direction: 'dep',
+});
+const ORDINARY = flight('LH1', at('14:00'), { registration: 'D-AIUB' });
+
+const board = fakeTimetable();
+test.use({ community: { services: board.services } });
+test.beforeEach(() => board.show([RETRO, A380, ORDINARY]));
+
+test('from the feed through Today and its filters to a flight and its alert', async ({ member, server }) => {
+  await server.runScheduled('sightings.scan');
+  const { page } = await member();
+  await page.goto('/');
+  await expect(page.getByTestId('today-card')).toContainText('1 Sonderlackierung');
+  await page.getByRole('link', { name: 'Heute am Himmel' }).click();
+
+  const rows = page.getByTestId('sighting').filter({ visible: true });
+  await expect(rows).toHaveText([/OE-LBO.*15:00ETA FRA/, /A6-EUA.*13:30ETD MUC/]);
+  await expect(page.getByText(/Stand 12:0\d/)).toBeVisible();
+  await page.getByRole('button', { name: 'Abflug' }).click();
+  await expect(rows).toHaveText([/A6-EUA/]);
+  await page.getByRole('button', { name: /^Alle/ }).click();
+  await page.getByRole('button', { name: 'FRA: 1 Highlight' }).click();
+  await expect(rows).toHaveText([/OE-LBO/]);
+
+  await page.getByRole('link', { name: 'Alle Flüge' }).click();
+  await expect(page.getByRole('heading', { name: 'Flüge in FRA' })).toBeVisible();
+  await page.getByRole('link', { name: /D-AIUB/ }).click();
+  await expect(page.getByText('Lufthansa · Airbus A320')).toBeVisible();
+  await page.getByRole('button', { name: 'Alarm setzen' }).click();
+  await page.getByRole('button', { name: 'D-AIUB', exact: true }).click();
+  await expect(page).toHaveURL(/\/alerts\/new\?kind=registration&value=D-AIUB&airport=FRA/);
+});
+
+test("an admin's scan brings a delay and a swap to an open Today", async ({ member, server }) => {
+  await server.runScheduled('sightings.scan');
+  const [spotter, admin] = await Promise.all([member(), member({ role: 'admin' })]);
+  await spotter.page.goto('/today');
+  const rows = spotter.page.getByTestId('sighting');
+  await expect(rows).toHaveCount(2);
+
+  board.show([
+    { ...RETRO, estimatedAt: at('15:35') },
+    { ...A380, registration: 'A6-EUB' },
+  ]);
+  await admin.page.goto('/admin/flights');
+  await expect(admin.page.getByText('3 Flüge, davon 3 mit Kennung')).toBeVisible();
+  await admin.page.getByRole('button', { name: 'Jetzt scannen' }).click();
+  await expect(admin.page.getByText('2 Flüge, davon 2 mit Kennung')).toBeVisible();
+  await expect(rows).toHaveText([/\+35 Min\..*statt\s15:00.*15:35/, /A6-EUB.*Getauscht/]);
+});
+
+test('the rule form says what live positions alone cannot foresee', async ({ member, server }) => {
+  const sources = JSON.stringify([{ name: 'adsb.lol', kind: 'live' }]);
+  await server.db.updateTable('scanState').set({ sources }).execute();
+  const { page } = await member();
+  await page.goto('/alerts/new?kind=airline');
+  await expect(
+    page.getByText(/Abflüge sind nicht vorhersehbar.*Airlines werden erst in der Nähe erkannt/),
+  ).toBeVisible();
+});

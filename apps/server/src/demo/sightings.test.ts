@@ -22,6 +22,22 @@ test('the demo opens with flights at every focus airport, delays, swaps and airc
   expect(flights.filter(({ inferred }) => inferred)).toEqual([]);
 });
 
+test('no aircraft lands twice within an hour', async () => {
+  const arrivals = await server.db
+    .selectFrom('sightings')
+    .selectAll()
+    .where('direction', '=', 'arr')
+    .orderBy('scheduledAt')
+    .execute();
+  const tooSoon = [...Map.groupBy(arrivals, ({ registration }) => registration).values()].flatMap((visits) =>
+    visits.filter(
+      (visit, index) =>
+        Date.parse(visit.scheduledAt) - Date.parse(visits[index - 1]?.scheduledAt) < 3_600_000,
+    ),
+  );
+  expect(tooSoon.map(({ registration, scheduledAt }) => `${registration} ${scheduledAt}`)).toEqual([]);
+});
+
 test('at every hour, each main airport expects a livery within the lead of a new rule', async () => {
   for (let hour = 0; hour < 24; hour++) {
     server.clock.advance({ hours: 1 });

@@ -1,15 +1,10 @@
+import { openLive } from './support/live.ts';
 import { expect, test } from './support/test.ts';
 
 test('the inbox follows live, and what was shown counts as read', async ({ member }) => {
   const [lena, jonas] = [await member(), await member({ displayName: 'Jonas' })];
-  const joined = lena.page
-    .waitForEvent('websocket')
-    .then((socket) =>
-      socket.waitForEvent('framereceived', ({ payload }) => payload.includes(`user:${lena.id}`)),
-    );
-  await lena.page.goto('/inbox');
+  await openLive(lena, '/inbox');
   await expect(lena.page.getByText('Noch keine Mitteilungen.')).toBeVisible();
-  await joined;
 
   await jonas.api('PUT /friends/:id', { params: { id: lena.id } });
   await expect(lena.page.getByTestId('notification')).toContainText('Jonas');

@@ -306,7 +306,8 @@ begin
   ), relevant as materialized (
     select sighting_id, airport, direction, keys, registration, near,
       ceil(extract(epoch from expected_at - moment))::integer as seconds_left,
-      sighting_id in (select sighting_id from changed union select sighting_id from held where not asleep) as revisited
+      sighting_id in (select distinct sighting_id from changed)
+        or sighting_id in (select distinct sighting_id from held where not asleep) as revisited
     from flights
   ), offered as materialized (
     select relevant.*, match_key || '@' || place as key
@@ -352,9 +353,9 @@ begin
     select user_id, sighting_id, change, wakes, true, coalesce(registration, ''), coalesce(type, '')
     from follow_ups join members using (user_id) where change is not null and (wakes or not asleep)
   ), sending as materialized (
-    select * from ready where all_due or user_id in (
-      select user_id from ready where urgent union select user_id from held where retry or not asleep
-    )
+    select * from ready where all_due
+      or user_id in (select distinct user_id from ready where urgent)
+      or user_id in (select distinct user_id from held where retry or not asleep)
   ),
 
   -- Each piece of news is written out once, however many members get it.

@@ -69,6 +69,7 @@ export function capabilities(context: Context): Record<string, Providers> {
     Media: [[settings.GCS_BUCKET ? 'Google Cloud Storage' : 'disk', () => mediaRoundTrip(context)]],
     Video: [['ffmpeg', ffmpegEncoders]],
     Push: [['inbox'], ['Web Push'], ['Expo'], settings.MOENGAGE_WORKSPACE_ID && ['MoEngage', moEngage]],
+    Premium: [['granted by admins'], settings.NAMI_WEBHOOK_SECRET && ['Nami webhook']],
     Flights: use(flightSources).map((source) => [
       source.name,
       () => readBoard(source, settings.SCAN_AIRPORTS?.[0] ?? 'FRA', clock.now()),

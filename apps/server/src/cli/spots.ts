@@ -1,10 +1,22 @@
 import { readSpotFile } from '@spotter/domain/spots/spot-file';
+import { describeProblem } from '@spotter/domain/table/problem';
 import type { Command } from 'commander';
 import { readFile } from 'node:fs/promises';
 import { importSpots } from '../features/spots/index.ts';
 import { withCommunity } from './community.ts';
 
 const OUTCOMES = { new: 'new', known: 'known already', no_airport: 'no airport within 25 km' };
+
+const PROBLEMS = {
+  name: 'the name is missing or too long',
+  position: '"{{value}}" is no position, such as 50.0385, 8.5925',
+  description: 'the description is too long',
+  runways: '"{{value}}" is no list of runways, such as 25L 18',
+  focal: '"{{value}}" is no range of focal lengths, such as 70-200',
+  ladder: '"{{value}}" under Ladder is neither yes nor no',
+  accessNotes: 'the access notes are too long',
+  row: 'it has more cells than the header',
+};
 
 export default (command: Command) =>
   command
@@ -17,8 +29,7 @@ export default (command: Command) =>
       const outcomes = await withCommunity(({ db }) => importSpots(db, spots, { dryRun }));
       for (const { name, airport, outcome } of outcomes)
         console.log(`${airport ?? '---'} ${name}: ${OUTCOMES[outcome]}`);
-      for (const { line, field, value } of problems)
-        console.error(`Line ${line}: cannot read the ${field} "${value}".`);
+      for (const problem of problems) console.error(describeProblem(problem, PROBLEMS));
       if (problems.length > 0 || outcomes.some(({ outcome }) => outcome === 'no_airport'))
         process.exitCode = 1;
     });

@@ -44,9 +44,9 @@ test.each([
   ['Hügel;50;8;;200-70;', 'focal'],
   ['Hügel;50;8;;Tele;', 'focal'],
   ['Hügel;50;8;;;vielleicht', 'ladder'],
-])('names the fault in %s', async (row, field) => {
+])('names the fault in %s', async (row, cause) => {
   expect(await read(`Name;Breite;Länge;Pisten;Brennweite;Leiter\n${row}`)).toMatchObject({
     spots: [],
-    problems: [{ line: 2, field }],
+    problems: [{ line: 2, cause }],
   });
 });

@@ -1,3 +1,4 @@
+import { problemAt, type RowProblem } from '../table/problem.ts';
 import { readRecords } from '../table/read-table.ts';
 import { importedSpot, type ImportedSpot } from './spot.ts';
 
@@ -15,11 +16,8 @@ const COLUMNS = {
 
 type Field = keyof typeof COLUMNS;
 
-export interface SpotFileProblem {
-  line: number;
-  field: Exclude<Field, 'lat' | 'lng'> | 'row';
-  value: string;
-}
+/** The part of a row that cannot be read. */
+type Cause = Exclude<Field, 'lat' | 'lng'> | 'row';
 
 const NUMBER = String.raw`(\d{1,3}(?:[.,]\d+)?)`;
 const DEGREES = new RegExp(
@@ -62,7 +60,7 @@ const readRunways = (text: string) => [
   ),
 ];
 
-const FIELD_OF_PATH: Record<string, SpotFileProblem['field']> = {
+const FIELD_OF_PATH: Record<string, Cause> = {
   lat: 'position',
   lng: 'position',
   focalMin: 'focal',
@@ -72,8 +70,8 @@ const FIELD_OF_PATH: Record<string, SpotFileProblem['field']> = {
 /** Reads a CSV or XLSX list of spots. A row with a problem is left out and named. */
 export async function readSpotFile(bytes: Uint8Array) {
   const spots: ImportedSpot[] = [];
-  const problems: SpotFileProblem[] = [];
-  for (const { line, values, overflows } of await readRecords(bytes, COLUMNS, ['name'])) {
+  const problems: RowProblem<Cause>[] = [];
+  for (const { sheet, line, values, overflows } of await readRecords(bytes, COLUMNS, ['name'])) {
     const ladder = values.ladder.toLowerCase();
     const { data, error } = importedSpot.safeParse({
       ...values,
@@ -84,14 +82,14 @@ export async function readSpotFile(bytes: Uint8Array) {
       ladder: YES.includes(ladder) || (NO.includes(ladder) ? false : ladder),
     });
     const path = String(error?.issues[0]?.path[0]);
-    const field = overflows ? 'row' : (FIELD_OF_PATH[path] ?? (path as SpotFileProblem['field']));
+    const field = overflows ? 'row' : (FIELD_OF_PATH[path] ?? (path as Cause));
     const written = {
       ...values,
       row: values.name,
       position: values.position || `${values.lat} ${values.lng}`.trim(),
     };
     if (data && !overflows) spots.push(data);
-    else problems.push({ line, field, value: written[field].slice(0, 60) });
+    else problems.push(problemAt({ sheet, line }, field, written[field], true));
   }
   return { spots, problems };
 }

@@ -1,4 +1,5 @@
 import { regionalAirport, regionalAirports } from '@spotter/domain/aircraft/regional-airports';
+import { regionalRunways } from '@spotter/domain/aircraft/runways';
 import type { Point } from '@spotter/domain/api/schemas';
 import { distanceMetres } from '@spotter/domain/geo/sphere';
 import { useIsFocused } from 'expo-router';
@@ -12,7 +13,6 @@ const FALLBACK_AIRPORT = 'FRA';
 const AIRPORT_REACH_METRES = 15_000;
 /** Further out than this, the map shows airports in place of what lies around one. */
 const OVERVIEW_ZOOM = 9;
-const WHOLE_AIRPORT_ZOOM = AIRPORT_ZOOM - 0.8;
 
 type Located = Point & { iata: string };
 
@@ -21,6 +21,13 @@ function airportAround(point: Point, airports: Located[]) {
     .map((airport) => ({ airport, metres: distanceMetres(point, airport) }))
     .sort((a, b) => a.metres - b.metres);
   return byDistance.find(({ metres }) => metres <= AIRPORT_REACH_METRES)?.airport.iata;
+}
+
+function wholeAirport({ iata, lat, lng }: Located): MapView {
+  const runwayEnds = regionalRunways
+    .filter(({ airport }) => airport === iata)
+    .flatMap(({ low, high }) => [low, high]);
+  return { fit: [{ lat, lng }, ...runwayEnds], maxZoom: AIRPORT_ZOOM - 0.4 };
 }
 
 /** The airport and the view that the map's layers share. The airport follows the map as it is moved. */
@@ -65,7 +72,7 @@ export function useFocusState(linkedAirport: string | undefined) {
       showAirport(here);
   }
 
-  const airportView = target && { center: { lat: target.lat, lng: target.lng }, zoom: WHOLE_AIRPORT_ZOOM };
+  const airportView = target && wholeAirport(target);
   const flyToAirport = useEffectEvent(() => airportView && map.current?.moveTo(airportView));
   const located = target !== undefined;
   useEffect(() => {

@@ -1,4 +1,4 @@
 export { AirportHeading } from './airport-heading';
 export { LayerMap, useMapFocus } from './layer-map';
 export { LocationNotice } from './location-notice';
-export { PanelContent, PanelList } from './panel-list';
+export { PanelContent, PanelList, PanelSkeleton } from './panel-list';

@@ -1,5 +1,6 @@
 import { FlatList, ScrollView, StyleSheet, type FlatListProps, type ScrollViewProps } from 'react-native';
 import { Divider } from '@/ui/card';
+import { SkeletonRows } from '@/ui/skeleton';
 import { space } from '@/ui/tokens';
 
 export function PanelList<Item>(props: FlatListProps<Item>) {
@@ -8,6 +9,14 @@ export function PanelList<Item>(props: FlatListProps<Item>) {
 
 export function PanelContent(props: ScrollViewProps) {
   return <ScrollView contentContainerStyle={[styles.list, styles.spaced]} {...props} />;
+}
+
+export function PanelSkeleton() {
+  return (
+    <PanelContent>
+      <SkeletonRows count={3} />
+    </PanelContent>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -4,7 +4,7 @@ import { PLACE_CATEGORIES, type Place, type PlaceCategory } from '@spotter/domai
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AirportHeading, LayerMap, PanelList, useMapFocus } from '@/features/map';
+import { AirportHeading, LayerMap, PanelList, PanelSkeleton, useMapFocus } from '@/features/map';
 import { useFormat } from '@/platform/format';
 import { Chip, ChipRow } from '@/ui/chip';
 import { MapPin } from '@/ui/map-pin';
@@ -76,7 +76,7 @@ export function PlacesLayer() {
           ))}
         </ChipRow>
       </View>
-      <StateView query={stored}>
+      <StateView query={stored} skeleton={<PanelSkeleton />}>
         {({ loading, failing }) => (
           <PanelList
             data={byDistance}

@@ -2,7 +2,7 @@ import { distanceMetres } from '@spotter/domain/geo/sphere';
 import type { SpotSummary } from '@spotter/domain/spots/spot';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Camera from 'lucide-react-native/icons/camera';
-import { AirportHeading, PanelList, useMapFocus } from '@/features/map';
+import { AirportHeading, PanelList, PanelSkeleton, useMapFocus } from '@/features/map';
 import { useFormat } from '@/platform/format';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/row';
@@ -37,6 +37,7 @@ export function SpotList({ query, onOpen }: SpotListProps) {
       </AirportHeading>
       <StateView
         query={query}
+        skeleton={<PanelSkeleton />}
         empty={{
           icon: Camera,
           text: t('empty'),

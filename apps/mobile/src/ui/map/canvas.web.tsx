@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { getServerConfig } from '@/platform/server-config';
 import { Text } from '../text';
 import { useScheme } from '../theme';
-import { cameraTarget, FIT_MARGIN, MAX_ZOOM } from './camera';
+import { cameraTarget, FIT_MARGIN } from './camera';
 import { MAP_COLORS } from './colors';
 import { useTexts } from './texts';
 import type { MapCanvasProps, MapLine, MapRegion, MapView } from './types';
-import { loadMapLibre, throughTileCache } from './web-engine';
+import { loadMapLibre } from './web-engine';
+import { releaseMap, takeMap } from './web-instance';
 import { WebMarker } from './web-marker';
 import { webStyle } from './web-style';
 
@@ -81,45 +82,38 @@ export function MapCanvas({
 
   const reportPress = useEffectEvent(({ lat, lng }: MapLibre.LngLat) => events.onPress?.({ lat, lng }));
   const reportRegion = useEffectEvent((map: MapLibre.Map) => events.onRegionChange(regionOf(map)));
-  const create = useEffectEvent((library: typeof MapLibre, element: HTMLElement) => {
-    const map = new library.Map({
-      container: element,
-      interactive,
-      maxZoom: MAX_ZOOM,
-      maxPitch: 0,
-      dragRotate: false,
-      renderWorldCopies: false,
-      attributionControl: false,
-      transformRequest: throughTileCache,
-      locale: { 'Map.Title': label },
-    });
-    map.touchZoomRotate.disableRotation();
-    map.keyboard.disableRotation();
+  const attach = useEffectEvent((library: typeof MapLibre, parent: HTMLElement) => {
+    const map = takeMap(library, parent, interactive);
+    map.getCanvas().setAttribute('aria-label', label);
     map.setPadding(padding);
     move(map, startView.current, 0);
-    map.on('click', ({ lngLat, originalEvent }) => {
-      if (originalEvent.target === map.getCanvas()) reportPress(lngLat.wrap());
-    });
-    map.on('moveend', () => reportRegion(map));
-    // Tiles that do not arrive are expected offline, and the outline shows in their place.
-    map.on('error', () => undefined);
+    const subscriptions = [
+      map.on('click', ({ lngLat, originalEvent }) => {
+        if (originalEvent.target === map.getCanvas()) reportPress(lngLat.wrap());
+      }),
+      map.on('moveend', () => reportRegion(map)),
+    ];
     reportRegion(map);
-    return map;
+    function detach() {
+      for (const subscription of subscriptions) subscription.unsubscribe();
+      releaseMap(map, interactive);
+    }
+    return { map, detach };
   });
 
   useEffect(() => {
-    let map: MapLibre.Map | undefined;
+    let attached: { map: MapLibre.Map; detach: () => void } | undefined;
     let mounted = true;
     Promise.all([loadMapLibre(), getServerConfig()])
       .then(([library, { offline }]) => {
         if (!mounted || !container.current) return;
-        map = create(library, container.current);
-        setEngine({ library, map, withTiles: !offline });
+        attached = attach(library, container.current);
+        setEngine({ library, map: attached.map, withTiles: !offline });
       })
       .catch(() => setEngine('failed'));
     return () => {
       mounted = false;
-      map?.remove();
+      attached?.detach();
     };
   }, []);
 
@@ -138,7 +132,7 @@ export function MapCanvas({
 
   return (
     <View style={[styles.frame, { backgroundColor: colors.ground }]}>
-      <div ref={container} style={{ position: 'absolute', inset: 0, overflow: 'clip' }} />
+      <div ref={container} style={{ position: 'absolute', inset: 0 }} />
       {ready &&
         markers.map((marker) => (
           <WebMarker key={marker.id} library={ready.library} map={ready.map} marker={marker} />

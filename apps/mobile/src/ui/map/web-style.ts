@@ -38,7 +38,11 @@ const MONO = ['ui-monospace', 'monospace'];
 
 function groundLayers(colors: MapColors): LayerSpecification[] {
   return [
-    { id: 'sea', type: 'background', paint: { 'background-color': colors.water } },
+    {
+      id: 'sea',
+      type: 'background',
+      paint: { 'background-color': byZoom(9, colors.water, 10.5, colors.ground) },
+    },
     {
       ...outline('land'),
       type: 'fill',
@@ -70,14 +74,15 @@ function groundLayers(colors: MapColors): LayerSpecification[] {
       maxzoom: 9,
       paint: { 'line-color': colors.inlandWater, 'line-width': 1.2 },
     },
+    { ...outline('airfield'), type: 'fill', minzoom: 9, paint: { 'fill-color': colors.airfield } },
     {
-      ...outline('runway'),
-      id: 'airfield',
+      ...outline('airfield'),
+      id: 'verge',
       type: 'line',
       minzoom: 9,
       maxzoom: 15,
-      layout: { 'line-cap': 'round' },
-      paint: { 'line-color': colors.airfield, 'line-width': metres(560) },
+      layout: { 'line-cap': 'round', 'line-join': 'round' },
+      paint: { 'line-color': colors.airfield, 'line-width': metres(360) },
     },
   ];
 }
@@ -149,6 +154,12 @@ function topLayers(colors: MapColors): LayerSpecification[] {
     layout: { 'line-cap': 'round', 'line-join': 'round' },
   } as const;
   return [
+    {
+      ...outline('centreline'),
+      type: 'line',
+      minzoom: 10,
+      paint: { 'line-color': colors.taxiway, 'line-width': 1.2, 'line-dasharray': [2, 4] },
+    },
     {
       ...outline('runway'),
       type: 'line',

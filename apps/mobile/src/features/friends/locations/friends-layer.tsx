@@ -9,6 +9,7 @@ import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { Row } from '@/ui/row';
+import { SkeletonRows } from '@/ui/skeleton';
 import { StateView } from '@/ui/state-view';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
@@ -48,7 +49,7 @@ export function FriendsLayer() {
     >
       <PanelContent>
         <SharingControl until={sharingUntil} />
-        <StateView query={query}>
+        <StateView query={query} skeleton={<SkeletonRows count={1} />}>
           {() => (
             <View>
               {friends.length === 0 && <Text color="muted">{t('nobody')}</Text>}

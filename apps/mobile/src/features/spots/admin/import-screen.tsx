@@ -5,12 +5,13 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { api } from '@/platform/api';
 import { errorCode, errorText } from '@/platform/error-text';
-import { pickFile } from '@/platform/files';
 import { useApiMutation } from '@/platform/queries';
 import { toast } from '@/platform/toast';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { pickTable } from '@/ui/import/pick-table';
+import { ProblemList } from '@/ui/import/problem-list';
 import { Notice } from '@/ui/notice';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
@@ -22,10 +23,10 @@ import { useTexts } from './texts';
 const ROWS_SHOWN = 200;
 
 async function previewFile() {
-  const file = await pickFile();
+  const file = await pickTable();
   if (!file) return null;
   const { readSpotFile } = await import('@spotter/domain/spots/spot-file');
-  const { spots, problems } = await readSpotFile(await file.bytes());
+  const { spots, problems } = await readSpotFile(file.bytes);
   if (spots.length > MAX_IMPORTED_SPOTS) throw new ApiError('too_large', 'The file has too many spots.');
   const outcomes = await api('POST /spots/import', { body: { spots, dryRun: true } });
   return { name: file.name, spots, problems, outcomes };
@@ -43,11 +44,11 @@ export function ImportScreen() {
       void refreshSpotLists();
     },
   });
-  const failure =
-    preview.error &&
-    (errorCode(preview.error) === 'too_large'
-      ? t('tooMany', { limit: MAX_IMPORTED_SPOTS })
-      : errorText(preview.error));
+  const explained: Record<string, string> = {
+    too_large: t('tooMany', { limit: MAX_IMPORTED_SPOTS }),
+    table_columns_missing: t('noHeader'),
+  };
+  const failure = preview.error && (explained[errorCode(preview.error) ?? ''] ?? errorText(preview.error));
   const count = countNew(outcomes);
 
   return (
@@ -75,20 +76,10 @@ export function ImportScreen() {
       />
       {!!failure && <Notice tone="danger" text={failure} />}
       {!!name && outcomes.length + problems.length === 0 && <Notice text={t('noRows')} />}
-      {problems.length > 0 && (
-        <Section title={t('problems')} aside={String(problems.length)}>
-          <Card list>
-            {problems.slice(0, ROWS_SHOWN).map(({ line, field, value }, position) => (
-              <Row
-                key={position}
-                danger
-                title={t('line', { line })}
-                subtitle={t('unreadable', { field: t(field), value })}
-              />
-            ))}
-          </Card>
-        </Section>
-      )}
+      <ProblemList
+        problems={problems}
+        textOf={(cause, { value }) => t('unreadable', { field: t(cause), value })}
+      />
       {!!name && outcomes.length > 0 && (
         <Section title={name} aside={String(outcomes.length)}>
           <Card list>

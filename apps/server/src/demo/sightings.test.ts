@@ -19,6 +19,9 @@ test('the demo opens with flights at every focus airport, delays, swaps and airc
   );
   for (const field of ['estimatedAt', 'previousRegistration', 'position'])
     expect(flights.some((each) => each[field])).toBe(true);
+  expect(flights.map(({ airport, typeIcao }) => `${airport} ${typeIcao}`)).toEqual(
+    expect.arrayContaining(['FRA B748', 'MUC A388', 'ZRH A388']),
+  );
   expect(flights.filter(({ inferred }) => inferred)).toEqual([]);
 });
 

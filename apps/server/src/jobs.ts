@@ -3,6 +3,7 @@ import { attachmentJobs } from './features/attachments/jobs.ts';
 import { dataRightsJobs } from './features/data-rights/jobs.ts';
 import { chatJobs } from './features/chat/jobs.ts';
 import { eventJobs } from './features/events/jobs.ts';
+import { loungeJobs } from './features/lounge/jobs.ts';
 import { liveJobs } from './features/live/jobs.ts';
 import { moderationJobs } from './features/moderation/jobs.ts';
 import { locationJobs } from './features/friends/locations/jobs.ts';
@@ -20,6 +21,7 @@ export const jobs = [
   ...chatJobs,
   ...eventJobs,
   ...liveJobs,
+  ...loungeJobs,
   ...moderationJobs,
   ...dataRightsJobs,
   ...locationJobs,

@@ -5,6 +5,7 @@ import { feedRoutes } from './features/feed/routes.ts';
 import { aircraftRoutes } from './features/aircraft/routes.ts';
 import { chatRoutes } from './features/chat/routes.ts';
 import { eventRoutes } from './features/events/routes.ts';
+import { loungeRoutes } from './features/lounge/routes.ts';
 import { liveRoutes } from './features/live/routes.ts';
 import { forumRoutes } from './features/forum/routes.ts';
 import { pollRoutes } from './features/polls/routes.ts';
@@ -48,6 +49,7 @@ export const routes = [
   ...chatRoutes,
   ...eventRoutes,
   ...liveRoutes,
+  ...loungeRoutes,
   ...forumRoutes,
   ...pollRoutes,
   ...billingRoutes,

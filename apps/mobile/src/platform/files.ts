@@ -1,10 +1,13 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import type { DeviceFile } from './storage/types';
 
 export interface PickedFile {
   name: string;
   size: number;
+  /** For an upload, which must not hold a large file in memory. */
+  content: DeviceFile;
   bytes: () => Promise<Uint8Array>;
 }
 
@@ -19,5 +22,5 @@ export async function pickFile(): Promise<PickedFile | undefined> {
   const asset = (await getDocumentAsync()).assets?.[0];
   if (!asset) return undefined;
   const file = new File(asset.uri);
-  return { name: asset.name, size: file.size, bytes: () => file.bytes() };
+  return { name: asset.name, size: file.size, content: asset.uri, bytes: () => file.bytes() };
 }

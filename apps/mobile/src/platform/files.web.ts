@@ -10,6 +10,11 @@ export async function saveFile(name: string, content: string | Uint8Array, mimeT
 export async function pickFile(): Promise<PickedFile | undefined> {
   const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
   return (
-    file && { name: file.name, size: file.size, bytes: async () => new Uint8Array(await file.arrayBuffer()) }
+    file && {
+      name: file.name,
+      size: file.size,
+      content: file,
+      bytes: async () => new Uint8Array(await file.arrayBuffer()),
+    }
   );
 }

@@ -77,6 +77,7 @@ export function capabilities(context: Context): Record<string, Providers> {
     Chat: [twilio ? ['Twilio', () => twilio.probe().then(() => 'took the key')] : ['Realtime']],
     GIFs: [['files'], GIPHY_KEY && ['GIPHY', async () => `${(await giphy(GIPHY_KEY).search('', 'de')).length} GIFs`]],
     'Live state': [['set by an admin'], youTube && ['YouTube', async () => `${(await youTube.latestVideoIds()).length} videos`]],
+    'AI spotter': [settings.REPLICATE_TOKEN && ['Replicate', () => hostAnswers(settings.REPLICATE_URL)]],
     Weather: [weather && ['aviationweather.gov', async () => `${(await weather.read(['EDDF'])).size} report`]],
     Places: [
       ...use(placeProviders).map(({ name, country, read }): Provider => [

@@ -2,7 +2,7 @@ import { berlinDayOf } from '@spotter/domain/sightings/day';
 import { daysAfter } from '@spotter/domain/time/days-after';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { plainImage, uploadAttachment } from './media.ts';
+import { plainImage, recording, uploadAttachment } from './media.ts';
 import { uploadPost } from './posts.ts';
 import { makeFriends, type TestMember, type TestServer } from './server.ts';
 
@@ -187,6 +187,23 @@ const trips: Use = async ({ server, member }) => {
   });
 };
 
+const lounge: Use = async ({ server, member, write, secret }) => {
+  const content = await recording('wav', '-f lavfi -i sine=d=0.5');
+  const attachmentId = await uploadAttachment(member, 'lounge', { kind: 'audio', content });
+  await server.runJobs();
+  await member.api('PUT /admin/lounge/items/:id', {
+    params: fresh(),
+    body: { attachmentId, title: write('track') },
+  });
+  const question = {
+    ...fresh(),
+    memberId: member.id,
+    question: secret(write('to the spotter')),
+    answer: 'Yes',
+  };
+  await server.db.insertInto('spotterQuestions').values(question).execute();
+};
+
 const moderation: Use = async ({ member, friend, write }) => {
   const report = { targetType: 'profile', reason: 'spam' } as const;
   await member.api('POST /reports', { body: { ...report, targetId: friend.id, note: write('report') } });
@@ -221,6 +238,7 @@ const USES = [
   chat,
   events,
   live,
+  lounge,
   billing,
   trips,
   moderation,

@@ -7,6 +7,7 @@ import { feedEndpoints } from '../feed/endpoints.ts';
 import { dataRightsEndpoints } from '../data-rights/endpoints.ts';
 import { chatEndpoints } from '../chat/endpoints.ts';
 import { eventEndpoints } from '../events/endpoints.ts';
+import { loungeEndpoints } from '../lounge/endpoints.ts';
 import { liveEndpoints } from '../live/endpoints.ts';
 import { forumEndpoints } from '../forum/endpoints.ts';
 import { pollEndpoints } from '../polls/endpoints.ts';
@@ -48,6 +49,7 @@ export const endpoints = {
   ...chatEndpoints,
   ...eventEndpoints,
   ...liveEndpoints,
+  ...loungeEndpoints,
   ...forumEndpoints,
   ...pollEndpoints,
   ...billingEndpoints,

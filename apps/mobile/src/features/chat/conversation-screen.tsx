@@ -50,8 +50,8 @@ export function ConversationScreen() {
     );
   }
 
-  const { kind, members, isRequest } = conversation;
-  const typist = members.find((member) => member.id === typistId);
+  const { kind, peer, members, isRequest } = conversation;
+  const typist = [peer, ...members].find((member) => member?.id === typistId && typistId);
   const size = kind === 'direct' ? undefined : t('members', { count: members.length });
   return (
     <Screen

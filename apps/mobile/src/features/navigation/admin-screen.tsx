@@ -1,6 +1,7 @@
 import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Moon from 'lucide-react-native/icons/moon';
 import Radio from 'lucide-react-native/icons/radio';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
@@ -32,6 +33,7 @@ const FOR_ADMINS: HubLink[] = [
   { href: '/admin/flights', icon: Radar, de: ['Flugdaten', 'Zustand der Quellen, jetzt scannen'], en: ['Flight data', 'Health of the sources, scan now'] },
   { href: '/admin/streams', icon: Radio, de: ['Streams', 'Sendeplan und Live-Status'], en: ['Streams', 'Schedule and live state'] },
   { href: '/admin/runways', icon: Wind, de: ['Pistennutzung', 'Grundlage für „Wo stehen?“'], en: ['Runway use', 'The basis of "Where to stand"'] },
+  { href: '/admin/lounge', icon: Moon, de: ['Lounge', 'Video und Musik'], en: ['Lounge', 'Video and music'] },
   { href: '/admin/jobs', icon: TriangleAlert, de: ['Fehlgeschlagene Jobs'], en: ['Failed jobs'] },
 ];
 

@@ -1,4 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Moon from 'lucide-react-native/icons/moon';
 import Radio from 'lucide-react-native/icons/radio';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -31,6 +32,7 @@ const AIRCRAFT: HubLink[] = [
 const PROGRAMME: HubLink[] = [
   { href: '/events', icon: CalendarDays, de: ['Events', 'Treffen planen und zusagen'], en: ['Events', 'Plan and join meet-ups'] },
   { href: '/live', icon: Radio, de: ['Live', 'Streams und Sendeplan'], en: ['Live', 'Streams and schedule'] },
+  { href: '/lounge', icon: Moon, de: ['Lounge', 'Ab 19 Uhr: Musik, Chat, KI-Spotter'], en: ['Lounge', 'From 19:00: music, chat, AI spotter'] },
 ];
 
 export function CommunityScreen({ badges }: { badges: Record<string, ReactNode> }) {

@@ -3,6 +3,7 @@ import { UserError } from '../user-error.ts';
 import { flightSettings } from './flights.ts';
 import { hostingSettings } from './hosting.ts';
 import { chatSettings } from './chat.ts';
+import { loungeSettings } from './lounge.ts';
 import { liveSettings } from './live.ts';
 import { serverSettings } from './server.ts';
 import { pushSettings } from './push.ts';
@@ -24,6 +25,7 @@ export const settingsSchema = z.object({
   ...phoneSettings,
   ...chatSettings,
   ...liveSettings,
+  ...loungeSettings,
   ...billingSettings,
 });
 

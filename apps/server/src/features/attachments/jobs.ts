@@ -6,6 +6,9 @@ import { MAX_ATTEMPTS, renderFirst } from './processing/first-rendition.ts';
 import { addHigherRungs, addLargeSizes } from './processing/later-renditions.ts';
 import { audioJob, higherRungsJob, largeSizesJob, pictureJob, removeJob, videoJob } from './queue.ts';
 
+export { ffmpeg, input, WITHOUT_METADATA } from './processing/ffmpeg.ts';
+export { renderFirst };
+
 const ABANDONED_AFTER_MS = 7 * DAY_MS;
 const HOUR_SECONDS = 3600;
 

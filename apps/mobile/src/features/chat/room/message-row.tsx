@@ -5,6 +5,7 @@ import { useFormat } from '@/platform/format';
 import { useMe } from '@/platform/me';
 import { discard, retry, useStatusText, type OutboxItem } from '@/platform/outbox';
 import { Avatar } from '@/ui/avatar';
+import { Bubble } from '@/ui/bubble';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { HStack } from '@/ui/stack';
@@ -13,7 +14,6 @@ import { useCommonTexts } from '@/ui/texts';
 import { space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { useTexts } from '../texts';
-import { Bubble } from './bubble';
 import { MessageContent } from './message-content';
 import { showMessageMenu } from './message-menu';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '@/ui/theme';
-import { radius, space } from '@/ui/tokens';
+import { makeStyles } from './theme';
+import { radius, space } from './tokens';
 
 interface BubbleProps {
   own: boolean;

@@ -1,0 +1,1 @@
+export { LoungeScreen as default } from '@/features/lounge/lounge-screen';

@@ -1,0 +1,93 @@
+import { showChanged } from '@spotter/domain/lounge/events';
+import Film from 'lucide-react-native/icons/film';
+import Music from 'lucide-react-native/icons/music';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { attachmentUpload, UploadStatus } from '@/features/attachments';
+import { pickFile } from '@/platform/files';
+import { useLiveEvent } from '@/platform/live';
+import { newId } from '@/platform/new-id';
+import { call, enqueue, useOutbox } from '@/platform/outbox';
+import { invalidate, useApiMutation, useApiQuery } from '@/platform/queries';
+import { toast } from '@/platform/toast';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { confirm } from '@/ui/dialogs';
+import { IconButton } from '@/ui/icon-button';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { HStack, VStack } from '@/ui/stack';
+import { StateView } from '@/ui/state-view';
+import { Text } from '@/ui/text';
+import { useCommonTexts } from '@/ui/texts';
+import { useTexts } from './texts';
+
+const ITEMS = 'GET /admin/lounge/items';
+const LANE = 'lounge';
+
+async function upload(kind: 'video' | 'audio') {
+  const picked = await pickFile();
+  if (!picked) return;
+  const attachmentId = newId();
+  const title = picked.name.replace(/(.)\.\w+$/, '$1').slice(0, 120);
+  await enqueue({
+    lane: LANE,
+    label: title,
+    uploads: [await attachmentUpload('lounge', { id: attachmentId, kind, file: picked.content })],
+    call: call('PUT /admin/lounge/items/:id', { params: { id: newId() }, body: { attachmentId, title } }),
+    invalidates: [ITEMS],
+  });
+}
+
+export function ContentScreen() {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const items = useApiQuery(ITEMS, {}, { staleTime: 0 });
+  const uploads = useOutbox(LANE);
+  const remove = useApiMutation('DELETE /admin/lounge/items/:id', { invalidates: [ITEMS] });
+  useLiveEvent(showChanged, () => invalidate(ITEMS), 'lounge');
+
+  async function askAndRemove(id: string, title: string) {
+    if (await confirm({ title: `${t('remove', { title })}?`, action: common('remove'), danger: true }))
+      remove.mutate({ params: { id } });
+  }
+
+  return (
+    <Screen
+      title={t('content')}
+      footer={<Button variant="secondary" label={t('openLounge')} href="/lounge" />}
+    >
+      <Text color="muted">{t('contentHint')}</Text>
+      <HStack wrap>
+        <Button grow icon={Film} label={t('addVideo')} onPress={() => upload('video').catch(toast.error)} />
+        <Button grow icon={Music} label={t('addMusic')} onPress={() => upload('audio').catch(toast.error)} />
+      </HStack>
+      {uploads.map((item) => (
+        <VStack key={item.id} gap="xs">
+          <Text strong>{item.label}</Text>
+          <UploadStatus item={item} />
+        </VStack>
+      ))}
+      <StateView query={items} empty={{ icon: Music, text: t('noContent') }}>
+        {(all) => (
+          <Card list>
+            {all.map(({ id, title, kind, mixed }) => (
+              <Row
+                key={id}
+                icon={kind === 'video' ? Film : Music}
+                title={title}
+                subtitle={mixed ? t(kind === 'video' ? 'video' : 'music') : t('mixing')}
+                action={
+                  <IconButton
+                    icon={Trash}
+                    label={t('remove', { title })}
+                    onPress={() => askAndRemove(id, title)}
+                  />
+                }
+              />
+            ))}
+          </Card>
+        )}
+      </StateView>
+    </Screen>
+  );
+}

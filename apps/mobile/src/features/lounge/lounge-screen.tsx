@@ -1,0 +1,73 @@
+import { LOUNGE_ID } from '@spotter/domain/chat/limits';
+import { showChanged } from '@spotter/domain/lounge/events';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { MessageInput, MessageList } from '@/features/chat';
+import { useFormat } from '@/platform/format';
+import { useLiveEvent } from '@/platform/live';
+import { useMe } from '@/platform/me';
+import { invalidate, useApiQuery } from '@/platform/queries';
+import { useNow } from '@/platform/use-now';
+import { Screen } from '@/ui/screen';
+import { Segmented } from '@/ui/segmented';
+import { VStack } from '@/ui/stack';
+import { StateView } from '@/ui/state-view';
+import { space } from '@/ui/tokens';
+import { Countdown } from './countdown';
+import { ShowPlayer } from './show-player';
+import { SpotterPanel } from './spotter-panel';
+import { useTexts } from './texts';
+
+const PANELS = ['chat', 'spotter'] as const;
+
+/** Asks again once the doors should have opened or closed, until the server agrees. */
+function useLounge() {
+  const query = useApiQuery('GET /lounge', {}, { staleTime: 0 });
+  const now = useNow(3000);
+  const turnsAt = query.data && Date.parse(query.data.open ? query.data.closesAt : query.data.opensAt);
+  const overdueAt = turnsAt && now >= turnsAt ? now : undefined;
+  useEffect(() => void (overdueAt && invalidate('GET /lounge')), [overdueAt]);
+  return query;
+}
+
+function FollowShow() {
+  useLiveEvent(showChanged, () => invalidate('GET /lounge'), 'lounge');
+  return null;
+}
+
+export function LoungeScreen() {
+  const t = useTexts();
+  const format = useFormat();
+  const { role } = useMe();
+  const inSight = useIsFocused();
+  const query = useLounge();
+  const [panel, setPanel] = useState<(typeof PANELS)[number]>('chat');
+  const lounge = query.data;
+
+  if (!lounge || (!lounge.open && role !== 'admin')) {
+    return (
+      <Screen title={t('lounge')}>
+        <StateView query={query}>{({ opensAt }) => <Countdown opensAt={opensAt} />}</StateView>
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t('lounge')}
+      subtitle={lounge.open ? t('openUntil', { time: format.time(lounge.closesAt) }) : t('preview')}
+      scroll={false}
+      footer={panel === 'chat' && <MessageInput conversationId={LOUNGE_ID} />}
+    >
+      <FollowShow />
+      <VStack gap="none" style={{ paddingHorizontal: space.gutter }}>
+        {lounge.show && inSight && <ShowPlayer key={lounge.show.id} show={lounge.show} />}
+        <Segmented
+          options={PANELS.map((value) => ({ value, label: t(value) }))}
+          value={panel}
+          onChange={setPanel}
+        />
+      </VStack>
+      {panel === 'chat' ? <MessageList conversationId={LOUNGE_ID} /> : <SpotterPanel />}
+    </Screen>
+  );
+}

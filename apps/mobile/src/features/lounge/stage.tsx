@@ -1,0 +1,58 @@
+import type { Show } from '@spotter/domain/lounge/endpoints';
+import Music from 'lucide-react-native/icons/music';
+import Volume from 'lucide-react-native/icons/volume-2';
+import VolumeOff from 'lucide-react-native/icons/volume-x';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useNow } from '@/platform/use-now';
+import { Icon } from '@/ui/icon';
+import { IconButton } from '@/ui/icon-button';
+import { HStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { makeStyles } from '@/ui/theme';
+import { radius } from '@/ui/tokens';
+import { positionMs } from './position';
+import { useTexts } from './texts';
+
+interface StageProps {
+  show: Show;
+  muted: boolean;
+  onMute: (muted: boolean) => void;
+  castButtons: ReactNode;
+  /** The platform's video. */
+  children: ReactNode;
+}
+
+/** The chat needs the rest of the screen. */
+const SHARE_OF_HEIGHT = 0.28;
+
+export function Stage({ show, muted, onMute, castButtons, children }: StageProps) {
+  const t = useTexts();
+  const styles = useStyles();
+  const position = positionMs(show, useNow(2000));
+  const track = show.tracks.findLast(({ startMs }) => startMs <= position);
+  return (
+    <View>
+      <View style={[styles.frame, { height: useWindowDimensions().height * SHARE_OF_HEIGHT }]}>
+        {children}
+      </View>
+      <HStack>
+        <Icon icon={Music} color="muted" size={16} />
+        <Text variant="caption" color="muted" numberOfLines={1} style={styles.track}>
+          {track?.title ?? t('noMusic')}
+        </Text>
+        <IconButton
+          icon={muted ? VolumeOff : Volume}
+          label={t(muted ? 'soundOn' : 'soundOff')}
+          onPress={() => onMute(!muted)}
+        />
+        {castButtons}
+      </HStack>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  frame: { borderRadius: radius.card, overflow: 'hidden', backgroundColor: colors.surface },
+  track: { flex: 1 },
+}));

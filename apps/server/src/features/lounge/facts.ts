@@ -1,0 +1,50 @@
+import type { Fact } from '@spotter/domain/lounge/endpoints';
+import { daysAfter } from '@spotter/domain/time/days-after';
+import type { Scope } from '../../core/http/implement.ts';
+import { listEvents } from '../events/index.ts';
+import { listStreams } from '../live/index.ts';
+import { listHighlights } from '../sightings/index.ts';
+
+const MOST_OF_A_KIND = 40;
+
+const joined = (...parts: (string | null | false)[]) => parts.filter(Boolean).join(' · ');
+
+/** Read with the asker's rights, so the spotter knows nothing that they may not see. */
+export async function knownFacts(scope: Scope): Promise<Fact[]> {
+  const events = (await listEvents(scope, { past: false, limit: MOST_OF_A_KIND })).items.filter(
+    ({ cancelled }) => !cancelled,
+  );
+  const streams = (await listStreams(scope.db)).filter(({ state }) => state !== 'ended');
+  const flights = (await listHighlights(scope, { from: scope.now, to: daysAfter(scope.now, 1) })).filter(
+    ({ status }) => status !== 'cancelled' && status !== 'diverted',
+  );
+  return [
+    ...events.map(({ id, title, location, startsAt }): Fact => ({
+      kind: 'event',
+      title,
+      detail: location,
+      at: startsAt,
+      link: `/event/${id}`,
+    })),
+    ...streams
+      .slice(0, MOST_OF_A_KIND)
+      .map(({ id, title, state, startsAt }): Fact => ({
+        kind: 'stream',
+        title,
+        detail: joined(state === 'live' && 'Live'),
+        at: startsAt,
+        link: `/live?stream=${id}`,
+      })),
+    ...flights.slice(0, MOST_OF_A_KIND).map((flight): Fact => ({
+      kind: 'flight',
+      title: joined(flight.registration ?? flight.flightNo, flight.livery),
+      detail: joined(
+        `${flight.direction === 'arr' ? 'ETA' : 'ETD'} ${flight.airport}`,
+        flight.airlineName,
+        flight.typeName,
+      ),
+      at: flight.expectedAt,
+      link: `/flight/${flight.id}`,
+    })),
+  ];
+}

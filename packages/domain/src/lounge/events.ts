@@ -1,0 +1,4 @@
+import { liveEvent } from '../api/live-event.ts';
+
+/** On the `lounge` topic. */
+export const showChanged = liveEvent<Record<string, never>>('show-changed');

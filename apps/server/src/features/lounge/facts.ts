@@ -26,15 +26,13 @@ export async function knownFacts(scope: Scope): Promise<Fact[]> {
       at: startsAt,
       link: `/event/${id}`,
     })),
-    ...streams
-      .slice(0, MOST_OF_A_KIND)
-      .map(({ id, title, state, startsAt }): Fact => ({
-        kind: 'stream',
-        title,
-        detail: joined(state === 'live' && 'Live'),
-        at: startsAt,
-        link: `/live?stream=${id}`,
-      })),
+    ...streams.slice(0, MOST_OF_A_KIND).map(({ id, title, state, startsAt }): Fact => ({
+      kind: 'stream',
+      title,
+      detail: joined(state === 'live' && 'Live'),
+      at: startsAt,
+      link: `/live?stream=${id}`,
+    })),
     ...flights.slice(0, MOST_OF_A_KIND).map((flight): Fact => ({
       kind: 'flight',
       title: joined(flight.registration ?? flight.flightNo, flight.livery),

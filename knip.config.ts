@@ -3,15 +3,10 @@ import type { KnipConfig } from 'knip';
 export default {
   ignoreIssues: { '**/*.generated.ts': ['exports', 'types'] },
   ignoreExportsUsedInFile: { interface: true, type: true },
-  ignoreBinaries: ['pg_config', 'pgbouncer'],
+  ignoreBinaries: ['pg_config', 'pgbouncer', 'ffprobe'],
   workspaces: {
     '.': {
-      entry: [
-        'scripts/*.{js,ts}',
-        'scripts/reference-data/generate.ts',
-        'bench/*.ts',
-        'supabase/functions/api/index.ts',
-      ],
+      entry: ['scripts/*.{js,ts}', 'bench/*.ts'],
       // Programs that tests and scripts/test.ts start by name.
       ignoreDependencies: ['deno', 'dependency-cruiser', 'supabase', 'geojson'],
     },

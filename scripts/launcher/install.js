@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { existsSync, mkdirSync, rmSync, statSync, symlinkSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, rmSync, statSync, symlinkSync, writeFileSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { root, toolsFolder } from './places.js';
 import { isOnPath, programs } from './programs.js';
@@ -88,9 +88,24 @@ export function provideProgram(name) {
   return found;
 }
 
+function arePackagesCurrent() {
+  const [wanted, installed] = ['package-lock.json', 'node_modules/.package-lock.json'].map((file) =>
+    join(root, file),
+  );
+  if (!existsSync(installed)) return false;
+  if (statSync(installed).mtimeMs >= statSync(wanted).mtimeMs) return true;
+  // A checkout or a copy makes the lock file newer without changing it.
+  const [needed, present] = [wanted, installed].map(
+    (file) => JSON.parse(readFileSync(file, 'utf8')).packages,
+  );
+  return Object.entries(needed).every(
+    ([path, { version, optional }]) =>
+      path === '' || (path in present ? present[path].version === version : optional),
+  );
+}
+
 export function providePackages(node) {
-  const changedAt = (file) => statSync(join(root, file), { throwIfNoEntry: false })?.mtimeMs ?? 0;
-  if (changedAt('node_modules/.package-lock.json') >= changedAt('package-lock.json')) return;
+  if (arePackagesCurrent()) return;
   console.error('Installing packages with npm ci …');
   // The npm that called us knows the user's registry; the one beside a fetched Node may not.
   const [program, ...npm] = process.env.npm_execpath ? [node, process.env.npm_execpath] : ['npm'];

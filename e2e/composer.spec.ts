@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { pictureUrl } from '@spotter/domain/attachments/files';
 import { rm, writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
@@ -71,17 +72,22 @@ test('acceptance 12: a post is queued in airplane mode and published after recon
 
 test('killing the app after 2 of 5 files ends in one post with 5 files', async ({ member }) => {
   const anna = await member();
+  const hanging: Route[] = [];
   let [started, stored] = [0, 0];
   anna.page.on('response', (response) => isUpload(new URL(response.url())) && stored++);
-  await anna.page.route(isUpload, (route) => (++started <= 2 ? route.continue() : undefined));
+  await anna.page.route(isUpload, (route) => (++started <= 2 ? route.continue() : void hanging.push(route)));
   await compose(anna.page, await photos(5));
   await pressPublish(anna.page);
   await expect(anna.page.locator('[aria-label^="Datei"][aria-valuenow="100"]')).toHaveCount(2);
 
-  await expect.poll(() => stored).toBe(2);
+  await expect.poll(() => [stored, hanging.length]).toEqual([2, 3]);
 
   const context = anna.page.context();
+  // A closing page would let its held requests go, so the line is cut first.
+  await context.setOffline(true);
+  await Promise.all(hanging.map((route) => route.abort()));
   await anna.page.close();
+  await context.setOffline(false);
   const uploads: string[] = [];
   context.on('request', (request) => isUpload(new URL(request.url())) && uploads.push(request.url()));
   // Two tabs come back at once, and only one of them may send.

@@ -16,7 +16,7 @@ const LEFT_OUT = [
   // Sixty translations, a third of a megabyte. The app words its own messages.
   { library: 'zod', name: /locales\/index\.c?js$/ },
   // For reading by path or address in Node. The app hands it bytes.
-  { library: 'exifreader', name: /^http$/ },
+  { library: 'exifreader', name: /^(fs|https?)$/ },
 ];
 
 config.resolver.resolveRequest = (context, name, platform) => {

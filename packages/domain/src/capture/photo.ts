@@ -46,8 +46,8 @@ function cameraOf(exif: ExifReader.ExpandedTags['exif']): Camera | null {
 }
 
 function gamutOf(profileName = ''): Gamut {
-  if (/\bP3\b/i.test(profileName)) return 'p3';
-  return /adobe ?rgb/i.test(profileName) ? 'adobe' : 'srgb';
+  if (/P3/.test(profileName)) return 'p3';
+  return /adobe ?rgb|A98C/i.test(profileName) ? 'adobe' : 'srgb';
 }
 
 function tagsOf(bytes: Uint8Array) {

@@ -20,7 +20,6 @@ import { otherTabs } from './tabs';
 import { useOutboxTexts } from './texts';
 
 export { call, filesOf, type OutboxItem, type Upload } from './item';
-export { useOutboxTexts };
 
 /** `answer` is that of the item's last call, or undefined if another tab has sent it. */
 type SentListener = (item: StoredItem, answer: unknown) => void;

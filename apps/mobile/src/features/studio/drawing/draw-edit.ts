@@ -66,7 +66,7 @@ export function drawEdit(canvas: SkCanvas, { photo, edit, typeface }: Scene, fra
 }
 
 /** On the CPU: Skia's GPU surfaces end at 8,192 pixels. The caller disposes of the image. */
-export const flatten = (scene: Scene, size: Size) =>
+const flatten = (scene: Scene, size: Size) =>
   owning((own) => {
     const surface = own(Skia.Surface.Make(size.width, size.height));
     if (!surface) throw new Error('There is not enough memory for this picture.');

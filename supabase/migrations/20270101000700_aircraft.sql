@@ -123,6 +123,9 @@ create table public.liveries (
   ends_livery_id uuid references public.liveries on delete cascade,
   evidence text not null default '' check (length(evidence) <= 500),
   proposed_by uuid references public.profiles on delete cascade,
+  search text not null generated always as (
+    private.search_words(name || ' ' || coalesce(airline, '') || ' ' || coalesce(type, ''))
+  ) stored,
   created_at timestamptz not null default private.now(),
   -- Once verified, a livery belongs to the community and outlives its proposer's account.
   check (state = 'proposed' or (proposed_by is null and ends_livery_id is null and evidence = '')),

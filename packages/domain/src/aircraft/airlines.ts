@@ -22,7 +22,7 @@ const indexBy = (keysOf: (airline: Airline) => string[]) =>
 
 /** "Pegasus" is Pegasus Airlines, and "Korean Air Cargo" is Korean Air. */
 const coreOf = (name: string) =>
-  foldTight(fold(name).replace(/( (international|air ?lines?|airways|air|cargo|ag|gmbh|ltd))+$/, ''));
+  foldTight(fold(name).replace(/( (international|air ?lines?|airways|air|cargo))+$/, ''));
 
 const byIcao = indexBy(({ icao }) => [icao]);
 const byIata = indexBy(({ iata }) => (iata ? [iata] : []));
@@ -36,7 +36,10 @@ const MAX_NAME_LENGTH = 120;
 /** Reads what someone typed: a name, an ICAO or IATA code, or "Lufthansa (LH/DLH)". */
 export function findAirline(text: string | null | undefined): Airline | undefined {
   const whole = (text ?? '').trim().slice(0, MAX_NAME_LENGTH);
-  const name = whole.replace(/\(.*/, '').trim();
+  const name = whole
+    .replace(/\(.*/, '')
+    .trim()
+    .replace(/ (AG|GmbH|Ltd\.?|Inc\.?)$/i, '');
   const code = name.toUpperCase();
   return (
     byName.get(foldTight(name)) ??

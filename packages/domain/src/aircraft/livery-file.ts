@@ -98,7 +98,7 @@ export async function readLiveryFile(bytes: Uint8Array, thisYear: number, dateOr
     seen.add(slot);
 
     const kind =
-      LIVERY_KINDS.find((name) => name === values.kind.toLowerCase()) ?? GERMAN_KINDS.get(fold(values.kind));
+      LIVERY_KINDS.find((name) => name === fold(values.kind)) ?? GERMAN_KINDS.get(fold(values.kind));
     const airline = resolveAirline({ icao: values.airlineIcao, name: values.airline });
     return [
       {

@@ -50,6 +50,7 @@ test('every shipped type and airline is found by its own name and code', () => {
 test.each([
   [{ icao: 'GEC', name: 'Lufthansa', flightNo: 'LH8161' }, 'GEC'],
   [{ name: 'Lufthansa Cargo', flightNo: 'LH8161' }, 'GEC'],
+  [{ name: 'Lufthansa Cargo AG' }, 'GEC'],
   [{ name: 'Sun Express' }, 'SXS'],
   [{ name: 'Korean Air Cargo' }, 'KAL'],
   [{ name: 'Austrian (Star Alliance livery)' }, 'AUA'],

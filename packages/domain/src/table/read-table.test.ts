@@ -47,6 +47,16 @@ test.each([
   ],
 ])('reads %s', async (_, file) => expect(await read(file)).toEqual([['A', 'Süd, 5 €']]));
 
+test('formulas with an error or no stored result are empty cells', async () => {
+  const formulas = [
+    '<c r="B2" t="e"><v>#N/A</v></c>',
+    '<c r="B3"><f>1+1</f><v></v></c>',
+    '<c r="B4"><f>1+1</f></c>',
+  ];
+  const rows = formulas.map((formula, at) => `<row r="${at + 2}">${cell(`A${at + 2}`, 'A')}${formula}</row>`);
+  expect(await read(workbook(row(1, 'name', 'note') + rows.join('')))).toEqual(Array(3).fill(['A', '']));
+});
+
 test('a stray quote costs no other row', async () =>
   expect(await read('name,note\nA,"open\nB,fine\nC,"two, words"\nD,last')).toEqual([
     ['A', '"open'],

@@ -8,8 +8,9 @@ export default function FlightRoute() {
     <FlightScreen
       cards={(sighting) => (
         <>
-          <WhereToStand sighting={sighting} />
           <SeenItButton sighting={sighting} />
+          <WhereToStand sighting={sighting} />
+
           <OnBoard sighting={sighting} />
         </>
       )}

@@ -37,7 +37,7 @@ export async function listLiveries(db: Db, { q, kind, show, registration, ...pag
     matching = matching.where(sql<boolean>`(
       strpos(registration_key, ${registrationKey(q) || null}) > 0 or exists (
         select from (
-          select private.search_words(concat_ws(' ', liveries.name, liveries.airline, liveries.type, a.name, a.iata, t.name)) words, t.family
+          select concat(liveries.search, a.search, ' ', lower(a.iata), t.search) words, t.family
           from (select) one left join airlines a on a.icao = liveries.airline left join aircraft_types t on t.icao = liveries.type
         ) about
         where ${hasWords('words', q)} or liveries.type = ${icao} or about.family = ${icao ? null : family}

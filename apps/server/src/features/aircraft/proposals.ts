@@ -69,7 +69,12 @@ export async function decide(scope: Scope, proposalId: string, verified: boolean
 
   const { id, endsLiveryId, proposedBy, ...livery } = proposal;
   if (verified && endsLiveryId) {
-    await db.updateTable('liveries').set({ endsOn: livery.endsOn }).where('id', '=', endsLiveryId).execute();
+    await db
+      .updateTable('liveries')
+      .set({ endsOn: livery.endsOn })
+      .where('id', '=', endsLiveryId)
+      .where('registration', '=', livery.registration)
+      .execute();
   } else if (verified) await saveLivery(scope, id, livery);
 
   const body = `${livery.registration} · ${livery.name}`;

@@ -2,7 +2,7 @@ import type { LogbookTable } from '@spotter/domain/logbook/columns';
 import type { DateOrder } from '@spotter/domain/table/dates';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { errorText } from '@/platform/error-text';
 import { useFormat } from '@/platform/format';
 import { Button } from '@/ui/button';
@@ -39,7 +39,8 @@ export function ImportSteps({ file, onLeave }: { file: OpenedFile; onLeave: () =
   const format = useFormat();
   const [tables, setTables] = useState(file.tables);
   const [order, setOrder] = useState<DateOrder>();
-  const { entries = [], problems = [], question, lacksColumns } = previewOf(tables, order);
+  const preview = useMemo(() => previewOf(tables, order), [tables, order]);
+  const { entries = [], problems = [], question, lacksColumns } = preview;
   const { id, status, error, sent, added, start } = useImport(file.name);
   const counted = (count: number) => ({ count, number: format.number(count) });
   const frame = { title: t('title'), subtitle: file.name, width: 'form' } as const;

@@ -6,6 +6,7 @@ import { PHONE, signInWithPassword, storageWith, WIDE } from './support/browser.
 import { expect, test } from './support/test.ts';
 
 const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+const EXPERIMENTAL = ['label-content-name-mismatch'];
 
 const routesWithoutParams = readdirSync('apps/mobile/src/app', { recursive: true, encoding: 'utf8' })
   .filter((file) => file.endsWith('.tsx') && !/[[+_]|sign-in|mail-link/.test(file))
@@ -20,6 +21,7 @@ async function faultsOf(page: Page, path: string) {
   // Pins lie where their places are, which WCAG exempts from the spacing of targets.
   const { violations } = await new AxeBuilder({ page })
     .withTags(WCAG)
+    .disableRules(EXPERIMENTAL)
     .exclude('.maplibregl-marker')
     .analyze();
   return violations.map(

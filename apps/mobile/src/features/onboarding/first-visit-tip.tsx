@@ -13,20 +13,23 @@ import { useTipTexts } from './tip-texts';
 const FRESH_FOR = 10 * 60_000;
 
 /** Counts as seen once it is shown, and stays until it is closed or the screen is left. */
-function Tip({ area, seen }: { area: TipArea; seen: boolean }) {
+function Tip({ area }: { area: TipArea }) {
   const t = useTipTexts();
-  const [shown, setShown] = useState(!seen);
+  const { data, isStale } = useApiQuery('GET /onboarding', {}, { staleTime: FRESH_FOR });
   const { mutate: remember } = useApiMutation('PUT /onboarding/tips/:area', { onError: false });
+  const [state, setState] = useState<'waiting' | 'shown' | 'closed'>('waiting');
+  // An answer from the device's cache may not know of a tip that was seen on another device.
+  if (state === 'waiting' && data && !isStale && !data.seenTips.includes(area)) setState('shown');
 
   useEffect(() => {
-    if (seen) return;
+    if (state !== 'shown') return;
     updateAnswers('GET /onboarding', (old) => ({ ...old, seenTips: [...old.seenTips, area] }));
     remember({ params: { area } });
-  }, [area, seen, remember]);
+  }, [area, state, remember]);
 
-  if (!shown) return null;
+  if (state !== 'shown') return null;
   const close = (
-    <IconButton icon={X} label={t('dismiss')} onPress={() => setShown(false)} style={styles.close} />
+    <IconButton icon={X} label={t('dismiss')} onPress={() => setState('closed')} style={styles.close} />
   );
   return (
     <View role="note" style={styles.tip}>
@@ -39,10 +42,7 @@ function Tip({ area, seen }: { area: TipArea; seen: boolean }) {
 export function FirstVisitTip() {
   const name = usePathname().slice(1) || 'feed';
   const area = TIP_AREAS.find((candidate) => candidate === name);
-  const { data, isStale } = useApiQuery('GET /onboarding', {}, { staleTime: FRESH_FOR, enabled: !!area });
-  // An answer from the device's cache may not know of a tip that was seen on another device.
-  if (!area || !data || isStale) return null;
-  return <Tip key={area} area={area} seen={data.seenTips.includes(area)} />;
+  return area && <Tip key={area} area={area} />;
 }
 
 const styles = StyleSheet.create({

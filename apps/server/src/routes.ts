@@ -3,6 +3,7 @@ import { attachmentRoutes } from './features/attachments/routes.ts';
 import { dataRightsRoutes } from './features/data-rights/routes.ts';
 import { feedRoutes } from './features/feed/routes.ts';
 import { aircraftRoutes } from './features/aircraft/routes.ts';
+import { archiveRoutes } from './features/archive/routes.ts';
 import { chatRoutes } from './features/chat/routes.ts';
 import { eventRoutes } from './features/events/routes.ts';
 import { loungeRoutes } from './features/lounge/routes.ts';
@@ -46,6 +47,7 @@ export const routes = [
   ...onboardingRoutes,
   ...legalRoutes,
   ...logbookRoutes,
+  ...archiveRoutes,
   ...chatRoutes,
   ...eventRoutes,
   ...liveRoutes,

@@ -5,6 +5,7 @@ import { logbookEndpoints } from '../logbook/endpoints.ts';
 import { postEndpoints } from '../posts/endpoints.ts';
 import { feedEndpoints } from '../feed/endpoints.ts';
 import { dataRightsEndpoints } from '../data-rights/endpoints.ts';
+import { archiveEndpoints } from '../archive/endpoints.ts';
 import { chatEndpoints } from '../chat/endpoints.ts';
 import { eventEndpoints } from '../events/endpoints.ts';
 import { loungeEndpoints } from '../lounge/endpoints.ts';
@@ -46,6 +47,7 @@ export const endpoints = {
   ...onboardingEndpoints,
   ...legalEndpoints,
   ...logbookEndpoints,
+  ...archiveEndpoints,
   ...chatEndpoints,
   ...eventEndpoints,
   ...liveEndpoints,

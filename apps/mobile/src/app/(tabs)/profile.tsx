@@ -1,1 +1,10 @@
-export { ProfileScreen as default } from '@/features/account/profile-screen';
+import { ProfileScreen } from '@/features/account/profile-screen';
+import { ArchiveFigures, ProfileArchive } from '@/features/archive/profile-archive';
+
+export default function ProfileRoute() {
+  return (
+    <ProfileScreen figures={<ArchiveFigures />}>
+      <ProfileArchive />
+    </ProfileScreen>
+  );
+}

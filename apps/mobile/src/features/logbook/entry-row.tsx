@@ -12,6 +12,7 @@ interface EntryRowProps {
   /** Also one that is not saved yet. */
   entry: Partial<Omit<Entry, 'flightNo'>>;
   href?: string;
+  onPress?: () => void;
   badge?: ReactNode;
   /** Shown in place of the time. */
   when?: string;
@@ -19,7 +20,7 @@ interface EntryRowProps {
 
 export const entryLink = ({ id, postId }: Entry) => (postId ? `/post/${postId}` : `/logbook/${id}`);
 
-export function EntryRow({ entry, href, badge, when = entry.time?.slice(0, 5) }: EntryRowProps) {
+export function EntryRow({ entry, href, onPress, badge, when = entry.time?.slice(0, 5) }: EntryRowProps) {
   const t = useTexts();
   const { registration, airline, operator, type, model, livery, place, note, airport } = entry;
   const aircraft = [airline ? airlineName(airline) : operator, type ? typeName(type) : model];
@@ -31,6 +32,7 @@ export function EntryRow({ entry, href, badge, when = entry.time?.slice(0, 5) }:
       tall
       testID="entry"
       href={href}
+      onPress={onPress}
       mono={!!registration}
       leading={<AircraftThumbnail {...entry} />}
       title={registration ?? t('noRegistration')}

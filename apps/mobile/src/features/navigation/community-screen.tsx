@@ -2,6 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Moon from 'lucide-react-native/icons/moon';
 import Radio from 'lucide-react-native/icons/radio';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
+import Images from 'lucide-react-native/icons/images';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Luggage from 'lucide-react-native/icons/luggage';
@@ -23,6 +24,7 @@ const PEOPLE: HubLink[] = [
 
 // prettier-ignore
 const AIRCRAFT: HubLink[] = [
+  { href: '/collection', icon: Images, de: ['Flugzeuge', 'Die Sammlung der Community'], en: ['Aircraft', "The community's collection"] },
   { href: '/liveries', icon: Sparkles, de: ['Sonderlackierungen', 'Die geprüfte Liste durchsuchen und ergänzen'], en: ['Special liveries', 'Search the verified list and add to it'] },
   { href: '/logbook', icon: NotebookPen, de: ['Logbuch', 'Deine Sichtungen, Import und Export'], en: ['Logbook', 'Your sightings, import and export'] },
   { href: '/trips', icon: Luggage, de: ['Community-Flüge', 'Wer wann fliegt, und dein eigener Flug'], en: ['Community flights', 'Who flies when, and your own flight'] },

@@ -1,0 +1,1 @@
+export { CommunityCollectionScreen as default } from '@/features/archive/collection/community-screen';

@@ -1,0 +1,1 @@
+export { LiveryProgressScreen as default } from '@/features/archive/collection/liveries-screen';

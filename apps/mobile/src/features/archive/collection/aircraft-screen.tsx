@@ -1,0 +1,80 @@
+import type { AircraftSummary } from '@spotter/domain/aircraft/endpoints';
+import { useLocalSearchParams } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { StyleSheet } from 'react-native';
+import { aircraftLine } from '@/features/aircraft';
+import { PhotoGrid } from '@/features/posts';
+import { useApiQuery } from '@/platform/queries';
+import { AircraftIllustration } from '@/ui/aircraft-illustration';
+import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { Photo } from '@/ui/photo';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { HStack, VStack } from '@/ui/stack';
+import { StateView } from '@/ui/state-view';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+import { LiveryHistory, Movements, OwnSightings } from './aircraft-sections';
+import { useTexts } from './texts';
+
+function Aircraft({ aircraft }: { aircraft: AircraftSummary }) {
+  const t = useTexts();
+  const { registration, type, airline, livery } = aircraft;
+  const value = encodeURIComponent(registration);
+  return (
+    <VStack gap="xl">
+      <VStack gap="sm">
+        <Photo
+          aspectRatio={2}
+          radius="card"
+          fallback={<AircraftIllustration typeIcao={type} airlineIcao={airline} livery={livery} />}
+        >
+          <Badge tone="photo" label={t('illustration')} style={styles.mark} />
+        </Photo>
+        {!!livery && <Badge tone="livery" label={livery} />}
+        <Text color="muted">{aircraftLine(aircraft)}</Text>
+        <HStack wrap>
+          <Button
+            grow
+            icon={Bell}
+            label={t('alertMe')}
+            href={`/alerts/new?kind=registration&value=${value}`}
+          />
+          <Button
+            grow
+            variant="secondary"
+            icon={NotebookPen}
+            label={t('logIt')}
+            href={`/logbook/new?registration=${value}`}
+          />
+        </HStack>
+      </VStack>
+      <Section title={t('gallery')}>
+        <PhotoGrid
+          filter={{ registration }}
+          empty={{
+            text: t('noPhotos'),
+            action: { label: t('post'), href: `/compose?registration=${value}` },
+          }}
+        />
+      </Section>
+      <Movements registration={registration} />
+      <OwnSightings registration={registration} />
+      <LiveryHistory registration={registration} />
+    </VStack>
+  );
+}
+
+export function AircraftScreen() {
+  const { registration } = useLocalSearchParams<{ registration: string }>();
+  const query = useApiQuery('GET /aircraft/:registration', { params: { registration } });
+  return (
+    <Screen title={query.data?.registration ?? registration}>
+      <StateView query={query}>{(aircraft) => <Aircraft aircraft={aircraft} />}</StateView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ mark: { position: 'absolute', right: space.sm, bottom: space.sm } });

@@ -1,0 +1,59 @@
+import Camera from 'lucide-react-native/icons/camera';
+import ChartBar from 'lucide-react-native/icons/chart-bar';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState } from 'react';
+import { useApiQuery } from '@/platform/queries';
+import { Card } from '@/ui/card';
+import { Chip, ChipRow } from '@/ui/chip';
+import { Icon } from '@/ui/icon';
+import { HStack, VStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { Bar } from './bar';
+import { AircraftList, GroupList } from './own-lists';
+import { useTexts } from './texts';
+
+const ORDERS = ['type', 'airline', 'registration'] as const;
+
+function LiveryProgress() {
+  const t = useTexts();
+  const { liveriesSeen: seen = 0, liveries: total = 0 } = useApiQuery('GET /collection/summary').data ?? {};
+  return (
+    <Card href="/collection/liveries">
+      <VStack gap="sm">
+        <HStack>
+          <Icon icon={Sparkles} color="livery" size={18} />
+          <Text strong style={{ flex: 1 }}>
+            {t('liveries')}
+          </Text>
+          <Text mono>{total > 0 && t('progress', { seen, total })}</Text>
+        </HStack>
+        <Bar share={total && seen / total} color="liveryFill" />
+      </VStack>
+    </Card>
+  );
+}
+
+export function CollectionView() {
+  const t = useTexts();
+  const [by, setBy] = useState<(typeof ORDERS)[number]>('type');
+  const [photographed, setPhotographed] = useState(false);
+  const header = (
+    <>
+      <LiveryProgress />
+      <ChipRow wrap>
+        {ORDERS.map((order) => (
+          <Chip key={order} label={t(order)} selected={order === by} onPress={() => setBy(order)} />
+        ))}
+        <Chip
+          icon={Camera}
+          label={t('onlyPhotographed')}
+          selected={photographed}
+          onPress={() => setPhotographed(!photographed)}
+        />
+        <Chip icon={ChartBar} label={t('charts')} href="/collection/charts" />
+      </ChipRow>
+    </>
+  );
+  if (by === 'registration') return <AircraftList photographed={photographed} header={header} />;
+  return <GroupList by={by} photographed={photographed} header={header} />;
+}

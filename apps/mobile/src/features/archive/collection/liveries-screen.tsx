@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { useApiPages } from '@/platform/queries';
+import { PagedList } from '@/ui/paged-list';
+import { Screen } from '@/ui/screen';
+import { Segmented } from '@/ui/segmented';
+import { AircraftRow } from './aircraft-row';
+import { useTexts } from './texts';
+
+const LISTS = ['seen', 'missing'] as const;
+
+export function LiveryProgressScreen() {
+  const t = useTexts();
+  const [list, setList] = useState<(typeof LISTS)[number]>('seen');
+  const seen = list === 'seen';
+  const liveries = useApiPages('GET /collection/liveries', { query: { seen, limit: 40 } });
+  return (
+    <Screen title={t('liveries')} scroll={false}>
+      <PagedList
+        query={liveries}
+        header={
+          <Segmented
+            options={LISTS.map((value) => ({ value, label: t(value) }))}
+            value={list}
+            onChange={setList}
+          />
+        }
+        empty={{
+          text: t(seen ? 'noneSeen' : 'noneMissing'),
+          action: { label: t('toToday'), href: '/today' },
+        }}
+        renderItem={(livery) => <AircraftRow aircraft={{ ...livery, livery: livery.name }} />}
+      />
+    </Screen>
+  );
+}

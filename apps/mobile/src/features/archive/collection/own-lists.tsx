@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { AircraftThumbnail, airlineName, typeName } from '@/features/aircraft';
+import { useFormat } from '@/platform/format';
+import { useApiPages, useApiQuery } from '@/platform/queries';
+import { PagedList } from '@/ui/paged-list';
+import { Row } from '@/ui/row';
+import { AircraftRow } from './aircraft-row';
+import { useTexts } from './texts';
+
+export type Grouping = 'type' | 'airline';
+
+export const groupName = (by: Grouping, code: string) =>
+  code ? (by === 'type' ? typeName(code) : airlineName(code)) : useTexts.translate('unknown');
+
+function useEmpty() {
+  const t = useTexts();
+  return { text: t('empty'), action: { label: t('toLogbook'), href: '/logbook' } };
+}
+
+interface ListProps {
+  photographed: boolean;
+  header?: ReactNode;
+}
+
+export function GroupList({ by, photographed, header }: ListProps & { by: Grouping }) {
+  const t = useTexts();
+  const groups = useApiQuery('GET /collection/groups', { query: { by, photographed } });
+  return (
+    <PagedList
+      query={groups}
+      header={header}
+      empty={useEmpty()}
+      renderItem={({ code, aircraft, photographed: shot, photoUrl }) => (
+        <Row
+          tall
+          href={`/collection/group?by=${by}&code=${code}${photographed ? '&photographed=1' : ''}`}
+          leading={<AircraftThumbnail {...{ [by]: code }} photoUrl={photoUrl} />}
+          title={groupName(by, code)}
+          subtitle={`${t('aircraft', { count: aircraft })} · ${t('photographed', { count: shot })}`}
+        />
+      )}
+    />
+  );
+}
+
+export function AircraftList({ header, ...filter }: ListProps & Partial<Record<Grouping, string>>) {
+  const t = useTexts();
+  const format = useFormat();
+  const list = useApiPages('GET /collection/aircraft', { query: { ...filter, limit: 40 } });
+  return (
+    <PagedList
+      query={list}
+      header={header}
+      empty={useEmpty()}
+      renderItem={(aircraft) => (
+        <AircraftRow
+          aircraft={aircraft}
+          detail={`${t('firstSeen', { date: format.date(aircraft.firstDay) })} · ${t('seenTimes', { count: aircraft.entries })}`}
+        />
+      )}
+    />
+  );
+}

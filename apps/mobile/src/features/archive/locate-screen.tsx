@@ -1,0 +1,81 @@
+import { MAX_ENTRIES_AT_ONCE, type Entry } from '@spotter/domain/logbook/entry';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { EntryRow } from '@/features/logbook';
+import { useFormat } from '@/platform/format';
+import { useMe } from '@/platform/me';
+import { useApiPages } from '@/platform/queries';
+import { toast } from '@/platform/toast';
+import { Button } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { PagedList } from '@/ui/paged-list';
+import { Screen } from '@/ui/screen';
+import { space } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { addLocation } from './add-location';
+import { useTexts } from './texts';
+
+export function LocateScreen() {
+  const t = useTexts();
+  const format = useFormat();
+  const { homeAirport } = useMe();
+  const query = useApiPages('GET /archive/entries', { query: { unlocated: true, limit: 100 } });
+  const [ids, setIds] = useState<string[]>([]);
+  const entries = query.data ?? [];
+  const chosen = entries.filter(({ id }) => ids.includes(id));
+  const select = (more: Entry[]) =>
+    setIds([...new Set([...ids, ...more.map(({ id }) => id)])].slice(0, MAX_ENTRIES_AT_ONCE));
+
+  function renderEntry(entry: Entry, index: number) {
+    const checked = ids.includes(entry.id);
+    return (
+      <View>
+        {entries[index - 1]?.day !== entry.day && (
+          <Button
+            compact
+            variant="text"
+            label={t('selectDay', { date: format.date(entry.day) })}
+            onPress={() => select(entries.filter(({ day }) => day === entry.day))}
+            style={{ alignSelf: 'flex-start' }}
+          />
+        )}
+        <Touchable
+          role="checkbox"
+          aria-checked={checked}
+          onPress={() => (checked ? setIds(ids.filter((id) => id !== entry.id)) : select([entry]))}
+          style={{ flexDirection: 'row', alignItems: 'center', gap: space.md }}
+        >
+          <Icon icon={checked ? CircleCheck : Circle} color={checked ? 'accent' : 'outline'} />
+          <View style={{ flex: 1 }}>
+            <EntryRow entry={entry} />
+          </View>
+        </Touchable>
+      </View>
+    );
+  }
+
+  const footer = chosen.length > 0 && (
+    <Button
+      label={t('addLocationTo', { count: chosen.length })}
+      onPress={() => addLocation(chosen, homeAirport, () => setIds([])).catch(toast.error)}
+    />
+  );
+
+  return (
+    <Screen title={t('unlocated')} scroll={false} footer={footer}>
+      <PagedList
+        query={query}
+        extraData={ids}
+        empty={{
+          icon: MapPinCheck,
+          text: t('allLocated'),
+          action: { label: t('toArchive'), href: '/profile?view=map' },
+        }}
+        renderItem={renderEntry}
+      />
+    </Screen>
+  );
+}

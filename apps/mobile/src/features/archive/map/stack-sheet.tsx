@@ -1,0 +1,34 @@
+import type { ArchivePin } from '@spotter/domain/archive/endpoints';
+import { View } from 'react-native';
+import { entryLink, EntryRow } from '@/features/logbook';
+import { useFormat } from '@/platform/format';
+import { useApiPages } from '@/platform/queries';
+import { PagedList } from '@/ui/paged-list';
+import { Sheet } from '@/ui/sheet';
+import { useTexts } from '../texts';
+
+export function StackSheet({
+  stack,
+  onClose,
+}: {
+  stack: Extract<ArchivePin, { kind: 'stack' }>;
+  onClose: () => void;
+}) {
+  const t = useTexts();
+  const format = useFormat();
+  const entries = useApiPages('GET /archive/entries', { query: { ...stack.entries, limit: 50 } });
+  return (
+    <Sheet title={t('entries', { count: stack.count })} scroll={false} onClose={onClose}>
+      <View style={{ height: 440, flexShrink: 1 }}>
+        <PagedList
+          query={entries}
+          padded={false}
+          empty={{ text: t('empty') }}
+          renderItem={(entry) => (
+            <EntryRow entry={entry} href={entryLink(entry)} onPress={onClose} when={format.date(entry.day)} />
+          )}
+        />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,59 @@
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { lazy, Suspense, useCallback } from 'react';
+import { StyleSheet } from 'react-native';
+import { LOGBOOK_CHANGES } from '@/features/logbook';
+import { useFormat } from '@/platform/format';
+import { invalidate, useApiQuery } from '@/platform/queries';
+import { Segmented } from '@/ui/segmented';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+import { CalendarView } from './calendar/calendar-view';
+import { CollectionView } from './collection/collection-view';
+import { useTexts } from './texts';
+
+const ArchiveMap = lazy(() => import('./map/archive-map'));
+
+const VIEWS = { calendar: CalendarView, map: ArchiveMap, collection: CollectionView };
+type ViewName = keyof typeof VIEWS;
+const NAMES = Object.keys(VIEWS) as ViewName[];
+
+export function ArchiveFigures() {
+  const t = useTexts();
+  const format = useFormat();
+  const { posts = 0, aircraft = 0 } = useApiQuery('GET /logbook/totals').data ?? {};
+  const figure = (count: number) => (
+    <Text variant="caption" strong color="text">
+      {format.number(count)}
+    </Text>
+  );
+  return (
+    <>
+      {figure(posts)} {t('photos', { count: posts })} · {figure(aircraft)}{' '}
+      {t('aircraft', { count: aircraft })}
+    </>
+  );
+}
+
+export function ProfileArchive() {
+  const t = useTexts();
+  const params = useLocalSearchParams<{ view?: string }>();
+  const view = NAMES.find((name) => name === params.view) ?? 'calendar';
+  const Shown = VIEWS[view];
+  // The tab stays mounted while posts are published, edited and deleted elsewhere.
+  useFocusEffect(useCallback(() => void invalidate(...LOGBOOK_CHANGES), []));
+  return (
+    <>
+      <Segmented
+        options={NAMES.map((value) => ({ value, label: t(value) }))}
+        value={view}
+        onChange={(next) => router.setParams({ view: next })}
+        style={styles.views}
+      />
+      <Suspense>
+        <Shown />
+      </Suspense>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ views: { marginHorizontal: space.gutter, marginBottom: space.sm } });

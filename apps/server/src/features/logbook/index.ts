@@ -1,0 +1,1 @@
+export { selectEntries, toEntry } from './entries.ts';

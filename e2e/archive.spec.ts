@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+import { uploadPost } from '../apps/server/src/testing/posts.ts';
+import { expect, test } from './support/test.ts';
+
+const at = (lat, lng) => ({ lat, lng, source: 'exif', shared: false }) as const;
+const pins = ({ page }) => page.getByRole('button', { name: /^Eintrag vom/ });
+
+test('acceptance 4: a post on the 3rd shows as a photo circle on the 3rd, in any time zone', async ({
+  member,
+  server,
+}) => {
+  const anna = await member({}, { timezoneId: 'Pacific/Auckland' });
+  await uploadPost(anna, { takenAt: '2026-10-03T23:30:00', registration: 'D-AIXA' });
+  await server.jobsDone();
+  await anna.page.goto('/profile');
+  const circle = anna.page.getByRole('button', { name: 'Samstag, 3. Oktober, 1 Eintrag' });
+  await expect(circle.locator('img[src*="/thumb"]')).toBeVisible();
+  await circle.click();
+  await anna.page.getByRole('link', { name: /D-AIXA/ }).click();
+  await expect(anna.page).toHaveURL(/\/post\//);
+});
+
+test('acceptance 5: two posts at one airport are a cluster of 2, and two pins when zoomed in', async ({
+  member,
+  server,
+}) => {
+  const anna = await member();
+  await uploadPost(anna, { airport: 'FRA', location: at(50.04, 8.6) });
+  await uploadPost(anna, { airport: 'FRA', location: at(50.025, 8.53) });
+  await server.jobsDone();
+  await anna.page.goto('/profile?view=map');
+  const cluster = anna.page.getByRole('button', { name: 'FRA: 2 Einträge' });
+  await expect(cluster).toHaveText(/^2/);
+  await expect(pins(anna)).toHaveCount(0);
+  await cluster.click();
+  await expect(pins(anna)).toHaveCount(2);
+});
+
+test('acceptance 6: an old entry is given a location and appears on the map', async ({ member, server }) => {
+  const anna = await member({ homeAirport: 'MUC' });
+  await uploadPost(anna, { takenAt: '2014-06-07T10:00:00' });
+  await server.jobsDone();
+  await anna.page.goto('/profile');
+  await anna.page.getByRole('button', { name: 'Oktober 2026' }).click();
+  await anna.page.getByRole('button', { name: '2014', exact: true }).click();
+  await anna.page.getByRole('button', { name: 'Juni 2014' }).click();
+  await anna.page.getByRole('button', { name: 'Ort hinzufügen' }).click();
+  await anna.page
+    .getByRole('dialog')
+    .locator('canvas')
+    .click({ position: { x: 60, y: 60 } });
+  await anna.page.getByRole('button', { name: 'Ort übernehmen' }).click();
+  await expect(anna.page.getByRole('button', { name: 'Ort hinzufügen' })).toBeHidden();
+
+  await anna.page
+    .getByRole('radio', { name: 'Karte' })
+    .or(anna.page.getByRole('tab', { name: 'Karte' }))
+    .click();
+  await anna.page.getByRole('button', { name: /1 Eintrag$/ }).click();
+  await expect(pins(anna)).toHaveCount(1);
+});
+
+test('many entries get one location at once, and the collection leads to the aircraft', async ({
+  member,
+}) => {
+  const anna = await member();
+  const line = { day: '2026-09-01', airport: 'VIE', type: 'A320' };
+  const entries = [...'OABCDEFGHI'].map((letter) => ({
+    ...line,
+    id: randomUUID(),
+    registration: `OE-LB${letter}`,
+  }));
+  await anna.api('PUT /logbook/entries', { body: { entries } });
+  await anna.page.goto('/profile?view=map');
+  await anna.page.getByRole('link', { name: 'Ort hinzufügen' }).click();
+  await anna.page.getByRole('button', { name: /^Alle vom/ }).click();
+  await anna.page.getByRole('button', { name: 'Ort für 10 Einträge wählen' }).click();
+  await anna.page.getByRole('button', { name: 'Ort übernehmen' }).click();
+  await anna.page.getByRole('link', { name: 'Zur Archivkarte' }).click();
+  await anna.page.getByRole('button', { name: 'VIE: 10 Einträge' }).click();
+  await anna.page.getByRole('button', { name: '10 Einträge', exact: true }).click();
+  await expect(anna.page.getByRole('dialog').getByTestId('entry').first()).toBeVisible();
+
+  await anna.page.goto('/profile?view=collection');
+  await anna.page.getByRole('link', { name: /A320.*10 Flugzeuge/ }).click();
+  await anna.page.getByRole('link', { name: /OE-LBA/ }).click();
+  await expect(anna.page.getByText('Deine Sichtungen')).toBeVisible();
+
+  await anna.page.goto('/collection');
+  await anna.page.getByLabel('Kennzeichen suchen').fill('oe lbo');
+  await anna.page.getByRole('link', { name: /OE-LBO/ }).click();
+  await expect(anna.page.getByText('aktuell')).toBeVisible();
+  await expect(anna.page.getByRole('link', { name: 'Alarm setzen' })).toHaveAttribute('href', /value=OE-LBO/);
+});

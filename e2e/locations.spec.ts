@@ -16,7 +16,7 @@ test('acceptance 10: a friend sees the pin move, and vanish when sharing stops',
   const pin = jonas.page.getByRole('button', { name: 'Lena, Live' });
   const before = (await pin.boundingBox())!;
 
-  await lena.page.context().setGeolocation({ ...START, longitude: START.longitude + 0.02 });
+  await lena.page.context().setGeolocation({ ...START, longitude: START.longitude + 0.03 });
   await expect
     .poll(async () => (await pin.boundingBox())!.x, { timeout: 15_000 })
     .toBeGreaterThan(before.x + 30);

@@ -73,7 +73,6 @@ const waters = (name: string, kind: string) =>
     .map(({ geometry }) => feature(kind, geometry, 3));
 
 interface RunwayEnd {
-  airport: number;
   runway: number;
   ident: string;
   lat: number;
@@ -86,32 +85,13 @@ const runwayEnds = new DatabaseSync(
   { readOnly: true },
 )
   .prepare(
-    `select a.id as airport, r.id as runway, e.ident, e.latitude_deg as lat, e.longitude_deg as lng, r.length_ft > 7000 as major
+    `select r.id as runway, e.ident, e.latitude_deg as lat, e.longitude_deg as lng, r.length_ft > 7000 as major
      from runway_ends e join runways r on r.id = e.runway_id join airports a on a.id = r.airport_id
      where a.country_code in (?, ?, ?) and r.length_ft > 3000 and e.latitude_deg <> 0 order by r.id, e.ident`,
   )
   .all(...REGION) as unknown as RunwayEnd[];
 
 const coordinatesOf = ({ lat, lng }: Point) => [lng, lat];
-const groupedBy = (key: 'airport' | 'runway') =>
-  [...new Set(runwayEnds.map((end) => end[key]))].map((id) => runwayEnds.filter((end) => end[key] === id));
-
-/** The convex hull of an airport's runway ends stands in for its grounds. */
-function airfield(ends: RunwayEnd[]) {
-  const turn = (a: Point, b: Point, c: Point) =>
-    (b.lng - a.lng) * (c.lat - a.lat) - (b.lat - a.lat) * (c.lng - a.lng);
-  const corners = ends.filter((from) =>
-    ends.some((to) => to !== from && ends.every((other) => turn(from, to, other) >= 0)),
-  );
-  const mean = (axis: keyof Point) => corners.reduce((sum, corner) => sum + corner[axis], 0) / corners.length;
-  const centre = { lat: mean('lat'), lng: mean('lng') };
-  const ring = corners.sort((a, b) => bearing(centre, b) - bearing(centre, a)).map(coordinatesOf);
-  const geometry: Geometry =
-    ring.length > 2
-      ? { type: 'Polygon', coordinates: [[...ring, ...ring.slice(0, 1)]] }
-      : { type: 'LineString', coordinates: ring };
-  return ring.length > 1 ? feature('airfield', geometry, 4) : [];
-}
 
 function runway([low, high]: RunwayEnd[]) {
   if (!low || !high) return [];
@@ -161,8 +141,9 @@ const features = [
   ...['deu', 'aut', 'che'].flatMap(region),
   ...waters('lakes', 'lake'),
   ...waters('rivers', 'river'),
-  ...groupedBy('airport').flatMap(airfield),
-  ...groupedBy('runway').flatMap(runway),
+  ...[...new Set(runwayEnds.map((end) => end.runway))].flatMap((id) =>
+    runway(runwayEnds.filter((end) => end.runway === id)),
+  ),
   ...towns(),
 ];
 writeFileSync(

@@ -1,7 +1,7 @@
 import { regionalAirport, regionalAirports } from '@spotter/domain/aircraft/regional-airports';
 import { regionalRunways } from '@spotter/domain/aircraft/runways';
 import type { Point } from '@spotter/domain/api/schemas';
-import { distanceMetres } from '@spotter/domain/geo/sphere';
+import { destination, distanceMetres } from '@spotter/domain/geo/sphere';
 import { useIsFocused } from 'expo-router';
 import { createContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useLocation } from '@/platform/location';
@@ -10,6 +10,8 @@ import { useApiQuery } from '@/platform/queries';
 import { AIRPORT_ZOOM, type MapHandle, type MapRegion, type MapView } from '@/ui/map';
 
 const FALLBACK_AIRPORT = 'FRA';
+/** Most spots lie within this of a runway's end. */
+const APPROACH_METRES = 700;
 const AIRPORT_REACH_METRES = 15_000;
 /** Further out than this, the map shows airports in place of what lies around one. */
 const OVERVIEW_ZOOM = 9;
@@ -24,10 +26,11 @@ function airportAround(point: Point, airports: Located[]) {
 }
 
 function wholeAirport({ iata, lat, lng }: Located): MapView {
-  const runwayEnds = regionalRunways
+  const approaches = regionalRunways
     .filter(({ airport }) => airport === iata)
-    .flatMap(({ low, high }) => [low, high]);
-  return { fit: [{ lat, lng }, ...runwayEnds], maxZoom: AIRPORT_ZOOM - 0.4 };
+    .flatMap(({ low, high }) => [low, high])
+    .map((end) => destination(end, end.heading, -APPROACH_METRES));
+  return { fit: [{ lat, lng }, ...approaches], maxZoom: AIRPORT_ZOOM - 0.4 };
 }
 
 /** The airport and the view that the map's layers share. The airport follows the map as it is moved. */

@@ -34,7 +34,7 @@ export function PositionField({ position, initialView, neighbours, onPlace }: Po
   const followsFix = accuracy !== undefined;
   useEffect(() => {
     if (followsFix && lat !== undefined && lng !== undefined)
-      map.current?.moveTo({ center: { lat, lng }, zoom: 14 });
+      map.current?.moveTo({ center: { lat, lng }, zoom: 13 });
   }, [followsFix, lat, lng]);
 
   const [closest] = position

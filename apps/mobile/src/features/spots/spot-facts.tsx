@@ -18,7 +18,7 @@ import { useTexts } from './texts';
 
 export function focalRange({ focalMin, focalMax }: SpotSummary) {
   const lengths = [...new Set([focalMin, focalMax])].filter((length) => length !== null);
-  return lengths.length > 0 ? `${lengths.join('–')} mm` : null;
+  return lengths.length > 0 ? `${lengths.join('–')}\u00a0mm` : null;
 }
 
 export function Rating({ spot: { ratingAvg } }: { spot: SpotSummary }) {

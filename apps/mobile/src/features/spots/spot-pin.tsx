@@ -7,24 +7,27 @@ import { useFormat } from '@/platform/format';
 import { MapPin } from '@/ui/map-pin';
 import { useTexts } from './texts';
 
-export function SpotPin({ spot, selected }: { spot: SpotSummary; selected?: boolean }) {
+interface SpotPinProps {
+  spot: SpotSummary;
+  selected?: boolean;
+  /** Further spots that lie too close for pins of their own. */
+  others?: number;
+}
+
+export function SpotPin({ spot, selected, others }: SpotPinProps) {
   const t = useTexts();
   const format = useFormat();
-  const stars = spot.ratingAvg === null ? undefined : format.number(spot.ratingAvg, 1);
-  const tone = selected ? 'selected' : 'neutral';
-  if (spot.closed) return <MapPin icon={Ban} tone={tone} />;
-  if (spot.present > 0) {
-    return (
-      <MapPin
-        icon={Users}
-        label={[stars, t('active')].filter(Boolean).join(' · ')}
-        tone={selected ? tone : 'accent'}
-      />
-    );
-  }
-  return stars ? (
-    <MapPin icon={Star} filled label={stars} tone={tone} />
-  ) : (
-    <MapPin icon={Camera} tone={tone} />
+  const { closed, ratingAvg } = spot;
+  const active = !closed && spot.present > 0;
+  const rated = !closed && ratingAvg !== null;
+  const icon = closed ? Ban : active ? Users : rated ? Star : Camera;
+  const label = [rated && format.number(ratingAvg, 1), active && t('active'), others && `+${others}`];
+  return (
+    <MapPin
+      icon={icon}
+      filled={icon === Star}
+      label={label.filter(Boolean).join(' · ')}
+      tone={selected ? 'selected' : active ? 'accent' : 'neutral'}
+    />
   );
 }

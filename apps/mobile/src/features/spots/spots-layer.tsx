@@ -16,15 +16,19 @@ type Pin = SpotSummary | (MapPoint & { airport: string; spots: number });
 
 const select = (id: string | undefined) => router.setParams({ spot: id });
 
+/** A cluster shows its first spot: the selected one, else the busiest, else the best rated. */
+const byProminence = (spots: SpotSummary[], selected?: SpotSummary) =>
+  [...spots].sort((a, b) => Number(b === selected) - Number(a === selected) || b.present - a.present);
+
 export function SpotsLayer() {
   const t = useTexts();
   const { airport, overview, spotAirports, showAirport, showPoint } = useMapFocus();
   const spots = useSpots(airport);
   const link = useLocalSearchParams<{ spot?: string }>();
   const selected = spots.data?.find(({ id }) => id === link.spot);
-  const pins: Pin[] | undefined = overview
+  const pins: Pin[] = overview
     ? spotAirports.map((place) => ({ ...place, id: place.airport, count: place.spots }))
-    : spots.data;
+    : byProminence(spots.data ?? [], selected);
 
   function open(pin: Pin) {
     if ('spots' in pin) return showAirport(pin.airport);
@@ -49,7 +53,13 @@ export function SpotsLayer() {
           <SpotPin spot={pin} selected={pin === selected} />
         )
       }
-      renderCluster={({ count }) => <MapPin icon={Camera} label={String(count)} />}
+      renderCluster={({ count, first }) =>
+        'spots' in first ? (
+          <MapPin icon={Camera} label={String(count)} />
+        ) : (
+          <SpotPin spot={first} selected={first === selected} others={count - 1} />
+        )
+      }
       onPinPress={open}
       onPress={() => select(undefined)}
       action={

@@ -55,13 +55,13 @@ export function clusterPins<Pin extends MapPoint>(pins: readonly Pin[]) {
     const [dx, dy] = [(bounds.east - bounds.west) / 2, (bounds.north - bounds.south) / 2];
     const found = index.getClusters(
       [bounds.west - dx, bounds.south - dy, bounds.east + dx, bounds.north + dy],
-      Math.floor(zoom + 0.01),
+      Math.round(zoom),
     );
     return found.flatMap(({ geometry, properties }): PlacedPin<Pin>[] => {
       const first = pinOf(properties);
       if (!('cluster' in properties)) return [{ lat: first.lat, lng: first.lng, pin: first }];
       const [lng = 0, lat = 0] = geometry.coordinates;
-      if (zoom + 0.01 >= LAST_CLUSTERED_ZOOM + 1) {
+      if (Math.round(zoom) > LAST_CLUSTERED_ZOOM) {
         return index
           .getLeaves(properties.cluster_id, Infinity)
           .map((leaf, n) => ({ ...fanOut({ lat, lng }, n, zoom), pin: pinOf(leaf.properties) }));

@@ -74,15 +74,15 @@ function groundLayers(colors: MapColors): LayerSpecification[] {
       maxzoom: 9,
       paint: { 'line-color': colors.inlandWater, 'line-width': 1.2 },
     },
-    { ...outline('airfield'), type: 'fill', minzoom: 9, paint: { 'fill-color': colors.airfield } },
+
     {
-      ...outline('airfield'),
-      id: 'verge',
+      ...outline('runway'),
+      id: 'airfield',
       type: 'line',
       minzoom: 9,
       maxzoom: 15,
-      layout: { 'line-cap': 'round', 'line-join': 'round' },
-      paint: { 'line-color': colors.airfield, 'line-width': metres(360) },
+      layout: { 'line-cap': 'round' },
+      paint: { 'line-color': colors.airfield, 'line-width': metres(620) },
     },
   ];
 }

@@ -19,9 +19,9 @@ const LIGHT_SCORE: Record<Light, number> = {
 /** A new spot counts as if it had these ratings already, so that one five-star vote does not top the list. */
 const ASSUMED = { stars: 3.5, count: 3 };
 
-/** The stretch worth a photo, in metres from the runway's start: final and touchdown, or roll and climb. */
+/** The stretch worth a photo, in metres from the runway's start: final and touchdown, or rotation and climb. */
 const stretch = (runway: RunwayCourse, direction: Direction): [number, number] =>
-  direction === 'arr' ? [-2500, Math.min(1500, runway.metres)] : [0, runway.metres + 800];
+  direction === 'arr' ? [-2500, Math.min(1500, runway.metres)] : [runway.metres / 3, runway.metres + 800];
 
 /** Direction and distance from a place to where the aircraft passes closest. */
 export function lineOfSight(place: Point, runway: RunwayCourse, direction: Direction) {

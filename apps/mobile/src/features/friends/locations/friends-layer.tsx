@@ -1,6 +1,8 @@
+import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import { distanceMetres } from '@spotter/domain/geo/sphere';
 import Navigation from 'lucide-react-native/icons/navigation';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 import { LayerMap, PanelContent, useMapFocus } from '@/features/map';
 import { useFormat } from '@/platform/format';
@@ -8,6 +10,7 @@ import { openDirections } from '@/platform/open-external';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
+import { AIRPORT_ZOOM } from '@/ui/map';
 import { Row } from '@/ui/row';
 import { SkeletonRows } from '@/ui/skeleton';
 import { StateView } from '@/ui/state-view';
@@ -17,6 +20,8 @@ import { radius } from '@/ui/tokens';
 import { SharingControl } from './sharing-control';
 import { useTexts } from './texts';
 import { useFriendLocations } from './use-friend-locations';
+
+const NEARBY_METRES = 15_000;
 
 type Friend = ReturnType<typeof useFriendLocations>['friends'][number];
 
@@ -34,10 +39,21 @@ function Portrait({ friend }: { friend: Friend }) {
 export function FriendsLayer() {
   const t = useTexts();
   const format = useFormat();
-  const { fix, showPoint } = useMapFocus();
+  const { airport, fix, showPoint, moveTo } = useMapFocus();
   const { query, now, friends, sharingUntil } = useFriendLocations();
   const freshness = ({ stale, updatedAt }: Friend) =>
     stale ? t('lastSeen', { age: format.relative(updatedAt, now) }) : t('live');
+
+  // When the first friend appears, and only for those close by: the others are a tap away in the list.
+  const showNearby = useEffectEvent(() => {
+    const here = fix ?? regionalAirport(airport);
+    const nearby = friends.filter((friend) => here && distanceMetres(here, friend) < NEARBY_METRES);
+    if (here && nearby.length > 0) moveTo({ fit: [here, ...nearby], maxZoom: AIRPORT_ZOOM - 0.5 });
+  });
+  const anyone = friends.length > 0;
+  useEffect(() => {
+    if (anyone) showNearby();
+  }, [anyone]);
 
   return (
     <LayerMap

@@ -56,7 +56,7 @@ function openRoom(topic: Topic) {
   return listeners;
 }
 
-export function listen<Payload>(
+function listen<Payload>(
   topic: Topic,
   { name }: LiveEvent<Payload>,
   handle: (payload: Payload) => void,

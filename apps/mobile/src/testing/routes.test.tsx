@@ -9,7 +9,7 @@ import { useSession } from '@/platform/session';
 import { SAMPLE_ID, sampleAnswer } from './sample-answer';
 
 jest.mock('@/platform/api', () => ({ api: jest.fn() }));
-jest.mock('@/platform/live', () => ({ useLiveEvent: () => {}, listen: () => () => {} }));
+jest.mock('@/platform/live', () => ({ useLiveEvent: () => {} }));
 jest.mock('@/platform/session', () => ({
   ...jest.requireActual('@/platform/session'),
   startSession: () => {},

@@ -56,11 +56,7 @@ function openRoom(topic: Topic) {
   return listeners;
 }
 
-function listen<Payload>(
-  topic: Topic,
-  { name }: LiveEvent<Payload>,
-  handle: (payload: Payload) => void,
-) {
+function listen<Payload>(topic: Topic, { name }: LiveEvent<Payload>, handle: (payload: Payload) => void) {
   const listeners = rooms.get(topic) ?? openRoom(topic);
   const listener: Listener = (event, payload) => event === name && handle(payload as Payload);
   listeners.add(listener);

@@ -39,6 +39,8 @@ defineErrorTexts({
     broken_file: 'Die Datei ist beschädigt.',
     too_many_pixels: 'Das Bild hat zu viele Pixel.',
     too_long: 'Die Aufnahme ist zu lang.',
+    upload_quota: 'Du hast heute schon 20 GB hochgeladen. Morgen geht es weiter.',
+    attachment_unusable: 'Die Datei ist nicht mehr verfügbar. Wähle sie noch einmal aus.',
     processing_failed: 'Die Datei ließ sich nicht verarbeiten.',
   },
   en: {
@@ -51,6 +53,8 @@ defineErrorTexts({
     broken_file: 'The file is damaged.',
     too_many_pixels: 'The picture has too many pixels.',
     too_long: 'The recording is too long.',
+    upload_quota: 'You have uploaded 20 GB today. You can go on tomorrow.',
+    attachment_unusable: 'The file is no longer available. Choose it again.',
     processing_failed: 'The file could not be processed.',
   },
 });

@@ -49,7 +49,11 @@ test('every step of an upload can be repeated, and stored bytes cannot be swappe
   expect(await server.takeBroadcasts()).toEqual([
     { topic: `user:${lena.id}`, event: 'attachment.processed', payload: { ...params, status: 'ready' } },
   ]);
-  expect(await download((await lena.api('GET /attachments/:id/original', { params })).url)).toEqual(photo);
+  const { url } = await lena.api('GET /attachments/:id/original', { params });
+  expect(await download(url)).toEqual(photo);
+  expect((await fetch(url)).headers.get('content-disposition')).toBe(
+    `attachment; filename="${params.id}.jpg"`,
+  );
 });
 
 test('an expired upload URL is refused, and a renewed one works', async () => {

@@ -1,3 +1,3 @@
 export { attachmentOf, pictureLink, toAttachment, type StoredAttachment } from './present.ts';
-export { originalKey, selectAttachments, type AttachmentRow } from './rows.ts';
+export { originalKey, selectAttachments } from './rows.ts';
 export { refuseUnlessStored, startProcessing, toUpload } from './uploads.ts';

@@ -4,6 +4,7 @@ import { storage } from '../../services/storage/index.ts';
 import { DAY_MS } from '../../services/storage/storage.ts';
 import { MAX_ATTEMPTS, renderFirst } from './processing/first-rendition.ts';
 import { addHigherRungs, addLargeSizes } from './processing/later-renditions.ts';
+import { removeLeftWorkspaces } from './processing/workspace.ts';
 import { audioJob, higherRungsJob, largeSizesJob, pictureJob, removeJob, videoJob } from './queue.ts';
 
 export { ffmpeg, input, WITHOUT_METADATA } from './processing/ffmpeg.ts';
@@ -21,13 +22,15 @@ async function removeFiles({ db, use }: Context, { id, folder }: { id: string; f
 export const abandonedBefore = (clock: Context['clock']) =>
   new Date(clock.now().getTime() - ABANDONED_AFTER_MS).toISOString();
 
-const sweep = ({ db, clock }: Context) =>
-  db
+async function sweep({ db, clock }: Context) {
+  await db
     .deleteFrom('attachments')
     .where('uses', '=', 0)
     .where('postId', 'is', null)
     .where('createdAt', '<', abandonedBefore(clock))
     .execute();
+  await removeLeftWorkspaces();
+}
 
 // The run after the last attempt marks the file as failed.
 const retries = MAX_ATTEMPTS + 2;

@@ -2,12 +2,10 @@ import { ApiError } from '@spotter/domain/api/errors';
 import { attachmentEndpoints } from '@spotter/domain/attachments/endpoints';
 import type { Db } from '../../core/database/connect.ts';
 import { afterCommit, implement } from '../../core/http/implement.ts';
-import { storage } from '../../services/storage/index.ts';
-import { originalKey, selectAttachments } from './rows.ts';
+import { linkToOriginal } from './original.ts';
+import { selectAttachments } from './rows.ts';
 import { serveFile } from './serve.ts';
 import { refuseUnlessStored, startProcessing, toUpload } from './uploads.ts';
-
-const ORIGINAL_LINK_MS = 10 * 60_000;
 
 const readOwn = (db: Db, id: string) => selectAttachments(db).where('id', '=', id).executeTakeFirstOrThrow();
 
@@ -37,9 +35,9 @@ export const attachmentRoutes = implement(attachmentEndpoints, {
     const row = await readOwn(db, params.id);
     return afterCommit((context) => toUpload(context, row));
   },
-  'GET /attachments/:id/original': async ({ db, params, use, now }) => {
-    const expiresAt = new Date(now.getTime() + ORIGINAL_LINK_MS);
-    return { url: await use(storage).downloadUrl(originalKey(await readOwn(db, params.id)), { expiresAt }) };
+  'GET /attachments/:id/original': async ({ db, params }) => {
+    const row = await readOwn(db, params.id);
+    return afterCommit((context) => linkToOriginal(context, row));
   },
   'GET /files/:token/:name': ({ context, request, params }) =>
     serveFile(context, request, params.token, params.name),

@@ -6,6 +6,7 @@ import type { Context } from '../../core/context.ts';
 import { answerError } from '../../core/http/errors.ts';
 import { fileResponse } from './disk-file.ts';
 import { DISK_PATH, fileOf, signatureOf, store, type Grant } from './disk.ts';
+import { savedAs } from './storage.ts';
 
 const tooLarge = (maxBytes: number) =>
   new ApiError('too_large', `The file is larger than ${maxBytes} bytes.`);
@@ -22,9 +23,9 @@ async function* upTo(maxBytes: number, chunks: AsyncIterable<Uint8Array>) {
 /** Answers the links that the disk storage signs. */
 export function diskStorageServer({ settings, clock, log }: Context) {
   function grantOf(http: HonoContext, method: Grant['method']) {
-    const { expires, maxBytes = 0, signature = '' } = http.req.query();
+    const { expires, maxBytes = 0, saveAs, signature = '' } = http.req.query();
     const key = http.req.path.slice(DISK_PATH.length + 1);
-    const grant = { method, key, expires: Number(expires), maxBytes: Number(maxBytes) };
+    const grant = { method, key, expires: Number(expires), maxBytes: Number(maxBytes), saveAs };
     const [given, wanted] = [Buffer.from(signature), Buffer.from(signatureOf(settings, grant))];
     if (given.length !== wanted.length || !timingSafeEqual(given, wanted)) {
       throw new ApiError('forbidden', 'The link is not signed for this.');
@@ -50,6 +51,11 @@ export function diskStorageServer({ settings, clock, log }: Context) {
       }
       return http.body(null, 200);
     })
-    .get('/*', (http) => fileResponse(fileOf(settings, grantOf(http, 'GET').key), http.req.raw))
+    .get('/*', async (http) => {
+      const { key, saveAs } = grantOf(http, 'GET');
+      const response = await fileResponse(fileOf(settings, key), http.req.raw);
+      if (saveAs) response.headers.set('content-disposition', savedAs(saveAs));
+      return response;
+    })
     .onError(answerError(log));
 }

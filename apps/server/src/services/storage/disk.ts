@@ -22,11 +22,13 @@ export interface Grant {
   /** Epoch seconds. */
   expires: number;
   maxBytes: number;
+  /** The name of a download. */
+  saveAs?: string;
 }
 
-export const signatureOf = (settings: Settings, { method, key, expires, maxBytes }: Grant) =>
+export const signatureOf = (settings: Settings, { method, key, expires, maxBytes, saveAs }: Grant) =>
   createHmac('sha256', settings.SIGNING_SECRET)
-    .update([method, key, expires, maxBytes].join('\n'))
+    .update([method, key, expires, maxBytes, saveAs].join('\n'))
     .digest('base64url');
 
 /** The file appears whole or not at all. Without `replace`, one that exists fails with EEXIST. */
@@ -57,7 +59,8 @@ const unlessMissing =
 export function diskStorage({ settings, clock }: Context): Storage {
   function signedUrl(grant: Grant) {
     const size = grant.method === 'PUT' ? `&maxBytes=${grant.maxBytes}` : '';
-    const query = `expires=${grant.expires}${size}&signature=${signatureOf(settings, grant)}`;
+    const name = grant.saveAs ? `&saveAs=${encodeURIComponent(grant.saveAs)}` : '';
+    const query = `expires=${grant.expires}${size}${name}&signature=${signatureOf(settings, grant)}`;
     return `${settings.PUBLIC_URL}${DISK_PATH}/${grant.key}?${query}`;
   }
 
@@ -69,9 +72,9 @@ export function diskStorage({ settings, clock }: Context): Storage {
         headers: { 'content-type': contentType },
       };
     },
-    async downloadUrl(key, { expiresAt } = {}) {
+    async downloadUrl(key, { expiresAt, saveAs } = {}) {
       const end = expiresAt?.getTime() ?? (Math.floor(clock.now().getTime() / DAY_MS) + 2) * DAY_MS;
-      return signedUrl({ method: 'GET', key, expires: Math.floor(end / 1000), maxBytes: 0 });
+      return signedUrl({ method: 'GET', key, expires: Math.floor(end / 1000), maxBytes: 0, saveAs });
     },
     serve: (key, request) => fileResponse(fileOf(settings, key), request),
     size: (key) => stat(fileOf(settings, key)).then(({ size }) => size, unlessMissing(null)),

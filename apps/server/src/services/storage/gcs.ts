@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import type { Context } from '../../core/context.ts';
 import { UserError } from '../../core/user-error.ts';
 import { signUrl, type UnsignedRequest } from './gcs-signing.ts';
-import { contentTypeOf, DAY_MS, FILE_CACHING, UPLOAD_URL_SECONDS, type Storage } from './storage.ts';
+import { contentTypeOf, DAY_MS, FILE_CACHING, savedAs, UPLOAD_URL_SECONDS, type Storage } from './storage.ts';
 
 const HOUR_MS = 3_600_000;
 const CALL_TIMEOUT_MS = 15_000;
@@ -39,10 +39,10 @@ export function cloudStorage({ settings, clock }: Context): Storage {
   }
 
   /** The same for a whole period, so that caches work, and valid for one more. */
-  function steadyUrl(key: string, periodMs: number) {
-    const at = new Date(Math.floor(clock.now().getTime() / periodMs) * periodMs);
-    return signed('GET', key, { at, seconds: (2 * periodMs) / 1000 });
-  }
+  const steady = (periodMs: number) => ({
+    at: new Date(Math.floor(clock.now().getTime() / periodMs) * periodMs),
+    seconds: (2 * periodMs) / 1000,
+  });
 
   async function call(method: string, key: string, extras?: Extras, body?: Parameters<Storage['write']>[1]) {
     const isTransfer = key && (method === 'GET' || method === 'PUT');
@@ -80,16 +80,15 @@ export function cloudStorage({ settings, clock }: Context): Storage {
       };
       return { url: signed('PUT', key, { headers }), headers };
     },
-    async downloadUrl(key, { expiresAt } = {}) {
-      if (!expiresAt) return steadyUrl(key, DAY_MS);
-      return signed('GET', key, {
-        seconds: Math.floor((expiresAt.getTime() - clock.now().getTime()) / 1000),
-      });
+    async downloadUrl(key, { expiresAt, saveAs } = {}) {
+      const query = saveAs ? { 'response-content-disposition': savedAs(saveAs) } : undefined;
+      const seconds = expiresAt && Math.floor((expiresAt.getTime() - clock.now().getTime()) / 1000);
+      return signed('GET', key, { query, ...(seconds === undefined ? steady(DAY_MS) : { seconds }) });
     },
     serve: async (key) =>
       new Response(null, {
         status: 302,
-        headers: { location: steadyUrl(key, HOUR_MS), 'cache-control': 'private, max-age=3000' },
+        headers: { location: signed('GET', key, steady(HOUR_MS)), 'cache-control': 'private, max-age=3000' },
       }),
     async size(key) {
       const { ok, headers } = await call('HEAD', key);

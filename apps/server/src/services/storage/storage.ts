@@ -6,7 +6,7 @@ export interface Storage {
   /** For one PUT. A second one is answered 412, so that a checked file cannot be swapped. */
   uploadTarget(key: string, file: { contentType: string; maxBytes: number }): Promise<UploadTarget>;
   /** Without `expiresAt`, the link stays the same for a day, so that caches work, and lasts one more. */
-  downloadUrl(key: string, options?: { expiresAt?: Date }): Promise<string>;
+  downloadUrl(key: string, options?: { expiresAt?: Date; saveAs?: string }): Promise<string>;
   /** Answers a request for the file, with its bytes or with a redirect to them. */
   serve(key: string, request: Request): Promise<Response>;
   /** Bytes, or null where there is no such file. */
@@ -26,6 +26,7 @@ export const STORAGE_AREAS = ['posts', 'avatar', 'spot', 'forum', 'chat', 'loung
 
 export const UPLOAD_URL_SECONDS = 3600;
 export const DAY_MS = 86_400_000;
+export const savedAs = (name: string) => `attachment; filename="${name}"`;
 export const FILE_CACHING = 'private, max-age=86400, immutable';
 
 const MEDIA_TYPES = { ...mimes, m4a: 'audio/mp4', ts: 'video/mp2t' };

@@ -1,3 +1,4 @@
+import { fileTypeFromFile } from 'file-type';
 import { execFile, type ExecFileException } from 'node:child_process';
 import { promisify } from 'node:util';
 import { FileRefusal } from './refusal.ts';
@@ -19,7 +20,7 @@ export interface ProbedStream {
   side_data_list?: { rotation?: number }[];
 }
 
-export interface Probe {
+interface Probe {
   streams: ProbedStream[];
   format: { duration?: string };
 }
@@ -46,7 +47,8 @@ async function run(program: 'ffmpeg' | 'ffprobe', args: string[], timeout: numbe
     } as const;
     return (await promisify(execFile)(program, ['-v', 'error', ...args], options)).stdout;
   } catch (error) {
-    const { code, message } = error as ExecFileException;
+    const { code, killed, message } = error as ExecFileException;
+    if (killed) throw new FileRefusal('processing_failed', error);
     // A program that is missing, was stopped or ran out of space says nothing about the file.
     if (typeof code !== 'number' || code === 255 || message.includes('No space left')) throw error;
     throw new FileRefusal(message.includes('not on whitelist') ? 'unsupported_format' : 'broken_file', error);
@@ -56,6 +58,8 @@ async function run(program: 'ffmpeg' | 'ffprobe', args: string[], timeout: numbe
 export const ffmpeg = (...args: string[]) => run('ffmpeg', ['-nostdin', '-y', ...args], TRANSCODE_TIMEOUT_MS);
 
 export async function probe(path: string) {
+  const type = await fileTypeFromFile(path);
+  if (!/^(video|audio)\/|ogg$/.test(type?.mime ?? '')) throw new FileRefusal('unsupported_format');
   const json = await run(
     'ffprobe',
     ['-show_streams', '-show_format', '-of', 'json', ...input(path)],

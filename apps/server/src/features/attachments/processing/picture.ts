@@ -1,5 +1,6 @@
 import type { Camera } from '@spotter/domain/attachments/attachment';
 import { MAX_PIXELS } from '@spotter/domain/attachments/limits';
+import pLimit from 'p-limit';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import { cameraOf } from './camera.ts';
@@ -19,12 +20,13 @@ const BOXES = {
 };
 const THUMBHASH_BOX = { width: 48, height: 48 };
 const ANIMATION_BOX = { width: 640, height: 640 };
+const HEAVY_PIXELS = 8_000_000;
 const FORMATS = ['jpeg', 'png', 'webp', 'heif', 'gif'];
 
 /** Renditions by file name. None carries metadata: sharp writes none unless asked to. */
-export type Renditions = Record<string, Buffer>;
+type Renditions = Record<string, Buffer>;
 
-export interface Picture {
+interface Picture {
   width: number;
   height: number;
   thumbhash: string;
@@ -60,8 +62,22 @@ async function inspect(path: string) {
   return metadata;
 }
 
-const decodable = async (path: string, metadata: Metadata) =>
-  metadata.compression === 'hevc' ? heicToJpeg(path, metadata.icc).catch(broken) : path;
+/** A baseline JPEG or a plain PNG streams through. Any other is decoded whole, at up to 10 bytes a pixel. */
+const isDecodedWhole = ({ format, isProgressive }: Metadata) =>
+  isProgressive || !['jpeg', 'png'].includes(format);
+
+const oneAtATime = pLimit(1);
+
+/** Large files that are decoded whole take turns, so that memory holds one at most. */
+function decoding<Result>(
+  path: string,
+  metadata: Metadata,
+  work: (source: string | Buffer) => Promise<Result>,
+) {
+  const run = async () => work(metadata.compression === 'hevc' ? await heicToJpeg(path, metadata.icc) : path);
+  const isHeavy = isDecodedWhole(metadata) && metadata.width * metadata.height > HEAVY_PIXELS;
+  return (isHeavy ? oneAtATime(run) : run()).catch(broken);
+}
 
 async function thumbhashOf(image: Sharp) {
   const { data, info } = await within(image, THUMBHASH_BOX)
@@ -74,10 +90,11 @@ async function thumbhashOf(image: Sharp) {
 /** What the feed needs, from one decode. A JPEG is decoded at up to an eighth of its size, which is the saving. */
 export async function renderPreview(path: string): Promise<Picture> {
   const metadata = await inspect(path);
-  const { data, info } = await within(opaque(open(await decodable(path, metadata))), BOXES.feed)
-    .raw()
-    .toBuffer({ resolveWithObject: true })
-    .catch(broken);
+  const { data, info } = await decoding(path, metadata, (source) =>
+    within(opaque(open(source)), BOXES.feed)
+      .raw()
+      .toBuffer({ resolveWithObject: true }),
+  );
   const pixels = () => sharp(data, { raw: info });
   const [feed, thumb, thumbhash] = await Promise.all([
     pixels().jpeg({ quality: 84 }).toBuffer(),
@@ -93,14 +110,14 @@ export async function renderPreview(path: string): Promise<Picture> {
 }
 
 export async function renderLargeSizes(path: string): Promise<Renditions> {
-  const source = await decodable(path, await inspect(path));
-  // Optimised coding would hold every coefficient in memory: 270 MB for 45 megapixels.
-  const render = (size: 'screen' | 'full', quality: number) =>
-    within(opaque(open(source)), BOXES[size])
-      .jpeg({ quality, chromaSubsampling: '4:4:4', optimiseCoding: size === 'screen' })
-      .toBuffer()
-      .catch(broken);
-  return { 'screen.jpg': await render('screen', 86), 'full.jpg': await render('full', 90) };
+  return decoding(path, await inspect(path), async (source) => {
+    // Optimised coding would hold every coefficient in memory: 270 MB for 45 megapixels.
+    const render = (size: 'screen' | 'full', quality: number) =>
+      within(opaque(open(source)), BOXES[size])
+        .jpeg({ quality, chromaSubsampling: '4:4:4', optimiseCoding: size === 'screen' })
+        .toBuffer();
+    return { 'screen.jpg': await render('screen', 86), 'full.jpg': await render('full', 90) };
+  });
 }
 
 /** A still thumbnail, and the animation as WebP. */

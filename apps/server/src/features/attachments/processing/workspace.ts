@@ -1,10 +1,13 @@
 import { createReadStream } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Context } from '../../../core/context.ts';
 import { storage } from '../../../services/storage/index.ts';
+import { DAY_MS } from '../../../services/storage/storage.ts';
 import { originalKey, type AttachmentRow } from '../rows.ts';
+
+const PREFIX = 'spotter-media-';
 
 export interface Workspace {
   /** The path of the uploaded file. */
@@ -21,7 +24,7 @@ export async function inWorkspace<Result>(
   work: (workspace: Workspace) => Promise<Result>,
 ) {
   const files = context.use(storage);
-  const folder = await mkdtemp(join(tmpdir(), 'spotter-media-'));
+  const folder = await mkdtemp(join(tmpdir(), PREFIX));
   try {
     return await work({
       folder,
@@ -35,5 +38,15 @@ export async function inWorkspace<Result>(
     });
   } finally {
     await rm(folder, { recursive: true, force: true });
+  }
+}
+
+/** A worker that was killed leaves its folder behind, with a copy of an original in it. */
+export async function removeLeftWorkspaces() {
+  for (const name of (await readdir(tmpdir())).filter((name) => name.startsWith(PREFIX))) {
+    const folder = join(tmpdir(), name);
+    const found = await stat(folder).catch(() => null);
+    const isOurs = found && found.uid === process.getuid?.();
+    if (isOurs && found.mtimeMs < Date.now() - DAY_MS) await rm(folder, { recursive: true, force: true });
   }
 }

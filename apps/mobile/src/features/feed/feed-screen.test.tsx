@@ -1,0 +1,58 @@
+import { post } from '@spotter/domain/posts/post';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { api } from '@/platform/api';
+import { MeContext } from '@/platform/me';
+import { queryClient } from '@/platform/query-client';
+import { useSession } from '@/platform/session';
+import { SAMPLE_ID, sampleAnswer } from '@/testing/sample-answer';
+import { FeedScreen } from './feed-screen';
+
+const mockDrawn = [];
+jest.mock('@/platform/api', () => ({ api: jest.fn() }));
+jest.mock('@/features/posts/post-chips', () => ({ PostChips: ({ post }) => void mockDrawn.push(post.id) }));
+jest.mock('@/platform/storage/record-store', () => ({
+  recordStore() {
+    const records = new Map();
+    return {
+      all: async () => [...records.values()],
+      put: async (record) => void records.set(record.id, record),
+      remove: async (id) => void records.delete(id),
+    };
+  },
+}));
+
+const items = ['a', 'b', 'c'].map((id, likeCount) => ({
+  type: 'post',
+  id,
+  post: { ...sampleAnswer(post), id, likeCount: 10 * likeCount, liked: false },
+}));
+const settle = () => act(() => jest.advanceTimersByTimeAsync(500));
+
+afterAll(() => queryClient.clear());
+
+test('a like redraws one card', async () => {
+  jest
+    .mocked(api)
+    .mockImplementation(async (key) =>
+      key === 'GET /feed' ? { items, nextCursor: null } : { liked: true, likeCount: 12 },
+    );
+  useSession.setState({ status: 'signedIn', userId: SAMPLE_ID }, true);
+  await renderRouter({
+    index: () => (
+      <QueryClientProvider client={queryClient}>
+        <MeContext value={{ id: SAMPLE_ID }}>
+          <FeedScreen />
+        </MeContext>
+      </QueryClientProvider>
+    ),
+  });
+  await settle();
+  expect(new Set(mockDrawn.splice(0))).toEqual(new Set(['a', 'b', 'c']));
+
+  await fireEvent.press(screen.getByLabelText('Gefällt mir: 10'));
+  await settle();
+  expect(screen.getByLabelText('Gefällt mir: 12')).toBeSelected();
+  expect(mockDrawn).toEqual(['b']);
+});

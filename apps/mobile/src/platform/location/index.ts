@@ -4,8 +4,6 @@ import { create } from 'zustand';
 import { device } from './device';
 import type { Fix, LocationPermission } from './types';
 
-export type { Fix } from './types';
-
 interface LocationState {
   /** Undefined until the device has said. */
   permission?: LocationPermission;

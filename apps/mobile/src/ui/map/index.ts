@@ -1,5 +1,5 @@
 export { AIRPORT_ZOOM, degreesPerPixel } from './camera';
 export { isGoogleMap } from './engine-name';
 export { Map, type MapProps } from './map';
-export type { MapHandle, MapLine, MapMarker, MapPoint, MapRegion, MapView } from './types';
+export type { MapHandle, MapMarker, MapPoint, MapRegion, MapView } from './types';
 export { usePanelPadding } from './use-panel-padding';

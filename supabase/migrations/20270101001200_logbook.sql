@@ -121,6 +121,23 @@ begin
     perform private.refuse('logbook_full', 'A logbook holds 500,000 entries.');
   end if;
 
+  -- An import's rows are added on, so that it never reads the earlier ones. Anything else is counted afresh,
+  -- since one statement can both insert and update.
+  if tg_op = 'INSERT' and not exists (select from changed where import_id is null) then
+    insert into public.logged_aircraft as known
+    select member_id, registration_key, min(registration),
+      (array_agg(type order by seen_at desc) filter (where type is not null))[1],
+      (array_agg(airline order by seen_at desc) filter (where airline is not null))[1],
+      null, min(day), max(day), count(*), 0
+    from changed where registration_key is not null group by 1, 2
+    on conflict (member_id, registration_key) do update set
+      type = coalesce(case when excluded.last_day >= known.last_day then excluded.type end, known.type, excluded.type),
+      airline = coalesce(case when excluded.last_day >= known.last_day then excluded.airline end, known.airline, excluded.airline),
+      first_day = least(known.first_day, excluded.first_day), last_day = greatest(known.last_day, excluded.last_day),
+      entries = known.entries + excluded.entries;
+    return null;
+  end if;
+
   with summed as (
     select touched.*, sums.*
     from (select distinct member_id, registration_key from changed where member_id = any(members)) touched,

@@ -10,7 +10,6 @@ export default function FlightRoute() {
         <>
           <SeenItButton sighting={sighting} />
           <WhereToStand sighting={sighting} />
-
           <OnBoard sighting={sighting} />
         </>
       )}

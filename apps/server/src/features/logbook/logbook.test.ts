@@ -85,6 +85,21 @@ test('a post is an entry for as long as it exists', async () => {
   ]);
 });
 
+test('the sums hold when one request both edits and adds', async () => {
+  const lena = await server.member();
+  const [first, second] = [line('D-ABYT', { airline: 'DLH' }), line('OE-LBO')];
+  await write(lena, first, second);
+  await write(
+    lena,
+    { ...second, registration: 'D-ABYT' },
+    line('D-ABYT', { day: '2001-01-01', airline: 'CFG' }),
+  );
+  expect(await collection(lena)).toMatchObject([{ entries: 3, airline: 'DLH', firstDay: '2001-01-01' }]);
+  await importFile(lena, 'reg,date,airline\nD-ABYT,2026-06-01,GEC');
+  expect(await collection(lena)).toMatchObject([{ entries: 4, airline: 'GEC', lastDay: '2026-06-01' }]);
+  expect(await lena.api('GET /logbook/totals')).toMatchObject({ entries: 4, aircraft: 1 });
+});
+
 test('parallel writes are all counted', async () => {
   const lena = await server.member();
   await Promise.all(Array.from({ length: 8 }, () => write(lena, line('D-ABYT'))));

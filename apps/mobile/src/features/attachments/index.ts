@@ -6,4 +6,3 @@ export { useAttachment } from './use-attachment';
 export { AttachmentView } from './view/attachment-view';
 export { Carousel } from './view/carousel';
 export { openViewer } from './view/open-viewer';
-export { VideoPlayer } from './view/video-player';

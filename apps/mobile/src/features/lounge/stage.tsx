@@ -24,7 +24,7 @@ interface StageProps {
 }
 
 /** The chat needs the rest of the screen. */
-const SHARE_OF_HEIGHT = 0.28;
+const SHARE_OF_HEIGHT = 0.34;
 
 export function Stage({ show, muted, onMute, castButtons, children }: StageProps) {
   const t = useTexts();
@@ -33,7 +33,7 @@ export function Stage({ show, muted, onMute, castButtons, children }: StageProps
   const track = show.tracks.findLast(({ startMs }) => startMs <= position);
   return (
     <View>
-      <View style={[styles.frame, { height: useWindowDimensions().height * SHARE_OF_HEIGHT }]}>
+      <View style={[styles.frame, { maxHeight: useWindowDimensions().height * SHARE_OF_HEIGHT }]}>
         {children}
       </View>
       <HStack>
@@ -53,6 +53,12 @@ export function Stage({ show, muted, onMute, castButtons, children }: StageProps
 }
 
 const useStyles = makeStyles((colors) => ({
-  frame: { borderRadius: radius.card, overflow: 'hidden', backgroundColor: colors.surface },
+  frame: {
+    width: '100%',
+    aspectRatio: 16 / 9,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+  },
   track: { flex: 1 },
 }));

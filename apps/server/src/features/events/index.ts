@@ -1,1 +1,1 @@
-export { listEvents, readEvent } from './events.ts';
+export { listEvents } from './events.ts';

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { WIDE } from './support/browser.ts';
+import { compose, isUpload, photo, pressPublish } from './support/composer.ts';
 import { expect, test } from './support/test.ts';
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
@@ -130,6 +131,25 @@ test('signing out leaves nothing of the member on the device', async ({ member }
   await expect(button(page, 'Anmelden')).toBeVisible();
   await expect(page).toHaveURL(/\/sign-in$/);
   await expect.poll(() => storedOnDevice(page)).not.toMatch(new RegExp(`Lena Brandt|${id}|${email}`));
+});
+
+test('signing out warns of an unsent post, and then removes it too', async ({ member }) => {
+  const { page } = await member();
+  await page.route(isUpload, (route) => route.abort());
+  await compose(page, await photo('unsent'));
+  await page.getByRole('textbox').first().fill('Noch nicht gesendet');
+  await pressPublish(page);
+  await expect(page.getByRole('heading', { name: 'Feed' })).toBeVisible();
+
+  await page.goto('/settings');
+  await button(page, 'Abmelden').click();
+  const question = page.getByRole('dialog', { name: 'Trotzdem abmelden?' });
+  await expect(question).toContainText('noch nicht gesendet');
+  expect(await storedOnDevice(page)).toContain('Noch nicht gesendet');
+
+  await question.getByRole('button', { name: 'Abmelden' }).click();
+  await expect(button(page, 'Anmelden')).toBeVisible();
+  await expect.poll(() => storedOnDevice(page)).not.toContain('Noch nicht gesendet');
 });
 
 test('while the server is unreachable, even an expired session stays, read-only', async ({ member }) => {

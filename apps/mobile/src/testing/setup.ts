@@ -30,6 +30,17 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: jest.requireActual('react-native').View,
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: async () => {},
+  useAudioPlayer: () => mockPlayer,
+  useAudioPlayerStatus: () => ({ isLoaded: false, currentTime: 0, didJustFinish: false }),
+}));
+jest.mock('expo-video', () => {
+  const { View } = jest.requireActual('react-native');
+  return { useVideoPlayer: () => mockPlayer, VideoView: View, VideoAirPlayButton: View };
+});
+
+const mockPlayer = { play() {}, pause() {}, addListener: () => ({ remove() {} }) };
 
 const IN_HERMES = ['Collator', 'NumberFormat', 'DateTimeFormat', 'getCanonicalLocales'];
 for (const name of Object.getOwnPropertyNames(Intl)) {

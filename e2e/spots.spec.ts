@@ -63,6 +63,22 @@ test('a member waits for a good fix, is warned of a spot close by, and creates, 
   await expect(page.getByText('70–200 mm')).toBeVisible();
 });
 
+test('a check-in and a rating made without a signal arrive later', async ({ member }) => {
+  const lena = await member({ homeAirport: 'FRA' });
+  const { page } = lena;
+  await page.goto(`/spot/${(await addSpot(lena)).id}`);
+  await expect(page.getByRole('heading', { name: 'Südhügel' })).toBeVisible();
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: 'Einchecken' }).click();
+  await page.getByRole('button', { name: '4 Sterne geben' }).click();
+  await expect(page.getByRole('button', { name: 'Auschecken' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Zurücknehmen' })).toBeVisible();
+
+  await page.context().setOffline(false);
+  await expect(page.getByText('Jetzt aktiv · 1 vor Ort')).toBeVisible();
+  await expect(page.getByRole('img', { name: '4,0 von 5 Sternen' })).toBeVisible();
+});
+
 test('without location the map opens at the home airport, works by keyboard, and explains what is off', async ({
   member,
 }) => {

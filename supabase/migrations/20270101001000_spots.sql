@@ -149,16 +149,17 @@ create function private.check_ins_count_from() returns timestamptz
 language sql stable set search_path = '' return private.now() - interval '60 minutes';
 
 call private.declare_member_data('public.check_ins', 'user_id = $1');
-grant select, delete, insert (spot_id), update (at) on public.check_ins to authenticated;
+grant select, delete, insert (spot_id, at), update (at) on public.check_ins to authenticated;
 create policy read on public.check_ins for select to authenticated using (
   user_id = (select auth.uid())
   or (user_id = any ((select private.friend_ids())::uuid[]) and at >= (select private.check_ins_count_from()))
 );
 create policy add on public.check_ins for insert to authenticated with check (
-  user_id = (select auth.uid()) and exists (select from public.spots where id = spot_id and closed_reason is null)
+  user_id = (select auth.uid()) and at <= (select private.now())
+  and exists (select from public.spots where id = spot_id and closed_reason is null)
 );
 create policy renew on public.check_ins for update to authenticated
-  using (user_id = (select auth.uid())) with check (at = (select private.now()));
+  using (user_id = (select auth.uid())) with check (user_id = (select auth.uid()) and at <= (select private.now()));
 create policy remove on public.check_ins for delete to authenticated using (user_id = (select auth.uid()));
 
 -- Everyone may know how many are there; only friends may know who.

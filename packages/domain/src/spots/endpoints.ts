@@ -64,9 +64,10 @@ export const spotEndpoints = {
     response: spot,
   },
   'PUT /spots/:id/check-in': {
-    summary: 'Check in, which counts for 60 minutes',
+    summary: 'Check in, which counts for 60 minutes from now or from an earlier `at`',
     access: 'member',
     params: byId,
+    query: z.object({ at: instant.optional() }),
     response: spot,
     limit: { count: 30, seconds: 3600 },
   },

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useApiQuery } from '@/platform/queries';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
@@ -12,6 +13,13 @@ interface TabLinkProps {
   active: boolean;
   shape: 'bar' | 'rail' | 'sidebar';
   onOpen: () => void;
+}
+
+function UnreadChats() {
+  const styles = useStyles();
+  const t = useTexts();
+  const count = useApiQuery('GET /conversations/unread').data?.count;
+  return count ? <View role="img" aria-label={t('unreadChats')} style={styles.dot} /> : null;
 }
 
 export function TabLink({ tab, active, shape, onOpen }: TabLinkProps) {
@@ -28,7 +36,10 @@ export function TabLink({ tab, active, shape, onOpen }: TabLinkProps) {
       style={[styles.link, styles[shape], inLine && active && styles.active]}
     >
       <View style={!inLine && [styles.pill, active && styles.active]}>
-        <Icon icon={tab.icon} color={ink} />
+        <View>
+          <Icon icon={tab.icon} color={ink} />
+          {tab.name === 'community' && <UnreadChats />}
+        </View>
       </View>
       <Text
         variant={inLine ? 'headline' : 'label'}
@@ -49,5 +60,14 @@ const useStyles = makeStyles((colors) => ({
   rail: { alignSelf: 'stretch', paddingVertical: space.sm },
   sidebar: { minHeight: size.control, flexDirection: 'row', gap: space.md, paddingHorizontal: space.md },
   pill: { width: 52, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+  dot: {
+    position: 'absolute',
+    top: -3,
+    right: -6,
+    width: 9,
+    height: 9,
+    borderRadius: radius.round,
+    backgroundColor: colors.accent,
+  },
   active: { backgroundColor: colors.raised },
 }));

@@ -2,6 +2,7 @@ import { defineTexts } from '@/platform/texts';
 
 export const useTexts = defineTexts('navigation', {
   de: {
+    unreadChats: 'Ungelesene Nachrichten',
     index: 'Feed',
     today: 'Heute',
     map: 'Karte',
@@ -16,6 +17,7 @@ export const useTexts = defineTexts('navigation', {
     crashed: 'Diese Seite ließ sich nicht öffnen.',
   },
   en: {
+    unreadChats: 'Unread messages',
     index: 'Feed',
     today: 'Today',
     map: 'Map',

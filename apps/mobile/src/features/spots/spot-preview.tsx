@@ -22,6 +22,7 @@ import { useSpot } from './queries';
 import { SpotActions, StarPicker } from './spot-actions';
 import { FactChips, SpotByline, StatusBadge } from './spot-facts';
 import { useTexts } from './texts';
+import { useMyStars } from './visit';
 
 const THUMBNAILS = 3;
 
@@ -82,6 +83,7 @@ export function SpotPreview({ summary, onClose }: { summary: SpotSummary; onClos
   const common = useCommonTexts();
   const { fix } = useMapFocus();
   const spot = useSpot(summary.id).data ?? withoutDetails(summary);
+  const myStars = useMyStars(spot);
   const askForStars = () =>
     present((close) => (
       <Sheet wide="prompt" title={t('yourRating')} onClose={close}>
@@ -113,7 +115,7 @@ export function SpotPreview({ summary, onClose }: { summary: SpotSummary; onClos
           <IconButton
             variant="secondary"
             icon={Star}
-            filled={spot.myStars !== null}
+            filled={myStars !== null}
             label={t('rate')}
             onPress={askForStars}
           />

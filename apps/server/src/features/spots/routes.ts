@@ -35,7 +35,7 @@ export const spotRoutes = implement(spotEndpoints, {
   ),
   'PUT /spots/:id/rating': thenRead((scope) => rateSpot(scope, scope.params.id, scope.body.stars)),
   'DELETE /spots/:id/rating': deleteOwn('spotRatings'),
-  'PUT /spots/:id/check-in': thenRead((scope) => checkIn(scope, scope.params.id)),
+  'PUT /spots/:id/check-in': thenRead((scope) => checkIn(scope, scope.params.id, scope.query.at)),
   'DELETE /spots/:id/check-in': deleteOwn('checkIns'),
 
   'GET /airports/:airport/advice': async (scope) =>

@@ -131,6 +131,21 @@ test('a check-in counts for 60 minutes; strangers see a number and friends a nam
   expect(await server.db.selectFrom('checkIns').selectAll().execute()).toEqual([]);
 });
 
+test('a check-in that arrives late counts from its tap, and never from the future', async () => {
+  const [lena] = await members(1);
+  const spot = await create(lena);
+  const tapped = (minutes) =>
+    lena.api('PUT /spots/:id/check-in', {
+      ...at(spot),
+      query: { at: new Date(+server.clock.now() + minutes * 60_000).toISOString() },
+    });
+  expect(await tapped(-61)).toMatchObject({ checkedIn: false, present: 0 });
+  expect(await tapped(-59)).toMatchObject({ checkedIn: true, present: 1 });
+  await tapped(600);
+  server.clock.advance({ minutes: 61 });
+  expect(await lena.api('GET /spots/:id', at(spot))).toMatchObject({ present: 0 });
+});
+
 test('an import previews, adds what is new, and can be sent again', async () => {
   const [lena, moderator] = await Promise.all([server.member(), server.member({ role: 'mod' })]);
   const file =

@@ -47,12 +47,14 @@ export async function rateSpot(scope: Scope, spotId: string, stars: number) {
     .execute();
 }
 
-export async function checkIn(scope: Scope, spotId: string) {
+/** One that waited for a signal counts from its tap, so nobody shows at a spot that they have long left. */
+export async function checkIn(scope: Scope, spotId: string, tappedAt?: string) {
   const { closedReason } = await findSpot(scope, spotId).executeTakeFirstOrThrow();
   if (closedReason) throw new ApiError('spot_closed', 'This spot is closed.');
+  const at = sql<string>`least(${tappedAt ?? null}::timestamptz, private.now())`;
   await scope.db
     .insertInto('checkIns')
-    .values({ spotId })
-    .onConflict((again) => again.columns(['spotId', 'userId']).doUpdateSet({ at: sql`private.now()` }))
+    .values({ spotId, at })
+    .onConflict((again) => again.columns(['spotId', 'userId']).doUpdateSet({ at }))
     .execute();
 }

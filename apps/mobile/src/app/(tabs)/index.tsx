@@ -6,13 +6,24 @@ import { ResumeCard } from '@/features/onboarding/resume-card';
 import { LiveBanner } from '@/features/live/live-banner';
 import { PendingPosts } from '@/features/posts/composer/pending-posts';
 import { TodayCard } from '@/features/sightings/today-card';
+import { useLayout } from '@/ui/theme';
+
+/** A desktop has these beside the column. */
+function LiveAndToday() {
+  if (useLayout().desktop) return null;
+  return (
+    <>
+      <LiveBanner />
+      <TodayCard />
+    </>
+  );
+}
 
 // prettier-ignore
 const top = (
   <>
     <ResumeCard />
-    <LiveBanner />
-    <TodayCard />
+    <LiveAndToday />
     <PendingPosts />
   </>
 );

@@ -12,6 +12,7 @@ import { useCommonTexts } from '@/ui/texts';
 import { size, space } from '@/ui/tokens';
 import { exportJpeg } from './drawing/draw-edit';
 import type { OpenPhoto } from './open-photo';
+import { SavingCover, untilPainted } from './saving-cover';
 import { Stage, type StageMode } from './stage';
 import { StudioFrame } from './studio-frame';
 import { useTexts } from './texts';
@@ -27,8 +28,6 @@ import { useEditHistory } from './use-edit-history';
 export { openPhoto } from './open-photo';
 
 const LAYER_TOOLS: Tool[] = ['text', 'sticker', 'draw'];
-/** The export blocks the thread for seconds, so the spinner has to be on screen first. */
-const PAINT_MS = 50;
 
 export function Editor({
   photo,
@@ -66,7 +65,7 @@ export function Editor({
   }
 
   async function render() {
-    await new Promise((resolve) => setTimeout(resolve, PAINT_MS));
+    await untilPainted();
     const scene = { photo: photo.original, typeface: photo.typeface, edit };
     await onDone(changesPixels(edit) ? { edit, jpeg: exportJpeg(scene) } : null);
   }
@@ -86,7 +85,7 @@ export function Editor({
     <StudioFrame
       subtitle={subtitle}
       onClose={close}
-      action={<Button compact label={common('done')} loading={saving} onPress={save} />}
+      action={<Button compact label={common('done')} disabled={saving} onPress={save} />}
       history={
         <>
           <IconButton icon={Undo} label={t('undo')} disabled={!history.canUndo} onPress={history.undo} />
@@ -118,6 +117,7 @@ export function Editor({
         {worksOnLayers && <ColourPicker value={selected?.colour ?? colour} onChange={recolour} />}
       </ScrollView>
       <ToolBar value={tool} onChange={setTool} />
+      {saving && <SavingCover />}
     </StudioFrame>
   );
 }

@@ -7,6 +7,7 @@ export const useTexts = defineTexts('studio', {
     cannotOpen: 'Das Studio kann dieses Foto gerade nicht öffnen. Unbearbeitet kannst du es trotzdem teilen.',
     tooManyPixels:
       'Das Studio bearbeitet Fotos bis {{limit}} Megapixel. Unbearbeitet kannst du es trotzdem teilen.',
+    saving: 'Foto wird in voller Größe gespeichert. Das kann einige Sekunden dauern.',
     cannotSave: 'Das Bild ließ sich nicht speichern. Deine Bearbeitung ist noch da.',
     undo: 'Rückgängig',
     redo: 'Wiederholen',
@@ -69,6 +70,7 @@ export const useTexts = defineTexts('studio', {
     opening: 'Opening the photo',
     cannotOpen: 'The studio cannot open this photo right now. You can still share it unedited.',
     tooManyPixels: 'The studio edits photos of up to {{limit}} megapixels. You can still share it unedited.',
+    saving: 'Saving the photo at full size. This can take a few seconds.',
     cannotSave: 'The picture could not be saved. Your edit is still here.',
     undo: 'Undo',
     redo: 'Redo',

@@ -37,6 +37,9 @@ export const input = (path: string) => [
 /** Phones write the place and the device into the container. */
 export const WITHOUT_METADATA = ['-map_metadata', '-1', '-map_chapters', '-1'];
 
+/** A container that is not allowed, or one on which no `[reader]` began, as newer releases treat playlists. */
+const UNKNOWN_CONTAINER = /not on whitelist|^[^[]*Invalid data found when processing input/;
+
 async function run(program: 'ffmpeg' | 'ffprobe', args: string[], timeout: number) {
   try {
     const options = {
@@ -47,11 +50,14 @@ async function run(program: 'ffmpeg' | 'ffprobe', args: string[], timeout: numbe
     } as const;
     return (await promisify(execFile)(program, ['-v', 'error', ...args], options)).stdout;
   } catch (error) {
-    const { code, killed, message } = error as ExecFileException;
+    const { code, killed, message, stderr } = error as ExecFileException;
     if (killed) throw new FileRefusal('processing_failed', error);
     // A program that is missing, was stopped or ran out of space says nothing about the file.
     if (typeof code !== 'number' || code === 255 || message.includes('No space left')) throw error;
-    throw new FileRefusal(message.includes('not on whitelist') ? 'unsupported_format' : 'broken_file', error);
+    throw new FileRefusal(
+      UNKNOWN_CONTAINER.test(String(stderr)) ? 'unsupported_format' : 'broken_file',
+      error,
+    );
   }
 }
 

@@ -37,3 +37,31 @@ test('a block ends the friendship and can be lifted in the settings', async ({ m
   await expect(page.getByText('Du hast niemanden blockiert.')).toBeVisible();
   expect(await jonas.api('GET /friends')).toEqual([]);
 });
+
+test("an invite link leads to the member's page, where they can be added or reported", async ({
+  member,
+  server,
+}) => {
+  const [lena, jonas] = await Promise.all([
+    member({}, { permissions: ['clipboard-read', 'clipboard-write'] }),
+    member(),
+  ]);
+  await lena.page.addInitScript(() => Reflect.deleteProperty(Navigator.prototype, 'share'));
+  await lena.page.goto('/friends');
+  await lena.page.getByRole('button', { name: 'Einladungslink teilen' }).first().click();
+  await expect(lena.page.getByText('Link kopiert')).toBeVisible();
+
+  const { page } = jonas;
+  await page.goto(await lena.page.evaluate(() => navigator.clipboard.readText()));
+  await page.getByRole('button', { name: 'Hinzufügen' }).click();
+  await expect(page.getByRole('button', { name: 'Angefragt' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Mehr' }).click();
+  await page.getByRole('button', { name: 'Melden' }).click();
+  await page.getByRole('radio', { name: 'Spam oder Werbung' }).click();
+  await page.getByRole('button', { name: 'Meldung senden' }).click();
+  await expect(page.getByText('Die Moderation schaut sich das an.')).toBeVisible();
+  expect(await server.db.selectFrom('reports').selectAll().execute()).toMatchObject([
+    { targetId: lena.id, reason: 'spam' },
+  ]);
+});

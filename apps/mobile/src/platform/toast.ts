@@ -1,4 +1,4 @@
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import { errorText } from './error-text';
 
 export interface ToastAction {
@@ -6,13 +6,25 @@ export interface ToastAction {
   onPress: () => void;
 }
 
+let current: ToastShowParams | undefined;
+
 function show(type: 'success' | 'info' | 'error', text: string, action?: ToastAction) {
-  Toast.show({
+  const params: ToastShowParams = {
     type,
     text1: text,
     props: { action },
     visibilityTime: action || type === 'error' ? 6000 : 3500,
-  });
+    onHide() {
+      if (current === params) current = undefined;
+    },
+  };
+  current = params;
+  Toast.show(params);
+}
+
+/** An open sheet shows the toasts itself. When it closes, its toast moves to what lies below. */
+export function carryToastOver() {
+  if (current) setTimeout(() => current && Toast.show(current));
 }
 
 export const toast = {

@@ -1,10 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
-import type { ToastAction } from '@/platform/toast';
+import { carryToastOver, type ToastAction } from '@/platform/toast';
 import { Button } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -44,6 +45,7 @@ const config = { success: render, info: render, error: render };
 
 /** Below the header, so that a toast covers neither the way back nor a screen's main button. */
 export function Toasts() {
+  useEffect(() => carryToastOver, []);
   return <Toast config={config} topOffset={useSafeAreaInsets().top + 56} />;
 }
 

@@ -6,7 +6,7 @@ import type { Profiles } from '../core/database/tables.generated.ts';
 
 export type MemberTraits = Updateable<Profiles> & { premium?: boolean };
 
-const accessTokenFor = ({ settings }: Context, id: string) =>
+export const accessTokenFor = ({ settings }: Context, id: string) =>
   new SignJWT({ role: 'authenticated' })
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(id)

@@ -13,9 +13,11 @@ export const optionalText = (max: number) => z.string().trim().max(max);
 export const queryNumber = z.coerce.number<number>();
 export const queryFlag = z.union([z.boolean(), z.stringbool()]);
 
+export const MAX_PAGE_SIZE = 100;
+
 export const pageQuery = z.object({
   cursor: z.string().max(500).optional(),
-  limit: queryNumber.int().min(1).max(100).default(20),
+  limit: queryNumber.int().min(1).max(MAX_PAGE_SIZE).default(20),
 });
 
 export const pageOf = <Item extends z.ZodType>(item: Item) =>

@@ -3,7 +3,7 @@ import { distanceMetres } from '../geo/sphere.ts';
 
 export const SEND_EVERY_MS = 15_000;
 /** A move is sent early, so that with the network's delay it still reaches friends within 15 s. */
-const SEND_MOVE_AFTER_MS = 5_000;
+export const SEND_MOVE_AFTER_MS = 5_000;
 const MOVE_METRES = 25;
 const STALE_AFTER_MS = 2 * 60_000;
 

@@ -1,8 +1,9 @@
-import { CamelCasePlugin, CompiledQuery, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, CompiledQuery, Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { systemClock, type Clock } from '../clock.ts';
 import type { Settings } from '../settings/index.ts';
+import { connectionOf } from './connection.ts';
 import type { DB } from './tables.generated.ts';
 
 /** The pool or a transaction. */
@@ -28,21 +29,35 @@ export function connect(settings: Settings, clock: Clock, log: Logger): Db {
     max: settings.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: 10_000,
     types,
+    pipeline: true,
   });
   // Without listeners, a restart of Postgres would end the process. The running query rejects by itself.
   pool.on('error', (err) => log.warn({ err }, 'An idle database connection was lost'));
   pool.on('connect', (client) => client.on('error', () => {}));
 
+  const connections = new WeakMap<pg.PoolClient, PostgresPoolClient>();
+  async function reserve() {
+    const client = await pool.connect();
+    try {
+      const connection = connections.get(client) ?? (await connectionOf(client));
+      connections.set(client, connection);
+      return connection;
+    } catch (error) {
+      client.release(true);
+      throw error;
+    }
+  }
+
   const tellTime = () =>
     CompiledQuery.raw("select set_config('app.now', $1, false)", [clock.now().toISOString()]);
   return new Kysely<DB>({
     dialect: new PostgresDialect({
-      pool,
+      pool: { connect: reserve, end: () => pool.end(), options: pool.options },
       onReserveConnection:
         clock === systemClock
           ? undefined
           : async (connection) => void (await connection.executeQuery(tellTime())),
     }),
-    plugins: [new CamelCasePlugin()],
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

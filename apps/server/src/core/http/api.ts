@@ -72,7 +72,13 @@ const parameterCount = ({ key }: Route) => key.split(':').length;
 export function createApi(context: Context, routes: Route[], basePath = API_PATH) {
   const api = new Hono().basePath(basePath);
   // Callers bring a token, never a cookie, so any origin may call.
-  api.use(cors({ maxAge: 7200, exposeHeaders: ['retry-after', 'content-disposition'] }));
+  api.options('*', cors({ maxAge: 7200 }));
+  // Hono's middleware sets these first, which makes it copy each body through a stream.
+  api.use(async (http, next) => {
+    await next();
+    http.res.headers.set('access-control-allow-origin', '*');
+    http.res.headers.set('access-control-expose-headers', 'retry-after,content-disposition');
+  });
   api.get('/openapi.json', async (http) => http.json((await import('./openapi.ts')).openApiDocument(routes)));
   for (const route of routes.toSorted((a, b) => parameterCount(a) - parameterCount(b))) {
     const { method, path } = splitKey(route.key);

@@ -3,6 +3,7 @@ import type { Access } from '@spotter/domain/api/endpoint';
 import { ApiError } from '@spotter/domain/api/errors';
 import { sql } from 'kysely';
 import type { Context } from '../context.ts';
+import { prepared } from '../database/prepared.ts';
 import type { Scope } from './implement.ts';
 import type { Claims } from './token.ts';
 
@@ -14,6 +15,18 @@ interface Standing {
   suspended: boolean;
   leaving: boolean;
 }
+
+const becomeMember = prepared(
+  () => sql<Standing>`
+    select role, coalesce(premium_until > private.now(), false) as premium,
+      suspended_at is not null as suspended, deletion_requested_at is not null as leaving,
+      set_config('request.jwt.claims', $2, true),
+      set_config('request.jwt.claim.sub', id::text, true),
+      set_config('statement_timeout', ${sql.lit(STATEMENT_TIMEOUT)}, true),
+      set_config('role', 'authenticated', true)
+    from public.profiles where id = $1
+  `,
+);
 
 function checkAccess(access: Access, { role, suspended, leaving }: Standing) {
   if (access === 'account') return;
@@ -32,16 +45,11 @@ export function asMember<Result>(
   work: (scope: Scope) => Result | Promise<Result>,
 ) {
   return db.transaction().execute(async (tx) => {
-    const { rows } = await sql<Standing>`
-      select role, coalesce(premium_until > private.now(), false) as premium,
-        suspended_at is not null as suspended, deletion_requested_at is not null as leaving,
-        set_config('request.jwt.claims', ${JSON.stringify({ sub: claims.sub, role: 'authenticated' })}, true),
-        set_config('request.jwt.claim.sub', id::text, true),
-        set_config('statement_timeout', ${STATEMENT_TIMEOUT}, true),
-        set_config('role', 'authenticated', true)
-      from public.profiles where id = ${claims.sub}
-    `.execute(tx);
-    const [standing] = rows;
+    const [standing] = await becomeMember(
+      tx,
+      claims.sub,
+      JSON.stringify({ sub: claims.sub, role: 'authenticated' }),
+    );
     if (!standing) throw new ApiError('unauthorized', 'This account no longer exists.');
     checkAccess(access, standing);
     const member = { id: claims.sub, role: standing.role, premium: standing.premium };

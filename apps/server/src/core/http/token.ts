@@ -1,9 +1,14 @@
 import { ApiError } from '@spotter/domain/api/errors';
 import { createRemoteJWKSet, errors, jwtVerify, type JWTPayload, type JWTVerifyGetKey } from 'jose';
 import { defineService } from '../context.ts';
+import { recent } from '../recent.ts';
 import type { Settings } from '../settings/index.ts';
 
 export type Claims = JWTPayload & { sub: string };
+
+const REMEMBERED_TOKENS = 5000;
+/** So that a key which is withdrawn soon stops working. */
+const REMEMBERED_MS = 60_000;
 
 function keySource({ SUPABASE_URL, JWT_SECRET }: Settings): JWTVerifyGetKey {
   const published =
@@ -33,14 +38,18 @@ const isOutage = (error: unknown) =>
 /** Checks an access token of Supabase Auth: by the shared secret, or by a hosted project's published keys. */
 export const tokenVerifier = defineService(({ settings }) => {
   const keys = keySource(settings);
+  const verified = recent<{ claims: Claims; until: number }>(REMEMBERED_TOKENS);
   return async (token: string): Promise<Claims> => {
+    const known = verified.get(token);
+    if (known && known.until > Date.now()) return known.claims;
     try {
       const { payload } = await jwtVerify(token, keys, {
         algorithms: ['HS256', 'ES256', 'RS256'],
         audience: 'authenticated',
         requiredClaims: ['sub', 'exp'],
       });
-      return payload as Claims;
+      const until = Math.min(Number(payload.exp) * 1000, Date.now() + REMEMBERED_MS);
+      return verified.keep(token, { claims: payload as Claims, until }).claims;
     } catch (error) {
       if (isOutage(error)) throw new ApiError('unavailable', 'The sign-in service cannot be reached.');
       throw new ApiError('unauthorized', 'The access token is not valid or has expired.');

@@ -1,9 +1,11 @@
 import { API_PATH } from '@spotter/domain/api/endpoint';
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import { defineService } from '../../core/context.ts';
+import { recent } from '../../core/recent.ts';
 import { DAY_MS } from '../../services/storage/storage.ts';
 
 const SIGNATURE_LENGTH = 22;
+const REMEMBERED_LINKS = 20_000;
 
 /**
  * One signed path covers all renditions of a file, and the segments that a playlist names. It stays the same
@@ -17,11 +19,15 @@ export const fileLinks = defineService(({ settings, clock }) => {
       .digest('base64url')
       .slice(0, SIGNATURE_LENGTH);
 
+  const urls = recent<string>(REMEMBERED_LINKS);
+
   return {
     /** `withheld` marks a link for someone who can see the item although it is hidden: its author or a moderator. */
     baseUrl(id: string, withheld = false) {
       const claim = `${id}.${today() + 1}.${Number(withheld)}`;
-      return `${settings.PUBLIC_URL}${API_PATH}/files/${claim}.${sign(claim)}`;
+      return (
+        urls.get(claim) ?? urls.keep(claim, `${settings.PUBLIC_URL}${API_PATH}/files/${claim}.${sign(claim)}`)
+      );
     },
     verify(token: string) {
       const [id = '', lastDay, withheld, signature = ''] = token.split('.');

@@ -1,65 +1,78 @@
+import { MAX_PAGE_SIZE } from '@spotter/domain/api/schemas';
 import type { Audience, FeedCardType, FeedItem } from '@spotter/domain/feed/endpoints';
-import { sql } from 'kysely';
-import { cursorOf, paginate, readCursor } from '../../core/database/paging.ts';
+import { sql, type RawBuilder } from 'kysely';
+import { cursorOf, readCursor, type PageRequest } from '../../core/database/paging.ts';
+import { prepared } from '../../core/database/prepared.ts';
 import type { Scope } from '../../core/http/implement.ts';
-import { selectPosts, toPost } from '../posts/index.ts';
+import { selectPosts, toPost, type PostRow } from '../posts/index.ts';
 import { CARD_TABLES } from './cards.ts';
 
-interface FeedQuery {
-  audience: Audience;
-  cursor?: string;
-  limit: number;
-}
+type Entry = { entryType: 'post' | FeedCardType; entryId: string; entryAt: string } & PostRow;
 
-const circleOf = ({ member }: Scope) => sql`(select private.friend_ids() || ${member.id}::uuid)::uuid[]`;
+const TOP = ['infinity', '00000000-0000-0000-0000-000000000000'];
 
-/** Takes the newest of each friend from the index, so a quiet circle costs no walk through everyone's posts. */
-function newestOfFriends(scope: Scope, { cursor, limit }: FeedQuery) {
-  const older = cursor ? sql`and (published_at, id) < (${sql.join(readCursor(cursor, 2))})` : sql``;
-  const newest = sql`order by published_at desc, id desc limit ${limit + 1}`;
-  return sql<boolean>`posts.id = any (array(
-    select id from unnest(${circleOf(scope)}) as friend, lateral (
-      select id, published_at from private.listed_posts where author_id = friend ${older} ${newest}
-    ) as theirs ${newest}
-  ))`;
-}
+const circle = sql`(select private.friend_ids() || auth.uid())::uuid[]`;
 
-function postsPage(scope: Scope, query: FeedQuery) {
-  const wanted = query.audience === 'friends' ? newestOfFriends(scope, query) : sql<boolean>`listed`;
-  return paginate(selectPosts(scope).where(wanted), query, ['posts.publishedAt', 'posts.id']);
-}
+/** The cursor is `$1` and `$2`. */
+const newest = (type: string, time: string, rows: RawBuilder<unknown>, limit: RawBuilder<unknown>) => sql`(
+  select ${sql.lit(type)}::text as entry_type, id as entry_id, ${sql.ref(time)} as entry_at
+  from ${rows} and (${sql.ref(time)}, id) < ($1::timestamptz, $2::uuid)
+  order by entry_at desc, entry_id desc limit ${limit}
+)`;
 
-async function cardsPage(scope: Scope, query: FeedQuery) {
-  const tables = Object.entries(CARD_TABLES).map(
-    ([type, table]) =>
-      sql`select ${sql.lit(type)} as type, id, author_id, moderation, created_at from ${sql.table(table)}`,
-  );
-  if (tables.length === 0) return { items: [], nextCursor: null };
-  type Card = { type: FeedCardType; id: string; createdAt: string };
-  const cards = scope.db
-    .selectFrom(sql<Card>`(${sql.join(tables, sql` union all `)})`.as('cards'))
-    .select(['cards.type', 'cards.id', 'cards.createdAt'])
-    .where(sql<boolean>`moderation in ('visible', 'cleared')`)
-    .$if(query.audience === 'friends', (all) =>
-      all.where(sql<boolean>`author_id = any (${circleOf(scope)})`),
+// One plan serves every page size if the planner sees only the largest. No more rows are read than a page needs.
+const wanted = sql`(select $3::integer)`;
+const most = sql.lit(MAX_PAGE_SIZE + 1);
+
+const POSTS = {
+  everyone: newest('post', 'published_at', sql`private.listed_posts where true`, most),
+  // The newest of each friend come from the index, so a quiet circle costs no walk through everyone's posts.
+  friends: sql`select theirs.* from unnest(${circle}) as friend,
+    lateral ${newest('post', 'published_at', sql`private.listed_posts where author_id = friend`, wanted)} as theirs`,
+};
+
+const cards = (audience: Audience) =>
+  Object.entries(CARD_TABLES).map(([type, table]) => {
+    const byCircle = audience === 'friends' ? sql`and author_id = any (${circle})` : sql``;
+    return newest(
+      type,
+      'created_at',
+      sql`${sql.table(table)} where moderation in ('visible', 'cleared') ${byCircle}`,
+      most,
     );
-  return paginate(cards, query, ['cards.createdAt', 'cards.id']);
-}
+  });
 
-/** Posts and cards are paged by the same cursor, and the newest of both fill the page. */
-export async function feedPage(scope: Scope, query: FeedQuery) {
-  const [posts, cards] = [await postsPage(scope, query), await cardsPage(scope, query)];
-  const entries = [
-    ...posts.items.map((row) => ({ type: 'post' as const, id: row.id, createdAt: row.publishedAt, row })),
-    ...cards.items,
-  ].sort((one, other) => (one.createdAt + one.id < other.createdAt + other.id ? 1 : -1));
-
-  const page = entries.slice(0, query.limit);
-  const last = (entries.length > page.length || posts.nextCursor || cards.nextCursor) && page.at(-1);
-  const items = page.map(async (entry): Promise<FeedItem> =>
-    entry.type === 'post'
-      ? { type: 'post', id: entry.id, post: await toPost(scope, entry.row) }
-      : { type: entry.type, id: entry.id },
+const entriesFor = (audience: Audience) =>
+  prepared(
+    (db) => sql<Entry>`
+      select * from (
+        ${sql.join([POSTS[audience], ...cards(audience)], sql` union all `)}
+        order by entry_at desc, entry_id desc limit ${wanted}
+      ) as entries
+      left join lateral ${selectPosts({ db }, 'private.listedPosts')
+        .where(sql<boolean>`entry_type = 'post' and posts.id = entry_id`)
+        .limit(sql.lit(1))} as post on true
+      order by entry_at desc, entry_id desc
+    `,
   );
-  return { items: await Promise.all(items), nextCursor: last ? cursorOf([last.createdAt, last.id]) : null };
+
+const ENTRIES = { everyone: entriesFor('everyone'), friends: entriesFor('friends') };
+
+export async function feedPage(
+  scope: Scope,
+  { audience, cursor, limit }: PageRequest & { audience: Audience },
+) {
+  const entries = await ENTRIES[audience](scope.db, ...(cursor ? readCursor(cursor, 2) : TOP), limit + 1);
+  const last = entries.length > limit && entries[limit - 1];
+  const items = entries
+    .slice(0, limit)
+    .map(async (entry): Promise<FeedItem> =>
+      entry.entryType === 'post'
+        ? { type: 'post', id: entry.entryId, post: await toPost(scope, entry) }
+        : { type: entry.entryType, id: entry.entryId },
+    );
+  return {
+    items: await Promise.all(items),
+    nextCursor: last ? cursorOf([last.entryAt, last.entryId]) : null,
+  };
 }

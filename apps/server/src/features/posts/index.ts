@@ -1,1 +1,1 @@
-export { selectPosts, toPost } from './read.ts';
+export { selectPosts, toPost, type PostRow } from './read.ts';

@@ -11,11 +11,12 @@ const spotOfPost = sql<PostPlace | null>`case when posts.spot_id is not null the
 ) end`;
 
 // A scalar subquery looks up each post. With `exists`, the planner may load all the member's likes instead.
-const liked = (memberId: string) =>
-  sql<true | null>`(select true from public.post_likes where post_id = posts.id and user_id = ${memberId})`;
+const liked = sql<true | null>`(
+  select true from public.post_likes where post_id = posts.id and user_id = (select auth.uid())
+)`;
 
 /** Everything that a card shows, in one query. Pass each row to `toPost`. */
-export const selectPosts = ({ db, member }: Scope, source: 'posts' | 'private.listedPosts' = 'posts') =>
+export const selectPosts = ({ db }: Pick<Scope, 'db'>, source: 'posts' | 'private.listedPosts' = 'posts') =>
   db
     .selectFrom(`${source} as posts` as 'posts')
     .innerJoin('profiles', 'profiles.id', 'posts.authorId')
@@ -38,18 +39,31 @@ export const selectPosts = ({ db, member }: Scope, source: 'posts' | 'private.li
       sql<string>`published_at`.as('publishedAt'),
       sql<StoredAttachment[]>`media`.as('media'),
       spotOfPost.as('atSpot'),
-      liked(member.id).as('liked'),
+      liked.as('liked'),
     ]);
 
-type PostRow = InferResult<ReturnType<typeof selectPosts>>[number];
+export type PostRow = InferResult<ReturnType<typeof selectPosts>>[number];
 
 export async function toPost(scope: Scope, row: PostRow): Promise<Post> {
-  const { authorId, displayName, avatarId, sharedLat: lat, sharedLng: lng, atSpot, listed, ...post } = row;
+  const { sharedLat: lat, sharedLng: lng, atSpot } = row;
   return {
-    ...post,
-    author: await toMemberSummary(scope, { id: authorId, displayName, avatarId }),
+    id: row.id,
+    author: await toMemberSummary(scope, {
+      id: row.authorId,
+      displayName: row.displayName,
+      avatarId: row.avatarId,
+    }),
+    caption: row.caption,
+    airport: row.airport,
+    registration: row.registration,
+    aircraftType: row.aircraftType,
+    airline: row.airline,
+    takenAt: row.takenAt,
+    publishedAt: row.publishedAt,
     place: lat === null || lng === null ? atSpot : { lat, lng, spot: atSpot?.spot ?? null },
-    media: row.media.map((file) => toAttachment(scope, { ...file, withheld: !listed })),
+    media: row.media.map((file) => toAttachment(scope, { ...file, withheld: !row.listed })),
+    likeCount: row.likeCount,
+    commentCount: row.commentCount,
     liked: row.liked ?? false,
   };
 }

@@ -39,9 +39,12 @@ export function DialogHost() {
   return useDialogs((dialogs) => dialogs.find((dialog) => dialog.host === id)?.node);
 }
 
-interface Question {
+export interface Wording {
   title: string;
   message?: string;
+}
+
+interface Question extends Wording {
   /** The verb on the button, such as "Löschen". */
   action: string;
   danger?: boolean;
@@ -71,6 +74,9 @@ export function confirm({ title, message, action, danger }: Question) {
     }),
   );
 }
+
+export const confirmDelete = (wording: Wording) =>
+  confirm({ ...wording, action: useCommonTexts.translate('delete'), danger: true });
 
 export function confirmDiscard() {
   const t = useCommonTexts.translate;

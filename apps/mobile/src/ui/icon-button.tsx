@@ -7,7 +7,7 @@ import { Touchable, type PressProps } from './touchable';
 
 const INK = { plain: 'text', secondary: 'text', primary: 'onAccent', map: 'text', photo: 'onPhoto' } as const;
 
-interface IconButtonProps extends PressProps, Pick<ViewProps, 'style' | 'aria-selected'> {
+export interface IconButtonProps extends PressProps, Pick<ViewProps, 'style' | 'aria-selected'> {
   icon: IconType;
   /** What a screen reader says. */
   label: string;

@@ -1,9 +1,7 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { CheckMark } from './check-mark';
 import type { Bound } from './field';
-import { Icon } from './icon';
 import { Labelled, type LabelProps } from './input';
 import type { Option } from './segmented';
 import { Text } from './text';
@@ -28,7 +26,7 @@ export function RadioField<Values extends FieldValues>(
               onPress={() => field.onChange(option.value)}
               style={styles.option}
             >
-              <Icon icon={checked ? CircleCheck : Circle} color={checked ? 'accent' : 'outline'} />
+              <CheckMark checked={checked} />
               <Text strong={checked} style={styles.label}>
                 {option.label}
               </Text>

@@ -10,6 +10,12 @@ export interface Option<Value> {
   label: string;
 }
 
+/** Options whose values are also the keys of their texts. */
+export const optionsOf = <const Value extends string>(
+  values: readonly Value[],
+  t: (key: NoInfer<Value>) => string,
+): Option<Value>[] => values.map((value) => ({ value, label: t(value) }));
+
 interface SegmentedProps<Value> extends Pick<ViewProps, 'style' | 'aria-label'> {
   options: readonly Option<Value>[];
   value: Value | undefined;

@@ -7,7 +7,7 @@ import { Button } from '@/ui/button';
 import { Logo } from '@/ui/logo';
 import { Photo } from '@/ui/photo';
 import { Screen } from '@/ui/screen';
-import { Segmented } from '@/ui/segmented';
+import { optionsOf, Segmented } from '@/ui/segmented';
 import { HStack, VStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
@@ -65,11 +65,7 @@ export function SignInScreen() {
       ) : (
         <>
           <DemoEntry />
-          <Segmented
-            options={MODES.map((value) => ({ value, label: t(value) }))}
-            value={mode}
-            onChange={setMode}
-          />
+          <Segmented options={optionsOf(MODES, t)} value={mode} onChange={setMode} />
           <Form next={next} onMailStep={setMail} />
         </>
       )}

@@ -1,19 +1,19 @@
 import { ruleInput, type RuleInput } from '@spotter/domain/alerts/rule';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useController, useWatch } from 'react-hook-form';
 import { AirportsPicker } from '@/features/aircraft';
 import { ForesightNote } from '@/features/sightings';
 import { errorCode } from '@/platform/error-text';
 import { useApiMutation } from '@/platform/queries';
 import { toast } from '@/platform/toast';
-import { confirm } from '@/ui/dialogs';
+import { confirmDelete } from '@/ui/dialogs';
 import { SwitchField } from '@/ui/field';
 import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
 import { goBack } from '@/ui/go-back';
 import { IconButton } from '@/ui/icon-button';
 import { Labelled } from '@/ui/input';
 import { Screen } from '@/ui/screen';
-import { Segmented } from '@/ui/segmented';
+import { optionsOf, Segmented } from '@/ui/segmented';
 import { useCommonTexts } from '@/ui/texts';
 import { Exclusions } from './exclusions';
 import { LeadStepper } from './lead-stepper';
@@ -58,7 +58,7 @@ export function RuleForm({ id, initial, stored }: RuleFormProps) {
   const edited = { shouldDirty: true };
 
   async function askToDelete() {
-    if (!(await confirm({ title: t('deleteQuestion'), action: common('delete'), danger: true }))) return;
+    if (!(await confirmDelete({ title: t('deleteQuestion') }))) return;
     form.reset();
     remove.mutate({ params: { id } });
   }
@@ -69,7 +69,7 @@ export function RuleForm({ id, initial, stored }: RuleFormProps) {
       width="form"
       back="close"
       actions={
-        stored && !stored.automatic && <IconButton icon={Trash2} label={t('delete')} onPress={askToDelete} />
+        stored && !stored.automatic && <IconButton icon={Trash} label={t('delete')} onPress={askToDelete} />
       }
       footer={<SubmitButton form={form} label={stored ? common('save') : t('create')} />}
     >
@@ -102,7 +102,7 @@ export function RuleForm({ id, initial, stored }: RuleFormProps) {
       <Labelled label={t('direction')}>
         <Segmented
           aria-label={t('direction')}
-          options={(['both', 'arr', 'dep'] as const).map((option) => ({ value: option, label: t(option) }))}
+          options={optionsOf(['both', 'arr', 'dep'], t)}
           value={direction ?? 'both'}
           onChange={(chosen) => form.setValue('direction', chosen === 'both' ? null : chosen, edited)}
         />

@@ -1,6 +1,4 @@
 import { MAX_ENTRIES_AT_ONCE, type Entry } from '@spotter/domain/logbook/entry';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -10,7 +8,7 @@ import { useMe } from '@/platform/me';
 import { useApiPages } from '@/platform/queries';
 import { toast } from '@/platform/toast';
 import { Button } from '@/ui/button';
-import { Icon } from '@/ui/icon';
+import { CheckMark } from '@/ui/check-mark';
 import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { space } from '@/ui/tokens';
@@ -48,7 +46,7 @@ export function LocateScreen() {
           onPress={() => (checked ? setIds(ids.filter((id) => id !== entry.id)) : select([entry]))}
           style={{ flexDirection: 'row', alignItems: 'center', gap: space.md }}
         >
-          <Icon icon={checked ? CircleCheck : Circle} color={checked ? 'accent' : 'outline'} />
+          <CheckMark checked={checked} />
           <View style={{ flex: 1 }}>
             <EntryRow entry={entry} />
           </View>

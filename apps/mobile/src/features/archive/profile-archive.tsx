@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { LOGBOOK_CHANGES } from '@/features/logbook';
 import { useFormat } from '@/platform/format';
 import { invalidate, useApiQuery } from '@/platform/queries';
-import { Segmented } from '@/ui/segmented';
+import { optionsOf, Segmented } from '@/ui/segmented';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 import { CalendarView } from './calendar/calendar-view';
@@ -44,7 +44,7 @@ export function ProfileArchive() {
   return (
     <>
       <Segmented
-        options={NAMES.map((value) => ({ value, label: t(value) }))}
+        options={optionsOf(NAMES, t)}
         value={view}
         onChange={(next) => router.setParams({ view: next })}
         style={styles.views}

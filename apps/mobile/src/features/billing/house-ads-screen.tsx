@@ -2,28 +2,24 @@ import { houseAdInput, type HouseAd } from '@spotter/domain/billing/house-ad';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useFormState } from 'react-hook-form';
 import { AttachmentField } from '@/features/attachments';
 import { newId } from '@/platform/new-id';
 import { useApiMutation, useApiQuery } from '@/platform/queries';
 import { Badge } from '@/ui/badge';
-import { Button } from '@/ui/button';
-import { confirm } from '@/ui/dialogs';
+import { confirmDelete } from '@/ui/dialogs';
 import { SwitchField, TextField } from '@/ui/field';
-import { SubmitButton, useForm } from '@/ui/form';
+import { useForm } from '@/ui/form';
+import { FormSheet } from '@/ui/form-sheet';
 import { IconButton } from '@/ui/icon-button';
 import { PagedList } from '@/ui/paged-list';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
-import { Sheet } from '@/ui/sheet';
-import { useCommonTexts } from '@/ui/texts';
 import { useAdminTexts } from './admin-texts';
 
 const BLANK = { advertiser: '', title: '', body: '', link: '', imageId: null, image: null, active: true };
 
 function AdSheet({ ad, onClose }: { ad: HouseAd; onClose: () => void }) {
   const t = useAdminTexts();
-  const common = useCommonTexts();
   const [image, setImage] = useState(ad.image);
   const [uploading, setUploading] = useState(false);
   const params = { id: ad.id };
@@ -36,15 +32,19 @@ function AdSheet({ ad, onClose }: { ad: HouseAd; onClose: () => void }) {
     onSubmit: (body) => save.mutateAsync({ params, body }),
   });
   const { control } = form;
-  const { isDirty } = useFormState({ control });
 
   async function askToDelete() {
-    if (await confirm({ title: t('deleteQuestion'), action: common('delete'), danger: true }))
-      remove.mutate({ params });
+    if (await confirmDelete({ title: t('deleteQuestion') })) remove.mutate({ params });
   }
 
   return (
-    <Sheet title={t(isNew ? 'add' : 'edit')} dirty={isDirty} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={t(isNew ? 'add' : 'edit')}
+      submit={{ disabled: uploading }}
+      onDelete={isNew ? undefined : askToDelete}
+      onClose={onClose}
+    >
       <TextField control={control} name="advertiser" label={t('advertiser')} />
       <TextField control={control} name="title" label={t('title')} />
       <TextField control={control} name="body" label={t('body')} multiline />
@@ -67,9 +67,7 @@ function AdSheet({ ad, onClose }: { ad: HouseAd; onClose: () => void }) {
         }}
       />
       <SwitchField control={control} name="active" label={t('active')} />
-      <SubmitButton form={form} label={common('save')} disabled={uploading} />
-      {!isNew && <Button variant="danger" label={common('delete')} onPress={askToDelete} />}
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -2,7 +2,6 @@ import type { ApiResponse } from '@spotter/domain/api/client';
 import { router } from 'expo-router';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import User from 'lucide-react-native/icons/user';
@@ -11,8 +10,7 @@ import { blockItem } from '@/features/friends';
 import { useApiMutation } from '@/platform/queries';
 import { confirm, present, showMenu } from '@/ui/dialogs';
 import { goBack } from '@/ui/go-back';
-import { IconButton } from '@/ui/icon-button';
-import { useCommonTexts } from '@/ui/texts';
+import { MoreButton } from '@/ui/more-button';
 import { GroupSheet } from './group-sheet';
 import { useTexts } from './texts';
 
@@ -26,7 +24,6 @@ export const useLeave = () =>
 
 export function ConversationMenu({ conversation }: { conversation: ApiResponse<'GET /conversations/:id'> }) {
   const t = useTexts();
-  const common = useCommonTexts();
   const { id, kind, peer, muted, members } = conversation;
   const params = { id };
   const change = useApiMutation('PATCH /conversations/:id/membership', {
@@ -39,7 +36,7 @@ export function ConversationMenu({ conversation }: { conversation: ApiResponse<'
     icon: User,
     onPress: () => router.push(`/member/${member.id}`),
   }));
-  const askAndLeave = async () =>
+  const askToLeave = async () =>
     (await confirm({ title: `${t('leave')}?`, action: t('leave'), danger: true })) &&
     leave.mutate({ params });
 
@@ -65,9 +62,9 @@ export function ConversationMenu({ conversation }: { conversation: ApiResponse<'
         onPress: () => change.mutate({ params, body: { muted: !muted } }),
       },
       // An event's chat is left by answering "no".
-      kind !== 'event' && { label: t('leave'), icon: LogOut, danger: true, onPress: askAndLeave },
+      kind !== 'event' && { label: t('leave'), icon: LogOut, danger: true, onPress: askToLeave },
       peer && blockItem(peer),
     ]);
 
-  return <IconButton icon={Ellipsis} label={common('more')} onPress={show} />;
+  return <MoreButton onPress={show} />;
 }

@@ -1,21 +1,18 @@
 import type { MemberSummary } from '@spotter/domain/account/member';
 import { groupInput } from '@spotter/domain/chat/endpoints';
 import { router } from 'expo-router';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useFriends } from '@/features/friends';
 import { newId } from '@/platform/new-id';
 import { useApiMutation } from '@/platform/queries';
 import { Avatar } from '@/ui/avatar';
+import { CheckMark } from '@/ui/check-mark';
 import { TextField } from '@/ui/field';
-import { SubmitButton, useForm } from '@/ui/form';
-import { Icon } from '@/ui/icon';
+import { useForm } from '@/ui/form';
+import { FormSheet } from '@/ui/form-sheet';
 import { Labelled } from '@/ui/input';
 import { Row } from '@/ui/row';
-import { Sheet } from '@/ui/sheet';
-import { useCommonTexts } from '@/ui/texts';
 import { useTexts } from './texts';
 
 interface GroupSheetProps {
@@ -25,7 +22,6 @@ interface GroupSheetProps {
 
 export function GroupSheet({ group, onClose }: GroupSheetProps) {
   const t = useTexts();
-  const common = useCommonTexts();
   const [id] = useState(() => group?.id ?? newId());
   const candidates = (useFriends().data ?? []).filter(
     (other) => other.friendship === 'friends' && !group?.members.some((member) => member.id === other.id),
@@ -45,11 +41,11 @@ export function GroupSheet({ group, onClose }: GroupSheetProps) {
   const { field: added } = useController({ control: form.control, name: 'add' });
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={t(group ? 'editGroup' : 'newGroup')}
-      dirty={form.formState.isDirty}
+      submit={group ? undefined : { label: t('createGroup') }}
       onClose={onClose}
-      footer={<SubmitButton form={form} label={group ? common('save') : t('createGroup')} />}
     >
       <TextField control={form.control} name="title" label={t('groupTitle')} />
       <Labelled label={t('addFriends')} hint={candidates.length === 0 ? t('noFriendsLeft') : undefined}>
@@ -62,7 +58,7 @@ export function GroupSheet({ group, onClose }: GroupSheetProps) {
               aria-checked={checked}
               leading={<Avatar member={friend} />}
               title={friend.displayName}
-              trailing={<Icon icon={checked ? CircleCheck : Circle} color={checked ? 'accent' : 'outline'} />}
+              trailing={<CheckMark checked={checked} />}
               onPress={() =>
                 added.onChange(
                   checked ? added.value.filter((each) => each !== friend.id) : [...added.value, friend.id],
@@ -72,6 +68,6 @@ export function GroupSheet({ group, onClose }: GroupSheetProps) {
           );
         })}
       </Labelled>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -6,6 +6,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
+import { sendMessage } from '@/features/chat';
 import { useMe } from '@/platform/me';
 import { newId } from '@/platform/new-id';
 import { useApiMutation, useApiQuery } from '@/platform/queries';
@@ -20,7 +21,6 @@ import { Screen } from '@/ui/screen';
 import { HStack, VStack } from '@/ui/stack';
 import { StateView } from '@/ui/state-view';
 import { useCommonTexts } from '@/ui/texts';
-import { sendMessage } from '../chat';
 import { EVENT_VIEWS } from './queries';
 import { useTexts } from './texts';
 

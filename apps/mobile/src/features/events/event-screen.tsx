@@ -6,6 +6,7 @@ import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { StyleSheet, View } from 'react-native';
+import { WithheldBadge } from '@/features/moderation';
 import { saveFile } from '@/platform/files';
 import { useFormat } from '@/platform/format';
 import { openDirections } from '@/platform/open-external';
@@ -20,7 +21,7 @@ import { Map } from '@/ui/map';
 import { MapPin } from '@/ui/map-pin';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
-import { Segmented } from '@/ui/segmented';
+import { optionsOf, Segmented } from '@/ui/segmented';
 import { HStack, VStack } from '@/ui/stack';
 import { StateView } from '@/ui/state-view';
 import { Text } from '@/ui/text';
@@ -38,7 +39,7 @@ function Rsvp({ event }: { event: CommunityEvent }) {
     <Labelled label={t('areYouGoing')}>
       <Segmented
         aria-label={t('areYouGoing')}
-        options={rsvpAnswer.options.map((value) => ({ value, label: t(value) }))}
+        options={optionsOf(rsvpAnswer.options, t)}
         value={sent ?? event.ownAnswer ?? undefined}
         onChange={(answer) => rsvp.mutate({ params: { id: event.id }, body: { answer } })}
       />
@@ -58,8 +59,10 @@ function Details({ event, isOn }: { event: CommunityEvent; isOn: boolean }) {
   return (
     <VStack gap="lg">
       <VStack gap="xs">
-        {(event.cancelled || event.withheld) && (
-          <Badge tone="danger" label={t(event.withheld ? 'withheld' : 'cancelled')} />
+        {event.withheld ? (
+          <WithheldBadge />
+        ) : (
+          event.cancelled && <Badge tone="danger" label={t('cancelled')} />
         )}
         <Text variant="title" role="heading" aria-level={2}>
           {event.title}

@@ -9,7 +9,7 @@ import { IconButton } from '@/ui/icon-button';
 import { PagedList } from '@/ui/paged-list';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
-import { Segmented } from '@/ui/segmented';
+import { optionsOf, Segmented } from '@/ui/segmented';
 import { useTexts } from './texts';
 
 const LISTS = ['coming', 'past'] as const;
@@ -41,13 +41,7 @@ export function EventsScreen() {
     <Screen title={t('events')} scroll={false} actions={<IconButton icon={Plus} {...plan} />}>
       <PagedList
         query={events}
-        header={
-          <Segmented
-            options={LISTS.map((value) => ({ value, label: t(value) }))}
-            value={list}
-            onChange={setList}
-          />
-        }
+        header={<Segmented options={optionsOf(LISTS, t)} value={list} onChange={setList} />}
         empty={{ text: t(past ? 'emptyPast' : 'empty'), action: plan }}
         renderItem={(event) => <EventRow event={event} />}
       />

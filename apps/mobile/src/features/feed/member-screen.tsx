@@ -1,8 +1,6 @@
 import type { Profile } from '@spotter/domain/account/endpoints';
 import { useLocalSearchParams } from 'expo-router';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Search from 'lucide-react-native/icons/search';
-import Share from 'lucide-react-native/icons/share';
 import type { ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 import { blockItem, FriendButton } from '@/features/friends';
@@ -18,11 +16,12 @@ import { Button } from '@/ui/button';
 import { showMenu } from '@/ui/dialogs';
 import { goBack } from '@/ui/go-back';
 import { IconButton } from '@/ui/icon-button';
+import { shareItem } from '@/ui/menu-items';
+import { MoreButton } from '@/ui/more-button';
 import { Screen } from '@/ui/screen';
 import { HStack, VStack } from '@/ui/stack';
 import { StateView } from '@/ui/state-view';
 import { Text } from '@/ui/text';
-import { useCommonTexts } from '@/ui/texts';
 import { space } from '@/ui/tokens';
 import { useTexts } from './texts';
 
@@ -69,7 +68,6 @@ function MemberHeader({
 
 export function MemberScreen({ contact }: MemberScreenProps) {
   const t = useTexts();
-  const common = useCommonTexts();
   const { id } = useLocalSearchParams<{ id: string }>();
   const profile = useApiQuery('GET /members/:id', { params: { id } });
   const isOwn = useMe().id === id;
@@ -77,11 +75,7 @@ export function MemberScreen({ contact }: MemberScreenProps) {
   const openMenu = (member: Profile) =>
     showMenu(
       [
-        {
-          label: common('share'),
-          icon: Share,
-          onPress: () => shareLink(`/member/${id}`, member.displayName),
-        },
+        shareItem(() => shareLink(`/member/${id}`, member.displayName)),
         !isOwn && reportItem('profile', id),
         !isOwn && blockItem(member, goBack),
       ],
@@ -90,11 +84,7 @@ export function MemberScreen({ contact }: MemberScreenProps) {
   const actions = profile.data && (
     <>
       <IconButton icon={Search} label={t('searchPosts')} href={searchLink({ author: id })} />
-      <IconButton
-        icon={Ellipsis}
-        label={common('more')}
-        onPress={() => profile.data && openMenu(profile.data)}
-      />
+      <MoreButton onPress={() => profile.data && openMenu(profile.data)} />
     </>
   );
 

@@ -1,23 +1,20 @@
 import type { Reply } from '@spotter/domain/forum/endpoints';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { AttachmentView } from '@/features/attachments';
+import { WithheldBadge } from '@/features/moderation';
 import { useFormat } from '@/platform/format';
 import { Avatar } from '@/ui/avatar';
-import { Badge } from '@/ui/badge';
-import { IconButton } from '@/ui/icon-button';
+import { MoreButton } from '@/ui/more-button';
 import { Row } from '@/ui/row';
 import { VStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { useCommonTexts } from '@/ui/texts';
-import { AttachmentView } from '../attachments';
 import { useTexts } from './texts';
 
 /** A topic's opening text, or a reply. */
 export function Contribution({ item, onMenu }: { item: Reply; onMenu: () => void }) {
   const t = useTexts();
-  const common = useCommonTexts();
   const format = useFormat();
   const { author, body, image } = item;
-  const menu = <IconButton icon={Ellipsis} label={common('more')} onPress={onMenu} />;
+  const menu = <MoreButton onPress={onMenu} />;
   if (!author) return <Row title={format.relative(item.createdAt)} action={menu} />;
   return (
     <VStack gap="sm">
@@ -29,7 +26,7 @@ export function Contribution({ item, onMenu }: { item: Reply; onMenu: () => void
         trailing={false}
         action={menu}
       />
-      {item.withheld && <Badge tone="danger" label={t('withheld')} />}
+      {item.withheld && <WithheldBadge />}
       {!!body && <Text selectable>{body}</Text>}
       {image && <AttachmentView attachment={image} />}
     </VStack>

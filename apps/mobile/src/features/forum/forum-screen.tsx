@@ -9,7 +9,7 @@ import { IconButton } from '@/ui/icon-button';
 import { SearchInput } from '@/ui/input';
 import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
-import { Segmented } from '@/ui/segmented';
+import { optionsOf, Segmented } from '@/ui/segmented';
 import { useCategories } from './queries';
 import { useTexts } from './texts';
 import { ThreadCard } from './thread-card';
@@ -46,11 +46,7 @@ export function ForumScreen() {
           />
         ))}
       </ChipRow>
-      <Segmented
-        options={SORTS.map((value) => ({ value, label: t(value) }))}
-        value={sort}
-        onChange={setSort}
-      />
+      <Segmented options={optionsOf(SORTS, t)} value={sort} onChange={setSort} />
     </>
   );
 

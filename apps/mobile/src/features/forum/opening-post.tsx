@@ -2,20 +2,17 @@ import type { Thread } from '@spotter/domain/forum/endpoints';
 import { router } from 'expo-router';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Lock from 'lucide-react-native/icons/lock';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Pin from 'lucide-react-native/icons/pin';
-import Share from 'lucide-react-native/icons/share';
-import Trash from 'lucide-react-native/icons/trash-2';
+import { reportItem } from '@/features/moderation';
 import { useMe } from '@/platform/me';
 import { useApiMutation } from '@/platform/queries';
 import { shareLink } from '@/platform/share';
 import { Divider } from '@/ui/card';
-import { confirm, showMenu } from '@/ui/dialogs';
+import { showMenu } from '@/ui/dialogs';
 import { goBack } from '@/ui/go-back';
+import { deleteItem, editItem, shareItem } from '@/ui/menu-items';
 import { VStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { useCommonTexts } from '@/ui/texts';
-import { reportItem } from '../moderation';
 import { Contribution } from './contribution';
 import { THREAD_VIEWS, useCategories } from './queries';
 import { useTexts } from './texts';
@@ -37,7 +34,6 @@ function useModeratorItems({ id, pinned, locked }: Thread) {
 
 export function OpeningPost({ thread }: { thread: Thread }) {
   const t = useTexts();
-  const common = useCommonTexts();
   const me = useMe();
   const moderatorItems = useModeratorItems(thread);
   const remove = useApiMutation('DELETE /threads/:id', {
@@ -47,22 +43,16 @@ export function OpeningPost({ thread }: { thread: Thread }) {
   const { id, title, author } = thread;
   const isOwn = me.id === author?.id;
 
-  async function askAndDelete() {
-    const question = {
-      title: t('deleteTopic'),
-      message: t('deleteTopicHint'),
-      action: common('delete'),
-      danger: true,
-    };
-    if (await confirm(question)) remove.mutate({ params: { id } });
-  }
-
   const show = () =>
     showMenu([
-      { label: common('share'), icon: Share, onPress: () => shareLink(`/thread/${id}`, title) },
-      isOwn && { label: common('edit'), icon: Pencil, onPress: () => router.push(`/thread/edit?id=${id}`) },
+      shareItem(() => shareLink(`/thread/${id}`, title)),
+      isOwn && editItem(() => router.push(`/thread/edit?id=${id}`)),
       ...(me.role === 'user' ? [] : moderatorItems),
-      isOwn && { label: common('delete'), icon: Trash, danger: true, onPress: askAndDelete },
+      isOwn &&
+        deleteItem(() => remove.mutate({ params: { id } }), {
+          title: t('deleteTopic'),
+          message: t('deleteTopicHint'),
+        }),
       author && !isOwn && reportItem('thread', id),
     ]);
 

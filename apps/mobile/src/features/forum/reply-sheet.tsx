@@ -4,8 +4,8 @@ import { newId } from '@/platform/new-id';
 import { useApiMutation } from '@/platform/queries';
 import { toast } from '@/platform/toast';
 import { TextField } from '@/ui/field';
-import { SubmitButton, useForm } from '@/ui/form';
-import { Sheet } from '@/ui/sheet';
+import { useForm } from '@/ui/form';
+import { FormSheet } from '@/ui/form-sheet';
 import { useCommonTexts } from '@/ui/texts';
 import { THREAD_VIEWS } from './queries';
 import { useTexts } from './texts';
@@ -39,10 +39,14 @@ export function ReplySheet({
     form.setValue('imageId', imageId, { shouldDirty: true }),
   );
   return (
-    <Sheet title={t('reply')} dirty={form.formState.isDirty} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={t('reply')}
+      submit={{ label: reply ? common('save') : t('sendReply'), disabled: image.uploading }}
+      onClose={onClose}
+    >
       <TextField control={form.control} name="body" label={t('yourReply')} multiline autoFocus />
       {image.field}
-      <SubmitButton form={form} label={reply ? common('save') : t('sendReply')} disabled={image.uploading} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,19 +1,17 @@
 import type { Reply, Thread } from '@spotter/domain/forum/endpoints';
 import { useLocalSearchParams } from 'expo-router';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { reportItem } from '@/features/moderation';
 import { useMe } from '@/platform/me';
 import { useApiMutation, useApiPages, useApiQuery } from '@/platform/queries';
 import { Button } from '@/ui/button';
-import { confirm, showMenu } from '@/ui/dialogs';
+import { showMenu } from '@/ui/dialogs';
+import { deleteItem, editItem } from '@/ui/menu-items';
 import { Notice } from '@/ui/notice';
 import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { StateView } from '@/ui/state-view';
-import { useCommonTexts } from '@/ui/texts';
-import { useState } from 'react';
-import { reportItem } from '../moderation';
 import { Contribution } from './contribution';
 import { OpeningPost } from './opening-post';
 import { THREAD_VIEWS, useCategories } from './queries';
@@ -22,7 +20,6 @@ import { useTexts } from './texts';
 
 function Replies({ thread, onEdit }: { thread: Thread; onEdit?: (reply: Reply) => void }) {
   const t = useTexts();
-  const common = useCommonTexts();
   const me = useMe();
   const request = { params: { id: thread.id }, query: { limit: 100 } };
   const replies = useApiPages('GET /threads/:id/replies', request, { staleTime: 0 });
@@ -30,16 +27,11 @@ function Replies({ thread, onEdit }: { thread: Thread; onEdit?: (reply: Reply) =
     invalidates: ['GET /threads/:id/replies', ...THREAD_VIEWS],
   });
 
-  async function askAndDelete({ id }: Reply) {
-    if (await confirm({ title: t('deleteReply'), action: common('delete'), danger: true }))
-      remove.mutate({ params: { id } });
-  }
-
   const menuOf = (reply: Reply) =>
     reply.author?.id === me.id
       ? [
-          onEdit && { label: common('edit'), icon: Pencil, onPress: () => onEdit(reply) },
-          { label: common('delete'), icon: Trash, danger: true, onPress: () => askAndDelete(reply) },
+          onEdit && editItem(() => onEdit(reply)),
+          deleteItem(() => remove.mutate({ params: { id: reply.id } }), { title: t('deleteReply') }),
         ]
       : [reportItem('reply', reply.id)];
 

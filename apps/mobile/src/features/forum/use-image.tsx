@@ -1,6 +1,6 @@
 import type { Attachment } from '@spotter/domain/attachments/attachment';
 import { useState } from 'react';
-import { AttachmentField } from '../attachments';
+import { AttachmentField } from '@/features/attachments';
 import { useTexts } from './texts';
 
 /** The image field of a topic's or a reply's form. */

@@ -6,17 +6,16 @@ import { useFormat } from '@/platform/format';
 import { newId } from '@/platform/new-id';
 import { useApiMutation } from '@/platform/queries';
 import { Badge } from '@/ui/badge';
-import { Button } from '@/ui/button';
 import { DateTimeFields, dayAndTime, dayAndTimeOf } from '@/ui/date-time-fields';
-import { confirm } from '@/ui/dialogs';
+import { confirmDelete } from '@/ui/dialogs';
 import { SegmentedField, TextField } from '@/ui/field';
-import { SubmitButton, useForm } from '@/ui/form';
+import { useForm } from '@/ui/form';
+import { FormSheet } from '@/ui/form-sheet';
 import { IconButton } from '@/ui/icon-button';
 import { PagedList } from '@/ui/paged-list';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
-import { Sheet } from '@/ui/sheet';
-import { useCommonTexts } from '@/ui/texts';
+import { optionsOf } from '@/ui/segmented';
 import { useStreams } from './queries';
 import { useTexts } from './texts';
 
@@ -24,7 +23,6 @@ const fields = streamInput.extend({ startsAt: dayAndTime });
 
 function StreamSheet({ stream, onClose }: { stream?: Stream; onClose: () => void }) {
   const t = useTexts();
-  const common = useCommonTexts();
   const [params] = useState(() => ({ id: stream?.id ?? newId() }));
   const done = { invalidates: ['GET /streams' as const], onSuccess: onClose };
   const save = useApiMutation('PUT /admin/streams/:id', { ...done, onError: false });
@@ -41,13 +39,17 @@ function StreamSheet({ stream, onClose }: { stream?: Stream; onClose: () => void
   });
   const { control } = form;
 
-  async function askAndDelete() {
-    if (await confirm({ title: t('deleteQuestion'), action: common('delete'), danger: true }))
-      remove.mutate({ params });
+  async function askToDelete() {
+    if (await confirmDelete({ title: t('deleteQuestion') })) remove.mutate({ params });
   }
 
   return (
-    <Sheet title={stream?.title ?? t('plan')} dirty={form.formState.isDirty} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={stream?.title ?? t('plan')}
+      onDelete={stream && askToDelete}
+      onClose={onClose}
+    >
       <TextField control={control} name="title" label={t('streamTitle')} />
       <TextField control={control} name="videoId" label={t('video')} inputMode="url" autoCapitalize="none" />
       <DateTimeFields control={control} name="startsAt" label={t('starts')} />
@@ -55,11 +57,9 @@ function StreamSheet({ stream, onClose }: { stream?: Stream; onClose: () => void
         control={control}
         name="state"
         label={t('state')}
-        options={streamState.options.map((value) => ({ value, label: t(value) }))}
+        options={optionsOf(streamState.options, t)}
       />
-      <SubmitButton form={form} label={common('save')} />
-      {stream && <Button variant="text" label={common('delete')} onPress={askAndDelete} />}
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { AircraftFields } from '@/features/aircraft';
 import { useApiQuery } from '@/platform/queries';
 import { toast } from '@/platform/toast';
-import { confirm } from '@/ui/dialogs';
+import { confirmDelete } from '@/ui/dialogs';
 import { TextField } from '@/ui/field';
 import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
 import { goBack } from '@/ui/go-back';
@@ -41,7 +41,7 @@ function EntryForm({ entry }: { entry: Entry }) {
   const words = [place, model, operator].filter(Boolean).join(' · ');
 
   async function remove() {
-    if (!(await confirm({ title: t('deleteTitle'), action: common('delete'), danger: true }))) return;
+    if (!(await confirmDelete({ title: t('deleteTitle') }))) return;
     form.reset();
     await deleteEntry(id).then(() => goBack('/logbook'), toast.error);
   }

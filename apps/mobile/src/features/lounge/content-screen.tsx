@@ -1,7 +1,7 @@
 import { showChanged } from '@spotter/domain/lounge/events';
 import Film from 'lucide-react-native/icons/film';
 import Music from 'lucide-react-native/icons/music';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { attachmentUpload, UploadStatus } from '@/features/attachments';
 import { pickFile } from '@/platform/files';
 import { useLiveEvent } from '@/platform/live';

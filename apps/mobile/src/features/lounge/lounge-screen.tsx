@@ -9,7 +9,7 @@ import { useMe } from '@/platform/me';
 import { invalidate, useApiQuery } from '@/platform/queries';
 import { useNow } from '@/platform/use-now';
 import { Screen } from '@/ui/screen';
-import { Segmented } from '@/ui/segmented';
+import { optionsOf, Segmented } from '@/ui/segmented';
 import { VStack } from '@/ui/stack';
 import { StateView } from '@/ui/state-view';
 import { space } from '@/ui/tokens';
@@ -61,11 +61,7 @@ export function LoungeScreen() {
       <FollowShow />
       <VStack gap="none" style={{ paddingHorizontal: space.gutter }}>
         {lounge.show && inSight && <ShowPlayer key={lounge.show.id} show={lounge.show} />}
-        <Segmented
-          options={PANELS.map((value) => ({ value, label: t(value) }))}
-          value={panel}
-          onChange={setPanel}
-        />
+        <Segmented options={optionsOf(PANELS, t)} value={panel} onChange={setPanel} />
       </VStack>
       {panel === 'chat' ? <MessageList conversationId={LOUNGE_ID} /> : <SpotterPanel />}
     </Screen>

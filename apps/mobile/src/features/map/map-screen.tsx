@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '@/ui/screen';
-import { Segmented } from '@/ui/segmented';
+import { optionsOf, Segmented } from '@/ui/segmented';
 import { useLayout } from '@/ui/theme';
 import { size, space } from '@/ui/tokens';
 import { FocusContext, useFocusState } from './focus';
@@ -21,7 +21,7 @@ export function MapScreen(layers: Record<(typeof LAYERS)[number], ReactNode>) {
     <View style={[styles.header, wide && styles.wide]}>
       <Segmented
         aria-label={t('title')}
-        options={LAYERS.map((value) => ({ value, label: t(value) }))}
+        options={optionsOf(LAYERS, t)}
         value={layer}
         onChange={(next) => router.setParams({ layer: next })}
       />

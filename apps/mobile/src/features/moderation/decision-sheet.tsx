@@ -1,8 +1,8 @@
 import { decisionInput } from '@spotter/domain/moderation/endpoints';
 import { useApiMutation } from '@/platform/queries';
 import { TextField } from '@/ui/field';
-import { SubmitButton, useForm } from '@/ui/form';
-import { Sheet } from '@/ui/sheet';
+import { useForm } from '@/ui/form';
+import { FormSheet } from '@/ui/form-sheet';
 import { useCaseTexts } from './case-texts';
 
 export interface Decision {
@@ -31,7 +31,12 @@ export function DecisionSheet({ about, id, decision, label, onClose }: Decision 
     onSubmit: (body) => decide.mutateAsync({ params: { id }, body }),
   });
   return (
-    <Sheet title={label} dirty={form.formState.isDirty} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={label}
+      submit={{ label, variant: decision === 'removed' ? 'danger' : 'primary' }}
+      onClose={onClose}
+    >
       <TextField
         control={form.control}
         name="reason"
@@ -40,7 +45,6 @@ export function DecisionSheet({ about, id, decision, label, onClose }: Decision 
         multiline
         autoFocus
       />
-      <SubmitButton form={form} label={label} variant={decision === 'removed' ? 'danger' : 'primary'} />
-    </Sheet>
+    </FormSheet>
   );
 }

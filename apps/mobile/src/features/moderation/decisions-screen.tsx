@@ -5,11 +5,11 @@ import { useApiMutation, useApiPages } from '@/platform/queries';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { TextField } from '@/ui/field';
-import { SubmitButton, useForm } from '@/ui/form';
+import { useForm } from '@/ui/form';
+import { FormSheet } from '@/ui/form-sheet';
 import { Notice } from '@/ui/notice';
 import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
-import { Sheet } from '@/ui/sheet';
 import { VStack } from '@/ui/stack';
 import { CaseSummary } from './case-summary';
 import { useCaseTexts } from './case-texts';
@@ -26,7 +26,7 @@ function AppealSheet({ id, onClose }: { id: string; onClose: () => void }) {
     onSubmit: (body) => appeal.mutateAsync({ params: { id }, body }),
   });
   return (
-    <Sheet title={t('appeal')} dirty={form.formState.isDirty} onClose={onClose}>
+    <FormSheet form={form} title={t('appeal')} submit={{ label: t('sendAppeal') }} onClose={onClose}>
       <TextField
         control={form.control}
         name="appeal"
@@ -35,8 +35,7 @@ function AppealSheet({ id, onClose }: { id: string; onClose: () => void }) {
         multiline
         autoFocus
       />
-      <SubmitButton form={form} label={t('sendAppeal')} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

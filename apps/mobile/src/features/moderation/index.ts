@@ -1,1 +1,2 @@
 export { reportItem } from './report';
+export { WithheldBadge } from './withheld-badge';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useApiPages } from '@/platform/queries';
 import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
-import { Segmented } from '@/ui/segmented';
+import { optionsOf, Segmented } from '@/ui/segmented';
 import { CaseCard } from './case-card';
 import { useCaseTexts } from './case-texts';
 import { DecisionSheet, type Decision } from './decision-sheet';
@@ -21,13 +21,7 @@ export function QueueScreen() {
       <PagedList
         query={cases}
         separator="gap"
-        header={
-          <Segmented
-            options={LISTS.map((value) => ({ value, label: t(value) }))}
-            value={list}
-            onChange={setList}
-          />
-        }
+        header={<Segmented options={optionsOf(LISTS, t)} value={list} onChange={setList} />}
         empty={{
           icon: ShieldCheck,
           text: t(decided ? 'decidedEmpty' : 'queueEmpty'),

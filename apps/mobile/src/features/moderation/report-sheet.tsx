@@ -5,6 +5,7 @@ import { toast } from '@/platform/toast';
 import { TextField } from '@/ui/field';
 import { SubmitButton, useForm } from '@/ui/form';
 import { RadioField } from '@/ui/radio-field';
+import { optionsOf } from '@/ui/segmented';
 import { Sheet } from '@/ui/sheet';
 import { useReportTexts } from './report-texts';
 
@@ -25,7 +26,7 @@ export default function ReportSheet({ onClose, ...target }: ReportSheetProps) {
     },
   });
   const note = useWatch({ control: form.control, name: 'note' });
-  const reasons = reportReason.options.map((value) => ({ value, label: t(value) }));
+  const reasons = optionsOf(reportReason.options, t);
   return (
     <Sheet
       title={t('title')}

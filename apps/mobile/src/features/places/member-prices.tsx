@@ -1,11 +1,7 @@
 import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import { priceInput, typedCents, type MemberPrice } from '@spotter/domain/places/place';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useMapFocus } from '@/features/map';
 import { reportItem } from '@/features/moderation';
 import { api } from '@/platform/api';
@@ -16,12 +12,12 @@ import { invalidate, useApiMutation, useApiQuery } from '@/platform/queries';
 import { Button } from '@/ui/button';
 import { present, showMenu } from '@/ui/dialogs';
 import { TextField } from '@/ui/field';
-import { SubmitButton, useForm } from '@/ui/form';
-import { IconButton } from '@/ui/icon-button';
+import { useForm } from '@/ui/form';
+import { FormSheet } from '@/ui/form-sheet';
+import { deleteItem, editItem } from '@/ui/menu-items';
+import { MoreButton } from '@/ui/more-button';
 import { Row } from '@/ui/row';
-import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { useCommonTexts } from '@/ui/texts';
 import { usePlaceWords } from './place-words';
 import { useTexts } from './texts';
 
@@ -36,7 +32,6 @@ interface PriceSheetProps {
 
 function PriceSheet({ placeId, currency, price, onClose }: PriceSheetProps) {
   const t = useTexts();
-  const common = useCommonTexts();
   const format = useFormat();
   const [id] = useState(() => price?.id ?? newId());
   const form = useForm(typedPrice, {
@@ -52,23 +47,16 @@ function PriceSheet({ placeId, currency, price, onClose }: PriceSheetProps) {
     },
   });
   const { control } = form;
-  const { isDirty } = useFormState({ control });
   return (
-    <Sheet
-      title={t(price ? 'editPrice' : 'addPrice')}
-      dirty={isDirty}
-      onClose={onClose}
-      footer={<SubmitButton form={form} label={common('save')} />}
-    >
+    <FormSheet form={form} title={t(price ? 'editPrice' : 'addPrice')} onClose={onClose}>
       <TextField control={control} name="label" label={t('priceLabel')} hint={t('priceExample')} />
       <TextField control={control} name="cents" label={t('amount', { currency })} inputMode="decimal" />
-    </Sheet>
+    </FormSheet>
   );
 }
 
 export function MemberPrices({ placeId }: { placeId: string }) {
   const t = useTexts();
-  const common = useCommonTexts();
   const format = useFormat();
   const words = usePlaceWords();
   const me = useMe();
@@ -81,15 +69,7 @@ export function MemberPrices({ placeId }: { placeId: string }) {
   const openMenu = (price: MemberPrice) =>
     showMenu(
       price.authorId === me.id
-        ? [
-            { icon: Pencil, label: common('edit'), onPress: () => edit(price) },
-            {
-              icon: Trash,
-              label: common('delete'),
-              danger: true,
-              onPress: () => remove.mutate({ params: { id: price.id } }),
-            },
-          ]
+        ? [editItem(() => edit(price)), deleteItem(() => remove.mutate({ params: { id: price.id } }))]
         : [reportItem('place_price', price.id)],
     );
 
@@ -110,7 +90,7 @@ export function MemberPrices({ placeId }: { placeId: string }) {
               {words.money(price.cents / 100, price.currency)}
             </Text>
           }
-          action={<IconButton icon={Ellipsis} label={common('more')} onPress={() => openMenu(price)} />}
+          action={<MoreButton onPress={() => openMenu(price)} />}
         />
       ))}
       <Button variant="text" icon={Plus} label={t('addPrice')} onPress={() => edit()} />

@@ -1,7 +1,7 @@
 import type { Poll } from '@spotter/domain/polls/endpoints';
+import { WithheldBadge } from '@/features/moderation';
 import { useFormat } from '@/platform/format';
 import { useNow } from '@/platform/use-now';
-import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { HStack, VStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
@@ -39,7 +39,7 @@ export function PollCard({ poll }: { poll: Poll }) {
           </VStack>
           <PollMenu poll={poll} open={open} />
         </HStack>
-        {poll.withheld && <Badge tone="danger" label={t('withheld')} />}
+        {poll.withheld && <WithheldBadge />}
         <VStack gap="sm" role={open ? 'radiogroup' : 'group'} aria-label={poll.question}>
           {poll.options.map((label, option) => (
             <OptionBar

@@ -1,7 +1,5 @@
 import type { MemberSummary } from '@spotter/domain/account/member';
 import type { Comment } from '@spotter/domain/posts/post';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
@@ -14,7 +12,8 @@ import { toast } from '@/platform/toast';
 import { useNow } from '@/platform/use-now';
 import { Avatar } from '@/ui/avatar';
 import { showMenu, type MenuItem } from '@/ui/dialogs';
-import { IconButton } from '@/ui/icon-button';
+import { deleteItem, editItem } from '@/ui/menu-items';
+import { MoreButton } from '@/ui/more-button';
 import { HStack, VStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { useCommonTexts } from '@/ui/texts';
@@ -47,8 +46,7 @@ function Frame({ author, note, failed, body, menu }: FrameProps) {
         </Text>
         <Text selectable>{body}</Text>
       </VStack>
-      <IconButton
-        icon={Ellipsis}
+      <MoreButton
         color="muted"
         label={t('commentMenu', { name: author.displayName })}
         onPress={() => showMenu(menu())}
@@ -65,7 +63,6 @@ interface CommentRowProps {
 
 export function CommentRow({ comment, isOwnPost, onEdit }: CommentRowProps) {
   const t = useTexts();
-  const common = useCommonTexts();
   const when = useFormat().relative(comment.createdAt, useNow(60_000));
   const isOwn = useMe().id === comment.author.id;
   const remove = () => deleteComment(comment).catch(toast.error);
@@ -75,11 +72,9 @@ export function CommentRow({ comment, isOwnPost, onEdit }: CommentRowProps) {
       note={comment.editedAt ? `${when} · ${t('edited')}` : when}
       body={comment.body}
       menu={() => [
-        isOwn
-          ? { label: common('edit'), icon: Pencil, onPress: () => onEdit(comment) }
-          : reportItem('comment', comment.id),
+        isOwn ? editItem(() => onEdit(comment)) : reportItem('comment', comment.id),
         !isOwn && blockItem(comment.author),
-        (isOwn || isOwnPost) && { label: common('delete'), icon: Trash, danger: true, onPress: remove },
+        (isOwn || isOwnPost) && deleteItem(remove, { title: t('deleteComment') }),
       ]}
     />
   );

@@ -3,10 +3,7 @@ import { api } from '@/platform/api';
 import { newId } from '@/platform/new-id';
 import { call, enqueue, onSent, useOutbox } from '@/platform/outbox';
 import { invalidate } from '@/platform/queries';
-import { confirm } from '@/ui/dialogs';
-import { useCommonTexts } from '@/ui/texts';
 import { changeCachedPost } from './cache';
-import { useTexts } from './texts';
 
 const LANE = 'comment:';
 
@@ -37,12 +34,6 @@ export function sendComment(postId: string, body: string, editedId?: string) {
 }
 
 export async function deleteComment({ id, postId }: Comment) {
-  const question = {
-    title: useTexts.translate('deleteComment'),
-    action: useCommonTexts.translate('delete'),
-    danger: true,
-  };
-  if (!(await confirm(question))) return;
   await api('DELETE /comments/:id', { params: { id } });
   count(postId, -1);
   await invalidate('GET /posts/:id/comments');

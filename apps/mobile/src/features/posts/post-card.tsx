@@ -1,21 +1,19 @@
+import { useRecyclingState } from '@shopify/flash-list';
 import type { Post } from '@spotter/domain/posts/post';
 import { router } from 'expo-router';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRecyclingState } from '@shopify/flash-list';
 import { Carousel, openViewer } from '@/features/attachments';
 import { useFormat } from '@/platform/format';
 import { useMe } from '@/platform/me';
 import { useNow } from '@/platform/use-now';
 import { Avatar } from '@/ui/avatar';
 import { goBack } from '@/ui/go-back';
-import { IconButton } from '@/ui/icon-button';
+import { MoreButton } from '@/ui/more-button';
 import { Skeleton } from '@/ui/skeleton';
 import { HStack, VStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { useCommonTexts } from '@/ui/texts';
 import { radius, size, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { CountButton } from './count-button';
@@ -51,7 +49,6 @@ interface PostCardProps {
 
 export const PostCard = memo(function PostCard({ post, opened }: PostCardProps) {
   const t = useTexts();
-  const common = useCommonTexts();
   const isOwn = useMe().id === post.author.id;
   const [page, setPage] = useRecyclingState(0, [post.id]);
   const href = `/post/${post.id}`;
@@ -60,10 +57,8 @@ export const PostCard = memo(function PostCard({ post, opened }: PostCardProps) 
     <View role="article" testID="post" style={styles.card}>
       <HStack style={styles.line}>
         <Byline post={post} />
-        <IconButton
-          icon={Ellipsis}
+        <MoreButton
           color="muted"
-          label={common('more')}
           onPress={() => showPostMenu(post, { isOwn, page, onGone: opened && goBack })}
         />
       </HStack>

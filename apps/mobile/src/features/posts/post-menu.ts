@@ -2,9 +2,6 @@ import type { Post } from '@spotter/domain/posts/post';
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Navigation from 'lucide-react-native/icons/navigation';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Share from 'lucide-react-native/icons/share';
-import Trash from 'lucide-react-native/icons/trash';
 import { blockItem } from '@/features/friends';
 import { reportItem } from '@/features/moderation';
 import { api } from '@/platform/api';
@@ -12,26 +9,18 @@ import { openExternal } from '@/platform/open-external';
 import { queryClient } from '@/platform/query-client';
 import { shareLink } from '@/platform/share';
 import { toast } from '@/platform/toast';
-import { confirm, showMenu } from '@/ui/dialogs';
-import { useCommonTexts } from '@/ui/texts';
+import { showMenu } from '@/ui/dialogs';
+import { deleteItem, editItem, shareItem } from '@/ui/menu-items';
 import { dropCachedPost } from './cache';
 import { hasPlace, openRouteTo } from './route';
 import { useTexts } from './texts';
 
 const t = useTexts.translate;
-const common = useCommonTexts.translate;
 
 export const subjectOf = (post: Post) => post.registration ?? t('postBy', { name: post.author.displayName });
 export const sharePost = (post: Post) => shareLink(`/post/${post.id}`, subjectOf(post));
 
 async function deletePost({ id }: Post, onGone?: () => void) {
-  const question = {
-    title: t('deleteTitle'),
-    message: t('deleteMessage'),
-    action: common('delete'),
-    danger: true,
-  };
-  if (!(await confirm(question))) return;
   await api('DELETE /posts/:id', { params: { id } });
   onGone?.();
   dropCachedPost(id);
@@ -55,22 +44,16 @@ export function showPostMenu(post: Post, { isOwn, page, onGone }: MenuOptions) {
   const file = post.media[page];
   showMenu(
     [
-      { label: common('share'), icon: Share, onPress: () => sharePost(post) },
+      shareItem(() => sharePost(post)),
       hasPlace(post) && { label: t('route'), icon: Navigation, onPress: () => openRouteTo(post) },
       ...(isOwn
         ? [
-            {
-              label: common('edit'),
-              icon: Pencil,
-              onPress: () => router.navigate(`/compose?edit=${post.id}`),
-            },
+            editItem(() => router.navigate(`/compose?edit=${post.id}`)),
             file && { label: t('original'), icon: Download, onPress: () => downloadOriginal(file.id) },
-            {
-              label: common('delete'),
-              icon: Trash,
-              danger: true,
-              onPress: () => deletePost(post, onGone).catch(toast.error),
-            },
+            deleteItem(() => deletePost(post, onGone).catch(toast.error), {
+              title: t('deleteTitle'),
+              message: t('deleteMessage'),
+            }),
           ]
         : [reportItem('post', post.id), blockItem(post.author, onGone)]),
     ],

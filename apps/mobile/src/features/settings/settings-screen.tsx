@@ -12,7 +12,7 @@ import { LinkList } from '@/ui/link-list';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
-import { Segmented } from '@/ui/segmented';
+import { optionsOf, Segmented } from '@/ui/segmented';
 import { Text } from '@/ui/text';
 import { ABOUT_LINKS, ACCOUNT_LINKS, APP_LINKS, STAFF_LINKS } from './links';
 import { useTexts } from './texts';
@@ -25,7 +25,7 @@ function AppearanceSettings() {
       <Labelled label={t('theme')}>
         <Segmented
           aria-label={t('theme')}
-          options={(['system', 'dark', 'light'] as const).map((value) => ({ value, label: t(value) }))}
+          options={optionsOf(['system', 'dark', 'light'], t)}
           value={theme}
           onChange={(value) => usePreferences.setState({ theme: value })}
         />

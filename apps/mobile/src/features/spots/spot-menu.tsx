@@ -2,24 +2,19 @@ import { spotEndpoints } from '@spotter/domain/spots/endpoints';
 import type { Spot } from '@spotter/domain/spots/spot';
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MapIcon from 'lucide-react-native/icons/map';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Share from 'lucide-react-native/icons/share';
-import Trash from 'lucide-react-native/icons/trash';
-import { useFormState } from 'react-hook-form';
+import { shareWithChats } from '@/features/chat';
 import { reportItem } from '@/features/moderation';
 import { api } from '@/platform/api';
 import { useMe } from '@/platform/me';
 import { useApiMutation } from '@/platform/queries';
-import { shareWithChats } from '@/features/chat';
-import { confirm, present, showMenu } from '@/ui/dialogs';
+import { present, showMenu } from '@/ui/dialogs';
 import { TextField } from '@/ui/field';
-import { SubmitButton, useForm } from '@/ui/form';
+import { useForm } from '@/ui/form';
+import { FormSheet } from '@/ui/form-sheet';
 import { goBack } from '@/ui/go-back';
-import { IconButton } from '@/ui/icon-button';
-import { Sheet } from '@/ui/sheet';
-import { useCommonTexts } from '@/ui/texts';
+import { deleteItem, editItem, shareItem } from '@/ui/menu-items';
+import { MoreButton } from '@/ui/more-button';
 import { refreshSpotLists, showChangedSpot } from './queries';
 import { useTexts } from './texts';
 
@@ -32,14 +27,8 @@ function CloseSheet({ id, onClose }: { id: string; onClose: () => void }) {
       onClose();
     },
   });
-  const { isDirty } = useFormState({ control: form.control });
   return (
-    <Sheet
-      title={t('close')}
-      dirty={isDirty}
-      onClose={onClose}
-      footer={<SubmitButton form={form} label={t('close')} />}
-    >
+    <FormSheet form={form} title={t('close')} submit={{ label: t('close') }} onClose={onClose}>
       <TextField
         control={form.control}
         name="reason"
@@ -47,13 +36,12 @@ function CloseSheet({ id, onClose }: { id: string; onClose: () => void }) {
         hint={t('closeHint')}
         multiline
       />
-    </Sheet>
+    </FormSheet>
   );
 }
 
 export function SpotMenu({ spot }: { spot: Spot }) {
   const t = useTexts();
-  const common = useCommonTexts();
   const me = useMe();
   const params = { id: spot.id };
   const [own, moderator] = [spot.creatorId === me.id, me.role !== 'user'];
@@ -65,16 +53,6 @@ export function SpotMenu({ spot }: { spot: Spot }) {
     },
   });
 
-  async function askToDelete() {
-    const question = {
-      title: t('deleteTitle'),
-      message: t('deleteMessage'),
-      action: common('delete'),
-      danger: true,
-    };
-    if (await confirm(question)) remove.mutate({ params });
-  }
-
   const open = () =>
     showMenu([
       {
@@ -82,12 +60,8 @@ export function SpotMenu({ spot }: { spot: Spot }) {
         label: t('onMap'),
         onPress: () => router.navigate(`/map?layer=spots&airport=${spot.airport}&spot=${spot.id}`),
       },
-      { icon: Share, label: common('share'), onPress: () => shareWithChats(`/spot/${spot.id}`, spot.name) },
-      (own || moderator) && {
-        icon: Pencil,
-        label: common('edit'),
-        onPress: () => router.push(`/spot/edit?id=${spot.id}`),
-      },
+      shareItem(() => shareWithChats(`/spot/${spot.id}`, spot.name)),
+      (own || moderator) && editItem(() => router.push(`/spot/edit?id=${spot.id}`)),
       moderator && {
         icon: Ban,
         label: t(spot.closed ? 'reopen' : 'close'),
@@ -96,9 +70,10 @@ export function SpotMenu({ spot }: { spot: Spot }) {
             ? reopen.mutate({ params, body: { reason: null } })
             : present((close) => <CloseSheet id={spot.id} onClose={close} />),
       },
-      (own || moderator) && { icon: Trash, label: common('delete'), danger: true, onPress: askToDelete },
+      (own || moderator) &&
+        deleteItem(() => remove.mutate({ params }), { title: t('deleteTitle'), message: t('deleteMessage') }),
       !own && reportItem('spot', spot.id),
     ]);
 
-  return <IconButton icon={Ellipsis} label={common('more')} onPress={open} />;
+  return <MoreButton onPress={open} />;
 }

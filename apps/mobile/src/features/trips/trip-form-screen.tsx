@@ -12,6 +12,7 @@ import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
 import { goBack } from '@/ui/go-back';
 import { RadioField } from '@/ui/radio-field';
 import { Screen } from '@/ui/screen';
+import { optionsOf } from '@/ui/segmented';
 import { StateView } from '@/ui/state-view';
 import { useCommonTexts } from '@/ui/texts';
 import { CHANGED_BY_TRIPS } from './queries';
@@ -39,7 +40,7 @@ function TripForm({ trip }: { trip?: Trip }) {
   });
   useDiscardGuard(form);
   const { control } = form;
-  const audiences = (['friends', 'members', 'nobody'] as const).map((value) => ({ value, label: t(value) }));
+  const audiences = optionsOf(['friends', 'members', 'nobody'], t);
 
   return (
     <Screen

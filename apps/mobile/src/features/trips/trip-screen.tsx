@@ -2,12 +2,8 @@ import type { ApiResponse } from '@spotter/domain/api/client';
 import { pictureUrl } from '@spotter/domain/attachments/files';
 import type { Trip } from '@spotter/domain/trips/trip';
 import { router, useLocalSearchParams } from 'expo-router';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Pencil from 'lucide-react-native/icons/pencil';
 import PlaneLanding from 'lucide-react-native/icons/plane-landing';
 import PlaneTakeoff from 'lucide-react-native/icons/plane-takeoff';
-import Share from 'lucide-react-native/icons/share';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { StyleSheet } from 'react-native';
 import { reportItem } from '@/features/moderation';
 import { AIRPORT_ZONE, dotted } from '@/features/sightings';
@@ -16,9 +12,10 @@ import { useApiMutation, useApiQuery } from '@/platform/queries';
 import { shareLink } from '@/platform/share';
 import { toast } from '@/platform/toast';
 import { Card } from '@/ui/card';
-import { confirm, showMenu } from '@/ui/dialogs';
+import { showMenu } from '@/ui/dialogs';
 import { goBack } from '@/ui/go-back';
-import { IconButton } from '@/ui/icon-button';
+import { deleteItem, editItem, shareItem } from '@/ui/menu-items';
+import { MoreButton } from '@/ui/more-button';
 import { Notice } from '@/ui/notice';
 import { Photo } from '@/ui/photo';
 import { Row } from '@/ui/row';
@@ -27,7 +24,6 @@ import { Section } from '@/ui/section';
 import { HStack, VStack } from '@/ui/stack';
 import { StateView } from '@/ui/state-view';
 import { Text } from '@/ui/text';
-import { useCommonTexts } from '@/ui/texts';
 import { Touchable } from '@/ui/touchable';
 import { CHANGED_BY_TRIPS } from './queries';
 import { useTexts } from './texts';
@@ -36,7 +32,6 @@ import { TripPicture } from './trip-row';
 
 function TripMenu({ trip: { id, mine, flightNo } }: { trip: Trip }) {
   const t = useTexts();
-  const common = useCommonTexts();
   const remove = useApiMutation('DELETE /trips/:id', {
     invalidates: CHANGED_BY_TRIPS,
     onSuccess() {
@@ -44,17 +39,14 @@ function TripMenu({ trip: { id, mine, flightNo } }: { trip: Trip }) {
       goBack('/trips');
     },
   });
-  const askToDelete = async () =>
-    (await confirm({ title: t('deleteTitle'), action: common('delete'), danger: true })) &&
-    remove.mutate({ params: { id } });
   const open = () =>
     showMenu([
-      { label: common('share'), icon: Share, onPress: () => shareLink(`/trip/${id}`, flightNo) },
-      mine && { label: common('edit'), icon: Pencil, onPress: () => router.navigate(`/trip/edit?id=${id}`) },
-      mine && { label: common('delete'), icon: Trash2, danger: true, onPress: askToDelete },
+      shareItem(() => shareLink(`/trip/${id}`, flightNo)),
+      mine && editItem(() => router.navigate(`/trip/edit?id=${id}`)),
+      mine && deleteItem(() => remove.mutate({ params: { id } }), { title: t('deleteTitle') }),
       !mine && reportItem('trip', id),
     ]);
-  return <IconButton icon={Ellipsis} label={common('more')} onPress={open} />;
+  return <MoreButton onPress={open} />;
 }
 
 function TripDetails({ trip }: { trip: ApiResponse<'GET /trips/:id'> }) {

@@ -7,7 +7,7 @@ import { Button } from '@/ui/button';
 import { Divider } from '@/ui/card';
 import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
-import { Segmented } from '@/ui/segmented';
+import { optionsOf, Segmented } from '@/ui/segmented';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 import { useTexts } from './texts';
@@ -21,7 +21,7 @@ export function TripsScreen() {
   const [whose, setWhose] = useState<'everyone' | 'mine'>('everyone');
   const mine = whose === 'mine';
   const trips = useApiPages('GET /trips', { query: { from, mine } }, { keepPrevious: true });
-  const options = (['everyone', 'mine'] as const).map((value) => ({ value, label: t(value) }));
+  const options = optionsOf(['everyone', 'mine'], t);
 
   return (
     <Screen

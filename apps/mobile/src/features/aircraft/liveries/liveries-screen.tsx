@@ -2,8 +2,6 @@ import { LIVERY_KINDS, type Livery, type LiveryKind } from '@spotter/domain/airc
 import { router, useLocalSearchParams } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -13,13 +11,14 @@ import { useDebounced } from '@/platform/use-debounced';
 import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { Chip, ChipRow } from '@/ui/chip';
-import { confirm, showMenu } from '@/ui/dialogs';
+import { showMenu } from '@/ui/dialogs';
 import { IconButton } from '@/ui/icon-button';
 import { SearchInput } from '@/ui/input';
+import { deleteItem, editItem } from '@/ui/menu-items';
+import { MoreButton } from '@/ui/more-button';
 import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
-import { useCommonTexts } from '@/ui/texts';
 import { LiveryRow } from './livery-row';
 import { openLiverySheet } from './livery-sheet';
 import { LIVERY_CHANGES } from './queries';
@@ -43,8 +42,7 @@ function OwnProposals() {
             livery={proposal}
             badge={<Badge label={t('waiting')} />}
             action={
-              <IconButton
-                icon={Ellipsis}
+              <MoreButton
                 color="muted"
                 label={t('actionsFor', { registration: proposal.registration })}
                 onPress={() => offer(proposal.id)}
@@ -59,19 +57,8 @@ function OwnProposals() {
 
 function LiveryMenu({ livery, isStaff }: { livery: Livery; isStaff: boolean }) {
   const t = useTexts();
-  const common = useCommonTexts();
   const remove = useApiMutation('DELETE /liveries/:id', { invalidates: LIVERY_CHANGES });
   const { id, registration, endsOn } = livery;
-
-  async function strike() {
-    const question = {
-      title: t('strikeTitle'),
-      message: t('strikeMessage'),
-      action: common('delete'),
-      danger: true,
-    };
-    if (await confirm(question)) remove.mutate({ params: { id } });
-  }
 
   const open = () =>
     showMenu(
@@ -88,18 +75,16 @@ function LiveryMenu({ livery, isStaff }: { livery: Livery; isStaff: boolean }) {
             icon: CalendarX,
             onPress: () => openLiverySheet({ action: 'reportEnded', livery }),
           },
-        isStaff && {
-          label: common('edit'),
-          icon: Pencil,
-          onPress: () => openLiverySheet({ action: 'edit', livery }),
-        },
-        isStaff && { label: common('delete'), icon: Trash, danger: true, onPress: strike },
+        isStaff && editItem(() => openLiverySheet({ action: 'edit', livery })),
+        isStaff &&
+          deleteItem(() => remove.mutate({ params: { id } }), {
+            title: t('strikeTitle'),
+            message: t('strikeMessage'),
+          }),
       ],
       registration,
     );
-  return (
-    <IconButton icon={Ellipsis} color="muted" label={t('actionsFor', { registration })} onPress={open} />
-  );
+  return <MoreButton color="muted" label={t('actionsFor', { registration })} onPress={open} />;
 }
 
 export function LiveriesScreen() {

@@ -1,6 +1,6 @@
 import { LIVERY_KINDS, proposalInput, type Livery } from '@spotter/domain/aircraft/livery';
 import { useState } from 'react';
-import { useController, useFormState, type FieldValues } from 'react-hook-form';
+import { useController, type FieldValues } from 'react-hook-form';
 import { api } from '@/platform/api';
 import { newId } from '@/platform/new-id';
 import { invalidate } from '@/platform/queries';
@@ -8,9 +8,9 @@ import { toast } from '@/platform/toast';
 import { Chip, ChipRow } from '@/ui/chip';
 import { present } from '@/ui/dialogs';
 import { OptionalDateField, TextField, type Bound } from '@/ui/field';
-import { SubmitButton, useForm } from '@/ui/form';
+import { useForm } from '@/ui/form';
+import { FormSheet } from '@/ui/form-sheet';
 import { Labelled } from '@/ui/input';
-import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useCommonTexts } from '@/ui/texts';
 import { AircraftFields } from '../fields';
@@ -61,14 +61,13 @@ function LiverySheet({ action, livery, onClose }: Task & { onClose: () => void }
     },
   });
   const { control } = form;
-  const { isDirty } = useFormState({ control });
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={t(action)}
-      dirty={isDirty}
+      submit={isProposal ? { label: t('send') } : undefined}
       onClose={onClose}
-      footer={<SubmitButton form={form} label={isProposal ? t('send') : common('save')} />}
     >
       {action === 'reportEnded' ? (
         <>
@@ -93,7 +92,7 @@ function LiverySheet({ action, livery, onClose }: Task & { onClose: () => void }
           hint={t('evidenceHint')}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
 

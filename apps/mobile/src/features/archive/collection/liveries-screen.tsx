@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useApiPages } from '@/platform/queries';
 import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
-import { Segmented } from '@/ui/segmented';
+import { optionsOf, Segmented } from '@/ui/segmented';
 import { AircraftRow } from './aircraft-row';
 import { useTexts } from './texts';
 
@@ -17,13 +17,7 @@ export function LiveryProgressScreen() {
     <Screen title={t('liveries')} scroll={false}>
       <PagedList
         query={liveries}
-        header={
-          <Segmented
-            options={LISTS.map((value) => ({ value, label: t(value) }))}
-            value={list}
-            onChange={setList}
-          />
-        }
+        header={<Segmented options={optionsOf(LISTS, t)} value={list} onChange={setList} />}
         empty={{
           text: t(seen ? 'noneSeen' : 'noneMissing'),
           action: { label: t('toToday'), href: '/today' },

@@ -3,11 +3,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useFormat } from '@/platform/format';
 import { toast } from '@/platform/toast';
 import { Card } from '@/ui/card';
-import { confirm } from '@/ui/dialogs';
+import { confirmDelete } from '@/ui/dialogs';
 import { IconButton } from '@/ui/icon-button';
 import { Row } from '@/ui/row';
 import { Section } from '@/ui/section';
-import { useCommonTexts } from '@/ui/texts';
 import type { Draft } from './draft';
 import { DraftPicture } from './draft-picture';
 import { deleteDraft } from './drafts';
@@ -15,8 +14,7 @@ import { useTexts } from './texts';
 
 export function confirmDeletion() {
   const t = useTexts.translate;
-  const action = useCommonTexts.translate('delete');
-  return confirm({ title: t('deleteDraftTitle'), message: t('deleteDraftMessage'), action, danger: true });
+  return confirmDelete({ title: t('deleteDraftTitle'), message: t('deleteDraftMessage') });
 }
 
 async function askToDelete(draft: Draft) {

@@ -8,6 +8,7 @@ import { Card, Divider } from '@/ui/card';
 import { DateField, SegmentedField, TextField } from '@/ui/field';
 import type { Form } from '@/ui/form';
 import { IconButton } from '@/ui/icon-button';
+import { optionsOf } from '@/ui/segmented';
 import { HStack, VStack } from '@/ui/stack';
 import { NumberField } from '../number-field';
 import { RunwayChips } from '../runway-chips';
@@ -65,7 +66,7 @@ export function HabitCard({ control, position, runways, onMoveUp, onRemove }: Ha
             control={control}
             name={`${habit}.hours.${span}.days`}
             label={t('days')}
-            options={DAYS.map((value) => ({ value, label: t(value) }))}
+            options={optionsOf(DAYS, t)}
           />
           <HStack align="flex-end">
             {(['from', 'to'] as const).map((end) => (

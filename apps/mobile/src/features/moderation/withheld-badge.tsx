@@ -1,0 +1,8 @@
+import { Badge } from '@/ui/badge';
+import { useCommonTexts } from '@/ui/texts';
+
+/** Marks what only its author and the moderators still see. */
+export function WithheldBadge() {
+  const t = useCommonTexts();
+  return <Badge tone="danger" label={t('withheld')} />;
+}

@@ -26,6 +26,11 @@ create function private.fold(words text) returns text
 language sql immutable strict parallel safe set search_path = ''
 return lower(extensions.unaccent('extensions.unaccent'::regdictionary, words));
 
+-- For `like`, which an index on trigrams can answer. The words' own % and _ stay text.
+create function private.containing(words text) returns text
+language sql immutable strict parallel safe set search_path = ''
+return '%' || regexp_replace(words, '([%_\\])', '\\\1', 'g') || '%';
+
 create function private.mark_edited() returns trigger
 language plpgsql set search_path = '' as $$
 begin

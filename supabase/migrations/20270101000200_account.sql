@@ -9,6 +9,7 @@ return timezone(name, timestamptz '2000-01-01Z') is not null;
 create table public.profiles (
   id uuid primary key references auth.users on delete cascade,
   display_name text not null check (length(display_name) between 1 and 50),
+  folded_name text not null generated always as (private.fold(display_name)) stored,
   bio text not null default '' check (length(bio) <= 300),
   home_airport text check (home_airport ~ '^[A-Z]{3}$'),
   language public.language not null default 'de',
@@ -21,7 +22,8 @@ create table public.profiles (
   moderation public.moderation_state not null default 'visible',
   created_at timestamptz not null default private.now()
 );
-create index profiles_by_name on public.profiles using gin (private.fold(display_name) extensions.gin_trgm_ops);
+create index profiles_by_name on public.profiles using gin (folded_name extensions.gin_trgm_ops);
+create index on public.profiles (created_at, id);
 create index profiles_leaving on public.profiles (id) where deletion_requested_at is not null;
 
 call private.declare_member_data('public.profiles', 'id = $1');

@@ -18,6 +18,7 @@ create table public.moderation_cases (
   unique (target_type, target_id)
 );
 create index on public.moderation_cases (author_id);
+create index on public.moderation_cases (updated_at, id) where waiting_since is null;
 create index on public.moderation_cases (waiting_since, id) where waiting_since is not null;
 
 -- An author learns of a case only once it affects them.
@@ -211,12 +212,11 @@ begin
 end $$;
 
 -- Blocks do not hide anyone from the staff's own list.
-create function private.members_for_staff() returns table (
-  id uuid, display_name text, role public.member_role, premium boolean, suspended boolean, created_at timestamptz
-) language sql stable security definer set search_path = '' as $$
-  select id, display_name, role, coalesce(premium_until > (select private.now()), false), suspended_at is not null, created_at
-  from public.profiles where (select private.is_moderator()) and deletion_requested_at is null
-$$;
+create view private.members_for_staff as
+  select id, display_name, folded_name, role, coalesce(premium_until > (select private.now()), false) as premium,
+    suspended_at is not null as suspended, created_at
+  from public.profiles where (select private.is_moderator()) and deletion_requested_at is null;
+grant select on private.members_for_staff to authenticated;
 
 create function private.name_for_staff(member_id uuid) returns text
 language sql stable security definer set search_path = '' as $$

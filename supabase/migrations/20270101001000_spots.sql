@@ -146,7 +146,10 @@ create table public.check_ins (
 create index on public.check_ins (user_id);
 
 create function private.check_ins_count_from() returns timestamptz
-language sql stable set search_path = '' return private.now() - interval '60 minutes';
+language plpgsql stable set search_path = '' as $$
+begin
+  return private.now() - interval '60 minutes';
+end $$;
 
 call private.declare_member_data('public.check_ins', 'user_id = $1');
 grant select, delete, insert (spot_id, at), update (at) on public.check_ins to authenticated;
@@ -166,7 +169,7 @@ create policy remove on public.check_ins for delete to authenticated using (user
 create function private.members_at_spot(spot uuid) returns integer
 language plpgsql stable security definer set search_path = '' as $$
 begin
-  return (select count(*) from public.check_ins where spot_id = spot and at >= private.check_ins_count_from());
+  return (select count(*) from public.check_ins where spot_id = spot and at >= (select private.check_ins_count_from()));
 end $$;
 
 

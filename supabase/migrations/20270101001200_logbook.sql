@@ -22,6 +22,7 @@ create table public.log_entries (
   operator text not null default '' check (length(operator) <= 120),
   flight_no text not null default '' check (length(flight_no) <= 20),
   note text not null default '' check (length(note) <= 2000),
+  search text not null generated always as (lower(note || ' ' || place || ' ' || model || ' ' || operator || ' ' || flight_no)) stored,
   lat double precision check (lat between -90 and 90),
   lng double precision check (lng between -180 and 180),
   import_id uuid,

@@ -18,12 +18,19 @@ const threads = (db: Db) =>
     .select([...writtenColumns, 'categoryId', 'title', 'pinned', 'locked', 'upvoteCount', 'replyCount'])
     .select(sql<boolean>`exists (select from thread_upvotes where thread_id = threads.id)`.as('upvoted'));
 
+function hasWords(words: string) {
+  const patterns = sql`(private.forum_patterns(${words}))`;
+  return sql<boolean>`id in (
+    select thread_id from private.forum_texts where folded_text like ${patterns}[1] and folded_text like all (${patterns}[2:])
+  )`;
+}
+
 export async function listThreads(scope: Scope, { categoryId, sort, q, ...page }: ThreadQuery) {
   let listed = threads(scope.db)
     .select(sql<string>`left(body, ${EXCERPT_LENGTH})`.as('body'))
     .where(isWithheld, '=', false);
   if (categoryId) listed = listed.where('categoryId', '=', categoryId);
-  if (q) listed = listed.where(sql<boolean>`id in (select unnest(private.matching_threads(${q})))`);
+  if (q) listed = listed.where(hasWords(q));
   const { items, nextCursor } = await paginate(listed, page, [...ORDER[sort]]);
   return { items: await present(scope, items), nextCursor };
 }

@@ -32,11 +32,15 @@ export function listFriends(scope: Scope) {
 }
 
 export function findMembers(scope: Scope, name: string) {
-  const position = sql<number>`strpos(private.fold(display_name), private.fold(${name}))`;
-  const matches = otherMembers(scope)
-    .where(position, '>', 0)
-    .where('moderation', 'in', ['visible', 'cleared']);
-  return load(scope, matches.orderBy(position).limit(SEARCH_RESULTS));
+  const position = (column: string) => sql`strpos(${sql.raw(column)}, private.fold(${name}))`;
+  // Enough to be left with a full list without the caller and those whom they cannot see.
+  const best = sql`array(
+    select id from private.member_names where folded_name like private.containing(private.fold(${name}))
+    order by ${position('folded_name')}, folded_name collate "C"
+    limit ${SEARCH_RESULTS + 1} + cardinality(private.unseen_members())
+  )`;
+  const matches = otherMembers(scope).where(sql<boolean>`profiles.id = any (${best})`);
+  return load(scope, matches.orderBy(position('private.fold(display_name)')).limit(SEARCH_RESULTS));
 }
 
 export async function befriend(scope: Scope, id: string): Promise<Friendship> {

@@ -51,7 +51,7 @@ function matching(q: string) {
     or airport = any(${findAirports(q).map(({ iata }) => iata)})
     or type = any(${types})
     or airline = ${findAirline(q)?.icao ?? null}
-    or strpos(lower(concat_ws(' ', note, place, model, operator, flight_no)), lower(${q})) > 0
+    or strpos(search, lower(${q})) > 0
   )`;
 }
 

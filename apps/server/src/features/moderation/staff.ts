@@ -5,9 +5,9 @@ import { paginate, type PageRequest } from '../../core/database/paging.ts';
 
 export function listMembers(db: Db, { q, ...page }: PageRequest & { q: string }) {
   const members = db
-    .selectFrom(sql<ManagedMember>`private.members_for_staff()`.as('members'))
-    .selectAll()
-    .$if(q !== '', (all) => all.where(sql`strpos(private.fold(display_name), private.fold(${q}))`, '>', 0));
+    .selectFrom(sql<ManagedMember>`private.members_for_staff`.as('members'))
+    .select(['id', 'displayName', 'role', 'premium', 'suspended', 'createdAt'])
+    .$if(q !== '', (all) => all.where(sql<boolean>`folded_name like private.containing(private.fold(${q}))`));
   return paginate(members, page, ['createdAt', 'id']);
 }
 

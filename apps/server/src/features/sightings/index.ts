@@ -1,3 +1,3 @@
 export { scanJob } from './job-names.ts';
-export { selectSightings, toSightings } from './queries.ts';
+export { isHighlight, selectSightings, toSightings } from './queries.ts';
 export { listHighlights } from './today.ts';

@@ -30,6 +30,9 @@ const PHOTO = sql<StoredPhoto | null>`(
   order by published_at desc, posts.id desc limit 1
 )`;
 
+/** With `is true` Postgres hashes the few highlights. As a join it would look up each of the day's flights. */
+export const isHighlight = sql<boolean>`(sightings.id in (select sighting_id from public.highlights)) is true`;
+
 /** Narrow it by the columns of `sightings`, then pass the rows to `toSightings`. */
 export const selectSightings = (db: Db) =>
   db
@@ -57,7 +60,7 @@ export const selectSightings = (db: Db) =>
       'inferred',
       sql<Position | null>`position`.as('position'),
       'source',
-      sql<boolean>`private.is_new_for(auth.uid(), sightings.registration)`.as('newForMe'),
+      sql<boolean>`private.is_new_for((select auth.uid()), sightings.registration)`.as('newForMe'),
       sql<boolean>`(
         select count(*) > 0 from log_entries where member_id = (select auth.uid()) and log_entries.id = sightings.id
       )`.as('logged'),

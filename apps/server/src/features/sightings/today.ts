@@ -2,7 +2,7 @@ import { spanOfToday } from '@spotter/domain/sightings/day';
 import type { Today } from '@spotter/domain/sightings/endpoints';
 import { subHours } from 'date-fns/subHours';
 import { readScanState } from './health.ts';
-import { selectSightings, toSightings, type Reader } from './queries.ts';
+import { isHighlight, selectSightings, toSightings, type Reader } from './queries.ts';
 
 const MAX_HIGHLIGHTS = 600;
 /** What passed longer ago than this is of no use at the fence, and would double the answer by the evening. */
@@ -13,7 +13,7 @@ export async function listHighlights(reader: Reader, { from, to }: { from: Date;
   const rows = await selectSightings(reader.db)
     .where('expectedAt', '>=', from.toISOString())
     .where('expectedAt', '<', to.toISOString())
-    .where('sightings.id', 'in', (eb) => eb.selectFrom('highlights').select('sightingId'))
+    .where(isHighlight)
     .orderBy('expectedAt')
     .orderBy('sightings.id')
     .limit(MAX_HIGHLIGHTS)

@@ -5,7 +5,7 @@ import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subMinutes } from 'date-fns/subMinutes';
 import type { Scope } from '../../../core/http/implement.ts';
-import { selectSightings, toSightings } from '../../sightings/index.ts';
+import { isHighlight, selectSightings, toSightings } from '../../sightings/index.ts';
 import { loadAirfield } from './airfield.ts';
 
 const MAX_ENTRIES = 100;
@@ -21,7 +21,7 @@ export async function planDay(scope: Scope, airport: string): Promise<DayPlan> {
     .where('expectedAt', '>=', subMinutes(now, GRACE_MINUTES).toISOString())
     .where('expectedAt', '<', endOfTomorrow.toISOString())
     .where('sightings.status', 'in', ['scheduled', 'airborne'])
-    .where('sightings.id', 'in', (eb) => eb.selectFrom('highlights').select('sightingId'))
+    .where(isHighlight)
     .orderBy('expectedAt')
     .limit(MAX_ENTRIES)
     .execute();

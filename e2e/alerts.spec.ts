@@ -115,6 +115,20 @@ test('acceptance 9: alerts at 23:00 arrive at 07:00 as one push', async ({ membe
   await expect(page.getByTestId('alert')).toHaveText([/D-ABYA.*07:0\d/, /D-ABYC.*07:0\d/]);
 });
 
+test('a new rule offers push once, where it is not yet on', async ({ member }) => {
+  const { page } = await member({ homeAirport: 'FRA' }, { permissions: ['notifications'] });
+  await page.route('**/push/key', (route) => route.fulfill({ json: { publicKey: 'key' } }));
+  await page.goto('/alerts');
+  await createInBrowser(page, 'daima');
+  await page
+    .getByRole('dialog', { name: 'Alarme per Push?' })
+    .getByRole('button', { name: 'Abbrechen' })
+    .click();
+  await createInBrowser(page, 'daimb');
+  await expect(page.getByText('2 von 3 aktiv')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
 test('a rule is narrowed, paused and deleted', async ({ member, server }) => {
   const { page } = await member();
   await scan(server);

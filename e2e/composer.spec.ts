@@ -140,7 +140,7 @@ test('a reordered draft survives a restart, is published byte for byte, and can 
     .execute();
   await compose(page, [await photo('blue'), red]);
   await page.getByRole('button', { name: 'Nach hinten' }).click();
-  await page.getByLabel('Registrierung').fill('daxlb');
+  await page.getByLabel('Kennung').fill('daxlb');
   await page.getByLabel('Beschreibung').fill('Erstes Licht');
   await expect(page.getByText(/A350-900/).first()).toBeVisible();
 

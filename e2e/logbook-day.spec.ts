@@ -41,7 +41,7 @@ test("one confirmation corrects the camera's clock, and only what is confirmed i
   await expect(suggested(1)).toContainText('HB-JLR');
 
   await burst(0).getByRole('button', { name: 'Anderes Flugzeug' }).click();
-  await page.getByLabel('Registrierung').fill('hbjjm');
+  await page.getByLabel('Kennung').fill('hbjjm');
   await page.getByRole('button', { name: 'Übernehmen' }).click();
   await expect(page.getByText('Deine Kamerauhr geht 7 Min. vor.')).toBeVisible();
   await burst(0).getByRole('checkbox', { name: 'IMG_1.jpg' }).click();

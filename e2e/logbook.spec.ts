@@ -16,11 +16,11 @@ test('several registrations are logged at once, then found, edited, exported and
   const { page } = await member({ homeAirport: 'FRA' });
   await page.goto('/logbook');
   await button(page, 'Sichtungen eintragen').first().click();
-  await page.getByLabel('Registrierungen').fill('dabyn hb jmj, 54+01');
+  await page.getByLabel('Kennungen').fill('dabyn hb jmj, 54+01');
   await button(page, '3 Flugzeuge eintragen').click();
   await expect(page.getByText('3 Einträge · 3 Flugzeuge')).toBeVisible();
 
-  await page.getByLabel('Registrierung, Flughafen, Typ, Notiz').fill('747');
+  await page.getByLabel('Kennung, Flughafen, Typ, Notiz').fill('747');
   await expect(page.getByTestId('entry')).toHaveCount(1);
   await page.getByTestId('entry').click();
   await page.getByRole('button', { name: 'Flughafen: FRA' }).click();
@@ -52,7 +52,7 @@ test('an import asks about its dates, takes a new mapping, adds nothing twice an
   for (const outcome of ['2 Einträge importiert.', '2 standen schon im Logbuch.']) {
     await choose(page, file);
     await button(page, '3. Aug. 2011').click();
-    await expect(page.getByText('Die Registrierung fehlt.')).toBeVisible();
+    await expect(page.getByText('Die Kennung fehlt.')).toBeVisible();
     await page.getByRole('button', { name: /Wetter/ }).click();
     await page.getByRole('dialog').getByText('Notiz').click();
     await button(page, '2 Einträge importieren').click();
@@ -64,6 +64,11 @@ test('an import asks about its dates, takes a new mapping, adds nothing twice an
     { registration: 'D-ABYT', day: '2011-08-03', airport: 'MUC', note: 'schön' },
   ]);
 
+  await page.goto('/profile');
+  await button(page, 'Zum letzten Eintrag').click();
+  await expect(page.getByText('HB-JMJ')).toBeVisible();
+
+  await page.goto('/logbook/import');
   await button(page, 'Rückgängig').click();
   await button(page, 'Einträge löschen').click();
   await expect(page.getByText('Import rückgängig gemacht')).toBeVisible();

@@ -142,6 +142,19 @@ test('a pinch zooms the crop, and redo brings it back after an undo', async ({ m
   await expect(page.getByText('300 × 200 px')).toBeVisible();
 });
 
+test('the studio says that it needs a signal the first time, and opens once there is one', async ({
+  member,
+}) => {
+  const { page } = await member();
+  await page.route('**/*.wasm', (route) => route.abort());
+  await compose(page, await photo('fence'));
+  await tap(page, 'Studio');
+  await expect(page.getByText('Beim ersten Mal braucht das Studio Netz.')).toBeVisible();
+  await tap(page, 'Zurück');
+  await page.unrouteAll();
+  await openStudio(page);
+});
+
 test('an edit can be reopened, and once it is taken back the photo uploads byte for byte', async ({
   member,
   server,

@@ -15,7 +15,7 @@ const SENTENCES: Record<Language, Record<Alert['change'], Sentence>> = {
     retimed: ({ direction, airport }, time) =>
       `Neue Zeit: ${direction === 'arr' ? 'Landung' : 'Start'} ${time} in ${airport}`,
     swapped: ({ airport, replacement }, time) =>
-      `Getauscht: ${time} in ${airport} fliegt ${replacement ?? 'eine andere Maschine'}`,
+      `Getauscht: Um ${time} in ${airport} fliegt stattdessen ${replacement ?? 'eine andere Maschine'}`,
     cancelled: ({ airport }, time) => `Annulliert: ${time} in ${airport}`,
     diverted: ({ airport }, time) => `Umgeleitet: nicht um ${time} in ${airport}`,
     missed: ({ direction, airport }, time) =>
@@ -27,7 +27,7 @@ const SENTENCES: Record<Language, Record<Alert['change'], Sentence>> = {
     retimed: ({ direction, airport }, time) =>
       `New time: ${direction === 'arr' ? 'landing' : 'departure'} ${time} at ${airport}`,
     swapped: ({ airport, replacement }, time) =>
-      `Swapped: ${time} at ${airport} is now ${replacement ?? 'another aircraft'}`,
+      `Swapped: ${replacement ?? 'another aircraft'} flies instead, ${time} at ${airport}`,
     cancelled: ({ airport }, time) => `Cancelled: ${time} at ${airport}`,
     diverted: ({ airport }, time) => `Diverted: not at ${airport} at ${time}`,
     missed: ({ direction, airport }, time) =>

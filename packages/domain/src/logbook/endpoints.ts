@@ -59,6 +59,7 @@ export const logbookEndpoints = {
       posts: z.number(),
       aircraft: z.number(),
       airports: z.number(),
+      lastDay: day.nullable(),
     }),
   },
   'GET /logbook/export': {

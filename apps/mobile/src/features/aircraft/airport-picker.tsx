@@ -2,6 +2,7 @@ import type { AirportSummary } from '@spotter/domain/aircraft/endpoints';
 import { regionalAirport, regionalAirports } from '@spotter/domain/aircraft/regional-airports';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
+import { useMe } from '@/platform/me';
 import { useApiQuery } from '@/platform/queries';
 import { Chip, ChipRow } from '@/ui/chip';
 import { Labelled, type LabelProps } from '@/ui/input';
@@ -23,6 +24,10 @@ interface Reach {
 export function AirportSheet({ scanned, ...sheet }: SheetProps & Reach) {
   const t = usePickerTexts();
   const search = useSearchText();
+  const { homeAirport } = useMe();
+  const offered = BY_IMPORTANCE.filter((airport) => airport.scanned || !scanned).sort(
+    (a, b) => Number(b.iata === homeAirport) - Number(a.iata === homeAirport),
+  );
   const found = useApiQuery(
     'GET /airports',
     { query: { q: search.q, scanned } },
@@ -48,7 +53,7 @@ export function AirportSheet({ scanned, ...sheet }: SheetProps & Reach) {
       {...sheet}
       prompt={t('airportSearch')}
       search={search}
-      shipped={BY_IMPORTANCE.filter((airport) => airport.scanned || !scanned).map(choiceOf)}
+      shipped={offered.map(choiceOf)}
       found={found.data?.map(choiceOf)}
       isSearching={found.isFetching}
     />

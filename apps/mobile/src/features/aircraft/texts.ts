@@ -3,7 +3,7 @@ import { defineTexts } from '@/platform/texts';
 
 export const usePickerTexts = defineTexts('aircraft', {
   de: {
-    registration: 'Registrierung',
+    registration: 'Kennung',
     airline: 'Airline',
     type: 'Typ',
     airportSearch: 'Stadt, Name oder Code',
@@ -35,6 +35,6 @@ export const usePickerTexts = defineTexts('aircraft', {
 });
 
 defineErrorTexts({
-  de: { invalid_registration: 'Das ist keine Registrierung. Beispiel: D-ABYT' },
+  de: { invalid_registration: 'Das ist keine Kennung. Beispiel: D-ABYT' },
   en: { invalid_registration: 'That is not a registration. Example: D-ABYT' },
 });

@@ -2,6 +2,7 @@ import { ruleInput, type RuleInput } from '@spotter/domain/alerts/rule';
 import Trash from 'lucide-react-native/icons/trash';
 import { useController, useWatch } from 'react-hook-form';
 import { AirportsPicker } from '@/features/aircraft';
+import { askForPush } from '@/features/notifications';
 import { ForesightNote } from '@/features/sightings';
 import { errorCode } from '@/platform/error-text';
 import { useApiMutation } from '@/platform/queries';
@@ -47,6 +48,7 @@ export function RuleForm({ id, initial, stored }: RuleFormProps) {
       await save.mutateAsync({ params: { id }, body });
       toast.success(stored ? common('saved') : t('created'));
       goBack('/alerts');
+      if (!stored) void askForPush();
     },
   });
   useDiscardGuard(form);

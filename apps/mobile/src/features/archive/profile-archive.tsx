@@ -28,8 +28,7 @@ export function ArchiveFigures() {
   );
   return (
     <>
-      {figure(posts)} {t('photos', { count: posts })} · {figure(aircraft)}{' '}
-      {t('aircraft', { count: aircraft })}
+      {figure(posts)} {t('posts', { count: posts })} · {figure(aircraft)} {t('aircraft', { count: aircraft })}
     </>
   );
 }

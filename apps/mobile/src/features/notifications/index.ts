@@ -1,2 +1,3 @@
+export { askForPush } from './ask-for-push';
 export { PushOffer } from './push-offer';
 export { useMarkRead } from './queries';

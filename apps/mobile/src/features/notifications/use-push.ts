@@ -3,6 +3,12 @@ import { devicePush, pushState, turnPushOff, turnPushOn } from '@/platform/push'
 import { toast } from '@/platform/toast';
 import { useTexts } from './texts';
 
+export function pushReason() {
+  const t = useTexts.translate;
+  const { vendor } = devicePush;
+  return vendor ? `${t('reason')} ${t('vendor', { vendor })}` : t('reason');
+}
+
 export function usePush() {
   const t = useTexts();
   // Asked again when the app comes back to the front, which may be from the system's settings.
@@ -17,10 +23,9 @@ export function usePush() {
     onError: () => toast.error(t('failed')),
     onSettled: () => state.refetch(),
   });
-  const { vendor } = devicePush;
   return {
     state: state.data,
-    reason: vendor ? `${t('reason')} ${t('vendor', { vendor })}` : t('reason'),
+    reason: pushReason(),
     turn: change.mutate,
     busy: change.isPending,
   };

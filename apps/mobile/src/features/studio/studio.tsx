@@ -13,7 +13,11 @@ import { useTexts } from './texts';
 import type { StudioProps } from './types';
 
 async function load(media: StudioProps['media']) {
-  await loadSkia();
+  try {
+    await loadSkia();
+  } catch {
+    return 'notLoaded';
+  }
   const { Editor, openPhoto } = await import('./editor');
   const photo = await openPhoto(media);
   return photo ? { Editor, photo } : 'tooManyPixels';

@@ -79,5 +79,6 @@ export const totalsOf = (db: Db) =>
       sql<number>`coalesce(sum(posts), 0)`.as('posts'),
       sql<number>`(select count(*) from logged_aircraft)`.as('aircraft'),
       sql<number>`count(distinct nullif(airport, ''))`.as('airports'),
+      sql<string | null>`(select day from log_entries order by seen_at desc limit 1)`.as('lastDay'),
     ])
     .executeTakeFirstOrThrow();

@@ -45,7 +45,13 @@ test('lines are written once, filled in from the aircraft, edited, found and del
   await write(lena, { ...jumbo, registration: 'HB-JMJ' });
   expect(await collection(lena)).toMatchObject([{ registration: '54+01' }, { registration: 'HB-JMJ' }]);
   await lena.api('DELETE /logbook/entries/:id', { params: jumbo });
-  expect(await lena.api('GET /logbook/totals')).toEqual({ entries: 1, posts: 0, aircraft: 1, airports: 0 });
+  expect(await lena.api('GET /logbook/totals')).toEqual({
+    entries: 1,
+    posts: 0,
+    aircraft: 1,
+    airports: 0,
+    lastDay: (await list(lena))[0].day,
+  });
 });
 
 test("nobody reads or changes another's logbook, not even an admin or with the same id", async () => {

@@ -3,7 +3,7 @@ import { defineTexts } from '@/platform/texts';
 
 export const useProblemTexts = defineTexts('livery-problems', {
   de: {
-    registration: '„{{value}}“ ist keine Registrierung.',
+    registration: '„{{value}}“ ist keine Kennung.',
     name: 'Der Name fehlt oder ist zu lang.',
     date: '„{{value}}“ ist kein Datum.',
     period: 'Der letzte Tag liegt vor dem ersten.',

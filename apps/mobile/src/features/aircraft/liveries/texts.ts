@@ -4,7 +4,7 @@ import { defineTexts } from '@/platform/texts';
 export const useTexts = defineTexts('liveries', {
   de: {
     title: 'Sonderlackierungen',
-    search: 'Registrierung, Name, Airline, Typ',
+    search: 'Kennung, Name, Airline, Typ',
     total_one: '{{count}} Lackierung',
     total_other: '{{count}} Lackierungen',
     all: 'Alle',
@@ -52,8 +52,8 @@ export const useTexts = defineTexts('liveries', {
     import: 'Importieren',
     export: 'Exportieren',
     importHint:
-      'CSV oder XLSX mit Spalten für Registrierung und Lackierung; Airline, Typ, Art, „seit“ und „bis“ sind freiwillig. Gelöscht wird nichts.',
-    columnsMissing: 'Der Datei fehlt eine Spalte „Registrierung“ oder „Lackierung“.',
+      'CSV oder XLSX mit Spalten für Kennung und Lackierung; Airline, Typ, Art, „seit“ und „bis“ sind freiwillig. Gelöscht wird nichts.',
+    columnsMissing: 'Der Datei fehlt eine Spalte „Kennung“ oder „Lackierung“.',
     changes: 'Änderungen',
     unchanged_one: '{{count}} Zeile ändert nichts.',
     unchanged_other: '{{count}} Zeilen ändern nichts.',

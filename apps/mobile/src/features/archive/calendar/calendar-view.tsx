@@ -41,7 +41,7 @@ export function CalendarView() {
   const format = useFormat();
   const [month, setMonth] = useState(() => lightFormat(new Date(), 'yyyy-MM'));
   const [chosen, setChosen] = useState<string>();
-  const total = useApiQuery('GET /logbook/totals').data?.entries;
+  const lastDay = useApiQuery('GET /logbook/totals').data?.lastDay;
   const calendar = useApiQuery('GET /archive/months/:month', { params: { month } });
   const days = calendar.data ?? [];
   const shown = days.find(({ day }) => day === chosen) ?? days.at(-1);
@@ -69,7 +69,14 @@ export function CalendarView() {
     <PagedList
       query={shown ? entries : { ...calendar, data: calendar.data && [] }}
       header={header}
-      empty={{ text: t(total ? 'emptyMonth' : 'empty'), action: { label: t('post'), href: '/compose' } }}
+      empty={
+        lastDay
+          ? {
+              text: t('emptyMonth'),
+              action: { label: t('toLast'), onPress: () => setMonth(lastDay.slice(0, 7)) },
+            }
+          : { text: t('empty'), action: { label: t('post'), href: '/compose' } }
+      }
       renderItem={(entry: Entry) => <DayEntry entry={entry} />}
     />
   );

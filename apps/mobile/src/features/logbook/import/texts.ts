@@ -5,12 +5,12 @@ export const useTexts = defineTexts('logbook-import', {
   de: {
     title: 'Logbuch importieren',
     intro: 'Bring deine Sichtungen mit',
-    hint: 'CSV, TSV oder XLSX, so wie du die Liste führst. Registrierung und Datum genügen. Du siehst erst eine Vorschau, und was schon im Logbuch steht, kommt nicht doppelt.',
+    hint: 'CSV, TSV oder XLSX, so wie du die Liste führst. Kennung und Datum genügen. Du siehst erst eine Vorschau, und was schon im Logbuch steht, kommt nicht doppelt.',
     columns: 'Spalten',
     column: 'Spalte {{number}}',
     unused: 'Nicht übernommen',
-    columnsMissing: 'Wähle die Spalten für Registrierung und Datum.',
-    registration: 'Registrierung',
+    columnsMissing: 'Wähle die Spalten für Kennung und Datum.',
+    registration: 'Kennung',
     date: 'Datum',
     time: 'Uhrzeit',
     airport: 'Flughafen',
@@ -84,8 +84,8 @@ export const useTexts = defineTexts('logbook-import', {
 
 export const useProblemTexts = defineTexts('logbook-problems', {
   de: {
-    registrationMissing: 'Die Registrierung fehlt.',
-    registration: '„{{value}}“ ist keine Registrierung.',
+    registrationMissing: 'Die Kennung fehlt.',
+    registration: '„{{value}}“ ist keine Kennung.',
     dateMissing: 'Das Datum fehlt.',
     date: '„{{value}}“ ist kein Datum.',
     dateFar: 'Das Datum „{{value}}“ liegt in der Zukunft.',
@@ -96,7 +96,7 @@ export const useProblemTexts = defineTexts('logbook-problems', {
     location: '„{{value}}“ ist keine Position und bleibt leer.',
     shortened: '„{{value}}…“ ist zu lang und wird gekürzt.',
     overflow: 'Die Zeile hat mehr Zellen als die Kopfzeile. Prüfe, ob sie richtig gelesen wurde.',
-    sheet: 'Dieses Blatt hat keine Spalten für Registrierung und Datum.',
+    sheet: 'Dieses Blatt hat keine Spalten für Kennung und Datum.',
   },
   en: LOGBOOK_PROBLEMS,
 });

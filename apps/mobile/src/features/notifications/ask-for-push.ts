@@ -1,0 +1,16 @@
+import { pushState, turnPushOn } from '@/platform/push';
+import { toast } from '@/platform/toast';
+import { confirm } from '@/ui/dialogs';
+import { useTexts } from './texts';
+import { pushReason } from './use-push';
+
+let asked = false;
+
+/** For the moment when someone starts to wait for a push. A "no" holds until the app's next start. */
+export async function askForPush() {
+  const t = useTexts.translate;
+  if (asked || (await pushState().catch(() => undefined)) !== 'off') return;
+  asked = true;
+  if (await confirm({ title: t('askTitle'), message: pushReason(), action: t('turnOn') }))
+    await turnPushOn().catch(() => toast.error(t('failed')));
+}

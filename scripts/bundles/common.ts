@@ -1,4 +1,5 @@
 import type { BuildOptions, Plugin } from 'esbuild';
+import { readFile } from 'node:fs/promises';
 import { isBuiltin } from 'node:module';
 import { projectRoot } from '../../apps/server/src/embedded/project.ts';
 
@@ -17,6 +18,16 @@ const nodeModules: Plugin = {
   },
 };
 
+/** file-type hides some of its imports from bundlers, and nothing is installed beside a bundle. */
+const hiddenImports: Plugin = {
+  name: 'hidden-imports',
+  setup(build) {
+    build.onLoad({ filter: /node_modules\/file-type\/.*\.js$/ }, async ({ path }) => ({
+      contents: (await readFile(path, 'utf8')).replaceAll("importAtRuntime('", "import('"),
+    }));
+  },
+};
+
 export const bundling = {
   absWorkingDir: projectRoot,
   bundle: true,
@@ -27,5 +38,5 @@ export const bundling = {
   lineLimit: 200,
   legalComments: 'eof',
   logLevel: 'error',
-  plugins: [nodeModules],
+  plugins: [nodeModules, hiddenImports],
 } satisfies BuildOptions;

@@ -1,10 +1,11 @@
+import { MINUTE_MS } from '@spotter/domain/time/units';
 import { getDocumentAsync } from 'expo-document-picker';
 import type { PickedFile } from './files';
 
 export async function saveFile(name: string, content: string | Uint8Array, mimeType: string) {
   const url = URL.createObjectURL(new Blob([content as BlobPart], { type: mimeType }));
   Object.assign(document.createElement('a'), { href: url, download: name }).click();
-  setTimeout(() => URL.revokeObjectURL(url), 60_000);
+  setTimeout(() => URL.revokeObjectURL(url), MINUTE_MS);
 }
 
 export async function pickFile(): Promise<PickedFile | undefined> {

@@ -1,12 +1,10 @@
 import type { Language } from '@spotter/domain/account/member';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@spotter/domain/time/units';
 import { addTexts, i18n, useLanguage } from './texts';
 
 /** An instant, or a calendar day as `2027-05-22`. */
 type Moment = string | number | Date;
 
-const MINUTE = 60_000;
-const HOUR = 60 * MINUTE;
-const DAY = 24 * HOUR;
 const LOCALES = { de: 'de-DE', en: 'en-GB' };
 
 addTexts('format', {
@@ -57,7 +55,7 @@ function createFormats(language: Language) {
   }
 
   function duration(milliseconds: number) {
-    const minutes = Math.round(milliseconds / MINUTE);
+    const minutes = Math.round(milliseconds / MINUTE_MS);
     const rest = t('minutes', { count: minutes % 60 });
     if (minutes < 60) return rest;
     const hours = t('hours', { count: Math.floor(minutes / 60) });
@@ -65,16 +63,16 @@ function createFormats(language: Language) {
   }
 
   function span(distance: number) {
-    if (distance < HOUR) return t('minutes', { count: Math.floor(distance / MINUTE) });
-    if (distance < DAY) return t('hours', { count: Math.floor(distance / HOUR) });
-    return t('days', { count: Math.floor(distance / DAY) });
+    if (distance < HOUR_MS) return t('minutes', { count: Math.floor(distance / MINUTE_MS) });
+    if (distance < DAY_MS) return t('hours', { count: Math.floor(distance / HOUR_MS) });
+    return t('days', { count: Math.floor(distance / DAY_MS) });
   }
 
   function relative(moment: Moment, now = Date.now()) {
     const offset = dateOf(moment).getTime() - now;
     const distance = Math.abs(offset);
-    if (distance < MINUTE) return t('now');
-    if (distance >= 7 * DAY) return date(moment);
+    if (distance < MINUTE_MS) return t('now');
+    if (distance >= 7 * DAY_MS) return date(moment);
     return t(offset < 0 ? 'past' : 'future', { span: span(distance) });
   }
 

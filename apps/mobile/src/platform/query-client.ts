@@ -1,10 +1,11 @@
+import { DAY_MS } from '@spotter/domain/time/units';
 import { dehydrate, focusManager, hydrate, QueryClient, type InfiniteData } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 import { AppState } from 'react-native';
 import { cacheStorage } from './cache-storage';
 import { errorCode } from './error-text';
 
-const KEPT_FOR = 7 * 24 * 3_600_000;
+const KEPT_FOR = 7 * DAY_MS;
 const KEPT_QUERIES = 150;
 const KEPT_PAGES = 2;
 const SAVE_DELAY = 500;

@@ -1,12 +1,13 @@
 import { giphy } from '@spotter/domain/chat/giphy';
+import { HOUR_MS } from '@spotter/domain/time/units';
 import { z } from 'zod';
 import type { Context } from '../core/context.ts';
 import { smtpTransport } from '../embedded/auth/mailer.ts';
 import { flightSources } from '../features/sightings/jobs.ts';
+import { chatCarrier } from '../services/chat/index.ts';
 import { fetchJson } from '../services/fetch-json.ts';
 import type { FlightSource } from '../services/flights/source.ts';
 import { googleSearch, placeProviders } from '../services/places/index.ts';
-import { chatCarrier } from '../services/chat/index.ts';
 import { streamPlatform } from '../services/streams/index.ts';
 import { weatherSource } from '../services/weather/index.ts';
 import {
@@ -25,7 +26,6 @@ type Providers = (Provider | false | '' | null | undefined)[];
 
 const FRANKFURT = { lat: 50.033, lng: 8.571, country: 'DE' };
 const VIENNA = { lat: 48.11, lng: 16.57, country: 'AT' };
-const HOUR_MS = 3_600_000;
 
 async function readBoard(source: FlightSource, airport: string, now: Date) {
   const to = new Date(now.getTime() + 12 * HOUR_MS);

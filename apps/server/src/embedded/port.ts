@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@spotter/domain/time/units';
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -6,7 +7,7 @@ import { UserError } from '../core/user-error.ts';
 /** Longer than a proxy's, so that it is never we who close a connection that is about to be used. */
 const KEEP_ALIVE_MS = 130_000;
 /** A long video over a weak connection. */
-const REQUEST_MS = 3_600_000;
+const REQUEST_MS = HOUR_MS;
 
 const stillStarting: RequestListener = (_, response) =>
   response.writeHead(503, { 'retry-after': '2', refresh: '2' }).end('Starting …');

@@ -1,4 +1,4 @@
-import { berlinDayOf } from '@spotter/domain/sightings/day';
+import { berlinDayOf } from '@spotter/domain/time/berlin';
 import { daysAfter } from '@spotter/domain/time/days-after';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';

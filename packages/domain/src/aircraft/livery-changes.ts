@@ -1,4 +1,5 @@
 import { fold } from '../text/fold.ts';
+import { daysAfter } from '../time/days-after.ts';
 import type { Livery, LiveryInput } from './livery.ts';
 
 export interface LiveryChange {
@@ -7,7 +8,7 @@ export interface LiveryChange {
   add?: LiveryInput;
 }
 
-const dayBefore = (day: string) => new Date(Date.parse(day) - 86_400_000).toISOString().slice(0, 10);
+const dayBefore = (day: string) => daysAfter(day, -1).toISOString().slice(0, 10);
 
 /** A new coat of paint ends the one before it. `history` holds the aircraft's verified liveries. */
 export function repaint(history: Livery[], livery: LiveryInput, today: string): LiveryChange {

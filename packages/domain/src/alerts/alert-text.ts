@@ -1,4 +1,5 @@
 import type { Language } from '../account/member.ts';
+import { dotted } from '../text/dotted.ts';
 import { aircraftNameOf, type Alert } from './alert.ts';
 
 export interface Reader {
@@ -66,7 +67,7 @@ export function alertLines(items: Alert[], reader: Reader) {
 export function alertBundleText(items: Alert[], reader: Reader) {
   const [first] = items;
   if (first && items.length === 1) {
-    const title = [aircraftNameOf(first), first.livery ?? first.type].filter(Boolean).join(' · ');
+    const title = dotted(aircraftNameOf(first), first.livery ?? first.type);
     return { title, body: alertSentence(first, reader) };
   }
   return { title: BUNDLE[reader.language].title(items.length), body: alertLines(items, reader) };

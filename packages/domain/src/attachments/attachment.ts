@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { id, optionalText } from '../api/schemas.ts';
+import { DAY_MS } from '../time/units.ts';
 import { ATTACHMENT_KINDS, MAX_BYTES } from './limits.ts';
 
 export const attachmentKind = z.enum(ATTACHMENT_KINDS);
@@ -46,7 +47,7 @@ export const fileToUpload = z
     kind: attachmentKind,
     /** The exact size. The format is told by content, so neither name nor media type is sent. */
     bytes: z.number().int().positive(),
-    coverTimeMs: z.number().int().min(0).max(86_400_000).optional(),
+    coverTimeMs: z.number().int().min(0).max(DAY_MS).optional(),
   })
   .refine(({ kind, bytes }) => bytes <= MAX_BYTES[kind], {
     path: ['bytes'],

@@ -1,3 +1,5 @@
+import { HOUR_MS, MINUTE_MS } from '../time/units.ts';
+
 const MEGABYTE = 1024 * 1024;
 
 export const ATTACHMENT_KINDS = ['image', 'gif', 'video', 'audio'] as const;
@@ -12,9 +14,9 @@ export const MAX_BYTES: Record<AttachmentKind, number> = {
 
 /** Above the 102 megapixels of medium-format cameras. For a GIF it is the sum of all frames. */
 export const MAX_PIXELS = 120_000_000;
-export const MAX_VIDEO_MS = 3 * 60_000;
-export const MAX_VOICE_MS = 10 * 60_000;
-const MAX_LOUNGE_MS = 60 * 60_000;
+export const MAX_VIDEO_MS = 3 * MINUTE_MS;
+export const MAX_VOICE_MS = 10 * MINUTE_MS;
+const MAX_LOUNGE_MS = HOUR_MS;
 
 export const ATTACHMENT_PURPOSES = ['post', 'avatar', 'spot', 'forum', 'chat', 'lounge', 'ad'] as const;
 export type AttachmentPurpose = (typeof ATTACHMENT_PURPOSES)[number];

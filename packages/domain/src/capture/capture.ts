@@ -1,4 +1,5 @@
 import type { Point } from '../api/schemas.ts';
+import { MINUTE_MS } from '../time/units.ts';
 
 /** When and where a file says that it was taken. */
 export interface Capture {
@@ -31,7 +32,7 @@ export function parseOffset(text: string | undefined) {
 export function onDeviceClock(instant: Date) {
   const offsetMinutes = 0 - instant.getTimezoneOffset();
   return {
-    takenAt: parseWallClock(new Date(instant.getTime() + offsetMinutes * 60_000).toJSON()),
+    takenAt: parseWallClock(new Date(instant.getTime() + offsetMinutes * MINUTE_MS).toJSON()),
     offsetMinutes,
   };
 }

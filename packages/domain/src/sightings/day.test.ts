@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { berlinDayOf, editionAt, scanHorizon } from './day.ts';
+import { berlinDayOf } from '../time/berlin.ts';
+import { editionAt, scanHorizon } from './day.ts';
 
 test.each([
   ['2027-02-06T04:59:00Z', '2027-02-05T23:00:00.000Z'],

@@ -1,21 +1,11 @@
-import { TZDate } from '@date-fns/tz';
-import { millisecondsInHour } from 'date-fns/constants';
+import { berlinHour } from '../time/berlin.ts';
+import { HOUR_MS } from '../time/units.ts';
 import { RETIMING_REACH_MS } from './same-movement.ts';
 
 const EDITION_HOURS = [18, 12, 6, 0];
-const LONGEST_LEAD_MS = 12 * millisecondsInHour;
+const LONGEST_LEAD_MS = 12 * HOUR_MS;
 
 /** An hour on the Berlin clock, `days` after the day of `now`. */
-export function berlinHour(now: Date, hour: number, days = 0) {
-  const local = new TZDate(now, 'Europe/Berlin');
-  return new Date(
-    +new TZDate(local.getFullYear(), local.getMonth(), local.getDate() + days, hour, 'Europe/Berlin'),
-  );
-}
-
-export const berlinDayOf = (time: Date | string) =>
-  new TZDate(new Date(time), 'Europe/Berlin').toISOString().slice(0, 10);
-
 const later = (a: Date, b: number) => new Date(Math.max(+a, b));
 
 /** When highlights were last due to be chosen: at 06:00, 12:00, 18:00, and when the day begins. */
@@ -25,7 +15,7 @@ export const editionAt = (now: Date) =>
 /** Today ends at midnight, but in the evening it looks six hours ahead, so that the night's flights are on it. */
 export const spanOfToday = (now: Date) => ({
   from: berlinHour(now, 0),
-  to: later(berlinHour(now, 0, 1), +now + 6 * millisecondsInHour),
+  to: later(berlinHour(now, 0, 1), +now + 6 * HOUR_MS),
 });
 
 /** How far every scan must see: the longest lead of a rule, and to midnight. */

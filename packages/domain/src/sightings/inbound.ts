@@ -1,5 +1,6 @@
 import type { Point } from '../api/schemas.ts';
 import { angleBetween, bearing, distanceMetres } from '../geo/sphere.ts';
+import { MINUTE_MS } from '../time/units.ts';
 import type { Position } from './flight-record.ts';
 
 export interface Flying extends Position {
@@ -65,6 +66,6 @@ export function inferLanding<Stop extends Point>(aircraft: Flying, route: (Stop 
     })
     .sort((a, b) => a.detour - b.detour);
   if (!leg) return null;
-  const minute = Math.round(Date.parse(aircraft.at) / 60_000 + minutesTo(aircraft, leg.to));
-  return { from: leg.from, to: leg.to, at: new Date(minute * 60_000).toISOString() };
+  const minute = Math.round(Date.parse(aircraft.at) / MINUTE_MS + minutesTo(aircraft, leg.to));
+  return { from: leg.from, to: leg.to, at: new Date(minute * MINUTE_MS).toISOString() };
 }

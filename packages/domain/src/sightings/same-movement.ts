@@ -1,11 +1,11 @@
-import { millisecondsInHour } from 'date-fns/constants';
+import { HOUR_MS } from '../time/units.ts';
 import { isOver, isWithdrawn, numbersOf, timeOf, type BoardRow, type Movement } from './movement.ts';
 
-export const RETIMING_REACH_MS = 6 * millisecondsInHour;
+export const RETIMING_REACH_MS = 6 * HOUR_MS;
 /** No aircraft lands twice at one airport within this time, so it needs no flight number to be recognised. */
-const TURNAROUND_MS = millisecondsInHour;
+const TURNAROUND_MS = HOUR_MS;
 /** How far an estimate from a position may lie from the timetable's time for the same landing. */
-const INFERENCE_REACH_MS = 3 * millisecondsInHour;
+const INFERENCE_REACH_MS = 3 * HOUR_MS;
 
 const gap = (a: string, b: string) => Math.abs(Date.parse(a) - Date.parse(b));
 const agree = (a: string | null, b: string | null) => a !== null && a === b;

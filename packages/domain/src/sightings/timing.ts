@@ -1,15 +1,15 @@
+import { MINUTE_MS } from '../time/units.ts';
 import { isOver, isWithdrawn } from './movement.ts';
 import type { Sighting } from './sighting.ts';
 
-const MINUTE = 60_000;
 /** The usual line between punctual and late. */
 const PUNCTUAL_MINUTES = 15;
 /** Times are seldom exact, so a flight that no source has closed stays upcoming a little longer. */
-const GRACE_MS = 10 * MINUTE;
+const GRACE_MS = 10 * MINUTE_MS;
 
 /** Negative when early, and zero when punctual or when there is no timetable to be late for. */
 export function delayMinutes({ scheduledAt, expectedAt, inferred, status }: Sighting) {
-  const minutes = Math.round((Date.parse(expectedAt) - Date.parse(scheduledAt)) / MINUTE);
+  const minutes = Math.round((Date.parse(expectedAt) - Date.parse(scheduledAt)) / MINUTE_MS);
   return inferred || isWithdrawn(status) || Math.abs(minutes) < PUNCTUAL_MINUTES ? 0 : minutes;
 }
 
@@ -20,7 +20,7 @@ export const isComing = (sighting: Sighting, now: number) =>
   !hasPassed(sighting, now) && !isWithdrawn(sighting.status);
 
 /** For this long, an estimate from the aircraft's own position is better than the timetable's. */
-export const POSITION_LIFE_MS = 35 * MINUTE;
+export const POSITION_LIFE_MS = 35 * MINUTE_MS;
 
 export function currentPosition(sighting: Sighting, now: number) {
   const { position } = sighting;

@@ -4,6 +4,7 @@ import {
   parseRegistration,
   registrationKey,
 } from '@spotter/domain/aircraft/registration';
+import { dotted } from '@spotter/domain/text/dotted';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useApiQuery } from '@/platform/queries';
@@ -56,7 +57,7 @@ export function RegistrationField({ value, onChange, onPick, hint, ...input }: R
         autoComplete="off"
         maxLength={MAX_REGISTRATION_INPUT}
         {...input}
-        hint={(known && [aircraftLine(known), known.livery].filter(Boolean).join(' · ')) || hint}
+        hint={(known && dotted(aircraftLine(known), known.livery)) || hint}
         value={text}
         onChangeText={change}
         onBlur={(event) => {

@@ -1,6 +1,8 @@
 import { aircraftNameOf, type Alert } from '@spotter/domain/alerts/alert';
 import { alertSentence } from '@spotter/domain/alerts/alert-text';
 import { skyAt } from '@spotter/domain/illustration/sky';
+import { dotted } from '@spotter/domain/text/dotted';
+import { DAY_MS } from '@spotter/domain/time/units';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { View } from 'react-native';
 import { useFormat } from '@/platform/format';
@@ -17,7 +19,7 @@ import { makeStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 
 /** As long as sightings, and with them their pages, are kept. */
-const WEEK = 7 * 24 * 3_600_000;
+const WEEK_MS = 7 * DAY_MS;
 
 interface HistoryRowProps {
   alert: Alert;
@@ -33,7 +35,7 @@ export function HistoryRow({ alert, toldAt, first, last }: HistoryRowProps) {
   const reader = { language: useLanguage(), timeZone: useMe().timeZone };
   const now = useNow();
   const { sightingId, registration, type, airline, livery, direction, airport, expectedAt } = alert;
-  const recent = now - Date.parse(expectedAt) < WEEK;
+  const recent = now - Date.parse(expectedAt) < WEEK_MS;
   const olderPage = registration ? `/aircraft/${encodeURIComponent(registration)}` : undefined;
   const earlier = recent ? format.weekday(toldAt) : format.date(toldAt);
   const drawing = (
@@ -58,7 +60,7 @@ export function HistoryRow({ alert, toldAt, first, last }: HistoryRowProps) {
         leading={<Photo fallback={drawing} width={66} height={44} radius="thumbnail" />}
         title={aircraftNameOf(alert)}
         badge={livery && <Icon icon={Sparkles} color="livery" size={16} />}
-        subtitle={[alertSentence(alert, reader), livery].filter(Boolean).join(' · ')}
+        subtitle={dotted(alertSentence(alert, reader), livery)}
         trailing={
           <Text variant="caption" mono color="muted">
             {format.date(toldAt) === format.date(now) ? format.time(toldAt) : earlier}

@@ -1,4 +1,5 @@
 import { countedRules, FREE_ACTIVE_RULES, type Rule } from '@spotter/domain/alerts/rule';
+import { dotted } from '@spotter/domain/text/dotted';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { errorCode } from '@/platform/error-text';
@@ -42,7 +43,7 @@ function RuleRow({ rule }: { rule: Rule }) {
       href={`/alerts/${id}`}
       icon={KIND_ICONS[kind]}
       title={name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={dotted(...details)}
       action={
         <Switch
           label={t('ruleActive', { name })}

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@spotter/domain/time/units';
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { useFormat } from '@/platform/format';
@@ -13,7 +14,7 @@ import { useTexts } from './texts';
 
 const WHILE_PREPARING_MS = 2000;
 /** The download link lasts an hour. */
-const FRESH_LINK_MS = 30 * 60_000;
+const FRESH_LINK_MS = 30 * MINUTE_MS;
 
 export function ExportSection() {
   const t = useTexts();

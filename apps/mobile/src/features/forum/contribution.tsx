@@ -1,4 +1,5 @@
 import type { Reply } from '@spotter/domain/forum/endpoints';
+import { dotted } from '@spotter/domain/text/dotted';
 import { AttachmentView } from '@/features/attachments';
 import { WithheldBadge } from '@/features/moderation';
 import { useFormat } from '@/platform/format';
@@ -22,7 +23,7 @@ export function Contribution({ item, onMenu }: { item: Reply; onMenu: () => void
         href={`/member/${author.id}`}
         leading={<Avatar member={author} size={36} />}
         title={author.displayName}
-        subtitle={[format.relative(item.createdAt), item.editedAt && t('edited')].filter(Boolean).join(' · ')}
+        subtitle={dotted(format.relative(item.createdAt), item.editedAt && t('edited'))}
         trailing={false}
         action={menu}
       />

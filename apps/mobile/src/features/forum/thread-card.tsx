@@ -1,5 +1,6 @@
 import { pictureUrl } from '@spotter/domain/attachments/files';
 import type { Thread } from '@spotter/domain/forum/endpoints';
+import { dotted } from '@spotter/domain/text/dotted';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '@/platform/format';
 import { Card } from '@/ui/card';
@@ -22,7 +23,7 @@ export function ThreadCard({ thread, label }: { thread: Thread; label?: string }
       <Touchable href={`/thread/${thread.id}`} style={styles.link}>
         <VStack grow gap="xs">
           <Text variant="caption" color="muted">
-            {origin.filter(Boolean).join(' · ')}
+            {dotted(...origin)}
           </Text>
           <Text variant="headline">{thread.title || t('deletedTopic')}</Text>
           {!!thread.body && (

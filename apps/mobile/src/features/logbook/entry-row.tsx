@@ -1,4 +1,5 @@
 import type { Entry } from '@spotter/domain/logbook/entry';
+import { dotted } from '@spotter/domain/text/dotted';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { AircraftThumbnail, airlineName, typeName } from '@/features/aircraft';
@@ -24,9 +25,7 @@ export function EntryRow({ entry, href, onPress, badge, when = entry.time?.slice
   const t = useTexts();
   const { registration, airline, operator, type, model, livery, place, note, airport } = entry;
   const aircraft = [airline ? airlineName(airline) : operator, type ? typeName(type) : model];
-  const lines = [aircraft, [place, note?.replace(/\s+/g, ' ')]].map((parts) =>
-    parts.filter(Boolean).join(' · '),
-  );
+  const lines = [aircraft, [place, note?.replace(/\s+/g, ' ')]].map((parts) => dotted(...parts));
   return (
     <Row
       tall

@@ -1,4 +1,5 @@
 import { entryInput, type Entry } from '@spotter/domain/logbook/entry';
+import { dotted } from '@spotter/domain/text/dotted';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import Plane from 'lucide-react-native/icons/plane';
 import Trash from 'lucide-react-native/icons/trash';
@@ -38,7 +39,7 @@ function EntryForm({ entry }: { entry: Entry }) {
     },
   });
   useDiscardGuard(form);
-  const words = [place, model, operator].filter(Boolean).join(' · ');
+  const words = dotted(place, model, operator);
 
   async function remove() {
     if (!(await confirmDelete({ title: t('deleteTitle') }))) return;

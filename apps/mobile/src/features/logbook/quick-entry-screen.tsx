@@ -1,4 +1,5 @@
 import { entryInput, MAX_ENTRIES_AT_ONCE, splitRegistrations } from '@spotter/domain/logbook/entry';
+import { lightFormat } from 'date-fns/lightFormat';
 import { useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -31,8 +32,7 @@ const quickEntry = entryInput.pick({ day: true, time: true, airport: true, note:
     }),
 });
 
-const localDay = (now: number) =>
-  new Date(now - new Date(now).getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
+const localDay = (now: number) => lightFormat(now, 'yyyy-MM-dd');
 
 export function QuickEntryScreen() {
   const t = useTexts();

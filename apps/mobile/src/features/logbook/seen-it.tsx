@@ -1,5 +1,6 @@
-import { berlinDayOf } from '@spotter/domain/sightings/day';
 import type { Sighting } from '@spotter/domain/sightings/sighting';
+import { berlinDayOf } from '@spotter/domain/time/berlin';
+import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import Check from 'lucide-react-native/icons/check';
 import Eye from 'lucide-react-native/icons/eye';
 import { View, type ViewProps } from 'react-native';
@@ -23,7 +24,7 @@ function useSeenIt(sighting: Sighting) {
 
   async function log(registration: string) {
     // Every scanned airport keeps this time.
-    const [day, time] = [berlinDayOf(expectedAt), formats.de.time(expectedAt, 'Europe/Berlin')];
+    const [day, time] = [berlinDayOf(expectedAt), formats.de.time(expectedAt, AIRPORT_ZONE)];
     const [type, airline] = [sighting.typeIcao ?? undefined, sighting.airlineIcao ?? undefined];
     // The flight's own id, so that a second tap or a second device adds nothing.
     await saveEntries([{ id, registration, day, time, airport, flightNo, type, airline }]);

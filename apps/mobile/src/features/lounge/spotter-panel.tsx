@@ -1,4 +1,5 @@
 import { SPOTTER_NAME as name, type Fact } from '@spotter/domain/lounge/endpoints';
+import { dotted } from '@spotter/domain/text/dotted';
 import Bot from 'lucide-react-native/icons/bot';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plane from 'lucide-react-native/icons/plane';
@@ -54,7 +55,7 @@ function Matches({ facts }: { facts: Fact[] }) {
           href={link}
           icon={ICONS[kind]}
           title={title}
-          subtitle={[format.dateTime(at), detail].filter(Boolean).join(' · ')}
+          subtitle={dotted(format.dateTime(at), detail)}
         />
       ))}
     </Card>

@@ -1,4 +1,5 @@
 import type { StaffAction } from '@spotter/domain/moderation/endpoints';
+import { dotted } from '@spotter/domain/text/dotted';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useFormat } from '@/platform/format';
 import { useApiPages } from '@/platform/queries';
@@ -17,7 +18,7 @@ function ActionRow({ actorName, action, subject, outcome, createdAt }: StaffActi
     WORDED_OUTCOMES.find((each) => each === outcome) ?? (action.startsWith('DELETE') ? 'deleted' : 'changed');
   return (
     <Row
-      title={[actorName ?? t('formerMember'), subject, t(verb)].filter(Boolean).join(' · ')}
+      title={dotted(actorName ?? t('formerMember'), subject, t(verb))}
       subtitle={
         <Text variant="caption" color="muted" mono>
           {action}

@@ -1,5 +1,6 @@
 import { role as roles } from '@spotter/domain/account/member';
 import type { ManagedMember } from '@spotter/domain/moderation/endpoints';
+import { dotted } from '@spotter/domain/text/dotted';
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Shield from 'lucide-react-native/icons/shield';
@@ -71,13 +72,11 @@ export function MembersScreen() {
         renderItem={(member) => (
           <Row
             title={member.displayName}
-            subtitle={[
+            subtitle={dotted(
               t(member.role),
               member.premium && t('premium'),
               t('since', { date: format.date(member.createdAt) }),
-            ]
-              .filter(Boolean)
-              .join(' · ')}
+            )}
             leading={<Avatar member={{ ...member, avatarUrl: null }} />}
             badge={member.suspended && <Badge tone="danger" label={caseText('suspended')} />}
             onPress={() => manage(member)}

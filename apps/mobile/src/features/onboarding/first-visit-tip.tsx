@@ -1,4 +1,5 @@
 import { TIP_AREAS, type TipArea } from '@spotter/domain/onboarding/progress';
+import { MINUTE_MS } from '@spotter/domain/time/units';
 import { usePathname } from 'expo-router';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import X from 'lucide-react-native/icons/x';
@@ -10,7 +11,7 @@ import { Notice } from '@/ui/notice';
 import { size, space } from '@/ui/tokens';
 import { useTipTexts } from './tip-texts';
 
-const FRESH_FOR = 10 * 60_000;
+const FRESH_FOR = 10 * MINUTE_MS;
 
 /** Counts as seen once it is shown, and stays until it is closed or the screen is left. */
 function Tip({ area }: { area: TipArea }) {

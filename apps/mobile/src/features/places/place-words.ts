@@ -1,4 +1,5 @@
 import type { Place, PlaceCategory } from '@spotter/domain/places/place';
+import { HOUR_MS } from '@spotter/domain/time/units';
 import Croissant from 'lucide-react-native/icons/croissant';
 import Fuel from 'lucide-react-native/icons/fuel';
 import Sandwich from 'lucide-react-native/icons/sandwich';
@@ -17,7 +18,7 @@ export const CATEGORY_ICONS: Record<PlaceCategory, IconType> = {
   snack: Sandwich,
 };
 
-const HALF_A_DAY = 12 * 3_600_000;
+const HALF_A_DAY = 12 * HOUR_MS;
 
 export function usePlaceWords() {
   const t = useTexts();

@@ -1,6 +1,7 @@
 import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import { distanceMetres } from '@spotter/domain/geo/sphere';
 import { PLACE_CATEGORIES, type Place, type PlaceCategory } from '@spotter/domain/places/place';
+import { dotted } from '@spotter/domain/text/dotted';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -52,7 +53,7 @@ export function PlacesLayer() {
       price && place.fuel
         ? `${t(price.fuel)} ${words.money(price.amount, place.fuel.currency, 3)}`
         : words.cost(place);
-    return [words.opening(place), cost].filter(Boolean).join(' · ');
+    return dotted(words.opening(place), cost);
   }
 
   const emptyAction =

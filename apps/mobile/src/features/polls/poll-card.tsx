@@ -1,4 +1,5 @@
 import type { Poll } from '@spotter/domain/polls/endpoints';
+import { dotted } from '@spotter/domain/text/dotted';
 import { WithheldBadge } from '@/features/moderation';
 import { useFormat } from '@/platform/format';
 import { useNow } from '@/platform/use-now';
@@ -34,7 +35,7 @@ export function PollCard({ poll }: { poll: Poll }) {
           <VStack grow gap="none">
             <Text variant="headline">{poll.question}</Text>
             <Text variant="caption" color="muted">
-              {facts.filter(Boolean).join(' · ')}
+              {dotted(...facts)}
             </Text>
           </VStack>
           <PollMenu poll={poll} open={open} />

@@ -1,4 +1,5 @@
 import type { Camera } from '@spotter/domain/attachments/attachment';
+import { dotted } from '@spotter/domain/text/dotted';
 
 /** "Canon EOS R5", although the camera says Canon twice and Nikon calls itself NIKON CORPORATION. */
 export function cameraName({ make = '', model = '' }: Camera) {
@@ -9,12 +10,10 @@ export function cameraName({ make = '', model = '' }: Camera) {
 export function cameraSettings({ focalLengthMm, aperture, exposureSeconds, iso }: Camera, locale: string) {
   const { format } = new Intl.NumberFormat(locale, { maximumFractionDigits: 1, useGrouping: false });
   const exposure = (seconds: number) => (seconds < 0.3 ? `1/${Math.round(1 / seconds)}` : format(seconds));
-  return [
+  return dotted(
     focalLengthMm && `${format(focalLengthMm)} mm`,
     aperture && `f/${format(aperture)}`,
     exposureSeconds && `${exposure(exposureSeconds)} s`,
     iso && `ISO ${iso}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }

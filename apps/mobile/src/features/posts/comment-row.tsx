@@ -1,5 +1,6 @@
 import type { MemberSummary } from '@spotter/domain/account/member';
 import type { Comment } from '@spotter/domain/posts/post';
+import { MINUTE_MS } from '@spotter/domain/time/units';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
@@ -63,7 +64,7 @@ interface CommentRowProps {
 
 export function CommentRow({ comment, isOwnPost, onEdit }: CommentRowProps) {
   const t = useTexts();
-  const when = useFormat().relative(comment.createdAt, useNow(60_000));
+  const when = useFormat().relative(comment.createdAt, useNow(MINUTE_MS));
   const isOwn = useMe().id === comment.author.id;
   const remove = () => deleteComment(comment).catch(toast.error);
   return (

@@ -1,5 +1,6 @@
 import { useRecyclingState } from '@shopify/flash-list';
 import type { Post } from '@spotter/domain/posts/post';
+import { MINUTE_MS } from '@spotter/domain/time/units';
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { memo, type ReactNode } from 'react';
@@ -25,7 +26,7 @@ import { useTexts } from './texts';
 const CAPTION_LINES = 3;
 
 function Byline({ post: { author, place, publishedAt } }: { post: Post }) {
-  const when = useFormat().relative(publishedAt, useNow(60_000));
+  const when = useFormat().relative(publishedAt, useNow(MINUTE_MS));
   return (
     <Touchable href={`/member/${author.id}`} style={styles.byline}>
       <Avatar member={author} size={36} />

@@ -2,12 +2,13 @@ import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import { distanceMetres } from '@spotter/domain/geo/sphere';
 import type { Sighting } from '@spotter/domain/sightings/sighting';
 import { currentPosition } from '@spotter/domain/sightings/timing';
+import { dotted } from '@spotter/domain/text/dotted';
+import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '@/platform/format';
 import { Card } from '@/ui/card';
 import { HStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { AIRPORT_ZONE, dotted } from './flight-words';
 import { useTexts } from './texts';
 
 export function FlightFacts({ sighting, now }: { sighting: Sighting; now: number }) {

@@ -1,11 +1,11 @@
 import { pictureUrl } from '@spotter/domain/attachments/files';
 import { skyAt } from '@spotter/domain/illustration/sky';
 import type { Sighting } from '@spotter/domain/sightings/sighting';
+import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import type { ComponentProps } from 'react';
 import { formats } from '@/platform/format';
 import { AircraftIllustration } from '@/ui/aircraft-illustration';
 import { Photo } from '@/ui/photo';
-import { AIRPORT_ZONE } from './flight-words';
 
 interface FlightPictureProps extends ComponentProps<typeof Photo> {
   sighting: Sighting;

@@ -1,5 +1,6 @@
 import type { Sighting } from '@spotter/domain/sightings/sighting';
 import { flownShare, isComing } from '@spotter/domain/sightings/timing';
+import { MINUTE_MS } from '@spotter/domain/time/units';
 import Plane from 'lucide-react-native/icons/plane';
 import { View } from 'react-native';
 import { useFormat } from '@/platform/format';
@@ -34,7 +35,7 @@ export function FlightProgress({ sighting, now }: { sighting: Sighting; now: num
       </Text>
       {isComing(sighting, now) && (
         <Text variant="caption" color="muted">
-          {left < 60_000 ? t('now') : t('timeLeft', { span: format.duration(left) })}
+          {left < MINUTE_MS ? t('now') : t('timeLeft', { span: format.duration(left) })}
         </Text>
       )}
     </HStack>

@@ -1,6 +1,8 @@
 import { isOver, isWithdrawn } from '@spotter/domain/sightings/movement';
 import type { Sighting } from '@spotter/domain/sightings/sighting';
 import { delayMinutes } from '@spotter/domain/sightings/timing';
+import { dotted } from '@spotter/domain/text/dotted';
+import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '@/platform/format';
 import { Badge } from '@/ui/badge';
@@ -8,7 +10,7 @@ import { HStack, VStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { ChangeBadge } from './change-badge';
 import { FlightProgress } from './flight-progress';
-import { AIRPORT_ZONE, dotted, nameOf, timeLabelOf } from './flight-words';
+import { nameOf, timeLabelOf } from './flight-words';
 import { useTexts } from './texts';
 
 export function FlightSummary({ sighting, now }: { sighting: Sighting; now: number }) {

@@ -1,8 +1,6 @@
 import type { Sighting } from '@spotter/domain/sightings/sighting';
 
 /** Boards show the airport's clock, wherever the phone is. All scanned airports share this one. */
-export const AIRPORT_ZONE = 'Europe/Berlin';
-
 export const nameOf = ({ registration, flightNo, callsign, typeIcao }: Sighting) =>
   registration ?? flightNo ?? callsign ?? typeIcao;
 
@@ -11,7 +9,5 @@ export const timeLabelOf = ({ direction }: Sighting) => (direction === 'arr' ? '
 /** "Boeing 747-8" is "B747-8" where room is short. */
 export const shortTypeOf = ({ typeName }: Sighting) =>
   typeName?.replace(/^Airbus /, '').replace(/^Boeing /, 'B');
-
-export const dotted = (...parts: (string | null | undefined | false)[]) => parts.filter(Boolean).join(' · ');
 
 export const isSimulated = (source?: string) => !!source?.startsWith('demo');

@@ -1,6 +1,8 @@
 import { isWithdrawn } from '@spotter/domain/sightings/movement';
 import type { Sighting } from '@spotter/domain/sightings/sighting';
 import { delayMinutes } from '@spotter/domain/sightings/timing';
+import { dotted } from '@spotter/domain/text/dotted';
+import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import { StyleSheet, View } from 'react-native';
 import { NewForMeBadge, SeenMark } from '@/features/logbook';
 import { useFormat } from '@/platform/format';
@@ -9,7 +11,7 @@ import { VStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { ChangeBadge } from './change-badge';
 import { FlightPicture } from './flight-picture';
-import { AIRPORT_ZONE, dotted, nameOf, shortTypeOf, timeLabelOf } from './flight-words';
+import { nameOf, shortTypeOf, timeLabelOf } from './flight-words';
 import { useTexts } from './texts';
 
 function Subtitle({ sighting }: { sighting: Sighting }) {

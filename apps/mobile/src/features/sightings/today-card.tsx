@@ -1,3 +1,5 @@
+import { dotted } from '@spotter/domain/text/dotted';
+import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '@/platform/format';
 import { useMe } from '@/platform/me';
@@ -10,7 +12,7 @@ import { Text } from '@/ui/text';
 import { size, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { FlightPicture } from './flight-picture';
-import { AIRPORT_ZONE, dotted, nameOf } from './flight-words';
+import { nameOf } from './flight-words';
 import { previewOf } from './preview';
 import { useToday } from './queries';
 import { useTexts } from './texts';

@@ -1,6 +1,7 @@
 import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import type { Sighting } from '@spotter/domain/sightings/sighting';
 import { currentPosition } from '@spotter/domain/sightings/timing';
+import { dotted } from '@spotter/domain/text/dotted';
 import { router } from 'expo-router';
 import Plane from 'lucide-react-native/icons/plane';
 import { useState } from 'react';
@@ -12,7 +13,7 @@ import { MapPin } from '@/ui/map-pin';
 import { makeStyles } from '@/ui/theme';
 import { radius, size, space } from '@/ui/tokens';
 import { airportPins, makeRoom, type AirportPin } from './airport-pins';
-import { dotted, nameOf } from './flight-words';
+import { nameOf } from './flight-words';
 import { useTexts } from './texts';
 
 export const PANEL_SHARE = 0.4;

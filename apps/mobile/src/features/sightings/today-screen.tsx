@@ -1,4 +1,6 @@
 import { hasPassed } from '@spotter/domain/sightings/timing';
+import { HOUR_MS } from '@spotter/domain/time/units';
+import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import Bell from 'lucide-react-native/icons/bell';
 import Clock from 'lucide-react-native/icons/clock';
 import List from 'lucide-react-native/icons/list';
@@ -15,14 +17,13 @@ import { Screen } from '@/ui/screen';
 import { space } from '@/ui/tokens';
 import { AirportSheet } from './airport-sheet';
 import { DirectionChips } from './direction-chips';
-import { AIRPORT_ZONE } from './flight-words';
 import { useToday } from './queries';
 import { useTexts } from './texts';
 import { applyFilter, useTodayFilter } from './today-filter';
 import { TodayList } from './today-list';
 import { PANEL_SHARE, TodayMap } from './today-map';
 
-const STALE_MS = 12 * 3_600_000;
+const STALE_MS = 12 * HOUR_MS;
 
 function UpdatedAt({ time, now }: { time: string; now: number }) {
   const t = useTexts();

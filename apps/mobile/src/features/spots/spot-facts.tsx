@@ -1,6 +1,7 @@
 import type { Point } from '@spotter/domain/api/schemas';
 import { distanceMetres } from '@spotter/domain/geo/sphere';
 import type { Spot, SpotSummary } from '@spotter/domain/spots/spot';
+import { dotted } from '@spotter/domain/text/dotted';
 import Aperture from 'lucide-react-native/icons/aperture';
 import Ban from 'lucide-react-native/icons/ban';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
@@ -51,7 +52,7 @@ export function SpotByline({ spot, from }: { spot: SpotSummary; from: Point | nu
     <HStack gap="xs" wrap>
       <Rating spot={spot} />
       <Text color="muted">
-        {spot.ratingCount > 0 && `(${spot.ratingCount}) `}· {[spot.airport, away].filter(Boolean).join(' · ')}
+        {spot.ratingCount > 0 && `(${spot.ratingCount}) `}· {dotted(spot.airport, away)}
       </Text>
     </HStack>
   );

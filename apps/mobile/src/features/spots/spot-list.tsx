@@ -1,5 +1,6 @@
 import { distanceMetres } from '@spotter/domain/geo/sphere';
 import type { SpotSummary } from '@spotter/domain/spots/spot';
+import { dotted } from '@spotter/domain/text/dotted';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Camera from 'lucide-react-native/icons/camera';
 import { AirportHeading, PanelList, PanelSkeleton, useMapFocus } from '@/features/map';
@@ -20,9 +21,7 @@ export function SpotList({ query, onOpen }: SpotListProps) {
   const format = useFormat();
   const { airport, fix } = useMapFocus();
   const facts = (spot: SpotSummary) =>
-    [spot.runways.join(' '), focalRange(spot), fix && format.distance(distanceMetres(fix, spot))]
-      .filter(Boolean)
-      .join(' · ');
+    dotted(spot.runways.join(' '), focalRange(spot), fix && format.distance(distanceMetres(fix, spot)));
 
   return (
     <>

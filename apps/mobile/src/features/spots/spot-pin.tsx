@@ -1,4 +1,5 @@
 import type { SpotSummary } from '@spotter/domain/spots/spot';
+import { dotted } from '@spotter/domain/text/dotted';
 import Ban from 'lucide-react-native/icons/ban';
 import Camera from 'lucide-react-native/icons/camera';
 import Star from 'lucide-react-native/icons/star';
@@ -26,7 +27,7 @@ export function SpotPin({ spot, selected, others }: SpotPinProps) {
     <MapPin
       icon={icon}
       filled={icon === Star}
-      label={label.filter(Boolean).join(' · ')}
+      label={dotted(...label)}
       tone={selected ? 'selected' : active ? 'accent' : 'neutral'}
     />
   );

@@ -1,4 +1,4 @@
-import { berlinDayOf } from '@spotter/domain/sightings/day';
+import { berlinDayOf } from '@spotter/domain/time/berlin';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '@/platform/format';

@@ -1,6 +1,7 @@
+import { dotted } from '@spotter/domain/text/dotted';
+import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import type { Trip } from '@spotter/domain/trips/trip';
 import type { ComponentProps } from 'react';
-import { AIRPORT_ZONE, dotted } from '@/features/sightings';
 import { useFormat } from '@/platform/format';
 import { AircraftIllustration } from '@/ui/aircraft-illustration';
 import { Photo } from '@/ui/photo';

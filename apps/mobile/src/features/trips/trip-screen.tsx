@@ -1,12 +1,13 @@
 import type { ApiResponse } from '@spotter/domain/api/client';
 import { pictureUrl } from '@spotter/domain/attachments/files';
+import { dotted } from '@spotter/domain/text/dotted';
+import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import type { Trip } from '@spotter/domain/trips/trip';
 import { router, useLocalSearchParams } from 'expo-router';
 import PlaneLanding from 'lucide-react-native/icons/plane-landing';
 import PlaneTakeoff from 'lucide-react-native/icons/plane-takeoff';
 import { StyleSheet } from 'react-native';
 import { reportItem } from '@/features/moderation';
-import { AIRPORT_ZONE, dotted } from '@/features/sightings';
 import { useFormat } from '@/platform/format';
 import { useApiMutation, useApiQuery } from '@/platform/queries';
 import { shareLink } from '@/platform/share';

@@ -1,6 +1,7 @@
 import { MAX_BYTES, MAX_VIDEO_MS } from '@spotter/domain/attachments/limits';
 import { mediaTypeOf, SIGNATURE_BYTES } from '@spotter/domain/capture/media-type';
 import { readVideo } from '@spotter/domain/capture/video';
+import { MINUTE_MS } from '@spotter/domain/time/units';
 import { newId } from '../new-id';
 import { bytesOf } from '../storage/device-file';
 import { libraryPlace } from './library-place';
@@ -29,7 +30,7 @@ async function inspect(chosen: ChosenFile, options: InspectOptions): Promise<Pic
     const maxMs = options.maxVideoMs ?? MAX_VIDEO_MS;
     const isTooLong = (video.durationMs ?? 0) > maxMs + 1000;
     return isTooLong
-      ? { name, reason: 'too_long', limit: maxMs / 60_000 }
+      ? { name, reason: 'too_long', limit: maxMs / MINUTE_MS }
       : { ...media, ...video, camera: null };
   }
   const { readPhoto } = await import('@spotter/domain/capture/photo');

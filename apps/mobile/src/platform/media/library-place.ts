@@ -1,8 +1,7 @@
 import { pointOf } from '@spotter/domain/capture/capture';
+import { DAY_MS } from '@spotter/domain/time/units';
 import { Platform } from 'react-native';
 import type { ChosenFile } from './types';
-
-const DAY_MS = 86_400_000;
 
 /**
  * Android's picker blanks a photo's GPS, so it is read from the library's own copy, if the member allows that.

@@ -1,8 +1,9 @@
 import { ApiError } from '@spotter/domain/api/errors';
+import { MINUTE_MS } from '@spotter/domain/time/units';
 
 const MAX_RETRIES = 3;
 const FIRST_DELAY_MS = 1000;
-const LONGEST_DELAY_MS = 60_000;
+const LONGEST_DELAY_MS = MINUTE_MS;
 
 /** Nothing is wrong with the item, so it waits for as long as it takes. */
 const WAITED_OUT = ['offline', 'unauthorized', 'rate_limited'];

@@ -1,6 +1,7 @@
 import { ApiError } from '@spotter/domain/api/errors';
 import type { AttachmentUpload, UploadTarget } from '@spotter/domain/attachments/attachment';
 import type { PostUpload } from '@spotter/domain/posts/post';
+import { MINUTE_MS } from '@spotter/domain/time/units';
 import type { DeviceFile, KeptFile, PutOptions } from '../storage/types';
 import type { Activity, Call, NewItem, Upload } from './item';
 import { pause } from './retries';
@@ -21,7 +22,7 @@ type UploadState = PostUpload | AttachmentUpload;
 
 const ALREADY_STORED = 412;
 /** With poor signal, a connection often hangs without failing. */
-const STALL_MS = 60_000;
+const STALL_MS = MINUTE_MS;
 const LONGEST_CHECK_PAUSE_MS = 5000;
 
 /** One attempt at an item. It keeps no progress: the server says which files it still lacks. */

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { MINUTE_MS } from '@spotter/domain/time/units';
 import { Platform } from 'react-native';
 import type { NamiPaywallEvent } from 'react-native-nami-sdk';
 import { onSignOut } from '../session';
@@ -10,7 +11,7 @@ const appId = isIos ? process.env.EXPO_PUBLIC_NAMI_IOS_APP_ID : process.env.EXPO
 const ENTITLEMENT = 'premium';
 const PLACEMENT = 'premium';
 const LOGGED_IN_KEY = 'store-login';
-const TIMEOUT_MS = 60_000;
+const TIMEOUT_MS = MINUTE_MS;
 
 /** Nami starts only when a member asks for the store. Its import throws in a build that does not link it. */
 async function startNami() {

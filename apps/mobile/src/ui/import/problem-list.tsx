@@ -1,4 +1,5 @@
 import type { RowProblem } from '@spotter/domain/table/problem';
+import { dotted } from '@spotter/domain/text/dotted';
 import { useState } from 'react';
 import { useFormat } from '@/platform/format';
 import { Badge } from '../badge';
@@ -30,7 +31,7 @@ export function ProblemList<Cause extends string>({ problems, textOf }: ProblemL
         {worstFirst.slice(0, shown).map(({ sheet, line, cause, value, skipped }, index) => (
           <Row
             key={index}
-            title={[sheet, t('row', { line })].filter(Boolean).join(' · ')}
+            title={dotted(sheet, t('row', { line }))}
             badge={skipped && <Badge tone="danger" label={t('skipped')} />}
             subtitle={textOf(cause, { value })}
           />

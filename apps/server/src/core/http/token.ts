@@ -1,4 +1,5 @@
 import { ApiError } from '@spotter/domain/api/errors';
+import { MINUTE_MS } from '@spotter/domain/time/units';
 import { createRemoteJWKSet, errors, jwtVerify, type JWTPayload, type JWTVerifyGetKey } from 'jose';
 import { defineService } from '../context.ts';
 import { recent } from '../recent.ts';
@@ -8,7 +9,7 @@ export type Claims = JWTPayload & { sub: string };
 
 const REMEMBERED_TOKENS = 5000;
 /** So that a key which is withdrawn soon stops working. */
-const REMEMBERED_MS = 60_000;
+const REMEMBERED_MS = MINUTE_MS;
 
 function keySource({ SUPABASE_URL, JWT_SECRET }: Settings): JWTVerifyGetKey {
   const published =

@@ -1,3 +1,4 @@
+import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import { fromKysely, PgBoss } from 'pg-boss';
 import type { Context } from '../context.ts';
 import { listen } from '../database/listen.ts';
@@ -45,7 +46,7 @@ export async function startWorker(context: Context, handlers: JobHandler[], { sc
       heartbeatSeconds: HEARTBEAT_SECONDS,
       deleteAfterSeconds: 7 * 24 * 3600,
     });
-    if (cron && schedules) await boss.schedule(name, cron, {}, { tz: 'Europe/Berlin', missed: 'once' });
+    if (cron && schedules) await boss.schedule(name, cron, {}, { tz: AIRPORT_ZONE, missed: 'once' });
     const work = () =>
       boss.work(name, { pollingIntervalSeconds: QUEUE_POLL_SECONDS }, async ([job]) => {
         try {

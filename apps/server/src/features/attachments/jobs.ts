@@ -1,7 +1,7 @@
+import { DAY_MS } from '@spotter/domain/time/units';
 import type { Context } from '../../core/context.ts';
 import { handle, schedule } from '../../core/queue/job.ts';
 import { storage } from '../../services/storage/index.ts';
-import { DAY_MS } from '../../services/storage/storage.ts';
 import { MAX_ATTEMPTS, renderFirst } from './processing/first-rendition.ts';
 import { addHigherRungs, addLargeSizes } from './processing/later-renditions.ts';
 import { removeLeftWorkspaces } from './processing/workspace.ts';

@@ -1,8 +1,8 @@
 import { API_PATH } from '@spotter/domain/api/endpoint';
+import { DAY_MS } from '@spotter/domain/time/units';
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import { defineService } from '../../core/context.ts';
 import { recent } from '../../core/recent.ts';
-import { DAY_MS } from '../../services/storage/storage.ts';
 
 const SIGNATURE_LENGTH = 22;
 const REMEMBERED_LINKS = 20_000;

@@ -1,10 +1,11 @@
 import { ApiError } from '@spotter/domain/api/errors';
+import { MINUTE_MS } from '@spotter/domain/time/units';
 import { fileTypeFromBuffer } from 'file-type';
 import type { Context } from '../../core/context.ts';
 import { storage } from '../../services/storage/index.ts';
 import { originalKey, type AttachmentRow } from './rows.ts';
 
-const LINK_MS = 10 * 60_000;
+const LINK_MS = 10 * MINUTE_MS;
 
 async function extensionOf(content: AsyncIterable<Uint8Array>) {
   for await (const firstChunk of content) return (await fileTypeFromBuffer(firstChunk))?.ext;

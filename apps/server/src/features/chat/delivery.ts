@@ -2,6 +2,7 @@ import { userTopic } from '@spotter/domain/api/live-event';
 import type { Message } from '@spotter/domain/chat/endpoints';
 import { messageAdded, messageRemoved, typingStarted } from '@spotter/domain/chat/events';
 import { LOUNGE_ID } from '@spotter/domain/chat/limits';
+import { dotted } from '@spotter/domain/text/dotted';
 import { sql } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
 import type { Scope } from '../../core/http/implement.ts';
@@ -49,7 +50,7 @@ async function tell(
     .select('title')
     .where('id', '=', conversationId)
     .executeTakeFirstOrThrow();
-  const title = [author?.displayName, group].filter(Boolean).join(' · ');
+  const title = dotted(author?.displayName, group);
   // A stranger's words stay off the lock screen.
   const isRequest = recipients.some(({ requested }) => requested);
   const wording = (language: 'de' | 'en') => ({

@@ -1,8 +1,9 @@
 import type { DataExport } from '@spotter/domain/data-rights/endpoints';
+import { HOUR_MS } from '@spotter/domain/time/units';
 import type { Scope } from '../../core/http/implement.ts';
 import { storage } from '../../services/storage/index.ts';
 
-const LINK_MS = 3_600_000;
+const LINK_MS = HOUR_MS;
 
 export const exportFolder = (memberId: string) => `exports/${memberId}/`;
 export const exportKey = (memberId: string, exportId: string) =>

@@ -1,3 +1,4 @@
+import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import type { Selectable } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
 import type { Events } from '../../core/database/tables.generated.ts';
@@ -15,7 +16,7 @@ const WHEN = {
   month: 'short',
   hour: '2-digit',
   minute: '2-digit',
-  timeZone: 'Europe/Berlin',
+  timeZone: AIRPORT_ZONE,
 } as const;
 const FORMATS = { de: new Intl.DateTimeFormat('de-DE', WHEN), en: new Intl.DateTimeFormat('en-GB', WHEN) };
 

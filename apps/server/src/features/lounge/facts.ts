@@ -1,4 +1,5 @@
 import type { Fact } from '@spotter/domain/lounge/endpoints';
+import { dotted } from '@spotter/domain/text/dotted';
 import { daysAfter } from '@spotter/domain/time/days-after';
 import type { Scope } from '../../core/http/implement.ts';
 import { listEvents } from '../events/index.ts';
@@ -6,8 +7,6 @@ import { listStreams } from '../live/index.ts';
 import { listHighlights } from '../sightings/index.ts';
 
 const MOST_OF_A_KIND = 40;
-
-const joined = (...parts: (string | null | false)[]) => parts.filter(Boolean).join(' · ');
 
 /** Read with the asker's rights, so the spotter knows nothing that they may not see. */
 export async function knownFacts(scope: Scope): Promise<Fact[]> {
@@ -29,14 +28,14 @@ export async function knownFacts(scope: Scope): Promise<Fact[]> {
     ...streams.slice(0, MOST_OF_A_KIND).map(({ id, title, state, startsAt }): Fact => ({
       kind: 'stream',
       title,
-      detail: joined(state === 'live' && 'Live'),
+      detail: dotted(state === 'live' && 'Live'),
       at: startsAt,
       link: `/live?stream=${id}`,
     })),
     ...flights.slice(0, MOST_OF_A_KIND).map((flight): Fact => ({
       kind: 'flight',
-      title: joined(flight.registration ?? flight.flightNo, flight.livery),
-      detail: joined(
+      title: dotted(flight.registration ?? flight.flightNo, flight.livery),
+      detail: dotted(
         `${flight.direction === 'arr' ? 'ETA' : 'ETD'} ${flight.airport}`,
         flight.airlineName,
         flight.typeName,

@@ -1,4 +1,5 @@
 import { showChanged } from '@spotter/domain/lounge/events';
+import { HOUR_MS } from '@spotter/domain/time/units';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
@@ -13,7 +14,7 @@ import { originalKey } from '../attachments/index.ts';
 import { ffmpeg, input, WITHOUT_METADATA } from '../attachments/jobs.ts';
 import { showKey } from './show.ts';
 
-const LONGEST_MS = 2 * 3_600_000;
+const LONGEST_MS = 2 * HOUR_MS;
 const LOOP_VIDEO =
   "-map 0:v:0 -vf scale=-2:'2*trunc(min(720,ih)/2)',format=yuv420p -c:v libx264 -preset veryfast -crf 25".split(
     ' ',

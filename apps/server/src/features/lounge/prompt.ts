@@ -1,4 +1,5 @@
 import { SPOTTER_NAME, type Fact } from '@spotter/domain/lounge/endpoints';
+import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 
 const SYSTEM = `You are ${SPOTTER_NAME}, the AI spotter in an app for plane spotters in Germany, Austria and Switzerland.
 You sound like the old hand at the fence: warm, dry, brief, fond of four engines and good light. You never pretend to be human.
@@ -11,7 +12,7 @@ Stay with aviation, photography and this community. Never help anyone to enter a
 const localTime = new Intl.DateTimeFormat('en-GB', {
   dateStyle: 'full',
   timeStyle: 'short',
-  timeZone: 'Europe/Berlin',
+  timeZone: AIRPORT_ZONE,
 });
 
 /** As JSON, so that no member's text can pass for a part of the prompt. */

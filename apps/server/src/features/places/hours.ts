@@ -1,9 +1,9 @@
 import { TZDate } from '@date-fns/tz';
 import type { OpeningSchedule } from '@spotter/domain/places/opening';
+import { DAY_MS } from '@spotter/domain/time/units';
 import type { nominatim_object, opening_hours_warning_type } from 'opening_hours';
 import type { PlaceAirport } from './area.ts';
 
-const DAY_MS = 24 * 60 * 60_000;
 const DAYS_AHEAD = 8;
 
 /** The library repairs what it can and warns of it. Only these warnings mean that it did not have to guess. */

@@ -2,6 +2,7 @@ import { airportByCode } from '@spotter/domain/aircraft/airports';
 import { normalizeFlightNumber } from '@spotter/domain/sightings/flight-number';
 import type { FlightRecord } from '@spotter/domain/sightings/flight-record';
 import { inferLanding, type Flying } from '@spotter/domain/sightings/inbound';
+import { MINUTE_MS } from '@spotter/domain/time/units';
 import { sql } from 'kysely';
 import type { Context } from '../../core/context.ts';
 import type { Db } from '../../core/database/connect.ts';
@@ -14,7 +15,7 @@ import { readWatchlist } from './watchlist.ts';
 type Airborne = LiveAircraft & { callsign: string; flying: Flying };
 
 /** A feed whose clock has stopped would otherwise keep its last aircraft in the air. */
-const MAX_POSITION_AGE_MS = 10 * 60_000;
+const MAX_POSITION_AGE_MS = 10 * MINUTE_MS;
 
 function airborneOf(aircraft: LiveAircraft[], now: Date): Airborne[] {
   const unique = new Map(aircraft.map((each) => [each.hex, each]));

@@ -1,5 +1,5 @@
 import { airportByCode } from '@spotter/domain/aircraft/airports';
-import { addDays } from 'date-fns/addDays';
+import { daysAfter } from '@spotter/domain/time/days-after';
 import { addHours } from 'date-fns/addHours';
 import { sql } from 'kysely';
 import Papa from 'papaparse';
@@ -48,7 +48,7 @@ export async function fetchRouteTable({ db, settings, clock }: Context) {
   await db.transaction().execute(async (tx) => {
     await tx
       .updateTable('scanState')
-      .set({ routesDueAt: addDays(clock.now(), FRESH_DAYS).toISOString() })
+      .set({ routesDueAt: daysAfter(clock.now(), FRESH_DAYS).toISOString() })
       .execute();
     await tx.deleteFrom('routes').execute();
     await sql`

@@ -2,14 +2,14 @@ import { toBoardRows } from '@spotter/domain/sightings/board-row';
 import { editionAt, scanWindow, spanOfToday } from '@spotter/domain/sightings/day';
 import { scanFinished } from '@spotter/domain/sightings/events';
 import type { BoardRow } from '@spotter/domain/sightings/movement';
+import { daysAfter } from '@spotter/domain/time/days-after';
 import { addSeconds } from 'date-fns/addSeconds';
-import { subDays } from 'date-fns/subDays';
 import type { Context } from '../../core/context.ts';
 import type { Db } from '../../core/database/connect.ts';
 import { publish } from '../../core/live.ts';
 import { enqueue } from '../../core/queue/job.ts';
-import type { BoardRequest, FlightSource } from '../../services/flights/source.ts';
 import { describeFailure } from '../../services/flights/failure.ts';
+import type { BoardRequest, FlightSource } from '../../services/flights/source.ts';
 import { claimTurn, readScanState, recordHealth, type Reading } from './health.ts';
 import { addNewHighlights, chooseHighlights } from './highlights.ts';
 import { scanJob } from './job-names.ts';
@@ -56,7 +56,10 @@ async function store(tx: Db, readings: Reading[], sources: FlightSource[], now: 
     await storeBoard(tx, reading.rows, now);
     await recordHealth(tx, reading, now);
   }
-  await tx.deleteFrom('sightings').where('expectedAt', '<', subDays(now, KEPT_DAYS).toISOString()).execute();
+  await tx
+    .deleteFrom('sightings')
+    .where('expectedAt', '<', daysAfter(now, -KEPT_DAYS).toISOString())
+    .execute();
 
   // A choice that a failed scan or a stopped server has missed is made by the next good scan.
   const hasTimetable = readings.some(({ source, rows }) => source.kind === 'timetable' && rows.length > 0);

@@ -1,7 +1,7 @@
 import { airlineOfFlight } from '@spotter/domain/aircraft/airlines';
 import { ApiError } from '@spotter/domain/api/errors';
-import { berlinDayOf } from '@spotter/domain/sightings/day';
 import { parseFlightNumber } from '@spotter/domain/sightings/flight-number';
+import { berlinDayOf } from '@spotter/domain/time/berlin';
 import type { TripsQuery } from '@spotter/domain/trips/endpoints';
 import type { Trip, TripInput } from '@spotter/domain/trips/trip';
 import { sql } from 'kysely';

@@ -1,11 +1,12 @@
 import { scanHorizon } from '@spotter/domain/sightings/day';
+import { MINUTE_MS } from '@spotter/domain/time/units';
 import { setTimeout as pause } from 'node:timers/promises';
 import { z } from 'zod';
 import type { Settings } from '../../core/settings/index.ts';
 import { fetchJson, VendorRefusal } from '../fetch-json.ts';
 import { readAeroDataBoxBoard, type AirportBoard } from './aerodatabox-board.ts';
-import type { FlightSource } from './source.ts';
 import { describeFailure } from './failure.ts';
+import type { FlightSource } from './source.ts';
 
 const RAPID_API_HOST = 'aerodatabox.p.rapidapi.com';
 const CHANNELS = {
@@ -24,7 +25,7 @@ const KEY_REFUSED = [401, 403];
 
 /** Each call is paid for, so this source reads only as far as a scan must see. */
 function windowsAt(now: Date) {
-  const minutes = Math.ceil((+scanHorizon(now) - +now) / 60_000);
+  const minutes = Math.ceil((+scanHorizon(now) - +now) / MINUTE_MS);
   return Array.from({ length: Math.ceil(minutes / MAX_WINDOW_MINUTES) }, (_, index) => {
     const offset = index * MAX_WINDOW_MINUTES;
     return {

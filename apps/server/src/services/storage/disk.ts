@@ -1,10 +1,11 @@
+import { DAY_MS } from '@spotter/domain/time/units';
 import { createHmac, randomUUID } from 'node:crypto';
 import { link, mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join, relative, resolve } from 'node:path';
 import type { Context } from '../../core/context.ts';
 import type { Settings } from '../../core/settings/index.ts';
 import { fileResponse } from './disk-file.ts';
-import { DAY_MS, UPLOAD_URL_SECONDS, type Storage } from './storage.ts';
+import { UPLOAD_URL_SECONDS, type Storage } from './storage.ts';
 
 export const DISK_PATH = '/storage';
 

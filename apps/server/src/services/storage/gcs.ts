@@ -1,15 +1,15 @@
 import { ApiError } from '@spotter/domain/api/errors';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@spotter/domain/time/units';
 import { createPrivateKey } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Context } from '../../core/context.ts';
 import { UserError } from '../../core/user-error.ts';
 import { signUrl, type UnsignedRequest } from './gcs-signing.ts';
-import { contentTypeOf, DAY_MS, FILE_CACHING, savedAs, UPLOAD_URL_SECONDS, type Storage } from './storage.ts';
+import { contentTypeOf, FILE_CACHING, savedAs, UPLOAD_URL_SECONDS, type Storage } from './storage.ts';
 
-const HOUR_MS = 3_600_000;
 const CALL_TIMEOUT_MS = 15_000;
-const TRANSFER_TIMEOUT_MS = 20 * 60_000;
+const TRANSFER_TIMEOUT_MS = 20 * MINUTE_MS;
 const DELETES_AT_ONCE = 16;
 
 type Extras = Partial<Pick<UnsignedRequest, 'query' | 'headers' | 'at' | 'seconds'>>;

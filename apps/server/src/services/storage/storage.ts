@@ -25,7 +25,6 @@ export interface Storage {
 export const STORAGE_AREAS = ['posts', 'avatar', 'spot', 'forum', 'chat', 'lounge', 'ad', 'exports'];
 
 export const UPLOAD_URL_SECONDS = 3600;
-export const DAY_MS = 86_400_000;
 export const savedAs = (name: string) => `attachment; filename="${name}"`;
 export const FILE_CACHING = 'private, max-age=86400, immutable';
 

@@ -1,11 +1,11 @@
 import { getPosition } from 'suncalc';
 import type { Point } from '../../api/schemas.ts';
 import { angleBetween } from '../../geo/sphere.ts';
+import { DAY_MS, MINUTE_MS } from '../../time/units.ts';
 import type { Light, Sun } from './advice.ts';
 
 const CIVIL_TWILIGHT_DEGREES = -6;
-const STEP_MS = 15 * 60_000;
-const DAY_MS = 24 * 60 * 60_000;
+const STEP_MS = 15 * MINUTE_MS;
 
 export function sunAt(at: Date, { lat, lng }: Point): Sun {
   const { azimuth, altitude } = getPosition(at, lat, lng);

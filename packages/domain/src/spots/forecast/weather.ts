@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { instant } from '../../api/schemas.ts';
+import { MINUTE_MS } from '../../time/units.ts';
 
-const MINUTE = 60_000;
 /** For this long an observation says more than a forecast does. */
-const OBSERVATION_LEADS = 90 * MINUTE;
-const OBSERVATION_EXPIRES = 180 * MINUTE;
+const OBSERVATION_LEADS = 90 * MINUTE_MS;
+const OBSERVATION_EXPIRES = 180 * MINUTE_MS;
 const KNOTS_PER_UNIT = { KT: 1, MPS: 1.944, KMH: 0.54 };
 
 /** `direction` is where the wind comes from, in true degrees; null if it is variable or calm. */

@@ -1,4 +1,5 @@
 import type { Livery } from '@spotter/domain/aircraft/livery';
+import { dotted } from '@spotter/domain/text/dotted';
 import type { ComponentProps } from 'react';
 import { useFormat } from '@/platform/format';
 import { Row } from '@/ui/row';
@@ -25,9 +26,7 @@ export function LiveryRow({ livery, ...row }: LiveryRowProps) {
       mono
       leading={<AircraftThumbnail type={type} airline={airline} livery={name} />}
       title={registration}
-      subtitle={[[name, ...period].filter(Boolean).join(' · '), aircraftLine(livery)]
-        .filter(Boolean)
-        .join('\n')}
+      subtitle={[dotted(name, ...period), aircraftLine(livery)].filter(Boolean).join('\n')}
     />
   );
 }

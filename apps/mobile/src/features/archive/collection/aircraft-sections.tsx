@@ -1,4 +1,6 @@
+import { dotted } from '@spotter/domain/text/dotted';
 import { daysAfter } from '@spotter/domain/time/days-after';
+import { HOUR_MS } from '@spotter/domain/time/units';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { entryLink, EntryRow } from '@/features/logbook';
@@ -18,7 +20,6 @@ interface Of {
 }
 
 const SHOWN = 5;
-const HOUR_MS = 3_600_000;
 
 /** Flight sources allow their rows to be kept for a week. */
 export function Movements({ registration }: Of) {
@@ -108,12 +109,10 @@ export function LiveryHistory({ registration }: Of) {
           <Row
             key={id}
             title={name}
-            subtitle={[
+            subtitle={dotted(
               startsOn && t('since', { date: format.date(startsOn) }),
               endsOn ? t('until', { date: format.date(endsOn) }) : t('current'),
-            ]
-              .filter(Boolean)
-              .join(' · ')}
+            )}
           />
         ))}
       </Card>

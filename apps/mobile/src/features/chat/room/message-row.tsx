@@ -1,4 +1,5 @@
 import type { Message } from '@spotter/domain/chat/endpoints';
+import { dotted } from '@spotter/domain/text/dotted';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/platform/format';
@@ -56,7 +57,7 @@ export function MessageRow({ message, previous, showsAuthor }: MessageRowProps) 
           style={styles.time}
         >
           <Text variant="label" color="muted">
-            {[message.editedAt && t('edited'), format.time(createdAt)].filter(Boolean).join(' · ')}
+            {dotted(message.editedAt && t('edited'), format.time(createdAt))}
           </Text>
           <Icon icon={ChevronDown} color="muted" size={14} />
         </Touchable>

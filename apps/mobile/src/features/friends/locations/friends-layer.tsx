@@ -1,5 +1,6 @@
 import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import { distanceMetres } from '@spotter/domain/geo/sphere';
+import { dotted } from '@spotter/domain/text/dotted';
 import Navigation from 'lucide-react-native/icons/navigation';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useEffect, useEffectEvent } from 'react';
@@ -74,9 +75,7 @@ export function FriendsLayer() {
                   key={friend.id}
                   leading={<Portrait friend={friend} />}
                   title={friend.member.displayName}
-                  subtitle={[freshness(friend), fix && format.distance(distanceMetres(fix, friend))]
-                    .filter(Boolean)
-                    .join(' · ')}
+                  subtitle={dotted(freshness(friend), fix && format.distance(distanceMetres(fix, friend)))}
                   onPress={() => showPoint(friend)}
                   action={
                     <IconButton

@@ -1,4 +1,5 @@
 import type { Point } from '@spotter/domain/api/schemas';
+import { MINUTE_MS } from '@spotter/domain/time/units';
 import { useMutation } from '@tanstack/react-query';
 import Radio from 'lucide-react-native/icons/radio';
 import { LocationNotice } from '@/features/map';
@@ -50,7 +51,7 @@ export function SharingControl({ until }: { until: string | null }) {
     fix &&
     showMenu(
       MINUTES.map((minutes) => ({
-        label: format.duration(minutes * 60_000),
+        label: format.duration(minutes * MINUTE_MS),
         onPress: () => start.mutate([fix, minutes]),
       })),
       t('howLong'),

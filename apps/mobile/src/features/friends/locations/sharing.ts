@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Point } from '@spotter/domain/api/schemas';
+import { MINUTE_MS } from '@spotter/domain/time/units';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { api } from '@/platform/api';
@@ -18,7 +19,7 @@ export const stopSending = () => useSharing.setState({ until: null });
 
 export async function startSharing({ lat, lng }: Point, minutes: number) {
   await api('PUT /me/sharing', { body: { lat, lng, minutes } });
-  useSharing.setState({ until: Date.now() + minutes * 60_000 });
+  useSharing.setState({ until: Date.now() + minutes * MINUTE_MS });
   await invalidate('GET /locations');
 }
 

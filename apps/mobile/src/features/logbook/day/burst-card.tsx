@@ -1,5 +1,5 @@
-import { AIRPORT_ZONE } from '@spotter/domain/logbook/day/camera-clock';
 import { MAX_POST_IMAGES } from '@spotter/domain/posts/limits';
+import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Search from 'lucide-react-native/icons/search';

@@ -1,5 +1,5 @@
 import { parseRegistration, registrationKey } from '@spotter/domain/aircraft/registration';
-import { AIRPORT_ZONE } from '@spotter/domain/logbook/day/camera-clock';
+import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { LocalPicture } from '@/features/attachments';

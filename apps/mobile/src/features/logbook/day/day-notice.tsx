@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@spotter/domain/time/units';
 import Clock from 'lucide-react-native/icons/clock';
 import { errorText } from '@/platform/error-text';
 import { useFormat } from '@/platform/format';
@@ -13,7 +14,7 @@ interface DayNoticeProps {
   correctionMs: number | null;
 }
 
-const NOTICEABLE_MS = 60_000;
+const NOTICEABLE_MS = MINUTE_MS;
 
 /** What to do next, or what has become of the camera's clock. */
 export function DayNotice({ movements, correctionMs }: DayNoticeProps) {

@@ -1,4 +1,5 @@
-import { AIRPORT_ZONE } from '@spotter/domain/logbook/day/camera-clock';
+import { dotted } from '@spotter/domain/text/dotted';
+import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import type { ComponentProps } from 'react';
 import { useFormat } from '@/platform/format';
 import { Row } from '@/ui/row';
@@ -9,9 +10,7 @@ export function useMovementText() {
   const t = useTexts();
   const format = useFormat();
   return ({ direction, at, airlineName, typeName, typeIcao }: Movement) =>
-    [`${t(direction)} ${format.time(at, AIRPORT_ZONE)}`, airlineName, typeIcao ?? typeName]
-      .filter(Boolean)
-      .join(' · ');
+    dotted(`${t(direction)} ${format.time(at, AIRPORT_ZONE)}`, airlineName, typeIcao ?? typeName);
 }
 
 export function MovementRow({

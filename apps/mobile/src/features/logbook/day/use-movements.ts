@@ -1,9 +1,10 @@
+import { HOUR_MS } from '@spotter/domain/time/units';
 import { useQuery } from '@tanstack/react-query';
 import { api } from '@/platform/api';
 import type { DayBurst, Movement } from './types';
 
 /** Room for a camera that is set to another zone, or to winter time. */
-const MARGIN_MS = 12 * 3_600_000;
+const MARGIN_MS = 12 * HOUR_MS;
 
 async function loadMovements(airport: string, from: string, to: string) {
   const movements: Movement[] = [];

@@ -1,3 +1,4 @@
+import { dotted } from '@spotter/domain/text/dotted';
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
@@ -77,10 +78,7 @@ export function NewPost({ initial, otherDrafts, onOpen }: NewPostProps) {
         />
       }
     >
-      <MediaField
-        editor={editor}
-        suggestedText={[draft.registration, suggested.filled.airport].filter(Boolean).join(' · ')}
-      />
+      <MediaField editor={editor} suggestedText={dotted(draft.registration, suggested.filled.airport)} />
       {editor.problems.map((problem, index) => (
         <Notice key={index} tone="danger" text={problem} />
       ))}

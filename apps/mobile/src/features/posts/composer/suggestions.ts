@@ -1,10 +1,11 @@
 import { parseRegistration } from '@spotter/domain/aircraft/registration';
 import type { PostLocation } from '@spotter/domain/posts/post';
+import { MINUTE_MS } from '@spotter/domain/time/units';
 import { useApiQuery } from '@/platform/queries';
 import { useDebounced } from '@/platform/use-debounced';
 import type { Details } from './draft';
 
-const ASKED_ONCE = { staleTime: 60_000, persist: false };
+const ASKED_ONCE = { staleTime: MINUTE_MS, persist: false };
 
 /** The details as they will be published: what the member has left open comes from the place and the registration. */
 export function useSuggested(details: Details, location: PostLocation | null) {

@@ -1,5 +1,6 @@
 import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import type { DayPlan } from '@spotter/domain/spots/forecast/day-plan';
+import { dotted } from '@spotter/domain/text/dotted';
 import { useLocalSearchParams } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
@@ -42,9 +43,7 @@ function Standpoint({ advice: { runway, spots } }: Pick<DayPlan['entries'][numbe
       icon={Camera}
       href={`/spot/${spot.id}`}
       title={spot.name}
-      subtitle={[t('runwayShort', { name: best.runway }), t(light), focalRange(spot)]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={dotted(t('runwayShort', { name: best.runway }), t(light), focalRange(spot))}
       action={
         <IconButton
           icon={Navigation}

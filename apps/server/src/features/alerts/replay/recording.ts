@@ -2,6 +2,7 @@ import { ruleInput } from '@spotter/domain/alerts/rule';
 import { instant } from '@spotter/domain/api/schemas';
 import { wallClock } from '@spotter/domain/notifications/notification';
 import { flightRecord } from '@spotter/domain/sightings/flight-record';
+import { DAY_MS } from '@spotter/domain/time/units';
 import { z } from 'zod';
 
 const MAX_DAYS = 366;
@@ -22,7 +23,7 @@ export const recording = z
     boards: z.array(z.object({ at: time, flights: z.array(flightRecord) })),
     outages: z.array(z.object({ service: z.enum(['push', 'flights']), from: time, to: time })).default([]),
   })
-  .refine(({ start, end }) => end >= start && end - start <= MAX_DAYS * 86_400_000, {
+  .refine(({ start, end }) => end >= start && end - start <= MAX_DAYS * DAY_MS, {
     path: ['end'],
     message: `A recording ends after its start, and within ${MAX_DAYS} days.`,
   });

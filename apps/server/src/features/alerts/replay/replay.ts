@@ -1,13 +1,14 @@
 import type { Alert } from '@spotter/domain/alerts/alert';
+import { MINUTE_MS } from '@spotter/domain/time/units';
 import { movableClock } from '../../../core/clock.ts';
 import { createContext, provide } from '../../../core/context.ts';
 import { runDueJobs } from '../../../core/queue/requests.ts';
 import { readSettings } from '../../../core/settings/index.ts';
-import { flightSources } from '../../sightings/jobs.ts';
 import { withinWindow, type FlightSource } from '../../../services/flights/source.ts';
 import { pushSender } from '../../../services/push/index.ts';
 import type { PushSender } from '../../../services/push/sender.ts';
 import { notificationJobs } from '../../notifications/jobs.ts';
+import { flightSources } from '../../sightings/jobs.ts';
 import { checkBetweenScans, hourlyScan } from '../jobs.ts';
 import { addUser, replaceLiveries } from './cast.ts';
 import type { Recording } from './recording.ts';
@@ -18,7 +19,7 @@ export interface ReplayedPush {
   alerts: Alert[];
 }
 
-const STEP_MS = 5 * 60_000;
+const STEP_MS = 5 * MINUTE_MS;
 
 /** Runs a recording through the jobs of production, on a freshly migrated database that it may change. */
 export async function replay(

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@spotter/domain/time/units';
 import { fileTypeFromFile } from 'file-type';
 import { execFile, type ExecFileException } from 'node:child_process';
 import { promisify } from 'node:util';
@@ -5,7 +6,7 @@ import { FileRefusal } from './refusal.ts';
 
 const MAX_FRAME_PIXELS = 8192 * 4320;
 const PROBE_TIMEOUT_MS = 20_000;
-const TRANSCODE_TIMEOUT_MS = 55 * 60_000;
+const TRANSCODE_TIMEOUT_MS = 55 * MINUTE_MS;
 
 export interface ProbedStream {
   index: number;

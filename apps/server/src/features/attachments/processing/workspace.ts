@@ -1,10 +1,10 @@
+import { DAY_MS } from '@spotter/domain/time/units';
 import { createReadStream } from 'node:fs';
 import { mkdtemp, readdir, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Context } from '../../../core/context.ts';
 import { storage } from '../../../services/storage/index.ts';
-import { DAY_MS } from '../../../services/storage/storage.ts';
 import { originalKey, type AttachmentRow } from '../rows.ts';
 
 const PREFIX = 'spotter-media-';

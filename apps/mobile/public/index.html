@@ -7,6 +7,7 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>%WEB_TITLE%</title>
+    <link rel="preload" href="/config.json" as="fetch" crossorigin />
     <style>
       html,
       body {

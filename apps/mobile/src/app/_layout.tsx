@@ -6,6 +6,7 @@ import { lazy, Suspense } from 'react';
 import { Gate } from '@/features/account/gate';
 import { MemberProvider } from '@/features/account/member-provider';
 import { FollowChat } from '@/features/chat/follow-chat';
+import { giveFeedHeadStart } from '@/features/feed/head-start';
 import { LiveBanner } from '@/features/live/live-banner';
 import { SharingRunner } from '@/features/friends/locations/sharing-runner';
 import { AppFrame } from '@/features/navigation/app-frame';
@@ -20,6 +21,7 @@ const TodayAside = lazy(() => import('@/features/sightings/today-aside'));
 
 void SplashScreen.preventAutoHideAsync();
 startSession();
+giveFeedHeadStart();
 
 /** Runs while a member is signed in. All that is imported here is part of the first load. */
 // prettier-ignore

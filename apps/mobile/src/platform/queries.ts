@@ -1,5 +1,6 @@
 import type { ApiKey, ApiRequest, ApiResponse } from '@spotter/domain/api/client';
 import {
+  infiniteQueryOptions,
   keepPreviousData,
   useInfiniteQuery,
   useMutation,
@@ -53,10 +54,9 @@ export function useApiQuery<Key extends ApiKey>(key: Key, ...[request, options]:
 
 const itemsOf = <Item>({ pages }: InfiniteData<Page<Item>>) => pages.flatMap((page) => page.items);
 
-/** For endpoints that answer with `pageOf(item)`. `data` holds the items of all loaded pages. */
-export function useApiPages<Key extends PagedKey>(key: Key, ...[request, options]: QueryArguments<Key>) {
+function pagesQuery<Key extends PagedKey>(key: Key, request: unknown) {
   const { query } = (request ?? {}) as { query?: object };
-  return useInfiniteQuery({
+  return infiniteQueryOptions({
     queryKey: [key, 'pages', request ?? {}],
     queryFn: ({ pageParam }) =>
       call(key, { ...(request as object), query: { ...query, cursor: pageParam } }) as Promise<
@@ -64,10 +64,21 @@ export function useApiPages<Key extends PagedKey>(key: Key, ...[request, options
       >,
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
+  });
+}
+
+/** For endpoints that answer with `pageOf(item)`. `data` holds the items of all loaded pages. */
+export function useApiPages<Key extends PagedKey>(key: Key, ...[request, options]: QueryArguments<Key>) {
+  return useInfiniteQuery({
+    ...pagesQuery(key, request),
     select: itemsOf<ItemOf<Key>>,
     ...libraryOptions(options),
   });
 }
+
+/** The items that `useApiPages` will show: from the device if it has them, else asked for ahead of their screen. */
+export const pagesAhead = <Key extends PagedKey>(key: Key, request: ApiRequest<Key>) =>
+  queryClient.ensureInfiniteQueryData(pagesQuery(key, request)).then(itemsOf);
 
 interface MutationOptions<Key extends ApiKey> {
   /** The endpoints whose answers this write changes. */

@@ -1,14 +1,14 @@
 import './plural-rules';
 import type { Language } from '@spotter/domain/account/member';
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
+import { deviceLanguageCode } from './device-language';
 import { usePreferences, type Preferences } from './preferences';
 
 export const i18n = createInstance();
 // React escapes what it renders.
 void i18n.init({ lng: 'de', resources: {}, initAsync: false, interpolation: { escapeValue: false } });
 
-const deviceLanguage: Language = getLocales()[0]?.languageCode === 'de' ? 'de' : 'en';
+const deviceLanguage: Language = deviceLanguageCode() === 'de' ? 'de' : 'en';
 const languageOf = ({ language }: Preferences) => (language === 'system' ? deviceLanguage : language);
 
 export const useLanguage = () => usePreferences(languageOf);

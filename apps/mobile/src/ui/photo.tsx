@@ -1,7 +1,6 @@
-import { cacheKeyOf } from '@spotter/domain/attachments/files';
-import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Picture } from './picture';
 import { useColors } from './theme';
 import { radius as radii } from './tokens';
 
@@ -17,6 +16,8 @@ interface PhotoProps extends Pick<ViewProps, 'style' | 'testID'> {
   aspectRatio?: number;
   radius?: keyof typeof radii;
   fit?: 'cover' | 'contain';
+  /** Loads before other pictures, and also while it is out of view. */
+  urgent?: boolean;
   /** Drawn over the photo. */
   children?: ReactNode;
 }
@@ -31,7 +32,8 @@ export function Photo(props: PhotoProps) {
     height,
     aspectRatio,
     radius,
-    fit,
+    fit = 'cover',
+    urgent,
     style,
     testID,
   } = props;
@@ -41,15 +43,13 @@ export function Photo(props: PhotoProps) {
   return (
     <View testID={testID} style={[styles.frame, shape, { backgroundColor: colors.raised }, style]}>
       {uri && uri !== failedUri ? (
-        <Image
-          source={{ uri, cacheKey: cacheKeyOf(uri) }}
-          placeholder={thumbhash ? { thumbhash } : undefined}
-          placeholderContentFit={fit ?? 'cover'}
-          contentFit={fit ?? 'cover'}
-          recyclingKey={cacheKeyOf(uri)}
-          accessibilityLabel={alt}
+        <Picture
+          uri={uri}
+          thumbhash={thumbhash}
+          alt={alt}
+          fit={fit}
+          urgent={urgent}
           onError={() => setFailedUri(uri)}
-          style={StyleSheet.absoluteFill}
         />
       ) : (
         <View style={StyleSheet.absoluteFill}>{fallback}</View>

@@ -9,7 +9,9 @@ import {
 import { usePreferences } from '@/platform/preferences';
 import { palettes, type Colors } from './tokens';
 
-export function useScheme(): keyof typeof palettes {
+type Scheme = keyof typeof palettes;
+
+export function useScheme(): Scheme {
   const chosen = usePreferences((preferences) => preferences.theme);
   const system = useColorScheme();
   if (chosen !== 'system') return chosen;
@@ -18,16 +20,14 @@ export function useScheme(): keyof typeof palettes {
 
 export const useColors = () => palettes[useScheme()];
 
-/** `const useStyles = makeStyles((colors) => ({ … }))`. Both sheets are built once. */
+/** `const useStyles = makeStyles((colors) => ({ … }))`. Each scheme's sheet is built once, when first used. */
 export function makeStyles<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   build: (colors: Colors) => Styles,
 ) {
-  const sheets = {
-    dark: StyleSheet.create(build(palettes.dark)),
-    light: StyleSheet.create(build(palettes.light)),
-  };
+  const sheets: Partial<Record<Scheme, Styles>> = {};
+  const sheetOf = (scheme: Scheme) => (sheets[scheme] ??= StyleSheet.create(build(palettes[scheme])));
   return function useStyles(): Styles {
-    return sheets[useScheme()];
+    return sheetOf(useScheme());
   };
 }
 

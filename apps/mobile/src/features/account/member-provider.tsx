@@ -2,7 +2,7 @@ import type { Me } from '@spotter/domain/account/endpoints';
 import { standingChanged } from '@spotter/domain/account/events';
 import { getCalendars } from 'expo-localization';
 import { SplashScreen } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { api } from '@/platform/api';
 import { useLiveEvent } from '@/platform/live';
 import { MeContext } from '@/platform/me';
@@ -49,6 +49,8 @@ export function MemberProvider({ background, children }: MemberProviderProps) {
   const { status, userId } = useSession();
   const { data } = useMeQuery();
   const me = data?.id === userId ? data : undefined;
+  // The first screen is drawn before the work behind it starts.
+  const isDrawn = useDeferredValue(!!me);
 
   useEffect(() => {
     if (status !== 'loading') void SplashScreen.hideAsync();
@@ -57,8 +59,8 @@ export function MemberProvider({ background, children }: MemberProviderProps) {
   return (
     <MeContext value={me}>
       {children}
-      {me && <FollowStanding />}
-      {me && isActive(me) && (
+      {me && isDrawn && <FollowStanding />}
+      {me && isDrawn && isActive(me) && (
         <>
           <FollowDevice />
           {background}

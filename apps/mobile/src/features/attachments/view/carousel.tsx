@@ -47,6 +47,7 @@ export function Carousel({ media, subject, onOpen, onPage }: CarouselProps) {
         thumbhash={photo.thumbhash}
         aspectRatio={aspectRatio}
         fit="contain"
+        urgent={index === page}
       />
     </Touchable>
   );

@@ -1,0 +1,2 @@
+// expo-localization would first load number formats for each of the browser's languages.
+export const deviceLanguageCode = () => navigator.language.split('-')[0];

@@ -1,0 +1,21 @@
+import { cacheKeyOf } from '@spotter/domain/attachments/files';
+import { Image } from 'expo-image';
+import { StyleSheet } from 'react-native';
+import type { PictureProps } from './picture-props';
+
+/** Fills its parent. Screens use `Photo`. */
+export function Picture({ uri, thumbhash, alt, fit, urgent, onError }: PictureProps) {
+  return (
+    <Image
+      source={{ uri, cacheKey: cacheKeyOf(uri) }}
+      placeholder={thumbhash ? { thumbhash } : undefined}
+      placeholderContentFit={fit}
+      contentFit={fit}
+      priority={urgent ? 'high' : 'normal'}
+      recyclingKey={cacheKeyOf(uri)}
+      accessibilityLabel={alt}
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

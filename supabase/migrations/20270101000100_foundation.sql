@@ -38,6 +38,11 @@ begin
   return new;
 end $$;
 
+-- Postgres also takes 'infinity' and years that no app can show.
+create function private.is_plausible(moment timestamptz) returns boolean
+language sql immutable parallel safe set search_path = ''
+return moment between timestamptz '1900-01-01Z' and timestamptz '9999-01-01Z';
+
 create type public.moderation_state as enum ('visible', 'cleared', 'hidden', 'removed');
 
 
@@ -87,11 +92,27 @@ create table private.reportables (
   attachment_ids text
 );
 
+-- Clients make the ids, so an item could be deleted and written again to shake off its case.
+create function private.keep_withheld() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  new.moderation := coalesce((
+    select state from public.moderation_cases
+    where (target_type, target_id) = (tg_argv[0], new.id) and state in ('hidden', 'removed')
+  ), new.moderation);
+  return new;
+end $$;
+
 create procedure private.declare_reportable(
   target_type text, table_name text, author text, excerpt text, link text, attachment_ids text default null
 ) language plpgsql set search_path = '' as $$
 begin
   execute format('select id, moderation, %s, %s, %s from %s limit 0', author, excerpt, link, table_name::regclass);
+  execute format(
+    'create trigger keep_withheld before insert on %s for each row
+     when (current_user = ''authenticated'') execute function private.keep_withheld(%L)',
+    table_name::regclass, target_type
+  );
   insert into private.reportables values (target_type, table_name, author, excerpt, link, attachment_ids);
 end $$;
 

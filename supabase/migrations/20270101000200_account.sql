@@ -20,15 +20,21 @@ create table public.profiles (
   suspended_at timestamptz,
   deletion_requested_at timestamptz,
   moderation public.moderation_state not null default 'visible',
+  -- The member's own words while the profile is hidden or removed. The public columns then hold stand-ins.
+  withheld_name text check (length(withheld_name) between 1 and 50),
+  withheld_bio text check (length(withheld_bio) <= 300),
   created_at timestamptz not null default private.now()
 );
 create index profiles_by_name on public.profiles using gin (folded_name extensions.gin_trgm_ops);
 create index on public.profiles (created_at, id);
+create index profiles_inactive on public.profiles (id) where suspended_at is not null or deletion_requested_at is not null;
 create index profiles_leaving on public.profiles (id) where deletion_requested_at is not null;
 
 call private.declare_member_data('public.profiles', 'id = $1');
 call private.declare_reportable(
-  'profile', 'public.profiles', 'id', $$concat_ws(E'\n', display_name, nullif(bio, ''))$$, $$'/member/' || id$$
+  'profile', 'public.profiles', 'id',
+  $$concat_ws(E'\n', coalesce(withheld_name, display_name), nullif(coalesce(withheld_bio, bio), ''))$$,
+  $$'/member/' || id$$
 );
 
 -- The other columns are the member's own to read, through own_profile(), and the server's to write.
@@ -72,6 +78,39 @@ begin
   return exists (select from public.profiles where id = member_id and premium_until > private.now());
 end $$;
 
+create function private.stand_in_name(member_id uuid) returns text
+language sql immutable set search_path = '' return 'Spotter ' || upper(right(member_id::text, 4));
+
+-- Done in the row itself, so that no query, notice or direct read can show a name that was taken down.
+-- The argument is the column that the update has set.
+create function private.withhold_profile() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  if new.moderation in ('visible', 'cleared') then
+    new.display_name := coalesce(new.withheld_name, new.display_name);
+    new.bio := coalesce(new.withheld_bio, new.bio);
+    new.withheld_name := null;
+    new.withheld_bio := null;
+    return new;
+  end if;
+  if tg_argv[0] = 'display_name' or new.withheld_name is null then
+    new.withheld_name := new.display_name;
+    new.display_name := private.stand_in_name(new.id);
+  end if;
+  if tg_argv[0] = 'bio' or new.withheld_bio is null then
+    new.withheld_bio := new.bio;
+    new.bio := '';
+  end if;
+  return new;
+end $$;
+
+create trigger withhold before update of moderation on public.profiles
+  for each row execute function private.withhold_profile('moderation');
+create trigger withhold_name before update of display_name on public.profiles
+  for each row when (old.withheld_name is not null) execute function private.withhold_profile('display_name');
+create trigger withhold_bio before update of bio on public.profiles
+  for each row when (old.withheld_bio is not null) execute function private.withhold_profile('bio');
+
 -- The name never comes from the email address, which other members must not learn.
 create function private.create_profile() returns trigger
 language plpgsql security definer set search_path = '' as $$
@@ -80,7 +119,7 @@ begin
   insert into public.profiles (id, display_name, language, terms_accepted_at)
   values (
     new.id,
-    coalesce(nullif(left(trim(given ->> 'display_name'), 50), ''), 'Spotter ' || upper(right(new.id::text, 4))),
+    coalesce(nullif(left(trim(given ->> 'display_name'), 50), ''), private.stand_in_name(new.id)),
     case when given ->> 'language' = 'en' then 'en' else 'de' end::public.language,
     case when given ->> 'accepted_terms' = 'true' then private.now() end
   );

@@ -59,21 +59,31 @@ create policy read on public.friendships for select to authenticated
 create policy request on public.friendships for insert to authenticated
   with check (requester_id = (select auth.uid()) and addressee_id <> all ((select private.unseen_members())::uuid[]));
 create policy accept on public.friendships for update to authenticated
-  using (addressee_id = (select auth.uid())) with check (addressee_id = (select auth.uid()) and accepted);
+  using (addressee_id = (select auth.uid()) and requester_id <> all ((select private.unseen_members())::uuid[]))
+  with check (addressee_id = (select auth.uid()) and accepted);
 create policy dissolve on public.friendships for delete to authenticated
   using (requester_id = (select auth.uid()) or addressee_id = (select auth.uid()));
 
+-- A friendship rests while either side is suspended or leaving: one who is leaving cannot be seen, and so
+-- cannot be unfriended, yet would still get every position.
 create function private.friends_of(member_id uuid) returns uuid[]
 language plpgsql stable security definer set search_path = '' as $$
 begin
   return array(
-    select addressee_id from public.friendships where requester_id = member_id and accepted
-    union all select requester_id from public.friendships where addressee_id = member_id and accepted
+    select friend from (
+      select addressee_id from public.friendships where requester_id = member_id and accepted
+      union all select requester_id from public.friendships where addressee_id = member_id and accepted
+    ) as friends (friend)
+    where not exists (
+      select from public.profiles
+      where id = friend and (suspended_at is not null or deletion_requested_at is not null)
+    )
   );
 end $$;
 
 create function private.friend_ids() returns uuid[]
-language sql stable set search_path = '' return private.friends_of(auth.uid());
+language sql stable set search_path = ''
+return case when private.is_active() then private.friends_of(auth.uid()) else '{}' end;
 
 create function private.end_blocked_friendship() returns trigger
 language plpgsql security definer set search_path = '' as $$

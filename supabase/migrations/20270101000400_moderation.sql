@@ -156,7 +156,7 @@ end $$;
 create function private.account_case(member_id uuid) returns uuid
 language sql security definer set search_path = '' as $$
   insert into public.moderation_cases (target_type, target_id, author_id, excerpt, link)
-  select 'account', id, id, display_name, '/member/' || id
+  select 'account', id, id, coalesce(withheld_name, display_name), '/member/' || id
   from public.profiles where id = member_id and private.is_moderator()
   on conflict (target_type, target_id) do update set excerpt = excluded.excerpt
   returning id
@@ -213,14 +213,15 @@ end $$;
 
 -- Blocks do not hide anyone from the staff's own list.
 create view private.members_for_staff as
-  select id, display_name, folded_name, role, coalesce(premium_until > (select private.now()), false) as premium,
+  select id, coalesce(withheld_name, display_name) as display_name, folded_name, role,
+    coalesce(premium_until > (select private.now()), false) as premium,
     suspended_at is not null as suspended, created_at
   from public.profiles where (select private.is_moderator()) and deletion_requested_at is null;
 grant select on private.members_for_staff to authenticated;
 
 create function private.name_for_staff(member_id uuid) returns text
 language sql stable security definer set search_path = '' as $$
-  select display_name from public.profiles where id = member_id and private.is_moderator()
+  select coalesce(withheld_name, display_name) from public.profiles where id = member_id and private.is_moderator()
 $$;
 
 

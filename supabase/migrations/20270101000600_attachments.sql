@@ -145,7 +145,9 @@ begin
   );
   if exists (select from pg_attribute where attrelid = target and attname = 'moderation') then
     execute format(
-      'create trigger %I after update of moderation on %s for each row execute function private.withhold_attachment(%L)',
+      'create trigger %I after update of moderation, %3$I on %2$s for each row
+       when (array[old.moderation, new.moderation] && ''{hidden,removed}'')
+       execute function private.withhold_attachment(%3$L)',
       'withhold_' || column_name, target, column_name
     );
   end if;

@@ -116,8 +116,8 @@ create table public.liveries (
   airline text check (airline ~ '^[A-Z]{3}$'),
   type text check (type ~ '^[A-Z0-9]{2,4}$'),
   -- Both days count. Null is "since before anyone noted it" and "still worn".
-  starts_on date,
-  ends_on date check (ends_on >= starts_on),
+  starts_on date check (private.is_plausible(starts_on)),
+  ends_on date check (ends_on >= starts_on and private.is_plausible(ends_on)),
   state public.livery_state not null default 'verified',
   -- Set on a proposal that another livery has ended.
   ends_livery_id uuid references public.liveries on delete cascade,

@@ -28,7 +28,8 @@ create index on public.spots (creator_id);
 call private.declare_member_data('public.spots', 'creator_id = $1');
 call private.declare_attachment('public.spots', 'photo_id', 'spot');
 call private.declare_reportable(
-  'spot', 'public.spots', 'creator_id', $$concat_ws(E'\n', name, description, access_notes)$$, $$'/spot/' || id$$
+  'spot', 'public.spots', 'creator_id', $$concat_ws(E'\n', name, description, access_notes)$$, $$'/spot/' || id$$,
+  'array[photo_id]'
 );
 
 grant select, delete,

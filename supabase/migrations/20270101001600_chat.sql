@@ -71,6 +71,7 @@ create function private.own_conversations() returns uuid[]
 language plpgsql stable security definer set search_path = '' as $$
 declare unseen uuid[] := private.unseen_members();
 begin
+  if not private.is_active() then return '{}'; end if;
   return array(
     select conversation_id from public.conversation_members
     where member_id = auth.uid() and state in ('active', 'request') and (peer_id is null or peer_id <> all (unseen))
@@ -114,6 +115,7 @@ language sql stable security definer set search_path = '' as $$
   select member_id, muted, state = 'request' from public.conversation_members
   where conversation_id = conversation and conversation = any ((select private.own_conversations())::uuid[])
     and state in ('active', 'request') and member_id <> all ((select private.unseen_members())::uuid[])
+    and not exists (select from public.profiles where id = member_id and suspended_at is not null)
 $$;
 
 create function private.direct_conversation(peer uuid) returns uuid

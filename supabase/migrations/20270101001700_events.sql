@@ -3,7 +3,7 @@ create table public.events (
   author_id uuid not null default auth.uid() references public.profiles on delete cascade,
   title text not null check (length(title) between 1 and 120),
   description text not null default '' check (length(description) <= 4000),
-  starts_at timestamptz not null,
+  starts_at timestamptz not null check (private.is_plausible(starts_at)),
   ends_at timestamptz not null,
   location text not null check (length(location) between 1 and 200),
   lat double precision check (lat between -90 and 90),

@@ -10,7 +10,7 @@ create table public.polls (
   options text[] not null check (private.are_poll_options(options) is true),
   -- Votes by option. Kept here because each vote is its voter's secret.
   counts integer[] not null default '{0,0,0,0,0,0}',
-  closes_at timestamptz not null,
+  closes_at timestamptz not null check (private.is_plausible(closes_at)),
   moderation public.moderation_state not null default 'visible',
   created_at timestamptz not null default private.now()
 );

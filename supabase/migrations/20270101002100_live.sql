@@ -3,7 +3,7 @@ create type public.stream_state as enum ('scheduled', 'live', 'ended');
 create table public.streams (
   id uuid primary key default gen_random_uuid(),
   title text not null check (length(title) between 1 and 120),
-  starts_at timestamptz not null,
+  starts_at timestamptz not null check (private.is_plausible(starts_at)),
   video_id text not null unique check (video_id ~ '^[A-Za-z0-9_-]{11}$'),
   state public.stream_state not null default 'scheduled',
   -- What YouTube said last. Only a change of it moves the state, so an admin's word stands until then.

@@ -4,7 +4,7 @@ create table public.data_exports (
   -- Both are set once the archive is stored.
   bytes bigint,
   expires_at timestamptz,
-  failed boolean not null default false,
+  failure text check (failure in ('storage_full', 'internal')),
   requested_at timestamptz not null default private.now()
 );
 
@@ -18,8 +18,8 @@ language plpgsql security definer set search_path = '' as $$
 begin
   insert into public.data_exports as known (id) values (export_id)
   on conflict (member_id) do update
-    set id = excluded.id, bytes = null, expires_at = null, failed = false, requested_at = excluded.requested_at
-    where known.id <> excluded.id and (known.bytes is not null or known.failed);
+    set id = excluded.id, bytes = null, expires_at = null, failure = null, requested_at = excluded.requested_at
+    where known.id <> excluded.id and (known.bytes is not null or known.failure is not null);
   if found then
     perform private.enqueue('data-rights.export', jsonb_build_object('exportId', export_id));
   end if;

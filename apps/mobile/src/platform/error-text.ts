@@ -29,7 +29,7 @@ defineErrorTexts({
     rate_limited: 'Das war zu viel auf einmal. Warte kurz und versuch es dann noch mal.',
     internal: 'Das hat nicht geklappt.',
     unavailable: 'Der Dienst ist gerade nicht erreichbar. Versuch es gleich noch mal.',
-    storage_full: 'Der Speicher ist voll.',
+    storage_full: 'Auf dem Server ist kein Platz mehr. Versuch es später noch mal.',
     offline: 'Keine Verbindung. Versuch es noch mal, sobald du Netz hast.',
   },
   en: {
@@ -44,7 +44,7 @@ defineErrorTexts({
     rate_limited: 'That was too much at once. Wait a moment and try again.',
     internal: 'That did not work.',
     unavailable: 'The service cannot be reached right now. Try again in a moment.',
-    storage_full: 'The storage is full.',
+    storage_full: 'The server has run out of space. Try again later.',
     offline: 'No connection. Try again once you are online.',
   },
 });

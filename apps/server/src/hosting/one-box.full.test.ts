@@ -53,14 +53,14 @@ describe('a community on one machine', () => {
     expect(server.output.stderr).not.toContain(token);
   });
 
-  test('takes over the PostgreSQL of a killed server, and brings a stopped one back', async () => {
+  test('takes over the PostgreSQL of a killed server, and brings a killed one back', async () => {
     await (await serve(settings)).stop('SIGKILL');
     await using server = await serve(settings);
     expect(await health(server.url)).toBe(200);
 
     const postgresPid = async () => Number.parseInt(await readFile(postgresPidFile('club'), 'utf8'));
     const crashed = await postgresPid();
-    process.kill(crashed, 'SIGQUIT');
+    process.kill(crashed, 'SIGKILL');
     await eventually(async () => expect(await postgresPid()).not.toBe(crashed));
     await eventually(async () => expect(await health(server.url)).toBe(200));
 

@@ -7,6 +7,7 @@ import type { AddressInfo } from 'node:net';
 
 const BUCKET = 'spotter-media';
 const KEYS_PER_PAGE = 3;
+const GENERATION = { 'x-goog-generation': '1' };
 
 const refuse = (status: number, code: string) =>
   new Response(`<?xml version='1.0' encoding='UTF-8'?><Error><Code>${code}</Code></Error>`, { status });
@@ -78,12 +79,13 @@ export async function startBucket(now: () => Date) {
         if (object && http.req.header('x-goog-if-generation-match') === '0')
           return refuse(412, 'PreconditionFailed');
         objects.set(key, { bytes, type: http.req.header('content-type') ?? '' });
-        return http.body(null, 200);
+        return http.body(null, 200, GENERATION);
       }
       if (!object) return refuse(404, 'NoSuchKey');
       if (http.req.method === 'DELETE')
         return objects.delete(key) ? http.body(null, 204) : refuse(404, 'NoSuchKey');
       return http.body(object.bytes, 200, {
+        ...GENERATION,
         'content-type': object.type,
         'content-length': String(object.bytes.byteLength),
       });

@@ -64,6 +64,8 @@ export async function startTestServer({ now = '2027-02-06T11:00:00Z', settings, 
     SIGNING_SECRET: 'a secret that only signs test links',
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
     OFFLINE: '1',
+    // Expo's push needs no key, so a member's phone alone would send a test to the real service.
+    EXPO_PUSH_URL: url,
     ...settings,
   };
   const context = createContext(readSettings(environment), { clock, services });

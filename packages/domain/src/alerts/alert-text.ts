@@ -46,9 +46,18 @@ const LINES_SHOWN = 4;
 // Making a formatter costs far more than using it, and one scan writes to every member.
 const clocks = new Map<string, Intl.DateTimeFormat>();
 
+/** Postgres, which checks a member's zone, knows names that `Intl` does not, such as `UTC+3`. */
+function clockIn(timeZone: string) {
+  const style = { hour: '2-digit', minute: '2-digit' } as const;
+  try {
+    return new Intl.DateTimeFormat('de', { ...style, timeZone });
+  } catch {
+    return new Intl.DateTimeFormat('de', { ...style, timeZone: 'Europe/Berlin' });
+  }
+}
+
 function clockTime(instant: string, timeZone: string) {
-  const clock =
-    clocks.get(timeZone) ?? new Intl.DateTimeFormat('de', { hour: '2-digit', minute: '2-digit', timeZone });
+  const clock = clocks.get(timeZone) ?? clockIn(timeZone);
   clocks.set(timeZone, clock);
   return clock.format(new Date(instant));
 }

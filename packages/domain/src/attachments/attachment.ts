@@ -11,6 +11,7 @@ export const attachmentFailure = z.enum([
   'broken_file',
   'too_many_pixels',
   'too_long',
+  'storage_full',
   'processing_failed',
 ]);
 

@@ -3,7 +3,8 @@ import type { Endpoints } from '../api/endpoint.ts';
 import { byId, instant } from '../api/schemas.ts';
 
 const dataExport = z.discriminatedUnion('status', [
-  z.object({ status: z.enum(['none', 'preparing', 'failed']) }),
+  z.object({ status: z.enum(['none', 'preparing']) }),
+  z.object({ status: z.literal('failed'), failure: z.enum(['storage_full', 'internal']) }),
   z.object({ status: z.literal('ready'), url: z.string(), bytes: z.number(), keptUntil: instant }),
 ]);
 

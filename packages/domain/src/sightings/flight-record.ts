@@ -6,14 +6,16 @@ export const flightStatus = z.enum(['scheduled', 'airborne', 'landed', 'departed
 
 export const position = point.extend({ track: z.number(), altitudeFeet: z.number(), at: instant });
 
+/** A year such as 0000 is a source's way to say nothing, and Postgres would refuse the whole scan for it. */
+const time = instant.regex(/^2/);
 const text = z.string().max(200).nullish();
 
 /** One row of a board, in the source's own spelling. */
 export const flightRecord = z.object({
   airport: z.string().trim().min(3).max(4),
   direction,
-  scheduledAt: instant,
-  estimatedAt: instant.nullish(),
+  scheduledAt: time,
+  estimatedAt: time.nullish(),
   /** Left out, the flight is on. `unknown` keeps what an earlier board said. */
   status: z.enum([...flightStatus.options, 'unknown']).nullish(),
   registration: text,
@@ -26,7 +28,7 @@ export const flightRecord = z.object({
   farAirport: text,
   farAirportName: text,
   /** Take-off or landing at the far airport. */
-  farAt: instant.nullish(),
+  farAt: time.nullish(),
   role: z.enum(['operator', 'codeshare']).nullish(),
 });
 

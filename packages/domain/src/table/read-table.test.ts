@@ -81,6 +81,16 @@ test('refuses a zip bomb by its declared size, and too many rows', async () => {
   await expect(read('name\na\nb\nc', { bytes: 99, rows: 2, cells: 99 })).rejects.toThrow('more than 2 rows');
 });
 
+test('a zip bomb that understates its size is unpacked no further than it says', async () => {
+  const bomb = Buffer.from(workbook(row(1, 'name') + row(2, 'A'.repeat(5_000_000))));
+  const directoryEntry = bomb.lastIndexOf('PK\x01\x02');
+  bomb.writeUInt32LE(100, directoryEntry + 24);
+  await expect(read(bomb)).rejects.toMatchObject({
+    name: 'ApiError',
+    code: expect.stringMatching(/^table_/),
+  });
+});
+
 test('written cells never start a formula, and read back the same', async () => {
   expect(writeCsv(['name'], [['=1+1'], ['@x']])).toBe('\ufeffname\r\n"\'=1+1"\r\n"\'@x"\r\n');
   const text = fc.string({ unit: fc.constantFrom(...'=+-@\'",;\n\t aü|') }).map((note) => note.trim());

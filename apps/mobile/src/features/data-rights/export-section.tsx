@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@spotter/domain/time/units';
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
+import { textOfCode } from '@/platform/error-text';
 import { useFormat } from '@/platform/format';
 import { newId } from '@/platform/new-id';
 import { openExternal } from '@/platform/open-external';
@@ -35,7 +36,9 @@ export function ExportSection() {
         {(state) => (
           <>
             {state.status === 'preparing' && <Notice text={t('preparing')} />}
-            {state.status === 'failed' && <Notice tone="danger" text={t('failed')} />}
+            {state.status === 'failed' && (
+              <Notice tone="danger" text={`${t('failed')} ${textOfCode(state.failure)}`} />
+            )}
             {state.status === 'ready' && (
               <>
                 <Text>

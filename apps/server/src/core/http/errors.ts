@@ -22,6 +22,7 @@ const KNOWN: Record<string, readonly [CommonErrorCode, string]> = {
   '54': ['too_large', 'A value is too large.'],
   '53100': FULL,
   ENOSPC: FULL,
+  EDQUOT: FULL,
   '08': UNAVAILABLE,
   '40': UNAVAILABLE,
   '53': UNAVAILABLE,

@@ -17,10 +17,12 @@ export async function readProfile(scope: Scope, id: string): Promise<Profile> {
 }
 
 export async function readMe(scope: Scope): Promise<Me> {
-  const row = await scope.db
+  const { withheldName, withheldBio, ...row } = await scope.db
     .selectFrom(sql<Selectable<Profiles>>`private.own_profile()`.as('profiles'))
     .select(publicColumns)
     .select(['language', 'timeZone', 'premiumUntil', 'termsAcceptedAt', 'suspendedAt', 'deletionRequestedAt'])
+    .select(['withheldName', 'withheldBio'])
     .executeTakeFirstOrThrow();
-  return { ...row, ...(await toMemberSummary(scope, row)), premium: scope.member.premium };
+  const own = { ...row, displayName: withheldName ?? row.displayName, bio: withheldBio ?? row.bio };
+  return { ...own, ...(await toMemberSummary(scope, own)), premium: scope.member.premium };
 }

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@spotter/domain/time/units';
 import type { Context } from '../../core/context.ts';
 import { handle, schedule } from '../../core/queue/job.ts';
+import { removeLeftPartials } from '../../services/storage/disk.ts';
 import { storage } from '../../services/storage/index.ts';
 import { MAX_ATTEMPTS, renderFirst } from './processing/first-rendition.ts';
 import { addHigherRungs, addLargeSizes } from './processing/later-renditions.ts';
@@ -22,7 +23,7 @@ async function removeFiles({ db, use }: Context, { id, folder }: { id: string; f
 export const abandonedBefore = (clock: Context['clock']) =>
   new Date(clock.now().getTime() - ABANDONED_AFTER_MS).toISOString();
 
-async function sweep({ db, clock }: Context) {
+async function sweep({ db, clock, settings }: Context) {
   await db
     .deleteFrom('attachments')
     .where('uses', '=', 0)
@@ -30,6 +31,7 @@ async function sweep({ db, clock }: Context) {
     .where('createdAt', '<', abandonedBefore(clock))
     .execute();
   await removeLeftWorkspaces();
+  await removeLeftPartials(settings);
 }
 
 // The run after the last attempt marks the file as failed.

@@ -67,4 +67,12 @@ async function* files(context: Context, memberId: string) {
 }
 
 /** A ZIP file, as a stream, of every table that the catalogue declares and every original file. */
-export const archiveOf = (context: Context, memberId: string) => makeZip(files(context, memberId));
+export async function withArchive(
+  context: Context,
+  memberId: string,
+  consume: (archive: ReturnType<typeof makeZip>) => Promise<unknown>,
+) {
+  const entries = files(context, memberId);
+  // A consumer that fails before it reads would leave the transaction open for good.
+  await consume(makeZip(entries)).finally(() => entries.return());
+}

@@ -12,8 +12,8 @@ export const exportKey = (memberId: string, exportId: string) =>
 export async function readExport({ db, member, now, use }: Scope): Promise<DataExport> {
   const latest = await db.selectFrom('dataExports').selectAll().executeTakeFirst();
   if (!latest) return { status: 'none' };
-  if (latest.bytes === null || latest.expiresAt === null)
-    return { status: latest.failed ? 'failed' : 'preparing' };
+  if (latest.failure) return { status: 'failed', failure: latest.failure as 'storage_full' | 'internal' };
+  if (latest.bytes === null || latest.expiresAt === null) return { status: 'preparing' };
   if (new Date(latest.expiresAt) <= now) return { status: 'none' };
   const url = await use(storage).downloadUrl(exportKey(member.id, latest.id), {
     expiresAt: new Date(now.getTime() + LINK_MS),

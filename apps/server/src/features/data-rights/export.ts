@@ -1,9 +1,10 @@
 import { EXPORT_KEPT_DAYS } from '@spotter/domain/data-rights/periods';
 import { daysAfter } from '@spotter/domain/time/days-after';
 import type { Context } from '../../core/context.ts';
+import { isDiskFull } from '../../core/disk-full.ts';
 import { storage } from '../../services/storage/index.ts';
 import { notify } from '../notifications/index.ts';
-import { archiveOf } from './archive.ts';
+import { withArchive } from './archive.ts';
 import { exportFolder, exportKey } from './export-state.ts';
 
 const READY = {
@@ -27,16 +28,17 @@ export async function makeExport(context: Context, { exportId }: { exportId: str
   const key = exportKey(request.memberId, exportId);
   try {
     await files.remove(exportFolder(request.memberId));
-    await files.write(key, archiveOf(context, request.memberId));
+    await withArchive(context, request.memberId, (archive) => files.write(key, archive));
   } catch (error) {
-    await db.updateTable('dataExports').set({ failed: true }).where('id', '=', exportId).execute();
+    const failure = isDiskFull(error) ? 'storage_full' : 'internal';
+    await db.updateTable('dataExports').set({ failure }).where('id', '=', exportId).execute();
     throw error;
   }
 
   const stored = {
     bytes: await files.size(key),
     expiresAt: daysAfter(clock.now(), EXPORT_KEPT_DAYS).toISOString(),
-    failed: false,
+    failure: null,
   };
   await db.transaction().execute(async (tx) => {
     await tx.updateTable('dataExports').set(stored).where('id', '=', exportId).execute();
@@ -52,6 +54,14 @@ export async function makeExport(context: Context, { exportId }: { exportId: str
 
 export async function removeExpiredExports(context: Context) {
   const { db, clock } = context;
+  // Its job went down with every worker that tried it. Marked as failed, it can be asked for again.
+  await db
+    .updateTable('dataExports')
+    .set({ failure: 'internal' })
+    .where('bytes', 'is', null)
+    .where('failure', 'is', null)
+    .where('requestedAt', '<', daysAfter(clock.now(), -1).toISOString())
+    .execute();
   const expired = await db
     .selectFrom('dataExports')
     .select(['id', 'memberId'])

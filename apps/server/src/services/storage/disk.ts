@@ -32,6 +32,8 @@ export const signatureOf = (settings: Settings, { method, key, expires, maxBytes
     .update([method, key, expires, maxBytes, saveAs].join('\n'))
     .digest('base64url');
 
+const partialFolder = (settings: Settings) => resolve(settings.DATA_DIR, 'media', '.partial');
+
 /** The file appears whole or not at all. Without `replace`, one that exists fails with EEXIST. */
 export async function store(
   settings: Settings,
@@ -40,11 +42,15 @@ export async function store(
   { replace }: { replace: boolean },
 ) {
   const file = fileOf(settings, key);
-  const partial = join(dirname(file), `.${randomUUID()}.partial`);
-  await mkdir(dirname(file), { recursive: true });
+  const partial = join(partialFolder(settings), randomUUID());
+  await mkdir(dirname(partial), { recursive: true });
   try {
     await writeFile(partial, content, { flush: true });
+    await mkdir(dirname(file), { recursive: true });
     await (replace ? rename : link)(partial, file);
+    // The name must outlast a power cut too.
+    const folder = await open(dirname(file));
+    await folder.sync().finally(() => folder.close());
   } finally {
     await rm(partial, { force: true });
   }
@@ -56,6 +62,15 @@ const unlessMissing =
     if (error.code === 'ENOENT') return fallback;
     throw error;
   };
+
+/** Removes what a killed process was writing. A file that is still growing has a fresh time. */
+export async function removeLeftPartials(settings: Settings) {
+  for (const name of await readdir(partialFolder(settings)).catch(unlessMissing([]))) {
+    const file = join(partialFolder(settings), name);
+    const found = await stat(file).catch(unlessMissing(null));
+    if (found && found.mtimeMs < Date.now() - DAY_MS) await rm(file, { force: true });
+  }
+}
 
 export function diskStorage({ settings, clock }: Context): Storage {
   function signedUrl(grant: Grant) {

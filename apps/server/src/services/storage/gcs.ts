@@ -52,6 +52,9 @@ export function cloudStorage({ settings, clock }: Context): Storage {
       throw unavailable('cannot be reached');
     });
     const isAbsent = response.status === 404 && (method === 'HEAD' || method === 'DELETE');
+    // A proxy's own page also comes with 200, and must not pass for a stored file.
+    if (response.ok && key && method !== 'DELETE' && !response.headers.has('x-goog-generation'))
+      throw unavailable('sent no file');
     if (response.ok || isAbsent) return response;
     throw unavailable(['answered', response.status, ...elements(await response.text(), 'Code')].join(' '));
   }

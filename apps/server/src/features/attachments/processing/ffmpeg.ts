@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@spotter/domain/time/units';
 import { fileTypeFromFile } from 'file-type';
 import { execFile, type ExecFileException } from 'node:child_process';
 import { promisify } from 'node:util';
+import { isDiskFull } from '../../../core/disk-full.ts';
 import { FileRefusal } from './refusal.ts';
 
 const MAX_FRAME_PIXELS = 8192 * 4320;
@@ -51,10 +52,10 @@ async function run(program: 'ffmpeg' | 'ffprobe', args: string[], timeout: numbe
     } as const;
     return (await promisify(execFile)(program, ['-v', 'error', ...args], options)).stdout;
   } catch (error) {
-    const { code, killed, message, stderr } = error as ExecFileException;
+    const { code, killed, stderr } = error as ExecFileException;
     if (killed) throw new FileRefusal('processing_failed', error);
     // A program that is missing, was stopped or ran out of space says nothing about the file.
-    if (typeof code !== 'number' || code === 255 || message.includes('No space left')) throw error;
+    if (typeof code !== 'number' || code === 255 || isDiskFull(error)) throw error;
     throw new FileRefusal(
       UNKNOWN_CONTAINER.test(String(stderr)) ? 'unsupported_format' : 'broken_file',
       error,

@@ -5,6 +5,7 @@ import { maxDurationMs } from '@spotter/domain/attachments/limits';
 import type { Updateable } from 'kysely';
 import type { Context } from '../../../core/context.ts';
 import type { Attachments } from '../../../core/database/tables.generated.ts';
+import { isDiskFull } from '../../../core/disk-full.ts';
 import { publish } from '../../../core/live.ts';
 import { enqueue } from '../../../core/queue/job.ts';
 import { higherRungsJob, largeSizesJob } from '../queue.ts';
@@ -51,6 +52,8 @@ async function outcomeOf(context: Context, row: AttachmentRow): Promise<Outcome>
   try {
     return { ...(await inWorkspace(context, row, (workspace) => render(row, workspace))), status: 'ready' };
   } catch (err) {
+    if (isDiskFull(err) && row.attempts === MAX_ATTEMPTS)
+      return { status: 'failed', failure: 'storage_full' };
     if (!(err instanceof FileRefusal)) throw err;
     context.log.info({ err, attachment: row.id }, 'A file was refused');
     return { status: 'failed', failure: err.failure };

@@ -87,7 +87,7 @@ test('many entries get one location at once, and the collection leads to the air
   await expect(anna.page.getByText('Deine Sichtungen')).toBeVisible();
 
   await anna.page.goto('/collection');
-  await anna.page.getByLabel('Kennzeichen suchen').fill('oe lbo');
+  await anna.page.getByLabel('Kennung suchen').fill('oe lbo');
   await anna.page.getByRole('link', { name: /OE-LBO/ }).click();
   await expect(anna.page.getByText('aktuell')).toBeVisible();
   await expect(anna.page.getByRole('link', { name: 'Alarm setzen' })).toHaveAttribute('href', /value=OE-LBO/);

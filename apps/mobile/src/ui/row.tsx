@@ -48,7 +48,7 @@ export function Row(props: RowProps) {
             {badge}
           </View>
           {!!subtitle && (
-            <Text variant="caption" color="muted" numberOfLines={3}>
+            <Text variant="caption" color="muted" numberOfLines={Frame === View ? undefined : 3}>
               {subtitle}
             </Text>
           )}
@@ -83,6 +83,6 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.raised,
   },
   texts: { flex: 1, gap: 2 },
-  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: 2 },
   title: { flexShrink: 1 },
 }));

@@ -20,13 +20,17 @@ export interface HeaderProps {
   over?: 'map' | 'photo';
 }
 
-export function ScreenHeader({ title, subtitle, tab, back = 'arrow', onBack, actions, over }: HeaderProps) {
+/** `solid` once the photo has scrolled away beneath it. */
+export function ScreenHeader(props: HeaderProps & { solid?: boolean }) {
+  const { title, subtitle, tab, back = 'arrow', onBack, actions, over, solid } = props;
   const t = useCommonTexts();
   return (
     <View style={[styles.header, tab && styles.tabHeader, over && styles.floating]}>
       {!tab && (
         <View style={styles.side}>
-          {back !== 'none' && (
+          {back === 'none' ? (
+            <View style={styles.blank} />
+          ) : (
             <IconButton
               variant={over}
               icon={back === 'close' ? X : ChevronLeft}
@@ -36,7 +40,7 @@ export function ScreenHeader({ title, subtitle, tab, back = 'arrow', onBack, act
           )}
         </View>
       )}
-      {over !== 'photo' && (
+      {(over !== 'photo' || solid) && (
         <View style={styles.titles}>
           <Text
             variant={tab ? 'title' : 'headline'}
@@ -54,7 +58,9 @@ export function ScreenHeader({ title, subtitle, tab, back = 'arrow', onBack, act
           )}
         </View>
       )}
-      <View style={[styles.side, styles.actions, over && styles.spaced]}>{actions}</View>
+      <View style={[styles.side, styles.actions, over && styles.spaced]}>
+        {actions || <View style={styles.blank} />}
+      </View>
     </View>
   );
 }
@@ -77,6 +83,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  // As wide as a button, so that the title stays in the middle.
+  blank: { width: size.target, pointerEvents: 'none' },
   actions: { justifyContent: 'flex-end' },
   spaced: { gap: space.sm },
   titles: { flexShrink: 1, pointerEvents: 'none' },

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { createContext, use, useEffect, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '@/platform/online';
@@ -29,6 +29,8 @@ interface ScreenProps extends HeaderProps {
   children?: ReactNode;
 }
 
+const PAST_PHOTO = 160;
+
 export function Screen(props: ScreenProps) {
   const {
     header,
@@ -49,6 +51,7 @@ export function Screen(props: ScreenProps) {
   const aside = use(AsideContext);
   const banner = use(BannerContext);
   const refreshControl = usePullToRefresh(onRefresh);
+  const [solid, setSolid] = useState(false);
 
   useEffect(() => {
     if (focused && Platform.OS === 'web') document.title = `${title} · Spotter`;
@@ -61,14 +64,18 @@ export function Screen(props: ScreenProps) {
           role="main"
           style={[styles.main, styles[width], { paddingBottom: tab && !wide ? 0 : insets.bottom }]}
         >
-          <View style={[styles.top, over && styles.floating, { paddingTop: insets.top }]}>
-            {header === undefined ? <ScreenHeader {...headerProps} /> : header}
+          <View
+            style={[styles.top, over && styles.floating, solid && styles.solid, { paddingTop: insets.top }]}
+          >
+            {header === undefined ? <ScreenHeader {...headerProps} solid={solid} /> : header}
             {online ? focused && banner : <OfflineBanner />}
           </View>
           {scroll ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
+              onScroll={over && (({ nativeEvent }) => setSolid(nativeEvent.contentOffset.y > PAST_PHOTO))}
+              scrollEventThrottle={50}
               contentContainerStyle={[styles.content, padded && styles.padded, tab && styles.aboveCompose]}
             >
               {children}
@@ -98,10 +105,17 @@ const useStyles = makeStyles((colors) => ({
   fill: { flex: 1 },
   top: { zIndex: 1, pointerEvents: 'box-none' },
   floating: { position: 'absolute', top: 0, left: 0, right: 0 },
+  solid: { backgroundColor: colors.bg },
   content: { flexGrow: 1, gap: space.lg, paddingBottom: space.xl },
   padded: { paddingHorizontal: space.gutter, paddingTop: space.xs },
   aboveCompose: { paddingBottom: space.clearance },
-  footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.md },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
   aside: { width: size.aside, flexGrow: 0, flexShrink: 0 },
   asideContent: { gap: space.lg, padding: space.lg },
 }));

@@ -27,14 +27,15 @@ export interface EmptyProps {
   action?: ButtonProps;
   /** In place of the aircraft. */
   icon?: IconType;
+  /** Without a picture, where little room is left: in a map's panel or below a calendar. */
+  compact?: boolean;
 }
 
-export function EmptyState({ text, action, icon }: EmptyProps) {
+export function EmptyState({ text, action, icon, compact }: EmptyProps) {
   return (
-    <VStack align="center" gap="lg" style={styles.empty}>
-      {icon ? (
-        <Icon icon={icon} color="muted" size={32} />
-      ) : (
+    <VStack align="center" gap="lg" style={[styles.empty, compact && styles.compact]}>
+      {icon && <Icon icon={icon} color="muted" size={32} />}
+      {!icon && !compact && (
         <Photo
           width={180}
           height={112}
@@ -101,5 +102,6 @@ export function StateView<Data>({
 
 const styles = StyleSheet.create({
   empty: { paddingVertical: space.xxl, paddingHorizontal: space.gutter },
+  compact: { paddingVertical: space.md },
   sentence: { maxWidth: 320 },
 });

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type GestureResponderEvent,
@@ -23,6 +24,9 @@ type TouchableProps = PressProps &
     navigate?: () => void;
   };
 
+/** On the web, Pressable takes the space bar from buttons alone. */
+const CHOICES = ['switch', 'checkbox', 'radio', 'tab'];
+
 function opensNewTab(event?: GestureResponderEvent) {
   const { metaKey, ctrlKey } = (event ?? {}) as Partial<MouseEvent>;
   return metaKey || ctrlKey;
@@ -39,10 +43,17 @@ export function Touchable({ href, navigate, onPress, style, ...props }: Touchabl
     else router.navigate(href);
   }
 
+  function onKeyDown(event: KeyboardEvent) {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    if (!event.repeat && !props.disabled) press();
+  }
+
   return (
     <Pressable
       role={href ? 'link' : 'button'}
       {...(href && !props.disabled && { href })}
+      {...(Platform.OS === 'web' && CHOICES.includes(props.role ?? '') && ({ onKeyDown } as object))}
       {...props}
       onPress={press}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}

@@ -8,8 +8,8 @@ export default function FlightRoute() {
     <FlightScreen
       cards={(sighting) => (
         <>
-          <SeenItButton sighting={sighting} />
           <WhereToStand sighting={sighting} />
+          <SeenItButton sighting={sighting} />
           <OnBoard sighting={sighting} />
         </>
       )}

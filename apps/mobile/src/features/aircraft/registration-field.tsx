@@ -13,7 +13,7 @@ import { Chip, ChipRow } from '@/ui/chip';
 import { Input, type InputProps } from '@/ui/input';
 import { VStack } from '@/ui/stack';
 import { aircraftLine } from './names';
-import './texts';
+import { usePickerTexts } from './texts';
 
 const SUGGESTIONS = 8;
 
@@ -25,6 +25,7 @@ interface RegistrationFieldProps extends Omit<InputProps, 'value' | 'onChange'> 
 }
 
 export function RegistrationField({ value, onChange, onPick, hint, ...input }: RegistrationFieldProps) {
+  const t = usePickerTexts();
   const text = value ?? '';
   const [edited, setEdited] = useState(false);
   const key = registrationKey(text);
@@ -51,7 +52,7 @@ export function RegistrationField({ value, onChange, onPick, hint, ...input }: R
     <VStack gap="xs">
       <Input
         mono
-        placeholder="D-ABYT"
+        placeholder={t('example')}
         autoCapitalize="characters"
         autoCorrect={false}
         autoComplete="off"

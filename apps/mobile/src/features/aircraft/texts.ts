@@ -3,6 +3,7 @@ import { defineTexts } from '@/platform/texts';
 
 export const usePickerTexts = defineTexts('aircraft', {
   de: {
+    example: 'z. B. D-ABYT',
     registration: 'Kennung',
     airline: 'Airline',
     type: 'Typ',
@@ -18,6 +19,7 @@ export const usePickerTexts = defineTexts('aircraft', {
     addAirport: 'Flughafen hinzufügen',
   },
   en: {
+    example: 'e.g. D-ABYT',
     registration: 'Registration',
     airline: 'Airline',
     type: 'Type',

@@ -75,17 +75,19 @@ export function RuleForm({ id, initial, stored }: RuleFormProps) {
       }
       footer={<SubmitButton form={form} label={stored ? common('save') : t('create')} />}
     >
-      <Labelled label={t('kind')}>
-        <KindChoice
-          kinds={stored?.automatic ? ['livery'] : KINDS}
-          value={kind}
-          onChange={(chosen) => {
-            form.setValue('kind', chosen, edited);
-            form.setValue('value', '', edited);
-            form.clearErrors();
-          }}
-        />
-      </Labelled>
+      {!stored?.automatic && (
+        <Labelled label={t('kind')}>
+          <KindChoice
+            kinds={KINDS}
+            value={kind}
+            onChange={(chosen) => {
+              form.setValue('kind', chosen, edited);
+              form.setValue('value', '', edited);
+              form.clearErrors();
+            }}
+          />
+        </Labelled>
+      )}
       <SubjectField
         kind={kind}
         value={value}

@@ -2,6 +2,7 @@ import { defineTexts } from '@/platform/texts';
 
 export const useTexts = defineTexts('archive', {
   de: {
+    photo: 'Foto',
     calendar: 'Kalender',
     map: 'Karte',
     collection: 'Sammlung',
@@ -33,6 +34,7 @@ export const useTexts = defineTexts('archive', {
     located: 'Ort gespeichert',
   },
   en: {
+    photo: 'Photo',
     calendar: 'Calendar',
     map: 'Map',
     collection: 'Collection',

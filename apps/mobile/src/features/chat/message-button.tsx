@@ -16,6 +16,7 @@ export function MessageButton({ member: { id } }: { member: { id: string } }) {
   return (
     <Button
       grow
+      compact
       variant="secondary"
       icon={MessageCircle}
       label={t('write')}

@@ -18,7 +18,7 @@ import { goBack } from '@/ui/go-back';
 import { IconButton } from '@/ui/icon-button';
 import { LocationPicker } from '@/ui/location-picker';
 import { Screen } from '@/ui/screen';
-import { HStack, VStack } from '@/ui/stack';
+import { HStack } from '@/ui/stack';
 import { StateView } from '@/ui/state-view';
 import { useCommonTexts } from '@/ui/texts';
 import { EVENT_VIEWS } from './queries';
@@ -80,7 +80,12 @@ function EventForm({ event }: { event?: CommunityEvent }) {
   );
 
   return (
-    <VStack gap="lg">
+    <Screen
+      title={t(event ? 'edit' : 'plan')}
+      back="close"
+      width="form"
+      footer={<SubmitButton form={form} label={event ? common('save') : t('plan')} />}
+    >
       <TextField control={control} name="title" label={t('title')} />
       <DateTimeFields control={control} name="startsAt" label={t('starts')} />
       <DateTimeFields control={control} name="endsAt" label={t('ends')} />
@@ -96,7 +101,6 @@ function EventForm({ event }: { event?: CommunityEvent }) {
         {point.value && <IconButton icon={X} label={t('clearPoint')} onPress={() => point.onChange(null)} />}
       </HStack>
       <TextField control={control} name="description" label={t('description')} multiline />
-      <SubmitButton form={form} label={event ? common('save') : t('plan')} />
       {picking && (
         <LocationPicker
           value={point.value}
@@ -105,7 +109,7 @@ function EventForm({ event }: { event?: CommunityEvent }) {
           onClose={() => setPicking(false)}
         />
       )}
-    </VStack>
+    </Screen>
   );
 }
 
@@ -113,9 +117,10 @@ export function EventFormScreen() {
   const t = useTexts();
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
   const query = useApiQuery('GET /events/:id', { params: { id } }, { enabled: !!id });
+  if (!id || query.data) return <EventForm event={query.data} />;
   return (
-    <Screen title={t(id ? 'edit' : 'plan')} back="close" width="form">
-      {id ? <StateView query={query}>{(event) => <EventForm event={event} />}</StateView> : <EventForm />}
+    <Screen title={t('edit')} back="close" width="form">
+      <StateView query={query}>{() => null}</StateView>
     </Screen>
   );
 }

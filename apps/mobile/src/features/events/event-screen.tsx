@@ -5,7 +5,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Navigation from 'lucide-react-native/icons/navigation';
-import { StyleSheet, View } from 'react-native';
 import { WithheldBadge } from '@/features/moderation';
 import { saveFile } from '@/platform/files';
 import { useFormat } from '@/platform/format';
@@ -17,7 +16,7 @@ import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Labelled } from '@/ui/input';
-import { Map } from '@/ui/map';
+import { InsetMap } from '@/ui/map';
 import { MapPin } from '@/ui/map-pin';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
@@ -25,7 +24,6 @@ import { optionsOf, Segmented } from '@/ui/segmented';
 import { HStack, VStack } from '@/ui/stack';
 import { StateView } from '@/ui/state-view';
 import { Text } from '@/ui/text';
-import { radius } from '@/ui/tokens';
 import { Attendees } from './attendees';
 import { EventMenu } from './event-menu';
 import { EVENT_VIEWS } from './queries';
@@ -75,15 +73,14 @@ function Details({ event, isOn }: { event: CommunityEvent; isOn: boolean }) {
         <Row icon={MapPinIcon} title={location} />
       </Card>
       {point && (
-        <View style={styles.map}>
-          <Map
-            key={`${point.lat},${point.lng}`}
-            label={t('map')}
-            interactive={false}
-            initialView={{ center: point, zoom: 11.5 }}
-            markers={[{ id, ...point, label: location, content: <MapPin icon={MapPinIcon} tone="accent" /> }]}
-          />
-        </View>
+        <InsetMap
+          height={180}
+          key={`${point.lat},${point.lng}`}
+          label={t('map')}
+          interactive={false}
+          initialView={{ center: point, zoom: 11.5 }}
+          markers={[{ id, ...point, label: location, content: <MapPin icon={MapPinIcon} tone="accent" /> }]}
+        />
       )}
       <HStack wrap>
         <Button
@@ -129,5 +126,3 @@ export function EventScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ map: { height: 180, borderRadius: radius.card, overflow: 'hidden' } });

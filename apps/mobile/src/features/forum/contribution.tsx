@@ -18,7 +18,7 @@ export function Contribution({ item, onMenu }: { item: Reply; onMenu: () => void
   const menu = <MoreButton onPress={onMenu} />;
   if (!author) return <Row title={format.relative(item.createdAt)} action={menu} />;
   return (
-    <VStack gap="sm">
+    <VStack gap="none">
       <Row
         href={`/member/${author.id}`}
         leading={<Avatar member={author} size={36} />}
@@ -27,9 +27,11 @@ export function Contribution({ item, onMenu }: { item: Reply; onMenu: () => void
         trailing={false}
         action={menu}
       />
-      {item.withheld && <WithheldBadge />}
-      {!!body && <Text selectable>{body}</Text>}
-      {image && <AttachmentView attachment={image} />}
+      <VStack gap="sm">
+        {item.withheld && <WithheldBadge />}
+        {!!body && <Text selectable>{body}</Text>}
+        {image && <AttachmentView attachment={image} />}
+      </VStack>
     </VStack>
   );
 }

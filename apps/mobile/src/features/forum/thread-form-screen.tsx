@@ -10,7 +10,6 @@ import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
 import { goBack } from '@/ui/go-back';
 import { Labelled } from '@/ui/input';
 import { Screen } from '@/ui/screen';
-import { VStack } from '@/ui/stack';
 import { StateView } from '@/ui/state-view';
 import { useCommonTexts } from '@/ui/texts';
 import { THREAD_VIEWS, useCategories } from './queries';
@@ -47,7 +46,14 @@ function ThreadForm({ thread, categoryId }: { thread?: Thread; categoryId?: stri
   );
 
   return (
-    <VStack gap="lg">
+    <Screen
+      title={t(thread ? 'editTopic' : 'start')}
+      back="close"
+      width="form"
+      footer={
+        <SubmitButton form={form} label={thread ? common('save') : t('start')} disabled={image.uploading} />
+      }
+    >
       <Labelled label={t('category')} error={category.fieldState.error?.message}>
         <ChipRow wrap>
           {categories.map(({ value, label }) => (
@@ -63,8 +69,7 @@ function ThreadForm({ thread, categoryId }: { thread?: Thread; categoryId?: stri
       <TextField control={control} name="title" label={t('title')} />
       <TextField control={control} name="body" label={t('text')} multiline />
       {image.field}
-      <SubmitButton form={form} label={thread ? common('save') : t('start')} disabled={image.uploading} />
-    </VStack>
+    </Screen>
   );
 }
 
@@ -72,15 +77,11 @@ export function ThreadFormScreen() {
   const t = useTexts();
   const { id = '', category } = useLocalSearchParams<{ id?: string; category?: string }>();
   const query = useApiQuery('GET /threads/:id', { params: { id } }, { enabled: !!id });
+  if (!id || query.data)
+    return <ThreadForm thread={query.data} categoryId={query.data?.categoryId ?? category} />;
   return (
-    <Screen title={t(id ? 'editTopic' : 'start')} back="close" width="form">
-      {id ? (
-        <StateView query={query}>
-          {(thread) => <ThreadForm thread={thread} categoryId={thread.categoryId} />}
-        </StateView>
-      ) : (
-        <ThreadForm categoryId={category} />
-      )}
+    <Screen title={t('editTopic')} back="close" width="form">
+      <StateView query={query}>{() => null}</StateView>
     </Screen>
   );
 }

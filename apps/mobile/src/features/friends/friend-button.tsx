@@ -2,6 +2,7 @@ import type { MemberSummary } from '@spotter/domain/account/member';
 import type { Friendship } from '@spotter/domain/friends/endpoints';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
@@ -18,7 +19,7 @@ import { useFriends } from './use-friends';
 const ICONS = { none: UserPlus, received: undefined, sent: Clock, friends: Check };
 
 /** Asks, accepts, withdraws or ends a friendship, whichever is next. Shows nothing for oneself. */
-export function FriendButton({ member }: { member: MemberSummary }) {
+export function FriendButton({ member, inRow }: { member: MemberSummary; inRow?: boolean }) {
   const t = useFriendTexts();
   const me = useMe();
   const friendship = useFriends().data?.find(({ id }) => id === member.id)?.friendship ?? 'none';
@@ -47,6 +48,8 @@ export function FriendButton({ member }: { member: MemberSummary }) {
     );
 
   if (member.id === me.id) return null;
+  if (inRow && friendship === 'friends')
+    return <IconButton icon={UserCheck} color="muted" label={t('friends')} onPress={openMenu} />;
   return (
     <HStack gap="none">
       <Button

@@ -28,7 +28,7 @@ function Members({ members }: { members: RelatedMember[] }) {
           leading={<Avatar member={member} />}
           title={member.displayName}
           subtitle={member.homeAirport && <Text mono>{member.homeAirport}</Text>}
-          action={<FriendButton member={member} />}
+          action={<FriendButton inRow member={member} />}
         />
       ))}
     </Card>

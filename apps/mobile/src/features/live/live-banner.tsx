@@ -5,12 +5,14 @@ import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
+import { useLayout } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { useStreams } from './queries';
 import { useTexts } from './texts';
 
 export function LiveBanner() {
   const t = useTexts();
+  const isInAside = useLayout().desktop;
   const stream = useStreams().data?.findLast(({ state }) => state === 'live');
   if (!stream) return null;
   return (
@@ -19,9 +21,11 @@ export function LiveBanner() {
       <Text strong numberOfLines={1} style={styles.title}>
         {stream.title}
       </Text>
-      <Text strong color="accent">
-        {t('watch')}
-      </Text>
+      {!isInAside && (
+        <Text strong color="accent">
+          {t('watch')}
+        </Text>
+      )}
       <Icon icon={ChevronRight} color="accent" size={16} />
     </Card>
   );

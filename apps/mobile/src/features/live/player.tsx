@@ -5,7 +5,9 @@ import Play from 'lucide-react-native/icons/play';
 import { useState } from 'react';
 import { Platform, View } from 'react-native';
 import { openExternal } from '@/platform/open-external';
+import { AircraftIllustration } from '@/ui/aircraft-illustration';
 import { Button } from '@/ui/button';
+import { Photo } from '@/ui/photo';
 import { VStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
@@ -24,9 +26,14 @@ export function Player({ stream: { videoId, title, embeddable } }: { stream: Str
   function content() {
     if (videoId.startsWith('demo-')) {
       return (
-        <Text center color="muted" style={styles.waiting}>
-          {t('demo')}
-        </Text>
+        <Photo
+          style={styles.drawing}
+          fallback={<AircraftIllustration typeIcao="A388" phase="landing" sky="evening" />}
+        >
+          <Text variant="caption" center color="onPhoto" style={styles.caption}>
+            {t('demo')}
+          </Text>
+        </Photo>
       );
     }
     if (embeddable && wanted) return inSight && <Embed videoId={videoId} title={title} />;
@@ -58,5 +65,7 @@ const useStyles = makeStyles((colors) => ({
     overflow: 'hidden',
     backgroundColor: colors.surface,
   },
+  drawing: { flex: 1, justifyContent: 'flex-end' },
+  caption: { padding: space.sm, backgroundColor: colors.overPhoto },
   waiting: { padding: space.lg },
 }));

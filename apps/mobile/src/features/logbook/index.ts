@@ -1,3 +1,3 @@
 export { entryLink, EntryRow } from './entry-row';
 export { LOGBOOK_CHANGES } from './queries';
-export { NewForMeBadge, SeenMark } from './seen-it';
+export { NewForMeLead, SeenMark } from './seen-it';

@@ -10,6 +10,7 @@ import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { HStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { size } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
@@ -49,10 +50,21 @@ export function SeenMark({ sighting, style }: { sighting: Sighting } & Pick<View
   );
 }
 
-export function NewForMeBadge({ sighting, long }: { sighting: Sighting; long?: boolean }) {
+/** Opens a flight row's subtitle. */
+export function NewForMeLead({ sighting }: { sighting: Sighting }) {
   const t = useTexts();
   const { seen } = useSeenIt(sighting);
-  return sighting.newForMe && !seen && <Badge tone="accent" label={t(long ? 'newForMe' : 'isNew')} />;
+  return (
+    sighting.newForMe &&
+    !seen && (
+      <>
+        <Text strong color="accent">
+          {t('isNew')}
+        </Text>
+        {' · '}
+      </>
+    )
+  );
 }
 
 export function SeenItButton({ sighting }: { sighting: Sighting }) {
@@ -62,13 +74,13 @@ export function SeenItButton({ sighting }: { sighting: Sighting }) {
   return (
     <HStack wrap gap="md">
       <Button
-        compact
+        grow
         variant="secondary"
         icon={seen ? Check : Eye}
         label={t(seen ? 'inLogbook' : 'seenIt')}
         onPress={toggle}
       />
-      <NewForMeBadge long sighting={sighting} />
+      {sighting.newForMe && !seen && <Badge tone="accent" label={t('newForMe')} />}
     </HStack>
   );
 }

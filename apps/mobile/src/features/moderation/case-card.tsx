@@ -43,7 +43,8 @@ export function CaseCard({
             </Text>
             {item.reports.map(({ reason, note }, index) => (
               <Text key={index}>
-                <Text strong>{t(reason)}</Text> {note}
+                <Text strong>{t(reason)}</Text>
+                {!!note && ` · ${note}`}
               </Text>
             ))}
           </VStack>

@@ -1,12 +1,13 @@
 import type { StaffAction } from '@spotter/domain/moderation/endpoints';
-import { dotted } from '@spotter/domain/text/dotted';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useFormat } from '@/platform/format';
 import { useApiPages } from '@/platform/queries';
+import { useLanguage } from '@/platform/texts';
 import { PagedList } from '@/ui/paged-list';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { ACTION_TEXTS } from './action-texts';
 import { useStaffTexts } from './staff-texts';
 
 const WORDED_OUTCOMES = ['removed', 'cleared', 'user', 'mod', 'admin'] as const;
@@ -14,16 +15,17 @@ const WORDED_OUTCOMES = ['removed', 'cleared', 'user', 'mod', 'admin'] as const;
 function ActionRow({ actorName, action, subject, outcome, createdAt }: StaffAction) {
   const t = useStaffTexts();
   const format = useFormat();
-  const verb =
-    WORDED_OUTCOMES.find((each) => each === outcome) ?? (action.startsWith('DELETE') ? 'deleted' : 'changed');
+  const language = useLanguage();
+  const worded = WORDED_OUTCOMES.find((each) => each === outcome);
   return (
     <Row
-      title={dotted(actorName ?? t('formerMember'), subject, t(verb))}
-      subtitle={
-        <Text variant="caption" color="muted" mono>
-          {action}
-        </Text>
-      }
+      title={ACTION_TEXTS[action]?.[language] ?? action}
+      subtitle={[
+        [subject, worded && t(worded)].filter(Boolean).join(': '),
+        t('by', { name: actorName ?? t('formerMember') }),
+      ]
+        .filter(Boolean)
+        .join('\n')}
       trailing={
         <Text variant="caption" color="muted">
           {format.relative(createdAt)}

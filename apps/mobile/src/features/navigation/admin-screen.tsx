@@ -29,7 +29,7 @@ const FOR_MODERATORS: HubLink[] = [
 
 // prettier-ignore
 const FOR_ADMINS: HubLink[] = [
-  { href: '/admin/ads', icon: Megaphone, de: ['Eigene Anzeigen'], en: ['House ads'] },
+  { href: '/admin/ads', icon: Megaphone, de: ['Eigene Anzeigen', 'Was zwischen den Beiträgen steht'], en: ['House ads', 'What stands between the posts'] },
   { href: '/admin/flights', icon: Radar, de: ['Flugdaten', 'Zustand der Quellen, jetzt scannen'], en: ['Flight data', 'Health of the sources, scan now'] },
   { href: '/admin/streams', icon: Radio, de: ['Streams', 'Sendeplan und Live-Status'], en: ['Streams', 'Schedule and live state'] },
   { href: '/admin/runways', icon: Wind, de: ['Pistennutzung', 'Grundlage für „Wo stehen?“'], en: ['Runway use', 'The basis of "Where to stand"'] },

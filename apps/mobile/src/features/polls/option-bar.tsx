@@ -38,8 +38,8 @@ export function OptionBar({ label, percent, chosen, onChoose }: OptionBarProps) 
 
 const useStyles = makeStyles((colors) => ({
   bar: { borderRadius: radius.button, backgroundColor: colors.raised, overflow: 'hidden' },
-  fill: { position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.outline, opacity: 0.25 },
-  chosenFill: { backgroundColor: colors.accent },
+  fill: { position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.accent, opacity: 0.14 },
+  chosenFill: { opacity: 0.28 },
   content: {
     minHeight: size.target,
     flexDirection: 'row',

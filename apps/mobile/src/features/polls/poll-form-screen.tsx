@@ -15,7 +15,6 @@ import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
 import { goBack } from '@/ui/go-back';
 import { IconButton } from '@/ui/icon-button';
 import { Screen } from '@/ui/screen';
-import { VStack } from '@/ui/stack';
 import { StateView } from '@/ui/state-view';
 import { useCommonTexts } from '@/ui/texts';
 import { POLL_LISTS } from './queries';
@@ -49,7 +48,12 @@ function PollForm({ poll }: { poll?: Poll }) {
   const editable = !poll?.counts.some(Boolean);
 
   return (
-    <VStack gap="lg">
+    <Screen
+      title={t(poll ? 'edit' : 'start')}
+      back="close"
+      width="form"
+      footer={<SubmitButton form={form} label={poll ? common('save') : t('start')} />}
+    >
       <TextField
         control={control}
         name="question"
@@ -86,8 +90,7 @@ function PollForm({ poll }: { poll?: Poll }) {
         />
       )}
       <DateTimeFields control={control} name="closesAt" label={t('closingDay')} />
-      <SubmitButton form={form} label={poll ? common('save') : t('start')} />
-    </VStack>
+    </Screen>
   );
 }
 
@@ -95,9 +98,10 @@ export function PollFormScreen() {
   const t = useTexts();
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
   const query = useApiQuery('GET /polls/:id', { params: { id } }, { enabled: !!id });
+  if (!id || query.data) return <PollForm poll={query.data} />;
   return (
-    <Screen title={t(id ? 'edit' : 'start')} back="close" width="form">
-      {id ? <StateView query={query}>{(poll) => <PollForm poll={poll} />}</StateView> : <PollForm />}
+    <Screen title={t('edit')} back="close" width="form">
+      <StateView query={query}>{() => null}</StateView>
     </Screen>
   );
 }

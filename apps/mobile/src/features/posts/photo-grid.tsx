@@ -20,20 +20,27 @@ import { useTexts } from './texts';
 
 const COLUMNS = 3;
 const PAGE = 30;
-/** Wider than a square, which would cut off nose and tail. */
-const TILE_SHAPE = 4 / 3;
+/** A camera's own shape. Anything narrower would cut off nose and tail. */
+const TILE_SHAPE = 3 / 2;
 
 function Tile({ post }: { post: Post }) {
   const t = useTexts();
   const { id, media } = post;
   const [cover] = media;
+  const isVideo = cover?.kind === 'video';
+  const mark = isVideo ? t('video') : media.length > 1 && String(media.length);
   return (
-    <Touchable href={`/post/${id}`} aria-label={subjectOf(post)} style={styles.tile}>
+    <Touchable
+      href={`/post/${id}`}
+      aria-label={
+        mark
+          ? `${subjectOf(post)}, ${isVideo ? mark : t('pictures', { count: media.length })}`
+          : subjectOf(post)
+      }
+      style={styles.tile}
+    >
       <Photo uri={cover && pictureUrl(cover, 'thumb')} thumbhash={cover?.thumbhash} aspectRatio={TILE_SHAPE}>
-        {cover?.kind === 'video' && <Badge tone="photo" icon={Play} label={t('video')} style={styles.mark} />}
-        {media.length > 1 && (
-          <Badge tone="photo" icon={Images} label={String(media.length)} style={styles.mark} />
-        )}
+        {mark && <Badge tone="photo" icon={isVideo ? Play : Images} label={mark} style={styles.mark} />}
       </Photo>
     </Touchable>
   );

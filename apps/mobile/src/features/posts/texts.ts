@@ -2,6 +2,7 @@ import { defineTexts } from '@/platform/texts';
 
 export const useTexts = defineTexts('posts', {
   de: {
+    pictures: '{{count}} Bilder',
     post: 'Beitrag',
     postBy: 'Beitrag von {{name}}',
     like: 'Gefällt mir',
@@ -31,6 +32,7 @@ export const useTexts = defineTexts('posts', {
     video: 'Video',
   },
   en: {
+    pictures: '{{count}} pictures',
     post: 'Post',
     postBy: 'Post by {{name}}',
     like: 'Like',

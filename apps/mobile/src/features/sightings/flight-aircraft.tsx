@@ -1,3 +1,4 @@
+import { isOver } from '@spotter/domain/sightings/movement';
 import Images from 'lucide-react-native/icons/images';
 import { useApiQuery } from '@/platform/queries';
 import { Card } from '@/ui/card';
@@ -10,7 +11,7 @@ import { useTexts } from './texts';
 export function FlightAircraft({ registration, exceptId }: { registration: string; exceptId: string }) {
   const t = useTexts();
   const { data } = useApiQuery('GET /sightings', { query: { registration, limit: 5 } });
-  const others = data?.items.filter(({ id }) => id !== exceptId) ?? [];
+  const others = data?.items.filter(({ id, status }) => id !== exceptId && !isOver(status)) ?? [];
   return (
     <>
       <Card list>

@@ -4,7 +4,7 @@ import { delayMinutes } from '@spotter/domain/sightings/timing';
 import { dotted } from '@spotter/domain/text/dotted';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import { StyleSheet, View } from 'react-native';
-import { NewForMeBadge, SeenMark } from '@/features/logbook';
+import { NewForMeLead, SeenMark } from '@/features/logbook';
 import { useFormat } from '@/platform/format';
 import { Row } from '@/ui/row';
 import { VStack } from '@/ui/stack';
@@ -48,13 +48,13 @@ export function SightingRow({ sighting }: { sighting: Sighting }) {
         href={`/flight/${id}`}
         leading={<FlightPicture sighting={sighting} width={84} height={56} radius="thumbnail" />}
         title={nameOf(sighting) ?? t('unknownAircraft')}
-        badge={
+        badge={<ChangeBadge sighting={sighting} />}
+        subtitle={
           <>
-            <ChangeBadge sighting={sighting} />
-            <NewForMeBadge sighting={sighting} />
+            <NewForMeLead sighting={sighting} />
+            <Subtitle sighting={sighting} />
           </>
         }
-        subtitle={<Subtitle sighting={sighting} />}
         trailing={
           <VStack gap="none" align="flex-end">
             <Text

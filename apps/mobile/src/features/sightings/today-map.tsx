@@ -11,7 +11,7 @@ import { Icon } from '@/ui/icon';
 import { degreesPerPixel, Map, usePanelPadding, type MapMarker } from '@/ui/map';
 import { MapPin } from '@/ui/map-pin';
 import { makeStyles } from '@/ui/theme';
-import { radius, size, space } from '@/ui/tokens';
+import { radius, size } from '@/ui/tokens';
 import { airportPins, makeRoom, type AirportPin } from './airport-pins';
 import { nameOf } from './flight-words';
 import { useTexts } from './texts';
@@ -65,7 +65,7 @@ export function TodayMap({ sightings, airport, onAirport, now }: TodayMapProps) 
   return (
     <Map
       label={t('map')}
-      padding={{ ...padding, right: space.gutter }}
+      padding={padding}
       pins={labelled}
       markers={[...dots, ...aircraft]}
       lines={inbound.map(({ sighting, position, goal }) => ({

@@ -90,7 +90,7 @@ export function TodayScreen() {
           key={`${airport} ${direction}`}
           query={today}
           sightings={applyFilter(highlights, { airport, direction })}
-          empty={empty}
+          empty={{ ...empty, compact: true }}
           now={now}
         />
       </MapPanel>

@@ -7,12 +7,11 @@ import { LocationNotice } from '@/features/map';
 import { useFormat } from '@/platform/format';
 import { useLocation } from '@/platform/location';
 import { Button } from '@/ui/button';
-import type { MapHandle, MapView } from '@/ui/map';
+import { InsetMap, type MapHandle, type MapView } from '@/ui/map';
 import { MapPin } from '@/ui/map-pin';
 import { Notice } from '@/ui/notice';
 import { VStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { InsetMap } from './inset-map';
 import { SpotPin } from './spot-pin';
 import { useTexts } from './texts';
 

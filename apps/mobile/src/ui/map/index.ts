@@ -1,5 +1,6 @@
 export { AIRPORT_ZOOM, degreesPerPixel } from './camera';
 export { isGoogleMap } from './engine-name';
+export { InsetMap } from './inset-map';
 export { Map, type MapProps } from './map';
 export type { MapHandle, MapMarker, MapPoint, MapRegion, MapView } from './types';
 export { usePanelPadding } from './use-panel-padding';

@@ -13,8 +13,8 @@ export function usePanelPadding(share = 0.42): MapPadding {
   const top = useSafeAreaInsets().top + HEADER;
   return {
     top,
-    right: 0,
-    left: wide ? size.panel + space.gutter : 0,
+    right: space.gutter,
+    left: wide ? size.panel + 2 * space.gutter : space.gutter,
     bottom: wide ? 0 : Math.round(height * share),
   };
 }

@@ -1,40 +1,13 @@
-import type { Entry } from '@spotter/domain/logbook/entry';
 import { lightFormat } from 'date-fns/lightFormat';
-import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { entryLink, EntryRow } from '@/features/logbook';
 import { useFormat } from '@/platform/format';
-import { useMe } from '@/platform/me';
 import { useApiPages, useApiQuery } from '@/platform/queries';
-import { toast } from '@/platform/toast';
-import { IconButton } from '@/ui/icon-button';
 import { PagedList } from '@/ui/paged-list';
 import { HStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { addLocation } from '../add-location';
 import { useTexts } from '../texts';
+import { DayEntries, dayLines } from './day-entries';
 import { MonthGrid } from './month-grid';
-
-function DayEntry({ entry }: { entry: Entry }) {
-  const t = useTexts();
-  const { homeAirport } = useMe();
-  return (
-    <HStack gap="none">
-      <View style={{ flex: 1 }}>
-        <EntryRow entry={entry} href={entryLink(entry)} />
-      </View>
-      {!entry.location && (
-        <IconButton
-          icon={MapPinPlus}
-          color="accent"
-          label={t('addLocation')}
-          onPress={() => addLocation([entry], homeAirport).catch(toast.error)}
-        />
-      )}
-    </HStack>
-  );
-}
 
 export function CalendarView() {
   const t = useTexts();
@@ -67,17 +40,23 @@ export function CalendarView() {
 
   return (
     <PagedList
-      query={shown ? entries : { ...calendar, data: calendar.data && [] }}
+      query={
+        shown
+          ? { ...entries, data: entries.data && dayLines(entries.data) }
+          : { ...calendar, data: calendar.data && [] }
+      }
       header={header}
+      separator="none"
       empty={
         lastDay
           ? {
+              compact: true,
               text: t('emptyMonth'),
               action: { label: t('toLast'), onPress: () => setMonth(lastDay.slice(0, 7)) },
             }
-          : { text: t('empty'), action: { label: t('post'), href: '/compose' } }
+          : { compact: true, text: t('empty'), action: { label: t('post'), href: '/compose' } }
       }
-      renderItem={(entry: Entry) => <DayEntry entry={entry} />}
+      renderItem={(line) => <DayEntries line={line} />}
     />
   );
 }

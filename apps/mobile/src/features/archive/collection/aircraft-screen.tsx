@@ -1,7 +1,6 @@
 import type { AircraftSummary } from '@spotter/domain/aircraft/endpoints';
 import { useLocalSearchParams } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { StyleSheet } from 'react-native';
 import { aircraftLine } from '@/features/aircraft';
 import { PhotoGrid } from '@/features/posts';
@@ -25,7 +24,7 @@ function Aircraft({ aircraft }: { aircraft: AircraftSummary }) {
   const value = encodeURIComponent(registration);
   return (
     <VStack gap="xl">
-      <VStack gap="sm">
+      <VStack>
         <Photo
           aspectRatio={2}
           radius="card"
@@ -34,22 +33,7 @@ function Aircraft({ aircraft }: { aircraft: AircraftSummary }) {
           <Badge tone="photo" label={t('illustration')} style={styles.mark} />
         </Photo>
         {!!livery && <Badge tone="livery" label={livery} />}
-        <Text color="muted">{aircraftLine(aircraft)}</Text>
-        <HStack wrap>
-          <Button
-            grow
-            icon={Bell}
-            label={t('alertMe')}
-            href={`/alerts/new?kind=registration&value=${value}`}
-          />
-          <Button
-            grow
-            variant="secondary"
-            icon={NotebookPen}
-            label={t('logIt')}
-            href={`/logbook/new?registration=${value}`}
-          />
-        </HStack>
+        <Text variant="headline">{aircraftLine(aircraft)}</Text>
       </VStack>
       <Section title={t('gallery')}>
         <PhotoGrid
@@ -67,11 +51,25 @@ function Aircraft({ aircraft }: { aircraft: AircraftSummary }) {
   );
 }
 
+function Actions({ registration }: { registration: string }) {
+  const t = useTexts();
+  const value = encodeURIComponent(registration);
+  return (
+    <HStack wrap>
+      <Button grow variant="secondary" label={t('logIt')} href={`/logbook/new?registration=${value}`} />
+      <Button grow icon={Bell} label={t('alertMe')} href={`/alerts/new?kind=registration&value=${value}`} />
+    </HStack>
+  );
+}
+
 export function AircraftScreen() {
   const { registration } = useLocalSearchParams<{ registration: string }>();
   const query = useApiQuery('GET /aircraft/:registration', { params: { registration } });
   return (
-    <Screen title={query.data?.registration ?? registration}>
+    <Screen
+      title={query.data?.registration ?? registration}
+      footer={query.data && <Actions registration={query.data.registration} />}
+    >
       <StateView query={query}>{(aircraft) => <Aircraft aircraft={aircraft} />}</StateView>
     </Screen>
   );

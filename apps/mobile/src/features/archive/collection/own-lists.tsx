@@ -55,7 +55,7 @@ export function AircraftList({ header, ...filter }: ListProps & Partial<Record<G
       renderItem={(aircraft) => (
         <AircraftRow
           aircraft={aircraft}
-          detail={`${t('firstSeen', { date: format.date(aircraft.firstDay) })} · ${t('seenTimes', { count: aircraft.entries })}`}
+          detail={`${t('seenTimes', { count: aircraft.entries })} ${t('firstSeen', { date: format.date(aircraft.firstDay) })}`}
         />
       )}
     />

@@ -33,7 +33,7 @@ function DropZone({ editor, isHovered }: { editor: DraftEditor; isHovered: boole
   const { wide } = useLayout();
   return (
     <Touchable
-      aria-label={t('choose')}
+      aria-label={editor.isReading ? t('choose') : undefined}
       onPress={editor.pick}
       style={[styles.zone, isHovered && styles.hovered]}
     >

@@ -67,4 +67,4 @@ export function AdviceFigures({
   );
 }
 
-const styles = StyleSheet.create({ figures: { flexGrow: 1, flexBasis: 140 } });
+const styles = StyleSheet.create({ figures: { flexGrow: 1, flexBasis: 110 } });

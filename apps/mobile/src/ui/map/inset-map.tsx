@@ -1,7 +1,8 @@
 import { View } from 'react-native';
-import { Map, type MapPoint, type MapProps } from '@/ui/map';
-import { makeStyles } from '@/ui/theme';
-import { radius } from '@/ui/tokens';
+import { makeStyles } from '../theme';
+import { radius } from '../tokens';
+import { Map, type MapProps } from './map';
+import type { MapPoint } from './types';
 
 /** A map as a card in a scrolling page. */
 export function InsetMap<Pin extends MapPoint>({ height, ...props }: MapProps<Pin> & { height: number }) {

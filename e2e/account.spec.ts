@@ -2,9 +2,9 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { WIDE } from './support/browser.ts';
 import { compose, isUpload, photo, pressPublish } from './support/composer.ts';
+import { button } from './support/locators.ts';
 import { expect, test } from './support/test.ts';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const field = (page: Page, name: string) => page.getByLabel(name, { exact: true }).filter({ visible: true });
 
 async function signIn(page: Page, email: string, password: string) {

@@ -1,6 +1,5 @@
+import { button } from './support/locators.ts';
 import { expect, test } from './support/test.ts';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('a member proposes a livery, and it is listed once a moderator verifies it', async ({ member }) => {
   const { page } = await member();

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { provide } from '../apps/server/src/core/context.ts';
-import { flightSources } from '../apps/server/src/features/sightings/jobs.ts';
-import { withinWindow } from '../apps/server/src/services/flights/source.ts';
+import { fakeTimetable } from '../apps/server/src/testing/flights.ts';
 import { pushRecorder } from '../apps/server/src/testing/push-recorder.ts';
 import { openLive } from './support/live.ts';
 import { expect, test } from './support/test.ts';
@@ -20,14 +18,9 @@ const board = [
   flight('D-ABYA', '2026-10-11T08:30:00Z'),
   flight('D-ABYC', '2026-10-11T08:45:00Z'),
 ];
-const timetable = {
-  name: 'test',
-  kind: 'timetable',
-  read: async (request) => ({ flights: withinWindow(board, request) }),
-};
 const pushes = pushRecorder();
 
-test.use({ community: { services: [pushes.service, provide(flightSources, [timetable])] } });
+test.use({ community: { services: [pushes.service, ...fakeTimetable(board).services] } });
 test.beforeEach(() => void pushes.take());
 
 const addRule = (member, body) =>

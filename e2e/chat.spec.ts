@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { makeFriends } from '../apps/server/src/testing/friends.ts';
 import { plainImage } from '../apps/server/src/testing/media.ts';
-import { expect, makeFriends, test } from './support/test.ts';
+import { expect, test } from './support/test.ts';
 
 async function write({ page }, words) {
   await page.getByRole('textbox', { name: 'Nachricht' }).fill(words);

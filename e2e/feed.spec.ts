@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
+import { makeFriends } from '../apps/server/src/testing/friends.ts';
 import { plainImage, recording } from '../apps/server/src/testing/media.ts';
 import { uploadPost } from '../apps/server/src/testing/posts.ts';
 import { WIDE } from './support/browser.ts';
-import { expect, makeFriends, test, type Member, type Server } from './support/test.ts';
+import { button } from './support/locators.ts';
+import { expect, test, type Member, type Server } from './support/test.ts';
 
 async function publish(server: Server, ...upload: Parameters<typeof uploadPost>) {
   const id = await uploadPost(...upload);
@@ -14,7 +16,6 @@ async function publish(server: Server, ...upload: Parameters<typeof uploadPost>)
 
 const shown = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
 const card = (page: Page, text: string) => shown(page, 'post').filter({ hasText: text });
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const postOf = ({ api }: Member, id: string) => api('GET /posts/:id', { params: { id } });
 
 test('the feed is endless, can be narrowed to friends, and is there offline', async ({ member, server }) => {

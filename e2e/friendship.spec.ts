@@ -1,4 +1,5 @@
-import { expect, makeFriends, test } from './support/test.ts';
+import { makeFriends } from '../apps/server/src/testing/friends.ts';
+import { expect, test } from './support/test.ts';
 
 test('a member is found by name, sees the request arrive and accepts it', async ({ member }) => {
   const [lena, jonas] = await Promise.all([

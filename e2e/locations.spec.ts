@@ -1,4 +1,5 @@
-import { expect, makeFriends, test } from './support/test.ts';
+import { makeFriends } from '../apps/server/src/testing/friends.ts';
+import { expect, test } from './support/test.ts';
 
 const START = { latitude: 50.0267, longitude: 8.5584 };
 

@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 import { photo, pick, pressPublish } from './support/composer.ts';
+import { button } from './support/locators.ts';
 import { expect, test } from './support/test.ts';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 async function signUp(page: Page) {
   await page.goto('/');

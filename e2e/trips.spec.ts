@@ -1,6 +1,7 @@
 import { fakeTimetable, flight } from '../apps/server/src/testing/flights.ts';
+import { makeFriends } from '../apps/server/src/testing/friends.ts';
 import { uploadPost } from '../apps/server/src/testing/posts.ts';
-import { expect, makeFriends, test } from './support/test.ts';
+import { expect, test } from './support/test.ts';
 
 const { services } = fakeTimetable([
   flight('LH400', '2026-10-10T13:00:00+02:00', { direction: 'dep', registration: 'D-AIXA', type: 'A359' }),

@@ -120,8 +120,3 @@ export const test = base.extend<Fixtures>({
     await Promise.all(opened.map((context) => context.close()));
   },
 });
-
-export async function makeFriends(one: Member, other: Member) {
-  await one.api('PUT /friends/:id', { params: { id: other.id } });
-  await other.api('PUT /friends/:id', { params: { id: one.id } });
-}

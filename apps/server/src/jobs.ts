@@ -1,36 +1,35 @@
 import { rateLimitSweep } from './core/http/rate-limit.ts';
+import { alertJobs } from './features/alerts/jobs.ts';
 import { attachmentJobs } from './features/attachments/jobs.ts';
-import { dataRightsJobs } from './features/data-rights/jobs.ts';
+import { billingJobs } from './features/billing/jobs.ts';
 import { chatJobs } from './features/chat/jobs.ts';
+import { dataRightsJobs } from './features/data-rights/jobs.ts';
 import { eventJobs } from './features/events/jobs.ts';
-import { loungeJobs } from './features/lounge/jobs.ts';
-import { liveJobs } from './features/live/jobs.ts';
-import { moderationJobs } from './features/moderation/jobs.ts';
 import { locationJobs } from './features/friends/locations/jobs.ts';
+import { liveJobs } from './features/live/jobs.ts';
+import { loungeJobs } from './features/lounge/jobs.ts';
+import { moderationJobs } from './features/moderation/jobs.ts';
 import { notificationJobs } from './features/notifications/jobs.ts';
+import { placeJobs } from './features/places/jobs.ts';
 import { postJobs } from './features/posts/jobs.ts';
 import { sightingJobs } from './features/sightings/jobs.ts';
 import { spotJobs } from './features/spots/jobs.ts';
-import { placeJobs } from './features/places/jobs.ts';
-import { alertJobs } from './features/alerts/jobs.ts';
-import { billingJobs } from './features/billing/jobs.ts';
 
-// prettier-ignore
 export const jobs = [
   rateLimitSweep,
+  ...alertJobs,
+  ...attachmentJobs,
+  ...billingJobs,
   ...chatJobs,
+  ...dataRightsJobs,
   ...eventJobs,
   ...liveJobs,
+  ...locationJobs,
   ...loungeJobs,
   ...moderationJobs,
-  ...dataRightsJobs,
-  ...locationJobs,
   ...notificationJobs,
-  ...sightingJobs,
-  ...attachmentJobs,
-  ...spotJobs,
   ...placeJobs,
   ...postJobs,
-  ...alertJobs,
-  ...billingJobs,
+  ...sightingJobs,
+  ...spotJobs,
 ];

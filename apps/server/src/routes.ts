@@ -1,58 +1,57 @@
+import { legalRoutes } from './features/account/legal-routes.ts';
 import { accountRoutes } from './features/account/routes.ts';
-import { attachmentRoutes } from './features/attachments/routes.ts';
-import { dataRightsRoutes } from './features/data-rights/routes.ts';
-import { feedRoutes } from './features/feed/routes.ts';
 import { aircraftRoutes } from './features/aircraft/routes.ts';
+import { alertRoutes } from './features/alerts/routes.ts';
 import { archiveRoutes } from './features/archive/routes.ts';
+import { attachmentRoutes } from './features/attachments/routes.ts';
+import { billingRoutes } from './features/billing/routes.ts';
 import { chatRoutes } from './features/chat/routes.ts';
+import { dataRightsRoutes } from './features/data-rights/routes.ts';
 import { eventRoutes } from './features/events/routes.ts';
-import { loungeRoutes } from './features/lounge/routes.ts';
-import { liveRoutes } from './features/live/routes.ts';
+import { feedRoutes } from './features/feed/routes.ts';
 import { forumRoutes } from './features/forum/routes.ts';
-import { pollRoutes } from './features/polls/routes.ts';
+import { locationRoutes } from './features/friends/locations/routes.ts';
 import { friendRoutes } from './features/friends/routes.ts';
 import { healthRoutes } from './features/health/routes.ts';
+import { liveRoutes } from './features/live/routes.ts';
 import { logbookRoutes } from './features/logbook/routes.ts';
+import { loungeRoutes } from './features/lounge/routes.ts';
 import { moderationRoutes } from './features/moderation/routes.ts';
-import { locationRoutes } from './features/friends/locations/routes.ts';
 import { notificationRoutes } from './features/notifications/routes.ts';
+import { onboardingRoutes } from './features/onboarding/routes.ts';
+import { placeRoutes } from './features/places/routes.ts';
+import { pollRoutes } from './features/polls/routes.ts';
 import { postRoutes } from './features/posts/routes.ts';
 import { sightingRoutes } from './features/sightings/routes.ts';
-import { tripRoutes } from './features/trips/routes.ts';
 import { spotRoutes } from './features/spots/routes.ts';
-import { placeRoutes } from './features/places/routes.ts';
-import { alertRoutes } from './features/alerts/routes.ts';
-import { onboardingRoutes } from './features/onboarding/routes.ts';
-import { legalRoutes } from './features/account/legal-routes.ts';
-import { billingRoutes } from './features/billing/routes.ts';
+import { tripRoutes } from './features/trips/routes.ts';
 
-// prettier-ignore
 export const routes = [
-  ...healthRoutes,
   ...accountRoutes,
-  ...friendRoutes,
-  ...moderationRoutes,
-  ...dataRightsRoutes,
-  ...locationRoutes,
-  ...notificationRoutes,
-  ...sightingRoutes,
-  ...tripRoutes,
-  ...attachmentRoutes,
-  ...spotRoutes,
-  ...placeRoutes,
-  ...postRoutes,
-  ...feedRoutes,
-  ...alertRoutes,
   ...aircraftRoutes,
-  ...onboardingRoutes,
-  ...legalRoutes,
-  ...logbookRoutes,
+  ...alertRoutes,
   ...archiveRoutes,
-  ...chatRoutes,
-  ...eventRoutes,
-  ...liveRoutes,
-  ...loungeRoutes,
-  ...forumRoutes,
-  ...pollRoutes,
+  ...attachmentRoutes,
   ...billingRoutes,
+  ...chatRoutes,
+  ...dataRightsRoutes,
+  ...eventRoutes,
+  ...feedRoutes,
+  ...forumRoutes,
+  ...friendRoutes,
+  ...healthRoutes,
+  ...legalRoutes,
+  ...liveRoutes,
+  ...locationRoutes,
+  ...logbookRoutes,
+  ...loungeRoutes,
+  ...moderationRoutes,
+  ...notificationRoutes,
+  ...onboardingRoutes,
+  ...placeRoutes,
+  ...pollRoutes,
+  ...postRoutes,
+  ...sightingRoutes,
+  ...spotRoutes,
+  ...tripRoutes,
 ];

@@ -2,8 +2,20 @@ import { toBoardRows } from '@spotter/domain/sightings/board-row';
 import { type Command, Option } from 'commander';
 import { FILE_TIME_ZONES } from '../core/settings/flights.ts';
 import { UserError } from '../core/user-error.ts';
-import { readFlightsAt } from '../services/flights/file.ts';
 import { describeFailure } from '../services/flights/failure.ts';
+import { readFlightsAt } from '../services/flights/file.ts';
+
+const COLUMNS = [
+  'scheduledAt',
+  'estimatedAt',
+  'airport',
+  'direction',
+  'status',
+  'flightNo',
+  'registration',
+  'typeIcao',
+  'airlineIcao',
+] as const;
 
 export default (command: Command) =>
   command
@@ -20,29 +32,7 @@ export default (command: Command) =>
         },
       );
       for (const row of toBoardRows(flights, 'file')) {
-        const {
-          scheduledAt,
-          estimatedAt,
-          airport,
-          direction,
-          status,
-          flightNo,
-          registration,
-          typeIcao,
-          airlineIcao,
-        } = row;
-        const cells = [
-          scheduledAt,
-          estimatedAt,
-          airport,
-          direction,
-          status,
-          flightNo,
-          registration,
-          typeIcao,
-          airlineIcao,
-        ];
-        console.log(cells.map((cell) => cell ?? '-').join('\t'));
+        console.log(COLUMNS.map((column) => row[column] ?? '-').join('\t'));
       }
       if (problems.length > 0) throw new UserError(problems.join('\n'));
     });

@@ -1,10 +1,8 @@
-import { serve } from '@hono/node-server';
 import { FREE_ACTIVE_RULES } from '@spotter/domain/alerts/rule';
 import { createApiClient } from '@spotter/domain/api/client';
 import { createClient } from '@supabase/supabase-js';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -15,6 +13,7 @@ import { previewSettings } from '../embedded/community.ts';
 import { newSecrets } from '../embedded/secrets.ts';
 import { scanJob } from '../features/sightings/index.ts';
 import { copyDatabase } from '../testing/database-copy.ts';
+import { serveOnLoopback } from '../testing/loopback.ts';
 import { createMember } from '../testing/members.ts';
 import { startServerProcess } from '../testing/server-process.ts';
 
@@ -24,8 +23,7 @@ async function takePush(request) {
   if (data.type === 'alert_bundle') pushedTo.push(to);
   return Response.json({ data: [{ status: 'ok' }] });
 }
-const expo = serve({ fetch: takePush, hostname: '127.0.0.1', port: 0 });
-await once(expo, 'listening');
+const expo = await serveOnLoopback(takePush);
 
 const folder = await mkdtemp(join(tmpdir(), 'spotter-processes-'));
 const database = await copyDatabase(inject('templateUrl'));
@@ -34,7 +32,7 @@ const settings = {
   DATA_DIR: folder,
   DATABASE_URL: database.url,
   FLIGHTS_FILE: join(folder, 'flights.json'),
-  EXPO_PUSH_URL: `http://127.0.0.1:${expo.address().port}`,
+  EXPO_PUSH_URL: expo.url,
 };
 const context = createContext(previewSettings(settings));
 let processes = [];
@@ -46,7 +44,7 @@ beforeAll(async () => {
 });
 afterAll(async () => {
   await Promise.all(processes.map(({ stop }) => stop()));
-  expo.close();
+  expo.stop();
   await context.db.destroy();
   await database.drop();
   await rm(folder, { recursive: true });

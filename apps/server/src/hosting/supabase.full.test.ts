@@ -1,10 +1,8 @@
-import { serve } from '@hono/node-server';
 import { endpoints } from '@spotter/domain/api/catalog';
 import { exportJWK, generateKeyPair, SignJWT } from 'jose';
 import { CompiledQuery, sql } from 'kysely';
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { mkdtemp, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -22,6 +20,7 @@ import { startThrowawayPostgres } from '../embedded/database/postgres.ts';
 import { supabaseSchemaSql } from '../embedded/database/supabase-schema.ts';
 import { projectRoot } from '../embedded/project.ts';
 import { serveInDeno } from '../testing/deno.ts';
+import { serveOnLoopback } from '../testing/loopback.ts';
 import { createMember } from '../testing/members.ts';
 import { startPooler } from '../testing/pgbouncer.ts';
 
@@ -57,8 +56,7 @@ const supabase = (...args) =>
 
 const { publicKey, privateKey } = await generateKeyPair('ES256');
 const keys = [{ ...(await exportJWK(publicKey)), kid: 'current' }];
-const auth = serve({ fetch: () => Response.json({ keys }), hostname: '127.0.0.1', port: 0 });
-await once(auth, 'listening');
+const auth = await serveOnLoopback(() => Response.json({ keys }));
 const tokenFor = (id, key = privateKey) =>
   new SignJWT({ sub: id, aud: 'authenticated' })
     .setProtectedHeader({ alg: 'ES256', kid: 'current' })
@@ -87,13 +85,13 @@ beforeAll(async () => {
   edge = await serveInDeno(join(folder, 'function/index.js'), {
     ...shared,
     SUPABASE_DB_URL: pooler.url,
-    SUPABASE_URL: `http://127.0.0.1:${auth.address().port}`,
+    SUPABASE_URL: auth.url,
     PUBLIC_URL: 'https://spotter.example',
   });
 });
 
 afterAll(async () => {
-  auth.close();
+  auth.stop();
   await edge?.stop();
   await context?.db.destroy();
   await pooler?.stop();

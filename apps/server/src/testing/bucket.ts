@@ -1,9 +1,6 @@
-import { serve } from '@hono/node-server';
 import { Hono } from 'hono';
 import { createHash, generateKeyPairSync, verify } from 'node:crypto';
-import { once } from 'node:events';
-import type { Server } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { serveOnLoopback } from './loopback.ts';
 
 const BUCKET = 'spotter-media';
 const KEYS_PER_PAGE = 3;
@@ -91,8 +88,7 @@ export async function startBucket(now: () => Date) {
       });
     });
 
-  const server = serve({ fetch: app.fetch, hostname: '127.0.0.1', port: 0 }) as Server;
-  await once(server, 'listening');
+  const server = await serveOnLoopback(app.fetch);
   const account = {
     client_email: 'media@project.example',
     private_key: privateKey.export({ type: 'pkcs8', format: 'pem' }),
@@ -103,8 +99,8 @@ export async function startBucket(now: () => Date) {
     settings: {
       GCS_BUCKET: BUCKET,
       GCS_SERVICE_ACCOUNT: JSON.stringify(account),
-      GCS_URL: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+      GCS_URL: server.url,
     },
-    stop: () => server.close().closeAllConnections(),
+    stop: server.stop,
   };
 }

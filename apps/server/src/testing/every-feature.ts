@@ -2,9 +2,10 @@ import { berlinDayOf } from '@spotter/domain/time/berlin';
 import { daysAfter } from '@spotter/domain/time/days-after';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
+import { makeFriends } from './friends.ts';
 import { plainImage, recording, uploadAttachment } from './media.ts';
 import { uploadPost } from './posts.ts';
-import { makeFriends, type TestMember, type TestServer } from './server.ts';
+import { type TestMember, type TestServer } from './server.ts';
 
 interface Scene {
   server: TestServer;

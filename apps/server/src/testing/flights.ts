@@ -1,11 +1,8 @@
-import { serve } from '@hono/node-server';
 import type { FlightRecord } from '@spotter/domain/sightings/flight-record';
-import { once } from 'node:events';
-import type { Server } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { provide } from '../core/context.ts';
 import { flightSources } from '../features/sightings/jobs.ts';
 import { withinWindow, type FlightSource } from '../services/flights/source.ts';
+import { serveOnLoopback } from './loopback.ts';
 
 /** A timetable that shows what a test has put on it, or fails with the error that it was given. */
 export function fakeTimetable(flights: FlightRecord[] = []) {
@@ -40,15 +37,9 @@ export async function startFlightVendor(
   answer: (url: URL, request: Request) => Response | Promise<Response>,
 ) {
   const requests: Request[] = [];
-  const server = serve({
-    fetch: (request) => (requests.push(request), answer(new URL(request.url), request)),
-    hostname: '127.0.0.1',
-    port: 0,
-  }) as Server;
-  await once(server, 'listening');
-  return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-    requests,
-    [Symbol.dispose]: () => server.close().closeAllConnections(),
-  };
+  const { url, stop } = await serveOnLoopback((request) => {
+    requests.push(request);
+    return answer(new URL(request.url), request);
+  });
+  return { url, requests, [Symbol.dispose]: stop };
 }

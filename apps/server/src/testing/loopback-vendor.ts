@@ -1,11 +1,8 @@
-import { once } from 'node:events';
-import { createServer, type IncomingHttpHeaders } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import { buffer } from 'node:stream/consumers';
+import { serveOnLoopback } from './loopback.ts';
 
 interface Received {
-  path?: string;
-  headers: IncomingHttpHeaders;
+  path: string;
+  headers: Record<string, string>;
   bytes: Buffer;
   json: unknown;
 }
@@ -14,18 +11,18 @@ interface Received {
 export async function startLoopbackVendor() {
   let answer = { status: 500, body: undefined as unknown };
   let last: Received | undefined;
-  const server = createServer(async (request, response) => {
-    const bytes = await buffer(request);
-    const isJson = request.headers['content-type'] === 'application/json';
-    last = { path: request.url, headers: request.headers, bytes, json: isJson && JSON.parse(String(bytes)) };
-    response.writeHead(answer.status).end(JSON.stringify(answer.body));
-  }).listen(0, '127.0.0.1');
-  await once(server, 'listening');
+  const server = await serveOnLoopback(async (request) => {
+    const { pathname, search } = new URL(request.url);
+    const headers = Object.fromEntries(request.headers);
+    const bytes = Buffer.from(await request.arrayBuffer());
+    const isJson = headers['content-type'] === 'application/json';
+    last = { path: pathname + search, headers, bytes, json: isJson && JSON.parse(String(bytes)) };
+    return new Response(JSON.stringify(answer.body), { status: answer.status });
+  });
 
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    ...server,
     answer: (status: number, body?: unknown) => void (answer = { status, body }),
     last: () => last,
-    stop: () => server.close().closeAllConnections(),
   };
 }

@@ -1,13 +1,9 @@
-import { serve } from '@hono/node-server';
 import { endpoints } from '@spotter/domain/api/catalog';
 import { createApiClient, type ApiClient } from '@spotter/domain/api/client';
 import type { Endpoint } from '@spotter/domain/api/endpoint';
 import { Hono } from 'hono';
 import { sql } from 'kysely';
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import type { Server } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { inject } from 'vitest';
@@ -23,6 +19,7 @@ import { diskStorageServer } from '../services/storage/disk-server.ts';
 import { apiInDeno } from './api-in-deno.ts';
 import { recordBroadcasts } from './broadcasts.ts';
 import { copyDatabase } from './database-copy.ts';
+import { serveOnLoopback } from './loopback.ts';
 import { createMember, type MemberTraits } from './members.ts';
 
 interface Options {
@@ -51,9 +48,8 @@ export async function startTestServer({ now = '2027-02-06T11:00:00Z', settings, 
   const database = await copyDatabase(inject('templateUrl'));
   const dataDir = await mkdtemp(join(tmpdir(), 'spotter-test-'));
   const app = new Hono();
-  const http = serve({ fetch: app.fetch, hostname: '127.0.0.1', port: 0 }) as Server;
-  await once(http, 'listening');
-  const url = `http://127.0.0.1:${(http.address() as AddressInfo).port}`;
+  const http = await serveOnLoopback(app.fetch);
+  const { url } = http;
 
   const clock = movableClock(now);
   const environment = {
@@ -86,10 +82,15 @@ export async function startTestServer({ now = '2027-02-06T11:00:00Z', settings, 
         return work(tx);
       });
 
+  async function member(traits?: MemberTraits) {
+    const created = await createMember(context, traits);
+    return { ...created, api: checkedClient(url, created.token), direct: directAs(created.id) };
+  }
+
   const runJobs = async () => runDueJobs(context, (await import('../jobs.ts')).jobs);
 
   async function stop() {
-    http.close().closeAllConnections();
+    http.stop();
     await deno?.stop();
     await broadcasts.stop();
     await context.db.destroy();
@@ -102,10 +103,8 @@ export async function startTestServer({ now = '2027-02-06T11:00:00Z', settings, 
     db: context.db,
     clock,
     signedOut: { api: checkedClient(url), direct: directAs(null) },
-    async member(traits?: MemberTraits) {
-      const member = await createMember(context, traits);
-      return { ...member, api: checkedClient(url, member.token), direct: directAs(member.id) };
-    },
+    member,
+    members: (count: number) => Promise.all(Array.from({ length: count }, () => member())),
     /** Runs every job that is due, and those that they queue. */
     runJobs,
     /** Runs a scheduled job now, and what it queues. */
@@ -122,8 +121,3 @@ export async function startTestServer({ now = '2027-02-06T11:00:00Z', settings, 
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export type TestMember = Awaited<ReturnType<TestServer['member']>>;
-
-export async function makeFriends(one: TestMember, other: TestMember) {
-  await one.api('PUT /friends/:id', { params: { id: other.id } });
-  await other.api('PUT /friends/:id', { params: { id: one.id } });
-}

@@ -5,6 +5,7 @@ import { parseRegistration } from '../aircraft/registration.ts';
 import { readTime, type CellDate } from '../table/dates.ts';
 import { problemAt } from '../table/problem.ts';
 import type { TableRecord } from '../table/read-table.ts';
+import { remembering } from '../text/remembering.ts';
 import type { LogbookField } from './columns.ts';
 import { MAX_FLIGHT_NO, MAX_NOTE, MAX_WORDS, type EntryInput } from './entry.ts';
 import type { LogbookProblem } from './problems.ts';
@@ -12,15 +13,6 @@ import type { LogbookProblem } from './problems.ts';
 /** What people and programs write for "nothing". */
 const BLANK = /^([-–—?./()\s]*|n\/?a|#n\/?[av]|k\.? ?a\.?|null|none|unknown|unbekannt|keine?|ohne|tb[ad])$/i;
 const given = (cell: string) => (BLANK.test(cell) ? '' : cell);
-
-/** A logbook repeats a few airports, types and airlines thousands of times. */
-function remembering<Value>(read: (text: string) => Value) {
-  const known = new Map<string, Value>();
-  return (text: string) => {
-    if (!known.has(text)) known.set(text, read(text));
-    return known.get(text) as Value;
-  };
-}
 
 function pointOf(latText: string, lngText: string) {
   const [lat, lng] = [latText, lngText].map((text) => Number(text.replace(',', '.') || NaN)) as [

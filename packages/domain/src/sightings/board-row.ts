@@ -2,6 +2,7 @@ import { identifyType } from '../aircraft/aircraft-types.ts';
 import { airlineByIcao, resolveAirline } from '../aircraft/airlines.ts';
 import { airportByCode } from '../aircraft/airports.ts';
 import { parseRegistration, registrationKey } from '../aircraft/registration.ts';
+import { remembering } from '../text/remembering.ts';
 import { normalizeFlightNumber } from './flight-number.ts';
 import type { FlightRecord } from './flight-record.ts';
 import type { BoardRow } from './movement.ts';
@@ -16,14 +17,6 @@ export function given(text: string | null | undefined) {
 }
 
 const inUtc = (time: string | null | undefined) => (time ? new Date(time).toISOString() : null);
-
-function remembering<Result>(resolve: (text: string) => Result) {
-  const results = new Map<string, Result>();
-  return (text: string) => {
-    if (!results.has(text)) results.set(text, resolve(text));
-    return results.get(text) as Result;
-  };
-}
 
 /** Turns each record's own spellings into the codes that rules match on. */
 export function toBoardRows(records: FlightRecord[], source: string): BoardRow[] {

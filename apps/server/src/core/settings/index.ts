@@ -1,26 +1,28 @@
 import { z } from 'zod';
 import { UserError } from '../user-error.ts';
+import { billingSettings } from './billing.ts';
+import { chatSettings } from './chat.ts';
 import { flightSettings } from './flights.ts';
 import { hostingSettings } from './hosting.ts';
-import { chatSettings } from './chat.ts';
-import { loungeSettings } from './lounge.ts';
-import { liveSettings } from './live.ts';
-import { serverSettings } from './server.ts';
-import { pushSettings } from './push.ts';
-import { storageSettings } from './storage.ts';
-import { fieldSettings } from './field.ts';
 import { legalSettings } from './legal.ts';
+import { liveSettings } from './live.ts';
+import { loungeSettings } from './lounge.ts';
 import { phoneSettings } from './phones.ts';
-import { billingSettings } from './billing.ts';
+import { placeSettings } from './places.ts';
+import { pushSettings } from './push.ts';
+import { serverSettings } from './server.ts';
+import { storageSettings } from './storage.ts';
+import { weatherSettings } from './weather.ts';
 
-// prettier-ignore
+// The manual lists the settings in this order.
 export const settingsSchema = z.object({
   ...serverSettings,
   ...pushSettings,
   ...storageSettings,
   ...flightSettings,
   ...hostingSettings,
-  ...fieldSettings,
+  ...weatherSettings,
+  ...placeSettings,
   ...legalSettings,
   ...phoneSettings,
   ...chatSettings,

@@ -1,1 +1,1 @@
-export { memberSummaries, summaryColumns, toMemberSummary, withAuthors } from './member-summary.ts';
+export { memberSummaries, ownName, summaryColumns, toMemberSummary, withAuthors } from './member-summary.ts';

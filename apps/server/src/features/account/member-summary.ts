@@ -1,5 +1,6 @@
 import type { MemberSummary } from '@spotter/domain/account/member';
 import type { Context } from '../../core/context.ts';
+import type { Scope } from '../../core/http/implement.ts';
 import { pictureLink } from '../attachments/index.ts';
 
 type Reader = Pick<Context, 'db' | 'use'>;
@@ -7,10 +8,10 @@ type Reader = Pick<Context, 'db' | 'use'>;
 /** Select these where a query joins `profiles` anyway, and pass the row to `toMemberSummary`. */
 export const summaryColumns = ['profiles.id', 'profiles.displayName', 'profiles.avatarId'] as const;
 
-export async function toMemberSummary(
+export function toMemberSummary(
   reader: Reader,
   row: { id: string; displayName: string; avatarId: string | null },
-): Promise<MemberSummary> {
+): MemberSummary {
   return { id: row.id, displayName: row.displayName, avatarUrl: pictureLink(reader, row.avatarId, 'thumb') };
 }
 
@@ -20,9 +21,20 @@ export async function memberSummaries(reader: Reader, ids: (string | null)[]) {
   const rows = wanted.length
     ? await reader.db.selectFrom('profiles').select(summaryColumns).where('id', 'in', wanted).execute()
     : [];
-  const summaries = await Promise.all(rows.map((row) => toMemberSummary(reader, row)));
-  const byId = new Map<string | null, MemberSummary>(summaries.map((summary) => [summary.id, summary]));
+  const byId = new Map<string | null, MemberSummary>(
+    rows.map((row) => [row.id, toMemberSummary(reader, row)]),
+  );
   return (id: string | null) => byId.get(id) ?? null;
+}
+
+/** The caller's name, for a notice of what they did. */
+export async function ownName({ db, member }: Scope) {
+  const { displayName } = await db
+    .selectFrom('profiles')
+    .select('displayName')
+    .where('id', '=', member.id)
+    .executeTakeFirstOrThrow();
+  return displayName;
 }
 
 /** Replaces each row's `authorId` with its `author`. */

@@ -1,4 +1,5 @@
 import type { Me, Profile } from '@spotter/domain/account/endpoints';
+import { SHOWN_STATES } from '@spotter/domain/moderation/states';
 import { sql, type Selectable } from 'kysely';
 import type { Profiles } from '../../core/database/tables.generated.ts';
 import type { Scope } from '../../core/http/implement.ts';
@@ -11,9 +12,9 @@ export async function readProfile(scope: Scope, id: string): Promise<Profile> {
     .selectFrom('profiles')
     .select(publicColumns)
     .where('id', '=', id)
-    .$if(id !== scope.member.id, (others) => others.where('moderation', 'in', ['visible', 'cleared']))
+    .$if(id !== scope.member.id, (others) => others.where('moderation', 'in', SHOWN_STATES))
     .executeTakeFirstOrThrow();
-  return { ...row, ...(await toMemberSummary(scope, row)) };
+  return { ...row, ...toMemberSummary(scope, row) };
 }
 
 export async function readMe(scope: Scope): Promise<Me> {
@@ -24,5 +25,5 @@ export async function readMe(scope: Scope): Promise<Me> {
     .select(['withheldName', 'withheldBio'])
     .executeTakeFirstOrThrow();
   const own = { ...row, displayName: withheldName ?? row.displayName, bio: withheldBio ?? row.bio };
-  return { ...own, ...(await toMemberSummary(scope, own)), premium: scope.member.premium };
+  return { ...own, ...toMemberSummary(scope, own), premium: scope.member.premium };
 }

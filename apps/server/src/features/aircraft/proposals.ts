@@ -39,8 +39,8 @@ export async function propose({ db, member }: Scope, id: string, { endsLiveryId,
   await db
     .insertInto('liveries')
     .values({ id, ...fields, endsLiveryId, state: 'proposed', proposedBy: member.id })
-    .onConflict((repeat) =>
-      repeat.column('id').doUpdateSet(fields).where('liveries.proposedBy', '=', member.id),
+    .onConflict((known) =>
+      known.column('id').doUpdateSet(fields).where('liveries.proposedBy', '=', member.id),
     )
     .execute();
 }

@@ -1,21 +1,14 @@
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeEach, expect, test } from 'vitest';
-import { provide } from '../../core/context.ts';
-import { withinWindow } from '../../services/flights/source.ts';
+import { fakeTimetable } from '../../testing/flights.ts';
 import { pushRecorder } from '../../testing/push-recorder.ts';
 import { startTestServer } from '../../testing/server.ts';
-import { flightSources } from '../sightings/jobs.ts';
 import { queueAllDue } from './engine.ts';
 
-let board = [];
-const source = {
-  name: 'test',
-  kind: 'timetable',
-  read: async (request) => ({ flights: withinWindow(board, request) }),
-};
+const timetable = fakeTimetable();
 const pushes = pushRecorder();
-const server = await startTestServer({ services: [pushes.service, provide(flightSources, [source])] });
+const server = await startTestServer({ services: [pushes.service, ...timetable.services] });
 afterAll(server.stop);
 beforeEach(async () => {
   await sql`delete from profiles; delete from sightings`.execute(server.db);
@@ -32,8 +25,8 @@ const flight = (time, more = {}) => ({
   scheduledAt: `2027-02-${time}:00Z`,
   ...more,
 });
-async function scan(flights = board) {
-  board = flights;
+async function scan(flights) {
+  if (flights) timetable.show(flights);
   await server.runScheduled('sightings.scan');
 }
 const save = (member, more = {}, id = randomUUID()) =>

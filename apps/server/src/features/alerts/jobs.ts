@@ -4,7 +4,7 @@ import { scanJob } from '../sightings/index.ts';
 import { scanFlights, scanLiveFlights } from '../sightings/jobs.ts';
 import { forgetPastAlerts, queueAllDue, queueUrgent } from './engine.ts';
 import { sendEveningPreviews } from './evening-preview.ts';
-import { memberCheck } from './rules.ts';
+import { memberCheckJob } from './queue.ts';
 
 export async function hourlyScan(context: Context) {
   await scanFlights(context);
@@ -21,5 +21,5 @@ export async function checkBetweenScans(context: Context) {
 export const alertJobs = [
   schedule(scanJob.name, '0 * * * *', hourlyScan),
   schedule('alerts.check', '5-55/5 * * * *', checkBetweenScans),
-  handle(memberCheck, ({ db }, { memberId }) => queueAllDue(db, memberId)),
+  handle(memberCheckJob, ({ db }, { memberId }) => queueAllDue(db, memberId)),
 ];

@@ -5,9 +5,8 @@ import { ApiError } from '@spotter/domain/api/errors';
 import { sql } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
 import type { Scope } from '../../core/http/implement.ts';
-import { defineJob, enqueue } from '../../core/queue/job.ts';
-
-export const memberCheck = defineJob<{ memberId: string }>('alerts.check-member');
+import { enqueue } from '../../core/queue/job.ts';
+import { memberCheckJob } from './queue.ts';
 
 const columns = [
   'id',
@@ -66,10 +65,10 @@ export async function saveRule({ db, member }: Scope, id: string, input: RuleInp
   const saved = await db
     .insertInto('alertRules')
     .values({ id, ...row })
-    .onConflict((existing) => existing.column('id').doUpdateSet(row))
+    .onConflict((known) => known.column('id').doUpdateSet(row))
     .returning(columns)
     .executeTakeFirstOrThrow();
-  if (saved.active) await enqueue(db, memberCheck, { memberId: member.id });
+  if (saved.active) await enqueue(db, memberCheckJob, { memberId: member.id });
   return saved as Rule;
 }
 

@@ -14,7 +14,7 @@ export const attachmentRoutes = implement(attachmentEndpoints, {
     await db
       .insertInto('attachments')
       .values({ id: params.id, ...body })
-      .onConflict((conflict) => conflict.column('id').doNothing())
+      .onConflict((known) => known.column('id').doNothing())
       .execute();
     const row = await readOwn(db, params.id);
     if (row.purpose !== body.purpose || row.kind !== body.kind || row.bytes !== body.bytes) {

@@ -2,13 +2,13 @@ import { LOUNGE_ID } from '@spotter/domain/chat/limits';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
+import { makeFriends } from '../../testing/friends.ts';
 import { uploadAttachment } from '../../testing/media.ts';
-import { makeFriends, startTestServer } from '../../testing/server.ts';
+import { startTestServer } from '../../testing/server.ts';
 
 const server = await startTestServer();
 afterAll(server.stop);
 
-const members = (count) => Promise.all(Array.from({ length: count }, () => server.member()));
 const direct = (member, { id }) => member.api('PUT /members/:id/conversation', { params: { id } });
 const send = (member, { id: conversationId }, body, { id = randomUUID(), ...more } = {}) =>
   member.api('PUT /messages/:id', { params: { id }, body: { conversationId, body, ...more } });
@@ -31,7 +31,7 @@ async function group(founder, ...friends) {
 }
 
 test("a stranger's first message is a request, and the next waits for the answer", async () => {
-  const [stranger, lena] = await members(2);
+  const [stranger, lena] = await server.members(2);
   const params = await direct(stranger, lena);
   expect(await listOf(lena)).toEqual([]);
   const id = randomUUID();
@@ -47,7 +47,7 @@ test("a stranger's first message is a request, and the next waits for the answer
 });
 
 test('a declined request stays shut, and leaving puts the history away', async () => {
-  const [stranger, lena, friend] = await members(3);
+  const [stranger, lena, friend] = await server.members(3);
   const asked = await direct(stranger, lena);
   await send(stranger, asked, 'Hallo');
   await lena.api('DELETE /conversations/:id/membership', { params: asked });
@@ -63,7 +63,7 @@ test('a declined request stays shut, and leaving puts the history away', async (
 });
 
 test('parallel messages and their repeats are numbered without holes and delivered in that order', async () => {
-  const [lena, jonas] = await members(2);
+  const [lena, jonas] = await server.members(2);
   const params = await group(lena, jonas);
   await server.takeBroadcasts();
   const sends = Array.from({ length: 20 }, (_, index) => [
@@ -82,7 +82,7 @@ test('parallel messages and their repeats are numbered without holes and deliver
 });
 
 test('unread counts follow reading, and a muted conversation sends no notice', async () => {
-  const [lena, jonas, mara] = await members(3);
+  const [lena, jonas, mara] = await server.members(3);
   const params = await group(lena, jonas, mara);
   await mara.api('PATCH /conversations/:id/membership', { params, body: { muted: true } });
   const first = await send(lena, params, 'Eins');
@@ -101,7 +101,7 @@ test('unread counts follow reading, and a muted conversation sends no notice', a
 });
 
 test('outsiders, leavers and blocked members get neither messages nor media', async () => {
-  const [lena, leaver, blocked, outsider] = await members(4);
+  const [lena, leaver, blocked, outsider] = await server.members(4);
   const params = await group(lena, leaver, blocked);
   await leaver.api('DELETE /conversations/:id/membership', { params });
   await blocked.api('PUT /blocks/:id', { params: { id: lena.id } });
@@ -130,7 +130,7 @@ test('outsiders, leavers and blocked members get neither messages nor media', as
 });
 
 test('only its author edits or deletes a message, and the others hear of it', async () => {
-  const [lena, jonas] = await members(2);
+  const [lena, jonas] = await server.members(2);
   const conversation = await group(lena, jonas);
   const params = { id: (await send(lena, conversation, 'Tipfehler')).id };
   await jonas.api('PATCH /messages/:id', { params, body: { body: 'Gekapert' } });
@@ -144,7 +144,7 @@ test('only its author edits or deletes a message, and the others hear of it', as
 });
 
 test("an event's chat holds those who are going or may be", async () => {
-  const [lena, jonas] = await members(2);
+  const [lena, jonas] = await server.members(2);
   const params = { id: randomUUID() };
   const times = { startsAt: '2028-01-01T10:00:00Z', endsAt: '2028-01-01T12:00:00Z' };
   await lena.api('PUT /events/:id', { params, body: { title: 'Neujahr', location: 'Tor 3', ...times } });
@@ -172,7 +172,7 @@ test.each([
 });
 
 test('the lounge takes messages only in its hours, in one broadcast that blocked members are told to skip', async () => {
-  const [lena, blocked] = await members(2);
+  const [lena, blocked] = await server.members(2);
   const lounge = { id: LOUNGE_ID };
   await blocked.api('PUT /blocks/:id', { params: { id: lena.id } });
   server.clock.set('2027-04-01T12:00:00Z');

@@ -6,7 +6,6 @@ import { startTestServer } from '../../testing/server.ts';
 const server = await startTestServer();
 afterAll(server.stop);
 
-const members = (count) => Promise.all(Array.from({ length: count }, () => server.member()));
 const MEETING = {
   title: 'Treffen',
   location: 'Zeppelinheim',
@@ -30,7 +29,7 @@ async function notices(member) {
 }
 
 test('the calendar file keeps times across a clock change, and text as text', async () => {
-  const [author] = await members(1);
+  const [author] = await server.members(1);
   const event = {
     title: 'Nachtspotten, Köln; „Süd“ \\ Nord',
     description: `Zeile 1\nEND:VEVENT\rBEGIN:VEVENT\r\n${'Grüße 🛫, '.repeat(30)}Ende`,
@@ -54,7 +53,7 @@ test('the calendar file keeps times across a clock change, and text as text', as
 });
 
 test('others see who is coming, never who declined', async () => {
-  const [author, unsure, declining] = await members(3);
+  const [author, unsure, declining] = await server.members(3);
   const params = await save(author);
   await rsvp(unsure, params, 'going');
   await rsvp(unsure, params, 'maybe');
@@ -73,7 +72,7 @@ test('others see who is coming, never who declined', async () => {
 });
 
 test('only its author changes an event, and a blocked member cannot see or join it', async () => {
-  const [author, stranger, blocked] = await members(3);
+  const [author, stranger, blocked] = await server.members(3);
   const params = await save(author);
   await expect(save(stranger, {}, params)).rejects.toMatchObject({ code: 'forbidden' });
   await expect(stranger.api('POST /events/:id/cancel', { params })).rejects.toMatchObject({
@@ -93,7 +92,7 @@ test('only its author changes an event, and a blocked member cannot see or join 
 });
 
 test('attendees hear once each of a new place, the day before, and the cancellation', async () => {
-  const [author, guest, declining] = await members(3);
+  const [author, guest, declining] = await server.members(3);
   const params = await save(author);
   await rsvp(guest, params, 'maybe');
   await rsvp(declining, params, 'no');

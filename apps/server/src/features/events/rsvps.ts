@@ -19,9 +19,5 @@ export async function listAttendees(scope: Scope, eventId: string, page: PageReq
     .innerJoin('profiles', 'profiles.id', 'memberId')
     .select([...summaryColumns, 'answer']);
   const { items, nextCursor } = await paginate(attendees, page, ['answer', 'profiles.id'], 'asc');
-  const present = async (row: (typeof items)[number]) => ({
-    ...(await toMemberSummary(scope, row)),
-    answer: row.answer,
-  });
-  return { items: await Promise.all(items.map(present)), nextCursor };
+  return { items: items.map((row) => ({ ...toMemberSummary(scope, row), answer: row.answer })), nextCursor };
 }

@@ -1,6 +1,7 @@
 import { afterAll, expect, test } from 'vitest';
+import { makeFriends } from '../../testing/friends.ts';
 import { uploadPost } from '../../testing/posts.ts';
-import { makeFriends, startTestServer } from '../../testing/server.ts';
+import { startTestServer } from '../../testing/server.ts';
 
 const server = await startTestServer();
 afterAll(server.stop);

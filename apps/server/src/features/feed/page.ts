@@ -66,13 +66,10 @@ export async function feedPage(
   const last = entries.length > limit && entries[limit - 1];
   const items = entries
     .slice(0, limit)
-    .map(async (entry): Promise<FeedItem> =>
+    .map((entry): FeedItem =>
       entry.entryType === 'post'
-        ? { type: 'post', id: entry.entryId, post: await toPost(scope, entry) }
+        ? { type: 'post', id: entry.entryId, post: toPost(scope, entry) }
         : { type: entry.entryType, id: entry.entryId },
     );
-  return {
-    items: await Promise.all(items),
-    nextCursor: last ? cursorOf([last.entryAt, last.entryId]) : null,
-  };
+  return { items, nextCursor: last ? cursorOf([last.entryAt, last.entryId]) : null };
 }

@@ -7,7 +7,6 @@ const server = await startTestServer();
 afterAll(server.stop);
 
 const moderator = await server.member({ role: 'mod' });
-const members = (count) => Promise.all(Array.from({ length: count }, () => server.member()));
 const refusal = (code) => expect.objectContaining({ code });
 
 async function newCategory() {
@@ -40,7 +39,7 @@ const replies = async (reader, { params }) =>
   (await reader.api('GET /threads/:id/replies', { params })).items.map(({ body }) => body);
 
 test('a new community has at least seven categories, which only moderators manage', async () => {
-  const [member] = await members(1);
+  const [member] = await server.members(1);
   const categories = await member.api('GET /forum/categories');
   expect(categories.length).toBeGreaterThanOrEqual(7);
   await member.direct((db) => db.deleteFrom('forumCategories').execute());
@@ -55,7 +54,7 @@ test('a new community has at least seven categories, which only moderators manag
 });
 
 test('topics sort by new and by top, pinned first, and a member has one upvote', async () => {
-  const [author, voter] = await members(2);
+  const [author, voter] = await server.members(2);
   const categoryId = await newCategory();
   const old = await start(author, { categoryId, title: 'old' });
   const liked = await start(author, { categoryId, title: 'liked' });
@@ -82,7 +81,7 @@ test('topics sort by new and by top, pinned first, and a member has one upvote',
 });
 
 test('search understands German endings, compounds and umlauts, also in replies', async () => {
-  const [member] = await members(1);
+  const [member] = await server.members(1);
   const categoryId = await newCategory();
   await start(member, {
     categoryId,
@@ -105,7 +104,7 @@ test('search understands German endings, compounds and umlauts, also in replies'
 });
 
 test('a reply is saved once, tells the others in the topic, and stops when the topic is locked', async () => {
-  const [author, first, second] = await members(3);
+  const [author, first, second] = await server.members(3);
   const thread = await start(author);
   const id = randomUUID();
   await reply(first, thread, 'Erste', id);
@@ -125,7 +124,7 @@ test('a reply is saved once, tells the others in the topic, and stops when the t
 });
 
 test('strangers change nothing, and a block hides topics and replies both ways', async () => {
-  const [author, stranger, blocked] = await members(3);
+  const [author, stranger, blocked] = await server.members(3);
   const thread = await start(author, { imageId: await uploadAttachment(author, 'forum') });
   const id = randomUUID();
   await reply(author, thread, 'Meine', id);
@@ -145,7 +144,7 @@ test('strangers change nothing, and a block hides topics and replies both ways',
 });
 
 test("deleting a topic keeps other members' replies", async () => {
-  const [author, other] = await members(2);
+  const [author, other] = await server.members(2);
   const [answered, alone] = [await start(author), await start(author)];
   await reply(other, answered, 'Bleibt');
   for (const { params } of [answered, alone]) await author.api('DELETE /threads/:id', { params });

@@ -3,7 +3,7 @@ import type { replyInput } from '@spotter/domain/forum/endpoints';
 import type { z } from 'zod';
 import { paginate, type PageRequest } from '../../core/database/paging.ts';
 import type { Scope } from '../../core/http/implement.ts';
-import { memberSummaries } from '../account/index.ts';
+import { ownName } from '../account/index.ts';
 import { notify } from '../notifications/index.ts';
 import { present, writtenColumns } from './present.ts';
 
@@ -27,7 +27,7 @@ async function tellParticipants(scope: Scope, threadId: string, replyId: string,
     .where('id', '=', threadId)
     .union(db.selectFrom('replies').select('authorId').where('threadId', '=', threadId))
     .execute();
-  const name = (await memberSummaries(scope, [member.id]))(member.id)?.displayName;
+  const name = await ownName(scope);
   const body = words.slice(0, NOTICE_LENGTH);
   await notify(db, {
     to: participants.flatMap(({ authorId }) => authorId ?? []),

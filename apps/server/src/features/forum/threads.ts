@@ -46,6 +46,6 @@ export function setUpvote(db: Db, threadId: string, upvoted: boolean) {
   return db
     .insertInto('threadUpvotes')
     .values({ threadId })
-    .onConflict((repeat) => repeat.doNothing())
+    .onConflict((known) => known.doNothing())
     .execute();
 }

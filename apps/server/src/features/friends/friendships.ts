@@ -23,7 +23,7 @@ function otherMembers({ db, member }: Scope) {
 
 async function load(scope: Scope, query: ReturnType<typeof otherMembers>): Promise<RelatedMember[]> {
   const rows = await query.orderBy('displayName').execute();
-  return Promise.all(rows.map(async (row) => ({ ...row, ...(await toMemberSummary(scope, row)) })));
+  return rows.map((row) => ({ ...row, ...toMemberSummary(scope, row) }));
 }
 
 export function listFriends(scope: Scope) {

@@ -1,4 +1,5 @@
 import type { Scope } from '../../core/http/implement.ts';
+import { ownName } from '../account/index.ts';
 import { notify } from '../notifications/index.ts';
 
 const NOTICES = {
@@ -7,12 +8,9 @@ const NOTICES = {
 };
 
 /** The key keeps someone who asks and withdraws again and again to one notice. */
-export async function tellOfFriendship({ db, member }: Scope, to: string, step: keyof typeof NOTICES) {
-  const { displayName: title } = await db
-    .selectFrom('profiles')
-    .select('displayName')
-    .where('id', '=', member.id)
-    .executeTakeFirstOrThrow();
+export async function tellOfFriendship(scope: Scope, to: string, step: keyof typeof NOTICES) {
+  const { db, member } = scope;
+  const title = await ownName(scope);
   await notify(db, {
     to,
     category: 'friends',

@@ -15,7 +15,7 @@ export const friendRoutes = implement(friendEndpoints, {
     db
       .insertInto('blocks')
       .values({ blockedId: params.id })
-      .onConflict((repeat) => repeat.doNothing())
+      .onConflict((known) => known.doNothing())
       .execute(),
   'DELETE /blocks/:id': ({ db, params }) =>
     db.deleteFrom('blocks').where('blockedId', '=', params.id).execute(),

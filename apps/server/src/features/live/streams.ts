@@ -20,6 +20,6 @@ export function setReminder(db: Db, streamId: string, reminded: boolean) {
   return db
     .insertInto('streamReminders')
     .values({ streamId })
-    .onConflict((repeat) => repeat.doNothing())
+    .onConflict((known) => known.doNothing())
     .execute();
 }

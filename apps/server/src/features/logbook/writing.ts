@@ -62,7 +62,7 @@ export async function importEntries(db: Db, importId: string, { fileName, entrie
     await db
       .insertInto('logImports')
       .values({ id: importId, fileName })
-      .onConflict((repeat) => repeat.doNothing())
+      .onConflict((known) => known.doNothing())
       .execute();
   }
   return added;

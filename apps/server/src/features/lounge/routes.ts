@@ -10,7 +10,7 @@ export const loungeRoutes = implement(loungeEndpoints, {
     db
       .insertInto('loungeItems')
       .values({ ...params, ...body })
-      .onConflict((repeat) => repeat.doNothing())
+      .onConflict((known) => known.doNothing())
       .execute(),
   'DELETE /admin/lounge/items/:id': ({ db, params }) =>
     db.deleteFrom('loungeItems').where('id', '=', params.id).execute(),

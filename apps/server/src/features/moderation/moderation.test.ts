@@ -8,7 +8,6 @@ const [moderator, admin] = await Promise.all([
   server.member({ role: 'mod' }),
   server.member({ role: 'admin' }),
 ]);
-const members = (count) => Promise.all(Array.from({ length: count }, () => server.member()));
 const report = (reporter, { id }) =>
   reporter.api('POST /reports', { body: { targetType: 'profile', targetId: id, reason: 'spam' } });
 const isShown = ({ id }) =>
@@ -36,7 +35,7 @@ async function notices(member) {
 }
 
 test('only three different members hide an item, and its author is told', async () => {
-  const [author, first, second, third] = await members(4);
+  const [author, first, second, third] = await server.members(4);
   for (const reporter of [first, first, first, second]) await report(reporter, author);
   expect(await isShown(author)).toBe(true);
   expect((await author.api('GET /me/cases')).items).toEqual([]);
@@ -52,13 +51,13 @@ test('only three different members hide an item, and its author is told', async 
 });
 
 test('three reports at the same moment hide it too', async () => {
-  const [author, ...reporters] = await members(4);
+  const [author, ...reporters] = await server.members(4);
   await Promise.all(reporters.map((reporter) => report(reporter, author)));
   expect(await isShown(author)).toBe(false);
 });
 
 test('what a moderator has cleared stays up, though new reports reach the queue', async () => {
-  const [author, first, ...later] = await members(5);
+  const [author, first, ...later] = await server.members(5);
   await report(first, author);
   await decide(moderator, await caseOf(author), 'cleared');
   await report(first, author);
@@ -70,7 +69,7 @@ test('what a moderator has cleared stays up, though new reports reach the queue'
 });
 
 test('a removal reaches its author with the reason, and can be appealed once', async () => {
-  const [author, reporter] = await members(2);
+  const [author, reporter] = await server.members(2);
   await report(reporter, author);
   const known = await caseOf(author);
   await decide(moderator, known, 'removed', 'Shop links in the bio');
@@ -94,7 +93,7 @@ test('a removal reaches its author with the reason, and can be appealed once', a
 });
 
 test('nobody reports themselves or what they cannot see, and authors never learn who reported', async () => {
-  const [author, blocked, reporter] = await members(3);
+  const [author, blocked, reporter] = await server.members(3);
   await author.api('PUT /blocks/:id', { params: { id: blocked.id } });
   await expect(report(author, author)).rejects.toMatchObject({ code: 'own_item' });
   await expect(report(blocked, author)).rejects.toMatchObject({ code: 'not_found' });
@@ -104,7 +103,7 @@ test('nobody reports themselves or what they cannot see, and authors never learn
 });
 
 test('a suspension holds at once for a token already issued, also past the API, and leaves the appeal open', async () => {
-  const [member] = await members(1);
+  const [member] = await server.members(1);
   await suspend(moderator, member);
   await expect(member.api('GET /friends')).rejects.toMatchObject({ code: 'suspended' });
   await expect(

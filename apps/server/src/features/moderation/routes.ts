@@ -9,7 +9,7 @@ export const moderationRoutes = implement(moderationEndpoints, {
     db
       .insertInto('reports')
       .values(body)
-      .onConflict((repeat) => repeat.doNothing())
+      .onConflict((known) => known.doNothing())
       .execute(),
   'GET /me/cases': (scope) => listOwnCases(scope, scope.query),
   'PUT /me/cases/:id/appeal': ({ db, params, body }) =>

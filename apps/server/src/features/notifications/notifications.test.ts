@@ -1,6 +1,7 @@
 import { afterAll, beforeEach, expect, test } from 'vitest';
+import { makeFriends } from '../../testing/friends.ts';
 import { pushRecorder } from '../../testing/push-recorder.ts';
-import { makeFriends, startTestServer } from '../../testing/server.ts';
+import { startTestServer } from '../../testing/server.ts';
 import { dispatchPushes } from './dispatch.ts';
 import { notify } from './index.ts';
 

@@ -7,7 +7,7 @@ async function addMark(db: Db, mark: string) {
   await db
     .insertInto('onboardingMarks')
     .values({ mark })
-    .onConflict((conflict) => conflict.doNothing())
+    .onConflict((known) => known.doNothing())
     .execute();
 }
 

@@ -1,5 +1,5 @@
 import { handle, schedule } from '../../core/queue/job.ts';
-import { refreshJob } from './refresh-job.ts';
+import { refreshJob } from './queue.ts';
 import { extendSchedules, refreshPlaces } from './refresh.ts';
 
 export const placeJobs = [

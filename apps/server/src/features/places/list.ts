@@ -5,7 +5,7 @@ import type { Scope } from '../../core/http/implement.ts';
 import { enqueue } from '../../core/queue/job.ts';
 import { googleSearch } from '../../services/places/index.ts';
 import { placeArea } from './area.ts';
-import { refreshJob } from './refresh-job.ts';
+import { refreshJob } from './queue.ts';
 
 /** Answers from what is stored, and never waits for a source. */
 export async function listPlaces(scope: Scope, airport: string) {

@@ -1,4 +1,5 @@
 import { ApiError } from '@spotter/domain/api/errors';
+import { SHOWN_STATES } from '@spotter/domain/moderation/states';
 import { placeEndpoints } from '@spotter/domain/places/endpoints';
 import type { MemberPrice } from '@spotter/domain/places/place';
 import { sql } from 'kysely';
@@ -29,7 +30,7 @@ export const placeRoutes = implement(placeEndpoints, {
       .selectFrom('placePrices')
       .select(['id', 'authorId', 'label', 'cents', 'currency', 'updatedAt'])
       .where('placeId', '=', params.id)
-      .where('moderation', 'in', ['visible', 'cleared'])
+      .where('moderation', 'in', SHOWN_STATES)
       .orderBy('updatedAt', 'desc')
       .limit(PRICES_SHOWN)
       .$narrowType<{ currency: MemberPrice['currency'] }>()
@@ -40,7 +41,7 @@ export const placeRoutes = implement(placeEndpoints, {
     db
       .insertInto('placePrices')
       .values({ id: params.id, placeId, ...price })
-      .onConflict((again) => again.column('id').doUpdateSet({ ...price, updatedAt: sql`private.now()` }))
+      .onConflict((known) => known.column('id').doUpdateSet({ ...price, updatedAt: sql`private.now()` }))
       .execute(),
 
   'DELETE /place-prices/:id': ({ db, params }) =>

@@ -5,7 +5,6 @@ import { startTestServer } from '../../testing/server.ts';
 const server = await startTestServer();
 afterAll(server.stop);
 
-const members = (count) => Promise.all(Array.from({ length: count }, () => server.member()));
 const inHours = (hours) => new Date(server.clock.now().getTime() + hours * 3_600_000).toISOString();
 
 async function save(author, poll = {}, params = { id: randomUUID() }) {
@@ -16,7 +15,7 @@ async function save(author, poll = {}, params = { id: randomUUID() }) {
 const vote = (member, params, option) => member.api('PUT /polls/:id/vote', { params, body: { option } });
 
 test('each member has one secret vote, which can change until the close', async () => {
-  const [author, ...voters] = await members(6);
+  const [author, ...voters] = await server.members(6);
   const params = await save(author);
   await Promise.all(voters.flatMap((voter) => [vote(voter, params, 0), vote(voter, params, 0)]));
   await server.takeBroadcasts();
@@ -33,7 +32,7 @@ test('each member has one secret vote, which can change until the close', async 
 });
 
 test('the wording is fixed by the first vote, and only the author closes a poll', async () => {
-  const [author, voter] = await members(2);
+  const [author, voter] = await server.members(2);
   const params = await save(author);
   await save(author, { question: 'Wohin am Sonntag?' }, params);
   await vote(voter, params, 0);
@@ -50,7 +49,7 @@ test('the wording is fixed by the first vote, and only the author closes a poll'
 test.each([[['a']], [[...'abcdefg']], [['a', 'a']], [['a', '']]])(
   'options %j are refused, also past the API',
   async (options) => {
-    const [author] = await members(1);
+    const [author] = await server.members(1);
     await expect(save(author, { options })).rejects.toMatchObject({ code: 'invalid_input' });
     const row = { id: randomUUID(), question: '?', options, closesAt: inHours(1) };
     await expect(author.direct((db) => db.insertInto('polls').values(row).execute())).rejects.toThrow(
@@ -60,7 +59,7 @@ test.each([[['a']], [[...'abcdefg']], [['a', 'a']], [['a', '']]])(
 );
 
 test('a blocked member neither sees a poll nor votes in it', async () => {
-  const [author, blocked] = await members(2);
+  const [author, blocked] = await server.members(2);
   const params = await save(author);
   await author.api('PUT /blocks/:id', { params: { id: blocked.id } });
   await expect(blocked.api('GET /polls/:id', { params })).rejects.toMatchObject({ code: 'not_found' });

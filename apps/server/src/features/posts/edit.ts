@@ -32,7 +32,7 @@ export async function changePost(db: Db, id: string, { location, ...details }: P
     await db
       .insertInto('postLocations')
       .values({ postId: id, ...location })
-      .onConflict((conflict) => conflict.column('postId').doUpdateSet(location))
+      .onConflict((known) => known.column('postId').doUpdateSet(location))
       .execute();
   }
 }

@@ -1,7 +1,7 @@
 import { registrationKey } from '@spotter/domain/aircraft/registration';
 import type { PostFilter } from '@spotter/domain/posts/input';
 import { sql } from 'kysely';
-import { paginate } from '../../core/database/paging.ts';
+import { paginate, type PageRequest } from '../../core/database/paging.ts';
 import type { Scope } from '../../core/http/implement.ts';
 import { selectPosts, toPost } from './read.ts';
 
@@ -9,7 +9,7 @@ import { selectPosts, toPost } from './read.ts';
 const hasWords = (words: string) =>
   sql<boolean>`words @@ to_tsquery('simple', replace(nullif(ltrim(private.search_words(${words})), ''), ' ', ':* & ') || ':*')`;
 
-export async function listPosts(scope: Scope, query: PostFilter & { cursor?: string; limit: number }) {
+export async function listPosts(scope: Scope, query: PostFilter & PageRequest) {
   const { registration, aircraftType, airline, airport, author, spot, words } = query;
   const equals = {
     registrationKey: registration && registrationKey(registration),
@@ -24,5 +24,5 @@ export async function listPosts(scope: Scope, query: PostFilter & { cursor?: str
     .where((where) => where.and(equals))
     .$if(Boolean(words), (posts) => posts.where(hasWords(words ?? '')));
   const { items, nextCursor } = await paginate(matching, query, ['posts.publishedAt', 'posts.id']);
-  return { items: await Promise.all(items.map((row) => toPost(scope, row))), nextCursor };
+  return { items: items.map((row) => toPost(scope, row)), nextCursor };
 }

@@ -1,8 +1,9 @@
+import { SHOWN_STATES } from '@spotter/domain/moderation/states';
 import type { Comment } from '@spotter/domain/posts/post';
 import type { InferResult } from 'kysely';
-import { paginate } from '../../core/database/paging.ts';
+import { paginate, type PageRequest } from '../../core/database/paging.ts';
 import type { Scope } from '../../core/http/implement.ts';
-import { toMemberSummary } from '../account/index.ts';
+import { ownName, toMemberSummary } from '../account/index.ts';
 import { notify } from '../notifications/index.ts';
 import { listedPost } from './read.ts';
 
@@ -15,13 +16,9 @@ export async function setLike(scope: Scope, postId: string, liked: boolean) {
     await db
       .insertInto('postLikes')
       .values({ postId })
-      .onConflict((conflict) => conflict.doNothing())
+      .onConflict((known) => known.doNothing())
       .execute();
-    const { displayName } = await db
-      .selectFrom('profiles')
-      .select('displayName')
-      .where('id', '=', member.id)
-      .executeTakeFirstOrThrow();
+    const name = await ownName(scope);
     const body = registration ?? '';
     await notify(db, {
       to: authorId,
@@ -30,8 +27,8 @@ export async function setLike(scope: Scope, postId: string, liked: boolean) {
       actorId: member.id,
       key: `like:${postId}:${member.id}`,
       text: {
-        de: { title: `${displayName} gefällt dein Beitrag`, body },
-        en: { title: `${displayName} likes your post`, body },
+        de: { title: `${name} gefällt dein Beitrag`, body },
+        en: { title: `${name} likes your post`, body },
       },
     });
   } else {
@@ -57,20 +54,17 @@ const selectComments = ({ db }: Scope) =>
 
 type CommentRow = InferResult<ReturnType<typeof selectComments>>[number];
 
-async function toComment(
-  scope: Scope,
-  { authorId, displayName, avatarId, ...comment }: CommentRow,
-): Promise<Comment> {
-  return { ...comment, author: await toMemberSummary(scope, { id: authorId, displayName, avatarId }) };
+function toComment(scope: Scope, { authorId, displayName, avatarId, ...comment }: CommentRow): Comment {
+  return { ...comment, author: toMemberSummary(scope, { id: authorId, displayName, avatarId }) };
 }
 
-export async function listComments(scope: Scope, postId: string, page: { cursor?: string; limit: number }) {
+export async function listComments(scope: Scope, postId: string, page: PageRequest) {
   await scope.db.selectFrom('posts').select('id').where('id', '=', postId).executeTakeFirstOrThrow();
   const visible = selectComments(scope)
     .where('postId', '=', postId)
-    .where('comments.moderation', 'in', ['visible', 'cleared']);
+    .where('comments.moderation', 'in', SHOWN_STATES);
   const { items, nextCursor } = await paginate(visible, page, ['comments.createdAt', 'comments.id'], 'asc');
-  return { items: await Promise.all(items.map((row) => toComment(scope, row))), nextCursor };
+  return { items: items.map((row) => toComment(scope, row)), nextCursor };
 }
 
 export async function saveComment(
@@ -82,12 +76,10 @@ export async function saveComment(
   await scope.db
     .insertInto('comments')
     .values({ id, postId, body })
-    .onConflict((conflict) =>
-      conflict.column('id').doUpdateSet({ body }).where('comments.postId', '=', postId),
-    )
+    .onConflict((known) => known.column('id').doUpdateSet({ body }).where('comments.postId', '=', postId))
     .returning('id')
     .executeTakeFirstOrThrow();
-  const comment = await toComment(
+  const comment = toComment(
     scope,
     await selectComments(scope).where('comments.id', '=', id).executeTakeFirstOrThrow(),
   );

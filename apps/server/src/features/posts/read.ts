@@ -44,11 +44,11 @@ export const selectPosts = ({ db }: Pick<Scope, 'db'>, source: 'posts' | 'privat
 
 export type PostRow = InferResult<ReturnType<typeof selectPosts>>[number];
 
-export async function toPost(scope: Scope, row: PostRow): Promise<Post> {
+export function toPost(scope: Scope, row: PostRow): Post {
   const { sharedLat: lat, sharedLng: lng, atSpot } = row;
   return {
     id: row.id,
-    author: await toMemberSummary(scope, {
+    author: toMemberSummary(scope, {
       id: row.authorId,
       displayName: row.displayName,
       avatarId: row.avatarId,
@@ -88,7 +88,7 @@ export async function readPost(scope: Scope, id: string): Promise<PostDetail> {
     .where('status', '=', 'published')
     .executeTakeFirstOrThrow();
   return {
-    ...(await toPost(scope, row)),
+    ...toPost(scope, row),
     ...{ aircraftTypeName, airlineName, takenOffsetMinutes, cameras, location },
     locationSource: location?.source ?? 'none',
     hidden: !row.listed,

@@ -33,8 +33,8 @@ async function replaceFiles(db: Db, postId: string, files: NewPost['files']) {
   const saved = await db
     .insertInto('attachments')
     .values(files.map((file, position) => ({ ...file, postId, position, purpose: 'post' })))
-    .onConflict((conflict) =>
-      conflict
+    .onConflict((known) =>
+      known
         .column('id')
         .doUpdateSet(({ ref }) => ({
           position: ref('excluded.position'),
@@ -54,7 +54,7 @@ export async function startPost(scope: Scope, id: string, { files, ...details }:
   await scope.db
     .insertInto('posts')
     .values({ id, takenAt: sql`(select timezone(time_zone, private.now()) from private.own_profile())` })
-    .onConflict((conflict) => conflict.column('id').doNothing())
+    .onConflict((known) => known.column('id').doNothing())
     .execute();
   const { status } = await lockOwnPost(scope, id);
   if (DRAFT_STATUSES.includes(status)) {

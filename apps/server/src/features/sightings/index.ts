@@ -1,3 +1,3 @@
-export { scanJob } from './job-names.ts';
+export { scanJob } from './queue.ts';
 export { isHighlight, selectSightings, toSightings } from './queries.ts';
 export { listHighlights } from './today.ts';

@@ -1,5 +1,5 @@
 import { handle } from '../../core/queue/job.ts';
-import { routeTableJob } from './job-names.ts';
+import { routeTableJob } from './queue.ts';
 import { fetchRouteTable } from './route-table.ts';
 
 export { scanFlights, scanLiveFlights, scanNewSources } from './scan.ts';

@@ -7,7 +7,7 @@ import type { Context } from '../../core/context.ts';
 import type { Db } from '../../core/database/connect.ts';
 import { enqueue } from '../../core/queue/job.ts';
 import { fetchText } from '../../services/fetch-json.ts';
-import { routeTableJob } from './job-names.ts';
+import { routeTableJob } from './queue.ts';
 
 const ROUTES_URL = 'https://vrs-standing-data.adsb.lol/routes.csv';
 const DOWNLOAD_SECONDS = 300;

@@ -2,8 +2,8 @@ import { sightingEndpoints } from '@spotter/domain/sightings/endpoints';
 import { implement } from '../../core/http/implement.ts';
 import { enqueue } from '../../core/queue/job.ts';
 import { listSourceHealth, readScanState } from './health.ts';
-import { scanJob } from './job-names.ts';
 import { listSightings, sightingById } from './queries.ts';
+import { scanJob } from './queue.ts';
 import { readToday } from './today.ts';
 
 export const sightingRoutes = implement(sightingEndpoints, {

@@ -12,7 +12,7 @@ import { describeFailure } from '../../services/flights/failure.ts';
 import type { BoardRequest, FlightSource } from '../../services/flights/source.ts';
 import { claimTurn, readScanState, recordHealth, type Reading } from './health.ts';
 import { addNewHighlights, chooseHighlights } from './highlights.ts';
-import { scanJob } from './job-names.ts';
+import { scanJob } from './queue.ts';
 import { flightSources } from './sources.ts';
 import { storeBoard } from './store.ts';
 

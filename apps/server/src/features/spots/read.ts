@@ -1,4 +1,5 @@
 import { TZDate } from '@date-fns/tz';
+import { SHOWN_STATES } from '@spotter/domain/moderation/states';
 
 import type { Point } from '@spotter/domain/api/schemas';
 import { goodLightSpans } from '@spotter/domain/spots/forecast/light';
@@ -11,8 +12,6 @@ import type { Scope } from '../../core/http/implement.ts';
 import { memberSummaries } from '../account/index.ts';
 import { attachmentOf, toAttachment } from '../attachments/index.ts';
 import { airportLayout, runwayNames } from './layout.ts';
-
-const SHOWN = ['visible', 'cleared'] as const;
 
 const summaries = (db: Db) =>
   db
@@ -38,7 +37,7 @@ const summaries = (db: Db) =>
 export const spotsAt = (db: Db, airport: string): Promise<SpotSummary[]> =>
   summaries(db)
     .where('airport', '=', airport)
-    .where('moderation', 'in', SHOWN)
+    .where('moderation', 'in', SHOWN_STATES)
     .orderBy('closed')
     .orderBy('ratingAvg', (order) => order.desc().nullsLast())
     .orderBy('name')
@@ -54,7 +53,7 @@ export const airportsWithSpots = (db: Db) =>
       'airports.lng',
       fn.countAll<number>().as('spots'),
     ])
-    .where('moderation', 'in', SHOWN)
+    .where('moderation', 'in', SHOWN_STATES)
     .groupBy('iata')
     .orderBy('spots', 'desc')
     .execute();

@@ -1,8 +1,9 @@
 import { readSpotFile } from '@spotter/domain/spots/spot-file';
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
+import { makeFriends } from '../../testing/friends.ts';
 import { uploadAttachment } from '../../testing/media.ts';
-import { makeFriends, startTestServer } from '../../testing/server.ts';
+import { startTestServer } from '../../testing/server.ts';
 
 const server = await startTestServer();
 afterAll(server.stop);
@@ -16,7 +17,6 @@ const create = (member, body = {}, id = randomUUID()) =>
   });
 const listedFor = async (member, { id }) =>
   (await member.api('GET /spots', { query: { airport: 'FRA' } })).find((spot) => spot.id === id);
-const members = (count) => Promise.all(Array.from({ length: count }, () => server.member()));
 
 test('a spot is created once, at its airport, with its photo and its hours of good light', async () => {
   const lena = await server.member();
@@ -56,7 +56,10 @@ test('members need a fix within 50 m and an airport nearby; moderators place fre
 });
 
 test('only its creator and moderators change a spot, and only moderators move or close it', async () => {
-  const [[lena, stranger], moderator] = await Promise.all([members(2), server.member({ role: 'mod' })]);
+  const [[lena, stranger], moderator] = await Promise.all([
+    server.members(2),
+    server.member({ role: 'mod' }),
+  ]);
   const spot = await create(lena);
   const moved = { position: { lat: 50.04, lng: 8.6 } };
   expect(await create(lena, { name: 'Hügel', position: undefined }, spot.id)).toMatchObject({
@@ -80,7 +83,7 @@ test('only its creator and moderators change a spot, and only moderators move or
 });
 
 test('blocked and signed-out callers see and touch nothing', async () => {
-  const [lena, blocked] = await members(2);
+  const [lena, blocked] = await server.members(2);
   const spot = await create(lena);
   await lena.api('PUT /blocks/:id', at(blocked));
   expect(await listedFor(blocked, spot)).toBeUndefined();
@@ -93,7 +96,7 @@ test('blocked and signed-out callers see and touch nothing', async () => {
 });
 
 test('a new rating replaces the old one, also when many rate at once', async () => {
-  const raters = await members(4);
+  const raters = await server.members(4);
   const spot = await create(raters[0]);
   const rate = (member, stars) => member.api('PUT /spots/:id/rating', { ...at(spot), body: { stars } });
   await Promise.all([...raters, ...raters].map((member) => rate(member, 5)));
@@ -108,7 +111,7 @@ test('a new rating replaces the old one, also when many rate at once', async () 
 });
 
 test('a check-in counts for 60 minutes; strangers see a number and friends a name', async () => {
-  const [lena, friend, stranger] = await members(3);
+  const [lena, friend, stranger] = await server.members(3);
   await makeFriends(lena, friend);
   const spot = await create(lena);
   expect(await lena.api('PUT /spots/:id/check-in', at(spot))).toMatchObject({
@@ -132,7 +135,7 @@ test('a check-in counts for 60 minutes; strangers see a number and friends a nam
 });
 
 test('a check-in that arrives late counts from its tap, and never from the future', async () => {
-  const [lena] = await members(1);
+  const [lena] = await server.members(1);
   const spot = await create(lena);
   const tapped = (minutes) =>
     lena.api('PUT /spots/:id/check-in', {

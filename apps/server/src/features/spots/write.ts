@@ -18,7 +18,7 @@ async function createSpot({ db, member }: Scope, id: string, { position, ...deta
   await db
     .insertInto('spots')
     .values({ id, ...details, ...point, fixMetres: accuracy })
-    .onConflict((repeat) => repeat.doNothing())
+    .onConflict((known) => known.doNothing())
     .execute();
 }
 
@@ -43,7 +43,7 @@ export async function rateSpot(scope: Scope, spotId: string, stars: number) {
   await scope.db
     .insertInto('spotRatings')
     .values({ spotId, stars })
-    .onConflict((again) => again.columns(['spotId', 'userId']).doUpdateSet({ stars }))
+    .onConflict((known) => known.columns(['spotId', 'userId']).doUpdateSet({ stars }))
     .execute();
 }
 
@@ -55,6 +55,6 @@ export async function checkIn(scope: Scope, spotId: string, tappedAt?: string) {
   await scope.db
     .insertInto('checkIns')
     .values({ spotId, at })
-    .onConflict((again) => again.columns(['spotId', 'userId']).doUpdateSet({ at }))
+    .onConflict((known) => known.columns(['spotId', 'userId']).doUpdateSet({ at }))
     .execute();
 }

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { fakeTimetable, flight } from '../../testing/flights.ts';
+import { makeFriends } from '../../testing/friends.ts';
 import { uploadPost } from '../../testing/posts.ts';
-import { makeFriends, startTestServer, type TestMember } from '../../testing/server.ts';
+import { startTestServer, type TestMember } from '../../testing/server.ts';
 import { scanFlights } from '../sightings/jobs.ts';
 
 const board = fakeTimetable();

@@ -1,14 +1,14 @@
-import { serve } from '@hono/node-server';
 import { giphy } from '@spotter/domain/chat/giphy';
 import { Hono } from 'hono';
 import { basicAuth } from 'hono/basic-auth';
 import { decodeJwt, decodeProtectedHeader, jwtVerify } from 'jose';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import official from 'twilio';
 import { afterAll, expect, test } from 'vitest';
+import { makeFriends } from '../../testing/friends.ts';
+import { serveOnLoopback } from '../../testing/loopback.ts';
 import { startLoopbackVendor } from '../../testing/loopback-vendor.ts';
-import { makeFriends, startTestServer } from '../../testing/server.ts';
+import { startTestServer } from '../../testing/server.ts';
 
 const [accountSid, serviceSid, keySid] = ['AC', 'IS', 'SK'].map((prefix) => prefix + '0'.repeat(32));
 const conversations = new Map();
@@ -67,19 +67,18 @@ const twilio = new Hono()
   )
   .delete('/Users/:identity', (http) => (erased.push(http.req.param('identity')), refusal(http, 404, 20404)));
 
-const vendor = serve({ fetch: twilio.fetch, hostname: '127.0.0.1', port: 0 });
-await once(vendor, 'listening');
+const vendor = await serveOnLoopback(twilio.fetch);
 const server = await startTestServer({
   now: new Date().toISOString(),
   settings: {
-    TWILIO_URL: `http://127.0.0.1:${vendor.address().port}`,
+    TWILIO_URL: vendor.url,
     TWILIO_SERVICE_SID: serviceSid,
     TWILIO_ACCOUNT_SID: accountSid,
     TWILIO_KEY_SID: keySid,
     TWILIO_KEY_SECRET: 'secret',
   },
 });
-afterAll(() => Promise.all([server.stop(), vendor.close()]));
+afterAll(() => Promise.all([server.stop(), vendor.stop()]));
 
 test("the access token is what Twilio's own library makes", async () => {
   const member = await server.member();

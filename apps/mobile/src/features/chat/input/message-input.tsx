@@ -25,7 +25,7 @@ import { MicrophoneButton, RecordingStatus } from './voice-controls';
 
 /** By conversation, so that typed text is still there after a look at another screen. */
 const useDrafts = create<Record<string, string>>(() => ({}));
-onSignOut({ cleanUp: async () => useDrafts.setState({}, true) });
+onSignOut({ cleanUp: () => useDrafts.setState({}, true) });
 
 export function MessageInput({ conversationId }: { conversationId: string }) {
   const t = useTexts();

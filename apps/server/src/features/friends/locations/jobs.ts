@@ -1,5 +1,5 @@
 import { schedule } from '../../../core/queue/job.ts';
-import { expiryJob } from './expiry-job.ts';
+import { expiryJob } from './queue.ts';
 
 // Also queued for the moment at which each share ends.
 export const locationJobs = [

@@ -1,5 +1,6 @@
 import { afterAll, expect, test } from 'vitest';
-import { makeFriends, startTestServer } from '../../../testing/server.ts';
+import { makeFriends } from '../../../testing/friends.ts';
+import { startTestServer } from '../../../testing/server.ts';
 
 const server = await startTestServer();
 afterAll(server.stop);

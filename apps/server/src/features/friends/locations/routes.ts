@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { implement } from '../../../core/http/implement.ts';
 import { enqueue } from '../../../core/queue/job.ts';
 import { memberSummaries } from '../../account/index.ts';
-import { expiryJob } from './expiry-job.ts';
+import { expiryJob } from './queue.ts';
 
 const databaseNow = sql<string>`private.now()`;
 
@@ -36,7 +36,7 @@ export const locationRoutes = implement(liveLocationEndpoints, {
     const { sharingUntil } = await db
       .insertInto('liveLocations')
       .values(share)
-      .onConflict((again) => again.column('userId').doUpdateSet({ ...share, updatedAt: databaseNow }))
+      .onConflict((known) => known.column('userId').doUpdateSet({ ...share, updatedAt: databaseNow }))
       .returning('sharingUntil')
       .executeTakeFirstOrThrow();
     await enqueue(db, expiryJob, {}, new Date(sharingUntil));

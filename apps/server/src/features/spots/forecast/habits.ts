@@ -22,6 +22,6 @@ export async function saveHabits(db: Db, airport: string, habits: RunwayHabit[])
   await db
     .insertInto('runwayHabits')
     .values({ airport, ...stored })
-    .onConflict((again) => again.column('airport').doUpdateSet(stored))
+    .onConflict((known) => known.column('airport').doUpdateSet(stored))
     .execute();
 }

@@ -20,8 +20,8 @@ export async function refreshWeather(context: Context) {
   await context.db
     .insertInto('airportWeather')
     .values(rows)
-    .onConflict((again) =>
-      again.column('airport').doUpdateSet(({ ref }) => ({ report: ref('excluded.report') })),
+    .onConflict((known) =>
+      known.column('airport').doUpdateSet(({ ref }) => ({ report: ref('excluded.report') })),
     )
     .execute();
 }

@@ -2,8 +2,7 @@ import { z } from 'zod';
 
 const address = (url: string, purpose: string) => z.url().default(url).describe(purpose);
 
-export const fieldSettings = {
-  WEATHER_URL: address('https://aviationweather.gov', 'Serves METAR and TAF reports.'),
+export const placeSettings = {
   OVERPASS_URL: address(
     'https://overpass-api.de/api/interpreter',
     "Answers queries for OpenStreetMap's places.",

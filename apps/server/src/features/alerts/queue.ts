@@ -1,0 +1,3 @@
+import { defineJob } from '../../core/queue/job.ts';
+
+export const memberCheckJob = defineJob<{ memberId: string }>('alerts.check-member');

@@ -5,8 +5,8 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useLanguage } from '@/platform/texts';
-import { useColors, useScheme } from './theme';
 import { FONT_FILES } from './font-files';
+import { useColors, useScheme } from './theme';
 
 /** Carries fonts, theme and language to what lies outside our own views. */
 export function Appearance({ children }: { children: ReactNode }) {

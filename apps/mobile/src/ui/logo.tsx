@@ -1,5 +1,5 @@
-import Svg, { Path, Rect } from 'react-native-svg';
 import { LOGO } from '@spotter/domain/illustration/logo';
+import Svg, { Path, Rect } from 'react-native-svg';
 
 export function Logo({ size }: { size: number }) {
   return (

@@ -1,9 +1,9 @@
 import { lazy } from 'react';
 import { FeedAd } from '@/features/billing/feed-ad';
 import { FeedScreen, type FeedSlots } from '@/features/feed/feed-screen';
+import { LiveBanner } from '@/features/live/live-banner';
 import { InboxBell } from '@/features/notifications/inbox-bell';
 import { ResumeCard } from '@/features/onboarding/resume-card';
-import { LiveBanner } from '@/features/live/live-banner';
 import { PendingPosts } from '@/features/posts/composer/pending-posts';
 import { TodayCard } from '@/features/sightings/today-card';
 import { useLayout } from '@/ui/theme';

@@ -1,12 +1,12 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Moon from 'lucide-react-native/icons/moon';
-import Radio from 'lucide-react-native/icons/radio';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
 import Images from 'lucide-react-native/icons/images';
+import Luggage from 'lucide-react-native/icons/luggage';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import Luggage from 'lucide-react-native/icons/luggage';
+import Moon from 'lucide-react-native/icons/moon';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Radio from 'lucide-react-native/icons/radio';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';

@@ -3,9 +3,9 @@ import {
   notificationSettings,
   type NotificationSettings,
 } from '@spotter/domain/notifications/notification';
-import Smartphone from 'lucide-react-native/icons/smartphone';
-import Moon from 'lucide-react-native/icons/moon';
 import { useMutation } from '@tanstack/react-query';
+import Moon from 'lucide-react-native/icons/moon';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState } from 'react';
 import { api } from '@/platform/api';
 import { textOfCode } from '@/platform/error-text';

@@ -1,18 +1,18 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Database from 'lucide-react-native/icons/database';
 import Gem from 'lucide-react-native/icons/gem';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import Mail from 'lucide-react-native/icons/mail';
-import Megaphone from 'lucide-react-native/icons/megaphone';
-import Scale from 'lucide-react-native/icons/scale';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import Heart from 'lucide-react-native/icons/heart';
 import Info from 'lucide-react-native/icons/info';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import Mail from 'lucide-react-native/icons/mail';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Route from 'lucide-react-native/icons/route';
+import Scale from 'lucide-react-native/icons/scale';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TowerControl from 'lucide-react-native/icons/tower-control';
 import type { HubLink } from '@/ui/link-list';
 

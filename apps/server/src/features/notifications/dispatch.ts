@@ -1,5 +1,5 @@
-import { userTopic } from '@spotter/domain/api/live-event';
 import type { Reader } from '@spotter/domain/alerts/alert-text';
+import { userTopic } from '@spotter/domain/api/live-event';
 import { notificationAdded } from '@spotter/domain/notifications/events';
 import { sql } from 'kysely';
 import type { Context } from '../../core/context.ts';

@@ -1,7 +1,7 @@
 import { ApiError } from '@spotter/domain/api/errors';
-import { daysAfter } from '@spotter/domain/time/days-after';
 import type { Poll, PollInput } from '@spotter/domain/polls/endpoints';
 import { MAX_POLL_DAYS } from '@spotter/domain/polls/limits';
+import { daysAfter } from '@spotter/domain/time/days-after';
 import { sql } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
 import { paginate, type PageRequest } from '../../core/database/paging.ts';

@@ -3,9 +3,9 @@ import { adsbLol } from '../../services/flights/adsb-lol.ts';
 import { aeroDataBox } from '../../services/flights/aerodatabox.ts';
 import { flightFile } from '../../services/flights/file.ts';
 import { receiver } from '../../services/flights/receiver.ts';
-import type { Airframe } from '../../services/flights/simulated/visits.ts';
 import { simulatedPositions } from '../../services/flights/simulated/positions.ts';
 import { simulatedTimetable } from '../../services/flights/simulated/timetable.ts';
+import type { Airframe } from '../../services/flights/simulated/visits.ts';
 import type { FlightSource } from '../../services/flights/source.ts';
 import { liveSource } from './live-source.ts';
 

@@ -4,8 +4,8 @@ import { cors } from 'hono/cors';
 import { timingSafeEqual } from 'node:crypto';
 import type { Context } from '../../core/context.ts';
 import { answerError } from '../../core/http/errors.ts';
-import { fileResponse } from './disk-file.ts';
 import { DISK_PATH, fileOf, signatureOf, store, type Grant } from './disk.ts';
+import { fileResponse } from './disk-file.ts';
 import { savedAs } from './storage.ts';
 
 const tooLarge = (maxBytes: number) =>

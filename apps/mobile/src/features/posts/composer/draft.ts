@@ -3,8 +3,8 @@ import type { NewPost } from '@spotter/domain/posts/input';
 import { fitsOnePost } from '@spotter/domain/posts/limits';
 import type { PostLocation } from '@spotter/domain/posts/post';
 import type { Edit } from '@spotter/domain/studio/edit';
-import type { KeptFile } from '@/platform/storage/types';
 import type { MediaFacts } from '@/platform/media/types';
+import type { KeptFile } from '@/platform/storage/types';
 
 export interface DraftFile extends MediaFacts {
   coverTimeMs?: number;

@@ -1,7 +1,7 @@
 import { readPhoto } from '@spotter/domain/capture/photo';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { bytesOf } from '@/platform/storage/device-file';
 import type { PickedMedia } from '@/platform/media/types';
+import { bytesOf } from '@/platform/storage/device-file';
 import { decodeWithSkia, type Photo } from './photo';
 
 export async function decodePhoto({ file, type }: Pick<PickedMedia, 'file' | 'type'>): Promise<Photo> {

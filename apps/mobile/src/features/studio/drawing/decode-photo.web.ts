@@ -1,6 +1,6 @@
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
-import { bytesOf } from '@/platform/storage/device-file';
 import { decodeHeic, pixelsOf } from '@/platform/media/pixels.web';
+import { bytesOf } from '@/platform/storage/device-file';
 import type { decodePhoto as phoneDecode } from './decode-photo';
 import { decodeWithSkia } from './photo';
 

@@ -1,5 +1,5 @@
-import { attachmentProcessed } from '@spotter/domain/attachments/events';
 import { userTopic } from '@spotter/domain/api/live-event';
+import { attachmentProcessed } from '@spotter/domain/attachments/events';
 import { AUDIO_FILE } from '@spotter/domain/attachments/files';
 import { maxDurationMs } from '@spotter/domain/attachments/limits';
 import type { Updateable } from 'kysely';

@@ -73,6 +73,7 @@ test.each([
   [{ HOST: '0.0.0.0' }, /PUBLIC_URL[^]*SMTP_URL/],
   [{ PUBLIC_URL: 'https://club.example' }, /SMTP_URL/],
   [{ SMTP_URL: 'smtp://127.0.0.1' }, /MAIL_FROM/],
+  [{ TWILIO_SERVICE_SID: 'IS1', TWILIO_KEY_SID: 'SK1' }, /TWILIO_ACCOUNT_SID[^]*TWILIO_KEY_SECRET/],
   [{ PORT: 'eighty' }, /PORT/],
 ])('refuses to start with %j, and writes nothing', async (settings, message) => {
   const { code, stderr } = await runCli(['serve'], { ...settingsOf('refused'), ...settings });

@@ -1,11 +1,12 @@
 import { plainImage } from '../apps/server/src/testing/media.ts';
+import { openLive } from './support/live.ts';
 import { expect, test } from './support/test.ts';
 
 test('a topic with an image reaches the feed, gets an upvote and a reply, and is locked', async ({
   member,
 }) => {
   const [anna, ben] = await Promise.all([member({ role: 'mod' }), member({ displayName: 'Ben' })]);
-  await anna.page.goto('/forum');
+  await openLive(anna, '/forum');
   await anna.page.getByRole('link', { name: 'Thema starten' }).first().click();
   await anna.page.getByRole('button', { name: 'Foto und Technik' }).click();
   await anna.page.getByLabel('Titel').fill('Sonderlackierung im Gegenlicht');
@@ -25,6 +26,8 @@ test('a topic with an image reaches the feed, gets an upvote and a reply, and is
   await ben.page.getByLabel('Deine Antwort').fill('Eine Blende überbelichten.');
   await ben.page.getByRole('button', { name: 'Antwort senden' }).click();
   await expect(ben.page.getByRole('link', { name: /^Ben/ })).toBeVisible();
+
+  await expect(anna.page.getByText('Eine Blende überbelichten.')).toBeVisible();
 
   await anna.page.goto('/inbox');
   await anna.page.getByText('Ben hat im Forum geantwortet').click();

@@ -128,6 +128,18 @@ end $$;
 
 create trigger apply after update of state on public.moderation_cases for each row execute function private.apply_case();
 
+create function private.announce_case() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  if old.waiting_since is null then
+    perform private.enqueue('moderation.announce-case', jsonb_build_object('caseId', new.id));
+  end if;
+  return null;
+end $$;
+
+create trigger announce after insert or update of waiting_since on public.moderation_cases
+  for each row when (new.waiting_since is not null) execute function private.announce_case();
+
 
 -- Nobody judges their own case, and only an admin may judge the staff's accounts.
 create function private.decide_case(case_id uuid, decision public.moderation_state, given_reason text) returns void

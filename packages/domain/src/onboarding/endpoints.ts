@@ -7,7 +7,7 @@ const tipArea = z.enum(TIP_AREAS);
 export const onboardingEndpoints = {
   'GET /onboarding': {
     summary: 'The first steps that are done, and the tips that were seen',
-    access: 'member',
+    access: 'account',
     response: z.object({ done: z.array(z.enum(STEPS)), skipped: z.boolean(), seenTips: z.array(tipArea) }),
   },
   'PUT /onboarding/skip': { summary: 'Stop opening the first steps after a sign-in', access: 'member' },

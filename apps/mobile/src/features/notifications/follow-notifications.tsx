@@ -1,4 +1,6 @@
+import type { ApiKey } from '@spotter/domain/api/client';
 import { notificationAdded, notificationsRead } from '@spotter/domain/notifications/events';
+import type { Category } from '@spotter/domain/notifications/notification';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { api } from '@/platform/api';
@@ -8,6 +10,15 @@ import { invalidate, updateAnswers } from '@/platform/queries';
 import { toast } from '@/platform/toast';
 import { markRead } from './queries';
 import { useTexts } from './texts';
+
+/** What a notice speaks of must show on a page that is already open. The other features have live events. */
+const CHANGES: Partial<Record<Category, ApiKey[]>> = {
+  reactions: ['GET /posts/:id', 'GET /posts/:id/comments'],
+  forum: ['GET /threads', 'GET /threads/:id', 'GET /threads/:id/replies'],
+  events: ['GET /events', 'GET /events/:id'],
+  trips: ['GET /trips', 'GET /trips/:id'],
+  moderation: ['GET /me/cases', 'GET /admin/cases', 'GET /liveries', 'GET /livery-proposals'],
+};
 
 /** Keeps the bell and the lists live, announces an alert while the app is open, and opens tapped pushes. */
 export function FollowNotifications() {
@@ -29,6 +40,7 @@ export function FollowNotifications() {
     updateAnswers('GET /notifications/unread', () => unread);
 
     const { id, category, title, body, link } = unread.newest;
+    void invalidate(...(CHANGES[category] ?? []));
     // During a push outage the same bundle is made again every few minutes.
     if (category === 'alerts' && announced.current !== title + body) {
       announced.current = title + body;

@@ -52,6 +52,9 @@ test('a proposal counts only once a moderator verifies it, and a repaint keeps t
   await decide(first);
   const second = await propose({ registration: 'D-AXRT', name: 'Nachtstern', startsOn: '2027-05-01' });
   expect((await moderator.api('GET /livery-proposals')).items).toMatchObject([{ replaces: 'Sonnenflug' }]);
+  expect((await moderator.api('GET /notifications')).items).toContainEqual(
+    expect.objectContaining({ body: 'D-AXRT · Nachtstern', link: '/admin/liveries' }),
+  );
   await decide(second);
   expect(await history('D-AXRT')).toEqual(['Nachtstern 2027-05-01 null', 'Sonnenflug null 2027-04-30']);
   expect(await lena.api('GET /aircraft/:registration', { params: { registration: 'daxrt' } })).toMatchObject({

@@ -5,6 +5,7 @@ import { ApiError } from '@spotter/domain/api/errors';
 import { sql } from 'kysely';
 import { paginate } from '../../core/database/paging.ts';
 import type { Scope } from '../../core/http/implement.ts';
+import { tellStaff } from '../moderation/index.ts';
 import { notify } from '../notifications/index.ts';
 import { applyChange, historiesOf, LIVERY_COLUMNS, verifiedLiveries } from './liveries.ts';
 
@@ -43,6 +44,16 @@ export async function propose({ db, member }: Scope, id: string, { endsLiveryId,
       known.column('id').doUpdateSet(fields).where('liveries.proposedBy', '=', member.id),
     )
     .execute();
+  const body = `${fields.registration} · ${fields.name}`;
+  await tellStaff(db, {
+    link: '/admin/liveries',
+    key: `livery-proposal:${id}`,
+    actorId: member.id,
+    text: {
+      de: { title: 'Vorschlag für die Liste', body },
+      en: { title: 'A proposal for the livery list', body },
+    },
+  });
 }
 
 export async function saveLivery({ db, now }: Scope, id: string, livery: LiveryInput) {

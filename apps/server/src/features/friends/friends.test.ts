@@ -18,6 +18,7 @@ test('a request becomes a friendship when the other accepts, and both hear of it
   expect(await jonas.api('PUT /friends/:id', to(lena))).toEqual({ friendship: 'friends' });
   const told = (await server.takeBroadcasts()).filter(({ event }) => event === 'friends-changed');
   expect(told.map(({ topic }) => topic)).toEqual([`user:${lena.id}`, `user:${jonas.id}`]);
+  expect((await jonas.api('GET /notifications')).items).toMatchObject([{ link: '/friends', read: true }]);
 
   await lena.api('DELETE /friends/:id', to(jonas));
   expect(await jonas.api('GET /friends')).toEqual([]);

@@ -2,6 +2,7 @@ import type { Friendship, RelatedMember } from '@spotter/domain/friends/endpoint
 import { sql } from 'kysely';
 import type { Scope } from '../../core/http/implement.ts';
 import { summaryColumns, toMemberSummary } from '../account/index.ts';
+import { markLinkRead } from '../notifications/index.ts';
 import { tellOfFriendship } from './notices.ts';
 
 const SEARCH_RESULTS = 20;
@@ -56,6 +57,7 @@ export async function befriend(scope: Scope, id: string): Promise<Friendship> {
   if (friendship === 'received') {
     await db.updateTable('friendships').set({ accepted: true }).where('requesterId', '=', id).execute();
     await tellOfFriendship(scope, id, 'friends');
+    await markLinkRead(db, '/friends');
     return 'friends';
   }
   return friendship;

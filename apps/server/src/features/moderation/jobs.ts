@@ -1,6 +1,7 @@
 import type { Context } from '../../core/context.ts';
 import { defineJob, handle } from '../../core/queue/job.ts';
 import { notify } from '../notifications/index.ts';
+import { tellStaff } from './tell-staff.ts';
 
 const TITLES = {
   item: {
@@ -41,4 +42,25 @@ async function tellAuthor({ db }: Context, { caseId }: { caseId: string }) {
   });
 }
 
-export const moderationJobs = [handle(defineJob<{ caseId: string }>('moderation.tell-author'), tellAuthor)];
+async function announceCase({ db }: Context, { caseId }: { caseId: string }) {
+  const known = await db
+    .selectFrom('moderationCases')
+    .select(['authorId', 'appeal', 'waitingSince'])
+    .where('id', '=', caseId)
+    .executeTakeFirst();
+  if (!known?.waitingSince) return;
+  const text = {
+    de: { title: known.appeal ? 'Neuer Widerspruch' : 'Neue Meldung', body: 'Bitte prüfen und entscheiden.' },
+    en: { title: known.appeal ? 'New appeal' : 'New report', body: 'Please review and decide.' },
+  };
+  await tellStaff(
+    db,
+    { link: '/admin/reports', key: `waiting:${caseId}:${known.waitingSince}`, text },
+    known.authorId,
+  );
+}
+
+export const moderationJobs = [
+  handle(defineJob<{ caseId: string }>('moderation.tell-author'), tellAuthor),
+  handle(defineJob<{ caseId: string }>('moderation.announce-case'), announceCase),
+];

@@ -50,6 +50,29 @@ test('only three different members hide an item, and its author is told', async 
   expect(await notices(author)).toContain('Three members reported it');
 });
 
+test('the staff hear once of a report and once of its appeal, but not of their own case', async () => {
+  const [first, second] = await members(2);
+  const [author, judge] = await Promise.all([server.member({ role: 'mod' }), server.member({ role: 'mod' })]);
+  const titles = async (member) => {
+    await server.runJobs();
+    const { items } = await member.api('GET /notifications');
+    return items
+      .filter(({ link }) => link === '/admin/reports')
+      .map(({ title }) => title)
+      .sort();
+  };
+  for (const reporter of [first, second]) await report(reporter, author);
+  expect(await titles(judge)).toEqual(['Neue Meldung']);
+
+  const { id } = await caseOf(author);
+  await decide(judge, { id }, 'removed');
+  server.clock.advance({ minutes: 1 });
+  await author.api('PUT /me/cases/:id/appeal', { params: { id }, body: { appeal: 'It is my name' } });
+  expect(await titles(judge)).toEqual(['Neue Meldung', 'Neuer Widerspruch']);
+  expect(await titles(author)).toEqual([]);
+  expect(await titles(first)).toEqual([]);
+});
+
 test('three reports at the same moment hide it too', async () => {
   const [author, ...reporters] = await server.members(4);
   await Promise.all(reporters.map((reporter) => report(reporter, author)));

@@ -1,0 +1,11 @@
+import type { Db } from '../../core/database/connect.ts';
+import { notify } from '../notifications/index.ts';
+
+type Notice = Omit<Parameters<typeof notify>[1], 'to' | 'category'>;
+
+/** Nobody watches a small community's queues, so what waits in them is announced. */
+export async function tellStaff(db: Db, notice: Notice, except?: string | null) {
+  const staff = await db.selectFrom('profiles').select('id').where('role', '!=', 'user').execute();
+  const to = staff.map(({ id }) => id).filter((id) => id !== except);
+  await notify(db, { ...notice, to, category: 'moderation' });
+}

@@ -42,6 +42,23 @@ test('the feed is endless, can be narrowed to friends, and is there offline', as
   await expect(card(page, 'Von weit her').first()).toBeVisible();
 });
 
+test('a pull at the top of the feed fetches what is new, also in a browser', async ({ member, server }) => {
+  const [anna, ben] = [await member(), await member()];
+  await publish(server, ben, { caption: 'Von gestern' });
+  const { page } = anna;
+  await page.goto('/');
+  await expect(card(page, 'Von gestern')).toBeVisible();
+  await publish(server, ben, { caption: 'Gerade gelandet' });
+
+  const touch = await page.context().newCDPSession(page);
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 200, y: 300 }] });
+  for (const y of [340, 400, 460])
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: 200, y }] });
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await expect(card(page, 'Gerade gelandet')).toBeVisible();
+});
+
 test('a like made offline shows everywhere at once, and arrives later', async ({ member, server }) => {
   const [anna, ben] = [await member(), await member()];
   const id = await publish(server, ben, { caption: 'Abendlicht' });

@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { Platform, RefreshControl } from 'react-native';
 import { isOnline } from '@/platform/online';
+import { RefreshControl } from './refresh-control';
 import { useColors } from './theme';
 
 /** Spins only for a pull, not for a refetch in the background. */
 export function usePullToRefresh(refresh?: () => unknown) {
   const colors = useColors();
   const [refreshing, setRefreshing] = useState(false);
-  if (!refresh || Platform.OS === 'web') return undefined;
+  if (!refresh) return undefined;
 
   async function onRefresh() {
     if (!isOnline()) return;

@@ -30,5 +30,5 @@ export const liveLocationEndpoints = {
     access: 'member',
     body: point,
   },
-  'DELETE /me/sharing': { summary: 'Stop sharing and erase the position', access: 'account' },
+  'DELETE /me/sharing': { summary: 'Stop sharing and erase the position', access: 'member' },
 } satisfies Endpoints;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { onlyPost, photo, pick, pressPublish } from './support/composer.ts';
 import { expect, test, type Member } from './support/test.ts';
 
 const AT_THE_FENCE = { latitude: 50.0385, longitude: 8.5925, accuracy: 12 };
@@ -68,15 +69,31 @@ test('a check-in and a rating made without a signal arrive later', async ({ memb
   const { page } = lena;
   await page.goto(`/spot/${(await addSpot(lena)).id}`);
   await expect(page.getByRole('heading', { name: 'Südhügel' })).toBeVisible();
-  await page.context().setOffline(true);
+  // The inset map may still be loading, so only the API loses its signal.
+  await page.route('**/functions/**', (route) => route.abort());
   await page.getByRole('button', { name: 'Einchecken' }).click();
   await page.getByRole('button', { name: '4 Sterne geben' }).click();
   await expect(page.getByRole('button', { name: 'Auschecken' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Zurücknehmen' })).toBeVisible();
 
-  await page.context().setOffline(false);
+  await page.unrouteAll();
+  await page.reload();
   await expect(page.getByText('Jetzt aktiv · 1 vor Ort')).toBeVisible();
   await expect(page.getByRole('img', { name: '4,0 von 5 Sternen' })).toBeVisible();
+});
+
+test("a photo without GPS that is shared from a spot's page appears on it", async ({ member }) => {
+  const lena = await member();
+  const { page } = lena;
+  const { id } = await addSpot(lena);
+  await page.goto(`/spot/${id}`);
+  await page.getByRole('link', { name: 'Foto teilen' }).click();
+  await pick(page, await photo('fence'));
+  await expect(page.getByTestId('location-chip')).toHaveText('Südhügel');
+  await expect(page.getByRole('button', { name: 'Entfernen', exact: true })).toBeVisible();
+  await pressPublish(page);
+  expect(await onlyPost(lena)).toMatchObject({ airport: 'FRA' });
+  expect((await lena.api('GET /posts', { query: { spot: id } })).items).toHaveLength(1);
 });
 
 test('without location the map opens at the home airport, works by keyboard, and explains what is off', async ({

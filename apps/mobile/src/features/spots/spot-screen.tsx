@@ -91,7 +91,11 @@ function SpotDetails({ spot }: { spot: Spot }) {
           empty={{
             icon: Camera,
             text: t('noPhotos'),
-            action: { label: t('post'), variant: 'secondary', href: `/compose?airport=${spot.airport}` },
+            action: {
+              label: t('post'),
+              variant: 'secondary',
+              href: `/compose?lat=${spot.lat}&lng=${spot.lng}`,
+            },
           }}
         />
       </Section>

@@ -1,4 +1,4 @@
-import { iataCode } from '@spotter/domain/api/schemas';
+import { point } from '@spotter/domain/api/schemas';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { newId } from '@/platform/new-id';
@@ -10,7 +10,13 @@ import { EditPost } from './edit-post';
 import { NewPost } from './new-post';
 import { useTexts } from './texts';
 
-type Params = Partial<Record<'draft' | 'edit' | 'registration' | 'airport', string>>;
+type Params = Partial<Record<'draft' | 'edit' | 'registration' | 'lat' | 'lng', string>>;
+
+/** Most cameras have no GPS, so a post that is begun on a spot's page takes that spot's place. */
+function givenLocation({ lat, lng }: Params): Draft['location'] {
+  const given = point.safeParse({ lat: Number(lat), lng: Number(lng) }).data;
+  return given && { ...given, source: 'manual', shared: false };
+}
 
 function Composer({ drafts, params }: { drafts: Draft[]; params: Params }) {
   const [initial, setInitial] = useState<Draft>(
@@ -18,7 +24,7 @@ function Composer({ drafts, params }: { drafts: Draft[]; params: Params }) {
       drafts.find(({ id }) => id === params.draft) ?? {
         ...emptyDraft(newId()),
         registration: params.registration ?? '',
-        airport: iataCode.safeParse(params.airport).data,
+        location: givenLocation(params),
       },
   );
 

@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
-import { renderFirst } from '../features/attachments/jobs.ts';
+import { isDiskFull } from '../core/disk-full.ts';
+import { ffmpeg, renderFirst } from '../features/attachments/jobs.ts';
 import { MAX_ATTEMPTS } from '../features/attachments/processing/first-rendition.ts';
 import { plainImage, putFile, uploadAttachment } from '../testing/media.ts';
 import { startTestServer } from '../testing/server.ts';
@@ -16,7 +17,8 @@ vi.mock('node:fs/promises', async (original) => {
     if (disk.full)
       throw Object.assign(new Error('ENOSPC: no space left on device, write'), { code: 'ENOSPC' });
   }
-  return { ...fs, writeFile };
+  const statfs = async (path) => ({ ...(await fs.statfs(path)), ...(disk.full && { bavail: 0 }) });
+  return { ...fs, writeFile, statfs };
 });
 
 const server = await startTestServer({ settings: { LOG_LEVEL: 'silent' } });
@@ -64,6 +66,13 @@ test('processing is tried again, then fails with the reason and keeps the origin
   await member.api('POST /attachments/:id/finish', { params });
   await server.runJobs();
   expect(await member.api('GET /attachments/:id', { params })).toMatchObject({ status: 'ready' });
+});
+
+test('what ffmpeg wrote on a full disk is not used, though it reports success', async () => {
+  const convert = () => ffmpeg(...'-f lavfi -i sine=d=0.1 -f null -'.split(' '));
+  await convert();
+  disk.full = true;
+  await expect(convert()).rejects.toSatisfy(isDiskFull);
 });
 
 test('an export fails with the reason, holds no connection and can be asked for again', async () => {

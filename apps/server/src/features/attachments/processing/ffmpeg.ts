@@ -1,11 +1,14 @@
 import { MINUTE_MS } from '@spotter/domain/time/units';
 import { fileTypeFromFile } from 'file-type';
 import { execFile, type ExecFileException } from 'node:child_process';
+import { statfs } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { promisify } from 'node:util';
 import { isDiskFull } from '../../../core/disk-full.ts';
 import { FileRefusal } from './refusal.ts';
 
 const MAX_FRAME_PIXELS = 8192 * 4320;
+const FULL_BELOW_BYTES = 1024 * 1024;
 const PROBE_TIMEOUT_MS = 20_000;
 const TRANSCODE_TIMEOUT_MS = 55 * MINUTE_MS;
 
@@ -63,7 +66,14 @@ async function run(program: 'ffmpeg' | 'ffprobe', args: string[], timeout: numbe
   }
 }
 
-export const ffmpeg = (...args: string[]) => run('ffmpeg', ['-nostdin', '-y', ...args], TRANSCODE_TIMEOUT_MS);
+/** Its output belongs in the temporary folder. */
+export async function ffmpeg(...args: string[]) {
+  const output = await run('ffmpeg', ['-nostdin', '-y', ...args], TRANSCODE_TIMEOUT_MS);
+  // On a full disk the HLS muxer cuts its files short and reports success.
+  const { bavail, bsize } = await statfs(tmpdir());
+  if (bavail * bsize < FULL_BELOW_BYTES) throw new Error(`No space left in ${tmpdir()}.`);
+  return output;
+}
 
 export async function probe(path: string) {
   const type = await fileTypeFromFile(path);

@@ -1,1 +1,1 @@
-export { ImportScreen as default } from '@/features/spots/admin/import-screen';
+export { SpotImportScreen as default } from '@/features/spots/admin/import-screen';

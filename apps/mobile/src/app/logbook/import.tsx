@@ -1,1 +1,1 @@
-export { ImportScreen as default } from '@/features/logbook/import/import-screen';
+export { LogbookImportScreen as default } from '@/features/logbook/import/import-screen';

@@ -1,7 +1,7 @@
 import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import type { Point } from '@spotter/domain/api/schemas';
 import type { Entry } from '@spotter/domain/logbook/entry';
-import { LOGBOOK_CHANGES } from '@/features/logbook';
+import { LOGBOOK_VIEWS } from '@/features/logbook';
 import { call, enqueue } from '@/platform/outbox';
 import { toast } from '@/platform/toast';
 import { present } from '@/ui/dialogs';
@@ -19,7 +19,7 @@ export async function addLocation(entries: Entry[], homeAirport: string | null, 
       lane: 'logbook',
       label: t('addLocation'),
       call: call('PUT /archive/location', { body: { ids, location } }),
-      invalidates: LOGBOOK_CHANGES,
+      invalidates: LOGBOOK_VIEWS,
     }).then(() => {
       toast.success(t('located'));
       onSaved?.();

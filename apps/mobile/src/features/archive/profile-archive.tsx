@@ -1,7 +1,7 @@
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { lazy, Suspense, useCallback } from 'react';
 import { StyleSheet } from 'react-native';
-import { LOGBOOK_CHANGES } from '@/features/logbook';
+import { LOGBOOK_VIEWS } from '@/features/logbook';
 import { useFormat } from '@/platform/format';
 import { invalidate, useApiQuery } from '@/platform/queries';
 import { optionsOf, Segmented } from '@/ui/segmented';
@@ -39,7 +39,7 @@ export function ProfileArchive() {
   const view = NAMES.find((name) => name === params.view) ?? 'calendar';
   const Shown = VIEWS[view];
   // The tab stays mounted while posts are published, edited and deleted elsewhere.
-  useFocusEffect(useCallback(() => void invalidate(...LOGBOOK_CHANGES), []));
+  useFocusEffect(useCallback(() => void invalidate(...LOGBOOK_VIEWS), []));
   return (
     <>
       <Segmented

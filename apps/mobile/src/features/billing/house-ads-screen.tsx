@@ -2,7 +2,7 @@ import { houseAdInput, type HouseAd } from '@spotter/domain/billing/house-ad';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { AttachmentField } from '@/features/attachments';
+import { useImageField } from '@/features/attachments';
 import { newId } from '@/platform/new-id';
 import { useApiMutation, useApiQuery } from '@/platform/queries';
 import { Badge } from '@/ui/badge';
@@ -20,8 +20,6 @@ const BLANK = { advertiser: '', title: '', body: '', link: '', imageId: null, im
 
 function AdSheet({ ad, onClose }: { ad: HouseAd; onClose: () => void }) {
   const t = useAdminTexts();
-  const [image, setImage] = useState(ad.image);
-  const [uploading, setUploading] = useState(false);
   const params = { id: ad.id };
   const isNew = ad.title === '';
   const written = { invalidates: ['GET /admin/ads' as const, 'GET /ads' as const], onSuccess: onClose };
@@ -32,6 +30,13 @@ function AdSheet({ ad, onClose }: { ad: HouseAd; onClose: () => void }) {
     onSubmit: (body) => save.mutateAsync({ params, body }),
   });
   const { control } = form;
+  const image = useImageField({
+    control,
+    name: 'imageId',
+    purpose: 'ad',
+    label: t('image'),
+    initial: ad.image,
+  });
 
   async function askToDelete() {
     if (await confirmDelete({ title: t('deleteQuestion') })) remove.mutate({ params });
@@ -41,7 +46,7 @@ function AdSheet({ ad, onClose }: { ad: HouseAd; onClose: () => void }) {
     <FormSheet
       form={form}
       title={t(isNew ? 'add' : 'edit')}
-      submit={{ disabled: uploading }}
+      submit={{ disabled: image.uploading }}
       onDelete={isNew ? undefined : askToDelete}
       onClose={onClose}
     >
@@ -56,16 +61,7 @@ function AdSheet({ ad, onClose }: { ad: HouseAd; onClose: () => void }) {
         inputMode="url"
         autoCapitalize="none"
       />
-      <AttachmentField
-        purpose="ad"
-        label={t('image')}
-        value={image}
-        onBusyChange={setUploading}
-        onChange={(chosen) => {
-          setImage(chosen);
-          form.setValue('imageId', chosen?.id ?? null, { shouldDirty: true });
-        }}
-      />
+      {image.field}
       <SwitchField control={control} name="active" label={t('active')} />
     </FormSheet>
   );

@@ -1,15 +1,9 @@
 import { giphy } from '@spotter/domain/chat/giphy';
-import { useEffect, useState } from 'react';
-import { getServerConfig } from '@/platform/server-config';
+import { useMemo } from 'react';
+import { useServerConfig } from '@/platform/use-server-config';
 
 /** Undefined where the community has no key. */
 export function useGiphy() {
-  const [client, setClient] = useState<ReturnType<typeof giphy>>();
-  useEffect(() => {
-    getServerConfig().then(
-      ({ giphyKey }) => giphyKey && setClient(giphy(giphyKey)),
-      () => {},
-    );
-  }, []);
-  return client;
+  const key = useServerConfig()?.giphyKey;
+  return useMemo(() => (key ? giphy(key) : undefined), [key]);
 }

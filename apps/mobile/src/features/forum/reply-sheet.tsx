@@ -1,5 +1,6 @@
 import { replyInput, type Reply } from '@spotter/domain/forum/endpoints';
 import { useState } from 'react';
+import { useImageField } from '@/features/attachments';
 import { newId } from '@/platform/new-id';
 import { useApiMutation } from '@/platform/queries';
 import { toast } from '@/platform/toast';
@@ -9,7 +10,6 @@ import { FormSheet } from '@/ui/form-sheet';
 import { useCommonTexts } from '@/ui/texts';
 import { THREAD_VIEWS } from './queries';
 import { useTexts } from './texts';
-import { useImage } from './use-image';
 
 export function ReplySheet({
   threadId,
@@ -35,9 +35,13 @@ export function ReplySheet({
       toast.success(reply ? common('saved') : t('replySent'));
     },
   });
-  const image = useImage(reply?.image ?? null, (imageId) =>
-    form.setValue('imageId', imageId, { shouldDirty: true }),
-  );
+  const image = useImageField({
+    control: form.control,
+    name: 'imageId',
+    purpose: 'forum',
+    label: t('image'),
+    initial: reply?.image,
+  });
   return (
     <FormSheet
       form={form}

@@ -2,6 +2,7 @@ import { threadInput, type Thread } from '@spotter/domain/forum/endpoints';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
+import { useImageField } from '@/features/attachments';
 import { newId } from '@/platform/new-id';
 import { useApiMutation, useApiQuery } from '@/platform/queries';
 import { Chip, ChipRow } from '@/ui/chip';
@@ -14,7 +15,6 @@ import { StateView } from '@/ui/state-view';
 import { useCommonTexts } from '@/ui/texts';
 import { THREAD_VIEWS, useCategories } from './queries';
 import { useTexts } from './texts';
-import { useImage } from './use-image';
 
 function ThreadForm({ thread, categoryId }: { thread?: Thread; categoryId?: string }) {
   const t = useTexts();
@@ -41,9 +41,13 @@ function ThreadForm({ thread, categoryId }: { thread?: Thread; categoryId?: stri
   useDiscardGuard(form);
   const { control } = form;
   const category = useController({ control, name: 'categoryId' });
-  const image = useImage(thread?.image ?? null, (imageId) =>
-    form.setValue('imageId', imageId, { shouldDirty: true }),
-  );
+  const image = useImageField({
+    control,
+    name: 'imageId',
+    purpose: 'forum',
+    label: t('image'),
+    initial: thread?.image,
+  });
 
   return (
     <Screen

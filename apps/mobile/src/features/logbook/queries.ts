@@ -8,8 +8,7 @@ import { useTexts } from './texts';
 export type NewEntry = ApiRequest<'PUT /logbook/entries'>['body']['entries'][number];
 
 /** The answers that change with the logbook. */
-// prettier-ignore
-export const LOGBOOK_CHANGES: ApiKey[] = [
+export const LOGBOOK_VIEWS: ApiKey[] = [
   'GET /logbook/entries',
   'GET /logbook/entries/:id',
   'GET /logbook/totals',
@@ -27,7 +26,7 @@ export const LOGBOOK_CHANGES: ApiKey[] = [
 ];
 
 const LANE = 'logbook';
-const queued = () => ({ lane: LANE, label: useTexts.translate('title'), invalidates: LOGBOOK_CHANGES });
+const queued = () => ({ lane: LANE, label: useTexts.translate('title'), invalidates: LOGBOOK_VIEWS });
 
 /** Both go through the outbox, so they work at a fence with no signal. */
 export const saveEntries = (entries: NewEntry[]) =>

@@ -17,7 +17,7 @@ import { IconButton } from '@/ui/icon-button';
 import { Screen } from '@/ui/screen';
 import { StateView } from '@/ui/state-view';
 import { useCommonTexts } from '@/ui/texts';
-import { POLL_LISTS } from './queries';
+import { POLL_VIEWS } from './queries';
 import { useTexts } from './texts';
 
 const DEFAULT_DAYS = 3;
@@ -33,7 +33,7 @@ function PollForm({ poll }: { poll?: Poll }) {
   const t = useTexts();
   const common = useCommonTexts();
   const [id] = useState(() => poll?.id ?? newId());
-  const save = useApiMutation('PUT /polls/:id', { invalidates: [...POLL_LISTS], onError: false });
+  const save = useApiMutation('PUT /polls/:id', { invalidates: POLL_VIEWS, onError: false });
   const form = useForm(fields, {
     defaultValues: valuesOf(poll),
     async onSubmit(body) {

@@ -8,15 +8,15 @@ import { shareLink } from '@/platform/share';
 import { confirm, showMenu } from '@/ui/dialogs';
 import { deleteItem, editItem, shareItem } from '@/ui/menu-items';
 import { MoreButton } from '@/ui/more-button';
-import { POLL_LISTS } from './queries';
+import { POLL_VIEWS } from './queries';
 import { useTexts } from './texts';
 
 export function PollMenu({ poll, open }: { poll: Poll; open: boolean }) {
   const t = useTexts();
   const isOwn = useMe().id === poll.author?.id;
   const params = { id: poll.id };
-  const close = useApiMutation('POST /polls/:id/close', { invalidates: [...POLL_LISTS] });
-  const remove = useApiMutation('DELETE /polls/:id', { invalidates: [...POLL_LISTS] });
+  const close = useApiMutation('POST /polls/:id/close', { invalidates: POLL_VIEWS });
+  const remove = useApiMutation('DELETE /polls/:id', { invalidates: POLL_VIEWS });
 
   const show = () =>
     showMenu([

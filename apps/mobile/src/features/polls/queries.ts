@@ -1,9 +1,10 @@
+import type { ApiKey } from '@spotter/domain/api/client';
 import type { Poll } from '@spotter/domain/polls/endpoints';
 import { pollChanged } from '@spotter/domain/polls/events';
 import { useLiveEvent } from '@/platform/live';
 import { updateAnswers, updateItems, useApiMutation } from '@/platform/queries';
 
-export const POLL_LISTS = ['GET /polls', 'GET /polls/:id', 'GET /feed'] as const;
+export const POLL_VIEWS: ApiKey[] = ['GET /polls', 'GET /polls/:id', 'GET /feed'];
 
 function updatePoll(change: Partial<Poll>) {
   const changed = (poll: Poll) => (poll.id === change.id ? { ...poll, ...change } : poll);

@@ -4,7 +4,7 @@ import { MAX_FIX_METRES, spotDetails, type Spot } from '@spotter/domain/spots/sp
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
-import { AttachmentField } from '@/features/attachments';
+import { useImageField } from '@/features/attachments';
 import { api } from '@/platform/api';
 import { useLocation } from '@/platform/location';
 import { useMe } from '@/platform/me';
@@ -51,8 +51,6 @@ function SpotForm({ spot, start }: { spot?: Spot; start?: Point }) {
   const moderator = useMe().role !== 'user';
   const [id] = useState(() => spot?.id ?? newId());
   const [placed, setPlaced] = useState<Point>();
-  const [photo, setPhoto] = useState(spot?.photo ?? null);
-  const [uploading, setUploading] = useState(false);
   const { fix } = useLocation(!spot);
   const position = placed ?? spot ?? fix;
   const surroundings = useSurroundings(position);
@@ -69,6 +67,13 @@ function SpotForm({ spot, start }: { spot?: Spot; start?: Point }) {
   });
   useDiscardGuard(form);
   const { control } = form;
+  const photo = useImageField({
+    control,
+    name: 'photoId',
+    purpose: 'spot',
+    label: t('photo'),
+    initial: spot?.photo,
+  });
   const center = spot ?? start;
 
   return (
@@ -77,7 +82,11 @@ function SpotForm({ spot, start }: { spot?: Spot; start?: Point }) {
       back="close"
       width="form"
       footer={
-        <SubmitButton form={form} label={spot ? common('save') : t('add')} disabled={!located || uploading} />
+        <SubmitButton
+          form={form}
+          label={spot ? common('save') : t('add')}
+          disabled={!located || photo.uploading}
+        />
       }
     >
       {(moderator || !spot) && (
@@ -90,16 +99,7 @@ function SpotForm({ spot, start }: { spot?: Spot; start?: Point }) {
       )}
       <TextField control={control} name="name" label={t('name')} />
       <TextField control={control} name="description" label={t('description')} multiline />
-      <AttachmentField
-        purpose="spot"
-        label={t('photo')}
-        value={photo}
-        onBusyChange={setUploading}
-        onChange={(next) => {
-          setPhoto(next);
-          form.setValue('photoId', next?.id ?? null, { shouldDirty: true });
-        }}
-      />
+      {photo.field}
       {!!surroundings?.runways.length && (
         <Controller
           control={control}

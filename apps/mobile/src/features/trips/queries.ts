@@ -1,6 +1,6 @@
 import type { ApiKey } from '@spotter/domain/api/client';
 
-export const CHANGED_BY_TRIPS: ApiKey[] = [
+export const TRIP_VIEWS: ApiKey[] = [
   'GET /trips',
   'GET /trips/:id',
   'GET /trip-days',

@@ -15,7 +15,7 @@ import { Screen } from '@/ui/screen';
 import { optionsOf } from '@/ui/segmented';
 import { StateView } from '@/ui/state-view';
 import { useCommonTexts } from '@/ui/texts';
-import { CHANGED_BY_TRIPS } from './queries';
+import { TRIP_VIEWS } from './queries';
 import { useTexts } from './texts';
 
 function TripForm({ trip }: { trip?: Trip }) {
@@ -23,7 +23,7 @@ function TripForm({ trip }: { trip?: Trip }) {
   const common = useCommonTexts();
   const { homeAirport } = useMe();
   const [id] = useState(() => trip?.id ?? newId());
-  const save = useApiMutation('PUT /trips/:id', { invalidates: CHANGED_BY_TRIPS, onError: false });
+  const save = useApiMutation('PUT /trips/:id', { invalidates: TRIP_VIEWS, onError: false });
   const form = useForm(tripInput, {
     defaultValues: {
       flightNo: trip?.flightNo ?? '',

@@ -26,7 +26,7 @@ import { HStack, VStack } from '@/ui/stack';
 import { StateView } from '@/ui/state-view';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
-import { CHANGED_BY_TRIPS } from './queries';
+import { TRIP_VIEWS } from './queries';
 import { useTexts } from './texts';
 import { TravellerRow } from './traveller-row';
 import { TripPicture } from './trip-row';
@@ -34,7 +34,7 @@ import { TripPicture } from './trip-row';
 function TripMenu({ trip: { id, mine, flightNo } }: { trip: Trip }) {
   const t = useTexts();
   const remove = useApiMutation('DELETE /trips/:id', {
-    invalidates: CHANGED_BY_TRIPS,
+    invalidates: TRIP_VIEWS,
     onSuccess() {
       toast.success(t('deleted'));
       goBack('/trips');

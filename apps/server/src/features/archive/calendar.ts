@@ -1,4 +1,4 @@
-import { monthAfter } from '@spotter/domain/archive/month';
+import { monthAfter } from '@spotter/domain/time/month';
 import { sql } from 'kysely';
 import type { Scope } from '../../core/http/implement.ts';
 import { pictureLink } from '../attachments/index.ts';

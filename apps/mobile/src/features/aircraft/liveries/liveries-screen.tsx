@@ -21,13 +21,13 @@ import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { LiveryRow } from './livery-row';
 import { openLiverySheet } from './livery-sheet';
-import { LIVERY_CHANGES } from './queries';
+import { LIVERY_VIEWS } from './queries';
 import { useTexts } from './texts';
 
 function OwnProposals() {
   const t = useTexts();
   const { data = [] } = useApiPages('GET /livery-proposals');
-  const withdraw = useApiMutation('DELETE /livery-proposals/:id', { invalidates: LIVERY_CHANGES });
+  const withdraw = useApiMutation('DELETE /livery-proposals/:id', { invalidates: LIVERY_VIEWS });
   if (!data.length) return null;
   const offer = (id: string) =>
     showMenu([
@@ -57,7 +57,7 @@ function OwnProposals() {
 
 function LiveryMenu({ livery, isStaff }: { livery: Livery; isStaff: boolean }) {
   const t = useTexts();
-  const remove = useApiMutation('DELETE /liveries/:id', { invalidates: LIVERY_CHANGES });
+  const remove = useApiMutation('DELETE /liveries/:id', { invalidates: LIVERY_VIEWS });
   const { id, registration, endsOn } = livery;
 
   const open = () =>

@@ -20,7 +20,7 @@ import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { useCommonTexts } from '@/ui/texts';
 import { useProblemTexts } from './problem-texts';
-import { LIVERY_CHANGES } from './queries';
+import { LIVERY_VIEWS } from './queries';
 import { useTexts } from './texts';
 
 const LISTED_CHANGES = 200;
@@ -42,7 +42,7 @@ export function LiveryImportScreen() {
   const problemText = useProblemTexts();
   const preview = useMutation({ mutationFn: previewOf });
   const apply = useApiMutation('POST /liveries/import', {
-    invalidates: LIVERY_CHANGES,
+    invalidates: LIVERY_VIEWS,
     onSuccess() {
       toast.success(common('saved'));
       goBack('/admin/liveries');

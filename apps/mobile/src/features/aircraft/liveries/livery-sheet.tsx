@@ -14,7 +14,7 @@ import { Labelled } from '@/ui/input';
 import { Text } from '@/ui/text';
 import { useCommonTexts } from '@/ui/texts';
 import { AircraftFields } from '../fields';
-import { LIVERY_CHANGES } from './queries';
+import { LIVERY_VIEWS } from './queries';
 import { useTexts } from './texts';
 
 /** Members propose and report; moderators add and edit. */
@@ -55,7 +55,7 @@ function LiverySheet({ action, livery, onClose }: Task & { onClose: () => void }
     },
     async onSubmit(body) {
       await api(isProposal ? 'PUT /livery-proposals/:id' : 'PUT /liveries/:id', { params: { id }, body });
-      void invalidate(...LIVERY_CHANGES);
+      void invalidate(...LIVERY_VIEWS);
       onClose();
       toast.success(isProposal ? t('sent') : common('saved'));
     },

@@ -15,13 +15,13 @@ import { Section } from '@/ui/section';
 import { HStack, VStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { LiveryRow } from './livery-row';
-import { LIVERY_CHANGES } from './queries';
+import { LIVERY_VIEWS } from './queries';
 import { useTexts } from './texts';
 
 function ProposalCard({ proposal }: { proposal: Proposal }) {
   const t = useTexts();
   const { id, endsLiveryId, evidence, proposer, replaces } = proposal;
-  const decision = useApiMutation('POST /livery-proposals/:id/decision', { invalidates: LIVERY_CHANGES });
+  const decision = useApiMutation('POST /livery-proposals/:id/decision', { invalidates: LIVERY_VIEWS });
   const decide = (verified: boolean) => decision.mutate({ params: { id }, body: { verified } });
   return (
     <Card>

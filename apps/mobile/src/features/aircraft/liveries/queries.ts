@@ -1,6 +1,6 @@
 import type { ApiKey } from '@spotter/domain/api/client';
 
-export const LIVERY_CHANGES: ApiKey[] = [
+export const LIVERY_VIEWS: ApiKey[] = [
   'GET /liveries',
   'GET /livery-proposals',
   'GET /aircraft/:registration',

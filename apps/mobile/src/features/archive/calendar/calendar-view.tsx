@@ -7,7 +7,7 @@ import { HStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { useTexts } from '../texts';
 import { DayEntries, dayLines } from './day-entries';
-import { MonthGrid } from './month-grid';
+import { PhotoMonth } from './photo-month';
 
 export function CalendarView() {
   const t = useTexts();
@@ -26,7 +26,7 @@ export function CalendarView() {
 
   const header = (
     <>
-      <MonthGrid month={month} days={days} selected={shown?.day} onMonth={setMonth} onDay={setChosen} />
+      <PhotoMonth month={month} days={days} selected={shown?.day} onMonth={setMonth} onDay={setChosen} />
       {shown && (
         <HStack justify="space-between" wrap>
           <Text variant="headline">{format.day(shown.day)}</Text>

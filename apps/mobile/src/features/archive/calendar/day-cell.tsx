@@ -12,7 +12,7 @@ import { Touchable } from '@/ui/touchable';
 import { useTexts } from '../texts';
 
 interface DayCellProps {
-  day: string | null;
+  day: string;
   entries?: ArchiveDay;
   selected: boolean;
   onPress: (day: string) => void;
@@ -22,8 +22,8 @@ export function DayCell({ day, entries, selected, onPress }: DayCellProps) {
   const t = useTexts();
   const format = useFormat();
   const styles = useStyles();
-  const number = day && Number(day.slice(8));
-  if (!day || !entries) {
+  const number = Number(day.slice(8));
+  if (!entries) {
     return (
       <View style={styles.cell}>
         <Text mono color="muted" maxFontSizeMultiplier={1.4}>

@@ -7,7 +7,7 @@ import { confirm } from '@/ui/dialogs';
 import { Row } from '@/ui/row';
 import { Section } from '@/ui/section';
 import { useCommonTexts } from '@/ui/texts';
-import { LOGBOOK_CHANGES } from '../queries';
+import { LOGBOOK_VIEWS } from '../queries';
 import { useTexts } from './texts';
 
 interface UndoButtonProps extends Pick<ButtonProps, 'variant'> {
@@ -19,7 +19,7 @@ interface UndoButtonProps extends Pick<ButtonProps, 'variant'> {
 export function UndoButton({ id, name, onUndone, variant }: UndoButtonProps) {
   const t = useTexts();
   const undo = useApiMutation('DELETE /logbook/imports/:id', {
-    invalidates: LOGBOOK_CHANGES,
+    invalidates: LOGBOOK_VIEWS,
     onSuccess() {
       toast.success(t('undone'));
       onUndone?.();

@@ -18,7 +18,7 @@ const open = async ({ name, bytes }: { name: string; bytes: Uint8Array }): Promi
   tables: await openLogbook(bytes, new Date().getFullYear()),
 });
 
-export function ImportScreen() {
+export function LogbookImportScreen() {
   const t = useTexts();
   const importTexts = useImportTexts();
   const { data, error, isPending, mutate, reset } = useMutation({

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { api } from '@/platform/api';
 import { newId } from '@/platform/new-id';
 import { invalidate } from '@/platform/queries';
-import { LOGBOOK_CHANGES } from '../queries';
+import { LOGBOOK_VIEWS } from '../queries';
 
 const MAX_FILE_NAME = 200;
 
@@ -31,7 +31,7 @@ export function useImport(name: string) {
 
   const { mutate, status, error } = useMutation({
     mutationFn: send,
-    onSettled: () => void invalidate(...LOGBOOK_CHANGES),
+    onSettled: () => void invalidate(...LOGBOOK_VIEWS),
   });
   return { id, ...progress, status, error, start: mutate };
 }

@@ -32,7 +32,7 @@ async function previewFile() {
   return { name: file.name, spots, problems, outcomes };
 }
 
-export function ImportScreen() {
+export function SpotImportScreen() {
   const t = useTexts();
   const preview = useMutation({ mutationFn: previewFile });
   const { name, spots = [], problems = [], outcomes = [] } = preview.data ?? {};

@@ -1,0 +1,60 @@
+import type { ArchiveDay } from '@spotter/domain/archive/endpoints';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '@/platform/format';
+import { present } from '@/ui/dialogs';
+import { Icon } from '@/ui/icon';
+import { IconButton } from '@/ui/icon-button';
+import { MonthGrid } from '@/ui/month-grid';
+import { Text } from '@/ui/text';
+import { size, space } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { useTexts } from '../texts';
+import { DayCell } from './day-cell';
+import { MonthSheet } from './month-sheet';
+
+interface PhotoMonthProps {
+  month: string;
+  days: ArchiveDay[];
+  selected?: string;
+  onMonth: (month: string) => void;
+  onDay: (day: string) => void;
+}
+
+export function PhotoMonth({ month, days, selected, onMonth, onDay }: PhotoMonthProps) {
+  const t = useTexts();
+  const format = useFormat();
+  const jump = () => present((close) => <MonthSheet month={month} onChoose={onMonth} onClose={close} />);
+  const heading = (
+    <>
+      <Touchable accessibilityHint={t('jump')} onPress={jump} style={styles.title}>
+        <Text variant="section" style={styles.month}>
+          {format.month(`${month}-01`)}
+        </Text>
+        <Icon icon={ChevronDown} color="muted" size={18} />
+      </Touchable>
+      <IconButton icon={NotebookPen} label={t('logbook')} href="/logbook" />
+    </>
+  );
+  return (
+    <MonthGrid
+      month={month}
+      onMonthChange={onMonth}
+      heading={heading}
+      renderDay={(day) => (
+        <DayCell
+          day={day}
+          entries={days.find((each) => each.day === day)}
+          selected={day === selected}
+          onPress={onDay}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flex: 1, minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  month: { flexShrink: 1 },
+});

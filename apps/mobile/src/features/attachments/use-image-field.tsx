@@ -1,0 +1,28 @@
+import type { Attachment } from '@spotter/domain/attachments/attachment';
+import { useState } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import type { Bound } from '@/ui/field';
+import { AttachmentField } from './attachment-field';
+import type { Purpose } from './keep-attachment';
+
+interface ImageFieldOptions<Values extends FieldValues> extends Bound<Values> {
+  purpose: Purpose;
+  label: string;
+  initial: Attachment | null | undefined;
+}
+
+/** A form's picture, whose id is the value of `name`. Hold the save button while it is `uploading`. */
+export function useImageField<Values extends FieldValues>(options: ImageFieldOptions<Values>) {
+  const { control, name, initial = null, ...props } = options;
+  const { onChange } = useController({ control, name }).field;
+  const [image, setImage] = useState(initial);
+  const [uploading, setUploading] = useState(false);
+
+  function change(picked: Attachment | null) {
+    setImage(picked);
+    onChange(picked?.id ?? null);
+  }
+
+  const field = <AttachmentField {...props} value={image} onChange={change} onBusyChange={setUploading} />;
+  return { field, uploading };
+}

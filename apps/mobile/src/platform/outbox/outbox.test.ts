@@ -99,6 +99,16 @@ test('what is queued offline survives a restart and is sent once', async () => {
   expect([device.sent, device.items]).toEqual([['a'], []]);
 });
 
+test('an item outlasts a server that is down for half a minute', async () => {
+  const device = world();
+  device.refuse = () => new ApiError('unavailable', 'The database is restarting.');
+  await device.launch().enqueue(like('a'));
+  await halfAMinute();
+  device.refuse = () => undefined;
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(device.sent).toEqual(['a']);
+});
+
 test('after a kill, only the missing files are sent', async () => {
   const device = world();
   device.answerPut = async (url) => (/^[ab]/.test(url) ? 200 : never());

@@ -10,3 +10,5 @@ export const memberSummary = z.object({ id, displayName: z.string(), avatarUrl: 
 export type Role = z.infer<typeof role>;
 export type Language = z.infer<typeof language>;
 export type MemberSummary = z.infer<typeof memberSummary>;
+
+export const canModerate = (given: Role) => given !== 'user';

@@ -1,4 +1,5 @@
 import type { Profile } from '@spotter/domain/account/endpoints';
+import { canModerate } from '@spotter/domain/account/member';
 import { useLocalSearchParams } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import type { ComponentType } from 'react';
@@ -50,7 +51,7 @@ function MemberHeader({
               {member.homeAirport}
             </Text>
           </Text>
-          {member.role !== 'user' && <Badge tone="accent" label={t(member.role)} />}
+          {canModerate(member.role) && <Badge tone="accent" label={t(member.role)} />}
         </VStack>
       </HStack>
       {!!member.bio && <Text selectable>{member.bio}</Text>}

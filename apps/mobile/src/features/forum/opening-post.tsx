@@ -1,3 +1,4 @@
+import { canModerate } from '@spotter/domain/account/member';
 import type { Thread } from '@spotter/domain/forum/endpoints';
 import { router } from 'expo-router';
 import FolderInput from 'lucide-react-native/icons/folder-input';
@@ -47,7 +48,7 @@ export function OpeningPost({ thread }: { thread: Thread }) {
     showMenu([
       shareItem(() => shareLink(`/thread/${id}`, title)),
       isOwn && editItem(() => router.push(`/thread/edit?id=${id}`)),
-      ...(me.role === 'user' ? [] : moderatorItems),
+      ...(canModerate(me.role) ? moderatorItems : []),
       isOwn &&
         deleteItem(() => remove.mutate({ params: { id } }), {
           title: t('deleteTopic'),

@@ -1,3 +1,4 @@
+import { canModerate } from '@spotter/domain/account/member';
 import type { Reply, Thread } from '@spotter/domain/forum/endpoints';
 import { useLocalSearchParams } from 'expo-router';
 import MessageSquare from 'lucide-react-native/icons/message-square';
@@ -53,7 +54,7 @@ export function ThreadScreen() {
   const query = useApiQuery('GET /threads/:id', { params: { id } }, { staleTime: 0 });
   const category = useCategories().find(({ value }) => value === query.data?.categoryId);
   const [writing, setWriting] = useState<{ reply?: Reply }>();
-  const canWrite = !query.data?.locked || role !== 'user';
+  const canWrite = !query.data?.locked || canModerate(role);
   const footer = canWrite ? (
     <Button icon={MessageSquare} label={t('reply')} onPress={() => setWriting({})} />
   ) : (

@@ -1,15 +1,16 @@
+import { canModerate } from '@spotter/domain/account/member';
 import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Moon from 'lucide-react-native/icons/moon';
+import Radar from 'lucide-react-native/icons/radar';
 import Radio from 'lucide-react-native/icons/radio';
-import Megaphone from 'lucide-react-native/icons/megaphone';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
-import Radar from 'lucide-react-native/icons/radar';
-import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Wind from 'lucide-react-native/icons/wind';
 import { useMe } from '@/platform/me';
 import { LinkList, type HubLink } from '@/ui/link-list';
@@ -42,7 +43,7 @@ export function AdminScreen() {
   const { role } = useMe();
   return (
     <Screen title={t('admin')}>
-      {role === 'user' ? (
+      {!canModerate(role) ? (
         <EmptyState icon={Lock} text={t('staffOnly')} action={{ label: t('toFeed'), href: '/' }} />
       ) : (
         <LinkList links={FOR_MODERATORS} />

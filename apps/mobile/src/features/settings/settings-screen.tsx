@@ -1,3 +1,4 @@
+import { canModerate } from '@spotter/domain/account/member';
 import Constants from 'expo-constants';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { askAndSignOut } from '@/features/account';
@@ -61,7 +62,7 @@ export function SettingsScreen() {
           subtitle={email}
         />
       </Card>
-      <LinkList links={me.role === 'user' ? APP_LINKS : [...APP_LINKS, ...STAFF_LINKS]} />
+      <LinkList links={canModerate(me.role) ? [...APP_LINKS, ...STAFF_LINKS] : APP_LINKS} />
       <AppearanceSettings />
       <Section title={t('account')}>
         <LinkList links={ACCOUNT_LINKS} />

@@ -1,3 +1,4 @@
+import { canModerate } from '@spotter/domain/account/member';
 import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import type { Point } from '@spotter/domain/api/schemas';
 import { MAX_FIX_METRES, spotDetails, type Spot } from '@spotter/domain/spots/spot';
@@ -48,7 +49,7 @@ function useSurroundings(position: Point | null) {
 function SpotForm({ spot, start }: { spot?: Spot; start?: Point }) {
   const t = useTexts();
   const common = useCommonTexts();
-  const moderator = useMe().role !== 'user';
+  const moderator = canModerate(useMe().role);
   const [id] = useState(() => spot?.id ?? newId());
   const [placed, setPlaced] = useState<Point>();
   const { fix } = useLocation(!spot);

@@ -1,3 +1,4 @@
+import { canModerate } from '@spotter/domain/account/member';
 import { spotEndpoints } from '@spotter/domain/spots/endpoints';
 import type { Spot } from '@spotter/domain/spots/spot';
 import { router } from 'expo-router';
@@ -44,7 +45,7 @@ export function SpotMenu({ spot }: { spot: Spot }) {
   const t = useTexts();
   const me = useMe();
   const params = { id: spot.id };
-  const [own, moderator] = [spot.creatorId === me.id, me.role !== 'user'];
+  const [own, moderator] = [spot.creatorId === me.id, canModerate(me.role)];
   const reopen = useApiMutation('PUT /spots/:id/closure', { onSuccess: showChangedSpot });
   const remove = useApiMutation('DELETE /spots/:id', {
     onSuccess() {

@@ -1,3 +1,4 @@
+import { canModerate } from '@spotter/domain/account/member';
 import { ApiError } from '@spotter/domain/api/errors';
 import type { replyInput } from '@spotter/domain/forum/endpoints';
 import type { z } from 'zod';
@@ -53,7 +54,7 @@ export async function saveReply(
     .select('locked')
     .where('id', '=', threadId)
     .executeTakeFirstOrThrow();
-  if (locked && member.role === 'user') throw new ApiError('thread_locked', 'This topic is locked.');
+  if (locked && !canModerate(member.role)) throw new ApiError('thread_locked', 'This topic is locked.');
 
   const added = await db
     .insertInto('replies')

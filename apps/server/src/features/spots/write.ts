@@ -1,3 +1,4 @@
+import { canModerate } from '@spotter/domain/account/member';
 import { ApiError } from '@spotter/domain/api/errors';
 import { MAX_FIX_METRES, type SpotInput } from '@spotter/domain/spots/spot';
 import { sql } from 'kysely';
@@ -12,7 +13,7 @@ async function createSpot({ db, member }: Scope, id: string, { position, ...deta
   if (!position)
     throw new ApiError('invalid_input', 'A new spot needs a position.', { position: 'Required' });
   const { accuracy, ...point } = position;
-  if (accuracy === undefined ? member.role === 'user' : accuracy > MAX_FIX_METRES) {
+  if (accuracy === undefined ? !canModerate(member.role) : accuracy > MAX_FIX_METRES) {
     throw new ApiError('fix_too_rough', `A spot needs a GPS fix within ${MAX_FIX_METRES} m.`);
   }
   await db

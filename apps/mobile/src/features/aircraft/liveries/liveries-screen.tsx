@@ -1,3 +1,4 @@
+import { canModerate } from '@spotter/domain/account/member';
 import { LIVERY_KINDS, type Livery, type LiveryKind } from '@spotter/domain/aircraft/livery';
 import { router, useLocalSearchParams } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
@@ -89,7 +90,7 @@ function LiveryMenu({ livery, isStaff }: { livery: Livery; isStaff: boolean }) {
 
 export function LiveriesScreen() {
   const t = useTexts();
-  const isStaff = useMe().role !== 'user';
+  const isStaff = canModerate(useMe().role);
   const [text, setText] = useState(useLocalSearchParams<{ q?: string }>().q ?? '');
   const [filter, setFilter] = useState<'all' | 'ended' | LiveryKind>('all');
   const q = useDebounced(text.trim());

@@ -61,6 +61,8 @@ async function examplesFor({ db, demoMembers, clock }: Server): Promise<Record<s
 
 async function faultsOf(page: Page, path: string) {
   await page.goto(path);
+  // The screen that waits for the session bears the app's name.
+  await expect(page).toHaveTitle(/^(?!Spotter ·).+ · Spotter$/);
   await expect(page.getByRole('main').first()).toBeVisible();
   await expect(
     page.getByRole('progressbar', { name: 'Lädt' }).filter({ hasNot: page.locator('svg') }),

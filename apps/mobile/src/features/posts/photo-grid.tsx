@@ -1,6 +1,7 @@
 import { pictureUrl } from '@spotter/domain/attachments/files';
 import type { PostFilter } from '@spotter/domain/posts/input';
 import type { Post } from '@spotter/domain/posts/post';
+import { dotted } from '@spotter/domain/text/dotted';
 import Images from 'lucide-react-native/icons/images';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
@@ -32,11 +33,7 @@ function Tile({ post }: { post: Post }) {
   return (
     <Touchable
       href={`/post/${id}`}
-      aria-label={
-        mark
-          ? `${subjectOf(post)}, ${isVideo ? mark : t('pictures', { count: media.length })}`
-          : subjectOf(post)
-      }
+      aria-label={dotted(subjectOf(post), isVideo ? mark : mark && t('pictures', { count: media.length }))}
       style={styles.tile}
     >
       <Photo uri={cover && pictureUrl(cover, 'thumb')} thumbhash={cover?.thumbhash} aspectRatio={TILE_SHAPE}>

@@ -2,7 +2,6 @@ import type { FlashListRef } from '@shopify/flash-list';
 import type { Comment, Post, PostDetail } from '@spotter/domain/posts/post';
 import { useLocalSearchParams } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Share from 'lucide-react-native/icons/share';
 import { useRef, useState } from 'react';
 import { StyleSheet, View, type TextInputInstance } from 'react-native';
@@ -103,7 +102,7 @@ function PostPage({ post, detail, refetch }: { post: Post; detail?: PostDetail; 
             <SkeletonRows count={2} />
           </View>
         }
-        empty={{ icon: MessageCircle, text: t('noComments') }}
+        empty={{ compact: true, text: t('noComments') }}
         renderItem={(entry) =>
           'meta' in entry ? (
             <UnsentCommentRow item={entry} />

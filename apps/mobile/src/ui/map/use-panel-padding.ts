@@ -14,7 +14,7 @@ export function usePanelPadding(share = 0.42): MapPadding {
   return {
     top,
     right: space.gutter,
-    left: wide ? size.panel + 2 * space.gutter : space.gutter,
+    left: wide ? size.panel + 2 * space.gutter : 0,
     bottom: wide ? 0 : Math.round(height * share),
   };
 }

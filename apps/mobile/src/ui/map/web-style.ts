@@ -186,7 +186,7 @@ function topLayers(colors: MapColors): LayerSpecification[] {
     {
       ...outline('threshold'),
       type: 'symbol',
-      minzoom: 10.8,
+      minzoom: 10.5,
       layout: { 'text-field': ['get', 'name'], 'text-font': MONO, 'text-size': 12 },
       paint: text(colors),
     },

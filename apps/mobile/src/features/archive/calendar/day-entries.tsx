@@ -1,4 +1,5 @@
 import type { Entry } from '@spotter/domain/logbook/entry';
+import { dotted } from '@spotter/domain/text/dotted';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { entryLink, EntryRow } from '@/features/logbook';
@@ -44,13 +45,10 @@ function AddLocation({ entry, style }: { entry: Entry } & Pick<ViewProps, 'style
 function Tile({ entry }: { entry: Entry }) {
   const t = useTexts();
   const { registration, airport, livery, photoUrl } = entry;
-  const label = [registration, airport].filter(Boolean).join(' · ');
+  const label = dotted(registration, airport);
   return (
     <View>
-      <Touchable
-        href={entryLink(entry)}
-        aria-label={[label || t('photo'), livery].filter(Boolean).join(', ')}
-      >
+      <Touchable href={entryLink(entry)} aria-label={dotted(label || t('photo'), livery)}>
         <Photo uri={photoUrl} aspectRatio={3 / 2} radius="thumbnail">
           {!!label && <Badge mono tone={livery ? 'livery' : 'photo'} label={label} style={styles.label} />}
         </Photo>

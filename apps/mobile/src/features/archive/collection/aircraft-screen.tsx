@@ -1,4 +1,6 @@
 import type { AircraftSummary } from '@spotter/domain/aircraft/endpoints';
+import { pictureUrl } from '@spotter/domain/attachments/files';
+import type { Post } from '@spotter/domain/posts/post';
 import { useLocalSearchParams } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import { StyleSheet } from 'react-native';
@@ -11,6 +13,7 @@ import { Button } from '@/ui/button';
 import { Photo } from '@/ui/photo';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
+import { Skeleton } from '@/ui/skeleton';
 import { HStack, VStack } from '@/ui/stack';
 import { StateView } from '@/ui/state-view';
 import { Text } from '@/ui/text';
@@ -18,22 +21,47 @@ import { space } from '@/ui/tokens';
 import { LiveryHistory, Movements, OwnSightings } from './aircraft-sections';
 import { useTexts } from './texts';
 
+/** The community's newest photo, or else a drawing. */
+function Picture({ aircraft: { type, airline, livery }, post }: { aircraft: AircraftSummary; post?: Post }) {
+  const t = useTexts();
+  const [cover] = post?.media ?? [];
+  return (
+    <Photo
+      uri={cover && pictureUrl(cover, 'feed')}
+      thumbhash={cover?.thumbhash}
+      aspectRatio={3 / 2}
+      radius="card"
+      fallback={<AircraftIllustration typeIcao={type} airlineIcao={airline} livery={livery} />}
+    >
+      <Badge
+        tone="photo"
+        label={post ? t('photoBy', { name: post.author.displayName }) : t('illustration')}
+        style={styles.mark}
+      />
+    </Photo>
+  );
+}
+
 function Aircraft({ aircraft }: { aircraft: AircraftSummary }) {
   const t = useTexts();
-  const { registration, type, airline, livery } = aircraft;
+  const { registration, livery } = aircraft;
+  const posts = useApiQuery('GET /posts', { query: { registration, limit: 1 } });
+  const newest = posts.data?.items[0];
+  const line = aircraftLine({
+    airline: aircraft.airline ?? newest?.airline,
+    type: aircraft.type ?? newest?.aircraftType,
+  });
   const value = encodeURIComponent(registration);
   return (
     <VStack gap="xl">
       <VStack>
-        <Photo
-          aspectRatio={2}
-          radius="card"
-          fallback={<AircraftIllustration typeIcao={type} airlineIcao={airline} livery={livery} />}
-        >
-          <Badge tone="photo" label={t('illustration')} style={styles.mark} />
-        </Photo>
+        {posts.isLoading ? (
+          <Skeleton width="100%" aspectRatio={3 / 2} radius="card" />
+        ) : (
+          <Picture aircraft={aircraft} post={newest} />
+        )}
         {!!livery && <Badge tone="livery" label={livery} />}
-        <Text variant="headline">{aircraftLine(aircraft)}</Text>
+        {!!line && <Text variant="headline">{line}</Text>}
       </VStack>
       <Section title={t('gallery')}>
         <PhotoGrid

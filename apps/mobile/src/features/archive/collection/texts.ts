@@ -44,8 +44,10 @@ export const useTexts = defineTexts('collection', {
     until: 'bis {{date}}',
     current: 'aktuell',
     illustration: 'Illustration',
+    photoBy: 'Foto: {{name}}',
   },
   en: {
+    photoBy: 'Photo: {{name}}',
     type: 'Type',
     airline: 'Airline',
     registration: 'Registration',

@@ -2,6 +2,7 @@ import type { RateLimit } from '@spotter/domain/api/endpoint';
 import { ApiError } from '@spotter/domain/api/errors';
 import { sql } from 'kysely';
 import type { Db } from '../database/connect.ts';
+import { prepared } from '../database/prepared.ts';
 import { schedule } from '../queue/job.ts';
 
 export class RateLimited extends ApiError {
@@ -16,17 +17,20 @@ export class RateLimited extends ApiError {
   }
 }
 
-/** Counts one use, in Postgres so that the limit holds across processes. Throws once it is used up. */
-export async function spend(db: Db, bucket: string, caller: string, limit: RateLimit) {
-  const { rows } = await sql<{ used: number; secondsLeft: number }>`
+const countUse = prepared(
+  () => sql<{ used: number; secondsLeft: number }>`
     insert into private.rate_counters as counter (caller, bucket, used, resets_at)
-    values (${caller}, ${bucket}, 1, private.now() + make_interval(secs => ${limit.seconds}))
+    values ($1, $2, 1, private.now() + make_interval(secs => $3))
     on conflict (caller, bucket) do update set
       used = case when counter.resets_at > private.now() then counter.used + 1 else 1 end,
       resets_at = case when counter.resets_at > private.now() then counter.resets_at else excluded.resets_at end
     returning used, ceil(extract(epoch from resets_at - private.now())) as seconds_left
-  `.execute(db);
-  const [counter] = rows;
+  `,
+);
+
+/** Counts one use, in Postgres so that the limit holds across processes. Throws once it is used up. */
+export async function spend(db: Db, bucket: string, caller: string, limit: RateLimit) {
+  const [counter] = await countUse(db, caller, bucket, limit.seconds);
   if (counter && counter.used > limit.count) throw new RateLimited(limit, counter.secondsLeft);
 }
 

@@ -60,7 +60,10 @@ export const selectSightings = (db: Db) =>
       'inferred',
       sql<Position | null>`position`.as('position'),
       'source',
-      sql<boolean>`private.is_new_for((select auth.uid()), sightings.registration)`.as('newForMe'),
+      sql<boolean>`sightings.registration_key is not null and (
+        select count(*) = 0 from logged_aircraft logged
+        where member_id = (select auth.uid()) and logged.registration_key = sightings.registration_key
+      )`.as('newForMe'),
       sql<boolean>`(
         select count(*) > 0 from log_entries where member_id = (select auth.uid()) and log_entries.id = sightings.id
       )`.as('logged'),

@@ -1,12 +1,22 @@
 import { ApiError } from '@spotter/domain/api/errors';
 import { liveLocationEndpoints } from '@spotter/domain/friends/live-location';
 import { sql } from 'kysely';
+import { prepared } from '../../../core/database/prepared.ts';
 import { implement } from '../../../core/http/implement.ts';
 import { enqueue } from '../../../core/queue/job.ts';
 import { memberSummaries } from '../../account/index.ts';
 import { expiryJob } from './queue.ts';
 
 const databaseNow = sql<string>`private.now()`;
+
+// Commits that broadcast take turns, so waiting for the disk would cap the rate. The next position is seconds away.
+const move = prepared(
+  () => sql`
+    update live_locations set lat = $2, lng = $3, updated_at = ${databaseNow}
+    where user_id = $1 and sharing_until > ${databaseNow}
+    returning set_config('synchronous_commit', 'off', true)
+  `,
+);
 
 // A trigger tells the friends of each change, in the statement that makes it.
 export const locationRoutes = implement(liveLocationEndpoints, {
@@ -43,13 +53,8 @@ export const locationRoutes = implement(liveLocationEndpoints, {
   },
 
   'PUT /me/location': async ({ db, member, body }) => {
-    const { numUpdatedRows } = await db
-      .updateTable('liveLocations')
-      .set({ ...body, updatedAt: databaseNow })
-      .where('userId', '=', member.id)
-      .where('sharingUntil', '>', databaseNow)
-      .executeTakeFirst();
-    if (numUpdatedRows === 0n) throw new ApiError('not_sharing', 'Sharing has ended. Start it again first.');
+    const [moved] = await move(db, member.id, body.lat, body.lng);
+    if (!moved) throw new ApiError('not_sharing', 'Sharing has ended. Start it again first.');
   },
 
   'DELETE /me/sharing': ({ db, member }) =>

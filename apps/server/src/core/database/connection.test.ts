@@ -1,0 +1,33 @@
+import { sql } from 'kysely';
+import { afterAll, expect, test } from 'vitest';
+import { startTestServer } from '../../testing/server.ts';
+import { prepared } from './prepared.ts';
+
+const server = await startTestServer();
+afterAll(server.stop);
+
+test('a transaction holds its first statement, and leaves the next user of the connection outside it', async () => {
+  await sql`create table private.numbers (value integer)`.execute(server.db);
+  await server.db.connection().execute(async (db) => {
+    const failing = db.transaction().execute(async (tx) => {
+      await sql`insert into private.numbers values (1)`.execute(tx);
+      throw new Error('Undo it');
+    });
+    await expect(failing).rejects.toThrow('Undo it');
+    await db.transaction().execute(async () => {});
+    await sql`insert into private.numbers values (2)`.execute(db);
+    expect((await sql`select * from private.numbers`.execute(server.db)).rows).toEqual([{ value: 2 }]);
+  });
+});
+
+test('a prepared statement is kept on a direct connection, and survives a refused value', async () => {
+  const double = prepared(() => sql`select $1::integer * 2 as twice_as_much`);
+  await server.db.connection().execute(async (db) => {
+    await expect(double(db, 'many')).rejects.toThrow('invalid input syntax');
+    expect([await double(db, 2), await double(db, 3)]).toEqual([[{ twiceAsMuch: 4 }], [{ twiceAsMuch: 6 }]]);
+    const kept = await sql`select from pg_prepared_statements where statement like '%twice_as_much'`.execute(
+      db,
+    );
+    expect(kept.rows).toHaveLength(1);
+  });
+});

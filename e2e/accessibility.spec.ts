@@ -69,6 +69,9 @@ async function faultsOf(page: Page, path: string) {
   ).toHaveCount(0);
   // Pins lie where their places are, which WCAG exempts from the spacing of targets.
   const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    // No screen has a frame here, and this mode needs no second tab.
+    .setLegacyMode()
     .withTags(WCAG)
     .exclude('.maplibregl-marker')
     .analyze();

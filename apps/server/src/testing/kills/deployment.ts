@@ -12,7 +12,7 @@ import { startServerProcess } from '../server-process.ts';
 export const VICTIMS = ['api', 'worker', 'database'] as const;
 
 /** The pid of the PostgreSQL in a folder that a test has made. */
-export const postgresPid = async (folder: string) =>
+const postgresPid = async (folder: string) =>
   Number.parseInt(await readFile(join(folder, 'cluster/postmaster.pid'), 'utf8'));
 
 /** An API process, a worker process and a durable PostgreSQL of their own, each of which can be killed. */

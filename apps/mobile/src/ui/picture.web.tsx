@@ -2,7 +2,7 @@ import { cacheKeyOf } from '@spotter/domain/attachments/files';
 import { thumbHashToDataURL } from 'thumbhash';
 import type { PictureProps } from './picture-props';
 
-const FILL = { position: 'absolute', inset: 0, width: '100%', height: '100%' } as const;
+const FILL = { position: 'absolute', inset: 0, width: '100%', height: '100%', color: 'transparent' } as const;
 
 /** Decoding a thumbhash takes milliseconds, so a picture that comes from the cache goes without. */
 const BLUR_AFTER_MS = 50;

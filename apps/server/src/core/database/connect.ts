@@ -10,11 +10,15 @@ import type { DB } from './tables.generated.ts';
 export type Db = Kysely<DB>;
 
 const { builtins } = pg.types;
+const UTC_INSTANT = /^(\d{4}-\d\d-\d\d) (\d\d:\d\d:\d\d)(?:\.(\d{1,3})\d*)?\+00$/;
 const parseInstant = pg.types.getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date | number;
 
 // Rows have the shapes that JSON has, so that they can go out as they are.
 const types = new pg.TypeOverrides();
 types.setTypeParser(builtins.TIMESTAMPTZ, (text) => {
+  // Several times faster than a trip through `Date`, which a long list of flights would notice.
+  const utc = UTC_INSTANT.exec(text);
+  if (utc) return `${utc[1]}T${utc[2]}.${(utc[3] ?? '').padEnd(3, '0')}Z`;
   const instant = parseInstant(text);
   return instant instanceof Date ? instant.toISOString() : text;
 });

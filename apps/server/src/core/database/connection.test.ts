@@ -31,3 +31,12 @@ test('a prepared statement is kept on a direct connection, and survives a refuse
     expect(kept.rows).toHaveLength(1);
   });
 });
+
+test.each(['UTC', 'Europe/Berlin'])('instants come as ISO strings from a session in %s', async (zone) => {
+  const instants = ['2027-02-06T11:00:00Z', '2027-07-06T23:59:59.5Z', '2027-02-06T11:00:00.012999Z'];
+  const { rows } = await server.db.transaction().execute(async (tx) => {
+    await sql`select set_config('timezone', ${zone}, true)`.execute(tx);
+    return sql`select unnest(${instants}::timestamptz[]) as at`.execute(tx);
+  });
+  expect(rows).toEqual(instants.map((instant) => ({ at: new Date(instant).toISOString() })));
+});

@@ -1,7 +1,8 @@
 import { alertSentence } from '@spotter/domain/alerts/alert-text';
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
-import { makeFriends, startTestServer } from '../../testing/server.ts';
+import { makeFriends } from '../../testing/friends.ts';
+import { startTestServer } from '../../testing/server.ts';
 
 const server = await startTestServer();
 afterAll(server.stop);

@@ -1,5 +1,6 @@
 import { useFormat } from '@/platform/format';
 import { useApiQuery } from '@/platform/queries';
+import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
@@ -56,6 +57,7 @@ export function ChartsScreen() {
             <Chart title={t('byYear')} bars={byYear} />
             <Chart title={t('byAirport')} bars={byAirport} />
             <Chart title={t('byType')} bars={byType} />
+            <Button variant="secondary" label={t('toLogbook')} href="/logbook" />
           </>
         )}
       </StateView>

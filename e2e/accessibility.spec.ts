@@ -31,7 +31,7 @@ async function examplesFor({ db, demoMembers, clock }: Server): Promise<Record<s
     (select id from posts order by comment_count desc limit 1) as post,
     (select id from sightings where airport = 'FRA' and expected_at > ${clock.now()}::timestamptz + interval '1 hour'
       and registration is not null order by expected_at limit 1) as flight,
-    (select id from spots order by name limit 1) as spot,
+    (select id from spots where airport = 'FRA' order by name limit 1) as spot,
     (select thread_id from replies limit 1) as thread,
     (select id from trips limit 1) as trip
   `.execute(db);
@@ -46,7 +46,7 @@ async function examplesFor({ db, demoMembers, clock }: Server): Promise<Record<s
     '/flight/[id]': [`/flight/${ids.flight}`],
     '/legal/[page]': ['/legal/privacy'],
     '/logbook/[id]': [`/logbook/${ids.entry}`],
-    '/map': ['/map', '/map?layer=places', '/map?layer=friends', `/map?spot=${ids.spot}`],
+    '/map': ['/map', '/map?layer=places', '/map?layer=friends', `/map?airport=FRA&spot=${ids.spot}`],
     '/member/[id]': [`/member/${demoMembers!.moritz.id}`],
     '/plan/[airport]': ['/plan/FRA'],
     '/poll/[id]': [`/poll/${ids.poll}`],

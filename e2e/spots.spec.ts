@@ -103,7 +103,7 @@ test('without location the map opens at the home airport, works by keyboard, and
   await addSpot(reto);
   const { page } = reto;
   await page.goto('/map');
-  await page.getByRole('button', { name: 'Zürich, Flughafen wechseln' }).click();
+  await page.getByRole('button', { name: 'Zürich ZRH, Flughafen wechseln' }).click();
   await page.getByRole('dialog').getByText('Frankfurt').first().click();
   await page.getByRole('button', { name: 'Südhügel', exact: true }).press('Enter');
   await expect(page.getByRole('button', { name: 'Einchecken' })).toBeVisible();

@@ -22,7 +22,7 @@ export function AirportHeading({ children }: { children?: ReactNode }) {
   return (
     <HStack justify="space-between" style={styles.line}>
       <Touchable
-        aria-label={t('changeAirport', { airport: city ?? airport })}
+        aria-label={t('changeAirport', { airport: city ? `${city} ${airport}` : airport })}
         onPress={choose}
         style={styles.airport}
       >

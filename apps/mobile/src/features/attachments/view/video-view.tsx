@@ -43,8 +43,10 @@ export function VideoView({ video }: { video: Attachment }) {
           <View style={styles.play}>
             <Icon icon={Play} color="onPhoto" filled size={26} />
           </View>
-          <Badge tone="photo" mono label={playingTime(video.durationMs ?? 0)} style={styles.length} />
         </Touchable>
+      )}
+      {!active && (
+        <Badge tone="photo" mono label={playingTime(video.durationMs ?? 0)} style={styles.length} />
       )}
     </Photo>
   );
@@ -53,5 +55,5 @@ export function VideoView({ video }: { video: Attachment }) {
 const useStyles = makeStyles((colors) => ({
   cover: { alignItems: 'center', justifyContent: 'center' },
   play: { padding: space.lg, borderRadius: radius.round, backgroundColor: colors.overPhoto },
-  length: { position: 'absolute', top: space.md, right: space.md },
+  length: { pointerEvents: 'none', position: 'absolute', top: space.md, right: space.md },
 }));

@@ -5,7 +5,7 @@ export const useTexts = defineTexts('account', {
   de: {
     pausedTitle: 'Konto ruht',
     pausedSuspended: 'Die Moderation hat dein Konto gesperrt.',
-    pausedLeaving: 'Du hast die Löschung deines Kontos beantragt. Bis dahin kannst du sie widerrufen.',
+    pausedLeaving: 'Du hast die Löschung deines Kontos beantragt. Du kannst sie 14 Tage lang widerrufen.',
     pausedDecisions: 'Begründung und Widerspruch',
     pausedData: 'Export und Löschung',
     claim: 'Wissen, was heute landet.',
@@ -64,7 +64,7 @@ export const useTexts = defineTexts('account', {
   en: {
     pausedTitle: 'Account paused',
     pausedSuspended: 'The moderators have suspended your account.',
-    pausedLeaving: 'You have asked for your account to be deleted. Until then you can withdraw that.',
+    pausedLeaving: 'You have asked for your account to be deleted. You can withdraw that for 14 days.',
     pausedDecisions: 'Reason and appeal',
     pausedData: 'Export and deletion',
     claim: 'Know what lands today.',

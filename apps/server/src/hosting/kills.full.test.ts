@@ -7,7 +7,8 @@ import { WORKLOADS } from '../testing/kills/workloads.ts';
 
 const KILLS = Number(process.env.KILLS ?? 6);
 const SEED = Number(process.env.KILL_SEED ?? 1);
-const SETTLING_MS = 280_000;
+/** The worker is down a third of the time, so its backlog grows with the length of the run. */
+const SETTLING_MS = 240_000 + KILLS * 10_000;
 /** Between two steps, so that a slow machine's worker keeps up. */
 const PAUSE_MS = { uploads: 500, imports: 100, chat: 20, scans: 700, purges: 1500 };
 

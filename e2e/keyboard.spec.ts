@@ -48,7 +48,7 @@ test('a member likes, comments, sets an alert and pauses it, by keyboard alone',
   await expect(button('Alarm setzen')).toBeFocused();
 
   await page.goto('/alerts');
-  await press(link('Neuer Alarm'));
+  await press(button('Neuer Alarm'));
   await write(page.getByRole('textbox', { name: 'Kennung' }), 'D-ABYT');
   await press(button('Alarm anlegen'));
   await press(page.getByRole('switch', { name: /D-ABYT/ }), 'Space');

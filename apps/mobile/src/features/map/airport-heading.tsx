@@ -26,13 +26,11 @@ export function AirportHeading({ children }: { children?: ReactNode }) {
         onPress={choose}
         style={styles.airport}
       >
-        {!!city && (
-          <Text variant="section" numberOfLines={1} style={styles.city}>
-            {city}
+        <Text variant="section" numberOfLines={1} style={styles.city}>
+          {!!city && `${city} `}
+          <Text variant="headline" mono color="muted">
+            {airport}
           </Text>
-        )}
-        <Text variant="headline" mono color="muted">
-          {airport}
         </Text>
         <Icon icon={ChevronDown} color="muted" size={18} />
       </Touchable>

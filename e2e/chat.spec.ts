@@ -104,3 +104,37 @@ test('a group plans an event, which lands in the chat and has a chat of its own'
   await anna.page.getByRole('link', { name: 'Planungs-Chat' }).click();
   await expect(bubble(anna, 'Ich fahre')).toBeVisible();
 });
+
+test.describe('with a GIPHY key', () => {
+  test.use({ community: { settings: { GIPHY_KEY: 'key' } } });
+
+  test('a GIF is found and sent, and an event is shared from its page', async ({ member }) => {
+    const { anna, ben } = await friendsInChat(member);
+    const image = { url: 'https://media.giphy.com/takeoff.png', width: '60', height: '40' };
+    const gif = { id: 'abc123', title: 'Abheben', images: { fixed_width: image } };
+    const body = await plainImage().png().toBuffer();
+    const headers = { 'access-control-allow-origin': '*' };
+    for (const { page } of [anna, ben]) {
+      await page.route(/media\.giphy\.com/, (route) => route.fulfill({ body, contentType: 'image/png' }));
+      await page.route(/api\.giphy\.com/, (route) =>
+        route.fulfill({ headers, json: { data: route.request().url().includes(gif.id) ? gif : [gif] } }),
+      );
+    }
+    await anna.page.getByRole('button', { name: /anhängen/ }).click();
+    await anna.page.getByText('GIF suchen').click();
+    await anna.page.getByRole('button', { name: 'Abheben' }).click();
+    await expect(ben.page.getByRole('img', { name: 'Abheben' })).toBeVisible();
+
+    const params = { id: randomUUID() };
+    const times = { startsAt: '2026-11-01T10:00:00Z', endsAt: '2026-11-01T12:00:00Z' };
+    await anna.api('PUT /events/:id', {
+      params,
+      body: { title: 'Herbstrunde', location: 'Tor 3', ...times },
+    });
+    await anna.page.goto(`/event/${params.id}`);
+    await anna.page.getByRole('button', { name: 'Mehr' }).click();
+    await anna.page.getByText('Teilen').click();
+    await anna.page.getByRole('dialog').getByRole('button', { name: /Ben/ }).click();
+    await expect(ben.page.getByRole('link', { name: /Herbstrunde.*Event/ })).toBeVisible();
+  });
+});

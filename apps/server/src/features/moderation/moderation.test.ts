@@ -51,7 +51,7 @@ test('only three different members hide an item, and its author is told', async 
 });
 
 test('the staff hear once of a report and once of its appeal, but not of their own case', async () => {
-  const [first, second] = await members(2);
+  const [first, second] = await server.members(2);
   const [author, judge] = await Promise.all([server.member({ role: 'mod' }), server.member({ role: 'mod' })]);
   const titles = async (member) => {
     await server.runJobs();

@@ -86,6 +86,7 @@ test('"Seen it" logs a flight with one tap while offline', async ({ member, serv
       direction: 'arr',
       scheduledAt: at,
       registration: 'D-ABYN',
+      registrationKey: 'DABYN',
       flightNo: 'LH401',
       source: 'file',
     })

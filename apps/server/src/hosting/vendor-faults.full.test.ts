@@ -3,7 +3,8 @@ import { afterEach, describe, expect, test, vi } from 'vitest';
 import { notify } from '../features/notifications/index.ts';
 import { FAULTS, startFaultyVendor } from '../testing/faulty-vendor.ts';
 import { uploadAttachment } from '../testing/media.ts';
-import { makeFriends, startTestServer } from '../testing/server.ts';
+import { makeFriends } from '../testing/friends.ts';
+import { startTestServer } from '../testing/server.ts';
 
 const POOL_SIZE = 3;
 const fresh = () => ({ id: randomUUID() });

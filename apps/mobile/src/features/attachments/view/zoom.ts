@@ -15,11 +15,6 @@ export interface Zoom extends Offset {
 
 export const FITTED: Zoom = { scale: 1, x: 0, y: 0 };
 
-export function fitInto(stage: Size, aspect: number): Size {
-  const width = Math.min(stage.width, stage.height * aspect);
-  return { width, height: width / aspect };
-}
-
 /** Scales so that what was under `from` comes to lie under `to`. */
 export function zoomAround(zoom: Zoom, scale: number, from: Offset, to = from): Zoom {
   const factor = scale / zoom.scale;

@@ -1,5 +1,6 @@
 import type { Attachment } from '@spotter/domain/attachments/attachment';
 import { pictureUrl } from '@spotter/domain/attachments/files';
+import { fitInto } from '@spotter/domain/studio/geometry';
 import { Image } from 'expo-image';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
@@ -12,7 +13,6 @@ import { HStack } from '@/ui/stack';
 import { space } from '@/ui/tokens';
 import { aspectOf } from './shape';
 import { useTexts } from './texts';
-import { fitInto } from './zoom';
 import { zoomGestures, type Stage } from './zoom-gestures';
 
 /** From here on, the screen's size looks soft, so the full file is worth its megabytes. */
@@ -28,7 +28,7 @@ export function ZoomablePhoto({ attachment, label, stage, onSwipe }: Props) {
   const t = useTexts();
   const insets = useSafeAreaInsets();
   const [wantsFull, setWantsFull] = useState(false);
-  const photo = fitInto(stage, aspectOf(attachment));
+  const photo = fitInto(aspectOf(attachment), stage);
   const [width, height] = [attachment.width ?? 0, attachment.height ?? 0];
   const [{ handlers, transform, zoomBy }] = useState(() =>
     zoomGestures({

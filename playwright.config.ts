@@ -1,5 +1,5 @@
-import { defineConfig } from '@playwright/test';
 import { availableParallelism } from 'node:os';
+import { defineConfig } from '@playwright/test';
 import { launchOptions, PHONE } from './e2e/support/browser.ts';
 
 export default defineConfig({

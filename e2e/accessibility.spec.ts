@@ -1,7 +1,7 @@
+import { readdirSync } from 'node:fs';
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { sql } from 'kysely';
-import { readdirSync } from 'node:fs';
 import { demoAccounts } from '../apps/server/src/demo/accounts.ts';
 import { PHONE, signInWithPassword, storageWith, WIDE } from './support/browser.ts';
 import { expect, test, type Server } from './support/test.ts';

@@ -1,6 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { PICTURE_SIZES, pictureUrl, streamUrl } from '@spotter/domain/attachments/files';
 import type { Post } from '@spotter/domain/posts/post';
-import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { download } from '../apps/server/src/testing/media.ts';
 import { compose, onlyPost, originalOf, pressPublish } from './support/composer.ts';

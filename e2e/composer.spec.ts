@@ -1,6 +1,6 @@
+import { rm, writeFile } from 'node:fs/promises';
 import type { Route } from '@playwright/test';
 import { pictureUrl } from '@spotter/domain/attachments/files';
-import { rm, writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { download, recording } from '../apps/server/src/testing/media.ts';
 import {

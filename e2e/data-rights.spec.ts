@@ -1,5 +1,5 @@
-import { unzipSync } from 'fflate';
 import { readFile } from 'node:fs/promises';
+import { unzipSync } from 'fflate';
 import { expect, test } from './support/test.ts';
 
 test('a member downloads their data, asks for deletion and withdraws it', async ({ member }) => {

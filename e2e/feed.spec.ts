@@ -1,5 +1,5 @@
-import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { makeFriends } from '../apps/server/src/testing/friends.ts';
 import { plainImage, recording } from '../apps/server/src/testing/media.ts';

@@ -1,7 +1,7 @@
 /** Draws the app's icons from its logo: `node scripts/app-icons.ts`. */
-import { LOGO } from '@spotter/domain/illustration/logo';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { LOGO } from '@spotter/domain/illustration/logo';
 import sharp from 'sharp';
 
 const FOLDER = join(import.meta.dirname, '../apps/mobile/assets');

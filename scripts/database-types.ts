@@ -1,5 +1,5 @@
-import { generate, PostgresDialect } from 'kysely-codegen';
 import { join } from 'node:path';
+import { generate, PostgresDialect } from 'kysely-codegen';
 import { migrate } from '../apps/server/src/embedded/database/migrate.ts';
 import { startThrowawayPostgres } from '../apps/server/src/embedded/database/postgres.ts';
 

@@ -1,7 +1,7 @@
 /** Reduces the outline map to the few paths behind the first steps: `node scripts/onboarding-chart.ts`. */
+import { readFileSync, writeFileSync } from 'node:fs';
 import { chartPoint } from '@spotter/domain/onboarding/chart';
 import type { FeatureCollection, Geometry, Position } from 'geojson';
-import { readFileSync, writeFileSync } from 'node:fs';
 
 const APP = new URL('../apps/mobile/', import.meta.url);
 const MIN_STEP = 2;

@@ -1,6 +1,6 @@
-import { chromium, type Page } from '@playwright/test';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
+import { chromium, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import { demoAccounts } from '../apps/server/src/demo/accounts.ts';
 import { startServerProcess } from '../apps/server/src/testing/server-process.ts';

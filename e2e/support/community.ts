@@ -1,8 +1,8 @@
-import { expect } from '@playwright/test';
-import { sql } from 'kysely';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { expect } from '@playwright/test';
+import { sql } from 'kysely';
 import { movableClock } from '../../apps/server/src/core/clock.ts';
 import { createContext, provide, type Provided } from '../../apps/server/src/core/context.ts';
 import { defineJob, enqueue } from '../../apps/server/src/core/queue/job.ts';

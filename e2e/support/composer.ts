@@ -1,5 +1,5 @@
-import type { Page } from '@playwright/test';
 import { buffer } from 'node:stream/consumers';
+import type { Page } from '@playwright/test';
 import { storage } from '../../apps/server/src/services/storage/index.ts';
 import { plainImage } from '../../apps/server/src/testing/media.ts';
 import { expect, type Member, type Server } from './test.ts';

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   test as base,
   expect,
@@ -7,7 +8,6 @@ import {
 } from '@playwright/test';
 import { createApiClient, type ApiClient } from '@spotter/domain/api/client';
 import { TIP_AREAS } from '@spotter/domain/onboarding/progress';
-import { randomUUID } from 'node:crypto';
 import { createAccount } from '../../apps/server/src/embedded/auth/accounts.ts';
 import type { MemberTraits } from '../../apps/server/src/testing/members.ts';
 import { setBrowserTime, signInWithPassword, storageWith, watchForErrors } from './browser.ts';

@@ -1,6 +1,6 @@
-import type { BuildOptions, Plugin } from 'esbuild';
 import { readFile } from 'node:fs/promises';
 import { isBuiltin } from 'node:module';
+import type { BuildOptions, Plugin } from 'esbuild';
 import { projectRoot } from '../../apps/server/src/embedded/project.ts';
 
 /** An ES module has no `require`, and Deno knows Node's modules only by their `node:` names. */

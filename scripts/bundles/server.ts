@@ -1,7 +1,7 @@
-import { build, type Plugin } from 'esbuild';
 import { globSync } from 'node:fs';
 import { readFile, rm } from 'node:fs/promises';
 import { basename, join } from 'node:path';
+import { build, type Plugin } from 'esbuild';
 import { projectRoot } from '../../apps/server/src/embedded/project.ts';
 import { bundling } from './common.ts';
 

@@ -1,8 +1,8 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import { endpoints } from '@spotter/domain/api/catalog';
 import { act, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import { readdirSync } from 'node:fs';
-import { join } from 'node:path';
 import { api } from '@/platform/api';
 import { queryClient } from '@/platform/query-client';
 import { useSession } from '@/platform/session';

@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { ApiError } from '@spotter/domain/api/errors';
 import { usePreventRemove } from 'expo-router';
 import {
-  useForm as useHookForm,
   useFormState,
+  useForm as useHookForm,
   type Control,
   type DefaultValues,
   type FieldPath,

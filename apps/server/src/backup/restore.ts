@@ -1,7 +1,7 @@
-import { sql } from 'kysely';
 import { createReadStream, statSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { sql } from 'kysely';
 import type { Context } from '../core/context.ts';
 import { UserError } from '../core/user-error.ts';
 import { storage } from '../services/storage/index.ts';

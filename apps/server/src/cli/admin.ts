@@ -1,7 +1,7 @@
+import { randomBytes } from 'node:crypto';
 import { role as roles, type Role } from '@spotter/domain/account/member';
 import { Option, type Command } from 'commander';
 import { sql } from 'kysely';
-import { randomBytes } from 'node:crypto';
 import { z } from 'zod';
 import type { Context } from '../core/context.ts';
 import { UserError } from '../core/user-error.ts';

@@ -1,5 +1,5 @@
-import type { Command } from 'commander';
 import { resolve } from 'node:path';
+import type { Command } from 'commander';
 import { backUp } from '../backup/back-up.ts';
 import { withCommunity } from './community.ts';
 

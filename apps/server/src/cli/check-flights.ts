@@ -1,5 +1,5 @@
 import { toBoardRows } from '@spotter/domain/sightings/board-row';
-import { type Command, Option } from 'commander';
+import { Option, type Command } from 'commander';
 import { FILE_TIME_ZONES } from '../core/settings/flights.ts';
 import { UserError } from '../core/user-error.ts';
 import { describeFailure } from '../services/flights/failure.ts';

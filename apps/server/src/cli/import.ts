@@ -1,6 +1,6 @@
-import type { Command } from 'commander';
 import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
+import type { Command } from 'commander';
 import { UserError } from '../core/user-error.ts';
 import {
   importPublicTable,

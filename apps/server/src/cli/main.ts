@@ -1,5 +1,5 @@
-import { Command } from 'commander';
 import { enableCompileCache } from 'node:module';
+import { Command } from 'commander';
 import { UserError } from '../core/user-error.ts';
 
 enableCompileCache();

@@ -1,7 +1,7 @@
+import { readFile } from 'node:fs/promises';
 import { aircraftNameOf } from '@spotter/domain/alerts/alert';
 import { alertSentence } from '@spotter/domain/alerts/alert-text';
 import type { Command } from 'commander';
-import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
 import { UserError } from '../core/user-error.ts';
 import { migrate } from '../embedded/database/migrate.ts';

@@ -1,7 +1,7 @@
+import { readFile } from 'node:fs/promises';
 import { readSpotFile } from '@spotter/domain/spots/spot-file';
 import { describeProblem } from '@spotter/domain/table/problem';
 import type { Command } from 'commander';
-import { readFile } from 'node:fs/promises';
 import { importSpots } from '../features/spots/index.ts';
 import { withCommunity } from './community.ts';
 

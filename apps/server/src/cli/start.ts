@@ -1,5 +1,5 @@
-import { Option, type Command } from 'commander';
 import { networkInterfaces } from 'node:os';
+import { Option, type Command } from 'commander';
 import { UserError } from '../core/user-error.ts';
 import { previewSettings } from '../embedded/community.ts';
 import { environmentOf } from './community.ts';

@@ -1,7 +1,7 @@
+import { readFileSync, statSync } from 'node:fs';
 import { DATE_ORDERS, DateOrderError, type DateOrder } from '@spotter/domain/table/dates';
 import { TABLE_LIMITS, tooLarge } from '@spotter/domain/table/table-error';
 import { Option } from 'commander';
-import { readFileSync, statSync } from 'node:fs';
 import { UserError } from '../core/user-error.ts';
 
 export interface DateOptions {

@@ -1,8 +1,8 @@
-import { sql } from 'kysely';
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { text } from 'node:stream/consumers';
 import { promisify } from 'node:util';
+import { sql } from 'kysely';
 import type { Context } from '../core/context.ts';
 import type { Settings } from '../core/settings/index.ts';
 import { storage } from '../services/storage/index.ts';

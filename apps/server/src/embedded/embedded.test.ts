@@ -1,8 +1,8 @@
+import { once } from 'node:events';
 import { liveEvent, userTopic } from '@spotter/domain/api/live-event';
 import { createClient } from '@supabase/supabase-js';
 import * as fc from 'fast-check';
 import { sql } from 'kysely';
-import { once } from 'node:events';
 import { afterAll, beforeEach, describe, expect, inject, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { createContext, provide } from '../core/context.ts';

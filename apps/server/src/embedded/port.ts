@@ -1,7 +1,7 @@
-import { HOUR_MS } from '@spotter/domain/time/units';
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { HOUR_MS } from '@spotter/domain/time/units';
 import { UserError } from '../core/user-error.ts';
 
 /** Longer than a proxy's, so that it is never we who close a connection that is about to be used. */

@@ -1,7 +1,7 @@
-import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { sql } from 'kysely';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { isDiskFull } from '../core/disk-full.ts';
 import { ffmpeg, renderFirst } from '../features/attachments/jobs.ts';

@@ -1,5 +1,5 @@
-import * as fc from 'fast-check';
 import { setTimeout } from 'node:timers/promises';
+import * as fc from 'fast-check';
 import { test, vi } from 'vitest';
 import { startDeployment, VICTIMS } from '../testing/kills/deployment.ts';
 import { untilAcknowledged } from '../testing/kills/patient-client.ts';

@@ -1,9 +1,9 @@
-import { createClient } from '@supabase/supabase-js';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
+import { createClient } from '@supabase/supabase-js';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, expect, inject, test } from 'vitest';
 import { copyDatabase } from '../testing/database-copy.ts';

@@ -1,8 +1,8 @@
-import { createClient } from '@supabase/supabase-js';
 import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, readFile, rm, truncate, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
+import { createClient } from '@supabase/supabase-js';
 import { afterAll, describe, expect, test, vi } from 'vitest';
 import { runCli, startServerProcess } from '../testing/server-process.ts';
 

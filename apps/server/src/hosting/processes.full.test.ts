@@ -1,11 +1,11 @@
-import { FREE_ACTIVE_RULES } from '@spotter/domain/alerts/rule';
-import { createApiClient } from '@spotter/domain/api/client';
-import { createClient } from '@supabase/supabase-js';
-import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { FREE_ACTIVE_RULES } from '@spotter/domain/alerts/rule';
+import { createApiClient } from '@spotter/domain/api/client';
+import { createClient } from '@supabase/supabase-js';
+import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, inject, onTestFinished, test, vi } from 'vitest';
 import { createContext } from '../core/context.ts';
 import { enqueue } from '../core/queue/job.ts';

@@ -1,12 +1,12 @@
-import { endpoints } from '@spotter/domain/api/catalog';
-import { exportJWK, generateKeyPair, SignJWT } from 'jose';
-import { CompiledQuery, sql } from 'kysely';
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
+import { endpoints } from '@spotter/domain/api/catalog';
+import { exportJWK, generateKeyPair, SignJWT } from 'jose';
+import { CompiledQuery, sql } from 'kysely';
 import pg from 'pg';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { bundleEdgeFunction } from '../../../../scripts/bundles/edge-function.ts';

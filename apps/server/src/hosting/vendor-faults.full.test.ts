@@ -2,8 +2,8 @@ import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { notify } from '../features/notifications/index.ts';
 import { FAULTS, startFaultyVendor } from '../testing/faulty-vendor.ts';
-import { uploadAttachment } from '../testing/media.ts';
 import { makeFriends } from '../testing/friends.ts';
+import { uploadAttachment } from '../testing/media.ts';
 import { startTestServer } from '../testing/server.ts';
 
 const POOL_SIZE = 3;

@@ -1,7 +1,7 @@
+import { join } from 'node:path';
 import { API_PATH } from '@spotter/domain/api/endpoint';
 import { Hono } from 'hono';
 import { proxy } from 'hono/proxy';
-import { join } from 'node:path';
 import type { Clock } from '../core/clock.ts';
 import type { Environment } from '../core/settings/index.ts';
 import { serveInDeno } from './deno.ts';

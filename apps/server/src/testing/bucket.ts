@@ -1,5 +1,5 @@
-import { Hono } from 'hono';
 import { createHash, generateKeyPairSync, verify } from 'node:crypto';
+import { Hono } from 'hono';
 import { serveOnLoopback } from './loopback.ts';
 
 const BUCKET = 'spotter-media';

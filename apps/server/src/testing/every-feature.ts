@@ -1,6 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { berlinDayOf } from '@spotter/domain/time/berlin';
 import { daysAfter } from '@spotter/domain/time/days-after';
-import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { makeFriends } from './friends.ts';
 import { plainImage, recording, uploadAttachment } from './media.ts';

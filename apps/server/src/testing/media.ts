@@ -1,11 +1,11 @@
-import type { ApiClient, ApiRequest } from '@spotter/domain/api/client';
-import type { UploadTarget } from '@spotter/domain/attachments/attachment';
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
+import type { ApiClient, ApiRequest } from '@spotter/domain/api/client';
+import type { UploadTarget } from '@spotter/domain/attachments/attachment';
 import sharp from 'sharp';
 
 export const plainImage = (width = 60, height = 40, background = '#3a78c2') =>

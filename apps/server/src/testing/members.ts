@@ -1,6 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { SignJWT } from 'jose';
 import { sql, type Updateable } from 'kysely';
-import { randomUUID } from 'node:crypto';
 import type { Context } from '../core/context.ts';
 import type { Profiles } from '../core/database/tables.generated.ts';
 

@@ -1,5 +1,5 @@
-import type { ApiClient, ApiRequest } from '@spotter/domain/api/client';
 import { randomUUID } from 'node:crypto';
+import type { ApiClient, ApiRequest } from '@spotter/domain/api/client';
 import { plainImage, putFile } from './media.ts';
 
 type PostBody = ApiRequest<'PUT /posts/:id'>['body'];

@@ -1,11 +1,11 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { endpoints } from '@spotter/domain/api/catalog';
 import { createApiClient, type ApiClient } from '@spotter/domain/api/client';
 import type { Endpoint } from '@spotter/domain/api/endpoint';
 import { Hono } from 'hono';
 import { sql } from 'kysely';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { inject } from 'vitest';
 import { movableClock } from '../core/clock.ts';
 import { createContext, type Provided } from '../core/context.ts';

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { dateReader, DateOrderError, readTime } from './dates.ts';
+import { DateOrderError, dateReader, readTime } from './dates.ts';
 
 const days = (column, order) => column.map(dateReader(column, 2027, order)).map((date) => date?.day ?? null);
 

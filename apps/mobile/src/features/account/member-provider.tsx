@@ -6,7 +6,7 @@ import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { api } from '@/platform/api';
 import { useLiveEvent } from '@/platform/live';
 import { MeContext } from '@/platform/me';
-import { invalidate, useApiQuery, updateAnswers } from '@/platform/queries';
+import { invalidate, updateAnswers, useApiQuery } from '@/platform/queries';
 import { useSession } from '@/platform/session';
 import { useLanguage } from '@/platform/texts';
 

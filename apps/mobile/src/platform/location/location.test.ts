@@ -1,7 +1,7 @@
-import { askForLocation, useLocation } from '.';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { AppState } from 'react-native';
+import { askForLocation, useLocation } from '.';
 
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },

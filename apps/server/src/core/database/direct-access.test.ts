@@ -1,5 +1,5 @@
-import { alertSentence } from '@spotter/domain/alerts/alert-text';
 import { randomUUID } from 'node:crypto';
+import { alertSentence } from '@spotter/domain/alerts/alert-text';
 import { afterAll, expect, test } from 'vitest';
 import { makeFriends } from '../../testing/friends.ts';
 import { startTestServer } from '../../testing/server.ts';

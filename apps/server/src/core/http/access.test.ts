@@ -1,5 +1,5 @@
-import * as fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
+import * as fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { documentedOperations } from '../../testing/operations.ts';
 import { valuesOf } from '../../testing/schema-values.ts';

@@ -1,6 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { hash } from 'bcryptjs';
 import { sql } from 'kysely';
-import { randomUUID } from 'node:crypto';
 import type { Db } from '../../core/database/connect.ts';
 
 interface Account {

@@ -1,6 +1,6 @@
+import { join } from 'node:path';
 import { App } from '@supabase/lite';
 import { createPostgresConnection } from '@supabase/lite/postgres';
-import { join } from 'node:path';
 import type { Context } from '../../core/context.ts';
 import { projectRoot } from '../project.ts';
 import { sealLinks } from './link-seal.ts';

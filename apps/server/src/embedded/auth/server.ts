@@ -1,9 +1,9 @@
+import { createHash } from 'node:crypto';
 import type { RateLimit } from '@spotter/domain/api/endpoint';
 import { Hono, type Context as HonoContext } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { cors } from 'hono/cors';
 import { sql } from 'kysely';
-import { createHash } from 'node:crypto';
 import { z } from 'zod';
 import type { Context } from '../../core/context.ts';
 import { clientAddress } from '../../core/http/client-address.ts';

@@ -1,6 +1,6 @@
+import type { Server } from 'node:http';
 import { ApiError } from '@spotter/domain/api/errors';
 import { sql } from 'kysely';
-import type { Server } from 'node:http';
 import { WebSocketServer, type WebSocket } from 'ws';
 import type { Context } from '../../core/context.ts';
 import { listen } from '../../core/database/listen.ts';

@@ -1,10 +1,10 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 import { except } from 'hono/combine';
 import { cors } from 'hono/cors';
 import { etag } from 'hono/etag';
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import type { Settings } from '../../core/settings/index.ts';
 import { appLinks } from './app-links.ts';
 import { clientConfig } from './client-config.ts';

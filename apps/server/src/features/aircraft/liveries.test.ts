@@ -1,5 +1,5 @@
-import { readLiveryFile } from '@spotter/domain/aircraft/livery-file';
 import { randomUUID } from 'node:crypto';
+import { readLiveryFile } from '@spotter/domain/aircraft/livery-file';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../../testing/server.ts';
 

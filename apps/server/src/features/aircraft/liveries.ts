@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { identifyType } from '@spotter/domain/aircraft/aircraft-types';
 import type { liveryEndpoints } from '@spotter/domain/aircraft/endpoints';
 import type { LiveryInput } from '@spotter/domain/aircraft/livery';
@@ -6,7 +7,6 @@ import { registrationKey } from '@spotter/domain/aircraft/registration';
 import type { InputOf } from '@spotter/domain/api/endpoint';
 import { writeCsv } from '@spotter/domain/table/write-csv';
 import { sql } from 'kysely';
-import { randomUUID } from 'node:crypto';
 import type { Db } from '../../core/database/connect.ts';
 import { paginate } from '../../core/database/paging.ts';
 import { hasWords } from './matching.ts';

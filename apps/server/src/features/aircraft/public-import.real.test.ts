@@ -1,6 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { resolveType } from '@spotter/domain/aircraft/aircraft-types';
 import { parseRegistration, registrationKey } from '@spotter/domain/aircraft/registration';
-import { readFileSync } from 'node:fs';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../../testing/server.ts';
 import { importPublicTable, publicTableOf } from './public-import.ts';

@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { fakeTimetable } from '../../testing/flights.ts';
 import { pushRecorder } from '../../testing/push-recorder.ts';

@@ -1,6 +1,6 @@
+import { createHmac, timingSafeEqual } from 'node:crypto';
 import { API_PATH } from '@spotter/domain/api/endpoint';
 import { DAY_MS } from '@spotter/domain/time/units';
-import { createHmac, timingSafeEqual } from 'node:crypto';
 import { defineService } from '../../core/context.ts';
 import { recent } from '../../core/recent.ts';
 

@@ -1,6 +1,6 @@
+import { text } from 'node:stream/consumers';
 import { ApiError } from '@spotter/domain/api/errors';
 import { AUDIO_FILE, STREAM_FILE } from '@spotter/domain/attachments/files';
-import { text } from 'node:stream/consumers';
 import type { Context } from '../../core/context.ts';
 import { storage } from '../../services/storage/index.ts';
 import { fileLinks } from './links.ts';

@@ -1,6 +1,6 @@
+import { createHmac, randomUUID } from 'node:crypto';
 import { API_PATH } from '@spotter/domain/api/endpoint';
 import * as fc from 'fast-check';
-import { createHmac, randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { uploadAttachment } from '../../testing/media.ts';
 import { startTestServer } from '../../testing/server.ts';

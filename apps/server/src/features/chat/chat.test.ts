@@ -1,6 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { LOUNGE_ID } from '@spotter/domain/chat/limits';
 import { sql } from 'kysely';
-import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { makeFriends } from '../../testing/friends.ts';
 import { uploadAttachment } from '../../testing/media.ts';

@@ -1,7 +1,7 @@
+import { ReadableStream } from 'node:stream/web';
 import { makeZip } from 'client-zip';
 import { fileTypeStream } from 'file-type';
 import { CompiledQuery, sql } from 'kysely';
-import { ReadableStream } from 'node:stream/web';
 import type { Context } from '../../core/context.ts';
 import type { Db } from '../../core/database/connect.ts';
 import { storage } from '../../services/storage/index.ts';

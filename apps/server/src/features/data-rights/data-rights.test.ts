@@ -1,8 +1,8 @@
-import { strFromU8, unzipSync } from 'fflate';
-import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { strFromU8, unzipSync } from 'fflate';
+import { sql } from 'kysely';
 import { afterAll, expect, test, vi } from 'vitest';
 import { storage } from '../../services/storage/index.ts';
 import { fillEveryFeature } from '../../testing/every-feature.ts';

@@ -1,5 +1,5 @@
-import ICAL from 'ical.js';
 import { randomUUID } from 'node:crypto';
+import ICAL from 'ical.js';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../../testing/server.ts';
 

@@ -1,6 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { importBatches } from '@spotter/domain/logbook/import-batches';
 import { openLogbook, readLogbook } from '@spotter/domain/logbook/read-logbook';
-import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { uploadPost } from '../../testing/posts.ts';
 import { startTestServer } from '../../testing/server.ts';

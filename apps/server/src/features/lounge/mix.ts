@@ -1,11 +1,11 @@
-import { showChanged } from '@spotter/domain/lounge/events';
-import { HOUR_MS } from '@spotter/domain/time/units';
-import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { showChanged } from '@spotter/domain/lounge/events';
+import { HOUR_MS } from '@spotter/domain/time/units';
+import { sql } from 'kysely';
 import type { Context } from '../../core/context.ts';
 import type { Db } from '../../core/database/connect.ts';
 import { publish } from '../../core/live.ts';

@@ -1,6 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { openingAt } from '@spotter/domain/places/opening';
 import Ajv from 'ajv';
-import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 import { afterAll, expect, test } from 'vitest';
 import { googlePlaces } from '../../services/places/google.ts';

@@ -1,8 +1,8 @@
+import { setImmediate } from 'node:timers/promises';
 import { placesRefreshed } from '@spotter/domain/places/endpoints';
 import type { OpeningSchedule } from '@spotter/domain/places/opening';
 import { addMinutes } from 'date-fns/addMinutes';
 import { sql } from 'kysely';
-import { setImmediate } from 'node:timers/promises';
 import type { Context } from '../../core/context.ts';
 import { publish } from '../../core/live.ts';
 import type { FoundPlace, PlaceProvider } from '../../services/places/source.ts';

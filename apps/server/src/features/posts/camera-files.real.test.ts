@@ -1,8 +1,8 @@
+import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 import { PICTURE_SIZES, pictureUrl } from '@spotter/domain/attachments/files';
 import ExifReader from 'exifreader';
 import decodeHeic from 'heic-decode';
-import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { afterAll, expect, test, vi } from 'vitest';
 import { download } from '../../testing/media.ts';

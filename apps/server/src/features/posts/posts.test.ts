@@ -1,5 +1,5 @@
-import { pictureUrl } from '@spotter/domain/attachments/files';
 import { randomUUID } from 'node:crypto';
+import { pictureUrl } from '@spotter/domain/attachments/files';
 import { afterAll, describe, expect, test } from 'vitest';
 import { plainImage, statusOf } from '../../testing/media.ts';
 import { uploadPost } from '../../testing/posts.ts';

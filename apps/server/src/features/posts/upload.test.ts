@@ -1,5 +1,5 @@
-import { pictureUrl } from '@spotter/domain/attachments/files';
 import { randomUUID } from 'node:crypto';
+import { pictureUrl } from '@spotter/domain/attachments/files';
 import { afterAll, expect, test } from 'vitest';
 import { storage } from '../../services/storage/index.ts';
 import { plainImage, putFile, statusOf } from '../../testing/media.ts';

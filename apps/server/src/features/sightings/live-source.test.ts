@@ -1,6 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { airportByCode } from '@spotter/domain/aircraft/airports';
 import { bearing, destination } from '@spotter/domain/geo/sphere';
-import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { startFlightVendor } from '../../testing/flights.ts';
 import { startTestServer } from '../../testing/server.ts';

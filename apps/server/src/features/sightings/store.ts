@@ -1,8 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { timeOf, type BoardRow, type KnownMovement } from '@spotter/domain/sightings/movement';
 import { reconcile } from '@spotter/domain/sightings/reconcile';
 import { RETIMING_REACH_MS } from '@spotter/domain/sightings/same-movement';
 import { sql } from 'kysely';
-import { randomUUID } from 'node:crypto';
 import type { Db } from '../../core/database/connect.ts';
 
 // prettier-ignore

@@ -1,7 +1,6 @@
 import { TZDate } from '@date-fns/tz';
-import { SHOWN_STATES } from '@spotter/domain/moderation/states';
-
 import type { Point } from '@spotter/domain/api/schemas';
+import { SHOWN_STATES } from '@spotter/domain/moderation/states';
 import { goodLightSpans } from '@spotter/domain/spots/forecast/light';
 import { lineOfSight } from '@spotter/domain/spots/forecast/ranking';
 import type { Spot, SpotSummary } from '@spotter/domain/spots/spot';

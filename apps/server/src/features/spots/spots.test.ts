@@ -1,5 +1,5 @@
-import { readSpotFile } from '@spotter/domain/spots/spot-file';
 import { randomUUID } from 'node:crypto';
+import { readSpotFile } from '@spotter/domain/spots/spot-file';
 import { afterAll, expect, test } from 'vitest';
 import { makeFriends } from '../../testing/friends.ts';
 import { uploadAttachment } from '../../testing/media.ts';

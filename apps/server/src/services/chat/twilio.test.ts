@@ -1,13 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { giphy } from '@spotter/domain/chat/giphy';
 import { Hono } from 'hono';
 import { basicAuth } from 'hono/basic-auth';
 import { decodeJwt, decodeProtectedHeader, jwtVerify } from 'jose';
-import { randomUUID } from 'node:crypto';
 import official from 'twilio';
 import { afterAll, expect, test } from 'vitest';
 import { makeFriends } from '../../testing/friends.ts';
-import { serveOnLoopback } from '../../testing/loopback.ts';
 import { startLoopbackVendor } from '../../testing/loopback-vendor.ts';
+import { serveOnLoopback } from '../../testing/loopback.ts';
 import { startTestServer } from '../../testing/server.ts';
 
 const [accountSid, serviceSid, keySid] = ['AC', 'IS', 'SK'].map((prefix) => prefix + '0'.repeat(32));

@@ -1,8 +1,8 @@
 import { scanWindow } from '@spotter/domain/sightings/day';
 import { expect, test } from 'vitest';
 import { startFlightVendor } from '../../testing/flights.ts';
-import { aeroDataBox } from './aerodatabox.ts';
 import { readAeroDataBoxBoard } from './aerodatabox-board.ts';
+import { aeroDataBox } from './aerodatabox.ts';
 
 const row = (details = {}) => ({
   number: 'LH 401',

@@ -1,6 +1,6 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { scanHorizon } from '@spotter/domain/sightings/day';
 import { MINUTE_MS } from '@spotter/domain/time/units';
-import { setTimeout as pause } from 'node:timers/promises';
 import { z } from 'zod';
 import type { Settings } from '../../core/settings/index.ts';
 import { fetchJson, VendorRefusal } from '../fetch-json.ts';

@@ -1,6 +1,6 @@
+import { readFile, stat } from 'node:fs/promises';
 import { readFlightFile } from '@spotter/domain/sightings/flight-file';
 import { TABLE_LIMITS } from '@spotter/domain/table/table-error';
-import { readFile, stat } from 'node:fs/promises';
 import { withinWindow, type FlightSource } from './source.ts';
 
 export async function readFlightsAt(path: string, now: Date, timeZone?: string) {

@@ -1,11 +1,11 @@
+import { readFileSync } from 'node:fs';
+import { gunzipSync } from 'node:zlib';
 import { airportByCode } from '@spotter/domain/aircraft/airports';
 import { toBoardRows } from '@spotter/domain/sightings/board-row';
 import { scanWindow } from '@spotter/domain/sightings/day';
 import { readFlightFile } from '@spotter/domain/sightings/flight-file';
 import { foldBoard } from '@spotter/domain/sightings/fold-board';
 import { inferLanding } from '@spotter/domain/sightings/inbound';
-import { readFileSync } from 'node:fs';
-import { gunzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { startFlightVendor } from '../../testing/flights.ts';
 import { aeroDataBox } from './aerodatabox.ts';

@@ -1,5 +1,5 @@
-import Ajv from 'ajv';
 import { readFileSync } from 'node:fs';
+import Ajv from 'ajv';
 import { afterAll, expect, test } from 'vitest';
 import { systemClock } from '../../core/clock.ts';
 import { startLoopbackVendor } from '../../testing/loopback-vendor.ts';

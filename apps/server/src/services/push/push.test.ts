@@ -1,6 +1,6 @@
+import { createECDH, createHash, randomBytes } from 'node:crypto';
 import { decrypt } from 'http_ece';
 import { importJWK, jwtVerify } from 'jose';
-import { createECDH, createHash, randomBytes } from 'node:crypto';
 import { afterAll, describe, expect, test } from 'vitest';
 import { movableClock } from '../../core/clock.ts';
 import { readSettings } from '../../core/settings/index.ts';

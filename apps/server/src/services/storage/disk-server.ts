@@ -1,11 +1,11 @@
+import { timingSafeEqual } from 'node:crypto';
 import { ApiError } from '@spotter/domain/api/errors';
 import { Hono, type Context as HonoContext } from 'hono';
 import { cors } from 'hono/cors';
-import { timingSafeEqual } from 'node:crypto';
 import type { Context } from '../../core/context.ts';
 import { answerError } from '../../core/http/errors.ts';
-import { DISK_PATH, fileOf, signatureOf, store, type Grant } from './disk.ts';
 import { fileResponse } from './disk-file.ts';
+import { DISK_PATH, fileOf, signatureOf, store, type Grant } from './disk.ts';
 import { savedAs } from './storage.ts';
 
 const tooLarge = (maxBytes: number) =>

@@ -1,7 +1,7 @@
-import { DAY_MS } from '@spotter/domain/time/units';
 import { createHmac, randomUUID } from 'node:crypto';
 import { link, mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join, relative, resolve } from 'node:path';
+import { DAY_MS } from '@spotter/domain/time/units';
 import type { Context } from '../../core/context.ts';
 import type { Settings } from '../../core/settings/index.ts';
 import { fileResponse } from './disk-file.ts';

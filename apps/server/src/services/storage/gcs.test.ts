@@ -1,5 +1,5 @@
-import { pictureUrl, streamUrl } from '@spotter/domain/attachments/files';
 import { randomUUID } from 'node:crypto';
+import { pictureUrl, streamUrl } from '@spotter/domain/attachments/files';
 import { afterAll, afterEach, expect, test } from 'vitest';
 import { startBucket } from '../../testing/bucket.ts';
 import { download, plainImage, putFile, recording, statusOf, uploadAttachment } from '../../testing/media.ts';

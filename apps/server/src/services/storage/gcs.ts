@@ -1,8 +1,8 @@
-import { ApiError } from '@spotter/domain/api/errors';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@spotter/domain/time/units';
 import { createPrivateKey } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { ApiError } from '@spotter/domain/api/errors';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@spotter/domain/time/units';
 import type { Context } from '../../core/context.ts';
 import { UserError } from '../../core/user-error.ts';
 import { signUrl, type UnsignedRequest } from './gcs-signing.ts';

@@ -1,7 +1,7 @@
-import { ApiError } from '@spotter/domain/api/errors';
-import { id } from '@spotter/domain/api/schemas';
 import { Buffer } from 'node:buffer';
 import { createHmac, timingSafeEqual } from 'node:crypto';
+import { ApiError } from '@spotter/domain/api/errors';
+import { id } from '@spotter/domain/api/schemas';
 import { z } from 'zod';
 
 export interface SubscriptionState {

@@ -1,5 +1,5 @@
-import { readMetar } from '@spotter/domain/spots/forecast/weather';
 import { readFileSync } from 'node:fs';
+import { readMetar } from '@spotter/domain/spots/forecast/weather';
 import Papa from 'papaparse';
 import { afterAll, expect, test } from 'vitest';
 import { startLoopbackVendor } from '../../testing/loopback-vendor.ts';

@@ -1,6 +1,6 @@
+import { setTimeout } from 'node:timers/promises';
 import { createApiClient } from '@spotter/domain/api/client';
 import { ApiError } from '@spotter/domain/api/errors';
-import { setTimeout } from 'node:timers/promises';
 import { createMember } from '../members.ts';
 import type { Deployment } from './deployment.ts';
 

@@ -1,7 +1,7 @@
-import type { Alert } from '@spotter/domain/alerts/alert';
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { rename, writeFile } from 'node:fs/promises';
+import type { Alert } from '@spotter/domain/alerts/alert';
 import { expect } from 'vitest';
 import { defineJob, enqueue } from '../../core/queue/job.ts';
 import { originalKey } from '../../features/attachments/index.ts';

@@ -1,6 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { parseRegistration } from '@spotter/domain/aircraft/registration';
 import { sql } from 'kysely';
-import { randomUUID } from 'node:crypto';
 import type { Db } from '../../../core/database/connect.ts';
 import { UserError } from '../../../core/user-error.ts';
 import { ruleRow } from '../rules.ts';

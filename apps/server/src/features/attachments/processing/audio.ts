@@ -1,5 +1,5 @@
-import { AUDIO_FILE } from '@spotter/domain/attachments/files';
 import { join } from 'node:path';
+import { AUDIO_FILE } from '@spotter/domain/attachments/files';
 import {
   ffmpeg,
   input,

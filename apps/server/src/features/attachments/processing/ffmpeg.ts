@@ -1,9 +1,9 @@
-import { MINUTE_MS } from '@spotter/domain/time/units';
-import { fileTypeFromFile } from 'file-type';
 import { execFile, type ExecFileException } from 'node:child_process';
 import { statfs } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { promisify } from 'node:util';
+import { MINUTE_MS } from '@spotter/domain/time/units';
+import { fileTypeFromFile } from 'file-type';
 import { isDiskFull } from '../../../core/disk-full.ts';
 import { FileRefusal } from './refusal.ts';
 

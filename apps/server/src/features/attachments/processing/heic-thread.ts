@@ -1,7 +1,7 @@
-import { MAX_PIXELS } from '@spotter/domain/attachments/limits';
-import decodeHeic from 'heic-decode';
 import { readFile } from 'node:fs/promises';
 import { parentPort, workerData } from 'node:worker_threads';
+import { MAX_PIXELS } from '@spotter/domain/attachments/limits';
+import decodeHeic from 'heic-decode';
 
 const [image] = await decodeHeic.all({ buffer: await readFile(workerData as string) });
 // The package's types leave out the size, which is known before decoding.

@@ -1,5 +1,5 @@
-import { audioUrl, PICTURE_SIZES, pictureUrl, streamUrl } from '@spotter/domain/attachments/files';
 import { crc32 } from 'node:zlib';
+import { audioUrl, PICTURE_SIZES, pictureUrl, streamUrl } from '@spotter/domain/attachments/files';
 import sharp from 'sharp';
 import { afterAll, describe, expect, test, vi } from 'vitest';
 import { download, plainImage, recording, uploadAttachment } from '../../../testing/media.ts';

@@ -1,8 +1,8 @@
-import { DAY_MS } from '@spotter/domain/time/units';
 import { createReadStream } from 'node:fs';
 import { mkdtemp, readdir, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { DAY_MS } from '@spotter/domain/time/units';
 import type { Context } from '../../../core/context.ts';
 import { storage } from '../../../services/storage/index.ts';
 import { originalKey, type AttachmentRow } from '../rows.ts';

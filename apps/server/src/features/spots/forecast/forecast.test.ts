@@ -1,6 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { advise } from '@spotter/domain/spots/forecast/advise';
 import { readMetar } from '@spotter/domain/spots/forecast/weather';
-import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { startLoopbackVendor } from '../../../testing/loopback-vendor.ts';
 import { startTestServer } from '../../../testing/server.ts';

@@ -7,45 +7,80 @@ import { startServerProcess } from '../apps/server/src/testing/server-process.ts
 import {
   launchOptions,
   PHONE,
+  setTextSize,
   signInWithPassword,
   storageWith,
   watchForErrors,
   WIDE,
 } from '../e2e/support/browser.ts';
 
-const USAGE = `Usage: npm run -s screenshot -- [--as member|premium|admin|nobody] [--english] [--out FILE] ROUTE…
-Writes one picture of the demo, with a row for each route: phone dark, phone light and wide.
-A route can go on with things to tap, by their text or label: '/today > Liste > D-ABYT'.`;
+const DEFAULT_VIEWS = '390,360-light-en,360-200%,wide-light';
+const USAGE = `Usage: npm run -s screenshot -- [--as member|premium|admin|nobody] [--views LIST] [--out FILE] ROUTE…
+Writes one picture of the demo, with a row for each route and a column for each view.
+With a single view, the routes stand side by side.
 
-const VIEWS = [
-  { ...PHONE, colorScheme: 'dark' },
-  { ...PHONE, colorScheme: 'light' },
-  { ...WIDE, colorScheme: 'dark' },
-] as const;
+A view is a width or "wide", in dark German unless it goes on with -light, -en or a text size such as -130%.
+The default is ${DEFAULT_VIEWS}.
+A route can go on with things to tap, by their text or label in each language, and with text to type:
+'/today > Liste|List > D-ABYT', '/search > Suchen|Search=A380'.`;
+
 const GAP = 12;
 const ROW_HEIGHT = PHONE.viewport.height + GAP;
+const ROUTES_SIDE_BY_SIDE = 5;
 const SETTLE_MS = 1200;
 
 const { values, positionals: routes } = parseArgs({
   allowPositionals: true,
   options: {
     as: { type: 'string', default: 'member' },
-    english: { type: 'boolean' },
+    views: { type: 'string', default: DEFAULT_VIEWS },
     out: { type: 'string', default: 'screenshot.png' },
+    help: { type: 'boolean' },
   },
 });
-if (routes.length === 0) {
-  console.error(USAGE);
-  process.exit(2);
+
+function parseView(name: string) {
+  const [, width, light, english, percent = '100'] =
+    /^(\d+|wide)(-light)?(-en)?(?:-(\d+)%)?$/.exec(name) ?? [];
+  if (!width) {
+    console.error(`"${name}" is not a view.\n\n${USAGE}`);
+    process.exit(2);
+  }
+  return {
+    name,
+    percent: Number(percent),
+    options: {
+      ...(width === 'wide' ? WIDE : { ...PHONE, viewport: { ...PHONE.viewport, width: Number(width) } }),
+      colorScheme: light ? ('light' as const) : ('dark' as const),
+      locale: english ? 'en-GB' : 'de-DE',
+    },
+  };
 }
+
+if (values.help || routes.length === 0) {
+  console.error(USAGE);
+  process.exit(values.help ? 0 : 2);
+}
+const views = values.views.split(',').map(parseView);
 
 async function settle(page: Page) {
   await page.waitForLoadState('networkidle').catch(() => {});
   await page.waitForTimeout(SETTLE_MS);
 }
 
-async function capture(page: Page, route: string) {
-  const [path = '/', ...taps] = route.split(' > ');
+function act(page: Page, step: string) {
+  const [names = '', text] = step.split('=');
+  const target = names
+    .split('|')
+    .map((name) => (text ? page.getByLabel(name) : page.getByLabel(name).or(page.getByText(name))))
+    .reduce((one, other) => one.or(other))
+    .filter({ visible: true })
+    .first();
+  return text ? target.fill(text) : target.click();
+}
+
+async function capture(page: Page, route: string, view: string) {
+  const [path = '/', ...steps] = route.split(' > ');
   await page.goto(path);
   await page
     .getByRole('main')
@@ -53,14 +88,11 @@ async function capture(page: Page, route: string) {
     .waitFor()
     .catch(() => {});
   await settle(page);
-  for (const name of taps) {
-    const target = page.getByLabel(name).or(page.getByText(name)).filter({ visible: true }).first();
-    await target
-      .click({ timeout: 10_000 })
-      .catch(() => console.error(`${route}: "${name}" cannot be tapped.`));
+  for (const step of steps) {
+    await act(page, step).catch(() => console.error(`${route} (${view}): "${step}" cannot be reached.`));
     await settle(page);
   }
-  return page.screenshot();
+  return page.screenshot({ timeout: 60_000 });
 }
 
 await using server = await startServerProcess('start', {
@@ -69,30 +101,37 @@ await using server = await startServerProcess('start', {
 await using browser = await chromium.launch(launchOptions);
 const account = demoAccounts.find(({ kind }) => kind === values.as);
 
-const leftOf = (column: number) =>
-  VIEWS.slice(0, column).reduce((left, view) => left + view.viewport.width + GAP, 0);
 const pictures = await Promise.all(
-  VIEWS.map(async (view, column) => {
+  views.map(async ({ name, percent, options }) => {
     const context = await browser.newContext({
-      ...view,
+      ...options,
       baseURL: server.url,
-      locale: values.english ? 'en-GB' : 'de-DE',
       timezoneId: 'Europe/Berlin',
       serviceWorkers: 'block',
       storageState: account && storageWith(server.url, await signInWithPassword(server.url, account)),
     });
+    context.setDefaultTimeout(10_000);
+    context.setDefaultNavigationTimeout(60_000);
     watchForErrors(context, (error) => console.error(`In the browser: ${error}`));
     const page = await context.newPage();
+    await setTextSize(page, percent);
     const shots = [];
-    for (const [row, route] of routes.entries()) {
-      shots.push({ input: await capture(page, route), left: leftOf(column), top: row * ROW_HEIGHT });
+    for (const [index, route] of routes.entries()) {
+      shots.push({ index, width: options.viewport.width, input: await capture(page, route, name) });
     }
     return shots;
   }),
 );
 
-const size = { width: leftOf(VIEWS.length) - GAP, height: routes.length * ROW_HEIGHT - GAP };
+const rows = Map.groupBy(pictures.flat(), ({ index }) =>
+  views.length === 1 ? Math.floor(index / ROUTES_SIDE_BY_SIDE) : index,
+);
+const widthOf = (shots: { width: number }[]) => shots.reduce((sum, { width }) => sum + width + GAP, 0);
+const placed = [...rows].flatMap(([row, shots]) =>
+  shots.map(({ input }, column) => ({ input, left: widthOf(shots.slice(0, column)), top: row * ROW_HEIGHT })),
+);
+const size = { width: widthOf(rows.get(0) ?? []) - GAP, height: rows.size * ROW_HEIGHT - GAP };
 await sharp({ create: { ...size, channels: 3, background: '#808080' } })
-  .composite(pictures.flat())
+  .composite(placed)
   .toFile(values.out);
 console.log(values.out);

@@ -1,4 +1,4 @@
-import type { BrowserContext } from '@playwright/test';
+import type { BrowserContext, Page } from '@playwright/test';
 
 export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true };
 export const WIDE = { viewport: { width: 1280, height: 844 }, hasTouch: false };
@@ -52,6 +52,13 @@ export async function setBrowserTime(context: BrowserContext, time: Date) {
   await context.addInitScript(shiftDate, offsetMs);
   // A page that is just navigating gets it from the script above.
   await Promise.allSettled(context.pages().map((page) => page.evaluate(shiftDate, offsetMs)));
+}
+
+/** Sets the browser's font size for the pages to come. The app follows it as it follows a phone's text size. */
+export async function setTextSize(page: Page, percent: number) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Page.enable');
+  await session.send('Page.setFontSizes', { fontSizes: { standard: Math.round((16 * percent) / 100) } });
 }
 
 /** Chromium reports each refused or offline request as an error. Journeys cause those on purpose. */

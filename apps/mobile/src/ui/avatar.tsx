@@ -19,7 +19,7 @@ function initialsOf(name: string) {
 export function Avatar({ member, size = 40 }: AvatarProps) {
   const initials = (
     <View aria-hidden style={styles.initials}>
-      <Text strong allowFontScaling={false} style={{ fontSize: size * 0.35, lineHeight: size * 0.5 }}>
+      <Text strong maxFontSizeMultiplier={1} style={{ fontSize: size * 0.35, lineHeight: size * 0.5 }}>
         {initialsOf(member.displayName)}
       </Text>
     </View>

@@ -2,13 +2,14 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
+import { scaleText } from './font-scale';
 import { Icon, type IconType } from './icon';
 import { IconButton } from './icon-button';
 import { VStack } from './stack';
 import { Text } from './text';
 import { useCommonTexts } from './texts';
 import { makeStyles, useColors, useScheme } from './theme';
-import { fonts, radius, size, space } from './tokens';
+import { fonts, MAX_FONT_SCALE, radius, size, space } from './tokens';
 
 export interface LabelProps {
   label: string;
@@ -58,7 +59,7 @@ export function Input({ label, hideLabel, hint, error, icon, mono, trailing, sty
           aria-invalid={!!error}
           placeholderTextColor={colors.muted}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...props}
           onFocus={(event) => {
             setFocused(true);
@@ -68,7 +69,10 @@ export function Input({ label, hideLabel, hint, error, icon, mono, trailing, sty
             setFocused(false);
             props.onBlur?.(event);
           }}
-          style={[styles.input, props.multiline && styles.multiline, mono && styles.mono, style]}
+          style={scaleText(
+            [styles.input, props.multiline && styles.multiline, mono && styles.mono, style],
+            MAX_FONT_SCALE,
+          )}
         />
         {trailing}
       </View>

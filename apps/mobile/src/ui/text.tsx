@@ -1,7 +1,8 @@
 import { createContext, use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { scaleText } from './font-scale';
 import { useColors } from './theme';
-import { fonts, typography, type ColorName } from './tokens';
+import { fonts, MAX_FONT_SCALE, typography, type ColorName } from './tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -28,18 +29,22 @@ export function Text({ variant, color, strong, mono, center, style, children, ..
   const colors = useColors();
   const nested = use(InsideText);
   const heavy = strong || (variant && typography[variant].fontWeight !== '400');
+  const limit = props.maxFontSizeMultiplier ?? MAX_FONT_SCALE;
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={limit}
       {...props}
-      style={[
-        (variant || !nested) && variants[variant ?? 'body'],
-        (color || !nested) && { color: colors[color ?? 'text'] },
-        strong && styles.strong,
-        (mono || variant === 'board') && [styles.mono, heavy && styles.monoStrong],
-        center && styles.center,
-        style,
-      ]}
+      style={scaleText(
+        [
+          (variant || !nested) && variants[variant ?? 'body'],
+          (color || !nested) && { color: colors[color ?? 'text'] },
+          strong && styles.strong,
+          (mono || variant === 'board') && [styles.mono, heavy && styles.monoStrong],
+          center && styles.center,
+          style,
+        ],
+        limit,
+      )}
     >
       <InsideText value>{children}</InsideText>
     </NativeText>

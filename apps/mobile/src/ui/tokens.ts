@@ -58,6 +58,9 @@ export const radius = { badge: 6, thumbnail: 10, button: 12, card: 16, sheet: 24
 export const size = { target: 44, control: 48, icon: 22, column: 640, form: 560, panel: 400, aside: 340 };
 export const fonts = { mono: 'GeistMono-Medium', monoStrong: 'GeistMono-SemiBold' };
 
+/** Text follows the reader's size up to this multiple. */
+export const MAX_FONT_SCALE = 2;
+
 export const typography = {
   board: { fontSize: 32, lineHeight: 38, fontWeight: '600' },
   title: { fontSize: 28, lineHeight: 34, fontWeight: '700', letterSpacing: -0.4 },

@@ -40,7 +40,7 @@ export default function PositionSender({ until }: { until: number }) {
   return (
     <View role="status" style={[styles.sign, { top }]}>
       <Icon icon={Radio} size={12} color="onAccent" />
-      <Text variant="label" strong color="onAccent" allowFontScaling={false}>
+      <Text variant="label" strong color="onAccent" maxFontSizeMultiplier={1}>
         {t('sharing')}
       </Text>
     </View>

@@ -94,7 +94,7 @@ export function Dial({
       </Svg>
       {['N', t('east'), 'S', 'W'].map((letter, quarter) => (
         <Token key={letter} at={step(CENTRE, quarter * 90, RADIUS - 10)}>
-          <Text variant="label" color="muted" strong allowFontScaling={false}>
+          <Text variant="label" color="muted" strong maxFontSizeMultiplier={1}>
             {letter}
           </Text>
         </Token>

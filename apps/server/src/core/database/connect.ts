@@ -1,8 +1,9 @@
-import { CamelCasePlugin, CompiledQuery, Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import { CompiledQuery, Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { systemClock, type Clock } from '../clock.ts';
 import type { Settings } from '../settings/index.ts';
+import { columnNames } from './column-names.ts';
 import { connectionOf } from './connection.ts';
 import type { DB } from './tables.generated.ts';
 
@@ -62,6 +63,6 @@ export function connect(settings: Settings, clock: Clock, log: Logger): Db {
           ? undefined
           : async (connection) => void (await connection.executeQuery(tellTime())),
     }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [columnNames],
   });
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../../testing/server.ts';
+import { inOneTrip } from './connection.ts';
 import { prepared } from './prepared.ts';
 
 const server = await startTestServer();
@@ -23,8 +24,11 @@ test('a transaction holds its first statement, and leaves the next user of the c
 test('a prepared statement is kept on a direct connection, and survives a refused value', async () => {
   const double = prepared(() => sql`select $1::integer * 2 as twice_as_much`);
   await server.db.connection().execute(async (db) => {
-    await expect(double(db, 'many')).rejects.toThrow('invalid input syntax');
-    expect([await double(db, 2), await double(db, 3)]).toEqual([[{ twiceAsMuch: 4 }], [{ twiceAsMuch: 6 }]]);
+    await expect(double('many').execute(db)).rejects.toThrow('invalid input syntax');
+    expect([await double(2).execute(db), await double(3).execute(db)]).toEqual([
+      [{ twiceAsMuch: 4 }],
+      [{ twiceAsMuch: 6 }],
+    ]);
     const kept = await sql`select from pg_prepared_statements where statement like '%twice_as_much'`.execute(
       db,
     );
@@ -39,4 +43,17 @@ test.each(['UTC', 'Europe/Berlin'])('instants come as ISO strings from a session
     return sql`select unnest(${instants}::timestamptz[]) as at`.execute(tx);
   });
   expect(rows).toEqual(instants.map((instant) => ({ at: new Date(instant).toISOString() })));
+});
+
+test('statements in one trip are one transaction, and a failed one leaves the connection clean', async () => {
+  await sql`create table private.trips (value integer)`.execute(server.db);
+  const add = prepared(() => sql`insert into private.trips values ($1) returning value`);
+  await server.db.connection().execute(async (db) => {
+    await expect(inOneTrip(db, add(1), add('many'))).rejects.toThrow('invalid input syntax');
+    expect(await inOneTrip(db, add(2), add(3))).toEqual([[{ value: 2 }], [{ value: 3 }]]);
+  });
+  expect((await sql`select * from private.trips`.execute(server.db)).rows).toEqual([
+    { value: 2 },
+    { value: 3 },
+  ]);
 });

@@ -1,31 +1,58 @@
-import type { PostgresPoolClient } from 'kysely';
+import { CompiledQuery, type Kysely, type PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
-import { statementNames } from './prepared.ts';
+import { columnNames } from './column-names.ts';
+import { statementNames, type Statement } from './prepared.ts';
+import type { DB } from './tables.generated.ts';
+
+type Query = Pick<CompiledQuery, 'sql' | 'parameters'>;
+
+const BEGIN: Query = { sql: 'begin', parameters: [] };
+const COMMIT: Query = { sql: 'commit', parameters: [] };
+/** Kysely waits for each answer before it sends on, so a whole transaction passes through it as one query's values. */
+const WHOLE_TRANSACTION = 'whole transaction';
+
+/** Runs the statements as one transaction that takes one round trip, and gives the rows of each. */
+export async function inOneTrip<Rows extends unknown[]>(
+  db: Kysely<DB>,
+  ...statements: { [Place in keyof Rows]: Statement<Rows[Place]> }
+) {
+  const queries = statements.map((statement) => statement.compile(db));
+  const { rows } = await db.executeQuery(CompiledQuery.raw(WHOLE_TRANSACTION, queries));
+  return rows as { [Place in keyof Rows]: Rows[Place][] };
+}
 
 /** A pooler gives its clients a made-up process id, and may run each transaction on another connection. */
-async function isDirect(client: pg.PoolClient & { processID?: number }) {
+async function isDirect(client: pg.Client & { processID?: number }) {
   const { rows } = await client.query<{ pid: number }>('select pg_backend_pid() as pid');
   return rows[0]?.pid === client.processID;
 }
 
-/** What Kysely sends its statements to. It saves a round trip in each transaction, and planning where that is safe. */
-export async function connectionOf(client: pg.PoolClient) {
+/** What Kysely sends its statements to. It saves round trips, and planning where that is safe. */
+export async function connectionOf(pooled: pg.PoolClient) {
+  const client = pooled as unknown as pg.Client;
   const keepsPlans = await isDirect(client);
-  const { stream } = (client as unknown as pg.Client).connection;
+  columnNames.renameOn(client);
   let mustBegin = false;
 
-  async function query(text: string, values: unknown[]) {
-    if (text === 'begin') {
-      mustBegin = true;
-      return { command: 'BEGIN', rows: [] };
-    }
-    // Corked, `begin` leaves in one packet with the statement that follows it.
-    stream.cork();
-    const begun = mustBegin && client.query('begin');
-    const result = client.query({ text, values, name: keepsPlans ? statementNames.get(text) : undefined });
-    stream.uncork();
-    mustBegin = false;
-    return (await Promise.all([begun, result]))[1];
+  /** In one packet, because a write to the socket costs more than a small statement does. */
+  function send(queries: Query[]) {
+    client.connection.stream.cork();
+    const results = queries.map(({ sql: text, parameters }) => {
+      const [name, values] = [keepsPlans && statementNames.get(text), parameters as unknown[]];
+      return name ? client.query({ name, text, values }) : client.query(text, values);
+    });
+    client.connection.stream.uncork();
+    return Promise.all(results);
   }
-  return { query, release: (discard?: boolean) => client.release(discard) } as unknown as PostgresPoolClient;
+
+  async function query(sql: string, parameters: unknown[]) {
+    if (sql === WHOLE_TRANSACTION) {
+      const results = await send([BEGIN, ...(parameters as Query[]), COMMIT]);
+      return { rows: results.slice(1, -1).map(({ rows }) => rows) };
+    }
+    const queries = mustBegin ? [BEGIN, { sql, parameters }] : [{ sql, parameters }];
+    mustBegin = sql === BEGIN.sql;
+    return mustBegin ? { rows: [] } : (await send(queries)).at(-1);
+  }
+  return { query, release: (discard?: boolean) => pooled.release(discard) } as unknown as PostgresPoolClient;
 }

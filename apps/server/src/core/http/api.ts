@@ -9,14 +9,14 @@ import { Hono, type Context as HonoContext } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { cors } from 'hono/cors';
 import type { Context } from '../context.ts';
-import { asMember } from './caller.ts';
+import { asMember, readAsMember } from './caller.ts';
 import { clientAddress } from './client-address.ts';
 import { answerError } from './errors.ts';
-import { AfterCommit, type Route } from './implement.ts';
+import { AfterCommit, type Route, type RunHandler } from './implement.ts';
 import { parseInput } from './input.ts';
 import { spend } from './rate-limit.ts';
 import { isStaffAction, logStaffAction } from './staff-log.ts';
-import { tokenVerifier } from './token.ts';
+import { tokenVerifier, type Claims } from './token.ts';
 
 async function signedIn(context: Context, http: HonoContext) {
   const token = http.req.header('authorization')?.match(/^Bearer (.+)$/i)?.[1];
@@ -33,7 +33,32 @@ function limitBody(maxSize: number) {
   });
 }
 
-function serve(context: Context, { key, endpoint, handler }: Route) {
+async function runForMember(
+  context: Context,
+  { key, endpoint, handler }: Route,
+  claims: Claims,
+  readInput: () => ReturnType<typeof parseInput>,
+) {
+  if (typeof handler === 'function') {
+    return asMember(context, claims, endpoint.access, async (scope) => {
+      const input = readInput();
+      if (isStaffAction(key, endpoint)) await logStaffAction(scope.db, key, input);
+      return handler({ ...scope, ...input });
+    });
+  }
+  try {
+    const input = { use: context.use, ...readInput() };
+    return handler.answer(input, await readAsMember(context, claims, endpoint.access, handler.read(input)));
+  } catch (error) {
+    // As on every route, whoever may not call it hears that first.
+    const isBadInput = error instanceof ApiError && error.code === 'invalid_input';
+    if (isBadInput) await asMember(context, claims, endpoint.access, () => {});
+    throw error;
+  }
+}
+
+function serve(context: Context, route: Route) {
+  const { key, endpoint } = route;
   const limit = endpoint.limit ?? (key.startsWith('GET') ? undefined : DEFAULT_WRITE_LIMIT);
   const guardBody = limitBody(endpoint.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES);
 
@@ -50,14 +75,11 @@ function serve(context: Context, { key, endpoint, handler }: Route) {
     // Read before the transaction opens, so that a slow sender holds no connection.
     if (!key.startsWith('GET')) await guardBody(http, async () => {});
     const bodyText = endpoint.body ? await http.req.text() : '';
+    const readInput = () => parseInput(endpoint, http.req, bodyText);
 
     const outcome = await (claims
-      ? asMember(context, claims, endpoint.access, async (scope) => {
-          const input = parseInput(endpoint, http.req, bodyText);
-          if (isStaffAction(key, endpoint)) await logStaffAction(scope.db, key, input);
-          return handler({ ...scope, ...input });
-        })
-      : handler({ context, request: http.req.raw, ...parseInput(endpoint, http.req, bodyText) }));
+      ? runForMember(context, route, claims, readInput)
+      : (route.handler as RunHandler)({ context, request: http.req.raw, ...readInput() }));
     const result: unknown = outcome instanceof AfterCommit ? await outcome.run(context) : outcome;
 
     if (endpoint.produces) return result as Response;

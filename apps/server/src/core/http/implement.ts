@@ -1,6 +1,7 @@
 import type { Role } from '@spotter/domain/account/member';
 import type { Endpoint, EndpointKey, Endpoints, InputOf, ResponseOf } from '@spotter/domain/api/endpoint';
 import type { Context } from '../context.ts';
+import type { Statement } from '../database/prepared.ts';
 
 export interface Member {
   id: string;
@@ -31,15 +32,30 @@ export class AfterCommit<Result> {
 /** Commits the member's transaction, then goes on with the server's own rights and answers with the result. */
 export const afterCommit = <Result>(run: (context: Context) => Promise<Result>) => new AfterCommit(run);
 
+interface SingleRead<Input, Row, Result> {
+  read(input: Input): Statement<Row>;
+  answer(input: Input & Pick<Context, 'use'>, rows: Row[]): Result;
+}
+
+/** In place of a handler, for a busy route that is one reading statement: it takes one round trip, not three. */
+export const singleRead = <Input, Row, Result>(
+  read: (input: Input) => Statement<Row>,
+  answer: (input: Input & Pick<Context, 'use'>, rows: Row[]) => Result,
+): SingleRead<Input, Row, Result> => ({ read, answer });
+
 type Answer<E> = undefined extends ResponseOf<E> ? unknown : ResponseOf<E> | AfterCommit<ResponseOf<E>>;
-type Handler<E> = (
-  input: InputOf<E> & (E extends { access: 'public' } ? PublicScope : Scope),
-) => Answer<E> | Promise<Answer<E>>;
+type Handler<E> =
+  | ((
+      input: InputOf<E> & (E extends { access: 'public' } ? PublicScope : Scope),
+    ) => Answer<E> | Promise<Answer<E>>)
+  | (E extends { access: 'public' } ? never : SingleRead<InputOf<E>, unknown, ResponseOf<E>>);
+
+export type RunHandler = (input: object) => unknown;
 
 export interface Route {
   key: EndpointKey;
   endpoint: Endpoint;
-  handler(input: object): unknown;
+  handler: RunHandler | SingleRead<object, unknown, unknown>;
 }
 
 export function implement<All extends Endpoints>(

@@ -30,7 +30,7 @@ const countUse = prepared(
 
 /** Counts one use, in Postgres so that the limit holds across processes. Throws once it is used up. */
 export async function spend(db: Db, bucket: string, caller: string, limit: RateLimit) {
-  const [counter] = await countUse(db, caller, bucket, limit.seconds);
+  const [counter] = await countUse(caller, bucket, limit.seconds).execute(db);
   if (counter && counter.used > limit.count) throw new RateLimited(limit, counter.secondsLeft);
 }
 

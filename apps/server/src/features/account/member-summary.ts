@@ -9,7 +9,7 @@ type Reader = Pick<Context, 'db' | 'use'>;
 export const summaryColumns = ['profiles.id', 'profiles.displayName', 'profiles.avatarId'] as const;
 
 export function toMemberSummary(
-  reader: Reader,
+  reader: Pick<Reader, 'use'>,
   row: { id: string; displayName: string; avatarId: string | null },
 ): MemberSummary {
   return { id: row.id, displayName: row.displayName, avatarUrl: pictureLink(reader, row.avatarId, 'thumb') };

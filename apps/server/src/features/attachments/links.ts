@@ -19,15 +19,20 @@ export const fileLinks = defineService(({ settings, clock }) => {
       .digest('base64url')
       .slice(0, SIGNATURE_LENGTH);
 
-  const urls = recent<string>(REMEMBERED_LINKS);
+  function signedUrl(id: string, day: number, withheld: boolean) {
+    const claim = `${id}.${day + 1}.${Number(withheld)}`;
+    return `${settings.PUBLIC_URL}${API_PATH}/files/${claim}.${sign(claim)}`;
+  }
+
+  const links = recent<{ day: number; url: string }>(REMEMBERED_LINKS);
 
   return {
     /** `withheld` marks a link for someone who can see the item although it is hidden: its author or a moderator. */
     baseUrl(id: string, withheld = false) {
-      const claim = `${id}.${today() + 1}.${Number(withheld)}`;
-      return (
-        urls.get(claim) ?? urls.keep(claim, `${settings.PUBLIC_URL}${API_PATH}/files/${claim}.${sign(claim)}`)
-      );
+      const day = today();
+      if (withheld) return signedUrl(id, day, true);
+      const known = links.get(id);
+      return (known?.day === day ? known : links.keep(id, { day, url: signedUrl(id, day, false) })).url;
     },
     verify(token: string) {
       const [id = '', lastDay, withheld, signature = ''] = token.split('.');

@@ -17,8 +17,9 @@ export function toAttachment(signer: Signer, stored: StoredAttachment): Attachme
 export function toAttachment(signer: Signer, stored: StoredAttachment | null): Attachment | null;
 export function toAttachment({ use }: Signer, stored: StoredAttachment | null) {
   if (!stored) return null;
-  const { withheld, ...attachment } = stored;
-  return { ...attachment, baseUrl: use(fileLinks).baseUrl(stored.id, withheld) };
+  const { id, kind, status, width, height, thumbhash, durationMs, waveform } = stored;
+  const baseUrl = use(fileLinks).baseUrl(id, stored.withheld);
+  return { id, kind, status, baseUrl, width, height, thumbhash, durationMs, waveform };
 }
 
 /** Where one picture is all that is needed. It takes no query. */

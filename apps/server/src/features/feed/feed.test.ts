@@ -41,3 +41,9 @@ test('a made-up cursor and a signed-out caller are refused', async () => {
   }
   await expect(server.signedOut.api('GET /feed')).rejects.toMatchObject({ code: 'unauthorized' });
 });
+
+test('the token of a deleted account opens no feed', async () => {
+  const gone = await server.member();
+  await server.db.deleteFrom('profiles').where('id', '=', gone.id).execute();
+  await expect(gone.api('GET /feed')).rejects.toMatchObject({ code: 'unauthorized' });
+});

@@ -7,7 +7,8 @@ import type { Scope } from '../../core/http/implement.ts';
 import { selectPosts, toPost, type PostRow } from '../posts/index.ts';
 import { CARD_TABLES } from './cards.ts';
 
-type Entry = { entryType: 'post' | FeedCardType; entryId: string; entryAt: string } & PostRow;
+/** Only a post has its `card`. */
+type Entry = { type: 'post' | FeedCardType } & PostRow;
 
 const TOP = ['infinity', '00000000-0000-0000-0000-000000000000'];
 
@@ -42,34 +43,44 @@ const cards = (audience: Audience) =>
     );
   });
 
+const entry = sql`json_build_object(
+  'type', entry_type, 'id', entry_id, 'card', card,
+  'publishedAt', to_char(entry_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24":"MI":"SS.MS"Z"')
+)`;
+
+/** The page comes as one JSON value, which the driver reads much faster than its rows and columns. */
 const entriesFor = (audience: Audience) =>
   prepared(
-    (db) => sql<Entry>`
-      select * from (
+    (db) => sql<{ entries: Entry[] | null }>`
+      select json_agg(${entry} order by entry_at desc, entry_id desc) as entries from (
         ${sql.join([POSTS[audience], ...cards(audience)], sql` union all `)}
         order by entry_at desc, entry_id desc limit ${wanted}
       ) as entries
       left join lateral ${selectPosts({ db }, 'private.listedPosts')
         .where(sql<boolean>`entry_type = 'post' and posts.id = entry_id`)
         .limit(sql.lit(1))} as post on true
-      order by entry_at desc, entry_id desc
     `,
   );
 
 const ENTRIES = { everyone: entriesFor('everyone'), friends: entriesFor('friends') };
 
-export async function feedPage(
-  scope: Scope,
-  { audience, cursor, limit }: PageRequest & { audience: Audience },
-) {
-  const entries = await ENTRIES[audience](scope.db, ...(cursor ? readCursor(cursor, 2) : TOP), limit + 1);
+interface FeedRequest {
+  query: PageRequest & { audience: Audience };
+}
+
+export const feedEntries = ({ query: { audience, cursor, limit } }: FeedRequest) =>
+  ENTRIES[audience](...(cursor ? readCursor(cursor, 2) : TOP), limit + 1);
+
+export function feedPage(scope: FeedRequest & Pick<Scope, 'use'>, [page]: { entries: Entry[] | null }[]) {
+  const entries = page?.entries ?? [];
+  const { limit } = scope.query;
   const last = entries.length > limit && entries[limit - 1];
   const items = entries
     .slice(0, limit)
     .map((entry): FeedItem =>
-      entry.entryType === 'post'
-        ? { type: 'post', id: entry.entryId, post: toPost(scope, entry) }
-        : { type: entry.entryType, id: entry.entryId },
+      entry.type === 'post'
+        ? { type: 'post', id: entry.id, post: toPost(scope, entry) }
+        : { type: entry.type, id: entry.id },
     );
-  return { items, nextCursor: last ? cursorOf([last.entryAt, last.entryId]) : null };
+  return { items, nextCursor: last ? cursorOf([last.publishedAt, last.id]) : null };
 }

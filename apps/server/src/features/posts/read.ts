@@ -1,6 +1,7 @@
 import type { Camera } from '@spotter/domain/attachments/attachment';
 import type { Post, PostDetail, PostLocation, PostPlace } from '@spotter/domain/posts/post';
 import { sql, type InferResult } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Scope } from '../../core/http/implement.ts';
 import { toMemberSummary } from '../account/index.ts';
 import { toAttachment, type StoredAttachment } from '../attachments/index.ts';
@@ -20,51 +21,51 @@ export const selectPosts = ({ db }: Pick<Scope, 'db'>, source: 'posts' | 'privat
   db
     .selectFrom(`${source} as posts` as 'posts')
     .innerJoin('profiles', 'profiles.id', 'posts.authorId')
-    .select([
+    .select(({ ref }) => [
       'posts.id',
-      'authorId',
-      'displayName',
-      'avatarId',
-      'caption',
-      'airport',
-      'registration',
-      'aircraftType',
-      'airline',
-      'takenAt',
-      'sharedLat',
-      'sharedLng',
-      'likeCount',
-      'commentCount',
-      'listed',
       sql<string>`published_at`.as('publishedAt'),
-      sql<StoredAttachment[]>`media`.as('media'),
-      spotOfPost.as('atSpot'),
-      liked.as('liked'),
+      jsonBuildObject({
+        author: jsonBuildObject({
+          id: ref('authorId'),
+          displayName: ref('displayName'),
+          avatarId: ref('avatarId'),
+        }),
+        caption: ref('caption'),
+        airport: ref('airport'),
+        registration: ref('registration'),
+        aircraftType: ref('aircraftType'),
+        airline: ref('airline'),
+        takenAt: ref('takenAt'),
+        lat: ref('sharedLat'),
+        lng: ref('sharedLng'),
+        atSpot: spotOfPost,
+        media: sql<StoredAttachment[]>`media`,
+        likeCount: ref('likeCount'),
+        commentCount: ref('commentCount'),
+        liked,
+        listed: ref('listed'),
+      }).as('card'),
     ]);
 
 export type PostRow = InferResult<ReturnType<typeof selectPosts>>[number];
 
-export function toPost(scope: Scope, row: PostRow): Post {
-  const { sharedLat: lat, sharedLng: lng, atSpot } = row;
+export function toPost(scope: Pick<Scope, 'use'>, { id, publishedAt, card }: PostRow): Post {
+  const { lat, lng, atSpot } = card;
   return {
-    id: row.id,
-    author: toMemberSummary(scope, {
-      id: row.authorId,
-      displayName: row.displayName,
-      avatarId: row.avatarId,
-    }),
-    caption: row.caption,
-    airport: row.airport,
-    registration: row.registration,
-    aircraftType: row.aircraftType,
-    airline: row.airline,
-    takenAt: row.takenAt,
-    publishedAt: row.publishedAt,
+    id,
+    author: toMemberSummary(scope, card.author),
+    caption: card.caption,
+    airport: card.airport,
+    registration: card.registration,
+    aircraftType: card.aircraftType,
+    airline: card.airline,
+    takenAt: card.takenAt,
+    publishedAt,
     place: lat === null || lng === null ? atSpot : { lat, lng, spot: atSpot?.spot ?? null },
-    media: row.media.map((file) => toAttachment(scope, { ...file, withheld: !row.listed })),
-    likeCount: row.likeCount,
-    commentCount: row.commentCount,
-    liked: row.liked ?? false,
+    media: card.media.map((file) => toAttachment(scope, { ...file, withheld: !card.listed })),
+    likeCount: card.likeCount,
+    commentCount: card.commentCount,
+    liked: card.liked ?? false,
   };
 }
 
@@ -91,7 +92,7 @@ export async function readPost(scope: Scope, id: string): Promise<PostDetail> {
     ...toPost(scope, row),
     ...{ aircraftTypeName, airlineName, takenOffsetMinutes, cameras, location },
     locationSource: location?.source ?? 'none',
-    hidden: !row.listed,
+    hidden: !row.card.listed,
   };
 }
 

@@ -53,7 +53,7 @@ export const locationRoutes = implement(liveLocationEndpoints, {
   },
 
   'PUT /me/location': async ({ db, member, body }) => {
-    const [moved] = await move(db, member.id, body.lat, body.lng);
+    const [moved] = await move(member.id, body.lat, body.lng).execute(db);
     if (!moved) throw new ApiError('not_sharing', 'Sharing has ended. Start it again first.');
   },
 

@@ -151,7 +151,8 @@ language sql security definer set search_path = '' as $$
   delete from private.push_devices where user_id = auth.uid() and address = $1
 $$;
 
--- Leases all that waits for up to `members` members, so that each of them gets one push.
+-- Leases all that waits for up to `members` members, so that each of them gets one push. In the morning, the
+-- night's notices wait for the alerts that were held with them, which the next check releases.
 create function private.claim_pushes(members integer) returns setof public.notifications
 language plpgsql set search_path = '' as $$
 declare
@@ -160,7 +161,9 @@ declare
     select user_id from public.notification_settings
     where user_id = any (array(
       select user_id from public.notifications join private.recipients on recipients.id = user_id
-      where push_at <= moment and (passes_night or not asleep)
+      where push_at <= moment and (passes_night or not asleep and (
+        suspended or not exists (select from private.held_alerts as held where held.user_id = recipients.id)
+      ))
       order by push_at limit members
     ))
     for update skip locked

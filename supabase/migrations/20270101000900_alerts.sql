@@ -33,7 +33,7 @@ create unique index one_automatic_rule on public.alert_rules (user_id) where aut
 
 call private.declare_member_data('public.alert_rules', 'user_id = $1');
 grant select, delete,
-  insert (id, kind, value, label, airports, lead_hours, direction, exclude, wake_me, new_only, active),
+  insert (id, kind, value, label, airports, lead_hours, direction, exclude, wake_me, new_only),
   update (kind, value, label, airports, lead_hours, direction, exclude, wake_me, new_only, active)
   on public.alert_rules to authenticated;
 create policy own on public.alert_rules to authenticated using (user_id = (select auth.uid()));
@@ -83,18 +83,18 @@ alter table public.sightings add column match_keys text[] not null generated alw
   private.match_key('type', type_icao),
   private.match_key('type', type_family),
   private.match_key('airline', airline_icao),
-  private.match_key('airline', airline_name)
+  -- A name such as "KLM" on a flight of KLM Cityhopper must not pass for a code.
+  case when airline_icao is null or length(airline_name) > 3 then private.match_key('airline', airline_name) end
 ], null)) stored;
 
 -- Sightings as the rules see them.
 create view private.alert_flights as
 select
-  id, airport, direction, scheduled_at, expected_at, flight_no, registration, livery,
+  id, airport, direction, scheduled_at, expected_at, flight_no, registration, livery, inferred,
   coalesce(type_icao, type_name) as type, coalesce(airline_icao, airline_name) as airline,
   concat(registration, '/', coalesce(type_icao, type_name)) as aircraft,
   case when status in ('cancelled', 'diverted') then status::text end as withdrawal,
-  expected_at < (select private.now()) or status in ('landed', 'departed')
-    or (status = 'airborne' and direction = 'dep') as passed,
+  expected_at < (select private.now()) or status in ('landed', 'departed') as passed,
   case when livery is null then match_keys else match_keys || private.match_key('livery', '') end as keys
 from public.sightings, lateral (
   -- Few aircraft were ever listed, and asking that first is far cheaper than the call.

@@ -1,12 +1,19 @@
 // The part of the service worker that shows pushes and opens them.
 
-self.addEventListener('push', (event) => {
-  const { title, body, data } = event.data.json();
-  // With the id as its tag, a push that is sent again replaces itself without a second sound.
-  event.waitUntil(
-    self.registration.showNotification(title, { body, data, tag: data.id, icon: '/icons/192.png' }),
-  );
-});
+/** With the id as its tag, a push that is sent again replaces itself, and sounds again only if it has news. */
+async function show({ title, body, data }) {
+  const [shown] = await self.registration.getNotifications({ tag: data.id });
+  const renotify = shown !== undefined && shown.body !== body;
+  await self.registration.showNotification(title, {
+    body,
+    data,
+    tag: data.id,
+    renotify,
+    icon: '/icons/192.png',
+  });
+}
+
+self.addEventListener('push', (event) => event.waitUntil(show(event.data.json())));
 
 async function openInApp(link) {
   const [app] = await self.clients.matchAll({ type: 'window' });

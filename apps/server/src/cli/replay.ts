@@ -23,8 +23,7 @@ function asJson({ at, user, alerts }: ReplayedPush) {
 }
 
 function asText({ at, user, alerts }: ReplayedPush) {
-  const reader = { language: 'en', timeZone: 'UTC' } as const;
-  const lines = alerts.map((alert) => `  ${aircraftNameOf(alert)}: ${alertSentence(alert, reader)}`);
+  const lines = alerts.map((alert) => `  ${aircraftNameOf(alert)}: ${alertSentence(alert, 'en')}`);
   return [`${utc(at)} to ${user}`, ...lines].join('\n');
 }
 

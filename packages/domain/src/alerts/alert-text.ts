@@ -1,11 +1,7 @@
 import type { Language } from '../account/member.ts';
 import { dotted } from '../text/dotted.ts';
+import { AIRPORT_ZONE } from '../time/zone.ts';
 import { aircraftNameOf, type Alert } from './alert.ts';
-
-export interface Reader {
-  language: Language;
-  timeZone: string;
-}
 
 type Sentence = (item: Alert, time: string) => string;
 
@@ -18,7 +14,8 @@ const SENTENCES: Record<Language, Record<Alert['change'], Sentence>> = {
     swapped: ({ airport, replacement }, time) =>
       `Getauscht: Um ${time} in ${airport} fliegt stattdessen ${replacement ?? 'eine andere Maschine'}`,
     cancelled: ({ airport }, time) => `Annulliert: ${time} in ${airport}`,
-    diverted: ({ airport }, time) => `Umgeleitet: nicht um ${time} in ${airport}`,
+    diverted: ({ airport, inferred }, time) =>
+      inferred ? `Kommt doch nicht nach ${airport}` : `Umgeleitet: nicht um ${time} in ${airport}`,
     missed: ({ direction, airport }, time) =>
       `Verpasst: ${direction === 'arr' ? 'Landung' : 'Start'} ${time} in ${airport}`,
   },
@@ -30,7 +27,8 @@ const SENTENCES: Record<Language, Record<Alert['change'], Sentence>> = {
     swapped: ({ airport, replacement }, time) =>
       `Swapped: ${replacement ?? 'another aircraft'} flies instead, ${time} at ${airport}`,
     cancelled: ({ airport }, time) => `Cancelled: ${time} at ${airport}`,
-    diverted: ({ airport }, time) => `Diverted: not at ${airport} at ${time}`,
+    diverted: ({ airport, inferred }, time) =>
+      inferred ? `Not coming to ${airport} after all` : `Diverted: not at ${airport} at ${time}`,
     missed: ({ direction, airport }, time) =>
       `Missed: ${direction === 'arr' ? 'landing' : 'departure'} ${time} at ${airport}`,
   },
@@ -43,41 +41,29 @@ const BUNDLE = {
 
 const LINES_SHOWN = 4;
 
-// Making a formatter costs far more than using it, and one scan writes to every member.
-const clocks = new Map<string, Intl.DateTimeFormat>();
+/** The airport's clock, as on every board, wherever the member is. */
+const clock = new Intl.DateTimeFormat('de', { hour: '2-digit', minute: '2-digit', timeZone: AIRPORT_ZONE });
+const ROUGHLY = { de: 'ca. ', en: 'about ' };
 
-/** Postgres, which checks a member's zone, knows names that `Intl` does not, such as `UTC+3`. */
-function clockIn(timeZone: string) {
-  const style = { hour: '2-digit', minute: '2-digit' } as const;
-  try {
-    return new Intl.DateTimeFormat('de', { ...style, timeZone });
-  } catch {
-    return new Intl.DateTimeFormat('de', { ...style, timeZone: 'Europe/Berlin' });
-  }
-}
+export const alertSentence = (item: Alert, language: Language) =>
+  SENTENCES[language][item.change](
+    item,
+    (item.inferred ? ROUGHLY[language] : '') + clock.format(new Date(item.expectedAt)),
+  );
 
-function clockTime(instant: string, timeZone: string) {
-  const clock = clocks.get(timeZone) ?? clockIn(timeZone);
-  clocks.set(timeZone, clock);
-  return clock.format(new Date(instant));
-}
-
-export const alertSentence = (item: Alert, { language, timeZone }: Reader) =>
-  SENTENCES[language][item.change](item, clockTime(item.expectedAt, timeZone));
-
-export function alertLines(items: Alert[], reader: Reader) {
+export function alertLines(items: Alert[], language: Language) {
   const lines = items
     .slice(0, LINES_SHOWN)
-    .map((item) => `${aircraftNameOf(item)} · ${alertSentence(item, reader)}`);
-  if (items.length > LINES_SHOWN) lines.push(BUNDLE[reader.language].rest(items.length - LINES_SHOWN));
+    .map((item) => `${aircraftNameOf(item)} · ${alertSentence(item, language)}`);
+  if (items.length > LINES_SHOWN) lines.push(BUNDLE[language].rest(items.length - LINES_SHOWN));
   return lines.join('\n');
 }
 
-export function alertBundleText(items: Alert[], reader: Reader) {
+export function alertBundleText(items: Alert[], language: Language) {
   const [first] = items;
   if (first && items.length === 1) {
     const title = dotted(aircraftNameOf(first), first.livery ?? first.type);
-    return { title, body: alertSentence(first, reader) };
+    return { title, body: alertSentence(first, language) };
   }
-  return { title: BUNDLE[reader.language].title(items.length), body: alertLines(items, reader) };
+  return { title: BUNDLE[language].title(items.length), body: alertLines(items, language) };
 }

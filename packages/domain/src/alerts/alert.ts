@@ -16,6 +16,8 @@ export const alert = z.object({
   direction,
   scheduledAt: instant,
   expectedAt: instant,
+  /** Airport and time come from the aircraft's position, not from a timetable. */
+  inferred: z.boolean().optional(),
   /** The registration or type that flies instead. */
   replacement: z.string().optional(),
 });

@@ -18,6 +18,18 @@ export const alertEndpoints = {
     response: rule,
   },
   'DELETE /alerts/rules/:id': { summary: 'Delete a rule', access: 'member', params: byId },
+  'PUT /alerts/rules/:id/active': {
+    summary: 'Turn a paused rule on and check it at once. Past the free limit the answer is `rule_limit`.',
+    access: 'member',
+    params: byId,
+    response: rule,
+  },
+  'DELETE /alerts/rules/:id/active': {
+    summary: 'Pause a rule',
+    access: 'member',
+    params: byId,
+    response: rule,
+  },
   'POST /alerts/preview': {
     summary: 'How many alerts a rule would have given over the days on record',
     access: 'member',

@@ -24,7 +24,6 @@ const ruleFields = z.object({
   wakeMe: z.boolean().default(false),
   /** Only aircraft that the member has never logged. */
   newOnly: z.boolean().default(false),
-  active: z.boolean().default(true),
 });
 
 export const ruleInput = ruleFields.refine(({ kind, value }) => kind === 'livery' || value !== '', {
@@ -37,6 +36,7 @@ export const rule = ruleFields.extend({
   /** The value in words, such as "Lufthansa" for DLH. */
   label: z.string(),
   exclude: z.array(exclusion.extend({ label: z.string() })),
+  active: z.boolean(),
   /** The livery rule that comes with the home airport. It does not count toward the free limit. */
   automatic: z.boolean(),
 });

@@ -18,6 +18,14 @@ export function given(text: string | null | undefined) {
 
 const inUtc = (time: string | null | undefined) => (time ? new Date(time).toISOString() : null);
 
+/** A board speaks of the whole flight, and we of one end: an arrival that has departed is still to come. */
+function statusOf({ status, direction }: FlightRecord) {
+  if (status === 'unknown') return null;
+  if (direction === 'arr' && status === 'departed') return 'airborne';
+  if (direction === 'dep' && (status === 'airborne' || status === 'landed')) return 'departed';
+  return status ?? 'scheduled';
+}
+
 /** Turns each record's own spellings into the codes that rules match on. */
 export function toBoardRows(records: FlightRecord[], source: string): BoardRow[] {
   const typeOf = remembering(identifyType);
@@ -40,7 +48,7 @@ export function toBoardRows(records: FlightRecord[], source: string): BoardRow[]
       direction: record.direction,
       scheduledAt: new Date(record.scheduledAt).toISOString(),
       estimatedAt: inUtc(record.estimatedAt),
-      status: record.status === 'unknown' ? null : (record.status ?? 'scheduled'),
+      status: statusOf(record),
       flightNo,
       codeshares: [],
       callsign,

@@ -9,6 +9,8 @@ export interface Flying extends Position {
   feetPerMinute: number;
 }
 
+export type OnGround = Pick<Position, 'lat' | 'lng' | 'at'>;
+
 const KM_PER_NAUTICAL_MILE = 1.852;
 /** Within this distance an arrival is vectored, and may point anywhere. */
 const TERMINAL_AREA_KM = 80;
@@ -19,27 +21,34 @@ const LEVEL_FEET_PER_MINUTE = 300;
 /** Half as steep again as the usual descent of three degrees. */
 const MAX_DESCENT_FEET_PER_KM = 260;
 const APPROACH_FEET = 8000;
+/** Above every holding pattern. */
+const CRUISE_FEET = 28_000;
+/** An aircraft that stands this far from an airport's centre is at another one. */
+const AIRFIELD_KM = 15;
 const JET_CRUISE_KNOTS = 430;
 const APPROACH_MINUTES = 10;
 
 const km = (from: Point, to: Point) => distanceMetres(from, to) / 1000;
+const maxDetour = (length: number) => TERMINAL_AREA_KM * 1.5 + length * 0.15;
+const descends = ({ feetPerMinute }: Flying) => feetPerMinute < -LEVEL_FEET_PER_MINUTE;
+const isTooHigh = ({ altitudeFeet }: Flying, left: number) =>
+  altitudeFeet > APPROACH_FEET + left * MAX_DESCENT_FEET_PER_KM;
+const landsElsewhere = (aircraft: Flying, left: number) =>
+  descends(aircraft) && aircraft.altitudeFeet < APPROACH_FEET && left > 2 * TERMINAL_AREA_KM;
 
 /** How many kilometres longer the leg is by way of the aircraft, or null if the aircraft cannot be flying it. */
 function detourOf(aircraft: Flying, from: Point, to: Point) {
   const [flown, left, length] = [km(from, aircraft), km(aircraft, to), km(from, to)];
   const detour = flown + left - length;
-  if (detour > TERMINAL_AREA_KM * 1.5 + length * 0.15) return null;
+  if (detour > maxDetour(length)) return null;
 
   const climbs = aircraft.feetPerMinute > LEVEL_FEET_PER_MINUTE;
-  const descends = aircraft.feetPerMinute < -LEVEL_FEET_PER_MINUTE;
-  const isTooHigh = aircraft.altitudeFeet > APPROACH_FEET + left * MAX_DESCENT_FEET_PER_KM;
-  const landsElsewhere = descends && aircraft.altitudeFeet < APPROACH_FEET && left > 2 * TERMINAL_AREA_KM;
   const leavesAgain = climbs && left < DESCENT_KM && left < flown;
-  if (isTooHigh || landsElsewhere || leavesAgain) return null;
+  if (isTooHigh(aircraft, left) || landsElsewhere(aircraft, left) || leavesAgain) return null;
 
   const courseError = angleBetween(aircraft.track, bearing(aircraft, to));
   const isOnCourse =
-    left > TERMINAL_AREA_KM ? courseError <= MAX_COURSE_ERROR : descends || courseError <= 90;
+    left > TERMINAL_AREA_KM ? courseError <= MAX_COURSE_ERROR : descends(aircraft) || courseError <= 90;
   return isOnCourse ? detour : null;
 }
 
@@ -68,4 +77,21 @@ export function inferLanding<Stop extends Point>(aircraft: Flying, route: (Stop 
   if (!leg) return null;
   const minute = Math.round(Date.parse(aircraft.at) / MINUTE_MS + minutesTo(aircraft, leg.to));
   return { from: leg.from, to: leg.to, at: new Date(minute * MINUTE_MS).toISOString() };
+}
+
+/**
+ * Whether an aircraft that seemed bound for the airport at `last` plainly is not. This asks more than that a leg no
+ * longer fits, which a holding pattern or a way round a storm also brings about.
+ */
+export function goesElsewhere(aircraft: Flying | OnGround, last: Point, airport: Point) {
+  const left = km(aircraft, airport);
+  if (!('knots' in aircraft)) return left > AIRFIELD_KM;
+
+  const before = km(last, airport);
+  const hasStrayed =
+    left > TERMINAL_AREA_KM * 1.5 &&
+    km(last, aircraft) + left - before > maxDetour(before) &&
+    angleBetween(aircraft.track, bearing(aircraft, airport)) > MAX_COURSE_ERROR;
+  const overflies = aircraft.altitudeFeet >= CRUISE_FEET && !descends(aircraft) && isTooHigh(aircraft, left);
+  return hasStrayed || overflies || landsElsewhere(aircraft, left);
 }

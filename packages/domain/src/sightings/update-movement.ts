@@ -47,7 +47,8 @@ function progressOf(known: Movement, row: BoardRow, now: Date) {
     known.position !== null &&
     now.getTime() - Date.parse(known.position.at) <= POSITION_LIFE_MS &&
     !isOver(status) &&
-    !isWithdrawn(status);
+    !isWithdrawn(status) &&
+    !isWithdrawn(known.status);
   const timetable = { scheduledAt: row.scheduledAt, inferred: false, source: row.source };
   return isTracked ? timetable : { ...timetable, estimatedAt: row.estimatedAt, status, position: null };
 }

@@ -3,10 +3,10 @@ import { alertSentence } from '@spotter/domain/alerts/alert-text';
 import { skyAt } from '@spotter/domain/illustration/sky';
 import { dotted } from '@spotter/domain/text/dotted';
 import { DAY_MS } from '@spotter/domain/time/units';
+import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { View } from 'react-native';
 import { useFormat } from '@/platform/format';
-import { useMe } from '@/platform/me';
 import { useLanguage } from '@/platform/texts';
 import { useNow } from '@/platform/use-now';
 import { AircraftIllustration } from '@/ui/aircraft-illustration';
@@ -32,7 +32,7 @@ interface HistoryRowProps {
 export function HistoryRow({ alert, toldAt, first, last }: HistoryRowProps) {
   const styles = useStyles();
   const format = useFormat();
-  const reader = { language: useLanguage(), timeZone: useMe().timeZone };
+  const language = useLanguage();
   const now = useNow();
   const { sightingId, registration, type, airline, livery, direction, airport, expectedAt } = alert;
   const recent = now - Date.parse(expectedAt) < WEEK_MS;
@@ -43,7 +43,7 @@ export function HistoryRow({ alert, toldAt, first, last }: HistoryRowProps) {
       typeIcao={type}
       airlineIcao={airline}
       livery={livery}
-      sky={skyAt(parseInt(format.time(expectedAt), 10))}
+      sky={skyAt(parseInt(format.time(expectedAt, AIRPORT_ZONE), 10))}
       phase={direction === 'arr' ? 'landing' : 'takeoff'}
       seed={airport}
       width={360}
@@ -60,7 +60,7 @@ export function HistoryRow({ alert, toldAt, first, last }: HistoryRowProps) {
         leading={<Photo fallback={drawing} width={66} height={44} radius="thumbnail" />}
         title={aircraftNameOf(alert)}
         badge={livery && <Icon icon={Sparkles} color="livery" size={16} />}
-        subtitle={dotted(alertSentence(alert, reader), livery)}
+        subtitle={dotted(alertSentence(alert, language), livery)}
         trailing={
           <Text variant="caption" mono color="muted">
             {format.date(toldAt) === format.date(now) ? format.time(toldAt) : earlier}

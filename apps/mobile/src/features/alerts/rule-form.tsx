@@ -54,7 +54,9 @@ export function RuleForm({ id, initial, stored }: RuleFormProps) {
   useDiscardGuard(form);
 
   const { control } = form;
-  const { kind, value, airports, leadHours, direction, exclude } = useWatch({ control }) as RuleInput;
+  const { kind, value, airports, leadHours, direction, exclude, newOnly } = useWatch({
+    control,
+  }) as RuleInput;
   const subject = useController({ control, name: 'value' });
   const places = useController({ control, name: 'airports' });
   const edited = { shouldDirty: true };
@@ -100,7 +102,7 @@ export function RuleForm({ id, initial, stored }: RuleFormProps) {
         error={places.fieldState.error?.message}
         onChange={places.field.onChange}
       />
-      <RulePreview kind={kind} value={value} airports={airports} direction={direction} exclude={exclude} />
+      <RulePreview {...{ kind, value, airports, direction, exclude, newOnly }} />
       <ForesightNote kind={kind} value={value} />
       <LeadStepper value={leadHours} onChange={(hours) => form.setValue('leadHours', hours, edited)} />
       <Labelled label={t('direction')}>

@@ -19,7 +19,7 @@ import { useTexts } from './texts';
 function RuleRow({ rule }: { rule: Rule }) {
   const t = useTexts();
   const { id, kind, label, airports, leadHours, direction, exclude, wakeMe, active, automatic } = rule;
-  const save = useApiMutation('PUT /alerts/rules/:id', {
+  const turn = useApiMutation(active ? 'DELETE /alerts/rules/:id/active' : 'PUT /alerts/rules/:id/active', {
     onSuccess: (saved) =>
       updateAnswers('GET /alerts/rules', (old) => ({
         ...old,
@@ -47,8 +47,8 @@ function RuleRow({ rule }: { rule: Rule }) {
       action={
         <Switch
           label={t('ruleActive', { name })}
-          value={save.isPending ? !active : active}
-          onChange={(on) => save.mutate({ params: { id }, body: { ...rule, active: on } })}
+          value={turn.isPending ? !active : active}
+          onChange={() => turn.mutate({ params: { id } })}
         />
       }
     />

@@ -6,7 +6,7 @@ import { useDebounced } from '@/platform/use-debounced';
 import { Notice } from '@/ui/notice';
 import { useTexts } from './texts';
 
-type Matching = Pick<RuleInput, 'kind' | 'value' | 'airports' | 'direction' | 'exclude'>;
+type Matching = Pick<RuleInput, 'kind' | 'value' | 'airports' | 'direction' | 'exclude' | 'newOnly'>;
 
 /** Shows before saving whether a rule would be silent or a flood. */
 export function RulePreview(rule: Matching) {

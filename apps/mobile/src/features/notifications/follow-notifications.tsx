@@ -8,7 +8,7 @@ import { useLiveEvent } from '@/platform/live';
 import { devicePush, renewPush } from '@/platform/push';
 import { invalidate, updateAnswers } from '@/platform/queries';
 import { toast } from '@/platform/toast';
-import { markRead } from './queries';
+import { isAppInFront, markRead } from './queries';
 import { useTexts } from './texts';
 
 /** What a notice speaks of must show on a page that is already open. The other features have live events. */
@@ -47,7 +47,7 @@ export function FollowNotifications() {
       const view = { label: t('show'), onPress: () => router.navigate(link) };
       toast.info(body.includes('\n') ? title : `${title}: ${body}`, link === path ? undefined : view);
     }
-    if (link === path) void markRead([id]);
+    if (link === path && isAppInFront()) void markRead([id]);
   });
   return null;
 }

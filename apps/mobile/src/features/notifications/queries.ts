@@ -1,5 +1,6 @@
+import { focusManager } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { api } from '@/platform/api';
 import { invalidate } from '@/platform/queries';
 
@@ -10,9 +11,13 @@ export const markRead = (ids?: string[]) =>
     () => {},
   );
 
+/** What is read sends no push, so a tab in the background must read nothing. */
+export const isAppInFront = () => focusManager.isFocused();
+
 /** Marks what a screen shows as read, while that screen is in front. */
 export function useMarkRead(shown: { id: string; read: boolean }[] = [], { andOlder = false } = {}) {
-  const focused = useIsFocused();
+  const inFront = useSyncExternalStore(focusManager.subscribe, isAppInFront);
+  const focused = useIsFocused() && inFront;
   const unread = shown.flatMap(({ id, read }) => (read ? [] : id)).join();
   useEffect(() => {
     if (focused && unread) void markRead(andOlder ? undefined : unread.split(','));

@@ -4,15 +4,18 @@ import { afterAll, beforeEach, expect, test } from 'vitest';
 import { fakeTimetable } from '../../testing/flights.ts';
 import { pushRecorder } from '../../testing/push-recorder.ts';
 import { startTestServer } from '../../testing/server.ts';
+import { notify } from '../notifications/index.ts';
 import { queueAllDue } from './engine.ts';
 
 const timetable = fakeTimetable();
 const pushes = pushRecorder();
+const accept = pushes.answer;
 const server = await startTestServer({ services: [pushes.service, ...timetable.services] });
 afterAll(server.stop);
 beforeEach(async () => {
   await sql`delete from profiles; delete from sightings`.execute(server.db);
   server.clock.set('2027-02-06T11:00:00Z');
+  pushes.answer = accept;
   pushes.take();
 });
 
@@ -39,7 +42,7 @@ const historyOf = async (member) =>
   (await member.api('GET /alerts/history')).items.flatMap(({ alerts }) => alerts);
 
 test('a rule that was just saved is checked at once, and its push opens the flight', async () => {
-  const lena = await server.member();
+  const lena = await server.member({ timeZone: 'Europe/London' });
   await pushes.addPhone(lena);
   await scan([flight('06T14:00')]);
   expect(await save(lena)).toMatchObject({ value: 'D-ABCD', leadHours: 4 });
@@ -67,6 +70,62 @@ test('the history outlives the sighting', async () => {
   expect(await historyOf(lena)).toMatchObject([{ change: 'new', registration: 'D-ABCD', airport: 'FRA' }]);
 });
 
+test('a rule that is turned on again is checked at once', async () => {
+  const lena = await server.member();
+  const rule = await lena.api('DELETE /alerts/rules/:id/active', { params: await save(lena) });
+  await scan([flight('06T14:00')]);
+  expect(await historyOf(lena)).toEqual([]);
+  await lena.api('PUT /alerts/rules/:id/active', { params: rule });
+  await server.runJobs();
+  expect(await historyOf(lena)).toHaveLength(1);
+});
+
+test('an alert stays in the history although its device fails for days', async () => {
+  const lena = await server.member();
+  await Promise.all([pushes.addPhone(lena), save(lena)]);
+  pushes.answer = () => Promise.reject(new Error('refused'));
+  await scan([flight('06T14:00')]);
+  for (let step = 0; step < 12; step++) {
+    server.clock.advance({ hours: 4 });
+    await scan();
+  }
+  expect(await historyOf(lena)).toMatchObject([{ registration: 'D-ABCD' }]);
+});
+
+test('a bundle that is made afresh keeps its id, since the push may only have seemed to fail', async () => {
+  const lena = await server.member();
+  await Promise.all([pushes.addPhone(lena), save(lena)]);
+  let id;
+  pushes.answer = async (_, message) => {
+    id = message.id;
+    throw new Error('no answer in time');
+  };
+  await scan([flight('06T14:00')]);
+  pushes.answer = accept;
+  server.clock.advance({ minutes: 5 });
+  await server.runScheduled('alerts.check');
+  expect(pushes.take()).toMatchObject([{ id }]);
+});
+
+test("the night's notices wait for its alerts, so the morning has one push however slow the scan", async () => {
+  const lena = await server.member();
+  await Promise.all([pushes.addPhone(lena), save(lena)]);
+  server.clock.set('2027-02-07T04:00:00Z');
+  await scan([flight('07T07:30')]);
+  const words = { title: 'Treffen', body: '' };
+  await notify(server.db, {
+    to: lena.id,
+    category: 'events',
+    link: '/events',
+    text: { de: words, en: words },
+  });
+
+  server.clock.set('2027-02-07T06:00:00Z');
+  await server.runScheduled('notifications.push');
+  await scan();
+  expect(pushes.take()).toMatchObject([{ body: 'Landet 08:30 in FRA\n+ 1 im Posteingang' }]);
+});
+
 test('engines side by side deliver once', async () => {
   const lena = await server.member();
   await scan([flight('06T14:00')]);
@@ -91,6 +150,7 @@ test('an alert that was read in the app is withdrawn, although its push never go
 
 test('a free member has three active rules, also under parallel requests and past the API', async () => {
   const lena = await server.member({ homeAirport: 'FRA' });
+  const paused = await lena.api('DELETE /alerts/rules/:id/active', { params: await save(lena) });
   const results = await Promise.allSettled([1, 2, 3, 4, 5, 6].map(() => save(lena)));
   expect(results.flatMap(({ reason }) => reason?.code ?? [])).toEqual([
     'rule_limit',
@@ -98,8 +158,10 @@ test('a free member has three active rules, also under parallel requests and pas
     'rule_limit',
   ]);
 
-  const paused = await save(lena, { active: false });
-  await expect(save(lena, {}, paused.id)).rejects.toMatchObject({ code: 'rule_limit' });
+  expect(await save(lena, { leadHours: 2 }, paused.id)).toMatchObject({ leadHours: 2, active: false });
+  await expect(lena.api('PUT /alerts/rules/:id/active', { params: paused })).rejects.toMatchObject({
+    code: 'rule_limit',
+  });
   const activateAll = (db) => db.updateTable('alertRules').set({ active: true }).execute();
   await expect(lena.direct(activateAll)).rejects.toThrow('three rules');
   const { value: saved } = results.find(({ value }) => value);
@@ -121,7 +183,8 @@ test('the home airport brings a livery rule that follows a move, stays paused an
     automatic: true,
   });
 
-  await save(lena, { ...rule, airports: ['FRA', 'CGN'], active: false }, rule.id);
+  await save(lena, { ...rule, airports: ['FRA', 'CGN'] }, rule.id);
+  await lena.api('DELETE /alerts/rules/:id/active', { params: rule });
   await lena.api('PATCH /me', { body: { homeAirport: 'MUC' } });
   await lena.api('DELETE /alerts/rules/:id', { params: rule });
   expect(await rulesOf(lena)).toMatchObject([{ airports: ['CGN', 'MUC'], active: false }]);
@@ -133,6 +196,9 @@ test('rules are private', async () => {
   const rule = await save(lena);
   await expect(save(stranger, { value: 'D-ABYT' }, rule.id)).rejects.toMatchObject({ code: 'forbidden' });
   await stranger.api('DELETE /alerts/rules/:id', { params: rule });
+  await expect(stranger.api('DELETE /alerts/rules/:id/active', { params: rule })).rejects.toMatchObject({
+    code: 'not_found',
+  });
   expect(await rulesOf(stranger)).toEqual([]);
   expect(await rulesOf(lena)).toMatchObject([{ value: 'D-ABCD' }]);
   await expect(rulesOf(server.signedOut)).rejects.toMatchObject({ code: 'unauthorized' });
@@ -144,7 +210,8 @@ test('a rule that could never match is refused with the cause', async () => {
   await expect(save(lena, { kind: 'type', value: 'big plane' })).rejects.toMatchObject({
     code: 'unknown_type',
   });
-  await expect(save(lena, { airports: ['JFK'] })).rejects.toMatchObject({ code: 'airport_not_scanned' });
+  for (const airport of ['JFK', 'TXL'])
+    await expect(save(lena, { airports: [airport] })).rejects.toMatchObject({ code: 'airport_not_scanned' });
 });
 
 test('the preview counts past matches that were not withdrawn', async () => {

@@ -9,7 +9,6 @@ const TITLES = { de: 'Heute Nacht und morgen früh', en: 'Tonight and early tomo
 
 interface Preview {
   id: string;
-  timeZone: string;
   day: string;
   alerts: Alert[];
 }
@@ -21,13 +20,13 @@ interface Preview {
 export async function sendEveningPreviews({ db }: Context) {
   const { rows } = await sql<Preview>`
     with readers as (
-      select id, time_zone, local::date as day,
+      select id, local::date as day,
         (local + ((night_end - local::time)::interval + '24 hours')::time) at time zone time_zone as morning
       from private.recipients, timezone(time_zone, private.now()) as local
       where night_mode and not asleep and 'preview' <> all (muted)
         and (night_start - local::time + '24 hours')::time <= '01:00'
     )
-    select readers.id, time_zone, day, json_agg(private.alert_copy('new', flight) order by flight.expected_at) as alerts
+    select readers.id, day, json_agg(private.alert_copy('new', flight) order by flight.expected_at) as alerts
     from readers
     join private.alert_flights as flight
       on expected_at between (select private.now()) and morning + interval '2 hours' and withdrawal is null
@@ -37,13 +36,13 @@ export async function sendEveningPreviews({ db }: Context) {
         and private.rule_matches(match_key, airports, rule.direction, excluded_keys, keys, airport, flight.direction)
         and (not new_only or private.is_new_for(readers.id, flight.registration))
     ) and not exists (select from private.alert_deliveries where user_id = readers.id and sighting_id = flight.id)
-    group by readers.id, time_zone, day
+    group by readers.id, day
   `.execute(db);
 
-  for (const { id, timeZone, day, alerts } of rows) {
+  for (const { id, day, alerts } of rows) {
     const wording = (language: Language) => ({
       title: TITLES[language],
-      body: alertLines(alerts, { language, timeZone }),
+      body: alertLines(alerts, language),
     });
     await notify(db, {
       to: id,

@@ -3,13 +3,15 @@ import { alertEndpoints } from '@spotter/domain/alerts/endpoints';
 import { sql } from 'kysely';
 import { paginate } from '../../core/database/paging.ts';
 import { implement } from '../../core/http/implement.ts';
-import { listRules, previewRule, saveRule } from './rules.ts';
+import { listRules, previewRule, saveRule, setActive } from './rules.ts';
 
 export const alertRoutes = implement(alertEndpoints, {
   'GET /alerts/rules': ({ db }) => listRules(db),
   'PUT /alerts/rules/:id': (scope) => saveRule(scope, scope.params.id, scope.body),
   'DELETE /alerts/rules/:id': ({ db, params }) =>
     db.deleteFrom('alertRules').where('id', '=', params.id).execute(),
+  'PUT /alerts/rules/:id/active': (scope) => setActive(scope, scope.params.id, true),
+  'DELETE /alerts/rules/:id/active': (scope) => setActive(scope, scope.params.id, false),
   'POST /alerts/preview': ({ db, body }) => previewRule(db, body),
   'GET /alerts/history': ({ db, query }) => {
     const bundles = db

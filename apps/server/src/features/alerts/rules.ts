@@ -1,4 +1,3 @@
-import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import { PREVIEW_DAYS, type Rule, type RuleInput, type RuleKind } from '@spotter/domain/alerts/rule';
 import { readSubject } from '@spotter/domain/alerts/subject';
 import { ApiError } from '@spotter/domain/api/errors';
@@ -55,21 +54,39 @@ export async function listRules(db: Db) {
   return { rules: rules as Rule[], held };
 }
 
-export async function saveRule({ db, member }: Scope, id: string, input: RuleInput) {
-  // A rule for an airport that is never scanned would stay silent for ever.
-  const unscanned = input.active && input.airports.find((iata) => !regionalAirport(iata));
+async function thenCheck({ db, member }: Scope, saved: { active: boolean }) {
+  if (saved.active) await enqueue(db, memberCheckJob, { memberId: member.id });
+  return saved as Rule;
+}
+
+/** A rule for an airport that is never scanned would stay silent for ever. */
+async function refuseUnscanned(db: Db, airports: string[]) {
+  const scanned = await db.selectFrom('airports').select('iata').where('scanned', '=', true).execute();
+  const unscanned = airports.find((code) => !scanned.some(({ iata }) => iata === code));
   if (unscanned)
     throw new ApiError('airport_not_scanned', `${unscanned} is not scanned.`, { airports: 'not scanned' });
+}
 
+export async function saveRule(scope: Scope, id: string, input: RuleInput) {
+  await refuseUnscanned(scope.db, input.airports);
   const row = ruleRow(input);
-  const saved = await db
+  const saved = await scope.db
     .insertInto('alertRules')
     .values({ id, ...row })
     .onConflict((known) => known.column('id').doUpdateSet(row))
     .returning(columns)
     .executeTakeFirstOrThrow();
-  if (saved.active) await enqueue(db, memberCheckJob, { memberId: member.id });
-  return saved as Rule;
+  return thenCheck(scope, saved);
+}
+
+export async function setActive(scope: Scope, id: string, active: boolean) {
+  const saved = await scope.db
+    .updateTable('alertRules')
+    .set({ active })
+    .where('id', '=', id)
+    .returning(columns)
+    .executeTakeFirstOrThrow();
+  return thenCheck(scope, saved);
 }
 
 export function previewRule(db: Db, input: RuleInput) {

@@ -90,10 +90,9 @@ test('when premium ends the three oldest rules stay on, with one notice, and the
     ['A359', true],
   ]) {
     server.clock.advance({ seconds: 1 });
-    await lena.api('PUT /alerts/rules/:id', {
-      params: { id: randomUUID() },
-      body: { kind: 'type', value, active },
-    });
+    const params = { id: randomUUID() };
+    await lena.api('PUT /alerts/rules/:id', { params, body: { kind: 'type', value } });
+    if (!active) await lena.api('DELETE /alerts/rules/:id/active', { params });
   }
   const active = async () =>
     (await lena.api('GET /alerts/rules')).rules.filter((rule) => rule.active).map(({ value }) => value);

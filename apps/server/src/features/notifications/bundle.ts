@@ -1,4 +1,4 @@
-import type { Reader } from '@spotter/domain/alerts/alert-text';
+import type { Language } from '@spotter/domain/account/member';
 import type { PushMessage } from '../../services/push/sender.ts';
 import { alertsOf, wordingOf } from './wording.ts';
 
@@ -24,23 +24,23 @@ const NOTICE_TTL_SECONDS = 3 * 24 * 3600;
 const shorten = (words: string, length: number) =>
   words.length > length ? `${words.slice(0, length - 1).toWellFormed()}…` : words;
 
-function summarize(waiting: [Waiting, ...Waiting[]], reader: Reader) {
-  if (waiting.length === 1) return wordingOf(waiting[0], reader);
-  const headlines = HEADLINES[reader.language];
+function summarize(waiting: [Waiting, ...Waiting[]], language: Language) {
+  if (waiting.length === 1) return wordingOf(waiting[0], language);
+  const headlines = HEADLINES[language];
   const notices = waiting.filter(({ text }) => text);
   if (notices.length === waiting.length) {
-    const latest = notices.slice(-LINES_SHOWN).map((notice) => wordingOf(notice, reader));
+    const latest = notices.slice(-LINES_SHOWN).map((notice) => wordingOf(notice, language));
     const lines = latest.map(({ title, body }) => shorten([title, body].filter(Boolean).join(': '), 100));
     return { title: headlines.all(waiting.length), body: lines.join('\n') };
   }
-  const { title, body } = wordingOf({ text: null, alerts: waiting.flatMap(alertsOf) }, reader);
+  const { title, body } = wordingOf({ text: null, alerts: waiting.flatMap(alertsOf) }, language);
   return { title, body: notices.length > 0 ? `${body}\n${headlines.more(notices.length)}` : body };
 }
 
 /** One push for all that waits, given oldest first. Alerts lead it. */
-export function bundle(waiting: [Waiting, ...Waiting[]], reader: Reader): PushMessage {
+export function bundle(waiting: [Waiting, ...Waiting[]], language: Language): PushMessage {
   const [oldest] = waiting;
-  const { title, body } = summarize(waiting, reader);
+  const { title, body } = summarize(waiting, language);
   const alerts = waiting.flatMap(alertsOf);
   return {
     id: oldest.id,

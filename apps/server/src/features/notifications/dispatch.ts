@@ -1,4 +1,4 @@
-import type { Reader } from '@spotter/domain/alerts/alert-text';
+import type { Language } from '@spotter/domain/account/member';
 import { userTopic } from '@spotter/domain/api/live-event';
 import { notificationAdded } from '@spotter/domain/notifications/events';
 import { sql } from 'kysely';
@@ -14,9 +14,10 @@ const MAX_ATTEMPTS = 50;
 
 type Device = PushTarget & { id: string };
 
-interface Claimed extends Reader {
+interface Claimed {
   id: string;
   userId: string;
+  language: Language;
   link: string;
   text: unknown;
   alerts: unknown;
@@ -33,7 +34,7 @@ interface Attempt {
 
 async function claim({ db }: Context) {
   const { rows } = await sql<Claimed>`
-    select claimed.id, user_id, link, text, alerts, push_attempts, language, time_zone, array(
+    select claimed.id, user_id, link, text, alerts, push_attempts, language, array(
       select json_build_object('id', device.id, 'kind', kind, 'address', address, 'keys', keys)
       from private.push_devices as device
       where device.user_id = claimed.user_id and device.id <> all (pushed_to)
@@ -64,7 +65,7 @@ function sendAll({ use, log }: Context, claimed: Claimed[]) {
   return Promise.all(
     [...byDevice.values()].map(async ({ device, rows }): Promise<Attempt> => {
       try {
-        return { device, rows, outcome: await use(pushSender).send(device, bundle(rows, rows[0])) };
+        return { device, rows, outcome: await use(pushSender).send(device, bundle(rows, rows[0].language)) };
       } catch (err) {
         log.warn(
           { err, service: device.kind, notification: rows[0].id },

@@ -1,4 +1,4 @@
-import type { Reader } from '@spotter/domain/alerts/alert-text';
+import type { Language } from '@spotter/domain/account/member';
 import type { Notification } from '@spotter/domain/notifications/notification';
 import { sql } from 'kysely';
 import { paginate } from '../../core/database/paging.ts';
@@ -13,13 +13,13 @@ const inbox = ({ db }: Scope) =>
 type Row = Awaited<ReturnType<ReturnType<typeof inbox>['execute']>>[number];
 
 async function inWords({ db }: Scope, rows: Row[]): Promise<Notification[]> {
-  const reader = await db
-    .selectFrom(sql<Reader>`private.own_profile()`.as('profile'))
-    .select(['language', 'timeZone'])
+  const { language } = await db
+    .selectFrom(sql<{ language: Language }>`private.own_profile()`.as('profile'))
+    .select('language')
     .executeTakeFirstOrThrow();
   return rows.map(({ text, alerts, readAt, ...row }) => ({
     ...row,
-    ...wordingOf({ text, alerts }, reader),
+    ...wordingOf({ text, alerts }, language),
     read: readAt !== null,
   }));
 }

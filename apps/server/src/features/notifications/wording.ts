@@ -1,6 +1,6 @@
 import type { Language } from '@spotter/domain/account/member';
 import type { Alert } from '@spotter/domain/alerts/alert';
-import { alertBundleText, type Reader } from '@spotter/domain/alerts/alert-text';
+import { alertBundleText } from '@spotter/domain/alerts/alert-text';
 
 export type Translated = Record<Language, { title: string; body: string }>;
 
@@ -11,5 +11,5 @@ interface Content {
 
 export const alertsOf = ({ alerts }: Pick<Content, 'alerts'>) => (alerts ?? []) as Alert[];
 
-export const wordingOf = (content: Content, reader: Reader) =>
-  content.text ? (content.text as Translated)[reader.language] : alertBundleText(alertsOf(content), reader);
+export const wordingOf = (content: Content, language: Language) =>
+  content.text ? (content.text as Translated)[language] : alertBundleText(alertsOf(content), language);

@@ -90,8 +90,9 @@ test('an inbound livery gives one sighting, marked as an estimate, and one alert
     await live.check();
   }
   expect(await live.alerts()).toMatchObject([{ change: 'new', registration: 'OE-LBO', airport: 'FRA' }]);
-  expect((await live.member.api('GET /today')).highlights).toMatchObject([
+  expect(await live.sightings()).toMatchObject([
     {
+      reasons: ['livery'],
       inferred: true,
       farAirport: 'MAD',
       airlineIcao: 'AUA',
@@ -99,6 +100,41 @@ test('an inbound livery gives one sighting, marked as an estimate, and one alert
       position: { altitudeFeet: 36000 },
     },
   ]);
+});
+
+test.each([
+  ['turns back', retroJet(1250, { track: 230 })],
+  ['stands at another airport under no callsign', retroJet(800, { alt_baro: 'ground', flight: undefined })],
+])('whoever was told of an arrival hears that it is off when the aircraft %s', async (_, elsewhere) => {
+  await using live = await start();
+  for (const aircraft of [[retroJet(1000)], [elsewhere], [elsewhere]]) {
+    live.sky.aircraft = aircraft;
+    await live.check();
+  }
+  expect((await live.member.api('GET /notifications')).items.map(({ body }) => body)).toEqual([
+    'Kommt doch nicht nach FRA',
+    'Landet ca. 13:52 in FRA',
+  ]);
+  expect(await live.sightings()).toMatchObject([{ status: 'diverted' }]);
+});
+
+test('an arrival that was withdrawn is on again when the aircraft comes after all', async () => {
+  await using live = await start();
+  for (const aircraft of [retroJet(1000), retroJet(1250, { track: 230 }), retroJet(900)]) {
+    live.sky.aircraft = [aircraft];
+    await live.check();
+  }
+  expect((await live.alerts()).map(({ change }) => change)).toEqual(['new', 'diverted', 'new']);
+  expect(await live.sightings()).toMatchObject([{ status: 'airborne' }]);
+});
+
+test('an aircraft that is out of reach, or has landed and left again, withdraws nothing', async () => {
+  await using live = await start();
+  for (const aircraft of [[retroJet(400)], [], [], [retroJet(700, { flight: 'AUA202', track: 230 })]]) {
+    live.sky.aircraft = aircraft;
+    await live.check();
+  }
+  expect(await live.alerts()).toMatchObject([{ change: 'new' }]);
 });
 
 test('an overflight, an outbound leg, a stale route and a private aircraft give nothing', async () => {

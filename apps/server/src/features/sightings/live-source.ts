@@ -9,6 +9,7 @@ import type { Db } from '../../core/database/connect.ts';
 import type { AircraftFeed } from '../../services/flights/aircraft-feed.ts';
 import type { LiveAircraft } from '../../services/flights/aircraft-json.ts';
 import type { FlightSource } from '../../services/flights/source.ts';
+import { retractArrivals } from './retract-arrivals.ts';
 import { hasRouteTable } from './route-table.ts';
 import { readWatchlist } from './watchlist.ts';
 
@@ -84,6 +85,7 @@ export const liveSource = ({ db }: Context, feed: AircraftFeed): FlightSource =>
   async read({ now }) {
     if (!(await hasRouteTable(db, now))) throw new Error('The route table has not been loaded yet.');
     const { aircraft, ...sweep } = await feed.sweep(await readWatchlist(db));
-    return { ...sweep, flights: await inferArrivals(db, airborneOf(aircraft, now)) };
+    const arrivals = await inferArrivals(db, airborneOf(aircraft, now));
+    return { ...sweep, flights: [...arrivals, ...(await retractArrivals(db, aircraft, now))] };
   },
 });

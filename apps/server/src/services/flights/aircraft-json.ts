@@ -1,4 +1,4 @@
-import type { Flying } from '@spotter/domain/sightings/inbound';
+import type { Flying, OnGround } from '@spotter/domain/sightings/inbound';
 import { z } from 'zod';
 
 export interface LiveAircraft {
@@ -10,6 +10,7 @@ export interface LiveAircraft {
   isPrivate: boolean;
   /** Null on the ground, and without a fresh position. */
   flying: Flying | null;
+  onGround: OnGround | null;
 }
 
 /** readsb's flags for the Privacy ICAO Address and Limiting Aircraft Data Displayed programmes. */
@@ -49,26 +50,24 @@ const answer = z.union([
     .transform(({ now, aircraft }) => ({ nowMs: now * 1000, rows: aircraft })),
 ]);
 
-function flyingOf(aircraft: z.infer<typeof row>, nowMs: number): Flying | null {
+function whereaboutsOf(
+  aircraft: z.infer<typeof row>,
+  nowMs: number,
+): Pick<LiveAircraft, 'flying' | 'onGround'> {
+  const unknown = { flying: null, onGround: null };
   const {
     lat,
     lon,
     seen_pos: age = 0,
   } = aircraft.lat === undefined ? (aircraft.lastPosition ?? {}) : aircraft;
+  if (lat === undefined || lon === undefined || age > MAX_POSITION_AGE_SECONDS) return unknown;
+  const place = { lat, lng: lon, at: new Date(nowMs - age * 1000).toISOString() };
+
   const { gs: knots = 0, track, alt_baro: altitudeFeet = aircraft.alt_geom } = aircraft;
-  if (lat === undefined || lon === undefined || track === undefined || typeof altitudeFeet !== 'number')
-    return null;
-  if (knots < MIN_FLYING_KNOTS || age > MAX_POSITION_AGE_SECONDS) return null;
-  const at = new Date(nowMs - age * 1000).toISOString();
-  return {
-    lat,
-    lng: lon,
-    track,
-    altitudeFeet,
-    at,
-    knots,
-    feetPerMinute: aircraft.baro_rate ?? aircraft.geom_rate ?? 0,
-  };
+  if (altitudeFeet === 'ground') return { ...unknown, onGround: place };
+  if (track === undefined || altitudeFeet === undefined || knots < MIN_FLYING_KNOTS) return unknown;
+  const feetPerMinute = aircraft.baro_rate ?? aircraft.geom_rate ?? 0;
+  return { ...unknown, flying: { ...place, track, altitudeFeet, knots, feetPerMinute } };
 }
 
 export function readAircraftJson(json: unknown): LiveAircraft[] {
@@ -82,6 +81,6 @@ export function readAircraftJson(json: unknown): LiveAircraft[] {
       registration: aircraft.r || undefined,
       type: aircraft.t || undefined,
       isPrivate: ((aircraft.dbFlags ?? 0) & PRIVACY_FLAGS) !== 0,
-      flying: flyingOf(aircraft, list.nowMs),
+      ...whereaboutsOf(aircraft, list.nowMs),
     }));
 }

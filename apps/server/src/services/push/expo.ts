@@ -37,6 +37,8 @@ export const expoSender = (settings: Settings): PushSender => ({
         ttl: message.ttlSeconds,
         priority: 'high',
         sound: 'default',
+        // The app makes this channel, with high importance, before it asks for permission.
+        channelId: 'default',
         // iOS replaces a shown notification by the first, Android by the second.
         collapseId: message.id,
         tag: message.id,

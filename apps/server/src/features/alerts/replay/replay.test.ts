@@ -211,6 +211,19 @@ const CASES = {
     ] },
     until: '14:00', pushes: ['10:00 new D-ABYT, new D-AIDV, new D-ABCD'],
   },
+  'an arrival that has departed is still to come, and a departure in the air has gone': {
+    rules: [watch(), watch({ value: 'D-AIDV' })],
+    boards: { '10:00': [jumbo('13:00', { status: 'departed' }), other('10:10', { direction: 'dep', status: 'airborne' })] },
+    until: '14:00', pushes: ['10:00 new D-ABYT'],
+  },
+  'a name that looks like a code does not overrule the code': {
+    rules: [watch({ kind: 'airline', value: 'KLM' })],
+    boards: { '10:00': [
+      jumbo('13:00', { registration: 'PH-EXA', airlineIcao: 'KLC', airline: 'KLM', flightNo: 'KL1763' }),
+      jumbo('13:05', { registration: 'PH-BXA', airlineIcao: null, airline: 'KLM', flightNo: 'KL1765' }),
+    ] },
+    until: '14:00', pushes: ['10:00 new PH-BXA'],
+  },
 };
 
 test.each(Object.entries(CASES))('%s', async (_, { pushes, ...scenario }) => {

@@ -58,6 +58,14 @@ test("an admin's scan brings a delay and a swap to an open Today", async ({ memb
   await expect(rows).toHaveText([/\+35 Min\..*statt\s15:00.*15:35/, /A6-EUB.*Getauscht/]);
 });
 
+test('a flight with no airline or type has no loose separator', async ({ member, server }) => {
+  board.show([{ airport: 'FRA', direction: 'arr', scheduledAt: at('15:00'), registration: 'D-EAAA' }]);
+  await server.runScheduled('sightings.scan');
+  const { page } = await member();
+  await page.goto('/board/FRA');
+  await expect(page.getByTestId('sighting')).toHaveText(/D-EAAANeu15:00/);
+});
+
 test('the rule form says what live positions alone cannot foresee', async ({ member, server }) => {
   const sources = JSON.stringify([{ name: 'adsb.lol', kind: 'live' }]);
   await server.db.updateTable('scanState').set({ sources }).execute();

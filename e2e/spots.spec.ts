@@ -135,6 +135,23 @@ test('a moderator imports spots, places one on the map and closes it', async ({ 
   await expect(page.getByText('Dieser Spot ist geschlossen: Baustelle')).toBeVisible();
 });
 
+test('a day next week has its sun and its spots, and says that wind and flights are not known yet', async ({
+  member,
+}) => {
+  const lena = await member({ homeAirport: 'FRA' });
+  await addSpot(lena);
+  const { page } = lena;
+  await page.goto('/map');
+  await page.getByRole('link', { name: 'Tagesplan' }).click();
+  await page.getByRole('button', { name: 'Mittwoch, 14. Oktober' }).click();
+  await expect(page.getByText(/^07:4\d–18:3\d$/)).toBeVisible();
+  await expect(page.getByText('noch keine Windvorhersage')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Bei Landungen auf 25L, 25R' })).toBeVisible();
+  await expect(page.getByText('Flüge sind erst bekannt')).toBeVisible();
+  await page.getByRole('link', { name: /Südhügel.*Sonne im Rücken/ }).click();
+  await expect(page.getByRole('heading', { name: 'Südhügel' })).toBeVisible();
+});
+
 test("a flight shows where to stand by the admin's habits, and its day plan opens without the server", async ({
   member,
   server,
@@ -173,9 +190,9 @@ test("a flight shows where to stand by the admin's habits, and its day plan open
   await page.getByRole('link', { name: 'Tagesplan' }).click();
   await page.getByRole('button', { name: 'Offline speichern' }).click();
   await expect(page.getByRole('button', { name: 'Offline gespeichert' })).toBeVisible();
-  await page.route('**/airports/FRA/plan', (route) => route.abort());
+  await page.route('**/airports/FRA/plan?*', (route) => route.abort());
   await page.reload();
-  await expect(page.getByText('Piste 25L · Sonne im Rücken')).toBeVisible();
+  await expect(page.getByText('Piste 25L · Sonne im Rücken', { exact: true })).toBeVisible();
   await page.close();
   expect(browserErrors.splice(0).filter((error) => !error.includes('ERR_FAILED'))).toEqual([]);
 });

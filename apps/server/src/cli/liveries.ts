@@ -1,5 +1,6 @@
 import { LIVERY_PROBLEMS, readLiveryFile } from '@spotter/domain/aircraft/livery-file';
 import { describeProblem } from '@spotter/domain/table/problem';
+import { berlinDayOf } from '@spotter/domain/time/berlin';
 import type { Command } from 'commander';
 import { exportLiveries, importLiveries } from '../features/aircraft/index.ts';
 import { withCommunity } from './community.ts';
@@ -13,7 +14,7 @@ async function importFile(path: string, { preview = false, dateOrder }: DateOpti
     db
       .transaction()
       .execute((transaction) =>
-        importLiveries(transaction, rows, { preview, today: clock.now().toISOString().slice(0, 10) }),
+        importLiveries(transaction, rows, { preview, today: berlinDayOf(clock.now()) }),
       ),
   );
   const changes = rows.flatMap(({ registration, name }, index) =>

@@ -3,7 +3,7 @@ import { registration } from '../aircraft/registration.ts';
 import type { Endpoints } from '../api/endpoint.ts';
 import { byId, iataCode, instant, pageOf, pageQuery, queryNumber } from '../api/schemas.ts';
 import { direction } from './flight-record.ts';
-import { flightSource, sighting } from './sighting.ts';
+import { flightSource, listedSighting, sighting } from './sighting.ts';
 
 const sightingsQuery = pageQuery.extend({
   airport: iataCode.optional(),
@@ -20,7 +20,7 @@ const today = z.object({
   updatedAt: instant.nullable(),
   sources: z.array(flightSource),
   /** Liveries first, then the others, each group by time. */
-  highlights: z.array(sighting),
+  highlights: z.array(listedSighting),
 });
 
 const sourceHealth = flightSource.extend({
@@ -38,6 +38,12 @@ export type SourceHealth = z.infer<typeof sourceHealth>;
 
 export const sightingEndpoints = {
   'GET /today': { summary: "Today's highlights", access: 'member', response: today },
+  'GET /today/preview': {
+    summary: 'The next few highlights, each aircraft and livery once, with one at `airport` if there is one',
+    access: 'member',
+    query: z.object({ airport: iataCode.optional() }),
+    response: z.object({ highlights: z.array(listedSighting), liveryCount: z.number() }),
+  },
   'GET /sightings': {
     summary: 'Movements by time, up to seven days back',
     access: 'member',

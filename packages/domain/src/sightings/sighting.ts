@@ -5,7 +5,10 @@ import { direction, flightStatus, position } from './flight-record.ts';
 
 const text = z.string().nullable();
 
-export const sighting = z.object({
+const photo = attachment.pick({ baseUrl: true, thumbhash: true });
+
+/** What a row and a pin show. */
+export const listedSighting = z.object({
   id,
   airport: iataCode,
   direction,
@@ -21,9 +24,6 @@ export const sighting = z.object({
   typeName: text,
   airlineIcao: text,
   airlineName: text,
-  farAirport: text,
-  farAirportName: text,
-  farAt: instant.nullable(),
   /** No timetable knows it: airport and time are inferred from its position and its usual route. */
   inferred: z.boolean(),
   position: position.nullable(),
@@ -31,15 +31,23 @@ export const sighting = z.object({
   livery: text,
   reasons: z.array(z.enum(['livery', 'rare', 'trip'])),
   /** The community's latest photo of the aircraft. */
-  photo: z.object({ postId: id, authorName: z.string(), file: attachment }).nullable(),
-  source: z.string(),
+  photo: photo.nullable(),
   /** The caller has never logged this aircraft. */
   newForMe: z.boolean(),
   /** The caller has marked this flight as seen. */
   logged: z.boolean(),
 });
 
+export const sighting = listedSighting.extend({
+  farAirport: text,
+  farAirportName: text,
+  farAt: instant.nullable(),
+  source: z.string(),
+  photoCredit: z.object({ postId: id, authorName: z.string() }).nullable(),
+});
+
 export const flightSource = z.object({ name: z.string(), kind: z.enum(['timetable', 'live']) });
 
+export type ListedSighting = z.infer<typeof listedSighting>;
 export type Sighting = z.infer<typeof sighting>;
 export type FlightSourceInfo = z.infer<typeof flightSource>;

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../time/units.ts';
 import { isOver, isWithdrawn } from './movement.ts';
-import type { Sighting } from './sighting.ts';
+import type { ListedSighting, Sighting } from './sighting.ts';
 
 /** The usual line between punctual and late. */
 const PUNCTUAL_MINUTES = 15;
@@ -8,21 +8,21 @@ const PUNCTUAL_MINUTES = 15;
 const GRACE_MS = 10 * MINUTE_MS;
 
 /** Negative when early, and zero when punctual or when there is no timetable to be late for. */
-export function delayMinutes({ scheduledAt, expectedAt, inferred, status }: Sighting) {
+export function delayMinutes({ scheduledAt, expectedAt, inferred, status }: ListedSighting) {
   const minutes = Math.round((Date.parse(expectedAt) - Date.parse(scheduledAt)) / MINUTE_MS);
   return inferred || isWithdrawn(status) || Math.abs(minutes) < PUNCTUAL_MINUTES ? 0 : minutes;
 }
 
-export const hasPassed = ({ status, expectedAt }: Sighting, now: number) =>
+export const hasPassed = ({ status, expectedAt }: ListedSighting, now: number) =>
   isOver(status) || Date.parse(expectedAt) + GRACE_MS < now;
 
-export const isComing = (sighting: Sighting, now: number) =>
+export const isComing = (sighting: ListedSighting, now: number) =>
   !hasPassed(sighting, now) && !isWithdrawn(sighting.status);
 
 /** For this long, an estimate from the aircraft's own position is better than the timetable's. */
 export const POSITION_LIFE_MS = 35 * MINUTE_MS;
 
-export function currentPosition(sighting: Sighting, now: number) {
+export function currentPosition(sighting: ListedSighting, now: number) {
   const { position } = sighting;
   return position && isComing(sighting, now) && now - Date.parse(position.at) <= POSITION_LIFE_MS
     ? position

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoints } from '../api/endpoint.ts';
-import { byId, iataCode, instant, point, queryNumber, requiredText } from '../api/schemas.ts';
+import { byId, day, iataCode, instant, point, queryNumber, requiredText } from '../api/schemas.ts';
 import { advice } from './forecast/advice.ts';
 import { dayPlan } from './forecast/day-plan.ts';
 import { runwayHabits } from './forecast/habits.ts';
@@ -44,10 +44,16 @@ export const spotEndpoints = {
     maxBodyBytes: 4 * 2 ** 20,
   },
   'PUT /spots/:id/closure': {
-    summary: 'Close a spot with a reason, or reopen it with null',
+    summary: 'Close a spot, with a reason that everyone sees',
     access: 'moderator',
     params: byId,
-    body: z.object({ reason: requiredText(300).nullable() }),
+    body: z.object({ reason: requiredText(300) }),
+    response: spot,
+  },
+  'DELETE /spots/:id/closure': {
+    summary: 'Reopen a spot',
+    access: 'moderator',
+    params: byId,
     response: spot,
   },
   'PUT /spots/:id/rating': {
@@ -64,7 +70,7 @@ export const spotEndpoints = {
     response: spot,
   },
   'PUT /spots/:id/check-in': {
-    summary: 'Check in, which counts for 60 minutes from now or from an earlier `at`',
+    summary: 'Check in here, and out elsewhere. It counts for 60 minutes from now or from an earlier `at`.',
     access: 'member',
     params: byId,
     query: z.object({ at: instant.optional() }),
@@ -81,9 +87,11 @@ export const spotEndpoints = {
     response: advice,
   },
   'GET /airports/:airport/plan': {
-    summary: "Today's and tomorrow's highlights at an airport, each with its best spot",
+    summary:
+      'A day at an airport, up to a week ahead: the sun, the best spots and the highlights known so far',
     access: 'member',
     params: byAirport,
+    query: z.object({ day: day.optional() }),
     response: dayPlan,
   },
   'GET /airports/:airport/habits': {

@@ -1,3 +1,3 @@
 export { entryLink, EntryRow } from './entry-row';
 export { LOGBOOK_VIEWS } from './queries';
-export { NewForMeLead, SeenMark } from './seen-it';
+export { SeenMark, useNewMark } from './seen-it';

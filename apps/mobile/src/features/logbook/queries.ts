@@ -21,6 +21,8 @@ export const LOGBOOK_VIEWS: ApiKey[] = [
   'GET /collection/aircraft',
   'GET /collection/liveries',
   'GET /today',
+  'GET /today/preview',
+  'GET /airports/:airport/plan',
   'GET /sightings',
   'GET /sightings/:id',
 ];

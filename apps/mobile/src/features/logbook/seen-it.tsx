@@ -1,4 +1,4 @@
-import type { Sighting } from '@spotter/domain/sightings/sighting';
+import type { ListedSighting } from '@spotter/domain/sightings/sighting';
 import { berlinDayOf } from '@spotter/domain/time/berlin';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import Check from 'lucide-react-native/icons/check';
@@ -10,14 +10,13 @@ import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { HStack } from '@/ui/stack';
-import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { size } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { deleteEntry, saveEntries, useUnsentChanges } from './queries';
 import { useTexts } from './texts';
 
-function useSeenIt(sighting: Sighting) {
+function useSeenIt(sighting: ListedSighting) {
   const t = useTexts();
   const { id, registration, airport, expectedAt, flightNo } = sighting;
   const unsent = useUnsentChanges().get(id);
@@ -37,7 +36,7 @@ function useSeenIt(sighting: Sighting) {
 }
 
 /** Lies over a corner of the flight's picture. */
-export function SeenMark({ sighting, style }: { sighting: Sighting } & Pick<ViewProps, 'style'>) {
+export function SeenMark({ sighting, style }: { sighting: ListedSighting } & Pick<ViewProps, 'style'>) {
   const styles = useStyles();
   const { seen, toggle, label } = useSeenIt(sighting);
   if (!sighting.registration) return null;
@@ -50,24 +49,14 @@ export function SeenMark({ sighting, style }: { sighting: Sighting } & Pick<View
   );
 }
 
-/** Opens a flight row's subtitle. */
-export function NewForMeLead({ sighting }: { sighting: Sighting }) {
+/** The word that marks an aircraft which the member has never logged, or else null. */
+export function useNewMark(sighting: ListedSighting) {
   const t = useTexts();
   const { seen } = useSeenIt(sighting);
-  return (
-    sighting.newForMe &&
-    !seen && (
-      <>
-        <Text strong color="accent">
-          {t('isNew')}
-        </Text>
-        {' · '}
-      </>
-    )
-  );
+  return sighting.newForMe && !seen ? t('isNew') : null;
 }
 
-export function SeenItButton({ sighting }: { sighting: Sighting }) {
+export function SeenItButton({ sighting }: { sighting: ListedSighting }) {
   const t = useTexts();
   const { seen, toggle } = useSeenIt(sighting);
   if (!sighting.registration) return null;

@@ -1,7 +1,7 @@
 import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import type { Point } from '@spotter/domain/api/schemas';
 import { toRadians } from '@spotter/domain/geo/sphere';
-import type { Sighting } from '@spotter/domain/sightings/sighting';
+import type { ListedSighting } from '@spotter/domain/sightings/sighting';
 
 export interface AirportPin extends Point {
   id: string;
@@ -11,7 +11,7 @@ export interface AirportPin extends Point {
 
 const LABEL = { width: 84, height: 29 };
 
-export function airportPins(sightings: Sighting[]): AirportPin[] {
+export function airportPins(sightings: ListedSighting[]): AirportPin[] {
   return [...new Set(sightings.map(({ airport }) => airport))].flatMap((code) => {
     const airport = regionalAirport(code);
     const here = sightings.filter((sighting) => sighting.airport === code);

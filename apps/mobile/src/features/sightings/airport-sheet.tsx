@@ -1,5 +1,5 @@
 import { regionalAirports } from '@spotter/domain/aircraft/regional-airports';
-import type { Sighting } from '@spotter/domain/sightings/sighting';
+import type { ListedSighting } from '@spotter/domain/sightings/sighting';
 import { View } from 'react-native';
 import { useMe } from '@/platform/me';
 import { Row } from '@/ui/row';
@@ -7,7 +7,7 @@ import { Sheet } from '@/ui/sheet';
 import { useTexts } from './texts';
 
 interface AirportSheetProps {
-  highlights: Sighting[];
+  highlights: ListedSighting[];
   onChoose: (airport?: string) => void;
   onClose: () => void;
 }

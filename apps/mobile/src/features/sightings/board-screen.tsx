@@ -7,6 +7,7 @@ import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { DirectionChips } from './direction-chips';
 import { isSimulated } from './flight-words';
+import { useRefreshAfterScan } from './queries';
 import { SightingRow } from './sighting-row';
 import { useTexts } from './texts';
 
@@ -16,6 +17,7 @@ export function BoardScreen() {
   const airport = useLocalSearchParams<{ airport: string }>().airport.toUpperCase();
   const [direction, setDirection] = useState<Direction>();
   const flights = useApiPages('GET /sightings', { query: { airport, direction } }, { keepPrevious: true });
+  useRefreshAfterScan('GET /sightings');
   const isDemo = isSimulated(flights.data?.[0]?.source);
   return (
     <Screen

@@ -1,5 +1,5 @@
 import { isOver, isWithdrawn } from '@spotter/domain/sightings/movement';
-import type { Sighting } from '@spotter/domain/sightings/sighting';
+import type { ListedSighting } from '@spotter/domain/sightings/sighting';
 import { delayMinutes } from '@spotter/domain/sightings/timing';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Luggage from 'lucide-react-native/icons/luggage';
@@ -8,11 +8,11 @@ import { Badge } from '@/ui/badge';
 import { useTexts } from './texts';
 
 /** The one thing that a spotter most needs to know beyond the time. */
-export function ChangeBadge({ sighting }: { sighting: Sighting }) {
+export function ChangeBadge({ sighting }: { sighting: ListedSighting }) {
   const t = useTexts();
   const { status, previousRegistration, inferred, reasons } = sighting;
   const delay = delayMinutes(sighting);
-  if (isWithdrawn(status)) return <Badge tone="danger" label={t(status)} />;
+  if (isWithdrawn(status)) return <Badge tone="danger" label={t(inferred ? 'notComing' : status)} />;
   if (isOver(status)) return <Badge label={t(status)} />;
   if (previousRegistration) return <Badge icon={ArrowLeftRight} label={t('swapped')} />;
   if (delay)

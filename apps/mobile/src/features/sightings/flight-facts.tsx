@@ -27,7 +27,7 @@ export function FlightFacts({ sighting, now }: { sighting: Sighting; now: number
     origin,
     destination,
     scheduled: !sighting.inferred && format.dateTime(sighting.scheduledAt, AIRPORT_ZONE),
-    status: sighting.status !== 'scheduled' && t(sighting.status),
+    status: sighting.status !== 'scheduled' && !sighting.inferred && t(sighting.status),
     plannedAircraft: sighting.previousRegistration,
     position:
       position &&

@@ -1,6 +1,6 @@
 import { pictureUrl } from '@spotter/domain/attachments/files';
 import { skyAt } from '@spotter/domain/illustration/sky';
-import type { Sighting } from '@spotter/domain/sightings/sighting';
+import type { ListedSighting } from '@spotter/domain/sightings/sighting';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import type { ComponentProps } from 'react';
 import { formats } from '@/platform/format';
@@ -8,7 +8,7 @@ import { AircraftIllustration } from '@/ui/aircraft-illustration';
 import { Photo } from '@/ui/photo';
 
 interface FlightPictureProps extends ComponentProps<typeof Photo> {
-  sighting: Sighting;
+  sighting: ListedSighting;
   large?: boolean;
 }
 
@@ -29,8 +29,8 @@ export function FlightPicture({ sighting, large, ...frame }: FlightPictureProps)
   );
   return (
     <Photo
-      uri={photo && pictureUrl(photo.file, large ? 'feed' : 'thumb')}
-      thumbhash={photo?.file.thumbhash}
+      uri={photo && pictureUrl(photo, large ? 'feed' : 'thumb')}
+      thumbhash={photo?.thumbhash}
       fallback={drawing}
       {...frame}
     />

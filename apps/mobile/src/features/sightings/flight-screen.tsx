@@ -1,16 +1,13 @@
-import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import type { Sighting } from '@spotter/domain/sightings/sighting';
 import { dotted } from '@spotter/domain/text/dotted';
 import { useLocalSearchParams } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
-import Navigation from 'lucide-react-native/icons/navigation';
 import Radar from 'lucide-react-native/icons/radar';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { shareWithChats } from '@/features/chat';
 import { errorCode } from '@/platform/error-text';
-import { openDirections } from '@/platform/open-external';
 import { useNow } from '@/platform/use-now';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
@@ -33,16 +30,13 @@ import { useTexts } from './texts';
 
 interface FlightScreenProps {
   /** Other features' cards, below the summary. */
-  cards?: (sighting: Sighting) => ReactNode;
-  /** Other features' buttons, beside the one that shares. */
-  actions?: (sighting: Sighting) => ReactNode;
-  /** Replaces the button that leads to the airport. */
-  routeButton?: (sighting: Sighting) => ReactNode;
+  cards: (sighting: Sighting) => ReactNode;
+  routeButton: (sighting: Sighting) => ReactNode;
 }
 
 function Hero({ sighting }: { sighting: Sighting }) {
   const t = useTexts();
-  const { photo } = sighting;
+  const { photoCredit } = sighting;
   return (
     <FlightPicture
       large
@@ -52,9 +46,9 @@ function Hero({ sighting }: { sighting: Sighting }) {
     >
       <HStack justify="flex-end" style={styles.captions}>
         {isSimulated(sighting.source) && <Badge tone="photo" label={t('demoFlights')} />}
-        {photo ? (
-          <Touchable href={`/post/${photo.postId}`} style={styles.credit}>
-            <Badge tone="photo" label={t('photoBy', { name: photo.authorName })} />
+        {photoCredit ? (
+          <Touchable href={`/post/${photoCredit.postId}`} style={styles.credit}>
+            <Badge tone="photo" label={t('photoBy', { name: photoCredit.authorName })} />
           </Touchable>
         ) : (
           <Badge tone="photo" label={t('illustration')} />
@@ -64,15 +58,7 @@ function Hero({ sighting }: { sighting: Sighting }) {
   );
 }
 
-function RouteToAirport({ code }: { code: string }) {
-  const t = useTexts();
-  const airport = regionalAirport(code);
-  return (
-    airport && <Button grow icon={Navigation} label={t('route')} onPress={() => openDirections(airport)} />
-  );
-}
-
-export function FlightScreen({ cards, actions, routeButton }: FlightScreenProps) {
+export function FlightScreen({ cards, routeButton }: FlightScreenProps) {
   const t = useTexts();
   const now = useNow();
   const query = useSighting(useLocalSearchParams<{ id: string }>().id);
@@ -99,15 +85,12 @@ export function FlightScreen({ cards, actions, routeButton }: FlightScreenProps)
       title={title}
       onRefresh={query.refetch}
       actions={
-        <>
-          {actions?.(sighting)}
-          <IconButton
-            variant="photo"
-            icon={Share}
-            label={t('share')}
-            onPress={() => shareWithChats(`/flight/${sighting.id}`, title)}
-          />
-        </>
+        <IconButton
+          variant="photo"
+          icon={Share}
+          label={t('share')}
+          onPress={() => shareWithChats(`/flight/${sighting.id}`, title)}
+        />
       }
       footer={
         <HStack wrap>
@@ -118,7 +101,7 @@ export function FlightScreen({ cards, actions, routeButton }: FlightScreenProps)
             label={t('setAlert')}
             onPress={() => offerAlerts(sighting)}
           />
-          {routeButton ? routeButton(sighting) : <RouteToAirport code={sighting.airport} />}
+          {routeButton(sighting)}
         </HStack>
       }
     >
@@ -126,7 +109,7 @@ export function FlightScreen({ cards, actions, routeButton }: FlightScreenProps)
       <VStack gap="lg" style={styles.body}>
         <FlightSummary sighting={sighting} now={now} />
         {sighting.inferred && <Notice icon={Radar} text={t('inferred')} />}
-        {cards?.(sighting)}
+        {cards(sighting)}
         <FlightFacts sighting={sighting} now={now} />
         {!!sighting.registration && (
           <FlightAircraft registration={sighting.registration} exceptId={sighting.id} />

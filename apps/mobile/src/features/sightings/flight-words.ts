@@ -1,13 +1,12 @@
-import type { Sighting } from '@spotter/domain/sightings/sighting';
+import type { ListedSighting } from '@spotter/domain/sightings/sighting';
 
-/** Boards show the airport's clock, wherever the phone is. All scanned airports share this one. */
-export const nameOf = ({ registration, flightNo, callsign, typeIcao }: Sighting) =>
+export const nameOf = ({ registration, flightNo, callsign, typeIcao }: ListedSighting) =>
   registration ?? flightNo ?? callsign ?? typeIcao;
 
-export const timeLabelOf = ({ direction }: Sighting) => (direction === 'arr' ? 'ETA' : 'ETD');
+export const timeLabelOf = ({ direction }: ListedSighting) => (direction === 'arr' ? 'ETA' : 'ETD');
 
 /** "Boeing 747-8" is "B747-8" where room is short. */
-export const shortTypeOf = ({ typeName }: Sighting) =>
+export const shortTypeOf = ({ typeName }: ListedSighting) =>
   typeName?.replace(/^Airbus /, '').replace(/^Boeing /, 'B');
 
 export const isSimulated = (source?: string) => !!source?.startsWith('demo');

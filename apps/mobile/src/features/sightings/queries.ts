@@ -1,21 +1,40 @@
+import type { ApiKey } from '@spotter/domain/api/client';
 import { scanFinished } from '@spotter/domain/sightings/events';
+import { previewOf } from '@spotter/domain/sightings/preview';
+import { isComing } from '@spotter/domain/sightings/timing';
+import { MINUTE_MS } from '@spotter/domain/time/units';
 import { useLiveEvent } from '@/platform/live';
+import { useMe } from '@/platform/me';
 import { invalidate, useApiQuery } from '@/platform/queries';
+import { useNow } from '@/platform/use-now';
 
 /** After a scan every open app asks at once, so each waits a moment of its own. */
 const SPREAD_MS = 2000;
 
-function useRefreshAfterScan() {
-  const refresh = () => invalidate('GET /today', 'GET /sightings', 'GET /sightings/:id');
+export function useRefreshAfterScan(...keys: ApiKey[]) {
+  const refresh = () => invalidate(...keys);
   useLiveEvent(scanFinished, () => setTimeout(refresh, Math.random() * SPREAD_MS), 'community');
 }
 
 export function useToday() {
-  useRefreshAfterScan();
+  useRefreshAfterScan('GET /today');
   return useApiQuery('GET /today');
 }
 
+export function useNextHighlights(count: number) {
+  useRefreshAfterScan('GET /today/preview');
+  const now = useNow();
+  const airport = useMe().homeAirport ?? undefined;
+  const query = useApiQuery(
+    'GET /today/preview',
+    { query: { airport } },
+    { refetchInterval: 15 * MINUTE_MS },
+  );
+  const coming = query.data?.highlights.filter((sighting) => isComing(sighting, now)) ?? [];
+  return { query, sightings: previewOf(coming, airport, count) };
+}
+
 export function useSighting(id: string) {
-  useRefreshAfterScan();
+  useRefreshAfterScan('GET /sightings', 'GET /sightings/:id');
   return useApiQuery('GET /sightings/:id', { params: { id } });
 }

@@ -1,10 +1,10 @@
 import { isWithdrawn } from '@spotter/domain/sightings/movement';
-import type { Sighting } from '@spotter/domain/sightings/sighting';
+import type { ListedSighting } from '@spotter/domain/sightings/sighting';
 import { delayMinutes } from '@spotter/domain/sightings/timing';
 import { dotted } from '@spotter/domain/text/dotted';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import { StyleSheet, View } from 'react-native';
-import { NewForMeLead, SeenMark } from '@/features/logbook';
+import { SeenMark, useNewMark } from '@/features/logbook';
 import { useFormat } from '@/platform/format';
 import { Row } from '@/ui/row';
 import { VStack } from '@/ui/stack';
@@ -14,7 +14,7 @@ import { FlightPicture } from './flight-picture';
 import { nameOf, shortTypeOf, timeLabelOf } from './flight-words';
 import { useTexts } from './texts';
 
-function Subtitle({ sighting }: { sighting: Sighting }) {
+function Subtitle({ sighting }: { sighting: ListedSighting }) {
   const t = useTexts();
   const format = useFormat();
   const { livery, airlineName, previousRegistration, scheduledAt, reasons, flightNo } = sighting;
@@ -23,19 +23,27 @@ function Subtitle({ sighting }: { sighting: Sighting }) {
     : dotted(reasons.includes('trip') && flightNo, airlineName);
   const before =
     previousRegistration ?? (delayMinutes(sighting) ? format.time(scheduledAt, AIRPORT_ZONE) : null);
-  if (!before) return dotted(lead, shortTypeOf(sighting));
+  const words = dotted(lead, before ? t('insteadOf') : shortTypeOf(sighting));
+  const newMark = useNewMark(sighting);
   return (
     <>
-      {dotted(lead, t('insteadOf'))}
-      {'\u00a0'}
-      <Text mono style={!previousRegistration && styles.struck}>
-        {before.replace('-', '\u2060-\u2060')}
-      </Text>
+      {!!newMark && (
+        <Text strong color="accent">
+          {newMark}
+        </Text>
+      )}
+      {newMark && words ? ` · ${words}` : words}
+      {!!before && '\u00a0'}
+      {!!before && (
+        <Text mono style={!previousRegistration && styles.struck}>
+          {before.replace('-', '\u2060-\u2060')}
+        </Text>
+      )}
     </>
   );
 }
 
-export function SightingRow({ sighting }: { sighting: Sighting }) {
+export function SightingRow({ sighting }: { sighting: ListedSighting }) {
   const t = useTexts();
   const format = useFormat();
   const { id, expectedAt, airport, status } = sighting;
@@ -49,12 +57,7 @@ export function SightingRow({ sighting }: { sighting: Sighting }) {
         leading={<FlightPicture sighting={sighting} width={84} height={56} radius="thumbnail" />}
         title={nameOf(sighting) ?? t('unknownAircraft')}
         badge={<ChangeBadge sighting={sighting} />}
-        subtitle={
-          <>
-            <NewForMeLead sighting={sighting} />
-            <Subtitle sighting={sighting} />
-          </>
-        }
+        subtitle={<Subtitle sighting={sighting} />}
         trailing={
           <VStack gap="none" align="flex-end">
             <Text

@@ -1,11 +1,8 @@
-import { useMe } from '@/platform/me';
-import { useNow } from '@/platform/use-now';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/section';
 import { VStack } from '@/ui/stack';
 import { StateView } from '@/ui/state-view';
-import { previewOf } from './preview';
-import { useToday } from './queries';
+import { useNextHighlights } from './queries';
 import { SightingRow } from './sighting-row';
 import { useTexts } from './texts';
 
@@ -13,12 +10,11 @@ const SHOWN = 5;
 
 export default function TodayAside() {
   const t = useTexts();
-  const today = useToday();
-  const { sightings } = previewOf(today.data?.highlights ?? [], useMe().homeAirport, useNow(), SHOWN);
+  const { query, sightings } = useNextHighlights(SHOWN);
   return (
     <Section title={t('today')} aside={<Button variant="text" label={t('seeAll')} href="/today" />}>
       <StateView
-        query={today}
+        query={query}
         isEmpty={() => sightings.length === 0}
         empty={{ text: t('nothingToday'), action: { label: t('createAlert'), href: '/alerts/new' } }}
       >

@@ -2,8 +2,6 @@ import { dotted } from '@spotter/domain/text/dotted';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '@/platform/format';
-import { useMe } from '@/platform/me';
-import { useNow } from '@/platform/use-now';
 import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { Skeleton } from '@/ui/skeleton';
@@ -13,8 +11,7 @@ import { size, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { FlightPicture } from './flight-picture';
 import { nameOf } from './flight-words';
-import { previewOf } from './preview';
-import { useToday } from './queries';
+import { useNextHighlights } from './queries';
 import { useTexts } from './texts';
 
 const PLACES = [0, 1, 2];
@@ -23,13 +20,9 @@ const PICTURE_SHAPE = 1.9;
 export function TodayCard() {
   const t = useTexts();
   const format = useFormat();
-  const { data, isLoading } = useToday();
-  const { sightings, liveryCount } = previewOf(
-    data?.highlights ?? [],
-    useMe().homeAirport,
-    useNow(),
-    PLACES.length,
-  );
+  const { query, sightings } = useNextHighlights(PLACES.length);
+  const { data, isLoading } = query;
+  const liveryCount = data?.liveryCount ?? 0;
 
   const place = (index: number) => {
     const sighting = sightings[index];

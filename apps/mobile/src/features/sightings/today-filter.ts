@@ -1,5 +1,5 @@
 import type { Direction } from '@spotter/domain/sightings/flight-record';
-import type { Sighting } from '@spotter/domain/sightings/sighting';
+import type { ListedSighting } from '@spotter/domain/sightings/sighting';
 import { router, useLocalSearchParams } from 'expo-router';
 
 export interface TodayFilter {
@@ -17,7 +17,7 @@ export function useTodayFilter(): [TodayFilter, (change: TodayFilter) => void] {
   return [filter, (change) => router.setParams({ ...change })];
 }
 
-export const applyFilter = (sightings: Sighting[], { airport, direction }: TodayFilter) =>
+export const applyFilter = (sightings: ListedSighting[], { airport, direction }: TodayFilter) =>
   sightings.filter(
     (each) => (!airport || each.airport === airport) && (!direction || each.direction === direction),
   );

@@ -1,5 +1,5 @@
 import type { Today } from '@spotter/domain/sightings/endpoints';
-import type { Sighting } from '@spotter/domain/sightings/sighting';
+import type { ListedSighting } from '@spotter/domain/sightings/sighting';
 import { hasPassed } from '@spotter/domain/sightings/timing';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { StyleSheet } from 'react-native';
@@ -19,8 +19,8 @@ import { useTexts } from './texts';
 type Group = 'liveries' | 'moreHighlights' | 'passed';
 
 /** Each group's first line carries its heading. */
-function linesOf(sightings: Sighting[], now: number) {
-  const groupOf = (sighting: Sighting): Group => {
+function linesOf(sightings: ListedSighting[], now: number) {
+  const groupOf = (sighting: ListedSighting): Group => {
     if (hasPassed(sighting, now)) return 'passed';
     return sighting.livery ? 'liveries' : 'moreHighlights';
   };
@@ -58,7 +58,7 @@ function Heading({ group, note }: { group: Group; note?: string }) {
 
 interface TodayListProps {
   query: QueryState<Today>;
-  sightings: Sighting[];
+  sightings: ListedSighting[];
   empty: EmptyProps;
   now: number;
 }

@@ -1,5 +1,5 @@
 import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
-import type { Sighting } from '@spotter/domain/sightings/sighting';
+import type { ListedSighting } from '@spotter/domain/sightings/sighting';
 import { currentPosition } from '@spotter/domain/sightings/timing';
 import { dotted } from '@spotter/domain/text/dotted';
 import { router } from 'expo-router';
@@ -20,7 +20,7 @@ export const PANEL_SHARE = 0.4;
 const ICON_HEADING = 45;
 
 interface TodayMapProps {
-  sightings: Sighting[];
+  sightings: ListedSighting[];
   airport?: string;
   onAirport: (airport?: string) => void;
   now: number;

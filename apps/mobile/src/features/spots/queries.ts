@@ -19,6 +19,8 @@ export const refreshSpotLists = () =>
 
 /** Shows the spot that a write answered with. */
 export function showChangedSpot(changed: Spot) {
-  updateAnswers('GET /spots/:id', (spot) => (spot.id === changed.id ? changed : spot));
+  updateAnswers('GET /spots/:id', (spot) =>
+    spot.id === changed.id ? changed : { ...spot, checkedIn: spot.checkedIn && !changed.checkedIn },
+  );
   void refreshSpotLists();
 }

@@ -1,3 +1,4 @@
+import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import type { Point } from '@spotter/domain/api/schemas';
 import { distanceMetres } from '@spotter/domain/geo/sphere';
 import type { Spot, SpotSummary } from '@spotter/domain/spots/spot';
@@ -63,6 +64,7 @@ export function FactChips({ spot }: { spot: SpotSummary | Spot }) {
   const t = useTexts();
   const format = useFormat();
   const focal = focalRange(spot);
+  const zone = regionalAirport(spot.airport)?.timeZone;
   return (
     <>
       {spot.runways.length > 0 && <Chip mono icon={PlaneLanding} label={spot.runways.join(' ')} />}
@@ -71,7 +73,7 @@ export function FactChips({ spot }: { spot: SpotSummary | Spot }) {
           <Chip
             key={from}
             icon={Sun}
-            label={t('lightHours', { from: format.time(from), to: format.time(to) })}
+            label={t('lightHours', { from: format.time(from, zone), to: format.time(to, zone) })}
           />
         ))}
       {focal && <Chip icon={Aperture} label={focal} />}

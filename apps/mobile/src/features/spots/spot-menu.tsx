@@ -46,7 +46,7 @@ export function SpotMenu({ spot }: { spot: Spot }) {
   const me = useMe();
   const params = { id: spot.id };
   const [own, moderator] = [spot.creatorId === me.id, canModerate(me.role)];
-  const reopen = useApiMutation('PUT /spots/:id/closure', { onSuccess: showChangedSpot });
+  const reopen = useApiMutation('DELETE /spots/:id/closure', { onSuccess: showChangedSpot });
   const remove = useApiMutation('DELETE /spots/:id', {
     onSuccess() {
       goBack('/map');
@@ -68,7 +68,7 @@ export function SpotMenu({ spot }: { spot: Spot }) {
         label: t(spot.closed ? 'reopen' : 'close'),
         onPress: () =>
           spot.closed
-            ? reopen.mutate({ params, body: { reason: null } })
+            ? reopen.mutate({ params })
             : present((close) => <CloseSheet id={spot.id} onClose={close} />),
       },
       (own || moderator) &&

@@ -5,5 +5,6 @@ export const TRIP_VIEWS: ApiKey[] = [
   'GET /trips/:id',
   'GET /trip-days',
   'GET /today',
+  'GET /today/preview',
   'GET /sightings/:id',
 ];

@@ -31,6 +31,7 @@ export const useTexts = defineTexts('trips', {
     arr: 'Landung in {{airport}}',
     aircraftOpen: 'Flugzeug noch offen',
     notFound: 'Zeit und Flugzeug stehen hier, sobald der Flug in den Flugdaten auftaucht, meist am Reisetag.',
+    notScanned: 'Zeit und Flugzeug kennen wir nur für Flughäfen in Deutschland, Österreich und der Schweiz.',
     photos: 'Fotos von diesem Flug',
     noPhotos: 'Noch keine Fotos.',
     noPhotosMine: 'Noch keine Fotos. Du bekommst Bescheid, wenn jemand eins teilt.',
@@ -68,6 +69,7 @@ export const useTexts = defineTexts('trips', {
     aircraftOpen: 'Aircraft not yet known',
     notFound:
       'Time and aircraft appear here once the flight is in the flight data, mostly on the day of travel.',
+    notScanned: 'We know time and aircraft only for airports in Germany, Austria and Switzerland.',
     photos: 'Photos of this flight',
     noPhotos: 'No photos yet.',
     noPhotosMine: 'No photos yet. You are told when someone shares one.',

@@ -18,7 +18,7 @@ import { useCommonTexts } from '@/ui/texts';
 import { TRIP_VIEWS } from './queries';
 import { useTexts } from './texts';
 
-function TripForm({ trip }: { trip?: Trip }) {
+function TripForm({ trip, day = '' }: { trip?: Trip; day?: string }) {
   const t = useTexts();
   const common = useCommonTexts();
   const { homeAirport } = useMe();
@@ -27,7 +27,7 @@ function TripForm({ trip }: { trip?: Trip }) {
   const form = useForm(tripInput, {
     defaultValues: {
       flightNo: trip?.flightNo ?? '',
-      day: trip?.day ?? '',
+      day: trip?.day ?? day,
       fromAirport: trip?.fromAirport ?? homeAirport ?? '',
       toAirport: trip?.toAirport ?? '',
       nameShownTo: trip?.nameShownTo ?? 'friends',
@@ -87,9 +87,9 @@ function TripForm({ trip }: { trip?: Trip }) {
 
 export function TripFormScreen() {
   const t = useTexts();
-  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const { id = '', day } = useLocalSearchParams<{ id?: string; day?: string }>();
   const trip = useApiQuery('GET /trips/:id', { params: { id } }, { enabled: !!id });
-  if (!id || trip.data) return <TripForm trip={trip.data} />;
+  if (!id || trip.data) return <TripForm trip={trip.data} day={day} />;
   return (
     <Screen width="form" back="close" title={t('edit')}>
       <StateView query={trip}>{() => null}</StateView>

@@ -1,3 +1,4 @@
+import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import type { ApiResponse } from '@spotter/domain/api/client';
 import { pictureUrl } from '@spotter/domain/attachments/files';
 import { dotted } from '@spotter/domain/text/dotted';
@@ -54,6 +55,7 @@ function TripDetails({ trip }: { trip: ApiResponse<'GET /trips/:id'> }) {
   const t = useTexts();
   const format = useFormat();
   const { traveller, nameShownTo, movements, photos } = trip;
+  const isScanned = [trip.fromAirport, trip.toAirport].some((iata) => regionalAirport(iata)?.scanned);
   return (
     <>
       <TripPicture trip={trip} aspectRatio={2} radius="card" />
@@ -81,7 +83,7 @@ function TripDetails({ trip }: { trip: ApiResponse<'GET /trips/:id'> }) {
           />
         ))}
       </Card>
-      {movements.length === 0 && <Notice text={t('notFound')} />}
+      {movements.length === 0 && <Notice text={t(isScanned ? 'notFound' : 'notScanned')} />}
       <Section title={t('photos')}>
         {photos.length === 0 && <Text color="muted">{t(trip.mine ? 'noPhotosMine' : 'noPhotos')}</Text>}
         <HStack wrap>

@@ -27,7 +27,7 @@ export function TripsScreen() {
     <Screen
       title={t('title')}
       scroll={false}
-      footer={<Button icon={Plus} label={t('add')} href="/trip/edit" />}
+      footer={<Button icon={Plus} label={t('add')} href={from ? `/trip/edit?day=${from}` : '/trip/edit'} />}
     >
       <PagedList
         query={trips}

@@ -28,7 +28,7 @@ type ListQuery = InputOf<(typeof liveryEndpoints)['GET /liveries']>['query'];
 
 export async function listLiveries(db: Db, { q, kind, show, registration, ...page }: ListQuery) {
   const { icao, family } = identifyType(q);
-  const hasEnded = sql<boolean>`coalesce(ends_on < private.now()::date, false)`;
+  const hasEnded = sql<boolean>`coalesce(ends_on < (private.now() at time zone 'Europe/Berlin')::date, false)`;
   let matching = verifiedLiveries(db);
   if (kind) matching = matching.where('kind', '=', kind);
   if (registration) matching = matching.where('registrationKey', '=', registrationKey(registration));

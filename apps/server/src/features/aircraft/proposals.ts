@@ -2,6 +2,7 @@ import type { LiveryInput, ProposalInput } from '@spotter/domain/aircraft/livery
 import { repaint } from '@spotter/domain/aircraft/livery-changes';
 import { registrationKey } from '@spotter/domain/aircraft/registration';
 import { ApiError } from '@spotter/domain/api/errors';
+import { berlinDayOf } from '@spotter/domain/time/berlin';
 import { sql } from 'kysely';
 import { paginate } from '../../core/database/paging.ts';
 import type { Scope } from '../../core/http/implement.ts';
@@ -65,7 +66,7 @@ export async function saveLivery({ db, now }: Scope, id: string, livery: LiveryI
     .where('id', '=', id)
     .where('state', '=', 'verified')
     .executeTakeFirstOrThrow();
-  if (!numUpdatedRows) await applyChange(db, repaint(history, livery, now.toISOString().slice(0, 10)), id);
+  if (!numUpdatedRows) await applyChange(db, repaint(history, livery, berlinDayOf(now)), id);
 }
 
 export async function decide(scope: Scope, proposalId: string, verified: boolean) {

@@ -1,4 +1,5 @@
 import { aircraftEndpoints, liveryEndpoints } from '@spotter/domain/aircraft/endpoints';
+import { berlinDayOf } from '@spotter/domain/time/berlin';
 import { implement } from '../../core/http/implement.ts';
 import { nearestAirport, searchAirports, selectAirports } from './airports.ts';
 import { exportLiveries, importLiveries, listLiveries } from './liveries.ts';
@@ -23,7 +24,7 @@ const liveryRoutes = implement(liveryEndpoints, {
   'GET /liveries/export': async ({ db }) =>
     new Response(await exportLiveries(db), { headers: { 'content-type': 'text/csv; charset=utf-8' } }),
   'POST /liveries/import': async ({ db, now, body: { rows, preview } }) => ({
-    outcomes: await importLiveries(db, rows, { preview, today: now.toISOString().slice(0, 10) }),
+    outcomes: await importLiveries(db, rows, { preview, today: berlinDayOf(now) }),
   }),
   'GET /livery-proposals': (scope) => listProposals(scope, scope.query),
   'PUT /livery-proposals/:id': (scope) => propose(scope, scope.params.id, scope.body),

@@ -43,7 +43,13 @@ const selectAircraft = (db: Db) =>
   db
     .selectFrom('aircraft')
     .select(['registration', 'type', 'airline'])
-    .select(sql<string | null>`(select name from private.livery_on(key, private.now()::date))`.as('livery'));
+    .select(
+      sql<
+        string | null
+      >`(select name from private.livery_on(key, (private.now() at time zone 'Europe/Berlin')::date))`.as(
+        'livery',
+      ),
+    );
 
 /** Ranges in place of `like`, so that the indexes serve a prepared statement too. */
 const startsWith = (column: string, start: string) =>

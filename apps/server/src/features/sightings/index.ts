@@ -1,3 +1,4 @@
+export { readScanState } from './health.ts';
 export { scanJob } from './queue.ts';
 export { isHighlight, selectSightings, toSightings } from './queries.ts';
 export { listHighlights } from './today.ts';

@@ -9,7 +9,7 @@ export async function readWatchlist(db: Db): Promise<Watchlist> {
     with rules as (select kind, value, count(*) as watchers from public.alert_rules where active group by kind, value)
     select kind, value from (
       select 'registration' as kind, registration as value, 1 as watchers from public.liveries
-      where state = 'verified' and (ends_on is null or ends_on >= private.now()::date)
+      where state = 'verified' and (ends_on is null or ends_on >= (private.now() at time zone 'Europe/Berlin')::date)
       union all
       select kind, value, watchers from rules where kind in ('registration', 'airline')
       union all

@@ -7,7 +7,7 @@ import { readHabits, saveHabits } from './forecast/habits.ts';
 import { importSpots } from './import.ts';
 import { runwayNames } from './layout.ts';
 import { airportsWithSpots, readSpot, spotsAt, surroundingsOf } from './read.ts';
-import { checkIn, deleteSpot, rateSpot, saveSpot } from './write.ts';
+import { checkIn, deleteSpot, rateSpot, saveSpot, setClosure } from './write.ts';
 
 /** Answers a write with the spot as it is afterwards. */
 const thenRead =
@@ -30,9 +30,8 @@ export const spotRoutes = implement(spotEndpoints, {
   'PUT /spots/:id': thenRead((scope) => saveSpot(scope, scope.params.id, scope.body)),
   'DELETE /spots/:id': (scope) => deleteSpot(scope, scope.params.id),
   'POST /spots/import': ({ db, body }) => importSpots(db, body.spots, body),
-  'PUT /spots/:id/closure': thenRead(({ db, params, body }) =>
-    db.updateTable('spots').set({ closedReason: body.reason }).where('id', '=', params.id).execute(),
-  ),
+  'PUT /spots/:id/closure': thenRead((scope) => setClosure(scope, scope.params.id, scope.body.reason)),
+  'DELETE /spots/:id/closure': thenRead((scope) => setClosure(scope, scope.params.id, null)),
   'PUT /spots/:id/rating': thenRead((scope) => rateSpot(scope, scope.params.id, scope.body.stars)),
   'DELETE /spots/:id/rating': deleteOwn('spotRatings'),
   'PUT /spots/:id/check-in': thenRead((scope) => checkIn(scope, scope.params.id, scope.query.at)),
@@ -40,7 +39,7 @@ export const spotRoutes = implement(spotEndpoints, {
 
   'GET /airports/:airport/advice': async (scope) =>
     advise(await loadAirfield(scope, scope.params.airport), scope.query.direction, new Date(scope.query.at)),
-  'GET /airports/:airport/plan': (scope) => planDay(scope, scope.params.airport),
+  'GET /airports/:airport/plan': (scope) => planDay(scope, scope.params.airport, scope.query.day),
   'GET /airports/:airport/habits': async ({ db, params }) => ({
     runways: await runwayNames(db, params.airport),
     habits: await readHabits(db, params.airport),

@@ -24,7 +24,8 @@ test('a spot is created once, at its airport, with its photo and its hours of go
   await server.runJobs();
   const body = { runways: ['25L'], focalMin: 70, focalMax: 200, photoId };
   const spot = await create(lena, body);
-  expect(await create(lena, body, spot.id)).toEqual(spot);
+  const wavered = { ...HILL, lat: HILL.lat + 0.0001, accuracy: 8 };
+  expect(await create(lena, { ...body, position: wavered }, spot.id)).toEqual(spot);
   expect(spot).toMatchObject({ airport: 'FRA', ratingAvg: null, present: 0, photo: { id: photoId } });
   // Facing 340° in February, the sun is behind from sunrise until it passes 220° at 15:15.
   expect(spot.goodLight).toEqual([{ from: '2027-02-06T07:00:00.000Z', to: '2027-02-06T14:15:00.000Z' }]);
@@ -78,6 +79,7 @@ test('only its creator and moderators change a spot, and only moderators move or
   await expect(
     lena.direct((db) => db.updateTable('spots').set({ closedReason: null }).execute()),
   ).rejects.toThrow('Only moderators');
+  expect(await moderator.api('DELETE /spots/:id/closure', at(spot))).toMatchObject({ closed: false });
   await lena.api('DELETE /spots/:id', at(spot));
   expect(await listedFor(stranger, spot)).toBeUndefined();
 });
@@ -147,6 +149,16 @@ test('a check-in that arrives late counts from its tap, and never from the futur
   await tapped(600);
   server.clock.advance({ minutes: 61 });
   expect(await lena.api('GET /spots/:id', at(spot))).toMatchObject({ present: 0 });
+});
+
+test('a member who moves on to another spot has left the first', async () => {
+  const [lena] = await server.members(1);
+  const [first, second] = [await create(lena), await create(lena)];
+  for (const spot of [first, second]) await lena.api('PUT /spots/:id/check-in', at(spot));
+  expect([await listedFor(lena, first), await listedFor(lena, second)]).toMatchObject([
+    { present: 0 },
+    { present: 1 },
+  ]);
 });
 
 test('an import previews, adds what is new, and can be sent again', async () => {

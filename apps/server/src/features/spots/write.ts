@@ -26,9 +26,11 @@ async function createSpot({ db, member }: Scope, id: string, { position, ...deta
 export async function saveSpot(scope: Scope, id: string, input: SpotInput) {
   if (!(await findSpot(scope, id).executeTakeFirst())) return createSpot(scope, id, input);
   const { position, ...details } = input;
+  // A GPS fix belongs to the creation. When that is sent again the fix has wavered, which is no move.
+  const placed = position?.accuracy === undefined ? position : undefined;
   await scope.db
     .updateTable('spots')
-    .set({ ...details, lat: position?.lat, lng: position?.lng })
+    .set({ ...details, lat: placed?.lat, lng: placed?.lng })
     .where('id', '=', id)
     .returning('id')
     .executeTakeFirstOrThrow(notYours);
@@ -38,6 +40,9 @@ export async function deleteSpot(scope: Scope, id: string) {
   await scope.db.deleteFrom('spots').where('id', '=', id).execute();
   if (await findSpot(scope, id).executeTakeFirst()) throw notYours();
 }
+
+export const setClosure = ({ db }: Scope, id: string, closedReason: string | null) =>
+  db.updateTable('spots').set({ closedReason }).where('id', '=', id).execute();
 
 export async function rateSpot(scope: Scope, spotId: string, stars: number) {
   await findSpot(scope, spotId).executeTakeFirstOrThrow();
@@ -53,6 +58,7 @@ export async function checkIn(scope: Scope, spotId: string, tappedAt?: string) {
   const { closedReason } = await findSpot(scope, spotId).executeTakeFirstOrThrow();
   if (closedReason) throw new ApiError('spot_closed', 'This spot is closed.');
   const at = sql<string>`least(${tappedAt ?? null}::timestamptz, private.now())`;
+  await scope.db.deleteFrom('checkIns').where('userId', '=', scope.member.id).where('at', '<=', at).execute();
   await scope.db
     .insertInto('checkIns')
     .values({ spotId, at })

@@ -5,7 +5,7 @@ import { wind } from './weather.ts';
 const sun = z.object({ azimuth: z.number(), altitude: z.number() });
 const light = z.enum(['behind', 'side', 'against', 'overcast', 'twilight', 'night']);
 
-const runwayChoice = z.object({
+export const runwayChoice = z.object({
   /** The main runway first. Empty if it cannot be told, and then `basis` says why. */
   names: z.array(z.string()),
   basis: z.enum([
@@ -22,7 +22,7 @@ const runwayChoice = z.object({
   uncertain: z.boolean(),
 });
 
-const rankedSpot = z.object({
+export const rankedSpot = z.object({
   spot: spotSummary,
   runway: z.string(),
   /** `listed` if the spot names that runway; `nearby` if it names none and only lies close to the flight path. */

@@ -1,4 +1,4 @@
-import { getPosition } from 'suncalc';
+import { getPosition, getTimes } from 'suncalc';
 import type { Point } from '../../api/schemas.ts';
 import { angleBetween } from '../../geo/sphere.ts';
 import { DAY_MS, MINUTE_MS } from '../../time/units.ts';
@@ -10,6 +10,11 @@ const STEP_MS = 15 * MINUTE_MS;
 export function sunAt(at: Date, { lat, lng }: Point): Sun {
   const { azimuth, altitude } = getPosition(at, lat, lng);
   return { azimuth: Math.round(azimuth) % 360, altitude: Math.round(altitude * 10) / 10 };
+}
+
+export function daylightAround(noon: Date, { lat, lng }: Point) {
+  const { sunrise, sunset } = getTimes(noon, lat, lng);
+  return sunrise && sunset && { from: sunrise.toISOString(), to: sunset.toISOString() };
 }
 
 /** The light for a photographer who looks towards `facing`. */

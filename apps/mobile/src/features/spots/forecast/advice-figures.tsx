@@ -7,7 +7,7 @@ import { VStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { useTexts } from './texts';
 
-const degrees = (value: number) => `${String(value).padStart(3, '0')}°`;
+export const degrees = (value: number) => `${String(value).padStart(3, '0')}°`;
 
 function Figure({ label, value, note }: { label: string; value?: string; note?: string }) {
   return (

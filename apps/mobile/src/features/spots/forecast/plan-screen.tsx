@@ -1,111 +1,100 @@
 import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
-import type { DayPlan } from '@spotter/domain/spots/forecast/day-plan';
-import { dotted } from '@spotter/domain/text/dotted';
-import { useLocalSearchParams } from 'expo-router';
-import Camera from 'lucide-react-native/icons/camera';
+import { PLAN_DAYS_AHEAD, type DayPlan } from '@spotter/domain/spots/forecast/day-plan';
+import { berlinDayOf, berlinHour } from '@spotter/domain/time/berlin';
+import { router, useLocalSearchParams } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Download from 'lucide-react-native/icons/download';
-import Navigation from 'lucide-react-native/icons/navigation';
-import Wind from 'lucide-react-native/icons/wind';
-import { SightingRow } from '@/features/sightings';
+import Sun from 'lucide-react-native/icons/sun';
+import { useRefreshAfterScan } from '@/features/sightings';
 import { useFormat } from '@/platform/format';
-import { openDirections } from '@/platform/open-external';
 import { useApiQuery } from '@/platform/queries';
+import { useNow } from '@/platform/use-now';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { IconButton } from '@/ui/icon-button';
+import { Chip, ChipRow } from '@/ui/chip';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
-import { Section } from '@/ui/section';
 import { StateView } from '@/ui/state-view';
 import { Text } from '@/ui/text';
-import { focalRange } from '../spot-facts';
+import { PlanFlights } from './plan-flights';
+import { PlanSpots } from './plan-spots';
 import { useTexts } from './texts';
 import { useSavedPlan } from './use-saved-plan';
 
-function Standpoint({ advice: { runway, spots } }: Pick<DayPlan['entries'][number], 'advice'>) {
+function DayChips({ days, chosen }: { days: string[]; chosen: string }) {
   const t = useTexts();
-  const [best] = spots;
-  const { basis, names } = runway;
-  if (!best) {
-    const known = basis === 'wind' || basis === 'preference' || basis === 'timetable';
-    return (
-      <Row
-        icon={Wind}
-        title={known ? t('runwayShort', { name: names[0] }) : t('runwayUnknown')}
-        subtitle={t(known ? 'noSpot' : basis)}
-      />
-    );
-  }
-  const { spot, light } = best;
+  const format = useFormat();
   return (
-    <Row
-      icon={Camera}
-      href={`/spot/${spot.id}`}
-      title={spot.name}
-      subtitle={dotted(t('runwayShort', { name: best.runway }), t(light), focalRange(spot))}
-      action={
-        <IconButton
-          icon={Navigation}
-          color="accent"
-          label={t('routeTo', { name: spot.name })}
-          onPress={() => openDirections(spot)}
+    <ChipRow wrap>
+      {days.map((day, ahead) => (
+        <Chip
+          key={day}
+          label={ahead === 0 ? t('today') : `${format.weekday(day)} ${Number(day.slice(8))}`}
+          aria-label={ahead === 0 ? undefined : format.day(day)}
+          selected={day === chosen}
+          onPress={() => router.setParams({ day })}
         />
-      }
-    />
+      ))}
+    </ChipRow>
   );
 }
 
-function Plan({ plan: { entries, timeZone, madeAt } }: { plan: DayPlan }) {
+function Plan({ plan }: { plan: DayPlan }) {
   const t = useTexts();
   const format = useFormat();
-  const dayOf = ({ sighting }: DayPlan['entries'][number]) => format.day(sighting.expectedAt, timeZone);
-  const simulated = entries.some(({ advice }) => advice.weather?.simulated);
+  const { daylight, timeZone, madeAt, stints, entries } = plan;
+  const simulated = [...stints, ...entries.map(({ advice }) => advice)].some(
+    ({ weather }) => weather?.simulated,
+  );
   return (
     <>
+      {daylight && (
+        <Card list>
+          <Row
+            mono
+            icon={Sun}
+            title={`${format.time(daylight.from, timeZone)}–${format.time(daylight.to, timeZone)}`}
+            subtitle={t('daylight')}
+          />
+        </Card>
+      )}
+      {daylight && daylight.to > madeAt && <PlanSpots plan={plan} />}
+      <PlanFlights plan={plan} />
       <Text variant="caption" color="muted">
         {t('planNote', { time: format.dateTime(madeAt, timeZone) })} {simulated && t('planSimulated')}
       </Text>
-      {[...new Set(entries.map(dayOf))].map((day) => (
-        <Section key={day} title={day}>
-          {entries
-            .filter((entry) => dayOf(entry) === day)
-            .map(({ sighting, advice }) => (
-              <Card list key={sighting.id}>
-                <SightingRow sighting={sighting} />
-                <Standpoint advice={advice} />
-              </Card>
-            ))}
-        </Section>
-      ))}
     </>
   );
 }
 
 export function PlanScreen() {
   const t = useTexts();
-  const airport = useLocalSearchParams<{ airport: string }>().airport.toUpperCase();
-  const query = useApiQuery('GET /airports/:airport/plan', { params: { airport } });
-  const { saved, save, remove } = useSavedPlan(airport, query.data);
+  const now = new Date(useNow());
+  const link = useLocalSearchParams<{ airport: string; day?: string }>();
+  const airport = link.airport.toUpperCase();
+  const days = Array.from({ length: PLAN_DAYS_AHEAD + 1 }, (_, ahead) =>
+    berlinDayOf(berlinHour(now, 12, ahead)),
+  );
+  const day = days.find((each) => each === link.day) ?? berlinDayOf(now);
+
+  useRefreshAfterScan('GET /airports/:airport/plan');
+  const query = useApiQuery('GET /airports/:airport/plan', { params: { airport }, query: { day } });
+  const { saved, save, remove } = useSavedPlan(airport, day, query.data);
   const { error, isPaused, refetch } = query;
   const data = query.data ?? saved;
   const button = saved
     ? { icon: Check, label: t('savedOffline'), onPress: remove }
-    : { icon: Download, label: t('saveOffline'), onPress: save };
+    : { icon: Download, label: t('saveOffline'), onPress: save, disabled: !data };
+
   return (
     <Screen
       title={t('planOf', { airport })}
       subtitle={regionalAirport(airport)?.city}
       onRefresh={refetch}
-      footer={(saved || !!data?.entries.length) && <Button variant="secondary" {...button} />}
+      footer={<Button variant="secondary" {...button} />}
     >
-      <StateView
-        query={{ data, error, isPaused, refetch }}
-        isEmpty={({ entries }) => entries.length === 0}
-        empty={{ text: t('planEmpty'), action: { label: t('toBoard'), href: `/board/${airport}` } }}
-      >
-        {(plan) => <Plan plan={plan} />}
-      </StateView>
+      <DayChips days={days} chosen={day} />
+      <StateView query={{ data, error, isPaused, refetch }}>{(plan) => <Plan plan={plan} />}</StateView>
     </Screen>
   );
 }

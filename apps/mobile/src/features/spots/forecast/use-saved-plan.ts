@@ -1,28 +1,35 @@
 import type { DayPlan } from '@spotter/domain/spots/forecast/day-plan';
+import { berlinDayOf } from '@spotter/domain/time/berlin';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useMe } from '@/platform/me';
 import { recordStore } from '@/platform/storage/record-store';
 import { toast } from '@/platform/toast';
 
-/** A copy of an airport's plan that stays until it is removed, unlike the cache. It follows each newer plan. */
-export function useSavedPlan(airport: string, fresh: DayPlan | undefined) {
+/** A copy of a plan that stays until its day is over, unlike the cache. It follows each newer plan. */
+export function useSavedPlan(airport: string, day: string, fresh: DayPlan | undefined) {
   const memberId = useMe().id;
+  const id = `${airport}-${day}`;
   const store = recordStore<DayPlan & { id: string }>('plans', memberId);
-  const { data: saved, refetch } = useQuery({
-    queryKey: ['saved plan', memberId, airport],
-    queryFn: async () => (await store.all()).find(({ id }) => id === airport) ?? null,
+  const { data: plans, refetch } = useQuery({
+    queryKey: ['saved plans', memberId],
+    async queryFn() {
+      const all = await store.all();
+      for (const plan of all) if (plan.day < berlinDayOf(new Date())) await store.remove(plan.id);
+      return all;
+    },
     networkMode: 'always',
     meta: { persist: false },
   });
+  const saved = plans?.find((plan) => plan.id === id);
   const afterwards = (write: Promise<void>) => write.then(() => refetch(), toast.error);
-  const save = () => fresh && afterwards(store.put({ ...fresh, id: airport }));
+  const save = () => fresh && afterwards(store.put({ ...fresh, id }));
 
-  const outdated = saved && fresh && saved.madeAt < fresh.madeAt;
+  const newer = saved && fresh && saved.madeAt < fresh.madeAt ? fresh : undefined;
   const update = useEffectEvent(save);
   useEffect(() => {
-    if (outdated) void update();
-  }, [outdated]);
+    if (newer) void update();
+  }, [newer]);
 
-  return { saved: saved ?? undefined, save, remove: () => afterwards(store.remove(airport)) };
+  return { saved, save, remove: () => afterwards(store.remove(id)) };
 }

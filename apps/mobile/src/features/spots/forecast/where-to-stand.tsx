@@ -1,7 +1,8 @@
 import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
-import { isWithdrawn } from '@spotter/domain/sightings/movement';
 import type { Sighting } from '@spotter/domain/sightings/sighting';
+import { isComing } from '@spotter/domain/sightings/timing';
 import type { Advice, RankedSpot } from '@spotter/domain/spots/forecast/advice';
+import { berlinDayOf } from '@spotter/domain/time/berlin';
 import Camera from 'lucide-react-native/icons/camera';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Navigation from 'lucide-react-native/icons/navigation';
@@ -10,6 +11,7 @@ import { View } from 'react-native';
 import { useFormat } from '@/platform/format';
 import { openDirections } from '@/platform/open-external';
 import { useApiQuery } from '@/platform/queries';
+import { useNow } from '@/platform/use-now';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card, Divider } from '@/ui/card';
@@ -26,8 +28,7 @@ import { AdviceFigures } from './advice-figures';
 import { Dial } from './dial';
 import { useTexts } from './texts';
 
-const isAhead = ({ status }: Sighting) =>
-  !isWithdrawn(status) && status !== 'landed' && status !== 'departed';
+const useIsAhead = (sighting: Sighting) => isComing(sighting, useNow());
 
 const useAdvice = (sighting: Sighting) =>
   useApiQuery(
@@ -36,7 +37,7 @@ const useAdvice = (sighting: Sighting) =>
       params: { airport: sighting.airport },
       query: { direction: sighting.direction, at: sighting.expectedAt },
     },
-    { enabled: isAhead(sighting) },
+    { enabled: useIsAhead(sighting) },
   );
 
 function Suggestion({ ranked, sighting, best }: { ranked: RankedSpot; sighting: Sighting; best: boolean }) {
@@ -116,7 +117,12 @@ function Forecast({ advice, sighting }: { advice: Advice; sighting: Sighting }) 
             href={`/map?layer=spots&airport=${sighting.airport}`}
           />
         )}
-        <Button compact variant="text" label={t('plan')} href={`/plan/${sighting.airport}`} />
+        <Button
+          compact
+          variant="text"
+          label={t('plan')}
+          href={`/plan/${sighting.airport}?day=${berlinDayOf(sighting.expectedAt)}`}
+        />
       </HStack>
     </VStack>
   );
@@ -125,7 +131,7 @@ function Forecast({ advice, sighting }: { advice: Advice; sighting: Sighting }) 
 export function WhereToStand({ sighting }: { sighting: Sighting }) {
   const t = useTexts();
   const query = useAdvice(sighting);
-  if (!isAhead(sighting)) return null;
+  if (!useIsAhead(sighting)) return null;
   return (
     <Card>
       <HStack justify="space-between" wrap>

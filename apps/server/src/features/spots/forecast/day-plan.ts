@@ -1,33 +1,71 @@
-import { TZDate } from '@date-fns/tz';
+import { tz } from '@date-fns/tz';
+import { ApiError } from '@spotter/domain/api/errors';
+import { scanHorizon } from '@spotter/domain/sightings/day';
 import { advise } from '@spotter/domain/spots/forecast/advise';
-import type { DayPlan } from '@spotter/domain/spots/forecast/day-plan';
+import { PLAN_DAYS_AHEAD, type DayPlan } from '@spotter/domain/spots/forecast/day-plan';
+import { daylightAround } from '@spotter/domain/spots/forecast/light';
+import { stintsBetween } from '@spotter/domain/spots/forecast/stints';
 import { addDays } from 'date-fns/addDays';
-import { startOfDay } from 'date-fns/startOfDay';
+import { addHours } from 'date-fns/addHours';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
 import { subMinutes } from 'date-fns/subMinutes';
 import type { Scope } from '../../../core/http/implement.ts';
-import { isHighlight, selectSightings, toSightings } from '../../sightings/index.ts';
+import { isHighlight, readScanState, selectSightings, toSightings } from '../../sightings/index.ts';
 import { loadAirfield } from './airfield.ts';
 
 const MAX_ENTRIES = 100;
 /** A flight that is due may be late without any source knowing. */
 const GRACE_MINUTES = 15;
 
-export async function planDay(scope: Scope, airport: string): Promise<DayPlan> {
-  const { db, now } = scope;
-  const airfield = await loadAirfield(scope, airport);
-  const endOfTomorrow = new Date(addDays(startOfDay(new TZDate(now, airfield.timeZone)), 2));
-  const rows = await selectSightings(db)
+async function comingHighlights(scope: Scope, airport: string, dayStart: Date) {
+  const from = Math.max(+dayStart, +subMinutes(scope.now, GRACE_MINUTES));
+  const rows = await selectSightings(scope.db)
     .where('sightings.airport', '=', airport)
-    .where('expectedAt', '>=', subMinutes(now, GRACE_MINUTES).toISOString())
-    .where('expectedAt', '<', endOfTomorrow.toISOString())
+    .where('expectedAt', '>=', new Date(from).toISOString())
+    .where('expectedAt', '<', new Date(+addDays(dayStart, 1)).toISOString())
     .where('sightings.status', 'in', ['scheduled', 'airborne'])
     .where(isHighlight)
     .orderBy('expectedAt')
     .limit(MAX_ENTRIES)
     .execute();
-  const entries = (await toSightings(scope, rows)).map((sighting) => {
-    const advice = advise(airfield, sighting.direction, new Date(sighting.expectedAt));
-    return { sighting, advice: { ...advice, spots: advice.spots.slice(0, 1) } };
-  });
-  return { airport, timeZone: airfield.timeZone, madeAt: now.toISOString(), entries };
+  return toSightings(scope, rows);
+}
+
+async function flightsKnownUntil({ db }: Scope) {
+  const { scannedAt, sources } = await readScanState(db);
+  const hasTimetable = scannedAt && sources.some(({ kind }) => kind === 'timetable');
+  return hasTimetable ? scanHorizon(new Date(scannedAt)).toISOString() : null;
+}
+
+export async function planDay(scope: Scope, airport: string, wantedDay?: string): Promise<DayPlan> {
+  const { now } = scope;
+  const airfield = await loadAirfield(scope, airport);
+  const local = { in: tz(airfield.timeZone) };
+  const day = wantedDay ?? formatISO(now, { ...local, representation: 'date' });
+  const dayStart = parseISO(day, local);
+  // One day more on either side, for a device whose calendar is ahead of the airport's or behind it.
+  const daysAhead = differenceInCalendarDays(dayStart, now, local);
+  if (!(daysAhead >= -1 && daysAhead <= PLAN_DAYS_AHEAD + 1))
+    throw new ApiError('invalid_input', `A plan reaches ${PLAN_DAYS_AHEAD} days ahead.`, {
+      day: 'out of reach',
+    });
+
+  const daylight = daylightAround(addHours(dayStart, 12), airfield);
+  return {
+    airport,
+    day,
+    timeZone: airfield.timeZone,
+    madeAt: now.toISOString(),
+    daylight,
+    stints: daylight
+      ? stintsBetween(airfield, Math.max(+now, Date.parse(daylight.from)), Date.parse(daylight.to))
+      : [],
+    flightsKnownUntil: await flightsKnownUntil(scope),
+    entries: (await comingHighlights(scope, airport, dayStart)).map((sighting) => {
+      const advice = advise(airfield, sighting.direction, new Date(sighting.expectedAt));
+      return { sighting, advice: { ...advice, spots: advice.spots.slice(0, 1) } };
+    }),
+  };
 }

@@ -164,6 +164,9 @@ test('the advice follows the METAR, then the lasting changes of the TAF, and the
   expect((await ask('21T10:30')).runway.names).toEqual(['25L', '25R']);
 });
 
+const planOf = (day?) =>
+  lena.api('GET /airports/:airport/plan', { params: { airport: 'FRA' }, query: { day } });
+
 test("the day plan lists an airport's coming highlights in order, each with its best spot", async () => {
   const flight = (airport, time, status = 'scheduled') => ({
     id: randomUUID(),
@@ -189,14 +192,43 @@ test("the day plan lists an airport's coming highlights in order, each with its 
     .insertInto('highlights')
     .values(flights.map(({ id }) => ({ sightingId: id, reason: 'rare' })))
     .execute();
-  const { entries } = await lena.api('GET /airports/:airport/plan', { params: { airport: 'FRA' } });
-  expect(entries).toMatchObject([
+  expect((await planOf()).entries).toMatchObject([
     {
       sighting: { id: flights[1].id },
       advice: { spots: [{ spot: { name: 'FRA south' }, light: 'behind' }] },
     },
+  ]);
+  expect((await planOf('2027-05-22')).entries).toMatchObject([
     { sighting: { id: flights[0].id }, advice: { spots: [], runway: { basis: 'no_weather' } } },
   ]);
+});
+
+test('the plan names the runway as far as the forecast reaches, and each direction with a spot beyond it', async () => {
+  const lines = async (day) =>
+    (await planOf(day)).stints.map(({ from, to, runways, likely, best }) =>
+      `${from.slice(11, 16)}-${to.slice(11, 16)} ${likely ? '' : 'if '}${runways[0]} ${best ? `${best.spot.name} ${best.light}` : ''}`.trim(),
+    );
+  // In UTC. The easterly TAF ends at noon, and no spot sees 07R.
+  expect(await lines('2027-05-22')).toEqual([
+    '03:31-12:00 07R',
+    '12:00-13:00 if 25L FRA south behind',
+    '13:00-14:00 if 25L FRA south side',
+    '14:00-17:00 if 25L FRA north side',
+    '17:00-19:14 if 25L FRA north behind',
+  ]);
+  expect((await lines('2027-05-28')).filter((line) => !line.includes(' if '))).toEqual([]);
+});
+
+test('a plan has the sun for a week, says how far flights are known, and refuses a day beyond', async () => {
+  const sources = JSON.stringify([{ name: 'file', kind: 'timetable' }]);
+  expect(await planOf()).toMatchObject({ day: '2027-05-21', flightsKnownUntil: null });
+  await server.db.updateTable('scanState').set({ sources, scannedAt: '2027-05-21T10:00:00Z' }).execute();
+  expect(await planOf('2027-05-28')).toMatchObject({
+    daylight: { from: expect.stringContaining('28T03:2'), to: expect.stringContaining('28T19:2') },
+    flightsKnownUntil: '2027-05-21T22:00:00.000Z',
+    entries: [],
+  });
+  for (const day of ['2027-05-30', '0000-01-01']) await expect(planOf(day)).rejects.toThrow('7 days ahead');
 });
 
 test('only admins change the habits, and only with runways that exist', async () => {

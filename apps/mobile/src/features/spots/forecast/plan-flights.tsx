@@ -1,0 +1,60 @@
+import type { Advice } from '@spotter/domain/spots/forecast/advice';
+import type { DayPlan } from '@spotter/domain/spots/forecast/day-plan';
+import { dotted } from '@spotter/domain/text/dotted';
+import { berlinDayOf } from '@spotter/domain/time/berlin';
+import Wind from 'lucide-react-native/icons/wind';
+import { SightingRow } from '@/features/sightings';
+import { useFormat } from '@/platform/format';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Row } from '@/ui/row';
+import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { SpotRow } from './spot-row';
+import { useTexts } from './texts';
+
+function Standpoint({ runway: { basis, names }, spots: [best] }: Advice) {
+  const t = useTexts();
+  if (best)
+    return (
+      <SpotRow spot={best.spot} reason={dotted(t('runwayShort', { name: best.runway }), t(best.light))} />
+    );
+  const known = basis === 'wind' || basis === 'preference' || basis === 'timetable';
+  return (
+    <Row
+      icon={Wind}
+      title={known ? t('runwayShort', { name: names[0] }) : t('runwayUnknown')}
+      subtitle={t(known ? 'noSpot' : basis)}
+    />
+  );
+}
+
+export function PlanFlights({ plan }: { plan: DayPlan }) {
+  const t = useTexts();
+  const format = useFormat();
+  const { airport, day, timeZone, entries, flightsKnownUntil: until } = plan;
+  const isKnown = until !== null && berlinDayOf(until) > day;
+
+  function reach() {
+    if (isKnown) return entries.length === 0 && t('noHighlights');
+    return until ? t('knownUntil', { time: format.dateTime(until, timeZone) }) : t('noTimetable');
+  }
+  const note = reach();
+
+  return (
+    <Section title={t('highlights')}>
+      {entries.map(({ sighting, advice }) => (
+        <Card list key={sighting.id}>
+          <SightingRow sighting={sighting} />
+          <Standpoint {...advice} />
+        </Card>
+      ))}
+      {!!note && <Text color="muted">{note}</Text>}
+      <Button
+        variant="secondary"
+        label={t(isKnown ? 'toBoard' : 'setAlert')}
+        href={isKnown ? `/board/${airport}` : `/alerts/new?airport=${airport}`}
+      />
+    </Section>
+  );
+}

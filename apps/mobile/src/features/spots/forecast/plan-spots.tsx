@@ -1,0 +1,60 @@
+import type { DayPlan, Stint } from '@spotter/domain/spots/forecast/day-plan';
+import { dotted } from '@spotter/domain/text/dotted';
+import Wind from 'lucide-react-native/icons/wind';
+import { useFormat } from '@/platform/format';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Notice } from '@/ui/notice';
+import { Row } from '@/ui/row';
+import { Section } from '@/ui/section';
+import { VStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { degrees } from './advice-figures';
+import { SpotRow } from './spot-row';
+import { useTexts } from './texts';
+
+function Stints({ stints, timeZone }: { stints: Stint[]; timeZone: string }) {
+  const t = useTexts();
+  const format = useFormat();
+  const titleOf = ({ likely, runways, weather }: Stint) => {
+    const names = runways.join(', ');
+    if (!likely) return t('ifLandingOn', { names });
+    const { direction = null, knots } = weather?.wind ?? {};
+    return dotted(
+      t('likelyLandingOn', { names }),
+      direction !== null && `${degrees(direction)} ${knots}\u00a0kt`,
+    );
+  };
+  const row = ({ from, to, best }: Stint) => {
+    const hours = `${format.time(from, timeZone)}–${format.time(to, timeZone)}`;
+    if (!best) return <Row key={from} icon={Wind} title={hours} subtitle={t('noSpot')} />;
+    return <SpotRow key={from} spot={best.spot} reason={dotted(hours, t(best.light))} />;
+  };
+  return [...new Set(stints.map(titleOf))].map((title) => (
+    <VStack key={title} gap="xs">
+      <Text variant="caption" strong color="muted" role="heading" aria-level={3}>
+        {title}
+      </Text>
+      <Card list>{stints.filter((stint) => titleOf(stint) === title).map(row)}</Card>
+    </VStack>
+  ));
+}
+
+/** Where to stand through the day: for the likely runway as far as the forecast goes, then for each direction. */
+export function PlanSpots({ plan: { airport, stints, timeZone } }: { plan: DayPlan }) {
+  const t = useTexts();
+  const open = stints.filter(({ likely }) => !likely);
+  const basis = open[0]?.basis;
+  const why = basis === 'calm' || basis === 'variable' || basis === 'crosswind' ? basis : 'noWindYet';
+  return (
+    <Section title={t('title')}>
+      <Stints stints={stints.filter(({ likely }) => likely)} timeZone={timeZone} />
+      {open.length > 0 && <Notice icon={Wind} text={`${t(why)} ${t('eachDirection')}`} />}
+      <Stints stints={open} timeZone={timeZone} />
+      {stints.length === 0 && <Text color="muted">{t('noSpots')}</Text>}
+      {!stints.some(({ best }) => best) && (
+        <Button variant="secondary" label={t('toMap')} href={`/map?layer=spots&airport=${airport}`} />
+      )}
+    </Section>
+  );
+}

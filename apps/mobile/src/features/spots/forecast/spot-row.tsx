@@ -1,0 +1,29 @@
+import type { SpotSummary } from '@spotter/domain/spots/spot';
+import { dotted } from '@spotter/domain/text/dotted';
+import Camera from 'lucide-react-native/icons/camera';
+import Navigation from 'lucide-react-native/icons/navigation';
+import { openDirections } from '@/platform/open-external';
+import { IconButton } from '@/ui/icon-button';
+import { Row } from '@/ui/row';
+import { focalRange } from '../spot-facts';
+import { useTexts } from './texts';
+
+export function SpotRow({ spot, reason }: { spot: SpotSummary; reason: string }) {
+  const t = useTexts();
+  return (
+    <Row
+      icon={Camera}
+      href={`/spot/${spot.id}`}
+      title={spot.name}
+      subtitle={dotted(reason, focalRange(spot))}
+      action={
+        <IconButton
+          icon={Navigation}
+          color="accent"
+          label={t('routeTo', { name: spot.name })}
+          onPress={() => openDirections(spot)}
+        />
+      }
+    />
+  );
+}

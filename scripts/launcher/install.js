@@ -19,8 +19,13 @@ const markOf = (name) => join(prefixOf(name), '.complete');
 const fetched = (name) => (existsSync(markOf(name)) ? join(prefixOf(name), 'bin') : undefined);
 
 function fetchInto(name, fill) {
-  rmSync(prefixOf(name), { recursive: true, force: true });
-  if (fill(prefixOf(name))) writeFileSync(markOf(name), '');
+  try {
+    rmSync(prefixOf(name), { recursive: true, force: true });
+    if (fill(prefixOf(name))) writeFileSync(markOf(name), '');
+  } catch (error) {
+    // Such as a package that root installed and another user runs. The next way may work.
+    console.error(error.message);
+  }
 }
 
 const installers = {

@@ -4,15 +4,20 @@ import { isCheckout } from './places.js';
 const SERVER = ['postgres', 'ffmpeg'];
 const BROWSER = [...SERVER, 'chromium'];
 
-function hasOwnDatabase() {
+function hasDatabaseUrl() {
   return (
     process.env.DATABASE_URL || (existsSync('.env') && /^DATABASE_URL=./m.test(readFileSync('.env', 'utf8')))
   );
 }
 
-function cliNeeds([command, ...rest]) {
-  if (!command || [command, ...rest].some((arg) => /^(-h|--help|help|-V|--version)$/.test(arg))) return [];
-  const usesPostgres = ['start', 'backup', 'restore', 'replay'].includes(command) || !hasOwnDatabase();
+function cliNeeds(args) {
+  const command = args.find((arg) => !arg.startsWith('-')) ?? 'help';
+  const onlyPrints = ['help', 'check-flights', 'logbook'].includes(command);
+  if (onlyPrints || args.includes('--help') || args.includes('-h')) return [];
+  const usesPostgres =
+    ['start', 'backup', 'restore', 'replay'].includes(command) ||
+    args.includes('--demo') ||
+    !hasDatabaseUrl();
   const usesFfmpeg = ['start', 'serve', 'worker', 'doctor'].includes(command);
   return [...(usesPostgres ? ['postgres'] : []), ...(usesFfmpeg ? ['ffmpeg'] : [])];
 }
@@ -30,5 +35,6 @@ export const tasks = {
   dev: { entry: 'scripts/dev.ts', needs: () => SERVER },
   build: { entry: 'scripts/build.ts', needs: () => [] },
   'settings-reference': { entry: 'scripts/settings-reference.ts', needs: () => [] },
+  'reference-data': { entry: 'scripts/reference-data/generate.ts', needs: () => [] },
   'database-types': { entry: 'scripts/database-types.ts', needs: () => ['postgres'] },
 };

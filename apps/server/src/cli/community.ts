@@ -14,16 +14,26 @@ export function environmentOf(kind: Kind): Environment {
 
 export const wantsDemo = () => previewSettings(process.env).DEMO;
 
+const has = (kind: Kind) =>
+  existsSync(folderOf(kind, environmentOf(kind))) ||
+  (kind === 'community' && environmentOf(kind).DATABASE_URL);
+
 function chooseKind(): Kind {
-  const environment = environmentOf('community');
-  const has = (kind: Kind) => existsSync(folderOf(kind, environment));
   if (wantsDemo()) {
     if (!has('demo')) throw new UserError('There is no demo yet. "start" sets it up.');
     return 'demo';
   }
-  if (environment.DATABASE_URL || has('community') || !has('demo')) return 'community';
+  if (has('community') || !has('demo')) return 'community';
   console.error('Working on the demo, since there is no real community yet. "serve" or "migrate" makes one.');
   return 'demo';
+}
+
+/** For a command whose result would look right on a community that it has only just made. */
+export function existingKind() {
+  const kind = chooseKind();
+  if (has(kind)) return kind;
+  const folder = folderOf(kind, environmentOf(kind));
+  throw new UserError(`There is no community in ${folder}. Run this where its .env is, or set DATA_DIR.`);
 }
 
 /** Gives a command a context on the community, whether its server is running or not. */

@@ -1,5 +1,6 @@
 import { enableCompileCache } from 'node:module';
 import { Command } from 'commander';
+import project from '../../../../package.json' with { type: 'json' };
 import { UserError } from '../core/user-error.ts';
 
 enableCompileCache();
@@ -30,6 +31,7 @@ const program = new Command('spotter')
   .description(
     'Runs and looks after a Plane Spotting Community. Settings come from the environment and .env.',
   )
+  .version(project.version)
   .option('--demo', 'work on the demo, not on the real community')
   .on('option:demo', () => (process.env.DEMO = '1'))
   .showHelpAfterError('Add --help for the usage.');

@@ -1,5 +1,6 @@
 import { mkdir } from 'node:fs/promises';
 import { setFlagsFromString } from 'node:v8';
+import type { Context } from '../core/context.ts';
 import type { Environment } from '../core/settings/index.ts';
 import { UserError } from '../core/user-error.ts';
 import { openDemo } from '../demo/open.ts';
@@ -7,6 +8,7 @@ import { folderOf, openCommunity, previewSettings, type Kind } from '../embedded
 import { checkReadyToServe } from '../embedded/exposure.ts';
 import { tryLock } from '../embedded/lock.ts';
 import { openPort } from '../embedded/port.ts';
+import { isCheckout } from '../embedded/project.ts';
 import { ensureWebBuild } from '../embedded/web/build.ts';
 
 interface Parts {
@@ -34,6 +36,12 @@ export async function lockDataFolder(kind: Kind, environment: Environment) {
   if (!unlock)
     throw new UserError(`A server is already running on ${folder}. Stop it, or choose another DATA_DIR.`);
   return unlock;
+}
+
+async function pointOutMissingAdmin({ db }: Context) {
+  const admin = await db.selectFrom('profiles').select('id').where('role', '=', 'admin').limit(1).execute();
+  const program = isCheckout ? 'npm run -s cli --' : 'spotter';
+  if (admin.length === 0) console.error(`There is no admin yet. To become one: ${program} admin EMAIL`);
 }
 
 /** Starts the parts, runs until it is told to stop, and then stops them in reverse order. */
@@ -68,6 +76,7 @@ export async function runServer(kind: Kind, given: Environment, { http, worker, 
     if (port && server) stops.push((await server.serveOn(port, context)).stop);
     const url = kind === 'demo' ? context.settings.PUBLIC_URL : `http://localhost:${port?.number}`;
     console.log(port ? `Ready on ${url}` : 'The worker is running.');
+    if (port) await pointOutMissingAdmin(context);
   }
 
   try {

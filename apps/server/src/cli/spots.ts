@@ -1,9 +1,9 @@
-import { readFile } from 'node:fs/promises';
 import { readSpotFile } from '@spotter/domain/spots/spot-file';
 import { describeProblem } from '@spotter/domain/table/problem';
 import type { Command } from 'commander';
 import { importSpots } from '../features/spots/index.ts';
 import { withCommunity } from './community.ts';
+import { withTableFile } from './table-file.ts';
 
 const OUTCOMES = { new: 'new', known: 'known already', no_airport: 'no airport within 25 km' };
 
@@ -23,9 +23,9 @@ export default (command: Command) =>
     .command('import')
     .description('Add the spots of a CSV or XLSX file')
     .argument('<file>', 'with the columns Name, Latitude and Longitude, and optionally more')
-    .option('--dry-run', 'only show what would happen')
-    .action(async (file: string, { dryRun = false }) => {
-      const { spots, problems } = await readSpotFile(await readFile(file));
+    .option('--preview', 'show the changes and save nothing')
+    .action(async (file: string, { preview: dryRun = false }) => {
+      const { spots, problems } = await withTableFile(file, readSpotFile);
       const outcomes = await withCommunity(({ db }) => importSpots(db, spots, { dryRun }));
       for (const { name, airport, outcome } of outcomes)
         console.log(`${airport ?? '---'} ${name}: ${OUTCOMES[outcome]}`);

@@ -1,5 +1,6 @@
 import type { Context } from '../core/context.ts';
 import { startWorker } from '../core/queue/worker.ts';
+import { catchUp, catchUpJob } from '../demo/catch-up.ts';
 import { placeRegulars, presenceJob } from '../demo/presence.ts';
 import { scanNewSources } from '../features/sightings/jobs.ts';
 import { jobs } from '../jobs.ts';
@@ -7,6 +8,6 @@ import { jobs } from '../jobs.ts';
 export async function startJobs(context: Context) {
   await scanNewSources(context);
   if (!context.settings.DEMO) return startWorker(context, jobs);
-  await placeRegulars(context);
-  return startWorker(context, [...jobs, presenceJob]);
+  await Promise.all([placeRegulars(context), catchUp(context)]);
+  return startWorker(context, [...jobs, presenceJob, catchUpJob]);
 }

@@ -10,7 +10,7 @@ afterAll(server.stop);
 test("days after it was set up, the demo's spots are still active and its members fresh on the map", async () => {
   await seedSpots(server.context, await seedMembers(server.context));
   const visitor = await server.member();
-  server.clock.advance({ days: 3 });
+  server.clock.advance({ hours: 3 * 24 });
   await placeRegulars(server.context);
 
   const spots = await visitor.api('GET /spots', { query: { airport: 'FRA' } });

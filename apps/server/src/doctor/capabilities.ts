@@ -10,14 +10,7 @@ import type { FlightSource } from '../services/flights/source.ts';
 import { googleSearch, placeProviders } from '../services/places/index.ts';
 import { streamPlatform } from '../services/streams/index.ts';
 import { weatherSource } from '../services/weather/index.ts';
-import {
-  databaseVersion,
-  ffmpegEncoders,
-  hostAnswers,
-  jobBacklog,
-  mediaRoundTrip,
-  requireSettings,
-} from './probes.ts';
+import { databaseVersion, ffmpegEncoders, hostAnswers, jobBacklog, mediaRoundTrip } from './probes.ts';
 
 /** The probe tells what it found, or throws what is wrong. */
 export type Provider = [name: string, probe?: () => Promise<string>];
@@ -42,21 +35,14 @@ export function capabilities(context: Context): Record<string, Providers> {
   const [twilio, youTube] = [use(chatCarrier), use(streamPlatform)];
 
   async function hostedAuth() {
-    requireSettings(settings, 'SUPABASE_PUBLISHABLE_KEY');
     const headers = { apikey: String(settings.SUPABASE_PUBLISHABLE_KEY) };
     await fetchJson(`${SUPABASE_URL}/auth/v1/settings`, z.object({}), { headers });
     return 'took the publishable key';
   }
 
   async function smtp() {
-    requireSettings(settings, 'MAIL_FROM');
     await (await smtpTransport(String(SMTP_URL))).verify();
     return 'accepted the connection; nothing was sent';
-  }
-
-  async function moEngage() {
-    requireSettings(settings, 'MOENGAGE_PUSH_KEY', 'MOENGAGE_DATA_KEY');
-    return hostAnswers(settings.MOENGAGE_PUSH_URL);
   }
 
   // prettier-ignore
@@ -68,7 +54,7 @@ export function capabilities(context: Context): Record<string, Providers> {
     'Live updates': [[SUPABASE_URL ? 'Supabase Realtime' : 'embedded']],
     Media: [[settings.GCS_BUCKET ? 'Google Cloud Storage' : 'disk', () => mediaRoundTrip(context)]],
     Video: [['ffmpeg', ffmpegEncoders]],
-    Push: [['inbox'], ['Web Push'], ['Expo'], settings.MOENGAGE_WORKSPACE_ID && ['MoEngage', moEngage]],
+    Push: [['inbox'], ['Web Push'], ['Expo'], settings.MOENGAGE_WORKSPACE_ID && ['MoEngage', () => hostAnswers(settings.MOENGAGE_PUSH_URL)]],
     Premium: [['granted by admins'], settings.NAMI_WEBHOOK_SECRET && ['Nami webhook']],
     Flights: use(flightSources).map((source) => [
       source.name,

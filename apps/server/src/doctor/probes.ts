@@ -4,7 +4,6 @@ import { text } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import { sql } from 'kysely';
 import type { Context } from '../core/context.ts';
-import type { Settings } from '../core/settings/index.ts';
 import { storage } from '../services/storage/index.ts';
 
 const PATIENCE_MS = 15_000;
@@ -43,9 +42,4 @@ export async function ffmpegEncoders() {
 export async function hostAnswers(url: string) {
   await fetch(url, { method: 'HEAD', signal: AbortSignal.timeout(PATIENCE_MS) });
   return 'its host answers; the keys were not tried';
-}
-
-export function requireSettings(settings: Settings, ...names: (keyof Settings)[]) {
-  const missing = names.filter((name) => !settings[name]);
-  if (missing.length > 0) throw new Error(`Set ${missing.join(' and ')}.`);
 }

@@ -1,4 +1,4 @@
-import { mkdir } from 'node:fs/promises';
+import { mkdir, stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { createContext, type Context } from '../core/context.ts';
 import { readSettings, type Environment } from '../core/settings/index.ts';
@@ -40,10 +40,18 @@ async function prepareDatabase(url: string, kind: Kind) {
   return migrate(url);
 }
 
+/** PostgreSQL's files, and any media that a command writes, must stay with the user who runs the server. */
+async function checkOwner(folder: string) {
+  const { uid } = await stat(folder);
+  if (uid !== process.getuid?.())
+    throw new UserError(`${folder} belongs to another user. Run this as that user: sudo -u '#${uid}' …`);
+}
+
 /** A context on the community's data, with the database up and migrated, whether or not a server runs on it. */
 export async function openCommunity(kind: Kind, environment: Environment): Promise<Community> {
   const folder = folderOf(kind, environment);
   await mkdir(folder, { recursive: true, mode: 0o700 });
+  if (!environment.DATABASE_URL) await checkOwner(folder);
   const { JWT_SECRET, SIGNING_SECRET } = await secretsOf(folder);
   const database = environment.DATABASE_URL
     ? { url: environment.DATABASE_URL, release: async () => {} }

@@ -11,7 +11,7 @@ echo "fetching $7"
 `;
 
 /** The launcher as a package has it, on a machine whose only programs are the given scripts. */
-function machineWith(programs) {
+function machineWith(programs, settings = { DATABASE_URL: 'postgres://unused' }) {
   const root = mkdtempSync(join(tmpdir(), 'spotter-launcher-'));
   onTestFinished(() => rmSync(root, { recursive: true }));
   cpSync(join(projectRoot, 'scripts'), join(root, 'scripts'), { recursive: true });
@@ -24,7 +24,7 @@ function machineWith(programs) {
     mkdirSync(dirname(join(root, file)), { recursive: true });
     writeFileSync(join(root, file), content, { mode: 0o755 });
   }
-  const env = { PATH: join(root, 'bin'), DATABASE_URL: 'postgres://unused' };
+  const env = { PATH: join(root, 'bin'), ...settings };
   return (...args) =>
     spawnSync(process.execPath, ['scripts/spotter.js', ...args], { cwd: root, env, encoding: 'utf8' });
 }
@@ -48,6 +48,11 @@ test('where fetching fails, it gives the line that installs the program, and tri
   }
 });
 
-test('help needs no program', () => {
-  expect(machineWith({})('serve', '--help')).toMatchObject({ status: 0, stderr: '' });
+test('where it cannot write beside the package, it gives that line too', () => {
+  const spotter = machineWith({ micromamba: '#!/bin/sh\n: > "${4%/*}"\n' });
+  expect(spotter('worker')).toMatchObject({ status: 1, stderr: expect.stringMatching(/install ffmpeg\n$/) });
+});
+
+test.each(['serve --help', '--version', 'logbook preview log.csv'])('%s needs no program', (line) => {
+  expect(machineWith({}, {})(...line.split(' '))).toMatchObject({ status: 0, stderr: '' });
 });

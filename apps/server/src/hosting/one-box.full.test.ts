@@ -51,6 +51,7 @@ describe('a community on one machine', () => {
     expect(await server.stop('SIGINT')).toBe(0);
     expect(existsSync(postgresPidFile('club'))).toBe(false);
     expect(server.output.stderr).not.toContain(token);
+    expect(server.output.stderr).toContain('There is no admin yet');
   });
 
   test('takes over the PostgreSQL of a killed server, and brings a killed one back', async () => {
@@ -79,6 +80,12 @@ test.each([
   const { code, stderr } = await runCli(['serve'], { ...settingsOf('refused'), ...settings });
   expect([code, stderr]).toEqual([1, expect.stringMatching(message)]);
   expect(existsSync(join(folder, 'refused'))).toBe(false);
+});
+
+test('a backup that is run in the wrong place fails, and makes no empty community to copy', async () => {
+  const { code, stderr } = await runCli(['backup', join(folder, 'nothing')], settingsOf('elsewhere'));
+  expect([code, stderr]).toEqual([1, expect.stringMatching(/^There is no community in .*elsewhere/)]);
+  expect(['elsewhere', 'nothing'].filter((name) => existsSync(join(folder, name)))).toEqual([]);
 });
 
 test('a backup brings back members, sessions and media, and a damaged one changes nothing', async () => {

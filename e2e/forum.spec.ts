@@ -20,7 +20,7 @@ test('a topic with an image reaches the feed, gets an upvote and a reply, and is
   await expect(anna.page.getByRole('button', { name: 'Foto', exact: true })).toBeVisible();
 
   await ben.page.goto('/');
-  await ben.page.getByRole('button', { name: 'Hochstimmen, 0 Stimmen' }).click();
+  await ben.page.getByRole('button', { name: 'Hochstimmen: 0' }).click();
   await ben.page.getByRole('link', { name: /Sonderlackierung im Gegenlicht/ }).click();
   await ben.page.getByRole('button', { name: 'Antworten' }).click();
   await ben.page.getByLabel('Deine Antwort').fill('Eine Blende überbelichten.');
@@ -31,7 +31,7 @@ test('a topic with an image reaches the feed, gets an upvote and a reply, and is
 
   await anna.page.goto('/inbox');
   await anna.page.getByText('Ben hat im Forum geantwortet').click();
-  await expect(anna.page.getByRole('button', { name: 'Hochstimmen, 1 Stimme' })).toBeVisible();
+  await expect(anna.page.getByRole('button', { name: 'Hochstimmen: 1' })).toBeVisible();
   await anna.page.getByRole('button', { name: 'Mehr' }).first().click();
   await anna.page.getByRole('dialog').getByText('Schließen', { exact: true }).click();
   await expect(anna.page.getByText('Geschlossen')).toBeVisible();

@@ -107,7 +107,7 @@ const forum: Use = async ({ member, friend, write }) => {
     params,
     body: { categoryId, title: write('title'), body: write('topic'), imageId },
   });
-  await member.api('PUT /threads/:id/upvote', { params, body: { upvoted: true } });
+  await member.api('PUT /threads/:id/upvote', { params });
   await friend.api('PUT /replies/:id', {
     params: fresh(),
     body: { threadId: params.id, body: 'Still here' },
@@ -166,7 +166,7 @@ const live: Use = async ({ server, member }) => {
   const params = fresh();
   const stream = { title: 'Noon', videoId: 'abc-DEF_123', startsAt: server.clock.now().toISOString() };
   await member.api('PUT /admin/streams/:id', { params, body: { ...stream, state: 'scheduled' } });
-  await member.api('PUT /streams/:id/reminder', { params, body: { reminded: true } });
+  await member.api('PUT /streams/:id/reminder', { params });
 };
 
 const billing: Use = async ({ server, member }) => {

@@ -89,13 +89,15 @@ export const chatEndpoints = {
     body: groupInput,
     limit: { count: 60, seconds: 3600 },
   },
-  'PATCH /conversations/:id/membership': {
-    summary: 'Mute a conversation, or mark it read up to a message',
+  'PUT /conversations/:id/read': {
+    summary: 'Mark a conversation read up to a message',
     access: 'member',
     params: byId,
-    body: z.object({ muted: z.boolean(), readSeq: z.int32().min(0) }).partial(),
+    body: z.object({ seq: z.int32().min(0) }),
     limit: { count: 600, seconds: 60 },
   },
+  'PUT /conversations/:id/mute': { summary: 'Mute a conversation', access: 'member', params: byId },
+  'DELETE /conversations/:id/mute': { summary: 'Unmute a conversation', access: 'member', params: byId },
   'PUT /conversations/:id/membership': {
     summary: "Accept a stranger's request",
     access: 'member',

@@ -90,18 +90,18 @@ export const forumEndpoints = {
     access: 'member',
     params: byId,
   },
-  'PATCH /admin/threads/:id': {
-    summary: 'Pin, lock or move a topic',
+  'PUT /admin/threads/:id/pin': { summary: 'Pin a topic', access: 'moderator', params: byId },
+  'DELETE /admin/threads/:id/pin': { summary: 'Unpin a topic', access: 'moderator', params: byId },
+  'PUT /admin/threads/:id/lock': { summary: 'Lock a topic', access: 'moderator', params: byId },
+  'DELETE /admin/threads/:id/lock': { summary: 'Unlock a topic', access: 'moderator', params: byId },
+  'PUT /admin/threads/:id/category': {
+    summary: 'Move a topic',
     access: 'moderator',
     params: byId,
-    body: z.object({ pinned: z.boolean(), locked: z.boolean(), categoryId: id }).partial(),
+    body: z.object({ categoryId: id }),
   },
-  'PUT /threads/:id/upvote': {
-    summary: 'Give or take back the one upvote',
-    access: 'member',
-    params: byId,
-    body: z.object({ upvoted: z.boolean() }),
-  },
+  'PUT /threads/:id/upvote': { summary: 'Give a topic the one upvote', access: 'member', params: byId },
+  'DELETE /threads/:id/upvote': { summary: 'Take an upvote back', access: 'member', params: byId },
   'GET /threads/:id/replies': {
     summary: "A topic's replies, oldest first",
     access: 'member',

@@ -33,12 +33,8 @@ export const liveEndpoints = {
     access: 'member',
     response: z.array(stream),
   },
-  'PUT /streams/:id/reminder': {
-    summary: 'Ask to be told when a stream goes live, or no longer',
-    access: 'member',
-    params: byId,
-    body: z.object({ reminded: z.boolean() }),
-  },
+  'PUT /streams/:id/reminder': { summary: 'Ask to be told when a stream goes live', access: 'member', params: byId },
+  'DELETE /streams/:id/reminder': { summary: 'Take a reminder back', access: 'member', params: byId },
   'PUT /admin/streams/:id': {
     summary: 'Plan a stream or set its state',
     access: 'admin',

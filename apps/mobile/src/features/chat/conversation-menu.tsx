@@ -7,6 +7,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import { blockItem } from '@/features/friends';
+import { defineSwitch } from '@/platform/outbox/switch';
 import { useApiMutation } from '@/platform/queries';
 import { confirm, present, showMenu } from '@/ui/dialogs';
 import { goBack } from '@/ui/go-back';
@@ -16,6 +17,8 @@ import { useTexts } from './texts';
 
 const LISTS = ['GET /conversations', 'GET /conversations/unread'] as const;
 
+const useMute = defineSwitch('/conversations/:id/mute', { invalidates: [...LISTS, 'GET /conversations/:id'] });
+
 export const useLeave = () =>
   useApiMutation('DELETE /conversations/:id/membership', {
     invalidates: [...LISTS],
@@ -24,11 +27,9 @@ export const useLeave = () =>
 
 export function ConversationMenu({ conversation }: { conversation: ApiResponse<'GET /conversations/:id'> }) {
   const t = useTexts();
-  const { id, kind, peer, muted, members } = conversation;
+  const { id, kind, peer, members } = conversation;
   const params = { id };
-  const change = useApiMutation('PATCH /conversations/:id/membership', {
-    invalidates: [...LISTS, 'GET /conversations/:id'],
-  });
+  const [muted, toggleMute] = useMute(id, conversation.muted, t('mute'));
   const leave = useLeave();
 
   const memberItems = members.map((member) => ({
@@ -59,7 +60,7 @@ export function ConversationMenu({ conversation }: { conversation: ApiResponse<'
       {
         label: t(muted ? 'unmute' : 'mute'),
         icon: BellOff,
-        onPress: () => change.mutate({ params, body: { muted: !muted } }),
+        onPress: toggleMute,
       },
       // An event's chat is left by answering "no".
       kind !== 'event' && { label: t('leave'), icon: LogOut, danger: true, onPress: askToLeave },

@@ -22,13 +22,18 @@ import { ThreadFigures } from './thread-figures';
 function useModeratorItems({ id, pinned, locked }: Thread) {
   const t = useTexts();
   const categories = useCategories();
-  const { mutate } = useApiMutation('PATCH /admin/threads/:id', { invalidates: THREAD_VIEWS });
-  const set = (body: Partial<Pick<Thread, 'pinned' | 'locked' | 'categoryId'>>) => () =>
-    mutate({ params: { id }, body });
-  const targets = categories.map(({ value, label }) => ({ label, onPress: set({ categoryId: value }) }));
+  const params = { id };
+  const written = { invalidates: THREAD_VIEWS };
+  const pin = useApiMutation(`${pinned ? 'DELETE' : 'PUT'} /admin/threads/:id/pin`, written);
+  const lock = useApiMutation(`${locked ? 'DELETE' : 'PUT'} /admin/threads/:id/lock`, written);
+  const move = useApiMutation('PUT /admin/threads/:id/category', written);
+  const targets = categories.map(({ value, label }) => ({
+    label,
+    onPress: () => move.mutate({ params, body: { categoryId: value } }),
+  }));
   return [
-    { label: t(pinned ? 'unpin' : 'pin'), icon: Pin, onPress: set({ pinned: !pinned }) },
-    { label: t(locked ? 'unlock' : 'lock'), icon: Lock, onPress: set({ locked: !locked }) },
+    { label: t(pinned ? 'unpin' : 'pin'), icon: Pin, onPress: () => pin.mutate({ params }) },
+    { label: t(locked ? 'unlock' : 'lock'), icon: Lock, onPress: () => lock.mutate({ params }) },
     { label: t('move'), icon: FolderInput, onPress: () => showMenu(targets, t('move')) },
   ];
 }

@@ -1,8 +1,8 @@
 import type { ApiKey } from '@spotter/domain/api/client';
 import type { Thread } from '@spotter/domain/forum/endpoints';
-import { invalidate, updateAnswers, updateItems, useApiMutation, useApiQuery } from '@/platform/queries';
+import { defineSwitch } from '@/platform/outbox/switch';
+import { updateAnswers, updateItems, useApiQuery } from '@/platform/queries';
 import { useLanguage } from '@/platform/texts';
-import { toast } from '@/platform/toast';
 
 export const THREAD_VIEWS: ApiKey[] = ['GET /threads', 'GET /threads/:id'];
 
@@ -13,18 +13,16 @@ export function useCategories() {
   return data.map(({ id, nameDe, nameEn }) => ({ value: id, label: language === 'de' ? nameDe : nameEn }));
 }
 
-export function useToggleUpvote({ id, upvoted, upvoteCount }: Thread) {
-  const { mutate } = useApiMutation('PUT /threads/:id/upvote', {
-    onError(error) {
-      toast.error(error);
-      void invalidate(...THREAD_VIEWS);
-    },
-  });
-  return () => {
-    const change = { upvoted: !upvoted, upvoteCount: upvoteCount + (upvoted ? -1 : 1) };
-    const changed = (thread: Thread) => (thread.id === id ? { ...thread, ...change } : thread);
+export const withUpvote = (thread: Thread, upvoted: boolean) => ({
+  ...thread,
+  upvoted,
+  upvoteCount: thread.upvoteCount + Number(upvoted) - Number(thread.upvoted),
+});
+
+export const useUpvote = defineSwitch('/threads/:id/upvote', {
+  onSwitched(id, upvoted) {
+    const changed = (thread: Thread) => (thread.id === id ? withUpvote(thread, upvoted) : thread);
     updateAnswers('GET /threads/:id', changed);
     updateItems('GET /threads', (threads) => threads.map(changed));
-    mutate({ params: { id }, body: { upvoted: change.upvoted } });
-  };
-}
+  },
+});

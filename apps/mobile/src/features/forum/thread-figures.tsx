@@ -4,32 +4,20 @@ import Lock from 'lucide-react-native/icons/lock';
 import Pin from 'lucide-react-native/icons/pin';
 import { StyleSheet } from 'react-native';
 import { Badge } from '@/ui/badge';
-import { Icon } from '@/ui/icon';
+import { CountButton } from '@/ui/count-button';
 import { HStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { size, space } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
-import { useToggleUpvote } from './queries';
+import { space } from '@/ui/tokens';
+import { useUpvote, withUpvote } from './queries';
 import { useTexts } from './texts';
 
 export function ThreadFigures({ thread }: { thread: Thread }) {
   const t = useTexts();
-  const toggle = useToggleUpvote(thread);
-  const color = thread.upvoted ? 'accent' : 'text';
+  const [upvoted, toggle] = useUpvote(thread.id, thread.upvoted, t('upvote'));
+  const { upvoteCount } = withUpvote(thread, upvoted);
   return (
-    <HStack wrap>
-      <Touchable
-        aria-label={t('upvote', { count: thread.upvoteCount })}
-        aria-pressed={thread.upvoted}
-        accessibilityState={{ selected: thread.upvoted }}
-        onPress={toggle}
-        style={styles.upvote}
-      >
-        <Icon icon={ArrowBigUp} color={color} filled={thread.upvoted} />
-        <Text strong color={color}>
-          {thread.upvoteCount}
-        </Text>
-      </Touchable>
+    <HStack wrap style={styles.figures}>
+      <CountButton icon={ArrowBigUp} label={t('upvote')} count={upvoteCount} on={upvoted} onPress={toggle} />
       <Text variant="caption" color="muted" style={styles.replies}>
         {t('replies', { count: thread.replyCount })}
       </Text>
@@ -40,12 +28,7 @@ export function ThreadFigures({ thread }: { thread: Thread }) {
 }
 
 const styles = StyleSheet.create({
-  upvote: {
-    minWidth: size.target,
-    minHeight: size.target,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-  },
+  // The arrow lines up with the text above it.
+  figures: { marginLeft: -space.sm },
   replies: { flexGrow: 1 },
 });

@@ -3,8 +3,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import Radio from 'lucide-react-native/icons/radio';
 import { useFormat } from '@/platform/format';
-import { useApiMutation } from '@/platform/queries';
-import { toast } from '@/platform/toast';
 import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { DateTile } from '@/ui/date-tile';
@@ -16,22 +14,19 @@ import { HStack, VStack } from '@/ui/stack';
 import { StateView } from '@/ui/state-view';
 import { Text } from '@/ui/text';
 import { Player } from './player';
-import { useStreams } from './queries';
+import { useReminder, useStreams } from './queries';
 import { useTexts } from './texts';
 
-function ReminderButton({ stream: { id, title, reminded } }: { stream: Stream }) {
+function ReminderButton({ stream: { id, title, reminded: confirmed } }: { stream: Stream }) {
   const t = useTexts();
-  const reminder = useApiMutation('PUT /streams/:id/reminder', {
-    invalidates: ['GET /streams'],
-    onSuccess: (_, { body }) => body.reminded && toast.success(t('willRemind')),
-  });
+  const [reminded, toggle] = useReminder(id, confirmed, t('remind', { title }));
   return (
     <IconButton
       icon={Bell}
       label={t(reminded ? 'stopReminding' : 'remind', { title })}
       filled={reminded}
       color={reminded ? 'accent' : undefined}
-      onPress={() => reminder.mutate({ params: { id }, body: { reminded: !reminded } })}
+      onPress={toggle}
     />
   );
 }
@@ -62,7 +57,10 @@ function StreamList({ title, streams }: { title: string; streams: Stream[] }) {
 function Programme({ streams }: { streams: Stream[] }) {
   const t = useTexts();
   const { stream: chosen } = useLocalSearchParams<{ stream?: string }>();
-  const shown = streams.find(({ id }) => id === chosen) ?? streams.findLast(({ state }) => state === 'live');
+  // A planned stream has nothing to play yet, so a link to it leaves it in the schedule with its time and bell.
+  const shown =
+    streams.find(({ id, state }) => id === chosen && state !== 'scheduled') ??
+    streams.findLast(({ state }) => state === 'live');
   const others = streams.filter((stream) => stream !== shown);
   return (
     <VStack gap="xl">

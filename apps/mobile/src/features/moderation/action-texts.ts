@@ -24,7 +24,11 @@ export const ACTION_TEXTS: Partial<Record<string, Record<Language, string>>> = {
   'PUT /admin/forum/categories/:id': { de: 'Kategorie gespeichert', en: 'Saved a category' },
   'PUT /admin/forum/category-order': { de: 'Kategorien sortiert', en: 'Sorted the categories' },
   'DELETE /admin/forum/categories/:id': { de: 'Kategorie gelöscht', en: 'Deleted a category' },
-  'PATCH /admin/threads/:id': { de: 'Thema angeheftet, gesperrt oder verschoben', en: 'Pinned, locked or moved a topic' },
+  'PUT /admin/threads/:id/pin': { de: 'Thema angeheftet', en: 'Pinned a topic' },
+  'DELETE /admin/threads/:id/pin': { de: 'Thema gelöst', en: 'Unpinned a topic' },
+  'PUT /admin/threads/:id/lock': { de: 'Thema geschlossen', en: 'Locked a topic' },
+  'DELETE /admin/threads/:id/lock': { de: 'Thema wieder geöffnet', en: 'Unlocked a topic' },
+  'PUT /admin/threads/:id/category': { de: 'Thema verschoben', en: 'Moved a topic' },
   'PUT /admin/ads/:id': { de: 'Anzeige gespeichert', en: 'Saved an ad' },
   'DELETE /admin/ads/:id': { de: 'Anzeige gelöscht', en: 'Deleted an ad' },
 };

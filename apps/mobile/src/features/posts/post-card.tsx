@@ -17,7 +17,7 @@ import { HStack, VStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { radius, size, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { CountButton } from './count-button';
+import { CountButton } from '@/ui/count-button';
 import { LikeButton } from './like-button';
 import { PostChips } from './post-chips';
 import { showPostMenu, subjectOf } from './post-menu';

@@ -1,5 +1,6 @@
 import type { Spot } from '@spotter/domain/spots/spot';
-import { call, enqueue, onSent, useOutbox } from '@/platform/outbox';
+import { call, enqueue, onSent } from '@/platform/outbox';
+import { useUnsentOr } from '@/platform/outbox/switch';
 import { toast } from '@/platform/toast';
 import { showChangedSpot } from './queries';
 import { useTexts } from './texts';
@@ -34,11 +35,6 @@ export const setStars = ({ id, name }: Spot, stars: number | null) =>
       ? call('PUT /spots/:id/rating', { params: { id }, body: { stars } })
       : call('DELETE /spots/:id/rating', { params: { id } }),
   }).catch(toast.error);
-
-function useUnsentOr<Value>(lane: string, confirmed: Value) {
-  const unsent = useOutbox<Value>(lane).at(-1);
-  return unsent && !unsent.failed ? unsent.meta : confirmed;
-}
 
 export const useCheckedIn = (spot: Spot) => useUnsentOr(checkInLane(spot.id), spot.checkedIn);
 export const useMyStars = (spot: Spot) => useUnsentOr(ratingLane(spot.id), spot.myStars);

@@ -111,15 +111,15 @@ test('when premium ends the three oldest rules stay on, with one notice, and the
 });
 
 test('only the demo has a test purchase, and without a secret no event is believed', async () => {
-  const buy = (member, active) => member.api('PUT /premium/test-purchase', { body: { active } });
-  await expect(buy(await server.member(), true)).rejects.toMatchObject({ code: 'not_found' });
+  const buy = (member) => member.api('PUT /premium/test-purchase');
+  await expect(buy(await server.member())).rejects.toMatchObject({ code: 'not_found' });
 
   await using demo = await startTestServer({ settings: { DEMO: '1' } });
   const lena = await demo.member();
   expect(await deliver(stateOf(lena, '2027-02-01T00:00:00Z', null), '', demo.url)).toBe(401);
-  await buy(lena, true);
+  await buy(lena);
   expect(await me(lena)).toMatchObject({ premium: true });
-  await buy(lena, false);
+  await lena.api('DELETE /premium/test-purchase');
   expect(await me(lena)).toMatchObject({ premium: false });
 });
 

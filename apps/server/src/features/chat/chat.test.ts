@@ -84,7 +84,7 @@ test('parallel messages and their repeats are numbered without holes and deliver
 test('unread counts follow reading, and a muted conversation sends no notice', async () => {
   const [lena, jonas, mara] = await server.members(3);
   const params = await group(lena, jonas, mara);
-  await mara.api('PATCH /conversations/:id/membership', { params, body: { muted: true } });
+  await mara.api('PUT /conversations/:id/mute', { params });
   const first = await send(lena, params, 'Eins');
   await send(lena, params, 'Zwei');
   const chatNotices = async (member) =>
@@ -94,7 +94,7 @@ test('unread counts follow reading, and a muted conversation sends no notice', a
     [{ count: 1 }, { count: 0 }],
   );
 
-  await jonas.api('PATCH /conversations/:id/membership', { params, body: { readSeq: first.seq } });
+  await jonas.api('PUT /conversations/:id/read', { params, body: { seq: first.seq } });
   expect(await listOf(jonas)).toMatchObject([
     { unread: 1, latest: { body: 'Zwei', authorName: lena.displayName } },
   ]);

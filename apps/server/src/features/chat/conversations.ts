@@ -67,16 +67,14 @@ export const countUnread = (db: Db) =>
     .where(unread, '>', 0)
     .executeTakeFirstOrThrow();
 
-export async function changeMembership(
-  db: Db,
-  id: string,
-  { muted, readSeq }: { muted?: boolean; readSeq?: number },
-) {
+const ownMembership = (db: Db, id: string) => db.updateTable('conversationMembers').where('conversationId', '=', id);
+
+export const setMuted = (db: Db, id: string, muted: boolean) => ownMembership(db, id).set({ muted }).execute();
+
+export async function markRead(db: Db, id: string, seq: number) {
   const lastSeq = db.selectFrom('conversations').select('lastSeq').where('id', '=', id);
-  await db
-    .updateTable('conversationMembers')
-    .set({ muted, readSeq: sql`greatest(read_seq, least(${readSeq ?? 0}, coalesce(${lastSeq}, 0)))` })
-    .where('conversationId', '=', id)
+  await ownMembership(db, id)
+    .set({ readSeq: sql`greatest(read_seq, least(${seq}, coalesce(${lastSeq}, 0)))` })
     .execute();
-  if (readSeq !== undefined) await markLinkRead(db, `/chat/${id}`);
+  await markLinkRead(db, `/chat/${id}`);
 }

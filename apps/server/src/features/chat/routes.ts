@@ -2,7 +2,7 @@ import { chatEndpoints } from '@spotter/domain/chat/endpoints';
 import { sql } from 'kysely';
 import { implement } from '../../core/http/implement.ts';
 import { chatCarrier } from '../../services/chat/index.ts';
-import { changeMembership, countUnread, listConversations, readConversation } from './conversations.ts';
+import { countUnread, listConversations, markRead, readConversation, setMuted } from './conversations.ts';
 import { signalTyping } from './delivery.ts';
 import { editMessage, listMessages, readMessage, sendMessage } from './messages.ts';
 
@@ -16,7 +16,9 @@ export const chatRoutes = implement(chatEndpoints, {
       .executeTakeFirstOrThrow(),
   'PUT /groups/:id': ({ db, params, body }) =>
     sql`select private.add_to_group(${params.id}, ${body.title}, ${body.add})`.execute(db),
-  'PATCH /conversations/:id/membership': ({ db, params, body }) => changeMembership(db, params.id, body),
+  'PUT /conversations/:id/read': ({ db, params, body }) => markRead(db, params.id, body.seq),
+  'PUT /conversations/:id/mute': ({ db, params }) => setMuted(db, params.id, true),
+  'DELETE /conversations/:id/mute': ({ db, params }) => setMuted(db, params.id, false),
   'PUT /conversations/:id/membership': ({ db, params }) =>
     sql`select private.accept_conversation(${params.id})`.execute(db),
   'DELETE /conversations/:id/membership': ({ db, params }) =>

@@ -59,16 +59,15 @@ test('topics sort by new and by top, pinned first, and a member has one upvote',
   const old = await start(author, { categoryId, title: 'old' });
   const liked = await start(author, { categoryId, title: 'liked' });
   await start(author, { categoryId, title: 'new' });
-  const upvote = (upvoted) =>
-    voter.api('PUT /threads/:id/upvote', { params: liked.params, body: { upvoted } });
-  await Promise.all([upvote(true), upvote(true), upvote(true)]);
+  const upvote = () => voter.api('PUT /threads/:id/upvote', { params: liked.params });
+  await Promise.all([upvote(), upvote(), upvote()]);
   expect(await voter.api('GET /threads/:id', { params: liked.params })).toMatchObject({
     upvoteCount: 1,
     upvoted: true,
   });
   expect(await titles(voter, { categoryId })).toEqual(['new', 'liked', 'old']);
 
-  await moderator.api('PATCH /admin/threads/:id', { params: old.params, body: { pinned: true } });
+  await moderator.api('PUT /admin/threads/:id/pin', { params: old.params });
   const first = await voter.api('GET /threads', { query: { categoryId, sort: 'top', limit: 1 } });
   expect(first.items).toMatchObject([{ title: 'old' }]);
   expect(await titles(voter, { categoryId, sort: 'top', cursor: first.nextCursor })).toEqual([
@@ -76,7 +75,7 @@ test('topics sort by new and by top, pinned first, and a member has one upvote',
     'new',
   ]);
 
-  await upvote(false);
+  await voter.api('DELETE /threads/:id/upvote', { params: liked.params });
   expect(await author.api('GET /threads/:id', { params: liked.params })).toMatchObject({ upvoteCount: 0 });
 });
 
@@ -115,12 +114,18 @@ test('a reply is saved once, tells the others in the topic, and stops when the t
   const told = async (member) => (await member.api('GET /notifications')).items.length;
   expect(await Promise.all([author, first, second].map(told))).toEqual([2, 1, 0]);
 
-  await moderator.api('PATCH /admin/threads/:id', { params: thread.params, body: { locked: true } });
+  await moderator.api('PUT /admin/threads/:id/lock', { params: thread.params });
   await expect(reply(first, thread, 'Dritte')).rejects.toEqual(refusal('thread_locked'));
   const direct = first.direct((db) =>
     db.insertInto('replies').values({ id: randomUUID(), threadId: thread.id, body: 'x' }).execute(),
   );
   await expect(direct).rejects.toThrow('row-level security');
+
+  const categoryId = await newCategory();
+  await moderator.api('PUT /admin/threads/:id/category', { params: thread.params, body: { categoryId } });
+  expect((await first.api('GET /threads', { query: { categoryId } })).items).toMatchObject([{ locked: true }]);
+  await moderator.api('DELETE /admin/threads/:id/lock', { params: thread.params });
+  await reply(first, thread, 'Dritte');
 });
 
 test('strangers change nothing, and a block hides topics and replies both ways', async () => {

@@ -2,7 +2,7 @@ import { forumEndpoints } from '@spotter/domain/forum/endpoints';
 import { sql } from 'kysely';
 import { implement } from '../../core/http/implement.ts';
 import { listReplies, saveReply } from './replies.ts';
-import { listThreads, readThread, setUpvote } from './threads.ts';
+import { listThreads, manageThread, readThread } from './threads.ts';
 
 export const forumRoutes = implement(forumEndpoints, {
   'GET /forum/categories': ({ db }) =>
@@ -39,9 +39,19 @@ export const forumRoutes = implement(forumEndpoints, {
       .onConflict((known) => known.column('id').doUpdateSet(body))
       .execute(),
   'DELETE /threads/:id': ({ db, params }) => db.deleteFrom('threads').where('id', '=', params.id).execute(),
-  'PATCH /admin/threads/:id': ({ db, params, body: { pinned = null, locked = null, categoryId = null } }) =>
-    sql`select private.manage_thread(${params.id}, ${pinned}, ${locked}, ${categoryId})`.execute(db),
-  'PUT /threads/:id/upvote': ({ db, params, body }) => setUpvote(db, params.id, body.upvoted),
+  'PUT /admin/threads/:id/pin': ({ db, params }) => manageThread(db, params.id, { pinned: true }),
+  'DELETE /admin/threads/:id/pin': ({ db, params }) => manageThread(db, params.id, { pinned: false }),
+  'PUT /admin/threads/:id/lock': ({ db, params }) => manageThread(db, params.id, { locked: true }),
+  'DELETE /admin/threads/:id/lock': ({ db, params }) => manageThread(db, params.id, { locked: false }),
+  'PUT /admin/threads/:id/category': ({ db, params, body }) => manageThread(db, params.id, body),
+  'PUT /threads/:id/upvote': ({ db, params }) =>
+    db
+      .insertInto('threadUpvotes')
+      .values({ threadId: params.id })
+      .onConflict((known) => known.doNothing())
+      .execute(),
+  'DELETE /threads/:id/upvote': ({ db, params }) =>
+    db.deleteFrom('threadUpvotes').where('threadId', '=', params.id).execute(),
 
   'GET /threads/:id/replies': (scope) => listReplies(scope, scope.params.id, scope.query),
   'PUT /replies/:id': (scope) => saveReply(scope, scope.params.id, scope.body),

@@ -41,11 +41,9 @@ export async function readThread(scope: Scope, id: string) {
   return thread as Thread;
 }
 
-export function setUpvote(db: Db, threadId: string, upvoted: boolean) {
-  if (!upvoted) return db.deleteFrom('threadUpvotes').where('threadId', '=', threadId).execute();
-  return db
-    .insertInto('threadUpvotes')
-    .values({ threadId })
-    .onConflict((known) => known.doNothing())
-    .execute();
-}
+export const manageThread = (
+  db: Db,
+  id: string,
+  { pinned, locked, categoryId }: Partial<Pick<Thread, 'pinned' | 'locked' | 'categoryId'>>,
+) =>
+  sql`select private.manage_thread(${id}, ${pinned ?? null}, ${locked ?? null}, ${categoryId ?? null})`.execute(db);

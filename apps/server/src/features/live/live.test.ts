@@ -37,7 +37,8 @@ async function follow(...items) {
 
 test('YouTube sets the state, everyone hears of it, and whoever asked is reminded once', async () => {
   const params = await plan('https://youtu.be/aaaaaaaaaaa');
-  await member.api('PUT /streams/:id/reminder', { params, body: { reminded: true } });
+  for (const { api } of [member, admin]) await api('PUT /streams/:id/reminder', { params });
+  await admin.api('DELETE /streams/:id/reminder', { params });
   await follow(video('aaaaaaaaaaa', { actualStartTime: NOON }));
   expect(youTube.last().path).toBe(
     '/youtube/v3/videos?part=snippet%2CliveStreamingDetails%2Cstatus&id=aaaaaaaaaaa&key=the-key',

@@ -1,10 +1,17 @@
 import { liveEndpoints } from '@spotter/domain/live/endpoints';
 import { implement } from '../../core/http/implement.ts';
-import { listStreams, setReminder } from './streams.ts';
+import { listStreams } from './streams.ts';
 
 export const liveRoutes = implement(liveEndpoints, {
   'GET /streams': ({ db }) => listStreams(db),
-  'PUT /streams/:id/reminder': ({ db, params, body }) => setReminder(db, params.id, body.reminded),
+  'PUT /streams/:id/reminder': ({ db, params }) =>
+    db
+      .insertInto('streamReminders')
+      .values({ streamId: params.id })
+      .onConflict((known) => known.doNothing())
+      .execute(),
+  'DELETE /streams/:id/reminder': ({ db, params }) =>
+    db.deleteFrom('streamReminders').where('streamId', '=', params.id).execute(),
   'PUT /admin/streams/:id': ({ db, params, body }) =>
     db
       .insertInto('streams')

@@ -14,12 +14,3 @@ export async function listStreams(db: Db) {
     .execute();
   return latest.sort((a, b) => a.startsAt.localeCompare(b.startsAt));
 }
-
-export function setReminder(db: Db, streamId: string, reminded: boolean) {
-  if (!reminded) return db.deleteFrom('streamReminders').where('streamId', '=', streamId).execute();
-  return db
-    .insertInto('streamReminders')
-    .values({ streamId })
-    .onConflict((known) => known.doNothing())
-    .execute();
-}

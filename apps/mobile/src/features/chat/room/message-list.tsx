@@ -19,7 +19,7 @@ function useMarkRead(id: string, readSeq: number | undefined) {
   const inSight = useIsFocused();
   useEffect(() => {
     if (!inSight || !readSeq || id === LOUNGE_ID) return;
-    api('PATCH /conversations/:id/membership', { params: { id }, body: { readSeq } }).then(
+    api('PUT /conversations/:id/read', { params: { id }, body: { seq: readSeq } }).then(
       refreshConversations,
       () => {},
     );

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { useFormat } from '@/platform/format';
-import { Icon, type IconType } from '@/ui/icon';
-import { Text } from '@/ui/text';
-import { radius, size, space } from '@/ui/tokens';
-import { Touchable, type PressProps } from '@/ui/touchable';
+import { Icon, type IconType } from './icon';
+import { Text } from './text';
+import { radius, size, space } from './tokens';
+import { Touchable, type PressProps } from './touchable';
 
 interface CountButtonProps extends PressProps {
   icon: IconType;

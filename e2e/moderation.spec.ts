@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { WIDE } from './support/browser.ts';
 import { expect, test } from './support/test.ts';
 
 test('three reports hide a topic, a moderator removes it, and the appeal brings it back', async ({
@@ -39,7 +40,7 @@ test('three reports hide a topic, a moderator removes it, and the appeal brings 
 });
 
 test('a suspension closes the open app at once and leaves the reason in reach', async ({ member }) => {
-  const [anna, admin] = await Promise.all([member({ displayName: 'Anna' }), member({ role: 'admin' })]);
+  const [anna, admin] = await Promise.all([member({ displayName: 'Anna' }, WIDE), member({ role: 'admin' })]);
   await anna.page.goto('/community');
   await admin.page.goto('/admin/members');
   await admin.page.getByRole('button', { name: /Anna/ }).click();
@@ -47,6 +48,19 @@ test('a suspension closes the open app at once and leaves the reason in reach', 
   await admin.page.getByLabel('Begründung').fill('Beleidigungen');
   await admin.page.getByRole('button', { name: 'Konto sperren' }).click();
 
+  await expect(anna.page.getByRole('heading', { name: 'Konto ruht' })).toBeVisible();
+  await expect(anna.page.getByRole('navigation')).toBeHidden();
+
+  const refused = [];
+  anna.page.on('response', (response) => response.status() === 403 && refused.push(response.url()));
   await anna.page.getByRole('link', { name: 'Begründung und Widerspruch' }).click();
   await expect(anna.page.getByText('Beleidigungen')).toBeVisible();
+  await anna.page.reload();
+  await expect(anna.page.getByText('Beleidigungen')).toBeVisible();
+  await anna.page.getByRole('button', { name: 'Zurück' }).click();
+  await anna.page.getByRole('link', { name: 'Export und Löschung' }).click();
+  await expect(anna.page.getByRole('button', { name: 'Export anfordern' })).toBeVisible();
+  await anna.page.goto('/');
+  await expect(anna.page.getByRole('heading', { name: 'Konto ruht' })).toBeVisible();
+  expect(refused).toEqual([]);
 });

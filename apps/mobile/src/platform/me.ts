@@ -9,3 +9,6 @@ export function useMe() {
   if (!me) throw new Error('useMe needs a signed-in member.');
   return me;
 }
+
+/** Until the terms are accepted, and while suspended or awaiting deletion, the app stays shut. */
+export const isActive = (me: Me) => !!me.termsAcceptedAt && !me.suspendedAt && !me.deletionRequestedAt;

@@ -100,6 +100,10 @@ export function useApiMutation<Key extends ApiKey>(key: Key, options: MutationOp
   });
 }
 
+/** The last answer of an endpoint without parameters, outside a component. */
+export const cachedAnswer = <Key extends ApiKey>(key: Key) =>
+  queryClient.getQueryData<ApiResponse<Key>>([key, 'one', {}]);
+
 export const invalidate = (...keys: ApiKey[]) =>
   Promise.all(keys.map((key) => queryClient.invalidateQueries({ queryKey: [key] })));
 

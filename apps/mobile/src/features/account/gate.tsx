@@ -1,11 +1,11 @@
 import { Redirect, useUnstableGlobalHref } from 'expo-router';
 import { lazy, Suspense, use, useState, type ReactNode } from 'react';
-import { MeContext } from '@/platform/me';
+import { isActive, MeContext } from '@/platform/me';
 import { useSession } from '@/platform/session';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { StateView } from '@/ui/state-view';
-import { isActive, useMeQuery } from './member-provider';
+import { useMeQuery } from './member-provider';
 import { askAndSignOut } from './sign-out';
 import { useTexts } from './texts';
 

@@ -1,11 +1,10 @@
-import type { Me } from '@spotter/domain/account/endpoints';
 import { standingChanged } from '@spotter/domain/account/events';
 import { getCalendars } from 'expo-localization';
 import { SplashScreen } from 'expo-router';
 import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { api } from '@/platform/api';
 import { useLiveEvent } from '@/platform/live';
-import { MeContext } from '@/platform/me';
+import { isActive, MeContext } from '@/platform/me';
 import { invalidate, updateAnswers, useApiQuery } from '@/platform/queries';
 import { useSession } from '@/platform/session';
 import { useLanguage } from '@/platform/texts';
@@ -14,8 +13,6 @@ export function useMeQuery() {
   const signedIn = useSession((session) => session.status === 'signedIn');
   return useApiQuery('GET /me', {}, { enabled: signedIn });
 }
-
-export const isActive = (me: Me) => !!me.termsAcceptedAt && !me.suspendedAt && !me.deletionRequestedAt;
 
 function FollowStanding() {
   useLiveEvent(standingChanged, () => invalidate('GET /me'));

@@ -1,11 +1,13 @@
 import { pictureUrl } from '@spotter/domain/attachments/files';
 import { preload } from 'react-dom';
-import { pagesAhead } from '@/platform/queries';
+import { isActive } from '@/platform/me';
+import { cachedAnswer, pagesAhead } from '@/platform/queries';
 import { sessionSettled, useSession } from '@/platform/session';
 
 async function loadAhead() {
   await sessionSettled();
-  if (useSession.getState().status !== 'signedIn') return;
+  const me = cachedAnswer('GET /me');
+  if (useSession.getState().status !== 'signedIn' || (me && !isActive(me))) return;
   const items = await pagesAhead('GET /feed', { query: { audience: 'everyone' } });
   const photo = items.find((item) => item.type === 'post')?.post.media[0];
   if (photo) preload(pictureUrl(photo, 'feed'), { as: 'image', fetchPriority: 'high' });

@@ -1,7 +1,7 @@
 import { usePathname } from 'expo-router';
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { MeContext } from '@/platform/me';
+import { isActive, MeContext } from '@/platform/me';
 import { DialogHost } from '@/ui/dialogs';
 import { AsideContext, BannerContext } from '@/ui/screen';
 import { makeStyles, useLayout } from '@/ui/theme';
@@ -14,7 +14,8 @@ export function AppFrame({ aside, banner, children }: Record<'aside' | 'banner' 
   const styles = useStyles();
   const { wide } = useLayout();
   const pathname = usePathname();
-  const inside = !!use(MeContext)?.termsAcceptedAt && !BEFORE_TABS.includes(pathname);
+  const me = use(MeContext);
+  const inside = !!me && isActive(me) && !BEFORE_TABS.includes(pathname);
   return (
     <View style={styles.frame}>
       {wide && inside && <SideNavigation />}

@@ -57,7 +57,47 @@ test('nothing is missed or reordered across a lost connection', async ({ member 
   await send('Dritte');
   await anna.page.context().setOffline(false);
   for (const { page } of [anna, ben])
-    await expect(page.getByTestId('message')).toHaveText([/Vierte/, /Dritte/, /Zweite/, /Erste/]);
+    await expect(page.getByTestId('message')).toHaveText([/Erste/, /Zweite/, /Dritte/, /Vierte/]);
+});
+
+test('a long history opens at its end, pages back to its start, and holds still for a reader', async ({ member }) => {
+  const { anna, send } = await friendsInChat(member);
+  await anna.page.goto('/chat');
+  for (let number = 1; number <= 110; number++) await send(`Nummer ${number}.`);
+  await anna.page.getByRole('link', { name: /Ben/ }).click();
+  await expect(bubble(anna, 'Nummer 110.')).toBeInViewport();
+
+  await expect(async () => {
+    await anna.page.getByTestId('message').first().scrollIntoViewIfNeeded();
+    await expect(bubble(anna, 'Erste')).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+  await expect(anna.page.getByTestId('message')).toHaveCount(111);
+  await bubble(anna, 'Nummer 50.').scrollIntoViewIfNeeded();
+  const place = await bubble(anna, 'Nummer 50.').boundingBox();
+  await send('Siehe https://spotter.example/25l.');
+  await expect(anna.page.getByRole('link', { name: /25l$/ })).toHaveAttribute('href', 'https://spotter.example/25l');
+  expect(await bubble(anna, 'Nummer 50.').boundingBox()).toEqual(place);
+
+  await write(anna, 'Danke');
+  await expect(bubble(anna, 'Danke')).toBeInViewport();
+});
+
+test('a message that arrives in a hidden tab stays unread until it is seen', async ({ member }) => {
+  const { anna, send } = await friendsInChat(member);
+  const unread = async () => (await anna.api('GET /conversations/unread')).count;
+  const setVisibility = (value) =>
+    anna.page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+    }, value);
+  await setVisibility('hidden');
+  for (const words of ['Zweite', 'Dritte']) {
+    await send(words);
+    await expect(bubble(anna, words)).toBeVisible();
+  }
+  expect((await anna.api('GET /conversations')).items).toMatchObject([{ unread: 2 }]);
+  await setVisibility('visible');
+  await expect.poll(unread).toBe(0);
 });
 
 test('a photo and a held voice message arrive, and the voice plays', async ({ member }) => {

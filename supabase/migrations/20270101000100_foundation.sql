@@ -103,6 +103,16 @@ begin
   return new;
 end $$;
 
+-- A notice with the key '<type>:<id>' quotes that item, and must not keep its words when it is gone.
+create function private.withdraw_notices() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  if tg_op = 'DELETE' or new.moderation in ('hidden', 'removed') then
+    delete from public.notifications where key = tg_argv[0] || ':' || old.id;
+  end if;
+  return null;
+end $$;
+
 create procedure private.declare_reportable(
   target_type text, table_name text, author text, excerpt text, link text, attachment_ids text default null
 ) language plpgsql set search_path = '' as $$
@@ -111,6 +121,11 @@ begin
   execute format(
     'create trigger keep_withheld before insert on %s for each row
      when (current_user = ''authenticated'') execute function private.keep_withheld(%L)',
+    table_name::regclass, target_type
+  );
+  execute format(
+    'create trigger withdraw_notices after delete or update of moderation on %s for each row
+     execute function private.withdraw_notices(%L)',
     table_name::regclass, target_type
   );
   insert into private.reportables values (target_type, table_name, author, excerpt, link, attachment_ids);

@@ -66,7 +66,7 @@ create table public.notifications (
 create index on public.notifications (user_id, created_at desc, id desc);
 create index on public.notifications (push_at) where push_at is not null;
 create index on public.notifications (actor_id) where actor_id is not null;
-create unique index on public.notifications (user_id, key) where key is not null;
+create unique index on public.notifications (key, user_id) where key is not null;
 
 call private.declare_member_data('public.notifications', 'user_id = $1');
 grant select (id, user_id, category, link, text, alerts, created_at, read_at) on public.notifications to authenticated;

@@ -106,3 +106,14 @@ begin
 end $$;
 
 create trigger follow after insert or update on public.rsvps for each row execute function private.follow_rsvp();
+
+-- The way out of the chat of an event that is over, or that a block or a moderator has put out of reach.
+create function private.decline_event() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  update public.rsvps set answer = 'no' where (event_id, member_id) = (old.conversation_id, old.member_id) and answer <> 'no';
+  return null;
+end $$;
+
+create trigger decline_event after delete on public.conversation_members
+  for each row when (old.member_id = auth.uid() and pg_trigger_depth() = 0) execute function private.decline_event();

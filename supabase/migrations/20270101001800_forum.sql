@@ -161,6 +161,17 @@ end $$;
 create trigger keep_others_replies before delete on public.threads
   for each row execute function private.keep_others_replies();
 
+create function private.drop_emptied_thread() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  delete from public.threads
+  where id = old.thread_id and author_id is null and not exists (select from public.replies where thread_id = old.thread_id);
+  return null;
+end $$;
+
+create trigger drop_emptied_thread after delete on public.replies
+  for each row execute function private.drop_emptied_thread();
+
 
 create table public.thread_upvotes (
   thread_id uuid not null references public.threads on delete cascade,

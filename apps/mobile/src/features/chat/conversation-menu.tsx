@@ -21,7 +21,7 @@ const useMute = defineSwitch('/conversations/:id/mute', { invalidates: [...LISTS
 
 export const useLeave = () =>
   useApiMutation('DELETE /conversations/:id/membership', {
-    invalidates: [...LISTS],
+    invalidates: [...LISTS, 'GET /events', 'GET /events/:id', 'GET /events/:id/attendees'],
     onSuccess: () => goBack('/chat'),
   });
 
@@ -37,9 +37,10 @@ export function ConversationMenu({ conversation }: { conversation: ApiResponse<'
     icon: User,
     onPress: () => router.push(`/member/${member.id}`),
   }));
-  const askToLeave = async () =>
-    (await confirm({ title: `${t('leave')}?`, action: t('leave'), danger: true })) &&
-    leave.mutate({ params });
+  async function askToLeave() {
+    const message = kind === 'event' ? t('leaveEvent') : undefined;
+    if (await confirm({ title: `${t('leave')}?`, message, action: t('leave'), danger: true })) leave.mutate({ params });
+  }
 
   const show = () =>
     showMenu([
@@ -62,8 +63,7 @@ export function ConversationMenu({ conversation }: { conversation: ApiResponse<'
         icon: BellOff,
         onPress: toggleMute,
       },
-      // An event's chat is left by answering "no".
-      kind !== 'event' && { label: t('leave'), icon: LogOut, danger: true, onPress: askToLeave },
+      { label: t('leave'), icon: LogOut, danger: true, onPress: askToLeave },
       peer && blockItem(peer),
     ]);
 

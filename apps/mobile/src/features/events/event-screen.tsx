@@ -16,6 +16,7 @@ import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Labelled } from '@/ui/input';
+import { LinkedText } from '@/ui/linked-text';
 import { InsetMap } from '@/ui/map';
 import { MapPin } from '@/ui/map-pin';
 import { Row } from '@/ui/row';
@@ -104,7 +105,7 @@ function Details({ event, isOn }: { event: CommunityEvent; isOn: boolean }) {
       {event.ownAnswer && event.ownAnswer !== 'no' && (
         <Button icon={MessageCircle} label={t('chat')} href={`/chat/${id}`} />
       )}
-      {!!event.description && <Text selectable>{event.description}</Text>}
+      {!!event.description && <LinkedText selectable>{event.description}</LinkedText>}
       <Attendees eventId={id} />
     </VStack>
   );

@@ -4,10 +4,10 @@ import { AttachmentView } from '@/features/attachments';
 import { WithheldBadge } from '@/features/moderation';
 import { useFormat } from '@/platform/format';
 import { Avatar } from '@/ui/avatar';
+import { LinkedText } from '@/ui/linked-text';
 import { MoreButton } from '@/ui/more-button';
 import { Row } from '@/ui/row';
 import { VStack } from '@/ui/stack';
-import { Text } from '@/ui/text';
 import { useTexts } from './texts';
 
 /** A topic's opening text, or a reply. */
@@ -29,7 +29,7 @@ export function Contribution({ item, onMenu }: { item: Reply; onMenu: () => void
       />
       <VStack gap="sm">
         {item.withheld && <WithheldBadge />}
-        {!!body && <Text selectable>{body}</Text>}
+        {!!body && <LinkedText selectable>{body}</LinkedText>}
         {image && <AttachmentView attachment={image} />}
       </VStack>
     </VStack>

@@ -2,10 +2,10 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { openExternal } from '@/platform/open-external';
 import { useApiQuery } from '@/platform/queries';
+import { LinkedText } from '@/ui/linked-text';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { EmptyState, StateView } from '@/ui/state-view';
-import { Text } from '@/ui/text';
 import { useLegalTexts } from './legal-texts';
 
 const PAGES = ['imprint', 'privacy', 'terms'] as const;
@@ -26,7 +26,7 @@ function LegalPage({ page }: { page: (typeof PAGES)[number] }) {
           ) : (
             <>
               {!text && <Notice text={t('unset')} />}
-              <Text selectable>{text ?? t(`${page}Default`)}</Text>
+              <LinkedText selectable>{text ?? t(`${page}Default`)}</LinkedText>
             </>
           )
         }

@@ -43,7 +43,7 @@ async function deliverInLounge({ db }: Scope, message: Message) {
 async function tell(
   { db, member }: Scope,
   recipients: Recipient[],
-  { conversationId, author, body }: Message,
+  { id, conversationId, author, body }: Message,
 ) {
   const { title: group } = await db
     .selectFrom('conversations')
@@ -62,6 +62,7 @@ async function tell(
     category: 'chat',
     link: `/chat/${conversationId}`,
     actorId: member.id,
+    key: `message:${id}`,
     text: { de: wording('de'), en: wording('en') },
   });
 }

@@ -148,10 +148,11 @@ test('strangers change nothing, and a block hides topics and replies both ways',
   });
 });
 
-test("deleting a topic keeps other members' replies", async () => {
+test("deleting a topic keeps other members' replies, for as long as there are any", async () => {
   const [author, other] = await server.members(2);
   const [answered, alone] = [await start(author), await start(author)];
-  await reply(other, answered, 'Bleibt');
+  const id = randomUUID();
+  await reply(other, answered, 'Bleibt', id);
   for (const { params } of [answered, alone]) await author.api('DELETE /threads/:id', { params });
 
   expect(await other.api('GET /threads/:id', { params: answered.params })).toMatchObject({
@@ -159,5 +160,9 @@ test("deleting a topic keeps other members' replies", async () => {
     author: null,
   });
   expect(await replies(author, answered)).toEqual(['Bleibt']);
-  await expect(other.api('GET /threads/:id', { params: alone.params })).rejects.toEqual(refusal('not_found'));
+
+  await other.api('DELETE /replies/:id', { params: { id } });
+  for (const { params } of [answered, alone]) {
+    await expect(other.api('GET /threads/:id', { params })).rejects.toEqual(refusal('not_found'));
+  }
 });

@@ -37,8 +37,8 @@ async function tellParticipants(scope: Scope, threadId: string, replyId: string,
     actorId: member.id,
     key: `reply:${replyId}`,
     text: {
-      de: { title: `${name} hat im Forum geantwortet`, body },
-      en: { title: `${name} replied in the forum`, body },
+      de: { title: `${name} hat im Forum geantwortet`, body: body || 'Ein Bild' },
+      en: { title: `${name} replied in the forum`, body: body || 'A picture' },
     },
   });
 }

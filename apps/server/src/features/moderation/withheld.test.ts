@@ -8,10 +8,10 @@ const server = await startTestServer();
 afterAll(server.stop);
 const [moderator, reader] = [await server.member({ role: 'mod' }), await server.member()];
 
-async function report(targetType, targetId) {
+async function report(targetType, targetId, pageId = targetId) {
   await reader.api('POST /reports', { body: { targetType, targetId, reason: 'abuse' } });
   const { items } = await moderator.api('GET /admin/cases');
-  const params = { id: items.find((each) => each.link.endsWith(targetId)).id };
+  const params = { id: items.find((each) => each.link.endsWith(pageId)).id };
   return (decision) =>
     moderator.api('PUT /admin/cases/:id/decision', { params, body: { decision, reason: 'So' } });
 }
@@ -49,6 +49,22 @@ test('a removed profile shows no name, words or picture to others, and comes bac
   await decide('cleared');
   expect(await row()).toEqual({ displayName: 'Kind name', bio: '' });
   expect(await statusOf((await seen()).avatarUrl)).toBe(200);
+});
+
+test('the notice of a comment goes when the comment is removed or deleted', async () => {
+  const writer = await server.member();
+  const postId = await uploadPost(reader);
+  const [rude, hasty] = [randomUUID(), randomUUID()];
+  for (const [id, body] of [[rude, 'Rude words'], [hasty, 'Hasty words']]) {
+    await writer.api('PUT /comments/:id', { params: { id }, body: { postId, body } });
+  }
+  const inbox = async () => JSON.stringify(await reader.api('GET /notifications')).match(/\w+ words/g)?.sort();
+  expect(await inbox()).toEqual(['Hasty words', 'Rude words']);
+
+  await writer.api('DELETE /comments/:id', { params: { id: hasty } });
+  const decide = await report('comment', rude, postId);
+  await decide('removed');
+  expect(await inbox()).toBeUndefined();
 });
 
 test('a removed item stays removed when it is deleted and written again', async () => {

@@ -4,9 +4,9 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plane from 'lucide-react-native/icons/plane';
 import { AttachmentView } from '@/features/attachments';
+import { LinkedText } from '@/ui/linked-text';
 import { Photo } from '@/ui/photo';
 import { Row } from '@/ui/row';
-import { Text } from '@/ui/text';
 import { useTexts } from '../texts';
 import { useGiphy } from '../use-giphy';
 
@@ -18,7 +18,8 @@ function GiphyPicture({ id }: { id: string }) {
   const { data: gif } = useQuery({
     queryKey: ['giphy', id],
     queryFn: giphy ? () => giphy.byId(id) : skipToken,
-    staleTime: Infinity,
+    // A reconnect must not spend the key's hourly calls on GIFs that are known.
+    staleTime: 'static',
     meta: { persist: false },
   });
   return (
@@ -47,7 +48,7 @@ export function MessageContent({
     <>
       {attachment && <AttachmentView attachment={attachment} onLongPress={onMenu} />}
       {!!gifId && <GiphyPicture id={gifId} />}
-      {!!body && <Text onLongPress={onMenu}>{body}</Text>}
+      {!!body && <LinkedText onLongPress={onMenu}>{body}</LinkedText>}
     </>
   );
 }

@@ -1,22 +1,22 @@
 import { messageAdded, messageRemoved } from '@spotter/domain/chat/events';
 import { LOUNGE_ID } from '@spotter/domain/chat/limits';
-import { useIsFocused } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { api } from '@/platform/api';
 import { useLiveEvent } from '@/platform/live';
 import { useOutbox } from '@/platform/outbox';
 import { useApiPages } from '@/platform/queries';
+import { useInSight } from '@/platform/use-in-sight';
 import { StateView } from '@/ui/state-view';
-import { space } from '@/ui/tokens';
 import { dropMessage, receiveMessage, refreshConversations } from '../incoming';
 import { laneOf } from '../send';
 import { useTexts } from '../texts';
 import { MessageRow, PendingRow } from './message-row';
+import { Timeline } from './timeline';
 
 function useMarkRead(id: string, readSeq: number | undefined) {
-  const inSight = useIsFocused();
+  const inSight = useInSight();
   useEffect(() => {
     if (!inSight || !readSeq || id === LOUNGE_ID) return;
     api('PUT /conversations/:id/read', { params: { id }, body: { seq: readSeq } }).then(
@@ -60,23 +60,20 @@ export function MessageList({
         isEmpty={() => messages.length + pending.length === 0}
       >
         {() => (
-          <FlatList
-            inverted
-            data={messages}
-            renderItem={({ item, index }) => (
-              <MessageRow message={item} previous={messages[index + 1]} showsAuthor={showsAuthors} />
+          <Timeline
+            messages={messages}
+            renderMessage={(message, previous) => (
+              <MessageRow message={message} previous={previous} showsAuthor={showsAuthors} />
             )}
-            ListHeaderComponent={
+            unsent={
               <View>
                 {pending.map((item) => (
                   <PendingRow key={item.id} item={item} />
                 ))}
               </View>
             }
-            onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
-            keyboardDismissMode="interactive"
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            lastSentId={pending.at(-1)?.id}
+            loadOlder={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
           />
         )}
       </StateView>
@@ -84,7 +81,4 @@ export function MessageList({
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1, justifyContent: 'center' },
-  content: { paddingHorizontal: space.gutter, paddingVertical: space.sm },
-});
+const styles = StyleSheet.create({ fill: { flex: 1, justifyContent: 'center' } });

@@ -1,16 +1,20 @@
 import { useQuery } from '@tanstack/react-query';
 import { adNetwork } from '@/platform/ads';
 import { queryClient } from '@/platform/query-client';
+import { toast } from '@/platform/toast';
+import { useTexts } from './texts';
 
 const queryKey = ['ad network'];
+const startNetwork = async () => ({ Banner: await adNetwork?.start() });
 
 /** The network's banner, once the member has consented. Consent is asked for when the first ad is due. */
 export function useNetworkAd() {
   const { data } = useQuery({
     queryKey,
-    queryFn: async () => ({ Banner: await adNetwork?.start() }),
+    queryFn: startNetwork,
     enabled: !!adNetwork,
-    staleTime: Infinity,
+    // Else each reconnect would load every shown ad again.
+    staleTime: 'static',
     gcTime: Infinity,
     meta: { persist: false },
   });
@@ -18,6 +22,8 @@ export function useNetworkAd() {
 }
 
 export async function reviewConsent() {
-  await adNetwork?.reviewConsent();
-  await queryClient.resetQueries({ queryKey });
+  if (!(await adNetwork?.reviewConsent())) return toast.info(useTexts.translate('noConsentAsked'));
+  // The banners go first, so that a withdrawal holds even if the rest fails.
+  queryClient.setQueriesData({ queryKey }, { Banner: null });
+  queryClient.setQueriesData({ queryKey }, await startNetwork());
 }

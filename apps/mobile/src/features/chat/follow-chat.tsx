@@ -10,7 +10,7 @@ import { useLiveEvent } from '@/platform/live';
 import { useOnline } from '@/platform/online';
 import { onSent } from '@/platform/outbox';
 import { invalidate } from '@/platform/queries';
-import { connectCarrier } from './carrier';
+import { followCarrier } from './carrier';
 import { dropMessage, receiveMessage, receiveTyping, refreshConversations } from './incoming';
 
 /** Keeps conversations current while a member is signed in, whichever screen is open. */
@@ -34,10 +34,6 @@ export function FollowChat() {
       ),
     [],
   );
-  useEffect(() => {
-    if (!online) return;
-    const connecting = connectCarrier().catch(() => undefined);
-    return () => void connecting.then((close) => close?.());
-  }, [online]);
+  useEffect(() => (online ? followCarrier() : undefined), [online]);
   return null;
 }

@@ -1,9 +1,10 @@
 const mockInitialize = jest.fn();
-const mockConsent = { gatherConsent: jest.fn(), getUserChoices: jest.fn() };
+const mockConsent = { gatherConsent: jest.fn(), getUserChoices: jest.fn(), requestInfoUpdate: jest.fn(), showPrivacyOptionsForm: jest.fn() };
 jest.mock('react-native-google-mobile-ads', () => ({
   __esModule: true,
   default: () => ({ initialize: mockInitialize }),
   AdsConsent: mockConsent,
+  AdsConsentPrivacyOptionsRequirementStatus: { REQUIRED: 'REQUIRED' },
 }));
 
 for (const name of ['IOS_APP_ID', 'ANDROID_APP_ID', 'IOS_UNIT_ID', 'ANDROID_UNIT_ID']) {
@@ -25,3 +26,13 @@ test.each([
     expect(mockInitialize).toHaveBeenCalledTimes(starts ? 1 : 0);
   },
 );
+
+test.each([
+  ['REQUIRED', true],
+  ['NOT_REQUIRED', false],
+])('the form to change consent is shown only where Google has one: %s', async (status, shown) => {
+  mockConsent.showPrivacyOptionsForm.mockClear();
+  mockConsent.requestInfoUpdate.mockResolvedValue({ privacyOptionsRequirementStatus: status });
+  expect(await adNetwork.reviewConsent()).toBe(shown);
+  expect(mockConsent.showPrivacyOptionsForm).toHaveBeenCalledTimes(Number(shown));
+});

@@ -27,9 +27,12 @@ const adMob = (unit: string): AdNetwork => ({
     };
   },
   async reviewConsent() {
-    const { AdsConsent } = await loadAdMob();
-    await AdsConsent.requestInfoUpdate();
+    const { AdsConsent, AdsConsentPrivacyOptionsRequirementStatus: Options } = await loadAdMob();
+    const { privacyOptionsRequirementStatus } = await AdsConsent.requestInfoUpdate();
+    // Elsewhere Google has no form, and the call fails.
+    if (privacyOptionsRequirementStatus !== Options.REQUIRED) return false;
     await AdsConsent.showPrivacyOptionsForm();
+    return true;
   },
 });
 

@@ -42,14 +42,17 @@ function outcomeOf(listen: (settle: (succeeded: boolean) => void) => () => void,
 async function namiFor(memberId: string) {
   const sdk = await startNami();
   const customers = sdk.NamiCustomerManager;
-  if ((await customers.loggedInId()) !== memberId) {
-    await AsyncStorage.setItem(LOGGED_IN_KEY, 'yes');
-    await outcomeOf(
-      (settle) =>
-        customers.registerAccountStateHandler((action, success) => action === 'login' && settle(success)),
-      () => customers.login(memberId),
+  const perform = (wanted: 'login' | 'logout', start: () => void) =>
+    outcomeOf(
+      (settle) => customers.registerAccountStateHandler((action, success) => action === wanted && settle(success)),
+      start,
     );
-  }
+  const present = await customers.loggedInId();
+  if (present === memberId) return sdk;
+  // A sign-out without a signal leaves the last member logged in.
+  if (present) await perform('logout', customers.logout);
+  await AsyncStorage.setItem(LOGGED_IN_KEY, 'yes');
+  await perform('login', () => customers.login(memberId));
   return sdk;
 }
 

@@ -7,7 +7,8 @@ const mockRegister = (name) => (handler) => {
 const mockNami = {
   Nami: { sdkConfigured: async () => false, configure: async () => true },
   NamiCustomerManager: {
-    loggedInId: async () => undefined,
+    loggedInId: jest.fn(),
+    logout: jest.fn(() => mockHandlers.account('logout', true)),
     registerAccountStateHandler: mockRegister('account'),
     login: jest.fn(() => mockHandlers.account('login', mockLoginSucceeds)),
   },
@@ -39,6 +40,13 @@ test("a purchase is made under the member's id", async () => {
   await store.showPaywall('lena', onPurchase);
   expect(mockNami.NamiCustomerManager.login).toHaveBeenCalledWith('lena');
   expect(onPurchase).toHaveBeenCalledTimes(1);
+});
+
+test('another member who is still logged in is logged out first', async () => {
+  const { loggedInId, logout, login } = mockNami.NamiCustomerManager;
+  loggedInId.mockResolvedValueOnce('jonas');
+  await store.showPaywall('lena', jest.fn());
+  expect(logout.mock.invocationCallOrder[0]).toBeLessThan(login.mock.invocationCallOrder[0]);
 });
 
 test('nothing is sold to a member whom Nami could not log in', async () => {

@@ -35,6 +35,25 @@ test('the lounge counts down, opens with the uploaded show, and carries chat and
     .poll(() => anna.page.locator('video').evaluate((video) => !video.paused && video.videoWidth))
     .toBe(160);
 
+  // The browser's picker needs a TV, so its answers are played as the Remote Playback API specifies them.
+  const video = anna.page.locator('video');
+  async function cast(refusal?) {
+    await video.evaluate(({ remote }, name) => {
+      remote.prompt = async () => {
+        if (name) throw new DOMException('', name);
+        remote.dispatchEvent(new Event('connect'));
+      };
+    }, refusal);
+    await anna.page.getByRole('button', { name: 'Auf den Fernseher' }).click();
+  }
+  await cast('NotFoundError');
+  await expect(anna.page.getByText('Dieser Browser findet keinen Fernseher.')).toBeVisible();
+  await expect(video).toHaveJSProperty('muted', true);
+  await cast();
+  await expect(video).toHaveJSProperty('muted', false);
+  await video.evaluate(({ remote }) => remote.dispatchEvent(new Event('disconnect')));
+  await expect(video).toHaveJSProperty('muted', true);
+
   await admin.page.getByRole('textbox', { name: 'Nachricht' }).fill('Guten Abend');
   await admin.page.keyboard.press('Enter');
   await expect(anna.page.getByText('Guten Abend')).toBeVisible();

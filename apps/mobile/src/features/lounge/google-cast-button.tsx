@@ -1,31 +1,37 @@
 import { useEffect, useEffectEvent } from 'react';
 import { CastButton, MediaRepeatMode, useRemoteMediaClient } from 'react-native-google-cast';
+import { toast } from '@/platform/toast';
 import { useColors } from '@/ui/theme';
 import { size } from '@/ui/tokens';
+import { useTexts } from './texts';
 
 interface GoogleCastButtonProps {
   url: string;
-  label: string;
   /** Where the TV should start. */
   positionSeconds: () => number;
   onCasting: (casting: boolean) => void;
 }
 
-export default function GoogleCastButton({ url, label, positionSeconds, onCasting }: GoogleCastButtonProps) {
-  const client = useRemoteMediaClient();
+export default function GoogleCastButton({ url, positionSeconds, onCasting }: GoogleCastButtonProps) {
+  // iOS suspends the session in the background while the TV plays on. Coming back must not start the show anew.
+  const client = useRemoteMediaClient({ ignoreSessionUpdatesInBackground: true });
+  const t = useTexts();
   const { text } = useColors();
   const follow = useEffectEvent(() => {
     onCasting(!!client);
-    const items = [{ mediaInfo: { contentUrl: url, contentType: 'video/mp4' } }];
+    const items = [{ mediaInfo: { contentUrl: url, contentType: 'video/mp4', metadata: { type: 'generic' as const, title: t('lounge') } } }];
     // A queue of one, because only a queue can repeat.
     client
       ?.loadMedia({ queueData: { items, repeatMode: MediaRepeatMode.ALL, startTime: positionSeconds() } })
-      .catch(() => onCasting(false));
+      .catch(() => {
+ onCasting(false);
+ toast.error(t('castFailed'));
+ });
   });
   useEffect(() => follow(), [client, url]);
   return (
     <CastButton
-      accessibilityLabel={label}
+      accessibilityLabel={t('cast')}
       style={{ width: size.target, height: size.target, tintColor: text }}
     />
   );

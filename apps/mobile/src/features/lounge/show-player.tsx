@@ -1,20 +1,20 @@
 import type { Show } from '@spotter/domain/lounge/endpoints';
-import { useEvent } from 'expo';
+import { useEvent, useEventListener } from 'expo';
 import { useVideoPlayer, VideoAirPlayButton, VideoView, type VideoPlayer } from 'expo-video';
-import { lazy, Suspense } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { lazy, Suspense, useEffect, useEffectEvent, useState } from 'react';
+import { AppState, Platform, StyleSheet } from 'react-native';
 import { useColors } from '@/ui/theme';
 import { size } from '@/ui/tokens';
 import { positionMs } from './position';
 import { Stage } from './stage';
-import { useTexts } from './texts';
 
 // The Cast SDK is linked only where it is configured.
 const GoogleCastButton = process.env.EXPO_PUBLIC_CAST_APP_ID
   ? lazy(() => import('./google-cast-button'))
   : undefined;
 
-function joinIn(player: VideoPlayer, show: Show) {
+function follow(player: VideoPlayer, show: Show, casting: boolean) {
+  if (casting) return player.pause();
   player.currentTime = positionMs(show) / 1000;
   player.play();
 }
@@ -22,14 +22,26 @@ function joinIn(player: VideoPlayer, show: Show) {
 const setMuted = (player: VideoPlayer, muted: boolean) => void (player.muted = muted);
 
 export function ShowPlayer({ show }: { show: Show }) {
-  const t = useTexts();
   const colors = useColors();
   const player = useVideoPlayer(show.url, (created) => {
     created.loop = true;
     created.muted = true;
-    joinIn(created, show);
   });
   const { muted } = useEvent(player, 'mutedChange', { muted: true });
+  const [casting, setCasting] = useState(false);
+
+  // The player pauses in the background and stays so, and a renewed link starts from the beginning.
+  const rejoin = useEffectEvent(() => follow(player, show, casting));
+  useEffect(() => {
+    rejoin();
+    const foreground = AppState.addEventListener('change', (state) => state === 'active' && rejoin());
+    return () => foreground.remove();
+  }, [player, casting]);
+  useEventListener(player, 'sourceLoad', () => follow(player, show, casting));
+  // AirPlay plays through this player, so the TV would be silent too.
+  useEventListener(player, 'isExternalPlaybackActiveChange', ({ isExternalPlaybackActive }) =>
+    setMuted(player, !isExternalPlaybackActive),
+  );
 
   const castButtons = (
     <Suspense>
@@ -44,9 +56,8 @@ export function ShowPlayer({ show }: { show: Show }) {
       {GoogleCastButton && (
         <GoogleCastButton
           url={show.url}
-          label={t('cast')}
           positionSeconds={() => positionMs(show) / 1000}
-          onCasting={(casting) => (casting ? player.pause() : joinIn(player, show))}
+          onCasting={setCasting}
         />
       )}
     </Suspense>

@@ -1,6 +1,6 @@
 import type { Show } from '@spotter/domain/lounge/endpoints';
 import Cast from 'lucide-react-native/icons/cast';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState, type SyntheticEvent } from 'react';
 import { toast } from '@/platform/toast';
 import { IconButton } from '@/ui/icon-button';
 import { positionMs } from './position';
@@ -13,21 +13,37 @@ export function ShowPlayer({ show }: { show: Show }) {
   // Browsers start a video by themselves only without sound.
   const [muted, setMuted] = useState(true);
 
+  // The TV plays with this element's volume. The browser's own menu can connect one too.
+  useEffect(() => {
+    const remote = video.current?.remote;
+    if (!remote) return;
+    remote.onconnect = () => setMuted(false);
+    remote.ondisconnect = () => setMuted(true);
+  }, []);
+
   async function cast() {
     try {
       await video.current?.remote.prompt();
-      setMuted(false);
     } catch (error) {
       const dismissed = error instanceof DOMException && error.name === 'NotAllowedError';
       if (!dismissed) toast.info(t('noTv'));
     }
   }
 
+  function mute(next: boolean) {
+    setMuted(next);
+    // In power-saving mode a browser starts nothing without a tap.
+    video.current?.play().catch(() => {});
+  }
+
+  const joinIn = ({ currentTarget }: SyntheticEvent<HTMLVideoElement>) =>
+    void (currentTarget.currentTime = positionMs(show) / 1000);
+
   return (
     <Stage
       show={show}
       muted={muted}
-      onMute={setMuted}
+      onMute={mute}
       castButtons={<IconButton icon={Cast} label={t('cast')} onPress={cast} />}
     >
       <video
@@ -38,7 +54,8 @@ export function ShowPlayer({ show }: { show: Show }) {
         loop
         playsInline
         muted={muted}
-        onLoadedMetadata={({ currentTarget }) => void (currentTarget.currentTime = positionMs(show) / 1000)}
+        onLoadedMetadata={joinIn}
+        onPlay={joinIn}
         style={{ width: '100%', height: '100%', objectFit: 'cover' }}
       />
     </Stage>

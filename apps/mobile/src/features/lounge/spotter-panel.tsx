@@ -71,7 +71,8 @@ export function SpotterPanel() {
     invalidates: ['GET /spotter/questions'],
     onError: false,
     onSuccess({ answer }, { params, body }) {
-      setText('');
+      // The next question may be under way already.
+      setText((typed) => (typed === body.question ? '' : typed));
       if (answer)
         updateAnswers('GET /spotter/questions', (old) => ({
           ...old,

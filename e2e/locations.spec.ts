@@ -39,3 +39,18 @@ test('a pin greys after two minutes and goes when its share ends', async ({ memb
   await server.moveClock({ minutes: 27 });
   await expect(jonas.page.getByText('Gerade teilt niemand')).toBeVisible();
 });
+
+test('a share that is stopped without a signal ends once there is one', async ({ member }) => {
+  const { page, api } = await member({ homeAirport: 'FRA' }, { geolocation: START });
+  await page.goto('/map?layer=friends');
+  await page.getByRole('button', { name: 'Standort teilen' }).click();
+  await page.getByText('2 Std.').click();
+  await expect(page.getByRole('button', { name: 'Beenden' })).toBeVisible();
+
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: 'Beenden' }).click();
+  await expect(page.getByText('Wartet auf Netz')).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(page.getByRole('button', { name: 'Standort teilen' })).toBeVisible();
+  expect(await api('GET /locations')).toMatchObject({ sharingUntil: null });
+});

@@ -2,9 +2,8 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { useFriends } from '@/features/friends';
-import { useApiPages, useApiQuery } from '@/platform/queries';
-import { useDebounced } from '@/platform/use-debounced';
+import { useFriends, useMemberSearch } from '@/features/friends';
+import { useApiPages } from '@/platform/queries';
 import { Avatar } from '@/ui/avatar';
 import { IconButton } from '@/ui/icon-button';
 import { SearchInput } from '@/ui/input';
@@ -29,20 +28,14 @@ function NewChatSheet({
   onClose: () => void;
 }) {
   const t = useTexts();
-  const [search, setSearch] = useState('');
-  const q = useDebounced(search.trim());
   const friends = useFriends();
-  const found = useApiQuery(
-    'GET /members',
-    { query: { q } },
-    { enabled: !!q, keepPrevious: true, persist: false },
-  );
+  const { input, found } = useMemberSearch();
   return (
     <Sheet title={t('newChat')} onClose={onClose}>
-      <SearchInput label={t('findMember')} value={search} onChangeText={setSearch} maxLength={50} />
+      <SearchInput label={t('findMember')} {...input} />
       <VStack gap="none">
         <Row icon={Users} title={t('newGroup')} onPress={onGroup} />
-        <StateView query={q ? found : friends} empty={{ icon: Users, text: t('nobody') }}>
+        <StateView query={found ?? friends} empty={{ icon: Users, text: t('nobody') }}>
           {(members) =>
             members.map((member) => (
               <Row

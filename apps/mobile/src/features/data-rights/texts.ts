@@ -40,10 +40,10 @@ export const useTexts = defineTexts('data-rights', {
     delete: 'Request deletion',
     deleteQuestion: 'Really delete your account?',
     deleteWarning:
-      'After {{days}} days your photos, logbook and messages are gone for ever. Download your export first.',
+      'After {{days}} days your photos, logbook and messages are gone for good. Download your export first.',
     pending: 'Your account is hidden and will be deleted for good on {{date}}.',
     withdraw: 'Withdraw deletion',
-    withdrawn: 'Good to have you stay.',
+    withdrawn: 'Glad you are staying.',
   },
 });
 

@@ -1,10 +1,7 @@
 import type { RelatedMember } from '@spotter/domain/friends/endpoints';
 import Share from 'lucide-react-native/icons/share';
-import { useState } from 'react';
 import { useMe } from '@/platform/me';
-import { useApiQuery } from '@/platform/queries';
 import { shareLink } from '@/platform/share';
-import { useDebounced } from '@/platform/use-debounced';
 import { Avatar } from '@/ui/avatar';
 import { Card } from '@/ui/card';
 import { IconButton } from '@/ui/icon-button';
@@ -17,6 +14,7 @@ import { Text } from '@/ui/text';
 import { FriendButton } from './friend-button';
 import { useFriendTexts } from './friend-texts';
 import { useFriends } from './use-friends';
+import { useMemberSearch } from './use-member-search';
 
 function Members({ members }: { members: RelatedMember[] }) {
   return (
@@ -52,14 +50,8 @@ function Groups({ related }: { related: RelatedMember[] }) {
 export function FriendsScreen() {
   const t = useFriendTexts();
   const me = useMe();
-  const [text, setText] = useState('');
-  const q = useDebounced(text.trim());
   const friends = useFriends();
-  const found = useApiQuery(
-    'GET /members',
-    { query: { q } },
-    { enabled: q !== '', keepPrevious: true, persist: false },
-  );
+  const { input, found } = useMemberSearch();
   const invite = {
     icon: Share,
     label: t('invite'),
@@ -67,8 +59,8 @@ export function FriendsScreen() {
   };
   return (
     <Screen title={t('title')} actions={<IconButton {...invite} />} onRefresh={friends.refetch}>
-      <SearchInput label={t('search')} value={text} onChangeText={setText} maxLength={50} />
-      {q ? (
+      <SearchInput label={t('search')} {...input} />
+      {found ? (
         <StateView query={found} empty={{ text: t('noMatch'), action: invite }}>
           {(members) => <Members members={members} />}
         </StateView>

@@ -54,7 +54,7 @@ export const useTexts = defineTexts('onboarding', {
     profileAction: 'Fill in profile',
     homeAirport: 'Home airport',
     homeAirportTitle: 'Your home airport',
-    homeAirportText: 'We tell you of its special liveries by ourselves.',
+    homeAirportText: 'You hear of its special liveries automatically.',
     homeAirportAction: 'Choose airport',
     alert: 'First alert',
     alertTitle: 'Your first alert',

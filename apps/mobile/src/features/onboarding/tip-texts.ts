@@ -3,7 +3,7 @@ import { defineTexts } from '@/platform/texts';
 export const useTipTexts = defineTexts('tips', {
   de: {
     dismiss: 'Tipp ausblenden',
-    feed: 'Tipp auf einen Ort, um den Feed danach zu filtern. Halte ihn gedrückt für die Route.',
+    feed: 'Tippe auf einen Ort, um den Feed danach zu filtern. Halte ihn gedrückt für die Route.',
     today: 'Gelb heißt Sonderlackierung. Öffne einen Flug, um zu sehen, wo du am besten stehst.',
     map: 'Check am Spot ein, dann sehen andere eine Stunde lang, dass dort etwas los ist.',
     community: 'Hier triffst du andere Spotter. Für Freunde reicht ein Name oder dein Einladungslink.',
@@ -12,7 +12,7 @@ export const useTipTexts = defineTexts('tips', {
     logbook: 'Dein Logbuch siehst nur du. Eine bestehende Liste kannst du importieren.',
     collection: 'Jeder Beitrag mit Kennung ergänzt die Galerie dieses Flugzeugs.',
     chat: 'Halte das Mikrofon gedrückt, um eine Sprachnachricht aufzunehmen.',
-    events: 'Sag zu, dann planst du im Chat des Treffens mit.',
+    events: 'Sag zu, dann planst du im Chat des Events mit.',
     forum: 'Neue Themen erscheinen auch im Feed. Stimm für die, die dir helfen.',
     trips: 'Trag deinen Flug ein, dann können dich andere spotten. Deinen Namen sehen zunächst nur Freunde.',
     live: 'Läuft ein Stream, siehst du ihn auch oben im Feed.',
@@ -29,7 +29,7 @@ export const useTipTexts = defineTexts('tips', {
     logbook: 'Only you see your logbook. You can import a list that you already keep.',
     collection: "Each post with a registration adds to that aircraft's gallery.",
     chat: 'Press and hold the microphone to record a voice message.',
-    events: "Say that you are going, and you can plan along in the event's chat.",
+    events: "Say that you are going to join the event's planning chat.",
     forum: 'New topics also appear in the feed. Upvote those that help you.',
     trips: 'Enter your flight so that others can spot you. At first only friends see your name.',
     live: 'While a stream is on, you also see it at the top of the feed.',

@@ -10,7 +10,7 @@ export const useLegalTexts = defineTexts('legal', {
     open: 'Seite öffnen',
     unset: 'Der Betreiber dieser Community hat hier noch keinen eigenen Text hinterlegt.',
     termsDefault:
-      'Du bist mindestens 16 Jahre alt.\n\nDu teilst nur Fotos, Videos und Texte, an denen du die Rechte hast. Sie bleiben deine; du erlaubst, dass sie anderen Mitgliedern gezeigt werden.\n\nBeleidigungen, Belästigung, Spam und rechtswidrige Inhalte werden entfernt und können zur Sperre führen. Gegen eine Entscheidung kannst du Einspruch einlegen.\n\nRespektiere Zäune, Privatgrund und die Regeln der Flughäfen. Flugzeiten und Prognosen sind ohne Gewähr.',
+      'Du bist mindestens 16 Jahre alt.\n\nDu teilst nur Fotos, Videos und Texte, an denen du die Rechte hast. Sie bleiben deine; du erlaubst, dass sie anderen Mitgliedern gezeigt werden.\n\nBeleidigungen, Belästigung, Spam und rechtswidrige Inhalte werden entfernt und können zur Sperre führen. Gegen eine Entscheidung kannst du Widerspruch einlegen.\n\nRespektiere Zäune, Privatgrund und die Regeln der Flughäfen. Flugzeiten und Prognosen sind ohne Gewähr.',
     privacyDefault:
       'Gespeichert werden deine E-Mail-Adresse, dein Profil und was du selbst anlegst. Andere Mitglieder sehen deine E-Mail-Adresse nie.\n\nFotos, die andere abrufen können, enthalten keine GPS-Daten. Deinen Standort sehen nur Freunde und nur, solange du ihn teilst.\n\nIn den Einstellungen kannst du alle deine Daten exportieren und dein Konto löschen.',
     imprintDefault: 'Wende dich an die Person oder den Verein, von dem du die Adresse dieser Community hast.',

@@ -33,7 +33,7 @@ export const useTexts = defineTexts('settings', {
     signOut: 'Sign out',
     homeAirport: 'Home airport',
     homeAirportText:
-      'Your maps start here, and we tell you of special liveries at this airport by ourselves.',
+      'Your maps start here, and you hear of special liveries at this airport automatically.',
     credits: 'Data and libraries',
     data: 'Data',
     libraries: 'Libraries',

@@ -5,13 +5,14 @@ import Radio from 'lucide-react-native/icons/radio';
 import { LocationNotice } from '@/features/map';
 import { useFormat } from '@/platform/format';
 import { useLocation } from '@/platform/location';
+import { useStatusText } from '@/platform/outbox';
 import { toast } from '@/platform/toast';
 import { Button } from '@/ui/button';
 import { showMenu } from '@/ui/dialogs';
 import { Row } from '@/ui/row';
 import { VStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { startSharing, stopSharing, useSharing } from './sharing';
+import { startSharing, stopSharing, useSharing, useUnsentStop } from './sharing';
 import { useTexts } from './texts';
 
 const MINUTES = [30, 60, 120, 240, 480];
@@ -25,21 +26,22 @@ export function SharingControl({ until }: { until: string | null }) {
     mutationFn: (share: [Point, number]) => startSharing(...share),
     onError: toast.error,
   });
-  const stop = useMutation({ mutationFn: stopSharing, onError: toast.error });
+  const stopping = useUnsentStop();
+  const statusText = useStatusText();
 
   if (until) {
     return (
       <Row
         icon={Radio}
         title={t('sharingUntil', { time: format.time(until) })}
-        subtitle={t(fromHere ? 'sharingHint' : 'sharingElsewhere')}
+        subtitle={stopping ? statusText(stopping) : t(fromHere ? 'sharingHint' : 'sharingElsewhere')}
         action={
           <Button
             compact
             variant="danger"
             label={t('stop')}
-            loading={stop.isPending}
-            onPress={() => stop.mutate()}
+            loading={stopping && !stopping.failed}
+            onPress={() => stopSharing().catch(toast.error)}
           />
         }
       />

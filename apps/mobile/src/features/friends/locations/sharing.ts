@@ -4,8 +4,12 @@ import { MINUTE_MS } from '@spotter/domain/time/units';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { api } from '@/platform/api';
+import { call, discard, enqueue, useOutbox } from '@/platform/outbox';
 import { invalidate } from '@/platform/queries';
 import { onSignOut } from '@/platform/session';
+import { useTexts } from './texts';
+
+const STOP = 'stop-sharing';
 
 /** Only the device that started a share sends, so that a computer at home never gives the home away. */
 export const useSharing = create<{ until: number | null }>()(
@@ -18,15 +22,24 @@ export const useSharing = create<{ until: number | null }>()(
 export const stopSending = () => useSharing.setState({ until: null });
 
 export async function startSharing({ lat, lng }: Point, minutes: number) {
+  await discard(STOP);
   await api('PUT /me/sharing', { body: { lat, lng, minutes } });
   useSharing.setState({ until: Date.now() + minutes * MINUTE_MS });
   await invalidate('GET /locations');
 }
 
-export async function stopSharing() {
+/** Through the outbox, so that the last position leaves the friends' maps even if there is no signal right now. */
+export function stopSharing() {
   stopSending();
-  await api('DELETE /me/sharing');
-  await invalidate('GET /locations');
+  return enqueue({
+    id: STOP,
+    lane: STOP,
+    label: useTexts.translate('stopSharing'),
+    call: call('DELETE /me/sharing', {}),
+    invalidates: ['GET /locations'],
+  });
 }
 
-onSignOut({ beforeSignOut: () => useSharing.getState().until && stopSharing(), cleanUp: stopSending });
+export const useUnsentStop = () => useOutbox(STOP).at(-1);
+
+onSignOut({ beforeSignOut: () => useSharing.getState().until && api('DELETE /me/sharing'), cleanUp: stopSending });

@@ -1,0 +1,11 @@
+import { useState } from 'react';
+import { useApiQuery } from '@/platform/queries';
+import { useDebounced } from '@/platform/use-debounced';
+
+/** `input` goes on a `SearchInput`. `found` is undefined while nothing is typed. */
+export function useMemberSearch() {
+  const [text, setText] = useState('');
+  const q = useDebounced(text.trim());
+  const query = useApiQuery('GET /members', { query: { q } }, { enabled: !!q, keepPrevious: true, persist: false });
+  return { input: { value: text, onChangeText: setText, maxLength: 50 }, found: q ? query : undefined };
+}

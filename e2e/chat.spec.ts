@@ -60,7 +60,9 @@ test('nothing is missed or reordered across a lost connection', async ({ member 
     await expect(page.getByTestId('message')).toHaveText([/Erste/, /Zweite/, /Dritte/, /Vierte/]);
 });
 
-test('a long history opens at its end, pages back to its start, and holds still for a reader', async ({ member }) => {
+test('a long history opens at its end, pages back to its start, and holds still for a reader', async ({
+  member,
+}) => {
   const { anna, send } = await friendsInChat(member);
   await anna.page.goto('/chat');
   for (let number = 1; number <= 110; number++) await send(`Nummer ${number}.`);
@@ -75,7 +77,10 @@ test('a long history opens at its end, pages back to its start, and holds still 
   await bubble(anna, 'Nummer 50.').scrollIntoViewIfNeeded();
   const place = await bubble(anna, 'Nummer 50.').boundingBox();
   await send('Siehe https://spotter.example/25l.');
-  await expect(anna.page.getByRole('link', { name: /25l$/ })).toHaveAttribute('href', 'https://spotter.example/25l');
+  await expect(anna.page.getByRole('link', { name: /25l$/ })).toHaveAttribute(
+    'href',
+    'https://spotter.example/25l',
+  );
   expect(await bubble(anna, 'Nummer 50.').boundingBox()).toEqual(place);
 
   await write(anna, 'Danke');

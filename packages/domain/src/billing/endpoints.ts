@@ -9,7 +9,10 @@ export const billingEndpoints = {
     access: 'member',
     response: z.object({ sources: z.array(z.enum(['store', 'grant', 'test'])), testPurchase: z.boolean() }),
   },
-  'PUT /premium/test-purchase': { summary: 'Start a month of premium without paying. Only the demo has this.', access: 'member' },
+  'PUT /premium/test-purchase': {
+    summary: 'Start a month of premium without paying. Only the demo has this.',
+    access: 'member',
+  },
   'DELETE /premium/test-purchase': { summary: "End the demo's test purchase", access: 'member' },
   'PUT /admin/members/:id/premium': {
     summary: "Grant premium until a time, or take a grant back with null. A store's subscription stays.",

@@ -33,7 +33,11 @@ export const liveEndpoints = {
     access: 'member',
     response: z.array(stream),
   },
-  'PUT /streams/:id/reminder': { summary: 'Ask to be told when a stream goes live', access: 'member', params: byId },
+  'PUT /streams/:id/reminder': {
+    summary: 'Ask to be told when a stream goes live',
+    access: 'member',
+    params: byId,
+  },
   'DELETE /streams/:id/reminder': { summary: 'Take a reminder back', access: 'member', params: byId },
   'PUT /admin/streams/:id': {
     summary: 'Plan a stream or set its state',

@@ -17,7 +17,9 @@ import { useTexts } from './texts';
 
 const LISTS = ['GET /conversations', 'GET /conversations/unread'] as const;
 
-const useMute = defineSwitch('/conversations/:id/mute', { invalidates: [...LISTS, 'GET /conversations/:id'] });
+const useMute = defineSwitch('/conversations/:id/mute', {
+  invalidates: [...LISTS, 'GET /conversations/:id'],
+});
 
 export const useLeave = () =>
   useApiMutation('DELETE /conversations/:id/membership', {
@@ -39,7 +41,8 @@ export function ConversationMenu({ conversation }: { conversation: ApiResponse<'
   }));
   async function askToLeave() {
     const message = kind === 'event' ? t('leaveEvent') : undefined;
-    if (await confirm({ title: `${t('leave')}?`, message, action: t('leave'), danger: true })) leave.mutate({ params });
+    if (await confirm({ title: `${t('leave')}?`, message, action: t('leave'), danger: true }))
+      leave.mutate({ params });
   }
 
   const show = () =>

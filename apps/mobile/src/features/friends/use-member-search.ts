@@ -6,6 +6,10 @@ import { useDebounced } from '@/platform/use-debounced';
 export function useMemberSearch() {
   const [text, setText] = useState('');
   const q = useDebounced(text.trim());
-  const query = useApiQuery('GET /members', { query: { q } }, { enabled: !!q, keepPrevious: true, persist: false });
+  const query = useApiQuery(
+    'GET /members',
+    { query: { q } },
+    { enabled: !!q, keepPrevious: true, persist: false },
+  );
   return { input: { value: text, onChangeText: setText, maxLength: 50 }, found: q ? query : undefined };
 }

@@ -19,14 +19,22 @@ export default function GoogleCastButton({ url, positionSeconds, onCasting }: Go
   const { text } = useColors();
   const follow = useEffectEvent(() => {
     onCasting(!!client);
-    const items = [{ mediaInfo: { contentUrl: url, contentType: 'video/mp4', metadata: { type: 'generic' as const, title: t('lounge') } } }];
+    const items = [
+      {
+        mediaInfo: {
+          contentUrl: url,
+          contentType: 'video/mp4',
+          metadata: { type: 'generic' as const, title: t('lounge') },
+        },
+      },
+    ];
     // A queue of one, because only a queue can repeat.
     client
       ?.loadMedia({ queueData: { items, repeatMode: MediaRepeatMode.ALL, startTime: positionSeconds() } })
       .catch(() => {
- onCasting(false);
- toast.error(t('castFailed'));
- });
+        onCasting(false);
+        toast.error(t('castFailed'));
+      });
   });
   useEffect(() => follow(), [client, url]);
   return (

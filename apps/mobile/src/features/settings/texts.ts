@@ -32,8 +32,7 @@ export const useTexts = defineTexts('settings', {
     about: 'About Spotter',
     signOut: 'Sign out',
     homeAirport: 'Home airport',
-    homeAirportText:
-      'Your maps start here, and you hear of special liveries at this airport automatically.',
+    homeAirportText: 'Your maps start here, and you hear of special liveries at this airport automatically.',
     credits: 'Data and libraries',
     data: 'Data',
     libraries: 'Libraries',

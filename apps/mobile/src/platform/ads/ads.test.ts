@@ -1,5 +1,10 @@
 const mockInitialize = jest.fn();
-const mockConsent = { gatherConsent: jest.fn(), getUserChoices: jest.fn(), requestInfoUpdate: jest.fn(), showPrivacyOptionsForm: jest.fn() };
+const mockConsent = {
+  gatherConsent: jest.fn(),
+  getUserChoices: jest.fn(),
+  requestInfoUpdate: jest.fn(),
+  showPrivacyOptionsForm: jest.fn(),
+};
 jest.mock('react-native-google-mobile-ads', () => ({
   __esModule: true,
   default: () => ({ initialize: mockInitialize }),

@@ -8,7 +8,13 @@ jest.mock('@twilio/conversations', () => {
 jest.useFakeTimers();
 
 function connect(renew = async () => ({ token: 'second' })) {
-  const listeners = { onMessage: jest.fn(), onTyping: jest.fn(), onReconnect: jest.fn(), onLost: jest.fn(), renew };
+  const listeners = {
+    onMessage: jest.fn(),
+    onTyping: jest.fn(),
+    onReconnect: jest.fn(),
+    onLost: jest.fn(),
+    renew,
+  };
   connectTwilio({ token: 'first', region: 'ie1' }, listeners);
   return { ...listeners, client: Client.mock.results.at(-1).value };
 }

@@ -44,7 +44,8 @@ async function namiFor(memberId: string) {
   const customers = sdk.NamiCustomerManager;
   const perform = (wanted: 'login' | 'logout', start: () => void) =>
     outcomeOf(
-      (settle) => customers.registerAccountStateHandler((action, success) => action === wanted && settle(success)),
+      (settle) =>
+        customers.registerAccountStateHandler((action, success) => action === wanted && settle(success)),
       start,
     );
   const present = await customers.loggedInId();

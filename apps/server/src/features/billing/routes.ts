@@ -10,8 +10,10 @@ export const billingRoutes = implement(billingEndpoints, {
     sources: await runningSources(db, now),
     testPurchase: settings.DEMO,
   }),
-  'PUT /premium/test-purchase': ({ member }) => afterCommit((context) => setTestPurchase(context, member.id, true)),
-  'DELETE /premium/test-purchase': ({ member }) => afterCommit((context) => setTestPurchase(context, member.id, false)),
+  'PUT /premium/test-purchase': ({ member }) =>
+    afterCommit((context) => setTestPurchase(context, member.id, true)),
+  'DELETE /premium/test-purchase': ({ member }) =>
+    afterCommit((context) => setTestPurchase(context, member.id, false)),
   'PUT /admin/members/:id/premium': ({ db, params, body }) =>
     sql`select private.grant_premium(${params.id}, ${body.until})`.execute(db),
   'POST /webhooks/nami': async ({ context, request }) => {

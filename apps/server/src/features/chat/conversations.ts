@@ -67,9 +67,11 @@ export const countUnread = (db: Db) =>
     .where(unread, '>', 0)
     .executeTakeFirstOrThrow();
 
-const ownMembership = (db: Db, id: string) => db.updateTable('conversationMembers').where('conversationId', '=', id);
+const ownMembership = (db: Db, id: string) =>
+  db.updateTable('conversationMembers').where('conversationId', '=', id);
 
-export const setMuted = (db: Db, id: string, muted: boolean) => ownMembership(db, id).set({ muted }).execute();
+export const setMuted = (db: Db, id: string, muted: boolean) =>
+  ownMembership(db, id).set({ muted }).execute();
 
 export async function markRead(db: Db, id: string, seq: number) {
   const lastSeq = db.selectFrom('conversations').select('lastSeq').where('id', '=', id);

@@ -123,7 +123,9 @@ test('a reply is saved once, tells the others in the topic, and stops when the t
 
   const categoryId = await newCategory();
   await moderator.api('PUT /admin/threads/:id/category', { params: thread.params, body: { categoryId } });
-  expect((await first.api('GET /threads', { query: { categoryId } })).items).toMatchObject([{ locked: true }]);
+  expect((await first.api('GET /threads', { query: { categoryId } })).items).toMatchObject([
+    { locked: true },
+  ]);
   await moderator.api('DELETE /admin/threads/:id/lock', { params: thread.params });
   await reply(first, thread, 'Dritte');
 });

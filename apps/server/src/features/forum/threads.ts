@@ -46,4 +46,6 @@ export const manageThread = (
   id: string,
   { pinned, locked, categoryId }: Partial<Pick<Thread, 'pinned' | 'locked' | 'categoryId'>>,
 ) =>
-  sql`select private.manage_thread(${id}, ${pinned ?? null}, ${locked ?? null}, ${categoryId ?? null})`.execute(db);
+  sql`select private.manage_thread(${id}, ${pinned ?? null}, ${locked ?? null}, ${categoryId ?? null})`.execute(
+    db,
+  );

@@ -54,11 +54,18 @@ test('a removed profile shows no name, words or picture to others, and comes bac
 test('the notice of a comment goes when the comment is removed or deleted', async () => {
   const writer = await server.member();
   const postId = await uploadPost(reader);
+  await server.runJobs();
   const [rude, hasty] = [randomUUID(), randomUUID()];
-  for (const [id, body] of [[rude, 'Rude words'], [hasty, 'Hasty words']]) {
+  for (const [id, body] of [
+    [rude, 'Rude words'],
+    [hasty, 'Hasty words'],
+  ]) {
     await writer.api('PUT /comments/:id', { params: { id }, body: { postId, body } });
   }
-  const inbox = async () => JSON.stringify(await reader.api('GET /notifications')).match(/\w+ words/g)?.sort();
+  const inbox = async () =>
+    JSON.stringify(await reader.api('GET /notifications'))
+      .match(/\w+ words/g)
+      ?.sort();
   expect(await inbox()).toEqual(['Hasty words', 'Rude words']);
 
   await writer.api('DELETE /comments/:id', { params: { id: hasty } });

@@ -42,4 +42,7 @@ export function stopSharing() {
 
 export const useUnsentStop = () => useOutbox(STOP).at(-1);
 
-onSignOut({ beforeSignOut: () => useSharing.getState().until && api('DELETE /me/sharing'), cleanUp: stopSending });
+onSignOut({
+  beforeSignOut: () => useSharing.getState().until && api('DELETE /me/sharing'),
+  cleanUp: stopSending,
+});

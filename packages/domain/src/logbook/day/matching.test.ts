@@ -4,7 +4,12 @@ import { instantOf, wallClockOf } from './camera-clock.ts';
 import { matchBursts } from './matching.ts';
 
 const minutes = (count: number) => count * 60_000;
-const movements = [0, 2, 7, 9, 14, 30].map((minute) => ({ id: `at ${minute}`, at: minutes(minute) }));
+const flight = (minute: number, id = `at ${minute}`, direction: 'arr' | 'dep' = 'dep') => ({
+  id,
+  direction,
+  at: minutes(minute),
+});
+const movements = [0, 2, 7, 9, 14, 30].map((minute) => flight(minute));
 const firstOf = ({ suggestions }: ReturnType<typeof matchBursts>) =>
   suggestions.map((ranked) => ranked[0]?.id);
 
@@ -33,8 +38,21 @@ test('one wrong confirmation among three does not move the clock', () => {
 });
 
 test('two bursts near one movement do not both get it first', () => {
-  const close = [0, 1].map((minute) => ({ id: `at ${minute}`, at: minutes(minute) }));
+  const close = [flight(0), flight(1)];
   expect(firstOf(matchBursts([{ at: 32_000 }, { at: 70_000 }], close, new Map()))).toEqual(['at 0', 'at 1']);
+});
+
+test('flights that share a scheduled time leave one by one, and a confirmed one is not offered again', () => {
+  const board = [...['a', 'b', 'c', 'd'].map((id) => flight(0, id)), flight(5), flight(10)];
+  const bursts = [0, 1.5, 3, 4.5, 6, 10].map((minute) => ({ at: minutes(minute) }));
+  const confirmed = new Map([2, 0, 3].map((movement, burst) => [burst, board[movement]!]));
+  expect(firstOf(matchBursts(bursts, board, confirmed)).slice(3)).toEqual(['b', 'at 5', 'at 10']);
+});
+
+test.each(['arr', 'dep'] as const)('whoever has confirmed an "%s" is offered those first', (direction) => {
+  const board = [flight(0, 'first', direction), flight(3, 'arr', 'arr'), flight(3, 'dep', 'dep')];
+  const bursts = [{ at: 0 }, { at: minutes(3) }];
+  expect(firstOf(matchBursts(bursts, board, new Map([[0, board[0]!]])))[1]).toBe(direction);
 });
 
 test('a burst far from every movement gets no suggestion', () => {

@@ -1,7 +1,10 @@
+import { MINUTE_MS } from '../../time/units.ts';
+import { sumPairings, weighPairings, type Candidates } from './alignment.ts';
 import { median, type Frame } from './bursts.ts';
 
 export interface TimedMovement {
   id: string;
+  direction: 'arr' | 'dep';
   /** The best known time of landing or take-off, in milliseconds. */
   at: number;
 }
@@ -9,62 +12,67 @@ export interface TimedMovement {
 /** The movement that the member has confirmed for a burst, by the burst's index. */
 export type Confirmations<Movement> = ReadonlyMap<number, Movement>;
 
-const SECOND = 1000;
-/** Boards give whole minutes, so one confirmation fixes the clock only to within a minute. */
-const CLOCK_TRIALS = Array.from({ length: 25 }, (_, step) => (step - 12) * 5 * SECOND);
-const FAR = 90 * SECOND;
-const SUGGESTION_WINDOW = 20 * 60 * SECOND;
-const MAX_SUGGESTIONS = 5;
-
-const misfit = (difference: number) => Math.min(1, (difference / FAR) ** 2);
-
-/** What to add to the camera's time: near what the confirmations say, where all bursts together fit best. */
-function clockCorrection(
-  bursts: Frame[],
-  movements: TimedMovement[],
-  confirmed: Confirmations<TimedMovement>,
-) {
-  if (confirmed.size === 0) return 0;
-  const rough = median(
-    [...confirmed].map(([index, movement]) => movement.at - (bursts[index]?.at ?? movement.at)),
-  );
-  const differences = bursts.map((burst, index) => {
-    const known = confirmed.get(index);
-    const all = (known ? [known] : movements).map(({ at }) => at - burst.at - rough);
-    return all.filter((difference) => Math.abs(difference) < 2 * FAR);
-  });
-  const costs = CLOCK_TRIALS.map((trial) =>
-    differences.reduce(
-      (sum, near) => sum + Math.min(1, ...near.map((each) => misfit(each - trial))),
-      misfit(trial) / 100,
-    ),
-  );
-  return rough + (CLOCK_TRIALS[costs.indexOf(Math.min(...costs))] ?? 0);
+/** How a source's times relate to what happens on the runway. All in minutes. */
+interface Timing {
+  /** The density of a photo that is taken `late` after the listed time, which `ahead` other flights share. */
+  density(late: number, ahead: number): number;
+  latest: number;
+  /** How late a confirmed photo may have been, which is what remains open of the camera's clock. */
+  trials: number[];
 }
 
-/** Pairs times with movements, each at most once and in order, so that the total misfit is least. */
-function align<Movement extends TimedMovement>(times: number[], movements: Movement[]) {
-  const columns = movements.length + 1;
-  const gains = new Float32Array((times.length + 1) * columns);
-  const gain = (row: number, column: number) => gains[row * columns + column] ?? 0;
-  times.forEach((time, row) =>
-    movements.forEach(({ at }, column) => {
-      const paired = gain(row, column) + 1 - misfit(at - time);
-      gains[(row + 1) * columns + column + 1] = Math.max(
-        paired,
-        gain(row, column + 1),
-        gain(row + 1, column),
-      );
-    }),
-  );
+const SPREAD = 0.5;
+const EARLIEST = -4 * SPREAD;
+const MEAN_WAIT = 4;
+/** Photos a minute of aircraft that no board lists. */
+const STRAYS = 0.01;
+const SUGGESTION_WINDOW_MS = 20 * MINUTE_MS;
+const MAX_SUGGESTIONS = 5;
 
-  const pairs = new Map<number, Movement | undefined>();
-  for (let row = times.length, column = movements.length; row > 0 && column > 0;) {
-    if (gain(row, column) === gain(row, column - 1)) column--;
-    else if (gain(row, column) === gain(row - 1, column)) row--;
-    else pairs.set(--row, movements[--column]);
+const steps = (from: number, to: number, step: number) =>
+  Array.from({ length: 1 + (to - from) / step }, (_, index) => from + index * step);
+const bell = (minutes: number) => Math.exp(-((minutes / SPREAD) ** 2) / 2);
+const BELL_AREA = SPREAD * Math.sqrt(2 * Math.PI);
+
+const REPORTED: Timing = {
+  density: (late) => bell(late) / BELL_AREA,
+  latest: -EARLIEST,
+  trials: steps(-1, 1, 1 / 8),
+};
+/** Flights that share a time leave one by one, never early and often late. */
+const TIMETABLE: Timing = {
+  density(late, ahead) {
+    const waited = late - ahead;
+    return (waited < 0 ? bell(waited) : Math.exp(-waited / MEAN_WAIT)) / (MEAN_WAIT + BELL_AREA / 2);
+  },
+  latest: 30,
+  trials: steps(0, 20, 1),
+};
+
+/** The likeliest kind of times and error of the camera's clock, judged by all bursts together. */
+function bestFit(bursts: Frame[], times: number[], confirmed: Confirmations<TimedMovement>) {
+  const ahead = times.map((at, index) => index - times.indexOf(at));
+
+  function fit(timing: Timing, correctionMs: number) {
+    let [from, to] = [0, 0];
+    const candidates = bursts.map((burst, index): Candidates => {
+      const lateFor = (at = Infinity) => (burst.at + correctionMs - at) / MINUTE_MS;
+      while (lateFor(times[from]) > timing.latest) from++;
+      while (lateFor(times[to]) > EARLIEST) to++;
+      const known = confirmed.get(index);
+      const oddsOf = (at: number, step: number) =>
+        known && known.at !== at ? 0 : timing.density(lateFor(at), ahead[from + step] ?? 0) / STRAYS;
+      return { from, odds: times.slice(from, to).map(oddsOf) };
+    });
+    return { correctionMs, candidates, logOdds: sumPairings(candidates).logOdds };
   }
-  return pairs;
+
+  const rough = median([...confirmed].map(([index, { at }]) => at - (bursts[index]?.at ?? at)));
+  return [REPORTED, TIMETABLE]
+    .flatMap((timing) =>
+      (confirmed.size > 0 ? timing.trials : [0]).map((late) => fit(timing, rough + late * MINUTE_MS)),
+    )
+    .reduce((best, each) => (each.logOdds > best.logOdds ? each : best));
 }
 
 /** Ranked suggestions for each burst, which are in order of capture. A confirmed burst gets none. */
@@ -73,19 +81,28 @@ export function matchBursts<Movement extends TimedMovement>(
   movements: Movement[],
   confirmed: Confirmations<Movement>,
 ) {
-  const correctionMs = clockCorrection(bursts, movements, confirmed);
-  const taken = new Set([...confirmed.values()].map(({ id }) => id));
-  const free = movements.filter(({ id }) => !taken.has(id)).sort((a, b) => a.at - b.at);
-  const times = bursts.map(({ at }, index) => (confirmed.has(index) ? Infinity : at + correctionMs));
-  const pairs = align(times, free);
+  const times = movements.map(({ at }) => at).sort((a, b) => a - b);
+  const { correctionMs, candidates } = bestFit(bursts, times, confirmed);
+  const known = [...confirmed.values()];
+  const taken = new Set(known.map(({ id }) => id));
+  const free = movements.filter(({ id }) => !taken.has(id));
+  // From one spot, a spotter mostly sees either landings or take-offs.
+  const landings = known.filter(({ direction }) => direction === 'arr').length;
+  const habit = { arr: 1 + landings, dep: 1 + known.length - landings };
 
-  const suggestions = times.map((time, index) => {
-    const distance = (movement: Movement) =>
-      movement === pairs.get(index) ? -1 : Math.abs(movement.at - time);
-    return free
-      .filter((movement) => distance(movement) <= SUGGESTION_WINDOW)
-      .sort((a, b) => distance(a) - distance(b))
-      .slice(0, MAX_SUGGESTIONS);
+  const suggestions = weighPairings(candidates).map(({ from, odds }, index) => {
+    if (confirmed.has(index)) return [];
+    const distance = ({ at }: Movement) => Math.abs((bursts[index]?.at ?? 0) + correctionMs - at);
+    const near = free.filter((movement) => distance(movement) <= SUGGESTION_WINDOW_MS);
+    // Nothing tells which of the flights with one time went first, so they share its odds.
+    const oddsOf = ({ at, direction }: Movement) =>
+      (habit[direction] * odds.reduce((sum, each, step) => sum + (times[from + step] === at ? each : 0), 0)) /
+      near.filter((other) => other.at === at).length;
+    return near
+      .map((movement) => ({ movement, odds: oddsOf(movement) }))
+      .sort((a, b) => b.odds - a.odds || distance(a.movement) - distance(b.movement))
+      .slice(0, MAX_SUGGESTIONS)
+      .map(({ movement }) => movement);
   });
   return { correctionMs, suggestions };
 }

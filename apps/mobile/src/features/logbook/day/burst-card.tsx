@@ -78,6 +78,8 @@ export function BurstCard({
 }: BurstCardProps) {
   const t = useTexts();
   const time = useFormat().time(burst.at + correctionMs, AIRPORT_ZONE);
+  // A timetable gives several flights one time, and none of them is likelier than another.
+  const tied = suggestions.filter(({ at }) => at === suggestions[0]?.at).length;
   const middle = burst.frames.find(({ at }) => at === burst.at);
 
   return (
@@ -98,12 +100,12 @@ export function BurstCard({
         <Confirmed burst={burst} choice={choice} onChange={onChange} />
       ) : (
         <View>
-          {suggestions.slice(0, SHOWN_SUGGESTIONS).map((movement, rank) => (
+          {suggestions.slice(0, Math.max(SHOWN_SUGGESTIONS, tied)).map((movement, rank) => (
             <MovementRow
               key={movement.id}
               movement={movement}
               leading={<Icon icon={Circle} color="outline" />}
-              badge={rank === 0 && <Badge tone="accent" label={t('best')} />}
+              badge={rank === 0 && tied === 1 && <Badge tone="accent" label={t('best')} />}
               onPress={() => onConfirm(movement)}
             />
           ))}

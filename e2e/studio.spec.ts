@@ -123,6 +123,35 @@ test('a swipe crops a turned photo upright, in its true colours, and keeps its c
   expect(post.cameras[0]).toMatchObject({ model: 'EOS R5' });
 });
 
+test('saving shows its progress and can be cancelled, which keeps the edit', async ({ member }) => {
+  const { page } = await member();
+  await compose(page, await jpeg(plainImage(6000, 4000)));
+  await openStudio(page);
+  await tap(page, 'Mono');
+  // In the page itself, so that a slow test cannot miss the moment.
+  const cancelled = page.waitForFunction(() => {
+    const bar = document.querySelector<HTMLElement>('[role=progressbar][aria-label*=gespeichert]');
+    if (!Number(bar?.ariaValueNow)) return false;
+    bar!.parentElement!.querySelector<HTMLElement>('[role=button]')!.click();
+    return true;
+  });
+  await tap(page, 'Fertig');
+  await cancelled;
+
+  await expect(page.getByText('in voller Größe gespeichert')).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Mono' })).toHaveAttribute('aria-pressed', 'true');
+});
+
+test('the arrow keys move the crop', async ({ member }) => {
+  const { page } = await member();
+  await compose(page, await photo('keys'));
+  const preview = await openStudio(page);
+  await openTab(page, '1:1');
+  await preview.press('ArrowLeft');
+  await tap(page, 'Rückgängig');
+  await expect(page.getByText('400 × 400 px')).toBeVisible();
+});
+
 test('a pinch zooms the crop, and redo brings it back after an undo', async ({ member }) => {
   const { page } = await member();
   await compose(page, await photo('pinched'));
@@ -142,14 +171,32 @@ test('a pinch zooms the crop, and redo brings it back after an undo', async ({ m
   await expect(page.getByText('300 × 200 px')).toBeVisible();
 });
 
-test('the studio says that it needs a signal the first time, and opens once there is one', async ({
+test('the studio opens at a fence with no signal, although it was never opened before', async ({
+  member,
+}) => {
+  const { page } = await member({}, { serviceWorkers: 'allow' });
+  await page.goto('/');
+  const [worker = await page.context().waitForEvent('serviceworker')] = page.context().serviceWorkers();
+  const hasLibraries =
+    'Promise.all(self.build.libraries.map((path) => caches.match(path, { ignoreVary: true }))).then((kept) => kept.every(Boolean))';
+  await expect.poll(() => worker.evaluate(hasLibraries), { timeout: 90_000 }).toBe(true);
+
+  await page.context().setOffline(true);
+  await compose(page, await photo('fence'));
+  await openStudio(page);
+  await tap(page, 'Mono');
+  await finishEdit(page);
+  await expect(page.getByText('Bearbeitet')).toBeVisible();
+});
+
+test('a studio that could not be downloaded says so, and opens once there is a signal', async ({
   member,
 }) => {
   const { page } = await member();
   await page.route('**/*.wasm', (route) => route.abort());
   await compose(page, await photo('fence'));
   await tap(page, 'Studio');
-  await expect(page.getByText('Beim ersten Mal braucht das Studio Netz.')).toBeVisible();
+  await expect(page.getByText('Das Studio ist noch nicht geladen')).toBeVisible();
   await tap(page, 'Zurück');
   await page.unrouteAll();
   await openStudio(page);

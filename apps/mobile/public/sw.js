@@ -22,6 +22,18 @@ self.addEventListener('activate', (event) =>
   event.waitUntil(dropOldBuilds().then(() => self.clients.claim())),
 );
 
+/** One at a time, and only what is missing, so that a later visit goes on where a poor signal stopped this one. */
+async function keepLibraries() {
+  const cache = await caches.open(CACHE);
+  for (const path of self.build.libraries) {
+    if (!(await cache.match(path, { ignoreVary: true }))) await cache.add(path);
+  }
+}
+
+self.addEventListener('message', (event) => {
+  if (event.data === 'keep-libraries') event.waitUntil(keepLibraries().catch(() => {}));
+});
+
 async function fetchAndKeep(request) {
   const response = await fetch(request);
   if (response.status === 200) {

@@ -13,6 +13,7 @@ import { AppFrame } from '@/features/navigation/app-frame';
 import { CrashBoundary } from '@/features/navigation/crash-boundary';
 import { FollowNotifications } from '@/features/notifications/follow-notifications';
 import { FirstVisitTip } from '@/features/onboarding/first-visit-tip';
+import { KeepLibraries } from '@/platform/keep-libraries';
 import { queryClient } from '@/platform/query-client';
 import { startSession } from '@/platform/session';
 import { Appearance } from '@/ui/appearance';
@@ -30,6 +31,7 @@ const background = (
     <SharingRunner />
     <FollowNotifications />
     <FollowChat />
+    <KeepLibraries />
   </>
 );
 

@@ -2,7 +2,7 @@ import { changesPixels, NO_EDIT } from '@spotter/domain/studio/edit';
 import type { Layer } from '@spotter/domain/studio/layers';
 import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { useState } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { toast } from '@/platform/toast';
 import { Button } from '@/ui/button';
@@ -10,9 +10,9 @@ import { confirmDiscard } from '@/ui/dialogs';
 import { IconButton } from '@/ui/icon-button';
 import { useCommonTexts } from '@/ui/texts';
 import { size, space } from '@/ui/tokens';
-import { exportJpeg } from './drawing/draw-edit';
+import { exportJpeg } from './drawing/export-jpeg';
 import type { OpenPhoto } from './open-photo';
-import { SavingCover, untilPainted } from './saving-cover';
+import { SavingCover } from './saving-cover';
 import { Stage, type StageMode } from './stage';
 import { StudioFrame } from './studio-frame';
 import { useTexts } from './texts';
@@ -44,7 +44,7 @@ export function Editor({
   const [selectedId, select] = useState<string>();
   const [colour, setColour] = useState(COLOURS.white);
   const [penWidth, setPenWidth] = useState<number | null>(PEN_WIDTHS.medium);
-  const [saving, setSaving] = useState(false);
+  const [saving, setSaving] = useState<ComponentProps<typeof SavingCover>>();
 
   const { edit } = history;
   const isChanged = JSON.stringify(edit) !== JSON.stringify(initial);
@@ -65,27 +65,31 @@ export function Editor({
   }
 
   async function render() {
-    await untilPainted();
+    if (!changesPixels(edit)) return onDone(null);
+    const stopper = new AbortController();
+    const report = (share: number) => setSaving({ share, onCancel: () => stopper.abort() });
+    report(0);
     const scene = { photo: photo.original, typeface: photo.typeface, edit };
-    await onDone(changesPixels(edit) ? { edit, jpeg: exportJpeg(scene) } : null);
+    const jpeg = await exportJpeg(scene, stopper.signal, report);
+    if (jpeg) await onDone({ edit, jpeg });
   }
 
   async function save() {
     if (!isChanged) return onClose();
-    setSaving(true);
     await render().catch(() => toast.error(t('cannotSave')));
-    setSaving(false);
+    setSaving(undefined);
   }
 
   async function close() {
-    if (!saving && (!isChanged || (await confirmDiscard()))) onClose();
+    if (saving) saving.onCancel();
+    else if (!isChanged || (await confirmDiscard())) onClose();
   }
 
   return (
     <StudioFrame
       subtitle={subtitle}
       onClose={close}
-      action={<Button compact label={common('done')} disabled={saving} onPress={save} />}
+      action={<Button compact label={common('done')} disabled={!!saving} onPress={save} />}
       history={
         <>
           <IconButton icon={Undo} label={t('undo')} disabled={!history.canUndo} onPress={history.undo} />
@@ -117,7 +121,7 @@ export function Editor({
         {worksOnLayers && <ColourPicker value={selected?.colour ?? colour} onChange={recolour} />}
       </ScrollView>
       <ToolBar value={tool} onChange={setTool} />
-      {saving && <SavingCover />}
+      {saving && <SavingCover {...saving} />}
     </StudioFrame>
   );
 }

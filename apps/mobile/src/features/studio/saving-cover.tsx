@@ -1,27 +1,25 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
-import { makeStyles, useColors } from '@/ui/theme';
+import { useCommonTexts } from '@/ui/texts';
+import { makeStyles } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { useTexts } from './texts';
 
-const FRAMES_UNTIL_SHOWN = 3;
-
-/** The export holds JavaScript for seconds, so the cover has to be on screen first. Its spinner turns by itself. */
-export async function untilPainted() {
-  for (let frame = 0; frame < FRAMES_UNTIL_SHOWN; frame++) await new Promise(requestAnimationFrame);
-}
-
-export function SavingCover() {
+export function SavingCover({ share, onCancel }: { share: number; onCancel: () => void }) {
   const t = useTexts();
+  const common = useCommonTexts();
   const styles = useStyles();
   return (
     <View style={[StyleSheet.absoluteFill, styles.cover]}>
       <Card style={styles.card}>
-        <ActivityIndicator aria-hidden size="large" color={useColors().accent} />
         <Text center role="alert">
           {t('saving')}
         </Text>
+        <ProgressBar label={t('saving')} share={share} />
+        <Button variant="text" label={common('cancel')} disabled={share === 1} onPress={onCancel} />
       </Card>
     </View>
   );
@@ -29,5 +27,5 @@ export function SavingCover() {
 
 const useStyles = makeStyles((colors) => ({
   cover: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.overPhoto },
-  card: { maxWidth: 280, gap: space.md, padding: space.xl },
+  card: { width: 280, gap: space.md, padding: space.xl, paddingBottom: space.md },
 }));

@@ -33,6 +33,12 @@ interface StageProps {
 
 const REACH = 14;
 const WHEEL_STEPS_PER_DOUBLING = 400;
+const STEP_BY_KEY: Record<string, Vector> = {
+  ArrowLeft: { x: -8, y: 0 },
+  ArrowRight: { x: 8, y: 0 },
+  ArrowUp: { x: 0, y: -8 },
+  ArrowDown: { x: 0, y: 8 },
+};
 
 function SizedStage({ room, photo, history, mode, selected, onSelect }: StageProps & { room: Size }) {
   const t = useTexts();
@@ -79,11 +85,17 @@ function SizedStage({ room, photo, history, mode, selected, onSelect }: StagePro
     },
   });
 
-  const wheel = {
+  const mouseAndKeys = {
+    tabIndex: 0,
     onWheel: ({ deltaY }: WheelEvent) =>
       transform(selected?.id, { x: 0, y: 0 }, 2 ** (-deltaY / WHEEL_STEPS_PER_DOUBLING)),
     onMouseLeave: history.settle,
-  } as ViewProps;
+    onKeyDown({ key }: KeyboardEvent) {
+      const by = STEP_BY_KEY[key];
+      if (by) transform(selected?.id, by, 1);
+    },
+    onKeyUp: history.settle,
+  } as unknown as ViewProps;
 
   function draw(canvas: SkCanvas) {
     canvas.translate(corner.x, corner.y);
@@ -96,7 +108,7 @@ function SizedStage({ room, photo, history, mode, selected, onSelect }: StagePro
       <FrameOverlay frame={frame} corner={corner} cropping={mode.kind === 'crop'} selected={selected} />
       <View
         {...touches}
-        {...wheel}
+        {...mouseAndKeys}
         accessible
         role="img"
         aria-label={t('preview')}

@@ -13,12 +13,11 @@ import { useTexts } from './texts';
 import type { StudioProps } from './types';
 
 async function load(media: StudioProps['media']) {
-  try {
-    await loadSkia();
-  } catch {
-    return 'notLoaded';
-  }
-  const { Editor, openPhoto } = await import('./editor');
+  const editor = await loadSkia()
+    .then(() => import('./editor'))
+    .catch(() => null);
+  if (!editor) return 'notLoaded';
+  const { Editor, openPhoto } = editor;
   const photo = await openPhoto(media);
   return photo ? { Editor, photo } : 'tooManyPixels';
 }

@@ -6,10 +6,10 @@ export const useTexts = defineTexts('studio', {
     opening: 'Foto wird geöffnet',
     cannotOpen: 'Das Studio kann dieses Foto gerade nicht öffnen. Unbearbeitet kannst du es trotzdem teilen.',
     notLoaded:
-      'Beim ersten Mal braucht das Studio Netz. Dein Entwurf bleibt gespeichert, und unbearbeitet kannst du das Foto schon teilen.',
+      'Das Studio ist noch nicht geladen und braucht dafür Netz. Dein Entwurf bleibt gespeichert, und unbearbeitet kannst du das Foto schon teilen.',
     tooManyPixels:
       'Das Studio bearbeitet Fotos bis {{limit}} Megapixel. Unbearbeitet kannst du es trotzdem teilen.',
-    saving: 'Foto wird in voller Größe gespeichert. Das kann einige Sekunden dauern.',
+    saving: 'Foto wird in voller Größe gespeichert',
     cannotSave: 'Das Bild ließ sich nicht speichern. Deine Bearbeitung ist noch da.',
     undo: 'Rückgängig',
     redo: 'Wiederholen',
@@ -72,9 +72,9 @@ export const useTexts = defineTexts('studio', {
     opening: 'Opening the photo',
     cannotOpen: 'The studio cannot open this photo right now. You can still share it unedited.',
     notLoaded:
-      'The first time, the studio needs a signal. Your draft is kept, and you can already share the photo unedited.',
+      'The studio has not been downloaded yet, which needs a signal. Your draft is kept, and you can already share the photo unedited.',
     tooManyPixels: 'The studio edits photos of up to {{limit}} megapixels. You can still share it unedited.',
-    saving: 'Saving the photo at full size. This can take a few seconds.',
+    saving: 'Saving the photo at full size',
     cannotSave: 'The picture could not be saved. Your edit is still here.',
     undo: 'Undo',
     redo: 'Redo',

@@ -6,9 +6,9 @@ import sharp from 'sharp';
 import { projectRoot } from '../project.ts';
 
 const COMPRESSIBLE = /\.(m?js|css|json|geojson|svg|wasm|ttf|otf|webmanifest)$/;
-const APP_FILE = /^\/(_expo\/|assets\/.*\.(ttf|otf|woff2)$)/;
+const APP_FILE = /^\/(_expo\/|assets\/.*\.(ttf|otf|woff2|wasm)$)/;
 const MAP_FILE = /^\/(map|vendor\/maplibre)\//;
-/** Larger chunks are libraries that one screen loads on demand. They are kept once they have been used. */
+/** Larger chunks are libraries that one screen loads on demand. Only members fetch them ahead, and later. */
 const MAX_PRECACHED_BYTES = 400 * 1024;
 
 const INSTALLABLE = `<link rel="manifest" href="/manifest.webmanifest">
@@ -64,7 +64,11 @@ export async function finishBuild(folder: string, version: string) {
         loadedFirst || MAP_FILE.test(path) || (APP_FILE.test(path) && size <= MAX_PRECACHED_BYTES),
     )
     .map(({ path }) => path);
-  await writeFile(join(folder, 'build.js'), `self.build = ${JSON.stringify({ version, precached })};\n`);
+  const libraries = files
+    .map(({ path }) => path)
+    .filter((path) => APP_FILE.test(path) && !precached.includes(path));
+  const build = JSON.stringify({ version, precached, libraries });
+  await writeFile(join(folder, 'build.js'), `self.build = ${build};\n`);
 
   for (const { file, loadedFirst } of files) {
     if (loadedFirst && file.endsWith('.js'))

@@ -9,7 +9,7 @@ import {
 } from '@shopify/react-native-skia';
 import { NO_EDIT, type Edit } from '@spotter/domain/studio/edit';
 import { colourMatrix } from '@spotter/domain/studio/filters';
-import { exportSize, frameSize, type Size } from '@spotter/domain/studio/geometry';
+import { frameSize, type Size } from '@spotter/domain/studio/geometry';
 import { signatureLayer } from '@spotter/domain/studio/layers';
 import { drawLayer } from './draw-layers';
 import { owning } from './owning';
@@ -21,7 +21,6 @@ export interface Scene {
   typeface: SkTypeface;
 }
 
-const JPEG_QUALITY = 95;
 const CATMULL_ROM = [0, 0.5] as const;
 
 const drawPhoto = (canvas: SkCanvas, photo: Photo, { crop, filter, adjustments }: Edit, frame: Size) =>
@@ -65,22 +64,20 @@ export function drawEdit(canvas: SkCanvas, { photo, edit, typeface }: Scene, fra
   canvas.restore();
 }
 
-/** On the CPU: Skia's GPU surfaces end at 8,192 pixels. The caller disposes of the image. */
+/** On the CPU: Skia's GPU surfaces end at 8,192 pixels. White, since a JPEG has no transparency. */
+export function blankSurface({ width, height }: Size) {
+  const surface = Skia.Surface.Make(width, height);
+  if (!surface) throw new Error('There is not enough memory for this picture.');
+  surface.getCanvas().clear(Skia.Color('#FFFFFF'));
+  return surface;
+}
+
+/** The caller disposes of the image. */
 const flatten = (scene: Scene, size: Size) =>
   owning((own) => {
-    const surface = own(Skia.Surface.Make(size.width, size.height));
-    if (!surface) throw new Error('There is not enough memory for this picture.');
-    const canvas = surface.getCanvas();
-    canvas.clear(Skia.Color('#FFFFFF'));
-    drawEdit(canvas, scene, size);
-    surface.flush();
+    const surface = own(blankSurface(size));
+    drawEdit(surface.getCanvas(), scene, size);
     return surface.makeImageSnapshot();
-  });
-
-export const exportJpeg = (scene: Scene) =>
-  owning((own) => {
-    const image = own(flatten(scene, exportSize(scene.edit.crop, sizeOf(scene.photo))));
-    return image.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY) as Uint8Array<ArrayBuffer>;
   });
 
 /** A small copy in sRGB, quick to draw while a finger moves. */

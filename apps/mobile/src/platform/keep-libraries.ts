@@ -1,0 +1,2 @@
+/** A phone has all of the app on board. */
+export const KeepLibraries = () => null;

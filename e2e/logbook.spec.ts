@@ -42,6 +42,32 @@ test('several registrations are logged at once, then found, edited, exported and
   await expect(page.getByText('2 Einträge · 2 Flugzeuge')).toBeVisible();
 });
 
+test('a slip is mended before the line is sent, and its location can be set and removed', async ({
+  member,
+}) => {
+  const { page, api } = await member({ homeAirport: 'FRA' });
+  const entries = async () => (await api('GET /logbook/entries')).items;
+  await page.route('**/logbook/entries', (route) => route.abort());
+  await page.goto('/logbook/new?registration=D-ABYM');
+  await button(page, '1 Flugzeug eintragen').click();
+  await page.getByTestId('entry').click();
+  await page.getByLabel('Kennung', { exact: true }).fill('D-ABYN');
+  await button(page, 'Ort hinzufügen').click();
+  await button(page, 'Ort übernehmen').click();
+  await button(page, 'Speichern').click();
+  await expect(page.getByTestId('entry')).toContainText('D-ABYN');
+
+  await page.unrouteAll();
+  await page.reload();
+  await expect
+    .poll(entries)
+    .toMatchObject([{ registration: 'D-ABYN', type: 'B748', location: { lat: expect.closeTo(50, 0) } }]);
+  await page.goto(`/logbook/${(await entries())[0].id}`);
+  await button(page, 'Ort entfernen').click();
+  await button(page, 'Speichern').click();
+  await expect.poll(entries).toMatchObject([{ location: null }]);
+});
+
 test('an import asks about its dates, takes a new mapping, adds nothing twice and is undone', async ({
   member,
 }) => {

@@ -122,3 +122,9 @@ export function updateItems<Key extends PagedKey>(key: Key, change: (items: Item
     (old) => old && { ...old, pages: old.pages.map((page) => ({ ...page, items: change(page.items) })) },
   );
 }
+
+/** The items of every list of an endpoint that the device has, whatever its filters. */
+export const cachedItems = <Key extends PagedKey>(key: Key) =>
+  queryClient
+    .getQueriesData<InfiniteData<Page<ItemOf<Key>>>>({ queryKey: [key, 'pages'] })
+    .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? []);

@@ -1,10 +1,11 @@
-import { entryInput, type Entry } from '@spotter/domain/logbook/entry';
+import { entryInput } from '@spotter/domain/logbook/entry';
 import { dotted } from '@spotter/domain/text/dotted';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import Plane from 'lucide-react-native/icons/plane';
 import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
 import { AircraftFields } from '@/features/aircraft';
-import { useApiQuery } from '@/platform/queries';
+import { cachedItems, useApiQuery } from '@/platform/queries';
 import { toast } from '@/platform/toast';
 import { confirmDelete } from '@/ui/dialogs';
 import { TextField } from '@/ui/field';
@@ -16,17 +17,17 @@ import { Screen } from '@/ui/screen';
 import { StateView } from '@/ui/state-view';
 import { useCommonTexts } from '@/ui/texts';
 import { entryLink } from './entry-row';
-import { deleteEntry, listedEntry, saveEntries } from './queries';
+import { LocationField } from './location-field';
+import { deleteEntry, saveEntries, useUnsentChanges, type NewEntry } from './queries';
 import { SightingFields } from './sighting-fields';
 import { useTexts } from './texts';
 
-function EntryForm({ entry }: { entry: Entry }) {
+function EntryForm({ entry }: { entry: NewEntry }) {
   const t = useTexts();
   const common = useCommonTexts();
-  const { id, place, model, operator } = entry;
-  const registration = entry.registration ?? '';
+  const { id, registration, place = '', model = '', operator = '' } = entry;
   const form = useForm(entryInput, {
-    defaultValues: { ...entry, registration },
+    defaultValues: entry,
     async onSubmit(values) {
       // A code takes the place of the file's words.
       const words = {
@@ -73,6 +74,7 @@ function EntryForm({ entry }: { entry: Entry }) {
         label={t('flightNo')}
       />
       <SightingFields control={form.control} />
+      <LocationField control={form.control} />
     </Screen>
   );
 }
@@ -80,11 +82,19 @@ function EntryForm({ entry }: { entry: Entry }) {
 export function EntryScreen() {
   const t = useTexts();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery('GET /logbook/entries/:id', { params: { id } }, { persist: false, staleTime: 0 });
+  const [unsent] = useState(useUnsentChanges().get(id)?.entry);
+  const query = useApiQuery(
+    'GET /logbook/entries/:id',
+    { params: { id } },
+    { persist: false, staleTime: 0, enabled: !unsent },
+  );
+  if (unsent) return <EntryForm entry={unsent} />;
+
+  const listed = cachedItems('GET /logbook/entries').find((each) => each.id === id);
   // The form keeps the values that it starts with, so it waits for fresh ones unless there is no network.
-  const entry = query.isFetchedAfterMount ? query.data : query.isPaused ? listedEntry(id) : undefined;
+  const entry = query.isFetchedAfterMount ? query.data : query.isPaused ? listed : undefined;
   if (entry?.postId) return <Redirect href={entryLink(entry)} />;
-  if (entry) return <EntryForm entry={entry} />;
+  if (entry) return <EntryForm entry={{ ...entry, registration: entry.registration ?? '' }} />;
   return (
     <Screen title={t('entry')}>
       <StateView query={{ ...query, data: undefined }}>{() => null}</StateView>

@@ -90,7 +90,7 @@ export function LogbookScreen() {
                   <EntryRow
                     key={entry.id}
                     entry={entry}
-                    href={item.status === 'failed' ? '/settings/uploads' : undefined}
+                    href={item.status === 'failed' ? '/settings/uploads' : `/logbook/${entry.id}`}
                     badge={
                       <Badge
                         tone={item.status === 'failed' ? 'danger' : 'neutral'}

@@ -1,8 +1,5 @@
 import type { ApiKey, ApiRequest } from '@spotter/domain/api/client';
-import type { Entry } from '@spotter/domain/logbook/entry';
-import type { InfiniteData } from '@tanstack/react-query';
 import { call, enqueue, useOutbox } from '@/platform/outbox';
-import { queryClient } from '@/platform/query-client';
 import { useTexts } from './texts';
 
 export type NewEntry = ApiRequest<'PUT /logbook/entries'>['body']['entries'][number];
@@ -48,10 +45,3 @@ export function useUnsentChanges() {
   });
   return new Map(changes.map((change) => [change.id, change]));
 }
-
-/** From any list that is kept on the device. */
-export const listedEntry = (id: string) =>
-  queryClient
-    .getQueriesData<InfiniteData<{ items: Entry[] }>>({ queryKey: ['GET /logbook/entries', 'pages'] })
-    .flatMap(([, data]) => data?.pages.flatMap(({ items }) => items) ?? [])
-    .find((entry) => entry.id === id);

@@ -1,8 +1,5 @@
-import type { FeedItem } from '@spotter/domain/feed/endpoints';
 import type { Post } from '@spotter/domain/posts/post';
-import type { InfiniteData } from '@tanstack/react-query';
-import { updateAnswers, updateItems } from '@/platform/queries';
-import { queryClient } from '@/platform/query-client';
+import { cachedItems, updateAnswers, updateItems } from '@/platform/queries';
 
 /** Changes a post wherever it is shown. All others keep their identity, so only its card redraws. */
 export function changeCachedPost(id: string, change: (post: Post) => Partial<Post>) {
@@ -21,13 +18,8 @@ export function dropCachedPost(id: string) {
   updateItems('GET /feed', (items) => items.filter((item) => item.id !== id));
 }
 
-const cachedItems = <Item>(key: string) =>
-  queryClient
-    .getQueriesData<InfiniteData<{ items: Item[] }>>({ queryKey: [key, 'pages'] })
-    .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? []);
-
 /** What a list already knows of a post, so that its page shows at once, also offline. */
 export function listedPost(id: string) {
-  const item = cachedItems<FeedItem>('GET /feed').find((entry) => entry.id === id);
-  return item?.type === 'post' ? item.post : cachedItems<Post>('GET /posts').find((post) => post.id === id);
+  const item = cachedItems('GET /feed').find((entry) => entry.id === id);
+  return item?.type === 'post' ? item.post : cachedItems('GET /posts').find((post) => post.id === id);
 }

@@ -1,0 +1,39 @@
+import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
+import type { entryInput } from '@spotter/domain/logbook/entry';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Plus from 'lucide-react-native/icons/plus';
+import { useController, useWatch } from 'react-hook-form';
+import type { z } from 'zod';
+import { useMe } from '@/platform/me';
+import { Chip } from '@/ui/chip';
+import { present } from '@/ui/dialogs';
+import type { Bound } from '@/ui/field';
+import { Labelled } from '@/ui/input';
+import { LocationPicker } from '@/ui/location-picker';
+import { useTexts } from './texts';
+
+/** A log line's pin on the archive map. */
+export function LocationField({ control }: Pick<Bound<z.input<typeof entryInput>>, 'control'>) {
+  const t = useTexts();
+  const { homeAirport } = useMe();
+  const { value, onChange } = useController({ control, name: 'location' }).field;
+  const near = regionalAirport(useWatch({ control, name: 'airport' }) ?? homeAirport);
+  const pick = () =>
+    present((close) => <LocationPicker value={value} near={near} onPick={onChange} onClose={close} />);
+
+  return (
+    <Labelled label={t('location')}>
+      {value ? (
+        <Chip
+          icon={MapPin}
+          label={t('moveLocation')}
+          onPress={pick}
+          removeLabel={t('removeLocation')}
+          onRemove={() => onChange(null)}
+        />
+      ) : (
+        <Chip icon={Plus} label={t('addLocation')} onPress={pick} />
+      )}
+    </Labelled>
+  );
+}

@@ -70,6 +70,16 @@ test('acceptance 12: a post is queued in airplane mode and published after recon
   await expect(page.getByText('Vom Zaun')).toBeVisible();
 });
 
+test('a post that was written offline still gets its airport, type and airline', async ({ member }) => {
+  const anna = await member();
+  const { page } = anna;
+  await page.route('**/{posts/place,aircraft/*}', (route) => route.abort());
+  await compose(page, await photo('fence', { located: true }));
+  await page.getByLabel('Kennung').fill('dabyn');
+  await pressPublish(page);
+  expect(await onlyPost(anna)).toMatchObject({ airport: 'FRA', aircraftType: 'B748', airline: 'DLH' });
+});
+
 test('killing the app after 2 of 5 files ends in one post with 5 files', async ({ member }) => {
   const anna = await member();
   const hanging: Route[] = [];
@@ -118,6 +128,7 @@ test('a broken photo fails with its reason, and its draft can be mended', async 
   await anna.page.getByLabel('Beschreibung').fill('Zweiter Anlauf');
   await pressPublish(anna.page);
   await expect(anna.page.getByTestId('pending-post')).toContainText('Die Datei ist beschädigt.');
+  await expect(anna.page.getByRole('img', { name: 'Es liegt an Datei 1' })).toBeVisible();
 
   await anna.page.getByRole('button', { name: 'Entwurf öffnen' }).click();
   await anna.page.getByRole('button', { name: 'Entfernen', exact: true }).click();
@@ -161,12 +172,14 @@ test('a reordered draft survives a restart, is published byte for byte, and can 
 
   await page.goto(`/compose?edit=${post.id}`);
   await page.getByLabel('Beschreibung').fill('Letztes Licht');
+  await page.getByLabel('Kennung').fill('dabyn');
+  await expect(page.getByRole('button', { name: /^Typ: .*747-8/ })).toBeVisible();
   await page.getByRole('switch', { name: 'Genauen Punkt für alle zeigen' }).click();
   await page.getByRole('button', { name: 'Speichern' }).click();
   await expect(page).toHaveURL(`/post/${post.id}`);
   expect(await onlyPost(anna)).toMatchObject({
     caption: 'Letztes Licht',
-    aircraftType: 'A359',
+    aircraftType: 'B748',
     location: { shared: true },
   });
 });

@@ -29,7 +29,7 @@ const postFile = fileToUpload.safeExtend({
   camera: camera.optional(),
 });
 
-/** Without `takenAt`, it is now on the member's clock. */
+/** Left out, the time is now on the member's clock, the airport follows the location, and type and airline the aircraft. */
 export const newPost = postChange.extend({
   files: z
     .array(postFile)

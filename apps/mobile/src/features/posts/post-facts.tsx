@@ -1,4 +1,5 @@
 import type { PostDetail } from '@spotter/domain/posts/post';
+import { dotted } from '@spotter/domain/text/dotted';
 import Aperture from 'lucide-react-native/icons/aperture';
 import Calendar from 'lucide-react-native/icons/calendar';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -15,15 +16,12 @@ import { hasPlace, openRouteTo } from './route';
 import { searchLink } from './search-link';
 import { useTexts } from './texts';
 
-const joined = (separator: string, ...parts: (string | null | undefined)[]) =>
-  parts.filter(Boolean).join(separator);
-
 export function PostFacts({ post, page }: { post: PostDetail; page: number }) {
   const t = useTexts();
   const format = useFormat();
   const { registration, aircraftType, airline, airport, place, location, takenAt } = post;
   const camera = post.cameras[page];
-  const aircraft = joined(' · ', post.airlineName ?? airline, post.aircraftTypeName ?? aircraftType);
+  const aircraft = dotted(post.airlineName ?? airline, post.aircraftTypeName ?? aircraftType);
   const aircraftLink = registration
     ? `/aircraft/${encodeURIComponent(registration)}`
     : searchLink({ airline: airline ?? undefined, aircraftType: aircraftType ?? undefined });
@@ -43,7 +41,7 @@ export function PostFacts({ post, page }: { post: PostDetail; page: number }) {
       {hasPlace(post) && (
         <Row
           icon={MapPin}
-          title={joined(' · ', place?.spot?.name, airport) || t('sharedPoint')}
+          title={dotted(place?.spot?.name, airport) || t('sharedPoint')}
           subtitle={privacy}
           href={place?.spot ? `/spot/${place.spot.id}` : undefined}
           action={
@@ -65,7 +63,7 @@ export function PostFacts({ post, page }: { post: PostDetail; page: number }) {
         <Row
           icon={Aperture}
           title={cameraName(camera) || t('camera')}
-          subtitle={joined('\n', cameraSettings(camera, format.locale), camera.lens)}
+          subtitle={[cameraSettings(camera, format.locale), camera.lens].filter(Boolean).join('\n')}
         />
       )}
     </Card>

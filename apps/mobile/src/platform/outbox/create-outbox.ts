@@ -1,3 +1,4 @@
+import { ApiError } from '@spotter/domain/api/errors';
 import type { RecordStore } from '../storage/record-store';
 import { filesOf, type Activity, type NewItem, type OutboxItem, type StoredItem } from './item';
 import { backOffMs, codeOf, givesUp, isWaitedOut, pause } from './retries';
@@ -143,7 +144,8 @@ export function createOutbox({ records, ...ports }: OutboxPorts) {
       running.activity = undefined;
       const error = connection.online ? codeOf(cause) : 'offline';
       const counted = item.attempts + (isWaitedOut(error) ? 0 : 1);
-      const tried = { error, attempts: counted, failed: givesUp(error, counted) };
+      const refusedFiles = cause instanceof ApiError ? Object.keys(cause.fields ?? {}) : [];
+      const tried = { error, refusedFiles, attempts: counted, failed: givesUp(error, counted) };
       await amend(item, tried);
       if (tried.failed) {
         ports.onFailed({ ...item, ...tried });

@@ -44,6 +44,8 @@ export interface StoredItem extends NewItem {
   /** The error code of the last attempt. */
   error: string | null;
   failed: boolean;
+  /** The files that it failed on, by id, where the server has named them. */
+  refusedFiles?: string[];
   /** The server may have been told to finish, so that discarding the item no longer stops it. */
   handedOver?: boolean;
 }

@@ -35,7 +35,7 @@ function world() {
     sent: [] as string[],
     dropped: [] as string[],
     puts: [] as string[],
-    processed: { status: 'published', failure: null as string | null },
+    processed: { status: 'published' } as object,
     refuse: (_call: Call): unknown => undefined,
     answerPut: async (_url: string) => 200,
     launch,
@@ -139,12 +139,17 @@ test('a refused URL is renewed three times, then the post fails and keeps its fi
   expect(device.sent).toEqual(['post']);
 });
 
-test('a file that processing refuses fails with its reason', async () => {
+test('a file that processing refuses is named, with its reason', async () => {
   const device = world();
-  device.processed = { status: 'failed', failure: 'broken_file' };
-  await device.launch().enqueue(post(['a']));
+  device.processed = {
+    status: 'failed',
+    failure: 'broken_file',
+    files: [{ id: 'a' }, { id: 'b', failure: 'broken_file' }],
+  };
+  await device.launch().enqueue(post(['a', 'b']));
   await halfAMinute();
-  expect([device.items, device.dropped]).toMatchObject([[{ status: 'failed', error: 'broken_file' }], []]);
+  expect(device.items).toMatchObject([{ status: 'failed', error: 'broken_file', refusedFiles: ['b'] }]);
+  expect(device.dropped).toEqual([]);
 });
 
 test('a slow video holds up no like', async () => {

@@ -20,6 +20,8 @@ interface Attempt {
 
 type UploadState = PostUpload | AttachmentUpload;
 
+const filesIn = (state: UploadState) => ('files' in state ? state.files : [state]);
+
 const ALREADY_STORED = 412;
 /** With poor signal, a connection often hangs without failing. */
 const STALL_MS = MINUTE_MS;
@@ -64,7 +66,7 @@ export async function sendItem(item: NewItem, wire: Wire, { signal, report, befo
 
   async function upload({ start, files, finish, check }: Upload) {
     const started = (await ask(start)) as UploadState;
-    const announced = 'files' in started ? started.files : [started];
+    const announced = filesIn(started);
     // One file's failure does not cut the others short: what they store need not be sent again.
     const results = await Promise.allSettled(
       files.map(async (file) => {
@@ -82,8 +84,14 @@ export async function sendItem(item: NewItem, wire: Wire, { signal, report, befo
       await pause(Math.min(wait, LONGEST_CHECK_PAUSE_MS), signal);
       state = (await ask(check)) as UploadState;
     }
-    if (state.status === 'failed')
-      throw new ApiError(state.failure ?? 'processing_failed', 'The file was refused.');
+    if (state.status === 'failed') {
+      const reasons = filesIn(state).flatMap(({ id, failure }) => (failure ? [[id, failure]] : []));
+      throw new ApiError(
+        state.failure ?? 'processing_failed',
+        'A file was refused.',
+        Object.fromEntries(reasons),
+      );
+    }
     return state;
   }
 

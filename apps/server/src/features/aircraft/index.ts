@@ -1,1 +1,2 @@
 export { exportLiveries, importLiveries } from './liveries.ts';
+export { describeAircraft } from './search.ts';

@@ -90,6 +90,20 @@ describe('the place', () => {
   });
 });
 
+test('airport, type and airline that are left open are filled in, and what is cleared stays so', async () => {
+  const details = { registration: 'dabyn', location: { ...HOME, source: 'exif', shared: false } };
+  const open = await published(details);
+  expect(await open.seenBy(open.reader)).toMatchObject({
+    airport: 'FRA',
+    aircraftType: 'B748',
+    airline: 'DLH',
+  });
+
+  const chosen = { airport: null, aircraftType: 'B744', airline: null };
+  const { reader, seenBy } = await published({ ...details, ...chosen });
+  expect(await seenBy(reader)).toMatchObject(chosen);
+});
+
 test("the camera's clock and settings are kept as they are", async () => {
   const exif = {
     IFD0: { Make: 'Canon', Model: 'EOS R5' },

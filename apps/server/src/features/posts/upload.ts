@@ -1,13 +1,14 @@
 import { ApiError } from '@spotter/domain/api/errors';
-import type { NewPost } from '@spotter/domain/posts/input';
+import type { NewPost, PostChange } from '@spotter/domain/posts/input';
 import { fitsOnePost } from '@spotter/domain/posts/limits';
 import type { PostUpload } from '@spotter/domain/posts/post';
 import { sql } from 'kysely';
 import type { Context } from '../../core/context.ts';
 import type { Db } from '../../core/database/connect.ts';
 import { afterCommit, type Scope } from '../../core/http/implement.ts';
+import { describeAircraft } from '../aircraft/index.ts';
 import { refuseUnlessStored, selectAttachments, startProcessing, toUpload } from '../attachments/index.ts';
-import { changePost, lockOwnPost } from './edit.ts';
+import { changePost, lockOwnPost, publicPlaceOf } from './edit.ts';
 
 const DRAFT_STATUSES = ['uploading', 'failed'];
 
@@ -50,6 +51,18 @@ async function replaceFiles(db: Db, postId: string, files: NewPost['files']) {
     throw new ApiError('conflict', 'An id belongs to another file. A changed file needs a new id.');
 }
 
+/** What the composer suggests, for a post that was written without a signal. */
+async function withSuggestions(db: Db, details: PostChange): Promise<PostChange> {
+  const place = details.location && (await publicPlaceOf(db, details.location));
+  const aircraft = details.registration ? await describeAircraft(db, details.registration) : null;
+  return {
+    airport: place?.airport ?? null,
+    aircraftType: aircraft?.type ?? null,
+    airline: aircraft?.airline ?? null,
+    ...details,
+  };
+}
+
 export async function startPost(scope: Scope, id: string, { files, ...details }: NewPost) {
   await scope.db
     .insertInto('posts')
@@ -58,7 +71,7 @@ export async function startPost(scope: Scope, id: string, { files, ...details }:
     .execute();
   const { status } = await lockOwnPost(scope, id);
   if (DRAFT_STATUSES.includes(status)) {
-    await changePost(scope.db, id, details);
+    await changePost(scope.db, id, await withSuggestions(scope.db, details));
     await replaceFiles(scope.db, id, files);
   }
   return afterCommit(async (context) => {

@@ -1,4 +1,5 @@
 import type { Attachment } from '@spotter/domain/attachments/attachment';
+import { clamp, type Size } from '@spotter/domain/studio/geometry';
 import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -12,7 +13,6 @@ import { HStack } from '@/ui/stack';
 import { useCommonTexts } from '@/ui/texts';
 import { space } from '@/ui/tokens';
 import { useTexts } from './texts';
-import type { Size } from './zoom';
 import { ZoomablePhoto } from './zoomable-photo';
 
 const STEP_BY_KEY: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
@@ -31,7 +31,7 @@ export function Viewer({ photos, first, onClose }: ViewerProps) {
   const [stage, setStage] = useState<Size>();
   const photo = photos[index];
   const label = t('photoOf', { number: index + 1, total: photos.length });
-  const step = (by: number) => setIndex((shown) => Math.min(photos.length - 1, Math.max(0, shown + by)));
+  const step = (by: number) => setIndex((shown) => clamp(shown + by, 0, photos.length - 1));
 
   const onKey = useEffectEvent(({ key }: KeyboardEvent) => step(STEP_BY_KEY[key] ?? 0));
   useEffect(() => {

@@ -1,5 +1,6 @@
+import { clamp, type Size } from '@spotter/domain/studio/geometry';
 import { Animated, Platform, type GestureResponderEvent } from 'react-native';
-import { FITTED, keepInView, zoomAround, type Offset, type Size, type Zoom } from './zoom';
+import { FITTED, keepInView, zoomAround, type Offset, type Zoom } from './zoom';
 
 const SWIPE_DISTANCE = 80;
 const TAP_SLOP = 10;
@@ -29,7 +30,7 @@ export function zoomGestures({ stage, photo, maxScale, onZoom, onSwipe }: Stage)
   let lastTapAt = 0;
 
   const fromMiddle = (x: number, y: number) => ({ x: x - stage.width / 2, y: y - stage.height / 2 });
-  const allowed = (scale: number) => Math.min(maxScale, Math.max(1, scale));
+  const allowed = (scale: number) => clamp(scale, 1, maxScale);
 
   function show(next: Zoom, { animated = false } = {}) {
     zoom = next;

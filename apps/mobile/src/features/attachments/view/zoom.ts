@@ -1,7 +1,4 @@
-export interface Size {
-  width: number;
-  height: number;
-}
+import { clamp, type Size } from '@spotter/domain/studio/geometry';
 
 /** Measured from the middle of the stage. */
 export interface Offset {
@@ -25,7 +22,7 @@ export function zoomAround(zoom: Zoom, scale: number, from: Offset, to = from): 
 export function keepInView({ scale, x, y }: Zoom, photo: Size, stage: Size): Zoom {
   function limit(offset: number, side: keyof Size) {
     const slack = Math.max(0, (photo[side] * scale - stage[side]) / 2);
-    return Math.min(slack, Math.max(-slack, offset));
+    return clamp(offset, -slack, slack);
   }
   return { scale, x: limit(x, 'width'), y: limit(y, 'height') };
 }

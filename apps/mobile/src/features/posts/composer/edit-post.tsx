@@ -1,3 +1,4 @@
+import { parseRegistration } from '@spotter/domain/aircraft/registration';
 import type { PostDetail } from '@spotter/domain/posts/post';
 import { usePreventRemove } from 'expo-router';
 import { useEffect, useState } from 'react';
@@ -15,15 +16,15 @@ import { refreshEverywhere } from './publish';
 import { useSuggested } from './suggestions';
 import { useTexts } from './texts';
 
-/** What the post says stays. A gap is filled only once the field that suggests it is changed. */
+/** What the post says stays, until another registration or a first location suggests something else. */
 function detailsOf(post: PostDetail, changes: Partial<Details>): Details {
-  const kept = (value: string | null, source: unknown) => value ?? (source ? undefined : null);
+  const isSameAircraft =
+    !changes.registration || parseRegistration(changes.registration) === post.registration;
   return {
     caption: post.caption,
     registration: post.registration ?? '',
-    airport: kept(post.airport, changes.location),
-    aircraftType: kept(post.aircraftType, changes.registration),
-    airline: kept(post.airline, changes.registration),
+    airport: post.airport ?? (changes.location ? undefined : null),
+    ...(isSameAircraft && { aircraftType: post.aircraftType, airline: post.airline }),
     ...changes,
   };
 }
@@ -35,7 +36,9 @@ function EditForm({ post }: { post: PostDetail }) {
   const [showsErrors, setShowsErrors] = useState(false);
   const details = detailsOf(post, changes);
   const location = changes.location === undefined ? post.location : changes.location;
-  const suggested = useSuggested(details, location);
+  const { seen, filled } = useSuggested(details, location);
+  const { airport = null, aircraftType = post.aircraftType, airline = post.airline } = filled;
+  const suggested = { seen, filled: { airport, aircraftType, airline } };
   const save = useApiMutation('PATCH /posts/:id', { onSuccess: refreshEverywhere });
 
   usePreventRemove(Object.keys(changes).length > 0 && !save.isSuccess, async ({ repeat }) => {
@@ -49,14 +52,7 @@ function EditForm({ post }: { post: PostDetail }) {
     const fault = faultOf(details);
     setShowsErrors(true);
     if (fault) return toast.error(t(fault));
-    const { airport = null, aircraftType = null, airline = null } = suggested.filled;
-    const body = {
-      ...details,
-      airport,
-      aircraftType,
-      airline,
-      registration: details.registration.trim() || null,
-    };
+    const body = { ...details, ...suggested.filled, registration: details.registration.trim() || null };
     save.mutate({ params: { id: post.id }, body });
   }
 

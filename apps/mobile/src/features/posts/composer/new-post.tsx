@@ -44,7 +44,7 @@ export function NewPost({ initial, otherDrafts, onOpen }: NewPostProps) {
     setState(fault ? 'refused' : 'publishing');
     if (fault) return toast.error(t(fault));
     try {
-      await editor.release(() => publish({ ...draft, ...suggested.filled }));
+      await editor.release(() => publish(draft));
       router.dismissTo('/');
     } catch (error) {
       setState('editing');

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Upload from 'lucide-react-native/icons/upload';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { retry, useOutbox, useStatusText, type OutboxItem } from '@/platform/outbox';
 import { toast } from '@/platform/toast';
 import { Button } from '@/ui/button';
@@ -13,7 +13,7 @@ import { ProgressBar } from '@/ui/progress-bar';
 import { HStack, VStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { useCommonTexts } from '@/ui/texts';
-import { space } from '@/ui/tokens';
+import { palettes, space } from '@/ui/tokens';
 import { uploadOf, type Draft } from './draft';
 import { DraftPicture } from './draft-picture';
 import { POST_LANES, reopen } from './publish';
@@ -52,7 +52,17 @@ function PendingPost({ item }: { item: OutboxItem<Draft> }) {
           const { id, bytes } = uploadOf(file);
           return (
             <VStack key={id} gap="xs" style={styles.file}>
-              <DraftPicture file={file} style={styles.picture} />
+              <DraftPicture file={file} style={styles.picture}>
+                {item.failed && item.refusedFiles?.includes(id) && (
+                  <View
+                    role="img"
+                    aria-label={t('refusedFile', { number: index + 1 })}
+                    style={styles.refused}
+                  >
+                    <Icon icon={CircleAlert} color="onPhoto" />
+                  </View>
+                )}
+              </DraftPicture>
               <ProgressBar
                 label={t('file', { number: index + 1, total: draft.files.length })}
                 share={(item.sentBytes[id] ?? 0) / bytes}
@@ -81,4 +91,10 @@ const styles = StyleSheet.create({
   status: { flexShrink: 1 },
   file: { flex: 1, maxWidth: 96 },
   picture: { aspectRatio: 4 / 3 },
+  refused: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: palettes.dark.overPhoto,
+  },
 });

@@ -9,6 +9,9 @@ export function errorCode(error: unknown) {
   return error instanceof Object && 'code' in error ? String(error.code) : undefined;
 }
 
+/** What was deleted or hidden in the meantime must not live on from the cache. */
+export const isGone = (error: unknown) => ['not_found', 'forbidden'].includes(errorCode(error) ?? '');
+
 export function textOfCode(code: string | undefined, fallback = 'internal') {
   const options = { ns: 'errors', lng: currentLanguage() };
   return i18n.t(code && i18n.exists(code, options) ? code : fallback, options);

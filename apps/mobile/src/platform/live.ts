@@ -28,6 +28,8 @@ function openRoom(topic: Topic) {
     try {
       const supabase = await getSupabase();
       await supabase.realtime.setAuth();
+      // That waits while there is no network, and the room may have closed since.
+      if (rooms.get(topic) !== listeners) return;
       channel = supabase
         .channel(topic, { config: { private: true } })
         .on('broadcast', { event: '*' }, ({ event, payload }) =>

@@ -3,7 +3,7 @@ import { dehydrate, focusManager, hydrate, QueryClient, type InfiniteData } from
 import Constants from 'expo-constants';
 import { AppState } from 'react-native';
 import { cacheStorage } from './cache-storage';
-import { errorCode } from './error-text';
+import { errorCode, isGone } from './error-text';
 
 const KEPT_FOR = 7 * DAY_MS;
 const KEPT_QUERIES = 150;
@@ -37,9 +37,11 @@ const stampOf = (ownerId: string) => `${ownerId} ${Constants.expoConfig?.version
 function save(ownerId: string) {
   const { queries } = dehydrate(queryClient, {
     shouldDehydrateQuery: ({ state, meta }) =>
-      state.status === 'success' && meta?.persist !== false && Date.now() - state.dataUpdatedAt < KEPT_FOR,
+      !isGone(state.error) && meta?.persist !== false && Date.now() - state.dataUpdatedAt < KEPT_FOR,
     serializeData: firstPages,
   });
+  // A refresh that failed leaves the answer before it, which is all there is at the next start without a network.
+  for (const { state } of queries) Object.assign(state, { status: 'success', error: null });
   const isMe = (query: (typeof queries)[number]) => Number(query.queryKey[0] === 'GET /me');
   queries.sort((a, b) => isMe(b) - isMe(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt);
   return cacheStorage.write(

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 import { cacheStorage } from './cache-storage';
 import { queryClient } from './query-client';
@@ -56,6 +57,21 @@ test("another member never inherits the last one's data", async () => {
   expect(cleanUp).toHaveBeenCalledTimes(1);
   expect(queryClient.getQueryData(['GET /me'])).toBeUndefined();
   expect(useSession.getState().userId).toBe('jonas');
+});
+
+test("nor when they signed in from another of the browser's tabs", async () => {
+  await AsyncStorage.setItem('device-owner', 'jonas');
+  await authReports('SIGNED_IN', sessionOf('jonas'));
+  expect(queryClient.getQueryData(['GET /me'])).toBeUndefined();
+  expect(cleanUp).not.toHaveBeenCalled();
+});
+
+test.each(['{"user":', '{}'])('the damaged session %s leads to the sign-in', async (stored) => {
+  useSession.setState({ status: 'loading' }, true);
+  await SecureStore.setItemAsync('session', stored);
+  startSession();
+  await sessionSettled();
+  expect(useSession.getState().status).toBe('signedOut');
 });
 
 test('signing out empties keychain and cache, also when the server does not answer', async () => {

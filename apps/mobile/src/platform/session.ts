@@ -43,12 +43,13 @@ async function forgetOwner() {
 }
 
 async function enter({ user }: Session) {
-  if (useSession.getState().userId !== user.id) {
+  const { userId } = useSession.getState();
+  if (userId !== user.id) {
+    if (userId) useSession.setState({ status: 'loading' }, true);
     const owner = await AsyncStorage.getItem(OWNER_KEY);
-    if (owner && owner !== user.id) {
-      useSession.setState({ status: 'loading' }, true);
-      await forgetOwner();
-    }
+    if (owner && owner !== user.id) await forgetOwner();
+    // Another browser tab has cleared the device, but not this one's memory.
+    else if (userId) await clearCache();
     await AsyncStorage.setItem(OWNER_KEY, user.id);
     await openCache(user.id);
   }
@@ -83,8 +84,11 @@ async function followAuth() {
 /** The stored session counts at once, so the app opens without a network and with an expired token. */
 export function startSession() {
   void inTurn(async () => {
-    const stored = await sessionStorage.getItem(SESSION_KEY).catch(() => null);
-    await (stored ? enter(JSON.parse(stored)) : leave());
+    const stored: Session | null = await sessionStorage
+      .getItem(SESSION_KEY)
+      .then((text) => JSON.parse(text ?? 'null'))
+      .catch(() => null);
+    await (stored?.user ? enter(stored) : leave());
   });
   void followAuth();
 }

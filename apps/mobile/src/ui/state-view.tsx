@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { lazy, Suspense, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { errorCode, errorText } from '@/platform/error-text';
+import { errorText, isGone } from '@/platform/error-text';
 import { Button, type ButtonProps } from './button';
 import { Icon, type IconType } from './icon';
 import { Photo } from './photo';
@@ -71,7 +71,6 @@ interface StateViewProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-const REFUSALS = ['not_found', 'forbidden'];
 const isEmptyList = (data: unknown) => Array.isArray(data) && data.length === 0;
 
 /** Shows a query's data, or else that it is loading, empty, failed or waiting for a network. */
@@ -84,9 +83,7 @@ export function StateView<Data>({
 }: StateViewProps<Data>) {
   const t = useCommonTexts();
   const { data, error, isPaused, refetch } = query;
-  // What was deleted or hidden in the meantime must not live on from the cache.
-  if (REFUSALS.includes(errorCode(error) ?? ''))
-    return <EmptyState icon={CircleAlert} text={errorText(error)} />;
+  if (isGone(error)) return <EmptyState icon={CircleAlert} text={errorText(error)} />;
   if (data !== undefined) return empty && isEmpty(data) ? <EmptyState {...empty} /> : children(data);
   if (isPaused) return <EmptyState icon={WifiOff} text={t('offlineEmpty')} />;
   if (error) {

@@ -1,0 +1,47 @@
+import { ApiError } from '@spotter/domain/api/errors';
+import { clearCache, openCache, queryClient } from './query-client';
+
+let mockStored;
+jest.mock('./cache-storage', () => ({
+  cacheStorage: {
+    read: async () => mockStored,
+    write: async (text) => void (mockStored = text),
+    remove: async () => {},
+  },
+}));
+jest.useFakeTimers();
+
+async function restartAs(memberId) {
+  await jest.advanceTimersByTimeAsync(1000);
+  await clearCache();
+  await openCache(memberId);
+}
+
+beforeEach(async () => {
+  mockStored = undefined;
+  await openCache('lena');
+  queryClient.setQueryData(['GET /me'], 'Lena');
+});
+afterEach(clearCache);
+
+test('the last answers are there after a restart, for their member alone', async () => {
+  await queryClient.fetchQuery({ queryKey: ['secret'], queryFn: () => 'x', meta: { persist: false } });
+  await restartAs('lena');
+  expect(queryClient.getQueriesData({})).toEqual([[['GET /me'], 'Lena']]);
+  await restartAs('jonas');
+  expect(queryClient.getQueriesData({})).toEqual([]);
+});
+
+test.each([
+  ['offline', 'Lena'],
+  ['unavailable', 'Lena'],
+  ['rate_limited', 'Lena'],
+  ['not_found', undefined],
+  ['forbidden', undefined],
+])('after a refresh that ended in %s, a restart finds %s', async (code, kept) => {
+  const queryFn = () => Promise.reject(new ApiError(code, 'No.'));
+  await queryClient.prefetchQuery({ queryKey: ['GET /me'], queryFn, staleTime: 0, retry: false });
+  await restartAs('lena');
+  expect(queryClient.getQueryData(['GET /me'])).toBe(kept);
+  expect(queryClient.getQueryState(['GET /me'])?.error).toBeFalsy();
+});

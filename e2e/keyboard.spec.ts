@@ -56,3 +56,84 @@ test('a member likes, comments, sets an alert and pauses it, by keyboard alone',
     .poll(async () => (await api('GET /alerts/rules')).rules.find(({ value }) => value === 'D-ABYT'))
     .toMatchObject({ active: false });
 });
+
+test('the focus follows to a screen and back, stays in a sheet, and returns from one that a menu opened', async ({
+  member,
+}) => {
+  const { page } = await member({}, WIDE);
+  const dialog = page.getByRole('dialog');
+  await page.goto('/community');
+  const liveries = page.getByRole('link', { name: /Sonderlackierungen/ }).first();
+  await press(liveries);
+  await expect(page.locator(':focus').getByRole('heading')).toHaveText('Sonderlackierungen');
+  await page.keyboard.press('Tab');
+  await expect(page.getByRole('button', { name: 'Zurück' })).toBeFocused();
+  await page.keyboard.press('Enter');
+  await expect(liveries).toBeFocused();
+
+  await page.goto('/');
+  const more = page.getByRole('main').getByRole('button', { name: 'Mehr' }).first();
+  await press(more);
+  await press(dialog.getByRole('button', { name: 'Melden' }));
+  await expect(dialog.getByRole('radiogroup')).toBeVisible();
+  for (let stop = 0; stop < 20; stop++) {
+    await page.keyboard.press('Tab');
+    await expect(dialog.locator(':focus:not([aria-hidden])')).toHaveCount(1);
+  }
+  await page.keyboard.press('Escape');
+  await expect(more).toBeFocused();
+});
+
+test('the pins of a map can be skipped, or reached and opened', async ({ member }) => {
+  const { page } = await member({ homeAirport: 'FRA' }, WIDE);
+  await page.goto('/map?layer=places');
+  await press(page.getByRole('button', { name: 'Pins überspringen' }));
+  await page.keyboard.press('Tab');
+  await expect(page.getByRole('main').locator(':focus')).toBeVisible();
+  await expect(page.getByTestId('map').locator(':focus')).toHaveCount(0);
+
+  await page.goto('/map');
+  const pin = page.getByTestId('map').getByRole('button', { name: 'Feldweg am Weiher' }).first();
+  await press(pin);
+  await expect(page.getByRole('button', { name: 'Route' })).toBeVisible();
+});
+
+test('a list reads from top to bottom after it has reused its rows', async ({ member }) => {
+  const { page } = await member({}, WIDE);
+  await page.goto('/');
+  const rows = page.getByTestId('feed').locator('[data-index]');
+  const order = () => rows.evaluateAll((cells) => cells.map((cell) => Number(cell.dataset.index)));
+  await rows.first().hover();
+  for (const [distance, arrived] of [
+    [600, (indexes) => indexes.includes(9)],
+    [-600, (indexes) => indexes.includes(0)],
+  ]) {
+    await expect
+      .poll(() => page.mouse.wheel(0, distance).then(order).then(arrived), { intervals: [50] })
+      .toBe(true);
+    const indexes = await order();
+    expect(indexes).toEqual(indexes.toSorted((a, b) => a - b));
+  }
+});
+
+test('days and times are typed or picked day first and with 24 hours, also in an American browser', async ({
+  member,
+}) => {
+  const { page } = await member({ language: 'en' }, { ...WIDE, locale: 'en-US' });
+  await page.goto('/event/edit');
+  const start = page.getByRole('group').first();
+  const [day, time] = [start.getByRole('textbox').first(), start.getByRole('textbox').last()];
+  await day.fill('3/11');
+  await time.fill('2:05 pm');
+  await expect(day).toHaveValue('03/11/2026');
+  await day.fill('31/11/2026');
+  await expect(time).toHaveValue('14:05');
+
+  const calendar = start.getByRole('button', { name: 'Open calendar' });
+  await tabTo(calendar);
+  await expect(start.getByRole('alert')).toHaveText('Please use DD/MM/YYYY.');
+  await page.keyboard.press('Enter');
+  await press(page.getByRole('button', { name: /24 October/ }));
+  await expect(day).toHaveValue('24/10/2026');
+  await expect(calendar).toBeFocused();
+});

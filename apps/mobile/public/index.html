@@ -36,6 +36,12 @@
         outline: 2px solid var(--accent);
         outline-offset: 1px;
       }
+      [tabindex='-1'] {
+        outline: none;
+      }
+      [data-testid='loading-route']:not(:only-child) {
+        display: none;
+      }
       @media (hover: hover) {
         a:hover,
         button:enabled:hover,

@@ -11,6 +11,7 @@ import { SharingRunner } from '@/features/friends/locations/sharing-runner';
 import { LiveBanner } from '@/features/live/live-banner';
 import { AppFrame } from '@/features/navigation/app-frame';
 import { CrashBoundary } from '@/features/navigation/crash-boundary';
+import { LoadingRoute } from '@/features/navigation/loading-route';
 import { FollowNotifications } from '@/features/notifications/follow-notifications';
 import { FirstVisitTip } from '@/features/onboarding/first-visit-tip';
 import { KeepLibraries } from '@/platform/keep-libraries';
@@ -54,7 +55,9 @@ export default function RootLayout() {
               screenOptions={{ headerShown: false }}
               screenLayout={({ route, children }) => (
                 <CrashBoundary>
-                  <Gate route={route.name}>{children}</Gate>
+                  <LoadingRoute>
+                    <Gate route={route.name}>{children}</Gate>
+                  </LoadingRoute>
                 </CrashBoundary>
               )}
             />

@@ -82,6 +82,8 @@ function createFormats(language: Language) {
     time: dateFormat(clock),
     /** 22. Mai 2027 */
     date,
+    /** 22.05.2027 */
+    numericDate: dateFormat({ day: '2-digit', month: '2-digit', year: 'numeric' }),
     /** Samstag, 22. Mai */
     day: dateFormat({ weekday: 'long', day: 'numeric', month: 'long' }),
     /** Sa */

@@ -5,8 +5,16 @@ import { deviceLanguageCode } from './device-language';
 import { usePreferences, type Preferences } from './preferences';
 
 export const i18n = createInstance();
-// React escapes what it renders.
-void i18n.init({ lng: 'de', resources: {}, initAsync: false, interpolation: { escapeValue: false } });
+void i18n.init({
+  lng: 'de',
+  resources: {},
+  initAsync: false,
+  // React escapes what it renders.
+  interpolation: { escapeValue: false },
+  // Types cannot check a key that is put together. Any console error fails a test.
+  saveMissing: true,
+  missingKeyHandler: (_, namespace, key) => console.error(`The text ${namespace}:${key} is missing.`),
+});
 
 const deviceLanguage: Language = deviceLanguageCode() === 'de' ? 'de' : 'en';
 const languageOf = ({ language }: Preferences) => (language === 'system' ? deviceLanguage : language);

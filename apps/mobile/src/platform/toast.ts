@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import { errorText } from './error-text';
 
@@ -20,6 +21,8 @@ function show(type: 'success' | 'info' | 'error', text: string, action?: ToastAc
   };
   current = params;
   Toast.show(params);
+  // The card's role is enough only on the web.
+  AccessibilityInfo.announceForAccessibility(text);
 }
 
 /** An open sheet shows the toasts itself. When it closes, its toast moves to what lies below. */

@@ -9,7 +9,7 @@ import { Touchable } from './touchable';
 
 export interface DateInputProps extends LabelProps {
   mode: 'date' | 'time';
-  /** `2027-05-22` or `14:05`, or empty. */
+  /** `2027-05-22` or `14:05`, or empty. On the web it can also be typed text that is neither. */
   value: string;
   onChange: (value: string) => void;
 }

@@ -1,33 +1,69 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '@/platform/format';
+import { defineTexts } from '@/platform/texts';
+import { useNow } from '@/platform/use-now';
 import type { DateInputProps } from './date-input';
-import { Labelled } from './input';
-import { useColors, useScheme } from './theme';
-import { fonts, radius, size, space } from './tokens';
+import { DaySheet } from './day-sheet';
+import { IconButton } from './icon-button';
+import { Input } from './input';
+import { space } from './tokens';
+import { readTyped } from './typed-date';
 
+const useTexts = defineTexts('date-input', {
+  de: { date: 'TT.MM.JJJJ', time: 'hh:mm', unreadable: 'Bitte als {{form}}.', calendar: 'Kalender öffnen' },
+  en: { date: 'DD/MM/YYYY', time: 'hh:mm', unreadable: 'Please use {{form}}.', calendar: 'Open calendar' },
+});
+
+/** A text field, since a browser's own follows the system's language, with AM/PM or the month first. */
 export function DateInput({ mode, value, onChange, ...label }: DateInputProps) {
-  const colors = useColors();
-  const colorScheme = useScheme();
+  const t = useTexts();
+  const format = useFormat();
+  const thisYear = new Date(useNow()).getFullYear();
+  const [typed, setTyped] = useState<string>();
+  const [picking, setPicking] = useState(false);
+  const read = readTyped(mode, value, thisYear);
+  const shown = read && mode === 'date' ? format.numericDate(read) : value;
+  const unreadable = typed === undefined && value !== '' && !read;
+
+  // What cannot be read is passed on as it is, so that the form refuses it and does not take it for empty.
+  function type(text: string) {
+    setTyped(text);
+    onChange(readTyped(mode, text, thisYear) ?? text.trim());
+  }
+
   return (
-    <Labelled {...label}>
-      <input
-        type={mode}
-        value={value}
-        aria-label={label.label}
-        aria-invalid={!!label.error}
-        onChange={(event) => onChange(event.target.value)}
-        style={{
-          boxSizing: 'border-box',
-          width: '100%',
-          height: size.control,
-          padding: `0 ${space.md}px`,
-          border: `1px solid ${label.error ? colors.danger : colors.outline}`,
-          borderRadius: radius.button,
-          background: colors.surface,
-          color: colors.text,
-          colorScheme,
-          fontFamily: fonts.mono,
-          fontSize: 16,
-        }}
+    <>
+      <Input
+        {...label}
+        mono
+        error={unreadable ? t('unreadable', { form: t(mode) }) : label.error}
+        placeholder={t(mode)}
+        inputMode={mode === 'time' ? 'numeric' : 'text'}
+        autoComplete="off"
+        selectTextOnFocus
+        value={typed ?? shown}
+        onChangeText={type}
+        onBlur={() => setTyped(undefined)}
+        style={styles.text}
+        trailing={
+          mode === 'date' && (
+            <IconButton
+              icon={CalendarDays}
+              color="muted"
+              label={t('calendar')}
+              onPress={() => setPicking(true)}
+              style={styles.calendar}
+            />
+          )
+        }
       />
-    </Labelled>
+      {picking && (
+        <DaySheet title={label.label} value={read} onPick={onChange} onClose={() => setPicking(false)} />
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({ text: { paddingRight: 0 }, calendar: { marginLeft: -space.sm } });

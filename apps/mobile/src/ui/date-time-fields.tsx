@@ -1,9 +1,10 @@
 import { day } from '@spotter/domain/api/schemas';
 import { lightFormat } from 'date-fns/lightFormat';
 import type { FieldPath, FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
 import { z } from 'zod';
+import { Columns } from './columns';
 import { DateField, type Bound } from './field';
-import { HStack, VStack } from './stack';
 import { useCommonTexts } from './texts';
 
 /** A day and a time on the device's clock, which a form hands on as an instant. */
@@ -24,18 +25,16 @@ export function DateTimeFields<Values extends FieldValues>({
 }: Bound<Values> & { label: string }) {
   const t = useCommonTexts();
   return (
-    <HStack align="flex-start" gap="md" role="group" aria-label={label}>
-      <VStack grow>
+    <View role="group" aria-label={label}>
+      <Columns>
         <DateField control={control} name={`${name}.day` as FieldPath<Values>} label={label} />
-      </VStack>
-      <VStack grow>
         <DateField
           control={control}
           name={`${name}.time` as FieldPath<Values>}
           mode="time"
           label={t('time')}
         />
-      </VStack>
-    </HStack>
+      </Columns>
+    </View>
   );
 }

@@ -75,9 +75,14 @@ export function SubmitButton<Values extends FieldValues>({
   ...button
 }: { form: Form<Values> } & ButtonProps) {
   const { errors, isSubmitting } = useFormState({ control: form.control });
+  const t = useCommonTexts();
+  // A text field with an error takes the focus. Any other field may lie out of sight.
+  const faults = Object.values(errors) as { ref?: { focus?: unknown } }[];
+  const unseen = faults.length > 0 && !faults.some(({ ref }) => ref?.focus);
+  const message = errors.root?.message ?? (unseen && t('seeFields'));
   return (
     <VStack gap="sm">
-      {errors.root?.message && <Notice tone="danger" text={errors.root.message} />}
+      {message && <Notice tone="danger" text={message} />}
       <Button {...button} loading={isSubmitting || button.loading} onPress={form.submit} />
     </VStack>
   );

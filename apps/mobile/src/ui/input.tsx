@@ -9,7 +9,7 @@ import { VStack } from './stack';
 import { Text } from './text';
 import { useCommonTexts } from './texts';
 import { makeStyles, useColors, useScheme } from './theme';
-import { fonts, MAX_FONT_SCALE, radius, size, space } from './tokens';
+import { fonts, maxFontScale, radius, size, space } from './tokens';
 
 export interface LabelProps {
   label: string;
@@ -59,7 +59,7 @@ export function Input({ label, hideLabel, hint, error, icon, mono, trailing, sty
           aria-invalid={!!error}
           placeholderTextColor={colors.muted}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScale.body}
           {...props}
           onFocus={(event) => {
             setFocused(true);
@@ -71,7 +71,7 @@ export function Input({ label, hideLabel, hint, error, icon, mono, trailing, sty
           }}
           style={scaleText(
             [styles.input, props.multiline && styles.multiline, mono && styles.mono, style],
-            MAX_FONT_SCALE,
+            maxFontScale.body,
           )}
         />
         {trailing}

@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSheetFocus } from './focus';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { useCommonTexts } from './texts';
@@ -25,6 +26,7 @@ export function ModalFrame(props: ModalFrameProps & { above?: ReactNode }) {
   const t = useCommonTexts();
   const insets = useSafeAreaInsets();
   const shape = useLayout().wide ? wideShape : 'bottom';
+  const sheet = useSheetFocus(title);
   const [offset] = useState(() => new Animated.Value(space.xxl));
 
   // The modal itself is not animated: iOS cannot present one while another is still sliding out.
@@ -42,8 +44,10 @@ export function ModalFrame(props: ModalFrameProps & { above?: ReactNode }) {
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.stage, { marginTop: insets.top }, shape === 'bottom' && styles.stageBottom]}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+          {/* With any tab index, even -1, the web's focus trap would stop on the backdrop. */}
+          <Pressable aria-hidden tabIndex={null as never} onPress={onClose} style={styles.backdrop} />
           <Animated.View
+            ref={sheet}
             style={[
               styles.sheet,
               styles[shape],

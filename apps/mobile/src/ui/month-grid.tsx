@@ -8,7 +8,7 @@ import { defineTexts } from '@/platform/texts';
 import { IconButton } from './icon-button';
 import { HStack } from './stack';
 import { Text } from './text';
-import { space } from './tokens';
+import { size, space } from './tokens';
 
 const useTexts = defineTexts('month-grid', {
   de: { previous: 'Voriger Monat', next: 'Nächster Monat' },
@@ -24,16 +24,18 @@ interface MonthGridProps {
   onMonthChange: (month: string) => void;
   /** Stands beside the arrows, in place of the month's name. */
   heading?: ReactNode;
+  /** Keeps room for six weeks, so that the arrows stay in place in a sheet. */
+  steady?: boolean;
   /** Gets a day such as `2027-05-22`. */
   renderDay: (day: string) => ReactNode;
 }
 
-export function MonthGrid({ month, onMonthChange, heading, renderDay }: MonthGridProps) {
+export function MonthGrid({ month, onMonthChange, heading, steady, renderDay }: MonthGridProps) {
   const t = useTexts();
   const format = useFormat();
   const turn = (months: number) => () => onMonthChange(monthAfter(month, months));
   return (
-    <View>
+    <View style={steady && styles.sixWeeks}>
       <HStack gap="none">
         {heading ?? (
           <Text variant="section" role="heading" aria-level={2} style={styles.fill}>
@@ -72,6 +74,7 @@ export function MonthGrid({ month, onMonthChange, heading, renderDay }: MonthGri
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  sixWeeks: { minHeight: 7 * size.target + space.xxl },
   weekdays: { paddingVertical: space.xs },
   day: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
 });

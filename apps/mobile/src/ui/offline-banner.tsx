@@ -24,7 +24,7 @@ export function OfflineBanner() {
   return (
     <View role="status" style={styles.banner}>
       <Icon icon={WifiOff} size={15} />
-      <Text variant="caption" strong>
+      <Text variant="caption" strong style={styles.text}>
         {asOf ? t('offlineSince', { time }) : t('offline')}
       </Text>
     </View>
@@ -32,6 +32,7 @@ export function OfflineBanner() {
 }
 
 const useStyles = makeStyles((colors) => ({
+  text: { flexShrink: 1 },
   banner: {
     flexDirection: 'row',
     alignItems: 'center',

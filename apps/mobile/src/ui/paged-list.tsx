@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from './button';
 import { Divider } from './card';
+import { ListCell } from './list-cell';
 import { StateView, type EmptyProps, type QueryState } from './state-view';
 import { useCommonTexts } from './texts';
 import { useColors } from './theme';
@@ -51,6 +52,7 @@ export function PagedList<Item>(props: PagedListProps<Item>) {
       data={query.data}
       renderItem={({ item, index }) => renderItem(item, index)}
       keyExtractor={keyOf}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={SEPARATORS[separator]}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { Icon, type IconType } from './icon';
 import { Text } from './text';
-import { makeStyles } from './theme';
+import { makeStyles, useLayout } from './theme';
 import { radius, space } from './tokens';
 import { Touchable, type PressProps } from './touchable';
 
@@ -29,12 +29,13 @@ export function Row(props: RowProps) {
   const { title, subtitle, mono, icon, leading, badge, trailing, action, tall, danger, style, ...press } =
     props;
   const styles = useStyles();
+  const { largeText } = useLayout();
   const ink = danger ? 'danger' : 'text';
   const Frame = press.href || press.onPress ? Touchable : View;
   return (
     <View style={[styles.row, style]}>
       <Frame {...press} style={[styles.main, tall && styles.tall]}>
-        {icon && (
+        {icon && !largeText && (
           <View style={styles.tile}>
             <Icon icon={icon} color={ink} size={20} />
           </View>

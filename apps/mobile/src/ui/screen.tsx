@@ -3,6 +3,7 @@ import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '@/platform/online';
+import { useScreenFocus } from './focus';
 import { OfflineBanner } from './offline-banner';
 import { ScreenHeader, type HeaderProps } from './screen-header';
 import { makeStyles, useLayout } from './theme';
@@ -14,6 +15,9 @@ export const AsideContext = createContext<ReactNode>(null);
 
 /** What stands below the header of whichever screen is shown: the tip for a first visit. */
 export const BannerContext = createContext<ReactNode>(null);
+
+/** What stands below a phone's screen that was opened from a tab, unless that screen is a form or has a footer. */
+export const TabBarContext = createContext<ReactNode>(null);
 
 interface ScreenProps extends HeaderProps {
   /** Replaces the standard header. `title` still names the browser tab. */
@@ -50,6 +54,9 @@ export function Screen(props: ScreenProps) {
   const focused = useIsFocused();
   const aside = use(AsideContext);
   const banner = use(BannerContext);
+  // A footer that is still loading counts, so that the bar does not show and then go.
+  const tabBar = !tab && width === 'column' && !('footer' in props) && use(TabBarContext);
+  const main = useScreenFocus(focused);
   const refreshControl = usePullToRefresh(onRefresh);
   const [solid, setSolid] = useState(false);
 
@@ -58,11 +65,16 @@ export function Screen(props: ScreenProps) {
   }, [focused, title]);
 
   return (
-    <KeyboardAvoidingView testID="screen" behavior="padding" style={styles.screen}>
-      <View style={styles.columns}>
+    <View testID="screen" style={styles.screen}>
+      <KeyboardAvoidingView behavior="padding" style={styles.columns}>
         <View
+          ref={main}
           role="main"
-          style={[styles.main, styles[width], { paddingBottom: tab && !wide ? 0 : insets.bottom }]}
+          style={[
+            styles.main,
+            styles[width],
+            { paddingBottom: (tab && !wide) || tabBar ? 0 : insets.bottom },
+          ]}
         >
           <View
             style={[styles.top, over && styles.floating, solid && styles.solid, { paddingTop: insets.top }]}
@@ -90,8 +102,9 @@ export function Screen(props: ScreenProps) {
             {focused && aside}
           </ScrollView>
         )}
-      </View>
-    </KeyboardAvoidingView>
+      </KeyboardAvoidingView>
+      {tabBar}
+    </View>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { HStack, VStack } from './stack';
 import { Text } from './text';
+import { useLayout } from './theme';
 
 interface SectionProps {
   title: string;
@@ -12,7 +13,7 @@ interface SectionProps {
 export function Section({ title, aside, children }: SectionProps) {
   return (
     <VStack gap="sm">
-      <HStack justify="space-between">
+      <HStack justify="space-between" wrap={useLayout().largeText}>
         <Text variant="section" role="heading" aria-level={2} style={{ flexShrink: 1 }}>
           {title}
         </Text>

@@ -1,8 +1,8 @@
 import { createContext, use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { scaleText } from './font-scale';
+import { scaleText, useFontScale } from './font-scale';
 import { useColors } from './theme';
-import { fonts, MAX_FONT_SCALE, typography, type ColorName } from './tokens';
+import { fonts, maxFontScale, typography, type ColorName } from './tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -29,11 +29,14 @@ export function Text({ variant, color, strong, mono, center, style, children, ..
   const colors = useColors();
   const nested = use(InsideText);
   const heavy = strong || (variant && typography[variant].fontWeight !== '400');
-  const limit = props.maxFontSizeMultiplier ?? MAX_FONT_SCALE;
+  const limit = props.maxFontSizeMultiplier ?? maxFontScale[variant ?? 'body'];
+  // Larger text gets more lines, so that as much of it shows.
+  const scale = Math.max(1, Math.min(useFontScale(), limit));
   return (
     <NativeText
-      maxFontSizeMultiplier={limit}
+      maxFontSizeMultiplier={variant || !nested ? limit : undefined}
       {...props}
+      numberOfLines={props.numberOfLines && Math.round(props.numberOfLines * scale)}
       style={scaleText(
         [
           (variant || !nested) && variants[variant ?? 'body'],

@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { usePreferences } from '@/platform/preferences';
+import { useFontScale } from './font-scale';
 import { palettes, type Colors } from './tokens';
 
 type Scheme = keyof typeof palettes;
@@ -31,8 +32,12 @@ export function makeStyles<Styles extends Record<string, ViewStyle | TextStyle |
   };
 }
 
-/** `wide` has the icon rail in place of tabs; `desktop` also has the sidebar and the aside. */
+/**
+ * `wide` has the icon rail in place of tabs; `desktop` also has the sidebar and the aside.
+ * With `largeText`, what stands side by side should go one below the other.
+ */
 export function useLayout() {
   const { width } = useWindowDimensions();
-  return { wide: width >= 768, desktop: width >= 1100 };
+  const largeText = useFontScale() > 1.2;
+  return { wide: width >= 768, desktop: width >= 1100, largeText };
 }

@@ -58,8 +58,16 @@ export const radius = { badge: 6, thumbnail: 10, button: 12, card: 16, sheet: 24
 export const size = { target: 44, control: 48, icon: 22, column: 640, form: 560, panel: 400, aside: 340 };
 export const fonts = { mono: 'GeistMono-Medium', monoStrong: 'GeistMono-SemiBold' };
 
-/** Text follows the reader's size up to this multiple. */
-export const MAX_FONT_SCALE = 2;
+/** Text follows the reader's size up to these multiples. What is large already grows less, as on the phones. */
+export const maxFontScale = {
+  board: 1.4,
+  title: 1.4,
+  section: 1.6,
+  headline: 1.75,
+  body: 2,
+  caption: 2,
+  label: 2,
+};
 
 export const typography = {
   board: { fontSize: 32, lineHeight: 38, fontWeight: '600' },

@@ -1,14 +1,24 @@
 import { usePathname } from 'expo-router';
-import { use, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { isActive, MeContext } from '@/platform/me';
 import { DialogHost } from '@/ui/dialogs';
-import { AsideContext, BannerContext } from '@/ui/screen';
+import { AsideContext, BannerContext, TabBarContext } from '@/ui/screen';
 import { makeStyles, useLayout } from '@/ui/theme';
 import { Toasts } from '@/ui/toasts';
 import { SideNavigation } from './side-navigation';
+import { TabBar } from './tab-bar';
+import { openTab, TABS, type Tab } from './tabs';
 
 const BEFORE_TABS = ['/sign-in', '/mail-link', '/onboarding'];
+
+/** The tab that is shown, or that the shown screen was opened from. */
+function useActiveTab(pathname: string) {
+  const [active, setActive] = useState<Tab>();
+  const shown = TABS.find(({ href }) => href === pathname);
+  if (shown && shown !== active) setActive(shown);
+  return active;
+}
 
 export function AppFrame({ aside, banner, children }: Record<'aside' | 'banner' | 'children', ReactNode>) {
   const styles = useStyles();
@@ -16,12 +26,17 @@ export function AppFrame({ aside, banner, children }: Record<'aside' | 'banner' 
   const pathname = usePathname();
   const me = use(MeContext);
   const inside = !!me && isActive(me) && !BEFORE_TABS.includes(pathname);
+  const active = useActiveTab(pathname);
   return (
     <View style={styles.frame}>
-      {wide && inside && <SideNavigation />}
+      {wide && inside && <SideNavigation active={active} />}
       <View style={styles.screens}>
         <AsideContext value={inside && aside}>
-          <BannerContext value={inside && banner}>{children}</BannerContext>
+          <BannerContext value={inside && banner}>
+            <TabBarContext value={inside && !wide && <TabBar active={active} onOpen={openTab} />}>
+              {children}
+            </TabBarContext>
+          </BannerContext>
         </AsideContext>
       </View>
       <DialogHost />

@@ -1,4 +1,3 @@
-import { router, usePathname } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,17 +9,14 @@ import { Text } from '@/ui/text';
 import { makeStyles, useLayout } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { TabLink } from './tab-link';
-import { TABS } from './tabs';
+import { openTab, TABS, type Tab } from './tabs';
 import { useTexts } from './texts';
 
-const openTab = (href: string) => (router.canDismiss() ? router.dismissTo(href) : router.navigate(href));
-
 /** The icon rail, or on a desktop the sidebar. It stands beside every screen. */
-export function SideNavigation() {
+export function SideNavigation({ active }: { active: Tab | undefined }) {
   const styles = useStyles();
   const t = useTexts();
   const { desktop } = useLayout();
-  const pathname = usePathname();
   const { top, left } = useSafeAreaInsets();
   const shape = desktop ? 'sidebar' : 'rail';
   return (
@@ -30,13 +26,7 @@ export function SideNavigation() {
         {desktop && <Text variant="section">Spotter</Text>}
       </HStack>
       {TABS.map((tab) => (
-        <TabLink
-          key={tab.name}
-          tab={tab}
-          shape={shape}
-          active={tab.href === pathname}
-          onOpen={() => openTab(tab.href)}
-        />
+        <TabLink key={tab.name} tab={tab} shape={shape} active={tab === active} onOpen={() => openTab(tab)} />
       ))}
       {desktop ? (
         <Button icon={Plus} label={t('compose')} href="/compose" style={styles.compose} />

@@ -1,21 +1,21 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import Plus from 'lucide-react-native/icons/plus';
-import { View } from 'react-native';
 import { IconButton } from '@/ui/icon-button';
 import { makeStyles, useLayout } from '@/ui/theme';
 import { space } from '@/ui/tokens';
-import { TabLink } from './tab-link';
-import { TABS } from './tabs';
+import { LoadingRoute } from './loading-route';
+import { TabBar } from './tab-bar';
+import { TABS, type Tab } from './tabs';
 import { useTexts } from './texts';
 
 const COMPOSE_SIZE = 56;
 
-function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarProps) {
+function BarWithCompose({ state, emitter, navigateToTab }: BottomTabBarProps) {
   const styles = useStyles();
   const t = useTexts();
   const current = TABS.find((tab) => tab.name === state.routes[state.index]?.name);
 
-  function open(name: string) {
+  function open({ name }: Tab) {
     const key = state.routes.find((route) => route.name === name)?.key;
     if (!key) return;
     emitter.emit({ type: 'tabPress', target: key, canPreventDefault: true });
@@ -24,16 +24,7 @@ function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarProps) {
 
   if (useLayout().wide) return null;
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {TABS.map((tab) => (
-        <TabLink
-          key={tab.name}
-          tab={tab}
-          shape="bar"
-          active={tab === current}
-          onOpen={() => open(tab.name)}
-        />
-      ))}
+    <TabBar active={current} onOpen={open}>
       {current?.composes && (
         <IconButton
           variant="primary"
@@ -43,13 +34,17 @@ function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarProps) {
           style={styles.compose}
         />
       )}
-    </View>
+    </TabBar>
   );
 }
 
 export function TabNavigator() {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <LoadingRoute>{children}</LoadingRoute>}
+      tabBar={(props) => <BarWithCompose {...props} />}
+    >
       {TABS.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />
       ))}
@@ -58,7 +53,6 @@ export function TabNavigator() {
 }
 
 const useStyles = makeStyles((colors) => ({
-  bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.bg },
   compose: {
     position: 'absolute',
     right: space.gutter,

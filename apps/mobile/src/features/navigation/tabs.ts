@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import Images from 'lucide-react-native/icons/images';
 import Map from 'lucide-react-native/icons/map';
@@ -13,3 +14,7 @@ export const TABS = [
 ] as const;
 
 export type Tab = (typeof TABS)[number];
+
+/** Also from a screen that lies above the tabs. */
+export const openTab = ({ href }: Tab) =>
+  router.canDismiss() ? router.dismissTo(href) : router.navigate(href);

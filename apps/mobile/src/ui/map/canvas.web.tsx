@@ -11,6 +11,7 @@ import type { MapCanvasProps, MapLine, MapRegion, MapView } from './types';
 import { loadMapLibre } from './web-engine';
 import { releaseMap, takeMap } from './web-instance';
 import { WebMarker } from './web-marker';
+import { Skippable } from './web-skip';
 import { webStyle } from './web-style';
 
 interface Engine {
@@ -131,8 +132,10 @@ export function MapCanvas({
   }, [ready, top, right, bottom, left]);
 
   return (
-    <View style={[styles.frame, { backgroundColor: colors.ground }]}>
-      <div ref={container} style={{ position: 'absolute', inset: 0 }} />
+    <View testID="map" style={[styles.frame, { backgroundColor: colors.ground }]}>
+      <Skippable pins={markers.filter(({ onPress }) => onPress).length} padding={padding}>
+        <div ref={container} style={{ position: 'absolute', inset: 0 }} />
+      </Skippable>
       {ready &&
         markers.map((marker) => (
           <WebMarker key={marker.id} library={ready.library} map={ready.map} marker={marker} />

@@ -35,6 +35,14 @@ export function WebMarker({
       .style.setProperty('z-index', selected ? '1' : '0');
   }, [pin, lat, lng, selected]);
 
+  // Voice control goes by what a pin shows, such as its price, so its name must hold that.
+  useEffect(() => {
+    const button = pin.getElement().querySelector('button');
+    if (!button) return;
+    const shown = [...button.querySelectorAll('[dir]')].map((text) => text.textContent).join(' ');
+    button.ariaLabel = label.includes(shown) ? label : `${label} (${shown})`;
+  }, [pin, label, content, onPress]);
+
   function bringIntoView({ currentTarget }: FocusEvent<HTMLElement>) {
     if (currentTarget.matches(':focus-visible')) map.easeTo({ center: { lat, lng } });
   }
@@ -43,7 +51,6 @@ export function WebMarker({
     onPress ? (
       <button
         type="button"
-        aria-label={label}
         aria-current={selected}
         style={{ ...BARE, cursor: 'pointer' }}
         onClick={onPress}

@@ -1,0 +1,38 @@
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Skeleton, SkeletonRows } from '@/ui/skeleton';
+import { size, space } from '@/ui/tokens';
+
+/** The router shows nothing while a screen's code loads. The page's style hides this once it has a sibling. */
+export function LoadingRoute({ children }: { children: ReactNode }) {
+  return (
+    <>
+      <View testID="loading-route" style={styles.column}>
+        <View style={styles.header}>
+          <Skeleton width={140} height={24} />
+        </View>
+        <SkeletonRows />
+      </View>
+      {children}
+    </>
+  );
+}
+
+/** Fetches code once the member has begun to use the page, so that it never competes with the first load. */
+export function useLoadAhead(load: () => Promise<unknown>) {
+  useEffect(() => {
+    const waiting = new AbortController();
+    function start() {
+      waiting.abort();
+      // Whatever fails here is asked for again when its screen opens.
+      load().catch(() => {});
+    }
+    for (const type of ['pointerdown', 'keydown']) addEventListener(type, start, { signal: waiting.signal });
+    return () => waiting.abort();
+  }, [load]);
+}
+
+const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: size.column, alignSelf: 'center', paddingHorizontal: space.gutter },
+  header: { height: 56, justifyContent: 'center' },
+});

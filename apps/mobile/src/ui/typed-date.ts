@@ -1,0 +1,16 @@
+import { dateReader, readTime } from '@spotter/domain/table/dates';
+
+/** `2027-05-22` for a day as people type it, day first, with this year if it has none. */
+function readDay(text: string, thisYear: number) {
+  const withYear = text.replace(/^(\d{1,2})([./])(\d{1,2})\2?$/, `$1$2$3$2${thisYear}`);
+  // A file's "27" may be 1927 and its "46000" a serial number. A form is about this century.
+  const inFull = withYear.replace(
+    /^(\d{1,2}[./]\d{1,2}[./])(\d{2})$/,
+    (_, start, year) => `${start}20${year}`,
+  );
+  return /^\d+$/.test(inFull) ? undefined : dateReader([], thisYear, 'dmy')(inFull)?.day;
+}
+
+/** Undefined if the text is no date or time. */
+export const readTyped = (mode: 'date' | 'time', text: string, thisYear: number) =>
+  mode === 'date' ? readDay(text.trim(), thisYear) : readTime(text.trim())?.slice(0, 5);

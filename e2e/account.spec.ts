@@ -75,7 +75,7 @@ test('the sign-up names each fault beside its field, and the terms can be read w
   await expect(field(page, 'E-Mail')).toHaveValue('lena');
 });
 
-test('a magic link makes an account, which then asks for the terms; a used link says so', async ({
+test('a magic link makes an account, which then asks for a name and the terms; a used link says so', async ({
   page,
   server,
 }) => {
@@ -84,10 +84,14 @@ test('a magic link makes an account, which then asks for the terms; a used link 
   const { link } = await server.nextMail('neu@members.example');
   await page.goto(link);
 
+  await expect(field(page, 'Name')).toHaveValue('');
+  await field(page, 'Name').fill('Mara');
   await page.getByRole('switch', { name: /mindestens 16/ }).click();
   await button(page, 'Weiter').click();
   await expect(page.getByRole('heading', { name: 'Freunde' })).toBeVisible();
   await expect(page).toHaveURL(`${server.url}/friends`);
+  await page.goto('/settings');
+  await expect(page.getByRole('link', { name: /Mara/ })).toBeVisible();
 
   await page.goto(link);
   await expect(page.getByText('Der Code oder Link ist falsch oder abgelaufen.')).toBeVisible();

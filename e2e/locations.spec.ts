@@ -9,7 +9,7 @@ test('acceptance 10: a friend sees the pin move, and vanish when sharing stops',
   await makeFriends(lena, jonas);
   await Promise.all([lena, jonas].map(({ page }) => page.goto('/map?layer=friends')));
   await expect(jonas.page.getByText('Gerade teilt niemand')).toBeVisible();
-  await expect(jonas.page.getByText('Ohne Standort kannst du ihn nicht')).toBeVisible();
+  await expect(jonas.page.getByText('Ohne Zugriff auf deinen Standort')).toBeVisible();
 
   await lena.page.getByRole('button', { name: 'Standort teilen' }).click();
   await lena.page.getByText('2 Std.').click();

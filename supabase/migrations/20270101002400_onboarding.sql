@@ -23,9 +23,9 @@ begin
   return null;
 end $$;
 
--- Saving the profile counts, also when the name from the sign-up stays as it is.
+-- Saving the profile counts, also when the name from the sign-up stays as it is. Giving that name does not.
 create trigger tick_profile after update of display_name, bio, avatar_id on public.profiles for each row
-  when (new.id = auth.uid()) execute function private.tick_step('profile', 'id');
+  when (new.id = auth.uid() and old.terms_accepted_at is not null) execute function private.tick_step('profile', 'id');
 
 create trigger tick_home_airport after update of home_airport on public.profiles for each row
   when (new.home_airport is not null) execute function private.tick_step('homeAirport', 'id');

@@ -8,6 +8,7 @@ import { MemberProvider } from '@/features/account/member-provider';
 import { FollowChat } from '@/features/chat/follow-chat';
 import { giveFeedHeadStart } from '@/features/feed/head-start';
 import { SharingRunner } from '@/features/friends/locations/sharing-runner';
+import { SharingSign } from '@/features/friends/locations/sharing-sign';
 import { LiveBanner } from '@/features/live/live-banner';
 import { AppFrame } from '@/features/navigation/app-frame';
 import { CrashBoundary } from '@/features/navigation/crash-boundary';
@@ -45,12 +46,20 @@ const aside = (
   </>
 );
 
+/** Stands below each screen's header. */
+const banner = (
+  <>
+    <SharingSign />
+    <FirstVisitTip />
+  </>
+);
+
 export default function RootLayout() {
   return (
     <QueryClientProvider client={queryClient}>
       <Appearance>
         <MemberProvider background={background}>
-          <AppFrame aside={aside} banner={<FirstVisitTip />}>
+          <AppFrame aside={aside} banner={banner}>
             <Stack
               screenOptions={{ headerShown: false }}
               screenLayout={({ route, children }) => (

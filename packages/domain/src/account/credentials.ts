@@ -9,11 +9,11 @@ export const passwordInput = z.object({ password: newPassword });
 export const signInInput = z.object({ email, password: z.string().min(1) });
 
 export const termsInput = z.object({
+  displayName: profileChange.shape.displayName.unwrap(),
   acceptedTerms: z.boolean().refine(Boolean, { params: { code: 'terms_required' } }),
 });
 
 export const signUpInput = termsInput.extend({
-  displayName: profileChange.shape.displayName.unwrap(),
   email,
   password: newPassword,
 });

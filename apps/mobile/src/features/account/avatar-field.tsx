@@ -7,6 +7,7 @@ import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { HStack, VStack } from '@/ui/stack';
 import { useCommonTexts } from '@/ui/texts';
+import { useLayout } from '@/ui/theme';
 import { useTexts } from './texts';
 
 export function useAvatarChoice(onChange: (avatarId: string | null) => void) {
@@ -26,8 +27,9 @@ export function AvatarField({ choice }: { choice: ReturnType<typeof useAvatarCho
   const t = useTexts();
   const common = useCommonTexts();
   const { displayName } = useMe();
+  const { largeText } = useLayout();
   return (
-    <HStack gap="lg">
+    <HStack gap="lg" wrap={largeText}>
       <Avatar member={{ displayName, avatarUrl: choice.url }} size={88} />
       {choice.busy ? (
         <VStack grow gap="none">
@@ -35,7 +37,7 @@ export function AvatarField({ choice }: { choice: ReturnType<typeof useAvatarCho
           <Button variant="text" label={common('cancel')} onPress={choice.cancel} />
         </VStack>
       ) : (
-        <HStack grow wrap gap="lg">
+        <HStack grow={!largeText} wrap gap="lg">
           <Button
             compact
             variant="secondary"

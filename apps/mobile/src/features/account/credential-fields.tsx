@@ -9,6 +9,11 @@ import { useTexts } from './texts';
 
 type FieldProps<Values extends FieldValues> = Bound<Values> & Partial<InputProps>;
 
+export function NameField<Values extends FieldValues>(props: FieldProps<Values>) {
+  const t = useTexts();
+  return <TextField label={t('displayName')} hint={t('displayNameHint')} autoComplete="name" {...props} />;
+}
+
 export function EmailField<Values extends FieldValues>(props: FieldProps<Values>) {
   const t = useTexts();
   return (

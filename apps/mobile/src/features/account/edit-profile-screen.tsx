@@ -8,6 +8,7 @@ import { goBack } from '@/ui/go-back';
 import { Screen } from '@/ui/screen';
 import { useCommonTexts } from '@/ui/texts';
 import { AvatarField, useAvatarChoice } from './avatar-field';
+import { NameField } from './credential-fields';
 import { useTexts } from './texts';
 
 export function EditProfileScreen() {
@@ -32,13 +33,7 @@ export function EditProfileScreen() {
       footer={<SubmitButton form={form} label={common('save')} disabled={avatar.busy} />}
     >
       <AvatarField choice={avatar} />
-      <TextField
-        control={form.control}
-        name="displayName"
-        label={t('displayName')}
-        hint={t('displayNameHint')}
-        autoComplete="name"
-      />
+      <NameField control={form.control} name="displayName" />
       <TextField
         control={form.control}
         name="bio"

@@ -2,11 +2,11 @@ import { signInInput, signUpInput } from '@spotter/domain/account/credentials';
 import { errorCode } from '@/platform/error-text';
 import { useLanguage } from '@/platform/texts';
 import { Button } from '@/ui/button';
-import { SwitchField, TextField } from '@/ui/field';
+import { SwitchField } from '@/ui/field';
 import { SubmitButton, useForm } from '@/ui/form';
 import { HStack, VStack } from '@/ui/stack';
 import { mailLink, withAuth, type MailKind } from './auth';
-import { EmailField, PasswordField } from './credential-fields';
+import { EmailField, NameField, PasswordField } from './credential-fields';
 import { useTexts } from './texts';
 
 export interface MailStep {
@@ -65,13 +65,7 @@ export function SignUpForm({ next, onMailStep }: FormProps) {
   });
   return (
     <VStack gap="lg">
-      <TextField
-        control={form.control}
-        name="displayName"
-        label={t('displayName')}
-        hint={t('displayNameHint')}
-        autoComplete="name"
-      />
+      <NameField control={form.control} name="displayName" />
       <EmailField control={form.control} name="email" />
       <PasswordField control={form.control} name="password" isNew onSubmitEditing={form.submit} />
       <SwitchField control={form.control} name="acceptedTerms" label={t('acceptTerms')} />

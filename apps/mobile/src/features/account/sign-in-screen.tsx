@@ -42,7 +42,7 @@ export function SignInScreen() {
       >
         <HStack style={styles.brand}>
           <Logo size={28} />
-          <Text variant="headline" color="onPhoto">
+          <Text variant="headline" color="onPhoto" maxFontSizeMultiplier={1}>
             Spotter
           </Text>
         </HStack>

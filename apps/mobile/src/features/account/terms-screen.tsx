@@ -1,11 +1,13 @@
 import { termsInput } from '@spotter/domain/account/credentials';
 import { api } from '@/platform/api';
+import { useMe } from '@/platform/me';
 import { updateAnswers } from '@/platform/queries';
 import { Button } from '@/ui/button';
 import { SwitchField } from '@/ui/field';
 import { SubmitButton, useForm } from '@/ui/form';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { NameField } from './credential-fields';
 import { LegalLinks } from './legal-links';
 import { askAndSignOut } from './sign-out';
 import { useTexts } from './texts';
@@ -13,9 +15,12 @@ import { useTexts } from './texts';
 /** For accounts that were made by a magic link or by the operator. */
 export default function TermsScreen() {
   const t = useTexts();
+  const { id, displayName } = useMe();
+  const isUnnamed = displayName === `Spotter ${id.slice(-4).toUpperCase()}`;
   const form = useForm(termsInput, {
-    defaultValues: { acceptedTerms: false },
-    async onSubmit() {
+    defaultValues: { displayName: isUnnamed ? '' : displayName, acceptedTerms: false },
+    async onSubmit(values) {
+      await api('PATCH /me', { body: { displayName: values.displayName } });
       const me = await api('PUT /me/terms');
       updateAnswers('GET /me', () => me);
     },
@@ -23,6 +28,7 @@ export default function TermsScreen() {
   return (
     <Screen tab title={t('termsTitle')} width="form">
       <Text color="muted">{t('termsText')}</Text>
+      <NameField control={form.control} name="displayName" />
       <SwitchField control={form.control} name="acceptedTerms" label={t('acceptTerms')} />
       <SubmitButton form={form} label={t('continue')} />
       <Button variant="text" label={t('signOut')} onPress={askAndSignOut} />

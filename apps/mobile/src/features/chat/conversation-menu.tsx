@@ -12,6 +12,7 @@ import { useApiMutation } from '@/platform/queries';
 import { confirm, present, showMenu } from '@/ui/dialogs';
 import { goBack } from '@/ui/go-back';
 import { MoreButton } from '@/ui/more-button';
+import { nameOf } from './conversation-row';
 import { GroupSheet } from './group-sheet';
 import { useTexts } from './texts';
 
@@ -46,29 +47,36 @@ export function ConversationMenu({ conversation }: { conversation: ApiResponse<'
   }
 
   const show = () =>
-    showMenu([
-      peer && { label: t('showProfile'), icon: User, onPress: () => router.push(`/member/${peer.id}`) },
-      kind !== 'direct' && {
-        label: t('showMembers'),
-        icon: Users,
-        onPress: () => showMenu(memberItems, t('showMembers')),
-      },
-      kind === 'group' && {
-        label: t('editGroup'),
-        icon: Pencil,
-        onPress: () => present((close) => <GroupSheet group={conversation} onClose={close} />),
-      },
-      kind === 'event'
-        ? { label: t('showEvent'), icon: CalendarDays, onPress: () => router.navigate(`/event/${id}`) }
-        : { label: t('planEvent'), icon: CalendarDays, onPress: () => router.push(`/event/edit?chat=${id}`) },
-      {
-        label: t(muted ? 'unmute' : 'mute'),
-        icon: BellOff,
-        onPress: toggleMute,
-      },
-      { label: t('leave'), icon: LogOut, danger: true, onPress: askToLeave },
-      peer && blockItem(peer),
-    ]);
+    showMenu(
+      [
+        peer && { label: t('showProfile'), icon: User, onPress: () => router.push(`/member/${peer.id}`) },
+        kind !== 'direct' && {
+          label: t('showMembers'),
+          icon: Users,
+          onPress: () => showMenu(memberItems, t('showMembers')),
+        },
+        kind === 'group' && {
+          label: t('editGroup'),
+          icon: Pencil,
+          onPress: () => present((close) => <GroupSheet group={conversation} onClose={close} />),
+        },
+        kind === 'event'
+          ? { label: t('showEvent'), icon: CalendarDays, onPress: () => router.navigate(`/event/${id}`) }
+          : {
+              label: t('planEvent'),
+              icon: CalendarDays,
+              onPress: () => router.push(`/event/edit?chat=${id}`),
+            },
+        {
+          label: t(muted ? 'unmute' : 'mute'),
+          icon: BellOff,
+          onPress: toggleMute,
+        },
+        { label: t('leave'), icon: LogOut, danger: true, onPress: askToLeave },
+        peer && blockItem(peer),
+      ],
+      nameOf(conversation),
+    );
 
   return <MoreButton onPress={show} />;
 }

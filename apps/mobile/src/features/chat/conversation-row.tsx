@@ -8,6 +8,7 @@ import { Badge } from '@/ui/badge';
 import { Row } from '@/ui/row';
 import { VStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useLayout } from '@/ui/theme';
 import type { PressProps } from '@/ui/touchable';
 import { useTexts } from './texts';
 
@@ -17,6 +18,7 @@ export const nameOf = ({ title, peer }: Conversation) =>
 export function ConversationRow({ conversation, ...press }: { conversation: Conversation } & PressProps) {
   const t = useTexts();
   const format = useFormat();
+  const { largeText } = useLayout();
   const { kind, peer, latest, unread, muted, isRequest } = conversation;
   const words = latest && (latest.body || t(latest.kind ?? 'message'));
   return (
@@ -40,10 +42,17 @@ export function ConversationRow({ conversation, ...press }: { conversation: Conv
       }
       trailing={
         <VStack gap="xs" align="flex-end">
-          <Text variant="label" color="muted">
-            {format.relative(conversation.activeAt)}
-          </Text>
-          {unread > 0 && <Badge tone={muted ? 'neutral' : 'accent'} label={t('unread', { count: unread })} />}
+          {!largeText && (
+            <Text variant="label" color="muted">
+              {format.relative(conversation.activeAt)}
+            </Text>
+          )}
+          {unread > 0 && (
+            <Badge
+              tone={muted ? 'neutral' : 'accent'}
+              label={largeText ? String(unread) : t('unread', { count: unread })}
+            />
+          )}
         </VStack>
       }
     />

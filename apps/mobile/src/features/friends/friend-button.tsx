@@ -12,6 +12,7 @@ import { Button } from '@/ui/button';
 import { showMenu } from '@/ui/dialogs';
 import { IconButton } from '@/ui/icon-button';
 import { HStack } from '@/ui/stack';
+import { useLayout } from '@/ui/theme';
 import { blockItem } from './block';
 import { useFriendTexts } from './friend-texts';
 import { useFriends } from './use-friends';
@@ -22,6 +23,7 @@ const ICONS = { none: UserPlus, received: undefined, sent: Clock, friends: Check
 export function FriendButton({ member, inRow }: { member: MemberSummary; inRow?: boolean }) {
   const t = useFriendTexts();
   const me = useMe();
+  const { largeText } = useLayout();
   const friendship = useFriends().data?.find(({ id }) => id === member.id)?.friendship ?? 'none';
   const request = { params: { id: member.id } };
 
@@ -50,16 +52,26 @@ export function FriendButton({ member, inRow }: { member: MemberSummary; inRow?:
   if (member.id === me.id) return null;
   if (inRow && friendship === 'friends')
     return <IconButton icon={UserCheck} color="muted" label={t('friends')} onPress={openMenu} />;
+  const onPress = canAdd ? () => add.mutate(request) : openMenu;
   return (
     <HStack gap="none">
-      <Button
-        compact
-        variant={canAdd ? 'primary' : 'secondary'}
-        icon={ICONS[friendship]}
-        label={t(friendship)}
-        loading={add.isPending || end.isPending}
-        onPress={canAdd ? () => add.mutate(request) : openMenu}
-      />
+      {inRow && largeText ? (
+        <IconButton
+          icon={ICONS[friendship] ?? Check}
+          variant={canAdd ? 'primary' : undefined}
+          label={t(friendship)}
+          onPress={onPress}
+        />
+      ) : (
+        <Button
+          compact
+          variant={canAdd ? 'primary' : 'secondary'}
+          icon={ICONS[friendship]}
+          label={t(friendship)}
+          loading={add.isPending || end.isPending}
+          onPress={onPress}
+        />
+      )}
       {friendship === 'received' && (
         <IconButton icon={X} label={t('decline')} onPress={() => end.mutate(request)} />
       )}

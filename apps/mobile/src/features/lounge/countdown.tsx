@@ -16,7 +16,9 @@ export function Countdown({ opensAt }: { opensAt: string }) {
   return (
     <VStack align="center" gap="lg" style={{ paddingVertical: 3 * space.xxl }}>
       <Icon icon={Moon} color="accent" size={40} />
-      <Text variant="headline">{t('opensIn', { time: format.time(opensAt) })}</Text>
+      <Text center variant="headline">
+        {t('opensIn', { time: format.time(opensAt) })}
+      </Text>
       <Text role="timer" variant="board" mono>
         {new Date(left).toISOString().slice(11, 19)}
       </Text>

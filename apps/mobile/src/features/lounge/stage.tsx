@@ -2,8 +2,8 @@ import type { Show } from '@spotter/domain/lounge/endpoints';
 import Music from 'lucide-react-native/icons/music';
 import Volume from 'lucide-react-native/icons/volume-2';
 import VolumeOff from 'lucide-react-native/icons/volume-x';
-import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useNow } from '@/platform/use-now';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
@@ -23,19 +23,31 @@ interface StageProps {
   children: ReactNode;
 }
 
-/** The chat needs the rest of the screen. */
+/** The chat needs the rest of the screen, and all that a keyboard leaves. */
 const SHARE_OF_HEIGHT = 0.34;
+
+function useKeyboardShown() {
+  const [shown, setShown] = useState(false);
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener('keyboardDidShow', () => setShown(true)),
+      Keyboard.addListener('keyboardDidHide', () => setShown(false)),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
+  return shown;
+}
 
 export function Stage({ show, muted, onMute, castButtons, children }: StageProps) {
   const t = useTexts();
   const styles = useStyles();
   const position = positionMs(show, useNow(2000));
   const track = show.tracks.findLast(({ startMs }) => startMs <= position);
+  const { height } = useWindowDimensions();
+  const maxHeight = useKeyboardShown() ? 0 : height * SHARE_OF_HEIGHT;
   return (
     <View>
-      <View style={[styles.frame, { maxHeight: useWindowDimensions().height * SHARE_OF_HEIGHT }]}>
-        {children}
-      </View>
+      <View style={[styles.frame, { maxHeight }]}>{children}</View>
       <HStack>
         <Icon icon={Music} color="muted" size={16} />
         <Text variant="caption" color="muted" numberOfLines={1} style={styles.track}>

@@ -43,7 +43,7 @@ export const useStaffTexts = defineTexts('staff', {
     formerMember: 'Former member',
     by: 'By {{name}}',
     removed: 'removed or suspended',
-    cleared: 'cleared',
+    cleared: 'kept or reinstated',
     failedJobs: 'Failed jobs',
     noFailedJobs: 'No job has failed for good in the last 7 days.',
     retry: 'Retry',

@@ -20,7 +20,7 @@ import { useTexts } from './texts';
 
 // prettier-ignore
 const FOR_MODERATORS: HubLink[] = [
-  { href: '/admin/reports', icon: Flag, de: ['Meldungen', 'Prüfen, entfernen, freigeben'], en: ['Reports', 'Review, remove, clear'] },
+  { href: '/admin/reports', icon: Flag, de: ['Meldungen', 'Prüfen, entfernen, freigeben'], en: ['Reports', 'Review, remove, keep'] },
   { href: '/admin/liveries', icon: Sparkles, de: ['Sonderlackierungen', 'Vorschläge prüfen, Import und Export'], en: ['Special liveries', 'Verify proposals, import and export'] },
   { href: '/admin/spots', icon: MapPinned, de: ['Spots', 'Setzen und importieren'], en: ['Spots', 'Place and import'] },
   { href: '/admin/members', icon: Users, de: ['Mitglieder', 'Rollen und Sperren'], en: ['Members', 'Roles and suspensions'] },

@@ -10,7 +10,7 @@ import { Screen } from '@/ui/screen';
 import { HStack, VStack } from '@/ui/stack';
 import { StateView } from '@/ui/state-view';
 import { Text } from '@/ui/text';
-import { makeStyles } from '@/ui/theme';
+import { makeStyles, useLayout } from '@/ui/theme';
 import { radius, size, space } from '@/ui/tokens';
 import { RouteChart } from './route-chart';
 import { useTexts } from './texts';
@@ -24,7 +24,8 @@ const openFeed = () => router.dismissTo('/');
 function StepCard({ step }: { step?: Step }) {
   const styles = useStyles();
   const t = useTexts();
-  const roomy = useWindowDimensions().width >= 360;
+  const { largeText } = useLayout();
+  const roomy = useWindowDimensions().width >= 360 && !largeText;
   const name = step ?? 'finished';
   return (
     <VStack gap="lg" style={styles.cardContent}>

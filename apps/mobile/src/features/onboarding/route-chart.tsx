@@ -80,4 +80,4 @@ export function RouteChart({ done, current, onSelect }: RouteChartProps) {
   );
 }
 
-const styles = StyleSheet.create({ chart: { flex: 1, minHeight: 300, overflow: 'hidden' } });
+const styles = StyleSheet.create({ chart: { flex: 1, minHeight: 340, overflow: 'hidden' } });

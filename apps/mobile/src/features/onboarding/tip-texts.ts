@@ -29,7 +29,7 @@ export const useTipTexts = defineTexts('tips', {
     logbook: 'Only you see your logbook. You can import a list that you already keep.',
     collection: "Each post with a registration adds to that aircraft's gallery.",
     chat: 'Press and hold the microphone to record a voice message.',
-    events: "Say that you are going to join the event's planning chat.",
+    events: "Once you answer yes, you are in the event's planning chat.",
     forum: 'New topics also appear in the feed. Upvote those that help you.',
     trips: 'Enter your flight so that others can spot you. At first only friends see your name.',
     live: 'While a stream is on, you also see it at the top of the feed.',

@@ -22,8 +22,8 @@ export function OptionBar({ label, percent, chosen, onChoose }: OptionBarProps) 
       <View style={styles.content}>
         {chosen && <Icon icon={CircleCheck} color="accent" size={18} />}
         <Text style={styles.label}>{label}</Text>
-        <Text mono strong>
-          {percent} %
+        <Text mono strong style={styles.percent}>
+          {percent}&nbsp;%
         </Text>
       </View>
     </>
@@ -49,4 +49,5 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: space.sm,
   },
   label: { flexShrink: 1 },
+  percent: { flexShrink: 0 },
 }));

@@ -17,6 +17,12 @@ test("saving the profile ticks it, and the device's language and zone do not", a
   expect(await stepsOf(lena)).toEqual(['profile']);
 });
 
+test('the name given on the welcome screen ticks nothing', async () => {
+  const lena = await server.member({ termsAcceptedAt: null });
+  await lena.api('PATCH /me', { body: { displayName: 'Lena' } });
+  expect(await stepsOf(lena)).toEqual([]);
+});
+
 test('a home airport ticks its step alone, though it brings an automatic alert', async () => {
   const lena = await server.member();
   await lena.api('PATCH /me', { body: { homeAirport: 'FRA' } });

@@ -28,6 +28,18 @@
         display: flex;
         height: 100%;
       }
+      #splash {
+        margin: auto;
+        color: #74839a;
+        font:
+          bold 28px -apple-system,
+          BlinkMacSystemFont,
+          'Segoe UI',
+          Roboto,
+          Helvetica,
+          Arial,
+          sans-serif;
+      }
       * {
         scrollbar-width: thin;
       }
@@ -53,6 +65,6 @@
   </head>
   <body>
     <noscript>Spotter braucht JavaScript. Spotter needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root"><b id="splash">Spotter</b></div>
   </body>
 </html>

@@ -46,7 +46,7 @@ export default {
     forbid(
       'the-api-loads-in-deno',
       { path: `${SERVER}/routes\\.ts$` },
-      { path: ['node_modules/(sharp|pg-boss|heic-decode)/', '^child_process$'], reachable: true },
+      { path: ['node_modules/(sharp|pg-boss|libheif-js)/', '^child_process$'], reachable: true },
     ),
   ],
   options: {

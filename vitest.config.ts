@@ -5,6 +5,7 @@ const SLOW = '**/*.full.test.ts';
 const RUN_AGAIN_IN_DENO = 'account,friends,moderation,posts,feed,spots,locations,chat,forum,events,polls';
 const withDatabase = {
   globalSetup: 'apps/server/src/testing/global-setup.ts',
+  setupFiles: 'apps/server/src/testing/file-setup.ts',
   testTimeout: 120_000,
   hookTimeout: 120_000,
 };

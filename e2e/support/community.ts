@@ -16,6 +16,7 @@ import { serveOn } from '../../apps/server/src/embedded/server.ts';
 import { jobs } from '../../apps/server/src/jobs.ts';
 import { copyDatabase } from '../../apps/server/src/testing/database-copy.ts';
 import { readMail, type Mail } from '../../apps/server/src/testing/mail.ts';
+import { expectNoOutsideCalls } from '../../apps/server/src/testing/outside-calls.ts';
 
 export interface CommunityOptions {
   /** Starts with the demo's members and content, not empty. */
@@ -98,6 +99,7 @@ export async function startCommunity({
       await Promise.all([server.stop(0), worker.stop()]);
       await db.destroy();
       await Promise.all([database.drop(), rm(folder, { recursive: true, force: true })]);
+      expectNoOutsideCalls();
     },
   };
 }

@@ -153,6 +153,7 @@ $$;
 
 -- Leases all that waits for up to `members` members, so that each of them gets one push. In the morning, the
 -- night's notices wait for the alerts that were held with them, which the next check releases.
+-- Of the leases that have run out it takes only the oldest: each may have arrived, and must go again under its own id.
 create function private.claim_pushes(members integer) returns setof public.notifications
 language plpgsql set search_path = '' as $$
 declare
@@ -175,6 +176,10 @@ begin
   set pushing = true, push_at = moment + interval '1 minute', push_attempts = push_attempts + 1
   from private.recipients
   where user_id = any (chosen) and recipients.id = user_id and (passes_night or not asleep)
-    and push_at is not null and (push_at <= moment or not pushing)
+    and push_at is not null and (not pushing or push_at = (
+      select min(leased.push_at) from public.notifications as leased
+      where leased.user_id = notifications.user_id and leased.pushing and leased.push_at <= moment
+        and (leased.passes_night or not asleep)
+    ))
   returning notifications.*;
 end $$;

@@ -1,6 +1,12 @@
+import { text as textOf } from 'node:stream/consumers';
 import type { z } from 'zod';
+import { upTo } from './up-to.ts';
 
-type CallOptions = Omit<RequestInit, 'headers'> & { seconds?: number; headers?: Record<string, string> };
+type CallOptions = Omit<RequestInit, 'headers'> & {
+  seconds?: number;
+  megabytes?: number;
+  headers?: Record<string, string>;
+};
 
 /** Its message names only the host, because an address can hold a key. */
 export class VendorRefusal extends Error {
@@ -21,13 +27,19 @@ export class VendorRefusal extends Error {
   }
 }
 
-export async function fetchText(url: string, { seconds = 15, ...init }: CallOptions = {}) {
+/** The largest usual answers, a hub's board or all aircraft over the region, have a few megabytes. */
+export async function readText({ body, url }: Response, megabytes = 32) {
+  const tooLarge = () => new Error(`${new URL(url).host} sent more than ${megabytes} MB.`);
+  return body ? textOf(upTo(megabytes * 2 ** 20, body, tooLarge)) : '';
+}
+
+export async function fetchText(url: string, { seconds = 15, megabytes, ...init }: CallOptions = {}) {
   const response = await fetch(url, {
     ...init,
     headers: { 'user-agent': 'spotter-community/1.0', ...init.headers },
     signal: AbortSignal.timeout(seconds * 1000),
   });
-  const text = await response.text();
+  const text = await readText(response, megabytes);
   if (!response.ok) throw new VendorRefusal(url, response, text);
   return text;
 }

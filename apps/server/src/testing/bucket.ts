@@ -70,6 +70,7 @@ export async function startBucket(now: () => Date) {
       const key = http.req.param('key');
       const object = objects.get(key);
       if (http.req.method === 'PUT') {
+        if (!http.req.header('content-length')) return refuse(411, 'MissingContentLength');
         const bytes = await http.req.arrayBuffer();
         const maxBytes = Number(http.req.header('x-goog-content-length-range')?.split(',')[1] ?? Infinity);
         if (bytes.byteLength > maxBytes) return refuse(400, 'EntityTooLarge');

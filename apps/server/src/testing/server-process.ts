@@ -5,7 +5,11 @@ import { createInterface } from 'node:readline';
 import type { Environment } from '../core/settings/index.ts';
 import { projectRoot } from '../embedded/project.ts';
 
-const CLI = [process.execPath, join(projectRoot, 'apps/server/src/cli/main.ts')];
+const CLI = [
+  process.execPath,
+  `--import=${new URL('outside-calls.ts', import.meta.url)}`,
+  join(projectRoot, 'apps/server/src/cli/main.ts'),
+];
 const READY = /^Ready on (.+)|^The worker is running/;
 
 interface Options {

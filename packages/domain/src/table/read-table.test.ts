@@ -81,14 +81,13 @@ test('refuses a zip bomb by its declared size, and too many rows', async () => {
   await expect(read('name\na\nb\nc', { bytes: 99, rows: 2, cells: 99 })).rejects.toThrow('more than 2 rows');
 });
 
-test('a zip bomb that understates its size is unpacked no further than it says', async () => {
-  const bomb = Buffer.from(workbook(row(1, 'name') + row(2, 'A'.repeat(5_000_000))));
-  const directoryEntry = bomb.lastIndexOf('PK\x01\x02');
-  bomb.writeUInt32LE(100, directoryEntry + 24);
-  await expect(read(bomb)).rejects.toMatchObject({
-    name: 'ApiError',
-    code: expect.stringMatching(/^table_/),
-  });
+test('a zip bomb that understates its size is refused where it outgrows that', async () => {
+  const padded = `${row(1, 'name')}${row(2, 'A')}</sheetData></worksheet><!--${' '.repeat(5_000_000)}`;
+  const bomb = Buffer.from(workbook(padded));
+  const declaredSize = bomb.lastIndexOf('PK\x01\x02') + 24;
+  // Cut off there, the part would be a sound sheet.
+  bomb.writeUInt32LE('<worksheet><sheetData>'.length + padded.indexOf('<!--'), declaredSize);
+  await expect(read(bomb)).rejects.toMatchObject({ code: 'table_unreadable' });
 });
 
 test('written cells never start a formula, and read back the same', async () => {

@@ -1,26 +1,11 @@
-import { strFromU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { cleanCell } from './delimited.ts';
 import { TableError, tooLarge, type TableLimits } from './table-error.ts';
+import { unzip } from './unzip.ts';
 
 const LAST_EXCEL_ROW = 1_048_576;
 const MAX_INFLATION = 5;
-const MAX_PARTS = 1000;
-
-/** fflate never writes more than a part's declared size, so adding those up stops a zip bomb. */
-function unpack(bytes: Uint8Array, maxBytes: number) {
-  let total = 0;
-  let parts = 0;
-  return unzipSync(bytes, {
-    filter: ({ name, size, originalSize }) => {
-      if (!/\.(xml|rels)$/.test(name)) return false;
-      if (++parts > MAX_PARTS) throw tooLarge(MAX_PARTS, 'parts');
-      total += Math.max(size, originalSize);
-      if (total > maxBytes) throw tooLarge(maxBytes / 2 ** 20, 'MB once unpacked');
-      return true;
-    },
-  });
-}
 
 /** The reader fills in the whole rectangle up to the farthest value, however small the file. */
 function gridSize(part: Uint8Array) {
@@ -54,7 +39,7 @@ function textOf(value: unknown) {
 
 export async function readWorkbook(bytes: Uint8Array, limits: TableLimits) {
   try {
-    const parts = unpack(bytes, limits.bytes * MAX_INFLATION);
+    const parts = unzip(bytes, /\.(xml|rels)$/, limits.bytes * MAX_INFLATION);
     if (!Object.keys(parts).some((name) => name.startsWith('xl/'))) throw unsupportedFormat();
     if (Object.values(parts).reduce((sum, part) => sum + gridSize(part), 0) > limits.cells) {
       throw tooLarge(limits.cells, 'cells');

@@ -1,19 +1,31 @@
 import { ApiError } from '@spotter/domain/api/errors';
 import { MINUTE_MS } from '@spotter/domain/time/units';
-import { createRemoteJWKSet, errors, jwtVerify, type JWTPayload, type JWTVerifyGetKey } from 'jose';
+import {
+  createRemoteJWKSet,
+  customFetch,
+  errors,
+  jwtVerify,
+  type JWTPayload,
+  type JWTVerifyGetKey,
+} from 'jose';
+import { fetchText } from '../../services/fetch-json.ts';
 import { defineService } from '../context.ts';
 import { recent } from '../recent.ts';
 import type { Settings } from '../settings/index.ts';
 
 export type Claims = JWTPayload & { sub: string };
 
+const KEY_LIST_LIMITS = { seconds: 5, megabytes: 1, redirect: 'error' } as const;
 const REMEMBERED_TOKENS = 5000;
 /** So that a key which is withdrawn soon stops working. */
 const REMEMBERED_MS = MINUTE_MS;
 
 function keySource({ SUPABASE_URL, JWT_SECRET }: Settings): JWTVerifyGetKey {
   const published =
-    SUPABASE_URL && createRemoteJWKSet(new URL('/auth/v1/.well-known/jwks.json', SUPABASE_URL));
+    SUPABASE_URL &&
+    createRemoteJWKSet(new URL('/auth/v1/.well-known/jwks.json', SUPABASE_URL), {
+      [customFetch]: async (url) => new Response(await fetchText(url, KEY_LIST_LIMITS)),
+    });
   const shared =
     JWT_SECRET &&
     crypto.subtle.importKey(
@@ -30,10 +42,11 @@ function keySource({ SUPABASE_URL, JWT_SECRET }: Settings): JWTVerifyGetKey {
   };
 }
 
-/** jose's plain error and its time-out both mean that the published keys could not be fetched. */
+/** These say that the published keys could not be fetched or read, and nothing about the token. */
 const isOutage = (error: unknown) =>
   !(error instanceof errors.JOSEError) ||
   error instanceof errors.JWKSTimeout ||
+  error instanceof errors.JWKSInvalid ||
   error.code === 'ERR_JOSE_GENERIC';
 
 /** Checks an access token of Supabase Auth: by the shared secret, or by a hosted project's published keys. */

@@ -1,6 +1,7 @@
+import { sql } from 'kysely';
 import { afterAll, expect, test, vi } from 'vitest';
 import { startTestServer } from '../../testing/server.ts';
-import { defineJob, enqueue, handle } from './job.ts';
+import { defineJob, enqueue, handle, schedule } from './job.ts';
 import { startWorker } from './worker.ts';
 
 const server = await startTestServer();
@@ -34,4 +35,17 @@ test('two workers run each committed job once, and a delayed one when the clock 
   server.clock.set(inAnHour);
   await doneWith(21);
   expect(done.at(-1)).toBe(99);
+});
+
+test('requests for a scheduled job that pile up are served by one run', async () => {
+  const sweep = defineJob('test.sweep');
+  for (let count = 0; count < 30; count++) await enqueue(server.db, sweep, {});
+  const run = vi.fn(async () => {});
+  workers.push(
+    await startWorker(server.context, [schedule(sweep.name, '0 0 1 1 *', run)], { schedules: false }),
+  );
+  await vi.waitFor(() => expect(run).toHaveBeenCalled(), { timeout: 30_000 });
+  expect((await sql`select from pgboss.job where name = ${sweep.name}`.execute(server.db)).rows).toHaveLength(
+    1,
+  );
 });

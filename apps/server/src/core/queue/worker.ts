@@ -38,6 +38,8 @@ export async function startWorker(context: Context, handlers: JobHandler[], { sc
     concurrency = 1,
   }: JobHandler) {
     await boss.createQueue(name, {
+      // A scheduled job does all that is due, so one waiting run serves every request for it.
+      policy: cron ? 'short' : 'standard',
       retryLimit: retries,
       retryDelay: 5,
       retryBackoff: true,

@@ -1,5 +1,6 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
 import { join } from 'node:path';
-import { App } from '@supabase/lite';
+import { App, type EmailMessage } from '@supabase/lite';
 import { createPostgresConnection } from '@supabase/lite/postgres';
 import type { Context } from '../../core/context.ts';
 import { projectRoot } from '../project.ts';
@@ -25,6 +26,7 @@ export function createLite({ settings, use }: Context) {
     postgresOptions: { max: 4, idle_timeout: 30, types: { jsonb, json: { ...jsonb, to: 114, from: [114] } } },
   });
   const seal = (text?: string) => sealLinks(text, settings.SIGNING_SECRET);
+  const outbox = new AsyncLocalStorage<EmailMessage[]>();
   const app = new App({
     connection,
     api: { external_url: settings.PUBLIC_URL },
@@ -50,10 +52,20 @@ export function createLite({ settings, use }: Context) {
       server: { disableStudio: true, disableFallback: true, apiKeys: false, admin: false },
       drivers: {
         email: {
-          send: (mail) => use(mailer).send({ ...mail, text: seal(mail.text), html: seal(mail.html) }),
+          send: async (mail) => void outbox.getStore()?.push(mail),
         },
       },
     },
   });
-  return { fetch: app.fetch, close: () => connection.close() };
+
+  /** Lite sends from inside a transaction, where a mail server that hangs would hold up every sign-in. */
+  async function fetch(request: Request) {
+    const mails: EmailMessage[] = [];
+    const response = await outbox.run(mails, () => app.fetch(request));
+    for (const mail of response.ok ? mails : [])
+      await use(mailer).send({ ...mail, text: seal(mail.text), html: seal(mail.html) });
+    return response;
+  }
+
+  return { fetch, close: () => connection.close() };
 }

@@ -37,12 +37,12 @@ async function sweep({ db, clock, settings }: Context) {
 // The run after the last attempt marks the file as failed.
 const retries = MAX_ATTEMPTS + 2;
 
-// Few at once, because one 45-megapixel photo can take 150 MB and one ffmpeg takes every core.
+// Few at once, because each picture takes memory and one ffmpeg takes every core.
 export const attachmentJobs = [
   handle(pictureJob, renderFirst, { retries, concurrency: 2 }),
   handle(audioJob, renderFirst, { retries, concurrency: 2 }),
   handle(videoJob, renderFirst, { retries, timeoutSeconds: HOUR_SECONDS }),
-  handle(largeSizesJob, addLargeSizes, { retries: 12 }),
+  handle(largeSizesJob, addLargeSizes, { retries: 12, concurrency: 2 }),
   handle(higherRungsJob, addHigherRungs, { retries: 12, timeoutSeconds: 2 * HOUR_SECONDS }),
   handle(removeJob, removeFiles, { retries: 20 }),
   schedule('attachments.sweep', '20 4 * * *', sweep),

@@ -10,7 +10,7 @@ import { fetchText } from '../../services/fetch-json.ts';
 import { routeTableJob } from './queue.ts';
 
 const ROUTES_URL = 'https://vrs-standing-data.adsb.lol/routes.csv';
-const DOWNLOAD_SECONDS = 300;
+const DOWNLOAD_LIMITS = { seconds: 300, megabytes: 100 };
 const FRESH_DAYS = 7;
 
 /** Whether any routes are loaded. It asks for a fresh table every week, and every hour until one has come. */
@@ -42,7 +42,7 @@ function regionalRoutes(csv: string) {
 
 export async function fetchRouteTable({ db, settings, clock }: Context) {
   if (settings.OFFLINE && !settings.ROUTES_URL) return;
-  const csv = await fetchText(settings.ROUTES_URL ?? ROUTES_URL, { seconds: DOWNLOAD_SECONDS });
+  const csv = await fetchText(settings.ROUTES_URL ?? ROUTES_URL, DOWNLOAD_LIMITS);
   const routes = regionalRoutes(csv);
   if (routes.length === 0) throw new Error('The answer is not a route table. The old one stays.');
   await db.transaction().execute(async (tx) => {

@@ -1,6 +1,7 @@
 import { SignJWT } from 'jose';
 import { z } from 'zod';
 import type { Clock } from '../../core/clock.ts';
+import { readText } from '../fetch-json.ts';
 
 interface Account {
   accountSid: string;
@@ -16,6 +17,7 @@ const [NOT_FOUND, CONVERSATION_EXISTS, PARTICIPANT_EXISTS] = [20404, 50353, 5043
 const TOKEN_SECONDS = 3600;
 const TIMEOUT_MS = 15_000;
 
+const anyAnswer = z.looseObject({ code: z.number().optional() });
 const participantPage = z.object({
   participants: z.array(z.object({ sid: z.string(), identity: z.string().nullable() })),
   meta: z.object({ next_page_url: z.string().nullish() }),
@@ -40,7 +42,7 @@ export function twilio(
       body: form && new URLSearchParams(form),
       signal: AbortSignal.timeout(TIMEOUT_MS),
     });
-    const answer = JSON.parse((await response.text()) || '{}') as { code?: number };
+    const answer = anyAnswer.parse(JSON.parse((await readText(response)) || '{}'));
     if (response.ok || (harmless && answer.code === harmless)) return answer;
     throw new Error(`Twilio answered ${response.status} with code ${answer.code}.`);
   }

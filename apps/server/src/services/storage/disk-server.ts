@@ -4,21 +4,13 @@ import { Hono, type Context as HonoContext } from 'hono';
 import { cors } from 'hono/cors';
 import type { Context } from '../../core/context.ts';
 import { answerError } from '../../core/http/errors.ts';
+import { upTo } from '../up-to.ts';
 import { fileResponse } from './disk-file.ts';
 import { DISK_PATH, fileOf, signatureOf, store, type Grant } from './disk.ts';
 import { savedAs } from './storage.ts';
 
 const tooLarge = (maxBytes: number) =>
   new ApiError('too_large', `The file is larger than ${maxBytes} bytes.`);
-
-async function* upTo(maxBytes: number, chunks: AsyncIterable<Uint8Array>) {
-  let received = 0;
-  for await (const chunk of chunks) {
-    received += chunk.length;
-    if (received > maxBytes) throw tooLarge(maxBytes);
-    yield chunk;
-  }
-}
 
 /** Answers the links that the disk storage signs. */
 export function diskStorageServer({ settings, clock, log }: Context) {
@@ -44,7 +36,12 @@ export function diskStorageServer({ settings, clock, log }: Context) {
       const { body } = http.req.raw;
       if (!body) throw new ApiError('invalid_input', 'The request holds no file.');
       try {
-        await store(settings, key, upTo(maxBytes, body), { replace: false });
+        await store(
+          settings,
+          key,
+          upTo(maxBytes, body, () => tooLarge(maxBytes)),
+          { replace: false },
+        );
       } catch (error) {
         if ((error as NodeJS.ErrnoException).code !== 'EEXIST') throw error;
         return http.json(new ApiError('conflict', 'This file is uploaded already.').toBody(), 412);

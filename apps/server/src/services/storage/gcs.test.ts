@@ -71,7 +71,8 @@ test('while the bucket fails, uploads are told to try again and the feed works',
   expect((await lena.api('GET /feed')).items).toEqual([]);
 });
 
-test('an answer that is no listing does not pass as an empty folder', async () => {
+test('an answer that is no listing does not pass as an empty folder, nor a page as a removal', async () => {
   bucket.state.fault = () => new Response('<html>Sign in to the Wi-Fi</html>');
   await expect(server.context.use(storage).remove('posts/')).rejects.toThrow('no listing');
+  await expect(server.context.use(storage).remove('posts/file')).rejects.toThrow('no file');
 });

@@ -1,17 +1,20 @@
-import { createPrivateKey } from 'node:crypto';
-import { writeFile } from 'node:fs/promises';
+import { createPrivateKey, randomUUID } from 'node:crypto';
+import { open, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { ApiError } from '@spotter/domain/api/errors';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@spotter/domain/time/units';
 import type { Context } from '../../core/context.ts';
 import { UserError } from '../../core/user-error.ts';
+import { readText } from '../fetch-json.ts';
 import { signUrl, type UnsignedRequest } from './gcs-signing.ts';
 import { contentTypeOf, FILE_CACHING, savedAs, UPLOAD_URL_SECONDS, type Storage } from './storage.ts';
 
-const CALL_TIMEOUT_MS = 15_000;
+const ANSWER_TIMEOUT_MS = 15_000;
 const TRANSFER_TIMEOUT_MS = 20 * MINUTE_MS;
 const DELETES_AT_ONCE = 16;
 
+type Body = Parameters<Storage['write']>[1];
 type Extras = Partial<Pick<UnsignedRequest, 'query' | 'headers' | 'at' | 'seconds'>>;
 
 const unavailable = (why: string) => new ApiError('unavailable', `Cloud Storage ${why}.`);
@@ -19,6 +22,23 @@ const unavailable = (why: string) => new ApiError('unavailable', `Cloud Storage 
 /** Keys hold only letters, digits and `_.-/`, so nothing in them is escaped. */
 const elements = (xml: string, name: string) =>
   [...xml.matchAll(new RegExp(`<${name}>([^<]*)</${name}>`, 'g'))].map(([, text]) => text as string);
+
+/** A signed request may be refused without a Content-Length, so a stream is written out to learn its length. */
+async function withLength(
+  content: AsyncIterable<Uint8Array>,
+  send: (body: Body, bytes: number) => Promise<unknown>,
+) {
+  const path = join(tmpdir(), randomUUID());
+  const file = await open(path, 'wx+', 0o600);
+  try {
+    // Without a name, it is gone even if the process is killed.
+    await rm(path);
+    await writeFile(file, content);
+    await send(file.createReadStream({ start: 0 }), (await file.stat()).size);
+  } finally {
+    await file.close();
+  }
+}
 
 /** The server's own calls use signed URLs on the XML API too, so it needs no OAuth token. */
 export function cloudStorage({ settings, clock }: Context): Storage {
@@ -44,19 +64,31 @@ export function cloudStorage({ settings, clock }: Context): Storage {
     seconds: (2 * periodMs) / 1000,
   });
 
-  async function call(method: string, key: string, extras?: Extras, body?: Parameters<Storage['write']>[1]) {
-    const isTransfer = key && (method === 'GET' || method === 'PUT');
-    const signal = AbortSignal.timeout(isTransfer ? TRANSFER_TIMEOUT_MS : CALL_TIMEOUT_MS);
-    const init = { method, headers: extras?.headers, body, duplex: 'half', signal } as RequestInit;
-    const response = await fetch(signed(method, key, extras), init).catch(() => {
-      throw unavailable('cannot be reached');
-    });
+  async function call(method: string, key: string, extras?: Extras, body?: Body) {
+    // A download may take long, but must begin soon, as a member can be waiting for it.
+    const silence = new AbortController();
+    const timer = body ? undefined : setTimeout(() => silence.abort(), ANSWER_TIMEOUT_MS);
+    const signal = AbortSignal.any([silence.signal, AbortSignal.timeout(TRANSFER_TIMEOUT_MS)]);
+    // To be able to follow a redirect, `fetch` would keep all that it has sent in memory.
+    const init = {
+      method,
+      headers: extras?.headers,
+      body,
+      duplex: 'half',
+      redirect: 'error',
+      signal,
+    } as RequestInit;
+    const response = await fetch(signed(method, key, extras), init)
+      .catch(() => {
+        throw unavailable('cannot be reached');
+      })
+      .finally(() => clearTimeout(timer));
     const isAbsent = response.status === 404 && (method === 'HEAD' || method === 'DELETE');
     // A proxy's own page also comes with 200, and must not pass for a stored file.
-    if (response.ok && key && method !== 'DELETE' && !response.headers.has('x-goog-generation'))
-      throw unavailable('sent no file');
+    const isOwn = method === 'DELETE' ? response.status === 204 : response.headers.has('x-goog-generation');
+    if (response.ok && key && !isOwn) throw unavailable('sent no file');
     if (response.ok || isAbsent) return response;
-    throw unavailable(['answered', response.status, ...elements(await response.text(), 'Code')].join(' '));
+    throw unavailable(['answered', response.status, ...elements(await readText(response), 'Code')].join(' '));
   }
 
   async function read(key: string) {
@@ -66,9 +98,9 @@ export function cloudStorage({ settings, clock }: Context): Storage {
   }
 
   async function list(folder: string, marker?: string): Promise<string[]> {
-    const xml = await (
-      await call('GET', '', { query: { prefix: folder, ...(marker && { marker }) } })
-    ).text();
+    const xml = await readText(
+      await call('GET', '', { query: { prefix: folder, ...(marker && { marker }) } }),
+    );
     if (!xml.includes('<ListBucketResult')) throw unavailable('sent no listing');
     const [next] = elements(xml, 'NextMarker');
     return [...elements(xml, 'Key'), ...(next ? await list(folder, next) : [])];
@@ -105,7 +137,9 @@ export function cloudStorage({ settings, clock }: Context): Storage {
     },
     async write(key, content) {
       const headers = { 'content-type': contentTypeOf(key), 'cache-control': FILE_CACHING };
-      await call('PUT', key, { headers }, content);
+      const put = (body: Body, bytes: number) =>
+        call('PUT', key, { headers: { ...headers, 'content-length': String(bytes) } }, body);
+      await (content instanceof Uint8Array ? put(content, content.length) : withLength(content, put));
     },
     list,
     async remove(key) {

@@ -1,6 +1,7 @@
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { sql } from 'kysely';
 import { vi } from 'vitest';
 import { createContext } from '../../core/context.ts';
 import { previewSettings } from '../../embedded/community.ts';
@@ -8,6 +9,7 @@ import { migrate } from '../../embedded/database/migrate.ts';
 import { startPostgres } from '../../embedded/database/postgres.ts';
 import { newSecrets } from '../../embedded/secrets.ts';
 import { startServerProcess } from '../server-process.ts';
+import { startPhones } from './phones.ts';
 
 export const VICTIMS = ['api', 'worker', 'database'] as const;
 
@@ -21,12 +23,14 @@ export async function startDeployment() {
   const postgresFolder = join(folder, 'postgres');
   const postgres = await startPostgres(postgresFolder);
   await migrate(postgres.url);
+  const phones = await startPhones();
   const settings = {
     ...newSecrets(),
     DATA_DIR: folder,
     TMPDIR: folder,
     DATABASE_URL: postgres.url,
     FLIGHTS_FILE: join(folder, 'flights.json'),
+    EXPO_PUSH_URL: phones.url,
     LOG_LEVEL: 'error',
   };
   await writeFile(settings.FLIGHTS_FILE, '[]');
@@ -60,13 +64,23 @@ export async function startDeployment() {
     );
   }
 
+  async function backlog() {
+    const { rows } = await sql<{ line: string }>`
+      select name || ' ' || count(*) as line from pgboss.job where state < 'completed' group by name order by name
+    `.execute(context.db);
+    return rows.map(({ line }) => line).join(', ');
+  }
+
   return {
     context,
     kill,
+    backlog,
+    shownOn: phones.shownOn,
     apiUrl: () => running.api.url,
     flightsFile: settings.FLIGHTS_FILE,
     async [Symbol.asyncDispose]() {
       await Promise.all([running.api.stop('SIGKILL'), running.worker.stop('SIGKILL'), context.db.destroy()]);
+      phones.stop();
       await postgres.stop();
       await rm(folder, { recursive: true, force: true });
     },

@@ -1,16 +1,14 @@
-import { execFile, type ExecFileException } from 'node:child_process';
+import type { ExecFileException } from 'node:child_process';
 import { statfs } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { promisify } from 'node:util';
-import { MINUTE_MS } from '@spotter/domain/time/units';
 import { fileTypeFromFile } from 'file-type';
 import { isDiskFull } from '../../../core/disk-full.ts';
+import { runCapped } from './capped.ts';
 import { FileRefusal } from './refusal.ts';
 
 const MAX_FRAME_PIXELS = 8192 * 4320;
 const FULL_BELOW_BYTES = 1024 * 1024;
-const PROBE_TIMEOUT_MS = 20_000;
-const TRANSCODE_TIMEOUT_MS = 55 * MINUTE_MS;
+const CAPS = { ffprobe: { seconds: 20, megabytes: 2000 }, ffmpeg: { seconds: 55 * 60, megabytes: 4000 } };
 
 export interface ProbedStream {
   index: number;
@@ -45,18 +43,11 @@ export const WITHOUT_METADATA = ['-map_metadata', '-1', '-map_chapters', '-1'];
 /** A container that is not allowed, or one on which no `[reader]` began, as newer releases treat playlists. */
 const UNKNOWN_CONTAINER = /not on whitelist|^[^[]*Invalid data found when processing input/;
 
-async function run(program: 'ffmpeg' | 'ffprobe', args: string[], timeout: number) {
+async function run(program: keyof typeof CAPS, args: string[]) {
   try {
-    const options = {
-      timeout,
-      killSignal: 'SIGKILL',
-      encoding: 'buffer',
-      maxBuffer: 64 * 1024 * 1024,
-    } as const;
-    return (await promisify(execFile)(program, ['-v', 'error', ...args], options)).stdout;
+    return await runCapped(program, ['-v', 'error', ...args], CAPS[program]);
   } catch (error) {
-    const { code, killed, stderr } = error as ExecFileException;
-    if (killed) throw new FileRefusal('processing_failed', error);
+    const { code, stderr } = error as ExecFileException;
     // A program that is missing, was stopped or ran out of space says nothing about the file.
     if (typeof code !== 'number' || code === 255 || isDiskFull(error)) throw error;
     throw new FileRefusal(
@@ -68,7 +59,7 @@ async function run(program: 'ffmpeg' | 'ffprobe', args: string[], timeout: numbe
 
 /** Its output belongs in the temporary folder. */
 export async function ffmpeg(...args: string[]) {
-  const output = await run('ffmpeg', ['-nostdin', '-y', ...args], TRANSCODE_TIMEOUT_MS);
+  const output = await run('ffmpeg', ['-nostdin', '-y', ...args]);
   // On a full disk the HLS muxer cuts its files short and reports success.
   const { bavail, bsize } = await statfs(tmpdir());
   if (bavail * bsize < FULL_BELOW_BYTES) throw new Error(`No space left in ${tmpdir()}.`);
@@ -78,11 +69,7 @@ export async function ffmpeg(...args: string[]) {
 export async function probe(path: string) {
   const type = await fileTypeFromFile(path);
   if (!/^(video|audio)\/|ogg$/.test(type?.mime ?? '')) throw new FileRefusal('unsupported_format');
-  const json = await run(
-    'ffprobe',
-    ['-show_streams', '-show_format', '-of', 'json', ...input(path)],
-    PROBE_TIMEOUT_MS,
-  );
+  const json = await run('ffprobe', ['-show_streams', '-show_format', '-of', 'json', ...input(path)]);
   return JSON.parse(json.toString()) as Probe;
 }
 

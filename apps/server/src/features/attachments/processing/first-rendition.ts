@@ -11,7 +11,7 @@ import { enqueue } from '../../../core/queue/job.ts';
 import { higherRungsJob, largeSizesJob } from '../queue.ts';
 import type { AttachmentRow } from '../rows.ts';
 import { renderAudio } from './audio.ts';
-import { renderAnimation, renderPreview } from './picture.ts';
+import { renderPicture, thumbhashIn } from './picture.ts';
 import { FileRefusal } from './refusal.ts';
 import { extractFrame, LOWEST_STEP, openClip, renderRung } from './video.ts';
 import { inWorkspace, type Workspace } from './workspace.ts';
@@ -21,28 +21,26 @@ export const MAX_ATTEMPTS = 5;
 type Findings = Updateable<Attachments>;
 type Outcome = Findings & { status: 'ready' | 'failed' };
 
-async function picture(row: AttachmentRow, { original, store }: Workspace): Promise<Findings> {
-  const { files, camera, ...found } = await (row.kind === 'gif' ? renderAnimation : renderPreview)(original);
-  await store(files);
-  return { ...found, camera: row.camera ?? camera, complete: row.kind === 'gif' };
+async function picture(row: AttachmentRow, { original, folder, store }: Workspace): Promise<Findings> {
+  const sizes = row.kind === 'gif' ? 'animation' : 'preview';
+  const { files, camera, ...size } = await renderPicture(sizes, original, folder);
+  const [thumbhash] = await Promise.all([thumbhashIn(folder), store(files)]);
+  return { ...size, thumbhash, camera: row.camera ?? camera, complete: row.kind === 'gif' };
 }
 
-async function video(
-  row: AttachmentRow,
-  { original, folder, store, storeFiles }: Workspace,
-): Promise<Findings> {
+async function video(row: AttachmentRow, { original, folder, store }: Workspace): Promise<Findings> {
   const clip = await openClip(original, maxDurationMs(row.purpose, 'video'));
   const { rung, durationMs, files } = await renderRung(clip, LOWEST_STEP, folder);
   const coverTimeMs = Math.max(0, Math.min(row.coverTimeMs ?? 0, durationMs - 100));
-  const cover = await renderPreview(await extractFrame(clip, coverTimeMs, folder));
-  await Promise.all([storeFiles(files), store(cover.files)]);
+  const cover = await renderPicture('preview', await extractFrame(clip, coverTimeMs, folder), folder);
+  const [thumbhash] = await Promise.all([thumbhashIn(folder), store([...files, ...cover.files])]);
   const { width, height } = clip;
-  return { width, height, durationMs, thumbhash: cover.thumbhash, rungs: JSON.stringify([rung]) };
+  return { width, height, durationMs, thumbhash, rungs: JSON.stringify([rung]) };
 }
 
-async function audio(row: AttachmentRow, { original, folder, storeFiles }: Workspace): Promise<Findings> {
+async function audio(row: AttachmentRow, { original, folder, store }: Workspace): Promise<Findings> {
   const found = await renderAudio(original, maxDurationMs(row.purpose, 'audio'), folder);
-  await storeFiles([AUDIO_FILE]);
+  await store([AUDIO_FILE]);
   return { ...found, complete: true };
 }
 

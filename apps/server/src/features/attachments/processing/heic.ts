@@ -1,26 +1,30 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
+import { readFile, writeFile } from 'node:fs/promises';
+import libheif from 'libheif-js/wasm-bundle.js';
 import sharp from 'sharp';
 
-export interface DecodedHeic {
-  width: number;
-  height: number;
-  data: Uint8ClampedArray<ArrayBuffer>;
-}
-
-const DECODE_TIMEOUT_MS = 120_000;
 const ICC_SEGMENT_START = Buffer.from('ICC_PROFILE\0\x01\x01', 'latin1');
 const MAX_SEGMENT_BYTES = 0xffff;
 
-/** In a thread of its own, because the decoder blocks for seconds and its WebAssembly memory never shrinks. */
+interface Decoded {
+  message?: string;
+  channels?: { width: number; height: number; stride: number; data: Uint8Array }[];
+}
+
+/** The pixels stay in the decoder's memory, since a copy would double what a large photo takes. */
 async function decode(path: string) {
-  const worker = new Worker(new URL('./heic-thread.ts', import.meta.url), { workerData: path });
-  try {
-    const [image] = await once(worker, 'message', { signal: AbortSignal.timeout(DECODE_TIMEOUT_MS) });
-    return image as DecodedHeic;
-  } finally {
-    await worker.terminate();
-  }
+  const file = libheif.heif_context_alloc();
+  libheif.heif_context_read_from_memory(file, await readFile(path));
+  const { channels: [plane] = [], message }: Decoded = await libheif.heif_js_decode_image2(
+    libheif.heif_js_context_get_primary_image_handle(file),
+    libheif.heif_colorspace.heif_colorspace_RGB,
+    libheif.heif_chroma.heif_chroma_interleaved_RGB,
+  );
+  if (!plane) throw new Error(message);
+  const { width, height, stride, data } = plane;
+  // sharp takes rows without padding.
+  for (let row = 1; row < height; row++)
+    data.copyWithin(row * width * 3, row * stride, row * stride + width * 3);
+  return sharp(data.subarray(0, height * width * 3), { raw: { width, height, channels: 3 } });
 }
 
 /** sharp can convert to a profile, but cannot label raw pixels with one. */
@@ -28,15 +32,15 @@ function withProfile(jpeg: Buffer, icc: Buffer) {
   const length = 2 + ICC_SEGMENT_START.length + icc.length;
   if (length > MAX_SEGMENT_BYTES) return jpeg;
   const app2 = Buffer.from([0xff, 0xe2, length >> 8, length & 0xff]);
-  return Buffer.concat([jpeg.subarray(0, 2), app2, ICC_SEGMENT_START, icc, jpeg.subarray(2)]);
+  return [jpeg.subarray(0, 2), app2, ICC_SEGMENT_START, icc, jpeg.subarray(2)];
 }
 
 /** sharp's own build has no HEVC decoder. The result is upright and keeps the file's colour profile. */
-export async function heicToJpeg(path: string, icc: Buffer | undefined) {
-  const { width, height, data } = await decode(path);
-  const jpeg = await sharp(data, { raw: { width, height, channels: 4 } })
-    .flatten({ background: 'white' })
+export async function heicToJpeg(path: string, icc: Buffer | undefined, target: string) {
+  const jpeg = await (
+    await decode(path)
+  )
     .jpeg({ quality: 98, chromaSubsampling: '4:4:4', optimiseCoding: false })
     .toBuffer();
-  return icc ? withProfile(jpeg, icc) : jpeg;
+  await writeFile(target, icc ? withProfile(jpeg, icc) : jpeg);
 }

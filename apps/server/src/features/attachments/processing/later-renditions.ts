@@ -3,7 +3,7 @@ import type { Updateable } from 'kysely';
 import type { Context } from '../../../core/context.ts';
 import type { Attachments } from '../../../core/database/tables.generated.ts';
 import { rungsOf, selectAttachments, type AttachmentRow } from '../rows.ts';
-import { renderLargeSizes } from './picture.ts';
+import { renderPicture } from './picture.ts';
 import { openClip, renderRung, stepsFor } from './video.ts';
 import { inWorkspace, type Workspace } from './workspace.ts';
 
@@ -20,16 +20,16 @@ const completing =
     await save({ complete: true });
   };
 
-export const addLargeSizes = completing(async (_, { original, store }) =>
-  store(await renderLargeSizes(original)),
+export const addLargeSizes = completing(async (_, { original, folder, store }) =>
+  store((await renderPicture('large', original, folder)).files),
 );
 
-export const addHigherRungs = completing(async (row, { original, folder, storeFiles }, save) => {
+export const addHigherRungs = completing(async (row, { original, folder, store }, save) => {
   const clip = await openClip(original, maxDurationMs(row.purpose, 'video'));
   const rungs = rungsOf(row);
   for (const step of stepsFor(clip).slice(rungs.length)) {
     const { rung, files } = await renderRung(clip, step, folder);
-    await storeFiles(files);
+    await store(files);
     rungs.push(rung);
     await save({ rungs: JSON.stringify(rungs) });
   }

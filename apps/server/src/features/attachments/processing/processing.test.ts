@@ -2,6 +2,7 @@ import { crc32 } from 'node:zlib';
 import { audioUrl, PICTURE_SIZES, pictureUrl, streamUrl } from '@spotter/domain/attachments/files';
 import sharp from 'sharp';
 import { afterAll, describe, expect, test, vi } from 'vitest';
+import { heicPhoto } from '../../../testing/heic.ts';
 import { download, plainImage, recording, uploadAttachment } from '../../../testing/media.ts';
 import { startTestServer } from '../../../testing/server.ts';
 
@@ -56,6 +57,8 @@ describe('pictures', () => {
   test.each([
     ['PNG', (image) => image.png()],
     ['16-bit PNG', (image) => image.toColourspace('rgb16').png()],
+    ['interlaced PNG', (image) => image.png({ progressive: true })],
+    ['progressive JPEG in Display P3', (image) => image.withIccProfile('p3').jpeg({ progressive: true })],
     ['WebP', (image) => image.webp()],
     ['AVIF', (image) => image.avif({ effort: 0 })],
     ['Display P3', (image) => image.withIccProfile('p3').jpeg()],
@@ -63,6 +66,26 @@ describe('pictures', () => {
     const picture = await processed('image', await encode(plainImage(60, 40, '#c83c32')).toBuffer());
     await expectColour(pictureUrl(picture, 'feed'), [200, 60, 50]);
     await expectColour(pictureUrl(picture, 'full'), [200, 60, 50]);
+  });
+
+  const redAboveBlue = () => plainImage(300, 200, 'red').extend({ bottom: 200, background: 'blue' });
+  const onItsSide = () => redAboveBlue().withMetadata({ orientation: 6 });
+
+  test.each([
+    ['progressive JPEG', () => onItsSide().jpeg({ progressive: true }).toBuffer()],
+    ['WebP', () => onItsSide().webp().toBuffer()],
+    ['AVIF', () => onItsSide().avif({ effort: 0 }).toBuffer()],
+    ['HEIC', () => heicPhoto(300, 400, 'color=red:s=512x200,pad=512:512:color=blue')],
+  ])('are turned upright from %s', async (_, make) => {
+    const picture = await processed('image', await make());
+    expect(picture).toMatchObject({ width: 400, height: 300 });
+    for (const url of PICTURE_SIZES.map((size) => pictureUrl(picture, size))) {
+      const { data, info } = await sharp(await download(url))
+        .raw()
+        .toBuffer({ resolveWithObject: true });
+      const isRed = (x) => data[3 * (290 * info.width + x)] > 200;
+      expect([info.width, info.height, isRed(10), isRed(390)]).toEqual([400, 300, false, true]);
+    }
   });
 
   test('may be grey, CMYK, a single pixel or a thin strip', async () => {
@@ -171,6 +194,12 @@ test.each([
     'image',
     'broken_file',
     async () => firstHalf(await plainImage(2000, 2000).jpeg().toBuffer()),
+  ],
+  [
+    'half a progressive JPEG',
+    'image',
+    'broken_file',
+    async () => firstHalf(await plainImage(2000, 2000).jpeg({ progressive: true }).toBuffer()),
   ],
   ['a pixel bomb', 'image', 'too_many_pixels', pixelBomb],
   ['a picture as video', 'video', 'unsupported_format', () => plainImage().png().toBuffer()],

@@ -9,3 +9,6 @@ export class FileRefusal extends Error {
     this.failure = failure;
   }
 }
+
+/** How a child process says that it could not read the file. Node's own failures end with 1. */
+export const UNREADABLE_EXIT_CODE = 65;

@@ -14,6 +14,8 @@ import {
 import { FileRefusal } from './refusal.ts';
 
 const SEGMENT_SECONDS = 4;
+/** The feed's size of the cover is no larger. */
+const COVER_SHORT_EDGE = 1080;
 
 /** It decides when a clip can be played, so it gives up some compression for speed. */
 export const LOWEST_STEP = { shortEdge: 360, kilobits: 900, maxFps: 30, preset: 'superfast' };
@@ -138,7 +140,7 @@ export async function renderRung(clip: Clip, step: Step, folder: string) {
 /** Returns the path of the frame at that time, or of the first frame if the clip has none there. */
 export async function extractFrame(clip: Clip, timeMs: number, folder: string): Promise<string> {
   const path = join(folder, 'cover.png');
-  const { width, height } = scaled(clip, 2160);
+  const { width, height } = scaled(clip, COVER_SHORT_EDGE);
   // prettier-ignore
   await ffmpeg(
     '-ss', String(timeMs / 1000), ...input(clip.path), '-map', `0:${clip.videoIndex}`, '-frames:v', '1',

@@ -14,8 +14,8 @@ export interface Workspace {
   original: string;
   /** For scratch files. */
   folder: string;
-  store(renditions: Record<string, Buffer>): Promise<unknown>;
-  storeFiles(names: string[]): Promise<unknown>;
+  /** Keeps these files of the folder as renditions. */
+  store(names: string[]): Promise<unknown>;
 }
 
 export async function inWorkspace<Result>(
@@ -29,9 +29,7 @@ export async function inWorkspace<Result>(
     return await work({
       folder,
       original: await files.localPath(originalKey(row), folder),
-      store: (renditions) =>
-        Promise.all(Object.entries(renditions).map(([name, bytes]) => files.write(row.folder + name, bytes))),
-      storeFiles: (names) =>
+      store: (names) =>
         Promise.all(
           names.map((name) => files.write(row.folder + name, createReadStream(join(folder, name)))),
         ),

@@ -24,7 +24,7 @@ test('acceptance 1: completing the profile ticks pin 1 of 5, and Skip opens the 
 
   await button(page, 'Überspringen').click();
   await expect(page.getByRole('heading', { name: 'Feed' })).toBeVisible();
-  await expect(page.getByRole('note')).toContainText('Tipp auf einen Ort');
+  await expect(page.getByRole('note')).toContainText('Tippe auf einen Ort');
 
   await page.goto('/settings');
   await page.getByRole('link', { name: 'Erste Schritte' }).click();

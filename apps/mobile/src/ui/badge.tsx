@@ -30,7 +30,15 @@ export function Badge({ label, tone = 'neutral', icon, mono, style }: BadgeProps
     <View style={[styles.frame, style]}>
       <View style={[styles.badge, { backgroundColor: colors[fill] }]}>
         {glyph && <Icon icon={glyph} color={ink} size={14} />}
-        <Text variant="label" strong mono={mono} color={ink} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="label"
+          strong
+          mono={mono}
+          color={ink}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>

@@ -29,7 +29,15 @@ export function Chip({ label, icon, mono, selected, onRemove, removeLabel, ...pr
   const content = (
     <>
       {icon && <Icon icon={icon} color={ink} size={15} />}
-      <Text variant="caption" strong mono={mono} color={ink} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="caption"
+        strong
+        mono={mono}
+        color={ink}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.6}
+        style={styles.label}
+      >
         {label}
       </Text>
     </>

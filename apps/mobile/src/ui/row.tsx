@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { useFontScale } from './font-scale';
 import { Icon, type IconType } from './icon';
 import { Text } from './text';
 import { makeStyles, useLayout } from './theme';
@@ -25,36 +26,43 @@ interface RowProps extends PressProps, Pick<ViewProps, 'style' | 'role' | 'aria-
   danger?: boolean;
 }
 
+/** With large text, what stands at the right moves below the words once they would get less room than this. */
+const LEAST_WIDTH = 90;
+
 export function Row(props: RowProps) {
   const { title, subtitle, mono, icon, leading, badge, trailing, action, tall, danger, style, ...press } =
     props;
   const styles = useStyles();
+  const fontScale = useFontScale();
   const { largeText } = useLayout();
+  const room = largeText && { flexGrow: 1, flexShrink: 1, flexBasis: LEAST_WIDTH * fontScale };
   const ink = danger ? 'danger' : 'text';
   const Frame = press.href || press.onPress ? Touchable : View;
   return (
-    <View style={[styles.row, style]}>
-      <Frame {...press} style={[styles.main, tall && styles.tall]}>
+    <View style={[styles.row, largeText && styles.wrapping, style]}>
+      <Frame {...press} style={[styles.main, room || styles.fill, tall && styles.tall]}>
         {icon && !largeText && (
           <View style={styles.tile}>
             <Icon icon={icon} color={ink} size={20} />
           </View>
         )}
         {leading}
-        <View style={styles.texts}>
-          <View style={styles.titleLine}>
-            <Text variant="headline" mono={mono} color={ink} numberOfLines={2} style={styles.title}>
-              {title}
-            </Text>
-            {badge}
+        <View style={[styles.beside, largeText && styles.wrapping]}>
+          <View style={[styles.texts, room || styles.fill]}>
+            <View style={styles.titleLine}>
+              <Text variant="headline" mono={mono} color={ink} numberOfLines={2} style={styles.title}>
+                {title}
+              </Text>
+              {badge}
+            </View>
+            {!!subtitle && (
+              <Text variant="caption" color="muted" numberOfLines={Frame === View ? undefined : 3}>
+                {subtitle}
+              </Text>
+            )}
           </View>
-          {!!subtitle && (
-            <Text variant="caption" color="muted" numberOfLines={Frame === View ? undefined : 3}>
-              {subtitle}
-            </Text>
-          )}
+          {typeof trailing === 'string' ? <Text color="muted">{trailing}</Text> : trailing}
         </View>
-        {typeof trailing === 'string' ? <Text color="muted">{trailing}</Text> : trailing}
         {press.href && trailing === undefined && !action && (
           <Icon icon={ChevronRight} color="muted" size={18} />
         )}
@@ -66,8 +74,10 @@ export function Row(props: RowProps) {
 
 const useStyles = makeStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  fill: { flex: 1 },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
+  beside: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: space.md },
   main: {
-    flex: 1,
     minHeight: 64,
     flexDirection: 'row',
     alignItems: 'center',
@@ -83,7 +93,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.thumbnail,
     backgroundColor: colors.raised,
   },
-  texts: { flex: 1, gap: 2 },
+  texts: { gap: 2 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: 2 },
   title: { flexShrink: 1 },
 }));

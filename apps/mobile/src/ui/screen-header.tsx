@@ -6,6 +6,7 @@ import { goBack } from './go-back';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { useCommonTexts } from './texts';
+import { useLayout } from './theme';
 import { size, space } from './tokens';
 
 export interface HeaderProps {
@@ -24,6 +25,7 @@ export interface HeaderProps {
 export function ScreenHeader(props: HeaderProps & { solid?: boolean }) {
   const { title, subtitle, tab, back = 'arrow', onBack, actions, over, solid } = props;
   const t = useCommonTexts();
+  const { largeText } = useLayout();
   return (
     <View style={[styles.header, tab && styles.tabHeader, over && styles.floating]}>
       {!tab && (
@@ -46,13 +48,13 @@ export function ScreenHeader(props: HeaderProps & { solid?: boolean }) {
             variant={tab ? 'title' : 'headline'}
             role="heading"
             center={!tab}
-            numberOfLines={1}
+            numberOfLines={largeText && !tab ? 2 : 1}
             maxFontSizeMultiplier={1.4}
           >
             {title}
           </Text>
           {!!subtitle && (
-            <Text variant="caption" color="muted" center={!tab} numberOfLines={1}>
+            <Text variant="caption" color="muted" center={!tab} numberOfLines={1} maxFontSizeMultiplier={1.4}>
               {subtitle}
             </Text>
           )}

@@ -66,6 +66,7 @@ export function Segmented<Value extends string | number>({
 const useStyles = makeStyles((colors) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: radius.button,
     borderWidth: 1,
     borderColor: colors.line,

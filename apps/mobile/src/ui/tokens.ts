@@ -62,8 +62,8 @@ export const fonts = { mono: 'GeistMono-Medium', monoStrong: 'GeistMono-SemiBold
 export const maxFontScale = {
   board: 1.4,
   title: 1.4,
-  section: 1.6,
-  headline: 1.75,
+  section: 1.5,
+  headline: 1.6,
   body: 2,
   caption: 2,
   label: 2,

@@ -12,6 +12,7 @@ import { Card } from '@/ui/card';
 import { Photo } from '@/ui/photo';
 import { HStack, VStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useLayout } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { useNetworkAd } from './ad-consent';
@@ -39,6 +40,7 @@ function HouseAdBody({ ad: { title, body, link, image } }: { ad: HouseAd }) {
 
 function Ad({ number }: { number: number }) {
   const t = useTexts();
+  const { largeText } = useLayout();
   const { Banner } = useNetworkAd();
   const [unfilled, setUnfilled] = useState(false);
   const { data: ads = [] } = useApiQuery('GET /ads');
@@ -47,7 +49,7 @@ function Ad({ number }: { number: number }) {
   if (!fromNetwork && !houseAd) return null;
   return (
     <Card style={styles.card}>
-      <HStack>
+      <HStack wrap={largeText}>
         <Badge label={t('ad')} />
         <Text variant="caption" color="muted" numberOfLines={1} style={styles.advertiser}>
           {houseAd?.advertiser}
@@ -73,6 +75,6 @@ export function FeedAd({ index }: { index: number }) {
 
 const styles = StyleSheet.create({
   card: { marginHorizontal: space.gutter, marginBottom: space.lg, paddingTop: space.xs, gap: 0 },
-  advertiser: { flex: 1 },
+  advertiser: { flexGrow: 1, flexShrink: 1 },
   body: { gap: space.xs, minHeight: 44 },
 });

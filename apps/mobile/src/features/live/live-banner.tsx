@@ -12,7 +12,7 @@ import { useTexts } from './texts';
 
 export function LiveBanner() {
   const t = useTexts();
-  const isInAside = useLayout().desktop;
+  const { desktop: isInAside, largeText } = useLayout();
   const stream = useStreams().data?.findLast(({ state }) => state === 'live');
   if (!stream) return null;
   return (
@@ -21,7 +21,7 @@ export function LiveBanner() {
       <Text strong numberOfLines={1} style={styles.title}>
         {stream.title}
       </Text>
-      {!isInAside && (
+      {!isInAside && !largeText && (
         <Text strong color="accent">
           {t('watch')}
         </Text>

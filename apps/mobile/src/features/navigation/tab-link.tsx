@@ -46,7 +46,7 @@ export function TabLink({ tab, active, shape, onOpen }: TabLinkProps) {
         strong={active}
         color={ink}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.15}
+        maxFontSizeMultiplier={inLine ? 1.4 : 1.05}
       >
         {t(tab.name)}
       </Text>

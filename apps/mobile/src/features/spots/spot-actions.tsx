@@ -9,6 +9,7 @@ import { toast } from '@/platform/toast';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { HStack } from '@/ui/stack';
+import { useLayout } from '@/ui/theme';
 import { useTexts } from './texts';
 import { setCheckedIn, setStars, useCheckedIn, useMyStars } from './visit';
 
@@ -21,7 +22,7 @@ export function SpotActions({ spot, children }: { spot: Spot; children?: ReactNo
     if (!checkedIn) toast.success(t(online ? 'checkedIn' : 'checkInWaits'));
   }
   return (
-    <HStack>
+    <HStack wrap={useLayout().largeText}>
       <Button
         grow
         icon={MapPinCheck}

@@ -147,7 +147,7 @@ export function MapCanvas({
           </Text>
         )}
         {ready && (
-          <Text style={[styles.credit, { color: colors.label }]}>
+          <Text maxFontSizeMultiplier={1} style={[styles.credit, { color: colors.label }]}>
             {ready.withTiles
               ? 'OpenFreeMap © OpenMapTiles © OpenStreetMap · GeoNames'
               : 'Natural Earth · GeoNames · OurAirports'}

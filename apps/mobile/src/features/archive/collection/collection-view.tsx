@@ -20,9 +20,9 @@ function LiveryProgress() {
   return (
     <Card href="/collection/liveries">
       <VStack gap="sm">
-        <HStack>
+        <HStack wrap>
           <Icon icon={Sparkles} color="livery" size={18} />
-          <Text strong style={{ flex: 1 }}>
+          <Text strong maxFontSizeMultiplier={1.6} style={{ flexGrow: 1 }}>
             {t('liveries')}
           </Text>
           <Text mono>{total > 0 && t('progress', { seen, total })}</Text>

@@ -1,8 +1,8 @@
 import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import type { Sighting } from '@spotter/domain/sightings/sighting';
 import type { Advice } from '@spotter/domain/spots/forecast/advice';
-import { StyleSheet } from 'react-native';
 import { useFormat } from '@/platform/format';
+import { useFontScale } from '@/ui/font-scale';
 import { VStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { useTexts } from './texts';
@@ -43,6 +43,7 @@ export function AdviceFigures({
   advice: Advice;
   sighting: Sighting;
 }) {
+  const fontScale = useFontScale();
   const t = useTexts();
   const format = useFormat();
   const [main, ...others] = runway.names;
@@ -51,7 +52,7 @@ export function AdviceFigures({
     time: format.time(sighting.expectedAt, regionalAirport(sighting.airport)?.timeZone),
   });
   return (
-    <VStack gap="sm" style={styles.figures}>
+    <VStack gap="sm" style={{ flexGrow: 1, flexBasis: 110 * fontScale }}>
       <Figure label={t('runway')} value={main} note={main ? runwayNote : t('unknown')} />
       <WindFigure weather={weather} />
       {sun.altitude >= 0 ? (
@@ -66,5 +67,3 @@ export function AdviceFigures({
     </VStack>
   );
 }
-
-const styles = StyleSheet.create({ figures: { flexGrow: 1, flexBasis: 110 } });

@@ -18,7 +18,10 @@ test('acceptance 11: a spot is active 30 minutes after a check-in, and no longer
   const spot = await addSpot(lena);
   const { page } = lena;
   await page.goto('/map');
-  await page.getByRole('button', { name: 'Südhügel', exact: true }).click();
+  await page
+    .getByTestId('map')
+    .getByRole('button', { name: /^Südhügel(?!.*aktiv)/ })
+    .click();
   await page.getByRole('button', { name: 'Einchecken' }).click();
   await expect(page.getByText('Jetzt aktiv · 1 vor Ort')).toBeVisible();
 
@@ -30,7 +33,9 @@ test('acceptance 11: a spot is active 30 minutes after a check-in, and no longer
 
   await server.moveClock({ minutes: 31 });
   await jonas.page.reload();
-  await expect(jonas.page.getByRole('button', { name: 'Südhügel', exact: true })).toBeVisible();
+  await expect(
+    jonas.page.getByTestId('map').getByRole('button', { name: /^Südhügel(?!.*aktiv)/ }),
+  ).toBeVisible();
   await expect(jonas.page.getByText('aktiv')).toHaveCount(0);
 });
 
@@ -105,7 +110,10 @@ test('without location the map opens at the home airport, works by keyboard, and
   await page.goto('/map');
   await page.getByRole('button', { name: 'Zürich ZRH, Flughafen wechseln' }).click();
   await page.getByRole('dialog').getByText('Frankfurt').first().click();
-  await page.getByRole('button', { name: 'Südhügel', exact: true }).press('Enter');
+  await page
+    .getByTestId('map')
+    .getByRole('button', { name: /^Südhügel(?!.*aktiv)/ })
+    .press('Enter');
   await expect(page.getByRole('button', { name: 'Einchecken' })).toBeVisible();
 
   await page.getByRole('link', { name: 'Spot anlegen' }).click();
@@ -143,7 +151,7 @@ test('a day next week has its sun and its spots, and says that wind and flights 
   const { page } = lena;
   await page.goto('/map');
   await page.getByRole('link', { name: 'Tagesplan' }).click();
-  await page.getByRole('button', { name: 'Mittwoch, 14. Oktober' }).click();
+  await page.getByRole('button', { name: 'Mi 14' }).click();
   await expect(page.getByText(/^07:4\d–18:3\d$/)).toBeVisible();
   await expect(page.getByText('noch keine Windvorhersage')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Bei Landungen auf 25L, 25R' })).toBeVisible();

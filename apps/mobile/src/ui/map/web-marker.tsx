@@ -40,7 +40,7 @@ export function WebMarker({
     const button = pin.getElement().querySelector('button');
     if (!button) return;
     const shown = [...button.querySelectorAll('[dir]')].map((text) => text.textContent).join(' ');
-    button.ariaLabel = label.includes(shown) ? label : `${label} (${shown})`;
+    button.ariaLabel = label.includes(shown) ? label : `${label}, ${shown}`;
   }, [pin, label, content, onPress]);
 
   function bringIntoView({ currentTarget }: FocusEvent<HTMLElement>) {

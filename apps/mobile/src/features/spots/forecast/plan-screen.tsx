@@ -30,7 +30,6 @@ function DayChips({ days, chosen }: { days: string[]; chosen: string }) {
         <Chip
           key={day}
           label={ahead === 0 ? t('today') : `${format.weekday(day)} ${Number(day.slice(8))}`}
-          aria-label={ahead === 0 ? undefined : format.day(day)}
           selected={day === chosen}
           onPress={() => router.setParams({ day })}
         />

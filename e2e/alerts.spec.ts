@@ -96,6 +96,7 @@ test('acceptance 9: alerts at 23:00 arrive at 07:00 as one push', async ({ membe
   await page.goto('/alerts');
   await expect(page.getByText('22:00–07:00')).toBeVisible();
   await expect(page.getByText('2 Alarme warten bis 07:00.')).toBeVisible();
+  await expect(page.getByText('steht ab 07:00 hier')).toBeVisible();
 
   await server.moveClock('2026-10-11T04:00:00Z');
   await scan(server);

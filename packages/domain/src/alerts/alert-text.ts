@@ -1,4 +1,5 @@
 import type { Language } from '../account/member.ts';
+import { typeByIcao } from '../aircraft/aircraft-types.ts';
 import { dotted } from '../text/dotted.ts';
 import { AIRPORT_ZONE } from '../time/zone.ts';
 import { aircraftNameOf, type Alert } from './alert.ts';
@@ -62,7 +63,7 @@ export function alertLines(items: Alert[], language: Language) {
 export function alertBundleText(items: Alert[], language: Language) {
   const [first] = items;
   if (first && items.length === 1) {
-    const title = dotted(aircraftNameOf(first), first.livery ?? first.type);
+    const title = dotted(aircraftNameOf(first), first.livery ?? typeByIcao(first.type)?.name ?? first.type);
     return { title, body: alertSentence(first, language) };
   }
   return { title: BUNDLE[language].title(items.length), body: alertLines(items, language) };

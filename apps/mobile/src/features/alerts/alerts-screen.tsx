@@ -10,9 +10,11 @@ import { HistoryRow } from './history-row';
 import { NightLine } from './night-line';
 import { RuleList } from './rule-list';
 import { useTexts } from './texts';
+import { useNightEnd } from './use-night-end';
 
 export function AlertsScreen() {
   const t = useTexts();
+  const nightEnd = useNightEnd();
   const rules = useApiQuery('GET /alerts/rules', {}, { staleTime: 0 });
   const bundles = useApiPages('GET /alerts/history', {}, { staleTime: 0 });
   useMarkRead(bundles.data);
@@ -50,7 +52,7 @@ export function AlertsScreen() {
         header={header}
         separator="none"
         empty={{
-          text: t('noHistory'),
+          text: nightEnd ? t('noHistoryAtNight', { time: nightEnd }) : t('noHistory'),
           action: { label: t('seeToday'), variant: 'secondary', href: '/today' },
         }}
         renderItem={({ alert, toldAt }, index) => (

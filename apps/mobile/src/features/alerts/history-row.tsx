@@ -15,7 +15,7 @@ import { Icon } from '@/ui/icon';
 import { Photo } from '@/ui/photo';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
-import { makeStyles } from '@/ui/theme';
+import { makeStyles, useLayout } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 
 /** As long as sightings, and with them their pages, are kept. */
@@ -33,6 +33,7 @@ export function HistoryRow({ alert, toldAt, first, last }: HistoryRowProps) {
   const styles = useStyles();
   const format = useFormat();
   const language = useLanguage();
+  const { largeText } = useLayout();
   const now = useNow();
   const { sightingId, registration, type, airline, livery, direction, airport, expectedAt } = alert;
   const recent = now - Date.parse(expectedAt) < WEEK_MS;
@@ -57,7 +58,7 @@ export function HistoryRow({ alert, toldAt, first, last }: HistoryRowProps) {
         mono
         testID="alert"
         href={recent ? `/flight/${sightingId}` : olderPage}
-        leading={<Photo fallback={drawing} width={66} height={44} radius="thumbnail" />}
+        leading={!largeText && <Photo fallback={drawing} width={66} height={44} radius="thumbnail" />}
         title={aircraftNameOf(alert)}
         badge={livery && <Icon icon={Sparkles} color="livery" size={16} />}
         subtitle={dotted(alertSentence(alert, language), livery)}

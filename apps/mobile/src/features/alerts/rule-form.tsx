@@ -22,6 +22,7 @@ import { offerPremium } from './premium-prompt';
 import { RulePreview } from './rule-preview';
 import { KindChoice, SubjectField } from './subject-fields';
 import { useTexts } from './texts';
+import { useNightEnd } from './use-night-end';
 
 const KINDS = ['registration', 'type', 'airline', 'livery'] as const;
 
@@ -34,6 +35,7 @@ interface RuleFormProps {
 export function RuleForm({ id, initial, stored }: RuleFormProps) {
   const t = useTexts();
   const common = useCommonTexts();
+  const nightEnd = useNightEnd();
   const save = useApiMutation('PUT /alerts/rules/:id', {
     invalidates: ['GET /alerts/rules'],
     onError: (error) => errorCode(error) === 'rule_limit' && offerPremium(),
@@ -46,7 +48,8 @@ export function RuleForm({ id, initial, stored }: RuleFormProps) {
     defaultValues: initial,
     async onSubmit(body) {
       await save.mutateAsync({ params: { id }, body });
-      toast.success(stored ? common('saved') : t('created'));
+      const created = nightEnd && !body.wakeMe ? t('createdAtNight', { time: nightEnd }) : t('created');
+      toast.success(stored ? common('saved') : created);
       goBack('/alerts');
       if (!stored) void askForPush();
     },

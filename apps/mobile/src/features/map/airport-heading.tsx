@@ -7,6 +7,7 @@ import { present } from '@/ui/dialogs';
 import { Icon } from '@/ui/icon';
 import { HStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useLayout } from '@/ui/theme';
 import { size, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { useMapFocus } from './layer-map';
@@ -16,11 +17,12 @@ import { useTexts } from './texts';
 export function AirportHeading({ children }: { children?: ReactNode }) {
   const t = useTexts();
   const { airport, showAirport } = useMapFocus();
+  const { largeText } = useLayout();
   const city = regionalAirport(airport)?.city;
   const choose = () =>
     present((close) => <AirportSheet title={t('airport')} onChoose={showAirport} onClose={close} />);
   return (
-    <HStack justify="space-between" style={styles.line}>
+    <HStack wrap={largeText} justify="space-between" style={styles.line}>
       <Touchable
         aria-label={t('changeAirport', { airport: city ? `${city} ${airport}` : airport })}
         onPress={choose}

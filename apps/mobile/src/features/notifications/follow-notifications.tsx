@@ -1,6 +1,7 @@
 import type { ApiKey } from '@spotter/domain/api/client';
 import { notificationAdded, notificationsRead } from '@spotter/domain/notifications/events';
 import type { Category } from '@spotter/domain/notifications/notification';
+import { focusManager } from '@tanstack/react-query';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { api } from '@/platform/api';
@@ -8,7 +9,7 @@ import { useLiveEvent } from '@/platform/live';
 import { devicePush, renewPush } from '@/platform/push';
 import { invalidate, updateAnswers } from '@/platform/queries';
 import { toast } from '@/platform/toast';
-import { isAppInFront, markRead } from './queries';
+import { markRead } from './queries';
 import { useTexts } from './texts';
 
 /** What a notice speaks of must show on a page that is already open. The other features have live events. */
@@ -45,9 +46,9 @@ export function FollowNotifications() {
     if (category === 'alerts' && announced.current !== title + body) {
       announced.current = title + body;
       const view = { label: t('show'), onPress: () => router.navigate(link) };
-      toast.info(body.includes('\n') ? title : `${title}: ${body}`, link === path ? undefined : view);
+      toast.info(body.includes('\n') ? title : `${title} · ${body}`, link === path ? undefined : view);
     }
-    if (link === path && isAppInFront()) void markRead([id]);
+    if (link === path && focusManager.isFocused()) void markRead([id]);
   });
   return null;
 }

@@ -1,8 +1,7 @@
-import { focusManager } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { api } from '@/platform/api';
 import { invalidate } from '@/platform/queries';
+import { useInSight } from '@/platform/use-in-sight';
 
 export const markRead = (ids?: string[]) =>
   api('POST /notifications/read', { body: { ids } }).then(
@@ -11,15 +10,11 @@ export const markRead = (ids?: string[]) =>
     () => {},
   );
 
-/** What is read sends no push, so a tab in the background must read nothing. */
-export const isAppInFront = () => focusManager.isFocused();
-
-/** Marks what a screen shows as read, while that screen is in front. */
+/** Marks what a screen shows as read, while the member can see it: what is read sends no push. */
 export function useMarkRead(shown: { id: string; read: boolean }[] = [], { andOlder = false } = {}) {
-  const inFront = useSyncExternalStore(focusManager.subscribe, isAppInFront);
-  const focused = useIsFocused() && inFront;
+  const inSight = useInSight();
   const unread = shown.flatMap(({ id, read }) => (read ? [] : id)).join();
   useEffect(() => {
-    if (focused && unread) void markRead(andOlder ? undefined : unread.split(','));
-  }, [focused, unread, andOlder]);
+    if (inSight && unread) void markRead(andOlder ? undefined : unread.split(','));
+  }, [inSight, unread, andOlder]);
 }

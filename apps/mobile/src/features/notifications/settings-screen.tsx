@@ -12,11 +12,11 @@ import { textOfCode } from '@/platform/error-text';
 import { invalidate, updateAnswers, useApiQuery } from '@/platform/queries';
 import { toast } from '@/platform/toast';
 import { Card } from '@/ui/card';
+import { Columns } from '@/ui/columns';
 import { DateInput } from '@/ui/date-input';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
-import { HStack, VStack } from '@/ui/stack';
 import { StateView } from '@/ui/state-view';
 import { Switch } from '@/ui/switch';
 import { Text } from '@/ui/text';
@@ -63,25 +63,21 @@ function NightWindow({ settings, change }: Editing) {
   }
 
   return (
-    <HStack align="flex-start" gap="md">
-      <VStack grow>
-        <DateInput
-          mode="time"
-          label={t('from')}
-          value={nightStart}
-          onChange={(time) => type({ nightStart: time })}
-        />
-      </VStack>
-      <VStack grow>
-        <DateInput
-          mode="time"
-          label={t('until')}
-          value={nightEnd}
-          error={nightStart === nightEnd ? textOfCode('empty_night') : undefined}
-          onChange={(time) => type({ nightEnd: time })}
-        />
-      </VStack>
-    </HStack>
+    <Columns>
+      <DateInput
+        mode="time"
+        label={t('from')}
+        value={nightStart}
+        onChange={(time) => type({ nightStart: time })}
+      />
+      <DateInput
+        mode="time"
+        label={t('until')}
+        value={nightEnd}
+        error={nightStart === nightEnd ? textOfCode('empty_night') : undefined}
+        onChange={(time) => type({ nightEnd: time })}
+      />
+    </Columns>
   );
 }
 

@@ -44,7 +44,7 @@ function Hero({ sighting }: { sighting: Sighting }) {
       aspectRatio={1.5}
       alt={dotted(sighting.airlineName, sighting.typeName)}
     >
-      <HStack justify="flex-end" style={styles.captions}>
+      <HStack wrap justify="flex-end" style={styles.captions}>
         {isSimulated(sighting.source) && <Badge tone="photo" label={t('demoFlights')} />}
         {photoCredit ? (
           <Touchable href={`/post/${photoCredit.postId}`} style={styles.credit}>
@@ -121,7 +121,14 @@ export function FlightScreen({ cards, routeButton }: FlightScreenProps) {
 }
 
 const styles = StyleSheet.create({
-  captions: { position: 'absolute', left: space.md, right: space.md, bottom: 0, minHeight: size.target },
+  captions: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    bottom: 0,
+    minHeight: size.target,
+    alignContent: 'center',
+  },
   credit: { minHeight: size.target, flexShrink: 1, justifyContent: 'center' },
   body: { paddingHorizontal: space.gutter },
 });

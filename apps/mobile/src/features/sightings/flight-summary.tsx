@@ -8,16 +8,22 @@ import { useFormat } from '@/platform/format';
 import { Badge } from '@/ui/badge';
 import { HStack, VStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useLayout } from '@/ui/theme';
 import { ChangeBadge } from './change-badge';
 import { FlightProgress } from './flight-progress';
 import { nameOf, timeLabelOf } from './flight-words';
 import { useTexts } from './texts';
+
+/** A longer name would be cut off in its badge on a small phone. */
+const BADGE_LETTERS = 24;
 
 export function FlightSummary({ sighting, now }: { sighting: Sighting; now: number }) {
   const t = useTexts();
   const format = useFormat();
   const { livery, reasons, airlineName, typeName, expectedAt, scheduledAt, status, inferred } = sighting;
   const delay = delayMinutes(sighting);
+  const { largeText } = useLayout();
+  const isNamedApart = !!livery && (largeText || livery.length > BADGE_LETTERS);
   const isToday = format.date(expectedAt, AIRPORT_ZONE) === format.date(now, AIRPORT_ZONE);
 
   function punctuality() {
@@ -29,7 +35,14 @@ export function FlightSummary({ sighting, now }: { sighting: Sighting; now: numb
   return (
     <VStack gap="sm">
       <HStack wrap>
-        {!!livery && <Badge tone="livery" label={t('liveryNamed', { name: livery })} />}
+        {!!livery && (
+          <Badge tone="livery" label={isNamedApart ? t('livery') : t('liveryNamed', { name: livery })} />
+        )}
+        {isNamedApart && (
+          <Text strong color="livery" style={styles.shrink}>
+            {livery}
+          </Text>
+        )}
         {reasons.includes('rare') && <Badge tone="accent" label={t('rare')} />}
         <ChangeBadge sighting={sighting} />
       </HStack>
@@ -46,7 +59,7 @@ export function FlightSummary({ sighting, now }: { sighting: Sighting; now: numb
             {format.time(expectedAt, AIRPORT_ZONE)}
           </Text>
         </HStack>
-        <HStack justify="space-between" align="flex-start">
+        <HStack wrap={largeText} justify="space-between" align="flex-start">
           <Text color="muted" style={styles.shrink}>
             {dotted(airlineName, typeName)}
           </Text>

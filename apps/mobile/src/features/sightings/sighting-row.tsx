@@ -9,6 +9,7 @@ import { useFormat } from '@/platform/format';
 import { Row } from '@/ui/row';
 import { VStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useLayout } from '@/ui/theme';
 import { ChangeBadge } from './change-badge';
 import { FlightPicture } from './flight-picture';
 import { nameOf, shortTypeOf, timeLabelOf } from './flight-words';
@@ -47,6 +48,7 @@ export function SightingRow({ sighting }: { sighting: ListedSighting }) {
   const t = useTexts();
   const format = useFormat();
   const { id, expectedAt, airport, status } = sighting;
+  const hasPicture = !useLayout().largeText;
   return (
     <View>
       <Row
@@ -54,7 +56,9 @@ export function SightingRow({ sighting }: { sighting: ListedSighting }) {
         mono
         testID="sighting"
         href={`/flight/${id}`}
-        leading={<FlightPicture sighting={sighting} width={84} height={56} radius="thumbnail" />}
+        leading={
+          hasPicture && <FlightPicture sighting={sighting} width={84} height={56} radius="thumbnail" />
+        }
         title={nameOf(sighting) ?? t('unknownAircraft')}
         badge={<ChangeBadge sighting={sighting} />}
         subtitle={<Subtitle sighting={sighting} />}
@@ -77,7 +81,7 @@ export function SightingRow({ sighting }: { sighting: ListedSighting }) {
           </VStack>
         }
       />
-      <SeenMark sighting={sighting} style={styles.seen} />
+      {hasPicture && <SeenMark sighting={sighting} style={styles.seen} />}
     </View>
   );
 }

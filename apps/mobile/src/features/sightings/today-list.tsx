@@ -16,15 +16,17 @@ import { SightingRow } from './sighting-row';
 import { SourceCredit } from './source-credit';
 import { useTexts } from './texts';
 
-type Group = 'liveries' | 'moreHighlights' | 'passed';
+type Group = 'liveries' | 'highlights' | 'moreHighlights' | 'passed';
 
 /** Each group's first line carries its heading. */
 function linesOf(sightings: ListedSighting[], now: number) {
+  const hasLiveries = sightings.some((sighting) => sighting.livery && !hasPassed(sighting, now));
+  const others = hasLiveries ? 'moreHighlights' : 'highlights';
   const groupOf = (sighting: ListedSighting): Group => {
     if (hasPassed(sighting, now)) return 'passed';
-    return sighting.livery ? 'liveries' : 'moreHighlights';
+    return sighting.livery ? 'liveries' : others;
   };
-  return (['liveries', 'moreHighlights', 'passed'] as const).flatMap((group) =>
+  return (['liveries', others, 'passed'] as const).flatMap((group) =>
     sightings
       .filter((sighting) => groupOf(sighting) === group)
       .map((sighting, index) => ({ id: sighting.id, sighting, heading: index === 0 ? group : undefined })),

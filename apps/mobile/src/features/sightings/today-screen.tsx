@@ -14,6 +14,7 @@ import { Chip, ChipRow } from '@/ui/chip';
 import { IconButton } from '@/ui/icon-button';
 import { MapPanel } from '@/ui/map-panel';
 import { Screen } from '@/ui/screen';
+import { useLayout } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { AirportSheet } from './airport-sheet';
 import { DirectionChips } from './direction-chips';
@@ -28,9 +29,10 @@ const STALE_MS = 12 * HOUR_MS;
 function UpdatedAt({ time, now }: { time: string; now: number }) {
   const t = useTexts();
   const format = useFormat();
+  const { largeText } = useLayout();
   const when =
     now - Date.parse(time) > STALE_MS ? format.relative(time, now) : format.time(time, AIRPORT_ZONE);
-  return <Chip icon={Clock} label={`${t('updatedAt')} ${when}`} />;
+  return <Chip icon={Clock} label={largeText ? when : `${t('updatedAt')} ${when}`} />;
 }
 
 export function TodayScreen() {

@@ -11,12 +11,12 @@ import { useLocation } from '@/platform/location';
 import { useMe } from '@/platform/me';
 import { newId } from '@/platform/new-id';
 import { useApiQuery } from '@/platform/queries';
+import { Columns } from '@/ui/columns';
 import { SwitchField, TextField } from '@/ui/field';
 import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
 import { goBack } from '@/ui/go-back';
 import { AIRPORT_ZOOM } from '@/ui/map';
 import { Screen } from '@/ui/screen';
-import { HStack, VStack } from '@/ui/stack';
 import { StateView } from '@/ui/state-view';
 import { useCommonTexts } from '@/ui/texts';
 import { NumberField } from './number-field';
@@ -116,13 +116,10 @@ function SpotForm({ spot, start }: { spot?: Spot; start?: Point }) {
           )}
         />
       )}
-      <HStack gap="md" align="flex-start">
-        {(['focalMin', 'focalMax'] as const).map((name) => (
-          <VStack key={name} grow>
-            <NumberField control={control} name={name} label={t(name)} />
-          </VStack>
-        ))}
-      </HStack>
+      <Columns>
+        <NumberField control={control} name="focalMin" label={t('focalMin')} />
+        <NumberField control={control} name="focalMax" label={t('focalMax')} />
+      </Columns>
       <SwitchField control={control} name="ladder" label={t('ladder')} />
       <TextField control={control} name="accessNotes" label={t('access')} hint={t('accessHint')} multiline />
     </Screen>

@@ -1,3 +1,4 @@
+import type { Trip } from '@spotter/domain/trips/trip';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,6 +15,9 @@ import { useTexts } from './texts';
 import { TripCalendar } from './trip-calendar';
 import { TripRow } from './trip-row';
 
+/** Within a day, those with a time come first. */
+const orderOf = ({ day, movements }: Trip) => `${day} ${movements[0]?.expectedAt ?? 'unknown'}`;
+
 export function TripsScreen() {
   const t = useTexts();
   const format = useFormat();
@@ -21,6 +25,7 @@ export function TripsScreen() {
   const [whose, setWhose] = useState<'everyone' | 'mine'>('everyone');
   const mine = whose === 'mine';
   const trips = useApiPages('GET /trips', { query: { from, mine } }, { keepPrevious: true });
+  const inOrder = trips.data && [...trips.data].sort((a, b) => orderOf(a).localeCompare(orderOf(b)));
   const options = optionsOf(['everyone', 'mine'], t);
 
   return (
@@ -30,7 +35,7 @@ export function TripsScreen() {
       footer={<Button icon={Plus} label={t('add')} href={from ? `/trip/edit?day=${from}` : '/trip/edit'} />}
     >
       <PagedList
-        query={trips}
+        query={{ ...trips, data: inOrder }}
         separator="none"
         empty={{ text: t('empty') }}
         header={
@@ -41,7 +46,7 @@ export function TripsScreen() {
         }
         renderItem={(trip, index) => (
           <>
-            {trips.data?.[index - 1]?.day === trip.day ? (
+            {inOrder?.[index - 1]?.day === trip.day ? (
               <Divider />
             ) : (
               <Text variant="headline" role="heading" aria-level={2} style={styles.day}>

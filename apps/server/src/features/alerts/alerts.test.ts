@@ -51,7 +51,7 @@ test('a rule that was just saved is checked at once, and its push opens the flig
 
   const [alert] = await historyOf(lena);
   expect(pushes.take()).toMatchObject([
-    { title: 'D-ABCD · A320', body: 'Landet 15:00 in FRA', link: `/flight/${alert.sightingId}` },
+    { title: 'D-ABCD · Airbus A320', body: 'Landet 15:00 in FRA', link: `/flight/${alert.sightingId}` },
   ]);
   expect(await server.takeBroadcasts()).toMatchObject([
     { topic: `user:${lena.id}`, event: 'notification-added' },

@@ -1,5 +1,4 @@
 import type { SpotSummary } from '@spotter/domain/spots/spot';
-import { dotted } from '@spotter/domain/text/dotted';
 import Camera from 'lucide-react-native/icons/camera';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { openDirections } from '@/platform/open-external';
@@ -15,7 +14,7 @@ export function SpotRow({ spot, reason }: { spot: SpotSummary; reason: string })
       icon={Camera}
       href={`/spot/${spot.id}`}
       title={spot.name}
-      subtitle={dotted(reason, focalRange(spot))}
+      subtitle={[reason, focalRange(spot)].filter(Boolean).join('\n')}
       action={
         <IconButton
           icon={Navigation}

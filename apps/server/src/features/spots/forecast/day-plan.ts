@@ -33,10 +33,20 @@ async function comingHighlights(scope: Scope, airport: string, dayStart: Date) {
   return toSightings(scope, rows);
 }
 
-async function flightsKnownUntil({ db }: Scope) {
+/** Every timetable is read to the scan's horizon, and some reach further. */
+async function flightsKnownUntil({ db }: Scope, airport: string) {
   const { scannedAt, sources } = await readScanState(db);
-  const hasTimetable = scannedAt && sources.some(({ kind }) => kind === 'timetable');
-  return hasTimetable ? scanHorizon(new Date(scannedAt)).toISOString() : null;
+  if (!scannedAt || !sources.some(({ kind }) => kind === 'timetable')) return null;
+  const horizon = scanHorizon(new Date(scannedAt)).toISOString();
+  const last = await db
+    .selectFrom('sightings')
+    .select('expectedAt')
+    .where('airport', '=', airport)
+    .where('expectedAt', '>', horizon)
+    .orderBy('expectedAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return last?.expectedAt ?? horizon;
 }
 
 export async function planDay(scope: Scope, airport: string, wantedDay?: string): Promise<DayPlan> {
@@ -62,7 +72,7 @@ export async function planDay(scope: Scope, airport: string, wantedDay?: string)
     stints: daylight
       ? stintsBetween(airfield, Math.max(+now, Date.parse(daylight.from)), Date.parse(daylight.to))
       : [],
-    flightsKnownUntil: await flightsKnownUntil(scope),
+    flightsKnownUntil: await flightsKnownUntil(scope, airport),
     entries: (await comingHighlights(scope, airport, dayStart)).map((sighting) => {
       const advice = advise(airfield, sighting.direction, new Date(sighting.expectedAt));
       return { sighting, advice: { ...advice, spots: advice.spots.slice(0, 1) } };

@@ -225,8 +225,11 @@ test('a plan has the sun for a week, says how far flights are known, and refuses
   await server.db.updateTable('scanState').set({ sources, scannedAt: '2027-05-21T10:00:00Z' }).execute();
   expect(await planOf('2027-05-28')).toMatchObject({
     daylight: { from: expect.stringContaining('28T03:2'), to: expect.stringContaining('28T19:2') },
-    flightsKnownUntil: '2027-05-21T22:00:00.000Z',
+    flightsKnownUntil: '2027-05-22T22:00:00.000Z',
     entries: [],
+  });
+  expect(await lena.api('GET /airports/:airport/plan', { params: { airport: 'VIE' } })).toMatchObject({
+    flightsKnownUntil: '2027-05-21T22:00:00.000Z',
   });
   for (const day of ['2027-05-30', '0000-01-01']) await expect(planOf(day)).rejects.toThrow('7 days ahead');
 });

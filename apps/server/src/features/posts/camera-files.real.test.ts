@@ -65,6 +65,22 @@ test.each(files.filter(isVideo))('%s streams upright, with no place', async (nam
   expect(coverSize.width / coverSize.height).toBeCloseTo(shape, 1);
 });
 
+test.each(files.filter(([name]) => name.endsWith('.heic')))(
+  'the tiles of %s fall where a whole decode has them',
+  async (name) => {
+    const grey = (image) =>
+      image.removeAlpha().greyscale().resize(400, 400, { fit: 'fill' }).raw().toBuffer();
+    const { data, width, height } = await decodeHeic({ buffer: read(name) });
+    const whole = await grey(sharp(data, { raw: { width, height, channels: 4 } }));
+    const served = await grey(
+      sharp(await download(pictureUrl((await asOthersSeeIt(name)).media[0], 'full'))),
+    );
+    expect(
+      served.reduce((sum, value, index) => sum + Math.abs(value - whole[index]), 0) / served.length,
+    ).toBeLessThan(2);
+  },
+);
+
 test('a HEIC in Display P3 is converted to sRGB, which stretches its colours', async () => {
   const name = 'gps-nw-p3-iphone7.heic';
   async function colourfulness(image) {

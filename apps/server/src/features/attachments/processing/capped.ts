@@ -17,11 +17,12 @@ async function peakMegabytes(pid: number | undefined) {
 }
 
 /** Runs a program on a member's file and gives its output. Past a cap it is killed, and the file is refused. */
-export async function runCapped(program: string, args: string[], { seconds, megabytes }: Caps) {
+export async function runCapped(program: string, args: string[], { seconds, megabytes }: Caps, env = {}) {
   const running = promisify(execFile)(program, args, {
     timeout: seconds * 1000,
     killSignal: 'SIGKILL',
     encoding: 'buffer',
+    env: { ...process.env, ...env },
     maxBuffer: 64 * 2 ** 20,
   });
   const watch = setInterval(async () => {

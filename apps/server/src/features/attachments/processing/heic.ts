@@ -1,30 +1,82 @@
 import { readFile, writeFile } from 'node:fs/promises';
+import { dirname } from 'node:path';
 import libheif from 'libheif-js/wasm-bundle.js';
 import sharp from 'sharp';
+import { stack } from './bands.ts';
 
 const ICC_SEGMENT_START = Buffer.from('ICC_PROFILE\0\x01\x01', 'latin1');
 const MAX_SEGMENT_BYTES = 0xffff;
 
-interface Decoded {
-  message?: string;
-  channels?: { width: number; height: number; stride: number; data: Uint8Array }[];
+const { heif_colorspace, heif_chroma, heif_channel } = libheif;
+const RGB = [
+  heif_colorspace.heif_colorspace_RGB.value,
+  heif_chroma.heif_chroma_interleaved_RGB.value,
+] as const;
+
+// The JavaScript bindings decode only whole pictures, so these are libheif's C functions. Each writes a
+// `heif_error` to its first argument, and its result to `out`.
+const [error, out] = [libheif._malloc(16), libheif._malloc(256)];
+const wordAt = (address: number, index = 0): number => libheif.HEAPU32[address / 4 + index];
+function check() {
+  if (wordAt(error) !== 0) throw new Error(`libheif failed with ${wordAt(error)}.${wordAt(error, 1)}.`);
 }
 
-/** The pixels stay in the decoder's memory, since a copy would double what a large photo takes. */
-async function decode(path: string) {
-  const file = libheif.heif_context_alloc();
-  libheif.heif_context_read_from_memory(file, await readFile(path));
-  const { channels: [plane] = [], message }: Decoded = await libheif.heif_js_decode_image2(
-    libheif.heif_js_context_get_primary_image_handle(file),
-    libheif.heif_colorspace.heif_colorspace_RGB,
-    libheif.heif_chroma.heif_chroma_interleaved_RGB,
-  );
-  if (!plane) throw new Error(message);
-  const { width, height, stride, data } = plane;
-  // sharp takes rows without padding.
-  for (let row = 1; row < height; row++)
-    data.copyWithin(row * width * 3, row * stride, row * stride + width * 3);
-  return sharp(data.subarray(0, height * width * 3), { raw: { width, height, channels: 3 } });
+function openPrimary(file: Buffer) {
+  const [context, content] = [libheif._heif_context_alloc(), libheif._malloc(file.length)];
+  libheif.HEAPU8.set(file, content);
+  libheif._heif_context_read_from_memory_without_copy(error, context, content, file.length, 0);
+  check();
+  libheif._heif_context_get_primary_image_handle(error, context, out);
+  check();
+  return wordAt(out);
+}
+
+function readTiling(picture: number, { transformed }: { transformed: boolean }) {
+  libheif._heif_image_handle_get_image_tiling(error, picture, Number(transformed), out);
+  check();
+  const field = (index: number) => wordAt(out, index);
+  const [columns, rows, tile] = [field(1), field(2), { width: field(3), height: field(4) }];
+  const [width, height] = [field(5), field(6)];
+  // Where a turn puts the grid's padding first, libheif reports the remainder of the size in its place.
+  const [top, left] = [field(7) && rows * tile.height - height, field(8) && columns * tile.width - width];
+  return { columns, rows, tile, region: { left, top, width, height } };
+}
+
+/** A picture that is cropped counts as one tile, since its offsets cannot be told from that padding. */
+function tilingOf(picture: number) {
+  const stored = readTiling(picture, { transformed: false });
+  const size = {
+    width: libheif._heif_image_handle_get_width(picture),
+    height: libheif._heif_image_handle_get_height(picture),
+  };
+  const isCropped = stored.region.width * stored.region.height !== size.width * size.height;
+  if (stored.columns * stored.rows > 1 && !isCropped) return readTiling(picture, { transformed: true });
+  return { columns: 1, rows: 1, tile: size, region: { left: 0, top: 0, ...size } };
+}
+
+/** Phones store a photo as a grid of small tiles. Decoded a row at a time, it is never whole in memory. */
+function* rowsOfTiles(picture: number, { columns, rows, tile }: ReturnType<typeof tilingOf>) {
+  const [tileBytes, lineBytes] = [tile.width * 3, columns * tile.width * 3];
+  const band = Buffer.alloc(lineBytes * tile.height);
+  for (let row = 0; row < rows; row++) {
+    for (let column = 0; column < columns; column++) {
+      if (columns * rows === 1) libheif._heif_decode_image(error, picture, out, ...RGB, 0);
+      else libheif._heif_image_handle_decode_image_tile(error, picture, out, ...RGB, 0, column, row);
+      check();
+      const image = wordAt(out);
+      const pixels = libheif._heif_image_get_plane_readonly(
+        image,
+        heif_channel.heif_channel_interleaved.value,
+        out,
+      );
+      for (let line = 0; line < tile.height; line++) {
+        const start = pixels + line * wordAt(out);
+        band.set(libheif.HEAPU8.subarray(start, start + tileBytes), line * lineBytes + column * tileBytes);
+      }
+      libheif._heif_image_release(image);
+    }
+    yield sharp(band, { raw: { width: columns * tile.width, height: tile.height, channels: 3 } });
+  }
 }
 
 /** sharp can convert to a profile, but cannot label raw pixels with one. */
@@ -37,9 +89,10 @@ function withProfile(jpeg: Buffer, icc: Buffer) {
 
 /** sharp's own build has no HEVC decoder. The result is upright and keeps the file's colour profile. */
 export async function heicToJpeg(path: string, icc: Buffer | undefined, target: string) {
-  const jpeg = await (
-    await decode(path)
-  )
+  const picture = openPrimary(await readFile(path));
+  const tiling = tilingOf(picture);
+  const stacked = await stack(rowsOfTiles(picture, tiling), tiling.region, dirname(target));
+  const jpeg = await stacked
     .jpeg({ quality: 98, chromaSubsampling: '4:4:4', optimiseCoding: false })
     .toBuffer();
   await writeFile(target, icc ? withProfile(jpeg, icc) : jpeg);

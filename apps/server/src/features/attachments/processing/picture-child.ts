@@ -1,24 +1,33 @@
 import { join } from 'node:path';
 import sharp from 'sharp';
+import { needsBands, turnInBands, unpacked } from './bands.ts';
 import { DECODING, SIZES, streams, type Sizes } from './picture-sizes.ts';
 import { UNREADABLE_EXIT_CODE } from './refusal.ts';
 
 const [sizes, original, folder] = process.argv.slice(2) as [Sizes, string, string];
 
-async function readable() {
-  const metadata = await sharp(original).metadata();
+/** A copy that is read line by line, so that the decoder's memory is free again for what follows. */
+async function decoded(path: string) {
+  const metadata = await sharp(path).metadata();
   const copy = join(folder, 'decoded');
-  if (metadata.compression === 'hevc')
-    await (await import('./heic.ts')).heicToJpeg(original, metadata.icc, copy);
-  // So that the decoder's memory is free again before the picture is held whole to turn it.
+  if (metadata.compression === 'hevc') await (await import('./heic.ts')).heicToJpeg(path, metadata.icc, copy);
   else if (sizes === 'large' && !streams(metadata))
-    await sharp(original, DECODING).keepExif().png({ compressionLevel: 0 }).toFile(copy);
-  else return original;
+    await unpacked(sharp(path, DECODING).keepExif()).toFile(copy);
+  else return path;
+  return copy;
+}
+
+/** The preview is turned after it has been shrunk, which takes little. */
+async function turned(path: string) {
+  const metadata = await sharp(path).metadata();
+  if (sizes !== 'large' || !needsBands(metadata)) return path;
+  const copy = join(folder, 'turned');
+  await unpacked(await turnInBands(path, metadata, folder)).toFile(copy);
   return copy;
 }
 
 try {
-  await SIZES[sizes].render(await readable(), folder);
+  await SIZES[sizes].render(await turned(await decoded(original)), folder);
 } catch (error) {
   console.error(String(error));
   process.exitCode = UNREADABLE_EXIT_CODE;

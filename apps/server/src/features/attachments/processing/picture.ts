@@ -11,6 +11,8 @@ import { SIZES, streams, within, type Sizes } from './picture-sizes.ts';
 import { FileRefusal, UNREADABLE_EXIT_CODE } from './refusal.ts';
 
 const CHILD = fileURLToPath(new URL('./picture-child.ts', import.meta.url));
+/** glibc would otherwise keep the large blocks that are freed. */
+const CHILD_ENV = { MALLOC_MMAP_THRESHOLD_: String(2 ** 20) };
 const CAPS: Caps = { seconds: 120, megabytes: 2000 };
 const FORMATS = ['jpeg', 'png', 'webp', 'heif', 'gif'];
 const SMALL = { pixels: 8_000_000, side: 16_384 };
@@ -49,10 +51,12 @@ const oneAtATime = pLimit(1);
 export async function renderPicture(sizes: Sizes, path: string, folder: string, caps = CAPS) {
   const metadata = await inspect(path, sizes);
   const inChild = () =>
-    runCapped(process.execPath, [CHILD, sizes, path, folder], caps).catch((error: { code?: unknown }) => {
-      if (error.code === UNREADABLE_EXIT_CODE) broken(error);
-      throw error;
-    });
+    runCapped(process.execPath, [CHILD, sizes, path, folder], caps, CHILD_ENV).catch(
+      (error: { code?: unknown }) => {
+        if (error.code === UNREADABLE_EXIT_CODE) broken(error);
+        throw error;
+      },
+    );
   if (isLight(metadata, sizes)) await SIZES[sizes].render(path, folder).catch(broken);
   else await (isSmall(metadata) ? inChild() : oneAtATime(inChild));
   return { ...metadata.autoOrient, camera: cameraOf(metadata.exif), files: SIZES[sizes].files };

@@ -88,6 +88,26 @@ describe('pictures', () => {
     }
   });
 
+  test("a HEIC's grid of tiles is turned without its padding", async () => {
+    const picture = await processed(
+      'image',
+      await heicPhoto(700, 600, 'color=red:s=512x44,pad=512:512:color=blue'),
+    );
+    const { data, info } = await sharp(await download(pictureUrl(picture, 'full')))
+      .raw()
+      .toBuffer({ resolveWithObject: true });
+    const isRed = (x) => data[3 * (690 * info.width + x)] > 200;
+    expect([info.width, info.height, ...[20, 66, 110, 535, 580].map(isRed)]).toEqual([
+      600,
+      700,
+      false,
+      true,
+      false,
+      false,
+      true,
+    ]);
+  });
+
   test('may be grey, CMYK, a single pixel or a thin strip', async () => {
     for (const image of [
       plainImage().toColourspace('b-w').png(),

@@ -1,0 +1,41 @@
+import { join } from 'node:path';
+import sharp, { type Metadata, type Region, type Sharp } from 'sharp';
+import { DECODING } from './picture-sizes.ts';
+
+const BAND_PIXELS = 12_000_000;
+/** The orientations that bring the last stored rows or columns to the top. */
+const END_FIRST = [3, 4, 7, 8];
+
+export const unpacked = (image: Sharp) => image.png({ compressionLevel: 0 });
+
+/** Puts bands below each other by way of files, so that memory holds one at a time. Only the last may be lower. */
+export async function stack(bands: Iterable<Sharp>, region: Region, folder: string) {
+  const files: string[] = [];
+  for (const band of bands) {
+    const file = join(folder, `band-${files.length}`);
+    await unpacked(band).toFile(file);
+    files.push(file);
+  }
+  return (files.length > 1 ? sharp(files, { join: { across: 1 } }) : sharp(files[0])).extract(region);
+}
+
+/** libvips would hold the whole picture to turn it. */
+export const needsBands = ({ orientation = 1, width, height }: Metadata) =>
+  orientation >= 3 && width * height > BAND_PIXELS;
+
+export function turnInBands(path: string, { orientation = 1, autoOrient }: Metadata, folder: string) {
+  const { width, height } = autoOrient;
+  const rows = Math.ceil(BAND_PIXELS / width);
+  function* bands() {
+    for (let top = 0; top < height; top += rows) {
+      const size = Math.min(rows, height - top);
+      const start = END_FIRST.includes(orientation) ? height - top - size : top;
+      const stored =
+        orientation >= 5
+          ? { left: start, top: 0, width: size, height: width }
+          : { left: 0, top: start, width, height: size };
+      yield sharp(path, DECODING).extract(stored).autoOrient();
+    }
+  }
+  return stack(bands(), { left: 0, top: 0, width, height }, folder);
+}

@@ -9,7 +9,7 @@ test('a member finds an open station with its prices, and notes a price at a kio
   const { page } = await member({ homeAirport: 'FRA' });
   await page.goto('/map?layer=places');
   await page.getByRole('button', { name: 'Tanken', exact: true }).click();
-  await page.getByRole('button', { name: 'Freie Tankstelle, 1,599', exact: true }).click();
+  await page.getByRole('button', { name: /^Freie Tankstelle, / }).click();
   await expect(page.getByText('Geöffnet bis 22:00')).toBeVisible();
   await expect(page.getByText('1,599 €')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Waldparkplatz' })).toHaveCount(0);

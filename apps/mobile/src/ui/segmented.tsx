@@ -79,6 +79,6 @@ const useStyles = makeStyles((colors) => ({
     padding: space.xs,
     borderRadius: radius.button,
   },
-  segment: { flex: 1, justifyContent: 'center', paddingHorizontal: space.sm, borderRadius: 9 },
+  segment: { flex: 1, justifyContent: 'center', paddingHorizontal: space.xs, borderRadius: 9 },
   selected: { backgroundColor: colors.text },
 }));

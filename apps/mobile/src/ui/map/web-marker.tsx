@@ -39,7 +39,7 @@ export function WebMarker({
   useEffect(() => {
     const button = pin.getElement().querySelector('button');
     if (!button) return;
-    const shown = [...button.querySelectorAll('[dir]')].map((text) => text.textContent).join(' ');
+    const shown = button.textContent;
     button.ariaLabel = label.includes(shown) ? label : `${label}, ${shown}`;
   }, [pin, label, content, onPress]);
 

@@ -76,7 +76,8 @@ export async function runServer(kind: Kind, given: Environment, { http, worker, 
     if (port && server) stops.push((await server.serveOn(port, context)).stop);
     const url = kind === 'demo' ? context.settings.PUBLIC_URL : `http://localhost:${port?.number}`;
     console.log(port ? `Ready on ${url}` : 'The worker is running.');
-    if (port) await pointOutMissingAdmin(context);
+    // Only a hint, so a database that fails just now must not end the server.
+    if (port) await pointOutMissingAdmin(context).catch(() => {});
   }
 
   try {

@@ -6,7 +6,7 @@ import { seedDemo } from './seed.ts';
 
 const server = await startTestServer({ settings: { DEMO: '1' } });
 afterAll(server.stop);
-await seedDemo(server.context);
+const { member } = await seedDemo(server.context);
 const { api } = await server.member();
 
 const hoursAhead = (time) => (Date.parse(time) - +server.clock.now()) / 3_600_000;
@@ -48,4 +48,14 @@ test('opened again after weeks, it is as fresh as it was, and what a visitor wro
   expect(after.trips).toBe(6);
   expect((await api('GET /today')).highlights).not.toEqual([]);
   expect(await comments()).toEqual(written);
+});
+
+test('an account of the sign-in screen outlives a visitor who tried deleting it', async () => {
+  const deletionRequestedAt = server.clock.now().toISOString();
+  await server.db.updateTable('profiles').set({ deletionRequestedAt }).where('id', '=', member.id).execute();
+  server.clock.advance({ hours: 20 * 24 });
+  await catchUp(server.context);
+  await server.runScheduled('data-rights.purge');
+  const profiles = await server.db.selectFrom('profiles').selectAll().where('id', '=', member.id).execute();
+  expect(profiles).toMatchObject([{ deletionRequestedAt: null }]);
 });

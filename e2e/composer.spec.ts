@@ -61,6 +61,7 @@ test('acceptance 12: a post is queued in airplane mode and published after recon
   await page.context().setOffline(true);
   await pressPublish(page);
   await expect(page.getByTestId('pending-post')).toContainText('Wartet auf Netz');
+  await expect(page.getByText('Teile deinen ersten Spot')).toBeHidden();
   expect((await anna.api('GET /posts')).items).toEqual([]);
 
   await page.context().setOffline(false);

@@ -61,6 +61,7 @@ test('a 45 MP photo exports at its size, with the layers where the preview had t
   await openTab(page, 'Text');
   await tap(page, 'Gelb');
   await tap(page, 'Text hinzufügen');
+  await expect(page.getByLabel('Dein Text')).toBeFocused();
   await page.getByLabel('Dein Text').fill('HB-JXS');
   await page.getByLabel('Dein Text').press('Enter');
   for (let step = 0; step < 3; step++) await tap(page, 'Größer');
@@ -148,6 +149,7 @@ test('the arrow keys move the crop', async ({ member }) => {
   const preview = await openStudio(page);
   await openTab(page, '1:1');
   await preview.press('ArrowLeft');
+  // Had the key done nothing, this would take back the format.
   await tap(page, 'Rückgängig');
   await expect(page.getByText('400 × 400 px')).toBeVisible();
 });

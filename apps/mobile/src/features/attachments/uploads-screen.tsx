@@ -67,12 +67,15 @@ export function UploadsScreen() {
           }
         />
       </Card>
-      <Section title={t('outbox')}>
-        {items.length === 0 && <EmptyState icon={CircleCheck} text={t('allSent')} />}
-        {items.map((item) => (
-          <UnsentItem key={item.id} item={item} />
-        ))}
-      </Section>
+      {items.length === 0 ? (
+        <EmptyState icon={CircleCheck} text={t('allSent')} />
+      ) : (
+        <Section title={t('outbox')}>
+          {items.map((item) => (
+            <UnsentItem key={item.id} item={item} />
+          ))}
+        </Section>
+      )}
     </Screen>
   );
 }

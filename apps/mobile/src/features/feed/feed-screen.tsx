@@ -6,7 +6,7 @@ import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 import { Suspense, useRef, useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PostCard, PostSkeleton } from '@/features/posts';
+import { PostCard, PostSkeleton, useIsPosting } from '@/features/posts';
 import { isOnline } from '@/platform/online';
 import { useApiPages } from '@/platform/queries';
 import { queryClient } from '@/platform/query-client';
@@ -43,6 +43,7 @@ export function FeedScreen({ actions, top, cards, between: Between }: FeedSlots)
   const [audience, setAudience] = useState<Audience>('everyone');
   const feed = useApiPages('GET /feed', { query: { audience } });
   const list = useRef<FlashListRef<FeedItem>>(null);
+  const isPosting = useIsPosting();
   const ofFriends = audience === 'friends';
   useScrollToTop(list);
 
@@ -97,6 +98,7 @@ export function FeedScreen({ actions, top, cards, between: Between }: FeedSlots)
             ? { icon: Users, text: t('emptyFriends'), action: { label: t('findFriends'), href: '/friends' } }
             : { text: t('empty'), action: { label: t('post'), href: '/compose' } }
         }
+        {...(isPosting && feed.data && !ofFriends && { ListEmptyComponent: null })}
         padded={false}
         separator="none"
         getItemType={typeOf}

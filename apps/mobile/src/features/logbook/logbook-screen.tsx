@@ -40,7 +40,7 @@ function Tools() {
   const t = useTexts();
   const separator = useLanguage() === 'de' ? ';' : ',';
   return (
-    <ChipRow>
+    <ChipRow wrap>
       <Chip icon={Images} label={t('dayOfPhotos')} href="/logbook/day" />
       <Chip icon={Upload} label={t('import')} href="/logbook/import" />
       <Chip

@@ -67,7 +67,7 @@ export function CommentField({ ref, postId, editing, onDone }: CommentFieldProps
           multiline
           label={label}
           hideLabel={!editing}
-          placeholder={label}
+          placeholder={t('commentPlaceholder')}
           maxLength={MAX_COMMENT_LENGTH}
           value={text}
           onChangeText={setText}

@@ -13,6 +13,7 @@ import { toast } from '@/platform/toast';
 import { useNow } from '@/platform/use-now';
 import { Avatar } from '@/ui/avatar';
 import { showMenu, type MenuItem } from '@/ui/dialogs';
+import { LinkedText } from '@/ui/linked-text';
 import { deleteItem, editItem } from '@/ui/menu-items';
 import { MoreButton } from '@/ui/more-button';
 import { HStack, VStack } from '@/ui/stack';
@@ -45,7 +46,7 @@ function Frame({ author, note, failed, body, menu }: FrameProps) {
           </Text>
           {` · ${note}`}
         </Text>
-        <Text selectable>{body}</Text>
+        <LinkedText selectable>{body}</LinkedText>
       </VStack>
       <MoreButton
         color="muted"

@@ -12,6 +12,7 @@ import { useNow } from '@/platform/use-now';
 import { Avatar } from '@/ui/avatar';
 import { CountButton } from '@/ui/count-button';
 import { goBack } from '@/ui/go-back';
+import { LinkedText } from '@/ui/linked-text';
 import { MoreButton } from '@/ui/more-button';
 import { Skeleton } from '@/ui/skeleton';
 import { HStack, VStack } from '@/ui/stack';
@@ -82,16 +83,16 @@ export const PostCard = memo(function PostCard({ post, opened }: PostCardProps) 
           {...(opened ? { onPress: opened.onComment } : { href })}
         />
       </HStack>
-      {!!post.caption && (
-        <Text
-          selectable={!!opened}
-          numberOfLines={opened ? undefined : CAPTION_LINES}
-          onPress={opened ? undefined : () => router.navigate(href)}
-          style={styles.caption}
-        >
-          {post.caption}
-        </Text>
-      )}
+      {!!post.caption &&
+        (opened ? (
+          <LinkedText selectable style={styles.caption}>
+            {post.caption}
+          </LinkedText>
+        ) : (
+          <Text numberOfLines={CAPTION_LINES} onPress={() => router.navigate(href)} style={styles.caption}>
+            {post.caption}
+          </Text>
+        ))}
       {opened?.facts(page)}
     </View>
   );

@@ -34,6 +34,7 @@ export const makePreview: typeof phonePreview = async ({ file, kind, type }, { e
   const scale = Math.min(1, edge / Math.max(bitmap.width, bitmap.height));
   const { canvas } = paintOn(bitmap, Math.ceil(bitmap.width * scale), Math.ceil(bitmap.height * scale));
   bitmap.close();
-  const uri = URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.85 }));
+  // Chromium encodes JPEG only when idle, which can take a second to come. Safari answers with a PNG.
+  const uri = URL.createObjectURL(await canvas.convertToBlob({ type: 'image/webp', quality: 0.85 }));
   return { source: { uri }, release: () => URL.revokeObjectURL(uri) };
 };

@@ -123,6 +123,10 @@ export const useOutbox = <Meta = unknown>(lanePrefix = '') =>
     useShallow((items) => items.filter(({ lane }) => lane.startsWith(lanePrefix))),
   ) as OutboxItem<Meta>[];
 
+/** Redraws only when the answer changes, and not with each step of an upload. */
+export const useHasUnsent = (lanePrefix: string) =>
+  useItems((items) => items.some(({ lane }) => lane.startsWith(lanePrefix)));
+
 /** Such as "Wartet auf Netz", or why the item has failed. */
 export function useStatusText() {
   const texts = useOutboxTexts();

@@ -103,4 +103,6 @@ export function AircraftScreen() {
   );
 }
 
-const styles = StyleSheet.create({ mark: { position: 'absolute', right: space.sm, bottom: space.sm } });
+const styles = StyleSheet.create({
+  mark: { position: 'absolute', right: space.sm, bottom: space.sm, maxWidth: '90%' },
+});

@@ -123,6 +123,6 @@ export function BurstCard({
 
 const styles = StyleSheet.create({
   card: { padding: space.md, gap: space.sm, marginBottom: space.md },
-  picture: { aspectRatio: 16 / 9 },
-  time: { position: 'absolute', top: space.sm, left: space.sm },
+  picture: { aspectRatio: 3 / 2 },
+  time: { position: 'absolute', bottom: space.sm, left: space.sm },
 });

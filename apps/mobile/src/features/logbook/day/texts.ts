@@ -2,7 +2,7 @@ import { defineTexts } from '@/platform/texts';
 
 export const useTexts = defineTexts('logbookDay', {
   de: {
-    title: 'Fototag',
+    title: 'Fotos eines Tages',
     intro:
       'Wähle alle Fotos eines Tages. Wir gruppieren sie nach Aufnahmezeit und schlagen dir zu jeder Serie die Flugzeuge vor, die gerade gestartet oder gelandet sind. Dabei wird nichts hochgeladen.',
     choose: 'Fotos wählen',

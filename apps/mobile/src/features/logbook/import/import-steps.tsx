@@ -86,6 +86,7 @@ export function ImportSteps({ file, onLeave }: { file: OpenedFile; onLeave: () =
       }
     >
       {lacksColumns && <Notice tone="danger" text={t('columnsMissing')} />}
+      {preview.entries?.length === 0 && <Notice tone="danger" text={t('noEntries')} />}
       {question && <DateOrderQuestion question={question} answer={order} onAnswer={setOrder} />}
       {entries.length > 0 && (
         <Section title={t('preview')} aside={t('entries', counted(entries.length))}>

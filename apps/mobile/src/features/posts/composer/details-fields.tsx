@@ -3,9 +3,9 @@ import { parseWallClock } from '@spotter/domain/capture/capture';
 import { MAX_CAPTION_LENGTH } from '@spotter/domain/posts/limits';
 import type { PostLocation } from '@spotter/domain/posts/post';
 import { AirlinePicker, AirportPicker, RegistrationField, TypePicker } from '@/features/aircraft';
+import { Columns } from '@/ui/columns';
 import { DateInput } from '@/ui/date-input';
 import { Input } from '@/ui/input';
-import { HStack, VStack } from '@/ui/stack';
 import type { Details } from './draft';
 import { LocationField } from './location-field';
 import type { Suggested } from './suggestions';
@@ -83,25 +83,22 @@ export function DetailsFields({
         value={airline}
         onChange={(code) => onChange({ airline: code })}
       />
-      <HStack gap="md" align="flex-start">
-        <VStack grow>
-          <DateInput
-            mode="date"
-            label={t('day')}
-            value={day}
-            error={errorIf('badTime')}
-            onChange={(next) => onChange({ takenAt: `${next}T${time}` })}
-          />
-        </VStack>
-        <VStack grow>
-          <DateInput
-            mode="time"
-            label={t('time')}
-            value={time.slice(0, 5)}
-            onChange={(next) => onChange({ takenAt: `${day}T${next && `${next}:00`}` })}
-          />
-        </VStack>
-      </HStack>
+      <Columns>
+        <DateInput
+          mode="date"
+          label={t('day')}
+          value={day}
+          error={errorIf('badTime')}
+          onChange={(next) => onChange({ takenAt: `${next}T${time}` })}
+        />
+
+        <DateInput
+          mode="time"
+          label={t('time')}
+          value={time.slice(0, 5)}
+          onChange={(next) => onChange({ takenAt: `${day}T${next && `${next}:00`}` })}
+        />
+      </Columns>
     </>
   );
 }

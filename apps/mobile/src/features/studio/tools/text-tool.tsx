@@ -4,7 +4,8 @@ import { fitWidth, MAX_LAYER_TEXT, type Layer, type TextLayer } from '@spotter/d
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Signature from 'lucide-react-native/icons/signature';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import type { TextInputInstance } from 'react-native';
 import { useMe } from '@/platform/me';
 import { newId } from '@/platform/new-id';
 import { Button } from '@/ui/button';
@@ -38,6 +39,9 @@ function TextSheet(props: {
   const text = typed.trim().normalize();
   const missing = [...new Set(text)].filter((letter) => isMissing(props.typeface, letter)).join(' ');
   const isUsable = text !== '' && missing === '';
+  const field = useRef<TextInputInstance>(null);
+  // On the web, the studio's own modal takes back any focus that this sheet asks for while it opens.
+  useEffect(() => void requestAnimationFrame(() => field.current?.focus()), []);
   const done = () => isUsable && props.onDone(text);
   return (
     <Sheet
@@ -47,7 +51,7 @@ function TextSheet(props: {
       footer={<Button label={common('done')} disabled={!isUsable} onPress={done} />}
     >
       <Input
-        autoFocus
+        ref={field}
         selectTextOnFocus
         mono
         label={t('textLabel')}

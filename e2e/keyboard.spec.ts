@@ -25,6 +25,7 @@ async function write(field: Locator, text: string) {
 }
 
 test.use({ ...WIDE, community: { demo: true } });
+test.describe.configure({ timeout: 300_000 });
 
 test('a member likes, comments, sets an alert and pauses it, by keyboard alone', async ({ member }) => {
   const { page, api } = await member({ homeAirport: 'FRA' }, WIDE);

@@ -27,7 +27,7 @@ test('in a new community with a file of flights, an alert is planned for and tak
   await server.runScheduled('sightings.scan');
   await page.getByRole('link', { name: /D-ABYN.*Landet 15:00 in FRA/ }).click();
   await page.getByRole('link', { name: 'Tagesplan' }).click();
-  await expect(page.getByRole('heading', { name: 'Samstag, 10. Oktober' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Tagesplan FRA' })).toBeVisible();
 
   await announce('D-ABYA');
   await server.moveClock({ hours: 1 });

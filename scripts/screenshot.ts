@@ -66,6 +66,14 @@ const views = values.views.split(',').map(parseView);
 async function settle(page: Page) {
   await page.waitForLoadState('networkidle').catch(() => {});
   await page.waitForTimeout(SETTLE_MS);
+  const skeletons = page
+    .getByTestId('loading-route')
+    .or(page.getByRole('progressbar', { name: /^(Lädt|Loading)$/ }));
+  await skeletons
+    .filter({ visible: true })
+    .first()
+    .waitFor({ state: 'detached' })
+    .catch(() => {});
 }
 
 function act(page: Page, step: string) {

@@ -6,7 +6,12 @@ export default {
   ignoreBinaries: ['pg_config', 'pgbouncer', 'ffprobe'],
   workspaces: {
     '.': {
-      entry: ['scripts/*.{js,ts}', 'bench/*.ts', 'bench/feed/lite-server.ts'],
+      entry: [
+        'scripts/*.{js,ts}',
+        'scripts/reference-data/generate.ts',
+        'bench/*.ts',
+        'bench/feed/lite-server.ts',
+      ],
       // Programs that tests and scripts/test.ts start by name.
       ignoreDependencies: ['deno', 'dependency-cruiser', 'supabase', 'geojson'],
     },

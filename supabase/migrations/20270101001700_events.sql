@@ -52,6 +52,23 @@ create trigger revise before update on public.events for each row when (
   is distinct from (old.starts_at, old.ends_at, old.location, old.lat, old.lng, old.cancelled)
 ) execute function private.revise_event();
 
+-- An event vanishes when a moderator removes it or its organiser leaves. Its attendees must still hear of that.
+create function private.withdraw_event() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  perform private.enqueue('events.withdrawn', jsonb_build_object('id', id)) from public.events
+  where ((tg_table_name = 'events' and id = new.id) or (tg_table_name = 'profiles' and author_id = new.id))
+    and ends_at > private.now() and not cancelled;
+  return null;
+end $$;
+
+create trigger withdraw after update of moderation on public.events for each row
+  when (new.moderation = 'removed' and old.moderation <> 'removed')
+  execute function private.withdraw_event();
+create trigger withdraw_events after update of deletion_requested_at on public.profiles for each row
+  when (new.deletion_requested_at is not null and old.deletion_requested_at is null)
+  execute function private.withdraw_event();
+
 
 create type public.rsvp_answer as enum ('going', 'maybe', 'no');
 

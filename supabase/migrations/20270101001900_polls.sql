@@ -31,8 +31,10 @@ create policy read on public.polls for select to authenticated using (
     and author_id <> all ((select private.unseen_members())::uuid[])
   )
 );
-create policy add on public.polls for insert to authenticated with check (author_id = (select auth.uid()));
-create policy change on public.polls for update to authenticated using (author_id = (select auth.uid()));
+create policy add on public.polls for insert to authenticated
+  with check (author_id = (select auth.uid()) and closes_at <= (select private.now()) + interval '90 days');
+create policy change on public.polls for update to authenticated using (author_id = (select auth.uid()))
+  with check (author_id = (select auth.uid()) and closes_at <= (select private.now()) + interval '90 days');
 create policy remove on public.polls for delete to authenticated using (author_id = (select auth.uid()));
 
 create function private.guard_poll() returns trigger

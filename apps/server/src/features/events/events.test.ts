@@ -112,3 +112,24 @@ test('attendees hear once each of a new place, the day before, and the cancellat
   expect(await notices(guest)).toEqual(['Geändert', 'Bald', 'Abgesagt']);
   expect(await notices(declining)).toEqual([]);
 });
+
+test.each([
+  [
+    'is removed',
+    (_, { id }) => server.db.updateTable('events').set({ moderation: 'removed' }).where('id', '=', id),
+  ],
+  [
+    'loses its organiser',
+    ({ id }) =>
+      server.db.updateTable('profiles').set({ deletionRequestedAt: MEETING.startsAt }).where('id', '=', id),
+  ],
+])('attendees hear that an event %s, without its words', async (_, withdraw) => {
+  const [author, guest] = await server.members(2);
+  const params = await save(author, { startsAt: '2027-09-04T08:00:00Z', endsAt: '2027-09-04T12:00:00Z' });
+  await rsvp(guest, params, 'going');
+  await withdraw(author, params).execute();
+  await server.runJobs();
+  const inbox = JSON.stringify(await guest.api('GET /notifications'));
+  expect(inbox).toContain('Ein Event wurde zurückgezogen');
+  expect(inbox).not.toMatch(/Treffen|Zeppelinheim/);
+});

@@ -1,8 +1,8 @@
 import { daysAfter } from '@spotter/domain/time/days-after';
 import type { Context } from '../../core/context.ts';
-import { schedule } from '../../core/queue/job.ts';
+import { defineJob, handle, schedule } from '../../core/queue/job.ts';
 import { isWithheld } from '../moderation/index.ts';
-import { tellAttendees } from './notices.ts';
+import { tellAttendees, tellOfWithdrawal } from './notices.ts';
 
 /** A day ahead, so that night mode cannot hold it past an early start. The notice's key keeps it to one. */
 async function remindAttendees({ db, clock }: Context) {
@@ -22,4 +22,13 @@ async function remindAttendees({ db, clock }: Context) {
   for (const event of soon) await tellAttendees(db, event, 'reminder');
 }
 
-export const eventJobs = [schedule('events.remind', '*/15 * * * *', remindAttendees)];
+/** Queued by `private.withdraw_event`. */
+const withdrawal = defineJob<{ id: string }>('events.withdrawn');
+
+export const eventJobs = [
+  schedule('events.remind', '*/15 * * * *', remindAttendees),
+  handle(withdrawal, async ({ db }, { id }) => {
+    const event = await db.selectFrom('events').selectAll().where('id', '=', id).executeTakeFirst();
+    if (event) await tellOfWithdrawal(db, event);
+  }),
+];

@@ -65,3 +65,16 @@ test('a blocked member neither sees a poll nor votes in it', async () => {
   await expect(blocked.api('GET /polls/:id', { params })).rejects.toMatchObject({ code: 'not_found' });
   await expect(vote(blocked, params, 0)).rejects.toMatchObject({ code: 'not_found' });
 });
+
+test('a poll runs for 90 days at most, also past the API', async () => {
+  const [author] = await server.members(1);
+  const [last, late] = [inHours(90 * 24), inHours(90 * 24 + 1)];
+  const { id } = await save(author, { closesAt: last });
+  await expect(save(author, { closesAt: late })).rejects.toMatchObject({ code: 'bad_closing_time' });
+  const row = { id: randomUUID(), question: '?', options: ['a', 'b'], closesAt: late };
+  for (const write of [
+    (db) => db.insertInto('polls').values(row).execute(),
+    (db) => db.updateTable('polls').set({ closesAt: late }).where('id', '=', id).execute(),
+  ])
+    await expect(author.direct(write)).rejects.toThrow('row-level security');
+});

@@ -30,7 +30,7 @@ create table public.log_entries (
   check (registration is not null or post_id is not null),
   check ((lat is null) = (lng is null))
 );
-create index on public.log_entries (member_id, seen_at, id) include (day, registration_key, photo_id);
+create index on public.log_entries (member_id, seen_at, id) include (photo_id);
 create index on public.log_entries (member_id, registration_key, seen_at);
 create index on public.log_entries (member_id, airport, seen_at);
 create index on public.log_entries (member_id, lat, lng) where lat is not null;

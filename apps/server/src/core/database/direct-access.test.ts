@@ -51,7 +51,7 @@ test('a request that crossed with a block cannot be accepted', async () => {
 });
 
 test.each([
-  ['polls', { question: 'When?', options: ['a', 'b'], closesAt: 'infinity' }],
+  ['polls', { question: 'When?', options: ['a', 'b'], closesAt: '-infinity' }],
   ['events', { title: 'Far', location: 'Gate', startsAt: '280000-01-01', endsAt: '280000-01-02' }],
 ])('%s take no time that other members’ apps could not show', async (table, values) => {
   const { direct } = await server.member();

@@ -18,7 +18,13 @@ const onLinux = test.runIf(process.platform === 'linux');
 async function scanBomb() {
   const jpeg = await plainImage(4000, 4000).jpeg({ progressive: true }).toBuffer();
   const lastTable = jpeg.lastIndexOf(Buffer.from([0xff, 0xc4]));
-  const [start, scan, end] = [jpeg.subarray(0, lastTable), jpeg.subarray(lastTable, -2), jpeg.subarray(-2)];
+  const [start, scan, end] = [
+    jpeg.subarray(0, -2),
+    Buffer.from(jpeg.subarray(lastTable, -2)),
+    jpeg.subarray(-2),
+  ];
+  // Repeated refinements draw warnings, and the decoder soon gives up. As a first pass, the scan may come again.
+  scan[scan.indexOf(Buffer.from([0xff, 0xda])) + 9] = 0;
   const path = join(folder, 'bomb');
   await writeFile(path, Buffer.concat([start, ...Array(200_000).fill(scan), end]));
   return path;

@@ -1,5 +1,5 @@
 import type { Locator } from '@playwright/test';
-import { WIDE } from './support/browser.ts';
+import { PHONE, WIDE } from './support/browser.ts';
 import { expect, test } from './support/test.ts';
 
 const MOST_STOPS = 80;
@@ -137,4 +137,37 @@ test('days and times are typed or picked day first and with 24 hours, also in an
   await press(page.getByRole('button', { name: /24 October/ }));
   await expect(day).toHaveValue('24/10/2026');
   await expect(calendar).toBeFocused();
+});
+
+test('a wide form is a dialog above its screen, holds the focus, and asks before Escape discards it', async ({
+  member,
+}) => {
+  const { page } = await member({}, WIDE);
+  const form = page.getByTestId('form-dialog');
+  const question = page.getByRole('dialog');
+  await page.goto('/trips');
+  const opener = page.getByRole('link', { name: 'Flug eintragen' }).last();
+  await press(opener);
+  await write(form.getByRole('textbox', { name: 'Flugnummer' }), 'LH 400');
+  await expect(page.getByText('Community-Flüge')).toBeVisible();
+  const lastLine = (await form.getByText('Den Flug sehen alle').boundingBox())!;
+  const save = (await form.getByRole('button', { name: 'Speichern' }).boundingBox())!;
+  expect(save.y - lastLine.y).toBeLessThan(80);
+  for (let stop = 0; stop < 20; stop++) {
+    await page.keyboard.press('Tab');
+    expect(await page.locator(':focus').count()).toBe(await form.locator(':focus').count());
+  }
+
+  await page.keyboard.press('Escape');
+  await expect(question).toContainText('Eingaben verwerfen?');
+  await page.keyboard.press('Escape');
+  await expect(question).toBeHidden();
+  await page.setViewportSize(PHONE.viewport);
+  await expect(page.getByText('Community-Flüge')).toBeHidden();
+  await page.setViewportSize(WIDE.viewport);
+  await expect(form.getByRole('textbox', { name: 'Flugnummer' })).toHaveValue('LH 400');
+  await page.keyboard.press('Escape');
+  await press(question.getByRole('button', { name: 'Verwerfen' }));
+  await expect(form).toBeHidden();
+  await expect(opener).toBeFocused();
 });

@@ -12,6 +12,7 @@ import { SharingSign } from '@/features/friends/locations/sharing-sign';
 import { LiveBanner } from '@/features/live/live-banner';
 import { AppFrame } from '@/features/navigation/app-frame';
 import { CrashBoundary } from '@/features/navigation/crash-boundary';
+import { FormDialog, presentationOf } from '@/features/navigation/form-dialog';
 import { LoadingRoute } from '@/features/navigation/loading-route';
 import { FollowNotifications } from '@/features/notifications/follow-notifications';
 import { FirstVisitTip } from '@/features/onboarding/first-visit-tip';
@@ -19,6 +20,7 @@ import { KeepLibraries } from '@/platform/keep-libraries';
 import { queryClient } from '@/platform/query-client';
 import { startSession } from '@/platform/session';
 import { Appearance } from '@/ui/appearance';
+import { useLayout } from '@/ui/theme';
 
 const TodayAside = lazy(() => import('@/features/sightings/today-aside'));
 
@@ -55,19 +57,25 @@ const banner = (
 );
 
 export default function RootLayout() {
+  const { wide } = useLayout();
   return (
     <QueryClientProvider client={queryClient}>
       <Appearance>
         <MemberProvider background={background}>
           <AppFrame aside={aside} banner={banner}>
             <Stack
-              screenOptions={{ headerShown: false }}
+              screenOptions={({ route }) => ({
+                headerShown: false,
+                presentation: presentationOf(route.name, wide),
+              })}
               screenLayout={({ route, children }) => (
-                <CrashBoundary>
-                  <LoadingRoute>
-                    <Gate route={route.name}>{children}</Gate>
-                  </LoadingRoute>
-                </CrashBoundary>
+                <FormDialog route={route.name}>
+                  <CrashBoundary>
+                    <LoadingRoute>
+                      <Gate route={route.name}>{children}</Gate>
+                    </LoadingRoute>
+                  </CrashBoundary>
+                </FormDialog>
               )}
             />
           </AppFrame>

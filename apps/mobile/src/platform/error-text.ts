@@ -9,8 +9,11 @@ export function errorCode(error: unknown) {
   return error instanceof Object && 'code' in error ? String(error.code) : undefined;
 }
 
+/** A read that the server cannot make sense of comes from a mangled link. */
+export const isNotFound = (error: unknown) => ['not_found', 'invalid_input'].includes(errorCode(error) ?? '');
+
 /** What was deleted or hidden in the meantime must not live on from the cache. */
-export const isGone = (error: unknown) => ['not_found', 'forbidden'].includes(errorCode(error) ?? '');
+export const isGone = (error: unknown) => isNotFound(error) || errorCode(error) === 'forbidden';
 
 export function textOfCode(code: string | undefined, fallback = 'internal') {
   const options = { ns: 'errors', lng: currentLanguage() };

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 const QUIETLY = { preventScroll: true };
 
@@ -52,4 +52,21 @@ export function useSheetFocus(title?: string) {
     [opener],
   );
   return ref;
+}
+
+/** Calls `leave` for an Escape that no sheet takes. */
+export function useEscape(leave: (() => void) | false) {
+  const pressed = useRef(false);
+  // A sheet closes when the key comes up, so a question that opened any sooner would be gone at once.
+  const onKey = useEffectEvent(({ key, type }: KeyboardEvent) => {
+    if (key !== 'Escape' || !leave) return;
+    if (type === 'keyup' && pressed.current) leave();
+    pressed.current = type === 'keydown' && !document.querySelector('[aria-modal]');
+  });
+  useEffect(() => {
+    const listening = new AbortController();
+    for (const type of ['keydown', 'keyup'] as const)
+      addEventListener(type, (event) => onKey(event), { capture: true, signal: listening.signal });
+    return () => listening.abort();
+  }, []);
 }

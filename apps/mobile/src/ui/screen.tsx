@@ -3,7 +3,8 @@ import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '@/platform/online';
-import { useScreenFocus } from './focus';
+import { useEscape, useScreenFocus } from './focus';
+import { goBack } from './go-back';
 import { OfflineBanner } from './offline-banner';
 import { ScreenHeader, type HeaderProps } from './screen-header';
 import { makeStyles, useLayout } from './theme';
@@ -18,6 +19,9 @@ export const BannerContext = createContext<ReactNode>(null);
 
 /** What stands below a phone's screen that was opened from a tab, unless that screen is a form or has a footer. */
 export const TabBarContext = createContext<ReactNode>(null);
+
+/** On a wide screen, a form is a `dialog`, and what lies behind it is `covered`. */
+export const PresentationContext = createContext<'page' | 'dialog' | 'covered'>('page');
 
 interface ScreenProps extends HeaderProps {
   /** Replaces the standard header. `title` still names the browser tab. */
@@ -46,12 +50,17 @@ export function Screen(props: ScreenProps) {
     children,
     ...headerProps
   } = props;
-  const { title, tab, over } = headerProps;
+  const { title, tab, over, onBack } = headerProps;
   const styles = useStyles();
+  const presentation = use(PresentationContext);
+  const dialog = presentation === 'dialog';
   const insets = useSafeAreaInsets();
   const { wide, desktop } = useLayout();
   const online = useOnline();
   const focused = useIsFocused();
+  // Behind a dialog, a screen stays as it was.
+  const [shown, setShown] = useState(focused);
+  if (shown !== focused && presentation !== 'covered') setShown(focused);
   const aside = use(AsideContext);
   const banner = use(BannerContext);
   // A footer that is still loading counts, so that the bar does not show and then go.
@@ -59,31 +68,43 @@ export function Screen(props: ScreenProps) {
   const main = useScreenFocus(focused);
   const refreshControl = usePullToRefresh(onRefresh);
   const [solid, setSolid] = useState(false);
+  useEscape(dialog && focused && (onBack ?? goBack));
 
   useEffect(() => {
     if (focused && Platform.OS === 'web') document.title = `${title} · Spotter`;
   }, [focused, title]);
 
   return (
-    <View testID="screen" style={styles.screen}>
-      <KeyboardAvoidingView behavior="padding" style={styles.columns}>
+    <View testID="screen" style={dialog ? styles.hug : styles.screen}>
+      <KeyboardAvoidingView behavior="padding" enabled={!dialog} style={dialog ? styles.hug : styles.columns}>
         <View
           ref={main}
           role="main"
-          style={[
-            styles.main,
-            styles[width],
-            { paddingBottom: (tab && !wide) || tabBar ? 0 : insets.bottom },
-          ]}
+          style={
+            dialog
+              ? styles.hug
+              : [styles.fill, styles[width], { paddingBottom: (tab && !wide) || tabBar ? 0 : insets.bottom }]
+          }
         >
           <View
-            style={[styles.top, over && styles.floating, solid && styles.solid, { paddingTop: insets.top }]}
+            style={[
+              styles.top,
+              over && styles.floating,
+              solid && styles.solid,
+              !dialog && { paddingTop: insets.top },
+            ]}
           >
-            {header === undefined ? <ScreenHeader {...headerProps} solid={solid} /> : header}
-            {online ? focused && banner : <OfflineBanner />}
+            {header === undefined ? (
+              <ScreenHeader {...headerProps} {...(dialog && { back: 'close' })} solid={solid} />
+            ) : (
+              header
+            )}
+            {online ? shown && !dialog && banner : <OfflineBanner />}
           </View>
           {scroll ? (
             <ScrollView
+              // A wide form's button follows its last field.
+              style={wide && width === 'form' && !!footer && styles.hug}
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
               onScroll={over && (({ nativeEvent }) => setSolid(nativeEvent.contentOffset.y > PAST_PHOTO))}
@@ -97,9 +118,9 @@ export function Screen(props: ScreenProps) {
           )}
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
-        {desktop && width === 'column' && aside && (
+        {desktop && !dialog && width === 'column' && aside && (
           <ScrollView role="complementary" style={styles.aside} contentContainerStyle={styles.asideContent}>
-            {focused && aside}
+            {shown && aside}
           </ScrollView>
         )}
       </KeyboardAvoidingView>
@@ -111,11 +132,11 @@ export function Screen(props: ScreenProps) {
 const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.bg },
   columns: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
-  main: { flex: 1 },
   column: { maxWidth: size.column },
   form: { maxWidth: size.form },
   full: {},
   fill: { flex: 1 },
+  hug: { flexGrow: 0, flexShrink: 1 },
   top: { zIndex: 1, pointerEvents: 'box-none' },
   floating: { position: 'absolute', top: 0, left: 0, right: 0 },
   solid: { backgroundColor: colors.bg },

@@ -1,10 +1,12 @@
 import type { Illustration } from '@spotter/domain/illustration/aircraft-svg';
+import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { lazy, Suspense, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { errorText, isGone } from '@/platform/error-text';
+import { errorText, isGone, isNotFound, textOfCode } from '@/platform/error-text';
 import { Button, type ButtonProps } from './button';
+import { goBack } from './go-back';
 import { Icon, type IconType } from './icon';
 import { Photo } from './photo';
 import { SkeletonRows } from './skeleton';
@@ -55,6 +57,13 @@ export function EmptyState({ text, action, icon, compact }: EmptyProps) {
   );
 }
 
+/** For a link that leads nowhere. Trying again would not help, so it offers the way out. */
+export function NotFound({ text = textOfCode('not_found') }: { text?: string }) {
+  const t = useCommonTexts();
+  const label = t(router.canGoBack() ? 'goBack' : 'toFeed');
+  return <EmptyState text={text} action={{ label, onPress: () => goBack() }} />;
+}
+
 export interface QueryState<Data> {
   data: Data | undefined;
   error: unknown;
@@ -83,7 +92,7 @@ export function StateView<Data>({
 }: StateViewProps<Data>) {
   const t = useCommonTexts();
   const { data, error, isPaused, refetch } = query;
-  if (isGone(error)) return <EmptyState icon={CircleAlert} text={errorText(error)} />;
+  if (isGone(error)) return <NotFound text={isNotFound(error) ? undefined : errorText(error)} />;
   if (data !== undefined) return empty && isEmpty(data) ? <EmptyState {...empty} /> : children(data);
   if (isPaused) return <EmptyState icon={WifiOff} text={t('offlineEmpty')} />;
   if (error) {

@@ -3,6 +3,8 @@ import { defineTexts } from '@/platform/texts';
 export const useCommonTexts = defineTexts('common', {
   de: {
     back: 'Zurück',
+    goBack: 'Zur vorigen Seite',
+    toFeed: 'Zum Feed',
     close: 'Schließen',
     cancel: 'Abbrechen',
     save: 'Speichern',
@@ -39,6 +41,8 @@ export const useCommonTexts = defineTexts('common', {
   },
   en: {
     back: 'Back',
+    goBack: 'Go to the previous page',
+    toFeed: 'Go to the feed',
     close: 'Close',
     cancel: 'Cancel',
     save: 'Save',

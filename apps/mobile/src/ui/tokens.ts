@@ -55,7 +55,17 @@ export type ColorName = keyof Colors;
 /** `clearance` keeps the end of a list clear of the compose button. */
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, gutter: 16, clearance: 88 };
 export const radius = { badge: 6, thumbnail: 10, button: 12, card: 16, sheet: 24, round: 999 };
-export const size = { target: 44, control: 48, icon: 22, column: 640, form: 560, panel: 400, aside: 340 };
+export const size = {
+  target: 44,
+  control: 48,
+  icon: 22,
+  column: 640,
+  form: 560,
+  panel: 400,
+  aside: 340,
+  rail: 84,
+  sidebar: 240,
+};
 export const fonts = { mono: 'GeistMono-Medium', monoStrong: 'GeistMono-SemiBold' };
 
 /** Text follows the reader's size up to these multiples. What is large already grows less, as on the phones. */

@@ -96,7 +96,7 @@ export function EntryScreen() {
   if (entry?.postId) return <Redirect href={entryLink(entry)} />;
   if (entry) return <EntryForm entry={{ ...entry, registration: entry.registration ?? '' }} />;
   return (
-    <Screen title={t('entry')}>
+    <Screen title={t('entry')} width="form">
       <StateView query={{ ...query, data: undefined }}>{() => null}</StateView>
     </Screen>
   );

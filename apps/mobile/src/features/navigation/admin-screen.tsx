@@ -1,6 +1,5 @@
 import { canModerate } from '@spotter/domain/account/member';
 import Flag from 'lucide-react-native/icons/flag';
-import Lock from 'lucide-react-native/icons/lock';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
@@ -15,7 +14,7 @@ import Wind from 'lucide-react-native/icons/wind';
 import { useMe } from '@/platform/me';
 import { LinkList, type HubLink } from '@/ui/link-list';
 import { Screen } from '@/ui/screen';
-import { EmptyState } from '@/ui/state-view';
+import { NotFound } from '@/ui/state-view';
 import { useTexts } from './texts';
 
 // prettier-ignore
@@ -43,11 +42,7 @@ export function AdminScreen() {
   const { role } = useMe();
   return (
     <Screen title={t('admin')}>
-      {!canModerate(role) ? (
-        <EmptyState icon={Lock} text={t('staffOnly')} action={{ label: t('toFeed'), href: '/' }} />
-      ) : (
-        <LinkList links={FOR_MODERATORS} />
-      )}
+      {!canModerate(role) ? <NotFound text={t('staffOnly')} /> : <LinkList links={FOR_MODERATORS} />}
       {role === 'admin' && <LinkList links={FOR_ADMINS} />}
     </Screen>
   );

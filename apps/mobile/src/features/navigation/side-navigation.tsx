@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
@@ -7,7 +7,8 @@ import { Logo } from '@/ui/logo';
 import { HStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { makeStyles, useLayout } from '@/ui/theme';
-import { space } from '@/ui/tokens';
+import { size, space } from '@/ui/tokens';
+import { useIsFormOpen } from './form-dialog';
 import { TabLink } from './tab-link';
 import { openTab, TABS, type Tab } from './tabs';
 import { useTexts } from './texts';
@@ -19,8 +20,13 @@ export function SideNavigation({ active }: { active: Tab | undefined }) {
   const { desktop } = useLayout();
   const { top, left } = useSafeAreaInsets();
   const shape = desktop ? 'sidebar' : 'rail';
+  const covered = useIsFormOpen();
   return (
-    <View role="navigation" style={[styles.side, styles[shape], { marginTop: top, marginLeft: left }]}>
+    <View
+      role="navigation"
+      {...{ inert: covered }}
+      style={[styles.side, styles[shape], { paddingTop: top, marginLeft: left }]}
+    >
       <HStack gap="md" style={styles.brand}>
         <Logo size={32} />
         {desktop && <Text variant="section">Spotter</Text>}
@@ -39,14 +45,16 @@ export function SideNavigation({ active }: { active: Tab | undefined }) {
           style={styles.compose}
         />
       )}
+      {covered && <View style={[StyleSheet.absoluteFill, styles.scrim]} />}
     </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
   side: { gap: space.xs, borderRightWidth: 1, borderColor: colors.line },
-  rail: { width: 84, alignItems: 'center', paddingHorizontal: space.xs },
-  sidebar: { width: 240, paddingHorizontal: space.lg },
+  rail: { width: size.rail, alignItems: 'center', paddingHorizontal: space.xs },
+  sidebar: { width: size.sidebar, paddingHorizontal: space.lg },
   brand: { minHeight: 56, marginBottom: space.sm, paddingHorizontal: space.sm },
+  scrim: { right: -1, backgroundColor: colors.scrim },
   compose: { marginTop: space.lg },
 }));

@@ -13,7 +13,6 @@ export const useTexts = defineTexts('navigation', {
     staffOnly: 'Dieser Bereich ist für Moderation und Verwaltung.',
     notFound: 'Nicht gefunden',
     notFoundText: 'Diese Seite gibt es nicht.',
-    toFeed: 'Zum Feed',
     crashed: 'Diese Seite ließ sich nicht öffnen.',
   },
   en: {
@@ -28,7 +27,6 @@ export const useTexts = defineTexts('navigation', {
     staffOnly: 'This section is for moderators and admins.',
     notFound: 'Not found',
     notFoundText: 'This page does not exist.',
-    toFeed: 'Go to the feed',
     crashed: 'This page could not be opened.',
   },
 });

@@ -7,7 +7,7 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { shareWithChats } from '@/features/chat';
-import { errorCode } from '@/platform/error-text';
+import { isNotFound } from '@/platform/error-text';
 import { useNow } from '@/platform/use-now';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
@@ -63,7 +63,7 @@ export function FlightScreen({ cards, routeButton }: FlightScreenProps) {
   const now = useNow();
   const query = useSighting(useLocalSearchParams<{ id: string }>().id);
   const sighting = query.data;
-  const isGone = ['not_found', 'invalid_input'].includes(errorCode(query.error) ?? '');
+  const isGone = isNotFound(query.error);
 
   if (!sighting || isGone) {
     return (

@@ -25,6 +25,15 @@ test('the demo opens with flights at every focus airport, delays, swaps and airc
   expect(flights.filter(({ inferred }) => inferred)).toEqual([]);
 });
 
+test('some liveries are announced and then swapped away, so that an alert can be taken back', async () => {
+  const swappedAway = await server.db
+    .selectFrom('sightings')
+    .innerJoin('liveries', 'liveries.registration', 'sightings.previousRegistration')
+    .select('sightings.id')
+    .execute();
+  expect(swappedAway).not.toEqual([]);
+});
+
 test('no aircraft lands twice within an hour', async () => {
   const arrivals = await server.db
     .selectFrom('sightings')

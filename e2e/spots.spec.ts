@@ -87,6 +87,29 @@ test('a check-in and a rating made without a signal arrive later', async ({ memb
   await expect(page.getByRole('img', { name: '4,0 von 5 Sternen' })).toBeVisible();
 });
 
+test('a check-in and a rating both show, in whatever order their answers come', async ({ member }) => {
+  const [lena, jonas] = await Promise.all([member(), member()]);
+  const { page } = lena;
+  const { id } = await addSpot(lena);
+  await page.goto(`/spot/${id}`);
+  const [checkedIn, rated] = [Promise.withResolvers(), Promise.withResolvers()];
+  await page.route('**/check-in?*', async (route) => {
+    const response = await route.fetch();
+    checkedIn.resolve(null);
+    await rated.promise;
+    await route.fulfill({ response });
+  });
+  await page.getByRole('button', { name: 'Einchecken' }).click();
+  await checkedIn.promise;
+  await page.getByRole('button', { name: '4 Sterne geben' }).click();
+  await expect(page.getByRole('img', { name: '4,0 von 5 Sternen' })).toBeVisible();
+
+  await jonas.api('PUT /spots/:id/rating', { params: { id }, body: { stars: 2 } });
+  rated.resolve(null);
+  await expect(page.getByRole('img', { name: '3,0 von 5 Sternen' })).toBeVisible();
+  await expect(page.getByText('Jetzt aktiv · 1 vor Ort')).toBeVisible();
+});
+
 test("a photo without GPS that is shared from a spot's page appears on it", async ({ member }) => {
   const lena = await member();
   const { page } = lena;
@@ -155,7 +178,8 @@ test('a day next week has its sun and its spots, and says that wind and flights 
   await expect(page.getByText(/^07:4\d–18:3\d$/)).toBeVisible();
   await expect(page.getByText('noch keine Windvorhersage')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Bei Landungen auf 25L, 25R' })).toBeVisible();
-  await expect(page.getByText('Flüge sind erst bekannt')).toBeVisible();
+  await expect(page.getByText('Diese Community hat gerade keine Flugdaten')).toBeVisible();
+  await expect(page.getByText('in der Luft')).toHaveCount(0);
   await page.getByRole('link', { name: /Südhügel.*Sonne im Rücken/ }).click();
   await expect(page.getByRole('heading', { name: 'Südhügel' })).toBeVisible();
 });

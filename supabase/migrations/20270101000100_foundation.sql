@@ -108,7 +108,7 @@ create function private.withdraw_notices() returns trigger
 language plpgsql security definer set search_path = '' as $$
 begin
   if tg_op = 'DELETE' or new.moderation in ('hidden', 'removed') then
-    delete from public.notifications where key = tg_argv[0] || ':' || old.id;
+    perform private.withdraw_notice(tg_argv[0] || ':' || old.id);
   end if;
   return null;
 end $$;

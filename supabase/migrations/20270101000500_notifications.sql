@@ -49,6 +49,7 @@ create table public.notifications (
   category public.notification_category not null,
   link text not null check (link ~ '^/(?![/\\])'),
   -- Either a title and body by language, or a bundle of alerts, which is put in words when it is read.
+  -- A member's words stand under `quote`, and take the body's place.
   text jsonb,
   alerts json,
   actor_id uuid references public.profiles on delete cascade,
@@ -82,6 +83,33 @@ begin
   update public.notifications set read_at = private.now()
   where user_id = auth.uid() and read_at is null and (ids is null or id = any (ids));
   if found then perform private.publish('user:' || auth.uid(), 'notifications-read', '{}'); end if;
+end $$;
+
+create function private.with_quote(notice jsonb, words text) returns jsonb
+language sql immutable set search_path = ''
+return case when words is null then notice else notice || jsonb_build_object('quote', left(words, 140)) end;
+
+create function private.withdraw_notice(notice_key text) returns void
+language plpgsql set search_path = '' as $$
+declare reader uuid;
+begin
+  for reader in delete from public.notifications where key = notice_key returning user_id loop
+    perform private.publish('user:' || reader, 'notification-changed', '{}');
+  end loop;
+end $$;
+
+-- For a table whose notices have the key '<type>:<id>' and quote its `body`. An edit rings nobody again.
+create function private.requote_notices() returns trigger
+language plpgsql security definer set search_path = '' as $$
+declare reader uuid;
+begin
+  for reader in
+    update public.notifications set text = private.with_quote(text, new.body)
+    where key = tg_argv[0] || ':' || new.id and text ? 'quote' returning user_id
+  loop
+    perform private.publish('user:' || reader, 'notification-changed', '{}');
+  end loop;
+  return null;
 end $$;
 
 create function private.notify(

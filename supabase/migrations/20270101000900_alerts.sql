@@ -69,6 +69,10 @@ begin
   on conflict (user_id) where automatic do update
   set airports = array_remove(array_remove(rule.airports, old.home_airport), new.home_airport) || new.home_airport
   where old.home_airport = any (rule.airports) or (old.home_airport is null and rule.airports <> '{}');
+  -- The member who has just chosen it need not wait for the next scan.
+  if found and new.id = auth.uid() then
+    perform private.enqueue('alerts.check-member', jsonb_build_object('memberId', new.id));
+  end if;
   return null;
 end $$;
 

@@ -231,6 +231,8 @@ create policy remove on public.comments for delete to authenticated
 
 create trigger mark_edited before update of body on public.comments
   for each row when (new.body <> old.body) execute function private.mark_edited();
+create trigger requote_notices after update of body on public.comments
+  for each row when (new.body <> old.body) execute function private.requote_notices('comment');
 
 create function private.count_comment() returns trigger
 language plpgsql security definer set search_path = '' as $$

@@ -107,6 +107,8 @@ create policy remove on public.messages for delete to authenticated using (autho
 
 create trigger mark_edited before update of body on public.messages
   for each row when (new.body <> old.body) execute function private.mark_edited();
+create trigger requote_notices after update of body on public.messages
+  for each row when (new.body <> old.body) execute function private.requote_notices('message');
 
 
 -- Whom the caller reaches in one of their conversations, themselves included.

@@ -133,6 +133,8 @@ create trigger mark_edited before update of title, body on public.threads
   for each row when ((new.title, new.body) <> (old.title, old.body)) execute function private.mark_edited();
 create trigger mark_edited before update of body on public.replies
   for each row when (new.body <> old.body) execute function private.mark_edited();
+create trigger requote_notices after update of body on public.replies
+  for each row when (new.body <> old.body) execute function private.requote_notices('reply');
 
 create function private.count_reply() returns trigger
 language plpgsql security definer set search_path = '' as $$

@@ -104,8 +104,23 @@ export function useApiMutation<Key extends ApiKey>(key: Key, options: MutationOp
 export const cachedAnswer = <Key extends ApiKey>(key: Key) =>
   queryClient.getQueryData<ApiResponse<Key>>([key, 'one', {}]);
 
-export const invalidate = (...keys: ApiKey[]) =>
-  Promise.all(keys.map((key) => queryClient.invalidateQueries({ queryKey: [key] })));
+async function readAgain(key: ApiKey) {
+  // The library restarts a refresh but lets a first load run on, whose answer may be from before the change.
+  const loading = queryClient.getQueryCache().findAll({
+    queryKey: [key],
+    fetchStatus: 'fetching',
+    predicate: ({ state }) => state.data === undefined,
+  });
+  await Promise.all([
+    queryClient.invalidateQueries({ queryKey: [key] }),
+    ...loading.map(async ({ promise, queryKey }) => {
+      await promise?.catch(() => {});
+      await queryClient.invalidateQueries({ queryKey, exact: true }, { cancelRefetch: false });
+    }),
+  ]);
+}
+
+export const invalidate = (...keys: ApiKey[]) => Promise.all(keys.map(readAgain));
 
 /** Changes every cached `useApiQuery` answer of an endpoint. */
 export function updateAnswers<Key extends ApiKey>(

@@ -2,12 +2,9 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { useState } from 'react';
 import { useFormat } from '@/platform/format';
 import { useNow } from '@/platform/use-now';
+import { DayCell } from './day-cell';
 import { MonthGrid } from './month-grid';
 import { Sheet } from './sheet';
-import { Text } from './text';
-import { makeStyles } from './theme';
-import { radius, size } from './tokens';
-import { Touchable } from './touchable';
 
 interface DaySheetProps {
   title: string;
@@ -17,25 +14,21 @@ interface DaySheetProps {
 }
 
 export function DaySheet({ title, value, onPick, onClose }: DaySheetProps) {
-  const styles = useStyles();
   const format = useFormat();
   const today = lightFormat(useNow(), 'yyyy-MM-dd');
   const [month, setMonth] = useState((value ?? today).slice(0, 7));
 
   const renderDay = (day: string) => (
-    <Touchable
-      aria-label={format.day(day)}
-      aria-pressed={day === value}
-      style={[styles.day, day === today && styles.today, day === value && styles.chosen]}
+    <DayCell
+      day={day}
+      label={format.day(day)}
+      today={day === today}
+      chosen={day === value}
       onPress={() => {
         onPick(day);
         onClose();
       }}
-    >
-      <Text mono color={day === value ? 'onAccent' : 'text'} maxFontSizeMultiplier={1.3}>
-        {Number(day.slice(8))}
-      </Text>
-    </Touchable>
+    />
   );
 
   return (
@@ -44,15 +37,3 @@ export function DaySheet({ title, value, onPick, onClose }: DaySheetProps) {
     </Sheet>
   );
 }
-
-const useStyles = makeStyles((colors) => ({
-  day: {
-    width: size.target,
-    height: size.target,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-  },
-  today: { borderWidth: 1, borderColor: colors.accent },
-  chosen: { backgroundColor: colors.accent },
-}));

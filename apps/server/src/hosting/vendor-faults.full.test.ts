@@ -5,11 +5,11 @@ import { SignJWT } from 'jose';
 import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createAccount } from '../embedded/auth/accounts.ts';
 import { createAuthServer } from '../embedded/auth/server.ts';
-import { notify } from '../features/notifications/index.ts';
 import { FAULTS, startFaultyVendor } from '../testing/faulty-vendor.ts';
 import { makeFriends } from '../testing/friends.ts';
 import { serveOnLoopback } from '../testing/loopback.ts';
 import { uploadAttachment } from '../testing/media.ts';
+import { tell } from '../testing/notices.ts';
 import { startTestServer } from '../testing/server.ts';
 
 const POOL_SIZE = 3;
@@ -43,13 +43,7 @@ const pushTo = (device) => ({
       .insertInto('private.pushDevices')
       .values({ userId: member.id, ...device(url) })
       .execute();
-    const words = { title: 'Hello', body: 'There' };
-    await notify(server.db, {
-      to: member.id,
-      category: 'account',
-      link: '/',
-      text: { de: words, en: words },
-    });
+    await tell(server.db, member, 'Treffen');
     await server.runJobs();
   },
 });

@@ -1,5 +1,9 @@
 import type { ApiKey } from '@spotter/domain/api/client';
-import { notificationAdded, notificationsRead } from '@spotter/domain/notifications/events';
+import {
+  notificationAdded,
+  notificationChanged,
+  notificationsRead,
+} from '@spotter/domain/notifications/events';
 import type { Category } from '@spotter/domain/notifications/notification';
 import { focusManager } from '@tanstack/react-query';
 import { router, usePathname } from 'expo-router';
@@ -34,6 +38,7 @@ export function FollowNotifications() {
   }, []);
 
   useLiveEvent(notificationsRead, () => invalidate('GET /notifications/unread'));
+  useLiveEvent(notificationChanged, () => invalidate('GET /notifications', 'GET /notifications/unread'));
   useLiveEvent(notificationAdded, async () => {
     void invalidate('GET /notifications', 'GET /alerts/history', 'GET /alerts/rules');
     const unread = await api('GET /notifications/unread').catch(() => null);

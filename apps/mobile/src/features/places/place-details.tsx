@@ -34,7 +34,7 @@ export function PlaceDetails({ place, onClose }: { place: Place; onClose: () => 
     <PanelContent>
       <HStack align="flex-start">
         <VStack grow gap="xs">
-          <Text variant="section" role="heading">
+          <Text variant="section" role="heading" aria-level={2}>
             {words.name(place)}
           </Text>
           <HStack wrap>

@@ -36,8 +36,8 @@ export function usePlaceWords() {
       if (!until) return t(open ? 'open' : 'closed');
       const remaining = Date.parse(until) - now;
       if (remaining <= 0) return null;
-      const time =
-        remaining < HALF_A_DAY ? format.time(until) : `${format.weekday(until)} ${format.time(until)}`;
+      const isNear = remaining < HALF_A_DAY || format.date(until) === format.date(now);
+      const time = isNear ? format.time(until) : `${format.weekday(until)} ${format.time(until)}`;
       return t(open ? 'openUntil' : 'closedUntil', { time });
     },
   };

@@ -17,10 +17,11 @@ export const refreshSpotLists = () =>
     'GET /airports/:airport/plan',
   );
 
-/** Shows the spot that a write answered with. */
+/** Shows the spot that a write answered with, and reads it again: another write may have overtaken that answer. */
 export function showChangedSpot(changed: Spot) {
   updateAnswers('GET /spots/:id', (spot) =>
     spot.id === changed.id ? changed : { ...spot, checkedIn: spot.checkedIn && !changed.checkedIn },
   );
+  void invalidate('GET /spots/:id');
   void refreshSpotLists();
 }

@@ -107,7 +107,7 @@ export function SpotPreview({ summary, onClose }: { summary: SpotSummary; onClos
         <IconButton icon={X} label={common('close')} onPress={onClose} />
       </HStack>
       <Thumbnails spot={spot} />
-      <ChipRow wrap>
+      <ChipRow>
         <FactChips spot={spot} />
       </ChipRow>
       <VStack gap="xs">

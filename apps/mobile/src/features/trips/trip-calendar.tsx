@@ -1,17 +1,11 @@
 import { berlinDayOf } from '@spotter/domain/time/berlin';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useFormat } from '@/platform/format';
 import { useApiQuery } from '@/platform/queries';
 import { useNow } from '@/platform/use-now';
+import { DayCell } from '@/ui/day-cell';
 import { MonthGrid } from '@/ui/month-grid';
-import { Text } from '@/ui/text';
-import { makeStyles } from '@/ui/theme';
-import { radius, size } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
 import { useTexts } from './texts';
-
-const MAX_DOTS = 3;
 
 interface TripCalendarProps {
   mine: boolean;
@@ -21,7 +15,6 @@ interface TripCalendarProps {
 
 export function TripCalendar({ mine, selected, onSelect }: TripCalendarProps) {
   const t = useTexts();
-  const styles = useStyles();
   const format = useFormat();
   const today = berlinDayOf(new Date(useNow()));
   const [month, setMonth] = useState(today.slice(0, 7));
@@ -29,28 +22,16 @@ export function TripCalendar({ mine, selected, onSelect }: TripCalendarProps) {
 
   function renderDay(day: string) {
     const count = counts?.find((each) => each.day === day)?.count ?? 0;
-    const isSelected = day === (selected ?? today);
     return (
-      <Touchable
-        aria-label={`${format.day(day)}: ${t('flights', { count })}`}
-        aria-pressed={isSelected}
+      <DayCell
+        day={day}
+        label={`${format.day(day)}: ${t('flights', { count })}`}
+        today={day === today}
+        chosen={day === (selected ?? today)}
+        muted={day < today}
+        entries={count}
         onPress={() => onSelect(day)}
-        style={[styles.day, count > 0 && styles.busy, isSelected && styles.selected]}
-      >
-        <Text
-          mono
-          strong={count > 0}
-          maxFontSizeMultiplier={1.3}
-          color={isSelected ? 'onAccent' : day < today ? 'muted' : 'text'}
-        >
-          {Number(day.slice(8))}
-        </Text>
-        <View style={styles.dots}>
-          {Array.from({ length: Math.min(count, MAX_DOTS) }, (_, index) => (
-            <View key={index} style={[styles.dot, isSelected && styles.selectedDot]} />
-          ))}
-        </View>
-      </Touchable>
+      />
     );
   }
 
@@ -61,18 +42,3 @@ export function TripCalendar({ mine, selected, onSelect }: TripCalendarProps) {
 
   return <MonthGrid month={month} onMonthChange={turnTo} renderDay={renderDay} />;
 }
-
-const useStyles = makeStyles((colors) => ({
-  day: {
-    width: size.target,
-    height: size.target,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-  },
-  busy: { backgroundColor: colors.accentSoft },
-  selected: { backgroundColor: colors.accent },
-  dots: { position: 'absolute', bottom: 6, flexDirection: 'row', gap: 2 },
-  dot: { width: 4, height: 4, borderRadius: radius.round, backgroundColor: colors.accent },
-  selectedDot: { backgroundColor: colors.onAccent },
-}));

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { fakeTimetable } from '../../testing/flights.ts';
+import { tell } from '../../testing/notices.ts';
 import { pushRecorder } from '../../testing/push-recorder.ts';
 import { startTestServer } from '../../testing/server.ts';
-import { notify } from '../notifications/index.ts';
 import { queueAllDue } from './engine.ts';
 
 const timetable = fakeTimetable();
@@ -80,6 +80,16 @@ test('a rule that is turned on again is checked at once', async () => {
   expect(await historyOf(lena)).toHaveLength(1);
 });
 
+test('a home airport that was just chosen is checked at once', async () => {
+  const lena = await server.member();
+  await scan(['FRA', 'MUC'].map((airport) => flight('06T14:00', { registration: 'OE-LBO', airport })));
+  for (const homeAirport of ['FRA', 'MUC']) {
+    await lena.api('PATCH /me', { body: { homeAirport } });
+    await server.runJobs();
+    expect((await historyOf(lena)).map(({ airport }) => airport)).toContain(homeAirport);
+  }
+});
+
 test('an alert stays in the history although its device fails for days', async () => {
   const lena = await server.member();
   await Promise.all([pushes.addPhone(lena), save(lena)]);
@@ -112,13 +122,7 @@ test("the night's notices wait for its alerts, so the morning has one push howev
   await Promise.all([pushes.addPhone(lena), save(lena)]);
   server.clock.set('2027-02-07T04:00:00Z');
   await scan([flight('07T07:30')]);
-  const words = { title: 'Treffen', body: '' };
-  await notify(server.db, {
-    to: lena.id,
-    category: 'events',
-    link: '/events',
-    text: { de: words, en: words },
-  });
+  await tell(server.db, lena, 'Treffen');
 
   server.clock.set('2027-02-07T06:00:00Z');
   await server.runScheduled('notifications.push');

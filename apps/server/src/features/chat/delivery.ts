@@ -18,7 +18,6 @@ interface Recipient {
   requested: boolean;
 }
 
-const NOTICE_LENGTH = 140;
 const WORDLESS = { de: 'Neuer Anhang', en: 'New attachment' };
 const REQUEST = { de: 'möchte dir schreiben', en: 'would like to message you' };
 
@@ -53,17 +52,15 @@ async function tell(
   const title = dotted(author?.displayName, group);
   // A stranger's words stay off the lock screen.
   const isRequest = recipients.some(({ requested }) => requested);
-  const wording = (language: 'de' | 'en') => ({
-    title,
-    body: isRequest ? REQUEST[language] : body.slice(0, NOTICE_LENGTH) || WORDLESS[language],
-  });
+  const standIn = isRequest ? REQUEST : WORDLESS;
   await notify(db, {
     to: recipients.filter(({ muted }) => !muted).map(({ memberId }) => memberId),
     category: 'chat',
     link: `/chat/${conversationId}`,
     actorId: member.id,
     key: `message:${id}`,
-    text: { de: wording('de'), en: wording('en') },
+    text: { de: { title, body: standIn.de }, en: { title, body: standIn.en } },
+    quote: isRequest ? undefined : body,
   });
 }
 

@@ -8,8 +8,6 @@ import { ownName } from '../account/index.ts';
 import { notify } from '../notifications/index.ts';
 import { present, writtenColumns } from './present.ts';
 
-const NOTICE_LENGTH = 140;
-
 export async function listReplies(scope: Scope, threadId: string, page: PageRequest) {
   const replies = scope.db
     .selectFrom('replies')
@@ -29,7 +27,6 @@ async function tellParticipants(scope: Scope, threadId: string, replyId: string,
     .union(db.selectFrom('replies').select('authorId').where('threadId', '=', threadId))
     .execute();
   const name = await ownName(scope);
-  const body = words.slice(0, NOTICE_LENGTH);
   await notify(db, {
     to: participants.flatMap(({ authorId }) => authorId ?? []),
     category: 'forum',
@@ -37,9 +34,10 @@ async function tellParticipants(scope: Scope, threadId: string, replyId: string,
     actorId: member.id,
     key: `reply:${replyId}`,
     text: {
-      de: { title: `${name} hat im Forum geantwortet`, body: body || 'Ein Bild' },
-      en: { title: `${name} replied in the forum`, body: body || 'A picture' },
+      de: { title: `${name} hat im Forum geantwortet`, body: 'Ein Bild' },
+      en: { title: `${name} replied in the forum`, body: 'A picture' },
     },
+    quote: words,
   });
 }
 

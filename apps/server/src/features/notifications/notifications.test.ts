@@ -1,9 +1,9 @@
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { makeFriends } from '../../testing/friends.ts';
+import { tell } from '../../testing/notices.ts';
 import { pushRecorder } from '../../testing/push-recorder.ts';
 import { startTestServer } from '../../testing/server.ts';
 import { dispatchPushes } from './dispatch.ts';
-import { notify } from './index.ts';
 
 const pushes = pushRecorder();
 const accept = pushes.answer;
@@ -21,14 +21,6 @@ async function memberWithPhone(traits?) {
   return { ...member, phone: await pushes.addPhone(member) };
 }
 
-const tell = (member, title, more = {}) =>
-  notify(server.db, {
-    to: member.id,
-    category: 'events',
-    link: `/event/${title}`,
-    text: { de: { title, body: 'Hallo' }, en: { title, body: 'Hello' } },
-    ...more,
-  });
 const inboxOf = async (member) => (await member.api('GET /notifications')).items;
 const dispatchAt = async (time) => {
   server.clock.set(time);
@@ -39,7 +31,7 @@ const dispatchAt = async (time) => {
 test('a notice reaches the inbox, the live topic and the phone, in the language of its reader', async () => {
   const lena = await memberWithPhone({ language: 'en' });
   await server.takeBroadcasts();
-  await tell(lena, 'a');
+  await tell(server.db, lena, 'a');
   await server.runJobs();
 
   expect(pushes.take()).toMatchObject([{ address: lena.phone, title: 'a', body: 'Hello', link: '/event/a' }]);
@@ -53,18 +45,19 @@ test('a notice reaches the inbox, the live topic and the phone, in the language 
 
 test('a key makes a notice safe to repeat, and a conversation keeps one line', async () => {
   const lena = await server.member();
-  await Promise.all([1, 2, 3].map(() => tell(lena, 'a', { key: 'once' })));
-  for (const title of ['first', 'second']) await tell(lena, title, { category: 'chat', link: '/chat/1' });
+  await Promise.all([1, 2, 3].map(() => tell(server.db, lena, 'a', { key: 'once' })));
+  for (const title of ['first', 'second'])
+    await tell(server.db, lena, title, { category: 'chat', link: '/chat/1' });
   expect((await inboxOf(lena)).map(({ title }) => title).sort()).toEqual(['a', 'second']);
 });
 
 test('nobody hears from themselves, from a blocked member or from one who was purged', async () => {
   const [lena, jonas, mia] = await Promise.all([memberWithPhone(), server.member(), server.member()]);
-  await tell(lena, 'own', { actorId: lena.id });
-  await tell(lena, 'before', { actorId: jonas.id });
+  await tell(server.db, lena, 'own', { actorId: lena.id });
+  await tell(server.db, lena, 'before', { actorId: jonas.id });
   await lena.api('PUT /blocks/:id', { params: { id: jonas.id } });
-  await tell(lena, 'after', { actorId: jonas.id });
-  await tell(lena, 'purged', { actorId: mia.id });
+  await tell(server.db, lena, 'after', { actorId: jonas.id });
+  await tell(server.db, lena, 'purged', { actorId: mia.id });
   await server.db.deleteFrom('profiles').where('id', '=', mia.id).execute();
 
   await server.runJobs();
@@ -74,7 +67,7 @@ test('nobody hears from themselves, from a blocked member or from one who was pu
 
 test('a stranger and a signed-out caller see no notice, and nobody writes one', async () => {
   const [lena, stranger] = await Promise.all([server.member(), server.member()]);
-  await tell(lena, 'a');
+  await tell(server.db, lena, 'a');
   await stranger.api('POST /notifications/read', {
     body: { ids: (await inboxOf(lena)).map(({ id }) => id) },
   });
@@ -85,7 +78,7 @@ test('a stranger and a signed-out caller see no notice, and nobody writes one', 
   await expect(
     lena.direct((db) => db.updateTable('notifications').set({ link: '/x' }).execute()),
   ).rejects.toThrow(/permission/);
-  await expect(tell(lena, 'b', { link: '//elsewhere.example' })).rejects.toThrow(/link/);
+  await expect(tell(server.db, lena, 'b', { link: '//elsewhere.example' })).rejects.toThrow(/link/);
 });
 
 test('a muted category reaches only the inbox, and the evening preview is off at first', async () => {
@@ -93,8 +86,8 @@ test('a muted category reaches only the inbox, and the evening preview is off at
   const settings = await lena.api('GET /notifications/settings');
   expect(settings).toEqual({ muted: ['preview'], nightMode: true, nightStart: '22:00', nightEnd: '07:00' });
   await lena.api('PUT /notifications/settings', { body: { ...settings, muted: ['preview', 'events'] } });
-  await tell(lena, 'muted');
-  await tell(lena, 'preview', { category: 'preview' });
+  await tell(server.db, lena, 'muted');
+  await tell(server.db, lena, 'preview', { category: 'preview' });
 
   await server.runJobs();
   expect(pushes.take()).toEqual([]);
@@ -104,10 +97,10 @@ test('a muted category reaches only the inbox, and the evening preview is off at
 test("night mode follows the member's zone and ends in one push, without what was read meanwhile", async () => {
   const lena = await memberWithPhone({ timeZone: 'Asia/Tokyo' });
   server.clock.set('2027-02-06T13:00:00Z');
-  await tell(lena, 'read');
+  await tell(server.db, lena, 'read');
   await lena.api('POST /notifications/read', { body: {} });
-  await tell(lena, 'a');
-  await tell(lena, 'b');
+  await tell(server.db, lena, 'a');
+  await tell(server.db, lena, 'b');
 
   expect(await dispatchAt('2027-02-06T21:59:00Z')).toEqual([]);
   expect(await dispatchAt('2027-02-06T22:00:00Z')).toMatchObject([
@@ -117,9 +110,9 @@ test("night mode follows the member's zone and ends in one push, without what wa
 
 test('likes wait for company', async () => {
   const lena = await memberWithPhone();
-  await tell(lena, 'a', { category: 'reactions' });
+  await tell(server.db, lena, 'a', { category: 'reactions' });
   expect(await dispatchAt('2027-02-06T11:01:00Z')).toEqual([]);
-  await tell(lena, 'b', { category: 'reactions' });
+  await tell(server.db, lena, 'b', { category: 'reactions' });
   expect(await dispatchAt('2027-02-06T11:02:00Z')).toMatchObject([{ title: '2 Neuigkeiten' }]);
 });
 
@@ -130,7 +123,7 @@ test('only the device that failed is tried again, and one that is gone is forgot
     if (address === tablet) throw new Error('down');
     return { state: address === old ? 'gone' : 'accepted' };
   };
-  await tell(lena, 'a');
+  await tell(server.db, lena, 'a');
   expect(await dispatchAt('2027-02-06T11:00:00Z')).toMatchObject([{ address: lena.phone }]);
 
   pushes.answer = accept;
@@ -140,7 +133,7 @@ test('only the device that failed is tried again, and one that is gone is forgot
 
 test('workers side by side push each notice once', async () => {
   const members = await Promise.all(Array.from({ length: 8 }, () => memberWithPhone()));
-  for (const title of ['a', 'b']) await Promise.all(members.map((member) => tell(member, title)));
+  for (const title of ['a', 'b']) await Promise.all(members.map((member) => tell(server.db, member, title)));
   await Promise.all([1, 2, 3, 4].map(() => dispatchPushes(server.context)));
   expect(
     pushes
@@ -154,7 +147,7 @@ test('each push whose worker died goes again under the same id', async () => {
   const lena = await memberWithPhone();
   async function lose(title, time) {
     server.clock.set(time);
-    await tell(lena, title);
+    await tell(server.db, lena, title);
     return new Promise((resolve) => {
       pushes.answer = (_, { id }) => new Promise(() => resolve({ id, title }));
       void dispatchPushes(server.context);
@@ -170,9 +163,9 @@ test('each push whose worker died goes again under the same id', async () => {
 test('a deletion request stops pushes, and a suspension leaves those that explain it', async () => {
   const [leaving, suspended] = await Promise.all([memberWithPhone(), memberWithPhone()]);
   await Promise.all([
-    tell(leaving, 'a'),
-    tell(suspended, 'a'),
-    tell(suspended, 'why', { category: 'moderation' }),
+    tell(server.db, leaving, 'a'),
+    tell(server.db, suspended, 'a'),
+    tell(server.db, suspended, 'why', { category: 'moderation' }),
   ]);
   const now = server.clock.now().toISOString();
   await server.db
@@ -190,12 +183,12 @@ test('a phone follows its latest member, until it is forgotten', async () => {
   const [lena, jonas] = await Promise.all([server.member(), server.member()]);
   await pushes.addPhone(lena, 'shared');
   const address = await pushes.addPhone(jonas, 'shared');
-  await Promise.all([tell(lena, 'lena'), tell(jonas, 'jonas')]);
+  await Promise.all([tell(server.db, lena, 'lena'), tell(server.db, jonas, 'jonas')]);
   await server.runJobs();
   expect(pushes.take()).toMatchObject([{ title: 'jonas' }]);
 
   await jonas.api('POST /push/devices/forget', { body: { address } });
-  await tell(jonas, 'later');
+  await tell(server.db, jonas, 'later');
   await server.runJobs();
   expect(pushes.take()).toEqual([]);
 });

@@ -9,6 +9,8 @@ interface Notice {
   /** The path in the app that a tap opens. */
   link: string;
   text: Translated;
+  /** A member's words, whose beginning is shown in place of the body. */
+  quote?: string;
   /** Who caused it. They are not told themselves, their blocks hold, and their purge removes it. */
   actorId?: string;
   /** A member gets one notice per key, however often it is sent. */
@@ -16,17 +18,15 @@ interface Notice {
 }
 
 /** Puts a notice in each inbox and pushes it, if the transaction commits. */
-export async function notify(db: Db, { to, category, link, text, actorId, key }: Notice) {
+export async function notify(db: Db, { to, category, link, text, quote, actorId, key }: Notice) {
   await sql`
     select private.notify(
-      ${[to].flat()}::uuid[], ${category}, ${link}, ${JSON.stringify(text, wellFormed)}::jsonb,
+      ${[to].flat()}::uuid[], ${category}, ${link},
+      private.with_quote(${JSON.stringify(text)}::jsonb, ${quote ?? null}),
       ${actorId ?? null}, ${key ?? null}
     )
   `.execute(db);
 }
-
-/** An excerpt can end in half an emoji, which Postgres refuses in JSON. */
-const wellFormed = (_: string, value: unknown) => (typeof value === 'string' ? value.toWellFormed() : value);
 
 /** For a member who has opened the page by another way than its notices. */
 export const markLinkRead = (db: Db, link: string) =>

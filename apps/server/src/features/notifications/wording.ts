@@ -11,5 +11,8 @@ interface Content {
 
 export const alertsOf = ({ alerts }: Pick<Content, 'alerts'>) => (alerts ?? []) as Alert[];
 
-export const wordingOf = (content: Content, language: Language) =>
-  content.text ? (content.text as Translated)[language] : alertBundleText(alertsOf(content), language);
+export function wordingOf(content: Content, language: Language) {
+  if (!content.text) return alertBundleText(alertsOf(content), language);
+  const { [language]: wording, quote } = content.text as Translated & { quote?: string };
+  return { title: wording.title, body: quote || wording.body };
+}

@@ -157,6 +157,8 @@ test("Google's places are passed on and never stored", async () => {
       updateTime: '2027-02-06T10:00:00Z',
       price: { currencyCode: 'CHF', units: '1', nanos: 890000000 },
     },
+    // Google leaves out whatever it does not know.
+    { type: 'SP95' },
   ];
   google.answer(200, {
     places: [{ id: 'g', location: { latitude: 47.4, longitude: 8.5 }, fuelOptions: { fuelPrices } }],

@@ -7,8 +7,6 @@ import { ownName, toMemberSummary } from '../account/index.ts';
 import { notify } from '../notifications/index.ts';
 import { listedPost } from './read.ts';
 
-const EXCERPT_LENGTH = 140;
-
 export async function setLike(scope: Scope, postId: string, liked: boolean) {
   const { db, member } = scope;
   const { authorId, registration } = await listedPost(scope, postId);
@@ -73,17 +71,18 @@ export async function saveComment(
   { postId, body }: { postId: string; body: string },
 ) {
   const { authorId } = await listedPost(scope, postId);
-  await scope.db
+  const { moderation } = await scope.db
     .insertInto('comments')
     .values({ id, postId, body })
     .onConflict((known) => known.column('id').doUpdateSet({ body }).where('comments.postId', '=', postId))
-    .returning('id')
+    .returning('moderation')
     .executeTakeFirstOrThrow();
   const comment = toComment(
     scope,
     await selectComments(scope).where('comments.id', '=', id).executeTakeFirstOrThrow(),
   );
-  const [name, excerpt] = [comment.author.displayName, body.slice(0, EXCERPT_LENGTH)];
+  if (comment.editedAt || moderation !== 'visible') return comment;
+  const name = comment.author.displayName;
   await notify(scope.db, {
     to: authorId,
     category: 'reactions',
@@ -91,9 +90,10 @@ export async function saveComment(
     actorId: scope.member.id,
     key: `comment:${id}`,
     text: {
-      de: { title: `${name} hat deinen Beitrag kommentiert`, body: excerpt },
-      en: { title: `${name} commented on your post`, body: excerpt },
+      de: { title: `${name} hat deinen Beitrag kommentiert`, body: '' },
+      en: { title: `${name} commented on your post`, body: '' },
     },
+    quote: body,
   });
   return comment;
 }

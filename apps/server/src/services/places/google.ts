@@ -35,10 +35,12 @@ const googlePlace = z.object({
       weekdayDescriptions: z.array(z.string()).optional(),
     })
     .optional(),
-  fuelOptions: z.object({ fuelPrices: z.array(fuelPrice).optional() }).optional(),
+  fuelOptions: z.object({ fuelPrices: z.array(z.unknown()).optional() }).optional(),
 });
 
-function toFuel(listed: z.infer<typeof fuelPrice>[] = []): FuelPrices | null {
+function toFuel(rows: unknown[] = []): FuelPrices | null {
+  // Google leaves out whatever it does not know, even the price.
+  const listed = rows.flatMap((row) => fuelPrice.safeParse(row).data ?? []);
   const [first] = listed;
   if (!first) return null;
   const prices = listed.flatMap(({ type, price }) =>

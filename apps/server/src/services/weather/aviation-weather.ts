@@ -51,13 +51,13 @@ export function aviationWeather(baseUrl: string) {
   }
 
   return {
-    /** By ICAO code. Stations with no report are left out. */
+    /** By ICAO code. Reports that did not come are left out. */
     async read(stations: string[]) {
-      const weather = new Map<string, AirportWeather>();
+      const weather = new Map<string, Partial<AirportWeather>>();
       for (const report of (await reports('taf', stations, taf)).sort(
         (a, b) => a.validTimeFrom - b.validTimeFrom,
       )) {
-        weather.set(report.icaoId, { observed: null, forecast: prevailing(report) });
+        weather.set(report.icaoId, { forecast: prevailing(report) });
       }
       for (const { icaoId, obsTime, rawOb } of (await reports('metar', stations, metar)).sort(
         (a, b) => a.obsTime - b.obsTime,
@@ -65,7 +65,7 @@ export function aviationWeather(baseUrl: string) {
         const conditions = readMetar(rawOb);
         if (!conditions) continue;
         weather.set(icaoId, {
-          forecast: weather.get(icaoId)?.forecast ?? [],
+          ...weather.get(icaoId),
           observed: { ...conditions, at: instantOf(obsTime) },
         });
       }

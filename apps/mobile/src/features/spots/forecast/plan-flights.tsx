@@ -3,7 +3,7 @@ import type { DayPlan } from '@spotter/domain/spots/forecast/day-plan';
 import { dotted } from '@spotter/domain/text/dotted';
 import { berlinDayOf } from '@spotter/domain/time/berlin';
 import Wind from 'lucide-react-native/icons/wind';
-import { SightingRow } from '@/features/sightings';
+import { ForesightNote, SightingRow } from '@/features/sightings';
 import { useFormat } from '@/platform/format';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -37,7 +37,8 @@ export function PlanFlights({ plan }: { plan: DayPlan }) {
 
   function reach() {
     if (isKnown) return entries.length === 0 && t('noHighlights');
-    return until ? t('knownUntil', { time: format.dateTime(until, timeZone) }) : t('noTimetable');
+    if (until) return t('knownUntil', { time: format.dateTime(until, timeZone) });
+    return entries.length === 0 && t('noFlightsYet');
   }
   const note = reach();
 
@@ -50,6 +51,7 @@ export function PlanFlights({ plan }: { plan: DayPlan }) {
         </Card>
       ))}
       {!!note && <Text color="muted">{note}</Text>}
+      <ForesightNote />
       <Button
         variant="secondary"
         label={t(isKnown ? 'toBoard' : 'setAlert')}

@@ -135,7 +135,7 @@ export function WhereToStand({ sighting }: { sighting: Sighting }) {
   return (
     <Card>
       <HStack justify="space-between" wrap>
-        <Text variant="section" role="heading">
+        <Text variant="section" role="heading" aria-level={2}>
           {t('title')}
         </Text>
         <Badge label={t(query.data?.weather?.simulated ? 'simulatedForecast' : 'forecast')} />

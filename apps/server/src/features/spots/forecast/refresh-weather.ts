@@ -1,13 +1,17 @@
+import type { AirportWeather } from '@spotter/domain/spots/forecast/weather';
 import type { Context } from '../../../core/context.ts';
 import { weatherSource } from '../../../services/weather/index.ts';
 
-/** A failure leaves the last reports, which stop counting by their own times. */
+const NO_REPORTS: AirportWeather = { observed: null, forecast: [] };
+
+/** A failure or a gap leaves the last reports, which stop counting by their own times. */
 export async function refreshWeather(context: Context) {
   const source = context.use(weatherSource);
   if (!source) return;
   const airports = await context.db
     .selectFrom('airports')
-    .select(['iata', 'icao'])
+    .leftJoin('airportWeather', 'airport', 'iata')
+    .select(['iata', 'icao', 'report'])
     .where('scanned', '=', true)
     .where('icao', 'is not', null)
     .$narrowType<{ icao: string }>()
@@ -15,7 +19,10 @@ export async function refreshWeather(context: Context) {
   const reports = await source.read(airports.map(({ icao }) => icao));
   const rows = airports
     .filter(({ icao }) => reports.has(icao))
-    .map(({ iata, icao }) => ({ airport: iata, report: JSON.stringify(reports.get(icao)) }));
+    .map(({ iata, icao, report }) => ({
+      airport: iata,
+      report: JSON.stringify({ ...NO_REPORTS, ...(report as AirportWeather | null), ...reports.get(icao) }),
+    }));
   if (rows.length === 0) return;
   await context.db
     .insertInto('airportWeather')

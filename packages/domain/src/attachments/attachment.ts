@@ -10,6 +10,7 @@ export const attachmentFailure = z.enum([
   'unsupported_format',
   'broken_file',
   'too_many_pixels',
+  'too_many_scans',
   'too_long',
   'storage_full',
   'processing_failed',

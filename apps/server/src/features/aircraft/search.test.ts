@@ -17,6 +17,7 @@ test.each([
   ['GET /airports', 'frankf', { iata: 'FRA' }],
   ['GET /airports', 'berlin teg', { iata: 'TXL', closed: true }],
   ['GET /airlines', 'lh', { icao: 'DLH' }],
+  ['GET /airlines', 'luft', { icao: 'DLH' }],
   ['GET /airlines', 'lufthansa car', { icao: 'GEC' }],
   ['GET /airlines', 'sun expr', { icao: 'SXS' }],
   ['GET /aircraft-types', 'a380', { icao: 'A388' }],

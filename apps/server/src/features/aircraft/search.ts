@@ -19,7 +19,7 @@ export function searchAirlines(db: Db, q: string) {
     .orderBy('common', 'desc')
     .orderBy(first(hasCode))
     .orderBy(first(hasWords('search', q)))
-    .orderBy('search')
+    .orderBy('name')
     .limit(SEARCH_RESULTS)
     .execute();
 }

@@ -62,6 +62,12 @@ test('an airport is one counted circle from afar, and its entries are pins from 
   expect([await pins(stranger, WORLD), await pins(stranger, OVER_FRA)]).toEqual([[], []]);
 });
 
+test("an entry that has only a point at the fence counts in its airport's circle", async () => {
+  const member = await server.member();
+  await log(member, { airport: 'FRA' }, { location: FENCE });
+  expect(await pins(member, WORLD)).toMatchObject([{ kind: 'airport', airport: 'FRA', count: 2 }]);
+});
+
 test('each of two hundred entries at one point is reachable', async () => {
   const member = await server.member();
   const ids = await log(member, ...Array(200).fill({ location: FENCE }));

@@ -1,5 +1,6 @@
 import type { ArchivePin, MapQuery } from '@spotter/domain/archive/endpoints';
 import { cellSide, COARSEST_LEVEL, levelAt, PIN_ZOOM, type Bounds } from '@spotter/domain/archive/grid';
+import { distanceMetres } from '@spotter/domain/geo/sphere';
 import type { Entry } from '@spotter/domain/logbook/entry';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
@@ -9,6 +10,8 @@ import { selectEntries, toEntry } from '../logbook/index.ts';
 /** More than this in one place are a stack with a list, not a fan of pins. */
 const MOST_FANNED = 8;
 const MOST_PLACES = 300;
+/** An entry that names no airport still counts in the circle of one that is this near. */
+const AT_AIRPORT_METRES = 8000;
 
 type Stack = Extract<ArchivePin, { kind: 'stack' }>;
 type Place = Pick<Stack, 'id' | 'lat' | 'lng' | 'count' | 'entries'> & { entryIds: string[] };
@@ -42,6 +45,12 @@ async function overview(db: Db): Promise<ArchivePin[]> {
     .orderBy('elsewhere', 'desc')
     .limit(10 * MOST_PLACES)
     .execute();
+  const apart: ArchivePin[] = [];
+  for (const area of areas) {
+    const airport = airports.find((each) => distanceMetres(each, area) <= AT_AIRPORT_METRES);
+    if (airport) airport.count += area.count;
+    else apart.push({ ...area, kind: 'area' });
+  }
   return [
     ...airports.map(({ iata, ...place }) => ({
       ...place,
@@ -49,7 +58,7 @@ async function overview(db: Db): Promise<ArchivePin[]> {
       id: iata,
       airport: iata,
     })),
-    ...areas.map((area) => ({ ...area, kind: 'area' as const })),
+    ...apart,
   ];
 }
 

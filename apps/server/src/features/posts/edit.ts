@@ -5,9 +5,6 @@ import { sql } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
 import type { Scope } from '../../core/http/implement.ts';
 
-const AIRPORT_RADIUS_METRES = 25_000;
-const AIRPORT_RADIUS_DEGREES = AIRPORT_RADIUS_METRES / 111_000;
-
 /** Holds the row, so that repeated requests for one post take turns. */
 export const lockOwnPost = ({ db, member }: Scope, id: string) =>
   db
@@ -49,14 +46,8 @@ export async function publicPlaceOf(db: Db, { lat, lng }: Point) {
       place: { lat: spot.lat, lng: spot.lng, spot: { id: spot.id, name: spot.name } },
     };
 
-  const metres = sql<number>`private.metres_apart(lat, lng, ${lat}, ${lng})`;
-  const airport = await db
-    .selectFrom('airports')
-    .select('iata')
-    .where((where) => where.between('lat', lat - AIRPORT_RADIUS_DEGREES, lat + AIRPORT_RADIUS_DEGREES))
-    .where(metres, '<=', AIRPORT_RADIUS_METRES)
-    .where('closed', '=', false)
-    .orderBy(metres)
-    .executeTakeFirst();
-  return { airport: airport?.iata ?? null, place: null };
+  const { airport } = await db
+    .selectNoFrom(sql<string | null>`private.airport_near(${lat}, ${lng})`.as('airport'))
+    .executeTakeFirstOrThrow();
+  return { airport, place: null };
 }

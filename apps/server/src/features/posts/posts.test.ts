@@ -66,6 +66,12 @@ describe('the place', () => {
     });
   });
 
+  test("under a hub's approach belongs to the hub, although an airfield is nearer", async () => {
+    const reader = await server.member();
+    const { airport } = await reader.api('POST /posts/place', { body: { lat: 50.02, lng: 8.435 } });
+    expect(airport).toBe('FRA');
+  });
+
   test('is not given away by a spot that is added later', async () => {
     const garden = { lat: 50.1, lng: 8.5 };
     const { author, reader, params, seenBy } = await published({ location: location(garden) });

@@ -9,6 +9,7 @@ import { cameraOf } from './camera.ts';
 import { runCapped, type Caps } from './capped.ts';
 import { SIZES, streams, within, type Sizes } from './picture-sizes.ts';
 import { FileRefusal, UNREADABLE_EXIT_CODE } from './refusal.ts';
+import { hasTooManyScans } from './scans.ts';
 
 const CHILD = fileURLToPath(new URL('./picture-child.ts', import.meta.url));
 /** glibc would otherwise keep the large blocks that are freed. */
@@ -34,6 +35,8 @@ async function inspect(path: string, sizes: Sizes) {
   if (!FORMATS.includes(format)) throw new FileRefusal('unsupported_format');
   if (width * height * (sizes === 'animation' ? pages : 1) > MAX_PIXELS)
     throw new FileRefusal('too_many_pixels');
+  if (format === 'jpeg' && metadata.isProgressive && (await hasTooManyScans(path)))
+    throw new FileRefusal('too_many_scans');
   return metadata;
 }
 

@@ -171,3 +171,23 @@ test('a wide form is a dialog above its screen, holds the focus, and asks before
   await expect(form).toBeHidden();
   await expect(opener).toBeFocused();
 });
+
+test('tabs and radio buttons are one stop each, and arrows choose among them', async ({ member }) => {
+  const { page } = await member({}, WIDE);
+  await page.goto('/profile');
+  await tabTo(page.getByRole('tab', { name: 'Kalender' }));
+  for (const [key, name] of [
+    ['ArrowLeft', 'Sammlung'],
+    ['ArrowRight', 'Kalender'],
+    ['ArrowRight', 'Karte'],
+  ]) {
+    await page.keyboard.press(key);
+    await expect(page.getByRole('tab', { name, selected: true })).toBeFocused();
+  }
+
+  await page.goto('/trip/edit');
+  await press(page.getByRole('radio', { name: 'Nur Freunde' }), 'ArrowDown');
+  await expect(page.getByRole('radio', { name: 'Alle Mitglieder', checked: true })).toBeFocused();
+  await page.keyboard.press('Tab');
+  await expect(page.getByRole('button', { name: 'Speichern' })).toBeFocused();
+});

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { sql } from 'kysely';
 import { expect, type Server } from './test.ts';
 
-const routes = readdirSync('apps/mobile/src/app', { recursive: true, encoding: 'utf8' })
+export const routes = readdirSync('apps/mobile/src/app', { recursive: true, encoding: 'utf8' })
   .filter((file) => file.endsWith('.tsx') && !file.includes('_'))
   .map((file) => `/${file}`.replace(/\/\(\w+\)|(\/index)?\.tsx$/g, '') || '/')
   .sort();

@@ -14,6 +14,7 @@ import { AppFrame } from '@/features/navigation/app-frame';
 import { CrashBoundary } from '@/features/navigation/crash-boundary';
 import { FormDialog, presentationOf } from '@/features/navigation/form-dialog';
 import { LoadingRoute } from '@/features/navigation/loading-route';
+import { SingleParams } from '@/features/navigation/single-params';
 import { FollowNotifications } from '@/features/notifications/follow-notifications';
 import { FirstVisitTip } from '@/features/onboarding/first-visit-tip';
 import { KeepLibraries } from '@/platform/keep-libraries';
@@ -72,7 +73,9 @@ export default function RootLayout() {
                 <FormDialog route={route.name}>
                   <CrashBoundary>
                     <LoadingRoute>
-                      <Gate route={route.name}>{children}</Gate>
+                      <Gate route={route.name}>
+                        <SingleParams>{children}</SingleParams>
+                      </Gate>
                     </LoadingRoute>
                   </CrashBoundary>
                 </FormDialog>

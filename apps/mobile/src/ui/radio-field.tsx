@@ -1,6 +1,7 @@
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { CheckMark } from './check-mark';
+import { tabStop } from './choice-keys';
 import type { Bound } from './field';
 import { Labelled, type LabelProps } from './input';
 import type { Option } from './segmented';
@@ -13,16 +14,18 @@ export function RadioField<Values extends FieldValues>(
 ) {
   const { control, name, options, ...label } = props;
   const { field, fieldState } = useController({ control, name });
+  const chosen = options.findIndex((option) => option.value === field.value);
   return (
     <Labelled {...label} error={fieldState.error?.message}>
       <View role="radiogroup" aria-label={label.label}>
-        {options.map((option) => {
-          const checked = option.value === field.value;
+        {options.map((option, index) => {
+          const checked = index === chosen;
           return (
             <Touchable
               key={option.value}
               role="radio"
               aria-checked={checked}
+              tabIndex={tabStop(index, chosen)}
               onPress={() => field.onChange(option.value)}
               style={styles.option}
             >

@@ -99,7 +99,9 @@ export function Screen(props: ScreenProps) {
             ) : (
               header
             )}
-            {online ? shown && !dialog && banner : <OfflineBanner />}
+            <View style={[styles.banner, wide && over === 'map' && styles.besidePanel]}>
+              {online ? shown && !dialog && banner : <OfflineBanner />}
+            </View>
           </View>
           {scroll ? (
             <ScrollView
@@ -138,6 +140,8 @@ const useStyles = makeStyles((colors) => ({
   fill: { flex: 1 },
   hug: { flexGrow: 0, flexShrink: 1 },
   top: { zIndex: 1, pointerEvents: 'box-none' },
+  banner: { pointerEvents: 'box-none' },
+  besidePanel: { marginLeft: size.panel + space.gutter },
   floating: { position: 'absolute', top: 0, left: 0, right: 0 },
   solid: { backgroundColor: colors.bg },
   content: { flexGrow: 1, gap: space.lg, paddingBottom: space.xl },

@@ -1,5 +1,6 @@
 import { View, type ViewProps } from 'react-native';
 import { haptics } from '@/platform/haptics';
+import { tabStop } from './choice-keys';
 import { Text } from './text';
 import { makeStyles } from './theme';
 import { radius, size, space } from './tokens';
@@ -30,15 +31,17 @@ export function Segmented<Value extends string | number>({
   ...props
 }: SegmentedProps<Value>) {
   const styles = useStyles();
+  const chosen = options.findIndex((option) => option.value === value);
   return (
     <View role="tablist" {...props} style={[styles.track, style]}>
-      {options.map((option) => {
-        const selected = option.value === value;
+      {options.map((option, index) => {
+        const selected = index === chosen;
         return (
           <Touchable
             key={option.value}
             role="tab"
             aria-selected={selected}
+            tabIndex={tabStop(index, chosen)}
             style={styles.target}
             onPress={() => {
               haptics.select();

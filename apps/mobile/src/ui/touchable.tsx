@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import {
-  Platform,
   Pressable,
   StyleSheet,
   type GestureResponderEvent,
   type PressableProps,
   type ViewProps,
 } from 'react-native';
+import { choiceKeys } from './choice-keys';
 
 export interface PressProps {
   /** A route to open. On the web it is a real link. */
@@ -24,9 +24,6 @@ type TouchableProps = PressProps &
     navigate?: () => void;
   };
 
-/** On the web, Pressable takes the space bar from buttons alone. */
-const CHOICES = ['switch', 'checkbox', 'radio', 'tab'];
-
 function opensNewTab(event?: GestureResponderEvent) {
   const { metaKey, ctrlKey } = (event ?? {}) as Partial<MouseEvent>;
   return metaKey || ctrlKey;
@@ -43,17 +40,11 @@ export function Touchable({ href, navigate, onPress, style, ...props }: Touchabl
     else router.navigate(href);
   }
 
-  function onKeyDown(event: KeyboardEvent) {
-    if (event.key !== ' ') return;
-    event.preventDefault();
-    if (!event.repeat && !props.disabled) press();
-  }
-
   return (
     <Pressable
       role={href ? 'link' : 'button'}
       {...(href && !props.disabled && { href })}
-      {...(Platform.OS === 'web' && CHOICES.includes(props.role ?? '') && ({ onKeyDown } as object))}
+      {...choiceKeys(props.role)}
       {...props}
       onPress={press}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}

@@ -12,7 +12,7 @@ import { Row } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useCommonTexts } from '@/ui/texts';
-import { size, space } from '@/ui/tokens';
+import { radius, size, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { usePickerTexts } from './texts';
 
@@ -161,7 +161,11 @@ const styles = StyleSheet.create({
     minHeight: size.control - 2,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingRight: space.md,
+    // Over the box's own padding, so that the focus ring follows its border.
+    marginLeft: -space.md,
+    paddingHorizontal: space.md,
+    borderRadius: radius.button,
+    outlineOffset: -1,
   },
   text: { flex: 1 },
 });

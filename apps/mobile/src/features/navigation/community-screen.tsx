@@ -25,9 +25,9 @@ const PEOPLE: HubLink[] = [
 // prettier-ignore
 const AIRCRAFT: HubLink[] = [
   { href: '/collection', icon: Images, de: ['Flugzeuge', 'Die Sammlung der Community'], en: ['Aircraft', "The community's collection"] },
-  { href: '/liveries', icon: Sparkles, de: ['Sonderlackierungen', 'Die geprüfte Liste durchsuchen und ergänzen'], en: ['Special liveries', 'Search the verified list and add to it'] },
+  { href: '/liveries', icon: Sparkles, de: ['Sonderlackierungen', 'Die geprüfte Liste'], en: ['Special liveries', 'The verified list'] },
   { href: '/logbook', icon: NotebookPen, de: ['Logbuch', 'Deine Sichtungen, Import und Export'], en: ['Logbook', 'Your sightings, import and export'] },
-  { href: '/trips', icon: Luggage, de: ['Community-Flüge', 'Wer wann fliegt, und dein eigener Flug'], en: ['Community flights', 'Who flies when, and your own flight'] },
+  { href: '/trips', icon: Luggage, de: ['Community-Flüge', 'Wer wann wohin fliegt'], en: ['Community flights', 'Who flies where, and when'] },
 ];
 
 // prettier-ignore

@@ -4,6 +4,7 @@ import { IconButton } from '@/ui/icon-button';
 import { makeStyles, useLayout } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { LoadingRoute } from './loading-route';
+import { SingleParams } from './single-params';
 import { TabBar } from './tab-bar';
 import { TABS, type Tab } from './tabs';
 import { useTexts } from './texts';
@@ -42,7 +43,11 @@ export function TabNavigator() {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <LoadingRoute>{children}</LoadingRoute>}
+      screenLayout={({ children }) => (
+        <LoadingRoute>
+          <SingleParams>{children}</SingleParams>
+        </LoadingRoute>
+      )}
       tabBar={(props) => <BarWithCompose {...props} />}
     >
       {TABS.map(({ name }) => (

@@ -47,11 +47,9 @@ export function FirstVisitTip() {
 }
 
 const styles = StyleSheet.create({
-  // Beside a wide map's panel, which lies at the left.
   tip: {
     width: '100%',
     maxWidth: size.column,
-    alignSelf: 'flex-end',
     paddingHorizontal: space.gutter,
     paddingBottom: space.sm,
   },

@@ -1,3 +1,4 @@
+import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import type { Direction } from '@spotter/domain/sightings/flight-record';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -5,6 +6,7 @@ import { useApiPages } from '@/platform/queries';
 import { ChipRow } from '@/ui/chip';
 import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
+import { NotFound } from '@/ui/state-view';
 import { DirectionChips } from './direction-chips';
 import { isSimulated } from './flight-words';
 import { useRefreshAfterScan } from './queries';
@@ -25,19 +27,23 @@ export function BoardScreen() {
       subtitle={isDemo ? t('demoFlights') : undefined}
       scroll={false}
     >
-      <PagedList
-        query={flights}
-        header={
-          <ChipRow>
-            <DirectionChips value={direction} onChange={setDirection} />
-          </ChipRow>
-        }
-        empty={{
-          text: t('noFlights'),
-          action: { label: t('createAlert'), href: `/alerts/new?airport=${airport}` },
-        }}
-        renderItem={(sighting) => <SightingRow sighting={sighting} />}
-      />
+      {regionalAirport(airport) ? (
+        <PagedList
+          query={flights}
+          header={
+            <ChipRow>
+              <DirectionChips value={direction} onChange={setDirection} />
+            </ChipRow>
+          }
+          empty={{
+            text: t('noFlights'),
+            action: { label: t('createAlert'), href: `/alerts/new?airport=${airport}` },
+          }}
+          renderItem={(sighting) => <SightingRow sighting={sighting} />}
+        />
+      ) : (
+        <NotFound />
+      )}
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import Check from 'lucide-react-native/icons/check';
 import Download from 'lucide-react-native/icons/download';
 import Sun from 'lucide-react-native/icons/sun';
 import { useRefreshAfterScan } from '@/features/sightings';
+import { isNotFound } from '@/platform/error-text';
 import { useFormat } from '@/platform/format';
 import { useApiQuery } from '@/platform/queries';
 import { useNow } from '@/platform/use-now';
@@ -90,9 +91,9 @@ export function PlanScreen() {
       title={t('planOf', { airport })}
       subtitle={regionalAirport(airport)?.city}
       onRefresh={refetch}
-      footer={<Button variant="secondary" {...button} />}
+      footer={!isNotFound(error) && <Button variant="secondary" {...button} />}
     >
-      <DayChips days={days} chosen={day} />
+      {!isNotFound(error) && <DayChips days={days} chosen={day} />}
       <StateView query={{ data, error, isPaused, refetch }}>{(plan) => <Plan plan={plan} />}</StateView>
     </Screen>
   );

@@ -5,6 +5,7 @@ import Sticker from 'lucide-react-native/icons/sticker';
 import Sun from 'lucide-react-native/icons/sun';
 import Type from 'lucide-react-native/icons/type';
 import { View } from 'react-native';
+import { tabStop } from '@/ui/choice-keys';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
@@ -21,19 +22,21 @@ const ICONS = {
   draw: PenLine,
 };
 export type Tool = keyof typeof ICONS;
+const TOOLS = Object.keys(ICONS) as Tool[];
 
 export function ToolBar({ value, onChange }: { value: Tool; onChange: (tool: Tool) => void }) {
   const t = useTexts();
   const styles = useStyles();
   return (
     <View role="tablist" aria-label={t('tools')} style={styles.bar}>
-      {(Object.keys(ICONS) as Tool[]).map((tool) => {
+      {TOOLS.map((tool, index) => {
         const color = tool === value ? 'accent' : 'muted';
         return (
           <Touchable
             key={tool}
             role="tab"
             aria-selected={tool === value}
+            tabIndex={tabStop(index, TOOLS.indexOf(value))}
             onPress={() => onChange(tool)}
             style={styles.tab}
           >

@@ -1,10 +1,13 @@
 import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
+import { LARGE_TEXT } from './tokens';
 
 const DEFAULT_FONT_SIZE = 16;
 const fontScale = Math.max(
   1,
   parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_FONT_SIZE,
 );
+
+if (fontScale > LARGE_TEXT) document.documentElement.style.hyphens = 'auto';
 
 export const useFontScale = () => fontScale;
 

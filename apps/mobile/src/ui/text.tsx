@@ -1,8 +1,9 @@
 import { createContext, use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { scaleText, useFontScale } from './font-scale';
+import { withSoftHyphens } from './soft-hyphens';
 import { useColors } from './theme';
-import { fonts, maxFontScale, typography, type ColorName } from './tokens';
+import { fonts, LARGE_TEXT, maxFontScale, typography, type ColorName } from './tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -32,9 +33,12 @@ export function Text({ variant, color, strong, mono, center, style, children, ..
   const limit = props.maxFontSizeMultiplier ?? maxFontScale[variant ?? 'body'];
   // Larger text gets more lines, so that as much of it shows.
   const scale = Math.max(1, Math.min(useFontScale(), limit));
+  const hyphenates = scale > LARGE_TEXT && !mono && !props.selectable;
   return (
     <NativeText
       maxFontSizeMultiplier={variant || !nested ? limit : undefined}
+      aria-level={props.role === 'heading' ? 1 : undefined}
+      android_hyphenationFrequency={hyphenates ? 'normal' : undefined}
       {...props}
       numberOfLines={props.numberOfLines && Math.round(props.numberOfLines * scale)}
       style={scaleText(
@@ -49,7 +53,9 @@ export function Text({ variant, color, strong, mono, center, style, children, ..
         limit,
       )}
     >
-      <InsideText value>{children}</InsideText>
+      <InsideText value>
+        {hyphenates && typeof children === 'string' ? withSoftHyphens(children) : children}
+      </InsideText>
     </NativeText>
   );
 }

@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import { usePreferences } from '@/platform/preferences';
 import { useFontScale } from './font-scale';
-import { palettes, type Colors } from './tokens';
+import { LARGE_TEXT, palettes, type Colors } from './tokens';
 
 type Scheme = keyof typeof palettes;
 
@@ -38,6 +38,6 @@ export function makeStyles<Styles extends Record<string, ViewStyle | TextStyle |
  */
 export function useLayout() {
   const { width } = useWindowDimensions();
-  const largeText = useFontScale() > 1.2;
+  const largeText = useFontScale() > LARGE_TEXT;
   return { wide: width >= 768, desktop: width >= 1100, largeText };
 }

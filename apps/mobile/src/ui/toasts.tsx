@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { carryToastOver, type ToastAction } from '@/platform/toast';
@@ -16,10 +16,11 @@ type ToastProps = ToastConfigParams<{ action?: ToastAction }>;
 
 function ToastCard({ type, text1, props, hide, isVisible }: ToastProps) {
   const styles = useStyles();
+  const { width } = useWindowDimensions();
   const { action } = props;
   if (!isVisible) return null;
   return (
-    <View role="alert" style={styles.toast}>
+    <View role="alert" style={[styles.toast, { width: Math.min(width - 2 * space.gutter, size.panel) }]}>
       {type === 'error' ? (
         <Icon icon={CircleAlert} color="danger" />
       ) : (
@@ -51,8 +52,6 @@ export function Toasts() {
 
 const useStyles = makeStyles((colors) => ({
   toast: {
-    maxWidth: size.panel,
-    marginHorizontal: space.gutter,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
@@ -62,5 +61,5 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.raised,
   },
-  text: { flexShrink: 1, paddingVertical: space.md },
+  text: { flex: 1, paddingVertical: space.md },
 }));

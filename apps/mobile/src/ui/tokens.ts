@@ -68,6 +68,9 @@ export const size = {
 };
 export const fonts = { mono: 'GeistMono-Medium', monoStrong: 'GeistMono-SemiBold' };
 
+/** The text size from which layouts change and words are hyphenated. */
+export const LARGE_TEXT = 1.2;
+
 /** Text follows the reader's size up to these multiples. What is large already grows less, as on the phones. */
 export const maxFontScale = {
   board: 1.4,

@@ -46,10 +46,11 @@ export function AlertsScreen() {
       <PagedList
         query={{
           ...bundles,
-          data: history,
+          // The history waits for the rules above it, whose height is not known before.
+          data: rules.isLoading ? undefined : history,
           refetch: () => Promise.all([rules.refetch(), bundles.refetch()]),
         }}
-        header={header}
+        header={!rules.isLoading && header}
         separator="none"
         empty={{
           text: nightEnd ? t('noHistoryAtNight', { time: nightEnd }) : t('noHistory'),

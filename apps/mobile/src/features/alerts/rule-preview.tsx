@@ -4,6 +4,7 @@ import History from 'lucide-react-native/icons/history';
 import { useApiQuery } from '@/platform/queries';
 import { useDebounced } from '@/platform/use-debounced';
 import { Notice } from '@/ui/notice';
+import { Skeleton } from '@/ui/skeleton';
 import { useTexts } from './texts';
 
 type Matching = Pick<RuleInput, 'kind' | 'value' | 'airports' | 'direction' | 'exclude' | 'newOnly'>;
@@ -13,11 +14,12 @@ export function RulePreview(rule: Matching) {
   const t = useTexts();
   const body: Matching = JSON.parse(useDebounced(JSON.stringify(rule)));
   const enabled = readSubject(body.kind, body.value) !== null;
-  const { data } = useApiQuery(
+  const { data, isLoading } = useApiQuery(
     'POST /alerts/preview',
     { body },
     { enabled, keepPrevious: true, persist: false },
   );
+  if (isLoading) return <Skeleton height={64} radius="button" />;
   if (!enabled || !data?.days) return null;
   return (
     <Notice

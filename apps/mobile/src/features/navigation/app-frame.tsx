@@ -2,10 +2,12 @@ import { usePathname } from 'expo-router';
 import { use, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { isActive, MeContext } from '@/platform/me';
+import { useSession } from '@/platform/session';
 import { DialogHost } from '@/ui/dialogs';
 import { AsideContext, BannerContext, TabBarContext } from '@/ui/screen';
 import { makeStyles, useLayout } from '@/ui/theme';
 import { Toasts } from '@/ui/toasts';
+import { size } from '@/ui/tokens';
 import { SideNavigation } from './side-navigation';
 import { TabBar } from './tab-bar';
 import { openTab, TABS, type Tab } from './tabs';
@@ -22,14 +24,18 @@ function useActiveTab(pathname: string) {
 
 export function AppFrame({ aside, banner, children }: Record<'aside' | 'banner' | 'children', ReactNode>) {
   const styles = useStyles();
-  const { wide } = useLayout();
+  const { wide, desktop } = useLayout();
   const pathname = usePathname();
   const me = use(MeContext);
-  const inside = !!me && isActive(me) && !BEFORE_TABS.includes(pathname);
+  const hasTabs = !BEFORE_TABS.includes(pathname);
+  const inside = hasTabs && !!me && isActive(me);
+  // While the member loads, the navigation's room is kept, so that the screen does not jump aside.
+  const expected = useSession(({ status }) => status !== 'signedOut') && hasTabs && !me;
   const active = useActiveTab(pathname);
   return (
     <View style={styles.frame}>
       {wide && inside && <SideNavigation active={active} />}
+      {wide && expected && <View style={{ width: desktop ? size.sidebar : size.rail }} />}
       <View style={styles.screens}>
         <AsideContext value={inside && aside}>
           <BannerContext value={inside && banner}>

@@ -1,13 +1,17 @@
-import { useEffect, type ReactNode } from 'react';
+import { use, useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PresentationContext } from '@/ui/screen';
 import { Skeleton, SkeletonRows } from '@/ui/skeleton';
+import { useLayout } from '@/ui/theme';
 import { size, space } from '@/ui/tokens';
 
 /** The router shows nothing while a screen's code loads. The page's style hides this once it has a sibling. */
 export function LoadingRoute({ children }: { children: ReactNode }) {
+  const isDialog = use(PresentationContext) === 'dialog';
+  const hasAside = useLayout().desktop && !isDialog;
   return (
     <>
-      <View testID="loading-route" style={styles.column}>
+      <View testID="loading-route" style={[styles.column, hasAside && styles.besideAside]}>
         <View style={styles.header}>
           <Skeleton width={140} height={24} />
         </View>
@@ -34,5 +38,6 @@ export function useLoadAhead(load: () => Promise<unknown>) {
 
 const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center', paddingHorizontal: space.gutter },
+  besideAside: { maxWidth: size.column + size.aside, paddingRight: size.aside + space.gutter },
   header: { height: 56, justifyContent: 'center' },
 });

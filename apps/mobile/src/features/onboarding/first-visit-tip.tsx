@@ -1,5 +1,4 @@
 import { TIP_AREAS, type TipArea } from '@spotter/domain/onboarding/progress';
-import { MINUTE_MS } from '@spotter/domain/time/units';
 import { usePathname } from 'expo-router';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import X from 'lucide-react-native/icons/x';
@@ -11,12 +10,11 @@ import { Notice } from '@/ui/notice';
 import { size, space } from '@/ui/tokens';
 import { useTipTexts } from './tip-texts';
 
-const FRESH_FOR = 10 * MINUTE_MS;
-
 /** Counts as seen once it is shown, and stays until it is closed or the screen is left. */
 function Tip({ area }: { area: TipArea }) {
   const t = useTipTexts();
-  const { data, isStale } = useApiQuery('GET /onboarding', {}, { staleTime: FRESH_FOR });
+  // Asked once for each start of the app, so that a tip comes with its screen and does not push it down.
+  const { data, isStale } = useApiQuery('GET /onboarding', {}, { staleTime: Infinity });
   const { mutate: remember } = useApiMutation('PUT /onboarding/tips/:area', { onError: false });
   const [state, setState] = useState<'waiting' | 'shown' | 'closed'>('waiting');
   // An answer from the device's cache may not know of a tip that was seen on another device.

@@ -76,7 +76,7 @@ export function MemberPrices({ placeId }: { placeId: string }) {
   return (
     <>
       {prices.length > 0 && (
-        <Text variant="caption" color="muted" role="heading">
+        <Text variant="caption" color="muted" role="heading" aria-level={3}>
           {t('memberPrices')}
         </Text>
       )}

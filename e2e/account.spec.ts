@@ -115,9 +115,12 @@ test('a code resets a forgotten password', async ({ member, page, server }) => {
 });
 
 test('an email address changes once it is confirmed', async ({ member, server }) => {
-  const { page } = await member();
+  const { page, email } = await member();
   await page.goto('/settings/email');
-  await field(page, 'E-Mail').fill('anders@members.example');
+  await page.getByRole('textbox').fill(email);
+  await button(page, 'E-Mail ändern').click();
+  await expect(page.getByText('Das ist deine bisherige Adresse.')).toBeVisible();
+  await field(page, 'Neue E-Mail-Adresse').fill('anders@members.example');
   await button(page, 'E-Mail ändern').click();
   await expect(page.getByText('Bestätige die Änderung')).toBeVisible();
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { makeFriends } from '../apps/server/src/testing/friends.ts';
 import { plainImage } from '../apps/server/src/testing/media.ts';
+import { button } from './support/locators.ts';
 import { expect, test } from './support/test.ts';
 
 async function write({ page }, words) {
@@ -38,7 +39,7 @@ test("a stranger's request is accepted, the refused message is retried once, and
   await ben.page.getByRole('link', { name: /Anna.*Anfrage.*1 ungelesen/ }).click();
   await ben.page.getByRole('button', { name: 'Annehmen' }).click();
   await ben.page.getByRole('textbox', { name: 'Nachricht' }).fill('J');
-  await expect(anna.page.getByText('Ben schreibt …')).toBeVisible();
+  await expect(anna.page.getByText('schreibt …', { exact: true })).toBeVisible();
   await anna.page.getByRole('button', { name: 'Erneut versuchen' }).click();
   await expect(bubble(ben, 'Bist du da?')).toHaveCount(1);
 
@@ -58,6 +59,42 @@ test('nothing is missed or reordered across a lost connection', async ({ member 
   await anna.page.context().setOffline(false);
   for (const { page } of [anna, ben])
     await expect(page.getByTestId('message')).toHaveText([/Erste/, /Zweite/, /Dritte/, /Vierte/]);
+});
+
+test('while the server is down a message is "not sent", and can be retried or discarded', async ({
+  member,
+  browserErrors,
+}) => {
+  const { anna, ben } = await friendsInChat(member);
+  const unsent = anna.page.getByRole('log').getByText('Nicht gesendet');
+
+  await anna.page.route('**/messages/*', (route) => route.fulfill({ status: 503 }));
+  await write(anna, 'Zweite');
+  await expect(unsent).toBeVisible();
+  await button(anna.page, 'Verwerfen').click();
+  await expect(anna.page.getByText('Zweite')).toBeHidden();
+  expect(browserErrors.splice(0).join()).toContain('503');
+
+  await anna.page.route('**/functions/**', (route) => route.abort());
+  await write(anna, 'Dritte');
+  await expect(unsent).toBeVisible();
+  await button(anna.page, 'Erneut versuchen').click();
+  await expect(anna.page.getByRole('alert')).toContainText('Keine Verbindung');
+  await anna.page.unrouteAll();
+  await expect(ben.page.getByTestId('message')).toHaveText([/Erste/, /Dritte/]);
+});
+
+test('a block closes the chat for both', async ({ member }) => {
+  const { anna, ben } = await friendsInChat(member);
+  const chat = anna.page.url();
+  await button(anna.page, 'Mehr').click();
+  await button(anna.page, 'Blockieren').click();
+  await button(anna.page, 'Blockieren').last().click();
+  await expect(anna.page.getByText('Noch keine Unterhaltung.')).toBeVisible();
+
+  await ben.page.goto(chat);
+  await expect(ben.page.getByText('Das gibt es nicht')).toBeVisible();
+  await expect(ben.page.getByRole('textbox', { name: 'Nachricht' })).toBeHidden();
 });
 
 test('a long history opens at its end, pages back to its start, and holds still for a reader', async ({
@@ -135,6 +172,7 @@ test('a group plans an event, which lands in the chat and has a chat of its own'
   await anna.page.getByRole('button', { name: 'Gruppe anlegen' }).click();
   await anna.page.getByRole('button', { name: 'Mehr' }).click();
   await anna.page.getByText('Event planen').click();
+  await expect(anna.page.getByText('Alle Mitglieder sehen das Event')).toBeVisible();
   await anna.page.getByLabel('Titel').fill('Frühschicht');
   await anna.page.getByLabel('Treffpunkt').fill('Tor 3');
   await anna.page.getByRole('button', { name: 'Event planen' }).click();

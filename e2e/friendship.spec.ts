@@ -1,4 +1,5 @@
 import { makeFriends } from '../apps/server/src/testing/friends.ts';
+import { uploadPost } from '../apps/server/src/testing/posts.ts';
 import { expect, test } from './support/test.ts';
 
 test('a member is found by name, sees the request arrive and accepts it', async ({ member }) => {
@@ -65,4 +66,19 @@ test("an invite link leads to the member's page, where they can be added or repo
   expect(await server.db.selectFrom('reports').selectAll().execute()).toMatchObject([
     { targetId: lena.id, reason: 'spam' },
   ]);
+});
+
+test('a newcomer who knows no name asks someone who has posted, who sees the request in Community', async ({
+  member,
+  server,
+}) => {
+  const [{ page }, jonas] = await Promise.all([member(), member({ displayName: 'Jonas' })]);
+  await uploadPost(jonas);
+  await server.jobsDone();
+  await page.goto('/friends');
+  await page.getByRole('button', { name: 'Hinzufügen' }).click();
+  await expect(page.getByRole('button', { name: 'Angefragt' })).toHaveCount(1);
+
+  await jonas.page.goto('/community');
+  await expect(jonas.page.getByRole('link', { name: /Freunde 1 Anfrage/ })).toBeVisible();
 });

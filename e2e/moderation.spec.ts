@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { WIDE } from './support/browser.ts';
+import { button } from './support/locators.ts';
 import { expect, test } from './support/test.ts';
 
 test('three reports hide a topic, a moderator removes it, and the appeal brings it back', async ({
@@ -12,13 +13,21 @@ test('three reports hide a topic, a moderator removes it, and the appeal brings 
     params,
     body: { categoryId, title: 'Objektiv zu verkaufen', body: '' },
   });
+  await reporter.page.goto('/forum');
+  await reporter.page.getByRole('link', { name: /Objektiv/ }).click();
+  await expect(button(reporter.page, 'Antworten')).toBeVisible();
+  await button(reporter.page, 'Zurück').click();
   for (const { api } of [reporter, moderator, await member()]) {
     await api('POST /reports', { body: { targetType: 'thread', targetId: params.id, reason: 'spam' } });
   }
   expect((await reporter.api('GET /threads')).items).toEqual([]);
+  await reporter.page.getByRole('link', { name: /Objektiv/ }).click();
+  await expect(reporter.page.getByText('Das gibt es nicht')).toBeVisible();
+  await expect(button(reporter.page, 'Antworten')).toBeHidden();
 
   async function decide(verb, reason) {
-    await moderator.page.goto('/admin/reports');
+    await moderator.page.goto('/admin');
+    await moderator.page.getByRole('link', { name: /Meldungen 1 offen/ }).click();
     await moderator.page.getByRole('button', { name: verb }).click();
     await moderator.page.getByLabel('Begründung').fill(reason);
     await moderator.page.getByRole('dialog').getByRole('button', { name: verb }).click();
@@ -36,7 +45,7 @@ test('three reports hide a topic, a moderator removes it, and the appeal brings 
   await decide('Freigeben', 'Dann passt es');
   expect((await reporter.api('GET /threads')).items).toHaveLength(1);
   await moderator.page.goto('/admin/log');
-  await expect(moderator.page.getByText(/Objektiv zu verkaufen.* freigegeben/s)).toBeVisible();
+  await expect(moderator.page.getByText(/Objektiv zu verkaufen.*Freigegeben/s)).toBeVisible();
 });
 
 test('a suspension closes the open app at once and leaves the reason in reach', async ({ member }) => {
@@ -63,4 +72,16 @@ test('a suspension closes the open app at once and leaves the reason in reach', 
   await anna.page.goto('/');
   await expect(anna.page.getByRole('heading', { name: 'Konto ruht' })).toBeVisible();
   expect(refused).toEqual([]);
+});
+
+test('a role is given only after a question', async ({ member }) => {
+  const [anna, { page }] = await Promise.all([member({ displayName: 'Anna' }), member({ role: 'admin' })]);
+  await page.goto('/admin/members');
+  await button(page, /Anna/).click();
+  await button(page, 'Rolle geben: Admin').click();
+  const question = page.getByRole('dialog', { name: 'Rolle von Anna ändern?' });
+  await expect(question).toBeVisible();
+  expect(await anna.api('GET /me')).toMatchObject({ role: 'user' });
+  await question.getByRole('button', { name: 'Rolle geben: Admin' }).click();
+  await expect(button(page, /Anna Admin/)).toBeVisible();
 });

@@ -40,13 +40,19 @@ async function serverAnswers() {
   return (await fetchInTime(`${supabaseUrl}${API_PATH}/health`)).ok;
 }
 
+/** Asks the server now, and goes online if it answers. */
+export async function reconnect() {
+  const answers = await serverAnswers().catch(() => false);
+  if (answers) onlineManager.setOnline(true);
+  return answers;
+}
+
 export function reportUnreachable() {
   onlineManager.setOnline(false);
   probe ??= setTimeout(async () => {
-    const answers = await serverAnswers().catch(() => false);
+    const answers = await reconnect();
     probe = undefined;
-    if (answers) onlineManager.setOnline(true);
-    else reportUnreachable();
+    if (!answers) reportUnreachable();
   }, PROBE_INTERVAL);
 }
 

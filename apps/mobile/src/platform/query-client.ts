@@ -1,5 +1,12 @@
 import { DAY_MS } from '@spotter/domain/time/units';
-import { dehydrate, focusManager, hydrate, QueryClient, type InfiniteData } from '@tanstack/react-query';
+import {
+  dehydrate,
+  focusManager,
+  hydrate,
+  QueryCache,
+  QueryClient,
+  type InfiniteData,
+} from '@tanstack/react-query';
 import Constants from 'expo-constants';
 import { AppState } from 'react-native';
 import { cacheStorage } from './cache-storage';
@@ -12,6 +19,10 @@ const SAVE_DELAY = 500;
 const PASSING_FAULTS = ['offline', 'unavailable', 'internal'];
 
 export const queryClient = new QueryClient({
+  // What was deleted or hidden must not live on in a title, a menu or a card.
+  queryCache: new QueryCache({
+    onError: (error, query) => isGone(error) && query.setState({ data: undefined }),
+  }),
   defaultOptions: {
     queries: {
       staleTime: 15_000,

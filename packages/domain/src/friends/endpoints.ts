@@ -22,6 +22,11 @@ export const friendEndpoints = {
     access: 'member',
     response: z.array(relatedMember),
   },
+  'GET /friends/suggestions': {
+    summary: 'Members who have posted lately, those of the own home airport first',
+    access: 'member',
+    response: z.array(relatedMember),
+  },
   'PUT /friends/:id': {
     summary: 'Ask a member to be friends, or accept their request',
     access: 'member',

@@ -1,3 +1,4 @@
+import { fold } from '../text/fold.ts';
 import type { Fact } from './endpoints.ts';
 
 const SHOWN = 6;
@@ -7,18 +8,20 @@ const KIND_WORDS: Record<Fact['kind'], RegExp> = {
   flight: /flug\b|fluge|flieger|flight|lackierung|liver|heute|today/,
 };
 
-const fold = (words: string) =>
-  words
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f-]/g, '');
+/** They stand in many a title, and say nothing of its subject. */
+const FILLERS = 'der die das den dem ein eine und mit von vom fur auf ist was the and for with from'.split(
+  ' ',
+);
+
+/** Without dashes, so that "dabyt" finds D-ABYT. */
+const wordsOf = (text: string) => fold(text.replace(/-/g, '')).split(' ');
 
 /** What a question is likely about: the facts that hold the most of its words, or the kind that it names. */
 export function matchingFacts(question: string, facts: Fact[]) {
   const folded = fold(question);
-  const words = folded.match(/[a-z0-9]{3,}/g) ?? [];
+  const words = wordsOf(question).filter((word) => word.length > 2 && !FILLERS.includes(word));
   const scoreOf = ({ kind, title, detail }: Fact) => {
-    const own: string[] = fold(`${title} ${detail}`).match(/[a-z0-9]+/g) ?? [];
+    const own = wordsOf(`${title} ${detail}`);
     return 2 * words.filter((word) => own.includes(word)).length + Number(KIND_WORDS[kind].test(folded));
   };
   const best = Math.max(1, ...facts.map(scoreOf));

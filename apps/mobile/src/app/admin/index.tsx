@@ -1,1 +1,6 @@
-export { AdminScreen as default } from '@/features/navigation/admin-screen';
+import { OpenCasesBadge } from '@/features/moderation/open-cases-badge';
+import { AdminScreen } from '@/features/navigation/admin-screen';
+
+export default function AdminRoute() {
+  return <AdminScreen badges={{ '/admin/reports': <OpenCasesBadge /> }} />;
+}

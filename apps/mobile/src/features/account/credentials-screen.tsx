@@ -1,4 +1,5 @@
 import { emailInput, passwordInput } from '@spotter/domain/account/credentials';
+import { ApiError } from '@spotter/domain/api/errors';
 import { useState } from 'react';
 import { useSession } from '@/platform/session';
 import { toast } from '@/platform/toast';
@@ -39,8 +40,9 @@ export function EmailScreen() {
   const email = useSession((session) => session.email);
   const [pending, setPending] = useState(false);
   const form = useForm(emailInput, {
-    defaultValues: { email },
+    defaultValues: { email: '' },
     async onSubmit(values) {
+      if (values.email === email) throw new ApiError('same_email', 'The address is unchanged.');
       const { user } = await withAuth((auth) =>
         auth.updateUser(values, { emailRedirectTo: mailLink('/settings') }),
       );
@@ -51,7 +53,13 @@ export function EmailScreen() {
   });
   return (
     <Screen title={t('changeEmail')} width="form">
-      <EmailField control={form.control} name="email" onSubmitEditing={form.submit} />
+      <EmailField
+        control={form.control}
+        name="email"
+        label={t('newEmail')}
+        hint={t('currentEmail', { email })}
+        onSubmitEditing={form.submit}
+      />
       {pending && <Notice text={t('emailPending')} />}
       <SubmitButton form={form} label={t('changeEmail')} />
     </Screen>

@@ -13,7 +13,11 @@ export default function PausedScreen() {
     <Screen title={t('pausedTitle')} back="none" width="form">
       <Notice tone="danger" text={t(suspendedAt ? 'pausedSuspended' : 'pausedLeaving')} />
       {!!suspendedAt && <Button label={t('pausedDecisions')} href="/settings/decisions" />}
-      <Button variant={suspendedAt ? 'secondary' : 'primary'} label={t('pausedData')} href="/settings/data" />
+      <Button
+        variant={suspendedAt ? 'secondary' : 'primary'}
+        label={t(suspendedAt ? 'pausedData' : 'pausedWithdraw')}
+        href="/settings/data"
+      />
       <Button variant="text" label={t('signOut')} onPress={askAndSignOut} />
     </Screen>
   );

@@ -10,6 +10,7 @@ import { Screen } from '@/ui/screen';
 import { optionsOf, Segmented } from '@/ui/segmented';
 import { HStack, VStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useLayout } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { NEW_PASSWORD_PATH } from './auth';
 import { DemoEntry } from './demo-entry';
@@ -21,7 +22,7 @@ import { SignInForm, SignUpForm, type MailStep } from './password-forms';
 import { useTexts } from './texts';
 
 const MODES = ['signIn', 'signUp'] as const;
-const HERO = { typeIcao: 'B744', sky: 'evening', phase: 'takeoff', width: 880, height: 400 } as const;
+const HERO = { typeIcao: 'B744', sky: 'evening', phase: 'takeoff' } as const;
 
 export function SignInScreen() {
   const t = useTexts();
@@ -30,54 +31,60 @@ export function SignInScreen() {
   const [mode, setMode] = useState<(typeof MODES)[number]>('signIn');
   const [mail, setMail] = useState<MailStep>();
   const Form = mode === 'signIn' ? SignInForm : SignUpForm;
+  const { desktop } = useLayout();
+  const hero = { width: 880, height: desktop ? 600 : 400 };
 
   if (signedIn) return <Onward next={mail?.kind === 'recovery' ? NEW_PASSWORD_PATH : next} />;
   return (
-    <Screen title={t('signIn')} header={null} width="form">
-      <Photo
-        aspectRatio={2.2}
-        radius="sheet"
-        fallback={<AircraftIllustration {...HERO} />}
-        style={styles.hero}
-      >
-        <HStack style={styles.brand}>
-          <Logo size={28} />
-          <Text variant="headline" color="onPhoto" maxFontSizeMultiplier={1}>
-            Spotter
-          </Text>
-        </HStack>
-      </Photo>
-      <VStack gap="xs">
-        <Text variant="title" role="heading">
-          {t('claim')}
-        </Text>
-        <Text color="muted">{t('pitch')}</Text>
-      </VStack>
-      {mail ? (
-        <>
-          {mail.sent ? (
-            <CodeForm step={mail} next={next} />
+    <Screen title={t('signIn')} header={null} width={desktop ? 'full' : 'form'}>
+      <VStack gap="lg" style={[styles.page, desktop && styles.sideBySide]}>
+        <VStack gap="lg" grow={desktop}>
+          <Photo
+            aspectRatio={hero.width / hero.height}
+            radius="sheet"
+            fallback={<AircraftIllustration {...HERO} {...hero} />}
+          >
+            <HStack style={styles.brand}>
+              <Logo size={28} />
+              <Text variant="headline" color="onPhoto" maxFontSizeMultiplier={1}>
+                Spotter
+              </Text>
+            </HStack>
+          </Photo>
+          <VStack gap="xs">
+            <Text variant="title" role="heading">
+              {t('claim')}
+            </Text>
+            <Text color="muted">{t('pitch')}</Text>
+          </VStack>
+        </VStack>
+        <VStack gap="lg" style={desktop && styles.forms}>
+          {mail ? (
+            <>
+              {mail.sent ? (
+                <CodeForm step={mail} next={next} />
+              ) : (
+                <MailRequestForm step={mail} next={next} onSent={setMail} />
+              )}
+              <Button variant="text" label={t('backToSignIn')} onPress={() => setMail(undefined)} />
+            </>
           ) : (
-            <MailRequestForm step={mail} next={next} onSent={setMail} />
+            <>
+              <DemoEntry />
+              <Segmented options={optionsOf(MODES, t)} value={mode} onChange={setMode} />
+              <Form next={next} onMailStep={setMail} />
+            </>
           )}
-          <Button variant="text" label={t('backToSignIn')} onPress={() => setMail(undefined)} />
-        </>
-      ) : (
-        <>
-          <DemoEntry />
-          <Segmented options={optionsOf(MODES, t)} value={mode} onChange={setMode} />
-          <Form next={next} onMailStep={setMail} />
-        </>
-      )}
-      <VStack style={styles.legal}>
-        <LegalLinks />
+        </VStack>
       </VStack>
+      <LegalLinks />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { marginTop: space.md },
+  page: { flexGrow: 1, marginTop: space.md },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', alignSelf: 'center', gap: 64, width: 1040 },
+  forms: { width: 400 },
   brand: { padding: space.md },
-  legal: { marginTop: 'auto' },
 });

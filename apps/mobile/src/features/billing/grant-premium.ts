@@ -23,5 +23,9 @@ export function grantPremiumItem({ id, displayName }: { id: string; displayName:
     onPress: () => grant(id, addMonths(new Date(), count).toISOString()).catch(toast.error),
   }));
   const revoke = { label: t('revoke'), danger: true, onPress: () => grant(id, null).catch(toast.error) };
-  return { label: t('grant'), icon: Gem, onPress: () => showMenu([...spans, revoke], displayName) };
+  return {
+    label: t('grant'),
+    icon: Gem,
+    onPress: () => showMenu([...spans, revoke], `${t('grant')}: ${displayName}`),
+  };
 }

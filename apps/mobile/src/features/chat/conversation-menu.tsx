@@ -73,7 +73,7 @@ export function ConversationMenu({ conversation }: { conversation: ApiResponse<'
           onPress: toggleMute,
         },
         { label: t('leave'), icon: LogOut, danger: true, onPress: askToLeave },
-        peer && blockItem(peer),
+        peer && blockItem(peer, () => goBack('/chat')),
       ],
       nameOf(conversation),
     );

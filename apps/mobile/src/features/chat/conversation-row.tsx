@@ -2,6 +2,7 @@ import type { Conversation } from '@spotter/domain/chat/endpoints';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Users from 'lucide-react-native/icons/users';
+import { View } from 'react-native';
 import { useFormat } from '@/platform/format';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
@@ -48,10 +49,9 @@ export function ConversationRow({ conversation, ...press }: { conversation: Conv
             </Text>
           )}
           {unread > 0 && (
-            <Badge
-              tone={muted ? 'neutral' : 'accent'}
-              label={largeText ? String(unread) : t('unread', { count: unread })}
-            />
+            <View role="img" aria-label={t('unread', { count: unread })}>
+              <Badge tone={muted ? 'neutral' : 'accent'} label={String(unread)} />
+            </View>
           )}
         </VStack>
       }

@@ -56,7 +56,7 @@ export function ConversationScreen() {
   return (
     <Screen
       title={nameOf(conversation)}
-      subtitle={typist ? t('typing', { name: typist.displayName }) : size}
+      subtitle={typist ? t(peer ? 'peerTyping' : 'typing', { name: typist.displayName }) : size}
       scroll={false}
       actions={<ConversationMenu conversation={conversation} />}
       footer={

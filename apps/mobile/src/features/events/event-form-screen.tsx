@@ -86,7 +86,7 @@ function EventForm({ event }: { event?: CommunityEvent }) {
       width="form"
       footer={<SubmitButton form={form} label={event ? common('save') : t('plan')} />}
     >
-      <TextField control={control} name="title" label={t('title')} />
+      <TextField control={control} name="title" label={t('title')} hint={t('isPublic')} />
       <DateTimeFields control={control} name="startsAt" label={t('starts')} />
       <DateTimeFields control={control} name="endsAt" label={t('ends')} />
       <TextField control={control} name="location" label={t('location')} />

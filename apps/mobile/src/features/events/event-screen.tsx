@@ -68,11 +68,15 @@ function Details({ event, isOn }: { event: CommunityEvent; isOn: boolean }) {
         </Text>
         {event.author && <Text color="muted">{t('organiser', { name: event.author.displayName })}</Text>}
       </VStack>
-      {isOn && <Rsvp event={event} />}
       <Card list>
         <Row icon={Clock} title={format.day(startsAt)} subtitle={`${format.time(startsAt)} – ${end}`} />
         <Row icon={MapPinIcon} title={location} />
       </Card>
+      {!!event.description && <LinkedText selectable>{event.description}</LinkedText>}
+      {isOn && <Rsvp event={event} />}
+      {event.ownAnswer && event.ownAnswer !== 'no' && (
+        <Button icon={MessageCircle} label={t('chat')} href={`/chat/${id}`} />
+      )}
       {point && (
         <InsetMap
           height={180}
@@ -102,10 +106,6 @@ function Details({ event, isOn }: { event: CommunityEvent; isOn: boolean }) {
           />
         )}
       </HStack>
-      {event.ownAnswer && event.ownAnswer !== 'no' && (
-        <Button icon={MessageCircle} label={t('chat')} href={`/chat/${id}`} />
-      )}
-      {!!event.description && <LinkedText selectable>{event.description}</LinkedText>}
       <Attendees eventId={id} />
     </VStack>
   );

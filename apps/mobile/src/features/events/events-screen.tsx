@@ -26,7 +26,7 @@ function EventRow({ event }: { event: CommunityEvent }) {
       leading={<DateTile instant={event.startsAt} />}
       title={event.title}
       subtitle={`${format.dateTime(event.startsAt)} · ${t('goingCount', { count: event.goingCount })}\n${event.location}`}
-      badge={status && <Badge tone={cancelled ? 'danger' : 'accent'} label={t(status)} />}
+      trailing={status ? <Badge tone={cancelled ? 'danger' : 'accent'} label={t(status)} /> : undefined}
     />
   );
 }

@@ -1,14 +1,17 @@
 import { categoryInput, type ForumCategory } from '@spotter/domain/forum/endpoints';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { newId } from '@/platform/new-id';
 import { useApiMutation, useApiQuery } from '@/platform/queries';
+import { useLanguage } from '@/platform/texts';
 import { showMenu } from '@/ui/dialogs';
 import { TextField } from '@/ui/field';
 import { useForm } from '@/ui/form';
 import { FormSheet } from '@/ui/form-sheet';
+import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { deleteItem, editItem } from '@/ui/menu-items';
 import { PagedList } from '@/ui/paged-list';
@@ -45,14 +48,19 @@ function CategorySheet({
 
 export function CategoriesScreen() {
   const t = useTexts();
+  const german = useLanguage() === 'de';
   const categories = useApiQuery('GET /forum/categories');
   const reorder = useApiMutation('PUT /admin/forum/category-order', { invalidates });
   const remove = useApiMutation('DELETE /admin/forum/categories/:id', { invalidates });
   const [editing, setEditing] = useState<ForumCategory>();
   const add = { label: t('addCategory'), onPress: () => setEditing({ id: newId(), nameDe: '', nameEn: '' }) };
 
+  /** The one in the reader's language comes first. */
+  const namesOf = ({ nameDe, nameEn }: ForumCategory) => (german ? [nameDe, nameEn] : [nameEn, nameDe]);
+
   function manage(category: ForumCategory, index: number) {
-    const { id, nameDe: name } = category;
+    const { id } = category;
+    const [name] = namesOf(category);
     const others = categories.data?.map((each) => each.id).filter((each) => each !== id) ?? [];
     const moveTo = (place: number) => () =>
       reorder.mutate({ body: { ids: [...others.slice(0, place), id, ...others.slice(place)] } });
@@ -72,9 +80,13 @@ export function CategoriesScreen() {
       <PagedList
         query={categories}
         empty={{ text: t('noCategories'), action: add }}
-        renderItem={(category, index) => (
-          <Row title={category.nameDe} subtitle={category.nameEn} onPress={() => manage(category, index)} />
-        )}
+        renderItem={(category, index) => {
+          const [title, subtitle] = namesOf(category);
+          const more = <Icon icon={Ellipsis} color="muted" />;
+          return (
+            <Row title={title} subtitle={subtitle} trailing={more} onPress={() => manage(category, index)} />
+          );
+        }}
       />
       {editing && <CategorySheet category={editing} onClose={() => setEditing(undefined)} />}
     </Screen>

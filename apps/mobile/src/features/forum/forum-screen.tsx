@@ -10,6 +10,7 @@ import { SearchInput } from '@/ui/input';
 import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { optionsOf, Segmented } from '@/ui/segmented';
+import { useLayout } from '@/ui/theme';
 import { useCategories } from './queries';
 import { useTexts } from './texts';
 import { ThreadCard } from './thread-card';
@@ -22,6 +23,7 @@ export function ForumScreen() {
   const categories = [{ value: undefined, label: t('all') }, ...useCategories()];
   const [sort, setSort] = useState<ThreadQuery['sort']>('new');
   const [search, setSearch] = useState('');
+  const { wide } = useLayout();
   const q = useDebounced(search);
   const threads = useApiPages(
     'GET /threads',
@@ -36,7 +38,7 @@ export function ForumScreen() {
   const header = (
     <>
       <SearchInput label={t('search')} value={search} onChangeText={setSearch} maxLength={100} />
-      <ChipRow>
+      <ChipRow wrap={wide}>
         {categories.map(({ value, label }) => (
           <Chip
             key={value ?? ''}

@@ -17,13 +17,12 @@ export function ThreadCard({ thread, label }: { thread: Thread; label?: string }
   const t = useTexts();
   const format = useFormat();
   const category = useCategories().find(({ value }) => value === thread.categoryId);
-  const origin = [label, category?.label, thread.author?.displayName, format.relative(thread.createdAt)];
   return (
     <Card style={styles.card}>
       <Touchable href={`/thread/${thread.id}`} style={styles.link}>
         <VStack grow gap="xs">
-          <Text variant="caption" color="muted">
-            {dotted(...origin)}
+          <Text variant="label" strong color="accent">
+            {dotted(label, category?.label)}
           </Text>
           <Text variant="headline">{thread.title || t('deletedTopic')}</Text>
           {!!thread.body && (
@@ -31,6 +30,9 @@ export function ThreadCard({ thread, label }: { thread: Thread; label?: string }
               {thread.body}
             </Text>
           )}
+          <Text variant="caption" color="muted">
+            {dotted(thread.author?.displayName, format.relative(thread.createdAt))}
+          </Text>
         </VStack>
         {thread.image && (
           <Photo

@@ -1,6 +1,7 @@
 import type { RelatedMember } from '@spotter/domain/friends/endpoints';
 import Share from 'lucide-react-native/icons/share';
 import { useMe } from '@/platform/me';
+import { useApiQuery } from '@/platform/queries';
 import { shareLink } from '@/platform/share';
 import { Avatar } from '@/ui/avatar';
 import { Card } from '@/ui/card';
@@ -51,6 +52,10 @@ export function FriendsScreen() {
   const t = useFriendTexts();
   const me = useMe();
   const friends = useFriends();
+  const suggested =
+    useApiQuery('GET /friends/suggestions').data?.filter(
+      ({ id }) => !friends.data?.some((related) => related.id === id),
+    ) ?? [];
   const { input, found } = useMemberSearch();
   const invite = {
     icon: Share,
@@ -65,9 +70,19 @@ export function FriendsScreen() {
           {(members) => <Members members={members} />}
         </StateView>
       ) : (
-        <StateView query={friends} empty={{ text: t('nobody'), action: invite }}>
-          {(related) => <Groups related={related} />}
-        </StateView>
+        <>
+          <StateView
+            query={friends}
+            empty={{ text: t('nobody'), action: invite, compact: suggested.length > 0 }}
+          >
+            {(related) => <Groups related={related} />}
+          </StateView>
+          {friends.data && suggested.length > 0 && (
+            <Section title={t('suggested')}>
+              <Members members={suggested} />
+            </Section>
+          )}
+        </>
       )}
     </Screen>
   );

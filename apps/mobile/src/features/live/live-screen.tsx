@@ -68,7 +68,11 @@ function Programme({ streams }: { streams: Stream[] }) {
         <VStack>
           <Player key={shown.id} stream={shown} />
           <HStack wrap>
-            <Badge tone={shown.state === 'live' ? 'live' : 'neutral'} icon={Radio} label={t(shown.state)} />
+            <Badge
+              tone={shown.state === 'live' ? 'live' : 'neutral'}
+              icon={Radio}
+              label={t(shown.state === 'live' ? 'badge' : shown.state)}
+            />
             <Text variant="headline">{shown.title}</Text>
           </HStack>
         </VStack>

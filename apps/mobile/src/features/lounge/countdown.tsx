@@ -1,21 +1,27 @@
 import { SPOTTER_NAME } from '@spotter/domain/lounge/endpoints';
-import Moon from 'lucide-react-native/icons/moon';
 import { useFormat } from '@/platform/format';
 import { useNow } from '@/platform/use-now';
+import { AircraftIllustration } from '@/ui/aircraft-illustration';
 import { Button } from '@/ui/button';
-import { Icon } from '@/ui/icon';
+import { Photo } from '@/ui/photo';
 import { VStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
 import { useTexts } from './texts';
+
+const DUSK = { typeIcao: 'A388', phase: 'landing', sky: 'dusk', width: 800, height: 450 } as const;
 
 export function Countdown({ opensAt }: { opensAt: string }) {
   const t = useTexts();
   const format = useFormat();
   const left = Math.max(0, Date.parse(opensAt) - useNow(1000));
   return (
-    <VStack align="center" gap="lg" style={{ paddingVertical: 3 * space.xxl }}>
-      <Icon icon={Moon} color="accent" size={40} />
+    <VStack align="center" gap="lg">
+      <Photo
+        aspectRatio={16 / 9}
+        radius="card"
+        fallback={<AircraftIllustration {...DUSK} />}
+        style={{ width: '100%' }}
+      />
       <Text center variant="headline">
         {t('opensIn', { time: format.time(opensAt) })}
       </Text>

@@ -1,6 +1,7 @@
 import { LOUNGE_ID } from '@spotter/domain/chat/limits';
 import { showChanged } from '@spotter/domain/lounge/events';
 import { useIsFocused } from 'expo-router';
+import Film from 'lucide-react-native/icons/film';
 import { useEffect, useState } from 'react';
 import { MessageInput, MessageList } from '@/features/chat';
 import { useFormat } from '@/platform/format';
@@ -8,6 +9,7 @@ import { useLiveEvent } from '@/platform/live';
 import { useMe } from '@/platform/me';
 import { invalidate, useApiQuery } from '@/platform/queries';
 import { useNow } from '@/platform/use-now';
+import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { optionsOf, Segmented } from '@/ui/segmented';
 import { VStack } from '@/ui/stack';
@@ -59,8 +61,11 @@ export function LoungeScreen() {
       footer={panel === 'chat' && <MessageInput conversationId={LOUNGE_ID} />}
     >
       <FollowShow />
-      <VStack gap="none" style={{ paddingHorizontal: space.gutter }}>
+      <VStack gap="none" style={{ paddingHorizontal: space.gutter, paddingBottom: space.sm }}>
         {lounge.show && inSight && <ShowPlayer key={lounge.show.id} show={lounge.show} />}
+        {!lounge.show && role === 'admin' && (
+          <Row href="/admin/lounge" icon={Film} title={t('content')} subtitle={t('noContent')} />
+        )}
         <Segmented options={optionsOf(PANELS, t)} value={panel} onChange={setPanel} />
       </VStack>
       {panel === 'chat' ? <MessageList conversationId={LOUNGE_ID} /> : <SpotterPanel />}

@@ -65,7 +65,13 @@ export function CaseCard({
                 variant="text"
                 label={t('suspend')}
                 onPress={() =>
-                  onDecide({ about: 'member', id: authorId, decision: 'removed', label: t('suspend') })
+                  onDecide({
+                    about: 'member',
+                    id: authorId,
+                    decision: 'removed',
+                    label: t('suspend'),
+                    name: item.authorName,
+                  })
                 }
               />
             )}

@@ -12,6 +12,8 @@ export interface Decision {
   decision: 'removed' | 'cleared';
   /** The verb on the button. */
   label: string;
+  /** Whose account it is about. */
+  name?: string | null;
 }
 
 const ENDPOINTS = {
@@ -19,7 +21,14 @@ const ENDPOINTS = {
   member: 'PUT /admin/members/:id/suspension',
 } as const;
 
-export function DecisionSheet({ about, id, decision, label, onClose }: Decision & { onClose: () => void }) {
+export function DecisionSheet({
+  about,
+  id,
+  decision,
+  label,
+  name,
+  onClose,
+}: Decision & { onClose: () => void }) {
   const t = useCaseTexts();
   const decide = useApiMutation(ENDPOINTS[about], {
     invalidates: ['GET /admin/cases', 'GET /admin/members', 'GET /admin/log'],
@@ -33,7 +42,7 @@ export function DecisionSheet({ about, id, decision, label, onClose }: Decision 
   return (
     <FormSheet
       form={form}
-      title={label}
+      title={name ? `${label}: ${name}` : label}
       submit={{ label, variant: decision === 'removed' ? 'danger' : 'primary' }}
       onClose={onClose}
     >

@@ -1,4 +1,5 @@
 import type { StaffAction } from '@spotter/domain/moderation/endpoints';
+import { dotted } from '@spotter/domain/text/dotted';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useFormat } from '@/platform/format';
 import { useApiPages } from '@/platform/queries';
@@ -6,7 +7,6 @@ import { useLanguage } from '@/platform/texts';
 import { PagedList } from '@/ui/paged-list';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
 import { ACTION_TEXTS } from './action-texts';
 import { useStaffTexts } from './staff-texts';
 
@@ -21,16 +21,11 @@ function ActionRow({ actorName, action, subject, outcome, createdAt }: StaffActi
     <Row
       title={ACTION_TEXTS[action]?.[language] ?? action}
       subtitle={[
-        [subject, worded && t(worded)].filter(Boolean).join(': '),
-        t('by', { name: actorName ?? t('formerMember') }),
+        subject?.replace(/\s+/g, ' '),
+        dotted(worded && t(worded), actorName ?? t('formerMember'), format.relative(createdAt)),
       ]
         .filter(Boolean)
         .join('\n')}
-      trailing={
-        <Text variant="caption" color="muted">
-          {format.relative(createdAt)}
-        </Text>
-      }
     />
   );
 }

@@ -1,8 +1,9 @@
-import { role as roles } from '@spotter/domain/account/member';
+import { role as roles, type Role } from '@spotter/domain/account/member';
 import type { ManagedMember } from '@spotter/domain/moderation/endpoints';
 import { dotted } from '@spotter/domain/text/dotted';
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Shield from 'lucide-react-native/icons/shield';
 import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
@@ -13,7 +14,8 @@ import { useApiMutation, useApiPages } from '@/platform/queries';
 import { useDebounced } from '@/platform/use-debounced';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
-import { showMenu } from '@/ui/dialogs';
+import { confirm, showMenu } from '@/ui/dialogs';
+import { Icon } from '@/ui/icon';
 import { SearchInput } from '@/ui/input';
 import { PagedList } from '@/ui/paged-list';
 import { Row } from '@/ui/row';
@@ -35,6 +37,12 @@ export function MembersScreen() {
     invalidates: ['GET /admin/members', 'GET /admin/log'],
   });
 
+  async function askForRole(id: string, name: string, role: Role) {
+    const question = { title: t('roleQuestion', { name }), message: t(`${role}Rights`) };
+    if (await confirm({ ...question, action: t('makeRole', { role: t(role) }) }))
+      setRole.mutate({ params: { id }, body: { role } });
+  }
+
   function manage({ id, displayName, role: current, suspended }: ManagedMember) {
     const label = caseText(suspended ? 'unsuspend' : 'suspend');
     const isAdmin = me.role === 'admin';
@@ -45,7 +53,7 @@ export function MembersScreen() {
         ...otherRoles.map((role) => ({
           label: t('makeRole', { role: t(role) }),
           icon: Shield,
-          onPress: () => setRole.mutate({ params: { id }, body: { role } }),
+          onPress: () => askForRole(id, displayName, role),
         })),
         isAdmin && grantPremiumItem({ id, displayName }),
         id !== me.id &&
@@ -54,7 +62,13 @@ export function MembersScreen() {
             icon: Ban,
             danger: !suspended,
             onPress: () =>
-              setDecision({ about: 'member', id, decision: suspended ? 'cleared' : 'removed', label }),
+              setDecision({
+                about: 'member',
+                id,
+                decision: suspended ? 'cleared' : 'removed',
+                label,
+                name: displayName,
+              }),
           },
       ],
       displayName,
@@ -79,6 +93,7 @@ export function MembersScreen() {
             )}
             leading={<Avatar member={{ ...member, avatarUrl: null }} />}
             badge={member.suspended && <Badge tone="danger" label={caseText('suspended')} />}
+            trailing={<Icon icon={Ellipsis} color="muted" />}
             onPress={() => manage(member)}
           />
         )}

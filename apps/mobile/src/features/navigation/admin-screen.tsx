@@ -11,6 +11,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 import Wind from 'lucide-react-native/icons/wind';
+import type { ReactNode } from 'react';
 import { useMe } from '@/platform/me';
 import { LinkList, type HubLink } from '@/ui/link-list';
 import { Screen } from '@/ui/screen';
@@ -37,12 +38,16 @@ const FOR_ADMINS: HubLink[] = [
   { href: '/admin/jobs', icon: TriangleAlert, de: ['Fehlgeschlagene Jobs'], en: ['Failed jobs'] },
 ];
 
-export function AdminScreen() {
+export function AdminScreen({ badges }: { badges: Record<string, ReactNode> }) {
   const t = useTexts();
   const { role } = useMe();
   return (
     <Screen title={t('admin')}>
-      {!canModerate(role) ? <NotFound text={t('staffOnly')} /> : <LinkList links={FOR_MODERATORS} />}
+      {!canModerate(role) ? (
+        <NotFound text={t('staffOnly')} />
+      ) : (
+        <LinkList links={FOR_MODERATORS} badges={badges} />
+      )}
       {role === 'admin' && <LinkList links={FOR_ADMINS} />}
     </Screen>
   );

@@ -74,19 +74,21 @@ export function OnboardingScreen() {
 
   const header = (
     <VStack gap="xs" style={styles.header}>
-      <HStack justify="space-between">
+      <HStack justify="space-between" style={styles.progress}>
         <Text color="muted">
           <Text mono strong color="text">{`${progress.data?.done.length ?? 0}/${STEPS.length}`}</Text>{' '}
           {t('achieved')}
         </Text>
-        <Button
-          variant="text"
-          label={t('skip')}
-          onPress={() => {
-            skip.mutate();
-            openFeed();
-          }}
-        />
+        {progress.data?.done.length !== STEPS.length && (
+          <Button
+            variant="text"
+            label={t('skip')}
+            onPress={() => {
+              skip.mutate();
+              openFeed();
+            }}
+          />
+        )}
       </HStack>
       <Text variant="title" role="heading">
         {t('title')}
@@ -115,12 +117,15 @@ const column = { width: '100%', maxWidth: size.form, alignSelf: 'center' } as co
 
 const useStyles = makeStyles((colors) => ({
   header: { ...column, paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: space.lg },
+  progress: { minHeight: size.target },
   stage: { flexGrow: 1, marginBottom: -space.xl, borderTopWidth: 1, borderColor: colors.line },
   cardContent: { ...column, padding: space.gutter },
   card: {
     marginTop: -space.lg,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
+    borderTopWidth: 1,
+    borderColor: colors.line,
     backgroundColor: colors.surface,
   },
 }));

@@ -1,3 +1,4 @@
+import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { View } from 'react-native';
 import { Icon } from '@/ui/icon';
@@ -20,7 +21,9 @@ export function OptionBar({ label, percent, chosen, onChoose }: OptionBarProps) 
     <>
       <View style={[styles.fill, chosen && styles.chosenFill, { width: `${percent}%` }]} />
       <View style={styles.content}>
-        {chosen && <Icon icon={CircleCheck} color="accent" size={18} />}
+        {(chosen || onChoose) && (
+          <Icon icon={chosen ? CircleCheck : Circle} color={chosen ? 'accent' : 'muted'} size={18} />
+        )}
         <Text style={styles.label}>{label}</Text>
         <Text mono strong style={styles.percent}>
           {percent}&nbsp;%
@@ -48,6 +51,6 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
-  label: { flexShrink: 1 },
+  label: { flex: 1 },
   percent: { flexShrink: 0 },
 }));

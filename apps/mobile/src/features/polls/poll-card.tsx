@@ -23,7 +23,6 @@ export function PollCard({ poll }: { poll: Poll }) {
   const chosen =
     vote.isPending && vote.variables.params.id === poll.id ? vote.variables.body.option : poll.ownVote;
   const facts = [
-    poll.author?.displayName,
     t('votes', { count: total }),
     open ? t('closes', { when: format.relative(poll.closesAt, now) }) : t('closed'),
   ];
@@ -34,8 +33,8 @@ export function PollCard({ poll }: { poll: Poll }) {
         <HStack align="flex-start" gap="lg">
           <VStack grow gap="none">
             <Text variant="headline">{poll.question}</Text>
-            <Text variant="caption" color="muted">
-              {dotted(...facts)}
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              {dotted(t('poll'), poll.author?.displayName)}
             </Text>
           </VStack>
           <PollMenu poll={poll} open={open} />
@@ -52,6 +51,9 @@ export function PollCard({ poll }: { poll: Poll }) {
             />
           ))}
         </VStack>
+        <Text variant="caption" color="muted">
+          {dotted(...facts)}
+        </Text>
       </VStack>
     </Card>
   );

@@ -6,6 +6,7 @@ import { useMe } from '@/platform/me';
 import { usePreferences } from '@/platform/preferences';
 import { useSession } from '@/platform/session';
 import { Avatar } from '@/ui/avatar';
+import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Labelled } from '@/ui/input';
@@ -62,7 +63,10 @@ export function SettingsScreen() {
           subtitle={email}
         />
       </Card>
-      <LinkList links={canModerate(me.role) ? [...APP_LINKS, ...STAFF_LINKS] : APP_LINKS} />
+      <LinkList
+        links={canModerate(me.role) ? [...APP_LINKS, ...STAFF_LINKS] : APP_LINKS}
+        badges={{ '/settings/home-airport': me.homeAirport && <Badge mono label={me.homeAirport} /> }}
+      />
       <AppearanceSettings />
       <Section title={t('account')}>
         <LinkList links={ACCOUNT_LINKS} />

@@ -63,12 +63,11 @@ export function FlightScreen({ cards, routeButton }: FlightScreenProps) {
   const now = useNow();
   const query = useSighting(useLocalSearchParams<{ id: string }>().id);
   const sighting = query.data;
-  const isGone = isNotFound(query.error);
 
-  if (!sighting || isGone) {
+  if (!sighting) {
     return (
       <Screen title={t('flight')}>
-        {isGone ? (
+        {isNotFound(query.error) ? (
           <EmptyState text={t('expired')} action={{ label: t('toToday'), href: '/today' }} />
         ) : (
           <StateView query={query}>{() => null}</StateView>

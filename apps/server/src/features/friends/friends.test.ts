@@ -1,5 +1,6 @@
 import { afterAll, expect, test } from 'vitest';
 import { makeFriends } from '../../testing/friends.ts';
+import { uploadPost } from '../../testing/posts.ts';
 import { startTestServer } from '../../testing/server.ts';
 
 const server = await startTestServer();
@@ -69,4 +70,19 @@ test('search forgives case and accents, and takes % as text', async () => {
     { id: juerg.id, friendship: 'none' },
   ]);
   expect(await lena.api('GET /members', { query: { q: '%' } })).toEqual([]);
+});
+
+test('those who have posted are suggested, from the own airport first, and no friend or blocked member', async () => {
+  const lena = await server.member({ homeAirport: 'FRA' });
+  const [far, near, friend, blocked] = await Promise.all([
+    server.member({ displayName: 'Anton', homeAirport: 'VIE' }),
+    server.member({ displayName: 'Zoe', homeAirport: 'FRA' }),
+    server.member(),
+    server.member(),
+  ]);
+  for (const author of [lena, far, far, near, friend, blocked]) await uploadPost(author);
+  await server.runJobs();
+  await makeFriends(lena, friend);
+  await blocked.api('PUT /blocks/:id', to(lena));
+  expect(await lena.api('GET /friends/suggestions')).toMatchObject([{ id: near.id }, { id: far.id }]);
 });

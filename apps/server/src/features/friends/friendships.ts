@@ -6,6 +6,8 @@ import { markLinkRead } from '../notifications/index.ts';
 import { tellOfFriendship } from './notices.ts';
 
 const SEARCH_RESULTS = 20;
+const SUGGESTIONS = 5;
+const LATEST_POSTS = 200;
 
 /** Row security leaves only the caller's friendships, so one end is enough to name a pair. */
 const withMember = (id: unknown) => sql<boolean>`${id} in (requester_id, addressee_id)`;
@@ -42,6 +44,16 @@ export function findMembers(scope: Scope, name: string) {
   )`;
   const matches = otherMembers(scope).where(sql<boolean>`profiles.id = any (${best})`);
   return load(scope, matches.orderBy(position('private.fold(display_name)')).limit(SEARCH_RESULTS));
+}
+
+export function suggestFriends(scope: Scope) {
+  const authors = sql`array(select author_id from posts where listed order by published_at desc limit ${LATEST_POSTS})`;
+  const ownAirport = sql`(select home_airport from profiles where id = ${scope.member.id})`;
+  const strangers = otherMembers(scope)
+    .where(sql<boolean>`profiles.id = any (${authors})`)
+    .where('accepted', 'is', null)
+    .orderBy(sql`home_airport = ${ownAirport} is not true`);
+  return load(scope, strangers.limit(SUGGESTIONS));
 }
 
 export async function befriend(scope: Scope, id: string): Promise<Friendship> {

@@ -2,11 +2,12 @@ import type { MemberSummary } from '@spotter/domain/account/member';
 import { friendEndpoints } from '@spotter/domain/friends/endpoints';
 import { sql } from 'kysely';
 import { implement } from '../../core/http/implement.ts';
-import { befriend, findMembers, listFriends, unfriend } from './friendships.ts';
+import { befriend, findMembers, listFriends, suggestFriends, unfriend } from './friendships.ts';
 
 export const friendRoutes = implement(friendEndpoints, {
   'GET /members': (scope) => findMembers(scope, scope.query.q),
   'GET /friends': listFriends,
+  'GET /friends/suggestions': suggestFriends,
   'PUT /friends/:id': async (scope) => ({ friendship: await befriend(scope, scope.params.id) }),
   'DELETE /friends/:id': (scope) => unfriend(scope, scope.params.id),
   'GET /blocks': async ({ db }) =>

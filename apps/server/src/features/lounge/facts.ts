@@ -1,3 +1,4 @@
+import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import type { Fact } from '@spotter/domain/lounge/endpoints';
 import { dotted } from '@spotter/domain/text/dotted';
 import { daysAfter } from '@spotter/domain/time/days-after';
@@ -37,6 +38,7 @@ export async function knownFacts(scope: Scope): Promise<Fact[]> {
       title: dotted(flight.registration ?? flight.flightNo, flight.livery),
       detail: dotted(
         `${flight.direction === 'arr' ? 'ETA' : 'ETD'} ${flight.airport}`,
+        regionalAirport(flight.airport)?.city,
         flight.airlineName,
         flight.typeName,
       ),

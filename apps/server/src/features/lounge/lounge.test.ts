@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { replicate } from '../../services/language-model/replicate.ts';
+import { fakeTimetable, flight } from '../../testing/flights.ts';
 import { startLoopbackVendor } from '../../testing/loopback-vendor.ts';
 import { download, recording, statusOf, uploadAttachment } from '../../testing/media.ts';
 import { startTestServer } from '../../testing/server.ts';
@@ -130,13 +131,22 @@ test('a prediction that never ends is given up, and its partial output is no ans
 });
 
 test('with no model, the spotter says so and lists what matches', async () => {
-  await using bare = await startTestServer();
+  const arrival = flight('LH400', '2027-02-06T15:00:00Z', { registration: 'D-ABYT', type: 'B748' });
+  await using bare = await startTestServer({ ...fakeTimetable([arrival]), now: '2027-02-06T10:00:00Z' });
   const member = await bare.member();
-  await planEvent(member, 'Neujahrsrunde');
-  expect(await ask(member, 'Was ist in zurich los?')).toMatchObject({
-    answer: null,
-    matches: [{ title: 'Neujahrsrunde' }],
-  });
+  await planEvent(member, 'Runde an der 28');
+  await bare.runScheduled('sightings.scan');
+  for (const [question, link] of [
+    ['Was ist in zurich los?', '/event/'],
+    ['Und in Zuerich?', '/event/'],
+    ['Was landet in Frankfurt?', '/flight/'],
+    ['Wann kommt die dabyt?', '/flight/'],
+  ]) {
+    expect(await ask(member, question), question).toMatchObject({
+      answer: null,
+      matches: [{ link: expect.stringContaining(link) }],
+    });
+  }
   expect(await ask(member, 'Wann ist der Stream?')).toEqual({ answer: null, matches: [] });
   expect(await member.api('GET /spotter/questions')).toMatchObject({ available: false, left: 10 });
 });

@@ -48,7 +48,11 @@ export function MessageContent({
     <>
       {attachment && <AttachmentView attachment={attachment} onLongPress={onMenu} />}
       {!!gifId && <GiphyPicture id={gifId} />}
-      {!!body && <LinkedText onLongPress={onMenu}>{body}</LinkedText>}
+      {!!body && (
+        <LinkedText onLongPress={onMenu} style={{ flexShrink: 1 }}>
+          {body}
+        </LinkedText>
+      )}
     </>
   );
 }

@@ -12,7 +12,8 @@ import { StateView } from '@/ui/state-view';
 import { dropMessage, receiveMessage, refreshConversations } from '../incoming';
 import { laneOf } from '../send';
 import { useTexts } from '../texts';
-import { MessageRow, PendingRow } from './message-row';
+import { MessageRow } from './message-row';
+import { PendingRow } from './pending-row';
 import { Timeline } from './timeline';
 
 function useMarkRead(id: string, readSeq: number | undefined) {

@@ -1,0 +1,45 @@
+import { UploadStatus } from '@/features/attachments';
+import { reconnect } from '@/platform/online';
+import { discard, retry, useStatusText, type OutboxItem } from '@/platform/outbox';
+import { toast } from '@/platform/toast';
+import { Bubble } from '@/ui/bubble';
+import { Button } from '@/ui/button';
+import { HStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { useCommonTexts } from '@/ui/texts';
+import { useTexts } from '../texts';
+
+/** The outbox keeps trying while the server is slow or down, but the writer should know at once. */
+const isStuck = ({ status, waitsFor, error }: OutboxItem) =>
+  status === 'failed' || (status === 'waiting' && (waitsFor ? waitsFor === 'network' : !!error));
+
+async function tryAgain({ id, waitsFor }: OutboxItem) {
+  if (waitsFor && !(await reconnect())) return toast.error({ code: 'offline' });
+  await retry(id);
+}
+
+export function PendingRow({ item }: { item: OutboxItem<string> }) {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const status = useStatusText()(item);
+  const stuck = isStuck(item);
+  const waiting = item.waitsFor ? status : t('keepsTrying');
+  return (
+    <Bubble own wide={!!item.uploads}>
+      <Text>{item.meta}</Text>
+      {stuck ? (
+        <Text variant="caption" color="danger">
+          {item.failed ? status : `${t('notSent')}. ${waiting}.`}
+        </Text>
+      ) : (
+        <UploadStatus item={item} />
+      )}
+      {(stuck || item.uploads) && (
+        <HStack wrap gap="lg" justify="flex-end" style={{ rowGap: 0 }}>
+          <Button variant="text" label={common('discard')} onPress={() => discard(item.id)} />
+          {stuck && <Button variant="text" label={common('retry')} onPress={() => tryAgain(item)} />}
+        </HStack>
+      )}
+    </Bubble>
+  );
+}

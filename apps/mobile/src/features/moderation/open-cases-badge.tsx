@@ -1,0 +1,14 @@
+import { useApiPages } from '@/platform/queries';
+import { Badge } from '@/ui/badge';
+import { useStaffTexts } from './staff-texts';
+
+export function OpenCasesBadge() {
+  const t = useStaffTexts();
+  const { data, hasNextPage } = useApiPages(
+    'GET /admin/cases',
+    { query: { decided: false } },
+    { persist: false },
+  );
+  if (!data?.length) return null;
+  return <Badge tone="accent" label={t('openCases', { cases: `${data.length}${hasNextPage ? '+' : ''}` })} />;
+}

@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+const RULES = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa', 'best-practice'];
 const PINS = '.maplibregl-marker';
 
 const axe = (page: Page) =>
@@ -9,7 +9,7 @@ const axe = (page: Page) =>
     .options({ resultTypes: ['violations'] })
     // No screen has a frame here, and this mode needs no second tab.
     .setLegacyMode()
-    .withTags(WCAG);
+    .withTags(RULES);
 
 /** What axe finds on the page, in an open sheet and on a map's pins. */
 export async function wcagFaults(page: Page) {

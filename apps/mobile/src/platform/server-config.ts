@@ -20,6 +20,7 @@ export interface ServerConfig {
 const STORAGE_KEY = 'server-config';
 const TIMEOUT = 5000;
 let loading: Promise<ServerConfig> | undefined;
+let loaded: ServerConfig | undefined;
 
 async function load(): Promise<ServerConfig> {
   try {
@@ -36,4 +37,5 @@ async function load(): Promise<ServerConfig> {
   }
 }
 
-export const getServerConfig = () => (loading ??= load());
+export const getServerConfig = () => (loading ??= load().then((config) => (loaded = config)));
+export const loadedServerConfig = () => loaded;

@@ -9,8 +9,10 @@ import { useApiMutation, useApiQuery } from '@/platform/queries';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/section';
+import { Skeleton } from '@/ui/skeleton';
 import { StateView } from '@/ui/state-view';
 import { Text } from '@/ui/text';
+import { size } from '@/ui/tokens';
 import { useTexts } from './texts';
 
 const WHILE_PREPARING_MS = 2000;
@@ -32,7 +34,7 @@ export function ExportSection() {
   return (
     <Section title={t('export')}>
       <Text color="muted">{t('exportAbout')}</Text>
-      <StateView query={latest}>
+      <StateView query={latest} skeleton={<Skeleton height={size.control} radius="button" />}>
         {(state) => (
           <>
             {state.status === 'preparing' && <Notice text={t('preparing')} />}

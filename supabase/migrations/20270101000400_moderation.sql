@@ -163,6 +163,7 @@ begin
     -- A removal can be appealed once. After a restoration, the next removal is a new one.
     appeal = case when decision = 'removed' and state = 'removed' then appeal end
   where id = case_id;
+  perform private.enqueue('moderation.tell-reporters', jsonb_build_object('caseId', case_id));
 end $$;
 
 create function private.account_case(member_id uuid) returns uuid

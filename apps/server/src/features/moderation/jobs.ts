@@ -1,6 +1,7 @@
 import type { Context } from '../../core/context.ts';
 import { defineJob, handle } from '../../core/queue/job.ts';
 import { notify } from '../notifications/index.ts';
+import { tellReporters } from './tell-reporters.ts';
 import { tellStaff } from './tell-staff.ts';
 
 const TITLES = {
@@ -62,5 +63,6 @@ async function announceCase({ db }: Context, { caseId }: { caseId: string }) {
 
 export const moderationJobs = [
   handle(defineJob<{ caseId: string }>('moderation.tell-author'), tellAuthor),
+  handle(defineJob<{ caseId: string }>('moderation.tell-reporters'), tellReporters),
   handle(defineJob<{ caseId: string }>('moderation.announce-case'), announceCase),
 ];

@@ -163,3 +163,22 @@ test('the member list pages through everyone once', async () => {
   const all = await server.db.selectFrom('profiles').select('id').execute();
   expect(seen.sort()).toEqual(all.map(({ id }) => id).sort());
 });
+
+test('those who reported hear of each outcome once, without the reason that the author gets', async () => {
+  const [author, first, second] = await server.members(3);
+  const outcomes = async (member) => (await notices(member)).match(/was removed|stays up/g);
+  await report(first, author);
+  const known = await caseOf(author);
+  expect(await outcomes(first)).toBeNull();
+
+  await decide(moderator, known, 'cleared');
+  expect(await outcomes(first)).toEqual(['stays up']);
+
+  await report(second, author);
+  await decide(moderator, known, 'cleared', 'Still fine');
+  expect([await outcomes(first), await outcomes(second)]).toEqual([['stays up'], ['stays up']]);
+
+  await decide(moderator, known, 'removed');
+  expect(await outcomes(first)).toContain('was removed');
+  expect(await notices(first)).not.toContain('Advertising');
+});

@@ -63,6 +63,18 @@ test('acceptance 7: a fourth active rule is blocked with a premium prompt', asyn
   browserErrors.splice(0, Infinity, ...browserErrors.filter((error) => !error.includes('422')));
 });
 
+test('a paused fourth rule stays off behind the premium prompt', async ({ member }) => {
+  const lena = await member();
+  const paused = await addRule(lena, { value: 'D-AIMZ' });
+  await lena.api('DELETE /alerts/rules/:id/active', { params: paused });
+  for (const value of ['D-AIMA', 'D-AIMB', 'D-AIMC']) await addRule(lena, { value });
+  const { page } = lena;
+  await page.goto('/alerts');
+  await page.getByLabel('D-AIMZ aktiv').click();
+  await expect(page.getByText('Mehr Alarme mit Premium')).toBeVisible();
+  await expect(page.getByLabel('D-AIMZ aktiv')).not.toBeChecked();
+});
+
 test('acceptance 8: a sighting three hours out gives one push, and a second scan none', async ({
   member,
   server,

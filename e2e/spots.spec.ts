@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { makeFriends } from '../apps/server/src/testing/friends.ts';
 import { onlyPost, photo, pick, pressPublish } from './support/composer.ts';
 import { expect, test, type Member } from './support/test.ts';
 
@@ -37,6 +38,19 @@ test('acceptance 11: a spot is active 30 minutes after a check-in, and no longer
     jonas.page.getByTestId('map').getByRole('button', { name: /^Südhügel(?!.*aktiv)/ }),
   ).toBeVisible();
   await expect(jonas.page.getByText('aktiv')).toHaveCount(0);
+});
+
+test('a friend who has checked in is on the friends map, and named at the spot', async ({ member }) => {
+  const lena = await member({ displayName: 'Lena' });
+  const jonas = await member({ homeAirport: 'FRA' }, { viewport: { width: 360, height: 780 } });
+  await makeFriends(lena, jonas);
+  await lena.api('PUT /spots/:id/check-in', { params: { id: (await addSpot(lena)).id } });
+  const { page } = jonas;
+  await page.goto('/map?layer=friends');
+  await expect(page.getByTestId('map').getByRole('button', { name: /^Lena/ })).toBeVisible();
+  await page.getByRole('link', { name: 'Lena Eingecheckt: Südhügel' }).click();
+  await expect(page.getByText('Lena ist hier')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Einchecken' })).toBeInViewport({ ratio: 1 });
 });
 
 test('a member waits for a good fix, is warned of a spot close by, and creates, rates and edits their own', async ({

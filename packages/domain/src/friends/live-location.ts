@@ -2,12 +2,18 @@ import { z } from 'zod';
 import { memberSummary } from '../account/member.ts';
 import type { Endpoints } from '../api/endpoint.ts';
 import { liveEvent } from '../api/live-event.ts';
-import { instant, point } from '../api/schemas.ts';
+import { id, instant, point } from '../api/schemas.ts';
 
 const MAX_SHARING_MINUTES = 8 * 60;
 
 const liveLocation = point.extend({ updatedAt: instant, sharingUntil: instant });
 const friendLocation = liveLocation.extend({ member: memberSummary });
+const friendCheckIn = point.extend({
+  member: memberSummary,
+  spotId: id,
+  spotName: z.string(),
+  airport: z.string(),
+});
 
 export type FriendLocation = z.infer<typeof friendLocation>;
 
@@ -16,9 +22,15 @@ export const locationGone = liveEvent<{ memberId: string }>('location.gone');
 
 export const liveLocationEndpoints = {
   'GET /locations': {
-    summary: 'The friends who share their position now, and until when the caller does',
+    summary:
+      'The friends who share their position or are checked in at a spot, and until when the caller shares',
     access: 'member',
-    response: z.object({ now: instant, sharingUntil: instant.nullable(), friends: z.array(friendLocation) }),
+    response: z.object({
+      now: instant,
+      sharingUntil: instant.nullable(),
+      friends: z.array(friendLocation),
+      checkIns: z.array(friendCheckIn),
+    }),
   },
   'PUT /me/sharing': {
     summary: 'Share the own position with friends, for at most 8 hours',

@@ -96,6 +96,7 @@ export function AirportsPicker({ value, onChange, ...label }: AirportsPickerProp
           <Chip
             key={iata}
             mono
+            selected
             label={iata}
             removeLabel={t('remove', { name: iata })}
             onRemove={() => onChange(value.filter((other) => other !== iata))}

@@ -1,7 +1,6 @@
 import { aircraftNameOf, type Alert } from '@spotter/domain/alerts/alert';
 import { alertSentence } from '@spotter/domain/alerts/alert-text';
 import { skyAt } from '@spotter/domain/illustration/sky';
-import { dotted } from '@spotter/domain/text/dotted';
 import { DAY_MS } from '@spotter/domain/time/units';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -61,7 +60,7 @@ export function HistoryRow({ alert, toldAt, first, last }: HistoryRowProps) {
         leading={!largeText && <Photo fallback={drawing} width={66} height={44} radius="thumbnail" />}
         title={aircraftNameOf(alert)}
         badge={livery && <Icon icon={Sparkles} color="livery" size={16} />}
-        subtitle={dotted(alertSentence(alert, language), livery)}
+        subtitle={[alertSentence(alert, language), livery].filter(Boolean).join('\n')}
         trailing={
           <Text variant="caption" mono color="muted">
             {format.date(toldAt) === format.date(now) ? format.time(toldAt) : earlier}

@@ -25,7 +25,7 @@ function RuleRow({ rule }: { rule: Rule }) {
         ...old,
         rules: old.rules.map((each) => (each.id === id ? saved : each)),
       })),
-    onError: (error) => (errorCode(error) === 'rule_limit' ? offerPremium() : toast.error(error)),
+    onError: (error) => (errorCode(error) === 'rule_limit' ? void offerPremium() : toast.error(error)),
   });
   const name = label || t('liveries');
   const details = [

@@ -28,7 +28,7 @@ export function PlaceDetails({ place, onClose }: { place: Place; onClose: () => 
   const t = useTexts();
   const common = useCommonTexts();
   const words = usePlaceWords();
-  const { fuel, hours } = place;
+  const { fuel } = place;
   const [opening, cost] = [words.opening(place), words.cost(place)];
   return (
     <PanelContent>
@@ -63,7 +63,7 @@ export function PlaceDetails({ place, onClose }: { place: Place; onClose: () => 
         <Text variant="caption" color="muted">
           {t('hours')}
         </Text>
-        <Text>{hours === '24/7' ? t('always') : (hours ?? t('noHours'))}</Text>
+        <Text>{words.hours(place)}</Text>
       </VStack>
       <Origin {...place} />
       <Button icon={Navigation} label={t('route')} onPress={() => openDirections(place)} />

@@ -20,11 +20,31 @@ export const CATEGORY_ICONS: Record<PlaceCategory, IconType> = {
 
 const HALF_A_DAY = 12 * HOUR_MS;
 
+/** In OpenStreetMap's notation. 1 January 2024 was a Monday. */
+const WEEKDAYS = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
+const NOTATION = /"[^"]*"|24\/7|\b[A-Za-z]+\b|[;,] *|-/g;
+
 export function usePlaceWords() {
   const t = useTexts();
   const format = useFormat();
   const now = useNow();
+  const plain: Record<string, string> = {
+    ...Object.fromEntries(WEEKDAYS.map((day, index) => [day, format.weekday(`2024-01-0${index + 1}`)])),
+    '24/7': t('always'),
+    PH: t('holiday'),
+    off: t('off'),
+    closed: t('off'),
+    ';': '\n',
+    ',': ', ',
+    '-': '–',
+  };
   return {
+    /** Hours that could not be worked out show as written. */
+    hours({ hours, opening, source }: Place) {
+      if (!hours) return t('noHours');
+      const isNotation = opening && source !== 'google';
+      return isNotation ? hours.replace(NOTATION, (token) => plain[token.trim()] ?? token) : hours;
+    },
     name: ({ name, category }: Place) => name || t(`${category}Name`),
     money: (amount: number, currency: string, digits = 2) =>
       `${format.number(amount, digits)} ${currency === 'EUR' ? '€' : currency}`,

@@ -1,6 +1,11 @@
 import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import { distanceMetres } from '@spotter/domain/geo/sphere';
-import { PLACE_CATEGORIES, type Place, type PlaceCategory } from '@spotter/domain/places/place';
+import {
+  PLACE_CATEGORIES,
+  type Place,
+  type PlaceCategory,
+  type PlaceSource,
+} from '@spotter/domain/places/place';
 import { dotted } from '@spotter/domain/text/dotted';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
@@ -12,11 +17,18 @@ import { MapPin } from '@/ui/map-pin';
 import { Notice } from '@/ui/notice';
 import { Row } from '@/ui/row';
 import { EmptyState, StateView } from '@/ui/state-view';
+import { useLayout } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { PlaceDetails } from './place-details';
 import { CATEGORY_ICONS, usePlaceWords } from './place-words';
 import { useTexts } from './texts';
 import { usePlaces } from './use-places';
+
+/** Without the credit that stands beside their data. */
+const SHORT_NAMES: Partial<Record<PlaceSource, string>> = {
+  osm: 'OpenStreetMap',
+  tankerkoenig: 'Tankerkönig',
+};
 
 const headlinePrice = ({ fuel }: Place) =>
   fuel?.prices.find((price) => price.fuel === 'e10') ?? fuel?.prices[0];
@@ -25,6 +37,7 @@ export function PlacesLayer() {
   const t = useTexts();
   const format = useFormat();
   const words = usePlaceWords();
+  const { wide } = useLayout();
   const { airport, fix, showPoint } = useMapFocus();
   const [categories, setCategories] = useState<PlaceCategory[]>([]);
   const [selectedId, setSelectedId] = useState<string>();
@@ -56,6 +69,9 @@ export function PlacesLayer() {
     return dotted(words.opening(place), cost);
   }
 
+  const silence = (sources: PlaceSource[]) =>
+    t('failing', { sources: sources.map((source) => SHORT_NAMES[source] ?? t(source)).join(', ') });
+
   const emptyAction =
     categories.length > 0
       ? { label: t('showAll'), onPress: () => setCategories([]) }
@@ -65,7 +81,7 @@ export function PlacesLayer() {
     <>
       <AirportHeading />
       <View style={styles.gutter}>
-        <ChipRow>
+        <ChipRow wrap={wide}>
           {PLACE_CATEGORIES.map((category) => (
             <Chip
               key={category}
@@ -78,25 +94,23 @@ export function PlacesLayer() {
         </ChipRow>
       </View>
       <StateView query={stored} skeleton={<PanelSkeleton />}>
-        {({ loading, failing }) => (
+        {({ items, loading, failing }) => (
           <PanelList
             data={byDistance}
             ListHeaderComponent={
-              failing.length > 0 ? (
-                <Notice
-                  text={t('failing', {
-                    sources: failing
-                      .map((source) => (source === 'osm' ? 'OpenStreetMap' : t(source)))
-                      .join(', '),
-                  })}
-                />
+              failing.length > 0 && items.length > 0 ? (
+                <Notice compact text={`${silence(failing)} ${t('lastKnown')}`} />
               ) : undefined
             }
             ListEmptyComponent={
               loading ? (
                 <Notice text={t('loading')} />
               ) : (
-                <EmptyState icon={MapPinIcon} text={t('empty')} action={emptyAction} />
+                <EmptyState
+                  icon={MapPinIcon}
+                  text={failing.length > 0 && items.length === 0 ? silence(failing) : t('empty')}
+                  action={emptyAction}
+                />
               )
             }
             renderItem={({ item }) => (

@@ -6,9 +6,11 @@ import { useApiPages } from '@/platform/queries';
 import { ChipRow } from '@/ui/chip';
 import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
+import { VStack } from '@/ui/stack';
 import { NotFound } from '@/ui/state-view';
 import { DirectionChips } from './direction-chips';
 import { isSimulated } from './flight-words';
+import { ForesightNote } from './foresight-note';
 import { useRefreshAfterScan } from './queries';
 import { SightingRow } from './sighting-row';
 import { useTexts } from './texts';
@@ -31,9 +33,12 @@ export function BoardScreen() {
         <PagedList
           query={flights}
           header={
-            <ChipRow>
-              <DirectionChips value={direction} onChange={setDirection} />
-            </ChipRow>
+            <VStack gap="xs">
+              <ChipRow>
+                <DirectionChips value={direction} onChange={setDirection} />
+              </ChipRow>
+              {flights.data?.length === 0 && <ForesightNote />}
+            </VStack>
           }
           empty={{
             text: t('noFlights'),

@@ -1,7 +1,6 @@
 import { isOver, isWithdrawn } from '@spotter/domain/sightings/movement';
 import type { ListedSighting } from '@spotter/domain/sightings/sighting';
 import { delayMinutes } from '@spotter/domain/sightings/timing';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Luggage from 'lucide-react-native/icons/luggage';
 import Radar from 'lucide-react-native/icons/radar';
 import { Badge } from '@/ui/badge';
@@ -14,7 +13,7 @@ export function ChangeBadge({ sighting }: { sighting: ListedSighting }) {
   const delay = delayMinutes(sighting);
   if (isWithdrawn(status)) return <Badge tone="danger" label={t(inferred ? 'notComing' : status)} />;
   if (isOver(status)) return <Badge label={t(status)} />;
-  if (previousRegistration) return <Badge icon={ArrowLeftRight} label={t('swapped')} />;
+  if (previousRegistration) return <Badge label={t('swapped')} />;
   if (delay)
     return <Badge tone="danger" label={t(delay > 0 ? 'late' : 'early', { count: Math.abs(delay) })} />;
   if (inferred) return <Badge icon={Radar} label={t('estimate')} />;

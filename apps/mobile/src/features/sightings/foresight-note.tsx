@@ -1,15 +1,21 @@
 import type { RuleKind } from '@spotter/domain/alerts/rule';
 import Radar from 'lucide-react-native/icons/radar';
+import { useMe } from '@/platform/me';
 import { useApiQuery } from '@/platform/queries';
+import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { useTexts } from './texts';
 
 /** Says what the community's flight sources cannot foresee for a rule. With a timetable, there is nothing to say. */
 export function ForesightNote({ kind, value = '' }: { kind?: RuleKind; value?: string }) {
   const t = useTexts();
+  const isAdmin = useMe().role === 'admin';
   const { data: sources } = useApiQuery('GET /flight-sources');
   if (!sources || sources.some((source) => source.kind === 'timetable')) return null;
-  if (sources.length === 0) return <Notice tone="danger" text={t('noSource')} />;
+  if (sources.length === 0) {
+    const setUp = isAdmin && <Button compact variant="text" label={t('setUp')} href="/admin/flights" />;
+    return <Notice tone="danger" text={t('noSource')} action={setUp} />;
+  }
 
   function detail() {
     if (sources?.some(({ name }) => name === 'receiver')) return t('ownReceiver');

@@ -2,10 +2,12 @@ import { isWithdrawn } from '@spotter/domain/sightings/movement';
 import type { ListedSighting } from '@spotter/domain/sightings/sighting';
 import { delayMinutes } from '@spotter/domain/sightings/timing';
 import { dotted } from '@spotter/domain/text/dotted';
+import { berlinDayOf } from '@spotter/domain/time/berlin';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import { StyleSheet, View } from 'react-native';
 import { SeenMark, useNewMark } from '@/features/logbook';
 import { useFormat } from '@/platform/format';
+import { useNow } from '@/platform/use-now';
 import { Row } from '@/ui/row';
 import { VStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
@@ -14,6 +16,9 @@ import { ChangeBadge } from './change-badge';
 import { FlightPicture } from './flight-picture';
 import { nameOf, shortTypeOf, timeLabelOf } from './flight-words';
 import { useTexts } from './texts';
+
+/** No line begins or ends with it. */
+const BOUND_DOT = '\u00a0·\u00a0';
 
 function Subtitle({ sighting }: { sighting: ListedSighting }) {
   const t = useTexts();
@@ -24,7 +29,7 @@ function Subtitle({ sighting }: { sighting: ListedSighting }) {
     : dotted(reasons.includes('trip') && flightNo, airlineName);
   const before =
     previousRegistration ?? (delayMinutes(sighting) ? format.time(scheduledAt, AIRPORT_ZONE) : null);
-  const words = dotted(lead, before ? t('insteadOf') : shortTypeOf(sighting));
+  const detail = [shortTypeOf(sighting), before && t('insteadOf')].filter(Boolean).join(BOUND_DOT);
   const newMark = useNewMark(sighting);
   return (
     <>
@@ -33,8 +38,11 @@ function Subtitle({ sighting }: { sighting: ListedSighting }) {
           {newMark}
         </Text>
       )}
-      {newMark && words ? ` · ${words}` : words}
-      {!!before && '\u00a0'}
+      {!!newMark && !!lead && BOUND_DOT}
+      {lead}
+      {!!(newMark || lead) && !!detail && '\n'}
+      {detail}
+      {!!before && ' '}
       {!!before && (
         <Text mono style={!previousRegistration && styles.struck}>
           {before.replace('-', '\u2060-\u2060')}
@@ -48,6 +56,7 @@ export function SightingRow({ sighting }: { sighting: ListedSighting }) {
   const t = useTexts();
   const format = useFormat();
   const { id, expectedAt, airport, status } = sighting;
+  const isToday = berlinDayOf(expectedAt) === berlinDayOf(new Date(useNow()));
   const hasPicture = !useLayout().largeText;
   return (
     <View>
@@ -64,6 +73,11 @@ export function SightingRow({ sighting }: { sighting: ListedSighting }) {
         subtitle={<Subtitle sighting={sighting} />}
         trailing={
           <VStack gap="none" align="flex-end">
+            {!isToday && (
+              <Text variant="label" color="muted">
+                {format.weekday(expectedAt, AIRPORT_ZONE)}
+              </Text>
+            )}
             <Text
               variant="section"
               mono

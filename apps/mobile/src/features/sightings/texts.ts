@@ -6,6 +6,8 @@ export const useTexts = defineTexts('sightings', {
     inTheSky: 'Heute am Himmel',
     liveryCount_one: '{{count}} Sonderlackierung',
     liveryCount_other: '{{count}} Sonderlackierungen',
+    liveryCountShort_one: '{{count}} Livery',
+    liveryCountShort_other: '{{count}} Liveries',
     liveries: 'Sonderlackierungen',
     livery: 'Sonderlackierung',
     liveryNamed: 'Sonderlackierung · {{name}}',
@@ -27,6 +29,7 @@ export const useTexts = defineTexts('sightings', {
     allFlights: 'Alle Flüge',
     flightsAt: 'Flüge in {{airport}}',
     dayPlan: 'Tagesplan',
+    dayPlanOf: 'Tagesplan {{airport}}',
     nothingToday:
       'Für heute ist nichts Besonderes bekannt. Mit einem Alarm erfährst du es, sobald sich das ändert.',
     nothingHere: 'Dazu ist heute nichts Besonderes bekannt.',
@@ -76,6 +79,7 @@ export const useTexts = defineTexts('sightings', {
     credit: 'Flugdaten: {{source}}',
     noSource:
       'Diese Community hat gerade keine Flugdaten. Alarme kommen erst, wenn ein Admin eine Quelle einrichtet.',
+    setUp: 'Einrichten',
     onlyLive:
       'Diese Community sieht nur Flugzeuge, die schon in der Luft sind. Abflüge sind nicht vorhersehbar, und die Vorwarnung ist höchstens so lang wie der Flug.',
     liveTypes: 'Typen werden gesucht, soweit das Kontingent der Quelle reicht.',
@@ -88,6 +92,8 @@ export const useTexts = defineTexts('sightings', {
     inTheSky: 'Today in the sky',
     liveryCount_one: '{{count}} special livery',
     liveryCount_other: '{{count}} special liveries',
+    liveryCountShort_one: '{{count}} livery',
+    liveryCountShort_other: '{{count}} liveries',
     liveries: 'Special liveries',
     livery: 'Special livery',
     liveryNamed: 'Special livery · {{name}}',
@@ -109,6 +115,7 @@ export const useTexts = defineTexts('sightings', {
     allFlights: 'All flights',
     flightsAt: 'Flights at {{airport}}',
     dayPlan: 'Day plan',
+    dayPlanOf: 'Day plan {{airport}}',
     nothingToday: 'Nothing special is known for today. With an alert, you hear as soon as that changes.',
     nothingHere: 'Nothing special is known for this today.',
     noFlights: 'No flights are known here for the next hours.',
@@ -156,6 +163,7 @@ export const useTexts = defineTexts('sightings', {
     demoFlights: 'Demo: simulated flights',
     credit: 'Flight data: {{source}}',
     noSource: 'This community has no flight data right now. Alerts start once an admin sets up a source.',
+    setUp: 'Set up',
     onlyLive:
       'This community sees only aircraft that are already in the air. Departures cannot be foreseen, and the warning is at most as long as the flight.',
     liveTypes: "Types are looked up as far as the source's quota allows.",

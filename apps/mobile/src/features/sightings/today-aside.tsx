@@ -16,7 +16,11 @@ export default function TodayAside() {
       <StateView
         query={query}
         isEmpty={() => sightings.length === 0}
-        empty={{ text: t('nothingToday'), action: { label: t('createAlert'), href: '/alerts/new' } }}
+        empty={{
+          compact: true,
+          text: t('nothingToday'),
+          action: { label: t('createAlert'), variant: 'secondary', href: '/alerts/new' },
+        }}
       >
         {() => (
           <VStack gap="none">

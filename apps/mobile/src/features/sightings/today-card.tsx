@@ -1,6 +1,6 @@
 import { dotted } from '@spotter/domain/text/dotted';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useFormat } from '@/platform/format';
 import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
@@ -16,6 +16,8 @@ import { useTexts } from './texts';
 
 const PLACES = [0, 1, 2];
 const PICTURE_SHAPE = 1.9;
+/** Below this, the long word would push its badge into a line of its own. */
+const ROOMY_WIDTH = 390;
 
 export function TodayCard() {
   const t = useTexts();
@@ -23,6 +25,7 @@ export function TodayCard() {
   const { query, sightings } = useNextHighlights(PLACES.length);
   const { data, isLoading } = query;
   const liveryCount = data?.liveryCount ?? 0;
+  const counted = useWindowDimensions().width < ROOMY_WIDTH ? 'liveryCountShort' : 'liveryCount';
 
   const place = (index: number) => {
     const sighting = sightings[index];
@@ -58,7 +61,7 @@ export function TodayCard() {
       <Touchable href="/today" style={styles.heading}>
         <Text variant="headline">{t('inTheSky')}</Text>
         {liveryCount > 0 ? (
-          <Badge tone="livery" label={t('liveryCount', { count: liveryCount })} />
+          <Badge tone="livery" label={t(counted, { count: liveryCount })} />
         ) : (
           <Text strong color="accent">
             {t('seeAll')}
@@ -81,6 +84,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: space.sm,
+    paddingVertical: space.sm,
   },
   place: { flex: 1, gap: space.xs },
 });

@@ -4,18 +4,22 @@ import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import Bell from 'lucide-react-native/icons/bell';
 import Clock from 'lucide-react-native/icons/clock';
 import List from 'lucide-react-native/icons/list';
-import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import Sun from 'lucide-react-native/icons/sun';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/platform/format';
+import { useMe } from '@/platform/me';
 import { useNow } from '@/platform/use-now';
 import { Chip, ChipRow } from '@/ui/chip';
 import { IconButton } from '@/ui/icon-button';
+import { usePanelPadding } from '@/ui/map';
 import { MapPanel } from '@/ui/map-panel';
+import { MapPin } from '@/ui/map-pin';
 import { Screen } from '@/ui/screen';
 import { useLayout } from '@/ui/theme';
 import { space } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
 import { AirportSheet } from './airport-sheet';
 import { DirectionChips } from './direction-chips';
 import { useToday } from './queries';
@@ -33,6 +37,19 @@ function UpdatedAt({ time, now }: { time: string; now: number }) {
   const when =
     now - Date.parse(time) > STALE_MS ? format.relative(time, now) : format.time(time, AIRPORT_ZONE);
   return <Chip icon={Clock} label={largeText ? when : `${t('updatedAt')} ${when}`} />;
+}
+
+/** Lies on the map, just above its credit, because the panel has no line to spare. */
+function HomePlan() {
+  const t = useTexts();
+  const { homeAirport } = useMe();
+  const { bottom } = usePanelPadding(PANEL_SHARE);
+  if (!homeAirport) return null;
+  return (
+    <Touchable href={`/plan/${homeAirport}`} style={[styles.homePlan, { bottom: bottom + space.sm }]}>
+      <MapPin icon={Sun} label={t('dayPlanOf', { airport: homeAirport })} />
+    </Touchable>
+  );
 }
 
 export function TodayScreen() {
@@ -65,6 +82,7 @@ export function TodayScreen() {
         onAirport={setAirport}
         now={now}
       />
+      {!airport && <HomePlan />}
       <MapPanel height={PANEL_SHARE}>
         <View style={styles.filters}>
           <ChipRow>
@@ -74,7 +92,7 @@ export function TodayScreen() {
               total={today.data && applyFilter(upcoming, { airport }).length}
             />
             <Chip
-              icon={airport ? undefined : MapPin}
+              icon={airport ? undefined : MapPinIcon}
               label={airport ?? t('airport')}
               selected={!!airport}
               onPress={() => setChoosing(true)}
@@ -103,4 +121,7 @@ export function TodayScreen() {
   );
 }
 
-const styles = StyleSheet.create({ filters: { paddingHorizontal: space.gutter } });
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: space.gutter },
+  homePlan: { position: 'absolute', right: space.gutter },
+});

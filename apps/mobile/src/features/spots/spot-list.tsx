@@ -7,7 +7,9 @@ import { AirportHeading, PanelList, PanelSkeleton, useMapFocus } from '@/feature
 import { useFormat } from '@/platform/format';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/row';
+import { VStack } from '@/ui/stack';
 import { StateView, type QueryState } from '@/ui/state-view';
+import { Text } from '@/ui/text';
 import { focalRange, Rating, StatusBadge } from './spot-facts';
 import { useTexts } from './texts';
 
@@ -21,7 +23,7 @@ export function SpotList({ query, onOpen }: SpotListProps) {
   const format = useFormat();
   const { airport, fix } = useMapFocus();
   const facts = (spot: SpotSummary) =>
-    dotted(spot.runways.join(' '), focalRange(spot), fix && format.distance(distanceMetres(fix, spot)));
+    dotted(spot.runways.length > 0 && t('runwayList', { names: spot.runways.join(', ') }), focalRange(spot));
 
   return (
     <>
@@ -52,7 +54,16 @@ export function SpotList({ query, onOpen }: SpotListProps) {
                 title={spot.name}
                 subtitle={facts(spot)}
                 badge={<StatusBadge short spot={spot} />}
-                trailing={<Rating spot={spot} />}
+                trailing={
+                  <VStack gap="none" align="flex-end">
+                    <Rating spot={spot} />
+                    {fix && (
+                      <Text variant="caption" color="muted">
+                        {format.distance(distanceMetres(fix, spot))}
+                      </Text>
+                    )}
+                  </VStack>
+                }
                 onPress={() => onOpen(spot)}
               />
             )}

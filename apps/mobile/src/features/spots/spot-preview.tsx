@@ -84,6 +84,7 @@ export function SpotPreview({ summary, onClose }: { summary: SpotSummary; onClos
   const { fix } = useMapFocus();
   const spot = useSpot(summary.id).data ?? withoutDetails(summary);
   const myStars = useMyStars(spot);
+  const friends = spot.friendsPresent.map(({ displayName }) => displayName);
   const askForStars = () =>
     present((close) => (
       <Sheet wide="prompt" title={t('yourRating')} onClose={close}>
@@ -103,13 +104,15 @@ export function SpotPreview({ summary, onClose }: { summary: SpotSummary; onClos
             <StatusBadge spot={spot} />
           </HStack>
           <SpotByline spot={spot} from={fix} />
+          {friends.length > 0 && (
+            <Text variant="caption" strong color="accent" numberOfLines={1}>
+              {t('friendsNamed', { count: friends.length, names: friends.join(', ') })}
+            </Text>
+          )}
         </Touchable>
         <IconButton icon={X} label={common('close')} onPress={onClose} />
       </HStack>
       <Thumbnails spot={spot} />
-      <ChipRow>
-        <FactChips spot={spot} />
-      </ChipRow>
       <VStack gap="xs">
         <SpotActions spot={spot}>
           <IconButton
@@ -120,6 +123,9 @@ export function SpotPreview({ summary, onClose }: { summary: SpotSummary; onClos
             onPress={askForStars}
           />
         </SpotActions>
+        <ChipRow wrap>
+          <FactChips spot={spot} />
+        </ChipRow>
         <Button variant="text" label={t('details')} href={`/spot/${spot.id}`} />
       </VStack>
     </PanelContent>

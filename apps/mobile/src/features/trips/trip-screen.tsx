@@ -13,6 +13,8 @@ import { useFormat } from '@/platform/format';
 import { useApiMutation, useApiQuery } from '@/platform/queries';
 import { shareLink } from '@/platform/share';
 import { toast } from '@/platform/toast';
+import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { showMenu } from '@/ui/dialogs';
 import { goBack } from '@/ui/go-back';
@@ -26,6 +28,7 @@ import { Section } from '@/ui/section';
 import { HStack, VStack } from '@/ui/stack';
 import { StateView } from '@/ui/state-view';
 import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { TRIP_VIEWS } from './queries';
 import { useTexts } from './texts';
@@ -55,10 +58,13 @@ function TripDetails({ trip }: { trip: ApiResponse<'GET /trips/:id'> }) {
   const t = useTexts();
   const format = useFormat();
   const { traveller, nameShownTo, movements, photos } = trip;
+  const registration = movements.find((movement) => movement.registration)?.registration;
   const isScanned = [trip.fromAirport, trip.toAirport].some((iata) => regionalAirport(iata)?.scanned);
   return (
     <>
-      <TripPicture trip={trip} aspectRatio={2} radius="card" />
+      <TripPicture trip={trip} aspectRatio={2} radius="card">
+        <Badge tone="photo" label={t('illustration')} style={styles.mark} />
+      </TripPicture>
       <VStack gap="xs">
         <Text variant="board">{`${trip.fromAirport} → ${trip.toAirport}`}</Text>
         <Text color="muted">{dotted(trip.airlineName, format.day(trip.day))}</Text>
@@ -98,6 +104,13 @@ function TripDetails({ trip }: { trip: ApiResponse<'GET /trips/:id'> }) {
             </Touchable>
           ))}
         </HStack>
+        {!trip.mine && !!registration && (
+          <Button
+            variant="secondary"
+            label={t('sharePhoto')}
+            href={`/compose?registration=${encodeURIComponent(registration)}`}
+          />
+        )}
       </Section>
     </>
   );
@@ -118,4 +131,7 @@ export function TripScreen() {
   );
 }
 
-const styles = StyleSheet.create({ photo: { width: '48%' } });
+const styles = StyleSheet.create({
+  photo: { width: '48%' },
+  mark: { position: 'absolute', right: space.sm, bottom: space.sm },
+});

@@ -55,19 +55,33 @@ const selectAircraft = (db: Db) =>
 const startsWith = (column: string, start: string) =>
   sql<boolean>`(${sql.raw(column)} ~>=~ ${start} and ${sql.raw(column)} ~<~ ${`${start}~`})`;
 
+/** Until an operator imports the full table, most aircraft are known only to the flight source. */
+const lastSighted = (db: Db, key: string) =>
+  db
+    .selectFrom('sightings')
+    .select(['registration', 'typeIcao as type', 'airlineIcao as airline', sql<null>`null`.as('livery')])
+    .where('registrationKey', '=', key)
+    .orderBy('expectedAt', 'desc')
+    .limit(1)
+    .$narrowType<{ registration: string }>();
+
 export async function searchAircraft(db: Db, q: string): Promise<AircraftSummary[]> {
   const key = registrationKey(q);
   if (key.length < 2) return [];
   const atStart = startsWith('key', key);
-  return selectAircraft(db)
+  const found = await selectAircraft(db)
     .where((eb) => eb.or([atStart, startsWith('reverse(key)', [...key].reverse().join(''))]))
     .orderBy(first(atStart))
     .orderBy('key')
     .limit(SEARCH_RESULTS)
     .execute();
+  return found.length > 0 ? found : lastSighted(db, key).execute();
 }
 
 export async function describeAircraft(db: Db, registration: string): Promise<AircraftSummary> {
-  const known = await selectAircraft(db).where('key', '=', registrationKey(registration)).executeTakeFirst();
+  const key = registrationKey(registration);
+  const known =
+    (await selectAircraft(db).where('key', '=', key).executeTakeFirst()) ??
+    (await lastSighted(db, key).executeTakeFirst());
   return known ?? { registration, type: null, airline: null, livery: null };
 }

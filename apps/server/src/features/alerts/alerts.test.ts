@@ -220,6 +220,9 @@ test('a rule that could never match is refused with the cause', async () => {
 
 test('the preview counts past matches that were not withdrawn', async () => {
   const lena = await server.member();
+  const preview = (more) =>
+    lena.api('POST /alerts/preview', { body: { kind: 'airline', value: 'LH', ...more } });
+  expect(await preview()).toEqual({ count: 0, days: 0 });
   await scan([
     flight('06T12:00'),
     flight('06T13:00', { direction: 'dep' }),
@@ -227,8 +230,6 @@ test('the preview counts past matches that were not withdrawn', async () => {
     flight('06T15:00', { status: 'cancelled' }),
   ]);
   server.clock.advance({ hours: 30 });
-  const preview = (more) =>
-    lena.api('POST /alerts/preview', { body: { kind: 'airline', value: 'LH', ...more } });
   expect(await preview()).toEqual({ count: 3, days: 2 });
   expect(await preview({ direction: 'arr', exclude: [{ kind: 'type', value: 'A321' }] })).toMatchObject({
     count: 1,

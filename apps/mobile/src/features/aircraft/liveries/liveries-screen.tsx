@@ -20,6 +20,7 @@ import { MoreButton } from '@/ui/more-button';
 import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
+import { useLayout } from '@/ui/theme';
 import { LiveryRow } from './livery-row';
 import { openLiverySheet } from './livery-sheet';
 import { LIVERY_VIEWS } from './queries';
@@ -89,6 +90,7 @@ function LiveryMenu({ livery, isStaff }: { livery: Livery; isStaff: boolean }) {
 }
 
 export function LiveriesScreen() {
+  const { wide } = useLayout();
   const t = useTexts();
   const isStaff = canModerate(useMe().role);
   const [text, setText] = useState(useLocalSearchParams<{ q?: string }>().q ?? '');
@@ -117,7 +119,7 @@ export function LiveriesScreen() {
         header={
           <>
             <SearchInput label={t('search')} maxLength={80} value={text} onChangeText={setText} />
-            <ChipRow>
+            <ChipRow wrap={wide}>
               {(['all', ...LIVERY_KINDS, 'ended'] as const).map((name) => (
                 <Chip key={name} label={t(name)} selected={name === filter} onPress={() => setFilter(name)} />
               ))}

@@ -51,6 +51,8 @@ function Aircraft({ aircraft }: { aircraft: AircraftSummary }) {
     airline: aircraft.airline ?? newest?.airline,
     type: aircraft.type ?? newest?.aircraftType,
   });
+  // A drawing would only guess.
+  const isKnown = !!(newest || line || livery);
   const value = encodeURIComponent(registration);
   return (
     <VStack gap="xl">
@@ -58,8 +60,9 @@ function Aircraft({ aircraft }: { aircraft: AircraftSummary }) {
         {posts.isLoading ? (
           <Skeleton width="100%" aspectRatio={3 / 2} radius="card" />
         ) : (
-          <Picture aircraft={aircraft} post={newest} />
+          isKnown && <Picture aircraft={aircraft} post={newest} />
         )}
+        {!posts.isLoading && !isKnown && <Text color="muted">{t('unknownAircraft')}</Text>}
         {!!livery && <Badge tone="livery" label={livery} />}
         {!!line && <Text variant="headline">{line}</Text>}
       </VStack>
@@ -67,8 +70,9 @@ function Aircraft({ aircraft }: { aircraft: AircraftSummary }) {
         <PhotoGrid
           filter={{ registration }}
           empty={{
+            compact: true,
             text: t('noPhotos'),
-            action: { label: t('post'), href: `/compose?registration=${value}` },
+            action: { label: t('post'), variant: 'secondary', href: `/compose?registration=${value}` },
           }}
         />
       </Section>

@@ -1,6 +1,7 @@
 import { dotted } from '@spotter/domain/text/dotted';
 import { daysAfter } from '@spotter/domain/time/days-after';
 import { HOUR_MS } from '@spotter/domain/time/units';
+import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { entryLink, EntryRow } from '@/features/logbook';
@@ -63,7 +64,7 @@ export function Movements({ registration }: Of) {
                 title={(direction === 'arr' ? [farAirport, airport] : [airport, farAirport])
                   .filter(Boolean)
                   .join(' → ')}
-                subtitle={format.dateTime(expectedAt)}
+                subtitle={format.dateTime(expectedAt, AIRPORT_ZONE)}
               />
             ))}
           </Card>

@@ -42,8 +42,14 @@ export function FriendsLayer() {
   const format = useFormat();
   const { airport, fix, showPoint, moveTo } = useMapFocus();
   const { query, now, friends, sharingUntil } = useFriendLocations();
-  const freshness = ({ stale, updatedAt }: Friend) =>
-    stale ? t('lastSeen', { age: format.relative(updatedAt, now) }) : t('live');
+  function freshness(friend: Friend) {
+    if ('spotId' in friend) return t('checkedInAt', { spot: friend.spotName });
+    return friend.stale ? t('lastSeen', { age: format.relative(friend.updatedAt, now) }) : t('live');
+  }
+  const opening = (friend: Friend) =>
+    'spotId' in friend
+      ? { href: `/map?layer=spots&airport=${friend.airport}&spot=${friend.spotId}` }
+      : { onPress: () => showPoint(friend) };
 
   // When the first friend appears, and only for those close by: the others are a tap away in the list.
   const showNearby = useEffectEvent(() => {
@@ -76,7 +82,7 @@ export function FriendsLayer() {
                   leading={<Portrait friend={friend} />}
                   title={friend.member.displayName}
                   subtitle={dotted(freshness(friend), fix && format.distance(distanceMetres(fix, friend)))}
-                  onPress={() => showPoint(friend)}
+                  {...opening(friend)}
                   action={
                     <IconButton
                       icon={Navigation}

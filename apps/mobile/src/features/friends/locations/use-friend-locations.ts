@@ -39,10 +39,14 @@ export function useFriendLocations() {
   const friends = (data?.friends ?? [])
     .filter(({ sharingUntil }) => isRunning(sharingUntil))
     .map((friend) => ({ ...friend, id: friend.member.id, stale: isStale(friend.updatedAt, now) }));
+  // A live position says more than a check-in.
+  const checkedIn = (data?.checkIns ?? [])
+    .filter(({ member }) => !friends.some(({ id }) => id === member.id))
+    .map((checkIn) => ({ ...checkIn, id: checkIn.member.id, stale: false }));
   return {
     query,
     now,
-    friends,
+    friends: [...friends, ...checkedIn],
     sharingUntil: data?.sharingUntil && isRunning(data.sharingUntil) ? data.sharingUntil : null,
   };
 }

@@ -66,7 +66,9 @@ export function SpotImportScreen() {
       }
     >
       <Button variant="secondary" icon={MapPinPlus} label={t('placeOne')} href="/spot/new" />
-      <Text color="muted">{t('importHelp')}</Text>
+      <Section title={t('importList')}>
+        <Text color="muted">{t('importHelp')}</Text>
+      </Section>
       <Button
         variant="secondary"
         icon={FileUp}

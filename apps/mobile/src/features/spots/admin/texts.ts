@@ -6,6 +6,7 @@ export const useTexts = defineTexts('spots-admin', {
     importHelp:
       'CSV oder Excel mit den Spalten Name, Breite und Länge (oder Koordinaten). Dazu, wenn du magst: Beschreibung, Pisten, Brennweite, Leiter, Zugang. Gleichnamige Spots am selben Flughafen werden übersprungen.',
     pickFile: 'Datei wählen',
+    importList: 'Liste importieren',
     placeOne: 'Einen Spot auf der Karte setzen',
     import_one: '{{count}} Spot importieren',
     import_other: '{{count}} Spots importieren',
@@ -52,6 +53,7 @@ export const useTexts = defineTexts('spots-admin', {
     importHelp:
       'CSV or Excel with the columns Name, Latitude and Longitude (or Coordinates). If you like, also: Description, Runways, Focal length, Ladder, Access. A spot whose name the airport has already is skipped.',
     pickFile: 'Choose a file',
+    importList: 'Import a list',
     placeOne: 'Place one spot on the map',
     import_one: 'Import {{count}} spot',
     import_other: 'Import {{count}} spots',

@@ -4,7 +4,7 @@ export const useTexts = defineTexts('where-to-stand', {
   de: {
     title: 'Wo stehen?',
     forecast: 'Prognose',
-    simulatedForecast: 'Prognose · Demo-Wetter',
+    simulatedForecast: 'Demo-Prognose',
     runway: 'Wahrscheinliche Piste',
     arr: 'Landung',
     dep: 'Start',
@@ -68,7 +68,7 @@ export const useTexts = defineTexts('where-to-stand', {
   en: {
     title: 'Where to stand?',
     forecast: 'Forecast',
-    simulatedForecast: 'Forecast · demo weather',
+    simulatedForecast: 'Demo forecast',
     runway: 'Likely runway',
     arr: 'landing',
     dep: 'take-off',

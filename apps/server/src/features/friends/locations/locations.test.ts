@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { makeFriends } from '../../../testing/friends.ts';
 import { startTestServer } from '../../../testing/server.ts';
@@ -95,4 +96,22 @@ test('eight hours is the most, also for a client that goes around the API', asyn
   await expect(set({ sharingUntil: '2030-01-01', updatedAt: '2030-01-01' })).rejects.toThrow(
     'row-level security',
   );
+});
+
+test('a check-in shows to friends alone, for as long as it counts', async () => {
+  const [lena, jonas, stranger] = await server.members(3);
+  await makeFriends(lena, jonas);
+  const params = { id: randomUUID() };
+  await lena.api('PUT /spots/:id', {
+    params,
+    body: { name: 'Südhügel', position: { ...HILL, accuracy: 5 } },
+  });
+  await lena.api('PUT /spots/:id/check-in', { params });
+  const checkInsFor = async (member) => (await member.api('GET /locations')).checkIns;
+  expect(await checkInsFor(jonas)).toMatchObject([
+    { member: { id: lena.id }, spotName: 'Südhügel', ...HILL },
+  ]);
+  expect([await checkInsFor(stranger), await checkInsFor(lena)]).toEqual([[], []]);
+  server.clock.advance({ minutes: 61 });
+  expect(await checkInsFor(jonas)).toEqual([]);
 });

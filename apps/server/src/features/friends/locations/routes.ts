@@ -27,17 +27,27 @@ export const locationRoutes = implement(liveLocationEndpoints, {
       .where('sharingUntil', '>', databaseNow)
       .execute();
     const others = rows.filter(({ userId }) => userId !== scope.member.id);
+    // Row security leaves the check-ins of friends that still count.
+    const checkIns = await scope.db
+      .selectFrom('checkIns')
+      .innerJoin('spots', 'spots.id', 'spotId')
+      .select(['userId', 'spotId', 'name as spotName', 'airport', 'lat', 'lng'])
+      .where('userId', '!=', scope.member.id)
+      .orderBy('at', 'desc')
+      .execute();
     const summaryOf = await memberSummaries(
       scope,
-      others.map(({ userId }) => userId),
+      [...others, ...checkIns].map(({ userId }) => userId),
     );
+    const withMember = <Row extends { userId: string }>({ userId, ...row }: Row) => {
+      const member = summaryOf(userId);
+      return member ? [{ ...row, member }] : [];
+    };
     return {
       now: scope.now.toISOString(),
       sharingUntil: rows.find(({ userId }) => userId === scope.member.id)?.sharingUntil ?? null,
-      friends: others.flatMap(({ userId, ...location }) => {
-        const member = summaryOf(userId);
-        return member ? [{ ...location, member }] : [];
-      }),
+      friends: others.flatMap(withMember),
+      checkIns: checkIns.flatMap(withMember),
     };
   },
 

@@ -3,6 +3,7 @@ import type { Route } from '@playwright/test';
 import { pictureUrl } from '@spotter/domain/attachments/files';
 import sharp from 'sharp';
 import { download, recording } from '../apps/server/src/testing/media.ts';
+import { setTextSize } from './support/browser.ts';
 import {
   AT_FRANKFURT,
   compose,
@@ -15,6 +16,8 @@ import {
   pressPublish,
 } from './support/composer.ts';
 import { expect, test } from './support/test.ts';
+import { textFaults } from './support/text-faults.ts';
+import { wcagFaults } from './support/wcag-faults.ts';
 
 test('acceptance 2: a sixth image is refused with a message', async ({ member }) => {
   const anna = await member();
@@ -226,6 +229,7 @@ test('a clip gets the chosen cover, and one over three minutes is refused', asyn
     mimeType: 'video/mp4',
     buffer: await recording('mp4', `${args} -pix_fmt yuv420p`),
   });
+  await setTextSize(page, 200);
   await page.goto('/compose');
   await pick(page, await clip('-f lavfi -i color=s=32x32:r=1:d=182'));
   await expect(page.getByText('Ein Video darf höchstens 3 Minuten lang sein.')).toBeVisible();
@@ -237,7 +241,8 @@ test('a clip gets the chosen cover, and one over three minutes is refused', asyn
     ),
   );
   await page.getByRole('button', { name: 'Titelbild wählen' }).click();
-  await page.getByRole('slider', { name: 'Zeitpunkt' }).fill('1500');
+  await page.getByRole('slider', { name: 'Zeitpunkt' }).press('End');
+  await expect.poll(async () => [...(await textFaults(page)), ...(await wcagFaults(page))]).toEqual([]);
   await page.getByRole('button', { name: 'Fertig' }).click();
   await pressPublish(page);
 

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
 import { makeFriends } from '../apps/server/src/testing/friends.ts';
 import { plainImage, recording } from '../apps/server/src/testing/media.ts';
 import { uploadPost } from '../apps/server/src/testing/posts.ts';
 import { WIDE } from './support/browser.ts';
+import { isUpload, photo, pick, pressPublish } from './support/composer.ts';
 import { button } from './support/locators.ts';
 import { expect, test, type Member, type Server } from './support/test.ts';
 
@@ -18,6 +19,13 @@ const shown = (page: Page, testId: string) => page.getByTestId(testId).filter({ 
 const card = (page: Page, text: string) => shown(page, 'post').filter({ hasText: text });
 const postOf = ({ api }: Member, id: string) => api('GET /posts/:id', { params: { id } });
 
+const scrollDownTo = (post: Locator) =>
+  expect(async () => {
+    await post.page().getByTestId('feed').hover();
+    await post.page().mouse.wheel(0, 3000);
+    await expect(post).toBeInViewport({ timeout: 300 });
+  }).toPass();
+
 test('the feed is endless, can be narrowed to friends, and is there offline', async ({ member, server }) => {
   const [anna, friend, stranger] = [await member(), await member(), await member()];
   await makeFriends(anna, friend);
@@ -28,11 +36,7 @@ test('the feed is endless, can be narrowed to friends, and is there offline', as
   const { page } = anna;
   await page.goto('/');
   await expect(card(page, 'Von weit her').first()).toBeVisible();
-  await expect(async () => {
-    await page.getByTestId('feed').hover();
-    await page.mouse.wheel(0, 3000);
-    await expect(card(page, 'Das älteste Bild')).toBeInViewport({ timeout: 300 });
-  }).toPass();
+  await scrollDownTo(card(page, 'Das älteste Bild'));
 
   await button(page, 'Freunde').click();
   await expect(shown(page, 'post')).toHaveText([/Das älteste Bild/]);
@@ -57,6 +61,29 @@ test('a pull at the top of the feed fetches what is new, also in a browser', asy
   await expect(page.getByRole('progressbar')).toBeVisible();
   await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await expect(card(page, 'Gerade gelandet')).toBeVisible();
+});
+
+test('the feed keeps its place under another screen, and goes to the top for a new post', async ({
+  member,
+  server,
+}) => {
+  const [anna, ben] = [await member(), await member()];
+  await publish(server, ben, { caption: 'Das älteste Bild' });
+  await Promise.all(Array.from({ length: 5 }, () => publish(server, ben, {})));
+  const { page } = anna;
+  await page.route(isUpload, () => {});
+  await page.goto('/');
+  await scrollDownTo(card(page, 'Das älteste Bild'));
+  await card(page, 'Das älteste Bild').getByText('Das älteste Bild').click();
+  await expect(page.getByText('Noch keine Kommentare')).toBeVisible();
+  await button(page, 'Zurück').click();
+  await expect(page.getByTestId('feed').getByText('Das älteste Bild')).toBeInViewport();
+
+  await page.getByRole('link', { name: 'Neuer Beitrag' }).click();
+  await pick(page, await photo('new'));
+  await expect(button(page, 'Studio')).toBeVisible();
+  await pressPublish(page);
+  await expect(page.getByTestId('pending-post')).toBeInViewport();
 });
 
 test('a like made offline shows everywhere at once, and arrives later', async ({ member, server }) => {

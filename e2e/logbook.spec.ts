@@ -31,7 +31,7 @@ test('several registrations are logged at once, then found, edited, exported and
   await expect(page.getByRole('link', { name: /D-ABYN.*Gegenlicht.*LHR/ })).toBeVisible();
 
   const download = page.waitForEvent('download');
-  await button(page, 'Exportieren').click();
+  await button(page, 'Export').click();
   expect(await readFile(await (await download).path(), 'utf8')).toContain(
     'D-ABYN;2026-10-10;;LHR;B748;DLH;;Gegenlicht',
   );
@@ -99,6 +99,22 @@ test('an import asks about its dates, takes a new mapping, adds nothing twice an
   await button(page, 'Einträge löschen').click();
   await expect(page.getByText('Import rückgängig gemacht')).toBeVisible();
   expect((await api('GET /logbook/totals')).entries).toBe(0);
+});
+
+test('the empty calendar leads to the import, which takes a dropped file', async ({ member }) => {
+  const { page } = await member();
+  await page.goto('/profile');
+  await page.getByRole('link', { name: 'Logbuch importieren' }).click();
+  await expect(page.getByRole('button', { name: 'Datei wählen' })).toBeVisible();
+  await page.evaluate(() => {
+    const dataTransfer = new DataTransfer();
+    dataTransfer.items.add(new File(['Kennung;Datum;Zeit\nD-ABYT;3.8.2011;09:50'], 'liste.csv'));
+    document.dispatchEvent(new DragEvent('drop', { dataTransfer }));
+  });
+  await button(page, '1 Eintrag importieren').click();
+  await button(page, 'Zum Logbuch').click();
+  await page.getByRole('link', { name: /D-ABYT/ }).click();
+  await expect(page.getByRole('textbox', { name: 'Uhrzeit' })).toHaveValue('09:50');
 });
 
 test('"Seen it" logs a flight with one tap while offline', async ({ member, server }) => {

@@ -1,9 +1,12 @@
 import type { Locator, Page } from '@playwright/test';
 import sharp, { type Sharp } from 'sharp';
 import { plainImage } from '../apps/server/src/testing/media.ts';
+import { setTextSize, WIDE } from './support/browser.ts';
 import { compose, onlyPost, originalOf, photo, pressPublish } from './support/composer.ts';
 import { finishEdit, openStudio, openTab, tap } from './support/studio.ts';
 import { expect, test } from './support/test.ts';
+import { textFaults } from './support/text-faults.ts';
+import { wcagFaults } from './support/wcag-faults.ts';
 
 type Colour = (r: number, g: number, b: number) => boolean;
 const red: Colour = (r, g, b) => r > 200 && g < 110 && b < 110;
@@ -141,6 +144,68 @@ test('saving shows its progress and can be cancelled, which keeps the edit', asy
 
   await expect(page.getByText('in voller Größe gespeichert')).toBeHidden();
   await expect(page.getByRole('button', { name: 'Mono' })).toHaveAttribute('aria-pressed', 'true');
+});
+
+test('the encoding, which holds up the page, starts under a spinner and offers no cancel', async ({
+  member,
+}) => {
+  const { page } = await member();
+  await compose(page, await photo('encoded'));
+  await openStudio(page);
+  await tap(page, 'Mono');
+  await page.evaluate(`{
+    const { encodeToBytes } = CanvasKit.Image.prototype;
+    CanvasKit.Image.prototype.encodeToBytes = function (...args) {
+      window.shown = document.querySelector('[data-testid=saving]')?.innerText;
+      return encodeToBytes.apply(this, args);
+    };
+  }`);
+  await finishEdit(page);
+  expect(await page.evaluate('window.shown')).toMatch(/Gleich fertig$/);
+});
+
+for (const { name, textSize, ...browser } of [
+  { name: 'a small phone with large text', textSize: 200, viewport: { width: 360, height: 740 } },
+  { name: 'a phone on its side', textSize: 100, viewport: { width: 740, height: 360 } },
+  { name: 'a light desktop', textSize: 100, ...WIDE, colorScheme: 'light' as const },
+]) {
+  test(`each tool leaves room for the picture and passes the checks on ${name}`, async ({ member }) => {
+    test.slow();
+    const { page } = await member({}, { colorScheme: 'dark', ...browser });
+    await setTextSize(page, textSize);
+    await compose(page, await photo('checked'));
+    const preview = await openStudio(page);
+    const faults = async () => [...(await textFaults(page)), ...(await wcagFaults(page))];
+
+    await openTab(page, 'Text');
+    await tap(page, 'Text hinzufügen');
+    await page.getByLabel('Dein Text').fill('HB-JXS');
+    await page.getByLabel('Dein Text').press('Enter');
+    await expect(page.getByLabel('Dein Text')).toBeHidden();
+    for (const tool of ['Text', 'Sticker', 'Zeichnen', 'Format', 'Filter', 'Licht']) {
+      await openTab(page, tool);
+      expect.soft(await faults(), tool).toEqual([]);
+    }
+    expect((await preview.boundingBox())!.height).toBeGreaterThan(0.45 * browser.viewport.height);
+  });
+}
+
+test('an earlier layer can be chosen and moved without a pointer', async ({ member, server }) => {
+  const anna = await member();
+  const { page } = anna;
+  const press = (name: string) => page.getByRole('button', { name, exact: true }).last().press('Enter');
+  await compose(page, await photo('keys'));
+  const preview = await openStudio(page);
+  await page.getByRole('tab', { name: 'Sticker' }).press('Enter');
+  for (const name of ['Herz', 'Rot', 'Stern', 'Gelb', 'Nächstes Element wählen']) await press(name);
+  for (let step = 0; step < 10; step++) await preview.press('ArrowLeft');
+  await press('Fertig');
+  await pressPublish(page);
+
+  const exported = sharp(await originalOf(server, (await onlyPost(anna)).media[0]!.id));
+  const [[, , heartRight], [starLeft]] = [await boundsOf(exported, red), await boundsOf(exported, yellow)];
+  expect(heartRight).toBeGreaterThan(0);
+  expect(heartRight).toBeLessThan(starLeft!);
 });
 
 test('the arrow keys move the crop', async ({ member }) => {

@@ -51,6 +51,11 @@
       [tabindex='-1'] {
         outline: none;
       }
+      /* A covered screen keeps its layout. Without one, its list measures each row as empty and loses its place. */
+      [inert][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       [data-testid='loading-route']:not(:only-child) {
         display: none;
       }

@@ -1,15 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import type { DeviceFile } from './storage/types';
-
-export interface PickedFile {
-  name: string;
-  size: number;
-  /** For an upload, which must not hold a large file in memory. */
-  content: DeviceFile;
-  bytes: () => Promise<Uint8Array>;
-}
+import type { ChosenFile } from './media/types';
 
 /** Hands a file to the member: the share sheet on phones, a download on the web. */
 export async function saveFile(name: string, content: string | Uint8Array, mimeType: string) {
@@ -18,9 +10,7 @@ export async function saveFile(name: string, content: string | Uint8Array, mimeT
   await shareAsync(file.uri, { mimeType });
 }
 
-export async function pickFile(): Promise<PickedFile | undefined> {
+export async function pickFile(): Promise<ChosenFile | undefined> {
   const asset = (await getDocumentAsync()).assets?.[0];
-  if (!asset) return undefined;
-  const file = new File(asset.uri);
-  return { name: asset.name, size: file.size, content: asset.uri, bytes: () => file.bytes() };
+  return asset && { name: asset.name, file: asset.uri };
 }

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@spotter/domain/time/units';
 import { getDocumentAsync } from 'expo-document-picker';
-import type { PickedFile } from './files';
+import type { ChosenFile } from './media/types';
 
 export async function saveFile(name: string, content: string | Uint8Array, mimeType: string) {
   const url = URL.createObjectURL(new Blob([content as BlobPart], { type: mimeType }));
@@ -8,14 +8,7 @@ export async function saveFile(name: string, content: string | Uint8Array, mimeT
   setTimeout(() => URL.revokeObjectURL(url), MINUTE_MS);
 }
 
-export async function pickFile(): Promise<PickedFile | undefined> {
+export async function pickFile(): Promise<ChosenFile | undefined> {
   const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
-  return (
-    file && {
-      name: file.name,
-      size: file.size,
-      content: file,
-      bytes: async () => new Uint8Array(await file.arrayBuffer()),
-    }
-  );
+  return file && { name: file.name, file };
 }

@@ -57,7 +57,7 @@ export function DateInput({ mode, value, onChange, ...label }: DateInputProps) {
       ) : (
         <Touchable aria-label={label.label} aria-valuetext={value} onPress={open} style={styles.box}>
           <Text color={value ? 'text' : 'muted'}>
-            {(value && mode === 'date' ? format.date(value) : value) || t('choose')}
+            {(value && mode === 'date' ? format.date(value) : value.slice(0, 5)) || t('choose')}
           </Text>
         </Touchable>
       )}

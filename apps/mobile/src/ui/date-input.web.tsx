@@ -24,7 +24,7 @@ export function DateInput({ mode, value, onChange, ...label }: DateInputProps) {
   const [typed, setTyped] = useState<string>();
   const [picking, setPicking] = useState(false);
   const read = readTyped(mode, value, thisYear);
-  const shown = read && mode === 'date' ? format.numericDate(read) : value;
+  const shown = read && mode === 'date' ? format.numericDate(read) : (read ?? value);
   const unreadable = typed === undefined && value !== '' && !read;
 
   // What cannot be read is passed on as it is, so that the form refuses it and does not take it for empty.

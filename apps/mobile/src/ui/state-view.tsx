@@ -27,13 +27,15 @@ export interface EmptyProps {
   text: string;
   /** What to do next. */
   action?: ButtonProps;
+  /** Another way to begin, below the action. */
+  alternative?: ButtonProps;
   /** In place of the aircraft. */
   icon?: IconType;
   /** Without a picture, where little room is left: in a map's panel or below a calendar. */
   compact?: boolean;
 }
 
-export function EmptyState({ text, action, icon, compact }: EmptyProps) {
+export function EmptyState({ text, action, alternative, icon, compact }: EmptyProps) {
   return (
     <VStack align="center" gap="lg" style={[styles.empty, compact && styles.compact]}>
       {icon && <Icon icon={icon} color="muted" size={32} />}
@@ -53,6 +55,7 @@ export function EmptyState({ text, action, icon, compact }: EmptyProps) {
         {text}
       </Text>
       {action && <Button {...action} />}
+      {alternative && <Button compact variant="text" {...alternative} />}
     </VStack>
   );
 }

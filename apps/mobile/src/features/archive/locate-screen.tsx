@@ -11,6 +11,7 @@ import { Button } from '@/ui/button';
 import { CheckMark } from '@/ui/check-mark';
 import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { addLocation } from './add-location';
@@ -55,8 +56,9 @@ export function LocateScreen() {
     );
   }
 
-  const footer = chosen.length > 0 && (
+  const footer = entries.length > 0 && (
     <Button
+      disabled={chosen.length === 0}
       label={t('addLocationTo', { count: chosen.length })}
       onPress={() => addLocation(chosen, homeAirport, () => setIds([])).catch(toast.error)}
     />
@@ -67,6 +69,7 @@ export function LocateScreen() {
       <PagedList
         query={query}
         extraData={ids}
+        header={entries.length > 0 && <Text color="muted">{t('locateHint')}</Text>}
         empty={{
           icon: MapPinCheck,
           text: t('allLocated'),

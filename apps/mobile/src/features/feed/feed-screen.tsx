@@ -1,12 +1,12 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { Audience, FeedCardType, FeedItem } from '@spotter/domain/feed/endpoints';
 import type { InfiniteData } from '@tanstack/react-query';
-import { useScrollToTop } from 'expo-router';
+import { useFocusEffect, useScrollToTop } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 import { Suspense, useRef, useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PostCard, PostSkeleton, useIsPosting } from '@/features/posts';
+import { PostCard, PostSkeleton, usePendingPostCount } from '@/features/posts';
 import { isOnline } from '@/platform/online';
 import { useApiPages } from '@/platform/queries';
 import { queryClient } from '@/platform/query-client';
@@ -43,9 +43,16 @@ export function FeedScreen({ actions, top, cards, between: Between }: FeedSlots)
   const [audience, setAudience] = useState<Audience>('everyone');
   const feed = useApiPages('GET /feed', { query: { audience } });
   const list = useRef<FlashListRef<FeedItem>>(null);
-  const isPosting = useIsPosting();
+  const pending = usePendingPostCount();
+  const pendingShown = useRef(pending);
   const ofFriends = audience === 'friends';
   useScrollToTop(list);
+
+  // A post that was just published shows its progress at the top.
+  useFocusEffect(() => {
+    if (pending > pendingShown.current) list.current?.scrollToTop();
+    pendingShown.current = pending;
+  });
 
   function refresh() {
     if (isOnline()) keepFirstPage();
@@ -98,7 +105,7 @@ export function FeedScreen({ actions, top, cards, between: Between }: FeedSlots)
             ? { icon: Users, text: t('emptyFriends'), action: { label: t('findFriends'), href: '/friends' } }
             : { text: t('empty'), action: { label: t('post'), href: '/compose' } }
         }
-        {...(isPosting && feed.data && !ofFriends && { ListEmptyComponent: null })}
+        {...(pending > 0 && feed.data && !ofFriends && { ListEmptyComponent: null })}
         padded={false}
         separator="none"
         getItemType={typeOf}

@@ -36,18 +36,20 @@ function useTotalsText() {
   return data && `${counted('entries', data.entries)} · ${counted('aircraft', data.aircraft)}`;
 }
 
-function Tools() {
+function Tools({ isEmpty }: { isEmpty: boolean }) {
   const t = useTexts();
   const separator = useLanguage() === 'de' ? ';' : ',';
   return (
     <ChipRow wrap>
       <Chip icon={Images} label={t('dayOfPhotos')} href="/logbook/day" />
       <Chip icon={Upload} label={t('import')} href="/logbook/import" />
-      <Chip
-        icon={Download}
-        label={t('export')}
-        onPress={() => saveCsv(t('fileName'), api('GET /logbook/export', { query: { separator } }))}
-      />
+      {!isEmpty && (
+        <Chip
+          icon={Download}
+          label={t('export')}
+          onPress={() => saveCsv(t('fileName'), api('GET /logbook/export', { query: { separator } }))}
+        />
+      )}
     </ChipRow>
   );
 }
@@ -68,6 +70,7 @@ export function LogbookScreen() {
     ({ id }) => !changes.has(id) || changes.get(id)?.item.status === 'failed',
   );
   const unsent = [...changes.values()].flatMap(({ entry, item }) => (entry ? { entry, item } : []));
+  const isEmpty = !text && !q && !query.isPlaceholderData && entries?.length === 0;
   const add = { label: t('add'), onPress: () => router.push('/logbook/new') };
 
   return (
@@ -82,8 +85,10 @@ export function LogbookScreen() {
         separator="none"
         header={
           <>
-            <SearchInput label={t('search')} maxLength={80} value={text} onChangeText={setText} />
-            <Tools />
+            {!isEmpty && (
+              <SearchInput label={t('search')} maxLength={80} value={text} onChangeText={setText} />
+            )}
+            <Tools isEmpty={isEmpty} />
             {unsent.length > 0 && (
               <VStack gap="none">
                 {unsent.slice(-UNSENT_SHOWN).map(({ entry, item }) => (

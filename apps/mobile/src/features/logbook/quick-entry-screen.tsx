@@ -71,7 +71,7 @@ export function QuickEntryScreen() {
         mono
         autoCapitalize="characters"
         autoCorrect={false}
-        placeholder="D-ABYT HB-JMJ 54+01"
+        placeholder={t('registrationsExample')}
         label={t('registrations')}
         hint={t('registrationsHint')}
       />

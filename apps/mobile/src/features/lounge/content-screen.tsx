@@ -32,7 +32,7 @@ async function upload(kind: 'video' | 'audio') {
   await enqueue({
     lane: LANE,
     label: title,
-    uploads: [await attachmentUpload('lounge', { id: attachmentId, kind, file: picked.content })],
+    uploads: [await attachmentUpload('lounge', { id: attachmentId, kind, file: picked.file })],
     call: call('PUT /admin/lounge/items/:id', { params: { id: newId() }, body: { attachmentId, title } }),
     invalidates: [ITEMS],
   });

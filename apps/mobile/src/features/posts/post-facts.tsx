@@ -41,8 +41,8 @@ export function PostFacts({ post, page }: { post: PostDetail; page: number }) {
       {hasPlace(post) && (
         <Row
           icon={MapPin}
-          title={dotted(place?.spot?.name, airport) || t('sharedPoint')}
-          subtitle={privacy}
+          title={place?.spot?.name ?? airport ?? t('sharedPoint')}
+          subtitle={dotted(place?.spot && airport, privacy)}
           href={place?.spot ? `/spot/${place.spot.id}` : undefined}
           action={
             <IconButton

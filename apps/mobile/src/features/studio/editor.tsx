@@ -3,13 +3,11 @@ import type { Layer } from '@spotter/domain/studio/layers';
 import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ComponentProps } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { toast } from '@/platform/toast';
 import { Button } from '@/ui/button';
 import { confirmDiscard } from '@/ui/dialogs';
 import { IconButton } from '@/ui/icon-button';
 import { useCommonTexts } from '@/ui/texts';
-import { size, space } from '@/ui/tokens';
 import { exportJpeg } from './drawing/export-jpeg';
 import type { OpenPhoto } from './open-photo';
 import { SavingCover } from './saving-cover';
@@ -24,6 +22,7 @@ import { TextTool } from './tools/text-tool';
 import { ToolBar, type Tool } from './tools/tool-bar';
 import type { StudioProps } from './types';
 import { useEditHistory } from './use-edit-history';
+import { Workbench } from './workbench';
 
 export { openPhoto } from './open-photo';
 
@@ -97,11 +96,9 @@ export function Editor({
         </>
       }
     >
-      <Stage photo={photo} history={history} mode={mode} selected={selected} onSelect={select} />
-      <ScrollView
-        style={styles.panel}
-        contentContainerStyle={styles.tool}
-        keyboardShouldPersistTaps="handled"
+      <Workbench
+        stage={<Stage photo={photo} history={history} mode={mode} selected={selected} onSelect={select} />}
+        toolBar={<ToolBar value={tool} onChange={setTool} />}
       >
         {tool === 'format' && <FormatTool photo={photo} history={history} />}
         {tool === 'filter' && <FilterTool photo={photo} history={history} />}
@@ -119,28 +116,8 @@ export function Editor({
         {tool === 'sticker' && <StickerTool colour={colour} onAdd={add} />}
         {tool === 'draw' && <DrawTool width={penWidth} onChange={setPenWidth} />}
         {worksOnLayers && <ColourPicker value={selected?.colour ?? colour} onChange={recolour} />}
-      </ScrollView>
-      <ToolBar value={tool} onChange={setTool} />
+      </Workbench>
       {saving && <SavingCover {...saving} />}
     </StudioFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  // One height for all tools, so that the picture does not jump between them.
-  panel: {
-    height: 196,
-    flexGrow: 0,
-    flexShrink: 0,
-    width: '100%',
-    maxWidth: size.column + 80,
-    alignSelf: 'center',
-  },
-  tool: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.gutter,
-    paddingVertical: space.sm,
-  },
-});

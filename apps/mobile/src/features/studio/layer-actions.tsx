@@ -1,4 +1,5 @@
-import { scaleLayer } from '@spotter/domain/studio/layers';
+import { scaleLayer, type Layer } from '@spotter/domain/studio/layers';
+import Layers from 'lucide-react-native/icons/layers-2';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
@@ -12,25 +13,46 @@ import type { EditHistory } from './use-edit-history';
 
 const STEP = 1.25;
 
-export function LayerActions({ layerId, history }: { layerId: string; history: EditHistory }) {
+interface LayerActionsProps {
+  selected?: Layer;
+  history: EditHistory;
+  onSelect(id: string | undefined): void;
+}
+
+export function LayerActions({ selected, history, onSelect }: LayerActionsProps) {
   const t = useTexts();
   const common = useCommonTexts();
-  const remove = () => history.apply(({ layers }) => ({ layers: layers.filter(({ id }) => id !== layerId) }));
+  const { layers } = history.edit;
+  // For the keyboard, and for a layer that lies under another.
+  const next = layers[(layers.findIndex((layer) => layer === selected) + 1) % layers.length];
+  const remove = () => history.apply(() => ({ layers: layers.filter((layer) => layer !== selected) }));
 
-  function scale(factor: number) {
-    history.changeLayer(layerId, (layer) => scaleLayer(layer, factor));
+  function scale({ id }: Layer, factor: number) {
+    history.changeLayer(id, (layer) => scaleLayer(layer, factor));
     history.settle();
   }
 
   return (
     <HStack style={styles.actions}>
-      <IconButton variant="photo" icon={Minus} label={t('smaller')} onPress={() => scale(1 / STEP)} />
-      <IconButton variant="photo" icon={Plus} label={t('larger')} onPress={() => scale(STEP)} />
-      <IconButton variant="photo" icon={Trash} label={common('remove')} onPress={remove} />
+      {next && (
+        <IconButton variant="photo" icon={Layers} label={t('nextLayer')} onPress={() => onSelect(next.id)} />
+      )}
+      {selected && (
+        <>
+          <IconButton
+            variant="photo"
+            icon={Minus}
+            label={t('smaller')}
+            onPress={() => scale(selected, 1 / STEP)}
+          />
+          <IconButton variant="photo" icon={Plus} label={t('larger')} onPress={() => scale(selected, STEP)} />
+          <IconButton variant="photo" icon={Trash} label={common('remove')} onPress={remove} />
+        </>
+      )}
     </HStack>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { position: 'absolute', bottom: space.sm, alignSelf: 'center' },
+  actions: { position: 'absolute', bottom: space.xl, alignSelf: 'center' },
 });

@@ -1,25 +1,34 @@
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { ProgressBar } from '@/ui/progress-bar';
+import { HStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { useCommonTexts } from '@/ui/texts';
-import { makeStyles } from '@/ui/theme';
-import { space } from '@/ui/tokens';
+import { makeStyles, useColors } from '@/ui/theme';
+import { size, space } from '@/ui/tokens';
 import { useTexts } from './texts';
 
 export function SavingCover({ share, onCancel }: { share: number; onCancel: () => void }) {
   const t = useTexts();
   const common = useCommonTexts();
   const styles = useStyles();
+  const colors = useColors();
   return (
-    <View style={[StyleSheet.absoluteFill, styles.cover]}>
+    <View testID="saving" style={[StyleSheet.absoluteFill, styles.cover]}>
       <Card style={styles.card}>
         <Text center role="alert">
           {t('saving')}
         </Text>
         <ProgressBar label={t('saving')} share={share} />
-        <Button variant="text" label={common('cancel')} disabled={share === 1} onPress={onCancel} />
+        {share < 1 ? (
+          <Button variant="text" label={common('cancel')} onPress={onCancel} />
+        ) : (
+          <HStack justify="center" style={styles.finishing}>
+            <ActivityIndicator aria-hidden color={colors.accent} />
+            <Text color="muted">{t('finishing')}</Text>
+          </HStack>
+        )}
       </Card>
     </View>
   );
@@ -27,5 +36,6 @@ export function SavingCover({ share, onCancel }: { share: number; onCancel: () =
 
 const useStyles = makeStyles((colors) => ({
   cover: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.overPhoto },
+  finishing: { minHeight: size.control },
   card: { width: 280, gap: space.md, padding: space.xl, paddingBottom: space.md },
 }));

@@ -114,7 +114,7 @@ function SizedStage({ room, photo, history, mode, selected, onSelect }: StagePro
         aria-label={t('preview')}
         style={styles.touchArea}
       />
-      {selected && <LayerActions layerId={selected.id} history={history} />}
+      {mode.kind === 'arrange' && <LayerActions selected={selected} history={history} onSelect={onSelect} />}
     </>
   );
 }
@@ -134,5 +134,10 @@ export function Stage(props: StageProps) {
 const styles = StyleSheet.create({
   // A photo is judged against a dark ground in either theme.
   stage: { flex: 1, overflow: 'hidden', backgroundColor: palettes.dark.bg },
-  touchArea: { ...StyleSheet.absoluteFill, userSelect: 'none', ...({ touchAction: 'none' } as object) },
+  touchArea: {
+    ...StyleSheet.absoluteFill,
+    outlineOffset: -2,
+    userSelect: 'none',
+    ...({ touchAction: 'none' } as object),
+  },
 });

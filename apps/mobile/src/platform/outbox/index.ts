@@ -124,8 +124,8 @@ export const useOutbox = <Meta = unknown>(lanePrefix = '') =>
   ) as OutboxItem<Meta>[];
 
 /** Redraws only when the answer changes, and not with each step of an upload. */
-export const useHasUnsent = (lanePrefix: string) =>
-  useItems((items) => items.some(({ lane }) => lane.startsWith(lanePrefix)));
+export const useUnsentCount = (lanePrefix: string) =>
+  useItems((items) => items.filter(({ lane }) => lane.startsWith(lanePrefix)).length);
 
 /** Such as "Wartet auf Netz", or why the item has failed. */
 export function useStatusText() {

@@ -1,9 +1,16 @@
 import { TABLE_LIMITS, tooLarge } from '@spotter/domain/table/table-error';
 import { pickFile } from '@/platform/files';
+import type { ChosenFile } from '@/platform/media/types';
+import { bytesOf } from '@/platform/storage/device-file';
 
 /** Refuses a huge file before it is loaded. */
+export async function loadTable({ name, file }: ChosenFile) {
+  const source = bytesOf(file);
+  if (source.size > TABLE_LIMITS.bytes) throw tooLarge(TABLE_LIMITS.bytes / 2 ** 20, 'MB');
+  return { name, bytes: await source.read(0, source.size) };
+}
+
 export async function pickTable() {
-  const file = await pickFile();
-  if (file && file.size > TABLE_LIMITS.bytes) throw tooLarge(TABLE_LIMITS.bytes / 2 ** 20, 'MB');
-  return file && { name: file.name, bytes: await file.bytes() };
+  const chosen = await pickFile();
+  return chosen && loadTable(chosen);
 }

@@ -54,7 +54,12 @@ export function CalendarView() {
               text: t('emptyMonth'),
               action: { label: t('toLast'), onPress: () => setMonth(lastDay.slice(0, 7)) },
             }
-          : { compact: true, text: t('empty'), action: { label: t('post'), href: '/compose' } }
+          : {
+              compact: true,
+              text: t('empty'),
+              action: { label: t('post'), href: '/compose' },
+              alternative: { label: t('import'), href: '/logbook/import' },
+            }
       }
       renderItem={(line) => <DayEntries line={line} />}
     />

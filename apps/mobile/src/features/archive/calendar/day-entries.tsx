@@ -48,7 +48,7 @@ function Tile({ entry }: { entry: Entry }) {
   const label = dotted(registration, airport);
   return (
     <View>
-      <Touchable href={entryLink(entry)} aria-label={dotted(label || t('photo'), livery)}>
+      <Touchable href={entryLink(entry)} aria-label={dotted(label || t('unnamed'), livery)}>
         <Photo uri={photoUrl} aspectRatio={3 / 2} radius="thumbnail">
           {!!label && <Badge mono tone={livery ? 'livery' : 'photo'} label={label} style={styles.label} />}
         </Photo>

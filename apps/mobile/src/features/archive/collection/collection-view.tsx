@@ -1,11 +1,11 @@
-import Camera from 'lucide-react-native/icons/camera';
-import ChartBar from 'lucide-react-native/icons/chart-bar';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { useApiQuery } from '@/platform/queries';
+import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Chip, ChipRow } from '@/ui/chip';
 import { Icon } from '@/ui/icon';
+import { Section } from '@/ui/section';
 import { HStack, VStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { Bar } from './bar';
@@ -40,18 +40,21 @@ export function CollectionView() {
   const header = (
     <>
       <LiveryProgress />
-      <ChipRow wrap>
-        {ORDERS.map((order) => (
-          <Chip key={order} label={t(order)} selected={order === by} onPress={() => setBy(order)} />
-        ))}
-        <Chip
-          icon={Camera}
-          label={t('onlyPhotographed')}
-          selected={photographed}
-          onPress={() => setPhotographed(!photographed)}
-        />
-        <Chip icon={ChartBar} label={t('charts')} href="/collection/charts" />
-      </ChipRow>
+      <Section
+        title={t('own')}
+        aside={<Button compact variant="text" label={t('charts')} href="/collection/charts" />}
+      >
+        <ChipRow wrap>
+          {ORDERS.map((order) => (
+            <Chip key={order} label={t(order)} selected={order === by} onPress={() => setBy(order)} />
+          ))}
+          <Chip
+            label={t('onlyPhotographed')}
+            selected={photographed}
+            onPress={() => setPhotographed(!photographed)}
+          />
+        </ChipRow>
+      </Section>
     </>
   );
   if (by === 'registration') return <AircraftList photographed={photographed} header={header} />;

@@ -9,10 +9,10 @@ import { inspectFiles } from '@/platform/media/inspect-files';
 import type { ChosenFile, PickedMedia } from '@/platform/media/types';
 import { useDroppedFiles } from '@/platform/media/use-dropped-files';
 import { Card } from '@/ui/card';
+import { DropZone } from '@/ui/drop-zone';
 import { Notice } from '@/ui/notice';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Screen } from '@/ui/screen';
-import { EmptyState } from '@/ui/state-view';
 import { Text } from '@/ui/text';
 import { DayMatcher, type Day } from './day-matcher';
 import { useTexts } from './texts';
@@ -47,7 +47,7 @@ function PhotoChooser({ onRead }: { onRead: (day: Day) => void }) {
     onRead({ bursts: groupBursts(shots), airport, skipped });
   }
 
-  useDroppedFiles(read);
+  const isHovered = useDroppedFiles(read);
   const choose = async () => read(await chooseFiles({ kinds: KINDS, limit: MAX_DAY_PHOTOS }));
 
   return (
@@ -59,8 +59,15 @@ function PhotoChooser({ onRead }: { onRead: (day: Day) => void }) {
         </Card>
       ) : (
         <>
-          <EmptyState icon={Images} text={t('intro')} action={{ label: t('choose'), onPress: choose }} />
+          <DropZone
+            icon={Images}
+            label={t('choose')}
+            hint={t('chooseHint')}
+            isHovered={isHovered}
+            onPress={choose}
+          />
           {problem && <Notice tone="danger" text={problem} />}
+          <Text color="muted">{t('intro')}</Text>
         </>
       )}
     </Screen>

@@ -4,7 +4,8 @@ export const useTexts = defineTexts('logbookDay', {
   de: {
     title: 'Fotos eines Tages',
     intro:
-      'Wähle alle Fotos eines Tages. Wir gruppieren sie nach Aufnahmezeit und schlagen dir zu jeder Serie die Flugzeuge vor, die gerade gestartet oder gelandet sind. Dabei wird nichts hochgeladen.',
+      'Wir gruppieren die Fotos nach Aufnahmezeit und schlagen dir zu jeder Serie die Flugzeuge vor, die gerade gestartet oder gelandet sind.',
+    chooseHint: 'Alle Fotos eines Tages. Nichts wird hochgeladen.',
     choose: 'Fotos wählen',
     reading: '{{done}} von {{total}} Fotos gelesen',
     tooMany: 'Wähle höchstens {{limit}} Fotos auf einmal.',
@@ -53,7 +54,8 @@ export const useTexts = defineTexts('logbookDay', {
   en: {
     title: "A day's photos",
     intro:
-      'Choose all the photos of a day. We group them by capture time and suggest, for each burst, the aircraft that had just taken off or landed. Nothing is uploaded.',
+      'We group the photos by capture time and suggest, for each burst, the aircraft that had just taken off or landed.',
+    chooseHint: 'All the photos of a day. Nothing is uploaded.',
     choose: 'Choose photos',
     reading: '{{done}} of {{total}} photos read',
     tooMany: 'Choose {{limit}} photos at most at a time.',

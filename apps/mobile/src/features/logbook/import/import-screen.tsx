@@ -2,9 +2,12 @@ import { openLogbook } from '@spotter/domain/logbook/read-logbook';
 import { useMutation } from '@tanstack/react-query';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { errorText } from '@/platform/error-text';
+import { pickFile } from '@/platform/files';
+import type { ChosenFile } from '@/platform/media/types';
+import { useDroppedFiles } from '@/platform/media/use-dropped-files';
 import { toast } from '@/platform/toast';
-import { Button } from '@/ui/button';
-import { pickTable } from '@/ui/import/pick-table';
+import { DropZone } from '@/ui/drop-zone';
+import { loadTable } from '@/ui/import/pick-table';
 import { useImportTexts } from '@/ui/import/texts';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
@@ -13,10 +16,10 @@ import { EarlierImports } from './earlier-imports';
 import { ImportSteps, type OpenedFile } from './import-steps';
 import { useTexts } from './texts';
 
-const open = async ({ name, bytes }: { name: string; bytes: Uint8Array }): Promise<OpenedFile> => ({
-  name,
-  tables: await openLogbook(bytes, new Date().getFullYear()),
-});
+async function open(chosen: ChosenFile): Promise<OpenedFile> {
+  const { name, bytes } = await loadTable(chosen);
+  return { name, tables: await openLogbook(bytes, new Date().getFullYear()) };
+}
 
 export function LogbookImportScreen() {
   const t = useTexts();
@@ -26,18 +29,20 @@ export function LogbookImportScreen() {
     networkMode: 'always',
     gcTime: 0,
   });
+  const isHovered = useDroppedFiles(([file]) => file && !data && mutate(file));
   if (data) return <ImportSteps file={data} onLeave={reset} />;
   return (
     <Screen title={t('title')} width="form">
-      <Text variant="section">{t('intro')}</Text>
-      <Text color="muted">{t('hint')}</Text>
-      {error && <Notice tone="danger" text={errorText(error)} />}
-      <Button
+      <DropZone
         icon={FileSpreadsheet}
         label={importTexts('choose')}
-        loading={isPending}
-        onPress={() => pickTable().then((file) => file && mutate(file), toast.error)}
+        hint={t('formats')}
+        isReading={isPending}
+        isHovered={isHovered}
+        onPress={() => pickFile().then((file) => file && mutate(file), toast.error)}
       />
+      {error && <Notice tone="danger" text={errorText(error)} />}
+      <Text color="muted">{t('hint')}</Text>
       <EarlierImports />
     </Screen>
   );

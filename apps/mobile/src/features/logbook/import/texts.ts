@@ -4,8 +4,8 @@ import { defineTexts } from '@/platform/texts';
 export const useTexts = defineTexts('logbook-import', {
   de: {
     title: 'Logbuch importieren',
-    intro: 'Bring deine Sichtungen mit',
-    hint: 'CSV, TSV oder XLSX, so wie du die Liste führst. Kennung und Datum genügen. Du siehst erst eine Vorschau, und was schon im Logbuch steht, kommt nicht doppelt.',
+    formats: 'CSV, TSV oder XLSX, so wie du die Liste führst',
+    hint: 'Kennung und Datum genügen. Du siehst erst eine Vorschau, und was schon im Logbuch steht, kommt nicht doppelt.',
     columns: 'Spalten',
     column: 'Spalte {{number}}',
     unused: 'Nicht übernommen',
@@ -44,8 +44,8 @@ export const useTexts = defineTexts('logbook-import', {
   },
   en: {
     title: 'Import a logbook',
-    intro: 'Bring your sightings along',
-    hint: 'CSV, TSV or XLSX, the way you keep your list. Registration and date are enough. You see a preview first, and what your logbook has is not added twice.',
+    formats: 'CSV, TSV or XLSX, the way you keep your list',
+    hint: 'Registration and date are enough. You see a preview first, and what your logbook has is not added twice.',
     columns: 'Columns',
     column: 'Column {{number}}',
     unused: 'Not imported',

@@ -6,18 +6,18 @@ import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { ActivityIndicator, Platform } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { Studio } from '@/features/studio';
 import { useDroppedFiles } from '@/platform/media/use-dropped-files';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
+import { DropZone, useDropTexts } from '@/ui/drop-zone';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { Notice } from '@/ui/notice';
 import { HStack, VStack } from '@/ui/stack';
-import { Text } from '@/ui/text';
 import { useCommonTexts } from '@/ui/texts';
-import { makeStyles, useColors, useLayout } from '@/ui/theme';
+import { makeStyles, useColors } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { CoverPicker } from './cover-picker';
@@ -26,36 +26,10 @@ import { DraftPicture } from './draft-picture';
 import { useTexts } from './texts';
 import type { DraftEditor } from './use-draft';
 
-function DropZone({ editor, isHovered }: { editor: DraftEditor; isHovered: boolean }) {
-  const t = useTexts();
-  const styles = useStyles();
-  const colors = useColors();
-  const { wide } = useLayout();
-  return (
-    <Touchable
-      aria-label={editor.isReading ? t('choose') : undefined}
-      onPress={editor.pick}
-      style={[styles.zone, isHovered && styles.hovered]}
-    >
-      {editor.isReading ? (
-        <ActivityIndicator aria-hidden color={colors.accent} />
-      ) : (
-        <Icon icon={ImagePlus} color="accent" size={36} />
-      )}
-      <Text variant="headline" center>
-        {t(editor.isReading ? 'reading' : isHovered ? 'dropHere' : 'choose')}
-      </Text>
-      <Text variant="caption" color="muted" center>
-        {t('limits')}
-        {Platform.OS === 'web' && wide && `\n${t('dropHint')}`}
-      </Text>
-    </Touchable>
-  );
-}
-
 export function MediaField({ editor, suggestedText }: { editor: DraftEditor; suggestedText: string }) {
   const t = useTexts();
   const common = useCommonTexts();
+  const dropTexts = useDropTexts();
   const styles = useStyles();
   const colors = useColors();
   const [shownId, show] = useState<string>();
@@ -63,7 +37,18 @@ export function MediaField({ editor, suggestedText }: { editor: DraftEditor; sug
   const isHovered = useDroppedFiles(editor.add);
   const { files } = editor.draft;
   const shown = files.find(({ id }) => id === shownId) ?? files[0];
-  if (!shown) return <DropZone editor={editor} isHovered={isHovered} />;
+  if (!shown) {
+    return (
+      <DropZone
+        icon={ImagePlus}
+        label={t('choose')}
+        hint={t('limits')}
+        isReading={editor.isReading}
+        isHovered={isHovered}
+        onPress={editor.pick}
+      />
+    );
+  }
 
   const isVideo = shown.kind === 'video';
   const nameOf = (file: DraftFile) => t('picture', { number: files.indexOf(file) + 1, total: files.length });
@@ -103,7 +88,7 @@ export function MediaField({ editor, suggestedText }: { editor: DraftEditor; sug
           ))}
           <Touchable aria-label={t('addMore')} onPress={editor.pick} style={[styles.tile, styles.more]}>
             {editor.isReading ? (
-              <ActivityIndicator aria-label={t('reading')} color={colors.accent} />
+              <ActivityIndicator aria-label={dropTexts('reading')} color={colors.accent} />
             ) : (
               <Icon icon={Plus} color="accent" />
             )}
@@ -143,7 +128,7 @@ export function MediaField({ editor, suggestedText }: { editor: DraftEditor; sug
           onPress={() => editor.remove(shown)}
         />
       </HStack>
-      {isHovered && <Notice icon={ImagePlus} text={t('dropHere')} />}
+      {isHovered && <Notice icon={ImagePlus} text={dropTexts('drop')} />}
       {opened?.kind === 'video' && (
         <CoverPicker
           file={opened}
@@ -166,19 +151,6 @@ export function MediaField({ editor, suggestedText }: { editor: DraftEditor; sug
 }
 
 const useStyles = makeStyles((colors) => ({
-  zone: {
-    minHeight: 200,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.sm,
-    padding: space.lg,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: colors.outline,
-    backgroundColor: colors.surface,
-  },
-  hovered: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
   large: { aspectRatio: 3 / 2, borderRadius: radius.card, backgroundColor: colors.surface },
   badge: { position: 'absolute', top: space.sm, left: space.sm },
   tile: {

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { call, discard, enqueue, onSent, useHasUnsent } from '@/platform/outbox';
+import { call, discard, enqueue, onSent, useUnsentCount } from '@/platform/outbox';
 import { queryClient } from '@/platform/query-client';
 import { toast } from '@/platform/toast';
 import { toNewPost, uploadOf, type Draft } from './draft';
@@ -10,7 +10,7 @@ export const POST_LANES = 'new-post:';
 
 const t = useTexts.translate;
 
-export const useIsPosting = () => useHasUnsent(POST_LANES);
+export const usePendingPostCount = () => useUnsentCount(POST_LANES);
 
 /** The outbox takes the draft over with its files, and hands it back in `reopen`. */
 export async function publish(draft: Draft) {

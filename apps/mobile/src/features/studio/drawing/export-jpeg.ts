@@ -6,12 +6,14 @@ import { sizeOf } from './photo';
 
 const JPEG_QUALITY = 95;
 const STRIP_PIXELS = 1_000_000;
-/** The rest is the encoding, which Skia does in one go. */
-const DRAWING_SHARE = 0.8;
 
 const nextPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
-/** Draws in strips and lets the screen paint between them. Gives null if `signal` stops it. */
+/**
+ * Draws in strips and lets the screen paint between them. Gives null if `signal` stops it. Once the share is 1, Skia
+ * encodes in one go. A browser's own encoder would not block, but Safari caps a canvas's size, and privacy settings
+ * scramble what is read from one.
+ */
 export async function exportJpeg(scene: Scene, signal: AbortSignal, onProgress: (share: number) => void) {
   const size = exportSize(scene.edit.crop, sizeOf(scene.photo));
   const rows = Math.ceil(STRIP_PIXELS / size.width);
@@ -24,15 +26,13 @@ export async function exportJpeg(scene: Scene, signal: AbortSignal, onProgress: 
       canvas.clipRect(Skia.XYWHRect(0, top, size.width, rows), ClipOp.Intersect, false);
       drawEdit(canvas, scene, size);
       canvas.restore();
-      onProgress(DRAWING_SHARE * Math.min(1, (top + rows) / size.height));
+      onProgress(Math.min(1, (top + rows) / size.height));
       await nextPaint();
       if (signal.aborted) return null;
     }
-    const bytes = owning((own) =>
+    return owning((own) =>
       own(surface.makeImageSnapshot()).encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY),
-    );
-    onProgress(1);
-    return bytes as Uint8Array<ArrayBuffer>;
+    ) as Uint8Array<ArrayBuffer>;
   } finally {
     surface.dispose();
   }

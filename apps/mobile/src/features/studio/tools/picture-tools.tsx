@@ -12,6 +12,7 @@ import { Touchable } from '@/ui/touchable';
 import type { OpenPhoto } from '../open-photo';
 import { useTexts } from '../texts';
 import type { EditHistory } from '../use-edit-history';
+import { useToolsBeside } from '../workbench';
 import { SliderRow } from './slider-row';
 
 export interface ToolProps {
@@ -85,15 +86,16 @@ export function FormatTool(props: ToolProps) {
 export function FilterTool(props: ToolProps) {
   const t = useTexts();
   const styles = useStyles();
+  const beside = useToolsBeside();
   const { edit, apply } = props.history;
   return (
     <>
       <Formats {...props} />
       <ScrollView
-        horizontal
+        horizontal={!beside}
         showsHorizontalScrollIndicator={false}
         style={styles.strip}
-        contentContainerStyle={styles.swatches}
+        contentContainerStyle={[styles.swatches, beside && styles.grid]}
       >
         {props.photo.swatches.map(({ filter, uri }) => {
           const selected = filter === edit.filter;
@@ -151,6 +153,7 @@ export function LightTool({ history }: Pick<ToolProps, 'history'>) {
 const useStyles = makeStyles((colors) => ({
   strip: { flexGrow: 0, marginHorizontal: -space.gutter },
   swatches: { paddingHorizontal: space.gutter - 4 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: space.sm },
   ring: {
     alignSelf: 'center',
     padding: 2,

@@ -27,7 +27,11 @@ export function SliderRow({ figure, neutral, ...slider }: SliderProps & { figure
         {slider.label}
       </Text>
       <Slider {...slider} />
-      <Touchable aria-label={t('reset', { name: slider.label })} onPress={reset} style={styles.figure}>
+      <Touchable
+        aria-label={`${figure}, ${t('reset', { name: slider.label })}`}
+        onPress={reset}
+        style={styles.figure}
+      >
         <Text
           variant="caption"
           mono

@@ -100,7 +100,7 @@ export function TextTool({ photo, history, selected, colour, suggestedText, onAd
 
   return (
     <>
-      <HStack>
+      <HStack wrap>
         <Button grow compact variant="secondary" icon={Plus} label={t('addText')} onPress={start} />
         {chosen && (
           <Button
@@ -113,7 +113,7 @@ export function TextTool({ photo, history, selected, colour, suggestedText, onAd
           />
         )}
       </HStack>
-      <HStack justify="center">
+      <HStack wrap justify="center">
         {chosen && (
           <Chip
             label={t('plate')}

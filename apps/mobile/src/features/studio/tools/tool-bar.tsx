@@ -60,7 +60,7 @@ export function ToolBar({ value, onChange }: { value: Tool; onChange: (tool: Too
 }
 
 const useStyles = makeStyles((colors) => ({
-  bar: { flexDirection: 'row', justifyContent: 'center', borderTopWidth: 1, borderColor: colors.line },
+  bar: { flexDirection: 'row', justifyContent: 'center' },
   tab: { flex: 1, maxWidth: 96, alignItems: 'center', gap: 2, paddingVertical: space.sm },
   pill: { width: 52, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
   selected: { backgroundColor: colors.accentSoft },

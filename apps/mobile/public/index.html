@@ -42,11 +42,29 @@
       }
       * {
         scrollbar-width: thin;
+        /* What takes the focus scrolls clear of a floating header and the compose button. */
+        scroll-padding-block: 56px 88px;
       }
       /* Without specificity, so that a text field can draw the ring around its whole box. */
       :where(:focus-visible) {
         outline: 2px solid var(--accent);
         outline-offset: 1px;
+      }
+      /* These reach their frame's edge, where a ring around them would be cut off. */
+      nav a,
+      canvas,
+      div[tabindex='0']:not([role]),
+      [role='log'] {
+        outline-offset: -2px;
+      }
+      :focus-visible:has(> [data-photo]:only-child)::after {
+        content: '';
+        position: absolute;
+        inset: 0;
+        border: 3px solid var(--accent);
+        outline: 2px solid white;
+        outline-offset: -5px;
+        pointer-events: none;
       }
       [tabindex='-1'] {
         outline: none;

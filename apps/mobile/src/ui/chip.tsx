@@ -107,6 +107,7 @@ const useStyles = makeStyles((colors) => ({
     gap: 6,
     padding: space.md,
     borderRadius: radius.round,
+    outlineOffset: -2,
   },
   beforeRemove: { paddingRight: 0 },
   label: { flexShrink: 1 },

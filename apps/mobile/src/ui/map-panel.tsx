@@ -91,6 +91,12 @@ const useStyles = makeStyles((colors) => ({
   },
   sideFull: { bottom: space.gutter, maxHeight: '100%' },
   handleArea: { userSelect: 'none' },
-  handleTarget: { height: 24, alignItems: 'center', justifyContent: 'center' },
+  handleTarget: {
+    height: 24,
+    borderRadius: radius.sheet,
+    outlineOffset: -2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   handle: { width: 36, height: 4, borderRadius: radius.round, backgroundColor: colors.outline },
 }));

@@ -22,6 +22,9 @@ interface PhotoProps extends Pick<ViewProps, 'style' | 'testID'> {
   children?: ReactNode;
 }
 
+/** For the page's style, which draws the focus ring of a pressable photo on top of it. */
+const MARKED = { dataSet: { photo: true } };
+
 export function Photo(props: PhotoProps) {
   const {
     uri,
@@ -41,7 +44,11 @@ export function Photo(props: PhotoProps) {
   const [failedUri, setFailedUri] = useState<string>();
   const shape = { width, height, aspectRatio, borderRadius: radius && radii[radius] };
   return (
-    <View testID={testID} style={[styles.frame, shape, { backgroundColor: colors.raised }, style]}>
+    <View
+      testID={testID}
+      {...MARKED}
+      style={[styles.frame, shape, { backgroundColor: colors.raised }, style]}
+    >
       {uri && uri !== failedUri ? (
         <Picture
           uri={uri}

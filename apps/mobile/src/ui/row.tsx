@@ -83,6 +83,7 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     gap: space.md,
     paddingVertical: space.sm,
+    borderRadius: radius.thumbnail,
   },
   tall: { minHeight: 72 },
   tile: {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '@/ui/screen';
 import { optionsOf, Segmented } from '@/ui/segmented';
+import { Text } from '@/ui/text';
 import { useLayout } from '@/ui/theme';
 import { size, space } from '@/ui/tokens';
 import { FocusContext, useFocusState } from './focus';
@@ -19,6 +20,9 @@ export function MapScreen(layers: Record<(typeof LAYERS)[number], ReactNode>) {
 
   const switcher = (
     <View style={[styles.header, wide && styles.wide]}>
+      <Text role="heading" style={styles.unseen}>
+        {t('title')}
+      </Text>
       <Segmented
         aria-label={t('title')}
         options={optionsOf(LAYERS, t)}
@@ -37,5 +41,6 @@ export function MapScreen(layers: Record<(typeof LAYERS)[number], ReactNode>) {
 
 const styles = StyleSheet.create({
   header: { marginHorizontal: space.gutter, marginVertical: space.md },
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
   wide: { width: size.panel },
 });

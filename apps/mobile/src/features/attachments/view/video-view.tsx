@@ -53,7 +53,7 @@ export function VideoView({ video }: { video: Attachment }) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  cover: { alignItems: 'center', justifyContent: 'center' },
+  cover: { outlineOffset: -2, alignItems: 'center', justifyContent: 'center' },
   play: { padding: space.lg, borderRadius: radius.round, backgroundColor: colors.overPhoto },
   length: { pointerEvents: 'none', position: 'absolute', top: space.md, right: space.md },
 }));

@@ -84,7 +84,7 @@ export function SignInScreen() {
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, marginTop: space.md },
-  sideBySide: { flexDirection: 'row', alignItems: 'center', alignSelf: 'center', gap: 64, width: 1040 },
+  sideBySide: { flexDirection: 'row', alignSelf: 'center', gap: 64, width: 1040, marginTop: 80 },
   forms: { width: 400 },
   brand: { padding: space.md },
 });

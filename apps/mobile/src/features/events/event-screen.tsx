@@ -77,16 +77,6 @@ function Details({ event, isOn }: { event: CommunityEvent; isOn: boolean }) {
       {event.ownAnswer && event.ownAnswer !== 'no' && (
         <Button icon={MessageCircle} label={t('chat')} href={`/chat/${id}`} />
       )}
-      {point && (
-        <InsetMap
-          height={180}
-          key={`${point.lat},${point.lng}`}
-          label={t('map')}
-          interactive={false}
-          initialView={{ center: point, zoom: 11.5 }}
-          markers={[{ id, ...point, label: location, content: <MapPin icon={MapPinIcon} tone="accent" /> }]}
-        />
-      )}
       <HStack wrap>
         <Button
           grow
@@ -106,6 +96,16 @@ function Details({ event, isOn }: { event: CommunityEvent; isOn: boolean }) {
           />
         )}
       </HStack>
+      {point && (
+        <InsetMap
+          height={180}
+          key={`${point.lat},${point.lng}`}
+          label={t('map')}
+          interactive={false}
+          initialView={{ center: point, zoom: 11.5 }}
+          markers={[{ id, ...point, label: location, content: <MapPin icon={MapPinIcon} tone="accent" /> }]}
+        />
+      )}
       <Attendees eventId={id} />
     </VStack>
   );

@@ -4,11 +4,11 @@ import { api } from '@/platform/api';
 import { queryClient } from '@/platform/query-client';
 import { toast } from '@/platform/toast';
 import { confirm, type MenuItem } from '@/ui/dialogs';
-import { useFriendTexts } from './friend-texts';
+import { useTexts } from './texts';
 
 /** The "Blockieren" entry for `showMenu`. */
 export function blockItem({ id, displayName: name }: MemberSummary, onBlocked?: () => void): MenuItem {
-  const t = useFriendTexts.translate;
+  const t = useTexts.translate;
 
   async function block() {
     const question = {

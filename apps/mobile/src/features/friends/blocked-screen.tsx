@@ -7,10 +7,10 @@ import { Card } from '@/ui/card';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { StateView } from '@/ui/state-view';
-import { useFriendTexts } from './friend-texts';
+import { useTexts } from './texts';
 
 export function BlockedScreen() {
-  const t = useFriendTexts();
+  const t = useTexts();
   const blocked = useApiQuery('GET /blocks');
   const unblock = useApiMutation('DELETE /blocks/:id', { onSuccess: () => queryClient.invalidateQueries() });
   const empty = { icon: Ban, text: t('noneBlocked'), action: { label: t('toFriends'), href: '/friends' } };

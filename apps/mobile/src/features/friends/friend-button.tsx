@@ -14,14 +14,14 @@ import { IconButton } from '@/ui/icon-button';
 import { HStack } from '@/ui/stack';
 import { useLayout } from '@/ui/theme';
 import { blockItem } from './block';
-import { useFriendTexts } from './friend-texts';
+import { useTexts } from './texts';
 import { useFriends } from './use-friends';
 
 const ICONS = { none: UserPlus, received: undefined, sent: Clock, friends: Check };
 
 /** Asks, accepts, withdraws or ends a friendship, whichever is next. Shows nothing for oneself. */
 export function FriendButton({ member, inRow }: { member: MemberSummary; inRow?: boolean }) {
-  const t = useFriendTexts();
+  const t = useTexts();
   const me = useMe();
   const { largeText } = useLayout();
   const friendship = useFriends().data?.find(({ id }) => id === member.id)?.friendship ?? 'none';

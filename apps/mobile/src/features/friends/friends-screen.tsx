@@ -13,7 +13,7 @@ import { Section } from '@/ui/section';
 import { StateView } from '@/ui/state-view';
 import { Text } from '@/ui/text';
 import { FriendButton } from './friend-button';
-import { useFriendTexts } from './friend-texts';
+import { useTexts } from './texts';
 import { useFriends } from './use-friends';
 import { useMemberSearch } from './use-member-search';
 
@@ -35,7 +35,7 @@ function Members({ members }: { members: RelatedMember[] }) {
 }
 
 function Groups({ related }: { related: RelatedMember[] }) {
-  const t = useFriendTexts();
+  const t = useTexts();
   return (['received', 'friends', 'sent'] as const).map((friendship) => {
     const members = related.filter((member) => member.friendship === friendship);
     return (
@@ -49,7 +49,7 @@ function Groups({ related }: { related: RelatedMember[] }) {
 }
 
 export function FriendsScreen() {
-  const t = useFriendTexts();
+  const t = useTexts();
   const me = useMe();
   const friends = useFriends();
   const suggested =

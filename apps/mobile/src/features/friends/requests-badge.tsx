@@ -1,9 +1,9 @@
 import { Badge } from '@/ui/badge';
-import { useFriendTexts } from './friend-texts';
+import { useTexts } from './texts';
 import { useFriends } from './use-friends';
 
 export function RequestsBadge() {
-  const t = useFriendTexts();
+  const t = useTexts();
   const count = useFriends().data?.filter(({ friendship }) => friendship === 'received').length;
   return count ? <Badge tone="accent" label={t('requests', { count })} /> : null;
 }

@@ -110,8 +110,8 @@ export function SpotterPanel() {
         {ask.isPending && <Text color="muted">{t('thinking', { name })}</Text>}
         {ask.data?.answer === null && <Matches facts={ask.data.matches} />}
         {ask.error && <Notice tone="danger" text={errorText(ask.error)} />}
+        {left === 0 && <Button variant="secondary" label={t('getPremium')} href="/premium" />}
       </ScrollView>
-      {left === 0 && <Button variant="secondary" label={t('getPremium')} href="/premium" />}
       <Input
         hideLabel
         label={t('question')}

@@ -4,6 +4,6 @@ import { PollCard } from './poll-card';
 
 export default function FeedPollCard({ id }: { id: string }) {
   const { data: poll, isLoading } = useApiQuery('GET /polls/:id', { params: { id } });
-  if (isLoading) return <Skeleton height={180} radius="card" />;
+  if (isLoading) return <Skeleton height={210} radius="card" />;
   return poll ? <PollCard poll={poll} /> : null;
 }

@@ -1,6 +1,6 @@
 import { defineTexts } from '@/platform/texts';
 
-export const useFriendTexts = defineTexts('friendship', {
+export const useTexts = defineTexts('friendship', {
   de: {
     title: 'Freunde',
     search: 'Spotter nach Namen suchen',
@@ -11,7 +11,7 @@ export const useFriendTexts = defineTexts('friendship', {
     list_received: 'Anfragen',
     list_friends: 'Deine Freunde',
     list_sent: 'Gesendet',
-    suggested: 'Zuletzt aktiv',
+    suggested: 'Vorschläge',
     requests_one: '{{count}} Anfrage',
     requests_other: '{{count}} Anfragen',
     none: 'Hinzufügen',
@@ -41,7 +41,7 @@ export const useFriendTexts = defineTexts('friendship', {
     list_received: 'Requests',
     list_friends: 'Your friends',
     list_sent: 'Sent',
-    suggested: 'Recently active',
+    suggested: 'Suggestions',
     requests_one: '{{count}} request',
     requests_other: '{{count}} requests',
     none: 'Add',

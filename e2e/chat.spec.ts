@@ -84,6 +84,12 @@ test('while the server is down a message is "not sent", and can be retried or di
   await expect(ben.page.getByTestId('message')).toHaveText([/Erste/, /Dritte/]);
 });
 
+test('a link without a break stays inside the screen', async ({ member }) => {
+  const { anna, send } = await friendsInChat(member);
+  await send(`https://spotter.example/${'x'.repeat(120)}`);
+  await expect(anna.page.getByRole('link', { name: /xxx$/ })).toBeInViewport({ ratio: 1 });
+});
+
 test('a block closes the chat for both', async ({ member }) => {
   const { anna, ben } = await friendsInChat(member);
   const chat = anna.page.url();

@@ -49,7 +49,7 @@ export function MessageContent({
       {attachment && <AttachmentView attachment={attachment} onLongPress={onMenu} />}
       {!!gifId && <GiphyPicture id={gifId} />}
       {!!body && (
-        <LinkedText onLongPress={onMenu} style={{ flexShrink: 1 }}>
+        <LinkedText onLongPress={onMenu} style={{ maxWidth: '100%' }}>
           {body}
         </LinkedText>
       )}

@@ -37,7 +37,14 @@ export function PendingRow({ item }: { item: OutboxItem<string> }) {
       {(stuck || item.uploads) && (
         <HStack wrap gap="lg" justify="flex-end" style={{ rowGap: 0 }}>
           <Button variant="text" label={common('discard')} onPress={() => discard(item.id)} />
-          {stuck && <Button variant="text" label={common('retry')} onPress={() => tryAgain(item)} />}
+          {stuck && (
+            <Button
+              variant="text"
+              label={common('retry')}
+              onPress={() => tryAgain(item)}
+              style={{ flexShrink: 1 }}
+            />
+          )}
         </HStack>
       )}
     </Bubble>

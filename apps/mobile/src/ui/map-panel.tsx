@@ -55,11 +55,12 @@ function ResizablePanel({ share, children }: { share: number; children: ReactNod
   );
 }
 
-/** Lies over a map: at the bottom on phones, at the left when wide. Its content brings its own gutter. */
+/** Lies over a map: at the bottom, or at the left where there is room. Its content brings its own gutter. */
 export function MapPanel({ height = 0.42, children }: MapPanelProps) {
   const styles = useStyles();
-  const { wide } = useLayout();
-  if (wide) return <View style={[styles.side, height !== 'content' && styles.sideFull]}>{children}</View>;
+  const { sidePanel } = useLayout();
+  if (sidePanel)
+    return <View style={[styles.side, height !== 'content' && styles.sideFull]}>{children}</View>;
   if (height === 'content') return <View style={[styles.bottom, styles.fitted]}>{children}</View>;
   return <ResizablePanel share={height}>{children}</ResizablePanel>;
 }

@@ -55,7 +55,7 @@ export function Screen(props: ScreenProps) {
   const presentation = use(PresentationContext);
   const dialog = presentation === 'dialog';
   const insets = useSafeAreaInsets();
-  const { wide, desktop } = useLayout();
+  const { wide, sidePanel, desktop } = useLayout();
   const online = useOnline();
   const focused = useIsFocused();
   // Behind a dialog, a screen stays as it was.
@@ -99,7 +99,7 @@ export function Screen(props: ScreenProps) {
             ) : (
               header
             )}
-            <View style={[styles.banner, wide && over === 'map' && styles.besidePanel]}>
+            <View style={[styles.banner, sidePanel && over === 'map' && styles.besidePanel]}>
               {online ? shown && !dialog && banner : <OfflineBanner />}
             </View>
           </View>

@@ -34,10 +34,11 @@ export function makeStyles<Styles extends Record<string, ViewStyle | TextStyle |
 
 /**
  * `wide` has the icon rail in place of tabs; `desktop` also has the sidebar and the aside.
+ * With `sidePanel`, a map has room for its panel beside it. On an upright tablet it has not.
  * With `largeText`, what stands side by side should go one below the other.
  */
 export function useLayout() {
   const { width } = useWindowDimensions();
   const largeText = useFontScale() > LARGE_TEXT;
-  return { wide: width >= 768, desktop: width >= 1100, largeText };
+  return { wide: width >= 768, sidePanel: width >= 960, desktop: width >= 1100, largeText };
 }

@@ -31,7 +31,7 @@ function NewChatSheet({
   const friends = useFriends();
   const { input, found } = useMemberSearch();
   return (
-    <Sheet title={t('newChat')} onClose={onClose}>
+    <Sheet wide="panel" title={t('newChat')} onClose={onClose}>
       <SearchInput label={t('findMember')} {...input} />
       <VStack gap="none">
         <Row icon={Users} title={t('newGroup')} onPress={onGroup} />

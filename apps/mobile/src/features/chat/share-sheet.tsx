@@ -33,7 +33,7 @@ export default function ShareSheet({
   }
 
   return (
-    <Sheet title={common('share')} onClose={onClose}>
+    <Sheet wide="panel" title={common('share')} onClose={onClose}>
       <Row icon={Link} title={t('shareLink')} onPress={() => shareLink(link, title).finally(onClose)} />
       <Section title={t('sendToChat')}>
         <StateView

@@ -1,6 +1,6 @@
 import { useSegments } from 'expo-router';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PresentationContext } from '@/ui/screen';
 import { makeStyles, useLayout } from '@/ui/theme';
@@ -24,6 +24,9 @@ const FORM_ROUTES = [
   'trip/edit',
 ];
 
+/** A phone on its side is wide too, and has no height to spare. */
+const LOW_WINDOW = 500;
+
 /** In a browser, the screen that a form was opened from stays in sight behind it. */
 export const presentationOf = (route: string, wide: boolean) =>
   wide && Platform.OS === 'web' && FORM_ROUTES.includes(route) ? 'transparentModal' : 'card';
@@ -38,13 +41,14 @@ export function FormDialog({ route, children }: { route: string; children: React
   const styles = useStyles();
   const { wide, desktop } = useLayout();
   const { top, bottom } = useSafeAreaInsets();
+  const gap = useWindowDimensions().height < LOW_WINDOW ? 0 : space.xxl;
   const isFormOpen = useIsFormOpen();
   if (!FORM_ROUTES.includes(route))
     return <PresentationContext value={isFormOpen ? 'covered' : 'page'}>{children}</PresentationContext>;
 
   const margins = {
-    marginTop: top + space.xxl,
-    marginBottom: bottom + space.xxl,
+    marginTop: top + gap,
+    marginBottom: bottom + gap,
     // In the middle of the window, like the questions that open above it.
     marginRight: desktop ? size.sidebar : size.rail,
   };

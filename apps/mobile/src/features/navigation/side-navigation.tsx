@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
@@ -25,35 +25,44 @@ export function SideNavigation({ active }: { active: Tab | undefined }) {
     <View
       role="navigation"
       {...{ inert: covered }}
-      style={[styles.side, styles[shape], { paddingTop: top, marginLeft: left }]}
+      style={[styles.side, { width: size[shape], paddingTop: top, marginLeft: left }]}
     >
-      <HStack gap="md" style={styles.brand}>
-        <Logo size={32} />
-        {desktop && <Text variant="section">Spotter</Text>}
-      </HStack>
-      {TABS.map((tab) => (
-        <TabLink key={tab.name} tab={tab} shape={shape} active={tab === active} onOpen={() => openTab(tab)} />
-      ))}
-      {desktop ? (
-        <Button icon={Plus} label={t('compose')} href="/compose" style={styles.compose} />
-      ) : (
-        <IconButton
-          variant="primary"
-          icon={Plus}
-          label={t('compose')}
-          href="/compose"
-          style={styles.compose}
-        />
-      )}
+      <ScrollView contentContainerStyle={[styles.links, styles[shape]]}>
+        <HStack gap="md" style={styles.brand}>
+          <Logo size={32} />
+          {desktop && <Text variant="section">Spotter</Text>}
+        </HStack>
+        {TABS.map((tab) => (
+          <TabLink
+            key={tab.name}
+            tab={tab}
+            shape={shape}
+            active={tab === active}
+            onOpen={() => openTab(tab)}
+          />
+        ))}
+        {desktop ? (
+          <Button icon={Plus} label={t('compose')} href="/compose" style={styles.compose} />
+        ) : (
+          <IconButton
+            variant="primary"
+            icon={Plus}
+            label={t('compose')}
+            href="/compose"
+            style={styles.compose}
+          />
+        )}
+      </ScrollView>
       {covered && <View style={[StyleSheet.absoluteFill, styles.scrim]} />}
     </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  side: { gap: space.xs, borderRightWidth: 1, borderColor: colors.line },
-  rail: { width: size.rail, alignItems: 'center', paddingHorizontal: space.xs },
-  sidebar: { width: size.sidebar, paddingHorizontal: space.lg },
+  side: { borderRightWidth: 1, borderColor: colors.line },
+  links: { gap: space.xs, paddingBottom: space.lg },
+  rail: { alignItems: 'center', paddingHorizontal: space.xs },
+  sidebar: { paddingHorizontal: space.lg },
   brand: { minHeight: 56, marginBottom: space.sm, paddingHorizontal: space.sm },
   scrim: { right: -1, backgroundColor: colors.scrim },
   compose: { marginTop: space.lg },

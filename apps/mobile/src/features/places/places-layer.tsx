@@ -37,7 +37,7 @@ export function PlacesLayer() {
   const t = useTexts();
   const format = useFormat();
   const words = usePlaceWords();
-  const { wide } = useLayout();
+  const { sidePanel } = useLayout();
   const { airport, fix, showPoint } = useMapFocus();
   const [categories, setCategories] = useState<PlaceCategory[]>([]);
   const [selectedId, setSelectedId] = useState<string>();
@@ -81,7 +81,7 @@ export function PlacesLayer() {
     <>
       <AirportHeading />
       <View style={styles.gutter}>
-        <ChipRow wrap={wide}>
+        <ChipRow wrap={sidePanel}>
           {PLACE_CATEGORIES.map((category) => (
             <Chip
               key={category}

@@ -8,13 +8,13 @@ const HEADER = 56;
 
 /** The padding for a map under a floating header and a `MapPanel` that takes this share of the window. */
 export function usePanelPadding(share = 0.42): MapPadding {
-  const { wide } = useLayout();
+  const { sidePanel } = useLayout();
   const { height } = useWindowDimensions();
   const top = useSafeAreaInsets().top + HEADER;
   return {
     top,
     right: space.gutter,
-    left: wide ? size.panel + 2 * space.gutter : 0,
-    bottom: wide ? 0 : Math.round(height * share),
+    left: sidePanel ? size.panel + 2 * space.gutter : 0,
+    bottom: sidePanel ? 0 : Math.round(height * share),
   };
 }

@@ -18,7 +18,7 @@ export function StackSheet({
   const format = useFormat();
   const entries = useApiPages('GET /archive/entries', { query: { ...stack.entries, limit: 50 } });
   return (
-    <Sheet title={t('entries', { count: stack.count })} scroll={false} onClose={onClose}>
+    <Sheet wide="panel" title={t('entries', { count: stack.count })} scroll={false} onClose={onClose}>
       <View style={{ height: 440, flexShrink: 1 }}>
         <PagedList
           query={entries}

@@ -102,9 +102,13 @@ test('the pins of a map can be skipped, or reached and opened', async ({ member 
 test('a list reads from top to bottom after it has reused its rows', async ({ member }) => {
   const { page } = await member({}, WIDE);
   await page.goto('/');
-  const rows = page.getByTestId('feed').locator('[data-index]');
-  const order = () => rows.evaluateAll((cells) => cells.map((cell) => Number(cell.dataset.index)));
-  await rows.first().hover();
+  const feed = page.getByTestId('feed');
+  // In one step, since a row may be reused between being found and being read.
+  const order = () =>
+    feed.evaluate((list) =>
+      [...list.querySelectorAll('[data-index]')].map((cell) => Number(cell.dataset.index)),
+    );
+  await feed.locator('[data-index]').first().hover();
   for (const [distance, arrived] of [
     [600, (indexes) => indexes.includes(9)],
     [-600, (indexes) => indexes.includes(0)],
@@ -165,6 +169,7 @@ test('a wide form is a dialog above its screen, holds the focus, and asks before
   await page.setViewportSize(PHONE.viewport);
   await expect(page.getByText('Community-Flüge')).toBeHidden();
   await page.setViewportSize(WIDE.viewport);
+  await expect(page.getByText('Community-Flüge')).toBeVisible();
   await expect(form.getByRole('textbox', { name: 'Flugnummer' })).toHaveValue('LH 400');
   await page.keyboard.press('Escape');
   await press(question.getByRole('button', { name: 'Verwerfen' }));

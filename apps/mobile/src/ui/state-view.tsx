@@ -1,5 +1,5 @@
 import type { Illustration } from '@spotter/domain/illustration/aircraft-svg';
-import { router } from 'expo-router';
+import { useCanGoBack } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { lazy, Suspense, type ComponentType, type ReactNode } from 'react';
@@ -63,7 +63,7 @@ export function EmptyState({ text, action, alternative, icon, compact }: EmptyPr
 /** For a link that leads nowhere. Trying again would not help, so it offers the way out. */
 export function NotFound({ text = textOfCode('not_found') }: { text?: string }) {
   const t = useCommonTexts();
-  const label = t(router.canGoBack() ? 'goBack' : 'toFeed');
+  const label = t(useCanGoBack() ? 'goBack' : 'toFeed');
   return <EmptyState text={text} action={{ label, onPress: () => goBack() }} />;
 }
 

@@ -44,7 +44,7 @@ export function CollectionView() {
         title={t('own')}
         aside={<Button compact variant="text" label={t('charts')} href="/collection/charts" />}
       >
-        <ChipRow wrap>
+        <ChipRow>
           {ORDERS.map((order) => (
             <Chip key={order} label={t(order)} selected={order === by} onPress={() => setBy(order)} />
           ))}

@@ -41,7 +41,7 @@ function Formats(props: ToolProps) {
 function CropHint({ photo, history }: ToolProps) {
   const t = useTexts();
   return (
-    <Text variant="caption" color="muted" center>
+    <Text variant="caption" color="muted" center maxFontSizeMultiplier={1.2}>
       {t('cropHint', { ...exportSize(history.edit.crop, photo.size) })}
     </Text>
   );

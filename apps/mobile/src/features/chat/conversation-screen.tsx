@@ -36,6 +36,13 @@ function RequestAnswer({ conversation }: { conversation: Conversation }) {
   );
 }
 
+function Footer({ conversation }: { conversation: Conversation }) {
+  const t = useTexts();
+  const { id, kind, peer, isRequest } = conversation;
+  if (kind === 'direct' && !peer) return <Notice text={t('peerGone')} />;
+  return isRequest ? <RequestAnswer conversation={conversation} /> : <MessageInput conversationId={id} />;
+}
+
 export function ConversationScreen() {
   const t = useTexts();
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -50,7 +57,7 @@ export function ConversationScreen() {
     );
   }
 
-  const { kind, peer, members, isRequest } = conversation;
+  const { kind, peer, members } = conversation;
   const typist = [peer, ...members].find((member) => member?.id === typistId && typistId);
   const size = kind === 'direct' ? undefined : t('members', { count: members.length });
   return (
@@ -59,9 +66,7 @@ export function ConversationScreen() {
       subtitle={typist ? t(peer ? 'peerTyping' : 'typing', { name: typist.displayName }) : size}
       scroll={false}
       actions={<ConversationMenu conversation={conversation} />}
-      footer={
-        isRequest ? <RequestAnswer conversation={conversation} /> : <MessageInput conversationId={id} />
-      }
+      footer={<Footer conversation={conversation} />}
     >
       <MessageList conversationId={id} showsAuthors={kind !== 'direct'} />
     </Screen>

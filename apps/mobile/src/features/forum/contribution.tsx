@@ -7,7 +7,8 @@ import { Avatar } from '@/ui/avatar';
 import { LinkedText } from '@/ui/linked-text';
 import { MoreButton } from '@/ui/more-button';
 import { Row } from '@/ui/row';
-import { VStack } from '@/ui/stack';
+import { HStack, VStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
 import { useTexts } from './texts';
 
 /** A topic's opening text, or a reply. */
@@ -16,7 +17,16 @@ export function Contribution({ item, onMenu }: { item: Reply; onMenu: () => void
   const format = useFormat();
   const { author, body, image } = item;
   const menu = <MoreButton onPress={onMenu} />;
-  if (!author) return <Row title={format.relative(item.createdAt)} action={menu} />;
+  if (!author) {
+    return (
+      <HStack justify="space-between">
+        <Text variant="caption" color="muted">
+          {format.relative(item.createdAt)}
+        </Text>
+        {menu}
+      </HStack>
+    );
+  }
   return (
     <VStack gap="none">
       <Row

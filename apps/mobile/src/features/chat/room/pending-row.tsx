@@ -10,8 +10,10 @@ import { useCommonTexts } from '@/ui/texts';
 import { useTexts } from '../texts';
 
 /** The outbox keeps trying while the server is slow or down, but the writer should know at once. */
-const isStuck = ({ status, waitsFor, error }: OutboxItem) =>
-  status === 'failed' || (status === 'waiting' && (waitsFor ? waitsFor === 'network' : !!error));
+function isStuck({ failed, status, waitsFor, error, uploads }: OutboxItem) {
+  const showsProgress = uploads && status !== 'waiting';
+  return failed || (!showsProgress && (waitsFor ? waitsFor === 'network' : !!error));
+}
 
 async function tryAgain({ id, waitsFor }: OutboxItem) {
   if (waitsFor && !(await reconnect())) return toast.error({ code: 'offline' });

@@ -59,6 +59,9 @@ begin
   perform private.enqueue('events.withdrawn', jsonb_build_object('id', id)) from public.events
   where ((tg_table_name = 'events' and id = new.id) or (tg_table_name = 'profiles' and author_id = new.id))
     and ends_at > private.now() and not cancelled;
+  -- Earlier notices hold its words.
+  delete from public.notifications using public.rsvps
+  where tg_table_name = 'events' and event_id = new.id and user_id = member_id and link = '/event/' || new.id;
   return null;
 end $$;
 

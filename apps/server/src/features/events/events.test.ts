@@ -127,6 +127,8 @@ test.each([
   const [author, guest] = await server.members(2);
   const params = await save(author, { startsAt: '2027-09-04T08:00:00Z', endsAt: '2027-09-04T12:00:00Z' });
   await rsvp(guest, params, 'going');
+  await save(author, { startsAt: '2027-09-04T09:00:00Z', endsAt: '2027-09-04T12:00:00Z' }, params);
+  expect(await notices(guest)).toEqual(['Geändert']);
   await withdraw(author, params).execute();
   await server.runJobs();
   const inbox = JSON.stringify(await guest.api('GET /notifications'));

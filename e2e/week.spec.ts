@@ -28,6 +28,8 @@ test('in a new community with a file of flights, an alert is planned for and tak
   await page.getByRole('link', { name: /D-ABYN.*Landet 15:00 in FRA/ }).click();
   await page.getByRole('link', { name: 'Tagesplan' }).click();
   await expect(page.getByRole('heading', { name: 'Tagesplan FRA' })).toBeVisible();
+  await expect(page.getByRole('link', { name: /D-ABYN.*15:00/ })).toBeVisible();
+  await expect(page.getByText('Piste unklar').filter({ visible: true })).toHaveCount(0);
 
   await announce('D-ABYA');
   await server.moveClock({ hours: 1 });

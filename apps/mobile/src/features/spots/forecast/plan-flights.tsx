@@ -47,7 +47,8 @@ export function PlanFlights({ plan }: { plan: DayPlan }) {
       {entries.map(({ sighting, advice }) => (
         <Card list key={sighting.id}>
           <SightingRow sighting={sighting} />
-          <Standpoint {...advice} />
+          {/* The plan says once, above its spots, that the weather is not known. */}
+          {advice.runway.basis !== 'no_weather' && <Standpoint {...advice} />}
         </Card>
       ))}
       {!!note && <Text color="muted">{note}</Text>}

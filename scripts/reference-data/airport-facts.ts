@@ -8,7 +8,7 @@ export const SCANNED = [
   ...'GRZ KLU LNZ ACH BRN LUG SIR'.split(' '),
 ];
 
-/** The city as members know it, then other names for the airport. */
+/** The city in German, then other names for the airport. The domain's `city-names.ts` has the English. */
 export const NAMES: Record<string, string> = {
   ACH: 'St. Gallen/Altenrhein/Sankt Gallen',
   BER: 'Berlin/Willy Brandt',

@@ -1,4 +1,5 @@
 import type { Language } from '@spotter/domain/account/member';
+import { cityName } from '@spotter/domain/aircraft/city-names';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@spotter/domain/time/units';
 import { addTexts, i18n, useLanguage } from './texts';
 
@@ -97,6 +98,7 @@ function createFormats(language: Language) {
     /** 1 Std. 41 Min. */
     duration,
     number,
+    city: (name: string | null | undefined) => cityName(name ?? '', language),
     distance: (meters: number) =>
       meters < 995
         ? `${Math.round(meters / 10) * 10} m`

@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { aircraftTypes, identifyType, resolveType } from './aircraft-types.ts';
 import { airlines, findAirline, resolveAirline } from './airlines.ts';
-import { findAirports } from './airports.ts';
+import { airports, findAirports } from './airports.ts';
+import { cityName } from './city-names.ts';
 
 test.each([
   ['Airbus A320 NEO', 'A20N'],
@@ -82,3 +83,16 @@ test.each([
       .join(' '),
   ).toBe(codes),
 );
+
+test('a city has its English name in English, and can be found by it', () => {
+  expect([cityName('Wien', 'en'), cityName('Wien', 'de'), cityName('Graz', 'en')]).toEqual([
+    'Vienna',
+    'Wien',
+    'Graz',
+  ]);
+  const unfound = airports.filter(({ city }) => {
+    const english = cityName(city, 'en');
+    return english !== city && !findAirports(english).some((found) => found.city === city);
+  });
+  expect(unfound).toEqual([]);
+});

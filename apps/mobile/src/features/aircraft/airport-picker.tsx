@@ -2,6 +2,7 @@ import type { AirportSummary } from '@spotter/domain/aircraft/endpoints';
 import { regionalAirport, regionalAirports } from '@spotter/domain/aircraft/regional-airports';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
+import { useFormat } from '@/platform/format';
 import { useMe } from '@/platform/me';
 import { useApiQuery } from '@/platform/queries';
 import { Chip, ChipRow } from '@/ui/chip';
@@ -23,6 +24,7 @@ interface Reach {
 
 export function AirportSheet({ scanned, ...sheet }: SheetProps & Reach) {
   const t = usePickerTexts();
+  const format = useFormat();
   const search = useSearchText();
   const { homeAirport } = useMe();
   const offered = BY_IMPORTANCE.filter((airport) => airport.scanned || !scanned).sort(
@@ -43,10 +45,10 @@ export function AirportSheet({ scanned, ...sheet }: SheetProps & Reach) {
     aliases,
   }: AirportSummary & { aliases?: string[] }) => ({
     value: iata,
-    title: city,
+    title: format.city(city),
     subtitle: `${name} · ${closed ? t('closed') : country}`,
     code: iata,
-    keywords: `${icao} ${aliases ?? ''}`,
+    keywords: `${icao} ${city} ${aliases ?? ''}`,
   });
   return (
     <ChoiceSheet
@@ -68,7 +70,7 @@ export function AirportPicker({ scanned, ...props }: PickerProps & Reach) {
     { params: { iata } },
     { enabled: !!iata && !regional, staleTime: Infinity },
   );
-  const city = (regional ?? far.data)?.city;
+  const city = useFormat().city((regional ?? far.data)?.city);
   return (
     <PickerField
       {...props}

@@ -1,6 +1,7 @@
 import { parseRegistration, registrationKey } from '@spotter/domain/aircraft/registration';
 import type { PostFilter } from '@spotter/domain/posts/input';
 import { aircraftLine } from '@/features/aircraft';
+import { useFormat } from '@/platform/format';
 import { useApiQuery } from '@/platform/queries';
 import { useDebounced } from '@/platform/use-debounced';
 
@@ -18,6 +19,7 @@ const unlistedRegistration = (text: string) => (/[\d+-]/.test(text) ? parseRegis
 
 /** The filters that the text may mean. Those that it spells exactly come first, then the search in captions. */
 export function useSuggestions(text: string) {
+  const format = useFormat();
   const q = useDebounced(text).slice(0, 50);
   const [request, options] = [{ query: { q } }, { enabled: q !== '', keepPrevious: true, persist: false }];
   const some = <Item>({ data = [] }: { data?: Item[] }) => data.slice(0, PER_KIND);
@@ -36,7 +38,9 @@ export function useSuggestions(text: string) {
     detail,
   });
   const all: Suggestion[] = [
-    ...airports.map(({ iata, city, name }) => suggest('airport', iata, `${iata} · ${city}`, name)),
+    ...airports.map(({ iata, city, name }) =>
+      suggest('airport', iata, `${iata} · ${format.city(city)}`, name),
+    ),
     ...types.map(({ icao, name }) => suggest('aircraftType', icao, name, icao)),
     ...airlines.map(({ icao, name }) => suggest('airline', icao, name, icao)),
     ...aircraft.map((one) => suggest('registration', one.registration, one.registration, aircraftLine(one))),

@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AirportSheet } from '@/features/aircraft';
+import { useFormat } from '@/platform/format';
 import { present } from '@/ui/dialogs';
 import { Icon } from '@/ui/icon';
 import { HStack } from '@/ui/stack';
@@ -18,7 +19,7 @@ export function AirportHeading({ children }: { children?: ReactNode }) {
   const t = useTexts();
   const { airport, showAirport } = useMapFocus();
   const { largeText } = useLayout();
-  const city = regionalAirport(airport)?.city;
+  const city = useFormat().city(regionalAirport(airport)?.city);
   const choose = () =>
     present((close) => <AirportSheet title={t('airport')} onChoose={showAirport} onClose={close} />);
   return (

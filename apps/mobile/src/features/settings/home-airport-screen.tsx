@@ -1,6 +1,7 @@
 import { regionalAirports } from '@spotter/domain/aircraft/regional-airports';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { AirportPicker } from '@/features/aircraft';
+import { useFormat } from '@/platform/format';
 import { useMe } from '@/platform/me';
 import { updateAnswers, useApiMutation } from '@/platform/queries';
 import { queryClient } from '@/platform/query-client';
@@ -12,13 +13,14 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useTexts } from './texts';
 
-const FOCUS_AIRPORTS = regionalAirports
-  .filter(({ focus }) => focus)
-  .sort((a, b) => a.city.localeCompare(b.city));
-
 export function HomeAirportScreen() {
   const t = useTexts();
+  const format = useFormat();
   const { homeAirport } = useMe();
+  const focusAirports = regionalAirports
+    .filter(({ focus }) => focus)
+    .map(({ iata, city }) => ({ iata, city: format.city(city) }))
+    .sort((a, b) => a.city.localeCompare(b.city));
   const save = useApiMutation('PATCH /me', {
     onSuccess(me) {
       updateAnswers('GET /me', () => me);
@@ -33,7 +35,7 @@ export function HomeAirportScreen() {
       <Text color="muted">{t('homeAirportText')}</Text>
       <AirportPicker label={t('homeAirport')} value={homeAirport} onChange={choose} clearable />
       <Card list>
-        {FOCUS_AIRPORTS.map(({ iata, city }) => (
+        {focusAirports.map(({ iata, city }) => (
           <Row
             key={iata}
             leading={

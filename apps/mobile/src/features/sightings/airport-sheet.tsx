@@ -1,6 +1,7 @@
 import { regionalAirports } from '@spotter/domain/aircraft/regional-airports';
 import type { ListedSighting } from '@spotter/domain/sightings/sighting';
 import { View } from 'react-native';
+import { useFormat } from '@/platform/format';
 import { useMe } from '@/platform/me';
 import { Row } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
@@ -14,6 +15,7 @@ interface AirportSheetProps {
 
 export function AirportSheet({ highlights, onChoose, onClose }: AirportSheetProps) {
   const t = useTexts();
+  const format = useFormat();
   const { homeAirport } = useMe();
   const airports = regionalAirports
     .filter(({ scanned }) => scanned)
@@ -38,7 +40,7 @@ export function AirportSheet({ highlights, onChoose, onClose }: AirportSheetProp
         {airports.map(({ iata, city, name, count }) => (
           <Row
             key={iata}
-            title={`${iata} · ${city}`}
+            title={`${iata} · ${format.city(city)}`}
             subtitle={name}
             trailing={count ? String(count) : null}
             onPress={choose(iata)}

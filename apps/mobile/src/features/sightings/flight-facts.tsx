@@ -17,8 +17,8 @@ export function FlightFacts({ sighting, now }: { sighting: Sighting; now: number
   const airport = regionalAirport(sighting.airport);
   const position = currentPosition(sighting, now);
   const ends = [
-    dotted(sighting.farAirportName, sighting.farAirport),
-    dotted(airport?.city, sighting.airport),
+    dotted(format.city(sighting.farAirportName), sighting.farAirport),
+    dotted(format.city(airport?.city), sighting.airport),
   ];
   const [origin, destination] = sighting.direction === 'arr' ? ends : [ends[1], ends[0]];
   const facts = {

@@ -69,6 +69,7 @@ function Plan({ plan }: { plan: DayPlan }) {
 
 export function PlanScreen() {
   const t = useTexts();
+  const format = useFormat();
   const now = new Date(useNow());
   const link = useLocalSearchParams<{ airport: string; day?: string }>();
   const airport = link.airport.toUpperCase();
@@ -89,7 +90,7 @@ export function PlanScreen() {
   return (
     <Screen
       title={t('planOf', { airport })}
-      subtitle={regionalAirport(airport)?.city}
+      subtitle={format.city(regionalAirport(airport)?.city)}
       onRefresh={refetch}
       footer={!isNotFound(error) && <Button variant="secondary" {...button} />}
     >

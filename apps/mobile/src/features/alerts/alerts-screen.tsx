@@ -44,9 +44,10 @@ export function AlertsScreen() {
       actions={<IconButton icon={Settings} label={t('settings')} href="/settings/notifications" />}
     >
       <PagedList
+        // The history waits for the rules above it, whose height is not known before.
+        key={String(rules.isLoading)}
         query={{
           ...bundles,
-          // The history waits for the rules above it, whose height is not known before.
           data: rules.isLoading ? undefined : history,
           refetch: () => Promise.all([rules.refetch(), bundles.refetch()]),
         }}

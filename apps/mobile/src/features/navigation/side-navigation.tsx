@@ -2,12 +2,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/ui/button';
-import { IconButton } from '@/ui/icon-button';
 import { Logo } from '@/ui/logo';
 import { HStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { makeStyles, useLayout } from '@/ui/theme';
 import { size, space } from '@/ui/tokens';
+import { ComposeButton } from './compose-button';
 import { useIsFormOpen } from './form-dialog';
 import { TabLink } from './tab-link';
 import { openTab, TABS, type Tab } from './tabs';
@@ -44,13 +44,7 @@ export function SideNavigation({ active }: { active: Tab | undefined }) {
         {desktop ? (
           <Button icon={Plus} label={t('compose')} href="/compose" style={styles.compose} />
         ) : (
-          <IconButton
-            variant="primary"
-            icon={Plus}
-            label={t('compose')}
-            href="/compose"
-            style={styles.compose}
-          />
+          <ComposeButton style={styles.compose} />
         )}
       </ScrollView>
       {covered && <View style={[StyleSheet.absoluteFill, styles.scrim]} />}

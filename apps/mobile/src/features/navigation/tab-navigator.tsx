@@ -1,19 +1,16 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import Plus from 'lucide-react-native/icons/plus';
-import { IconButton } from '@/ui/icon-button';
 import { makeStyles, useLayout } from '@/ui/theme';
 import { space } from '@/ui/tokens';
+import { ComposeButton } from './compose-button';
 import { LoadingRoute } from './loading-route';
 import { SingleParams } from './single-params';
 import { TabBar } from './tab-bar';
 import { TABS, type Tab } from './tabs';
-import { useTexts } from './texts';
 
 const COMPOSE_SIZE = 56;
 
 function BarWithCompose({ state, emitter, navigateToTab }: BottomTabBarProps) {
   const styles = useStyles();
-  const t = useTexts();
   const current = TABS.find((tab) => tab.name === state.routes[state.index]?.name);
 
   function open({ name }: Tab) {
@@ -26,15 +23,7 @@ function BarWithCompose({ state, emitter, navigateToTab }: BottomTabBarProps) {
   if (useLayout().wide) return null;
   return (
     <TabBar active={current} onOpen={open}>
-      {current?.composes && (
-        <IconButton
-          variant="primary"
-          icon={Plus}
-          label={t('compose')}
-          href="/compose"
-          style={styles.compose}
-        />
-      )}
+      {current?.composes && <ComposeButton style={styles.compose} />}
     </TabBar>
   );
 }

@@ -86,3 +86,20 @@ test('those who have posted are suggested, from the own airport first, and no fr
   await blocked.api('PUT /blocks/:id', to(lena));
   expect(await lena.api('GET /friends/suggestions')).toMatchObject([{ id: near.id }, { id: far.id }]);
 });
+
+test.each([
+  ['hidden', { moderation: 'hidden' }],
+  ['suspended', { moderation: 'removed', suspendedAt: '2026-01-01' }],
+  ['leaving', { deletionRequestedAt: '2026-01-01' }],
+])('a %s member is not suggested', async (_, standing) => {
+  const [lena, author] = await Promise.all([
+    server.member({ homeAirport: 'HAM' }),
+    server.member({ homeAirport: 'HAM' }),
+  ]);
+  await uploadPost(author);
+  await server.runJobs();
+  const suggested = async () => (await lena.api('GET /friends/suggestions')).map(({ id }) => id);
+  expect(await suggested()).toContain(author.id);
+  await server.db.updateTable('profiles').set(standing).where('id', '=', author.id).execute();
+  expect(await suggested()).not.toContain(author.id);
+});

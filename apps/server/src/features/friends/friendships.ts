@@ -1,4 +1,5 @@
 import type { Friendship, RelatedMember } from '@spotter/domain/friends/endpoints';
+import { SHOWN_STATES } from '@spotter/domain/moderation/states';
 import { sql } from 'kysely';
 import type { Scope } from '../../core/http/implement.ts';
 import { summaryColumns, toMemberSummary } from '../account/index.ts';
@@ -51,6 +52,7 @@ export function suggestFriends(scope: Scope) {
   const ownAirport = sql`(select home_airport from profiles where id = ${scope.member.id})`;
   const strangers = otherMembers(scope)
     .where(sql<boolean>`profiles.id = any (${authors})`)
+    .where('profiles.moderation', 'in', SHOWN_STATES)
     .where('accepted', 'is', null)
     .orderBy(sql`home_airport = ${ownAirport} is not true`);
   return load(scope, strangers.limit(SUGGESTIONS));

@@ -112,6 +112,20 @@ test('a check-in shows to friends alone, for as long as it counts', async () => 
     { member: { id: lena.id }, spotName: 'Südhügel', ...HILL },
   ]);
   expect([await checkInsFor(stranger), await checkInsFor(lena)]).toEqual([[], []]);
+
+  for (const column of ['suspendedAt', 'deletionRequestedAt']) {
+    const setTo = (value) =>
+      server.db.updateTable('profiles').set(column, value).where('id', '=', lena.id).execute();
+    await setTo('2026-01-01');
+    expect(await checkInsFor(jonas)).toEqual([]);
+    await setTo(null);
+    await lena.api('PUT /spots/:id/check-in', { params });
+  }
+  await makeFriends(lena, stranger);
+  await lena.api('PUT /blocks/:id', { params: { id: stranger.id } });
+  expect(await checkInsFor(stranger)).toEqual([]);
+
+  expect(await checkInsFor(jonas)).toHaveLength(1);
   server.clock.advance({ minutes: 61 });
   expect(await checkInsFor(jonas)).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { language } from '../account/member.ts';
 import type { Endpoints } from '../api/endpoint.ts';
 import { id, pageOf, pageQuery } from '../api/schemas.ts';
 import { notification, notificationSettings } from './notification.ts';
@@ -6,9 +7,9 @@ import { pushDevice } from './push-device.ts';
 
 export const notificationEndpoints = {
   'GET /notifications': {
-    summary: 'The inbox, newest first',
+    summary: "The inbox, newest first, in the given language or else the member's",
     access: 'account',
-    query: pageQuery,
+    query: pageQuery.extend({ language: language.optional() }),
     response: pageOf(notification),
   },
   'GET /notifications/unread': {

@@ -6,6 +6,7 @@ import { useCallback } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '@/platform/format';
 import { invalidate, useApiPages } from '@/platform/queries';
+import { useLanguage } from '@/platform/texts';
 import { useNow } from '@/platform/use-now';
 import { IconButton } from '@/ui/icon-button';
 import { PagedList } from '@/ui/paged-list';
@@ -46,7 +47,8 @@ function NotificationRow({ category, title, body, link, createdAt, read }: Notif
 
 export function InboxScreen() {
   const t = useTexts();
-  const notifications = useApiPages('GET /notifications', {}, { staleTime: 0 });
+  const language = useLanguage();
+  const notifications = useApiPages('GET /notifications', { query: { language } }, { staleTime: 0 });
   useMarkRead(notifications.data, { andOlder: true });
   // What was new keeps its dot for as long as the member looks at the list.
   useFocusEffect(useCallback(() => () => void invalidate('GET /notifications'), []));

@@ -1,7 +1,7 @@
 import type { Language } from '@spotter/domain/account/member';
 import type { Notification } from '@spotter/domain/notifications/notification';
 import { sql } from 'kysely';
-import { paginate } from '../../core/database/paging.ts';
+import { paginate, type PageRequest } from '../../core/database/paging.ts';
 import type { Scope } from '../../core/http/implement.ts';
 import { wordingOf } from './wording.ts';
 
@@ -12,21 +12,24 @@ const inbox = ({ db }: Scope) =>
 
 type Row = Awaited<ReturnType<ReturnType<typeof inbox>['execute']>>[number];
 
-async function inWords({ db }: Scope, rows: Row[]): Promise<Notification[]> {
+async function ownLanguage({ db }: Scope) {
   const { language } = await db
     .selectFrom(sql<{ language: Language }>`private.own_profile()`.as('profile'))
     .select('language')
     .executeTakeFirstOrThrow();
-  return rows.map(({ text, alerts, readAt, ...row }) => ({
+  return language;
+}
+
+const inWords = (rows: Row[], language: Language) =>
+  rows.map(({ text, alerts, readAt, ...row }): Notification => ({
     ...row,
     ...wordingOf({ text, alerts }, language),
     read: readAt !== null,
   }));
-}
 
-export async function listNotifications(scope: Scope, page: { cursor?: string; limit: number }) {
-  const { items, nextCursor } = await paginate(inbox(scope), page, ['createdAt', 'id']);
-  return { items: await inWords(scope, items), nextCursor };
+export async function listNotifications(scope: Scope, query: PageRequest & { language?: Language }) {
+  const { items, nextCursor } = await paginate(inbox(scope), query, ['createdAt', 'id']);
+  return { items: inWords(items, query.language ?? (await ownLanguage(scope))), nextCursor };
 }
 
 export async function countUnread(scope: Scope) {
@@ -35,6 +38,6 @@ export async function countUnread(scope: Scope) {
     .orderBy('createdAt', 'desc')
     .limit(COUNTED_UP_TO)
     .execute();
-  const [newest = null] = await inWords(scope, unread.slice(0, 1));
+  const [newest = null] = inWords(unread.slice(0, 1), await ownLanguage(scope));
   return { count: unread.length, newest };
 }

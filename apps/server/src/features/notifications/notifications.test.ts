@@ -43,6 +43,13 @@ test('a notice reaches the inbox, the live topic and the phone, in the language 
   expect(await inboxOf(lena)).toMatchObject([{ read: true }]);
 });
 
+test('the inbox speaks the language of the device that asks, whichever the other one has set', async () => {
+  const lena = await server.member({ language: 'en' });
+  await tell(server.db, lena, 'a');
+  const { items } = await lena.api('GET /notifications', { query: { language: 'de' } });
+  expect([items, await inboxOf(lena)]).toMatchObject([[{ body: 'Hallo' }], [{ body: 'Hello' }]]);
+});
+
 test('a key makes a notice safe to repeat, and a conversation keeps one line', async () => {
   const lena = await server.member();
   await Promise.all([1, 2, 3].map(() => tell(server.db, lena, 'a', { key: 'once' })));

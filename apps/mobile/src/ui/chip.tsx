@@ -47,7 +47,7 @@ export function Chip({ label, icon, mono, selected, onRemove, removeLabel, ...pr
     <View style={styles.chip}>
       <View style={[styles.pill, selected && styles.selected]} />
       {press.href || press.onPress || press.onLongPress ? (
-        <Touchable {...press} aria-pressed={selected} accessibilityState={{ selected }} style={contentStyle}>
+        <Touchable {...press} aria-pressed={selected} style={contentStyle}>
           {content}
         </Touchable>
       ) : (

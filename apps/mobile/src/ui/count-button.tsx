@@ -16,13 +16,7 @@ interface CountButtonProps extends PressProps {
 export function CountButton({ icon, label, count, on, ...press }: CountButtonProps) {
   const format = useFormat();
   return (
-    <Touchable
-      {...press}
-      aria-label={`${label}: ${count}`}
-      aria-pressed={on}
-      accessibilityState={{ selected: on }}
-      style={styles.button}
-    >
+    <Touchable {...press} aria-label={`${label}: ${count}`} aria-pressed={on} style={styles.button}>
       <Icon icon={icon} filled={on} color={on ? 'accent' : 'text'} />
       {count > 0 && <Text strong>{format.number(count)}</Text>}
     </Touchable>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { create } from 'zustand';
 import { Button } from './button';
 import type { IconType } from './icon';
-import { ModalFrame } from './modal-frame';
+import { Prompt } from './prompt';
 import { Row } from './row';
 import { HStack } from './stack';
 import { Text } from './text';
@@ -52,26 +52,29 @@ interface Question extends Wording {
 
 export function confirm({ title, message, action, danger }: Question) {
   return new Promise<boolean>((resolve) =>
-    present((close) => {
-      const answer = (confirmed: boolean) => () => {
-        close();
-        resolve(confirmed);
-      };
-      return (
-        <ModalFrame wide="prompt" title={title} onClose={answer(false)}>
-          {!!message && <Text color="muted">{message}</Text>}
-          <HStack wrap>
-            <Button
-              grow
-              variant="secondary"
-              label={useCommonTexts.translate('cancel')}
-              onPress={answer(false)}
-            />
-            <Button grow variant={danger ? 'danger' : 'primary'} label={action} onPress={answer(true)} />
-          </HStack>
-        </ModalFrame>
-      );
-    }),
+    present((close) => (
+      <Prompt title={title} close={close} onCancel={() => resolve(false)}>
+        {(choosing) => (
+          <>
+            {!!message && <Text color="muted">{message}</Text>}
+            <HStack wrap>
+              <Button
+                grow
+                variant="secondary"
+                label={useCommonTexts.translate('cancel')}
+                onPress={choosing(() => resolve(false))}
+              />
+              <Button
+                grow
+                variant={danger ? 'danger' : 'primary'}
+                label={action}
+                onPress={choosing(() => resolve(true))}
+              />
+            </HStack>
+          </>
+        )}
+      </Prompt>
+    )),
   );
 }
 
@@ -99,20 +102,14 @@ export interface MenuItem {
 export function showMenu(items: (MenuItem | false | null | undefined)[], title?: string) {
   const shown = items.filter((item) => !!item);
   present((close) => (
-    <ModalFrame wide="prompt" title={title} onClose={close}>
-      <View>
-        {shown.map(({ label, onPress, ...look }) => (
-          <Row
-            key={label}
-            title={label}
-            {...look}
-            onPress={() => {
-              close();
-              onPress();
-            }}
-          />
-        ))}
-      </View>
-    </ModalFrame>
+    <Prompt title={title} close={close}>
+      {(choosing) => (
+        <View>
+          {shown.map(({ label, onPress, ...look }) => (
+            <Row key={label} title={label} {...look} onPress={choosing(onPress)} />
+          ))}
+        </View>
+      )}
+    </Prompt>
   ));
 }

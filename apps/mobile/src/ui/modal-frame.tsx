@@ -1,12 +1,21 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, View } from 'react-native';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  ScrollView,
+  View,
+  type ModalProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSheetFocus } from './focus';
+import { FullModal } from './full-modal';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { useCommonTexts } from './texts';
-import { makeStyles, useLayout } from './theme';
+import { makeStyles, useLayout, useSideInsets } from './theme';
 import { radius, size, space } from './tokens';
 
 export interface ModalFrameProps {
@@ -20,11 +29,14 @@ export interface ModalFrameProps {
   children?: ReactNode;
 }
 
-export function ModalFrame(props: ModalFrameProps & { above?: ReactNode }) {
+export function ModalFrame(
+  props: ModalFrameProps & Pick<ModalProps, 'visible' | 'onDismiss'> & { above?: ReactNode },
+) {
   const { title, onClose, wide: wideShape = 'dialog', scroll = true, footer, children, above } = props;
   const styles = useStyles();
   const t = useCommonTexts();
   const insets = useSafeAreaInsets();
+  const sides = useSideInsets();
   const shape = useLayout().wide ? wideShape : 'bottom';
   const sheet = useSheetFocus(title);
   const [offset] = useState(() => new Animated.Value(space.xxl));
@@ -35,14 +47,14 @@ export function ModalFrame(props: ModalFrameProps & { above?: ReactNode }) {
   }, [offset]);
 
   return (
-    <Modal
+    <FullModal
       transparent
-      statusBarTranslucent
-      navigationBarTranslucent
       aria-label={title ?? t('more')}
+      visible={props.visible ?? true}
       onRequestClose={onClose}
+      onDismiss={props.onDismiss}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, sides]}>
         <View style={[styles.stage, { marginTop: insets.top }, shape === 'bottom' && styles.stageBottom]}>
           {/* With any tab index, even -1, the web's focus trap would stop on the backdrop. */}
           <Pressable aria-hidden tabIndex={null as never} onPress={onClose} style={styles.backdrop} />
@@ -78,7 +90,7 @@ export function ModalFrame(props: ModalFrameProps & { above?: ReactNode }) {
         </View>
       </KeyboardAvoidingView>
       {above}
-    </Modal>
+    </FullModal>
   );
 }
 

@@ -6,6 +6,7 @@ import {
   type TextStyle,
   type ViewStyle,
 } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePreferences } from '@/platform/preferences';
 import { useFontScale } from './font-scale';
 import { LARGE_TEXT, palettes, type Colors } from './tokens';
@@ -41,4 +42,10 @@ export function useLayout() {
   const { width } = useWindowDimensions();
   const largeText = useFontScale() > LARGE_TEXT;
   return { wide: width >= 768, sidePanel: width >= 960, desktop: width >= 1100, largeText };
+}
+
+/** A phone on its side has its notch, and Android its buttons, at the left or right. For what spans the window. */
+export function useSideInsets() {
+  const { left, right } = useSafeAreaInsets();
+  return { paddingLeft: left, paddingRight: right };
 }

@@ -22,6 +22,7 @@ type TouchableProps = PressProps &
   Pick<ViewProps, 'style'> & {
     /** Opens `href` in another way than by going forward. */
     navigate?: () => void;
+    'aria-pressed'?: boolean;
   };
 
 function opensNewTab(event?: GestureResponderEvent) {
@@ -44,6 +45,8 @@ export function Touchable({ href, navigate, onPress, style, ...props }: Touchabl
     <Pressable
       role={href ? 'link' : 'button'}
       {...(href && !props.disabled && { href })}
+      // The phones know no `aria-pressed`.
+      accessibilityState={{ selected: props['aria-pressed'] }}
       {...choiceKeys(props.role)}
       {...props}
       onPress={press}

@@ -5,7 +5,7 @@ import { isActive, MeContext } from '@/platform/me';
 import { useSession } from '@/platform/session';
 import { DialogHost } from '@/ui/dialogs';
 import { AsideContext, BannerContext, TabBarContext } from '@/ui/screen';
-import { makeStyles, useLayout } from '@/ui/theme';
+import { makeStyles, useLayout, useSideInsets } from '@/ui/theme';
 import { Toasts } from '@/ui/toasts';
 import { size } from '@/ui/tokens';
 import { SideNavigation } from './side-navigation';
@@ -25,6 +25,7 @@ function useActiveTab(pathname: string) {
 export function AppFrame({ aside, banner, children }: Record<'aside' | 'banner' | 'children', ReactNode>) {
   const styles = useStyles();
   const { wide, desktop } = useLayout();
+  const sides = useSideInsets();
   const pathname = usePathname();
   const me = use(MeContext);
   const hasTabs = !BEFORE_TABS.includes(pathname);
@@ -33,7 +34,7 @@ export function AppFrame({ aside, banner, children }: Record<'aside' | 'banner' 
   const expected = useSession(({ status }) => status !== 'signedOut') && hasTabs && !me;
   const active = useActiveTab(pathname);
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, sides]}>
       {wide && inside && <SideNavigation active={active} />}
       {wide && expected && <View style={{ width: desktop ? size.sidebar : size.rail }} />}
       <View style={styles.screens}>

@@ -18,14 +18,14 @@ export function SideNavigation({ active }: { active: Tab | undefined }) {
   const styles = useStyles();
   const t = useTexts();
   const { desktop } = useLayout();
-  const { top, left } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
   const shape = desktop ? 'sidebar' : 'rail';
   const covered = useIsFormOpen();
   return (
     <View
       role="navigation"
       {...{ inert: covered }}
-      style={[styles.side, { width: size[shape], paddingTop: top, marginLeft: left }]}
+      style={[styles.side, { width: size[shape], paddingTop: top }]}
     >
       <ScrollView contentContainerStyle={[styles.links, styles[shape]]}>
         <HStack gap="md" style={styles.brand}>

@@ -1,13 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DialogHost } from '@/ui/dialogs';
+import { FullModal } from '@/ui/full-modal';
 import { IconButton } from '@/ui/icon-button';
 import { HStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { useCommonTexts } from '@/ui/texts';
-import { makeStyles } from '@/ui/theme';
+import { makeStyles, useSideInsets } from '@/ui/theme';
 import { Toasts } from '@/ui/toasts';
 import { space } from '@/ui/tokens';
 import { useTexts } from './texts';
@@ -19,16 +20,11 @@ export function StudioModal({ children }: { children: ReactNode }) {
   const t = useTexts();
   const [listeners] = useState(() => new Set<() => void>());
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t('title')}
-      onRequestClose={() => listeners.forEach((close) => close())}
-    >
+    <FullModal aria-label={t('title')} onRequestClose={() => listeners.forEach((close) => close())}>
       <CloseRequests value={listeners}>{children}</CloseRequests>
       <DialogHost />
       <Toasts />
-    </Modal>
+    </FullModal>
   );
 }
 
@@ -46,6 +42,7 @@ export function StudioFrame({ subtitle, onClose, history, action, children }: St
   const common = useCommonTexts();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const sides = useSideInsets();
   const closeRequests = use(CloseRequests);
 
   useEffect(() => {
@@ -54,7 +51,7 @@ export function StudioFrame({ subtitle, onClose, history, action, children }: St
   }, [closeRequests, onClose]);
 
   return (
-    <View style={[styles.frame, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+    <View style={[styles.frame, sides, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <HStack gap="none" style={styles.header}>
         <HStack gap="none" style={styles.side}>
           <IconButton icon={X} label={common('close')} onPress={onClose} />
@@ -80,6 +77,7 @@ export function StudioFrame({ subtitle, onClose, history, action, children }: St
 const useStyles = makeStyles((colors) => ({
   frame: { flex: 1, backgroundColor: colors.bg },
   header: { minHeight: 60, paddingLeft: space.xs, paddingRight: space.md },
-  side: { flexGrow: 1, flexBasis: 0, minWidth: 'auto' },
+  // Only a browser keeps an equal share from getting narrower than its buttons.
+  side: { flexGrow: 1, flexBasis: Platform.OS === 'web' ? 0 : 'auto', minWidth: 'auto' },
   titles: { flexShrink: 1, paddingHorizontal: space.xs },
 }));

@@ -46,7 +46,6 @@ export function DayCell({ day, entries, selected, onPress }: DayCellProps) {
         .filter(Boolean)
         .join(', ')}
       aria-pressed={selected}
-      accessibilityState={{ selected }}
       onPress={() => onPress(day)}
       style={styles.cell}
     >

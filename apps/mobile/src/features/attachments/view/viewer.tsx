@@ -5,9 +5,10 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge } from '@/ui/badge';
+import { FullModal } from '@/ui/full-modal';
 import { IconButton } from '@/ui/icon-button';
 import { HStack } from '@/ui/stack';
 import { useCommonTexts } from '@/ui/texts';
@@ -42,14 +43,7 @@ export function Viewer({ photos, first, onClose }: ViewerProps) {
   }, []);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <FullModal transparent aria-label={label} onRequestClose={onClose}>
       <StatusBar style="light" />
       <View style={styles.viewer} onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}>
         {photo && stage && (
@@ -68,10 +62,10 @@ export function Viewer({ photos, first, onClose }: ViewerProps) {
           icon={X}
           label={common('close')}
           onPress={onClose}
-          style={[styles.corner, { top: insets.top + space.sm }]}
+          style={[styles.corner, { left: insets.left, top: insets.top + space.sm }]}
         />
         {photos.length > 1 && (
-          <HStack style={[styles.corner, { bottom: insets.bottom + space.lg }]}>
+          <HStack style={[styles.corner, { left: insets.left, bottom: insets.bottom + space.lg }]}>
             <IconButton
               variant="photo"
               icon={ChevronLeft}
@@ -90,11 +84,11 @@ export function Viewer({ photos, first, onClose }: ViewerProps) {
           </HStack>
         )}
       </View>
-    </Modal>
+    </FullModal>
   );
 }
 
 const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: 'black' },
-  corner: { position: 'absolute', left: space.gutter },
+  corner: { position: 'absolute', marginLeft: space.gutter },
 });

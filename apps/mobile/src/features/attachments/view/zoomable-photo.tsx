@@ -62,7 +62,7 @@ export function ZoomablePhoto({ attachment, label, stage, onSwipe }: Props) {
           </Photo>
         </Animated.View>
       </View>
-      <HStack style={[styles.zoom, { bottom: insets.bottom + space.lg }]}>
+      <HStack style={[styles.zoom, { right: insets.right, bottom: insets.bottom + space.lg }]}>
         <IconButton variant="photo" icon={ZoomOut} label={t('zoomOut')} onPress={() => zoomBy(1 / 2)} />
         <IconButton variant="photo" icon={ZoomIn} label={t('zoomIn')} onPress={() => zoomBy(2)} />
       </HStack>
@@ -76,5 +76,5 @@ const OWN_GESTURES = Platform.select({ web: { touchAction: 'none', userSelect: '
 const styles = StyleSheet.create({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   photo: { pointerEvents: 'none' },
-  zoom: { position: 'absolute', right: space.gutter },
+  zoom: { position: 'absolute', marginRight: space.gutter },
 });

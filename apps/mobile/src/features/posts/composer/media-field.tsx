@@ -79,7 +79,6 @@ export function MediaField({ editor, suggestedText }: { editor: DraftEditor; sug
               key={file.id}
               aria-label={nameOf(file)}
               aria-pressed={file === shown}
-              accessibilityState={{ selected: file === shown }}
               onPress={() => show(file.id)}
               style={[styles.tile, file === shown && styles.selected]}
             >

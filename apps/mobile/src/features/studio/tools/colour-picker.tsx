@@ -27,7 +27,6 @@ export function ColourPicker({ value, onChange }: { value: string; onChange: (co
             key={name}
             aria-label={t(name)}
             aria-pressed={selected}
-            accessibilityState={{ selected }}
             onPress={() => onChange(COLOURS[name])}
             style={[styles.target, selected && styles.selected]}
           >

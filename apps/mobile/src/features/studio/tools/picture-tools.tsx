@@ -100,12 +100,7 @@ export function FilterTool(props: ToolProps) {
         {props.photo.swatches.map(({ filter, uri }) => {
           const selected = filter === edit.filter;
           return (
-            <Touchable
-              key={filter}
-              aria-pressed={selected}
-              accessibilityState={{ selected }}
-              onPress={() => apply(() => ({ filter }))}
-            >
+            <Touchable key={filter} aria-pressed={selected} onPress={() => apply(() => ({ filter }))}>
               <View style={[styles.ring, selected && styles.selected]}>
                 <Image source={{ uri }} cachePolicy="none" accessibilityLabel="" style={styles.swatch} />
               </View>

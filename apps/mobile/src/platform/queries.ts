@@ -7,6 +7,7 @@ import {
   useQuery,
   type InfiniteData,
 } from '@tanstack/react-query';
+import { useState } from 'react';
 import { api } from './api';
 import { queryClient } from './query-client';
 import { toast } from './toast';
@@ -50,6 +51,23 @@ export function useApiQuery<Key extends ApiKey>(key: Key, ...[request, options]:
     queryFn: () => call(key, request),
     ...libraryOptions(options),
   });
+}
+
+/**
+ * What a form starts from. An old answer would undo, on saving, what was changed since, so it counts only when the
+ * server cannot be reached. Once there is data it stays, and the form with it.
+ */
+export function useApiQueryToEdit<Key extends ApiKey>(
+  key: Key,
+  request: ApiRequest<Key>,
+  options?: QueryOptions & { offline?: ApiResponse<Key> },
+) {
+  const { offline, ...rest } = options ?? {};
+  const query = useApiQuery(key, ...([request, { ...rest, staleTime: 0 }] as QueryArguments<Key>));
+  const [data, setData] = useState<ApiResponse<Key>>();
+  const known = query.data ?? (query.isPaused ? offline : undefined);
+  if (!data && known && (query.isFetchedAfterMount || query.isPaused)) setData(known);
+  return { ...query, data };
 }
 
 const itemsOf = <Item>({ pages }: InfiniteData<Page<Item>>) => pages.flatMap((page) => page.items);

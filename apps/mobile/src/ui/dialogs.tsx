@@ -1,6 +1,7 @@
 import { useEffect, useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
+import { useSession } from '@/platform/session';
 import { Button } from './button';
 import type { IconType } from './icon';
 import { Prompt } from './prompt';
@@ -18,6 +19,9 @@ interface Dialog {
 const hosts: string[] = [];
 const useDialogs = create<Dialog[]>(() => []);
 const change = (update: (dialogs: Dialog[]) => Dialog[]) => useDialogs.setState(update, true);
+
+// A session can end at any time, also from another tab, and the next member must not find this one's sheets.
+useSession.subscribe(({ userId }, before) => before.userId && userId !== before.userId && change(() => []));
 
 /** Shows a sheet from an event handler, with no state to keep in the caller. */
 export function present(render: (close: () => void) => ReactNode) {

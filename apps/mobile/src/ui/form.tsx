@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { ApiError } from '@spotter/domain/api/errors';
 import { usePreventRemove } from 'expo-router';
+import { useEffect, useRef } from 'react';
 import {
   useFormState,
   useForm as useHookForm,
@@ -11,6 +12,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { errorText, textOfCode } from '@/platform/error-text';
+import { toast } from '@/platform/toast';
 import { Button, type ButtonProps } from './button';
 import { confirmDiscard } from './dialogs';
 import { Notice } from './notice';
@@ -55,11 +57,18 @@ export function useForm<Input extends FieldValues, Output extends FieldValues>(
     resolver: zodResolver(schema, { error: issueText } as never),
   });
 
+  const closed = useRef(false);
+  useEffect(() => {
+    closed.current = false;
+    return () => void (closed.current = true);
+  }, []);
+
   const submit = () =>
     form.handleSubmit(async (values) => {
       try {
         await onSubmit(values as Output);
       } catch (error) {
+        if (closed.current) toast.error(error);
         form.setError('root', { message: errorText(error) });
         for (const name of Object.keys((error instanceof ApiError && error.fields) || {})) {
           if (name in values) form.setError(name as FieldPath<Input>, { message: errorText(error) });

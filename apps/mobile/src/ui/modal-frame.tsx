@@ -17,6 +17,7 @@ import { Text } from './text';
 import { useCommonTexts } from './texts';
 import { makeStyles, useLayout, useSideInsets } from './theme';
 import { radius, size, space } from './tokens';
+import { useStrayTap } from './touchable';
 
 export interface ModalFrameProps {
   title?: string;
@@ -39,6 +40,7 @@ export function ModalFrame(
   const sides = useSideInsets();
   const shape = useLayout().wide ? wideShape : 'bottom';
   const sheet = useSheetFocus(title);
+  const isStrayTap = useStrayTap();
   const [offset] = useState(() => new Animated.Value(space.xxl));
 
   // The modal itself is not animated: iOS cannot present one while another is still sliding out.
@@ -57,7 +59,12 @@ export function ModalFrame(
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, sides]}>
         <View style={[styles.stage, { marginTop: insets.top }, shape === 'bottom' && styles.stageBottom]}>
           {/* With any tab index, even -1, the web's focus trap would stop on the backdrop. */}
-          <Pressable aria-hidden tabIndex={null as never} onPress={onClose} style={styles.backdrop} />
+          <Pressable
+            aria-hidden
+            tabIndex={null as never}
+            onPress={(event) => isStrayTap(event) || onClose()}
+            style={styles.backdrop}
+          />
           <Animated.View
             ref={sheet}
             style={[

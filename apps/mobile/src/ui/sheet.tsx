@@ -1,4 +1,5 @@
 import { confirmDiscard, DialogHost } from './dialogs';
+import { useAskBeforeUnload } from './leave-page';
 import { ModalFrame, type ModalFrameProps } from './modal-frame';
 import { Toasts } from './toasts';
 
@@ -10,6 +11,7 @@ interface SheetProps extends ModalFrameProps {
 
 /** Rises from the bottom on phones; a dialog or a side panel when wide. */
 export function Sheet({ open = true, dirty, onClose, ...props }: SheetProps) {
+  useAskBeforeUnload(open && !!dirty);
   if (!open) return null;
   const close = async () => (!dirty || (await confirmDiscard())) && onClose();
   const above = (

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useId } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -7,6 +8,7 @@ import {
   type ViewProps,
 } from 'react-native';
 import { choiceKeys } from './choice-keys';
+import { isSecondTap } from './double-tap';
 
 export interface PressProps {
   /** A route to open. On the web it is a real link. */
@@ -30,9 +32,25 @@ function opensNewTab(event?: GestureResponderEvent) {
   return metaKey || ctrlKey;
 }
 
+let lastPressed: string | undefined;
+
+/** A double tap's second half lands on whatever the first brought under the finger: the next row, a menu, a backdrop. */
+export function useStrayTap() {
+  const id = useId();
+  return (event?: GestureResponderEvent) => isStray(id, event);
+}
+
+function isStray(control: string, event?: GestureResponderEvent) {
+  const stray = isSecondTap(event) && lastPressed !== control;
+  lastPressed = control;
+  return stray;
+}
+
 /** The base of everything that can be pressed. */
 export function Touchable({ href, navigate, onPress, style, ...props }: TouchableProps) {
+  const isStrayTap = useStrayTap();
   function press(event?: GestureResponderEvent) {
+    if (isStrayTap(event)) return event?.preventDefault();
     if (href && opensNewTab(event)) return;
     onPress?.();
     if (!href) return;

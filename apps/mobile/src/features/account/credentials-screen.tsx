@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useSession } from '@/platform/session';
 import { toast } from '@/platform/toast';
 import { SubmitButton, useForm } from '@/ui/form';
-import { goBack } from '@/ui/go-back';
+import { useExit } from '@/ui/go-back';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { mailLink, withAuth } from './auth';
@@ -13,12 +13,13 @@ import { useTexts } from './texts';
 
 export function PasswordScreen() {
   const t = useTexts();
+  const exit = useExit();
   const form = useForm(passwordInput, {
     defaultValues: { password: '' },
     async onSubmit(values) {
       await withAuth((auth) => auth.updateUser(values));
       toast.success(t('passwordChanged'));
-      goBack();
+      exit.back();
     },
   });
   return (
@@ -37,6 +38,7 @@ export function PasswordScreen() {
 
 export function EmailScreen() {
   const t = useTexts();
+  const exit = useExit();
   const email = useSession((session) => session.email);
   const [pending, setPending] = useState(false);
   const form = useForm(emailInput, {
@@ -48,7 +50,7 @@ export function EmailScreen() {
       );
       if (user?.email !== values.email) return setPending(true);
       toast.success(t('emailChanged'));
-      goBack('/settings');
+      exit.back('/settings');
     },
   });
   return (

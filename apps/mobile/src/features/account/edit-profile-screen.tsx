@@ -1,27 +1,28 @@
-import { profileChange } from '@spotter/domain/account/endpoints';
+import { profileChange, type Me } from '@spotter/domain/account/endpoints';
 import { api } from '@/platform/api';
-import { useMe } from '@/platform/me';
+import { useApiQueryToEdit } from '@/platform/queries';
 import { queryClient } from '@/platform/query-client';
 import { TextField } from '@/ui/field';
 import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
-import { goBack } from '@/ui/go-back';
+import { useExit } from '@/ui/go-back';
 import { Screen } from '@/ui/screen';
+import { StateView } from '@/ui/state-view';
 import { useCommonTexts } from '@/ui/texts';
 import { AvatarField, useAvatarChoice } from './avatar-field';
 import { NameField } from './credential-fields';
 import { useTexts } from './texts';
 
-export function EditProfileScreen() {
+function ProfileForm({ me: { displayName, bio } }: { me: Me }) {
   const t = useTexts();
+  const exit = useExit();
   const common = useCommonTexts();
-  const { displayName, bio } = useMe();
   const form = useForm(profileChange, {
     defaultValues: { displayName, bio },
     async onSubmit(body) {
       await api('PATCH /me', { body });
       // The name stands beside everything that the member wrote.
       void queryClient.invalidateQueries();
-      goBack('/profile');
+      exit.back('/profile');
     },
   });
   const avatar = useAvatarChoice((id) => form.setValue('avatarId', id, { shouldDirty: true }));
@@ -41,6 +42,17 @@ export function EditProfileScreen() {
         placeholder={t('bioPlaceholder')}
         multiline
       />
+    </Screen>
+  );
+}
+
+export function EditProfileScreen() {
+  const t = useTexts();
+  const query = useApiQueryToEdit('GET /me', {});
+  if (query.data) return <ProfileForm me={query.data} />;
+  return (
+    <Screen title={t('editProfile')} width="form">
+      <StateView query={query}>{() => null}</StateView>
     </Screen>
   );
 }

@@ -10,7 +10,7 @@ import { toast } from '@/platform/toast';
 import { confirmDelete } from '@/ui/dialogs';
 import { SwitchField } from '@/ui/field';
 import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
-import { goBack } from '@/ui/go-back';
+import { useExit } from '@/ui/go-back';
 import { IconButton } from '@/ui/icon-button';
 import { Labelled } from '@/ui/input';
 import { Screen } from '@/ui/screen';
@@ -34,6 +34,7 @@ interface RuleFormProps {
 
 export function RuleForm({ id, initial, stored }: RuleFormProps) {
   const t = useTexts();
+  const exit = useExit();
   const common = useCommonTexts();
   const nightEnd = useNightEnd();
   const save = useApiMutation('PUT /alerts/rules/:id', {
@@ -42,7 +43,7 @@ export function RuleForm({ id, initial, stored }: RuleFormProps) {
   });
   const remove = useApiMutation('DELETE /alerts/rules/:id', {
     invalidates: ['GET /alerts/rules'],
-    onSuccess: () => goBack('/alerts'),
+    onSuccess: () => exit.back('/alerts'),
   });
   const form = useForm(ruleInput, {
     defaultValues: initial,
@@ -50,7 +51,7 @@ export function RuleForm({ id, initial, stored }: RuleFormProps) {
       await save.mutateAsync({ params: { id }, body });
       const created = nightEnd && !body.wakeMe ? t('createdAtNight', { time: nightEnd }) : t('created');
       toast.success(stored ? common('saved') : created);
-      goBack('/alerts');
+      exit.back('/alerts');
       if (!stored) void askForPush();
     },
   });

@@ -4,7 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useMe } from '@/platform/me';
 import { newId } from '@/platform/new-id';
-import { useApiQuery } from '@/platform/queries';
+import { useApiQueryToEdit } from '@/platform/queries';
 import { Screen } from '@/ui/screen';
 import { EmptyState, StateView } from '@/ui/state-view';
 import { RuleForm } from './rule-form';
@@ -26,7 +26,7 @@ export function NewRuleScreen() {
 export function EditRuleScreen() {
   const t = useTexts();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const rules = useApiQuery('GET /alerts/rules');
+  const rules = useApiQueryToEdit('GET /alerts/rules', {});
   const rule = rules.data?.rules.find((each) => each.id === id);
   if (rule) return <RuleForm id={id} initial={ruleInput.parse(rule)} stored={rule} />;
   return (

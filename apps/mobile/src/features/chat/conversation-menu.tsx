@@ -10,7 +10,7 @@ import { blockItem } from '@/features/friends';
 import { defineSwitch } from '@/platform/outbox/switch';
 import { useApiMutation } from '@/platform/queries';
 import { confirm, present, showMenu } from '@/ui/dialogs';
-import { goBack } from '@/ui/go-back';
+import { useExit } from '@/ui/go-back';
 import { MoreButton } from '@/ui/more-button';
 import { nameOf } from './conversation-row';
 import { GroupSheet } from './group-sheet';
@@ -22,11 +22,13 @@ const useMute = defineSwitch('/conversations/:id/mute', {
   invalidates: [...LISTS, 'GET /conversations/:id'],
 });
 
-export const useLeave = () =>
-  useApiMutation('DELETE /conversations/:id/membership', {
+export function useLeave() {
+  const exit = useExit();
+  return useApiMutation('DELETE /conversations/:id/membership', {
     invalidates: [...LISTS, 'GET /events', 'GET /events/:id', 'GET /events/:id/attendees'],
-    onSuccess: () => goBack('/chat'),
+    onSuccess: () => exit.back('/chat'),
   });
+}
 
 export function ConversationMenu({ conversation }: { conversation: ApiResponse<'GET /conversations/:id'> }) {
   const t = useTexts();
@@ -34,6 +36,7 @@ export function ConversationMenu({ conversation }: { conversation: ApiResponse<'
   const params = { id };
   const [muted, toggleMute] = useMute(id, conversation.muted, t('mute'));
   const leave = useLeave();
+  const exit = useExit();
 
   const memberItems = members.map((member) => ({
     label: member.displayName,
@@ -73,7 +76,7 @@ export function ConversationMenu({ conversation }: { conversation: ApiResponse<'
           onPress: toggleMute,
         },
         { label: t('leave'), icon: LogOut, danger: true, onPress: askToLeave },
-        peer && blockItem(peer, () => goBack('/chat')),
+        peer && blockItem(peer, () => exit.back('/chat')),
       ],
       nameOf(conversation),
     );

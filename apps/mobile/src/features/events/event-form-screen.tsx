@@ -1,7 +1,7 @@
 import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import { eventDetails, isEventSpan, type CommunityEvent } from '@spotter/domain/events/endpoints';
 import { daysAfter } from '@spotter/domain/time/days-after';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
@@ -9,12 +9,12 @@ import { useController } from 'react-hook-form';
 import { sendMessage } from '@/features/chat';
 import { useMe } from '@/platform/me';
 import { newId } from '@/platform/new-id';
-import { useApiMutation, useApiQuery } from '@/platform/queries';
+import { useApiMutation, useApiQueryToEdit } from '@/platform/queries';
 import { Button } from '@/ui/button';
 import { DateTimeFields, dayAndTime, dayAndTimeOf } from '@/ui/date-time-fields';
 import { TextField } from '@/ui/field';
 import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
-import { goBack } from '@/ui/go-back';
+import { useExit } from '@/ui/go-back';
 import { IconButton } from '@/ui/icon-button';
 import { LocationPicker } from '@/ui/location-picker';
 import { Screen } from '@/ui/screen';
@@ -45,6 +45,7 @@ function valuesOf(event?: CommunityEvent) {
 
 function EventForm({ event }: { event?: CommunityEvent }) {
   const t = useTexts();
+  const exit = useExit();
   const common = useCommonTexts();
   const { chat } = useLocalSearchParams<{ chat?: string }>();
   const { homeAirport } = useMe();
@@ -56,8 +57,8 @@ function EventForm({ event }: { event?: CommunityEvent }) {
     async onSubmit(body) {
       await save.mutateAsync({ params: { id }, body });
       if (chat) await sendMessage(chat, { link: `/event/${id}`, body: body.title }, body.title);
-      if (event) goBack(`/event/${id}`);
-      else router.replace(`/event/${id}`);
+      if (event) exit.back(`/event/${id}`);
+      else exit.to(`/event/${id}`);
     },
   });
   useDiscardGuard(form);
@@ -116,7 +117,7 @@ function EventForm({ event }: { event?: CommunityEvent }) {
 export function EventFormScreen() {
   const t = useTexts();
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
-  const query = useApiQuery('GET /events/:id', { params: { id } }, { enabled: !!id });
+  const query = useApiQueryToEdit('GET /events/:id', { params: { id } }, { enabled: !!id });
   if (!id || query.data) return <EventForm event={query.data} />;
   return (
     <Screen title={t('edit')} back="close" width="form">

@@ -6,7 +6,7 @@ import { reportItem } from '@/features/moderation';
 import { useMe } from '@/platform/me';
 import { useApiMutation } from '@/platform/queries';
 import { confirm, showMenu } from '@/ui/dialogs';
-import { goBack } from '@/ui/go-back';
+import { useExit } from '@/ui/go-back';
 import { deleteItem, editItem, shareItem } from '@/ui/menu-items';
 import { MoreButton } from '@/ui/more-button';
 import { EVENT_VIEWS } from './queries';
@@ -14,11 +14,12 @@ import { useTexts } from './texts';
 
 export function EventMenu({ event: { id, title, author }, isOn }: { event: CommunityEvent; isOn: boolean }) {
   const t = useTexts();
+  const exit = useExit();
   const isOwn = useMe().id === author?.id;
   const cancel = useApiMutation('POST /events/:id/cancel', { invalidates: EVENT_VIEWS });
   const remove = useApiMutation('DELETE /events/:id', {
     invalidates: ['GET /events'],
-    onSuccess: () => goBack('/events'),
+    onSuccess: () => exit.back('/events'),
   });
 
   async function askToCancel() {

@@ -10,7 +10,7 @@ import { useApiMutation } from '@/platform/queries';
 import { shareLink } from '@/platform/share';
 import { Divider } from '@/ui/card';
 import { showMenu } from '@/ui/dialogs';
-import { goBack } from '@/ui/go-back';
+import { useExit } from '@/ui/go-back';
 import { deleteItem, editItem, shareItem } from '@/ui/menu-items';
 import { VStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
@@ -40,11 +40,12 @@ function useModeratorItems({ id, pinned, locked }: Thread) {
 
 export function OpeningPost({ thread }: { thread: Thread }) {
   const t = useTexts();
+  const exit = useExit();
   const me = useMe();
   const moderatorItems = useModeratorItems(thread);
   const remove = useApiMutation('DELETE /threads/:id', {
     invalidates: ['GET /threads', 'GET /feed'],
-    onSuccess: () => goBack('/forum'),
+    onSuccess: () => exit.back('/forum'),
   });
   const { id, title, author } = thread;
   const isOwn = me.id === author?.id;

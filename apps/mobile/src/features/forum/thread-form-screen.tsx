@@ -1,14 +1,14 @@
 import { threadInput, type Thread } from '@spotter/domain/forum/endpoints';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useImageField } from '@/features/attachments';
 import { newId } from '@/platform/new-id';
-import { useApiMutation, useApiQuery } from '@/platform/queries';
+import { useApiMutation, useApiQueryToEdit } from '@/platform/queries';
 import { Chip, ChipRow } from '@/ui/chip';
 import { TextField } from '@/ui/field';
 import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
-import { goBack } from '@/ui/go-back';
+import { useExit } from '@/ui/go-back';
 import { Labelled } from '@/ui/input';
 import { Screen } from '@/ui/screen';
 import { StateView } from '@/ui/state-view';
@@ -18,6 +18,7 @@ import { useTexts } from './texts';
 
 function ThreadForm({ thread, categoryId }: { thread?: Thread; categoryId?: string }) {
   const t = useTexts();
+  const exit = useExit();
   const common = useCommonTexts();
   const categories = useCategories();
   const [id] = useState(() => thread?.id ?? newId());
@@ -34,8 +35,8 @@ function ThreadForm({ thread, categoryId }: { thread?: Thread; categoryId?: stri
     },
     async onSubmit(body) {
       await save.mutateAsync({ params: { id }, body });
-      if (thread) goBack(`/thread/${id}`);
-      else router.replace(`/thread/${id}`);
+      if (thread) exit.back(`/thread/${id}`);
+      else exit.to(`/thread/${id}`);
     },
   });
   useDiscardGuard(form);
@@ -80,7 +81,7 @@ function ThreadForm({ thread, categoryId }: { thread?: Thread; categoryId?: stri
 export function ThreadFormScreen() {
   const t = useTexts();
   const { id = '', category } = useLocalSearchParams<{ id?: string; category?: string }>();
-  const query = useApiQuery('GET /threads/:id', { params: { id } }, { enabled: !!id });
+  const query = useApiQueryToEdit('GET /threads/:id', { params: { id } }, { enabled: !!id });
   if (!id || query.data)
     return <ThreadForm thread={query.data} categoryId={query.data?.categoryId ?? category} />;
   return (

@@ -5,7 +5,7 @@ import Plane from 'lucide-react-native/icons/plane';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { AircraftFields } from '@/features/aircraft';
-import { cachedItems, useApiQuery } from '@/platform/queries';
+import { cachedItems, useApiQueryToEdit } from '@/platform/queries';
 import { toast } from '@/platform/toast';
 import { confirmDelete } from '@/ui/dialogs';
 import { TextField } from '@/ui/field';
@@ -83,21 +83,20 @@ export function EntryScreen() {
   const t = useTexts();
   const { id } = useLocalSearchParams<{ id: string }>();
   const [unsent] = useState(useUnsentChanges().get(id)?.entry);
-  const query = useApiQuery(
+  const listed = cachedItems('GET /logbook/entries').find((each) => each.id === id);
+  const query = useApiQueryToEdit(
     'GET /logbook/entries/:id',
     { params: { id } },
-    { persist: false, staleTime: 0, enabled: !unsent },
+    { persist: false, enabled: !unsent, offline: listed },
   );
   if (unsent) return <EntryForm entry={unsent} />;
 
-  const listed = cachedItems('GET /logbook/entries').find((each) => each.id === id);
-  // The form keeps the values that it starts with, so it waits for fresh ones unless there is no network.
-  const entry = query.isFetchedAfterMount ? query.data : query.isPaused ? listed : undefined;
+  const entry = query.data;
   if (entry?.postId) return <Redirect href={entryLink(entry)} />;
   if (entry) return <EntryForm entry={{ ...entry, registration: entry.registration ?? '' }} />;
   return (
     <Screen title={t('entry')} width="form">
-      <StateView query={{ ...query, data: undefined }}>{() => null}</StateView>
+      <StateView query={query}>{() => null}</StateView>
     </Screen>
   );
 }

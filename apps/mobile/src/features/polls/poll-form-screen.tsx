@@ -7,12 +7,12 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { newId } from '@/platform/new-id';
-import { useApiMutation, useApiQuery } from '@/platform/queries';
+import { useApiMutation, useApiQueryToEdit } from '@/platform/queries';
 import { Button } from '@/ui/button';
 import { DateTimeFields, dayAndTime, dayAndTimeOf } from '@/ui/date-time-fields';
 import { TextField } from '@/ui/field';
 import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
-import { goBack } from '@/ui/go-back';
+import { useExit } from '@/ui/go-back';
 import { IconButton } from '@/ui/icon-button';
 import { Screen } from '@/ui/screen';
 import { StateView } from '@/ui/state-view';
@@ -31,6 +31,7 @@ const valuesOf = (poll?: Poll) => ({
 
 function PollForm({ poll }: { poll?: Poll }) {
   const t = useTexts();
+  const exit = useExit();
   const common = useCommonTexts();
   const [id] = useState(() => poll?.id ?? newId());
   const save = useApiMutation('PUT /polls/:id', { invalidates: POLL_VIEWS, onError: false });
@@ -38,7 +39,7 @@ function PollForm({ poll }: { poll?: Poll }) {
     defaultValues: valuesOf(poll),
     async onSubmit(body) {
       await save.mutateAsync({ params: { id }, body });
-      goBack('/polls');
+      exit.back('/polls');
     },
   });
   useDiscardGuard(form);
@@ -97,7 +98,7 @@ function PollForm({ poll }: { poll?: Poll }) {
 export function PollFormScreen() {
   const t = useTexts();
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
-  const query = useApiQuery('GET /polls/:id', { params: { id } }, { enabled: !!id });
+  const query = useApiQueryToEdit('GET /polls/:id', { params: { id } }, { enabled: !!id });
   if (!id || query.data) return <PollForm poll={query.data} />;
   return (
     <Screen title={t('edit')} back="close" width="form">

@@ -6,7 +6,7 @@ import { useMe } from '@/platform/me';
 import { updateAnswers, useApiMutation } from '@/platform/queries';
 import { queryClient } from '@/platform/query-client';
 import { Card } from '@/ui/card';
-import { goBack } from '@/ui/go-back';
+import { useExit } from '@/ui/go-back';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
@@ -15,6 +15,7 @@ import { useTexts } from './texts';
 
 export function HomeAirportScreen() {
   const t = useTexts();
+  const exit = useExit();
   const format = useFormat();
   const { homeAirport } = useMe();
   const focusAirports = regionalAirports
@@ -26,7 +27,7 @@ export function HomeAirportScreen() {
       updateAnswers('GET /me', () => me);
       // Alerts, highlights and maps all depend on it.
       void queryClient.invalidateQueries();
-      goBack('/settings');
+      exit.back('/settings');
     },
   });
   const choose = (iata: string | null) => !save.isPending && save.mutate({ body: { homeAirport: iata } });

@@ -2,7 +2,7 @@ import { canModerate } from '@spotter/domain/account/member';
 import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import type { Point } from '@spotter/domain/api/schemas';
 import { MAX_FIX_METRES, spotDetails, type Spot } from '@spotter/domain/spots/spot';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useImageField } from '@/features/attachments';
@@ -10,18 +10,18 @@ import { api } from '@/platform/api';
 import { useLocation } from '@/platform/location';
 import { useMe } from '@/platform/me';
 import { newId } from '@/platform/new-id';
-import { useApiQuery } from '@/platform/queries';
+import { useApiQuery, useApiQueryToEdit } from '@/platform/queries';
 import { Columns } from '@/ui/columns';
 import { SwitchField, TextField } from '@/ui/field';
 import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
-import { goBack } from '@/ui/go-back';
+import { useExit } from '@/ui/go-back';
 import { AIRPORT_ZOOM } from '@/ui/map';
 import { Screen } from '@/ui/screen';
 import { StateView } from '@/ui/state-view';
 import { useCommonTexts } from '@/ui/texts';
 import { NumberField } from './number-field';
 import { PositionField } from './position-field';
-import { showChangedSpot, useSpot } from './queries';
+import { showChangedSpot } from './queries';
 import { RunwayChips } from './runway-chips';
 import { useTexts } from './texts';
 
@@ -48,6 +48,7 @@ function useSurroundings(position: Point | null) {
 
 function SpotForm({ spot, start }: { spot?: Spot; start?: Point }) {
   const t = useTexts();
+  const exit = useExit();
   const common = useCommonTexts();
   const moderator = canModerate(useMe().role);
   const [id] = useState(() => spot?.id ?? newId());
@@ -62,8 +63,8 @@ function SpotForm({ spot, start }: { spot?: Spot; start?: Point }) {
     async onSubmit(details) {
       const body = { ...details, position: placed ?? (spot ? undefined : (fix ?? undefined)) };
       showChangedSpot(await api('PUT /spots/:id', { params: { id }, body }));
-      if (spot) goBack(`/spot/${id}`);
-      else router.replace(`/spot/${id}`);
+      if (spot) exit.back(`/spot/${id}`);
+      else exit.to(`/spot/${id}`);
     },
   });
   useDiscardGuard(form);
@@ -135,7 +136,8 @@ export function NewSpotScreen() {
 
 export function EditSpotScreen() {
   const t = useTexts();
-  const query = useSpot(useLocalSearchParams<{ id: string }>().id);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useApiQueryToEdit('GET /spots/:id', { params: { id } });
   if (query.data) return <SpotForm spot={query.data} />;
   return (
     <Screen title={t('editTitle')} back="close" width="form">

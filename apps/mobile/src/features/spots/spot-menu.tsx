@@ -13,7 +13,7 @@ import { present, showMenu } from '@/ui/dialogs';
 import { TextField } from '@/ui/field';
 import { useForm } from '@/ui/form';
 import { FormSheet } from '@/ui/form-sheet';
-import { goBack } from '@/ui/go-back';
+import { useExit } from '@/ui/go-back';
 import { deleteItem, editItem, shareItem } from '@/ui/menu-items';
 import { MoreButton } from '@/ui/more-button';
 import { refreshSpotLists, showChangedSpot } from './queries';
@@ -43,13 +43,14 @@ function CloseSheet({ id, onClose }: { id: string; onClose: () => void }) {
 
 export function SpotMenu({ spot }: { spot: Spot }) {
   const t = useTexts();
+  const exit = useExit();
   const me = useMe();
   const params = { id: spot.id };
   const [own, moderator] = [spot.creatorId === me.id, canModerate(me.role)];
   const reopen = useApiMutation('DELETE /spots/:id/closure', { onSuccess: showChangedSpot });
   const remove = useApiMutation('DELETE /spots/:id', {
     onSuccess() {
-      goBack('/map');
+      exit.back('/map');
       void refreshSpotLists();
     },
   });

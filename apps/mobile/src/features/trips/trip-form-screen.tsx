@@ -5,11 +5,11 @@ import { Controller } from 'react-hook-form';
 import { AirportPicker } from '@/features/aircraft';
 import { useMe } from '@/platform/me';
 import { newId } from '@/platform/new-id';
-import { useApiMutation, useApiQuery } from '@/platform/queries';
+import { useApiMutation, useApiQueryToEdit } from '@/platform/queries';
 import { toast } from '@/platform/toast';
 import { DateField, TextField } from '@/ui/field';
 import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
-import { goBack } from '@/ui/go-back';
+import { useExit } from '@/ui/go-back';
 import { RadioField } from '@/ui/radio-field';
 import { Screen } from '@/ui/screen';
 import { optionsOf } from '@/ui/segmented';
@@ -20,6 +20,7 @@ import { useTexts } from './texts';
 
 function TripForm({ trip, day = '' }: { trip?: Trip; day?: string }) {
   const t = useTexts();
+  const exit = useExit();
   const common = useCommonTexts();
   const { homeAirport } = useMe();
   const [id] = useState(() => trip?.id ?? newId());
@@ -35,7 +36,7 @@ function TripForm({ trip, day = '' }: { trip?: Trip; day?: string }) {
     async onSubmit(body) {
       await save.mutateAsync({ params: { id }, body });
       toast.success(common('saved'));
-      goBack('/trips');
+      exit.back('/trips');
     },
   });
   useDiscardGuard(form);
@@ -88,7 +89,7 @@ function TripForm({ trip, day = '' }: { trip?: Trip; day?: string }) {
 export function TripFormScreen() {
   const t = useTexts();
   const { id = '', day } = useLocalSearchParams<{ id?: string; day?: string }>();
-  const trip = useApiQuery('GET /trips/:id', { params: { id } }, { enabled: !!id });
+  const trip = useApiQueryToEdit('GET /trips/:id', { params: { id } }, { enabled: !!id });
   if (!id || trip.data) return <TripForm trip={trip.data} day={day} />;
   return (
     <Screen width="form" back="close" title={t('edit')}>

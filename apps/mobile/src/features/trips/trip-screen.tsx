@@ -17,7 +17,7 @@ import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { showMenu } from '@/ui/dialogs';
-import { goBack } from '@/ui/go-back';
+import { useExit } from '@/ui/go-back';
 import { deleteItem, editItem, shareItem } from '@/ui/menu-items';
 import { MoreButton } from '@/ui/more-button';
 import { Notice } from '@/ui/notice';
@@ -37,11 +37,12 @@ import { TripPicture } from './trip-row';
 
 function TripMenu({ trip: { id, mine, flightNo } }: { trip: Trip }) {
   const t = useTexts();
+  const exit = useExit();
   const remove = useApiMutation('DELETE /trips/:id', {
     invalidates: TRIP_VIEWS,
     onSuccess() {
       toast.success(t('deleted'));
-      goBack('/trips');
+      exit.back('/trips');
     },
   });
   const open = () =>

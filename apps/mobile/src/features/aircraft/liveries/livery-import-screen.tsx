@@ -8,7 +8,7 @@ import { toast } from '@/platform/toast';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { goBack } from '@/ui/go-back';
+import { useExit } from '@/ui/go-back';
 import { DateOrderQuestion } from '@/ui/import/date-order-question';
 import { pickTable } from '@/ui/import/pick-table';
 import { ProblemList } from '@/ui/import/problem-list';
@@ -37,6 +37,7 @@ async function previewOf({ bytes, order }: { bytes: Uint8Array; order?: DateOrde
 
 export function LiveryImportScreen() {
   const t = useTexts();
+  const exit = useExit();
   const common = useCommonTexts();
   const importTexts = useImportTexts();
   const problemText = useProblemTexts();
@@ -45,7 +46,7 @@ export function LiveryImportScreen() {
     invalidates: LIVERY_VIEWS,
     onSuccess() {
       toast.success(common('saved'));
-      goBack('/admin/liveries');
+      exit.back('/admin/liveries');
     },
   });
   const { data, error, variables } = preview;
@@ -89,7 +90,9 @@ export function LiveryImportScreen() {
       {data && <ProblemList problems={data.problems} textOf={problemText} />}
       {data && (
         <Section title={t('changes')}>
-          <Text color="muted">{t('unchanged', { count: data.rows.length - data.changes.length })}</Text>
+          {data.rows.length > data.changes.length && (
+            <Text color="muted">{t('unchanged', { count: data.rows.length - data.changes.length })}</Text>
+          )}
           {data.changes.length > 0 && (
             <Card list>
               {data.changes.slice(0, LISTED_CHANGES).map(({ registration, name, outcome }, index) => (

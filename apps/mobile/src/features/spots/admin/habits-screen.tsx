@@ -1,7 +1,7 @@
 import type { ApiResponse } from '@spotter/domain/api/client';
 import { spotEndpoints } from '@spotter/domain/spots/endpoints';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
 import { AirportPicker } from '@/features/aircraft';
 import { api } from '@/platform/api';
@@ -37,8 +37,12 @@ function HabitsForm({ airport, runways, habits, onAirportChange }: HabitsFormPro
     },
   });
   useDiscardGuard(form);
-  const { control } = form;
-  const { isDirty } = useFormState({ control });
+  const { control, reset } = form;
+  const { isDirty, isSubmitSuccessful } = useFormState({ control });
+  // The screen stays open after a save, and what is typed next needs guarding again.
+  useEffect(() => {
+    if (isSubmitSuccessful) reset((saved) => saved);
+  }, [isSubmitSuccessful, reset]);
   const { fields, append, remove, swap } = useFieldArray({ control, name: 'habits' });
 
   async function changeAirport(next: string | null) {

@@ -9,7 +9,7 @@ let last: GestureResponderEvent['nativeEvent'] | undefined;
 export function isSecondTap(event?: GestureResponderEvent) {
   const [before, tap] = [last, event?.nativeEvent];
   last = tap;
-  if (!before || !tap) return false;
+  if (!before || !tap?.pageX) return false;
   const distance = Math.hypot(tap.pageX - before.pageX, tap.pageY - before.pageY);
   return tap.timestamp - before.timestamp < WITHIN_MS && distance < WITHIN_POINTS;
 }

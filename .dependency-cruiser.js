@@ -13,6 +13,13 @@ export default {
     forbid('app-holds-no-server-code', { path: APP }, { path: '^apps/server' }),
     forbid('server-holds-no-app-code', { path: SERVER }, { path: '^apps/mobile' }),
 
+    // It needs Intl polyfills there.
+    forbid(
+      'the-app-runs-in-hermes',
+      { path: `${APP}/app/` },
+      { path: 'node_modules/@date-fns/tz/', reachable: true },
+    ),
+
     forbid('app-features-import-no-routes', { path: `${APP}/features/` }, { path: `${APP}/app/` }),
     forbid(
       'app-base-imports-no-features',

@@ -1,5 +1,5 @@
 import { groupBursts, MAX_DAY_PHOTOS } from '@spotter/domain/logbook/day/bursts';
-import { instantOf } from '@spotter/domain/logbook/day/camera-clock';
+import { berlinInstantOf } from '@spotter/domain/time/berlin';
 import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
 import { api } from '@/platform/api';
@@ -37,8 +37,9 @@ function PhotoChooser({ onRead }: { onRead: (day: Day) => void }) {
     const onProgress = (done: number) => setProgress({ done, total: files.length });
     onProgress(0);
     const { picked, refused } = await inspectFiles(files, { kinds: KINDS, onProgress });
+    // A camera that is set to another zone is a wrong clock, which a confirmation corrects.
     const shots = picked.flatMap((photo) =>
-      photo.capture.takenAt ? [{ ...photo, at: instantOf(photo.capture.takenAt) }] : [],
+      photo.capture.takenAt ? [{ ...photo, at: berlinInstantOf(photo.capture.takenAt) }] : [],
     );
     const skipped = [...refused, ...picked.filter(({ capture }) => !capture.takenAt)].map(({ name }) => name);
     const airport = (await airportOf(shots)) ?? homeAirport;

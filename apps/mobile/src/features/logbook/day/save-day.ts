@@ -1,5 +1,5 @@
-import { wallClockOf } from '@spotter/domain/logbook/day/camera-clock';
 import { MAX_ENTRIES_AT_ONCE } from '@spotter/domain/logbook/entry';
+import { berlinClockOf } from '@spotter/domain/time/berlin';
 import { createDraft } from '@/features/posts';
 import { saveEntries } from '../queries';
 import type { Choice } from './types';
@@ -7,7 +7,7 @@ import type { Choice } from './types';
 /** Safe to repeat after a failure: entries and drafts take their ids from the choices. */
 export async function saveDay(airport: string | null, confirmed: (Choice & { at: number })[]) {
   const entries = confirmed.map(({ entryId, registration, movement, at }) => {
-    const takenAt = wallClockOf(at);
+    const takenAt = berlinClockOf(at);
     return {
       id: entryId,
       registration,
@@ -31,7 +31,7 @@ export async function saveDay(airport: string | null, confirmed: (Choice & { at:
       airport: airport ?? undefined,
       aircraftType: movement?.typeIcao ?? undefined,
       airline: movement?.airlineIcao ?? undefined,
-      takenAt: wallClockOf(at),
+      takenAt: berlinClockOf(at),
     });
   }
 }

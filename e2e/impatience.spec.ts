@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { button } from './support/locators.ts';
 import { expect, test, type Member } from './support/test.ts';
 
@@ -60,22 +60,48 @@ test('a log line that is being edited keeps its input when the signal returns', 
   await expect(page.getByLabel('Notiz', { exact: true })).toHaveValue('Im Gegenlicht');
 });
 
-test('closing a form that is still saving goes back only once', async ({ member }) => {
-  const anna = await member();
+async function closeWhileSaving(anna: Member) {
   const { page } = anna;
   const { id } = await openOwnEvent(anna);
   await edit(page);
   await page.getByLabel('Titel').fill('Spätschicht');
-  const held = new Promise<() => Promise<void>>((resolve) =>
-    page.route(`**/api/events/${id}`, (route) => resolve(() => route.continue()), { times: 1 }),
+  const held = new Promise<Route>((resolve) =>
+    page.route(`**/api/events/${id}`, (route) =>
+      route.request().method() === 'PUT' ? resolve(route) : route.continue(),
+    ),
   );
   await button(page, 'Speichern').click();
-  const release = await held;
+  const save = await held;
   await button(page, 'Schließen').click();
   await expect(page.getByLabel('Titel')).toBeHidden();
-  await release();
-  await expect(page.getByRole('heading', { name: 'Spätschicht' })).toBeVisible();
-  await expect(page).toHaveURL(`/event/${id}`);
+  return { id, save };
+}
+
+test('closing a form that is still saving goes back only once', async ({ member }) => {
+  const anna = await member();
+  const { id, save } = await closeWhileSaving(anna);
+  await save.continue();
+  await expect(anna.page.getByRole('heading', { name: 'Spätschicht' })).toBeVisible();
+  await expect(anna.page).toHaveURL(`/event/${id}`);
+});
+
+test('a save that fails after its form was closed says so', async ({ member }) => {
+  const anna = await member();
+  const { save } = await closeWhileSaving(anna);
+  await save.fulfill({ status: 429, json: { error: { code: 'rate_limited', message: 'Too many.' } } });
+  await expect(anna.page.getByRole('alert')).toContainText('zu viel auf einmal');
+});
+
+test('runway habits are guarded again after a save that changed nothing', async ({ member }) => {
+  const { page } = await member({ role: 'admin', homeAirport: 'FRA' });
+  await page.goto('/admin');
+  await page.getByRole('link', { name: /^Pistennutzung/ }).click();
+  await button(page, 'Speichern').click();
+  await expect(page.getByText('Gespeichert')).toBeVisible();
+  await expect(button(page, 'Speichern')).toBeEnabled();
+  await button(page, /^Konzept hinzufügen/).click();
+  await button(page, 'Zurück').click();
+  await expect(button(page, 'Verwerfen')).toBeVisible();
 });
 
 test('a double tap does not decide the proposal that moves up', async ({ member }) => {

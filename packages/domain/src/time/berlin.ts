@@ -16,7 +16,7 @@ export function berlinClockOf(time: Date | string | number) {
     second: '2-digit',
     hourCycle: 'h23',
   });
-  const [day, month, year, ...timeOfDay] = clock.format(new Date(time)).split(/\D+/);
+  const [day, month, year, ...timeOfDay] = clock.format(new Date(time)).match(/\d+/g) ?? [];
   return `${year}-${month}-${day}T${timeOfDay.join(':')}`;
 }
 

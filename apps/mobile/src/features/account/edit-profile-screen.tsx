@@ -5,8 +5,8 @@ import { queryClient } from '@/platform/query-client';
 import { TextField } from '@/ui/field';
 import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
 import { useExit } from '@/ui/go-back';
+import { PendingForm } from '@/ui/pending-form';
 import { Screen } from '@/ui/screen';
-import { StateView } from '@/ui/state-view';
 import { useCommonTexts } from '@/ui/texts';
 import { AvatarField, useAvatarChoice } from './avatar-field';
 import { NameField } from './credential-fields';
@@ -50,9 +50,5 @@ export function EditProfileScreen() {
   const t = useTexts();
   const query = useApiQueryToEdit('GET /me', {});
   if (query.data) return <ProfileForm me={query.data} />;
-  return (
-    <Screen title={t('editProfile')} width="form">
-      <StateView query={query}>{() => null}</StateView>
-    </Screen>
-  );
+  return <PendingForm title={t('editProfile')} query={query} />;
 }

@@ -17,9 +17,9 @@ import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
 import { useExit } from '@/ui/go-back';
 import { IconButton } from '@/ui/icon-button';
 import { LocationPicker } from '@/ui/location-picker';
+import { PendingForm } from '@/ui/pending-form';
 import { Screen } from '@/ui/screen';
 import { HStack } from '@/ui/stack';
-import { StateView } from '@/ui/state-view';
 import { useCommonTexts } from '@/ui/texts';
 import { EVENT_VIEWS } from './queries';
 import { useTexts } from './texts';
@@ -119,9 +119,5 @@ export function EventFormScreen() {
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
   const query = useApiQueryToEdit('GET /events/:id', { params: { id } }, { enabled: !!id });
   if (!id || query.data) return <EventForm event={query.data} />;
-  return (
-    <Screen title={t('edit')} back="close" width="form">
-      <StateView query={query}>{() => null}</StateView>
-    </Screen>
-  );
+  return <PendingForm title={t('edit')} back="close" query={query} />;
 }

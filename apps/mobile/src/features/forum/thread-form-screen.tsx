@@ -10,8 +10,8 @@ import { TextField } from '@/ui/field';
 import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
 import { useExit } from '@/ui/go-back';
 import { Labelled } from '@/ui/input';
+import { PendingForm } from '@/ui/pending-form';
 import { Screen } from '@/ui/screen';
-import { StateView } from '@/ui/state-view';
 import { useCommonTexts } from '@/ui/texts';
 import { THREAD_VIEWS, useCategories } from './queries';
 import { useTexts } from './texts';
@@ -84,9 +84,5 @@ export function ThreadFormScreen() {
   const query = useApiQueryToEdit('GET /threads/:id', { params: { id } }, { enabled: !!id });
   if (!id || query.data)
     return <ThreadForm thread={query.data} categoryId={query.data?.categoryId ?? category} />;
-  return (
-    <Screen title={t('editTopic')} back="close" width="form">
-      <StateView query={query}>{() => null}</StateView>
-    </Screen>
-  );
+  return <PendingForm title={t('editTopic')} back="close" query={query} />;
 }

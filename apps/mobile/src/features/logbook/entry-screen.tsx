@@ -13,8 +13,8 @@ import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
 import { goBack } from '@/ui/go-back';
 import { IconButton } from '@/ui/icon-button';
 import { Notice } from '@/ui/notice';
+import { PendingForm } from '@/ui/pending-form';
 import { Screen } from '@/ui/screen';
-import { StateView } from '@/ui/state-view';
 import { useCommonTexts } from '@/ui/texts';
 import { entryLink } from './entry-row';
 import { LocationField } from './location-field';
@@ -94,9 +94,5 @@ export function EntryScreen() {
   const entry = query.data;
   if (entry?.postId) return <Redirect href={entryLink(entry)} />;
   if (entry) return <EntryForm entry={{ ...entry, registration: entry.registration ?? '' }} />;
-  return (
-    <Screen title={t('entry')} width="form">
-      <StateView query={query}>{() => null}</StateView>
-    </Screen>
-  );
+  return <PendingForm title={t('entry')} query={query} />;
 }

@@ -14,8 +14,8 @@ import { TextField } from '@/ui/field';
 import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
 import { useExit } from '@/ui/go-back';
 import { IconButton } from '@/ui/icon-button';
+import { PendingForm } from '@/ui/pending-form';
 import { Screen } from '@/ui/screen';
-import { StateView } from '@/ui/state-view';
 import { useCommonTexts } from '@/ui/texts';
 import { POLL_VIEWS } from './queries';
 import { useTexts } from './texts';
@@ -100,9 +100,5 @@ export function PollFormScreen() {
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
   const query = useApiQueryToEdit('GET /polls/:id', { params: { id } }, { enabled: !!id });
   if (!id || query.data) return <PollForm poll={query.data} />;
-  return (
-    <Screen title={t('edit')} back="close" width="form">
-      <StateView query={query}>{() => null}</StateView>
-    </Screen>
-  );
+  return <PendingForm title={t('edit')} back="close" query={query} />;
 }

@@ -16,8 +16,8 @@ import { SwitchField, TextField } from '@/ui/field';
 import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
 import { useExit } from '@/ui/go-back';
 import { AIRPORT_ZOOM } from '@/ui/map';
+import { PendingForm } from '@/ui/pending-form';
 import { Screen } from '@/ui/screen';
-import { StateView } from '@/ui/state-view';
 import { useCommonTexts } from '@/ui/texts';
 import { NumberField } from './number-field';
 import { PositionField } from './position-field';
@@ -139,9 +139,5 @@ export function EditSpotScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQueryToEdit('GET /spots/:id', { params: { id } });
   if (query.data) return <SpotForm spot={query.data} />;
-  return (
-    <Screen title={t('editTitle')} back="close" width="form">
-      <StateView query={query}>{() => null}</StateView>
-    </Screen>
-  );
+  return <PendingForm title={t('editTitle')} back="close" query={query} />;
 }

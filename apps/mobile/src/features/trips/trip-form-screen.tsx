@@ -10,10 +10,10 @@ import { toast } from '@/platform/toast';
 import { DateField, TextField } from '@/ui/field';
 import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
 import { useExit } from '@/ui/go-back';
+import { PendingForm } from '@/ui/pending-form';
 import { RadioField } from '@/ui/radio-field';
 import { Screen } from '@/ui/screen';
 import { optionsOf } from '@/ui/segmented';
-import { StateView } from '@/ui/state-view';
 import { useCommonTexts } from '@/ui/texts';
 import { TRIP_VIEWS } from './queries';
 import { useTexts } from './texts';
@@ -91,9 +91,5 @@ export function TripFormScreen() {
   const { id = '', day } = useLocalSearchParams<{ id?: string; day?: string }>();
   const trip = useApiQueryToEdit('GET /trips/:id', { params: { id } }, { enabled: !!id });
   if (!id || trip.data) return <TripForm trip={trip.data} day={day} />;
-  return (
-    <Screen width="form" back="close" title={t('edit')}>
-      <StateView query={trip}>{() => null}</StateView>
-    </Screen>
-  );
+  return <PendingForm title={t('edit')} back="close" query={trip} />;
 }

@@ -2,8 +2,7 @@ import { point } from '@spotter/domain/api/schemas';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { newId } from '@/platform/new-id';
-import { Screen } from '@/ui/screen';
-import { StateView } from '@/ui/state-view';
+import { PendingForm } from '@/ui/pending-form';
 import { emptyDraft, type Draft } from './draft';
 import { useDrafts } from './drafts';
 import { EditPost } from './edit-post';
@@ -49,9 +48,5 @@ export function ComposeScreen() {
   const drafts = useDrafts();
   if (params.edit) return <EditPost id={params.edit} />;
   if (drafts.data && drafts.isFetchedAfterMount) return <Composer drafts={drafts.data} params={params} />;
-  return (
-    <Screen title={t('title')} width="form" back="close">
-      <StateView query={drafts}>{() => null}</StateView>
-    </Screen>
-  );
+  return <PendingForm title={t('title')} back="close" query={drafts} />;
 }

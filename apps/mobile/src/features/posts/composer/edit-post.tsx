@@ -7,8 +7,8 @@ import { toast } from '@/platform/toast';
 import { Button } from '@/ui/button';
 import { confirmDiscard } from '@/ui/dialogs';
 import { goBack } from '@/ui/go-back';
+import { PendingForm } from '@/ui/pending-form';
 import { Screen } from '@/ui/screen';
-import { StateView } from '@/ui/state-view';
 import { useCommonTexts } from '@/ui/texts';
 import { DetailsFields, faultOf } from './details-fields';
 import type { Details } from './draft';
@@ -79,9 +79,5 @@ export function EditPost({ id }: { id: string }) {
   const t = useTexts();
   const post = useApiQuery('GET /posts/:id', { params: { id } });
   if (post.data) return <EditForm post={post.data} />;
-  return (
-    <Screen title={t('editTitle')} width="form" back="close">
-      <StateView query={post}>{() => null}</StateView>
-    </Screen>
-  );
+  return <PendingForm title={t('editTitle')} back="close" query={post} />;
 }

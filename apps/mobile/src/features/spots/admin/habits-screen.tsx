@@ -11,8 +11,8 @@ import { toast } from '@/platform/toast';
 import { Button } from '@/ui/button';
 import { confirmDiscard } from '@/ui/dialogs';
 import { SubmitButton, useDiscardGuard, useForm } from '@/ui/form';
+import { PendingForm } from '@/ui/pending-form';
 import { Screen } from '@/ui/screen';
-import { StateView } from '@/ui/state-view';
 import { Text } from '@/ui/text';
 import { useCommonTexts } from '@/ui/texts';
 import { refreshSpotLists } from '../queries';
@@ -91,9 +91,5 @@ export function HabitsScreen() {
       />
     );
   }
-  return (
-    <Screen title={t('habitsTitle')} width="form">
-      <StateView query={query}>{() => null}</StateView>
-    </Screen>
-  );
+  return <PendingForm title={t('habitsTitle')} query={query} />;
 }

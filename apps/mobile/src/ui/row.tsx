@@ -12,8 +12,10 @@ interface RowProps extends PressProps, Pick<ViewProps, 'style' | 'role' | 'aria-
   title: ReactNode;
   subtitle?: ReactNode;
   mono?: boolean;
-  /** Shown on a tile. For a photo or an avatar, use `leading`. */
+  /** Shown on a tile. Large text takes its room, and the picture's. */
   icon?: IconType;
+  picture?: ReactNode;
+  /** What stays with large text, such as an avatar or a code. */
   leading?: ReactNode;
   /** Beside the title. */
   badge?: ReactNode;
@@ -30,8 +32,21 @@ interface RowProps extends PressProps, Pick<ViewProps, 'style' | 'role' | 'aria-
 const LEAST_WIDTH = 90;
 
 export function Row(props: RowProps) {
-  const { title, subtitle, mono, icon, leading, badge, trailing, action, tall, danger, style, ...press } =
-    props;
+  const {
+    title,
+    subtitle,
+    mono,
+    icon,
+    picture,
+    leading,
+    badge,
+    trailing,
+    action,
+    tall,
+    danger,
+    style,
+    ...press
+  } = props;
   const styles = useStyles();
   const fontScale = useFontScale();
   const { largeText } = useLayout();
@@ -46,6 +61,7 @@ export function Row(props: RowProps) {
             <Icon icon={icon} color={ink} size={20} />
           </View>
         )}
+        {!largeText && picture}
         {leading}
         <View style={[styles.beside, largeText && styles.wrapping]}>
           <View style={[styles.texts, room || styles.fill]}>

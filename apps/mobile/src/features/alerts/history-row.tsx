@@ -14,7 +14,7 @@ import { Icon } from '@/ui/icon';
 import { Photo } from '@/ui/photo';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
-import { makeStyles, useLayout } from '@/ui/theme';
+import { makeStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 
 /** As long as sightings, and with them their pages, are kept. */
@@ -32,7 +32,6 @@ export function HistoryRow({ alert, toldAt, first, last }: HistoryRowProps) {
   const styles = useStyles();
   const format = useFormat();
   const language = useLanguage();
-  const { largeText } = useLayout();
   const now = useNow();
   const { sightingId, registration, type, airline, livery, direction, airport, expectedAt } = alert;
   const recent = now - Date.parse(expectedAt) < WEEK_MS;
@@ -57,7 +56,7 @@ export function HistoryRow({ alert, toldAt, first, last }: HistoryRowProps) {
         mono
         testID="alert"
         href={recent ? `/flight/${sightingId}` : olderPage}
-        leading={!largeText && <Photo fallback={drawing} width={66} height={44} radius="thumbnail" />}
+        picture={<Photo fallback={drawing} width={66} height={44} radius="thumbnail" />}
         title={aircraftNameOf(alert)}
         badge={livery && <Icon icon={Sparkles} color="livery" size={16} />}
         subtitle={[alertSentence(alert, language), livery].filter(Boolean).join('\n')}

@@ -7,7 +7,6 @@ import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/row';
 import { VStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { useLayout } from '@/ui/theme';
 import { useTexts } from './texts';
 
 interface EntryRowProps {
@@ -24,7 +23,6 @@ export const entryLink = ({ id, postId }: Entry) => (postId ? `/post/${postId}` 
 
 export function EntryRow({ entry, href, onPress, badge, when = entry.time?.slice(0, 5) }: EntryRowProps) {
   const t = useTexts();
-  const { largeText } = useLayout();
   const { registration, airline, operator, type, model, livery, place, note, airport } = entry;
   const aircraft = [airline ? airlineName(airline) : operator, type ? typeName(type) : model];
   const lines = [aircraft, [place, note?.replace(/\s+/g, ' ')]].map((parts) => dotted(...parts));
@@ -35,7 +33,7 @@ export function EntryRow({ entry, href, onPress, badge, when = entry.time?.slice
       href={href}
       onPress={onPress}
       mono={!!registration}
-      leading={!largeText && <AircraftThumbnail {...entry} />}
+      picture={<AircraftThumbnail {...entry} />}
       title={registration ?? t('noRegistration')}
       badge={badge ?? (!!livery && <Icon icon={Sparkles} color="livery" size={16} />)}
       subtitle={lines.filter(Boolean).join('\n')}

@@ -65,9 +65,7 @@ export function SightingRow({ sighting }: { sighting: ListedSighting }) {
         mono
         testID="sighting"
         href={`/flight/${id}`}
-        leading={
-          hasPicture && <FlightPicture sighting={sighting} width={84} height={56} radius="thumbnail" />
-        }
+        picture={<FlightPicture sighting={sighting} width={84} height={56} radius="thumbnail" />}
         title={nameOf(sighting) ?? t('unknownAircraft')}
         badge={<ChangeBadge sighting={sighting} />}
         subtitle={<Subtitle sighting={sighting} />}

@@ -7,7 +7,6 @@ import { AircraftIllustration } from '@/ui/aircraft-illustration';
 import { Photo } from '@/ui/photo';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
-import { useLayout } from '@/ui/theme';
 import { useTexts } from './texts';
 
 export function useTravellerName() {
@@ -30,14 +29,13 @@ export function TripPicture({ trip, ...frame }: { trip: Trip } & ComponentProps<
 export function TripRow({ trip }: { trip: Trip }) {
   const format = useFormat();
   const travellerName = useTravellerName();
-  const { largeText } = useLayout();
   const [movement] = trip.movements;
   return (
     <Row
       tall
       mono
       href={`/trip/${trip.id}`}
-      leading={!largeText && <TripPicture trip={trip} width={84} height={56} radius="thumbnail" />}
+      picture={<TripPicture trip={trip} width={84} height={56} radius="thumbnail" />}
       title={`${trip.fromAirport} → ${trip.toAirport}`}
       subtitle={dotted(trip.flightNo, movement?.registration, travellerName(trip))}
       trailing={

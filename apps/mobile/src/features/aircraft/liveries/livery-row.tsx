@@ -3,7 +3,6 @@ import { dotted } from '@spotter/domain/text/dotted';
 import type { ComponentProps } from 'react';
 import { useFormat } from '@/platform/format';
 import { Row } from '@/ui/row';
-import { useLayout } from '@/ui/theme';
 import { AircraftThumbnail } from '../aircraft-thumbnail';
 import { aircraftLine } from '../names';
 import { useTexts } from './texts';
@@ -15,7 +14,6 @@ interface LiveryRowProps extends Pick<ComponentProps<typeof Row>, 'href' | 'badg
 export function LiveryRow({ livery, ...row }: LiveryRowProps) {
   const t = useTexts();
   const format = useFormat();
-  const { largeText } = useLayout();
   const { registration, name, type, airline, startsOn, endsOn } = livery;
   const period = [
     startsOn && t('since', { day: format.date(startsOn) }),
@@ -26,7 +24,7 @@ export function LiveryRow({ livery, ...row }: LiveryRowProps) {
       {...row}
       tall
       mono
-      leading={!largeText && <AircraftThumbnail type={type} airline={airline} livery={name} />}
+      picture={<AircraftThumbnail type={type} airline={airline} livery={name} />}
       title={registration}
       subtitle={[dotted(name, ...period), aircraftLine(livery)].filter(Boolean).join('\n')}
     />

@@ -60,8 +60,10 @@ begin
   where ((tg_table_name = 'events' and id = new.id) or (tg_table_name = 'profiles' and author_id = new.id))
     and ends_at > private.now() and not cancelled;
   -- Earlier notices hold its words.
-  delete from public.notifications using public.rsvps
-  where tg_table_name = 'events' and event_id = new.id and user_id = member_id and link = '/event/' || new.id;
+  perform private.withdraw_notice(key) from (
+    select distinct key from public.notifications join public.rsvps on user_id = member_id
+    where tg_table_name = 'events' and event_id = new.id and link = '/event/' || new.id
+  ) as earlier;
   return null;
 end $$;
 

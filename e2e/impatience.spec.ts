@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page, Route } from '@playwright/test';
+import { uploadPost } from '../apps/server/src/testing/posts.ts';
 import { button } from './support/locators.ts';
 import { expect, test, type Member } from './support/test.ts';
 
@@ -39,6 +40,17 @@ test('a form starts from what another device has saved since', async ({ member }
   await anna.api('PUT /events/:id', { params, body: { ...EVENT, location: 'Auf der Brücke' } });
   await edit(anna.page);
   await expect(anna.page.getByLabel('Treffpunkt')).toHaveValue('Auf der Brücke');
+});
+
+test('a post’s form starts from what another device has saved since', async ({ member, server }) => {
+  const anna = await member();
+  const id = await uploadPost(anna);
+  await server.jobsDone();
+  await anna.page.goto(`/post/${id}`);
+  await expect(button(anna.page, 'Mehr')).toBeVisible();
+  await anna.api('PATCH /posts/:id', { params: { id }, body: { caption: 'Vom Laptop' } });
+  await edit(anna.page);
+  await expect(anna.page.getByLabel('Beschreibung')).toHaveValue('Vom Laptop');
 });
 
 test('a log line that is being edited keeps its input when the signal returns', async ({ member }) => {

@@ -2,7 +2,7 @@ import { parseRegistration } from '@spotter/domain/aircraft/registration';
 import type { PostDetail } from '@spotter/domain/posts/post';
 import { usePreventRemove } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useApiMutation, useApiQuery } from '@/platform/queries';
+import { useApiMutation, useApiQueryToEdit } from '@/platform/queries';
 import { toast } from '@/platform/toast';
 import { Button } from '@/ui/button';
 import { confirmDiscard } from '@/ui/dialogs';
@@ -77,7 +77,7 @@ function EditForm({ post }: { post: PostDetail }) {
 
 export function EditPost({ id }: { id: string }) {
   const t = useTexts();
-  const post = useApiQuery('GET /posts/:id', { params: { id } });
+  const post = useApiQueryToEdit('GET /posts/:id', { params: { id } });
   if (post.data) return <EditForm post={post.data} />;
   return <PendingForm title={t('editTitle')} back="close" query={post} />;
 }

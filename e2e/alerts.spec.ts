@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { fakeTimetable } from '../apps/server/src/testing/flights.ts';
 import { pushRecorder } from '../apps/server/src/testing/push-recorder.ts';
-import { openLive } from './support/live.ts';
+import { openListening } from './support/broadcasts.ts';
 import { expect, test } from './support/test.ts';
 
 const flight = (registration, scheduledAt, more = {}) => ({
@@ -82,7 +82,7 @@ test('acceptance 8: a sighting three hours out gives one push, and a second scan
   const lena = await member();
   const { page } = lena;
   await pushes.addPhone(lena);
-  await openLive(lena, '/alerts');
+  await openListening(lena, '/alerts');
   await createInBrowser(page, 'dabyt');
   await expect(page.getByTestId('rule')).toContainText('4 Std. vorher');
 

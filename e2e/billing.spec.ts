@@ -1,5 +1,5 @@
 import { uploadPost } from '../apps/server/src/testing/posts.ts';
-import { openLive } from './support/live.ts';
+import { openListening } from './support/broadcasts.ts';
 import { expect, test } from './support/test.ts';
 
 test("an admin's ad shows in a free member's feed, until the admin grants them premium", async ({
@@ -21,7 +21,7 @@ test("an admin's ad shows in a free member's feed, until the admin grants them p
   await Promise.all([1, 2, 3].map(() => uploadPost(lena, {})));
   await server.jobsDone();
   await lena.page.setViewportSize({ width: 390, height: 2400 });
-  await openLive(lena, '/');
+  await openListening(lena, '/');
   await expect(lena.page.getByText('Anzeige', { exact: true })).toBeVisible();
   await expect(lena.page.getByRole('link', { name: 'Tele zum Leihen' })).toBeVisible();
 

@@ -1,12 +1,12 @@
 import { plainImage } from '../apps/server/src/testing/media.ts';
-import { openLive } from './support/live.ts';
+import { openListening } from './support/broadcasts.ts';
 import { expect, test } from './support/test.ts';
 
 test('a topic with an image reaches the feed, gets an upvote and a reply, and is locked', async ({
   member,
 }) => {
   const [anna, ben] = await Promise.all([member({ role: 'mod' }), member({ displayName: 'Ben' })]);
-  await openLive(anna, '/forum');
+  await openListening(anna, '/forum');
   await anna.page.getByRole('link', { name: 'Thema starten' }).first().click();
   await anna.page.getByRole('button', { name: 'Foto und Technik' }).click();
   await anna.page.getByLabel('Titel').fill('Sonderlackierung im Gegenlicht');

@@ -1,9 +1,9 @@
-import { openLive } from './support/live.ts';
+import { openListening } from './support/broadcasts.ts';
 import { expect, test } from './support/test.ts';
 
 test('the inbox follows live, and what was shown counts as read', async ({ member }) => {
   const [lena, jonas] = [await member(), await member({ displayName: 'Jonas' })];
-  await openLive(lena, '/inbox');
+  await openListening(lena, '/inbox');
   await expect(lena.page.getByText('Noch keine Mitteilungen.')).toBeVisible();
 
   await jonas.api('PUT /friends/:id', { params: { id: lena.id } });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { openLive } from './support/live.ts';
+import { openListening } from './support/broadcasts.ts';
 import { tap } from './support/studio.ts';
 import { expect, test } from './support/test.ts';
 
@@ -22,7 +22,7 @@ test('in a new community with a file of flights, an alert is planned for and tak
 }) => {
   const [anna, admin] = await Promise.all([member({ homeAirport: 'FRA' }), member({ role: 'admin' })]);
   const { page } = anna;
-  await openLive(anna, '/inbox');
+  await openListening(anna, '/inbox');
   await announce('D-ABYN');
   await server.runScheduled('sightings.scan');
   await page.getByRole('link', { name: /D-ABYN.*Landet 15:00 in FRA/ }).click();

@@ -6,7 +6,6 @@ import { chatJobs } from './features/chat/jobs.ts';
 import { dataRightsJobs } from './features/data-rights/jobs.ts';
 import { eventJobs } from './features/events/jobs.ts';
 import { locationJobs } from './features/friends/locations/jobs.ts';
-import { liveJobs } from './features/live/jobs.ts';
 import { loungeJobs } from './features/lounge/jobs.ts';
 import { moderationJobs } from './features/moderation/jobs.ts';
 import { notificationJobs } from './features/notifications/jobs.ts';
@@ -14,6 +13,7 @@ import { placeJobs } from './features/places/jobs.ts';
 import { postJobs } from './features/posts/jobs.ts';
 import { sightingJobs } from './features/sightings/jobs.ts';
 import { spotJobs } from './features/spots/jobs.ts';
+import { streamJobs } from './features/streams/jobs.ts';
 
 export const jobs = [
   rateLimitSweep,
@@ -23,7 +23,7 @@ export const jobs = [
   ...chatJobs,
   ...dataRightsJobs,
   ...eventJobs,
-  ...liveJobs,
+  ...streamJobs,
   ...locationJobs,
   ...loungeJobs,
   ...moderationJobs,

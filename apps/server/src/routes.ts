@@ -13,7 +13,6 @@ import { forumRoutes } from './features/forum/routes.ts';
 import { locationRoutes } from './features/friends/locations/routes.ts';
 import { friendRoutes } from './features/friends/routes.ts';
 import { healthRoutes } from './features/health/routes.ts';
-import { liveRoutes } from './features/live/routes.ts';
 import { logbookRoutes } from './features/logbook/routes.ts';
 import { loungeRoutes } from './features/lounge/routes.ts';
 import { moderationRoutes } from './features/moderation/routes.ts';
@@ -24,6 +23,7 @@ import { pollRoutes } from './features/polls/routes.ts';
 import { postRoutes } from './features/posts/routes.ts';
 import { sightingRoutes } from './features/sightings/routes.ts';
 import { spotRoutes } from './features/spots/routes.ts';
+import { streamRoutes } from './features/streams/routes.ts';
 import { tripRoutes } from './features/trips/routes.ts';
 
 export const routes = [
@@ -41,7 +41,7 @@ export const routes = [
   ...friendRoutes,
   ...healthRoutes,
   ...legalRoutes,
-  ...liveRoutes,
+  ...streamRoutes,
   ...locationRoutes,
   ...logbookRoutes,
   ...loungeRoutes,

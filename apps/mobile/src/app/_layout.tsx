@@ -9,7 +9,6 @@ import { FollowChat } from '@/features/chat/follow-chat';
 import { giveFeedHeadStart } from '@/features/feed/head-start';
 import { SharingRunner } from '@/features/friends/locations/sharing-runner';
 import { SharingSign } from '@/features/friends/locations/sharing-sign';
-import { LiveBanner } from '@/features/live/live-banner';
 import { AppFrame } from '@/features/navigation/app-frame';
 import { CrashBoundary } from '@/features/navigation/crash-boundary';
 import { FormDialog, presentationOf } from '@/features/navigation/form-dialog';
@@ -17,11 +16,12 @@ import { LoadingRoute } from '@/features/navigation/loading-route';
 import { SingleParams } from '@/features/navigation/single-params';
 import { FollowNotifications } from '@/features/notifications/follow-notifications';
 import { FirstVisitTip } from '@/features/onboarding/first-visit-tip';
-import { KeepLibraries } from '@/platform/keep-libraries';
-import { queryClient } from '@/platform/query-client';
-import { startSession } from '@/platform/session';
-import { Appearance } from '@/ui/appearance';
-import { useLayout } from '@/ui/theme';
+import { StreamBanner } from '@/features/streams/stream-banner';
+import { queryClient } from '@/platform/data/query-client';
+import { KeepLibraries } from '@/platform/device/keep-libraries';
+import { startSession } from '@/platform/session/session';
+import { Appearance } from '@/ui/theme/appearance';
+import { useLayout } from '@/ui/theme/theme';
 
 const TodayAside = lazy(() => import('@/features/sightings/today-aside'));
 
@@ -44,7 +44,7 @@ const background = (
 // prettier-ignore
 const aside = (
   <>
-    <LiveBanner />
+    <StreamBanner />
     <Suspense><TodayAside /></Suspense>
   </>
 );

@@ -1,1 +1,1 @@
-export { LiveScreen as default } from '@/features/live/live-screen';
+export { WatchScreen as default } from '@/features/streams/watch-screen';

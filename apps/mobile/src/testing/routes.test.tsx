@@ -3,18 +3,18 @@ import { join } from 'node:path';
 import { endpoints } from '@spotter/domain/api/catalog';
 import { act, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import { api } from '@/platform/api';
-import { queryClient } from '@/platform/query-client';
-import { useSession } from '@/platform/session';
+import { queryClient } from '@/platform/data/query-client';
+import { api } from '@/platform/server/api';
+import { useSession } from '@/platform/session/session';
 import { SAMPLE_ID, sampleAnswer } from './sample-answer';
 
-jest.mock('@/platform/api', () => ({ api: jest.fn() }));
-jest.mock('@/platform/live', () => ({ useLiveEvent: () => {} }));
-jest.mock('@/platform/session', () => ({
-  ...jest.requireActual('@/platform/session'),
+jest.mock('@/platform/server/api', () => ({ api: jest.fn() }));
+jest.mock('@/platform/server/broadcasts', () => ({ useBroadcast: () => {} }));
+jest.mock('@/platform/session/session', () => ({
+  ...jest.requireActual('@/platform/session/session'),
   startSession: () => {},
 }));
-jest.mock('@/platform/server-config', () => ({ getServerConfig: async () => ({}) }));
+jest.mock('@/platform/server/server-config', () => ({ getServerConfig: async () => ({}) }));
 
 const APP = join(__dirname, '../app');
 const PARAMS = { registration: 'D-ABYT', airport: 'FRA', page: 'terms' };

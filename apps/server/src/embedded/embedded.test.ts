@@ -1,12 +1,12 @@
 import { once } from 'node:events';
-import { liveEvent, userTopic } from '@spotter/domain/api/live-event';
+import { defineBroadcast, userTopic } from '@spotter/domain/api/broadcast';
 import { createClient } from '@supabase/supabase-js';
 import * as fc from 'fast-check';
 import { sql } from 'kysely';
 import { afterAll, beforeEach, describe, expect, inject, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
+import { publish } from '../core/broadcast.ts';
 import { createContext, provide } from '../core/context.ts';
-import { publish } from '../core/live.ts';
 import { copyDatabase } from '../testing/database-copy.ts';
 import { readMail } from '../testing/mail.ts';
 import { createMember } from '../testing/members.ts';
@@ -160,7 +160,7 @@ describe('Auth', () => {
 });
 
 describe('Realtime', () => {
-  const note = liveEvent('note');
+  const note = defineBroadcast('note');
 
   async function join(token, topic) {
     const client = newClient({ accessToken: async () => token });

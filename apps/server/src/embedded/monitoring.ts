@@ -11,7 +11,7 @@ const SLOW_MS = 2000;
 collectDefaultMetrics();
 
 /** Logs and counts every request by its route's pattern, which holds no id, token or position. */
-export function monitoring({ db, log, settings }: Context, liveConnections: () => number) {
+export function monitoring({ db, log, settings }: Context, openSockets: () => number) {
   const registry = new Registry();
   const registers = [registry];
   const requests = new Histogram({
@@ -56,7 +56,7 @@ export function monitoring({ db, log, settings }: Context, liveConnections: () =
   return app.get('/metrics', async (http) => {
     if (!settings.METRICS_TOKEN && isReachableFromOutside(settings))
       return http.text('Set METRICS_TOKEN.', 404);
-    connections.set(liveConnections());
+    connections.set(openSockets());
     // The other figures matter most when the database is down.
     await countJobs().catch(() => {});
     const text = await Registry.merge([register, registry]).metrics();

@@ -129,7 +129,7 @@ test(
       expect(bundle.includes(secret)).toBe(false);
 
       const { sources } = JSON.parse(await readFile(`${path}.map`, 'utf8'));
-      expect(sources).toContainEqual(expect.stringContaining('platform/session.ts'));
+      expect(sources).toContainEqual(expect.stringContaining('platform/session/session.ts'));
       const foreign =
         /apps\/server|\/testing\/|\.web\.tsx?$|node_modules\/(kysely|hono|pg|maplibre-gl|canvaskit-wasm|hls\.js)\//;
       expect(sources.filter((source) => foreign.test(source))).toEqual([]);

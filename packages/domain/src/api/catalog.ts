@@ -13,7 +13,6 @@ import { forumEndpoints } from '../forum/endpoints.ts';
 import { friendEndpoints } from '../friends/endpoints.ts';
 import { liveLocationEndpoints } from '../friends/live-location.ts';
 import { healthEndpoints } from '../health/endpoints.ts';
-import { liveEndpoints } from '../live/endpoints.ts';
 import { logbookEndpoints } from '../logbook/endpoints.ts';
 import { loungeEndpoints } from '../lounge/endpoints.ts';
 import { moderationEndpoints } from '../moderation/endpoints.ts';
@@ -24,6 +23,7 @@ import { pollEndpoints } from '../polls/endpoints.ts';
 import { postEndpoints } from '../posts/endpoints.ts';
 import { sightingEndpoints } from '../sightings/endpoints.ts';
 import { spotEndpoints } from '../spots/endpoints.ts';
+import { streamEndpoints } from '../streams/endpoints.ts';
 import { tripEndpoints } from '../trips/endpoints.ts';
 
 export const endpoints = {
@@ -41,7 +41,7 @@ export const endpoints = {
   ...friendEndpoints,
   ...healthEndpoints,
   ...legalEndpoints,
-  ...liveEndpoints,
+  ...streamEndpoints,
   ...liveLocationEndpoints,
   ...liveryEndpoints,
   ...logbookEndpoints,

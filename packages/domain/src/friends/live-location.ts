@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { memberSummary } from '../account/member.ts';
+import { defineBroadcast } from '../api/broadcast.ts';
 import type { Endpoints } from '../api/endpoint.ts';
-import { liveEvent } from '../api/live-event.ts';
 import { id, instant, point } from '../api/schemas.ts';
 
 const MAX_SHARING_MINUTES = 8 * 60;
@@ -17,8 +17,10 @@ const friendCheckIn = point.extend({
 
 export type FriendLocation = z.infer<typeof friendLocation>;
 
-export const locationMoved = liveEvent<z.infer<typeof liveLocation> & { memberId: string }>('location.moved');
-export const locationGone = liveEvent<{ memberId: string }>('location.gone');
+export const locationMoved = defineBroadcast<z.infer<typeof liveLocation> & { memberId: string }>(
+  'location.moved',
+);
+export const locationGone = defineBroadcast<{ memberId: string }>('location.gone');
 
 export const liveLocationEndpoints = {
   'GET /locations': {

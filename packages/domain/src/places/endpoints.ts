@@ -1,10 +1,10 @@
 import { z } from 'zod';
+import { defineBroadcast } from '../api/broadcast.ts';
 import type { Endpoints } from '../api/endpoint.ts';
-import { liveEvent } from '../api/live-event.ts';
 import { byId, iataCode, id } from '../api/schemas.ts';
 import { memberPrice, place, placeCategory, placeSource, priceInput } from './place.ts';
 
-export const placesRefreshed = liveEvent<{ airport: string }>('places.refreshed');
+export const placesRefreshed = defineBroadcast<{ airport: string }>('places.refreshed');
 
 export const placeEndpoints = {
   'GET /places': {

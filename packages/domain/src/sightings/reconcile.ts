@@ -23,10 +23,10 @@ function keysOf(movement: Movement | BoardRow, byLeg: boolean) {
 /** For each row, the known movements that it could be. */
 function candidatesFor(rows: BoardRow[], known: KnownMovement[]) {
   // Many flights share a leg, so it is a key only where one side is inferred and may have nothing else.
-  const isLive = rows.some(({ inferred }) => inferred);
+  const isInferred = rows.some(({ inferred }) => inferred);
   const index = new Map<string, KnownMovement[]>();
   for (const movement of known) {
-    for (const key of keysOf(movement, isLive || movement.inferred)) {
+    for (const key of keysOf(movement, isInferred || movement.inferred)) {
       const holders = index.get(key);
       if (holders) holders.push(movement);
       else index.set(key, [movement]);

@@ -1,28 +1,8 @@
-import type { MediaFormat } from '../posts/limits.ts';
-import type { FilterName } from './filters.ts';
+import type { Adjustments, FilterName } from './filters.ts';
+import type { Crop } from './geometry.ts';
 import type { Layer } from './layers.ts';
 
-export const MAX_STRAIGHTEN_DEGREES = 20;
-export const MAX_ZOOM = 8;
 export const MAX_STUDIO_PIXELS = 64_000_000;
-
-export interface Crop {
-  format: MediaFormat;
-  /** The frame's centre, as shares of the upright photo's width and height. */
-  x: number;
-  y: number;
-  /** 1 is the largest frame that fits. */
-  zoom: number;
-  /** How far the photo is turned clockwise under the frame. */
-  degrees: number;
-}
-
-/** Each runs from -1 to 1. */
-export interface Adjustments {
-  exposure: number;
-  contrast: number;
-  saturation: number;
-}
 
 /** A recipe that is free of any resolution, so that preview and export cannot disagree. */
 export interface Edit {

@@ -1,4 +1,9 @@
-import type { Adjustments } from './edit.ts';
+/** Each runs from -1 to 1. */
+export interface Adjustments {
+  exposure: number;
+  contrast: number;
+  saturation: number;
+}
 
 interface Look extends Partial<Adjustments> {
   /** Gains for red, green and blue. */

@@ -1,5 +1,18 @@
 import type { MediaFormat } from '../posts/limits.ts';
-import { MAX_ZOOM, type Crop } from './edit.ts';
+
+export const MAX_STRAIGHTEN_DEGREES = 20;
+export const MAX_ZOOM = 8;
+
+export interface Crop {
+  format: MediaFormat;
+  /** The frame's centre, as shares of the upright photo's width and height. */
+  x: number;
+  y: number;
+  /** 1 is the largest frame that fits. */
+  zoom: number;
+  /** How far the photo is turned clockwise under the frame. */
+  degrees: number;
+}
 
 export interface Size {
   width: number;

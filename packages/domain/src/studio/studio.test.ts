@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { MEDIA_FORMATS } from '../posts/limits.ts';
-import { changesPixels, MAX_STRAIGHTEN_DEGREES, NO_EDIT } from './edit.ts';
+import { changesPixels, NO_EDIT } from './edit.ts';
 import { colourMatrix, FILTERS } from './filters.ts';
-import { exportSize, frameSize, keepInside, swipe, turn } from './geometry.ts';
+import { exportSize, frameSize, keepInside, MAX_STRAIGHTEN_DEGREES, swipe, turn } from './geometry.ts';
 import { redo, settle, startHistory, undo } from './history.ts';
 import { boxOf, layerAt, moveLayer, scaleLayer, strokeFrom } from './layers.ts';
 

@@ -1,19 +1,19 @@
 import { lazy } from 'react';
 import { FeedAd } from '@/features/billing/feed-ad';
 import { FeedScreen, type FeedSlots } from '@/features/feed/feed-screen';
-import { LiveBanner } from '@/features/live/live-banner';
 import { InboxBell } from '@/features/notifications/inbox-bell';
 import { ResumeCard } from '@/features/onboarding/resume-card';
 import { PendingPosts } from '@/features/posts/composer/pending-posts';
 import { TodayCard } from '@/features/sightings/today-card';
-import { useLayout } from '@/ui/theme';
+import { StreamBanner } from '@/features/streams/stream-banner';
+import { useLayout } from '@/ui/theme/theme';
 
 /** A desktop has these beside the column. */
-function LiveAndToday() {
+function StreamAndToday() {
   if (useLayout().desktop) return null;
   return (
     <>
-      <LiveBanner />
+      <StreamBanner />
       <TodayCard />
     </>
   );
@@ -23,7 +23,7 @@ function LiveAndToday() {
 const top = (
   <>
     <ResumeCard />
-    <LiveAndToday />
+    <StreamAndToday />
     <PendingPosts />
   </>
 );

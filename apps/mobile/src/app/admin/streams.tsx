@@ -1,1 +1,1 @@
-export { StreamsScreen as default } from '@/features/live/streams-screen';
+export { StreamsScreen as default } from '@/features/streams/streams-screen';

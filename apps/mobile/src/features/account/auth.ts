@@ -1,8 +1,8 @@
 import { ApiError } from '@spotter/domain/api/errors';
 import { isAuthRetryableFetchError, type AuthError, type SupabaseClient } from '@supabase/supabase-js';
 import { createURL } from 'expo-linking';
-import { getSupabase } from '@/platform/supabase';
-import { currentLanguage } from '@/platform/texts';
+import { currentLanguage } from '@/platform/language/texts';
+import { getSupabase } from '@/platform/server/supabase';
 
 export type MailKind = 'magiclink' | 'recovery' | 'signup';
 

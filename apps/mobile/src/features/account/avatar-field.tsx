@@ -2,12 +2,12 @@ import { pictureUrl } from '@spotter/domain/attachments/files';
 import Camera from 'lucide-react-native/icons/camera';
 import { useState } from 'react';
 import { UploadStatus, useAttachment } from '@/features/attachments';
-import { useMe } from '@/platform/me';
-import { Avatar } from '@/ui/avatar';
-import { Button } from '@/ui/button';
-import { HStack, VStack } from '@/ui/stack';
+import { useMe } from '@/platform/session/me';
+import { Button } from '@/ui/controls/button';
+import { HStack, VStack } from '@/ui/layout/stack';
+import { Avatar } from '@/ui/pictures/avatar';
 import { useCommonTexts } from '@/ui/texts';
-import { useLayout } from '@/ui/theme';
+import { useLayout } from '@/ui/theme/theme';
 import { useTexts } from './texts';
 
 export function useAvatarChoice(onChange: (avatarId: string | null) => void) {

@@ -2,9 +2,9 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { TextField, type Bound } from '@/ui/field';
-import { IconButton } from '@/ui/icon-button';
-import type { InputProps } from '@/ui/input';
+import { IconButton } from '@/ui/controls/icon-button';
+import { TextField, type Bound } from '@/ui/forms/field';
+import type { InputProps } from '@/ui/forms/input';
 import { useTexts } from './texts';
 
 type FieldProps<Values extends FieldValues> = Bound<Values> & Partial<InputProps>;

@@ -1,12 +1,12 @@
 import { emailInput, passwordInput } from '@spotter/domain/account/credentials';
 import { ApiError } from '@spotter/domain/api/errors';
 import { useState } from 'react';
-import { useSession } from '@/platform/session';
-import { toast } from '@/platform/toast';
-import { SubmitButton, useForm } from '@/ui/form';
-import { useExit } from '@/ui/go-back';
-import { Notice } from '@/ui/notice';
-import { Screen } from '@/ui/screen';
+import { toast } from '@/platform/device/toast';
+import { useSession } from '@/platform/session/session';
+import { SubmitButton, useForm } from '@/ui/forms/form';
+import { useExit } from '@/ui/layout/go-back';
+import { Screen } from '@/ui/layout/screen';
+import { Notice } from '@/ui/status/notice';
 import { mailLink, withAuth } from './auth';
 import { EmailField, PasswordField } from './credential-fields';
 import { useTexts } from './texts';

@@ -1,10 +1,10 @@
 import { Redirect, useUnstableGlobalHref } from 'expo-router';
 import { lazy, Suspense, use, useState, type ReactNode } from 'react';
-import { isActive, MeContext } from '@/platform/me';
-import { useSession } from '@/platform/session';
-import { Button } from '@/ui/button';
-import { Screen } from '@/ui/screen';
-import { StateView } from '@/ui/state-view';
+import { isActive, MeContext } from '@/platform/session/me';
+import { useSession } from '@/platform/session/session';
+import { Button } from '@/ui/controls/button';
+import { Screen } from '@/ui/layout/screen';
+import { StateView } from '@/ui/status/state-view';
 import { useMeQuery } from './member-provider';
 import { askAndSignOut } from './sign-out';
 import { useTexts } from './texts';

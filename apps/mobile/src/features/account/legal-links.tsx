@@ -1,7 +1,7 @@
-import { HStack } from '@/ui/stack';
-import { Text } from '@/ui/text';
-import { size } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
+import { Touchable } from '@/ui/controls/touchable';
+import { HStack } from '@/ui/layout/stack';
+import { Text } from '@/ui/text/text';
+import { size } from '@/ui/theme/tokens';
 import { useTexts } from './texts';
 
 export function LegalLinks() {

@@ -1,10 +1,10 @@
 import { codeInput, emailInput } from '@spotter/domain/account/credentials';
-import { toast } from '@/platform/toast';
-import { Button } from '@/ui/button';
-import { TextField } from '@/ui/field';
-import { SubmitButton, useForm } from '@/ui/form';
-import { Section } from '@/ui/section';
-import { Text } from '@/ui/text';
+import { toast } from '@/platform/device/toast';
+import { Button } from '@/ui/controls/button';
+import { TextField } from '@/ui/forms/field';
+import { SubmitButton, useForm } from '@/ui/forms/form';
+import { Section } from '@/ui/layout/section';
+import { Text } from '@/ui/text/text';
 import { sendMail, withAuth } from './auth';
 import { EmailField } from './credential-fields';
 import type { MailStep } from './password-forms';

@@ -1,13 +1,13 @@
-import { standingChanged } from '@spotter/domain/account/events';
+import { standingChanged } from '@spotter/domain/account/broadcasts';
 import { getCalendars } from 'expo-localization';
 import { SplashScreen } from 'expo-router';
 import { useDeferredValue, useEffect, type ReactNode } from 'react';
-import { api } from '@/platform/api';
-import { useLiveEvent } from '@/platform/live';
-import { isActive, MeContext } from '@/platform/me';
-import { invalidate, updateAnswers, useApiQuery } from '@/platform/queries';
-import { useSession } from '@/platform/session';
-import { useLanguage } from '@/platform/texts';
+import { invalidate, updateAnswers, useApiQuery } from '@/platform/data/queries';
+import { useLanguage } from '@/platform/language/texts';
+import { api } from '@/platform/server/api';
+import { useBroadcast } from '@/platform/server/broadcasts';
+import { isActive, MeContext } from '@/platform/session/me';
+import { useSession } from '@/platform/session/session';
 
 export function useMeQuery() {
   const signedIn = useSession((session) => session.status === 'signedIn');
@@ -15,7 +15,7 @@ export function useMeQuery() {
 }
 
 function FollowStanding() {
-  useLiveEvent(standingChanged, () => invalidate('GET /me'));
+  useBroadcast(standingChanged, () => invalidate('GET /me'));
   return null;
 }
 

@@ -1,6 +1,6 @@
 import { nextStep } from '@spotter/domain/onboarding/progress';
 import { Redirect } from 'expo-router';
-import { useApiQuery } from '@/platform/queries';
+import { useApiQuery } from '@/platform/data/queries';
 
 /** After a sign-in: to where the member was headed, else to the first steps while they are open, else to the feed. */
 export function Onward({ next }: { next?: string }) {

@@ -1,10 +1,10 @@
 import { signInInput, signUpInput } from '@spotter/domain/account/credentials';
-import { errorCode } from '@/platform/error-text';
-import { useLanguage } from '@/platform/texts';
-import { Button } from '@/ui/button';
-import { SwitchField } from '@/ui/field';
-import { SubmitButton, useForm } from '@/ui/form';
-import { HStack, VStack } from '@/ui/stack';
+import { errorCode } from '@/platform/language/error-text';
+import { useLanguage } from '@/platform/language/texts';
+import { Button } from '@/ui/controls/button';
+import { SwitchField } from '@/ui/forms/field';
+import { SubmitButton, useForm } from '@/ui/forms/form';
+import { HStack, VStack } from '@/ui/layout/stack';
 import { mailLink, withAuth, type MailKind } from './auth';
 import { EmailField, NameField, PasswordField } from './credential-fields';
 import { useTexts } from './texts';

@@ -1,7 +1,7 @@
-import { useMe } from '@/platform/me';
-import { Button } from '@/ui/button';
-import { Notice } from '@/ui/notice';
-import { Screen } from '@/ui/screen';
+import { useMe } from '@/platform/session/me';
+import { Button } from '@/ui/controls/button';
+import { Screen } from '@/ui/layout/screen';
+import { Notice } from '@/ui/status/notice';
 import { askAndSignOut } from './sign-out';
 import { useTexts } from './texts';
 

@@ -1,13 +1,13 @@
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useMe } from '@/platform/me';
-import { Avatar } from '@/ui/avatar';
-import { IconButton } from '@/ui/icon-button';
-import { HStack, VStack } from '@/ui/stack';
-import { Text } from '@/ui/text';
-import { radius, space } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
+import { useMe } from '@/platform/session/me';
+import { IconButton } from '@/ui/controls/icon-button';
+import { Touchable } from '@/ui/controls/touchable';
+import { HStack, VStack } from '@/ui/layout/stack';
+import { Avatar } from '@/ui/pictures/avatar';
+import { Text } from '@/ui/text/text';
+import { radius, space } from '@/ui/theme/tokens';
 import { useTexts } from './texts';
 
 /** `figures` is text for the line below the name, before the home airport. */

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Screen } from '@/ui/screen';
+import { Screen } from '@/ui/layout/screen';
 import { ProfileHeader } from './profile-header';
 import { useTexts } from './texts';
 

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { signOut, signOutWarnings } from '@/platform/session';
-import { confirm } from '@/ui/dialogs';
+import { signOut, signOutWarnings } from '@/platform/session/session';
+import { confirm } from '@/ui/overlays/dialogs';
 import { useTexts } from './texts';
 
 export async function askAndSignOut() {

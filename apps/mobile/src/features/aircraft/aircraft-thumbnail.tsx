@@ -1,5 +1,5 @@
-import { AircraftIllustration } from '@/ui/aircraft-illustration';
-import { Photo } from '@/ui/photo';
+import { AircraftIllustration } from '@/ui/pictures/aircraft-illustration';
+import { Photo } from '@/ui/pictures/photo';
 
 interface AircraftThumbnailProps {
   type?: string | null;

@@ -1,5 +1,5 @@
 import { airlines, type Airline } from '@spotter/domain/aircraft/airlines';
-import { useApiQuery } from '@/platform/queries';
+import { useApiQuery } from '@/platform/data/queries';
 import { airlineName } from './names';
 import { ChoiceSheet, PickerField, useSearchText, type PickerProps, type SheetProps } from './picker';
 import { usePickerTexts } from './texts';

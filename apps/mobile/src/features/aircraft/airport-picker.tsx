@@ -2,11 +2,11 @@ import type { AirportSummary } from '@spotter/domain/aircraft/endpoints';
 import { regionalAirport, regionalAirports } from '@spotter/domain/aircraft/regional-airports';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useFormat } from '@/platform/format';
-import { useMe } from '@/platform/me';
-import { useApiQuery } from '@/platform/queries';
-import { Chip, ChipRow } from '@/ui/chip';
-import { Labelled, type LabelProps } from '@/ui/input';
+import { useApiQuery } from '@/platform/data/queries';
+import { useFormat } from '@/platform/language/format';
+import { useMe } from '@/platform/session/me';
+import { Chip, ChipRow } from '@/ui/controls/chip';
+import { Labelled, type LabelProps } from '@/ui/forms/input';
 import { ChoiceSheet, PickerField, useSearchText, type PickerProps, type SheetProps } from './picker';
 import { usePickerTexts } from './texts';
 

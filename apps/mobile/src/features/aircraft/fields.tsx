@@ -1,5 +1,5 @@
 import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
-import type { Bound } from '@/ui/field';
+import type { Bound } from '@/ui/forms/field';
 import { AirlinePicker } from './airline-picker';
 import { RegistrationField } from './registration-field';
 import { usePickerTexts } from './texts';

@@ -3,17 +3,17 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
-import { useDebounced } from '@/platform/use-debounced';
-import { Divider } from '@/ui/card';
-import { Icon } from '@/ui/icon';
-import { IconButton } from '@/ui/icon-button';
-import { Labelled, SearchInput, useInputStyles, type LabelProps } from '@/ui/input';
-import { Row } from '@/ui/row';
-import { Sheet } from '@/ui/sheet';
-import { Text } from '@/ui/text';
+import { useDebounced } from '@/platform/hooks/use-debounced';
+import { IconButton } from '@/ui/controls/icon-button';
+import { Touchable } from '@/ui/controls/touchable';
+import { Labelled, SearchInput, useInputStyles, type LabelProps } from '@/ui/forms/input';
+import { Divider } from '@/ui/layout/card';
+import { Row } from '@/ui/lists/row';
+import { Sheet } from '@/ui/overlays/sheet';
+import { Icon } from '@/ui/pictures/icon';
+import { Text } from '@/ui/text/text';
 import { useCommonTexts } from '@/ui/texts';
-import { radius, size, space } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
+import { radius, size, space } from '@/ui/theme/tokens';
 import { usePickerTexts } from './texts';
 
 export interface Choice {

@@ -7,11 +7,11 @@ import {
 import { dotted } from '@spotter/domain/text/dotted';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useApiQuery } from '@/platform/queries';
-import { useDebounced } from '@/platform/use-debounced';
-import { Chip, ChipRow } from '@/ui/chip';
-import { Input, type InputProps } from '@/ui/input';
-import { VStack } from '@/ui/stack';
+import { useApiQuery } from '@/platform/data/queries';
+import { useDebounced } from '@/platform/hooks/use-debounced';
+import { Chip, ChipRow } from '@/ui/controls/chip';
+import { Input, type InputProps } from '@/ui/forms/input';
+import { VStack } from '@/ui/layout/stack';
 import { aircraftLine } from './names';
 import { usePickerTexts } from './texts';
 

@@ -1,5 +1,5 @@
 import { aircraftTypes, type AircraftType } from '@spotter/domain/aircraft/aircraft-types';
-import { useApiQuery } from '@/platform/queries';
+import { useApiQuery } from '@/platform/data/queries';
 import { typeName } from './names';
 import {
   ChoiceSheet,

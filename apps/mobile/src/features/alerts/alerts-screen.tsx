@@ -1,11 +1,11 @@
 import Settings from 'lucide-react-native/icons/settings';
 import { PushOffer, useMarkRead } from '@/features/notifications';
-import { useApiPages, useApiQuery } from '@/platform/queries';
-import { IconButton } from '@/ui/icon-button';
-import { PagedList } from '@/ui/paged-list';
-import { Screen } from '@/ui/screen';
-import { Section } from '@/ui/section';
-import { StateView } from '@/ui/state-view';
+import { useApiPages, useApiQuery } from '@/platform/data/queries';
+import { IconButton } from '@/ui/controls/icon-button';
+import { Screen } from '@/ui/layout/screen';
+import { Section } from '@/ui/layout/section';
+import { PagedList } from '@/ui/lists/paged-list';
+import { StateView } from '@/ui/status/state-view';
 import { HistoryRow } from './history-row';
 import { NightLine } from './night-line';
 import { RuleList } from './rule-list';

@@ -5,17 +5,17 @@ import { DAY_MS } from '@spotter/domain/time/units';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { View } from 'react-native';
-import { useFormat } from '@/platform/format';
-import { useLanguage } from '@/platform/texts';
-import { useNow } from '@/platform/use-now';
-import { AircraftIllustration } from '@/ui/aircraft-illustration';
-import { Divider } from '@/ui/card';
-import { Icon } from '@/ui/icon';
-import { Photo } from '@/ui/photo';
-import { Row } from '@/ui/row';
-import { Text } from '@/ui/text';
-import { makeStyles } from '@/ui/theme';
-import { radius, space } from '@/ui/tokens';
+import { useNow } from '@/platform/hooks/use-now';
+import { useFormat } from '@/platform/language/format';
+import { useLanguage } from '@/platform/language/texts';
+import { Divider } from '@/ui/layout/card';
+import { Row } from '@/ui/lists/row';
+import { AircraftIllustration } from '@/ui/pictures/aircraft-illustration';
+import { Icon } from '@/ui/pictures/icon';
+import { Photo } from '@/ui/pictures/photo';
+import { Text } from '@/ui/text/text';
+import { makeStyles } from '@/ui/theme/theme';
+import { radius, space } from '@/ui/theme/tokens';
 
 /** As long as sightings, and with them their pages, are kept. */
 const WEEK_MS = 7 * DAY_MS;

@@ -3,7 +3,7 @@ import Building2 from 'lucide-react-native/icons/building-2';
 import Plane from 'lucide-react-native/icons/plane';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Tag from 'lucide-react-native/icons/tag';
-import type { IconType } from '@/ui/icon';
+import type { IconType } from '@/ui/pictures/icon';
 
 export const KIND_ICONS: Record<RuleKind, IconType> = {
   registration: Tag,

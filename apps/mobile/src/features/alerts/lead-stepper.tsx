@@ -1,10 +1,10 @@
 import { MAX_LEAD_HOURS } from '@spotter/domain/alerts/rule';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { IconButton } from '@/ui/icon-button';
-import { Labelled } from '@/ui/input';
-import { HStack } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import { IconButton } from '@/ui/controls/icon-button';
+import { Labelled } from '@/ui/forms/input';
+import { HStack } from '@/ui/layout/stack';
+import { Text } from '@/ui/text/text';
 import { useTexts } from './texts';
 
 export function LeadStepper({ value, onChange }: { value: number; onChange: (hours: number) => void }) {

@@ -1,9 +1,9 @@
 import Moon from 'lucide-react-native/icons/moon';
-import { useApiQuery } from '@/platform/queries';
-import { Button } from '@/ui/button';
-import { Icon } from '@/ui/icon';
-import { HStack, VStack } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import { useApiQuery } from '@/platform/data/queries';
+import { Button } from '@/ui/controls/button';
+import { HStack, VStack } from '@/ui/layout/stack';
+import { Icon } from '@/ui/pictures/icon';
+import { Text } from '@/ui/text/text';
 import { useTexts } from './texts';
 
 export function NightLine({ held }: { held: number }) {

@@ -1,6 +1,6 @@
 import { FREE_ACTIVE_RULES } from '@spotter/domain/alerts/rule';
 import { router } from 'expo-router';
-import { confirm } from '@/ui/dialogs';
+import { confirm } from '@/ui/overlays/dialogs';
 import { useTexts } from './texts';
 
 export async function offerPremium() {

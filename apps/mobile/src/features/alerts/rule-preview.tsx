@@ -1,10 +1,10 @@
 import type { RuleInput } from '@spotter/domain/alerts/rule';
 import { readSubject } from '@spotter/domain/alerts/subject';
 import History from 'lucide-react-native/icons/history';
-import { useApiQuery } from '@/platform/queries';
-import { useDebounced } from '@/platform/use-debounced';
-import { Notice } from '@/ui/notice';
-import { Skeleton } from '@/ui/skeleton';
+import { useApiQuery } from '@/platform/data/queries';
+import { useDebounced } from '@/platform/hooks/use-debounced';
+import { Notice } from '@/ui/status/notice';
+import { Skeleton } from '@/ui/status/skeleton';
 import { useTexts } from './texts';
 
 type Matching = Pick<RuleInput, 'kind' | 'value' | 'airports' | 'direction' | 'exclude' | 'newOnly'>;

@@ -2,11 +2,11 @@ import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import { ruleInput, ruleKind } from '@spotter/domain/alerts/rule';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useMe } from '@/platform/me';
-import { newId } from '@/platform/new-id';
-import { useApiQueryToEdit } from '@/platform/queries';
-import { Screen } from '@/ui/screen';
-import { EmptyState, StateView } from '@/ui/state-view';
+import { newId } from '@/platform/data/new-id';
+import { useApiQueryToEdit } from '@/platform/data/queries';
+import { useMe } from '@/platform/session/me';
+import { Screen } from '@/ui/layout/screen';
+import { EmptyState, StateView } from '@/ui/status/state-view';
 import { RuleForm } from './rule-form';
 import { useTexts } from './texts';
 

@@ -1,7 +1,7 @@
 import type { RuleKind } from '@spotter/domain/alerts/rule';
 import { AirlinePicker, RegistrationField, TypePicker } from '@/features/aircraft';
-import { Segmented } from '@/ui/segmented';
-import { Text } from '@/ui/text';
+import { Segmented } from '@/ui/controls/segmented';
+import { Text } from '@/ui/text/text';
 import { useTexts } from './texts';
 
 export function KindChoice<Kind extends RuleKind>(props: {

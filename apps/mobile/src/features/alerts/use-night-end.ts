@@ -1,6 +1,6 @@
-import { useFormat } from '@/platform/format';
-import { useApiQuery } from '@/platform/queries';
-import { useNow } from '@/platform/use-now';
+import { useApiQuery } from '@/platform/data/queries';
+import { useNow } from '@/platform/hooks/use-now';
+import { useFormat } from '@/platform/language/format';
 
 /** While night mode holds alerts back, the time at which it ends. */
 export function useNightEnd() {

@@ -2,15 +2,15 @@ import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import type { Point } from '@spotter/domain/api/schemas';
 import type { Entry } from '@spotter/domain/logbook/entry';
 import { LOGBOOK_VIEWS } from '@/features/logbook';
+import { toast } from '@/platform/device/toast';
 import { call, enqueue } from '@/platform/outbox';
-import { toast } from '@/platform/toast';
-import { present } from '@/ui/dialogs';
+import { present } from '@/ui/overlays/dialogs';
 import { useTexts } from './texts';
 
 /** Opens the map near the entries' airport, or else the member's own, and saves the chosen point for all of them. */
 export async function addLocation(entries: Entry[], homeAirport: string | null, onSaved?: () => void) {
   const t = useTexts.translate;
-  const { LocationPicker } = await import('@/ui/location-picker');
+  const { LocationPicker } = await import('@/ui/map/location-picker');
   const near = regionalAirport(entries[0]?.airport ?? homeAirport ?? '');
   const ids = entries.map(({ id }) => id);
 

@@ -1,13 +1,13 @@
 import { ApiError } from '@spotter/domain/api/errors';
 import type { AttachmentKind, AttachmentPurpose } from '@spotter/domain/attachments/limits';
 import { KINDS_BY_PURPOSE, maxDurationMs } from '@spotter/domain/attachments/limits';
+import { toast } from '@/platform/device/toast';
 import { pickMedia, refusalText } from '@/platform/media/pick-media';
 import type { MediaKind } from '@/platform/media/types';
 import { call, type Upload } from '@/platform/outbox';
 import { bytesOf } from '@/platform/storage/device-file';
 import { fileStore } from '@/platform/storage/file-store';
 import type { DeviceFile } from '@/platform/storage/types';
-import { toast } from '@/platform/toast';
 
 export type Purpose = Exclude<AttachmentPurpose, 'post'>;
 

@@ -4,9 +4,9 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { usePreview, type Previewable } from '@/platform/media/use-preview';
-import { Icon } from '@/ui/icon';
-import { makeStyles } from '@/ui/theme';
-import { radius } from '@/ui/tokens';
+import { Icon } from '@/ui/pictures/icon';
+import { makeStyles } from '@/ui/theme/theme';
+import { radius } from '@/ui/theme/tokens';
 
 interface LocalPictureProps extends Pick<ViewProps, 'style'> {
   media: Previewable;

@@ -1,8 +1,8 @@
 import { filesOf, retry, useStatusText, type OutboxItem } from '@/platform/outbox';
-import { Button } from '@/ui/button';
-import { ProgressBar } from '@/ui/progress-bar';
-import { VStack } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import { Button } from '@/ui/controls/button';
+import { VStack } from '@/ui/layout/stack';
+import { ProgressBar } from '@/ui/status/progress-bar';
+import { Text } from '@/ui/text/text';
 import { useCommonTexts } from '@/ui/texts';
 
 /** What an outbox item is waiting for, a bar over all its files, and a retry once it has failed. */

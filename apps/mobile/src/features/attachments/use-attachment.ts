@@ -1,10 +1,10 @@
 import type { Attachment } from '@spotter/domain/attachments/attachment';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { api } from '@/platform/api';
+import { toast } from '@/platform/device/toast';
 import type { MediaKind } from '@/platform/media/types';
 import type { Previewable } from '@/platform/media/use-preview';
 import { discard, enqueue, onSent, useOutbox } from '@/platform/outbox';
-import { toast } from '@/platform/toast';
+import { api } from '@/platform/server/api';
 import { attachmentUpload, pickAttachment, type Attachable, type Purpose } from './keep-attachment';
 
 /** Picks and uploads one file for a form, and calls `onReady` once it is processed. Leaving the form cancels it. */

@@ -1,7 +1,7 @@
 import type { Attachment } from '@spotter/domain/attachments/attachment';
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import type { Bound } from '@/ui/field';
+import type { Bound } from '@/ui/forms/field';
 import { AttachmentField } from './attachment-field';
 import type { Purpose } from './keep-attachment';
 

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { adNetwork } from '@/platform/ads';
-import { queryClient } from '@/platform/query-client';
-import { toast } from '@/platform/toast';
+import { queryClient } from '@/platform/data/query-client';
+import { toast } from '@/platform/device/toast';
 import { useTexts } from './texts';
 
 const queryKey = ['ad network'];

@@ -1,10 +1,10 @@
 import { adNetwork } from '@/platform/ads';
-import { useMe } from '@/platform/me';
-import { toast } from '@/platform/toast';
-import { Button } from '@/ui/button';
-import { Notice } from '@/ui/notice';
-import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
+import { toast } from '@/platform/device/toast';
+import { useMe } from '@/platform/session/me';
+import { Button } from '@/ui/controls/button';
+import { Screen } from '@/ui/layout/screen';
+import { Notice } from '@/ui/status/notice';
+import { Text } from '@/ui/text/text';
 import { reviewConsent } from './ad-consent';
 import { useTexts } from './texts';
 

@@ -1,9 +1,9 @@
 import { addMonths } from 'date-fns/addMonths';
 import Gem from 'lucide-react-native/icons/gem';
-import { api } from '@/platform/api';
-import { invalidate } from '@/platform/queries';
-import { toast } from '@/platform/toast';
-import { showMenu, type MenuItem } from '@/ui/dialogs';
+import { invalidate } from '@/platform/data/queries';
+import { toast } from '@/platform/device/toast';
+import { api } from '@/platform/server/api';
+import { showMenu, type MenuItem } from '@/ui/overlays/dialogs';
 import { useCommonTexts } from '@/ui/texts';
 import { useTexts } from './texts';
 

@@ -1,25 +1,25 @@
-import { standingChanged } from '@spotter/domain/account/events';
+import { standingChanged } from '@spotter/domain/account/broadcasts';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Bot from 'lucide-react-native/icons/bot';
 import Check from 'lucide-react-native/icons/check';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
-import { useFormat } from '@/platform/format';
-import { useLiveEvent } from '@/platform/live';
-import { useMe } from '@/platform/me';
-import { invalidate, useApiMutation, useApiQuery } from '@/platform/queries';
+import { invalidate, useApiMutation, useApiQuery } from '@/platform/data/queries';
+import { useFormat } from '@/platform/language/format';
+import { useBroadcast } from '@/platform/server/broadcasts';
+import { useMe } from '@/platform/session/me';
 import { store } from '@/platform/store';
-import { AircraftIllustration } from '@/ui/aircraft-illustration';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { Icon } from '@/ui/icon';
-import { Notice } from '@/ui/notice';
-import { Photo } from '@/ui/photo';
-import { Row } from '@/ui/row';
-import { Screen } from '@/ui/screen';
-import { VStack } from '@/ui/stack';
-import { StateView } from '@/ui/state-view';
-import { Text } from '@/ui/text';
+import { Button } from '@/ui/controls/button';
+import { Card } from '@/ui/layout/card';
+import { Screen } from '@/ui/layout/screen';
+import { VStack } from '@/ui/layout/stack';
+import { Row } from '@/ui/lists/row';
+import { AircraftIllustration } from '@/ui/pictures/aircraft-illustration';
+import { Icon } from '@/ui/pictures/icon';
+import { Photo } from '@/ui/pictures/photo';
+import { Notice } from '@/ui/status/notice';
+import { StateView } from '@/ui/status/state-view';
+import { Text } from '@/ui/text/text';
 import { StoreActions } from './store-actions';
 import { useTexts } from './texts';
 
@@ -66,7 +66,7 @@ export function PremiumScreen() {
   const format = useFormat();
   const { premium, premiumUntil } = useMe();
   const standing = useApiQuery('GET /premium', {}, { staleTime: 0 });
-  useLiveEvent(standingChanged, () => invalidate('GET /premium'));
+  useBroadcast(standingChanged, () => invalidate('GET /premium'));
   const drawing = (
     <AircraftIllustration typeIcao="B748" sky="evening" phase="takeoff" width={1200} height={600} />
   );

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useMe } from '@/platform/me';
-import { openExternal } from '@/platform/open-external';
+import { openExternal } from '@/platform/device/open-external';
+import { toast } from '@/platform/device/toast';
+import { useMe } from '@/platform/session/me';
 import type { Store } from '@/platform/store/types';
-import { toast } from '@/platform/toast';
-import { Button } from '@/ui/button';
-import { Notice } from '@/ui/notice';
+import { Button } from '@/ui/controls/button';
+import { Notice } from '@/ui/status/notice';
 import { useTexts } from './texts';
 
 export function StoreActions({ store, subscribed }: { store: Store; subscribed: boolean }) {

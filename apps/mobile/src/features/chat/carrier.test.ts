@@ -1,8 +1,8 @@
-import { api } from '@/platform/api';
 import { connectTwilio } from '@/platform/chat-carrier/twilio';
+import { api } from '@/platform/server/api';
 import { followCarrier } from './carrier';
 
-jest.mock('@/platform/api', () => ({ api: jest.fn() }));
+jest.mock('@/platform/server/api', () => ({ api: jest.fn() }));
 jest.mock('@/platform/chat-carrier/twilio', () => ({ connectTwilio: jest.fn(() => ({ close: jest.fn() })) }));
 jest.useFakeTimers();
 

@@ -1,6 +1,6 @@
-import { api } from '@/platform/api';
 import type { connectTwilio } from '@/platform/chat-carrier/twilio';
-import { invalidate } from '@/platform/queries';
+import { invalidate } from '@/platform/data/queries';
+import { api } from '@/platform/server/api';
 import { receiveMessage, receiveTyping, refreshConversations } from './incoming';
 
 const RETRY_MS = 15_000;

@@ -3,14 +3,14 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
-import { useFormat } from '@/platform/format';
-import { Avatar } from '@/ui/avatar';
-import { Badge } from '@/ui/badge';
-import { Row } from '@/ui/row';
-import { VStack } from '@/ui/stack';
-import { Text } from '@/ui/text';
-import { useLayout } from '@/ui/theme';
-import type { PressProps } from '@/ui/touchable';
+import { useFormat } from '@/platform/language/format';
+import type { PressProps } from '@/ui/controls/touchable';
+import { VStack } from '@/ui/layout/stack';
+import { Row } from '@/ui/lists/row';
+import { Avatar } from '@/ui/pictures/avatar';
+import { Badge } from '@/ui/status/badge';
+import { Text } from '@/ui/text/text';
+import { useLayout } from '@/ui/theme/theme';
 import { useTexts } from './texts';
 
 export const nameOf = ({ title, peer }: Conversation) =>

@@ -1,11 +1,11 @@
 import type { Conversation } from '@spotter/domain/chat/endpoints';
 import { useLocalSearchParams } from 'expo-router';
-import { useApiMutation, useApiQuery } from '@/platform/queries';
-import { Button } from '@/ui/button';
-import { Notice } from '@/ui/notice';
-import { Screen } from '@/ui/screen';
-import { HStack, VStack } from '@/ui/stack';
-import { StateView } from '@/ui/state-view';
+import { useApiMutation, useApiQuery } from '@/platform/data/queries';
+import { Button } from '@/ui/controls/button';
+import { Screen } from '@/ui/layout/screen';
+import { HStack, VStack } from '@/ui/layout/stack';
+import { Notice } from '@/ui/status/notice';
+import { StateView } from '@/ui/status/state-view';
 import { ConversationMenu, useLeave } from './conversation-menu';
 import { nameOf } from './conversation-row';
 import { useTypists } from './incoming';

@@ -1,28 +1,28 @@
-import type { Message } from '@spotter/domain/chat/endpoints';
 import {
   conversationsChanged,
   messageAdded,
   messageRemoved,
   typingStarted,
-} from '@spotter/domain/chat/events';
+} from '@spotter/domain/chat/broadcasts';
+import type { Message } from '@spotter/domain/chat/endpoints';
 import { useEffect } from 'react';
-import { useLiveEvent } from '@/platform/live';
-import { useOnline } from '@/platform/online';
+import { invalidate } from '@/platform/data/queries';
 import { onSent } from '@/platform/outbox';
-import { invalidate } from '@/platform/queries';
+import { useBroadcast } from '@/platform/server/broadcasts';
+import { useOnline } from '@/platform/server/online';
 import { followCarrier } from './carrier';
 import { dropMessage, receiveMessage, receiveTyping, refreshConversations } from './incoming';
 
 /** Keeps conversations current while a member is signed in, whichever screen is open. */
 export function FollowChat() {
   const online = useOnline();
-  useLiveEvent(messageAdded, receiveMessage);
-  useLiveEvent(messageRemoved, (message) => {
+  useBroadcast(messageAdded, receiveMessage);
+  useBroadcast(messageRemoved, (message) => {
     dropMessage(message);
     return refreshConversations();
   });
-  useLiveEvent(typingStarted, ({ conversationId, memberId }) => receiveTyping(conversationId, memberId));
-  useLiveEvent(conversationsChanged, () =>
+  useBroadcast(typingStarted, ({ conversationId, memberId }) => receiveTyping(conversationId, memberId));
+  useBroadcast(conversationsChanged, () =>
     Promise.all([refreshConversations(), invalidate('GET /conversations/:id')]),
   );
 

@@ -4,15 +4,15 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useFriends } from '@/features/friends';
-import { newId } from '@/platform/new-id';
-import { useApiMutation } from '@/platform/queries';
-import { Avatar } from '@/ui/avatar';
-import { CheckMark } from '@/ui/check-mark';
-import { TextField } from '@/ui/field';
-import { useForm } from '@/ui/form';
-import { FormSheet } from '@/ui/form-sheet';
-import { Labelled } from '@/ui/input';
-import { Row } from '@/ui/row';
+import { newId } from '@/platform/data/new-id';
+import { useApiMutation } from '@/platform/data/queries';
+import { CheckMark } from '@/ui/controls/check-mark';
+import { TextField } from '@/ui/forms/field';
+import { useForm } from '@/ui/forms/form';
+import { FormSheet } from '@/ui/forms/form-sheet';
+import { Labelled } from '@/ui/forms/input';
+import { Row } from '@/ui/lists/row';
+import { Avatar } from '@/ui/pictures/avatar';
 import { useTexts } from './texts';
 
 interface GroupSheetProps {

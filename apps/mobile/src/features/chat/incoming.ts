@@ -3,8 +3,8 @@ import { LOUNGE_ID, TYPING_SIGNAL_SECONDS } from '@spotter/domain/chat/limits';
 import { leavesGap, withMessage } from '@spotter/domain/chat/timeline';
 import type { InfiniteData } from '@tanstack/react-query';
 import { create } from 'zustand';
-import { invalidate, updateItems } from '@/platform/queries';
-import { queryClient } from '@/platform/query-client';
+import { invalidate, updateItems } from '@/platform/data/queries';
+import { queryClient } from '@/platform/data/query-client';
 
 const MESSAGES = 'GET /conversations/:id/messages';
 

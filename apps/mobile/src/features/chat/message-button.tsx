@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useApiMutation } from '@/platform/queries';
-import { Button } from '@/ui/button';
+import { useApiMutation } from '@/platform/data/queries';
+import { Button } from '@/ui/controls/button';
 import { useTexts } from './texts';
 
 export function useOpenChat() {

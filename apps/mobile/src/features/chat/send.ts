@@ -1,5 +1,5 @@
 import type { MessageInput } from '@spotter/domain/chat/endpoints';
-import { newId } from '@/platform/new-id';
+import { newId } from '@/platform/data/new-id';
 import { call, enqueue, type Upload } from '@/platform/outbox';
 import { useTexts } from './texts';
 

@@ -1,5 +1,5 @@
-import { toast } from '@/platform/toast';
-import { present } from '@/ui/dialogs';
+import { toast } from '@/platform/device/toast';
+import { present } from '@/ui/overlays/dialogs';
 
 /** Offers a flight, spot or event as a link or as a message. */
 export const shareWithChats = (link: string, title: string) =>

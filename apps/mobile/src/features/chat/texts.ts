@@ -1,6 +1,6 @@
 import { MAX_GROUP_MEMBERS } from '@spotter/domain/chat/limits';
-import { defineErrorTexts } from '@/platform/error-text';
-import { defineTexts } from '@/platform/texts';
+import { defineErrorTexts } from '@/platform/language/error-text';
+import { defineTexts } from '@/platform/language/texts';
 
 export const useTexts = defineTexts('chat', {
   de: {

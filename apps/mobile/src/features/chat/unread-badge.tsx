@@ -1,5 +1,5 @@
-import { useApiQuery } from '@/platform/queries';
-import { Badge } from '@/ui/badge';
+import { useApiQuery } from '@/platform/data/queries';
+import { Badge } from '@/ui/status/badge';
 import { useTexts } from './texts';
 
 export function UnreadBadge() {

@@ -1,6 +1,6 @@
 import { giphy } from '@spotter/domain/chat/giphy';
 import { useMemo } from 'react';
-import { useServerConfig } from '@/platform/use-server-config';
+import { useServerConfig } from '@/platform/server/use-server-config';
 
 /** Undefined where the community has no key. */
 export function useGiphy() {

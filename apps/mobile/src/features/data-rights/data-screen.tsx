@@ -1,4 +1,4 @@
-import { Screen } from '@/ui/screen';
+import { Screen } from '@/ui/layout/screen';
 import { DeletionSection } from './deletion-section';
 import { ExportSection } from './export-section';
 import { useTexts } from './texts';

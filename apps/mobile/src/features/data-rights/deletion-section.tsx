@@ -1,14 +1,14 @@
 import { DELETION_GRACE_DAYS as days } from '@spotter/domain/data-rights/periods';
 import { daysAfter } from '@spotter/domain/time/days-after';
-import { useFormat } from '@/platform/format';
-import { useMe } from '@/platform/me';
-import { useApiMutation } from '@/platform/queries';
-import { toast } from '@/platform/toast';
-import { Button } from '@/ui/button';
-import { confirm } from '@/ui/dialogs';
-import { Notice } from '@/ui/notice';
-import { Section } from '@/ui/section';
-import { Text } from '@/ui/text';
+import { useApiMutation } from '@/platform/data/queries';
+import { toast } from '@/platform/device/toast';
+import { useFormat } from '@/platform/language/format';
+import { useMe } from '@/platform/session/me';
+import { Button } from '@/ui/controls/button';
+import { Section } from '@/ui/layout/section';
+import { confirm } from '@/ui/overlays/dialogs';
+import { Notice } from '@/ui/status/notice';
+import { Text } from '@/ui/text/text';
 import { useTexts } from './texts';
 
 export function DeletionSection() {

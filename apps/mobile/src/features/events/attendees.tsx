@@ -1,11 +1,11 @@
-import { useApiPages } from '@/platform/queries';
-import { Avatar } from '@/ui/avatar';
-import { Badge } from '@/ui/badge';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { Row } from '@/ui/row';
-import { Section } from '@/ui/section';
-import { StateView } from '@/ui/state-view';
+import { useApiPages } from '@/platform/data/queries';
+import { Button } from '@/ui/controls/button';
+import { Card } from '@/ui/layout/card';
+import { Section } from '@/ui/layout/section';
+import { Row } from '@/ui/lists/row';
+import { Avatar } from '@/ui/pictures/avatar';
+import { Badge } from '@/ui/status/badge';
+import { StateView } from '@/ui/status/state-view';
 import { useTexts } from './texts';
 
 export function Attendees({ eventId }: { eventId: string }) {

@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { shareWithChats } from '@/features/chat';
 import { reportItem } from '@/features/moderation';
-import { useMe } from '@/platform/me';
-import { useApiMutation } from '@/platform/queries';
-import { confirm, showMenu } from '@/ui/dialogs';
-import { useExit } from '@/ui/go-back';
-import { deleteItem, editItem, shareItem } from '@/ui/menu-items';
-import { MoreButton } from '@/ui/more-button';
+import { useApiMutation } from '@/platform/data/queries';
+import { useMe } from '@/platform/session/me';
+import { MoreButton } from '@/ui/controls/more-button';
+import { useExit } from '@/ui/layout/go-back';
+import { confirm, showMenu } from '@/ui/overlays/dialogs';
+import { deleteItem, editItem, shareItem } from '@/ui/overlays/menu-items';
 import { EVENT_VIEWS } from './queries';
 import { useTexts } from './texts';
 

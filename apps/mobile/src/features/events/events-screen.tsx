@@ -1,15 +1,15 @@
 import type { CommunityEvent } from '@spotter/domain/events/endpoints';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useFormat } from '@/platform/format';
-import { useApiPages } from '@/platform/queries';
-import { Badge } from '@/ui/badge';
-import { DateTile } from '@/ui/date-tile';
-import { IconButton } from '@/ui/icon-button';
-import { PagedList } from '@/ui/paged-list';
-import { Row } from '@/ui/row';
-import { Screen } from '@/ui/screen';
-import { optionsOf, Segmented } from '@/ui/segmented';
+import { useApiPages } from '@/platform/data/queries';
+import { useFormat } from '@/platform/language/format';
+import { IconButton } from '@/ui/controls/icon-button';
+import { optionsOf, Segmented } from '@/ui/controls/segmented';
+import { DateTile } from '@/ui/dates/date-tile';
+import { Screen } from '@/ui/layout/screen';
+import { PagedList } from '@/ui/lists/paged-list';
+import { Row } from '@/ui/lists/row';
+import { Badge } from '@/ui/status/badge';
 import { useTexts } from './texts';
 
 const LISTS = ['coming', 'past'] as const;

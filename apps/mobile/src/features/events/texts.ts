@@ -1,6 +1,6 @@
 import { MAX_EVENT_DAYS } from '@spotter/domain/events/endpoints';
-import { defineErrorTexts } from '@/platform/error-text';
-import { defineTexts } from '@/platform/texts';
+import { defineErrorTexts } from '@/platform/language/error-text';
+import { defineTexts } from '@/platform/language/texts';
 
 export const useTexts = defineTexts('events', {
   de: {

@@ -2,15 +2,15 @@ import { post } from '@spotter/domain/posts/post';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import { api } from '@/platform/api';
-import { MeContext } from '@/platform/me';
-import { queryClient } from '@/platform/query-client';
-import { useSession } from '@/platform/session';
+import { queryClient } from '@/platform/data/query-client';
+import { api } from '@/platform/server/api';
+import { MeContext } from '@/platform/session/me';
+import { useSession } from '@/platform/session/session';
 import { SAMPLE_ID, sampleAnswer } from '@/testing/sample-answer';
 import { FeedScreen } from './feed-screen';
 
 const mockDrawn = [];
-jest.mock('@/platform/api', () => ({ api: jest.fn() }));
+jest.mock('@/platform/server/api', () => ({ api: jest.fn() }));
 jest.mock('@/features/posts/post-chips', () => ({ PostChips: ({ post }) => void mockDrawn.push(post.id) }));
 jest.mock('@/platform/storage/record-store', () => ({
   recordStore() {

@@ -7,15 +7,15 @@ import Users from 'lucide-react-native/icons/users';
 import { Suspense, useRef, useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PostCard, PostSkeleton, usePendingPostCount } from '@/features/posts';
-import { isOnline } from '@/platform/online';
-import { useApiPages } from '@/platform/queries';
-import { queryClient } from '@/platform/query-client';
-import { Chip } from '@/ui/chip';
-import { IconButton } from '@/ui/icon-button';
-import { PagedList } from '@/ui/paged-list';
-import { Screen } from '@/ui/screen';
-import { VStack } from '@/ui/stack';
-import { space } from '@/ui/tokens';
+import { useApiPages } from '@/platform/data/queries';
+import { queryClient } from '@/platform/data/query-client';
+import { isOnline } from '@/platform/server/online';
+import { Chip } from '@/ui/controls/chip';
+import { IconButton } from '@/ui/controls/icon-button';
+import { Screen } from '@/ui/layout/screen';
+import { VStack } from '@/ui/layout/stack';
+import { PagedList } from '@/ui/lists/paged-list';
+import { space } from '@/ui/theme/tokens';
 import { useTexts } from './texts';
 
 export interface FeedSlots {

@@ -1,8 +1,8 @@
 import { pictureUrl } from '@spotter/domain/attachments/files';
 import { preload } from 'react-dom';
-import { isActive } from '@/platform/me';
-import { cachedAnswer, pagesAhead } from '@/platform/queries';
-import { sessionSettled, useSession } from '@/platform/session';
+import { cachedAnswer, pagesAhead } from '@/platform/data/queries';
+import { isActive } from '@/platform/session/me';
+import { sessionSettled, useSession } from '@/platform/session/session';
 
 async function loadAhead() {
   await sessionSettled();

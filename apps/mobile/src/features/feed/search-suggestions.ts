@@ -1,9 +1,9 @@
 import { parseRegistration, registrationKey } from '@spotter/domain/aircraft/registration';
 import type { PostFilter } from '@spotter/domain/posts/input';
 import { aircraftLine } from '@/features/aircraft';
-import { useFormat } from '@/platform/format';
-import { useApiQuery } from '@/platform/queries';
-import { useDebounced } from '@/platform/use-debounced';
+import { useApiQuery } from '@/platform/data/queries';
+import { useDebounced } from '@/platform/hooks/use-debounced';
+import { useFormat } from '@/platform/language/format';
 
 const PER_KIND = 3;
 

@@ -2,13 +2,13 @@ import type { Reply } from '@spotter/domain/forum/endpoints';
 import { dotted } from '@spotter/domain/text/dotted';
 import { AttachmentView } from '@/features/attachments';
 import { WithheldBadge } from '@/features/moderation';
-import { useFormat } from '@/platform/format';
-import { Avatar } from '@/ui/avatar';
-import { LinkedText } from '@/ui/linked-text';
-import { MoreButton } from '@/ui/more-button';
-import { Row } from '@/ui/row';
-import { HStack, VStack } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import { useFormat } from '@/platform/language/format';
+import { MoreButton } from '@/ui/controls/more-button';
+import { HStack, VStack } from '@/ui/layout/stack';
+import { Row } from '@/ui/lists/row';
+import { Avatar } from '@/ui/pictures/avatar';
+import { LinkedText } from '@/ui/text/linked-text';
+import { Text } from '@/ui/text/text';
 import { useTexts } from './texts';
 
 /** A topic's opening text, or a reply. */

@@ -1,5 +1,5 @@
-import { useApiQuery } from '@/platform/queries';
-import { Skeleton } from '@/ui/skeleton';
+import { useApiQuery } from '@/platform/data/queries';
+import { Skeleton } from '@/ui/status/skeleton';
 import { useTexts } from './texts';
 import { ThreadCard } from './thread-card';
 

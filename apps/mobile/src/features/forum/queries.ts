@@ -1,8 +1,8 @@
 import type { ApiKey } from '@spotter/domain/api/client';
 import type { Thread } from '@spotter/domain/forum/endpoints';
+import { updateAnswers, updateItems, useApiQuery } from '@/platform/data/queries';
+import { useLanguage } from '@/platform/language/texts';
 import { defineSwitch } from '@/platform/outbox/switch';
-import { updateAnswers, updateItems, useApiQuery } from '@/platform/queries';
-import { useLanguage } from '@/platform/texts';
 
 export const THREAD_VIEWS: ApiKey[] = ['GET /threads', 'GET /threads/:id'];
 

@@ -1,12 +1,12 @@
 import { replyInput, type Reply } from '@spotter/domain/forum/endpoints';
 import { useState } from 'react';
 import { useImageField } from '@/features/attachments';
-import { newId } from '@/platform/new-id';
-import { useApiMutation } from '@/platform/queries';
-import { toast } from '@/platform/toast';
-import { TextField } from '@/ui/field';
-import { useForm } from '@/ui/form';
-import { FormSheet } from '@/ui/form-sheet';
+import { newId } from '@/platform/data/new-id';
+import { useApiMutation } from '@/platform/data/queries';
+import { toast } from '@/platform/device/toast';
+import { TextField } from '@/ui/forms/field';
+import { useForm } from '@/ui/forms/form';
+import { FormSheet } from '@/ui/forms/form-sheet';
 import { useCommonTexts } from '@/ui/texts';
 import { THREAD_VIEWS } from './queries';
 import { useTexts } from './texts';

@@ -3,11 +3,11 @@ import ArrowBigUp from 'lucide-react-native/icons/arrow-big-up';
 import Lock from 'lucide-react-native/icons/lock';
 import Pin from 'lucide-react-native/icons/pin';
 import { StyleSheet } from 'react-native';
-import { Badge } from '@/ui/badge';
-import { CountButton } from '@/ui/count-button';
-import { HStack } from '@/ui/stack';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { CountButton } from '@/ui/controls/count-button';
+import { HStack } from '@/ui/layout/stack';
+import { Badge } from '@/ui/status/badge';
+import { Text } from '@/ui/text/text';
+import { space } from '@/ui/theme/tokens';
 import { useUpvote, withUpvote } from './queries';
 import { useTexts } from './texts';
 

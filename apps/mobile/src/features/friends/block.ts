@@ -1,9 +1,9 @@
 import type { MemberSummary } from '@spotter/domain/account/member';
 import Ban from 'lucide-react-native/icons/ban';
-import { api } from '@/platform/api';
-import { queryClient } from '@/platform/query-client';
-import { toast } from '@/platform/toast';
-import { confirm, type MenuItem } from '@/ui/dialogs';
+import { queryClient } from '@/platform/data/query-client';
+import { toast } from '@/platform/device/toast';
+import { api } from '@/platform/server/api';
+import { confirm, type MenuItem } from '@/ui/overlays/dialogs';
 import { useTexts } from './texts';
 
 /** The "Blockieren" entry for `showMenu`. */

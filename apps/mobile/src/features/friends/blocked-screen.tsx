@@ -1,12 +1,12 @@
 import Ban from 'lucide-react-native/icons/ban';
-import { useApiMutation, useApiQuery } from '@/platform/queries';
-import { queryClient } from '@/platform/query-client';
-import { Avatar } from '@/ui/avatar';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { Row } from '@/ui/row';
-import { Screen } from '@/ui/screen';
-import { StateView } from '@/ui/state-view';
+import { useApiMutation, useApiQuery } from '@/platform/data/queries';
+import { queryClient } from '@/platform/data/query-client';
+import { Button } from '@/ui/controls/button';
+import { Card } from '@/ui/layout/card';
+import { Screen } from '@/ui/layout/screen';
+import { Row } from '@/ui/lists/row';
+import { Avatar } from '@/ui/pictures/avatar';
+import { StateView } from '@/ui/status/state-view';
 import { useTexts } from './texts';
 
 export function BlockedScreen() {

@@ -1,4 +1,4 @@
-import { Badge } from '@/ui/badge';
+import { Badge } from '@/ui/status/badge';
 import { useTexts } from './texts';
 import { useFriends } from './use-friends';
 

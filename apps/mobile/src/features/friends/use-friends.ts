@@ -1,9 +1,9 @@
-import { friendsChanged } from '@spotter/domain/friends/events';
-import { useLiveEvent } from '@/platform/live';
-import { invalidate, useApiQuery } from '@/platform/queries';
+import { friendsChanged } from '@spotter/domain/friends/broadcasts';
+import { invalidate, useApiQuery } from '@/platform/data/queries';
+import { useBroadcast } from '@/platform/server/broadcasts';
 
 /** Friends and open requests, kept current. */
 export function useFriends() {
-  useLiveEvent(friendsChanged, () => invalidate('GET /friends'));
+  useBroadcast(friendsChanged, () => invalidate('GET /friends'));
   return useApiQuery('GET /friends');
 }

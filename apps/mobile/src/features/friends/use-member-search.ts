@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useApiQuery } from '@/platform/queries';
-import { useDebounced } from '@/platform/use-debounced';
+import { useApiQuery } from '@/platform/data/queries';
+import { useDebounced } from '@/platform/hooks/use-debounced';
 
 /** `input` goes on a `SearchInput`. `found` is undefined while nothing is typed. */
 export function useMemberSearch() {

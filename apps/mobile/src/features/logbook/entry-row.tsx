@@ -3,10 +3,10 @@ import { dotted } from '@spotter/domain/text/dotted';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { AircraftThumbnail, airlineName, typeName } from '@/features/aircraft';
-import { Icon } from '@/ui/icon';
-import { Row } from '@/ui/row';
-import { VStack } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import { VStack } from '@/ui/layout/stack';
+import { Row } from '@/ui/lists/row';
+import { Icon } from '@/ui/pictures/icon';
+import { Text } from '@/ui/text/text';
 import { useTexts } from './texts';
 
 interface EntryRowProps {

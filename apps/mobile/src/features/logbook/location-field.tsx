@@ -4,12 +4,12 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { useController, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
-import { useMe } from '@/platform/me';
-import { Chip } from '@/ui/chip';
-import { present } from '@/ui/dialogs';
-import type { Bound } from '@/ui/field';
-import { Labelled } from '@/ui/input';
-import { LocationPicker } from '@/ui/location-picker';
+import { useMe } from '@/platform/session/me';
+import { Chip } from '@/ui/controls/chip';
+import type { Bound } from '@/ui/forms/field';
+import { Labelled } from '@/ui/forms/input';
+import { LocationPicker } from '@/ui/map/location-picker';
+import { present } from '@/ui/overlays/dialogs';
 import { useTexts } from './texts';
 
 /** A log line's pin on the archive map. */

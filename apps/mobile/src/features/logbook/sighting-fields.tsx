@@ -1,6 +1,6 @@
 import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
 import { AirportPicker } from '@/features/aircraft';
-import { DateField, OptionalDateField, TextField, type Bound } from '@/ui/field';
+import { DateField, OptionalDateField, TextField, type Bound } from '@/ui/forms/field';
 import { useTexts } from './texts';
 
 /** Where and when, and the note. */

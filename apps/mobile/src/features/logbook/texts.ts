@@ -1,5 +1,5 @@
-import { defineErrorTexts } from '@/platform/error-text';
-import { defineTexts } from '@/platform/texts';
+import { defineErrorTexts } from '@/platform/language/error-text';
+import { defineTexts } from '@/platform/language/texts';
 
 export const useTexts = defineTexts('logbook', {
   de: {

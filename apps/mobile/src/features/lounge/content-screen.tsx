@@ -1,23 +1,23 @@
-import { showChanged } from '@spotter/domain/lounge/events';
+import { showChanged } from '@spotter/domain/lounge/broadcasts';
 import Film from 'lucide-react-native/icons/film';
 import Music from 'lucide-react-native/icons/music';
 import Trash from 'lucide-react-native/icons/trash';
 import { attachmentUpload, UploadStatus } from '@/features/attachments';
-import { pickFile } from '@/platform/files';
-import { useLiveEvent } from '@/platform/live';
-import { newId } from '@/platform/new-id';
+import { newId } from '@/platform/data/new-id';
+import { invalidate, useApiMutation, useApiQuery } from '@/platform/data/queries';
+import { pickFile } from '@/platform/device/files';
+import { toast } from '@/platform/device/toast';
 import { call, enqueue, useOutbox } from '@/platform/outbox';
-import { invalidate, useApiMutation, useApiQuery } from '@/platform/queries';
-import { toast } from '@/platform/toast';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { confirm } from '@/ui/dialogs';
-import { IconButton } from '@/ui/icon-button';
-import { Row } from '@/ui/row';
-import { Screen } from '@/ui/screen';
-import { HStack, VStack } from '@/ui/stack';
-import { StateView } from '@/ui/state-view';
-import { Text } from '@/ui/text';
+import { useBroadcast } from '@/platform/server/broadcasts';
+import { Button } from '@/ui/controls/button';
+import { IconButton } from '@/ui/controls/icon-button';
+import { Card } from '@/ui/layout/card';
+import { Screen } from '@/ui/layout/screen';
+import { HStack, VStack } from '@/ui/layout/stack';
+import { Row } from '@/ui/lists/row';
+import { confirm } from '@/ui/overlays/dialogs';
+import { StateView } from '@/ui/status/state-view';
+import { Text } from '@/ui/text/text';
 import { useCommonTexts } from '@/ui/texts';
 import { useTexts } from './texts';
 
@@ -44,7 +44,7 @@ export function ContentScreen() {
   const items = useApiQuery(ITEMS, {}, { staleTime: 0 });
   const uploads = useOutbox(LANE);
   const remove = useApiMutation('DELETE /admin/lounge/items/:id', { invalidates: [ITEMS] });
-  useLiveEvent(showChanged, () => invalidate(ITEMS), 'lounge');
+  useBroadcast(showChanged, () => invalidate(ITEMS), 'lounge');
 
   async function askAndRemove(id: string, title: string) {
     if (await confirm({ title: `${t('remove', { title })}?`, action: common('remove'), danger: true }))

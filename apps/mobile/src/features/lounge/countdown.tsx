@@ -1,11 +1,11 @@
 import { SPOTTER_NAME } from '@spotter/domain/lounge/endpoints';
-import { useFormat } from '@/platform/format';
-import { useNow } from '@/platform/use-now';
-import { AircraftIllustration } from '@/ui/aircraft-illustration';
-import { Button } from '@/ui/button';
-import { Photo } from '@/ui/photo';
-import { VStack } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import { useNow } from '@/platform/hooks/use-now';
+import { useFormat } from '@/platform/language/format';
+import { Button } from '@/ui/controls/button';
+import { VStack } from '@/ui/layout/stack';
+import { AircraftIllustration } from '@/ui/pictures/aircraft-illustration';
+import { Photo } from '@/ui/pictures/photo';
+import { Text } from '@/ui/text/text';
 import { useTexts } from './texts';
 
 const DUSK = { typeIcao: 'A388', phase: 'landing', sky: 'dusk', width: 800, height: 450 } as const;

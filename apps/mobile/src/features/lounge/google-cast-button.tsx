@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import { CastButton, MediaRepeatMode, useRemoteMediaClient } from 'react-native-google-cast';
-import { toast } from '@/platform/toast';
-import { useColors } from '@/ui/theme';
-import { size } from '@/ui/tokens';
+import { toast } from '@/platform/device/toast';
+import { useColors } from '@/ui/theme/theme';
+import { size } from '@/ui/theme/tokens';
 import { useTexts } from './texts';
 
 interface GoogleCastButtonProps {

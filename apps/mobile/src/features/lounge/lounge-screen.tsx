@@ -1,20 +1,20 @@
 import { LOUNGE_ID } from '@spotter/domain/chat/limits';
-import { showChanged } from '@spotter/domain/lounge/events';
+import { showChanged } from '@spotter/domain/lounge/broadcasts';
 import { useIsFocused } from 'expo-router';
 import Film from 'lucide-react-native/icons/film';
 import { useEffect, useState } from 'react';
 import { MessageInput, MessageList } from '@/features/chat';
-import { useFormat } from '@/platform/format';
-import { useLiveEvent } from '@/platform/live';
-import { useMe } from '@/platform/me';
-import { invalidate, useApiQuery } from '@/platform/queries';
-import { useNow } from '@/platform/use-now';
-import { Row } from '@/ui/row';
-import { Screen } from '@/ui/screen';
-import { optionsOf, Segmented } from '@/ui/segmented';
-import { VStack } from '@/ui/stack';
-import { StateView } from '@/ui/state-view';
-import { space } from '@/ui/tokens';
+import { invalidate, useApiQuery } from '@/platform/data/queries';
+import { useNow } from '@/platform/hooks/use-now';
+import { useFormat } from '@/platform/language/format';
+import { useBroadcast } from '@/platform/server/broadcasts';
+import { useMe } from '@/platform/session/me';
+import { optionsOf, Segmented } from '@/ui/controls/segmented';
+import { Screen } from '@/ui/layout/screen';
+import { VStack } from '@/ui/layout/stack';
+import { Row } from '@/ui/lists/row';
+import { StateView } from '@/ui/status/state-view';
+import { space } from '@/ui/theme/tokens';
 import { Countdown } from './countdown';
 import { ShowPlayer } from './show-player';
 import { SpotterPanel } from './spotter-panel';
@@ -33,7 +33,7 @@ function useLounge() {
 }
 
 function FollowShow() {
-  useLiveEvent(showChanged, () => invalidate('GET /lounge'), 'lounge');
+  useBroadcast(showChanged, () => invalidate('GET /lounge'), 'lounge');
   return null;
 }
 

@@ -3,8 +3,8 @@ import { useEvent, useEventListener } from 'expo';
 import { useVideoPlayer, VideoAirPlayButton, VideoView, type VideoPlayer } from 'expo-video';
 import { lazy, Suspense, useEffect, useEffectEvent, useState } from 'react';
 import { AppState, Platform, StyleSheet } from 'react-native';
-import { useColors } from '@/ui/theme';
-import { size } from '@/ui/tokens';
+import { useColors } from '@/ui/theme/theme';
+import { size } from '@/ui/theme/tokens';
 import { positionMs } from './position';
 import { Stage } from './stage';
 

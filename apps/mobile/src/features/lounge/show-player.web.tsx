@@ -1,8 +1,8 @@
 import type { Show } from '@spotter/domain/lounge/endpoints';
 import Cast from 'lucide-react-native/icons/cast';
 import { useEffect, useRef, useState, type SyntheticEvent } from 'react';
-import { toast } from '@/platform/toast';
-import { IconButton } from '@/ui/icon-button';
+import { toast } from '@/platform/device/toast';
+import { IconButton } from '@/ui/controls/icon-button';
 import { positionMs } from './position';
 import { Stage } from './stage';
 import { useTexts } from './texts';

@@ -4,9 +4,9 @@ import type { Point } from '@spotter/domain/api/schemas';
 import { destination, distanceMetres } from '@spotter/domain/geo/sphere';
 import { useIsFocused } from 'expo-router';
 import { createContext, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useApiQuery } from '@/platform/data/queries';
 import { useLocation } from '@/platform/location';
-import { useMe } from '@/platform/me';
-import { useApiQuery } from '@/platform/queries';
+import { useMe } from '@/platform/session/me';
 import { AIRPORT_ZOOM, type MapHandle, type MapRegion, type MapView } from '@/ui/map';
 
 const FALLBACK_AIRPORT = 'FRA';

@@ -1,13 +1,13 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { use, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { toast } from '@/platform/device/toast';
 import { askForLocation } from '@/platform/location';
-import { toast } from '@/platform/toast';
-import { IconButton } from '@/ui/icon-button';
+import { IconButton } from '@/ui/controls/icon-button';
 import { Map, usePanelPadding, type MapPoint, type MapProps } from '@/ui/map';
-import { MapPanel } from '@/ui/map-panel';
-import { makeStyles } from '@/ui/theme';
-import { radius, space } from '@/ui/tokens';
+import { MapPanel } from '@/ui/map/map-panel';
+import { makeStyles } from '@/ui/theme/theme';
+import { radius, space } from '@/ui/theme/tokens';
 import { FocusContext } from './focus';
 import { useTexts } from './texts';
 

@@ -1,8 +1,8 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { askForLocation, openLocationSettings, useLocation } from '@/platform/location';
-import { Button } from '@/ui/button';
-import { Notice } from '@/ui/notice';
-import { VStack } from '@/ui/stack';
+import { Button } from '@/ui/controls/button';
+import { VStack } from '@/ui/layout/stack';
+import { Notice } from '@/ui/status/notice';
 import { useTexts } from './texts';
 
 /** Says why something needs the position and how to allow it. Nothing once it is allowed. */

@@ -1,11 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Screen } from '@/ui/screen';
-import { optionsOf, Segmented } from '@/ui/segmented';
-import { Text } from '@/ui/text';
-import { useLayout } from '@/ui/theme';
-import { size, space } from '@/ui/tokens';
+import { optionsOf, Segmented } from '@/ui/controls/segmented';
+import { Screen } from '@/ui/layout/screen';
+import { Text } from '@/ui/text/text';
+import { useLayout } from '@/ui/theme/theme';
+import { size, space } from '@/ui/theme/tokens';
 import { FocusContext, useFocusState } from './focus';
 import { useTexts } from './texts';
 

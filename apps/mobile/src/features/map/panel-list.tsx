@@ -1,7 +1,7 @@
 import { FlatList, ScrollView, StyleSheet, type FlatListProps, type ScrollViewProps } from 'react-native';
-import { Divider } from '@/ui/card';
-import { SkeletonRows } from '@/ui/skeleton';
-import { space } from '@/ui/tokens';
+import { Divider } from '@/ui/layout/card';
+import { SkeletonRows } from '@/ui/status/skeleton';
+import { space } from '@/ui/theme/tokens';
 
 export function PanelList<Item>(props: FlatListProps<Item>) {
   return <FlatList ItemSeparatorComponent={Divider} contentContainerStyle={styles.list} {...props} />;

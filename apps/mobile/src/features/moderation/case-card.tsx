@@ -1,9 +1,9 @@
 import type { ModerationCase } from '@spotter/domain/moderation/endpoints';
 import { AttachmentView } from '@/features/attachments';
-import { Button } from '@/ui/button';
-import { Card, Divider } from '@/ui/card';
-import { HStack, VStack } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import { Button } from '@/ui/controls/button';
+import { Card, Divider } from '@/ui/layout/card';
+import { HStack, VStack } from '@/ui/layout/stack';
+import { Text } from '@/ui/text/text';
 import { CaseSummary } from './case-summary';
 import { useCaseTexts } from './case-texts';
 import type { Decision } from './decision-sheet';

@@ -1,8 +1,8 @@
 import type { OwnCase } from '@spotter/domain/moderation/endpoints';
-import { useFormat } from '@/platform/format';
-import { Badge } from '@/ui/badge';
-import { HStack, VStack } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import { useFormat } from '@/platform/language/format';
+import { HStack, VStack } from '@/ui/layout/stack';
+import { Badge } from '@/ui/status/badge';
+import { Text } from '@/ui/text/text';
 import { useCaseTexts } from './case-texts';
 
 function Statement({ label, text }: { label: string; text: string | null }) {

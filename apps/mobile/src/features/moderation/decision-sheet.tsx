@@ -1,8 +1,8 @@
 import { decisionInput } from '@spotter/domain/moderation/endpoints';
-import { useApiMutation } from '@/platform/queries';
-import { TextField } from '@/ui/field';
-import { useForm } from '@/ui/form';
-import { FormSheet } from '@/ui/form-sheet';
+import { useApiMutation } from '@/platform/data/queries';
+import { TextField } from '@/ui/forms/field';
+import { useForm } from '@/ui/forms/form';
+import { FormSheet } from '@/ui/forms/form-sheet';
 import { useCaseTexts } from './case-texts';
 
 export interface Decision {

@@ -1,16 +1,16 @@
 import { appealInput, type OwnCase } from '@spotter/domain/moderation/endpoints';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
-import { useApiMutation, useApiPages } from '@/platform/queries';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { TextField } from '@/ui/field';
-import { useForm } from '@/ui/form';
-import { FormSheet } from '@/ui/form-sheet';
-import { Notice } from '@/ui/notice';
-import { PagedList } from '@/ui/paged-list';
-import { Screen } from '@/ui/screen';
-import { VStack } from '@/ui/stack';
+import { useApiMutation, useApiPages } from '@/platform/data/queries';
+import { Button } from '@/ui/controls/button';
+import { TextField } from '@/ui/forms/field';
+import { useForm } from '@/ui/forms/form';
+import { FormSheet } from '@/ui/forms/form-sheet';
+import { Card } from '@/ui/layout/card';
+import { Screen } from '@/ui/layout/screen';
+import { VStack } from '@/ui/layout/stack';
+import { PagedList } from '@/ui/lists/paged-list';
+import { Notice } from '@/ui/status/notice';
 import { CaseSummary } from './case-summary';
 import { useCaseTexts } from './case-texts';
 

@@ -1,11 +1,11 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useFormat } from '@/platform/format';
-import { useApiMutation, useApiQuery } from '@/platform/queries';
-import { toast } from '@/platform/toast';
-import { Button } from '@/ui/button';
-import { PagedList } from '@/ui/paged-list';
-import { Row } from '@/ui/row';
-import { Screen } from '@/ui/screen';
+import { useApiMutation, useApiQuery } from '@/platform/data/queries';
+import { toast } from '@/platform/device/toast';
+import { useFormat } from '@/platform/language/format';
+import { Button } from '@/ui/controls/button';
+import { Screen } from '@/ui/layout/screen';
+import { PagedList } from '@/ui/lists/paged-list';
+import { Row } from '@/ui/lists/row';
 import { useStaffTexts } from './staff-texts';
 
 export function FailedJobsScreen() {

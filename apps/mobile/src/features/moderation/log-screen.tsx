@@ -1,12 +1,12 @@
 import type { StaffAction } from '@spotter/domain/moderation/endpoints';
 import { dotted } from '@spotter/domain/text/dotted';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import { useFormat } from '@/platform/format';
-import { useApiPages } from '@/platform/queries';
-import { useLanguage } from '@/platform/texts';
-import { PagedList } from '@/ui/paged-list';
-import { Row } from '@/ui/row';
-import { Screen } from '@/ui/screen';
+import { useApiPages } from '@/platform/data/queries';
+import { useFormat } from '@/platform/language/format';
+import { useLanguage } from '@/platform/language/texts';
+import { Screen } from '@/ui/layout/screen';
+import { PagedList } from '@/ui/lists/paged-list';
+import { Row } from '@/ui/lists/row';
 import { ACTION_TEXTS } from './action-texts';
 import { useStaffTexts } from './staff-texts';
 

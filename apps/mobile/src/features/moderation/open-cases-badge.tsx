@@ -1,5 +1,5 @@
-import { useApiPages } from '@/platform/queries';
-import { Badge } from '@/ui/badge';
+import { useApiPages } from '@/platform/data/queries';
+import { Badge } from '@/ui/status/badge';
 import { useStaffTexts } from './staff-texts';
 
 export function OpenCasesBadge() {

@@ -1,9 +1,9 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
-import { useApiPages } from '@/platform/queries';
-import { PagedList } from '@/ui/paged-list';
-import { Screen } from '@/ui/screen';
-import { optionsOf, Segmented } from '@/ui/segmented';
+import { useApiPages } from '@/platform/data/queries';
+import { optionsOf, Segmented } from '@/ui/controls/segmented';
+import { Screen } from '@/ui/layout/screen';
+import { PagedList } from '@/ui/lists/paged-list';
 import { CaseCard } from './case-card';
 import { useCaseTexts } from './case-texts';
 import { DecisionSheet, type Decision } from './decision-sheet';

@@ -1,12 +1,12 @@
 import { reportInput, reportReason, type TargetType } from '@spotter/domain/moderation/report';
 import { useWatch } from 'react-hook-form';
-import { api } from '@/platform/api';
-import { toast } from '@/platform/toast';
-import { TextField } from '@/ui/field';
-import { SubmitButton, useForm } from '@/ui/form';
-import { RadioField } from '@/ui/radio-field';
-import { optionsOf } from '@/ui/segmented';
-import { Sheet } from '@/ui/sheet';
+import { toast } from '@/platform/device/toast';
+import { api } from '@/platform/server/api';
+import { optionsOf } from '@/ui/controls/segmented';
+import { TextField } from '@/ui/forms/field';
+import { SubmitButton, useForm } from '@/ui/forms/form';
+import { RadioField } from '@/ui/forms/radio-field';
+import { Sheet } from '@/ui/overlays/sheet';
 import { useReportTexts } from './report-texts';
 
 interface ReportSheetProps {

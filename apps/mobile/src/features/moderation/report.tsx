@@ -1,7 +1,7 @@
 import type { TargetType } from '@spotter/domain/moderation/report';
 import Flag from 'lucide-react-native/icons/flag';
-import { toast } from '@/platform/toast';
-import { present, type MenuItem } from '@/ui/dialogs';
+import { toast } from '@/platform/device/toast';
+import { present, type MenuItem } from '@/ui/overlays/dialogs';
 import { useCommonTexts } from '@/ui/texts';
 
 /** The "Melden" entry for `showMenu`. */

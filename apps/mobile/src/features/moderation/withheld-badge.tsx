@@ -1,4 +1,4 @@
-import { Badge } from '@/ui/badge';
+import { Badge } from '@/ui/status/badge';
 import { useCommonTexts } from '@/ui/texts';
 
 /** Marks what only its author and the moderators still see. */

@@ -12,10 +12,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 import Wind from 'lucide-react-native/icons/wind';
 import type { ReactNode } from 'react';
-import { useMe } from '@/platform/me';
-import { LinkList, type HubLink } from '@/ui/link-list';
-import { Screen } from '@/ui/screen';
-import { NotFound } from '@/ui/state-view';
+import { useMe } from '@/platform/session/me';
+import { Screen } from '@/ui/layout/screen';
+import { LinkList, type HubLink } from '@/ui/lists/link-list';
+import { NotFound } from '@/ui/status/state-view';
 import { useTexts } from './texts';
 
 // prettier-ignore

@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/text/text';
 import { AppFrame } from './app-frame';
 
 jest.mock('expo-router', () => ({ usePathname: () => '/sign-in' }));

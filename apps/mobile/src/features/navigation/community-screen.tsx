@@ -10,8 +10,8 @@ import Radio from 'lucide-react-native/icons/radio';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
-import { LinkList, type HubLink } from '@/ui/link-list';
-import { Screen } from '@/ui/screen';
+import { Screen } from '@/ui/layout/screen';
+import { LinkList, type HubLink } from '@/ui/lists/link-list';
 import { useTexts } from './texts';
 
 // prettier-ignore

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ViewProps } from 'react-native';
-import { IconButton } from '@/ui/icon-button';
+import { IconButton } from '@/ui/controls/icon-button';
 import { useTexts } from './texts';
 
 export function ComposeButton({ style }: Pick<ViewProps, 'style'>) {

@@ -1,8 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component, type ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { Screen } from '@/ui/screen';
-import { EmptyState } from '@/ui/state-view';
+import { Screen } from '@/ui/layout/screen';
+import { EmptyState } from '@/ui/status/state-view';
 import { useCommonTexts } from '@/ui/texts';
 import { useTexts } from './texts';
 

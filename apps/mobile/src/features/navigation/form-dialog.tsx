@@ -2,9 +2,9 @@ import { useSegments } from 'expo-router';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { PresentationContext } from '@/ui/screen';
-import { makeStyles, useLayout } from '@/ui/theme';
-import { radius, size, space } from '@/ui/tokens';
+import { PresentationContext } from '@/ui/layout/screen';
+import { makeStyles, useLayout } from '@/ui/theme/theme';
+import { radius, size, space } from '@/ui/theme/tokens';
 
 /** Named here, since the router must know before a screen's code has loaded. */
 const FORM_ROUTES = [

@@ -1,9 +1,9 @@
 import { use, useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PresentationContext } from '@/ui/screen';
-import { Skeleton, SkeletonRows } from '@/ui/skeleton';
-import { useLayout } from '@/ui/theme';
-import { size, space } from '@/ui/tokens';
+import { PresentationContext } from '@/ui/layout/screen';
+import { Skeleton, SkeletonRows } from '@/ui/status/skeleton';
+import { useLayout } from '@/ui/theme/theme';
+import { size, space } from '@/ui/theme/tokens';
 
 /** The router shows nothing while a screen's code loads. The page's style hides this once it has a sibling. */
 export function LoadingRoute({ children }: { children: ReactNode }) {

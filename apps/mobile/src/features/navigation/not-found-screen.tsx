@@ -1,5 +1,5 @@
-import { Screen } from '@/ui/screen';
-import { NotFound } from '@/ui/state-view';
+import { Screen } from '@/ui/layout/screen';
+import { NotFound } from '@/ui/status/state-view';
 import { useTexts } from './texts';
 
 export function NotFoundScreen() {

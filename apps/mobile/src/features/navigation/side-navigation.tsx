@@ -1,12 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '@/ui/button';
-import { Logo } from '@/ui/logo';
-import { HStack } from '@/ui/stack';
-import { Text } from '@/ui/text';
-import { makeStyles, useLayout } from '@/ui/theme';
-import { size, space } from '@/ui/tokens';
+import { Button } from '@/ui/controls/button';
+import { HStack } from '@/ui/layout/stack';
+import { Logo } from '@/ui/pictures/logo';
+import { Text } from '@/ui/text/text';
+import { makeStyles, useLayout } from '@/ui/theme/theme';
+import { size, space } from '@/ui/theme/tokens';
 import { ComposeButton } from './compose-button';
 import { useIsFormOpen } from './form-dialog';
 import { TabLink } from './tab-link';

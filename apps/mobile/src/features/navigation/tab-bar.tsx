@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles } from '@/ui/theme';
+import { makeStyles } from '@/ui/theme/theme';
 import { TabLink } from './tab-link';
 import { TABS, type Tab } from './tabs';
 

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import { useApiQuery } from '@/platform/queries';
-import { Icon } from '@/ui/icon';
-import { Text } from '@/ui/text';
-import { makeStyles } from '@/ui/theme';
-import { radius, size, space } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
+import { useApiQuery } from '@/platform/data/queries';
+import { Touchable } from '@/ui/controls/touchable';
+import { Icon } from '@/ui/pictures/icon';
+import { Text } from '@/ui/text/text';
+import { makeStyles } from '@/ui/theme/theme';
+import { radius, size, space } from '@/ui/theme/tokens';
 import type { Tab } from './tabs';
 import { useTexts } from './texts';
 

@@ -1,6 +1,6 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import { makeStyles, useLayout } from '@/ui/theme';
-import { space } from '@/ui/tokens';
+import { makeStyles, useLayout } from '@/ui/theme/theme';
+import { space } from '@/ui/theme/tokens';
 import { ComposeButton } from './compose-button';
 import { LoadingRoute } from './loading-route';
 import { SingleParams } from './single-params';

@@ -1,6 +1,6 @@
+import { toast } from '@/platform/device/toast';
 import { pushState, turnPushOn } from '@/platform/push';
-import { toast } from '@/platform/toast';
-import { confirm } from '@/ui/dialogs';
+import { confirm } from '@/ui/overlays/dialogs';
 import { useTexts } from './texts';
 import { pushReason } from './use-push';
 

@@ -10,7 +10,7 @@ import Radio from 'lucide-react-native/icons/radio';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sunset from 'lucide-react-native/icons/sunset';
 import Users from 'lucide-react-native/icons/users';
-import type { IconType } from '@/ui/icon';
+import type { IconType } from '@/ui/pictures/icon';
 
 export const CATEGORY_ICONS: Record<Category, IconType> = {
   alerts: PlaneLanding,

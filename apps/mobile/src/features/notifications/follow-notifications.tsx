@@ -3,16 +3,16 @@ import {
   notificationAdded,
   notificationChanged,
   notificationsRead,
-} from '@spotter/domain/notifications/events';
+} from '@spotter/domain/notifications/broadcasts';
 import type { Category } from '@spotter/domain/notifications/notification';
 import { focusManager } from '@tanstack/react-query';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { api } from '@/platform/api';
-import { useLiveEvent } from '@/platform/live';
+import { invalidate, updateAnswers } from '@/platform/data/queries';
+import { toast } from '@/platform/device/toast';
 import { devicePush, renewPush } from '@/platform/push';
-import { invalidate, updateAnswers } from '@/platform/queries';
-import { toast } from '@/platform/toast';
+import { api } from '@/platform/server/api';
+import { useBroadcast } from '@/platform/server/broadcasts';
 import { markRead } from './queries';
 import { useTexts } from './texts';
 
@@ -37,9 +37,9 @@ export function FollowNotifications() {
     return devicePush.onOpen((link) => router.navigate(link));
   }, []);
 
-  useLiveEvent(notificationsRead, () => invalidate('GET /notifications/unread'));
-  useLiveEvent(notificationChanged, () => invalidate('GET /notifications', 'GET /notifications/unread'));
-  useLiveEvent(notificationAdded, async () => {
+  useBroadcast(notificationsRead, () => invalidate('GET /notifications/unread'));
+  useBroadcast(notificationChanged, () => invalidate('GET /notifications', 'GET /notifications/unread'));
+  useBroadcast(notificationAdded, async () => {
     void invalidate('GET /notifications', 'GET /alerts/history', 'GET /alerts/rules');
     const unread = await api('GET /notifications/unread').catch(() => null);
     if (!unread?.newest) return;

@@ -1,6 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
-import { useApiQuery } from '@/platform/queries';
-import { IconButton } from '@/ui/icon-button';
+import { useApiQuery } from '@/platform/data/queries';
+import { IconButton } from '@/ui/controls/icon-button';
 import { useTexts } from './texts';
 
 export function InboxBell() {

@@ -1,9 +1,9 @@
 import { openSettings } from 'expo-linking';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { Platform } from 'react-native';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { Text } from '@/ui/text';
+import { Button } from '@/ui/controls/button';
+import { Card } from '@/ui/layout/card';
+import { Text } from '@/ui/text/text';
 import { useTexts } from './texts';
 import { usePush } from './use-push';
 

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { api } from '@/platform/api';
-import { invalidate } from '@/platform/queries';
-import { useInSight } from '@/platform/use-in-sight';
+import { invalidate } from '@/platform/data/queries';
+import { useInSight } from '@/platform/hooks/use-in-sight';
+import { api } from '@/platform/server/api';
 
 export const markRead = (ids?: string[]) =>
   api('POST /notifications/read', { body: { ids } }).then(

@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { toast } from '@/platform/device/toast';
 import { devicePush, pushState, turnPushOff, turnPushOn } from '@/platform/push';
-import { toast } from '@/platform/toast';
 import { useTexts } from './texts';
 
 export function pushReason() {

@@ -4,10 +4,10 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { updateAnswers, useApiMutation, useApiQuery } from '@/platform/queries';
-import { IconButton } from '@/ui/icon-button';
-import { Notice } from '@/ui/notice';
-import { size, space } from '@/ui/tokens';
+import { updateAnswers, useApiMutation, useApiQuery } from '@/platform/data/queries';
+import { IconButton } from '@/ui/controls/icon-button';
+import { Notice } from '@/ui/status/notice';
+import { size, space } from '@/ui/theme/tokens';
 import { useTipTexts } from './tip-texts';
 
 /** Counts as seen once it is shown, and stays until it is closed or the screen is left. */

@@ -2,9 +2,9 @@ import { nextStep, STEPS } from '@spotter/domain/onboarding/progress';
 import { useFocusEffect } from 'expo-router';
 import Route from 'lucide-react-native/icons/route';
 import { useCallback } from 'react';
-import { invalidate, useApiQuery } from '@/platform/queries';
-import { Card } from '@/ui/card';
-import { Row } from '@/ui/row';
+import { invalidate, useApiQuery } from '@/platform/data/queries';
+import { Card } from '@/ui/layout/card';
+import { Row } from '@/ui/lists/row';
 import { useTexts } from './texts';
 
 /** Leads back to the first steps, until they are done or skipped. */

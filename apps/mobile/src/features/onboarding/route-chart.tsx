@@ -4,7 +4,7 @@ import { STEPS, type Step } from '@spotter/domain/onboarding/progress';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
-import { useColors } from '@/ui/theme';
+import { useColors } from '@/ui/theme/theme';
 import outlines from './chart.generated.json';
 import { WaypointPin } from './waypoint-pin';
 import { WAYPOINTS } from './waypoints';

@@ -1,11 +1,11 @@
 import type { Step } from '@spotter/domain/onboarding/progress';
 import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
-import { Icon } from '@/ui/icon';
-import { Text } from '@/ui/text';
-import { makeStyles } from '@/ui/theme';
-import { radius, size, space } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
+import { Touchable } from '@/ui/controls/touchable';
+import { Icon } from '@/ui/pictures/icon';
+import { Text } from '@/ui/text/text';
+import { makeStyles } from '@/ui/theme/theme';
+import { radius, size, space } from '@/ui/theme/tokens';
 import { useTexts } from './texts';
 import { WAYPOINTS } from './waypoints';
 

@@ -5,9 +5,9 @@ import Fuel from 'lucide-react-native/icons/fuel';
 import Sandwich from 'lucide-react-native/icons/sandwich';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import Toilet from 'lucide-react-native/icons/toilet';
-import { useFormat } from '@/platform/format';
-import { useNow } from '@/platform/use-now';
-import type { IconType } from '@/ui/icon';
+import { useNow } from '@/platform/hooks/use-now';
+import { useFormat } from '@/platform/language/format';
+import type { IconType } from '@/ui/pictures/icon';
 import { useTexts } from './texts';
 
 export const CATEGORY_ICONS: Record<PlaceCategory, IconType> = {

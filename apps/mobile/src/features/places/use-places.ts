@@ -1,14 +1,14 @@
 import { placesRefreshed } from '@spotter/domain/places/endpoints';
 import type { PlaceCategory } from '@spotter/domain/places/place';
 import { useIsFocused } from 'expo-router';
-import { useLiveEvent } from '@/platform/live';
-import { useApiQuery } from '@/platform/queries';
+import { useApiQuery } from '@/platform/data/queries';
+import { useBroadcast } from '@/platform/server/broadcasts';
 import { isGoogleMap } from '@/ui/map';
 
 export function usePlaces(airport: string, categories: PlaceCategory[]) {
   const focused = useIsFocused();
   const stored = useApiQuery('GET /places', { query: { airport } }, { refetchInterval: focused && 120_000 });
-  useLiveEvent(placesRefreshed, (event) => event.airport === airport && stored.refetch(), 'community');
+  useBroadcast(placesRefreshed, (event) => event.airport === airport && stored.refetch(), 'community');
   // The first import can end before the live channel is joined.
   useApiQuery(
     'GET /places',

@@ -1,5 +1,5 @@
-import { useApiQuery } from '@/platform/queries';
-import { Skeleton } from '@/ui/skeleton';
+import { useApiQuery } from '@/platform/data/queries';
+import { Skeleton } from '@/ui/status/skeleton';
 import { PollCard } from './poll-card';
 
 export default function FeedPollCard({ id }: { id: string }) {

@@ -1,11 +1,11 @@
 import type { Poll } from '@spotter/domain/polls/endpoints';
 import { dotted } from '@spotter/domain/text/dotted';
 import { WithheldBadge } from '@/features/moderation';
-import { useFormat } from '@/platform/format';
-import { useNow } from '@/platform/use-now';
-import { Card } from '@/ui/card';
-import { HStack, VStack } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import { useNow } from '@/platform/hooks/use-now';
+import { useFormat } from '@/platform/language/format';
+import { Card } from '@/ui/layout/card';
+import { HStack, VStack } from '@/ui/layout/stack';
+import { Text } from '@/ui/text/text';
 import { OptionBar } from './option-bar';
 import { PollMenu } from './poll-menu';
 import { useLiveResults, useVote } from './queries';

@@ -2,12 +2,12 @@ import type { Poll } from '@spotter/domain/polls/endpoints';
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { reportItem } from '@/features/moderation';
-import { useMe } from '@/platform/me';
-import { useApiMutation } from '@/platform/queries';
-import { shareLink } from '@/platform/share';
-import { confirm, showMenu } from '@/ui/dialogs';
-import { deleteItem, editItem, shareItem } from '@/ui/menu-items';
-import { MoreButton } from '@/ui/more-button';
+import { useApiMutation } from '@/platform/data/queries';
+import { shareLink } from '@/platform/device/share';
+import { useMe } from '@/platform/session/me';
+import { MoreButton } from '@/ui/controls/more-button';
+import { confirm, showMenu } from '@/ui/overlays/dialogs';
+import { deleteItem, editItem, shareItem } from '@/ui/overlays/menu-items';
 import { POLL_VIEWS } from './queries';
 import { useTexts } from './texts';
 

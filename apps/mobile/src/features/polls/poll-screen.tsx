@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useApiQuery } from '@/platform/queries';
-import { Screen } from '@/ui/screen';
-import { StateView } from '@/ui/state-view';
+import { useApiQuery } from '@/platform/data/queries';
+import { Screen } from '@/ui/layout/screen';
+import { StateView } from '@/ui/status/state-view';
 import { PollCard } from './poll-card';
 import { useTexts } from './texts';
 

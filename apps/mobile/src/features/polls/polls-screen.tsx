@@ -1,8 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useApiPages } from '@/platform/queries';
-import { IconButton } from '@/ui/icon-button';
-import { PagedList } from '@/ui/paged-list';
-import { Screen } from '@/ui/screen';
+import { useApiPages } from '@/platform/data/queries';
+import { IconButton } from '@/ui/controls/icon-button';
+import { Screen } from '@/ui/layout/screen';
+import { PagedList } from '@/ui/lists/paged-list';
 import { PollCard } from './poll-card';
 import { useTexts } from './texts';
 

@@ -1,8 +1,8 @@
 import type { ApiKey } from '@spotter/domain/api/client';
+import { pollChanged } from '@spotter/domain/polls/broadcasts';
 import type { Poll } from '@spotter/domain/polls/endpoints';
-import { pollChanged } from '@spotter/domain/polls/events';
-import { useLiveEvent } from '@/platform/live';
-import { updateAnswers, updateItems, useApiMutation } from '@/platform/queries';
+import { updateAnswers, updateItems, useApiMutation } from '@/platform/data/queries';
+import { useBroadcast } from '@/platform/server/broadcasts';
 
 export const POLL_VIEWS: ApiKey[] = ['GET /polls', 'GET /polls/:id', 'GET /feed'];
 
@@ -13,7 +13,7 @@ function updatePoll(change: Partial<Poll>) {
 }
 
 export function useLiveResults(id: string) {
-  useLiveEvent(pollChanged, (change) => change.id === id && updatePoll(change), 'community');
+  useBroadcast(pollChanged, (change) => change.id === id && updatePoll(change), 'community');
 }
 
 export const useVote = () => useApiMutation('PUT /polls/:id/vote', { onSuccess: updatePoll });

@@ -1,6 +1,6 @@
 import { MAX_POLL_DAYS } from '@spotter/domain/polls/limits';
-import { defineErrorTexts } from '@/platform/error-text';
-import { defineTexts } from '@/platform/texts';
+import { defineErrorTexts } from '@/platform/language/error-text';
+import { defineTexts } from '@/platform/language/texts';
 
 export const useTexts = defineTexts('polls', {
   de: {

@@ -1,5 +1,5 @@
 import type { Post } from '@spotter/domain/posts/post';
-import { cachedItems, updateAnswers, updateItems } from '@/platform/queries';
+import { cachedItems, updateAnswers, updateItems } from '@/platform/data/queries';
 
 /** Changes a post wherever it is shown. All others keep their identity, so only its card redraws. */
 export function changeCachedPost(id: string, change: (post: Post) => Partial<Post>) {

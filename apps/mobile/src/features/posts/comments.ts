@@ -1,8 +1,8 @@
 import type { Comment } from '@spotter/domain/posts/post';
-import { api } from '@/platform/api';
-import { newId } from '@/platform/new-id';
+import { newId } from '@/platform/data/new-id';
+import { invalidate } from '@/platform/data/queries';
 import { call, enqueue, onSent, useOutbox } from '@/platform/outbox';
-import { invalidate } from '@/platform/queries';
+import { api } from '@/platform/server/api';
 import { changeCachedPost } from './cache';
 
 const LANE = 'comment:';

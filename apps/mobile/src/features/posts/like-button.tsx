@@ -1,7 +1,7 @@
 import type { Post } from '@spotter/domain/posts/post';
 import Heart from 'lucide-react-native/icons/heart';
 import { defineSwitch } from '@/platform/outbox/switch';
-import { CountButton } from '@/ui/count-button';
+import { CountButton } from '@/ui/controls/count-button';
 import { changeCachedPost } from './cache';
 import { useTexts } from './texts';
 

@@ -1,7 +1,7 @@
 import type { Post } from '@spotter/domain/posts/post';
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { Chip, ChipRow } from '@/ui/chip';
+import { Chip, ChipRow } from '@/ui/controls/chip';
 import { hasPlace, openRouteTo } from './route';
 import { searchLink } from './search-link';
 import { useTexts } from './texts';

@@ -1,8 +1,8 @@
 import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import type { Post } from '@spotter/domain/posts/post';
-import { api } from '@/platform/api';
-import { openDirections } from '@/platform/open-external';
-import { toast } from '@/platform/toast';
+import { openDirections } from '@/platform/device/open-external';
+import { toast } from '@/platform/device/toast';
+import { api } from '@/platform/server/api';
 
 export const hasPlace = ({ place, airport }: Post) => Boolean(place ?? airport);
 

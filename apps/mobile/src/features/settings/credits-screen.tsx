@@ -1,10 +1,10 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import { openExternal } from '@/platform/open-external';
-import { Card } from '@/ui/card';
-import { Icon } from '@/ui/icon';
-import { Row } from '@/ui/row';
-import { Screen } from '@/ui/screen';
-import { Section } from '@/ui/section';
+import { openExternal } from '@/platform/device/open-external';
+import { Card } from '@/ui/layout/card';
+import { Screen } from '@/ui/layout/screen';
+import { Section } from '@/ui/layout/section';
+import { Row } from '@/ui/lists/row';
+import { Icon } from '@/ui/pictures/icon';
 import { DATA_CREDITS, LIBRARY_CREDITS, type Credit } from './credits';
 import { useTexts } from './texts';
 

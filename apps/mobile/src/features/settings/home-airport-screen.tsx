@@ -1,16 +1,16 @@
 import { regionalAirports } from '@spotter/domain/aircraft/regional-airports';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { AirportPicker } from '@/features/aircraft';
-import { useFormat } from '@/platform/format';
-import { useMe } from '@/platform/me';
-import { updateAnswers, useApiMutation } from '@/platform/queries';
-import { queryClient } from '@/platform/query-client';
-import { Card } from '@/ui/card';
-import { useExit } from '@/ui/go-back';
-import { Icon } from '@/ui/icon';
-import { Row } from '@/ui/row';
-import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
+import { updateAnswers, useApiMutation } from '@/platform/data/queries';
+import { queryClient } from '@/platform/data/query-client';
+import { useFormat } from '@/platform/language/format';
+import { useMe } from '@/platform/session/me';
+import { Card } from '@/ui/layout/card';
+import { useExit } from '@/ui/layout/go-back';
+import { Screen } from '@/ui/layout/screen';
+import { Row } from '@/ui/lists/row';
+import { Icon } from '@/ui/pictures/icon';
+import { Text } from '@/ui/text/text';
 import { useTexts } from './texts';
 
 export function HomeAirportScreen() {

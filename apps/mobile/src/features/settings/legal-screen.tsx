@@ -1,11 +1,11 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import { openExternal } from '@/platform/open-external';
-import { useApiQuery } from '@/platform/queries';
-import { LinkedText } from '@/ui/linked-text';
-import { Notice } from '@/ui/notice';
-import { Screen } from '@/ui/screen';
-import { EmptyState, StateView } from '@/ui/state-view';
+import { useApiQuery } from '@/platform/data/queries';
+import { openExternal } from '@/platform/device/open-external';
+import { Screen } from '@/ui/layout/screen';
+import { Notice } from '@/ui/status/notice';
+import { EmptyState, StateView } from '@/ui/status/state-view';
+import { LinkedText } from '@/ui/text/linked-text';
 import { useLegalTexts } from './legal-texts';
 
 const PAGES = ['imprint', 'privacy', 'terms'] as const;

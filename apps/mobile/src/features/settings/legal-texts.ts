@@ -1,4 +1,4 @@
-import { defineTexts } from '@/platform/texts';
+import { defineTexts } from '@/platform/language/texts';
 
 /** What a page says until the operator has set its own. */
 export const useLegalTexts = defineTexts('legal', {

@@ -14,7 +14,7 @@ import Route from 'lucide-react-native/icons/route';
 import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TowerControl from 'lucide-react-native/icons/tower-control';
-import type { HubLink } from '@/ui/link-list';
+import type { HubLink } from '@/ui/lists/link-list';
 
 // prettier-ignore
 export const APP_LINKS: HubLink[] = [

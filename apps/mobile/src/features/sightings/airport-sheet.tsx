@@ -1,10 +1,10 @@
 import { regionalAirports } from '@spotter/domain/aircraft/regional-airports';
 import type { ListedSighting } from '@spotter/domain/sightings/sighting';
 import { View } from 'react-native';
-import { useFormat } from '@/platform/format';
-import { useMe } from '@/platform/me';
-import { Row } from '@/ui/row';
-import { Sheet } from '@/ui/sheet';
+import { useFormat } from '@/platform/language/format';
+import { useMe } from '@/platform/session/me';
+import { Row } from '@/ui/lists/row';
+import { Sheet } from '@/ui/overlays/sheet';
 import { useTexts } from './texts';
 
 interface AirportSheetProps {

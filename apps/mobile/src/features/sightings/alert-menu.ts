@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Plane from 'lucide-react-native/icons/plane';
 import Tag from 'lucide-react-native/icons/tag';
-import { showMenu } from '@/ui/dialogs';
+import { showMenu } from '@/ui/overlays/dialogs';
 import { useTexts } from './texts';
 
 /** Asks what about the flight to watch, and opens the rule form with it filled in. */

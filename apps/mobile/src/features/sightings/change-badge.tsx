@@ -3,7 +3,7 @@ import type { ListedSighting } from '@spotter/domain/sightings/sighting';
 import { delayMinutes } from '@spotter/domain/sightings/timing';
 import Luggage from 'lucide-react-native/icons/luggage';
 import Radar from 'lucide-react-native/icons/radar';
-import { Badge } from '@/ui/badge';
+import { Badge } from '@/ui/status/badge';
 import { useTexts } from './texts';
 
 /** The one thing that a spotter most needs to know beyond the time. */

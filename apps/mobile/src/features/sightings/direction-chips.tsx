@@ -1,5 +1,5 @@
 import type { Direction } from '@spotter/domain/sightings/flight-record';
-import { Chip } from '@/ui/chip';
+import { Chip } from '@/ui/controls/chip';
 import { useTexts } from './texts';
 
 interface DirectionChipsProps {

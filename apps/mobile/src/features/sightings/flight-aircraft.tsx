@@ -1,9 +1,9 @@
 import { isOver } from '@spotter/domain/sightings/movement';
 import Images from 'lucide-react-native/icons/images';
-import { useApiQuery } from '@/platform/queries';
-import { Card } from '@/ui/card';
-import { Row } from '@/ui/row';
-import { Section } from '@/ui/section';
+import { useApiQuery } from '@/platform/data/queries';
+import { Card } from '@/ui/layout/card';
+import { Section } from '@/ui/layout/section';
+import { Row } from '@/ui/lists/row';
 import { SightingRow } from './sighting-row';
 import { useTexts } from './texts';
 

@@ -5,10 +5,10 @@ import { currentPosition } from '@spotter/domain/sightings/timing';
 import { dotted } from '@spotter/domain/text/dotted';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import { StyleSheet } from 'react-native';
-import { useFormat } from '@/platform/format';
-import { Card } from '@/ui/card';
-import { HStack } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import { useFormat } from '@/platform/language/format';
+import { Card } from '@/ui/layout/card';
+import { HStack } from '@/ui/layout/stack';
+import { Text } from '@/ui/text/text';
 import { useTexts } from './texts';
 
 export function FlightFacts({ sighting, now }: { sighting: Sighting; now: number }) {

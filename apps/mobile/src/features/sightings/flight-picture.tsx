@@ -3,9 +3,9 @@ import { skyAt } from '@spotter/domain/illustration/sky';
 import type { ListedSighting } from '@spotter/domain/sightings/sighting';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import type { ComponentProps } from 'react';
-import { formats } from '@/platform/format';
-import { AircraftIllustration } from '@/ui/aircraft-illustration';
-import { Photo } from '@/ui/photo';
+import { formats } from '@/platform/language/format';
+import { AircraftIllustration } from '@/ui/pictures/aircraft-illustration';
+import { Photo } from '@/ui/pictures/photo';
 
 interface FlightPictureProps extends ComponentProps<typeof Photo> {
   sighting: ListedSighting;

@@ -3,11 +3,11 @@ import { flownShare, isComing } from '@spotter/domain/sightings/timing';
 import { MINUTE_MS } from '@spotter/domain/time/units';
 import Plane from 'lucide-react-native/icons/plane';
 import { View } from 'react-native';
-import { useFormat } from '@/platform/format';
-import { Icon } from '@/ui/icon';
-import { HStack } from '@/ui/stack';
-import { Text } from '@/ui/text';
-import { makeStyles } from '@/ui/theme';
+import { useFormat } from '@/platform/language/format';
+import { HStack } from '@/ui/layout/stack';
+import { Icon } from '@/ui/pictures/icon';
+import { Text } from '@/ui/text/text';
+import { makeStyles } from '@/ui/theme/theme';
 import { useTexts } from './texts';
 
 export function FlightProgress({ sighting, now }: { sighting: Sighting; now: number }) {

@@ -1,9 +1,9 @@
 import type { RuleKind } from '@spotter/domain/alerts/rule';
 import Radar from 'lucide-react-native/icons/radar';
-import { useMe } from '@/platform/me';
-import { useApiQuery } from '@/platform/queries';
-import { Button } from '@/ui/button';
-import { Notice } from '@/ui/notice';
+import { useApiQuery } from '@/platform/data/queries';
+import { useMe } from '@/platform/session/me';
+import { Button } from '@/ui/controls/button';
+import { Notice } from '@/ui/status/notice';
 import { useTexts } from './texts';
 
 /** Says what the community's flight sources cannot foresee for a rule. With a timetable, there is nothing to say. */
@@ -19,9 +19,9 @@ export function ForesightNote({ kind, value = '' }: { kind?: RuleKind; value?: s
 
   function detail() {
     if (sources?.some(({ name }) => name === 'receiver')) return t('ownReceiver');
-    if (kind === 'type') return t('liveTypes');
-    if (kind === 'airline') return t('liveAirlines');
-    return value.includes('+') ? t('liveMilitary') : '';
+    if (kind === 'type') return t('adsbTypes');
+    if (kind === 'airline') return t('adsbAirlines');
+    return value.includes('+') ? t('adsbMilitary') : '';
   }
-  return <Notice icon={Radar} text={`${t('onlyLive')} ${detail()}`.trim()} />;
+  return <Notice icon={Radar} text={`${t('onlyAdsb')} ${detail()}`.trim()} />;
 }

@@ -1,19 +1,19 @@
 import type { ApiKey } from '@spotter/domain/api/client';
-import { scanFinished } from '@spotter/domain/sightings/events';
+import { scanFinished } from '@spotter/domain/sightings/broadcasts';
 import { previewOf } from '@spotter/domain/sightings/preview';
 import { isComing } from '@spotter/domain/sightings/timing';
 import { MINUTE_MS } from '@spotter/domain/time/units';
-import { useLiveEvent } from '@/platform/live';
-import { useMe } from '@/platform/me';
-import { invalidate, useApiQuery } from '@/platform/queries';
-import { useNow } from '@/platform/use-now';
+import { invalidate, useApiQuery } from '@/platform/data/queries';
+import { useNow } from '@/platform/hooks/use-now';
+import { useBroadcast } from '@/platform/server/broadcasts';
+import { useMe } from '@/platform/session/me';
 
 /** After a scan every open app asks at once, so each waits a moment of its own. */
 const SPREAD_MS = 2000;
 
 export function useRefreshAfterScan(...keys: ApiKey[]) {
   const refresh = () => invalidate(...keys);
-  useLiveEvent(scanFinished, () => setTimeout(refresh, Math.random() * SPREAD_MS), 'community');
+  useBroadcast(scanFinished, () => setTimeout(refresh, Math.random() * SPREAD_MS), 'community');
 }
 
 export function useToday() {

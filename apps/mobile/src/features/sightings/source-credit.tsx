@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { openExternal } from '@/platform/open-external';
-import { Text } from '@/ui/text';
-import { size } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
+import { openExternal } from '@/platform/device/open-external';
+import { Touchable } from '@/ui/controls/touchable';
+import { Text } from '@/ui/text/text';
+import { size } from '@/ui/theme/tokens';
 import { useTexts } from './texts';
 
 /** These providers' terms ask for a visible credit. */

@@ -1,18 +1,18 @@
+import { scanFinished } from '@spotter/domain/sightings/broadcasts';
 import type { SourceHealth } from '@spotter/domain/sightings/endpoints';
-import { scanFinished } from '@spotter/domain/sightings/events';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useFormat } from '@/platform/format';
-import { useLiveEvent } from '@/platform/live';
-import { useApiMutation, useApiQuery } from '@/platform/queries';
-import { toast } from '@/platform/toast';
-import { useNow } from '@/platform/use-now';
-import { Badge } from '@/ui/badge';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { Screen } from '@/ui/screen';
-import { HStack, VStack } from '@/ui/stack';
-import { StateView } from '@/ui/state-view';
-import { Text } from '@/ui/text';
+import { useApiMutation, useApiQuery } from '@/platform/data/queries';
+import { toast } from '@/platform/device/toast';
+import { useNow } from '@/platform/hooks/use-now';
+import { useFormat } from '@/platform/language/format';
+import { useBroadcast } from '@/platform/server/broadcasts';
+import { Button } from '@/ui/controls/button';
+import { Card } from '@/ui/layout/card';
+import { Screen } from '@/ui/layout/screen';
+import { HStack, VStack } from '@/ui/layout/stack';
+import { Badge } from '@/ui/status/badge';
+import { StateView } from '@/ui/status/state-view';
+import { Text } from '@/ui/text/text';
 import { useTexts } from './sources-texts';
 
 function stateOf({ triedAt, succeededAt, problems }: SourceHealth) {
@@ -62,7 +62,7 @@ export function SourcesScreen() {
   const t = useTexts();
   const sources = useApiQuery('GET /admin/flight-sources', {}, { persist: false });
   const scan = useApiMutation('POST /admin/scan', { onSuccess: () => toast.info(t('queued')) });
-  useLiveEvent(
+  useBroadcast(
     scanFinished,
     () => {
       if (!scan.isIdle) toast.success(t('finished'));

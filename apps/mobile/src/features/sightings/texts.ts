@@ -1,4 +1,4 @@
-import { defineTexts } from '@/platform/texts';
+import { defineTexts } from '@/platform/language/texts';
 
 export const useTexts = defineTexts('sightings', {
   de: {
@@ -80,11 +80,11 @@ export const useTexts = defineTexts('sightings', {
     noSource:
       'Diese Community hat gerade keine Flugdaten. Alarme kommen erst, wenn ein Admin eine Quelle einrichtet.',
     setUp: 'Einrichten',
-    onlyLive:
+    onlyAdsb:
       'Diese Community sieht nur Flugzeuge, die schon in der Luft sind. Abflüge sind nicht vorhersehbar, und die Vorwarnung ist höchstens so lang wie der Flug.',
-    liveTypes: 'Typen werden gesucht, soweit das Kontingent der Quelle reicht.',
-    liveAirlines: 'Airlines werden erst in der Nähe erkannt, meist weniger als eine Stunde vor der Landung.',
-    liveMilitary: 'Militärische Kennungen mit „+“ lassen sich nicht abfragen.',
+    adsbTypes: 'Typen werden gesucht, soweit das Kontingent der Quelle reicht.',
+    adsbAirlines: 'Airlines werden erst in der Nähe erkannt, meist weniger als eine Stunde vor der Landung.',
+    adsbMilitary: 'Militärische Kennungen mit „+“ lassen sich nicht abfragen.',
     ownReceiver: 'Der eigene Empfänger hört nur Flugzeuge in seiner Reichweite.',
   },
   en: {
@@ -164,11 +164,11 @@ export const useTexts = defineTexts('sightings', {
     credit: 'Flight data: {{source}}',
     noSource: 'This community has no flight data right now. Alerts start once an admin sets up a source.',
     setUp: 'Set up',
-    onlyLive:
+    onlyAdsb:
       'This community sees only aircraft that are already in the air. Departures cannot be foreseen, and the warning is at most as long as the flight.',
-    liveTypes: "Types are looked up as far as the source's quota allows.",
-    liveAirlines: 'Airlines are recognised only nearby, mostly less than an hour before landing.',
-    liveMilitary: 'Military serials with a “+” cannot be looked up.',
+    adsbTypes: "Types are looked up as far as the source's quota allows.",
+    adsbAirlines: 'Airlines are recognised only nearby, mostly less than an hour before landing.',
+    adsbMilitary: 'Military serials with a “+” cannot be looked up.',
     ownReceiver: 'The own receiver hears only aircraft within its range.',
   },
 });

@@ -1,7 +1,7 @@
-import { Button } from '@/ui/button';
-import { Section } from '@/ui/section';
-import { VStack } from '@/ui/stack';
-import { StateView } from '@/ui/state-view';
+import { Button } from '@/ui/controls/button';
+import { Section } from '@/ui/layout/section';
+import { VStack } from '@/ui/layout/stack';
+import { StateView } from '@/ui/status/state-view';
 import { useNextHighlights } from './queries';
 import { SightingRow } from './sighting-row';
 import { useTexts } from './texts';

@@ -1,6 +1,6 @@
 import { useController, type FieldValues } from 'react-hook-form';
-import type { Bound } from '@/ui/field';
-import { Input, type LabelProps } from '@/ui/input';
+import type { Bound } from '@/ui/forms/field';
+import { Input, type LabelProps } from '@/ui/forms/input';
 
 /** A whole number, or null while it is empty. */
 export function NumberField<Values extends FieldValues>({

@@ -4,14 +4,14 @@ import { MAX_FIX_METRES, NEARBY_SPOT_METRES, type SpotSummary } from '@spotter/d
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import { useEffect, useRef } from 'react';
 import { LocationNotice } from '@/features/map';
-import { useFormat } from '@/platform/format';
+import { useFormat } from '@/platform/language/format';
 import { useLocation } from '@/platform/location';
-import { Button } from '@/ui/button';
+import { Button } from '@/ui/controls/button';
+import { VStack } from '@/ui/layout/stack';
 import { InsetMap, type MapHandle, type MapView } from '@/ui/map';
-import { MapPin } from '@/ui/map-pin';
-import { Notice } from '@/ui/notice';
-import { VStack } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import { MapPin } from '@/ui/map/map-pin';
+import { Notice } from '@/ui/status/notice';
+import { Text } from '@/ui/text/text';
 import { SpotPin } from './spot-pin';
 import { useTexts } from './texts';
 

@@ -1,7 +1,7 @@
 import type { Spot } from '@spotter/domain/spots/spot';
 import { MINUTE_MS } from '@spotter/domain/time/units';
 import { useIsFocused } from 'expo-router';
-import { invalidate, updateAnswers, useApiQuery } from '@/platform/queries';
+import { invalidate, updateAnswers, useApiQuery } from '@/platform/data/queries';
 
 /** Check-ins lapse without any event, so what shows them is read again each minute. */
 const useMinutely = () => ({ refetchInterval: useIsFocused() && MINUTE_MS });

@@ -1,5 +1,5 @@
-import { Chip, ChipRow } from '@/ui/chip';
-import { Labelled, type LabelProps } from '@/ui/input';
+import { Chip, ChipRow } from '@/ui/controls/chip';
+import { Labelled, type LabelProps } from '@/ui/forms/input';
 
 interface RunwayChipsProps extends LabelProps {
   options: string[];

@@ -10,12 +10,12 @@ import PlaneLanding from 'lucide-react-native/icons/plane-landing';
 import Star from 'lucide-react-native/icons/star';
 import Sun from 'lucide-react-native/icons/sun';
 import Users from 'lucide-react-native/icons/users';
-import { useFormat } from '@/platform/format';
-import { Badge } from '@/ui/badge';
-import { Chip } from '@/ui/chip';
-import { Icon } from '@/ui/icon';
-import { HStack } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import { useFormat } from '@/platform/language/format';
+import { Chip } from '@/ui/controls/chip';
+import { HStack } from '@/ui/layout/stack';
+import { Icon } from '@/ui/pictures/icon';
+import { Badge } from '@/ui/status/badge';
+import { Text } from '@/ui/text/text';
 import { useTexts } from './texts';
 
 export function focalRange({ focalMin, focalMax }: SpotSummary) {

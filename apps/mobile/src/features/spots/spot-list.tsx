@@ -4,12 +4,12 @@ import { dotted } from '@spotter/domain/text/dotted';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Camera from 'lucide-react-native/icons/camera';
 import { AirportHeading, PanelList, PanelSkeleton, useMapFocus } from '@/features/map';
-import { useFormat } from '@/platform/format';
-import { Button } from '@/ui/button';
-import { Row } from '@/ui/row';
-import { VStack } from '@/ui/stack';
-import { StateView, type QueryState } from '@/ui/state-view';
-import { Text } from '@/ui/text';
+import { useFormat } from '@/platform/language/format';
+import { Button } from '@/ui/controls/button';
+import { VStack } from '@/ui/layout/stack';
+import { Row } from '@/ui/lists/row';
+import { StateView, type QueryState } from '@/ui/status/state-view';
+import { Text } from '@/ui/text/text';
 import { focalRange, Rating, StatusBadge } from './spot-facts';
 import { useTexts } from './texts';
 

@@ -4,8 +4,8 @@ import Ban from 'lucide-react-native/icons/ban';
 import Camera from 'lucide-react-native/icons/camera';
 import Star from 'lucide-react-native/icons/star';
 import Users from 'lucide-react-native/icons/users';
-import { useFormat } from '@/platform/format';
-import { MapPin } from '@/ui/map-pin';
+import { useFormat } from '@/platform/language/format';
+import { MapPin } from '@/ui/map/map-pin';
 import { useTexts } from './texts';
 
 interface SpotPinProps {

@@ -1,7 +1,7 @@
 import type { Spot } from '@spotter/domain/spots/spot';
+import { toast } from '@/platform/device/toast';
 import { call, enqueue, onSent } from '@/platform/outbox';
 import { useUnsentOr } from '@/platform/outbox/switch';
-import { toast } from '@/platform/toast';
 import { showChangedSpot } from './queries';
 import { useTexts } from './texts';
 

@@ -2,7 +2,7 @@ import type { Size, Vector } from '@spotter/domain/studio/geometry';
 import { boxOf, type Layer } from '@spotter/domain/studio/layers';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { palettes } from '@/ui/tokens';
+import { palettes } from '@/ui/theme/tokens';
 
 interface FrameOverlayProps {
   frame: Size;

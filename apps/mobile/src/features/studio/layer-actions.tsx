@@ -4,10 +4,10 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
-import { IconButton } from '@/ui/icon-button';
-import { HStack } from '@/ui/stack';
+import { IconButton } from '@/ui/controls/icon-button';
+import { HStack } from '@/ui/layout/stack';
 import { useCommonTexts } from '@/ui/texts';
-import { space } from '@/ui/tokens';
+import { space } from '@/ui/theme/tokens';
 import { useTexts } from './texts';
 import type { EditHistory } from './use-edit-history';
 

@@ -1,12 +1,12 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { ProgressBar } from '@/ui/progress-bar';
-import { HStack } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import { Button } from '@/ui/controls/button';
+import { Card } from '@/ui/layout/card';
+import { HStack } from '@/ui/layout/stack';
+import { ProgressBar } from '@/ui/status/progress-bar';
+import { Text } from '@/ui/text/text';
 import { useCommonTexts } from '@/ui/texts';
-import { makeStyles, useColors } from '@/ui/theme';
-import { size, space } from '@/ui/tokens';
+import { makeStyles, useColors } from '@/ui/theme/theme';
+import { size, space } from '@/ui/theme/tokens';
 import { useTexts } from './texts';
 
 export function SavingCover({ share, onCancel }: { share: number; onCancel: () => void }) {

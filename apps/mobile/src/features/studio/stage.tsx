@@ -10,10 +10,10 @@ import {
 import { layerAt, moveLayer, scaleLayer, strokeFrom, type Layer } from '@spotter/domain/studio/layers';
 import { useRef, useState } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { newId } from '@/platform/new-id';
-import { palettes, space } from '@/ui/tokens';
+import { newId } from '@/platform/data/new-id';
+import { palettes, space } from '@/ui/theme/tokens';
 import { drawEdit } from './drawing/draw-edit';
-import { LiveCanvas } from './drawing/live-canvas';
+import { PreviewCanvas } from './drawing/preview-canvas';
 import { FrameOverlay } from './frame-overlay';
 import { LayerActions } from './layer-actions';
 import type { OpenPhoto } from './open-photo';
@@ -104,7 +104,7 @@ function SizedStage({ room, photo, history, mode, selected, onSelect }: StagePro
 
   return (
     <>
-      <LiveCanvas size={room} draw={draw} />
+      <PreviewCanvas size={room} draw={draw} />
       <FrameOverlay frame={frame} corner={corner} cropping={mode.kind === 'crop'} selected={selected} />
       <View
         {...touches}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { makeStyles } from '@/ui/theme';
-import { size, space } from '@/ui/tokens';
+import { makeStyles } from '@/ui/theme/theme';
+import { size, space } from '@/ui/theme/tokens';
 
 /** Five filters to a line. */
 const SIDE_WIDTH = 372;

@@ -1,6 +1,6 @@
 import type { Sighting } from '@spotter/domain/sightings/sighting';
-import { useApiQuery } from '@/platform/queries';
-import { Card } from '@/ui/card';
+import { useApiQuery } from '@/platform/data/queries';
+import { Card } from '@/ui/layout/card';
 import { useTexts } from './texts';
 import { TravellerRow } from './traveller-row';
 

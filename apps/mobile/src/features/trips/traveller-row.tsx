@@ -1,7 +1,7 @@
 import type { Trip } from '@spotter/domain/trips/trip';
 import Luggage from 'lucide-react-native/icons/luggage';
-import { Avatar } from '@/ui/avatar';
-import { Row } from '@/ui/row';
+import { Row } from '@/ui/lists/row';
+import { Avatar } from '@/ui/pictures/avatar';
 import { useTravellerName } from './trip-row';
 
 export function TravellerRow({ trip, subtitle, href }: { trip: Trip; subtitle: string; href?: string }) {

@@ -1,10 +1,10 @@
 import { berlinDayOf } from '@spotter/domain/time/berlin';
 import { useState } from 'react';
-import { useFormat } from '@/platform/format';
-import { useApiQuery } from '@/platform/queries';
-import { useNow } from '@/platform/use-now';
-import { DayCell } from '@/ui/day-cell';
-import { MonthGrid } from '@/ui/month-grid';
+import { useApiQuery } from '@/platform/data/queries';
+import { useNow } from '@/platform/hooks/use-now';
+import { useFormat } from '@/platform/language/format';
+import { DayCell } from '@/ui/dates/day-cell';
+import { MonthGrid } from '@/ui/dates/month-grid';
 import { useTexts } from './texts';
 
 interface TripCalendarProps {

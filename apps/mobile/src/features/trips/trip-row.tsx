@@ -2,11 +2,11 @@ import { dotted } from '@spotter/domain/text/dotted';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import type { Trip } from '@spotter/domain/trips/trip';
 import type { ComponentProps } from 'react';
-import { useFormat } from '@/platform/format';
-import { AircraftIllustration } from '@/ui/aircraft-illustration';
-import { Photo } from '@/ui/photo';
-import { Row } from '@/ui/row';
-import { Text } from '@/ui/text';
+import { useFormat } from '@/platform/language/format';
+import { Row } from '@/ui/lists/row';
+import { AircraftIllustration } from '@/ui/pictures/aircraft-illustration';
+import { Photo } from '@/ui/pictures/photo';
+import { Text } from '@/ui/text/text';
 import { useTexts } from './texts';
 
 export function useTravellerName() {

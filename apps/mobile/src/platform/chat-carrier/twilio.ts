@@ -1,5 +1,5 @@
 import { Client } from '@twilio/conversations';
-import { newId } from '../new-id';
+import { newId } from '../data/new-id';
 
 interface Access {
   token: string;

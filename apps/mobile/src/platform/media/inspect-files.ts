@@ -2,7 +2,7 @@ import { MAX_BYTES, MAX_VIDEO_MS } from '@spotter/domain/attachments/limits';
 import { mediaTypeOf, SIGNATURE_BYTES } from '@spotter/domain/capture/media-type';
 import { readVideo } from '@spotter/domain/capture/video';
 import { MINUTE_MS } from '@spotter/domain/time/units';
-import { newId } from '../new-id';
+import { newId } from '../data/new-id';
 import { bytesOf } from '../storage/device-file';
 import { libraryPlace } from './library-place';
 import type { ChosenFile, MediaKind, PickedMedia, Refusal } from './types';

@@ -1,6 +1,6 @@
-import { textOfCode } from '../error-text';
+import { textOfCode } from '../language/error-text';
 import '../outbox/texts';
-import { defineTexts } from '../texts';
+import { defineTexts } from '../language/texts';
 import { chooseFiles } from './choose-files';
 import { inspectFiles, type InspectOptions } from './inspect-files';
 import type { ChooseOptions, Refusal } from './types';

@@ -1,6 +1,6 @@
 import type { ApiKey, ApiResponse } from '@spotter/domain/api/client';
-import { haptics } from '../haptics';
-import { toast } from '../toast';
+import { haptics } from '../device/haptics';
+import { toast } from '../device/toast';
 import { enqueue, onSent, useOutbox } from './index';
 import type { Call } from './item';
 

@@ -1,5 +1,5 @@
-import { defineErrorTexts } from '../error-text';
-import { defineTexts } from '../texts';
+import { defineErrorTexts } from '../language/error-text';
+import { defineTexts } from '../language/texts';
 
 export const useOutboxTexts = defineTexts('outbox', {
   de: {

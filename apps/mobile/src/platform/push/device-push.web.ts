@@ -1,5 +1,5 @@
 import type { PushDevice } from '@spotter/domain/notifications/push-device';
-import { api } from '../api';
+import { api } from '../server/api';
 import type { DevicePush, PushPermission } from './types';
 
 // Browsers hide these outside https and localhost, and Safari on iPhone until the app is on the home screen.

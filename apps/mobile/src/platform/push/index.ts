@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { api } from '../api';
-import { onSignOut, useSession } from '../session';
+import { api } from '../server/api';
+import { onSignOut, useSession } from '../session/session';
 import { devicePush } from './device-push';
 import type { PushPermission } from './types';
 

@@ -30,8 +30,8 @@ const mockMoEngage = Object.fromEntries(
 jest.mock('expo-notifications', () => mockExpo);
 jest.mock('react-native-moengage', () => ({ __esModule: true, default: mockMoEngage }));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { eas: { projectId: 'project' } } } }));
-jest.mock('../api', () => ({ api: mockApi }));
-jest.mock('../session', () => ({
+jest.mock('../server/api', () => ({ api: mockApi }));
+jest.mock('../session/session', () => ({
   onSignOut: (step) => mockSignOut.push(step),
   useSession: { getState: () => ({ userId: 'lena' }) },
 }));

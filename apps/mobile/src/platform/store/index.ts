@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MINUTE_MS } from '@spotter/domain/time/units';
 import { Platform } from 'react-native';
 import type { NamiPaywallEvent } from 'react-native-nami-sdk';
-import { onSignOut } from '../session';
+import { onSignOut } from '../session/session';
 import type { Store } from './types';
 
 const isIos = Platform.OS === 'ios';

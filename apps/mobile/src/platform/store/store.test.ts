@@ -25,7 +25,7 @@ const mockNami = {
   NamiEntitlementManager: { isEntitlementActive: async (name) => name === 'premium' },
 };
 jest.mock('react-native-nami-sdk', () => mockNami);
-jest.mock('../session', () => ({ onSignOut() {} }));
+jest.mock('../session/session', () => ({ onSignOut() {} }));
 
 process.env.EXPO_PUBLIC_NAMI_IOS_APP_ID = process.env.EXPO_PUBLIC_NAMI_ANDROID_APP_ID = 'app';
 const { store } = jest.requireActual('./index');

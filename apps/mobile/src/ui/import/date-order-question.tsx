@@ -1,10 +1,10 @@
 import type { DateOrder, DateOrderError } from '@spotter/domain/table/dates';
 import Check from 'lucide-react-native/icons/check';
-import { useFormat } from '@/platform/format';
-import { Button } from '../button';
-import { Card } from '../card';
-import { HStack, VStack } from '../stack';
-import { Text } from '../text';
+import { useFormat } from '@/platform/language/format';
+import { Button } from '../controls/button';
+import { Card } from '../layout/card';
+import { HStack, VStack } from '../layout/stack';
+import { Text } from '../text/text';
 import { useImportTexts } from './texts';
 
 interface DateOrderQuestionProps {

@@ -1,5 +1,5 @@
 import { TABLE_LIMITS, tooLarge } from '@spotter/domain/table/table-error';
-import { pickFile } from '@/platform/files';
+import { pickFile } from '@/platform/device/files';
 import type { ChosenFile } from '@/platform/media/types';
 import { bytesOf } from '@/platform/storage/device-file';
 

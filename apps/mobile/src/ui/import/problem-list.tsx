@@ -1,12 +1,12 @@
 import type { RowProblem } from '@spotter/domain/table/problem';
 import { dotted } from '@spotter/domain/text/dotted';
 import { useState } from 'react';
-import { useFormat } from '@/platform/format';
-import { Badge } from '../badge';
-import { Button } from '../button';
-import { Card } from '../card';
-import { Row } from '../row';
-import { Section } from '../section';
+import { useFormat } from '@/platform/language/format';
+import { Button } from '../controls/button';
+import { Card } from '../layout/card';
+import { Section } from '../layout/section';
+import { Row } from '../lists/row';
+import { Badge } from '../status/badge';
 import { useImportTexts } from './texts';
 
 const AT_FIRST = 10;

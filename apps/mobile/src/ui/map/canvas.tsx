@@ -2,7 +2,7 @@ import type { Point } from '@spotter/domain/api/schemas';
 import { useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import NativeMap, { Marker, Polyline, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
-import { useScheme } from '../theme';
+import { useScheme } from '../theme/theme';
 import { AIRPORT_ZOOM } from './camera';
 import { MAP_COLORS } from './colors';
 import { isGoogleMap } from './engine-name';

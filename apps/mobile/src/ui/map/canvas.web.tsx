@@ -1,9 +1,9 @@
 import type * as MapLibre from 'maplibre-gl';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getServerConfig } from '@/platform/server-config';
-import { Text } from '../text';
-import { useScheme } from '../theme';
+import { getServerConfig } from '@/platform/server/server-config';
+import { Text } from '../text/text';
+import { useScheme } from '../theme/theme';
 import { cameraTarget, FIT_MARGIN } from './camera';
 import { MAP_COLORS } from './colors';
 import { useTexts } from './texts';

@@ -1,4 +1,4 @@
-import { palettes } from '../tokens';
+import { palettes } from '../theme/tokens';
 
 const { dark, light } = palettes;
 

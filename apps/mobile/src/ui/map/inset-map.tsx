@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { makeStyles } from '../theme';
-import { radius } from '../tokens';
+import { makeStyles } from '../theme/theme';
+import { radius } from '../theme/tokens';
 import { Map, type MapProps } from './map';
 import type { MapPoint } from './types';
 

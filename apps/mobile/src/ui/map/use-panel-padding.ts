@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLayout } from '../theme';
-import { size, space } from '../tokens';
+import { useLayout } from '../theme/theme';
+import { size, space } from '../theme/tokens';
 import type { MapPadding } from './types';
 
 const HEADER = 56;

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { Button } from '../button';
+import { Button } from '../controls/button';
 import { useTexts } from './texts';
 import type { MapPadding } from './types';
 

@@ -5,13 +5,13 @@ import { chatSettings } from './chat.ts';
 import { flightSettings } from './flights.ts';
 import { hostingSettings } from './hosting.ts';
 import { legalSettings } from './legal.ts';
-import { liveSettings } from './live.ts';
 import { loungeSettings } from './lounge.ts';
 import { phoneSettings } from './phones.ts';
 import { placeSettings } from './places.ts';
 import { pushSettings } from './push.ts';
 import { serverSettings } from './server.ts';
 import { storageSettings } from './storage.ts';
+import { streamSettings } from './streams.ts';
 import { weatherSettings } from './weather.ts';
 
 // The manual lists the settings in this order.
@@ -26,7 +26,7 @@ export const settingsSchema = z.object({
   ...legalSettings,
   ...phoneSettings,
   ...chatSettings,
-  ...liveSettings,
+  ...streamSettings,
   ...loungeSettings,
   ...billingSettings,
 });

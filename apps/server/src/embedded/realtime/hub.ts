@@ -1,4 +1,4 @@
-import { userTopic } from '@spotter/domain/api/live-event';
+import { userTopic } from '@spotter/domain/api/broadcast';
 import type { WebSocket } from 'ws';
 import { broadcastFrame, channelOf, closeFrame, parseFrame, replyFrame, type Frame } from './frames.ts';
 

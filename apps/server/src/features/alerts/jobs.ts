@@ -1,7 +1,7 @@
 import type { Context } from '../../core/context.ts';
 import { handle, schedule } from '../../core/queue/job.ts';
 import { scanJob } from '../sightings/index.ts';
-import { scanFlights, scanLiveFlights } from '../sightings/jobs.ts';
+import { scanAdsbFlights, scanFlights } from '../sightings/jobs.ts';
 import { forgetPastAlerts, queueAllDue, queueUrgent } from './engine.ts';
 import { sendEveningPreviews } from './evening-preview.ts';
 import { memberCheckJob } from './queue.ts';
@@ -14,7 +14,7 @@ export async function hourlyScan(context: Context) {
 }
 
 export async function checkBetweenScans(context: Context) {
-  await scanLiveFlights(context);
+  await scanAdsbFlights(context);
   await queueUrgent(context.db);
 }
 

@@ -1,12 +1,12 @@
-import { userTopic } from '@spotter/domain/api/live-event';
+import { userTopic } from '@spotter/domain/api/broadcast';
+import { messageAdded, messageRemoved, typingStarted } from '@spotter/domain/chat/broadcasts';
 import type { Message } from '@spotter/domain/chat/endpoints';
-import { messageAdded, messageRemoved, typingStarted } from '@spotter/domain/chat/events';
 import { LOUNGE_ID } from '@spotter/domain/chat/limits';
 import { dotted } from '@spotter/domain/text/dotted';
 import { sql } from 'kysely';
+import { publish } from '../../core/broadcast.ts';
 import type { Db } from '../../core/database/connect.ts';
 import type { Scope } from '../../core/http/implement.ts';
-import { publish } from '../../core/live.ts';
 import { enqueue } from '../../core/queue/job.ts';
 import { chatCarrier } from '../../services/chat/index.ts';
 import { notify } from '../notifications/index.ts';

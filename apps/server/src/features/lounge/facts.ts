@@ -4,8 +4,8 @@ import { dotted } from '@spotter/domain/text/dotted';
 import { daysAfter } from '@spotter/domain/time/days-after';
 import type { Scope } from '../../core/http/implement.ts';
 import { listEvents } from '../events/index.ts';
-import { listStreams } from '../live/index.ts';
 import { listHighlights } from '../sightings/index.ts';
+import { listStreams } from '../streams/index.ts';
 
 const MOST_OF_A_KIND = 40;
 

@@ -1,9 +1,9 @@
 import type { Language } from '@spotter/domain/account/member';
-import { userTopic } from '@spotter/domain/api/live-event';
-import { notificationAdded } from '@spotter/domain/notifications/events';
+import { userTopic } from '@spotter/domain/api/broadcast';
+import { notificationAdded } from '@spotter/domain/notifications/broadcasts';
 import { sql } from 'kysely';
+import { publish } from '../../core/broadcast.ts';
 import type { Context } from '../../core/context.ts';
-import { publish } from '../../core/live.ts';
 import { pushSender } from '../../services/push/index.ts';
 import type { PushOutcome, PushTarget } from '../../services/push/sender.ts';
 import { bundle } from './bundle.ts';

@@ -5,13 +5,17 @@ import type { FlightRecord, Position } from '@spotter/domain/sightings/flight-re
 import { goesElsewhere } from '@spotter/domain/sightings/inbound';
 import { subMinutes } from 'date-fns/subMinutes';
 import type { Db } from '../../core/database/connect.ts';
-import type { LiveAircraft } from '../../services/flights/aircraft-json.ts';
+import type { TrackedAircraft } from '../../services/flights/aircraft-json.ts';
 
 /** Any longer after its time, an aircraft that is far away may have landed and left again. */
 const OVERDUE_MINUTES = 20;
 
 /** The inferred arrivals whose aircraft is now seen to go elsewhere, as diverted. One that is not seen stays. */
-export async function retractArrivals(db: Db, aircraft: LiveAircraft[], now: Date): Promise<FlightRecord[]> {
+export async function retractArrivals(
+  db: Db,
+  aircraft: TrackedAircraft[],
+  now: Date,
+): Promise<FlightRecord[]> {
   const awaited = await db
     .selectFrom('sightings')
     .select(['airport', 'scheduledAt', 'estimatedAt', 'callsign', 'registration', 'farAirport', 'position'])

@@ -1,12 +1,12 @@
 import { toBoardRows } from '@spotter/domain/sightings/board-row';
+import { scanFinished } from '@spotter/domain/sightings/broadcasts';
 import { editionAt, scanWindow, spanOfToday } from '@spotter/domain/sightings/day';
-import { scanFinished } from '@spotter/domain/sightings/events';
 import type { BoardRow } from '@spotter/domain/sightings/movement';
 import { daysAfter } from '@spotter/domain/time/days-after';
 import { addSeconds } from 'date-fns/addSeconds';
+import { publish } from '../../core/broadcast.ts';
 import type { Context } from '../../core/context.ts';
 import type { Db } from '../../core/database/connect.ts';
-import { publish } from '../../core/live.ts';
 import { enqueue } from '../../core/queue/job.ts';
 import { describeFailure } from '../../services/flights/failure.ts';
 import type { BoardRequest, FlightSource } from '../../services/flights/source.ts';
@@ -87,7 +87,7 @@ async function scan(context: Context, sources: FlightSource[]) {
   await context.db.transaction().execute((tx) => store(tx, readings, context.use(flightSources), now));
 }
 
-async function liveSourcesDue(context: Context) {
+async function adsbSourcesDue(context: Context) {
   const live = context.use(flightSources).filter(({ kind }) => kind === 'live');
   const turns = await Promise.all(live.map(({ name }) => claimTurn(context.db, name, context.clock.now())));
   return live.filter((_, index) => turns[index]);
@@ -96,12 +96,12 @@ async function liveSourcesDue(context: Context) {
 /** Reads every source and refreshes Today. A source that fails is noted in its health and withdraws nothing. */
 export async function scanFlights(context: Context) {
   const timetables = context.use(flightSources).filter(({ kind }) => kind === 'timetable');
-  await scan(context, [...timetables, ...(await liveSourcesDue(context))]);
+  await scan(context, [...timetables, ...(await adsbSourcesDue(context))]);
 }
 
 /** For the minutes between scans: reads the live sources whose quota allows it, if there are any. */
-export async function scanLiveFlights(context: Context) {
-  const due = await liveSourcesDue(context);
+export async function scanAdsbFlights(context: Context) {
+  const due = await adsbSourcesDue(context);
   if (due.length > 0) await scan(context, due);
 }
 

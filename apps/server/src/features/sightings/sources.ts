@@ -7,7 +7,7 @@ import { simulatedPositions } from '../../services/flights/simulated/positions.t
 import { simulatedTimetable } from '../../services/flights/simulated/timetable.ts';
 import type { Airframe } from '../../services/flights/simulated/visits.ts';
 import type { FlightSource } from '../../services/flights/source.ts';
-import { liveSource } from './live-source.ts';
+import { adsbSource } from './adsb-source.ts';
 
 const listedAirframes = ({ db }: Context) =>
   db
@@ -34,7 +34,7 @@ export const flightSources = defineService((context): FlightSource[] => {
     ...(settings.FLIGHTS_FILE ? [flightFile(settings.FLIGHTS_FILE, settings.FLIGHTS_FILE_TIME_ZONE)] : []),
   ];
   const feed = aircraftFeed(context);
-  if (feed) return [...timetables, liveSource(context, feed)];
+  if (feed) return [...timetables, adsbSource(context, feed)];
   if (!settings.DEMO || timetables.length > 0) return timetables;
   const simulated = simulatedTimetable(() => listedAirframes(context));
   return [simulated, simulatedPositions(simulated)];

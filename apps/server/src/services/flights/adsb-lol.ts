@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Settings } from '../../core/settings/index.ts';
 import { fetchJson, VendorRefusal } from '../fetch-json.ts';
 import type { AircraftFeed, Watchlist } from './aircraft-feed.ts';
-import { readAircraftJson, type LiveAircraft } from './aircraft-json.ts';
+import { readAircraftJson, type TrackedAircraft } from './aircraft-json.ts';
 import { describeFailure } from './failure.ts';
 
 const ITEMS_PER_CALL = 100;
@@ -38,7 +38,7 @@ export function adsbLol(settings: Settings): AircraftFeed {
     async sweep(watchlist) {
       const wanted = callsFor(watchlist);
       const calls = wanted.slice(0, Math.floor(LONGEST_PAUSE_SECONDS / secondsPerCall));
-      const aircraft: LiveAircraft[] = [];
+      const aircraft: TrackedAircraft[] = [];
       const problems =
         calls.length < wanted.length
           ? [`The quota allows ${calls.length} of ${wanted.length} look-ups. A key raises it.`]

@@ -1,4 +1,4 @@
-import type { LiveAircraft } from './aircraft-json.ts';
+import type { TrackedAircraft } from './aircraft-json.ts';
 
 /** What members wait for, the most wanted first. */
 export interface Watchlist {
@@ -9,7 +9,7 @@ export interface Watchlist {
 }
 
 export interface Sweep {
-  aircraft: LiveAircraft[];
+  aircraft: TrackedAircraft[];
   problems: string[];
   /** How long the feed must now be left alone, to stay within its quota. */
   pauseSeconds: number;

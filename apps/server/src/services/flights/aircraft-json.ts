@@ -1,7 +1,7 @@
 import type { Flying, OnGround } from '@spotter/domain/sightings/inbound';
 import { z } from 'zod';
 
-export interface LiveAircraft {
+export interface TrackedAircraft {
   hex: string;
   callsign?: string;
   registration?: string;
@@ -53,7 +53,7 @@ const answer = z.union([
 function whereaboutsOf(
   aircraft: z.infer<typeof row>,
   nowMs: number,
-): Pick<LiveAircraft, 'flying' | 'onGround'> {
+): Pick<TrackedAircraft, 'flying' | 'onGround'> {
   const unknown = { flying: null, onGround: null };
   const {
     lat,
@@ -70,7 +70,7 @@ function whereaboutsOf(
   return { ...unknown, flying: { ...place, track, altitudeFeet, knots, feetPerMinute } };
 }
 
-export function readAircraftJson(json: unknown): LiveAircraft[] {
+export function readAircraftJson(json: unknown): TrackedAircraft[] {
   const list = answer.safeParse(json).data;
   if (!list) throw new Error('The answer is not a list of aircraft.');
   return list.rows

@@ -1,4 +1,4 @@
-import type { Stream } from '@spotter/domain/live/endpoints';
+import type { Stream } from '@spotter/domain/streams/endpoints';
 import { z } from 'zod';
 import { fetchJson } from '../fetch-json.ts';
 

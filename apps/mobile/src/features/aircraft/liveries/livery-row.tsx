@@ -1,8 +1,8 @@
 import type { Livery } from '@spotter/domain/aircraft/livery';
 import { dotted } from '@spotter/domain/text/dotted';
 import type { ComponentProps } from 'react';
-import { useFormat } from '@/platform/format';
-import { Row } from '@/ui/row';
+import { useFormat } from '@/platform/language/format';
+import { Row } from '@/ui/lists/row';
 import { AircraftThumbnail } from '../aircraft-thumbnail';
 import { aircraftLine } from '../names';
 import { useTexts } from './texts';

@@ -1,5 +1,5 @@
 import { LIVERY_PROBLEMS } from '@spotter/domain/aircraft/livery-file';
-import { defineTexts } from '@/platform/texts';
+import { defineTexts } from '@/platform/language/texts';
 
 export const useProblemTexts = defineTexts('livery-problems', {
   de: {

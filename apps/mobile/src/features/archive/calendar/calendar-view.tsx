@@ -1,10 +1,10 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { useState } from 'react';
-import { useFormat } from '@/platform/format';
-import { useApiPages, useApiQuery } from '@/platform/queries';
-import { PagedList } from '@/ui/paged-list';
-import { HStack } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import { useApiPages, useApiQuery } from '@/platform/data/queries';
+import { useFormat } from '@/platform/language/format';
+import { HStack } from '@/ui/layout/stack';
+import { PagedList } from '@/ui/lists/paged-list';
+import { Text } from '@/ui/text/text';
 import { useTexts } from '../texts';
 import { DayEntries, dayLines } from './day-entries';
 import { PhotoMonth } from './photo-month';

@@ -2,13 +2,13 @@ import type { ArchiveDay } from '@spotter/domain/archive/endpoints';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { View } from 'react-native';
-import { useFormat } from '@/platform/format';
-import { Icon } from '@/ui/icon';
-import { Photo } from '@/ui/photo';
-import { Text } from '@/ui/text';
-import { makeStyles } from '@/ui/theme';
-import { radius, size } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
+import { useFormat } from '@/platform/language/format';
+import { Touchable } from '@/ui/controls/touchable';
+import { Icon } from '@/ui/pictures/icon';
+import { Photo } from '@/ui/pictures/photo';
+import { Text } from '@/ui/text/text';
+import { makeStyles } from '@/ui/theme/theme';
+import { radius, size } from '@/ui/theme/tokens';
 import { useTexts } from '../texts';
 
 interface DayCellProps {

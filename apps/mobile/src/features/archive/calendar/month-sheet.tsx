@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useFormat } from '@/platform/format';
-import { useApiQuery } from '@/platform/queries';
-import { Chip, ChipRow } from '@/ui/chip';
-import { Labelled } from '@/ui/input';
-import { Sheet } from '@/ui/sheet';
+import { useApiQuery } from '@/platform/data/queries';
+import { useFormat } from '@/platform/language/format';
+import { Chip, ChipRow } from '@/ui/controls/chip';
+import { Labelled } from '@/ui/forms/input';
+import { Sheet } from '@/ui/overlays/sheet';
 import { useTexts } from '../texts';
 
 const MONTHS = Array.from({ length: 12 }, (_, index) => String(index + 1).padStart(2, '0'));

@@ -1,5 +1,5 @@
 import { aircraftLine, AircraftThumbnail } from '@/features/aircraft';
-import { Row } from '@/ui/row';
+import { Row } from '@/ui/lists/row';
 
 interface AircraftRowProps {
   aircraft: {

@@ -6,14 +6,14 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { entryLink, EntryRow } from '@/features/logbook';
 import { SightingRow } from '@/features/sightings';
-import { useFormat } from '@/platform/format';
-import { useApiQuery } from '@/platform/queries';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { Row } from '@/ui/row';
-import { Section } from '@/ui/section';
-import { StateView } from '@/ui/state-view';
-import { Text } from '@/ui/text';
+import { useApiQuery } from '@/platform/data/queries';
+import { useFormat } from '@/platform/language/format';
+import { Button } from '@/ui/controls/button';
+import { Card } from '@/ui/layout/card';
+import { Section } from '@/ui/layout/section';
+import { Row } from '@/ui/lists/row';
+import { StateView } from '@/ui/status/state-view';
+import { Text } from '@/ui/text/text';
 import { useTexts } from './texts';
 
 interface Of {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { useColors } from '@/ui/theme';
-import { radius, type ColorName } from '@/ui/tokens';
+import { useColors } from '@/ui/theme/theme';
+import { radius, type ColorName } from '@/ui/theme/tokens';
 
 /** Only pictures a figure that stands beside it in words. */
 export function Bar({ share, color = 'accent' }: { share: number; color?: ColorName }) {

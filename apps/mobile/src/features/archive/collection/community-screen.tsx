@@ -1,12 +1,12 @@
 import { parseRegistration } from '@spotter/domain/aircraft/registration';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useApiPages, useApiQuery } from '@/platform/queries';
-import { useDebounced } from '@/platform/use-debounced';
-import { SearchInput } from '@/ui/input';
-import { PagedList } from '@/ui/paged-list';
-import { Screen } from '@/ui/screen';
-import { space } from '@/ui/tokens';
+import { useApiPages, useApiQuery } from '@/platform/data/queries';
+import { useDebounced } from '@/platform/hooks/use-debounced';
+import { SearchInput } from '@/ui/forms/input';
+import { Screen } from '@/ui/layout/screen';
+import { PagedList } from '@/ui/lists/paged-list';
+import { space } from '@/ui/theme/tokens';
 import { AircraftRow } from './aircraft-row';
 import { useTexts } from './texts';
 

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { Screen } from '@/ui/screen';
+import { Screen } from '@/ui/layout/screen';
 import { AircraftList, groupName } from './own-lists';
 
 export function GroupScreen() {

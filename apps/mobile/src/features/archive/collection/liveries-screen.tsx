@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useApiPages } from '@/platform/queries';
-import { PagedList } from '@/ui/paged-list';
-import { Screen } from '@/ui/screen';
-import { optionsOf, Segmented } from '@/ui/segmented';
+import { useApiPages } from '@/platform/data/queries';
+import { optionsOf, Segmented } from '@/ui/controls/segmented';
+import { Screen } from '@/ui/layout/screen';
+import { PagedList } from '@/ui/lists/paged-list';
 import { AircraftRow } from './aircraft-row';
 import { useTexts } from './texts';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { AircraftThumbnail, airlineName, typeName } from '@/features/aircraft';
-import { useFormat } from '@/platform/format';
-import { useApiPages, useApiQuery } from '@/platform/queries';
-import { PagedList } from '@/ui/paged-list';
-import { Row } from '@/ui/row';
+import { useApiPages, useApiQuery } from '@/platform/data/queries';
+import { useFormat } from '@/platform/language/format';
+import { PagedList } from '@/ui/lists/paged-list';
+import { Row } from '@/ui/lists/row';
 import { AircraftRow } from './aircraft-row';
 import { useTexts } from './texts';
 

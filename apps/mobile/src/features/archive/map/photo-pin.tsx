@@ -1,12 +1,12 @@
 import type { Entry } from '@spotter/domain/logbook/entry';
 import { View } from 'react-native';
-import { useFormat } from '@/platform/format';
-import { AircraftIllustration } from '@/ui/aircraft-illustration';
-import { Badge } from '@/ui/badge';
-import { Photo } from '@/ui/photo';
-import { Text } from '@/ui/text';
-import { makeStyles } from '@/ui/theme';
-import { radius, size } from '@/ui/tokens';
+import { useFormat } from '@/platform/language/format';
+import { AircraftIllustration } from '@/ui/pictures/aircraft-illustration';
+import { Photo } from '@/ui/pictures/photo';
+import { Badge } from '@/ui/status/badge';
+import { Text } from '@/ui/text/text';
+import { makeStyles } from '@/ui/theme/theme';
+import { radius, size } from '@/ui/theme/tokens';
 
 export function PhotoPin({ entry, count }: { entry: Entry; count: number }) {
   const styles = useStyles();

@@ -1,10 +1,10 @@
 import type { ArchivePin } from '@spotter/domain/archive/endpoints';
 import { View } from 'react-native';
 import { entryLink, EntryRow } from '@/features/logbook';
-import { useFormat } from '@/platform/format';
-import { useApiPages } from '@/platform/queries';
-import { PagedList } from '@/ui/paged-list';
-import { Sheet } from '@/ui/sheet';
+import { useApiPages } from '@/platform/data/queries';
+import { useFormat } from '@/platform/language/format';
+import { PagedList } from '@/ui/lists/paged-list';
+import { Sheet } from '@/ui/overlays/sheet';
 import { useTexts } from '../texts';
 
 export function StackSheet({

@@ -1,6 +1,6 @@
 import type { Attachment } from '@spotter/domain/attachments/attachment';
-import { toast } from '@/platform/toast';
-import { present } from '@/ui/dialogs';
+import { toast } from '@/platform/device/toast';
+import { present } from '@/ui/overlays/dialogs';
 
 /** Shows photos on the whole screen, where they can be zoomed. */
 export const openViewer = (photos: Attachment[], first = 0) =>

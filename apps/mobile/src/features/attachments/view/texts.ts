@@ -1,4 +1,4 @@
-import { defineTexts } from '@/platform/texts';
+import { defineTexts } from '@/platform/language/texts';
 
 export const useTexts = defineTexts('attachment-view', {
   de: {

@@ -7,12 +7,12 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Badge } from '@/ui/badge';
-import { FullModal } from '@/ui/full-modal';
-import { IconButton } from '@/ui/icon-button';
-import { HStack } from '@/ui/stack';
+import { IconButton } from '@/ui/controls/icon-button';
+import { HStack } from '@/ui/layout/stack';
+import { FullModal } from '@/ui/overlays/full-modal';
+import { Badge } from '@/ui/status/badge';
 import { useCommonTexts } from '@/ui/texts';
-import { space } from '@/ui/tokens';
+import { space } from '@/ui/theme/tokens';
 import { useTexts } from './texts';
 import { ZoomablePhoto } from './zoomable-photo';
 

@@ -1,15 +1,15 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useLanguage } from '@/platform/texts';
-import { useDebounced } from '@/platform/use-debounced';
-import { SearchInput } from '@/ui/input';
-import { Photo } from '@/ui/photo';
-import { Sheet } from '@/ui/sheet';
-import { HStack } from '@/ui/stack';
-import { StateView } from '@/ui/state-view';
-import { Text } from '@/ui/text';
-import { Touchable } from '@/ui/touchable';
+import { useDebounced } from '@/platform/hooks/use-debounced';
+import { useLanguage } from '@/platform/language/texts';
+import { Touchable } from '@/ui/controls/touchable';
+import { SearchInput } from '@/ui/forms/input';
+import { HStack } from '@/ui/layout/stack';
+import { Sheet } from '@/ui/overlays/sheet';
+import { Photo } from '@/ui/pictures/photo';
+import { StateView } from '@/ui/status/state-view';
+import { Text } from '@/ui/text/text';
 import { useTexts } from '../texts';
 import { useGiphy } from '../use-giphy';
 

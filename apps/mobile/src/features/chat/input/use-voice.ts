@@ -1,7 +1,7 @@
 import { maxDurationMs } from '@spotter/domain/attachments/limits';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { toast } from '@/platform/device/toast';
 import type { DeviceFile } from '@/platform/storage/types';
-import { toast } from '@/platform/toast';
 import { startRecording } from '@/platform/voice/recorder';
 import type { Recording } from '@/platform/voice/types';
 import { useTexts } from '../texts';

@@ -1,12 +1,12 @@
 import Mic from 'lucide-react-native/icons/mic';
 import { useRef } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
-import { useNow } from '@/platform/use-now';
-import { Icon } from '@/ui/icon';
-import { HStack } from '@/ui/stack';
-import { Text } from '@/ui/text';
-import { makeStyles } from '@/ui/theme';
-import { radius, size } from '@/ui/tokens';
+import { useNow } from '@/platform/hooks/use-now';
+import { HStack } from '@/ui/layout/stack';
+import { Icon } from '@/ui/pictures/icon';
+import { Text } from '@/ui/text/text';
+import { makeStyles } from '@/ui/theme/theme';
+import { radius, size } from '@/ui/theme/tokens';
 import { useTexts } from '../texts';
 import type { useVoice } from './use-voice';
 

@@ -4,9 +4,9 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plane from 'lucide-react-native/icons/plane';
 import { AttachmentView } from '@/features/attachments';
-import { LinkedText } from '@/ui/linked-text';
-import { Photo } from '@/ui/photo';
-import { Row } from '@/ui/row';
+import { Row } from '@/ui/lists/row';
+import { Photo } from '@/ui/pictures/photo';
+import { LinkedText } from '@/ui/text/linked-text';
 import { useTexts } from '../texts';
 import { useGiphy } from '../use-giphy';
 

@@ -1,14 +1,14 @@
-import { messageAdded, messageRemoved } from '@spotter/domain/chat/events';
+import { messageAdded, messageRemoved } from '@spotter/domain/chat/broadcasts';
 import { LOUNGE_ID } from '@spotter/domain/chat/limits';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { api } from '@/platform/api';
-import { useLiveEvent } from '@/platform/live';
+import { useApiPages } from '@/platform/data/queries';
+import { useInSight } from '@/platform/hooks/use-in-sight';
 import { useOutbox } from '@/platform/outbox';
-import { useApiPages } from '@/platform/queries';
-import { useInSight } from '@/platform/use-in-sight';
-import { StateView } from '@/ui/state-view';
+import { api } from '@/platform/server/api';
+import { useBroadcast } from '@/platform/server/broadcasts';
+import { StateView } from '@/ui/status/state-view';
 import { dropMessage, receiveMessage, refreshConversations } from '../incoming';
 import { laneOf } from '../send';
 import { useTexts } from '../texts';
@@ -28,8 +28,8 @@ function useMarkRead(id: string, readSeq: number | undefined) {
 }
 
 function FollowLounge() {
-  useLiveEvent(messageAdded, receiveMessage, 'lounge');
-  useLiveEvent(messageRemoved, dropMessage, 'lounge');
+  useBroadcast(messageAdded, receiveMessage, 'lounge');
+  useBroadcast(messageRemoved, dropMessage, 'lounge');
   return null;
 }
 

@@ -1,11 +1,11 @@
 import { UploadStatus } from '@/features/attachments';
-import { reconnect } from '@/platform/online';
+import { toast } from '@/platform/device/toast';
 import { discard, retry, useStatusText, type OutboxItem } from '@/platform/outbox';
-import { toast } from '@/platform/toast';
-import { Bubble } from '@/ui/bubble';
-import { Button } from '@/ui/button';
-import { HStack } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import { reconnect } from '@/platform/server/online';
+import { Button } from '@/ui/controls/button';
+import { Bubble } from '@/ui/layout/bubble';
+import { HStack } from '@/ui/layout/stack';
+import { Text } from '@/ui/text/text';
 import { useCommonTexts } from '@/ui/texts';
 import { useTexts } from '../texts';
 

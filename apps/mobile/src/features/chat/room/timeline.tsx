@@ -1,7 +1,7 @@
 import type { Message } from '@spotter/domain/chat/endpoints';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { space } from '@/ui/tokens';
+import { space } from '@/ui/theme/tokens';
 
 export interface TimelineProps {
   /** Newest first. */

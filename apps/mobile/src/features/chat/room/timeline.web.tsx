@@ -1,5 +1,5 @@
 import { Fragment, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { space } from '@/ui/tokens';
+import { space } from '@/ui/theme/tokens';
 import { useTexts } from '../texts';
 import type { TimelineProps } from './timeline';
 

@@ -1,9 +1,9 @@
 import type { Point } from '@spotter/domain/api/schemas';
 import { isDueToSend } from '@spotter/domain/friends/location-timing';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { api } from '@/platform/api';
-import { errorCode } from '@/platform/error-text';
+import { errorCode } from '@/platform/language/error-text';
 import { useLocation } from '@/platform/location';
+import { api } from '@/platform/server/api';
 import { stopSending } from './sharing';
 
 /** Sends the position while a share lasts. */

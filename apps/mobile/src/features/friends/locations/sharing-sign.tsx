@@ -1,7 +1,7 @@
 import Radio from 'lucide-react-native/icons/radio';
 import { View } from 'react-native';
-import { Badge } from '@/ui/badge';
-import { space } from '@/ui/tokens';
+import { Badge } from '@/ui/status/badge';
+import { space } from '@/ui/theme/tokens';
 import { useSharing } from './sharing';
 import { useTexts } from './texts';
 

@@ -3,10 +3,10 @@ import type { Point } from '@spotter/domain/api/schemas';
 import { MINUTE_MS } from '@spotter/domain/time/units';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { api } from '@/platform/api';
+import { invalidate } from '@/platform/data/queries';
 import { call, discard, enqueue, useOutbox } from '@/platform/outbox';
-import { invalidate } from '@/platform/queries';
-import { onSignOut } from '@/platform/session';
+import { api } from '@/platform/server/api';
+import { onSignOut } from '@/platform/session/session';
 import { useTexts } from './texts';
 
 const STOP = 'stop-sharing';

@@ -1,9 +1,9 @@
 import { locationGone, locationMoved } from '@spotter/domain/friends/live-location';
 import { isStale, SEND_EVERY_MS } from '@spotter/domain/friends/location-timing';
 import { useIsFocused } from 'expo-router';
-import { useLiveEvent } from '@/platform/live';
-import { invalidate, updateAnswers, useApiQuery } from '@/platform/queries';
-import { useNow } from '@/platform/use-now';
+import { invalidate, updateAnswers, useApiQuery } from '@/platform/data/queries';
+import { useNow } from '@/platform/hooks/use-now';
+import { useBroadcast } from '@/platform/server/broadcasts';
 
 /** Events move the pins at once; reading again each 15 s repairs what an event missed. Nothing goes to disk. */
 export function useFriendLocations() {
@@ -14,7 +14,7 @@ export function useFriendLocations() {
   );
   const { data, dataUpdatedAt } = query;
 
-  useLiveEvent(locationMoved, ({ memberId, ...location }) => {
+  useBroadcast(locationMoved, ({ memberId, ...location }) => {
     if (!data?.friends.some(({ member }) => member.id === memberId)) return invalidate('GET /locations');
     updateAnswers('GET /locations', (old) => ({
       ...old,
@@ -24,7 +24,7 @@ export function useFriendLocations() {
       ),
     }));
   });
-  useLiveEvent(locationGone, ({ memberId }) => {
+  useBroadcast(locationGone, ({ memberId }) => {
     updateAnswers('GET /locations', (old) => ({
       ...old,
       friends: old.friends.filter(({ member }) => member.id !== memberId),

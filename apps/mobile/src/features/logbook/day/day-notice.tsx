@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '@spotter/domain/time/units';
 import Clock from 'lucide-react-native/icons/clock';
-import { errorText } from '@/platform/error-text';
-import { useFormat } from '@/platform/format';
-import { Button } from '@/ui/button';
-import { Notice } from '@/ui/notice';
+import { errorText } from '@/platform/language/error-text';
+import { useFormat } from '@/platform/language/format';
+import { Button } from '@/ui/controls/button';
+import { Notice } from '@/ui/status/notice';
 import { useCommonTexts } from '@/ui/texts';
 import { useTexts } from './texts';
 import type { useMovements } from './use-movements';

@@ -2,18 +2,18 @@ import { groupBursts, MAX_DAY_PHOTOS } from '@spotter/domain/logbook/day/bursts'
 import { berlinInstantOf } from '@spotter/domain/time/berlin';
 import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
-import { api } from '@/platform/api';
-import { useMe } from '@/platform/me';
 import { chooseFiles } from '@/platform/media/choose-files';
 import { inspectFiles } from '@/platform/media/inspect-files';
 import type { ChosenFile, PickedMedia } from '@/platform/media/types';
 import { useDroppedFiles } from '@/platform/media/use-dropped-files';
-import { Card } from '@/ui/card';
-import { DropZone } from '@/ui/drop-zone';
-import { Notice } from '@/ui/notice';
-import { ProgressBar } from '@/ui/progress-bar';
-import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
+import { api } from '@/platform/server/api';
+import { useMe } from '@/platform/session/me';
+import { DropZone } from '@/ui/forms/drop-zone';
+import { Card } from '@/ui/layout/card';
+import { Screen } from '@/ui/layout/screen';
+import { Notice } from '@/ui/status/notice';
+import { ProgressBar } from '@/ui/status/progress-bar';
+import { Text } from '@/ui/text/text';
 import { DayMatcher, type Day } from './day-matcher';
 import { useTexts } from './texts';
 

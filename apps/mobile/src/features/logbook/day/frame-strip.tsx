@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import { FlatList, View } from 'react-native';
 import { LocalPicture } from '@/features/attachments';
-import { Icon } from '@/ui/icon';
-import { makeStyles } from '@/ui/theme';
-import { radius, space } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
+import { Touchable } from '@/ui/controls/touchable';
+import { Icon } from '@/ui/pictures/icon';
+import { makeStyles } from '@/ui/theme/theme';
+import { radius, space } from '@/ui/theme/tokens';
 import type { Shot } from './types';
 
 interface FrameStripProps {

@@ -1,8 +1,8 @@
 import { dotted } from '@spotter/domain/text/dotted';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import type { ComponentProps } from 'react';
-import { useFormat } from '@/platform/format';
-import { Row } from '@/ui/row';
+import { useFormat } from '@/platform/language/format';
+import { Row } from '@/ui/lists/row';
 import { useTexts } from './texts';
 import type { Movement } from './types';
 

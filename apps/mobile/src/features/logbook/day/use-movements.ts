@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@spotter/domain/time/units';
 import { useQuery } from '@tanstack/react-query';
-import { api } from '@/platform/api';
+import { api } from '@/platform/server/api';
 import type { DayBurst, Movement } from './types';
 
 /** Room for a camera that is set to another zone, or to winter time. */

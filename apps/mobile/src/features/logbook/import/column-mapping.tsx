@@ -1,10 +1,10 @@
 import { LOGBOOK_COLUMNS, type LogbookField, type LogbookTable } from '@spotter/domain/logbook/columns';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { Card } from '@/ui/card';
-import { showMenu } from '@/ui/dialogs';
-import { Icon } from '@/ui/icon';
-import { Row } from '@/ui/row';
-import { Text } from '@/ui/text';
+import { Card } from '@/ui/layout/card';
+import { Row } from '@/ui/lists/row';
+import { showMenu } from '@/ui/overlays/dialogs';
+import { Icon } from '@/ui/pictures/icon';
+import { Text } from '@/ui/text/text';
 import { useTexts } from './texts';
 
 const FIELDS = Object.keys(LOGBOOK_COLUMNS) as LogbookField[];

@@ -1,5 +1,5 @@
 import { LOGBOOK_PROBLEMS } from '@spotter/domain/logbook/problems';
-import { defineTexts } from '@/platform/texts';
+import { defineTexts } from '@/platform/language/texts';
 
 export const useTexts = defineTexts('logbook-import', {
   de: {

@@ -2,9 +2,9 @@ import type { EntryInput } from '@spotter/domain/logbook/entry';
 import { importBatches } from '@spotter/domain/logbook/import-batches';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { api } from '@/platform/api';
-import { newId } from '@/platform/new-id';
-import { invalidate } from '@/platform/queries';
+import { newId } from '@/platform/data/new-id';
+import { invalidate } from '@/platform/data/queries';
+import { api } from '@/platform/server/api';
 import { LOGBOOK_VIEWS } from '../queries';
 
 const MAX_FILE_NAME = 200;

@@ -1,8 +1,8 @@
 import { point } from '@spotter/domain/api/schemas';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { newId } from '@/platform/new-id';
-import { PendingForm } from '@/ui/pending-form';
+import { newId } from '@/platform/data/new-id';
+import { PendingForm } from '@/ui/forms/pending-form';
 import { emptyDraft, type Draft } from './draft';
 import { useDrafts } from './drafts';
 import { EditPost } from './edit-post';

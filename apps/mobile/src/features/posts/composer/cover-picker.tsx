@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { LocalPicture } from '@/features/attachments';
-import { useFormat } from '@/platform/format';
-import { Button } from '@/ui/button';
-import { Sheet } from '@/ui/sheet';
-import { Slider } from '@/ui/slider';
-import { HStack, VStack } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import { useFormat } from '@/platform/language/format';
+import { Button } from '@/ui/controls/button';
+import { Slider } from '@/ui/controls/slider';
+import { Touchable } from '@/ui/controls/touchable';
+import { HStack, VStack } from '@/ui/layout/stack';
+import { Sheet } from '@/ui/overlays/sheet';
+import { Text } from '@/ui/text/text';
 import { useCommonTexts } from '@/ui/texts';
-import { Touchable } from '@/ui/touchable';
 import type { DraftFile } from './draft';
 import { useTexts } from './texts';
 

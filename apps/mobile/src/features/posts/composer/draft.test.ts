@@ -1,6 +1,6 @@
 import { newPost } from '@spotter/domain/posts/input';
 import { NO_EDIT } from '@spotter/domain/studio/edit';
-import { newId } from '@/platform/new-id';
+import { newId } from '@/platform/data/new-id';
 import { admit, emptyDraft, locationOf, toNewPost, withoutFile, type DraftFile } from './draft';
 
 const HOME = { lat: 48.1, lng: 11.5 };

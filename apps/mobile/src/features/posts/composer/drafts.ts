@@ -1,9 +1,9 @@
 import { ApiError } from '@spotter/domain/api/errors';
 import { useQuery } from '@tanstack/react-query';
 import { keepFile } from '@/features/attachments';
+import { queryClient } from '@/platform/data/query-client';
 import type { PickedMedia } from '@/platform/media/types';
-import { queryClient } from '@/platform/query-client';
-import { useSession } from '@/platform/session';
+import { useSession } from '@/platform/session/session';
 import { fileStore } from '@/platform/storage/file-store';
 import { recordStore } from '@/platform/storage/record-store';
 import { emptyDraft, fileIdsOf, type Details, type Draft, type DraftFile } from './draft';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
+import { queryClient } from '@/platform/data/query-client';
+import { toast } from '@/platform/device/toast';
 import { call, discard, enqueue, onSent, useUnsentCount } from '@/platform/outbox';
-import { queryClient } from '@/platform/query-client';
-import { toast } from '@/platform/toast';
 import { toNewPost, uploadOf, type Draft } from './draft';
 import { forgetDraft, saveDraft } from './drafts';
 import { useTexts } from './texts';

@@ -1,8 +1,8 @@
 import { parseRegistration } from '@spotter/domain/aircraft/registration';
 import type { PostLocation } from '@spotter/domain/posts/post';
 import { MINUTE_MS } from '@spotter/domain/time/units';
-import { useApiQuery } from '@/platform/queries';
-import { useDebounced } from '@/platform/use-debounced';
+import { useApiQuery } from '@/platform/data/queries';
+import { useDebounced } from '@/platform/hooks/use-debounced';
 import type { Details } from './draft';
 
 const ASKED_ONCE = { staleTime: MINUTE_MS, persist: false };

@@ -1,10 +1,10 @@
 import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import type { Sighting } from '@spotter/domain/sightings/sighting';
 import type { Advice } from '@spotter/domain/spots/forecast/advice';
-import { useFormat } from '@/platform/format';
-import { useFontScale } from '@/ui/font-scale';
-import { VStack } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import { useFormat } from '@/platform/language/format';
+import { VStack } from '@/ui/layout/stack';
+import { Text } from '@/ui/text/text';
+import { useFontScale } from '@/ui/theme/font-scale';
 import { useTexts } from './texts';
 
 export const degrees = (value: number) => `${String(value).padStart(3, '0')}°`;

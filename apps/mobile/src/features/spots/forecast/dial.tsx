@@ -7,9 +7,9 @@ import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
-import { Icon } from '@/ui/icon';
-import { Text } from '@/ui/text';
-import { useColors } from '@/ui/theme';
+import { Icon } from '@/ui/pictures/icon';
+import { Text } from '@/ui/text/text';
+import { useColors } from '@/ui/theme/theme';
 import { useTexts } from './texts';
 
 const RADIUS = 76;

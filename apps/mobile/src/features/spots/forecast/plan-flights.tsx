@@ -4,12 +4,12 @@ import { dotted } from '@spotter/domain/text/dotted';
 import { berlinDayOf } from '@spotter/domain/time/berlin';
 import Wind from 'lucide-react-native/icons/wind';
 import { ForesightNote, SightingRow } from '@/features/sightings';
-import { useFormat } from '@/platform/format';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { Row } from '@/ui/row';
-import { Section } from '@/ui/section';
-import { Text } from '@/ui/text';
+import { useFormat } from '@/platform/language/format';
+import { Button } from '@/ui/controls/button';
+import { Card } from '@/ui/layout/card';
+import { Section } from '@/ui/layout/section';
+import { Row } from '@/ui/lists/row';
+import { Text } from '@/ui/text/text';
 import { SpotRow } from './spot-row';
 import { useTexts } from './texts';
 

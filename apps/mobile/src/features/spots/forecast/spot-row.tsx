@@ -1,9 +1,9 @@
 import type { SpotSummary } from '@spotter/domain/spots/spot';
 import Camera from 'lucide-react-native/icons/camera';
 import Navigation from 'lucide-react-native/icons/navigation';
-import { openDirections } from '@/platform/open-external';
-import { IconButton } from '@/ui/icon-button';
-import { Row } from '@/ui/row';
+import { openDirections } from '@/platform/device/open-external';
+import { IconButton } from '@/ui/controls/icon-button';
+import { Row } from '@/ui/lists/row';
 import { focalRange } from '../spot-facts';
 import { useTexts } from './texts';
 

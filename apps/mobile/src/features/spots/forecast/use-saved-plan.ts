@@ -2,9 +2,9 @@ import type { DayPlan } from '@spotter/domain/spots/forecast/day-plan';
 import { berlinDayOf } from '@spotter/domain/time/berlin';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { useMe } from '@/platform/me';
+import { toast } from '@/platform/device/toast';
+import { useMe } from '@/platform/session/me';
 import { recordStore } from '@/platform/storage/record-store';
-import { toast } from '@/platform/toast';
 
 /** A copy of a plan that stays until its day is over, unlike the cache. It follows each newer plan. */
 export function useSavedPlan(airport: string, day: string, fresh: DayPlan | undefined) {

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { HStack } from '@/ui/stack';
-import { makeStyles } from '@/ui/theme';
-import { radius, size } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
+import { Touchable } from '@/ui/controls/touchable';
+import { HStack } from '@/ui/layout/stack';
+import { makeStyles } from '@/ui/theme/theme';
+import { radius, size } from '@/ui/theme/tokens';
 import { useTexts } from '../texts';
 
 /** They go into the picture, so they do not follow the theme. */

@@ -1,4 +1,4 @@
-import { Segmented } from '@/ui/segmented';
+import { Segmented } from '@/ui/controls/segmented';
 import { useTexts } from '../texts';
 
 export const PEN_WIDTHS = { thin: 0.006, medium: 0.014, thick: 0.032 };

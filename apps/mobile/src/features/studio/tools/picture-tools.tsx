@@ -1,14 +1,19 @@
 import { MEDIA_FORMATS } from '@spotter/domain/posts/limits';
-import { MAX_STRAIGHTEN_DEGREES, MAX_ZOOM, type Crop } from '@spotter/domain/studio/edit';
-import { exportSize, keepInside } from '@spotter/domain/studio/geometry';
+import {
+  exportSize,
+  keepInside,
+  MAX_STRAIGHTEN_DEGREES,
+  MAX_ZOOM,
+  type Crop,
+} from '@spotter/domain/studio/geometry';
 import { Image } from 'expo-image';
 import { ScrollView, View } from 'react-native';
-import { useFormat } from '@/platform/format';
-import { Segmented } from '@/ui/segmented';
-import { Text } from '@/ui/text';
-import { makeStyles } from '@/ui/theme';
-import { radius, space } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
+import { useFormat } from '@/platform/language/format';
+import { Segmented } from '@/ui/controls/segmented';
+import { Touchable } from '@/ui/controls/touchable';
+import { Text } from '@/ui/text/text';
+import { makeStyles } from '@/ui/theme/theme';
+import { radius, space } from '@/ui/theme/tokens';
 import type { OpenPhoto } from '../open-photo';
 import { useTexts } from '../texts';
 import type { EditHistory } from '../use-edit-history';

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { Slider, type SliderProps } from '@/ui/slider';
-import { HStack } from '@/ui/stack';
-import { Text } from '@/ui/text';
-import { size } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
+import { Slider, type SliderProps } from '@/ui/controls/slider';
+import { Touchable } from '@/ui/controls/touchable';
+import { HStack } from '@/ui/layout/stack';
+import { Text } from '@/ui/text/text';
+import { size } from '@/ui/theme/tokens';
 import { useTexts } from '../texts';
 
 /** A tap on the figure sets it back to `neutral`. */

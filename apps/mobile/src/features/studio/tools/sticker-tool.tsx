@@ -1,10 +1,10 @@
 import { STICKERS, type Layer } from '@spotter/domain/studio/layers';
 import Svg, { Path } from 'react-native-svg';
-import { newId } from '@/platform/new-id';
-import { HStack } from '@/ui/stack';
-import { makeStyles, useColors } from '@/ui/theme';
-import { radius, size } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
+import { newId } from '@/platform/data/new-id';
+import { Touchable } from '@/ui/controls/touchable';
+import { HStack } from '@/ui/layout/stack';
+import { makeStyles, useColors } from '@/ui/theme/theme';
+import { radius, size } from '@/ui/theme/tokens';
 import { STICKER_BOX, STICKER_PATHS } from '../drawing/stickers';
 import { useTexts } from '../texts';
 

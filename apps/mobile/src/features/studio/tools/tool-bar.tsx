@@ -5,12 +5,12 @@ import Sticker from 'lucide-react-native/icons/sticker';
 import Sun from 'lucide-react-native/icons/sun';
 import Type from 'lucide-react-native/icons/type';
 import { View } from 'react-native';
-import { tabStop } from '@/ui/choice-keys';
-import { Icon } from '@/ui/icon';
-import { Text } from '@/ui/text';
-import { makeStyles } from '@/ui/theme';
-import { radius, space } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
+import { tabStop } from '@/ui/controls/choice-keys';
+import { Touchable } from '@/ui/controls/touchable';
+import { Icon } from '@/ui/pictures/icon';
+import { Text } from '@/ui/text/text';
+import { makeStyles } from '@/ui/theme/theme';
+import { radius, space } from '@/ui/theme/tokens';
 import { useTexts } from '../texts';
 
 const ICONS = {

@@ -1,12 +1,12 @@
-import { userTopic } from '@spotter/domain/api/live-event';
-import { attachmentProcessed } from '@spotter/domain/attachments/events';
+import { userTopic } from '@spotter/domain/api/broadcast';
+import { attachmentProcessed } from '@spotter/domain/attachments/broadcasts';
 import { AUDIO_FILE } from '@spotter/domain/attachments/files';
 import { maxDurationMs } from '@spotter/domain/attachments/limits';
 import type { Updateable } from 'kysely';
+import { publish } from '../../../core/broadcast.ts';
 import type { Context } from '../../../core/context.ts';
 import type { Attachments } from '../../../core/database/tables.generated.ts';
 import { isDiskFull } from '../../../core/disk-full.ts';
-import { publish } from '../../../core/live.ts';
 import { enqueue } from '../../../core/queue/job.ts';
 import { higherRungsJob, largeSizesJob } from '../queue.ts';
 import type { AttachmentRow } from '../rows.ts';

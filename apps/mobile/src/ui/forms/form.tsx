@@ -1,0 +1,106 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { ApiError } from '@spotter/domain/api/errors';
+import { usePreventRemove } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import {
+  useFormState,
+  useForm as useHookForm,
+  type Control,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+import type { z } from 'zod';
+import { toast } from '@/platform/device/toast';
+import { errorText, textOfCode } from '@/platform/language/error-text';
+import { Button, type ButtonProps } from '../controls/button';
+import { VStack } from '../layout/stack';
+import { confirmDiscard } from '../overlays/dialogs';
+import { Notice } from '../status/notice';
+import { useCommonTexts } from '../texts';
+
+/** A `refine` names its text by an error code: `{ params: { code: 'ends_before_start' } }`. */
+function issueText(issue: z.core.$ZodRawIssue) {
+  const t = useCommonTexts.translate;
+  if (issue.code === 'custom') return textOfCode(issue.params?.code, 'invalid_input');
+  if (issue.input === undefined || issue.input === null || String(issue.input).trim() === '')
+    return t('required');
+  if (issue.code === 'too_small') {
+    return t(issue.origin === 'string' ? 'tooShort' : 'tooSmall', { limit: Number(issue.minimum) });
+  }
+  if (issue.code === 'too_big') {
+    return t(issue.origin === 'string' ? 'tooLong' : 'tooBig', { limit: Number(issue.maximum) });
+  }
+  return issue.code === 'invalid_format' && issue.format === 'email'
+    ? t('notEmail')
+    : textOfCode('invalid_input');
+}
+
+interface FormOptions<Input, Output> {
+  defaultValues: DefaultValues<Input>;
+  /** What it throws is shown above the `SubmitButton`, and the input stays. */
+  onSubmit: (values: Output) => unknown;
+}
+
+export interface Form<Values extends FieldValues> {
+  control: Control<Values, unknown, FieldValues>;
+  submit: () => Promise<void>;
+}
+
+/** react-hook-form on the schema that the server checks too. Read values with `useWatch`, not `watch`. */
+export function useForm<Input extends FieldValues, Output extends FieldValues>(
+  schema: z.ZodType<Output, Input>,
+  { defaultValues, onSubmit }: FormOptions<NoInfer<Input>, NoInfer<Output>>,
+) {
+  const form = useHookForm<Input, unknown, FieldValues>({
+    defaultValues,
+    resolver: zodResolver(schema, { error: issueText } as never),
+  });
+
+  const closed = useRef(false);
+  useEffect(() => {
+    closed.current = false;
+    return () => void (closed.current = true);
+  }, []);
+
+  const submit = () =>
+    form.handleSubmit(async (values) => {
+      try {
+        await onSubmit(values as Output);
+      } catch (error) {
+        if (closed.current) toast.error(error);
+        form.setError('root', { message: errorText(error) });
+        for (const name of Object.keys((error instanceof ApiError && error.fields) || {})) {
+          if (name in values) form.setError(name as FieldPath<Input>, { message: errorText(error) });
+        }
+      }
+    })();
+
+  return { ...form, submit };
+}
+
+export function SubmitButton<Values extends FieldValues>({
+  form,
+  ...button
+}: { form: Form<Values> } & ButtonProps) {
+  const { errors, isSubmitting } = useFormState({ control: form.control });
+  const t = useCommonTexts();
+  // A text field with an error takes the focus. Any other field may lie out of sight.
+  const faults = Object.values(errors) as { ref?: { focus?: unknown } }[];
+  const unseen = faults.length > 0 && !faults.some(({ ref }) => ref?.focus);
+  const message = errors.root?.message ?? (unseen && t('seeFields'));
+  return (
+    <VStack gap="sm">
+      {message && <Notice tone="danger" text={message} />}
+      <Button {...button} loading={isSubmitting || button.loading} onPress={form.submit} />
+    </VStack>
+  );
+}
+
+/** Asks before the screen is left with unsaved input. Leaving from within `onSubmit` passes. */
+export function useDiscardGuard<Values extends FieldValues>(form: Form<Values>) {
+  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
+  usePreventRemove(isDirty && !isSubmitting && !isSubmitSuccessful, async ({ repeat }) => {
+    if (await confirmDiscard()) repeat();
+  });
+}

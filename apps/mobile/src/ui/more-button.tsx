@@ -1,9 +1,0 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { IconButton, type IconButtonProps } from './icon-button';
-import { useCommonTexts } from './texts';
-
-/** The three dots that open a menu. */
-export function MoreButton(props: Partial<Omit<IconButtonProps, 'icon'>>) {
-  const t = useCommonTexts();
-  return <IconButton icon={Ellipsis} label={t('more')} {...props} />;
-}

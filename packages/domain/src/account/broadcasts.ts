@@ -1,0 +1,4 @@
+import { defineBroadcast } from '../api/broadcast.ts';
+
+/** The member's role, premium, suspension or deletion request has changed. */
+export const standingChanged = defineBroadcast<Record<string, never>>('standing-changed');

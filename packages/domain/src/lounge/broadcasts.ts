@@ -1,0 +1,4 @@
+import { defineBroadcast } from '../api/broadcast.ts';
+
+/** On the `lounge` topic. */
+export const showChanged = defineBroadcast<Record<string, never>>('show-changed');

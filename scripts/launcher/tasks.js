@@ -36,5 +36,6 @@ export const tasks = {
   build: { entry: 'scripts/build.ts', needs: () => [] },
   'settings-reference': { entry: 'scripts/settings-reference.ts', needs: () => [] },
   'reference-data': { entry: 'scripts/reference-data/generate.ts', needs: () => [] },
+  migration: { entry: 'scripts/migration.ts', needs: () => ['postgres'] },
   'database-types': { entry: 'scripts/database-types.ts', needs: () => ['postgres'] },
 };

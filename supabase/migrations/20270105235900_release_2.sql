@@ -1,0 +1,3 @@
+-- Written by `npm run db:migration` from supabase/schemas.
+
+

@@ -1,0 +1,77 @@
+create type public.flight_direction as enum ('arr', 'dep');
+create type public.flight_status as enum ('scheduled', 'airborne', 'landed', 'departed', 'cancelled', 'diverted');
+create type public.highlight_reason as enum ('livery', 'rare', 'trip');
+
+-- One row is one movement, updated in place by the scan. Rows expire after seven days, as providers demand,
+-- so whatever must last longer keeps its own copy.
+create table public.sightings (
+  id uuid primary key,
+  airport text not null,
+  direction public.flight_direction not null,
+  scheduled_at timestamptz not null,
+  estimated_at timestamptz,
+  expected_at timestamptz not null generated always as (coalesce(estimated_at, scheduled_at)) stored,
+  status public.flight_status not null default 'scheduled',
+  flight_no text,
+  codeshares text[] not null default '{}',
+  callsign text,
+  registration text,
+  registration_key text,
+  previous_registration text,
+  type_icao text,
+  type_family text,
+  type_name text,
+  airline_icao text,
+  airline_name text,
+  far_airport text,
+  far_airport_name text,
+  far_at timestamptz,
+  -- No timetable knows this movement: it is inferred from a position and a habitual route.
+  inferred boolean not null default false,
+  position jsonb,
+  source text not null,
+  -- Set just before a row is deleted because it turned out to be that other movement, for triggers to follow.
+  merged_into uuid,
+  updated_at timestamptz not null default private.now()
+);
+create index on public.sightings (expected_at);
+create index on public.sightings (scheduled_at);
+create index on public.sightings (airport, expected_at);
+create index on public.sightings (registration_key, expected_at) where registration_key is not null;
+
+create table public.highlights (
+  sighting_id uuid not null references public.sightings on delete cascade,
+  reason public.highlight_reason not null,
+  primary key (sighting_id, reason)
+);
+
+-- A single row.
+create table public.scan_state (
+  only_row boolean primary key default true check (only_row),
+  scanned_at timestamptz,
+  highlights_chosen_at timestamptz,
+  routes_due_at timestamptz,
+  -- The worker's sources as `{name, kind}`, since the API may run with other settings.
+  sources jsonb not null default '[]'
+);
+
+create table public.flight_source_health (
+  source text primary key,
+  tried_at timestamptz,
+  succeeded_at timestamptz,
+  paused_until timestamptz,
+  flights integer not null default 0,
+  with_registration integer not null default 0,
+  problems text[] not null default '{}'
+);
+
+call private.declare_shared_data('public.sightings');
+call private.declare_shared_data('public.highlights');
+call private.declare_shared_data('public.scan_state');
+call private.declare_shared_data('public.flight_source_health');
+
+grant select on public.sightings, public.highlights, public.scan_state, public.flight_source_health to authenticated;
+create policy read on public.sightings for select to authenticated using (true);
+create policy read on public.highlights for select to authenticated using (true);
+create policy read on public.scan_state for select to authenticated using (true);
+create policy read on public.flight_source_health for select to authenticated using ((select private.is_admin()));

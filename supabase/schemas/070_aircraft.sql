@@ -75,8 +75,11 @@ create table public.aircraft (
   type text,
   airline text,
   -- The transponder's 24-bit address, in lower-case hex.
-  icao24 text
+  icao24 text,
+  -- A state's aircraft are watched for. Private ones, and those flagged PIA or LADD, are never followed.
+  owner text check (owner in ('state', 'private'))
 );
+create index on public.aircraft (icao24);
 create index on public.aircraft (key text_pattern_ops);
 -- Spotters often type only the last letters.
 create index on public.aircraft (reverse(key) text_pattern_ops);

@@ -1,0 +1,1 @@
+export { selectLegs, storeLegs } from './store.ts';

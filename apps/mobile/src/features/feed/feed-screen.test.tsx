@@ -12,8 +12,8 @@ import { FeedScreen } from './feed-screen';
 const mockDrawn = [];
 jest.mock('@/platform/server/api', () => ({ api: jest.fn() }));
 jest.mock('@/features/posts/post-chips', () => ({ PostChips: ({ post }) => void mockDrawn.push(post.id) }));
-jest.mock('@/platform/storage/record-store', () => ({
-  recordStore() {
+jest.mock('@/platform/storage/shelf', () => ({
+  shelf() {
     const records = new Map();
     return {
       all: async () => [...records.values()],

@@ -1,5 +1,5 @@
 import { ApiError } from '@spotter/domain/api/errors';
-import type { RecordStore } from '../storage/record-store';
+import type { RecordStore } from '../storage/types';
 import { filesOf, type Activity, type NewItem, type OutboxItem, type StoredItem } from './item';
 import { backOffMs, codeOf, givesUp, isWaitedOut, pause } from './retries';
 import { sendItem, type Wire } from './send-item';

@@ -12,8 +12,10 @@ import { isOnline, onOnlineChange } from '../server/online';
 import { onSignOut, useSession } from '../session/session';
 import { putFile } from '../storage/device-file';
 import { fileStore } from '../storage/file-store';
-import { clearRecords, recordStore } from '../storage/record-store';
+import { recordStore } from '../storage/record-store';
+import { clearRecords, shelf } from '../storage/shelf';
 import { createOutbox, type Outbox } from './create-outbox';
+import { outboxFormat } from './format';
 import type { NewItem, OutboxItem, StoredItem } from './item';
 import { watchMobileData } from './metered';
 import { otherTabs } from './tabs';
@@ -39,7 +41,7 @@ async function announceSent(item: StoredItem, answer: unknown) {
 function start(memberId: string) {
   const outbox = createOutbox({
     name: `outbox/${memberId}`,
-    records: recordStore('outbox', memberId),
+    records: recordStore(outboxFormat, memberId),
     wire: {
       call: ({ key, request }) => (api as (key: string, request: unknown) => Promise<unknown>)(key, request),
       open: fileStore.open,
@@ -92,7 +94,7 @@ useSession.subscribe((session) => followSession(session));
 
 onSignOut({
   async warning() {
-    const drafts = running ? await recordStore('drafts', running.memberId).all() : [];
+    const drafts = running ? await shelf(`drafts/${running.memberId}`).all() : [];
     const count = drafts.length + useItems.getState().length;
     return count > 0 ? t('unsent', { count }) : undefined;
   },

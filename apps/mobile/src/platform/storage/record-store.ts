@@ -1,31 +1,37 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { shelf } from './shelf';
+import type { RecordStore } from './types';
 
-export type Shelf = 'outbox' | 'drafts' | 'plans';
-
-export interface RecordStore<Entry> {
-  all(): Promise<Entry[]>;
-  put(entry: Entry): Promise<void>;
-  remove(id: string): Promise<void>;
+interface Stored {
+  id: string;
+  /** The first release stored none, which counts as 1. */
+  format?: number;
 }
 
-const ROOT = 'records/';
-const keysBelow = async (prefix: string) =>
-  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+/** Takes a record of one format and gives it in the next. */
+type Upgrade = (old: never) => object;
 
-/** One key per record, so that saving one can never lose another. */
-export function recordStore<Entry extends { id: string }>(
-  shelf: Shelf,
-  memberId: string,
-): RecordStore<Entry> {
-  const prefix = `${ROOT}${shelf}/${memberId}/`;
+/** A kind of record on the device. To change its shape, append an upgrade; a released one is never changed. */
+export function defineFormat<Entry extends { id: string }>(name: string, upgrades: Upgrade[]) {
+  const current = upgrades.length + 1;
   return {
-    async all() {
-      const pairs = await AsyncStorage.multiGet(await keysBelow(prefix));
-      return pairs.flatMap(([, text]) => (text ? [JSON.parse(text) as Entry] : []));
-    },
-    put: (entry) => AsyncStorage.setItem(prefix + entry.id, JSON.stringify(entry)),
-    remove: (id) => AsyncStorage.removeItem(prefix + id),
+    name,
+    stamp: (entry: Entry) => ({ ...entry, format: current }),
+    /** False for what a newer build has stored, in another tab or before an update was rolled back. */
+    knows: ({ format = 1 }: Stored) => format <= current,
+    upgrade: ({ format = 1, ...record }: Stored) =>
+      upgrades.slice(format - 1).reduce<object>((old, step) => step(old as never), record) as Entry,
   };
 }
 
-export const clearRecords = async () => AsyncStorage.multiRemove(await keysBelow(ROOT));
+/** One member's records, in today's format. One that is too new stays untouched, for the build that knows it. */
+export function recordStore<Entry extends { id: string }>(
+  { name, stamp, knows, upgrade }: ReturnType<typeof defineFormat<Entry>>,
+  memberId: string,
+): RecordStore<Entry> {
+  const stored = shelf<Stored>(`${name}/${memberId}`);
+  return {
+    all: async () => (await stored.all()).filter(knows).map(upgrade),
+    put: (entry) => stored.put(stamp(entry)),
+    remove: stored.remove,
+  };
+}

@@ -13,3 +13,9 @@ export interface PutOptions {
   signal: AbortSignal;
   onProgress: (sentBytes: number) => void;
 }
+
+export interface RecordStore<Entry> {
+  all(): Promise<Entry[]>;
+  put(entry: Entry): Promise<void>;
+  remove(id: string): Promise<void>;
+}

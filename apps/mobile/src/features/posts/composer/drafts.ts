@@ -7,9 +7,10 @@ import { useSession } from '@/platform/session/session';
 import { fileStore } from '@/platform/storage/file-store';
 import { recordStore } from '@/platform/storage/record-store';
 import { emptyDraft, fileIdsOf, type Details, type Draft, type DraftFile } from './draft';
+import { draftFormat } from './draft-format';
 
 const DRAFTS = ['drafts'];
-const store = () => recordStore<Draft>('drafts', useSession.getState().userId ?? '');
+const store = () => recordStore(draftFormat, useSession.getState().userId ?? '');
 const refresh = () => queryClient.invalidateQueries({ queryKey: DRAFTS });
 
 /** Newest first. */

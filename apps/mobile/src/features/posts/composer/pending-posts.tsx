@@ -15,6 +15,7 @@ import { Text } from '@/ui/text/text';
 import { useCommonTexts } from '@/ui/texts';
 import { palettes, space } from '@/ui/theme/tokens';
 import { uploadOf, type Draft } from './draft';
+import { draftFormat } from './draft-format';
 import { DraftPicture } from './draft-picture';
 import { POST_LANES, reopen } from './publish';
 import { useTexts } from './texts';
@@ -25,7 +26,8 @@ function PendingPost({ item }: { item: OutboxItem<Draft> }) {
   const t = useTexts();
   const common = useCommonTexts();
   const statusText = useStatusText();
-  const { meta: draft, status } = item;
+  const { status } = item;
+  const draft = draftFormat.upgrade(item.meta);
   const color = status === 'failed' ? 'danger' : 'muted';
   const openDraft = () => reopen(draft).catch(toast.error);
 

@@ -3,6 +3,7 @@ import { queryClient } from '@/platform/data/query-client';
 import { toast } from '@/platform/device/toast';
 import { call, discard, enqueue, onSent, useUnsentCount } from '@/platform/outbox';
 import { toNewPost, uploadOf, type Draft } from './draft';
+import { draftFormat } from './draft-format';
 import { forgetDraft, saveDraft } from './drafts';
 import { useTexts } from './texts';
 
@@ -19,7 +20,7 @@ export async function publish(draft: Draft) {
     id: draft.id,
     lane: POST_LANES + draft.id,
     label: draft.registration || draft.caption.slice(0, 60) || t('pending'),
-    meta: draft,
+    meta: draftFormat.stamp(draft),
     uploads: [
       {
         files: draft.files.map(uploadOf),

@@ -4,13 +4,15 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { toast } from '@/platform/device/toast';
 import { useMe } from '@/platform/session/me';
-import { recordStore } from '@/platform/storage/record-store';
+import { defineFormat, recordStore } from '@/platform/storage/record-store';
+
+const planFormat = defineFormat<DayPlan & { id: string }>('plans', []);
 
 /** A copy of a plan that stays until its day is over, unlike the cache. It follows each newer plan. */
 export function useSavedPlan(airport: string, day: string, fresh: DayPlan | undefined) {
   const memberId = useMe().id;
   const id = `${airport}-${day}`;
-  const store = recordStore<DayPlan & { id: string }>('plans', memberId);
+  const store = recordStore(planFormat, memberId);
   const { data: plans, refetch } = useQuery({
     queryKey: ['saved plans', memberId],
     async queryFn() {

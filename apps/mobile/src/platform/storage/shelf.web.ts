@@ -1,13 +1,10 @@
 import { clear, createStore, del, promisifyRequest, set } from 'idb-keyval';
-import type { RecordStore, Shelf } from './record-store';
+import type { RecordStore } from './types';
 
 const store = createStore('records', 'records');
 
-export function recordStore<Entry extends { id: string }>(
-  shelf: Shelf,
-  memberId: string,
-): RecordStore<Entry> {
-  const prefix = `${shelf}/${memberId}/`;
+export function shelf<Entry extends { id: string }>(name: string): RecordStore<Entry> {
+  const prefix = `${name}/`;
   const range = IDBKeyRange.bound(prefix, `${prefix}\uFFFF`);
   return {
     all: () => store('readonly', (records) => promisifyRequest<Entry[]>(records.getAll(range))),

@@ -1,0 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { endpoints } from '@spotter/domain/api/catalog';
+import { newPost } from '@spotter/domain/posts/input';
+import { toNewPost } from '@/features/posts/composer/draft';
+import { draftFormat } from '@/features/posts/composer/draft-format';
+import { outboxFormat } from '@/platform/outbox/format';
+import { recordStore } from '@/platform/storage/record-store';
+import { releasedDraft, releasedItems } from './released-records';
+
+async function opened(format, records) {
+  for (const record of records)
+    await AsyncStorage.setItem(`records/${format.name}/anna/${record.id}`, JSON.stringify(record));
+  return recordStore(format, 'anna').all();
+}
+
+const callsOf = ({ uploads = [], call }) =>
+  [...uploads.flatMap(({ start, finish, check }) => [start, finish, check]), call].filter(Boolean);
+
+test("the release's outbox opens whole, and today's API takes each of its calls", async () => {
+  const items = await opened(outboxFormat, releasedItems);
+  expect(items.map(callsOf)).toEqual(releasedItems.map(callsOf));
+  for (const { key, request } of items.flatMap(callsOf)) {
+    for (const part of ['params', 'query', 'body']) {
+      const problem = endpoints[key][part]?.safeParse(request[part] ?? {}).error?.message;
+      expect([key, problem]).toEqual([key, undefined]);
+    }
+  }
+});
+
+test("the release's drafts make the same post as then, also one that comes back from the outbox", async () => {
+  const [[draft], [pending]] = [
+    await opened(draftFormat, [releasedDraft]),
+    await opened(outboxFormat, releasedItems),
+  ];
+  const asReleased = newPost.parse(releasedItems[0].uploads[0].start.request.body);
+  for (const each of [draft, draftFormat.upgrade(pending.meta)]) {
+    expect(newPost.parse(toNewPost(each, new Date()))).toEqual(asReleased);
+    expect(each.files[0].edited.edit.layers).toMatchObject([{ text: 'FRA', x: 0.5, y: 0.8 }]);
+  }
+});

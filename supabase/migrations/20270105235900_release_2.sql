@@ -1,5 +1,11 @@
 -- Written by `npm run db:migration` from supabase/schemas.
 
+SET local check_function_bodies = off;
+
+DROP FUNCTION "private"."alert_copy"(text, private.alert_flights, text, text);
+
+DROP VIEW "private"."alert_flights";
+
 CREATE TABLE "public"."legs" (
   "id"               bigint                   GENERATED ALWAYS AS IDENTITY NOT NULL,
   "registration"     text                     NOT NULL,
@@ -27,6 +33,15 @@ REVOKE ALL ON TABLE "public"."legs" FROM "anon", "service_role";
 ALTER TABLE "public"."aircraft"
   ADD COLUMN "owner" text;
 
+ALTER TABLE "public"."sightings"
+  ADD COLUMN "diverted_from" text;
+
+ALTER TABLE "public"."sightings"
+  ADD COLUMN "certainty" text NOT NULL DEFAULT 'confirmed'::text;
+
+ALTER TABLE "public"."sightings"
+  ADD COLUMN "reason" jsonb;
+
 REVOKE ALL ON SEQUENCE "public"."legs_id_seq" FROM "anon";
 
 REVOKE ALL ON SEQUENCE "public"."legs_id_seq" FROM "authenticated";
@@ -35,6 +50,73 @@ REVOKE ALL ON SEQUENCE "public"."legs_id_seq" FROM "service_role";
 
 ALTER TABLE "public"."aircraft"
   ADD CONSTRAINT "aircraft_owner_check" CHECK ((owner = ANY (ARRAY['state'::text, 'private'::text])));
+
+ALTER TABLE "public"."sightings"
+  ADD CONSTRAINT "sightings_certainty_check" CHECK ((certainty = ANY (ARRAY['confirmed'::text, 'likely'::text, 'tip'::text])));
+
+CREATE VIEW "private"."alert_flights" AS  SELECT sightings.id,
+    sightings.airport,
+    sightings.direction,
+    sightings.scheduled_at,
+    sightings.expected_at,
+    sightings.flight_no,
+    sightings.registration,
+    worn.livery,
+    sightings.inferred,
+    COALESCE(sightings.type_icao, sightings.type_name) AS type,
+    COALESCE(sightings.airline_icao, sightings.airline_name) AS airline,
+    concat(sightings.registration, '/', COALESCE(sightings.type_icao, sightings.type_name)) AS aircraft,
+        CASE
+            WHEN (sightings.status = ANY (ARRAY['cancelled'::public.flight_status, 'diverted'::public.flight_status])) THEN
+            CASE
+                WHEN (sightings.inferred AND (sightings.certainty <> 'confirmed'::text)) THEN 'unlikely'::text
+                ELSE (sightings.status)::text
+            END
+            ELSE NULL::text
+        END AS withdrawal,
+    ((sightings.expected_at < ( SELECT private.now() AS now)) OR (sightings.status = ANY (ARRAY['landed'::public.flight_status, 'departed'::public.flight_status]))) AS passed,
+        CASE
+            WHEN (worn.livery IS NULL) THEN sightings.match_keys
+            ELSE (sightings.match_keys || private.match_key('livery'::text, ''::text))
+        END AS keys
+   FROM public.sightings,
+    LATERAL ( SELECT
+                CASE
+                    WHEN (EXISTS ( SELECT
+                       FROM public.liveries
+                      WHERE (liveries.registration_key = sightings.registration_key))) THEN ( SELECT livery_on.name
+                       FROM private.livery_on(sightings.registration_key, ((sightings.expected_at AT TIME ZONE 'Europe/Berlin'::text))::date) livery_on(id, registration, registration_key, name, kind, airline, type, starts_on, ends_on, state, ends_livery_id, evidence, proposed_by, search, created_at))
+                    ELSE NULL::text
+                END AS "case") worn(livery);
+
+CREATE OR REPLACE FUNCTION private.alert_copy (
+  change            text,
+  flight            private.alert_flights,
+  told_registration text                  DEFAULT NULL::text,
+  told_type         text                  DEFAULT NULL::text
+)
+  RETURNS json
+  LANGUAGE sql
+  STABLE
+  PARALLEL SAFE
+  SET search_path TO ''
+RETURN
+  json_strip_nulls(json_build_object('change', change, 'sightingId', (flight).id, 'flightNo', (flight).flight_no, 'airline', (flight).airline, 'airport', (flight).airport,
+  'direction',
+  (flight).direction,
+  'scheduledAt',
+  (flight).scheduled_at,
+  'expectedAt',
+  (flight).expected_at,
+  'inferred',
+  NULLIF((flight).inferred, false),
+  'registration',
+  CASE WHEN (change = 'swapped'::text) THEN told_registration ELSE (flight).registration END,
+  'type',
+  CASE WHEN (change = 'swapped'::text) THEN told_type ELSE (flight).type END,
+  'livery',
+  CASE WHEN (change <> 'swapped'::text) THEN (flight).livery ELSE NULL::text END,
+  'replacement', CASE WHEN (change = 'swapped'::text) THEN COALESCE(NULLIF((flight).registration, told_registration), (flight).type) ELSE NULL::text END));
 
 CREATE INDEX aircraft_icao24_idx ON public.aircraft USING btree (icao24);
 

@@ -26,8 +26,13 @@ create table public.sightings (
   far_airport text,
   far_airport_name text,
   far_at timestamptz,
-  -- No timetable knows this movement: it is inferred from a position and a habitual route.
+  -- The airport that it was bound for, where this one receives a diversion.
+  diverted_from text,
+  -- No timetable knows this movement: it is inferred from a position, a forecast or a tip.
   inferred boolean not null default false,
+  -- On a timetable's flight, only the registration can be less than confirmed.
+  certainty text not null default 'confirmed' check (certainty in ('confirmed', 'likely', 'tip')),
+  reason jsonb,
   position jsonb,
   source text not null,
   -- Set just before a row is deleted because it turned out to be that other movement, for triggers to follow.

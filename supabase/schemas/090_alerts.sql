@@ -97,7 +97,9 @@ select
   id, airport, direction, scheduled_at, expected_at, flight_no, registration, livery, inferred,
   coalesce(type_icao, type_name) as type, coalesce(airline_icao, airline_name) as airline,
   concat(registration, '/', coalesce(type_icao, type_name)) as aircraft,
-  case when status in ('cancelled', 'diverted') then status::text end as withdrawal,
+  case when status in ('cancelled', 'diverted') then
+    case when inferred and certainty <> 'confirmed' then 'unlikely' else status::text end
+  end as withdrawal,
   expected_at < (select private.now()) or status in ('landed', 'departed') as passed,
   case when livery is null then match_keys else match_keys || private.match_key('livery', '') end as keys
 from public.sightings, lateral (

@@ -17,6 +17,7 @@ const SENTENCES: Record<Language, Record<Alert['change'], Sentence>> = {
     cancelled: ({ airport }, time) => `Annulliert: ${time} in ${airport}`,
     diverted: ({ airport, inferred }, time) =>
       inferred ? `Kommt doch nicht nach ${airport}` : `Umgeleitet: nicht um ${time} in ${airport}`,
+    unlikely: ({ airport }, time) => `Wohl doch nicht: ${time} in ${airport}`,
     missed: ({ direction, airport }, time) =>
       `Verpasst: ${direction === 'arr' ? 'Landung' : 'Start'} ${time} in ${airport}`,
   },
@@ -30,6 +31,7 @@ const SENTENCES: Record<Language, Record<Alert['change'], Sentence>> = {
     cancelled: ({ airport }, time) => `Cancelled: ${time} at ${airport}`,
     diverted: ({ airport, inferred }, time) =>
       inferred ? `Not coming to ${airport} after all` : `Diverted: not at ${airport} at ${time}`,
+    unlikely: ({ airport }, time) => `Unlikely after all: ${time} at ${airport}`,
     missed: ({ direction, airport }, time) =>
       `Missed: ${direction === 'arr' ? 'landing' : 'departure'} ${time} at ${airport}`,
   },

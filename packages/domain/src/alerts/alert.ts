@@ -4,7 +4,7 @@ import { direction } from '../sightings/flight-record.ts';
 
 /** What a member is told about one movement. It is a copy, because sightings expire. */
 export const alert = z.object({
-  change: z.enum(['new', 'retimed', 'swapped', 'cancelled', 'diverted', 'missed']),
+  change: z.enum(['new', 'retimed', 'swapped', 'cancelled', 'diverted', 'unlikely', 'missed']),
   sightingId: id,
   /** In a swap, this and `type` name the aircraft that no longer comes. */
   registration: z.string().optional(),

@@ -43,6 +43,7 @@ export function toBoardRows(records: FlightRecord[], source: string): BoardRow[]
     });
     const farCode = given(record.farAirport);
     const far = airportByCode(farCode ?? '');
+    const { certainty = 'confirmed' } = record;
     return {
       airport: airportByCode(record.airport)?.iata ?? record.airport.toUpperCase(),
       direction: record.direction,
@@ -62,7 +63,10 @@ export function toBoardRows(records: FlightRecord[], source: string): BoardRow[]
       farAirport: far?.iata ?? (farCode && /^\w{3,4}$/.test(farCode) ? farCode.toUpperCase() : null),
       farAirportName: far?.city || (given(record.farAirportName) ?? farCode),
       farAt: inUtc(record.farAt),
-      inferred: record.position !== undefined,
+      divertedFrom: record.divertedFrom ?? null,
+      inferred: record.position !== undefined || certainty !== 'confirmed',
+      certainty,
+      reason: record.reason ?? null,
       position: record.position ?? null,
       source,
       role: record.role ?? null,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { instant, point } from '../api/schemas.ts';
+import type { Certainty, Reason } from './certainty.ts';
 
 export const direction = z.enum(['arr', 'dep']);
 export const flightStatus = z.enum(['scheduled', 'airborne', 'landed', 'departed', 'cancelled', 'diverted']);
@@ -36,5 +37,15 @@ export type Direction = z.infer<typeof direction>;
 export type FlightStatus = z.infer<typeof flightStatus>;
 export type Position = z.infer<typeof position>;
 
-/** A record with a position is inferred from it, and its times are estimates. */
-export type FlightRecord = z.infer<typeof flightRecord> & { position?: Position };
+/**
+ * A record that has a position or is not confirmed is inferred, and its times are estimates. A source takes back what
+ * was not confirmed by sending it again as cancelled or diverted.
+ */
+export type FlightRecord = z.infer<typeof flightRecord> & {
+  position?: Position;
+  /** Left out, it is confirmed. */
+  certainty?: Certainty;
+  reason?: Reason;
+  /** The airport that it was bound for, where this one receives a diversion. */
+  divertedFrom?: string;
+};

@@ -1,3 +1,4 @@
+import type { Certainty, Reason } from './certainty.ts';
 import type { Direction, FlightStatus, Position } from './flight-record.ts';
 
 /** What we know of one take-off or landing. Times are ISO strings in UTC, so equal times are equal strings. */
@@ -23,7 +24,12 @@ export interface Movement {
   farAirport: string | null;
   farAirportName: string | null;
   farAt: string | null;
+  divertedFrom: string | null;
+  /** No timetable knows it. */
   inferred: boolean;
+  /** On a timetable's flight, only the registration can be less than confirmed. */
+  certainty: Certainty;
+  reason: Reason | null;
   position: Position | null;
   source: string;
 }
@@ -46,5 +52,12 @@ export const numbersOf = ({ flightNo, codeshares }: Pick<Movement, 'flightNo' | 
   flightNo ? [flightNo, ...codeshares] : codeshares;
 
 export const isWithdrawn = (status: FlightStatus | null) => status === 'cancelled' || status === 'diverted';
+
+/** A forecast or a tip: nobody has seen the aircraft on its way, and no timetable names it. */
+export const isGuess = ({ certainty, position, inferred }: Movement | BoardRow) =>
+  certainty !== 'confirmed' && (position === null || !inferred);
+
+export const isTakenBack = ({ certainty, status }: Movement | BoardRow) =>
+  certainty !== 'confirmed' && isWithdrawn(status);
 
 export const isOver = (status: FlightStatus | null) => status === 'landed' || status === 'departed';

@@ -31,7 +31,10 @@ function row(
     farAirport: null,
     farAirportName: null,
     farAt: null,
+    divertedFrom: null,
     inferred: false,
+    certainty: 'confirmed',
+    reason: null,
     position: null,
     source: 'test',
     role: null,
@@ -142,6 +145,12 @@ describe('a later board', () => {
     ).toMatchObject([{ id: '1', registration: 'Y', previousRegistration: 'X' }]);
   });
 
+  test('after any number of swaps it is the first one that was planned, unless that is back', () => {
+    const planned = (...aircraft: string[]) =>
+      after(...aircraft.map((each) => [row('10:00', 'LH1', each)]))[0]?.previousRegistration;
+    expect([planned('X', 'Y', 'Z'), planned('X', 'Y', 'X')]).toEqual(['X', null]);
+  });
+
   test('two flights that trade aircraft keep their numbers', () => {
     const before = [row('10:00', 'LH1', 'X'), row('10:00', 'LH2', 'Y')];
     expect(summary(before, [row('10:00', 'LH2', 'X'), row('10:00', 'LH1', 'Y')])).toEqual([
@@ -209,6 +218,70 @@ describe('a position beside a timetable', () => {
   test('the timetable takes over again when the position is stale', () => {
     expect(apply(after([listed], [live]), [listed], new Date(at('08:45')))).toMatchObject([
       { estimatedAt: null, position: null },
+    ]);
+  });
+});
+
+describe('what is not confirmed', () => {
+  const reason = { kind: 'returns', leftFor: 'LHR', leftAt: at('06:10') } as const;
+  const guess = (time: string, flightNo: string | null, aircraft: string, rest: Partial<BoardRow> = {}) =>
+    row(time, flightNo, aircraft, { inferred: true, certainty: 'likely', reason, ...rest });
+  const position = { lat: 50, lng: 8, track: 90, altitudeFeet: 9000, at: at('08:00') };
+  const descent = guess('10:10', null, 'X', { position, status: 'airborne', reason: { kind: 'descending' } });
+  const forecast = guess('10:20', 'LH1', 'X');
+  const takenBack = { ...forecast, status: 'cancelled' } as const;
+  const [blank, named] = [row('10:00', 'LH1', null), row('10:00', 'LH1', 'Y')];
+
+  test('a surer source replaces it in place, and stays', () => {
+    const tip = guess('11:00', null, 'X', { certainty: 'tip', reason: { kind: 'tip', confirmations: 0 } });
+    const rising = [tip, forecast, descent, row('10:00', 'LH1', 'X')];
+    rising.forEach(({ certainty, reason }, index) => {
+      const boards = rising.slice(0, index + 1).map((each) => [each]);
+      expect(after(...boards, ...boards.toReversed())).toMatchObject([{ id: '1', certainty, reason }]);
+    });
+  });
+
+  test("a forecast fills a blank registration and leaves the timetable's time, whichever comes first", () => {
+    const filled = [{ registration: 'X', certainty: 'likely', reason, inferred: false, estimatedAt: null }];
+    expect(after([blank], [forecast], [blank])).toMatchObject(filled);
+    expect(after([forecast], [blank], [forecast])).toMatchObject(filled);
+  });
+
+  test('it never overrides a named aircraft, and was never the planned one', () => {
+    const kept = [{ registration: 'Y', previousRegistration: null, certainty: 'confirmed', reason: null }];
+    expect(after([named], [forecast])).toMatchObject(kept);
+    expect(after([forecast], [named], [forecast])).toMatchObject(kept);
+    expect(after([blank], [forecast], [named], [takenBack])).toMatchObject(kept);
+  });
+
+  test("it does not put an aircraft on another type's flight", () => {
+    const [jumbo, narrow] = [
+      { ...forecast, typeFamily: 'Boeing 747' },
+      { ...blank, typeFamily: 'Airbus A320' },
+    ];
+    expect(after([narrow], [jumbo])).toMatchObject([{ registration: null }]);
+    expect(after([jumbo], [narrow])).toMatchObject([{ registration: null, certainty: 'confirmed' }]);
+  });
+
+  test('taking it back withdraws only what it had said', () => {
+    expect(after([takenBack])).toEqual([]);
+    expect(after([forecast], [takenBack], [blank])).toMatchObject([
+      { status: 'scheduled', registration: null },
+    ]);
+    expect(after([forecast], [takenBack])).toMatchObject([{ status: 'cancelled', certainty: 'likely' }]);
+    expect(after([forecast], [descent], [takenBack])).toMatchObject([{ status: 'airborne' }]);
+    expect(after([blank], [forecast], [takenBack])).toMatchObject([
+      { status: 'scheduled', registration: null, certainty: 'confirmed' },
+    ]);
+  });
+
+  test("the aircraft's next rotation is another movement", () => {
+    expect(after([descent], [guess('13:30', null, 'X')])).toHaveLength(2);
+  });
+
+  test('a forecast with no number joins the flight once that names its aircraft', () => {
+    expect(summary([blank], [guess('10:40', null, 'X')], [row('10:00', 'LH1', 'X')])).toEqual([
+      '1 10:00 LH1 X',
     ]);
   });
 });

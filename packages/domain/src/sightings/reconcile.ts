@@ -1,6 +1,6 @@
 import { foldBoard } from './fold-board.ts';
-import { numbersOf, type BoardRow, type KnownMovement, type Movement } from './movement.ts';
-import { costOfPairing, shareNumber } from './same-movement.ts';
+import { isTakenBack, numbersOf, type BoardRow, type KnownMovement, type Movement } from './movement.ts';
+import { costOfPairing, shareNumber, wasGuessAt } from './same-movement.ts';
 import { newMovement, updateMovement } from './update-movement.ts';
 
 export interface Reconciliation {
@@ -86,11 +86,12 @@ export function reconcile(known: KnownMovement[], board: BoardRow[], now: Date):
   const merged = new Map<string, string>();
   for (const { row, movement } of pairings) {
     const update = updateByRow.get(row);
-    if (update && !updates.has(movement) && isPartOf(movement, update)) merged.set(movement.id, update.id);
+    if (!update || updates.has(movement)) continue;
+    if (isPartOf(movement, update) || wasGuessAt(movement, update)) merged.set(movement.id, update.id);
   }
 
   return {
-    added: rows.filter((row) => !isAccountedFor(row)).map(newMovement),
+    added: rows.filter((row) => !isAccountedFor(row) && !isTakenBack(row)).map(newMovement),
     changed: [...updates].filter(([before, after]) => !isEqual(before, after)).map(([, after]) => after),
     merged: [...merged].map(([id, into]) => ({ id, into })),
   };

@@ -1,11 +1,22 @@
 import { HOUR_MS } from '../time/units.ts';
-import { isOver, isWithdrawn, numbersOf, timeOf, type BoardRow, type Movement } from './movement.ts';
+import {
+  isGuess,
+  isOver,
+  isTakenBack,
+  isWithdrawn,
+  numbersOf,
+  timeOf,
+  type BoardRow,
+  type Movement,
+} from './movement.ts';
 
 export const RETIMING_REACH_MS = 6 * HOUR_MS;
 /** No aircraft lands twice at one airport within this time, so it needs no flight number to be recognised. */
 const TURNAROUND_MS = HOUR_MS;
 /** How far an estimate from a position may lie from the timetable's time for the same landing. */
 const INFERENCE_REACH_MS = 3 * HOUR_MS;
+/** How far a forecast may be off. Any further, and it is the aircraft's next rotation. */
+const FORECAST_REACH_MS = 2 * HOUR_MS;
 
 const gap = (a: string, b: string) => Math.abs(Date.parse(a) - Date.parse(b));
 const agree = (a: string | null, b: string | null) => a !== null && a === b;
@@ -20,7 +31,9 @@ const EVIDENCE = [
   'retimed',
   'sameAircraft',
   'sameCallsign',
+  'foreseen',
   'nothingAgainst',
+  'takenBack',
 ] as const;
 
 type Evidence = (typeof EVIDENCE)[number];
@@ -28,10 +41,27 @@ type Evidence = (typeof EVIDENCE)[number];
 export const shareNumber = (a: Movement | BoardRow, b: Movement | BoardRow) =>
   numbersOf(a).some((number) => number === b.flightNo || b.codeshares.includes(number));
 
+const isForecast = (each: Movement | BoardRow) =>
+  each.inferred && isGuess(each) && each.certainty === 'likely';
+const namedAircraft = (each: Movement | BoardRow) => (isGuess(each) ? null : each.registrationKey);
+
+function reachOf(known: Movement, row: BoardRow) {
+  const sameFlight = agree(known.callsign, row.callsign) || shareNumber(known, row);
+  if ((isForecast(known) || isForecast(row)) && !sameFlight) return FORECAST_REACH_MS;
+  return known.inferred && row.inferred ? 2 * INFERENCE_REACH_MS : INFERENCE_REACH_MS;
+}
+
 function inferredEvidence(known: Movement, row: BoardRow, shift: number): Evidence | null {
-  const reach = known.inferred && row.inferred ? RETIMING_REACH_MS : INFERENCE_REACH_MS;
-  if (shift > reach || clash(known.farAirport, row.farAirport)) return null;
-  if (agree(known.registrationKey, row.registrationKey)) {
+  const sameAircraft = agree(known.registrationKey, row.registrationKey);
+  // A guess can be right about the aircraft and the time, and wrong about the far end.
+  const isSameVisit = sameAircraft && shift < TURNAROUND_MS && (isGuess(known) || isGuess(row));
+  if (shift > reachOf(known, row) || (clash(known.farAirport, row.farAirport) && !isSameVisit)) return null;
+  if (isTakenBack(row)) {
+    const isSame = sameAircraft || (!row.registrationKey && agree(known.callsign, row.callsign));
+    return isSame ? 'takenBack' : null;
+  }
+  if (sameAircraft) {
+    if (known.inferred && isGuess(known) && !isGuess(row)) return 'foreseen';
     // A shuttle is back within hours: once its landing is well past, a position belongs to the next one.
     const isNextVisit =
       row.position && Date.parse(row.position.at) - Date.parse(timeOf(known)) > TURNAROUND_MS;
@@ -40,7 +70,8 @@ function inferredEvidence(known: Movement, row: BoardRow, shift: number): Eviden
   if (agree(known.callsign, row.callsign) || shareNumber(known, row)) return 'sameCallsign';
   const sameLeg = agree(known.farAirport, row.farAirport) && agree(known.airlineIcao, row.airlineIcao);
   const undisputed =
-    !clash(known.registrationKey, row.registrationKey) && !clash(known.callsign, row.callsign);
+    !clash(known.inferred ? known.registrationKey : namedAircraft(known), row.registrationKey) &&
+    !clash(known.callsign, row.callsign);
   return sameLeg && undisputed && shift <= TURNAROUND_MS / 2 ? 'nothingAgainst' : null;
 }
 
@@ -83,11 +114,19 @@ function retimedEvidence(known: Movement, row: BoardRow, shift: number): Evidenc
 export function costOfPairing(known: Movement, row: BoardRow): number | null {
   const inferred = known.inferred || row.inferred;
   if (!inferred && known.scheduledAt === row.scheduledAt) return costOf(sameTimeEvidence(known, row), 0);
-  // What has landed or left cannot move into the future.
-  if (isOver(known.status) && !isOver(row.status)) return null;
   const shift = Math.min(gap(known.scheduledAt, row.scheduledAt), gap(timeOf(known), timeOf(row)));
+  // What has landed or left cannot move into the future, though a guess may not have heard of it yet.
+  if (isOver(known.status) && !isOver(row.status) && !(isGuess(row) && shift < TURNAROUND_MS)) return null;
   return costOf(inferred ? inferredEvidence(known, row, shift) : retimedEvidence(known, row, shift), shift);
 }
+
+/** Whether a guess that no row has claimed was about the movement that a surer source now describes. */
+export const wasGuessAt = (leftover: Movement, movement: Movement) =>
+  leftover.inferred &&
+  isGuess(leftover) &&
+  !isGuess(movement) &&
+  agree(leftover.registrationKey, movement.registrationKey) &&
+  gap(timeOf(leftover), timeOf(movement)) <= FORECAST_REACH_MS;
 
 const costOf = (evidence: Evidence | null, shift: number) =>
   evidence && EVIDENCE.indexOf(evidence) * (RETIMING_REACH_MS + 1) + shift;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { iataCode, id, instant } from '../api/schemas.ts';
 import { attachment } from '../attachments/attachment.ts';
+import { certainty, reason } from './certainty.ts';
 import { direction, flightStatus, position } from './flight-record.ts';
 
 const text = z.string().nullable();
@@ -24,8 +25,13 @@ export const listedSighting = z.object({
   typeName: text,
   airlineIcao: text,
   airlineName: text,
-  /** No timetable knows it: airport and time are inferred from its position and its usual route. */
+  /** No timetable knows it: airport and time are inferred from a position, a forecast or a tip. */
   inferred: z.boolean(),
+  /** On a timetable's flight, only the registration can be less than confirmed. */
+  certainty,
+  reason: reason.nullable(),
+  /** The airport that it was bound for, where this one receives a diversion. */
+  divertedFrom: text,
   position: position.nullable(),
   /** The verified special livery that the aircraft wears that day. */
   livery: text,

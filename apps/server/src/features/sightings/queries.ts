@@ -1,4 +1,5 @@
 import { registrationKey } from '@spotter/domain/aircraft/registration';
+import type { Certainty, Reason } from '@spotter/domain/sightings/certainty';
 import type { SightingsQuery } from '@spotter/domain/sightings/endpoints';
 import type { Position } from '@spotter/domain/sightings/flight-record';
 import type { Sighting } from '@spotter/domain/sightings/sighting';
@@ -50,6 +51,9 @@ export const selectSightings = (db: Db) =>
       'airlineIcao',
       'airlineName',
       'inferred',
+      sql<Certainty>`certainty`.as('certainty'),
+      sql<Reason | null>`sightings.reason`.as('reason'),
+      'divertedFrom',
       sql<Position | null>`position`.as('position'),
       sql<boolean>`sightings.registration_key is not null and (
         select count(*) = 0 from logged_aircraft logged
@@ -62,7 +66,9 @@ export const selectSightings = (db: Db) =>
       'photo.file as photo',
       sql<
         Sighting['reasons']
-      >`array(select reason::text from public.highlights where sighting_id = sightings.id)`.as('reasons'),
+      >`array(select highlights.reason::text from public.highlights where sighting_id = sightings.id)`.as(
+        'reasons',
+      ),
     ]);
 
 const selectWhole = (db: Db) =>

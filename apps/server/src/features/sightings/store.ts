@@ -11,7 +11,7 @@ const COLUMN_TYPES = {
   status: 'public.flight_status', flightNo: 'text', codeshares: 'text[]', callsign: 'text', registration: 'text',
   registrationKey: 'text', previousRegistration: 'text', typeIcao: 'text', typeFamily: 'text', typeName: 'text',
   airlineIcao: 'text', airlineName: 'text', farAirport: 'text', farAirportName: 'text', farAt: 'timestamptz',
-  inferred: 'boolean', position: 'jsonb', source: 'text',
+  divertedFrom: 'text', inferred: 'boolean', certainty: 'text', reason: 'jsonb', position: 'jsonb', source: 'text',
 } satisfies Record<keyof KnownMovement, string>;
 
 const COLUMNS = Object.keys(COLUMN_TYPES) as (keyof KnownMovement)[];

@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { instant } from '../api/schemas.ts';
+
+/** How sure we are that this aircraft makes this movement, surest first. */
+export const certainty = z.enum(['confirmed', 'likely', 'tip']);
+
+/** Why we expect what is not confirmed. `reason-text.ts` words each kind. */
+export const reason = z.discriminatedUnion('kind', [
+  /** It comes down towards the field, on no known route. */
+  z.object({ kind: z.literal('descending') }),
+  /** It left this airport for another, from which it usually comes straight back. */
+  z.object({ kind: z.literal('returns'), leftFor: z.string(), leftAt: instant }),
+  z.object({ kind: z.literal('tip'), confirmations: z.number().int() }),
+]);
+
+export type Certainty = z.infer<typeof certainty>;
+export type Reason = z.infer<typeof reason>;

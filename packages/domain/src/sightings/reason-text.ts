@@ -1,0 +1,39 @@
+import type { Language } from '../account/member.ts';
+import { berlinClockOf } from '../time/berlin.ts';
+import type { Certainty, Reason } from './certainty.ts';
+
+type Wording<Kind> = (reason: Extract<Reason, { kind: Kind }>) => Record<Language, string>;
+
+const clock = (time: string) => berlinClockOf(time).slice(11, 16);
+
+/** Each is a clause about the aircraft, to follow "Likely:". */
+const WORDINGS: { [Kind in Reason['kind']]: Wording<Kind> } = {
+  descending: () => ({ de: 'sinkt auf den Platz zu', en: 'descending towards the field' }),
+  returns: ({ leftFor, leftAt }) => ({
+    de: `um ${clock(leftAt)} nach ${leftFor} gestartet, kommt meist direkt zurück`,
+    en: `left for ${leftFor} at ${clock(leftAt)} and usually comes straight back`,
+  }),
+  tip: ({ confirmations }) =>
+    confirmations > 0
+      ? { de: `${confirmations}-mal bestätigt`, en: `confirmed by ${confirmations}` }
+      : { de: 'noch unbestätigt', en: 'not confirmed yet' },
+};
+
+export const CERTAINTY_WORDS: Record<Certainty, Record<Language, string>> = {
+  confirmed: { de: 'Bestätigt', en: 'Confirmed' },
+  likely: { de: 'Wahrscheinlich', en: 'Likely' },
+  tip: { de: 'Tipp', en: 'Tip' },
+};
+
+export const reasonText = (reason: Reason, language: Language) =>
+  (WORDINGS[reason.kind] as Wording<Reason['kind']>)(reason)[language];
+
+/** "Likely: descending towards the field", or null for what is confirmed. */
+export function doubtText(
+  { certainty = 'confirmed', reason }: { certainty?: Certainty; reason?: Reason | null },
+  language: Language,
+) {
+  if (certainty === 'confirmed') return null;
+  const word = CERTAINTY_WORDS[certainty][language];
+  return reason ? `${word}: ${reasonText(reason, language)}` : word;
+}

@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import pg from 'pg';
-import { migrate } from '../../apps/server/src/embedded/database/migrate.ts';
+import { applyMigrations } from '../../apps/server/src/embedded/database/migrate.ts';
 import { startThrowawayPostgres } from '../../apps/server/src/embedded/database/postgres.ts';
 import { readSqlFiles, type SqlFile } from '../../apps/server/src/embedded/database/sql-files.ts';
 import { projectRoot } from '../../apps/server/src/embedded/project.ts';
@@ -50,8 +50,8 @@ export async function differenceToDeclared(migrations: SqlFile[]) {
   try {
     const migrated = (await copyDatabase(postgres.url)).url;
     const declared = (await copyDatabase(postgres.url)).url;
-    await migrate(migrated, migrations);
-    await migrate(declared, await readSqlFiles('schemas'));
+    await applyMigrations(migrated, migrations);
+    await applyMigrations(declared, await readSqlFiles('schemas'));
     const parts = await Promise.all([
       structureDifference(migrated, declared),
       ...DECLARATIONS.map((table) => declarationsDifference(migrated, declared, table)),

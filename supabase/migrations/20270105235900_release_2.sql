@@ -6,6 +6,16 @@ DROP FUNCTION "private"."alert_copy"(text, private.alert_flights, text, text);
 
 DROP VIEW "private"."alert_flights";
 
+CREATE TABLE "private"."shipped_rows" (
+  "list"    text  NOT NULL,
+  "key"     text  NOT NULL,
+  "shipped" jsonb,
+  CONSTRAINT "shipped_rows_pkey" PRIMARY KEY (list, key)
+);
+
+ALTER TABLE "private"."shipped_rows"
+  ENABLE ROW LEVEL SECURITY;
+
 CREATE TABLE "public"."legs" (
   "id"               bigint                   GENERATED ALWAYS AS IDENTITY NOT NULL,
   "registration"     text                     NOT NULL,
@@ -33,6 +43,12 @@ REVOKE ALL ON TABLE "public"."legs" FROM "anon", "service_role";
 ALTER TABLE "public"."aircraft"
   ADD COLUMN "owner" text;
 
+ALTER TABLE "public"."liveries"
+  ADD COLUMN "extent" text;
+
+ALTER TABLE "public"."liveries"
+  ADD COLUMN "listed_on" text;
+
 ALTER TABLE "public"."sightings"
   ADD COLUMN "diverted_from" text;
 
@@ -48,8 +64,41 @@ REVOKE ALL ON SEQUENCE "public"."legs_id_seq" FROM "authenticated";
 
 REVOKE ALL ON SEQUENCE "public"."legs_id_seq" FROM "service_role";
 
+CREATE OR REPLACE FUNCTION private.livery_on (
+  aircraft_key text,
+  day          date
+)
+  RETURNS SETOF public.liveries
+  LANGUAGE sql
+  STABLE
+  PARALLEL SAFE
+  SET search_path TO ''
+  AS $function$
+  select * from public.liveries l
+  where l.registration_key = aircraft_key and l.state = 'verified'
+    and (l.starts_on is null or l.starts_on <= day) and (l.ends_on is null or l.ends_on >= day)
+  order by l.starts_on desc nulls last, l.ends_on nulls last
+  limit 1
+$function$;
+
+CREATE OR REPLACE FUNCTION private.search_words (
+  words text
+)
+  RETURNS text
+  LANGUAGE sql
+  IMMUTABLE
+  PARALLEL SAFE
+  SET search_path TO ''
+RETURN (' '::text || btrim(regexp_replace(private.fold_german(words), '[^a-z0-9]+'::text, ' '::text, 'g'::text)));
+
 ALTER TABLE "public"."aircraft"
   ADD CONSTRAINT "aircraft_owner_check" CHECK ((owner = ANY (ARRAY['state'::text, 'private'::text])));
+
+ALTER TABLE "public"."liveries"
+  ADD CONSTRAINT "liveries_extent_check" CHECK ((extent = ANY (ARRAY['full'::text, 'sticker'::text])));
+
+ALTER TABLE "public"."liveries"
+  ADD CONSTRAINT "liveries_listed_on_check" CHECK ((listed_on ~ '^\d{4}-\d\d(-\d\d)?$'::text));
 
 ALTER TABLE "public"."sightings"
   ADD CONSTRAINT "sightings_certainty_check" CHECK ((certainty = ANY (ARRAY['confirmed'::text, 'likely'::text, 'tip'::text])));
@@ -85,7 +134,7 @@ CREATE VIEW "private"."alert_flights" AS  SELECT sightings.id,
                     WHEN (EXISTS ( SELECT
                        FROM public.liveries
                       WHERE (liveries.registration_key = sightings.registration_key))) THEN ( SELECT livery_on.name
-                       FROM private.livery_on(sightings.registration_key, ((sightings.expected_at AT TIME ZONE 'Europe/Berlin'::text))::date) livery_on(id, registration, registration_key, name, kind, airline, type, starts_on, ends_on, state, ends_livery_id, evidence, proposed_by, search, created_at))
+                       FROM private.livery_on(sightings.registration_key, ((sightings.expected_at AT TIME ZONE 'Europe/Berlin'::text))::date) livery_on(id, registration, registration_key, name, kind, extent, listed_on, airline, type, starts_on, ends_on, state, ends_livery_id, evidence, proposed_by, search, created_at))
                     ELSE NULL::text
                 END AS "case") worn(livery);
 
@@ -137,7 +186,7 @@ CREATE INDEX legs_to_airport_landing_idx ON public.legs USING btree (to_airport,
 
 CREATE INDEX legs_registration_key_landing_idx ON public.legs USING btree (registration_key, landing);
 
-delete from private.data_catalogue where table_name not in ('private.alert_deliveries', 'private.data_catalogue', 'private.erasures', 'private.held_alerts', 'private.job_requests', 'private.push_devices', 'private.rate_counters', 'private.reportables', 'public.aircraft', 'public.aircraft_types', 'public.airlines', 'public.airport_weather', 'public.airports', 'public.alert_rules', 'public.attachments', 'public.blocks', 'public.check_ins', 'public.comments', 'public.conversation_members', 'public.conversations', 'public.data_exports', 'public.entitlements', 'public.events', 'public.flight_source_health', 'public.forum_categories', 'public.friendships', 'public.highlights', 'public.house_ads', 'public.legs', 'public.live_locations', 'public.liveries', 'public.log_cells', 'public.log_entries', 'public.log_imports', 'public.log_totals', 'public.logged_aircraft', 'public.lounge_items', 'public.lounge_shows', 'public.messages', 'public.moderation_cases', 'public.notification_settings', 'public.notifications', 'public.onboarding_marks', 'public.place_imports', 'public.place_prices', 'public.places', 'public.poll_votes', 'public.polls', 'public.post_likes', 'public.post_locations', 'public.posts', 'public.profiles', 'public.replies', 'public.reports', 'public.routes', 'public.rsvps', 'public.runway_habits', 'public.runways', 'public.scan_state', 'public.sightings', 'public.spot_ratings', 'public.spots', 'public.spotter_questions', 'public.staff_actions', 'public.stream_reminders', 'public.streams', 'public.thread_upvotes', 'public.threads', 'public.trip_movements', 'public.trips');
+delete from private.data_catalogue where table_name not in ('private.alert_deliveries', 'private.data_catalogue', 'private.erasures', 'private.held_alerts', 'private.job_requests', 'private.push_devices', 'private.rate_counters', 'private.reportables', 'private.shipped_rows', 'public.aircraft', 'public.aircraft_types', 'public.airlines', 'public.airport_weather', 'public.airports', 'public.alert_rules', 'public.attachments', 'public.blocks', 'public.check_ins', 'public.comments', 'public.conversation_members', 'public.conversations', 'public.data_exports', 'public.entitlements', 'public.events', 'public.flight_source_health', 'public.forum_categories', 'public.friendships', 'public.highlights', 'public.house_ads', 'public.legs', 'public.live_locations', 'public.liveries', 'public.log_cells', 'public.log_entries', 'public.log_imports', 'public.log_totals', 'public.logged_aircraft', 'public.lounge_items', 'public.lounge_shows', 'public.messages', 'public.moderation_cases', 'public.notification_settings', 'public.notifications', 'public.onboarding_marks', 'public.place_imports', 'public.place_prices', 'public.places', 'public.poll_votes', 'public.polls', 'public.post_likes', 'public.post_locations', 'public.posts', 'public.profiles', 'public.replies', 'public.reports', 'public.routes', 'public.rsvps', 'public.runway_habits', 'public.runways', 'public.scan_state', 'public.sightings', 'public.spot_ratings', 'public.spots', 'public.spotter_questions', 'public.staff_actions', 'public.stream_reminders', 'public.streams', 'public.thread_upvotes', 'public.threads', 'public.trip_movements', 'public.trips');
 
 insert into private.data_catalogue (table_name, member_rows) values
   ('private.alert_deliveries', 'user_id = $1'),
@@ -148,6 +197,7 @@ insert into private.data_catalogue (table_name, member_rows) values
   ('private.push_devices', 'user_id = $1'),
   ('private.rate_counters', 'caller = $1::text'),
   ('private.reportables', null),
+  ('private.shipped_rows', null),
   ('public.aircraft', null),
   ('public.aircraft_types', null),
   ('public.airlines', null),

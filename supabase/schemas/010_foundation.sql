@@ -26,6 +26,11 @@ create function private.fold(words text) returns text
 language sql immutable strict parallel safe set search_path = ''
 return lower(extensions.unaccent('extensions.unaccent'::regdictionary, words));
 
+-- "München", "Muenchen" and "munchen" come out the same.
+create function private.fold_german(words text) returns text
+language sql immutable strict parallel safe set search_path = ''
+return regexp_replace(private.fold(words), '([aou])e', '\1', 'g');
+
 -- For `like`, which an index on trigrams can answer. The words' own % and _ stay text.
 create function private.containing(words text) returns text
 language sql immutable strict parallel safe set search_path = ''

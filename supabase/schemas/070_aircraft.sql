@@ -8,7 +8,7 @@ return upper(replace(replace(registration, '-', ''), ' ', ''));
 -- "Zürich", "Zuerich" and "zurich" become one, and each word follows a space.
 create function private.search_words(words text) returns text
 language sql immutable parallel safe set search_path = ''
-return ' ' || btrim(regexp_replace(regexp_replace(private.fold(words), '([aou])e', '\1', 'g'), '[^a-z0-9]+', ' ', 'g'));
+return ' ' || btrim(regexp_replace(private.fold_german(words), '[^a-z0-9]+', ' ', 'g'));
 
 create table public.airports (
   iata text primary key check (iata ~ '^[A-Z]{3}$'),
@@ -107,6 +107,15 @@ create policy read on public.aircraft_types for select to authenticated using (t
 create policy read on public.aircraft for select to authenticated using (true);
 create policy read on public.routes for select to authenticated using (true);
 
+-- Each shipped row as `migrate` last loaded it, so that only a release's own changes are applied.
+create table private.shipped_rows (
+  list text not null,
+  key text not null,
+  shipped jsonb,
+  primary key (list, key)
+);
+call private.declare_shared_data('private.shipped_rows');
+
 create type public.livery_state as enum ('proposed', 'verified');
 create type public.livery_kind as enum ('alliance', 'retro', 'promotion', 'art', 'decal', 'anniversary', 'other');
 
@@ -116,6 +125,10 @@ create table public.liveries (
   registration_key text not null generated always as (private.registration_key(registration)) stored,
   name text not null check (length(name) between 1 and 120),
   kind public.livery_kind not null default 'other',
+  -- A whole scheme or only stickers. Null where that is not known.
+  extent text check (extent in ('full', 'sticker')),
+  -- For a shipped livery: the day or month of the public list that named it, which is no sighting.
+  listed_on text check (listed_on ~ '^\d{4}-\d\d(-\d\d)?$'),
   airline text check (airline ~ '^[A-Z]{3}$'),
   type text check (type ~ '^[A-Z0-9]{2,4}$'),
   -- Both days count. Null is "since before anyone noted it" and "still worn".
@@ -156,14 +169,13 @@ create policy remove on public.liveries for delete to authenticated
 
 -- The verified livery that an aircraft wore on a day, if any.
 create function private.livery_on(aircraft_key text, day date) returns setof public.liveries
-language sql stable parallel safe set search_path = ''
-begin atomic
+language sql stable parallel safe set search_path = '' as $$
   select * from public.liveries l
   where l.registration_key = aircraft_key and l.state = 'verified'
     and (l.starts_on is null or l.starts_on <= day) and (l.ends_on is null or l.ends_on >= day)
   order by l.starts_on desc nulls last, l.ends_on nulls last
-  limit 1;
-end;
+  limit 1
+$$;
 
 create function private.list_livery_aircraft() returns trigger
 language plpgsql security definer set search_path = '' as $$

@@ -12,11 +12,6 @@ create policy add on public.forum_categories for insert to authenticated with ch
 create policy change on public.forum_categories for update to authenticated using ((select private.is_moderator()));
 create policy remove on public.forum_categories for delete to authenticated using ((select private.is_moderator()));
 
--- "München", "Muenchen" and "munchen" come out the same.
-create function private.fold_german(words text) returns text
-language sql immutable strict parallel safe set search_path = ''
-return regexp_replace(private.fold(words), '([aou])e', '\1', 'g');
-
 
 create table public.threads (
   id uuid primary key,

@@ -67,3 +67,12 @@ test("each table's condition for a member's rows is valid", async () => {
     expect(rows, tableName).toEqual([]);
   }
 });
+
+// Such a body fixes the order of columns, and a migration adds a column at the end, wherever the schema declares it.
+test("no function with a parsed body returns a table's rows", async () => {
+  const { rows } = await sql`
+    select proname from ${sql.raw(FUNCTIONS)} join pg_class on reltype = prorettype
+    where nspname = 'private' and prosqlbody is not null and relkind = 'r'
+  `.execute(server.db);
+  expect(rows).toEqual([]);
+});

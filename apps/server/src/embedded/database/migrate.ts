@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { UserError } from '../../core/user-error.ts';
+import { loadShippedData } from './shipped-data.ts';
 import { readSqlFiles, runSqlFile, type SqlFile } from './sql-files.ts';
 import { supabaseSchemaSql } from './supabase-schema.ts';
 
@@ -27,13 +28,17 @@ async function pendingMigrations(client: pg.Client, migrations: SqlFile[]) {
   return migrations.slice(applied.length);
 }
 
-/** Applies what is pending, all or nothing, and returns the names. */
-export async function migrate(databaseUrl: string, migrations?: SqlFile[]) {
+/** Applies what is pending and then `finish`, all or nothing, and returns the migrations' names. */
+export async function applyMigrations(
+  databaseUrl: string,
+  migrations: SqlFile[],
+  finish?: (client: pg.Client) => Promise<void>,
+) {
   const client = new pg.Client(databaseUrl);
   await client.connect();
   try {
     await client.query(`begin; select pg_advisory_xact_lock(hashtext('migrations')); ${HISTORY}`);
-    const pending = await pendingMigrations(client, migrations ?? (await readSqlFiles('migrations')));
+    const pending = await pendingMigrations(client, migrations);
     const { rows } = await client.query("select 1 from pg_namespace where nspname = 'realtime'");
     if (rows.length === 0) await client.query(await supabaseSchemaSql());
     for (const migration of pending) {
@@ -44,9 +49,14 @@ export async function migrate(databaseUrl: string, migrations?: SqlFile[]) {
         [version, name, [source]],
       );
     }
+    await finish?.(client);
     await client.query('commit');
     return pending.map(({ name }) => name);
   } finally {
     await client.end();
   }
 }
+
+/** Brings a database up to this release: its schema, and the reference data that it ships. */
+export const migrate = async (databaseUrl: string) =>
+  applyMigrations(databaseUrl, await readSqlFiles('migrations'), loadShippedData);

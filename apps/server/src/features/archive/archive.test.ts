@@ -128,7 +128,7 @@ test('the collection counts seen and photographed aircraft, and stays right when
     { aircraft: 2, photographed: 0, firstDay: '2019-05-01', photoUrl: null },
   ]);
   expect(await member.api('GET /collection/summary')).toEqual({
-    liveries: 440,
+    liveries: 585,
     liveriesSeen: 1,
     byYear: [
       { label: '2027', count: 1 },

@@ -2,6 +2,7 @@ import type { Camera } from '@spotter/domain/attachments/attachment';
 import type { Post, PostDetail, PostLocation, PostPlace } from '@spotter/domain/posts/post';
 import { sql, type InferResult } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
+import type { DB } from '../../core/database/tables.generated.ts';
 import type { Scope } from '../../core/http/implement.ts';
 import { toMemberSummary } from '../account/index.ts';
 import { toAttachment, type StoredAttachment } from '../attachments/index.ts';
@@ -16,10 +17,15 @@ const liked = sql<true | null>`(
   select true from public.post_likes where post_id = posts.id and user_id = (select auth.uid())
 )`;
 
-/** Everything that a card shows, in one query. Pass each row to `toPost`. */
+/** The view's own columns. Postgres calls them all nullable, so their types come from the table. */
+type ListedPost = Pick<DB['posts'], keyof DB['private.listedPosts']>;
+
+/** Everything that a card shows, in one query. It may use only what both sources have. Pass each row to `toPost`. */
 export const selectPosts = ({ db }: Pick<Scope, 'db'>, source: 'posts' | 'private.listedPosts' = 'posts') =>
   db
-    .selectFrom(`${source} as posts` as 'posts')
+    .$omitTables<'private.listedPosts'>()
+    .$extendTables<{ 'private.listedPosts': ListedPost }>()
+    .selectFrom(`${source} as posts` as 'private.listedPosts as posts')
     .innerJoin('profiles', 'profiles.id', 'posts.authorId')
     .select(({ ref }) => [
       'posts.id',

@@ -280,4 +280,6 @@ TAM;JJ;LATAM Brasil;LATAM Airlines Brasil
 LCO;UC;LATAM Cargo
 AZU;AD;Azul
 GLO;G3;GOL
-ARG;AR;Aerolíneas Argentinas`;
+ARG;AR;Aerolíneas Argentinas
+NPT;;West Atlantic UK
+AAE;;Air Atlanta Europe`;

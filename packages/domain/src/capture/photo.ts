@@ -1,3 +1,4 @@
+import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
 import ExifReader from 'exifreader';
 import { camera, type Camera } from '../attachments/attachment.ts';
 import {
@@ -9,6 +10,7 @@ import {
   type Capture,
 } from './capture.ts';
 import type { MediaType } from './media-type.ts';
+import { wordsOf } from './photo-words.ts';
 
 export type Gamut = 'srgb' | 'p3' | 'adobe';
 
@@ -16,6 +18,8 @@ export interface PhotoFacts {
   capture: Capture;
   camera: Camera | null;
   gamut: Gamut;
+  /** What the photographer wrote into the file: title, caption, keywords and place. */
+  words: string[];
 }
 
 /** A JPEG starts with its metadata. The other formats may end with it. */
@@ -54,7 +58,9 @@ function tagsOf(bytes: Uint8Array) {
   try {
     return ExifReader.load(bytes, {
       expanded: true,
-      excludeTags: { mpf: true, makerNotes: true, xmp: true },
+      excludeTags: { mpf: true, makerNotes: true },
+      // Only browsers have one of their own.
+      domParser: new DOMParser({ onError: onErrorStopParsing }),
     });
   } catch {
     // A picture with missing or damaged metadata is still a picture.
@@ -64,7 +70,7 @@ function tagsOf(bytes: Uint8Array) {
 
 export async function readPhoto(file: ByteSource, type: MediaType): Promise<PhotoFacts> {
   const tags = tagsOf(await file.read(0, type === 'image/jpeg' ? JPEG_HEAD_BYTES : file.size));
-  if (!tags) return { capture: NO_CAPTURE, camera: null, gamut: 'srgb' };
+  if (!tags) return { capture: NO_CAPTURE, camera: null, gamut: 'srgb', words: [] };
   const { exif, gps, icc } = tags;
   const takenAt = parseWallClock(exif?.DateTimeOriginal?.description);
   return {
@@ -75,5 +81,6 @@ export async function readPhoto(file: ByteSource, type: MediaType): Promise<Phot
     },
     camera: cameraOf(exif),
     gamut: gamutOf(icc?.['ICC Description']?.description),
+    words: wordsOf(tags),
   };
 }

@@ -105,11 +105,13 @@ function readCell(cell: string, thisYear: number) {
 
 const isOpen = (day: ReturnType<typeof readDay>): day is Readings => day !== null && typeof day === 'object';
 
-/** Whether the text is a date in some order. */
-export function looksLikeDate(text: string, thisYear: number) {
+/** The days that the text can mean, in any order of its numbers. */
+export function spelledDays(text: string, thisYear: number) {
   const { day } = readCell(text, thisYear);
-  return isOpen(day) ? Object.values(day).some(Boolean) : day !== null;
+  return (isOpen(day) ? Object.values(day) : [day]).filter((each) => typeof each === 'string');
 }
+
+export const looksLikeDate = (text: string, thisYear: number) => spelledDays(text, thisYear).length > 0;
 
 /** The file has dates such as 03/08/2011, and none that settles their order. */
 export class DateOrderError extends TableError {

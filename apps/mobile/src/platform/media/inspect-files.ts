@@ -1,4 +1,5 @@
 import { MAX_BYTES, MAX_VIDEO_MS } from '@spotter/domain/attachments/limits';
+import { onDeviceClock, type Capture } from '@spotter/domain/capture/capture';
 import { mediaTypeOf, SIGNATURE_BYTES } from '@spotter/domain/capture/media-type';
 import { readVideo } from '@spotter/domain/capture/video';
 import { MINUTE_MS } from '@spotter/domain/time/units';
@@ -12,7 +13,14 @@ export interface InspectOptions {
   maxVideoMs?: number;
   /** On Android this asks for access to the photo library, so only screens that use the place set it. */
   withPlace?: boolean;
+  /** Reads names and tags, for which it loads the world's airports. */
+  withSubject?: boolean;
   onProgress?: (done: number) => void;
+}
+
+async function subjectOf({ name, path = name }: ChosenFile, words: string[], { takenAt }: Capture) {
+  const { readWords } = await import('@spotter/domain/reading/words/read-words');
+  return readWords({ path, words, takenAt }, onDeviceClock(new Date()).takenAt?.slice(0, 10) ?? '');
 }
 
 async function inspect(chosen: ChosenFile, options: InspectOptions): Promise<PickedMedia | Refusal> {
@@ -29,18 +37,19 @@ async function inspect(chosen: ChosenFile, options: InspectOptions): Promise<Pic
     // A clip trimmed to the limit often runs a few frames over it.
     const maxMs = options.maxVideoMs ?? MAX_VIDEO_MS;
     const isTooLong = (video.durationMs ?? 0) > maxMs + 1000;
-    return isTooLong
-      ? { name, reason: 'too_long', limit: maxMs / MINUTE_MS }
-      : { ...media, ...video, camera: null };
+    if (isTooLong) return { name, reason: 'too_long', limit: maxMs / MINUTE_MS };
+    const subject = options.withSubject ? await subjectOf(chosen, [], video.capture) : undefined;
+    return { ...media, ...video, camera: null, subject };
   }
   const { readPhoto } = await import('@spotter/domain/capture/photo');
-  const { capture, camera } = await readPhoto(source, type);
+  const { capture, camera, words } = await readPhoto(source, type);
   const asksLibrary = options.withPlace && !capture.point;
   const point =
     asksLibrary && capture.takenAt
       ? await libraryPlace(chosen, capture.takenAt).catch(() => null)
       : capture.point;
-  return { ...media, durationMs: null, camera, capture: { ...capture, point } };
+  const subject = options.withSubject ? await subjectOf(chosen, words, capture) : undefined;
+  return { ...media, durationMs: null, camera, capture: { ...capture, point }, subject };
 }
 
 /** One file at a time and without decoding, so that memory stays flat for hundreds. */

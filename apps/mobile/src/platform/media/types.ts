@@ -1,12 +1,15 @@
 import type { Camera } from '@spotter/domain/attachments/attachment';
 import type { Capture } from '@spotter/domain/capture/capture';
 import type { MediaType } from '@spotter/domain/capture/media-type';
+import type { Subject } from '@spotter/domain/reading/words/read-words';
 import type { DeviceFile, KeptFile } from '../storage/types';
 
 export type MediaKind = 'image' | 'gif' | 'video';
 
 export interface ChosenFile {
   name: string;
+  /** The folders that it was picked in and its name, with `/` between them. */
+  path?: string;
   file: DeviceFile;
   /** Android's id in the media store, where the picker gives it. */
   libraryId?: string | null;
@@ -20,6 +23,8 @@ export interface MediaFacts extends KeptFile {
   durationMs: number | null;
   capture: Capture;
   camera: Camera | null;
+  /** What its name and tags say, where that was asked for. */
+  subject?: Subject;
 }
 
 export interface PickedMedia extends MediaFacts {

@@ -1,7 +1,7 @@
 import { newPost } from '@spotter/domain/posts/input';
 import { NO_EDIT } from '@spotter/domain/studio/edit';
 import { newId } from '@/platform/data/new-id';
-import { admit, emptyDraft, locationOf, toNewPost, withoutFile, type DraftFile } from './draft';
+import { admit, emptyDraft, locationOf, toNewPost, withFiles, withoutFile, type DraftFile } from './draft';
 
 const HOME = { lat: 48.1, lng: 11.5 };
 const FENCE = { lat: 48.35, lng: 11.78 };
@@ -51,4 +51,20 @@ test('an edited photo is sent in place of its original, with what the original k
     location: FENCE,
     files: [{ id: edited.id, bytes: 50, format: '4:5', camera: { model: 'EOS R5' } }],
   });
+});
+
+test("a file's name and tags fill in what the member has not, and leave with the file", () => {
+  const named = file({
+    subject: { registrations: ['D-ABYT'], airport: 'FRA', day: '2015-08-30', time: null },
+  });
+  const draft = withFiles(draftOf(), [named]);
+  expect(toNewPost(draft, new Date())).toMatchObject({
+    registration: 'D-ABYT',
+    airport: 'FRA',
+    takenAt: '2015-08-30T12:00:00',
+  });
+  expect(withoutFile(draft, named.id)).toMatchObject({ registration: '', airport: undefined });
+
+  const typed = { registration: 'D-AIMA', airport: null };
+  expect(withFiles({ ...draftOf(), ...typed }, [named])).toMatchObject(typed);
 });

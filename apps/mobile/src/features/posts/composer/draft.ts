@@ -59,6 +59,25 @@ export function moveFile(files: DraftFile[], id: string, by: number) {
   return moved;
 }
 
+function namedIn(files: DraftFile[]) {
+  const subjects = files.flatMap(({ subject }) => subject ?? []);
+  return {
+    registration: subjects.flatMap(({ registrations }) => registrations)[0] ?? '',
+    airport: subjects.find(({ airport }) => airport)?.airport ?? undefined,
+  };
+}
+
+/** Registration and airport follow the files' names and tags, until the member changes them. */
+export function withFiles(draft: Draft, files: DraftFile[]): Draft {
+  const [before, after] = [namedIn(draft.files), namedIn(files)];
+  return {
+    ...draft,
+    files,
+    registration: draft.registration === before.registration ? after.registration : draft.registration,
+    airport: draft.airport === before.airport ? after.airport : draft.airport,
+  };
+}
+
 /** A place that came from a photo leaves with that photo, also after it was shared. */
 export function withoutFile(draft: Draft, id: string): Draft {
   const files = draft.files.filter((file) => file.id !== id);
@@ -66,7 +85,7 @@ export function withoutFile(draft: Draft, id: string): Draft {
   const isOrphaned =
     location?.source === 'exif' &&
     !files.some(({ capture: { point } }) => point?.lat === location.lat && point.lng === location.lng);
-  return { ...draft, files, location: isOrphaned ? undefined : location };
+  return { ...withFiles(draft, files), location: isOrphaned ? undefined : location };
 }
 
 export function locationOf({ location, files }: Draft): PostLocation | null {
@@ -75,9 +94,15 @@ export function locationOf({ location, files }: Draft): PostLocation | null {
   return point ? { ...point, source: 'exif', shared: false } : null;
 }
 
+/** A post needs a time, so a date from a name alone stands for noon. */
+function clockOf({ capture, subject }: DraftFile) {
+  const takenAt = subject?.day ? `${subject.day}T${subject.time ?? '12:00:00'}` : capture.takenAt;
+  return { takenAt, offsetMinutes: takenAt === capture.takenAt ? capture.offsetMinutes : null };
+}
+
 /** By the first photo that knows it, or else now: a post may wait in the outbox for days. */
 export function timeOf({ takenAt, files }: Draft, now: Date) {
-  const capture = files.find((file) => file.capture.takenAt)?.capture ?? onDeviceClock(now);
+  const capture = files.map(clockOf).find((clock) => clock.takenAt) ?? onDeviceClock(now);
   return {
     takenAt: takenAt ?? capture.takenAt ?? undefined,
     takenOffsetMinutes: takenAt ? null : capture.offsetMinutes,

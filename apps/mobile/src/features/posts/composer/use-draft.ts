@@ -9,7 +9,7 @@ import { inspectFiles } from '@/platform/media/inspect-files';
 import { refusalText } from '@/platform/media/pick-media';
 import type { ChosenFile } from '@/platform/media/types';
 import { fileStore } from '@/platform/storage/file-store';
-import { admit, isEmpty, withoutFile, type Draft, type DraftFile } from './draft';
+import { admit, isEmpty, withFiles, withoutFile, type Draft, type DraftFile } from './draft';
 import { dropFiles, forgetDraft, keepMedia, saveDraft } from './drafts';
 import { useTexts } from './texts';
 
@@ -40,11 +40,15 @@ export function useDraft(initial: Draft) {
   });
 
   async function read(chosen: ChosenFile[]) {
-    const { picked, refused } = await inspectFiles(chosen, { kinds: KINDS, withPlace: true });
+    const { picked, refused } = await inspectFiles(chosen, {
+      kinds: KINDS,
+      withPlace: true,
+      withSubject: true,
+    });
     const { admitted, refusal } = admit(latest.current.files, picked);
     setProblems([...refused.slice(0, MAX_POST_IMAGES).map(refusalText), ...(refusal ? [t(refusal)] : [])]);
     const kept = await keepMedia(admitted);
-    await change({ files: [...latest.current.files, ...kept] });
+    await change(withFiles(latest.current, [...latest.current.files, ...kept]));
   }
 
   /** In turn, so that two quick drops cannot both take the last place. */

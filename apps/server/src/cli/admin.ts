@@ -35,7 +35,7 @@ export default (command: Command) =>
           const id = await accountOf(context, email);
           await context.db.updateTable('profiles').set({ role }).where('id', '=', id).execute();
         },
-        wantsDemo() ? 'demo' : 'community',
+        { kind: wantsDemo() ? 'demo' : 'community' },
       );
       console.log(`${email} now has the role ${role}.`);
     });

@@ -14,33 +14,29 @@ export function environmentOf(kind: Kind): Environment {
 
 export const wantsDemo = () => previewSettings(process.env).DEMO;
 
-const has = (kind: Kind) =>
-  existsSync(folderOf(kind, environmentOf(kind))) ||
-  (kind === 'community' && environmentOf(kind).DATABASE_URL);
+const has = (kind: Kind) => existsSync(folderOf(kind, environmentOf(kind)));
+
+/** In the wrong folder no setting says where the data goes, and a new community there would pass for the real one. */
+export const isPlaceGiven = ({ DATA_DIR, DATABASE_URL }: Environment) => Boolean(DATA_DIR || DATABASE_URL);
 
 function chooseKind(): Kind {
-  if (wantsDemo()) {
-    if (!has('demo')) throw new UserError('There is no demo yet. "start" sets it up.');
-    return 'demo';
-  }
-  if (has('community') || !has('demo')) return 'community';
+  if (wantsDemo()) return 'demo';
+  if (environmentOf('community').DATABASE_URL || has('community') || !has('demo')) return 'community';
   console.error('Working on the demo, since there is no real community yet. "serve" or "migrate" makes one.');
   return 'demo';
 }
 
-/** For a command whose result would look right on a community that it has only just made. */
-export function existingKind() {
-  const kind = chooseKind();
-  if (has(kind)) return kind;
-  const folder = folderOf(kind, environmentOf(kind));
-  throw new UserError(`There is no community in ${folder}. Run this where its .env is, or set DATA_DIR.`);
+interface Choice {
+  kind?: Kind;
+  /** By default a community is made where the settings name its place. A copy of an empty one is never wanted. */
+  mayCreate?: boolean;
 }
 
 /** Gives a command a context on the community, whether its server is running or not. */
 export async function withCommunity<Result>(
   work: (context: Context) => Promise<Result>,
-  kind = chooseKind(),
+  { kind = chooseKind(), mayCreate = kind === 'community' && isPlaceGiven(environmentOf(kind)) }: Choice = {},
 ) {
-  const { context, close } = await openCommunity(kind, environmentOf(kind));
+  const { context, close } = await openCommunity(kind, environmentOf(kind), { mayCreate });
   return work(context).finally(close);
 }

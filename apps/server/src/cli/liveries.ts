@@ -40,5 +40,8 @@ export default (command: Command) => {
   command
     .command('export')
     .description('Print the verified list as CSV')
-    .action(async () => void process.stdout.write(await withCommunity(({ db }) => exportLiveries(db))));
+    .action(
+      async () =>
+        void process.stdout.write(await withCommunity(({ db }) => exportLiveries(db), { mayCreate: false })),
+    );
 };

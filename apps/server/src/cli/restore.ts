@@ -12,6 +12,9 @@ export default (command: Command) =>
       const manifest = await readManifest(folder);
       const { kind, madeAt } = manifest;
       const unlock = await lockDataFolder(kind, environmentOf(kind));
-      await withCommunity((context) => restore(context, folder, manifest, replace), kind).finally(unlock);
+      await withCommunity((context) => restore(context, folder, manifest, replace), {
+        kind,
+        mayCreate: true,
+      }).finally(unlock);
       console.log(`Restored the ${kind} as it was at ${madeAt}.`);
     });

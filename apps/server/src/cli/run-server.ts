@@ -10,6 +10,7 @@ import { tryLock } from '../embedded/lock.ts';
 import { openPort } from '../embedded/port.ts';
 import { isCheckout } from '../embedded/project.ts';
 import { ensureWebBuild } from '../embedded/web/build.ts';
+import { isPlaceGiven } from './community.ts';
 
 interface Parts {
   http?: boolean;
@@ -48,6 +49,7 @@ async function pointOutMissingAdmin({ db }: Context) {
 export async function runServer(kind: Kind, given: Environment, { http, worker, build }: Parts) {
   const preview = previewSettings(given);
   if (kind === 'community' && http) checkReadyToServe(preview, given);
+  const mayCreate = (http && worker) || isPlaceGiven(given);
   const signal = stopSignal();
   const stopRequested = new Promise((resolve) => signal.addEventListener('abort', resolve));
   const stops: (() => unknown)[] = [];
@@ -59,12 +61,13 @@ export async function runServer(kind: Kind, given: Environment, { http, worker, 
 
     // The code loads and the web app builds while PostgreSQL starts.
     const slowSteps = [
-      (kind === 'demo' ? openDemo(environment, signal) : openCommunity(kind, environment)).then(
-        (community) => {
-          stops.push(community.close);
-          return community;
-        },
-      ),
+      (kind === 'demo'
+        ? openDemo(environment, signal)
+        : openCommunity(kind, environment, { mayCreate })
+      ).then((community) => {
+        stops.push(community.close);
+        return community;
+      }),
       port && import('../embedded/server.ts'),
       worker ? import('./start-jobs.ts') : undefined,
       build && ensureWebBuild(signal),

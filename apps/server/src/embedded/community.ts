@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { mkdir, stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { createContext, type Context } from '../core/context.ts';
@@ -32,12 +33,22 @@ const WRONG_KIND = {
   community: 'DATABASE_URL holds the demo. A real community needs a database of its own.',
 };
 
-async function prepareDatabase(url: string, kind: Kind) {
+const missing = (kind: Kind, place: string) =>
+  new UserError(
+    kind === 'demo'
+      ? 'There is no demo yet. "start" sets it up.'
+      : `There is no community in ${place}. Run this where its .env is, or set DATA_DIR. "serve" makes a new one.`,
+  );
+
+async function prepareDatabase(url: string, kind: Kind, place: string, mayCreate: boolean) {
   const found = await kindOfDatabase(url).catch((error: NodeJS.ErrnoException) => {
     throw new UserError(`The database at DATABASE_URL cannot be reached: ${error.message || error.code}`);
   });
   if (found !== 'empty' && found !== kind) throw new UserError(WRONG_KIND[kind]);
-  return migrate(url);
+  if (found === 'empty' && !mayCreate) throw missing(kind, place);
+  const migrated = await migrate(url);
+  if (found === 'empty' && kind === 'community') console.error(`Made a new, empty community in ${place}.`);
+  return migrated;
 }
 
 /** PostgreSQL's files, and any media that a command writes, must stay with the user who runs the server. */
@@ -48,8 +59,14 @@ async function checkOwner(folder: string) {
 }
 
 /** A context on the community's data, with the database up and migrated, whether or not a server runs on it. */
-export async function openCommunity(kind: Kind, environment: Environment): Promise<Community> {
+export async function openCommunity(
+  kind: Kind,
+  environment: Environment,
+  { mayCreate = true } = {},
+): Promise<Community> {
   const folder = folderOf(kind, environment);
+  const place = environment.DATABASE_URL ? 'the database at DATABASE_URL' : folder;
+  if (!mayCreate && !environment.DATABASE_URL && !existsSync(folder)) throw missing(kind, place);
   await mkdir(folder, { recursive: true, mode: 0o700 });
   if (!environment.DATABASE_URL) await checkOwner(folder);
   const { JWT_SECRET, SIGNING_SECRET } = await secretsOf(folder);
@@ -58,7 +75,7 @@ export async function openCommunity(kind: Kind, environment: Environment): Promi
     : await sharePostgres(resolve(folder, 'postgres'));
 
   try {
-    const migrated = await prepareDatabase(database.url, kind);
+    const migrated = await prepareDatabase(database.url, kind, place, mayCreate);
     const context = createContext(
       readSettings({
         SIGNING_SECRET,

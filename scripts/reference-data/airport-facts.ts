@@ -8,6 +8,14 @@ export const SCANNED = [
   ...'GRZ KLU LNZ ACH BRN LUG SIR'.split(' '),
 ];
 
+/** Works fields, Samedan and the air bases. No timetable lists them, but positions show what comes. */
+export const WATCHED = [
+  ...SCANNED,
+  ...'XFW OBF SMV IGS'.split(' '),
+  ...'RMS SPM WIE GKE FCN WBG FRZ ETHB ETHC ETHL ETHN ETHS ETNH ETNN ETNT ETNW ETSB ETSH ETSL ETSN'.split(' '),
+  ...'LOXZ LOXT EML VIP LSMA LSMD LSMM'.split(' '),
+];
+
 /** The city in German, then other names for the airport. The domain's `city-names.ts` has the English. */
 export const NAMES: Record<string, string> = {
   ACH: 'St. Gallen/Altenrhein/Sankt Gallen',
@@ -19,6 +27,12 @@ export const NAMES: Record<string, string> = {
   DRS: 'Dresden/Klotzsche',
   DUS: 'Düsseldorf',
   ERF: 'Erfurt/Weimar',
+  ETNT: 'Wittmund',
+  ETNW: 'Wunstorf',
+  ETSB: 'Büchel',
+  ETSL: 'Lechfeld/Lagerlechfeld',
+  ETSN: 'Neuburg',
+  FCN: 'Nordholz/Cuxhaven',
   FDH: 'Friedrichshafen/Bodensee',
   FKB: 'Karlsruhe/Baden-Baden/Baden-Airpark',
   FMM: 'Memmingen/Allgäu',
@@ -37,14 +51,19 @@ export const NAMES: Record<string, string> = {
   LBC: 'Lübeck/Blankensee',
   LEJ: 'Leipzig/Halle/Schkeuditz',
   LNZ: 'Linz/Hörsching',
+  LOXT: 'Langenlebarn/Tulln',
+  LSMD: 'Dübendorf',
   LUG: 'Lugano/Agno',
   MUC: 'München/Munich/Franz Josef Strauß',
   NRN: 'Weeze/Niederrhein',
   NUE: 'Nürnberg/Nuremberg',
+  OBF: 'Oberpfaffenhofen/Weßling',
   PAD: 'Paderborn/Lippstadt',
   RLG: 'Rostock/Laage',
+  RMS: 'Ramstein',
   SIR: 'Sion/Sitten',
   SMV: 'Samedan/St. Moritz/Engadin',
+  SPM: 'Spangdahlem',
   STR: 'Stuttgart/Echterdingen',
   SZG: 'Salzburg',
   VIE: 'Wien/Vienna/Schwechat',
@@ -109,7 +128,7 @@ export const NAMES: Record<string, string> = {
 
 /** Logbooks go back further than these airports lasted. */
 export const CLOSED = [
-  { iata: 'TXL', icao: 'EDDT', name: 'Berlin-Tegel', lat: 52.5597, lng: 13.2877 },
-  { iata: 'SXF', icao: 'EDDB', name: 'Berlin-Schönefeld', lat: 52.38, lng: 13.5225 },
-  { iata: 'THF', icao: 'EDDI', name: 'Berlin-Tempelhof', lat: 52.473, lng: 13.4039 },
-].map((airport) => ({ ...airport, city: 'Berlin', country: 'DE', size: 2 }));
+  { code: 'TXL', icao: 'EDDT', name: 'Berlin-Tegel', lat: 52.5597, lng: 13.2877 },
+  { code: 'SXF', icao: 'EDDB', name: 'Berlin-Schönefeld', lat: 52.38, lng: 13.5225 },
+  { code: 'THF', icao: 'EDDI', name: 'Berlin-Tempelhof', lat: 52.473, lng: 13.4039 },
+].map((airport) => ({ ...airport, city: 'Berlin', country: 'DE', size: 2, elevation: 150 }));

@@ -11,7 +11,7 @@ create table public.profiles (
   display_name text not null check (length(display_name) between 1 and 50),
   folded_name text not null generated always as (private.fold(display_name)) stored,
   bio text not null default '' check (length(bio) <= 300),
-  home_airport text check (home_airport ~ '^[A-Z]{3}$'),
+  home_airport text check (home_airport ~ '^[A-Z]{3,4}$'),
   language public.language not null default 'de',
   time_zone text not null default 'Europe/Berlin' check (private.is_time_zone(time_zone)),
   role public.member_role not null default 'user',

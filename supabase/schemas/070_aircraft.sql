@@ -11,7 +11,8 @@ language sql immutable parallel safe set search_path = ''
 return ' ' || btrim(regexp_replace(private.fold_german(words), '[^a-z0-9]+', ' ', 'g'));
 
 create table public.airports (
-  iata text primary key check (iata ~ '^[A-Z]{3}$'),
+  -- The IATA code, or the ICAO code of a field that has none.
+  code text primary key check (code ~ '^[A-Z]{3,4}$'),
   icao text,
   name text not null,
   city text not null,
@@ -20,17 +21,20 @@ create table public.airports (
   country text not null,
   lat double precision not null check (lat between -90 and 90),
   lng double precision not null check (lng between -180 and 180),
+  elevation_feet integer not null default 0,
   time_zone text not null,
   -- 3 is a large airport, 1 an airfield.
   size smallint not null default 1,
   scanned boolean not null default false,
+  -- Rules can name it: a scanned airport, or a works field or air base that only positions cover.
+  watched boolean not null default false,
   focus boolean not null default false,
   closed boolean not null default false,
   search text not null generated always as (private.search_words(city || ' ' || name || ' ' || aliases)) stored
 );
 create index on public.airports (icao);
 create index on public.airports (lat, lng);
-create index on public.airports (iata) where scanned;
+create index on public.airports (code) where scanned;
 
 -- "Low" is the end with the lower number, such as 07C of 07C/25C. Headings are true, in degrees.
 create table public.runways (

@@ -69,7 +69,7 @@ $$;
 -- A small airfield beside a large airport must be much nearer to win.
 create function private.airport_near(at_lat float8, at_lng float8) returns text
 language sql stable set search_path = '' as $$
-  select iata from public.airports
+  select code from public.airports
   where not closed and lat between at_lat - 0.23 and at_lat + 0.23
     and private.metres_apart(lat, lng, at_lat, at_lng) <= 25000
   order by private.metres_apart(lat, lng, at_lat, at_lng) / size
@@ -185,7 +185,7 @@ create policy read on public.airport_weather for select to authenticated using (
 
 
 create table public.runway_habits (
-  airport text primary key check (airport ~ '^[A-Z]{3}$'),
+  airport text primary key check (airport ~ '^[A-Z]{3,4}$'),
   habits jsonb not null check (jsonb_typeof(habits) = 'array')
 );
 

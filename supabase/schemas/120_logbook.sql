@@ -13,7 +13,7 @@ create table public.log_entries (
   day date not null check (day between '1900-01-01' and '9999-12-31'),
   time time(0),
   seen_at timestamp not null generated always as (day + coalesce(time, '00:00')) stored,
-  airport text check (airport ~ '^[A-Z]{3}$'),
+  airport text check (airport ~ '^[A-Z]{3,4}$'),
   type text check (type ~ '^[A-Z0-9]{2,4}$'),
   airline text check (airline ~ '^[A-Z]{3}$'),
   -- An imported file's own words, where they name no known airport, type or airline.

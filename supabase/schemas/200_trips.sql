@@ -110,8 +110,8 @@ begin
           sind(origin.lat) * sind(goal.lat) + cosd(origin.lat) * cosd(goal.lat) * cosd(origin.lng - goal.lng)
         )) as flight_time
       from public.trips
-      join public.airports as origin on origin.iata = from_airport
-      join public.airports as goal on goal.iata = to_airport
+      join public.airports as origin on origin.code = from_airport
+      join public.airports as goal on goal.code = to_airport
       where day between moment::date - 3 and moment::date + 3 and moderation in ('visible', 'cleared')
         and (only_trip is null or trips.id = only_trip)
     ), found as (
@@ -195,7 +195,7 @@ create trigger highlight_trip after insert or update of sighting_id or delete on
 create view private.trip_photos with (security_invoker) as
 select distinct trip_id, posts.id as post_id
 from public.trip_movements as movement
-join public.airports on airports.iata = movement.airport
+join public.airports on airports.code = movement.airport
 join public.posts on posts.registration_key = movement.registration_key and listed
   and coalesce(posts.airport, movement.airport) = movement.airport
 where coalesce(

@@ -13,7 +13,7 @@ const BY_FORMAT = {
 const BY_NAME: [RegExp, string][] = [
   [/timeZone/, 'Europe/Berlin'],
   [/[uU]rl$/, 'https://community.example/file/'],
-  [/[aA]irport|^iata$|^from$|^to$/, 'FRA'],
+  [/[aA]irport|^(iata|code)$|^from$|^to$/, 'FRA'],
   [/[rR]egistration/, 'D-ABYT'],
   [/At$/, '2026-10-10T12:00:00'],
   [/^month$/, '2026-10'],

@@ -12,10 +12,10 @@ const member = await server.member();
 await seedSightings(server.context);
 
 test('the demo opens with flights at every focus airport, delays, swaps and aircraft in the air', async () => {
-  const focus = await server.db.selectFrom('airports').select('iata').where('focus', '=', true).execute();
+  const focus = await server.db.selectFrom('airports').select('code').where('focus', '=', true).execute();
   const flights = await server.db.selectFrom('sightings').selectAll().execute();
   expect(flights.map(({ airport }) => airport)).toEqual(
-    expect.arrayContaining(focus.map(({ iata }) => iata)),
+    expect.arrayContaining(focus.map(({ code }) => code)),
   );
   for (const field of ['estimatedAt', 'previousRegistration', 'position'])
     expect(flights.some((each) => each[field])).toBe(true);

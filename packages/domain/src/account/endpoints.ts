@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import type { Endpoints } from '../api/endpoint.ts';
-import { byId, iataCode, id, instant, optionalText, requiredText } from '../api/schemas.ts';
+import { byId, airportCode, id, instant, optionalText, requiredText } from '../api/schemas.ts';
 import { language, memberSummary, role } from './member.ts';
 
 export const profileChange = z
   .object({
     displayName: requiredText(50),
     bio: optionalText(300),
-    homeAirport: iataCode.nullable(),
+    homeAirport: airportCode.nullable(),
     avatarId: id.nullable(),
     language,
     timeZone: z.string().max(64),
@@ -16,7 +16,7 @@ export const profileChange = z
 
 export const profile = memberSummary.extend({
   bio: z.string(),
-  homeAirport: iataCode.nullable(),
+  homeAirport: airportCode.nullable(),
   role,
   createdAt: instant,
 });

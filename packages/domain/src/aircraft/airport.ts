@@ -1,7 +1,8 @@
 import { rowsOf } from './data/rows.ts';
 
 export interface Airport {
-  iata: string;
+  /** The IATA code, or the ICAO code of a field that has none. */
+  code: string;
   icao: string | null;
   name: string;
   city: string;
@@ -9,11 +10,14 @@ export interface Airport {
   country: string;
   lat: number;
   lng: number;
+  elevationFeet: number;
   timeZone: string;
   /** 3 is a large airport, 1 an airfield. */
   size: number;
   /** Has scheduled service and lies in the region, so the hourly scan covers it. */
   scanned: boolean;
+  /** Rules can name it: a scanned airport, or a works field or air base that only positions cover. */
+  watched: boolean;
   focus: boolean;
   closed: boolean;
 }
@@ -21,7 +25,7 @@ export interface Airport {
 export const airportsOf = (table: string): Airport[] =>
   rowsOf(table).map(
     ([
-      iata = '',
+      code = '',
       icao,
       name = '',
       city = '',
@@ -29,11 +33,12 @@ export const airportsOf = (table: string): Airport[] =>
       country = '',
       lat,
       lng,
+      elevationFeet,
       timeZone = '',
       size,
       flags = '',
     ]) => ({
-      iata,
+      code,
       icao: icao || null,
       name,
       city,
@@ -41,9 +46,11 @@ export const airportsOf = (table: string): Airport[] =>
       country,
       lat: Number(lat),
       lng: Number(lng),
+      elevationFeet: Number(elevationFeet),
       timeZone,
       size: Number(size),
       scanned: flags.includes('s'),
+      watched: flags.includes('w'),
       focus: flags.includes('f'),
       closed: flags.includes('c'),
     }),

@@ -9,9 +9,9 @@ export const airports = [...regionalAirports, ...airportsOf(WORLD_AIRPORT_TABLE)
 const BER_OPENED = '2020-10-31';
 const SCHOENEFELD_MERGED = '2020-10-25';
 
-const byIata = new Map(airports.map((airport) => [airport.iata, airport]));
+const byCode = new Map(airports.map((airport) => [airport.code, airport]));
 const byIcao = new Map(
-  airports.filter(({ iata }) => iata !== 'SXF').map((airport) => [airport.icao, airport]),
+  airports.filter(({ code }) => code !== 'SXF').map((airport) => [airport.icao, airport]),
 );
 /** Basel has three IATA codes. */
 const SECOND_CODES: Record<string, string> = { MLH: 'BSL', EAP: 'BSL' };
@@ -19,8 +19,8 @@ const SECOND_CODES: Record<string, string> = { MLH: 'BSL', EAP: 'BSL' };
 /** By IATA or ICAO code. With a day, EDDB is Schönefeld for as long as that had the code. */
 export function airportByCode(text: string, day?: string): Airport | undefined {
   const code = text.trim().toUpperCase();
-  if (code === 'EDDB' && day && day < SCHOENEFELD_MERGED) return byIata.get('SXF');
-  return code.length === 3 ? byIata.get(SECOND_CODES[code] ?? code) : byIcao.get(code);
+  if (code === 'EDDB' && day && day < SCHOENEFELD_MERGED) return byCode.get('SXF');
+  return code.length === 3 ? byCode.get(SECOND_CODES[code] ?? code) : byIcao.get(code);
 }
 
 const FILLER = new Set(
@@ -43,7 +43,7 @@ function indexNames() {
   const index = new Map<string, Names[]>();
   for (const airport of airports) {
     const names = [airport.city, airport.name, ...airport.aliases].map(wordsOf);
-    const words = new Set([...names.flat(), fold(airport.iata)]);
+    const words = new Set([...names.flat(), fold(airport.code)]);
     const entry = { airport, words, phrases: names.map((name) => name.join(' ')) };
     for (const word of words) index.set(word, [...(index.get(word) ?? []), entry]);
   }

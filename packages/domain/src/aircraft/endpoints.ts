@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoints } from '../api/endpoint.ts';
-import { byId, iataCode, optionalText, pageOf, pageQuery, queryFlag, queryNumber } from '../api/schemas.ts';
+import { byId, airportCode, optionalText, pageOf, pageQuery, queryFlag, queryNumber } from '../api/schemas.ts';
 import {
   livery,
   liveryInput,
@@ -15,7 +15,8 @@ const words = optionalText(80).default('');
 const search = z.object({ q: words });
 
 const airport = z.object({
-  iata: z.string(),
+  code: airportCode,
+  iata: z.string().nullable(),
   icao: z.string().nullable(),
   name: z.string(),
   city: z.string(),
@@ -24,6 +25,7 @@ const airport = z.object({
   lng: z.number(),
   timeZone: z.string(),
   scanned: z.boolean(),
+  watched: z.boolean(),
   closed: z.boolean(),
 });
 
@@ -42,7 +44,7 @@ export const aircraftEndpoints = {
   'GET /airports': {
     summary: 'Find airports by code, city or name',
     access: 'member',
-    query: search.extend({ scanned: queryFlag.optional() }),
+    query: search.extend({ scanned: queryFlag.optional(), watched: queryFlag.optional() }),
     response: z.array(airport),
   },
   'GET /airports/nearest': {
@@ -51,10 +53,10 @@ export const aircraftEndpoints = {
     query: z.object({ lat: queryNumber.min(-90).max(90), lng: queryNumber.min(-180).max(180) }),
     response: z.object({ airport: airport.nullable() }),
   },
-  'GET /airports/:iata': {
+  'GET /airports/:code': {
     summary: 'One airport',
     access: 'member',
-    params: z.object({ iata: iataCode }),
+    params: z.object({ code: airportCode }),
     response: airport,
   },
   'GET /airlines': {

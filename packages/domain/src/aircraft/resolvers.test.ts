@@ -79,7 +79,7 @@ test.each([
 ])('%s in %s is "%s"', (place, year, codes) =>
   expect(
     findAirports(place, `${year}-06-01`)
-      .map(({ iata }) => iata)
+      .map(({ code }) => code)
       .join(' '),
   ).toBe(codes),
 );

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { iataCode, id, optionalText, requiredText } from '../api/schemas.ts';
+import { airportCode, id, optionalText, requiredText } from '../api/schemas.ts';
 import { direction } from '../sightings/flight-record.ts';
 
 /** The trigger `limit_active_rules` enforces it. */
@@ -17,7 +17,7 @@ const ruleFields = z.object({
   /** A code, a name or a family such as "Boeing 747". A livery rule has none. */
   value: optionalText(80).default(''),
   /** None means all. */
-  airports: z.array(iataCode).max(60).default([]),
+  airports: z.array(airportCode).max(60).default([]),
   leadHours: z.number().int().min(1).max(MAX_LEAD_HOURS).default(DEFAULT_LEAD_HOURS),
   direction: direction.nullable().default(null),
   exclude: z.array(exclusion).max(50).default([]),

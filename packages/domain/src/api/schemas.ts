@@ -4,7 +4,8 @@ export const id = z.uuid();
 export const byId = z.object({ id });
 export const instant = z.iso.datetime({ offset: true });
 export const day = z.iso.date();
-export const iataCode = z.string().regex(/^[A-Z]{3}$/);
+/** The IATA code, or the ICAO code of a field that has none. */
+export const airportCode = z.string().regex(/^[A-Z]{3,4}$/);
 export const point = z.object({ lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) });
 
 export const requiredText = (max: number) => z.string().trim().min(1).max(max);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoints } from '../api/endpoint.ts';
-import { day, iataCode, id, pageOf, pageQuery, point, queryFlag, queryNumber } from '../api/schemas.ts';
+import { day, airportCode, id, pageOf, pageQuery, point, queryFlag, queryNumber } from '../api/schemas.ts';
 import { entry, MAX_ENTRIES_AT_ONCE } from '../logbook/entry.ts';
 
 const latitude = queryNumber.min(-90).max(90);
@@ -13,7 +13,7 @@ const archiveDay = z.object({ day, count: z.number(), photoUrl: z.string().nulla
 const entriesQuery = pageQuery.extend({
   ...bounds.partial().shape,
   unlocated: queryFlag.optional(),
-  airport: iataCode.optional(),
+  airport: airportCode.optional(),
 });
 
 const place = point.extend({ id: z.string(), count: z.number() });

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { memberSummary } from '../account/member.ts';
 import type { Endpoints } from '../api/endpoint.ts';
-import { byId, iataCode, requiredText } from '../api/schemas.ts';
+import { byId, airportCode, requiredText } from '../api/schemas.ts';
 
 /** As the caller sees it: they `sent` a request, or `received` one. */
 const friendship = z.enum(['none', 'sent', 'received', 'friends']);
-const relatedMember = memberSummary.extend({ homeAirport: iataCode.nullable(), friendship });
+const relatedMember = memberSummary.extend({ homeAirport: airportCode.nullable(), friendship });
 
 export type Friendship = z.infer<typeof friendship>;
 export type RelatedMember = z.infer<typeof relatedMember>;

@@ -5,7 +5,7 @@ import type { Endpoints } from '../api/endpoint.ts';
 import {
   byId,
   day,
-  iataCode,
+  airportCode,
   id,
   instant,
   optionalText,
@@ -21,7 +21,7 @@ const entriesQuery = pageQuery.extend({
   from: day.optional(),
   to: day.optional(),
   registration: registration.optional(),
-  airport: iataCode.optional(),
+  airport: airportCode.optional(),
   type: typeCode.optional(),
   airline: airlineCode.optional(),
   kind: z.enum(['post', 'line']).optional(),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { airlineCode, typeCode } from '../aircraft/codes.ts';
 import { parseRegistration, registration } from '../aircraft/registration.ts';
-import { day, iataCode, id, optionalText, point } from '../api/schemas.ts';
+import { day, airportCode, id, optionalText, point } from '../api/schemas.ts';
 
 export const MAX_NOTE = 2000;
 export const MAX_WORDS = 120;
@@ -15,7 +15,7 @@ export const entryInput = z.object({
   /** Day and time are the wall clock where the aircraft was seen. */
   day: day.refine((text) => text >= '1900'),
   time: z.iso.time().nullable().default(null),
-  airport: iataCode.nullable().default(null),
+  airport: airportCode.nullable().default(null),
   /** Left out, type and airline are filled in from what is known of the aircraft. */
   type: typeCode.nullable().optional(),
   airline: airlineCode.nullable().optional(),

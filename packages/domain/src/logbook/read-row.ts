@@ -33,7 +33,7 @@ export function rowReader(
   const airportsToday = remembering((text) => findAirports(text));
   // Only in Berlin does the day matter.
   const airportsOf = (text: string, day: string) =>
-    airportsToday(text)[0]?.iata === 'BER' ? findAirports(text, day) : airportsToday(text);
+    airportsToday(text)[0]?.code === 'BER' ? findAirports(text, day) : airportsToday(text);
 
   return (record: TableRecord<LogbookField>): EntryInput[] => {
     const { values } = record;
@@ -65,7 +65,7 @@ export function rowReader(
     if (given(values.time) && !time) warn('time', values.time);
     const place = given(values.airport);
     const airports = place ? airportsOf(place, date.day) : [];
-    const airport = airports.length === 1 ? airports[0]?.iata : undefined;
+    const airport = airports.length === 1 ? airports[0]?.code : undefined;
     if (place && !airport) warn(airports.length ? 'airportOpen' : 'airport', place);
     const location = pointOf(values.lat, values.lng);
     if (!location && given(values.lat + values.lng)) warn('location', `${values.lat} ${values.lng}`);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineBroadcast } from '../api/broadcast.ts';
 import type { Endpoints } from '../api/endpoint.ts';
-import { byId, iataCode, id } from '../api/schemas.ts';
+import { byId, airportCode, id } from '../api/schemas.ts';
 import { memberPrice, place, placeCategory, placeSource, priceInput } from './place.ts';
 
 export const placesRefreshed = defineBroadcast<{ airport: string }>('places.refreshed');
@@ -10,7 +10,7 @@ export const placeEndpoints = {
   'GET /places': {
     summary: 'The stored places around an airport; asks their sources again if they are old',
     access: 'member',
-    query: z.object({ airport: iataCode }),
+    query: z.object({ airport: airportCode }),
     response: z.object({
       items: z.array(place),
       /** A source has yet to answer or fail for the first time. */
@@ -23,7 +23,7 @@ export const placeEndpoints = {
   'GET /places/google': {
     summary: 'Places from Google, for showing on a Google map only; never stored',
     access: 'member',
-    query: z.object({ airport: iataCode, category: placeCategory }),
+    query: z.object({ airport: airportCode, category: placeCategory }),
     response: z.object({ items: z.array(place) }),
     limit: { count: 30, seconds: 3600 },
   },

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { registration } from '../aircraft/registration.ts';
-import { iataCode, id, optionalText } from '../api/schemas.ts';
+import { airportCode, id, optionalText } from '../api/schemas.ts';
 import { camera, fileToUpload } from '../attachments/attachment.ts';
 import { fitsOnePost, MAX_CAPTION_LENGTH, MEDIA_FORMATS } from './limits.ts';
 import { postLocation, wallClock } from './post.ts';
@@ -12,7 +12,7 @@ const airline = z.string().regex(/^[A-Z]{3}$/);
 export const postChange = z
   .object({
     caption: optionalText(MAX_CAPTION_LENGTH),
-    airport: iataCode.nullable(),
+    airport: airportCode.nullable(),
     registration: registration.nullable(),
     aircraftType: aircraftType.nullable(),
     airline: airline.nullable(),
@@ -46,7 +46,7 @@ export const postFilter = z
     registration,
     aircraftType,
     airline,
-    airport: iataCode,
+    airport: airportCode,
     author: id,
     spot: id,
     /** Words of the caption. */

@@ -45,7 +45,7 @@ export function toBoardRows(records: FlightRecord[], source: string): BoardRow[]
     const far = airportByCode(farCode ?? '');
     const { certainty = 'confirmed' } = record;
     return {
-      airport: airportByCode(record.airport)?.iata ?? record.airport.toUpperCase(),
+      airport: airportByCode(record.airport)?.code ?? record.airport.toUpperCase(),
       direction: record.direction,
       scheduledAt: new Date(record.scheduledAt).toISOString(),
       estimatedAt: inUtc(record.estimatedAt),
@@ -60,7 +60,7 @@ export function toBoardRows(records: FlightRecord[], source: string): BoardRow[]
       typeName,
       airlineIcao,
       airlineName: airlineName ?? airlineByIcao(airlineIcao)?.name ?? null,
-      farAirport: far?.iata ?? (farCode && /^\w{3,4}$/.test(farCode) ? farCode.toUpperCase() : null),
+      farAirport: far?.code ?? (farCode && /^\w{3,4}$/.test(farCode) ? farCode.toUpperCase() : null),
       farAirportName: far?.city || (given(record.farAirportName) ?? farCode),
       farAt: inUtc(record.farAt),
       divertedFrom: record.divertedFrom ?? null,

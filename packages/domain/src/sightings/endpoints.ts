@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { registration } from '../aircraft/registration.ts';
 import type { Endpoints } from '../api/endpoint.ts';
-import { byId, iataCode, instant, pageOf, pageQuery, queryNumber } from '../api/schemas.ts';
+import { byId, airportCode, instant, pageOf, pageQuery, queryNumber } from '../api/schemas.ts';
 import { direction } from './flight-record.ts';
 import { flightSource, listedSighting, sighting } from './sighting.ts';
 
 const sightingsQuery = pageQuery.extend({
-  airport: iataCode.optional(),
+  airport: airportCode.optional(),
   registration: registration.optional(),
   direction: direction.optional(),
   /** Without it, half an hour ago. */
@@ -41,7 +41,7 @@ export const sightingEndpoints = {
   'GET /today/preview': {
     summary: 'The next few highlights, each aircraft and livery once, with one at `airport` if there is one',
     access: 'member',
-    query: z.object({ airport: iataCode.optional() }),
+    query: z.object({ airport: airportCode.optional() }),
     response: z.object({ highlights: z.array(listedSighting), liveryCount: z.number() }),
   },
   'GET /sightings': {

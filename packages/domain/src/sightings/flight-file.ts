@@ -119,7 +119,7 @@ function toRecord(values: Record<Field, string>, readInstant: ReturnType<typeof 
     ...Object.fromEntries(
       TIME_FIELDS.map((field) => [field, values[field] && readInstant(values[field], values.day)]),
     ),
-    airport: airport.iata,
+    airport: airport.code,
     direction: ourWord(values.direction),
     status: ourWord(values.status),
     role: ourWord(values.role),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { iataCode, id, instant } from '../api/schemas.ts';
+import { airportCode, id, instant } from '../api/schemas.ts';
 import { attachment } from '../attachments/attachment.ts';
 import { certainty, reason } from './certainty.ts';
 import { direction, flightStatus, position } from './flight-record.ts';
@@ -11,7 +11,7 @@ const photo = attachment.pick({ baseUrl: true, thumbhash: true });
 /** What a row and a pin show. */
 export const listedSighting = z.object({
   id,
-  airport: iataCode,
+  airport: airportCode,
   direction,
   scheduledAt: instant,
   /** The estimate if there is one, else the schedule. */

@@ -1,18 +1,18 @@
 import { z } from 'zod';
 import type { Endpoints } from '../api/endpoint.ts';
-import { byId, day, iataCode, instant, point, queryNumber, requiredText } from '../api/schemas.ts';
+import { byId, day, airportCode, instant, point, queryNumber, requiredText } from '../api/schemas.ts';
 import { advice } from './forecast/advice.ts';
 import { dayPlan } from './forecast/day-plan.ts';
 import { runwayHabits } from './forecast/habits.ts';
 import { importedSpot, importOutcome, MAX_IMPORTED_SPOTS, spot, spotInput, spotSummary } from './spot.ts';
 
-const byAirport = z.object({ airport: iataCode });
+const byAirport = z.object({ airport: airportCode });
 
 export const spotEndpoints = {
   'GET /spot-airports': {
     summary: 'The airports that have spots',
     access: 'member',
-    response: z.array(point.extend({ airport: iataCode, spots: z.number() })),
+    response: z.array(point.extend({ airport: airportCode, spots: z.number() })),
   },
   'GET /spot-surroundings': {
     summary: 'The runway names and the spots of the airport that a spot at this point would belong to',

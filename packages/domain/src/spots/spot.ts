@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { memberSummary } from '../account/member.ts';
-import { iataCode, id, instant, optionalText, point, requiredText } from '../api/schemas.ts';
+import { airportCode, id, instant, optionalText, point, requiredText } from '../api/schemas.ts';
 import { attachment } from '../attachments/attachment.ts';
 
 export const MAX_FIX_METRES = 50;
@@ -40,13 +40,13 @@ export const importedSpot = spotDetails.safeExtend({
 export const importOutcome = z.object({
   line: z.number(),
   name: z.string(),
-  airport: iataCode.nullable(),
+  airport: airportCode.nullable(),
   outcome: z.enum(['new', 'known', 'no_airport']),
 });
 
 export const spotSummary = point.extend({
   id,
-  airport: iataCode,
+  airport: airportCode,
   name: z.string(),
   runways: z.array(z.string()),
   focalMin: z.number().nullable(),

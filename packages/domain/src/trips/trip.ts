@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { memberSummary } from '../account/member.ts';
-import { day, iataCode, id, instant } from '../api/schemas.ts';
+import { day, airportCode, id, instant } from '../api/schemas.ts';
 import { parseFlightNumber } from '../sightings/flight-number.ts';
 import { direction } from '../sightings/flight-record.ts';
 
@@ -15,8 +15,8 @@ export const tripInput = z
       .overwrite((text) => parseFlightNumber(text)?.text ?? text),
     /** The day of departure, as on the ticket. */
     day,
-    fromAirport: iataCode,
-    toAirport: iataCode,
+    fromAirport: airportCode,
+    toAirport: airportCode,
     nameShownTo: audience.default('friends'),
   })
   .refine(({ fromAirport, toAirport }) => fromAirport !== toAirport, {
@@ -28,7 +28,7 @@ const movement = z.object({
   direction,
   /** Null once the sighting has expired. */
   sightingId: id.nullable(),
-  airport: iataCode,
+  airport: airportCode,
   expectedAt: instant,
   registration: z.string().nullable(),
   typeIcao: z.string().nullable(),
@@ -38,8 +38,8 @@ export const trip = z.object({
   id,
   flightNo: z.string(),
   day,
-  fromAirport: iataCode,
-  toAirport: iataCode,
+  fromAirport: airportCode,
+  toAirport: airportCode,
   airlineIcao: z.string().nullable(),
   airlineName: z.string().nullable(),
   /** Null unless the traveller shows their name to the reader. */

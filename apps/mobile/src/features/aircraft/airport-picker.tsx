@@ -14,40 +14,41 @@ const BY_IMPORTANCE = [...regionalAirports].sort(
   (a, b) =>
     Number(b.focus) - Number(a.focus) ||
     Number(b.scanned) - Number(a.scanned) ||
+    Number(b.watched) - Number(a.watched) ||
     a.city.localeCompare(b.city),
 );
 
 interface Reach {
-  /** Offers only airports that the flight scan covers. */
-  scanned?: boolean;
+  /** Offers only airports whose flights we learn of. */
+  watched?: boolean;
 }
 
-export function AirportSheet({ scanned, ...sheet }: SheetProps & Reach) {
+export function AirportSheet({ watched, ...sheet }: SheetProps & Reach) {
   const t = usePickerTexts();
   const format = useFormat();
   const search = useSearchText();
   const { homeAirport } = useMe();
-  const offered = BY_IMPORTANCE.filter((airport) => airport.scanned || !scanned).sort(
-    (a, b) => Number(b.iata === homeAirport) - Number(a.iata === homeAirport),
+  const offered = BY_IMPORTANCE.filter((airport) => airport.watched || !watched).sort(
+    (a, b) => Number(b.code === homeAirport) - Number(a.code === homeAirport),
   );
   const found = useApiQuery(
     'GET /airports',
-    { query: { q: search.q, scanned } },
+    { query: { q: search.q, watched } },
     { enabled: !!search.q, persist: false },
   );
   const choiceOf = ({
-    iata,
+    code,
     icao,
     city,
     name,
     country,
     closed,
     aliases,
-  }: AirportSummary & { aliases?: string[] }) => ({
-    value: iata,
+  }: Omit<AirportSummary, 'iata'> & { aliases?: string[] }) => ({
+    value: code,
     title: format.city(city),
     subtitle: `${name} · ${closed ? t('closed') : country}`,
-    code: iata,
+    code,
     keywords: `${icao} ${city} ${aliases ?? ''}`,
   });
   return (
@@ -62,20 +63,20 @@ export function AirportSheet({ scanned, ...sheet }: SheetProps & Reach) {
   );
 }
 
-export function AirportPicker({ scanned, ...props }: PickerProps & Reach) {
-  const iata = props.value ?? '';
-  const regional = regionalAirport(iata);
+export function AirportPicker({ watched, ...props }: PickerProps & Reach) {
+  const code = props.value ?? '';
+  const regional = regionalAirport(code);
   const far = useApiQuery(
-    'GET /airports/:iata',
-    { params: { iata } },
-    { enabled: !!iata && !regional, staleTime: Infinity },
+    'GET /airports/:code',
+    { params: { code } },
+    { enabled: !!code && !regional, staleTime: Infinity },
   );
   const city = useFormat().city((regional ?? far.data)?.city);
   return (
     <PickerField
       {...props}
-      text={city ? `${iata} · ${city}` : iata}
-      sheet={(sheet) => <AirportSheet {...sheet} scanned={scanned} />}
+      text={city ? `${code} · ${city}` : code}
+      sheet={(sheet) => <AirportSheet {...sheet} watched={watched} />}
     />
   );
 }
@@ -86,7 +87,7 @@ interface AirportsPickerProps extends LabelProps {
   onChange: (airports: string[]) => void;
 }
 
-/** Any number of the scanned airports. */
+/** Any number of the watched airports. */
 export function AirportsPicker({ value, onChange, ...label }: AirportsPickerProps) {
   const t = usePickerTexts();
   const [open, setOpen] = useState(false);
@@ -94,23 +95,23 @@ export function AirportsPicker({ value, onChange, ...label }: AirportsPickerProp
     <Labelled {...label}>
       <ChipRow wrap>
         <Chip label={t('allAirports')} selected={!value.length} onPress={() => onChange([])} />
-        {value.map((iata) => (
+        {value.map((code) => (
           <Chip
-            key={iata}
+            key={code}
             mono
             selected
-            label={iata}
-            removeLabel={t('remove', { name: iata })}
-            onRemove={() => onChange(value.filter((other) => other !== iata))}
+            label={code}
+            removeLabel={t('remove', { name: code })}
+            onRemove={() => onChange(value.filter((other) => other !== code))}
           />
         ))}
         <Chip icon={Plus} label={t('addAirport')} onPress={() => setOpen(true)} />
       </ChipRow>
       {open && (
         <AirportSheet
-          scanned
+          watched
           title={t('addAirport')}
-          onChoose={(iata) => onChange([...new Set([...value, iata])])}
+          onChoose={(code) => onChange([...new Set([...value, code])])}
           onClose={() => setOpen(false)}
         />
       )}

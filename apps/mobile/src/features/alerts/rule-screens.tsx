@@ -18,7 +18,7 @@ export function NewRuleScreen() {
     ...ruleInput.parse({ kind: 'livery' }),
     kind: ruleKind.catch('registration').parse(kind),
     value,
-    airports: regionalAirport(airport)?.scanned ? [airport] : [],
+    airports: regionalAirport(airport)?.watched ? [airport] : [],
   };
   return <RuleForm id={id} initial={initial} />;
 }

@@ -38,8 +38,8 @@ export function useSuggestions(text: string) {
     detail,
   });
   const all: Suggestion[] = [
-    ...airports.map(({ iata, city, name }) =>
-      suggest('airport', iata, `${iata} · ${format.city(city)}`, name),
+    ...airports.map(({ code, city, name }) =>
+      suggest('airport', code, `${code} · ${format.city(city)}`, name),
     ),
     ...types.map(({ icao, name }) => suggest('aircraftType', icao, name, icao)),
     ...airlines.map(({ icao, name }) => suggest('airline', icao, name, icao)),

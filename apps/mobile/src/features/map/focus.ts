@@ -16,18 +16,18 @@ const AIRPORT_REACH_METRES = 15_000;
 /** Further out than this, the map shows airports in place of what lies around one. */
 const OVERVIEW_ZOOM = 9;
 
-type Located = Point & { iata: string };
+type Located = Point & { code: string };
 
 function airportAround(point: Point, airports: Located[]) {
   const byDistance = airports
     .map((airport) => ({ airport, metres: distanceMetres(point, airport) }))
     .sort((a, b) => a.metres - b.metres);
-  return byDistance.find(({ metres }) => metres <= AIRPORT_REACH_METRES)?.airport.iata;
+  return byDistance.find(({ metres }) => metres <= AIRPORT_REACH_METRES)?.airport.code;
 }
 
-function wholeAirport({ iata, lat, lng }: Located): MapView {
+function wholeAirport({ code, lat, lng }: Located): MapView {
   const approaches = regionalRunways
-    .filter(({ airport }) => airport === iata)
+    .filter(({ airport }) => airport === code)
     .flatMap(({ low, high }) => [low, high])
     .map((end) => destination(end, end.heading, -APPROACH_METRES));
   return { fit: [{ lat, lng }, ...approaches], maxZoom: AIRPORT_ZOOM - 0.4 };
@@ -37,27 +37,27 @@ function wholeAirport({ iata, lat, lng }: Located): MapView {
 export function useFocusState(linkedAirport: string | undefined) {
   const { homeAirport } = useMe();
   const map = useRef<MapHandle>(null);
-  const [wanted, setWanted] = useState({ iata: linkedAirport ?? homeAirport ?? FALLBACK_AIRPORT });
-  const [airport, setAirport] = useState(wanted.iata);
+  const [wanted, setWanted] = useState({ code: linkedAirport ?? homeAirport ?? FALLBACK_AIRPORT });
+  const [airport, setAirport] = useState(wanted.code);
   const [region, setRegion] = useState<MapRegion>();
   const { fix } = useLocation(useIsFocused());
 
   const foreign = useApiQuery(
-    'GET /airports/:iata',
+    'GET /airports/:code',
     { params: wanted },
-    { enabled: !regionalAirport(wanted.iata) },
+    { enabled: !regionalAirport(wanted.code) },
   ).data;
-  const target: Located | undefined = regionalAirport(wanted.iata) ?? foreign;
+  const target: Located | undefined = regionalAirport(wanted.code) ?? foreign;
   const spotAirports = useApiQuery('GET /spot-airports').data ?? [];
   const known = [
-    ...regionalAirports.filter(({ scanned }) => scanned),
-    ...spotAirports.map((place) => ({ ...place, iata: place.airport })),
+    ...regionalAirports.filter(({ watched }) => watched),
+    ...spotAirports.map((place) => ({ ...place, code: place.airport })),
     ...(target ? [target] : []),
   ];
 
-  function showAirport(iata: string) {
-    setWanted({ iata });
-    setAirport(iata);
+  function showAirport(code: string) {
+    setWanted({ code });
+    setAirport(code);
   }
 
   const [followedLink, setFollowedLink] = useState(linkedAirport);

@@ -16,7 +16,7 @@ export function MapScreen(layers: Record<(typeof LAYERS)[number], ReactNode>) {
   const { wide } = useLayout();
   const link = useLocalSearchParams<{ layer?: string; airport?: string }>();
   const layer = LAYERS.find((name) => name === link.layer) ?? 'spots';
-  const focus = useFocusState(link.airport?.match(/^[a-z]{3}$/i)?.[0].toUpperCase());
+  const focus = useFocusState(link.airport?.match(/^[a-z]{3,4}$/i)?.[0].toUpperCase());
 
   const switcher = (
     <View style={[styles.header, wide && styles.wide]}>

@@ -11,5 +11,5 @@ export function openRouteTo({ place, airport }: Post) {
   const known = place ?? regionalAirport(airport);
   if (known) openDirections(known);
   else if (airport)
-    api('GET /airports/:iata', { params: { iata: airport } }).then(openDirections, toast.error);
+    api('GET /airports/:code', { params: { code: airport } }).then(openDirections, toast.error);
 }

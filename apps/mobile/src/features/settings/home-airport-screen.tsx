@@ -20,7 +20,7 @@ export function HomeAirportScreen() {
   const { homeAirport } = useMe();
   const focusAirports = regionalAirports
     .filter(({ focus }) => focus)
-    .map(({ iata, city }) => ({ iata, city: format.city(city) }))
+    .map(({ code, city }) => ({ code, city: format.city(city) }))
     .sort((a, b) => a.city.localeCompare(b.city));
   const save = useApiMutation('PATCH /me', {
     onSuccess(me) {
@@ -30,23 +30,23 @@ export function HomeAirportScreen() {
       exit.back('/settings');
     },
   });
-  const choose = (iata: string | null) => !save.isPending && save.mutate({ body: { homeAirport: iata } });
+  const choose = (code: string | null) => !save.isPending && save.mutate({ body: { homeAirport: code } });
   return (
     <Screen title={t('homeAirport')} width="form">
       <Text color="muted">{t('homeAirportText')}</Text>
       <AirportPicker label={t('homeAirport')} value={homeAirport} onChange={choose} clearable />
       <Card list>
-        {focusAirports.map(({ iata, city }) => (
+        {focusAirports.map(({ code, city }) => (
           <Row
-            key={iata}
+            key={code}
             leading={
               <Text variant="headline" mono color="muted">
-                {iata}
+                {code}
               </Text>
             }
             title={city}
-            trailing={iata === homeAirport && <Icon icon={CircleCheck} color="accent" />}
-            onPress={() => choose(iata)}
+            trailing={code === homeAirport && <Icon icon={CircleCheck} color="accent" />}
+            onPress={() => choose(code)}
           />
         ))}
       </Card>

@@ -18,14 +18,14 @@ export function AirportSheet({ highlights, onChoose, onClose }: AirportSheetProp
   const format = useFormat();
   const { homeAirport } = useMe();
   const airports = regionalAirports
-    .filter(({ scanned }) => scanned)
+    .filter(({ watched }) => watched)
     .map((airport) => ({
       ...airport,
-      count: highlights.filter((each) => each.airport === airport.iata).length,
+      count: highlights.filter((each) => each.airport === airport.code).length,
     }))
     .sort(
       (a, b) =>
-        Number(b.iata === homeAirport) - Number(a.iata === homeAirport) ||
+        Number(b.code === homeAirport) - Number(a.code === homeAirport) ||
         b.count - a.count ||
         b.size - a.size,
     );
@@ -37,13 +37,13 @@ export function AirportSheet({ highlights, onChoose, onClose }: AirportSheetProp
     <Sheet title={t('airport')} onClose={onClose}>
       <View>
         <Row title={t('allAirports')} trailing={String(highlights.length)} onPress={choose()} />
-        {airports.map(({ iata, city, name, count }) => (
+        {airports.map(({ code, city, name, count }) => (
           <Row
-            key={iata}
-            title={`${iata} · ${format.city(city)}`}
+            key={code}
+            title={`${code} · ${format.city(city)}`}
             subtitle={name}
             trailing={count ? String(count) : null}
-            onPress={choose(iata)}
+            onPress={choose(code)}
           />
         ))}
       </View>

@@ -40,7 +40,7 @@ export function TodayMap({ sightings, airport, onAirport, now }: TodayMapProps) 
   const inbound = sightings.flatMap((sighting) => {
     const position = currentPosition(sighting, now);
     const goal = regionalAirport(sighting.airport);
-    return position && goal && (!airport || airport === goal.iata) ? [{ sighting, position, goal }] : [];
+    return position && goal && (!airport || airport === goal.code) ? [{ sighting, position, goal }] : [];
   });
   const aircraft = inbound.map(({ sighting, position }): MapMarker => ({
     id: sighting.id,

@@ -60,7 +60,7 @@ function TripDetails({ trip }: { trip: ApiResponse<'GET /trips/:id'> }) {
   const format = useFormat();
   const { traveller, nameShownTo, movements, photos } = trip;
   const registration = movements.find((movement) => movement.registration)?.registration;
-  const isScanned = [trip.fromAirport, trip.toAirport].some((iata) => regionalAirport(iata)?.scanned);
+  const isWatched = [trip.fromAirport, trip.toAirport].some((code) => regionalAirport(code)?.watched);
   return (
     <>
       <TripPicture trip={trip} aspectRatio={2} radius="card">
@@ -90,7 +90,7 @@ function TripDetails({ trip }: { trip: ApiResponse<'GET /trips/:id'> }) {
           />
         ))}
       </Card>
-      {movements.length === 0 && <Notice text={t(isScanned ? 'notFound' : 'notScanned')} />}
+      {movements.length === 0 && <Notice text={t(isWatched ? 'notFound' : 'notScanned')} />}
       <Section title={t('photos')}>
         {photos.length === 0 && <Text color="muted">{t(trip.mine ? 'noPhotosMine' : 'noPhotos')}</Text>}
         <HStack wrap>

@@ -10,23 +10,26 @@ const METRES_PER_DEGREE = 111_000;
 export const selectAirports = (db: Db) =>
   db
     .selectFrom('airports')
-    .select(['iata', 'icao', 'name', 'city', 'country', 'lat', 'lng', 'timeZone', 'scanned', 'closed']);
+    .select(['code', 'icao', 'name', 'city', 'country', 'lat', 'lng', 'timeZone', 'scanned', 'watched', 'closed'])
+.select(sql<string | null>`nullif(code, icao)`.as('iata'));
 
-export function searchAirports(db: Db, { q, scanned }: { q: string; scanned?: boolean }) {
-  const isCode = sql<boolean>`${q.toUpperCase()} in (iata, icao)`;
+export function searchAirports(db: Db, { q, scanned, watched }: { q: string; scanned?: boolean; watched?: boolean }) {
+  const isCode = sql<boolean>`${q.toUpperCase()} in (code, icao)`;
   return selectAirports(db)
-    .$if(scanned || !q, (query) => query.where('scanned', '=', true))
+    .$if(scanned || !(q || watched), (query) => query.where('scanned', '=', true))
+    .$if(watched === true, (query) => query.where('watched', '=', true))
     .$if(q !== '', (query) =>
       query.where((eb) => eb.or([isCode, hasWords('search', q)])).limit(SEARCH_RESULTS),
     )
     .orderBy(first(isCode))
     .orderBy('focus', 'desc')
     .orderBy('scanned', 'desc')
+    .orderBy('watched', 'desc')
     .orderBy(first(sql`country in ('DE', 'AT', 'CH')`))
     .orderBy('size', 'desc')
     .orderBy(first(sql`time_zone like 'Europe/%'`))
     .orderBy('city')
-    .orderBy('iata')
+    .orderBy('code')
     .execute();
 }
 

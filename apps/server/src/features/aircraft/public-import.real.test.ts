@@ -26,7 +26,7 @@ test('the public tables load, twice, and keep the shipped names', async () => {
   expect(await publicTableOf(shared('reference/registration-prefixes.csv'))).toBeUndefined();
 
   const rows = (table, column, value) => db.selectFrom(table).selectAll().where(column, '=', value).execute();
-  expect(await rows('airports', 'iata', 'MUC')).toMatchObject([{ city: 'München', focus: true }]);
+  expect(await rows('airports', 'code', 'MUC')).toMatchObject([{ city: 'München', focus: true }]);
   expect(await rows('runways', 'airport', 'FRA')).toHaveLength(4);
   expect(await rows('runways', 'airport', 'SXF')).toEqual([]);
   expect(await rows('routes', 'callsign', 'AAL200')).toMatchObject([{ airports: ['KDFW', 'LSZH'] }]);

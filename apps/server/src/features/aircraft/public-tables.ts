@@ -35,33 +35,44 @@ const airports = define({
     country: ['iso_country', 'CountryISO2', 'country'],
     lat: ['latitude_deg', 'latitude', 'lat'],
     lng: ['longitude_deg', 'longitude', 'lng'],
+    elevation: ['elevation_ft', 'AltitudeFeet'],
     size: ['type', 'size'],
     scheduled: ['scheduled_service'],
   },
   required: ['iata', 'name', 'country', 'lat', 'lng'],
-  read({ iata, icao, name, city, country, lat, lng, size, scheduled }) {
+  read({ iata, name, city, country, lat, lng, elevation, size, scheduled, ...row }) {
     const point = pointOf(lat, lng);
-    if (!THREE_LETTERS.test(iata) || !point || !name || size === 'closed') return undefined;
+    const icao = orNull(row.icao, /^[A-Z]{4}$/);
+    const code = orNull(iata, THREE_LETTERS) ?? (size === 'heliport' ? null : icao);
+    if (!code || !point || !name || size === 'closed') return undefined;
+    const scanned = code === iata && scheduled === 'yes' && ['DE', 'AT', 'CH'].includes(country);
     return {
-      key: iata,
+      key: code,
       ...point,
-      iata,
-      icao: orNull(icao, /^[A-Z]{4}$/),
+      code,
+      icao,
+      elevation_feet: /^-?\d{1,5}$/.test(elevation) ? Number(elevation) : 0,
       name,
       city: city || name,
       country,
       time_zone: timeZoneAt(point.lat, point.lng),
       size: size === 'large_airport' ? 3 : size === 'medium_airport' ? 2 : 1,
-      scanned: scheduled === 'yes' && ['DE', 'AT', 'CH'].includes(country),
+      scanned,
     };
   },
-  // The shipped names stay, since they are the ones that members search for.
+  // The shipped names stay, since they are the ones that members search for. So does the code of a field
+  // that gains or loses an IATA code, since posts and rules hold it.
   save: (rows) => sql`
-    insert into airports as known (iata, icao, name, city, country, lat, lng, time_zone, size, scanned)
-    select iata, icao, name, city, country, lat, lng, time_zone, size, scanned
-    from jsonb_populate_recordset(null::airports, ${rows})
-    on conflict (iata) do update set icao = coalesce(excluded.icao, known.icao), lat = excluded.lat, lng = excluded.lng,
-      size = greatest(known.size, excluded.size), scanned = known.scanned or excluded.scanned
+    insert into airports as known (code, icao, name, city, country, lat, lng, elevation_feet, time_zone, size, scanned, watched)
+    select code, icao, name, city, country, lat, lng, elevation_feet, time_zone, size, scanned, scanned
+    from jsonb_populate_recordset(null::airports, ${rows}) given
+    where not exists (
+      select from airports same
+      where same.icao = given.icao and same.code <> given.code and same.icao in (same.code, given.code)
+    )
+    on conflict (code) do update set icao = coalesce(excluded.icao, known.icao), lat = excluded.lat, lng = excluded.lng,
+      size = greatest(known.size, excluded.size), scanned = known.scanned or excluded.scanned,
+      watched = known.watched or excluded.scanned
     where not known.closed`,
 });
 
@@ -103,10 +114,10 @@ const runways = define({
   // Runways get new numbers now and then, so an airport's old ones go.
   save: (rows) => sql`
     with given as (
-      select iata, low_ident, low_lat, low_lng, low_heading, high_ident, high_lat, high_lng, high_heading, length_metres
+      select code, low_ident, low_lat, low_lng, low_heading, high_ident, high_lat, high_lng, high_heading, length_metres
       from jsonb_populate_recordset(null::runways, ${rows}) runway join airports on icao = runway.airport and not closed
     ), renumbered as (
-      delete from runways where airport in (select iata from given) and (airport, low_ident) not in (select iata, low_ident from given)
+      delete from runways where airport in (select code from given) and (airport, low_ident) not in (select code, low_ident from given)
     )
     insert into runways select * from given
     on conflict (airport, low_ident) do update set

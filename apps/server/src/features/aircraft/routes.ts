@@ -9,8 +9,8 @@ import { describeAircraft, searchAircraft, searchAirlines, searchTypes } from '.
 const referenceRoutes = implement(aircraftEndpoints, {
   'GET /airports': ({ db, query }) => searchAirports(db, query),
   'GET /airports/nearest': async ({ db, query }) => ({ airport: await nearestAirport(db, query) }),
-  'GET /airports/:iata': ({ db, params }) =>
-    selectAirports(db).where('iata', '=', params.iata).executeTakeFirstOrThrow(),
+  'GET /airports/:code': ({ db, params }) =>
+    selectAirports(db).where('code', '=', params.code).executeTakeFirstOrThrow(),
   'GET /airlines': ({ db, query }) => searchAirlines(db, query.q),
   'GET /aircraft-types': ({ db, query }) => searchTypes(db, query.q),
   'GET /aircraft': ({ db, query }) => searchAircraft(db, query.q),

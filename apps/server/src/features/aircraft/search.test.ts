@@ -10,12 +10,12 @@ const lena = await server.member();
 const find = (key, q) => lena.api(key, { query: { q } });
 
 test.each([
-  ['GET /airports', 'Zürich', { iata: 'ZRH' }],
-  ['GET /airports', 'zuerich', { iata: 'ZRH' }],
-  ['GET /airports', 'munich', { iata: 'MUC' }],
-  ['GET /airports', 'eddf', { iata: 'FRA' }],
-  ['GET /airports', 'frankf', { iata: 'FRA' }],
-  ['GET /airports', 'berlin teg', { iata: 'TXL', closed: true }],
+  ['GET /airports', 'Zürich', { code: 'ZRH' }],
+  ['GET /airports', 'zuerich', { code: 'ZRH' }],
+  ['GET /airports', 'munich', { code: 'MUC' }],
+  ['GET /airports', 'eddf', { code: 'FRA' }],
+  ['GET /airports', 'frankf', { code: 'FRA' }],
+  ['GET /airports', 'berlin teg', { code: 'TXL', closed: true }],
   ['GET /airlines', 'lh', { icao: 'DLH' }],
   ['GET /airlines', 'luft', { icao: 'DLH' }],
   ['GET /airlines', 'lufthansa car', { icao: 'GEC' }],
@@ -47,7 +47,7 @@ test('an unknown aircraft still gets its proper spelling', async () =>
 
 test('the nearest airport is open and near', async () => {
   const near = async (lat, lng) =>
-    (await lena.api('GET /airports/nearest', { query: { lat, lng } })).airport?.iata;
+    (await lena.api('GET /airports/nearest', { query: { lat, lng } })).airport?.code;
   expect(await near(50.0, 8.6)).toBe('FRA');
   expect(await near(52.38, 13.52)).toBe('BER');
   expect(await near(45, -30)).toBeUndefined();
@@ -62,7 +62,7 @@ test('the database holds what the domain ships, and members cannot change it', a
         .execute(),
     );
   const lines = (rows, column = 'code') => rows.map((row) => `${row[column]} ${row.name}`).sort();
-  expect(lines(await stored('airports', 'iata'))).toEqual(lines(airports, 'iata'));
+  expect(lines(await stored('airports', 'code'))).toEqual(lines(airports, 'code'));
   expect(lines(await stored('airlines', 'icao'))).toEqual(lines(airlines, 'icao'));
   expect(lines(await stored('aircraftTypes', 'icao'))).toEqual(lines(aircraftTypes, 'icao'));
   await expect(lena.direct((db) => db.deleteFrom('airports').execute())).rejects.toThrow('permission denied');

@@ -61,8 +61,8 @@ async function thenCheck({ db, member }: Scope, saved: { active: boolean }) {
 
 /** A rule for an airport that is never scanned would stay silent for ever. */
 async function refuseUnscanned(db: Db, airports: string[]) {
-  const scanned = await db.selectFrom('airports').select('iata').where('scanned', '=', true).execute();
-  const unscanned = airports.find((code) => !scanned.some(({ iata }) => iata === code));
+  const scanned = await db.selectFrom('airports').select('code').where('watched', '=', true).execute();
+  const unscanned = airports.find((airport) => !scanned.some(({ code }) => code === airport));
   if (unscanned)
     throw new ApiError('airport_not_scanned', `${unscanned} is not scanned.`, { airports: 'not scanned' });
 }

@@ -30,9 +30,9 @@ const sampleIds = (count: RawBuilder<unknown>, where: RawBuilder<unknown>) =>
 const airportsWith = (db: Db, count: RawBuilder<number>) =>
   db
     .selectFrom('logTotals')
-    .innerJoin('airports', 'iata', 'airport')
-    .select(['iata', 'lat', 'lng', count.as('count')])
-    .groupBy('iata')
+    .innerJoin('airports', 'code', 'airport')
+    .select(['code', 'lat', 'lng', count.as('count')])
+    .groupBy('code')
     .having(count, '>', 0);
 
 /** The whole world at once, so that panning needs no further request. */
@@ -52,11 +52,11 @@ async function overview(db: Db): Promise<ArchivePin[]> {
     else apart.push({ ...area, kind: 'area' });
   }
   return [
-    ...airports.map(({ iata, ...place }) => ({
+    ...airports.map(({ code, ...place }) => ({
       ...place,
       kind: 'airport' as const,
-      id: iata,
-      airport: iata,
+      id: code,
+      airport: code,
     })),
     ...apart,
   ];
@@ -94,12 +94,12 @@ async function unlocatedIn(db: Db, { south, west, north, east }: Bounds): Promis
         .as('places'),
     )
     .selectAll()
-    .select(sampleIds(sql`places.count`, sql`entry.airport = places.iata and entry.lat is null`))
+    .select(sampleIds(sql`places.count`, sql`entry.airport = places.code and entry.lat is null`))
     .execute();
-  return airports.map(({ iata, ...place }) => ({
+  return airports.map(({ code, ...place }) => ({
     ...place,
-    id: `at/${iata}`,
-    entries: { airport: iata, unlocated: true },
+    id: `at/${code}`,
+    entries: { airport: code, unlocated: true },
   }));
 }
 

@@ -48,7 +48,7 @@ function matching(q: string) {
   const types = icao ? [icao] : family ? typesOfFamily(family).map((type) => type.icao) : [];
   return sql<boolean>`(
     strpos(registration_key, ${registrationKey(q) || null}) > 0
-    or airport = any(${findAirports(q).map(({ iata }) => iata)})
+    or airport = any(${findAirports(q).map(({ code }) => code)})
     or type = any(${types})
     or airline = ${findAirline(q)?.icao ?? null}
     or strpos(search, lower(${q})) > 0

@@ -4,11 +4,11 @@ import { placeProviders } from '../../services/places/index.ts';
 const REGION = ['DE', 'AT', 'CH'];
 
 /** An airport and the providers for it. Only the region has any, which bounds the calls to free services. */
-export async function placeArea({ db, use }: Pick<Context, 'db' | 'use'>, iata: string) {
+export async function placeArea({ db, use }: Pick<Context, 'db' | 'use'>, code: string) {
   const { scanned, ...airport } = await db
     .selectFrom('airports')
-    .select(['iata', 'lat', 'lng', 'country', 'timeZone', 'scanned'])
-    .where('iata', '=', iata)
+    .select(['code', 'lat', 'lng', 'country', 'timeZone', 'scanned'])
+    .where('code', '=', code)
     .executeTakeFirstOrThrow();
   const covered = scanned || REGION.includes(airport.country);
   const providers = use(placeProviders).filter(

@@ -2,7 +2,7 @@ import { openingAt } from '@spotter/domain/places/opening';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { hoursReader } from './hours.ts';
 
-const MUNICH = { iata: 'MUC', lat: 48.35, lng: 11.79, country: 'DE', timeZone: 'Europe/Berlin' };
+const MUNICH = { code: 'MUC', lat: 48.35, lng: 11.79, country: 'DE', timeZone: 'Europe/Berlin' };
 
 async function opening(hours, time, airport = MUNICH) {
   const now = new Date(time);
@@ -26,7 +26,7 @@ describe.each(['UTC', 'Europe/Berlin', 'America/Los_Angeles'])('on a server in %
 });
 
 test("Epiphany closes Bavaria's shops but not Hesse's", async () => {
-  const hesse = { ...MUNICH, iata: 'FRA' };
+  const hesse = { ...MUNICH, code: 'FRA' };
   expect(await opening('Mo-Sa 07:00-20:00; PH off', '2027-01-06T12:00+01:00', hesse)).toMatchObject({
     open: true,
   });
@@ -35,9 +35,9 @@ test("Epiphany closes Bavaria's shops but not Hesse's", async () => {
 test.each(['VIE AT', 'ZRH CH', 'GVA CH', 'BSL FR', 'ACH CH', 'BER DE'])(
   'Christmas Day is a holiday at %s',
   async (place) => {
-    const [iata, country] = place.split(' ');
+    const [code, country] = place.split(' ');
     expect(
-      await opening('24/7; PH off', '2026-12-25T12:00+01:00', { ...MUNICH, iata, country }),
+      await opening('24/7; PH off', '2026-12-25T12:00+01:00', { ...MUNICH, code, country }),
     ).toMatchObject({ open: false });
   },
 );

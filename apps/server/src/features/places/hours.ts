@@ -20,13 +20,13 @@ const HARMLESS: opening_hours_warning_type[] = [
 /** Public holidays differ by state. Around other airports only the national ones count. */
 const AIRPORTS_BY_STATE = {
   'Baden-Württemberg': 'STR FKB FDH MHG',
-  Bayern: 'MUC NUE FMM',
+  Bayern: 'MUC NUE FMM OBF IGS ETSL ETSN',
   Brandenburg: 'BER',
-  Hessen: 'FRA KSF',
+  Hessen: 'FRA KSF WIE',
   'Mecklenburg-Vorpommern': 'RLG HDF',
-  Niedersachsen: 'HAJ BWE',
-  'Nordrhein-Westfalen': 'DUS CGN DTM FMO PAD NRN',
-  'Rheinland-Pfalz': 'HHN',
+  Niedersachsen: 'HAJ BWE FCN ETNW ETNT',
+  'Nordrhein-Westfalen': 'DUS CGN DTM FMO PAD NRN GKE ETNN',
+  'Rheinland-Pfalz': 'HHN RMS SPM ETSB',
   Saarland: 'SCN',
   Sachsen: 'LEJ DRS',
   'Schleswig-Holstein': 'GWT LBC',
@@ -45,9 +45,9 @@ const wallClock = (date: Date) =>
  * Gives a function that works out the coming days of an `opening_hours` text, or null for one that is not
  * clear. The library is large, so it loads on first use.
  */
-export async function hoursReader({ iata, lat, lng, country, timeZone }: PlaceAirport, now: Date) {
+export async function hoursReader({ code, lat, lng, country, timeZone }: PlaceAirport, now: Date) {
   const { default: OpeningHours } = await import('opening_hours');
-  const state = Object.entries(AIRPORTS_BY_STATE).find(([, codes]) => codes.includes(iata))?.[0] ?? '';
+  const state = Object.entries(AIRPORTS_BY_STATE).find(([, codes]) => codes.split(' ').includes(code))?.[0] ?? '';
   const location: nominatim_object = {
     lat,
     lon: lng,

@@ -12,7 +12,7 @@ import { hoursReader } from './hours.ts';
 const vendor = await startLoopbackVendor();
 afterAll(vendor.stop);
 
-const MUNICH = { iata: 'MUC', lat: 48.35, lng: 11.79, country: 'DE', timeZone: 'Europe/Berlin' };
+const MUNICH = { code: 'MUC', lat: 48.35, lng: 11.79, country: 'DE', timeZone: 'Europe/Berlin' };
 const shared = (path) => readFileSync(`../shared/${path}`, 'utf8');
 const rowsOf = (path) => Papa.parse(shared(path), { header: true, skipEmptyLines: true }).data;
 

@@ -63,7 +63,7 @@ async function store({ db }: Context, airport: PlaceAirport, source: string, fou
     with kept as (
       insert into places (airport, source, source_id, category, name, lat, lng, hours, schedule, fee, charge, fuel, updated_at)
       select distinct on (source_id)
-        ${airport.iata}, ${source}, source_id, category, name, lat, lng, hours, schedule, fee, charge, fuel, ${updatedAt}
+        ${airport.code}, ${source}, source_id, category, name, lat, lng, hours, schedule, fee, charge, fuel, ${updatedAt}
       from jsonb_populate_recordset(null::places, ${JSON.stringify(rows)})
       on conflict (airport, source, source_id) do update
       set (category, name, lat, lng, hours, schedule, fee, charge, fuel, updated_at) = (
@@ -73,7 +73,7 @@ async function store({ db }: Context, airport: PlaceAirport, source: string, fou
       returning id
     )
     delete from places
-    where airport = ${airport.iata} and source = ${source} and id not in (select id from kept)
+    where airport = ${airport.code} and source = ${source} and id not in (select id from kept)
       -- A place that members noted prices for outlasts a gap in its source, and shows its age.
       and not (updated_at > ${updatedAt}::timestamptz - interval '30 days' and id in (select place_id from place_prices))
   `.execute(db);
@@ -81,26 +81,26 @@ async function store({ db }: Context, airport: PlaceAirport, source: string, fou
 
 async function importFrom(context: Context, airport: PlaceAirport, provider: PlaceProvider) {
   const now = context.clock.now();
-  if (!(await claim(context, airport.iata, provider.name, now))) return;
+  if (!(await claim(context, airport.code, provider.name, now))) return;
   const record = (outcome: { failed: boolean; dueAt?: string }) =>
     context.db
       .updateTable('placeImports')
       .set(outcome)
-      .where('airport', '=', airport.iata)
+      .where('airport', '=', airport.code)
       .where('source', '=', provider.name)
       .execute();
   try {
     await store(context, airport, provider.name, await provider.read(airport), now);
     await record({ failed: false, dueAt: addMinutes(now, provider.freshMinutes).toISOString() });
   } catch (err) {
-    context.log.warn({ err, airport: airport.iata, source: provider.name }, 'A source of places failed');
+    context.log.warn({ err, airport: airport.code, source: provider.name }, 'A source of places failed');
     await record({ failed: true });
   }
-  await publish(context.db, 'community', placesRefreshed, { airport: airport.iata });
+  await publish(context.db, 'community', placesRefreshed, { airport: airport.code });
 }
 
-export async function refreshPlaces(context: Context, iata: string) {
-  const { airport, providers } = await placeArea(context, iata);
+export async function refreshPlaces(context: Context, code: string) {
+  const { airport, providers } = await placeArea(context, code);
   await Promise.all(providers.map((provider) => importFrom(context, airport, provider)));
 }
 
@@ -113,14 +113,14 @@ export async function extendSchedules(context: Context) {
     .distinct()
     .where('hours', 'is not', null)
     .execute();
-  for (const iata of new Set(rows.map((row) => row.airport))) {
-    const { airport } = await placeArea(context, iata);
-    const texts = rows.filter((row) => row.airport === iata).map(({ hours }) => hours);
+  for (const code of new Set(rows.map((row) => row.airport))) {
+    const { airport } = await placeArea(context, code);
+    const texts = rows.filter((row) => row.airport === code).map(({ hours }) => hours);
     const schedules = await schedulesOf(texts, airport, context.clock.now());
     await sql`
       update places set schedule = nullif(worked_out.value, 'null')
       from jsonb_each(${JSON.stringify(Object.fromEntries(schedules))}) as worked_out
-      where airport = ${iata} and hours = worked_out.key
+      where airport = ${code} and hours = worked_out.key
     `.execute(db);
   }
 }

@@ -15,9 +15,9 @@ export const lockOwnPost = ({ db, member }: Scope, id: string) =>
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
 
-async function refuseUnknownAirport(db: Db, iata: string) {
-  if (await db.selectFrom('airports').select('iata').where('iata', '=', iata).executeTakeFirst()) return;
-  throw new ApiError('invalid_input', `There is no airport ${iata}.`, { airport: 'unknown_airport' });
+async function refuseUnknownAirport(db: Db, code: string) {
+  if (await db.selectFrom('airports').select('code').where('code', '=', code).executeTakeFirst()) return;
+  throw new ApiError('invalid_input', `There is no airport ${code}.`, { airport: 'unknown_airport' });
 }
 
 export async function changePost(db: Db, id: string, { location, ...details }: PostChange) {

@@ -63,7 +63,7 @@ async function inferArrivals(db: Db, aircraft: Airborne[]): Promise<FlightRecord
     if (!landing) return [];
     const { lat, lng, track, altitudeFeet, at } = flying;
     return {
-      airport: landing.to.iata,
+      airport: landing.to.code,
       direction: 'arr',
       scheduledAt: landing.at,
       estimatedAt: landing.at,
@@ -72,7 +72,7 @@ async function inferArrivals(db: Db, aircraft: Airborne[]): Promise<FlightRecord
       registration: registration ?? airframes?.get(hex)?.registration,
       type: type ?? airframes?.get(hex)?.type,
       airlineIcao: route.airline,
-      farAirport: landing.from.iata,
+      farAirport: landing.from.code,
       position: { lat, lng, track, altitudeFeet, at },
     };
   });

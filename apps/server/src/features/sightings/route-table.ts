@@ -25,7 +25,7 @@ export async function hasRouteTable(db: Db, now: Date) {
   return (await db.selectFrom('routes').select('callsign').limit(1).executeTakeFirst()) !== undefined;
 }
 
-/** The table covers the world. Only routes that touch a scanned airport are kept. */
+/** The table covers the world. Only routes that touch a watched airport are kept. */
 function regionalRoutes(csv: string) {
   const routes = new Map<string, { callsign: string; airline: string | null; airports: string[] }>();
   Papa.parse<Partial<Record<'Callsign' | 'AirlineCode' | 'AirportCodes', string>>>(csv, {
@@ -33,7 +33,7 @@ function regionalRoutes(csv: string) {
     chunkSize: 1 << 20,
     step({ data: { Callsign: callsign, AirlineCode: airline, AirportCodes } }) {
       const airports = AirportCodes?.split('-') ?? [];
-      if (!callsign || airports.length < 2 || !airports.some((code) => airportByCode(code)?.scanned)) return;
+      if (!callsign || airports.length < 2 || !airports.some((code) => airportByCode(code)?.watched)) return;
       routes.set(callsign, { callsign, airline: airline || null, airports });
     },
   });

@@ -23,11 +23,11 @@ async function scannedAirports({ db, settings }: Context) {
   if (settings.SCAN_AIRPORTS) return settings.SCAN_AIRPORTS;
   const airports = await db
     .selectFrom('airports')
-    .select('iata')
+    .select('code')
     .where('scanned', '=', true)
     .orderBy('size', 'desc')
     .execute();
-  return airports.map(({ iata }) => iata);
+  return airports.map(({ code }) => code);
 }
 
 async function read({ log }: Context, source: FlightSource, request: BoardRequest): Promise<Reading> {

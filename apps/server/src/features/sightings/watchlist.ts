@@ -16,7 +16,7 @@ export async function readWatchlist(db: Db): Promise<Watchlist> {
       select kind, coalesce(icao, value), watchers from rules left join public.aircraft_types on family = value
       where kind = 'type'
       union all
-      select 'callsign', callsign, 1 from public.trips join public.airports on iata = to_airport and scanned
+      select 'callsign', callsign, 1 from public.trips join public.airports on code = to_airport and watched
       where callsign is not null and day between private.now()::date - 1 and private.now()::date + 1
     ) as wanted
     group by kind, value order by sum(watchers) desc, value

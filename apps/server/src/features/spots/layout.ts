@@ -3,16 +3,16 @@ import { runwayName } from '@spotter/domain/spots/spot';
 import type { Db } from '../../core/database/connect.ts';
 
 /** Where an airport lies, and each direction of each of its runways. */
-export async function airportLayout(db: Db, iata: string) {
+export async function airportLayout(db: Db, code: string) {
   const airport = await db
     .selectFrom('airports')
     .select(['lat', 'lng', 'timeZone'])
-    .where('iata', '=', iata)
+    .where('code', '=', code)
     .executeTakeFirstOrThrow();
   const rows = await db
     .selectFrom('runways')
     .selectAll()
-    .where('airport', '=', iata)
+    .where('airport', '=', code)
     .orderBy('lowIdent')
     .execute();
   const runways = rows.flatMap((row): RunwayCourse[] => {
@@ -26,8 +26,8 @@ export async function airportLayout(db: Db, iata: string) {
   return { ...airport, runways };
 }
 
-export const runwayNames = async (db: Db, iata: string) =>
-  (await airportLayout(db, iata)).runways
+export const runwayNames = async (db: Db, code: string) =>
+  (await airportLayout(db, code)).runways
     .map(({ name }) => name)
     .filter((name) => runwayName.safeParse(name).success)
     .sort();

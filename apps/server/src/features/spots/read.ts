@@ -45,15 +45,15 @@ export const spotsAt = (db: Db, airport: string): Promise<SpotSummary[]> =>
 export const airportsWithSpots = (db: Db) =>
   db
     .selectFrom('spots')
-    .innerJoin('airports', 'airports.iata', 'spots.airport')
+    .innerJoin('airports', 'airports.code', 'spots.airport')
     .select(({ fn }) => [
-      'iata as airport',
+      'code as airport',
       'airports.lat',
       'airports.lng',
       fn.countAll<number>().as('spots'),
     ])
     .where('moderation', 'in', SHOWN_STATES)
-    .groupBy('iata')
+    .groupBy('code')
     .orderBy('spots', 'desc')
     .execute();
 

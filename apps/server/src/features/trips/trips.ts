@@ -88,11 +88,11 @@ export async function photosOfTrip(scope: Scope, id: string) {
 export async function saveTrip(db: Db, id: string, input: TripInput) {
   const ends = await db
     .selectFrom('airports')
-    .select('iata')
-    .where('iata', 'in', [input.fromAirport, input.toAirport])
+    .select('code')
+    .where('code', 'in', [input.fromAirport, input.toAirport])
     .execute();
   for (const field of ['fromAirport', 'toAirport'] as const) {
-    if (ends.some(({ iata }) => iata === input[field])) continue;
+    if (ends.some(({ code }) => code === input[field])) continue;
     throw new ApiError('invalid_input', `No airport has the code ${input[field]}.`, { [field]: 'unknown' });
   }
   const airline = airlineOfFlight(input.flightNo);

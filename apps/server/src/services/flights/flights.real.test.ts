@@ -127,7 +127,7 @@ test('no point of a real climb out of Zurich passes for an arrival, even on a ro
   const climbing = readAircraftJson({ ac, now: 0 }).flatMap(({ flying }) => flying ?? []);
   const route = ['LSZH', 'LGAV', 'LSZH'].map((code) => airportByCode(code));
   expect(climbing.length).toBeGreaterThan(100);
-  expect(climbing.filter((flying) => inferLanding(flying, route)?.to.iata === 'ZRH')).toEqual([]);
+  expect(climbing.filter((flying) => inferLanding(flying, route)?.to.code === 'ZRH')).toEqual([]);
 });
 
 test('three weeks at Zurich are read whole from a file', async () => {

@@ -1,7 +1,6 @@
 import type { FlightRecord } from '@spotter/domain/sightings/flight-record';
 
 export interface BoardRequest {
-  /** IATA codes. */
   airports: string[];
   now: Date;
   from: Date;

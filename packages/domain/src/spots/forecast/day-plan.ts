@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { day, iataCode, instant } from '../../api/schemas.ts';
+import { day, airportCode, instant } from '../../api/schemas.ts';
 import { listedSighting } from '../../sightings/sighting.ts';
 import { advice, rankedSpot, runwayChoice } from './advice.ts';
 
@@ -18,7 +18,7 @@ const stint = z.object({
 });
 
 export const dayPlan = z.object({
-  airport: iataCode,
+  airport: airportCode,
   day,
   timeZone: z.string(),
   madeAt: instant,

@@ -55,7 +55,7 @@ function HabitsForm({ airport, runways, habits, onAirportChange }: HabitsFormPro
       width="form"
       footer={<SubmitButton form={form} label={common('save')} />}
     >
-      <AirportPicker scanned label={t('airport')} value={airport} onChange={changeAirport} />
+      <AirportPicker watched label={t('airport')} value={airport} onChange={changeAirport} />
       <Text color="muted">{t('habitsHelp')}</Text>
       {fields.map(({ id }, position) => (
         <HabitCard

@@ -10,17 +10,17 @@ export async function refreshWeather(context: Context) {
   if (!source) return;
   const airports = await context.db
     .selectFrom('airports')
-    .leftJoin('airportWeather', 'airport', 'iata')
-    .select(['iata', 'icao', 'report'])
-    .where('scanned', '=', true)
+    .leftJoin('airportWeather', 'airport', 'code')
+    .select(['code', 'icao', 'report'])
+    .where('watched', '=', true)
     .where('icao', 'is not', null)
     .$narrowType<{ icao: string }>()
     .execute();
   const reports = await source.read(airports.map(({ icao }) => icao));
   const rows = airports
     .filter(({ icao }) => reports.has(icao))
-    .map(({ iata, icao, report }) => ({
-      airport: iata,
+    .map(({ code, icao, report }) => ({
+      airport: code,
       report: JSON.stringify({ ...NO_REPORTS, ...(report as AirportWeather | null), ...reports.get(icao) }),
     }));
   if (rows.length === 0) return;

@@ -2,6 +2,20 @@
 
 SET local check_function_bodies = off;
 
+DROP INDEX "public"."airports_iata_idx";
+
+ALTER TABLE "public"."airports"
+  DROP CONSTRAINT "airports_iata_check";
+
+ALTER TABLE "public"."log_entries"
+  DROP CONSTRAINT "log_entries_airport_check";
+
+ALTER TABLE "public"."profiles"
+  DROP CONSTRAINT "profiles_home_airport_check";
+
+ALTER TABLE "public"."runway_habits"
+  DROP CONSTRAINT "runway_habits_airport_check";
+
 DROP FUNCTION "private"."alert_copy"(text, private.alert_flights, text, text);
 
 DROP VIEW "private"."alert_flights";
@@ -43,6 +57,12 @@ REVOKE ALL ON TABLE "public"."legs" FROM "anon", "service_role";
 ALTER TABLE "public"."aircraft"
   ADD COLUMN "owner" text;
 
+ALTER TABLE "public"."airports"
+  ADD COLUMN "elevation_feet" integer NOT NULL DEFAULT 0;
+
+ALTER TABLE "public"."airports"
+  ADD COLUMN "watched" boolean NOT NULL DEFAULT false;
+
 ALTER TABLE "public"."liveries"
   ADD COLUMN "extent" text;
 
@@ -63,6 +83,86 @@ REVOKE ALL ON SEQUENCE "public"."legs_id_seq" FROM "anon";
 REVOKE ALL ON SEQUENCE "public"."legs_id_seq" FROM "authenticated";
 
 REVOKE ALL ON SEQUENCE "public"."legs_id_seq" FROM "service_role";
+
+CREATE OR REPLACE FUNCTION private.airport_near (
+  at_lat double precision,
+  at_lng double precision
+)
+  RETURNS text
+  LANGUAGE sql
+  STABLE
+  SET search_path TO ''
+  AS $function$
+  select code from public.airports
+  where not closed and lat between at_lat - 0.23 and at_lat + 0.23
+    and private.metres_apart(lat, lng, at_lat, at_lng) <= 25000
+  order by private.metres_apart(lat, lng, at_lat, at_lng) / size
+  limit 1
+$function$;
+
+CREATE OR REPLACE FUNCTION private.find_trip_movements (
+  only_trip uuid
+)
+  RETURNS void
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+declare
+  moment timestamptz := private.now();
+  news record;
+begin
+  for news in
+    with near as materialized (
+      select trips.*, origin.time_zone,
+        -- For a board that does not say when an arrival left: a jet takes eight minutes for a degree of the globe.
+        interval '30 minutes' + interval '8 minutes' * acosd(least(1,
+          sind(origin.lat) * sind(goal.lat) + cosd(origin.lat) * cosd(goal.lat) * cosd(origin.lng - goal.lng)
+        )) as flight_time
+      from public.trips
+      join public.airports as origin on origin.code = from_airport
+      join public.airports as goal on goal.code = to_airport
+      where day between moment::date - 3 and moment::date + 3 and moderation in ('visible', 'cleared')
+        and (only_trip is null or trips.id = only_trip)
+    ), found as (
+      select distinct on (near.id, s.direction)
+        near.id, s.direction, s.id as sighting_id, s.airport, s.expected_at, s.registration, s.registration_key, s.type_icao
+      from near
+      cross join unnest(array[near.flight_no, near.callsign]) as wanted (number)
+      join (
+        select sightings.*, number from public.sightings, unnest(codeshares || flight_no || callsign) as number
+        where expected_at > moment - interval '2 days'
+      ) as s using (number)
+      where s.airport = case s.direction when 'dep' then from_airport else to_airport end
+        and day = (
+          case s.direction
+            when 'dep' then s.scheduled_at
+            else coalesce(s.far_at - (s.expected_at - s.scheduled_at), s.scheduled_at - flight_time)
+          end at time zone near.time_zone
+        )::date
+      order by near.id, s.direction, s.status in ('cancelled', 'diverted'), s.scheduled_at
+    ), kept as (
+      insert into public.trip_movements as known select * from found
+      on conflict (trip_id, direction) do update
+      set (sighting_id, airport, expected_at, registration, registration_key, type_icao) = (
+        excluded.sighting_id, excluded.airport, excluded.expected_at, excluded.registration, excluded.registration_key, excluded.type_icao
+      )
+      where known is distinct from excluded
+      returning *
+    )
+    select trip_id, traveller_id, flight_no, registration from kept join near on near.id = trip_id
+    where registration is not null and expected_at > moment and only_trip is null
+  loop
+    perform private.notify(
+      array[news.traveller_id], 'trips', '/trip/' || news.trip_id,
+      jsonb_build_object(
+        'de', jsonb_build_object('title', 'Dein Flug ' || news.flight_no, 'body', 'Geplant ist ' || news.registration || '.'),
+        'en', jsonb_build_object('title', 'Your flight ' || news.flight_no, 'body', news.registration || ' is planned for it.')
+      ),
+      null, concat('trip-aircraft:', news.trip_id, news.registration)
+    );
+  end loop;
+end $function$;
 
 CREATE OR REPLACE FUNCTION private.livery_on (
   aircraft_key text,
@@ -94,11 +194,23 @@ RETURN (' '::text || btrim(regexp_replace(private.fold_german(words), '[^a-z0-9]
 ALTER TABLE "public"."aircraft"
   ADD CONSTRAINT "aircraft_owner_check" CHECK ((owner = ANY (ARRAY['state'::text, 'private'::text])));
 
+ALTER TABLE "public"."airports"
+  ADD CONSTRAINT "airports_code_check" CHECK ((code ~ '^[A-Z]{3,4}$'::text));
+
 ALTER TABLE "public"."liveries"
   ADD CONSTRAINT "liveries_extent_check" CHECK ((extent = ANY (ARRAY['full'::text, 'sticker'::text])));
 
 ALTER TABLE "public"."liveries"
   ADD CONSTRAINT "liveries_listed_on_check" CHECK ((listed_on ~ '^\d{4}-\d\d(-\d\d)?$'::text));
+
+ALTER TABLE "public"."log_entries"
+  ADD CONSTRAINT "log_entries_airport_check" CHECK ((airport ~ '^[A-Z]{3,4}$'::text));
+
+ALTER TABLE "public"."profiles"
+  ADD CONSTRAINT "profiles_home_airport_check" CHECK ((home_airport ~ '^[A-Z]{3,4}$'::text));
+
+ALTER TABLE "public"."runway_habits"
+  ADD CONSTRAINT "runway_habits_airport_check" CHECK ((airport ~ '^[A-Z]{3,4}$'::text));
 
 ALTER TABLE "public"."sightings"
   ADD CONSTRAINT "sightings_certainty_check" CHECK ((certainty = ANY (ARRAY['confirmed'::text, 'likely'::text, 'tip'::text])));
@@ -168,6 +280,9 @@ RETURN
   'replacement', CASE WHEN (change = 'swapped'::text) THEN COALESCE(NULLIF((flight).registration, told_registration), (flight).type) ELSE NULL::text END));
 
 CREATE INDEX aircraft_icao24_idx ON public.aircraft USING btree (icao24);
+
+CREATE INDEX airports_code_idx ON public.airports USING btree (code)
+  WHERE scanned;
 
 CREATE POLICY "read" ON "public"."legs"
   FOR SELECT

@@ -38,13 +38,14 @@ function upserted<Row extends object>(
 const airportList = () =>
   upserted(
     'airports',
-    'iata',
-    airports.map(({ aliases, timeZone, ...airport }) => ({
+    'code',
+    airports.map(({ aliases, elevationFeet, timeZone, ...airport }) => ({
       ...airport,
       aliases: aliases.join('/'),
+      elevation_feet: elevationFeet,
       time_zone: timeZone,
     })),
-    { size: 'greatest(known.size, excluded.size)', scanned: 'known.scanned or excluded.scanned' },
+    { size: 'greatest(known.size, excluded.size)', scanned: 'known.scanned or excluded.scanned', watched: 'known.watched or excluded.watched' },
   );
 
 const airlineList = () =>

@@ -1,6 +1,6 @@
 import { aircraftTypes } from '@spotter/domain/aircraft/aircraft-types';
 import { airlines } from '@spotter/domain/aircraft/airlines';
-import { airports } from '@spotter/domain/aircraft/airports';
+import { airports, findAirports } from '@spotter/domain/aircraft/airports';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../../testing/server.ts';
 
@@ -67,4 +67,17 @@ test('the database holds what the domain ships, and members cannot change it', a
   expect(lines(await stored('aircraftTypes', 'icao'))).toEqual(lines(aircraftTypes, 'icao'));
   await expect(lena.direct((db) => db.deleteFrom('airports').execute())).rejects.toThrow('permission denied');
   await expect(server.signedOut.api('GET /airports')).rejects.toMatchObject({ code: 'unauthorized' });
+});
+
+test('a field with only an ICAO code can be found, watched and given a spot', async () => {
+  const [wunstorf] = await lena.api('GET /airports', { query: { q: 'wunstorf', watched: true } });
+  expect(wunstorf).toMatchObject({ code: 'ETNW', iata: null, watched: true, scanned: false });
+  const params = { id: crypto.randomUUID() };
+  const airports = ['ETNW', 'XFW', 'OBF', 'SMV', 'RMS', 'LOXZ'];
+  await lena.api('PUT /alerts/rules/:id', { params, body: { kind: 'type', value: 'A400', airports } });
+  await lena.api('PATCH /me', { body: { homeAirport: 'ETNW' } });
+  const spot = { name: 'Am Zaun', position: { lat: wunstorf.lat + 0.005, lng: wunstorf.lng } };
+  await lena.api('PUT /spots/:id', { params, body: spot });
+  expect(await lena.api('GET /spots/:id', { params })).toMatchObject({ airport: 'ETNW' });
+  expect(findAirports('Mollis').map(({ code }) => code)).toEqual(['LSZM']);
 });

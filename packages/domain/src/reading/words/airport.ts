@@ -28,7 +28,7 @@ function standsAlone(word: string, airport: Airport, isAboutAircraft: boolean) {
   if (WORDS.has(code) && !(isCapital && KNOWN_IN_CAPITALS.has(code))) return false;
   if (airport.scanned || airport.closed) return isCapital || word === word.toLowerCase();
   if (AIRLINE_CODES.has(code)) return false;
-  const isKnown = airport.size === LARGE || regionalAirport(airport.iata) !== undefined;
+  const isKnown = airport.size === LARGE || regionalAirport(airport.code) !== undefined;
   if (isCapital) return isKnown || (isAboutAircraft && code.length === 4);
   return word === word.toLowerCase() && isAboutAircraft && airport.size === LARGE;
 }
@@ -72,7 +72,7 @@ function mentionAt(words: string[], at: number, isAboutAircraft: boolean, day?: 
     // In small letters, so that a word is not read as a code.
     const [airport, ...others] =
       isPlace || isOwnName(name) ? findAirports(`${name.toLowerCase()} airport`, day) : [];
-    if (airport && others.length === 0 && (airport.size === LARGE || regionalAirport(airport.iata)))
+    if (airport && others.length === 0 && (airport.size === LARGE || regionalAirport(airport.code)))
       return { airport, weight: (isPlace ? 2 : 1) + length / 10 };
   }
   return null;
@@ -84,7 +84,7 @@ export function airportIn(text: string, isAboutAircraft: boolean, day?: string) 
   const words = text.replace(/["„“«»][^"“”«»]*["“”«»]/g, ' ').match(/[\p{L}\d]+|[@,]/gu) ?? [];
   const mentions = words
     .flatMap((_, at) => mentionAt(words, at, isAboutAircraft, day) ?? [])
-    .map(({ airport, weight }) => ({ code: airport.iata, weight: weight + Number(airport.scanned) / 2 }));
+    .map(({ airport, weight }) => ({ code: airport.code, weight: weight + Number(airport.scanned) / 2 }));
   const heaviest = Math.max(...mentions.map(({ weight }) => weight));
   const [code, ...others] = new Set(
     mentions.flatMap(({ code, weight }) => (weight === heaviest ? code : [])),

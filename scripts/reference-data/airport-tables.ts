@@ -28,7 +28,12 @@ const airportsWhere = (condition: string) =>
 function lineOf(airport: Source) {
   const { code, icao, name, country, lat, lng, elevation, size } = airport;
   const [city = airport.city.replace(/\s*[(,].*/, ''), ...aliases] = NAMES[code]?.split('/') ?? [];
-  const flags = [SCANNED.includes(code) && 's', WATCHED.includes(code) && 'w', FOCUS.includes(code) && 'f', CLOSED.includes(airport) && 'c'];
+  const flags = [
+    SCANNED.includes(code) && 's',
+    WATCHED.includes(code) && 'w',
+    FOCUS.includes(code) && 'f',
+    CLOSED.includes(airport) && 'c',
+  ];
   const cells = [code, icao, name, city, aliases.join('/'), country, lat.toFixed(4), lng.toFixed(4)];
   return [...cells, elevation, zoneOf(airport), size, flags.filter(Boolean).join('')]
     .map((cell) => String(cell).replace(/[;`\\]/g, ' '))

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoints } from '../api/endpoint.ts';
-import { byId, airportCode, id, instant, optionalText, requiredText } from '../api/schemas.ts';
+import { airportCode, byId, id, instant, optionalText, requiredText } from '../api/schemas.ts';
 import { language, memberSummary, role } from './member.ts';
 
 export const profileChange = z

@@ -1,6 +1,14 @@
 import { z } from 'zod';
 import type { Endpoints } from '../api/endpoint.ts';
-import { byId, airportCode, optionalText, pageOf, pageQuery, queryFlag, queryNumber } from '../api/schemas.ts';
+import {
+  airportCode,
+  byId,
+  optionalText,
+  pageOf,
+  pageQuery,
+  queryFlag,
+  queryNumber,
+} from '../api/schemas.ts';
 import {
   livery,
   liveryInput,

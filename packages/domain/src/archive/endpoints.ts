@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoints } from '../api/endpoint.ts';
-import { day, airportCode, id, pageOf, pageQuery, point, queryFlag, queryNumber } from '../api/schemas.ts';
+import { airportCode, day, id, pageOf, pageQuery, point, queryFlag, queryNumber } from '../api/schemas.ts';
 import { entry, MAX_ENTRIES_AT_ONCE } from '../logbook/entry.ts';
 
 const latitude = queryNumber.min(-90).max(90);

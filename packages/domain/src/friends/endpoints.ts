@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { memberSummary } from '../account/member.ts';
 import type { Endpoints } from '../api/endpoint.ts';
-import { byId, airportCode, requiredText } from '../api/schemas.ts';
+import { airportCode, byId, requiredText } from '../api/schemas.ts';
 
 /** As the caller sees it: they `sent` a request, or `received` one. */
 const friendship = z.enum(['none', 'sent', 'received', 'friends']);

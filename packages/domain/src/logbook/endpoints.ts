@@ -3,9 +3,9 @@ import { airlineCode, typeCode } from '../aircraft/codes.ts';
 import { registration } from '../aircraft/registration.ts';
 import type { Endpoints } from '../api/endpoint.ts';
 import {
+  airportCode,
   byId,
   day,
-  airportCode,
   id,
   instant,
   optionalText,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { airlineCode, typeCode } from '../aircraft/codes.ts';
 import { parseRegistration, registration } from '../aircraft/registration.ts';
-import { day, airportCode, id, optionalText, point } from '../api/schemas.ts';
+import { airportCode, day, id, optionalText, point } from '../api/schemas.ts';
 
 export const MAX_NOTE = 2000;
 export const MAX_WORDS = 120;

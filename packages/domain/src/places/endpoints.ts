@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineBroadcast } from '../api/broadcast.ts';
 import type { Endpoints } from '../api/endpoint.ts';
-import { byId, airportCode, id } from '../api/schemas.ts';
+import { airportCode, byId, id } from '../api/schemas.ts';
 import { memberPrice, place, placeCategory, placeSource, priceInput } from './place.ts';
 
 export const placesRefreshed = defineBroadcast<{ airport: string }>('places.refreshed');

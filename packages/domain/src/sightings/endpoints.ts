@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { registration } from '../aircraft/registration.ts';
 import type { Endpoints } from '../api/endpoint.ts';
-import { byId, airportCode, instant, pageOf, pageQuery, queryNumber } from '../api/schemas.ts';
+import { airportCode, byId, instant, pageOf, pageQuery, queryNumber } from '../api/schemas.ts';
 import { direction } from './flight-record.ts';
 import { flightSource, listedSighting, sighting } from './sighting.ts';
 

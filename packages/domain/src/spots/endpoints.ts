@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoints } from '../api/endpoint.ts';
-import { byId, day, airportCode, instant, point, queryNumber, requiredText } from '../api/schemas.ts';
+import { airportCode, byId, day, instant, point, queryNumber, requiredText } from '../api/schemas.ts';
 import { advice } from './forecast/advice.ts';
 import { dayPlan } from './forecast/day-plan.ts';
 import { runwayHabits } from './forecast/habits.ts';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { memberSummary } from '../account/member.ts';
-import { day, airportCode, id, instant } from '../api/schemas.ts';
+import { airportCode, day, id, instant } from '../api/schemas.ts';
 import { parseFlightNumber } from '../sightings/flight-number.ts';
 import { direction } from '../sightings/flight-record.ts';
 

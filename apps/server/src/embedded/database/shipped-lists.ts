@@ -45,7 +45,11 @@ const airportList = () =>
       elevation_feet: elevationFeet,
       time_zone: timeZone,
     })),
-    { size: 'greatest(known.size, excluded.size)', scanned: 'known.scanned or excluded.scanned', watched: 'known.watched or excluded.watched' },
+    {
+      size: 'greatest(known.size, excluded.size)',
+      scanned: 'known.scanned or excluded.scanned',
+      watched: 'known.watched or excluded.watched',
+    },
   );
 
 const airlineList = () =>

@@ -10,10 +10,25 @@ const METRES_PER_DEGREE = 111_000;
 export const selectAirports = (db: Db) =>
   db
     .selectFrom('airports')
-    .select(['code', 'icao', 'name', 'city', 'country', 'lat', 'lng', 'timeZone', 'scanned', 'watched', 'closed'])
-.select(sql<string | null>`nullif(code, icao)`.as('iata'));
+    .select([
+      'code',
+      'icao',
+      'name',
+      'city',
+      'country',
+      'lat',
+      'lng',
+      'timeZone',
+      'scanned',
+      'watched',
+      'closed',
+    ])
+    .select(sql<string | null>`nullif(code, icao)`.as('iata'));
 
-export function searchAirports(db: Db, { q, scanned, watched }: { q: string; scanned?: boolean; watched?: boolean }) {
+export function searchAirports(
+  db: Db,
+  { q, scanned, watched }: { q: string; scanned?: boolean; watched?: boolean },
+) {
   const isCode = sql<boolean>`${q.toUpperCase()} in (code, icao)`;
   return selectAirports(db)
     .$if(scanned || !(q || watched), (query) => query.where('scanned', '=', true))

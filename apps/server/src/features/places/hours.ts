@@ -47,7 +47,8 @@ const wallClock = (date: Date) =>
  */
 export async function hoursReader({ code, lat, lng, country, timeZone }: PlaceAirport, now: Date) {
   const { default: OpeningHours } = await import('opening_hours');
-  const state = Object.entries(AIRPORTS_BY_STATE).find(([, codes]) => codes.split(' ').includes(code))?.[0] ?? '';
+  const state =
+    Object.entries(AIRPORTS_BY_STATE).find(([, codes]) => codes.split(' ').includes(code))?.[0] ?? '';
   const location: nominatim_object = {
     lat,
     lon: lng,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { day, airportCode, instant } from '../../api/schemas.ts';
+import { airportCode, day, instant } from '../../api/schemas.ts';
 import { listedSighting } from '../../sightings/sighting.ts';
 import { advice, rankedSpot, runwayChoice } from './advice.ts';
 

@@ -63,6 +63,9 @@ ALTER TABLE "public"."airports"
 ALTER TABLE "public"."airports"
   ADD COLUMN "watched" boolean NOT NULL DEFAULT false;
 
+ALTER TABLE "public"."attachments"
+  ADD COLUMN "upload_session" text;
+
 ALTER TABLE "public"."liveries"
   ADD COLUMN "extent" text;
 
@@ -181,6 +184,23 @@ CREATE OR REPLACE FUNCTION private.livery_on (
   limit 1
 $function$;
 
+CREATE OR REPLACE FUNCTION private.remove_attachment_files()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  -- Once more when every upload URL has expired and every running job has ended.
+  perform private.enqueue(
+    'attachments.remove',
+    jsonb_build_object('id', old.id, 'folder', old.folder, 'session', old.upload_session),
+    private.now() + pause
+  )
+  from unnest('{0,2 hours}'::interval[]) as pause;
+  return null;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.search_words (
   words text
 )
@@ -283,6 +303,14 @@ CREATE INDEX aircraft_icao24_idx ON public.aircraft USING btree (icao24);
 
 CREATE INDEX airports_code_idx ON public.airports USING btree (code)
   WHERE scanned;
+
+CREATE INDEX attachments_arriving ON public.attachments USING btree (folder)
+  WHERE ((status = 'uploading'::text) AND (upload_session IS NOT NULL));
+
+CREATE POLICY "take_back" ON "public"."attachments"
+  FOR DELETE
+  TO "authenticated"
+  USING (((owner_id = ( SELECT auth.uid() AS uid)) AND (post_id IS NULL) AND (uses = 0)));
 
 CREATE POLICY "read" ON "public"."legs"
   FOR SELECT

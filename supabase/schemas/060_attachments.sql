@@ -16,6 +16,8 @@ create table public.attachments (
   cover_time_ms integer check (cover_time_ms >= 0),
   camera jsonb check (jsonb_typeof(camera) = 'object' and length(camera::text) <= 2000),
   status text not null default 'uploading' check (status in ('uploading', 'processing', 'ready', 'failed')),
+  -- Names the storage's resumable upload. A post with one is finished by its last byte.
+  upload_session text,
   failure text check ((failure is not null) = (status = 'failed')),
   -- Counted before the work, so that a file that kills the worker is given up too.
   attempts smallint not null default 0,
@@ -43,6 +45,7 @@ create table public.attachments (
 );
 create index on public.attachments (owner_id, created_at);
 create index attachments_unused on public.attachments (created_at) where uses = 0 and post_id is null;
+create index attachments_arriving on public.attachments (folder) where status = 'uploading' and upload_session is not null;
 
 call private.declare_member_data('public.attachments', 'owner_id = $1');
 grant select, insert (id, purpose, kind, bytes, cover_time_ms) on public.attachments to authenticated;
@@ -50,6 +53,8 @@ create policy read on public.attachments for select to authenticated using (owne
 create policy announce on public.attachments for insert to authenticated with check (
   owner_id = (select auth.uid()) and (purpose not in ('lounge', 'ad') or (select private.is_admin()))
 );
+create policy take_back on public.attachments for delete to authenticated
+  using (owner_id = (select auth.uid()) and post_id is null and uses = 0);
 
 create function private.limit_daily_uploads() returns trigger
 language plpgsql security definer set search_path = '' as $$
@@ -70,7 +75,11 @@ create function private.remove_attachment_files() returns trigger
 language plpgsql security definer set search_path = '' as $$
 begin
   -- Once more when every upload URL has expired and every running job has ended.
-  perform private.enqueue('attachments.remove', jsonb_build_object('id', old.id, 'folder', old.folder), private.now() + pause)
+  perform private.enqueue(
+    'attachments.remove',
+    jsonb_build_object('id', old.id, 'folder', old.folder, 'session', old.upload_session),
+    private.now() + pause
+  )
   from unnest('{0,2 hours}'::interval[]) as pause;
   return null;
 end $$;

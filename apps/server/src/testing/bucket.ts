@@ -1,9 +1,11 @@
-import { createHash, generateKeyPairSync, verify } from 'node:crypto';
+import { createHash, generateKeyPairSync, randomUUID, verify } from 'node:crypto';
 import { Hono } from 'hono';
 import { serveOnLoopback } from './loopback.ts';
 
 const BUCKET = 'spotter-media';
 const KEYS_PER_PAGE = 3;
+/** A resumable upload that breaks off keeps whole blocks only. */
+const BLOCK_BYTES = 256 * 1024;
 const GENERATION = { 'x-goog-generation': '1' };
 
 const refuse = (status: number, code: string) =>
@@ -41,11 +43,39 @@ function stringToSign(request: Request) {
 export async function startBucket(now: () => Date) {
   const { publicKey, privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
   const objects = new Map<string, { bytes: ArrayBuffer; type: string }>();
+  const sessions = new Map<string, { key: string; held: Buffer; done?: boolean }>();
   const state: { fault?: () => Response } = {};
 
+  async function continueSession(id: string, request: Request) {
+    const session = sessions.get(id);
+    if (!session) return refuse(404, 'NoSuchUpload');
+    if (request.method === 'DELETE') return new Response(null, { status: sessions.delete(id) ? 204 : 404 });
+    const [, first, total] =
+      /^bytes (?:(\d+)-\d+|\*)\/(\d+)$/.exec(request.headers.get('content-range') ?? '') ?? [];
+    if (!total || Number(first) > session.held.length) return refuse(400, 'InvalidArgument');
+    if (first && request.body && !session.done) {
+      let bytes = session.held.subarray(0, Number(first));
+      for await (const chunk of request.body) {
+        bytes = Buffer.concat([bytes, chunk]);
+        session.held = bytes.subarray(0, bytes.length - (bytes.length % BLOCK_BYTES));
+      }
+      if (bytes.length === Number(total)) {
+        if (objects.has(session.key)) return refuse(412, 'PreconditionFailed');
+        session.done = true;
+        objects.set(session.key, { bytes: new Uint8Array(bytes).buffer, type: 'application/octet-stream' });
+      }
+    }
+    const { length } = session.held;
+    if (session.done) return new Response(null, { headers: GENERATION });
+    return new Response(null, { status: 308, headers: length ? { range: `bytes=0-${length - 1}` } : {} });
+  }
+
   const app = new Hono()
+    .onError(() => refuse(400, 'IncompleteBody'))
     .use(async ({ req }, next) => {
       if (state.fault) return state.fault();
+      const sessionId = req.query('upload_id');
+      if (sessionId) return continueSession(sessionId, req.raw);
       const {
         'X-Goog-Date': date = '',
         'X-Goog-Expires': seconds,
@@ -69,6 +99,11 @@ export async function startBucket(now: () => Date) {
     .all(`/${BUCKET}/:key{.+}`, async (http) => {
       const key = http.req.param('key');
       const object = objects.get(key);
+      if (http.req.method === 'POST' && http.req.header('x-goog-resumable') === 'start') {
+        const id = randomUUID();
+        sessions.set(id, { key, held: Buffer.alloc(0) });
+        return http.body(null, 201, { location: `${http.req.url.split('?')[0]}?upload_id=${id}` });
+      }
       if (http.req.method === 'PUT') {
         if (!http.req.header('content-length')) return refuse(411, 'MissingContentLength');
         const bytes = await http.req.arrayBuffer();

@@ -59,6 +59,9 @@ export const fileToUpload = z
 /** PUT the bytes to `url` with exactly these headers. A 412 means that they are already there. */
 export const uploadTarget = z.object({ url: z.string(), headers: z.record(z.string(), z.string()) });
 
+/** Send the file from `offset` to its end in one request, with exactly these headers. After a break, ask again. */
+export const uploadRest = uploadTarget.extend({ method: z.enum(['PATCH', 'PUT']), offset: z.number() });
+
 export const attachmentUpload = attachment.extend({
   failure: attachmentFailure.nullable(),
   /** Null once the bytes are stored. */
@@ -70,4 +73,5 @@ export type AttachmentFailure = z.infer<typeof attachmentFailure>;
 export type AttachmentUpload = z.infer<typeof attachmentUpload>;
 export type Camera = z.infer<typeof camera>;
 export type FileToUpload = z.infer<typeof fileToUpload>;
+export type UploadRest = z.infer<typeof uploadRest>;
 export type UploadTarget = z.infer<typeof uploadTarget>;

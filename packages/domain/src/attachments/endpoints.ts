@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Endpoints } from '../api/endpoint.ts';
 import { byId } from '../api/schemas.ts';
-import { attachmentUpload, fileToUpload } from './attachment.ts';
+import { attachmentUpload, fileToUpload, uploadRest } from './attachment.ts';
 import { ATTACHMENT_PURPOSES, KINDS_BY_PURPOSE } from './limits.ts';
 
 const newAttachment = fileToUpload
@@ -19,6 +19,17 @@ export const attachmentEndpoints = {
     body: newAttachment,
     response: attachmentUpload,
     limit: { count: 300, seconds: 3600 },
+  },
+  'POST /attachments/:id/resume': {
+    summary: 'How to send what is missing of an announced file; its post is then finished by its last byte',
+    access: 'member',
+    params: byId,
+    response: z.object({ rest: uploadRest.nullable() }),
+  },
+  'DELETE /attachments/:id': {
+    summary: 'Take back an own file that nothing uses',
+    access: 'member',
+    params: byId,
   },
   'POST /attachments/:id/finish': {
     summary: 'Start processing an uploaded file; refused with `upload_incomplete` until it is stored',

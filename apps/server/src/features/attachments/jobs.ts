@@ -6,7 +6,15 @@ import { storage } from '../../services/storage/index.ts';
 import { MAX_ATTEMPTS, renderFirst } from './processing/first-rendition.ts';
 import { addHigherRungs, addLargeSizes } from './processing/later-renditions.ts';
 import { removeLeftWorkspaces } from './processing/workspace.ts';
-import { audioJob, higherRungsJob, largeSizesJob, pictureJob, removeJob, videoJob } from './queue.ts';
+import {
+  audioJob,
+  higherRungsJob,
+  largeSizesJob,
+  pictureJob,
+  removeJob,
+  videoJob,
+  type Removal,
+} from './queue.ts';
 
 export { ffmpeg, input, WITHOUT_METADATA } from './processing/ffmpeg.ts';
 export { renderFirst };
@@ -14,7 +22,8 @@ export { renderFirst };
 const ABANDONED_AFTER_MS = 7 * DAY_MS;
 const HOUR_SECONDS = 3600;
 
-async function removeFiles({ db, use }: Context, { id, folder }: { id: string; folder: string }) {
+async function removeFiles({ db, use }: Context, { id, folder, session }: Removal) {
+  if (session) await use(storage).cancelUpload(session);
   // An outbox that was offline for long announces a swept file again, under the same id.
   const reborn = await db.selectFrom('attachments').select('folder').where('id', '=', id).executeTakeFirst();
   if (reborn?.folder !== folder) await use(storage).remove(folder);

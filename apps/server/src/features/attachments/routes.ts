@@ -3,6 +3,7 @@ import { attachmentEndpoints } from '@spotter/domain/attachments/endpoints';
 import type { Db } from '../../core/database/connect.ts';
 import { afterCommit, implement } from '../../core/http/implement.ts';
 import { linkToOriginal } from './original.ts';
+import { resumeUpload } from './resume.ts';
 import { selectAttachments } from './rows.ts';
 import { serveFile } from './serve.ts';
 import { refuseUnlessStored, startProcessing, toUpload } from './uploads.ts';
@@ -22,6 +23,12 @@ export const attachmentRoutes = implement(attachmentEndpoints, {
     }
     return afterCommit((context) => toUpload(context, row));
   },
+  'POST /attachments/:id/resume': async ({ db, params }) => {
+    const row = await readOwn(db, params.id);
+    return afterCommit(async (context) => ({ rest: await resumeUpload(context, row) }));
+  },
+  'DELETE /attachments/:id': ({ db, params }) =>
+    db.deleteFrom('attachments').where('id', '=', params.id).execute(),
   'POST /attachments/:id/finish': async ({ db, params }) => {
     const row = await readOwn(db, params.id);
     if (row.postId) throw new ApiError('conflict', 'This file is finished with its post.');

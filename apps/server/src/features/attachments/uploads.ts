@@ -8,8 +8,14 @@ import { toAttachment } from './present.ts';
 import { FIRST_JOB } from './queue.ts';
 import { originalKey, type AttachmentRow } from './rows.ts';
 
-const isStored = async ({ use }: Context, row: AttachmentRow) =>
-  row.status !== 'uploading' || (await use(storage).size(originalKey(row))) !== null;
+export async function isStored({ use }: Context, row: AttachmentRow) {
+  if (row.status !== 'uploading') return true;
+  const size = await use(storage).size(originalKey(row));
+  if (size === null || size <= row.bytes) return size !== null;
+  // Cloud Storage does not promise to hold a resumable upload to the signed size.
+  await use(storage).remove(originalKey(row));
+  return false;
+}
 
 /** A file as its owner sees it, with a fresh upload URL while its bytes are missing. */
 export async function toUpload(context: Context, row: AttachmentRow): Promise<AttachmentUpload> {

@@ -5,9 +5,12 @@ import { DAY_MS } from '@spotter/domain/time/units';
 import type { Context } from '../../core/context.ts';
 import type { Settings } from '../../core/settings/index.ts';
 import { fileResponse } from './disk-file.ts';
+import { settlePart } from './disk-resumable.ts';
 import { UPLOAD_URL_SECONDS, type Storage } from './storage.ts';
 
 export const DISK_PATH = '/storage';
+export const TUS_PATH = `${DISK_PATH}/tus`;
+const TUS_HEADERS = { 'tus-resumable': '1.0.0', 'content-type': 'application/offset+octet-stream' };
 
 /** No segment starts with a dot, so a key cannot leave the folder. */
 const SAFE_KEY = /^(\w[\w.-]*\/)*(\w[\w.-]*)?$/;
@@ -18,7 +21,7 @@ export function fileOf(settings: Settings, key: string) {
 }
 
 export interface Grant {
-  method: 'GET' | 'PUT';
+  method: 'GET' | 'PUT' | 'PATCH';
   key: string;
   /** Epoch seconds. */
   expires: number;
@@ -26,6 +29,8 @@ export interface Grant {
   /** The name of a download. */
   saveAs?: string;
 }
+
+export const pathFor = (method: Grant['method']) => (method === 'PATCH' ? TUS_PATH : DISK_PATH);
 
 export const signatureOf = (settings: Settings, { method, key, expires, maxBytes, saveAs }: Grant) =>
   createHmac('sha256', settings.SIGNING_SECRET)
@@ -74,20 +79,29 @@ export async function removeLeftPartials(settings: Settings) {
 
 export function diskStorage({ settings, clock }: Context): Storage {
   function signedUrl(grant: Grant) {
-    const size = grant.method === 'PUT' ? `&maxBytes=${grant.maxBytes}` : '';
+    const size = grant.method === 'GET' ? '' : `&maxBytes=${grant.maxBytes}`;
     const name = grant.saveAs ? `&saveAs=${encodeURIComponent(grant.saveAs)}` : '';
     const query = `expires=${grant.expires}${size}${name}&signature=${signatureOf(settings, grant)}`;
-    return `${settings.PUBLIC_URL}${DISK_PATH}/${grant.key}?${query}`;
+    return `${settings.PUBLIC_URL}${pathFor(grant.method)}/${grant.key}?${query}`;
+  }
+
+  function uploadUrl(method: Grant['method'], key: string, maxBytes: number) {
+    const expires = Math.floor(clock.now().getTime() / 1000) + UPLOAD_URL_SECONDS;
+    return signedUrl({ method, key, expires, maxBytes });
   }
 
   return {
     async uploadTarget(key, { contentType, maxBytes }) {
-      const expires = Math.floor(clock.now().getTime() / 1000) + UPLOAD_URL_SECONDS;
-      return {
-        url: signedUrl({ method: 'PUT', key, expires, maxBytes }),
-        headers: { 'content-type': contentType },
-      };
+      return { url: uploadUrl('PUT', key, maxBytes), headers: { 'content-type': contentType } };
     },
+    async resumeUpload(key, bytes) {
+      const offset = await settlePart(fileOf(settings, key), bytes);
+      const headers = { ...TUS_HEADERS, 'upload-offset': String(offset) };
+      const rest = { method: 'PATCH', url: uploadUrl('PATCH', key, bytes), headers, offset } as const;
+      return { session: 'tus', rest: offset < bytes ? rest : null };
+    },
+    // All that there is of it lies in its folder.
+    async cancelUpload() {},
     async downloadUrl(key, { expiresAt, saveAs } = {}) {
       const end = expiresAt?.getTime() ?? (Math.floor(clock.now().getTime() / DAY_MS) + 2) * DAY_MS;
       return signedUrl({ method: 'GET', key, expires: Math.floor(end / 1000), maxBytes: 0, saveAs });

@@ -2,26 +2,36 @@ import { createPrivateKey, randomUUID } from 'node:crypto';
 import { open, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { ApiError } from '@spotter/domain/api/errors';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@spotter/domain/time/units';
 import type { Context } from '../../core/context.ts';
 import { UserError } from '../../core/user-error.ts';
 import { readText } from '../fetch-json.ts';
+import {
+  ANSWER_TIMEOUT_MS,
+  arrivedIn,
+  cancelSession,
+  openSession,
+  restOf,
+  unavailable,
+} from './gcs-sessions.ts';
 import { signUrl, type UnsignedRequest } from './gcs-signing.ts';
 import { contentTypeOf, FILE_CACHING, savedAs, UPLOAD_URL_SECONDS, type Storage } from './storage.ts';
 
-const ANSWER_TIMEOUT_MS = 15_000;
 const TRANSFER_TIMEOUT_MS = 20 * MINUTE_MS;
 const DELETES_AT_ONCE = 16;
 
 type Body = Parameters<Storage['write']>[1];
 type Extras = Partial<Pick<UnsignedRequest, 'query' | 'headers' | 'at' | 'seconds'>>;
 
-const unavailable = (why: string) => new ApiError('unavailable', `Cloud Storage ${why}.`);
-
 /** Keys hold only letters, digits and `_.-/`, so nothing in them is escaped. */
 const elements = (xml: string, name: string) =>
   [...xml.matchAll(new RegExp(`<${name}>([^<]*)</${name}>`, 'g'))].map(([, text]) => text as string);
+
+const uploadHeaders = (contentType: string, maxBytes: number) => ({
+  'content-type': contentType,
+  'x-goog-content-length-range': `1,${maxBytes}`,
+  'x-goog-if-generation-match': '0',
+});
 
 /** A signed request may be refused without a Content-Length, so a stream is written out to learn its length. */
 async function withLength(
@@ -106,14 +116,38 @@ export function cloudStorage({ settings, clock }: Context): Storage {
     return [...elements(xml, 'Key'), ...(next ? await list(folder, next) : [])];
   }
 
+  async function size(key: string) {
+    const { ok, headers } = await call('HEAD', key);
+    return ok ? Number(headers.get('content-length')) : null;
+  }
+
+  /** A restored backup can name the sessions of another storage. */
+  const isOurs = (session: string | null): session is string =>
+    Boolean(session?.startsWith(`${origin}/${bucket}/`));
+
+  function open(key: string, bytes: number) {
+    const headers = { ...uploadHeaders(contentTypeOf(key), bytes), 'x-goog-resumable': 'start' };
+    // A session lets only the origin that has opened it read its answers.
+    const page = new URL(settings.PUBLIC_URL).origin;
+    return openSession(signed('POST', key, { headers }), { ...headers, origin: page });
+  }
+
   return {
     async uploadTarget(key, { contentType, maxBytes }) {
-      const headers = {
-        'content-type': contentType,
-        'x-goog-content-length-range': `1,${maxBytes}`,
-        'x-goog-if-generation-match': '0',
-      };
+      const headers = uploadHeaders(contentType, maxBytes);
       return { url: signed('PUT', key, { headers }), headers };
+    },
+    async resumeUpload(key, bytes, known) {
+      if (isOurs(known)) {
+        const offset = await arrivedIn(known, bytes);
+        if (offset !== null) return { session: known, rest: restOf(known, offset, bytes) };
+        if ((await size(key)) !== null) return { session: known, rest: null };
+      }
+      const session = await open(key, bytes);
+      return { session, rest: restOf(session, 0, bytes) };
+    },
+    async cancelUpload(session) {
+      if (isOurs(session)) await cancelSession(session);
     },
     async downloadUrl(key, { expiresAt, saveAs } = {}) {
       const query = saveAs ? { 'response-content-disposition': savedAs(saveAs) } : undefined;
@@ -125,10 +159,7 @@ export function cloudStorage({ settings, clock }: Context): Storage {
         status: 302,
         headers: { location: signed('GET', key, steady(HOUR_MS)), 'cache-control': 'private, max-age=3000' },
       }),
-    async size(key) {
-      const { ok, headers } = await call('HEAD', key);
-      return ok ? Number(headers.get('content-length')) : null;
-    },
+    size,
     read,
     async localPath(key, scratchFolder) {
       const path = join(scratchFolder, 'download');

@@ -1,10 +1,18 @@
-import type { UploadTarget } from '@spotter/domain/attachments/attachment';
+import type { UploadRest, UploadTarget } from '@spotter/domain/attachments/attachment';
 import { getMimeType, mimes } from 'hono/utils/mime';
 
 /** Keys look like `<area>/<member id>/…`. A key's extension gives the type that it is served with. */
 export interface Storage {
   /** For one PUT. A second one is answered 412, so that a checked file cannot be swapped. */
   uploadTarget(key: string, file: { contentType: string; maxBytes: number }): Promise<UploadTarget>;
+  /** Goes on with `session`, or opens one if that has ended. There is no rest once the file is whole. */
+  resumeUpload(
+    key: string,
+    bytes: number,
+    session: string | null,
+  ): Promise<{ session: string; rest: UploadRest | null }>;
+  /** Once its folder is removed too, nothing of the upload is left and no more of it is taken. */
+  cancelUpload(session: string): Promise<void>;
   /** Without `expiresAt`, the link stays the same for a day, so that caches work, and lasts one more. */
   downloadUrl(key: string, options?: { expiresAt?: Date; saveAs?: string }): Promise<string>;
   /** Answers a request for the file, with its bytes or with a redirect to them. */

@@ -4,6 +4,7 @@ import { newPost } from '@spotter/domain/posts/input';
 import { toNewPost } from '@/features/posts/composer/draft';
 import { draftFormat } from '@/features/posts/composer/draft-format';
 import { outboxFormat } from '@/platform/outbox/format';
+import { undoCallsOf } from '@/platform/outbox/undo';
 import { recordStore } from '@/platform/storage/record-store';
 import { releasedDraft, releasedItems } from './released-records';
 
@@ -25,6 +26,15 @@ test("the release's outbox opens whole, and today's API takes each of its calls"
       expect([key, problem]).toEqual([key, undefined]);
     }
   }
+});
+
+test('an upload of the release may have begun, so discarding it is told to the server', async () => {
+  const begun = (await opened(outboxFormat, releasedItems)).filter((item) => item.begun);
+  expect(begun.flatMap(undoCallsOf).map(({ key }) => key)).toEqual([
+    'DELETE /posts/:id',
+    'DELETE /messages/:id',
+    'DELETE /attachments/:id',
+  ]);
 });
 
 test("the release's drafts make the same post as then, also one that comes back from the outbox", async () => {

@@ -7,8 +7,14 @@ export type ApiKey = keyof Catalog;
 export type ApiRequest<Key extends ApiKey> = RequestOf<Catalog[Key]>;
 export type ApiResponse<Key extends ApiKey> = ResponseOf<Catalog[Key]>;
 
+interface CallOptions {
+  signal?: AbortSignal;
+}
+
 type Arguments<Key extends ApiKey> =
-  object extends ApiRequest<Key> ? [request?: ApiRequest<Key>] : [request: ApiRequest<Key>];
+  object extends ApiRequest<Key>
+    ? [request?: ApiRequest<Key>, options?: CallOptions]
+    : [request: ApiRequest<Key>, options?: CallOptions];
 
 export type ApiClient = <Key extends ApiKey>(key: Key, ...rest: Arguments<Key>) => Promise<ApiResponse<Key>>;
 
@@ -21,7 +27,7 @@ interface RequestParts {
 /** Sends a request to a path below the server's address, with whatever credentials the caller has. */
 export type Transport = (
   path: string,
-  init: { method: string; headers: Record<string, string>; body?: string },
+  init: { method: string; headers: Record<string, string>; body?: string } & CallOptions,
 ) => Promise<Response>;
 
 function pathOf(template: string, { params = {}, query = {} }: RequestParts) {
@@ -47,6 +53,7 @@ export function createApiClient(transport: Transport): ApiClient {
       method,
       headers: parts.body === undefined ? {} : { 'content-type': 'application/json' },
       body: JSON.stringify(parts.body),
+      signal: rest[1]?.signal,
     });
     if (!response.ok) throw await refusalOf(response);
     if (response.status === 204) return undefined as never;

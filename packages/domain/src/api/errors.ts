@@ -7,6 +7,7 @@ const STATUS_BY_CODE = {
   not_found: 404,
   conflict: 409,
   too_large: 413,
+  update_required: 426,
   rate_limited: 429,
   internal: 500,
   unavailable: 503,

@@ -13,7 +13,7 @@ export const useTexts = defineTexts('attachments', {
     file: 'Datei',
     change: 'Änderung',
     discardTitle: 'Nicht senden?',
-    discardMessage: 'Es wird von diesem Gerät gelöscht.',
+    discardMessage: 'Es wird von diesem Gerät gelöscht, und was schon hochgeladen ist, vom Server.',
   },
   en: {
     choosePhoto: 'Choose a photo',
@@ -27,6 +27,6 @@ export const useTexts = defineTexts('attachments', {
     file: 'File',
     change: 'Change',
     discardTitle: 'Do not send it?',
-    discardMessage: 'It will be deleted from this device.',
+    discardMessage: 'It will be deleted from this device, and what is uploaded already from the server.',
   },
 });

@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Trash from 'lucide-react-native/icons/trash';
 import { usePreferences } from '@/platform/device/preferences';
 import { useFormat } from '@/platform/language/format';
-import { discard, useOutbox, type OutboxItem } from '@/platform/outbox';
+import { discard, isUndo, useOutbox, type OutboxItem } from '@/platform/outbox';
 import { IconButton } from '@/ui/controls/icon-button';
 import { Switch } from '@/ui/controls/switch';
 import { Card } from '@/ui/layout/card';
@@ -42,7 +42,9 @@ function UnsentItem({ item }: { item: OutboxItem }) {
           </Text>
           <UploadStatus item={item} />
         </VStack>
-        <IconButton icon={Trash} label={`${common('discard')}: ${label}`} onPress={askToDiscard} />
+        {!isUndo(item) && (
+          <IconButton icon={Trash} label={`${common('discard')}: ${label}`} onPress={askToDiscard} />
+        )}
       </HStack>
     </Card>
   );

@@ -20,14 +20,16 @@ export function useAttachment(purpose: Purpose, onReady: (attachment: Attachment
 
   useEffect(() => {
     if (!id) return;
+    let isSent = false;
     const stop = onSent((sent, answer) => {
       if (sent.id !== id) return;
+      isSent = true;
       if (answer) finish(answer as Attachment);
       else api('GET /attachments/:id', { params: { id } }).then(finish, toast.error);
     });
     return () => {
       stop();
-      void discard(id);
+      if (!isSent) void discard(id);
     };
   }, [id]);
 

@@ -9,6 +9,7 @@ import {
 } from '@tanstack/react-query';
 import { useState } from 'react';
 import { toast } from '../device/toast';
+import { useElapsed } from '../hooks/use-elapsed';
 import { api } from '../server/api';
 import { queryClient } from './query-client';
 
@@ -53,9 +54,11 @@ export function useApiQuery<Key extends ApiKey>(key: Key, ...[request, options]:
   });
 }
 
+const FORM_PATIENCE_MS = 1500;
+
 /**
  * What a form starts from. An old answer would undo, on saving, what was changed since, so it counts only when the
- * server cannot be reached. Once there is data it stays, and the form with it.
+ * server does not answer soon. Once there is data it stays, and the form with it.
  */
 export function useApiQueryToEdit<Key extends ApiKey>(
   key: Key,
@@ -65,8 +68,9 @@ export function useApiQueryToEdit<Key extends ApiKey>(
   const { offline, ...rest } = options ?? {};
   const query = useApiQuery(key, ...([request, { ...rest, staleTime: 0 }] as QueryArguments<Key>));
   const [data, setData] = useState<ApiResponse<Key>>();
-  const known = query.data ?? (query.isPaused ? offline : undefined);
-  if (!data && known && (query.isFetchedAfterMount || query.isPaused)) setData(known);
+  const isCutOff = useElapsed(FORM_PATIENCE_MS) || query.isPaused;
+  const known = query.data ?? (isCutOff ? offline : undefined);
+  if (!data && known && (query.isFetchedAfterMount || isCutOff)) setData(known);
   return { ...query, data };
 }
 

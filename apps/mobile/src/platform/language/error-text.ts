@@ -36,6 +36,7 @@ defineErrorTexts({
     internal: 'Das hat nicht geklappt.',
     unavailable: 'Der Dienst ist gerade nicht erreichbar. Versuch es gleich noch mal.',
     storage_full: 'Auf dem Server ist kein Platz mehr. Versuch es später noch mal.',
+    update_required: 'Diese App ist zu alt für den Server. Aktualisiere sie; Ungesendetes bleibt erhalten.',
     offline: 'Keine Verbindung. Versuch es noch mal, sobald du Netz hast.',
   },
   en: {
@@ -51,6 +52,7 @@ defineErrorTexts({
     internal: 'That did not work.',
     unavailable: 'The service cannot be reached right now. Try again in a moment.',
     storage_full: 'The server has run out of space. Try again later.',
+    update_required: 'This app is too old for the server. Update it; what is unsent is kept.',
     offline: 'No connection. Try again once you are online.',
   },
 });

@@ -2,8 +2,10 @@ import { ApiError } from '@spotter/domain/api/errors';
 import type { RecordStore } from '../storage/types';
 import { filesOf, type Activity, type NewItem, type OutboxItem, type StoredItem } from './item';
 import { backOffMs, codeOf, givesUp, isWaitedOut, pause } from './retries';
-import { sendItem, type Wire } from './send-item';
+import type { Wire } from './send-file';
+import { sendItem } from './send-item';
 import type { otherTabs } from './tabs';
+import { isUndo, undoCallsOf, undoItemsOf, undoLaneOf } from './undo';
 
 export interface Connection {
   online: boolean;
@@ -45,7 +47,9 @@ export function createOutbox({ records, ...ports }: OutboxPorts) {
   }
 
   const nextIn = (lane: string) =>
-    stopped ? undefined : items.find((item) => item.lane === lane && !item.failed && !waitsFor(item));
+    stopped || items.some((item) => item.lane === undoLaneOf(lane))
+      ? undefined
+      : items.find((item) => item.lane === lane && !item.failed && !waitsFor(item));
 
   function viewOf(item: StoredItem): OutboxItem {
     const activity = attempts.get(item.id)?.activity;
@@ -61,9 +65,7 @@ export function createOutbox({ records, ...ports }: OutboxPorts) {
     const before = shown.get(item.id);
     const isSame =
       before?.createdAt === view.createdAt &&
-      (['status', 'waitsFor', 'error', 'attempts', 'handedOver'] as const).every(
-        (name) => before[name] === view[name],
-      ) &&
+      (['status', 'waitsFor', 'error', 'attempts'] as const).every((name) => before[name] === view[name]) &&
       (!activity || before.sentBytes === activity.sentBytes);
     return isSame ? before : view;
   }
@@ -102,6 +104,7 @@ export function createOutbox({ records, ...ports }: OutboxPorts) {
   }
 
   const reload = () => inTurn();
+  const nextCreatedAt = () => Math.max(Date.now(), (items.at(-1)?.createdAt ?? 0) + 1);
 
   /** The stored item, unless it was discarded or replaced meanwhile. */
   const current = ({ id, createdAt }: StoredItem) =>
@@ -126,15 +129,15 @@ export function createOutbox({ records, ...ports }: OutboxPorts) {
     const { signal } = running.controller;
     attempts.set(item.id, running);
     try {
+      if (!item.begun && undoCallsOf(item).length > 0) await amend(item, { begun: true });
       const answer = await sendItem(item, ports.wire, {
         signal,
         report(activity) {
           running.activity = activity;
           show();
         },
-        beforeFinish: () => amend(item, { handedOver: true }),
       });
-      if (stopped) return 0;
+      if (stopped || !current(item)) return 0;
       await ports.onSent(item, answer);
       if (!stopped) tabs.tell({ sent: item });
       await inTurn(async () => current(item) && remove(item));
@@ -146,7 +149,8 @@ export function createOutbox({ records, ...ports }: OutboxPorts) {
       const counted = item.attempts + (isWaitedOut(error) ? 0 : 1);
       const refusedFiles = cause instanceof ApiError ? Object.keys(cause.fields ?? {}) : [];
       const tried = { error, refusedFiles, attempts: counted, failed: givesUp(error, counted) };
-      await amend(item, tried);
+      // An undo is never kept for a later retry, which could take away what has been sent again since.
+      await (tried.failed && isUndo(item) ? inTurn(() => remove(item)) : amend(item, tried));
       if (tried.failed) {
         ports.onFailed({ ...item, ...tried });
         return 0;
@@ -179,8 +183,7 @@ export function createOutbox({ records, ...ports }: OutboxPorts) {
     /** Resolves once the item is stored, which is before anything is sent. */
     enqueue: (item: NewItem & { id: string }) =>
       inTurn(async () => {
-        const createdAt = Math.max(Date.now(), (items.at(-1)?.createdAt ?? 0) + 1);
-        await records.put({ ...item, createdAt, attempts: 0, error: null, failed: false });
+        await records.put({ ...item, createdAt: nextCreatedAt(), attempts: 0, error: null, failed: false });
         const outdated = items.filter(
           ({ id, lane }) => item.latestOnly && lane === item.lane && id !== item.id,
         );
@@ -191,13 +194,16 @@ export function createOutbox({ records, ...ports }: OutboxPorts) {
       inTurn(async () => {
         const item = items.find((each) => each.id === id);
         if (item?.failed) await records.put({ ...item, attempts: 0, error: null, failed: false });
-        else if (!attempts.get(id)?.activity) attempts.get(id)?.controller.abort();
+        else attempts.get(id)?.controller.abort();
       }),
 
+    /** Also takes back what the server has of it, as soon as there is a signal. */
     discard: (id: string, { keepFiles = false } = {}) =>
       inTurn(async () => {
         const item = items.find((each) => each.id === id);
-        if (item) await remove(item, keepFiles);
+        if (!item) return;
+        if (item.begun) for (const undo of undoItemsOf(item, nextCreatedAt())) await records.put(undo);
+        await remove(item, keepFiles);
       }),
 
     setConnection(next: Connection) {

@@ -14,14 +14,17 @@ import { putFile } from '../storage/device-file';
 import { fileStore } from '../storage/file-store';
 import { recordStore } from '../storage/record-store';
 import { clearRecords, shelf } from '../storage/shelf';
+import { isLeftToSystem } from './background';
 import { createOutbox, type Outbox } from './create-outbox';
 import { outboxFormat } from './format';
 import type { NewItem, OutboxItem, StoredItem } from './item';
 import { watchMobileData } from './metered';
 import { otherTabs } from './tabs';
 import { useOutboxTexts } from './texts';
+import { isUndo } from './undo';
 
 export { call, filesOf, type OutboxItem, type Upload } from './item';
+export { isUndo };
 
 /** `answer` is that of the item's last call, or undefined if another tab has sent it. */
 type SentListener = (item: StoredItem, answer: unknown) => void;
@@ -43,9 +46,10 @@ function start(memberId: string) {
     name: `outbox/${memberId}`,
     records: recordStore(outboxFormat, memberId),
     wire: {
-      call: ({ key, request }) => (api as (key: string, request: unknown) => Promise<unknown>)(key, request),
+      call: ({ key, request }, signal) => api(key, request as never, { signal }),
       open: fileStore.open,
       put: putFile,
+      isLeftToSystem,
     },
     otherTabs,
     dropFile: fileStore.drop,
@@ -132,6 +136,10 @@ export const useUnsentCount = (lanePrefix: string) =>
 /** Such as "Wartet auf Netz", or why the item has failed. */
 export function useStatusText() {
   const texts = useOutboxTexts();
-  return ({ status, waitsFor, error }: OutboxItem) =>
-    status === 'failed' ? `${texts('failed')}. ${textOfCode(error ?? undefined)}` : texts(waitsFor ?? status);
+  return (item: OutboxItem) => {
+    const { status, waitsFor, error } = item;
+    if (status === 'failed') return `${texts('failed')}. ${textOfCode(error ?? undefined)}`;
+    if (isUndo(item)) return texts('undoing');
+    return texts(waitsFor ?? (error === 'update_required' ? 'update' : status));
+  };
 }

@@ -7,7 +7,7 @@ export type Call = { [Key in ApiKey]: { key: Key; request: ApiRequest<Key> } }[A
 export const call = <Key extends ApiKey>(key: Key, request: ApiRequest<Key>) => ({ key, request }) as Call;
 
 export interface Upload {
-  /** Answers with each file's signed URL. Each retry repeats it, which renews the URLs. */
+  /** Announces the files, and answers which of them are missing. Each retry repeats it. */
   start: Call;
   /** From the file store. They are dropped once the item is sent or discarded. */
   files: KeptFile[];
@@ -46,8 +46,8 @@ export interface StoredItem extends NewItem {
   failed: boolean;
   /** The files that it failed on, by id, where the server has named them. */
   refusedFiles?: string[];
-  /** The server may have been told to finish, so that discarding the item no longer stops it. */
-  handedOver?: boolean;
+  /** Some of it may have reached the server, so that discarding it has to take that back. */
+  begun?: boolean;
 }
 
 export interface Activity {

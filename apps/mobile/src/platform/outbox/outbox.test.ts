@@ -28,26 +28,41 @@ function post(fileIds: string[]) {
 /** A device's storage and a server, which both outlive the app. */
 function world() {
   const disk = new Map<string, StoredItem>();
-  const stored = new Set<string>();
+  const arrived = new Map<string, number>();
   let signatures = 0;
   const state = {
     items: [] as OutboxItem[],
     sent: [] as string[],
     dropped: [] as string[],
     puts: [] as string[],
+    calls: [] as string[],
+    arrived,
+    inBackground: false,
     processed: { status: 'published' } as object,
     refuse: (_call: Call): unknown => undefined,
     answerPut: async (_url: string) => 200,
+    hangs: (_call: Call) => false,
     launch,
   };
 
-  async function answer(made: Call) {
+  const untilAborted = (signal?: AbortSignal) =>
+    new Promise<never>((_, reject) => signal?.addEventListener('abort', () => reject(new Error('Aborted'))));
+
+  async function answer(made: Call, signal: AbortSignal) {
+    state.calls.push(made.key);
+    if (state.hangs(made)) await untilAborted(signal);
     const refusal = state.refuse(made);
     if (refusal) throw refusal;
     if (made.key === 'POST /posts/:id/finish') return { status: 'processing' };
+    if (made.key === 'POST /attachments/:id/resume') {
+      const { id } = made.request.params;
+      const offset = arrived.get(id) ?? 0;
+      return { rest: offset < 10 ? { url: `${id}?${signatures}`, offset } : null };
+    }
     if (made.key !== 'PUT /posts/:id') return state.processed;
     signatures++;
-    const target = (id: string) => (stored.has(id) ? null : { url: `${id}?${signatures}`, headers: {} });
+    const target = (id: string) =>
+      arrived.get(id) === 10 ? null : { url: `${id}?${signatures}`, headers: {} };
     return { files: made.request.body.files.map(({ id }) => ({ id, upload: target(id) })) };
   }
 
@@ -62,13 +77,14 @@ function world() {
       },
       wire: {
         call: answer,
-        open: async (id) => id,
-        async put(file, { url }) {
-          state.puts.push(url);
-          const status = await state.answerPut(url);
-          if (status === 200) stored.add(file as string);
+        open: async (id, offset) => (offset ? `${id} from ${offset}` : id),
+        async put(file, { url, signal }) {
+          state.puts.push(`${url}${(file as string).replace(/^\w+/, '')}`);
+          const status = await Promise.race([state.answerPut(url), untilAborted(signal)]);
+          if (status === 200) arrived.set(url.split('?')[0], 10);
           return status;
         },
+        isLeftToSystem: () => state.inBackground,
       },
       dropFile: async (id) => void state.dropped.push(id),
       onChange: (items) => (state.items = items),
@@ -82,6 +98,7 @@ function world() {
 }
 
 const never = () => new Promise<number>(() => {});
+const tenSeconds = () => jest.advanceTimersByTimeAsync(10_000);
 const halfAMinute = () => jest.advanceTimersByTimeAsync(30_000);
 
 beforeEach(() => jest.useFakeTimers());
@@ -114,8 +131,8 @@ test('after a kill, only the missing files are sent', async () => {
   device.answerPut = async (url) => (/^[ab]/.test(url) ? 200 : never());
   const first = device.launch();
   await first.enqueue(post(['a', 'b', 'c', 'd', 'e']));
-  await halfAMinute();
-  expect(device.items[0]!.sentBytes).toEqual({ a: 10, b: 10 });
+  await tenSeconds();
+  expect(device.items[0]!.sentBytes).toEqual({ a: 10, b: 10, c: 0, d: 0, e: 0 });
   await first.stop();
 
   Object.assign(device, { puts: [], answerPut: async () => 200 });
@@ -133,7 +150,7 @@ test('a refused URL is renewed three times, then the post fails and keeps its fi
   expect(device.puts).toEqual(['a?1', 'a?2', 'a?3', 'a?4']);
   expect([device.items, device.dropped]).toMatchObject([[{ status: 'failed', error: 'upload_failed' }], []]);
 
-  device.answerPut = async () => 412;
+  device.answerPut = async () => 200;
   await outbox.retry('post');
   await halfAMinute();
   expect(device.sent).toEqual(['post']);
@@ -195,4 +212,100 @@ test('of a switch, only the last position is sent', async () => {
   outbox.setConnection(ONLINE);
   await halfAMinute();
   expect(device.sent).toEqual(['off']);
+});
+
+test('breaks in the signal use up no retry, and each sends only the rest', async () => {
+  const device = world();
+  device.answerPut = async () => {
+    device.arrived.set('a', device.puts.length);
+    if (device.puts.length < 7) throw new Error('The upload broke off.');
+    return 200;
+  };
+  await device.launch().enqueue(post(['a']));
+  await halfAMinute();
+  expect([device.sent, device.puts.length, device.puts.at(-1)]).toEqual([['post'], 7, 'a?1 from 6']);
+});
+
+test('a silent transfer is begun again, unless the system carries it in the background', async () => {
+  const device = world();
+  Object.assign(device, { answerPut: never, inBackground: true });
+  await device.launch().enqueue(post(['a']));
+  await jest.advanceTimersByTimeAsync(600_000);
+  device.inBackground = false;
+  await tenSeconds();
+  expect(device.puts).toHaveLength(1);
+
+  device.answerPut = async () => 200;
+  await halfAMinute();
+  expect([device.puts.length, device.sent]).toEqual([2, ['post']]);
+});
+
+test.each([
+  ['retry', ['1', '2']],
+  ['discard', ['2']],
+])('a call that hangs does not hold its lane past a %s', async (action, sent) => {
+  const device = world();
+  device.hangs = () => device.calls.length === 1;
+  const outbox = device.launch();
+  for (const id of ['1', '2']) await outbox.enqueue(like(id, 'chat'));
+  await tenSeconds();
+  await outbox[action]('1');
+  await tenSeconds();
+  expect(device.sent).toEqual(sent);
+});
+
+test('an app that is too old for the server keeps what it has, for as long as it takes', async () => {
+  const device = world();
+  device.refuse = () => new ApiError('update_required', 'Update the app.');
+  await device.launch().enqueue(like('a'));
+  await jest.advanceTimersByTimeAsync(600_000);
+  expect(device.items).toMatchObject([{ failed: false, attempts: 0 }]);
+});
+
+test('a post discarded during processing is deleted on the server, also offline and after a restart', async () => {
+  const device = world();
+  device.processed = { status: 'processing' };
+  const first = device.launch();
+  await first.enqueue(post(['a']));
+  await tenSeconds();
+  first.setConnection({ online: false, carriesFiles: true });
+  await first.discard('post');
+  await first.stop();
+
+  device.launch();
+  await halfAMinute();
+  expect([device.calls.at(-1), device.sent.includes('post'), device.items]).toEqual([
+    'DELETE /posts/:id',
+    false,
+    [],
+  ]);
+});
+
+test('a stopped post that is sent again is not deleted by its own stop', async () => {
+  const device = world();
+  device.answerPut = never;
+  const outbox = device.launch();
+  await outbox.enqueue(post(['a']));
+  await tenSeconds();
+  device.refuse = ({ key }) => key === 'DELETE /posts/:id' && new ApiError('unavailable', 'Restarting');
+  await outbox.discard('post', { keepFiles: true });
+  await outbox.enqueue(post(['a']));
+  await tenSeconds();
+
+  Object.assign(device, { calls: [], refuse: () => undefined, answerPut: async () => 200 });
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect([device.calls.slice(0, 2), device.sent.at(-1)]).toEqual([
+    ['DELETE /posts/:id', 'PUT /posts/:id'],
+    'post',
+  ]);
+});
+
+test('what has never left the device is discarded without a word to the server', async () => {
+  const device = world();
+  const outbox = device.launch({ online: false, carriesFiles: false });
+  await outbox.enqueue(post(['a']));
+  await outbox.discard('post');
+  outbox.setConnection(ONLINE);
+  await halfAMinute();
+  expect([device.calls, device.dropped]).toEqual([[], ['a']]);
 });

@@ -6,7 +6,7 @@ const FIRST_DELAY_MS = 1000;
 const LONGEST_DELAY_MS = MINUTE_MS;
 
 /** Nothing is wrong with the item, so it waits for as long as it takes. */
-const WAITED_OUT = ['offline', 'unauthorized', 'rate_limited', 'unavailable'];
+const WAITED_OUT = ['offline', 'unauthorized', 'rate_limited', 'unavailable', 'update_required'];
 const RETRIED = ['internal', 'upload_failed', 'upload_incomplete'];
 
 export const codeOf = (error: unknown) => (error instanceof ApiError ? error.code : 'offline');

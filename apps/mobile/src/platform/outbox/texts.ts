@@ -5,6 +5,8 @@ export const useOutboxTexts = defineTexts('outbox', {
   de: {
     network: 'Wartet auf Netz',
     wifi: 'Wartet auf WLAN',
+    update: 'Wartet auf das Update der App',
+    undoing: 'Wird vom Server gelöscht',
     waiting: 'Wartet',
     sending: 'Wird gesendet',
     processing: 'Wird verarbeitet',
@@ -17,6 +19,8 @@ export const useOutboxTexts = defineTexts('outbox', {
   en: {
     network: 'Waiting for a network',
     wifi: 'Waiting for Wi-Fi',
+    update: 'Waiting for the app to be updated',
+    undoing: 'Being deleted from the server',
     waiting: 'Waiting',
     sending: 'Sending',
     processing: 'Processing',

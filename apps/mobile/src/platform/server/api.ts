@@ -1,8 +1,10 @@
-import { createApiClient, type Transport } from '@spotter/domain/api/client';
+import { createApiClient, type ApiClient, type Transport } from '@spotter/domain/api/client';
 import { ApiError } from '@spotter/domain/api/errors';
+import { APP_GENERATION, GENERATION_HEADER } from '@spotter/domain/api/generation';
 import { isAuthRetryableFetchError } from '@supabase/supabase-js';
-import { fetchInTime } from './fetch-in-time';
+import { DEADLINE_MS, withDeadline } from './deadline';
 import { reportUnreachable, unlessOffline } from './online';
+import { useOutdated } from './outdated';
 import { getServerConfig } from './server-config';
 import { getSupabase } from './supabase';
 
@@ -10,10 +12,11 @@ const send: Transport = async (path, init) => {
   const { supabaseUrl, publishableKey } = await getServerConfig();
   const { auth } = await getSupabase();
   const sendAs = (token?: string) =>
-    fetchInTime(`${supabaseUrl}${path}`, {
+    fetch(`${supabaseUrl}${path}`, {
       ...init,
       headers: {
         ...init.headers,
+        [GENERATION_HEADER]: String(APP_GENERATION),
         apikey: publishableKey,
         ...(token && { authorization: `Bearer ${token}` }),
       },
@@ -29,10 +32,29 @@ const send: Transport = async (path, init) => {
   return renewed ? sendAs(renewed.access_token) : response;
 };
 
-/** `api('GET /members/:id', { params: { id } })`. Throws an `ApiError`, with the code `offline` if nothing answers. */
-export const api = createApiClient((path, init) =>
-  send(path, init).catch((error: unknown) => {
-    reportUnreachable();
+const client = createApiClient(send);
+
+/** What a weak signal still carries. */
+const BYTES_PER_MS = 8;
+
+const deadlineOf = ({ body = '' }: { body?: unknown } = {}) =>
+  DEADLINE_MS + JSON.stringify(body).length / BYTES_PER_MS;
+
+/**
+ * `api('GET /members/:id', { params: { id } }, { signal })`. Throws an `ApiError`, with the code `offline` if no
+ * answer comes in time or the caller aborts. A write that ends so may still have arrived.
+ */
+export const api: ApiClient = async (key, ...[request, options]) => {
+  try {
+    return await withDeadline(deadlineOf(request as object), options?.signal, (signal) =>
+      client(key, ...([request, { signal }] as never)),
+    );
+  } catch (error) {
+    if (error instanceof ApiError) {
+      if (error.code === 'update_required') useOutdated.setState(true);
+      throw error;
+    }
+    if (!options?.signal?.aborted) reportUnreachable();
     throw new ApiError('offline', String(error));
-  }),
-);
+  }
+};

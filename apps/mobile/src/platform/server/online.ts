@@ -1,11 +1,12 @@
 import { API_PATH } from '@spotter/domain/api/endpoint';
 import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
+import { fetchInTime } from './deadline';
 import { watchDeviceNetwork } from './device-network';
-import { fetchInTime } from './fetch-in-time';
 import { getServerConfig } from './server-config';
 
 const PROBE_INTERVAL = 3000;
+const PROBE_DEADLINE = 10_000;
 const PATIENCE = 500;
 let probe: ReturnType<typeof setTimeout> | undefined;
 
@@ -37,7 +38,7 @@ export function unlessOffline<Result>(work: Promise<Result>) {
 
 async function serverAnswers() {
   const { supabaseUrl } = await getServerConfig();
-  return (await fetchInTime(`${supabaseUrl}${API_PATH}/health`)).ok;
+  return (await fetchInTime(`${supabaseUrl}${API_PATH}/health`, {}, PROBE_DEADLINE)).ok;
 }
 
 /** Asks the server now, and goes online if it answers. */

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fetchInTime } from './fetch-in-time';
+import { fetchInTime } from './deadline';
 import { serverAddress } from './server-address';
 
 export interface DemoAccount {

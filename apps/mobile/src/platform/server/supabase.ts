@@ -1,5 +1,6 @@
 import { createClient, type SupabaseClient } from '@supabase/supabase-js';
 import { sessionStorage } from '../session/session-storage';
+import { fetchInTime } from './deadline';
 import { reportUnreachable, whenOnline } from './online';
 import { getServerConfig } from './server-config';
 
@@ -9,10 +10,10 @@ let client: SupabaseClient | undefined;
 
 /** A token refresh waits for the network. After a failed one, supabase-js would not try again for a minute. */
 const patientFetch: typeof fetch = async (input, init) => {
-  if (!String(input).includes('grant_type=refresh_token')) return fetch(input, init);
+  if (!String(input).includes('grant_type=refresh_token')) return fetchInTime(input, init);
   for (;;) {
     await whenOnline();
-    const response = await fetch(input, init).catch(reportUnreachable);
+    const response = await fetchInTime(input, init).catch(reportUnreachable);
     if (response) return response;
   }
 };

@@ -20,9 +20,9 @@ export function bytesOf(source: DeviceFile): ByteSource {
 }
 
 /** Streams from disk, and resolves with the HTTP status. */
-export async function putFile(source: DeviceFile, { url, headers, signal, onProgress }: PutOptions) {
+export async function putFile(source: DeviceFile, { method, url, headers, signal, onProgress }: PutOptions) {
   const { status } = await new File(source as string).upload(url, {
-    httpMethod: 'PUT',
+    httpMethod: method,
     headers,
     signal,
     onProgress: ({ bytesSent }) => onProgress(bytesSent),

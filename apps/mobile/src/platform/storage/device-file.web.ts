@@ -10,10 +10,10 @@ export function bytesOf(source: DeviceFile): ByteSource {
 }
 
 /** `fetch` reports no upload progress. */
-export const putFile = (source: DeviceFile, { url, headers, signal, onProgress }: PutOptions) =>
+export const putFile = (source: DeviceFile, { method, url, headers, signal, onProgress }: PutOptions) =>
   new Promise<number>((resolve, reject) => {
     const request = new XMLHttpRequest();
-    request.open('PUT', url);
+    request.open(method, url);
     for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
     request.upload.onprogress = ({ loaded }) => onProgress(loaded);
     request.onload = () => resolve(request.status);

@@ -11,7 +11,10 @@ export const fileStore: typeof phoneStore = {
     // Otherwise the browser may evict unsent photos when the disk runs low.
     void navigator.storage?.persist?.();
   },
-  open: async (id) => (await get<Blob>(id, store)) ?? null,
+  async open(id, offset) {
+    const blob = await get<Blob>(id, store);
+    return (offset ? blob?.slice(offset) : blob) ?? null;
+  },
   drop: (id) => del(id, store),
   clear: () => clear(store),
 };

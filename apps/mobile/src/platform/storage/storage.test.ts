@@ -11,7 +11,10 @@ test("a kept clip outlives the picker's cache with its extension, and is read in
   const kept = (await fileStore.open('clip'))!;
   expect(kept).toMatch(/\.mov$/);
   expect([...(await bytesOf(kept).read(2, 100))]).toEqual([3, 4]);
+  const rest = (await fileStore.open('clip', 1))!;
+  expect([...(await bytesOf(rest).read(0, 100))]).toEqual([2, 3, 4]);
   await fileStore.drop('clip');
+  expect(new File(rest).exists).toBe(false);
   expect(await fileStore.open('clip')).toBeNull();
 });
 
@@ -22,6 +25,7 @@ test('a file is PUT from disk with the signed headers', async () => {
     return { status: 403, body: '', headers: {} };
   });
   const put = {
+    method: 'PUT',
     url: 'https://storage.example/key',
     headers: { 'content-type': 'x' },
     signal: new AbortController().signal,

@@ -8,6 +8,7 @@ export interface KeptFile {
 }
 
 export interface PutOptions {
+  method: 'PUT' | 'PATCH';
   url: string;
   headers: Record<string, string>;
   signal: AbortSignal;

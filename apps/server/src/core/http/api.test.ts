@@ -1,5 +1,6 @@
 import { endpoints } from '@spotter/domain/api/catalog';
 import { API_PATH } from '@spotter/domain/api/endpoint';
+import { APP_GENERATION } from '@spotter/domain/api/generation';
 import { afterAll, expect, test } from 'vitest';
 import { routes } from '../../routes.ts';
 import { startTestServer } from '../../testing/server.ts';
@@ -52,4 +53,15 @@ test('a rate limit holds under parallel requests, for that member only, until it
   expect(await patchMe(jonas.token, '{}')).toMatchObject({ status: 200 });
   server.clock.advance({ minutes: 1 });
   expect(await patchMe(lena.token, '{}')).toMatchObject({ status: 200 });
+});
+
+test('an app that is too old is told to update, also in a browser, and any other caller is served', async () => {
+  const ask = (headers) => fetch(`${server.url}${API_PATH}/health`, { headers });
+  const refusal = await ask({ 'app-generation': '1' });
+  expect([refusal.status, (await refusal.json()).error.code]).toEqual([426, 'update_required']);
+  expect(refusal.headers.get('access-control-allow-origin')).toBe('*');
+  expect([(await ask({ 'app-generation': String(APP_GENERATION) })).ok, (await ask({})).ok]).toEqual([
+    true,
+    true,
+  ]);
 });

@@ -5,6 +5,7 @@ import {
   splitKey,
 } from '@spotter/domain/api/endpoint';
 import { ApiError } from '@spotter/domain/api/errors';
+import { GENERATION_HEADER, OLDEST_GENERATION } from '@spotter/domain/api/generation';
 import { Hono, type Context as HonoContext } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { cors } from 'hono/cors';
@@ -100,6 +101,11 @@ export function createApi(context: Context, routes: Route[], basePath = API_PATH
     await next();
     http.res.headers.set('access-control-allow-origin', '*');
     http.res.headers.set('access-control-expose-headers', 'retry-after,content-disposition');
+  });
+  api.use((http, next) => {
+    if (Number(http.req.header(GENERATION_HEADER)) < OLDEST_GENERATION)
+      throw new ApiError('update_required', 'This app is too old for the server. Update it.');
+    return next();
   });
   api.get('/openapi.json', async (http) => http.json((await import('./openapi.ts')).openApiDocument(routes)));
   for (const route of routes.toSorted((a, b) => parameterCount(a) - parameterCount(b))) {

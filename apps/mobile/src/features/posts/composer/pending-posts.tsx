@@ -45,9 +45,7 @@ function PendingPost({ item }: { item: OutboxItem<Draft> }) {
             </Text>
           </HStack>
         </VStack>
-        {status !== 'failed' && !item.handedOver && (
-          <IconButton icon={X} color="muted" label={t('stop')} onPress={openDraft} />
-        )}
+        {status !== 'failed' && <IconButton icon={X} color="muted" label={t('stop')} onPress={openDraft} />}
       </HStack>
       <HStack>
         {draft.files.map((file, index) => {

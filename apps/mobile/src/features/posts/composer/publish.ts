@@ -35,7 +35,7 @@ export async function publish(draft: Draft) {
   await forgetDraft(draft.id);
 }
 
-/** It keeps its id, so that the same post cannot come out twice. */
+/** What the server has of it is deleted. It keeps its id, so that the same post cannot come out twice. */
 export async function reopen(draft: Draft) {
   await saveDraft(draft);
   await discard(draft.id, { keepFiles: true });

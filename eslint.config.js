@@ -30,5 +30,17 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['apps/mobile/src/{app,features}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "CallExpression[callee.name='api'] > Literal:first-child[value=/^(?!GET)/]",
+          message: 'Use `write` or `queueWrite`, which bring the shown answers up to date.',
+        },
+      ],
+    },
+  },
   { files: ['**/*.test.{ts,tsx}', 'e2e/**'], rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
 );

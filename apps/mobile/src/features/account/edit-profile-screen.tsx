@@ -1,7 +1,5 @@
 import { profileChange, type Me } from '@spotter/domain/account/endpoints';
-import { useApiQueryToEdit } from '@/platform/data/queries';
-import { queryClient } from '@/platform/data/query-client';
-import { api } from '@/platform/server/api';
+import { useApiQueryToEdit, write } from '@/platform/data/queries';
 import { TextField } from '@/ui/forms/field';
 import { SubmitButton, useDiscardGuard, useForm } from '@/ui/forms/form';
 import { PendingForm } from '@/ui/forms/pending-form';
@@ -19,9 +17,7 @@ function ProfileForm({ me: { displayName, bio } }: { me: Me }) {
   const form = useForm(profileChange, {
     defaultValues: { displayName, bio },
     async onSubmit(body) {
-      await api('PATCH /me', { body });
-      // The name stands beside everything that the member wrote.
-      void queryClient.invalidateQueries();
+      await write('PATCH /me', { body });
       exit.back('/profile');
     },
   });

@@ -2,9 +2,8 @@ import { standingChanged } from '@spotter/domain/account/broadcasts';
 import { getCalendars } from 'expo-localization';
 import { SplashScreen } from 'expo-router';
 import { useDeferredValue, useEffect, type ReactNode } from 'react';
-import { invalidate, updateAnswers, useApiQuery } from '@/platform/data/queries';
+import { invalidate, useApiQuery, write } from '@/platform/data/queries';
 import { useLanguage } from '@/platform/language/texts';
-import { api } from '@/platform/server/api';
 import { useBroadcast } from '@/platform/server/broadcasts';
 import { isActive, MeContext } from '@/platform/session/me';
 import { useSession } from '@/platform/session/session';
@@ -27,11 +26,7 @@ function FollowDevice() {
   const differs = !!me && (me.language !== language || me.timeZone !== timeZone);
   useEffect(() => {
     if (!differs) return;
-    api('PATCH /me', { body: { language, timeZone } })
-      .then(() =>
-        updateAnswers('GET /me', (old) => ({ ...old, language, timeZone: timeZone ?? old.timeZone })),
-      )
-      .catch(() => {});
+    write('PATCH /me', { body: { language, timeZone } }).catch(() => {});
   }, [differs, language, timeZone, isFetchedAfterMount]);
   return null;
 }

@@ -1,6 +1,5 @@
 import { termsInput } from '@spotter/domain/account/credentials';
-import { updateAnswers } from '@/platform/data/queries';
-import { api } from '@/platform/server/api';
+import { write } from '@/platform/data/queries';
 import { useMe } from '@/platform/session/me';
 import { Button } from '@/ui/controls/button';
 import { SwitchField } from '@/ui/forms/field';
@@ -20,9 +19,8 @@ export default function TermsScreen() {
   const form = useForm(termsInput, {
     defaultValues: { displayName: isUnnamed ? '' : displayName, acceptedTerms: false },
     async onSubmit(values) {
-      await api('PATCH /me', { body: { displayName: values.displayName } });
-      const me = await api('PUT /me/terms');
-      updateAnswers('GET /me', () => me);
+      await write('PATCH /me', { body: { displayName: values.displayName } });
+      await write('PUT /me/terms');
     },
   });
   return (

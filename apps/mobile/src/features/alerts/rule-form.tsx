@@ -38,11 +38,9 @@ export function RuleForm({ id, initial, stored }: RuleFormProps) {
   const common = useCommonTexts();
   const nightEnd = useNightEnd();
   const save = useApiMutation('PUT /alerts/rules/:id', {
-    invalidates: ['GET /alerts/rules'],
     onError: (error) => errorCode(error) === 'rule_limit' && offerPremium(),
   });
   const remove = useApiMutation('DELETE /alerts/rules/:id', {
-    invalidates: ['GET /alerts/rules'],
     onSuccess: () => exit.back('/alerts'),
   });
   const form = useForm(ruleInput, {

@@ -2,7 +2,7 @@ import { countedRules, FREE_ACTIVE_RULES, type Rule } from '@spotter/domain/aler
 import { dotted } from '@spotter/domain/text/dotted';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { updateAnswers, useApiMutation } from '@/platform/data/queries';
+import { useApiMutation } from '@/platform/data/queries';
 import { toast } from '@/platform/device/toast';
 import { errorCode } from '@/platform/language/error-text';
 import { useMe } from '@/platform/session/me';
@@ -20,11 +20,6 @@ function RuleRow({ rule }: { rule: Rule }) {
   const t = useTexts();
   const { id, kind, label, airports, leadHours, direction, exclude, wakeMe, active, automatic } = rule;
   const turn = useApiMutation(active ? 'DELETE /alerts/rules/:id/active' : 'PUT /alerts/rules/:id/active', {
-    onSuccess: (saved) =>
-      updateAnswers('GET /alerts/rules', (old) => ({
-        ...old,
-        rules: old.rules.map((each) => (each.id === id ? saved : each)),
-      })),
     onError: (error) => (errorCode(error) === 'rule_limit' ? void offerPremium() : toast.error(error)),
   });
   const name = label || t('liveries');

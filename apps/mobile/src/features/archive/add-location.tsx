@@ -1,9 +1,8 @@
 import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import type { Point } from '@spotter/domain/api/schemas';
 import type { Entry } from '@spotter/domain/logbook/entry';
-import { LOGBOOK_VIEWS } from '@/features/logbook';
 import { toast } from '@/platform/device/toast';
-import { call, enqueue } from '@/platform/outbox';
+import { queueWrite } from '@/platform/outbox';
 import { present } from '@/ui/overlays/dialogs';
 import { useTexts } from './texts';
 
@@ -15,12 +14,7 @@ export async function addLocation(entries: Entry[], homeAirport: string | null, 
   const ids = entries.map(({ id }) => id);
 
   const save = (location: Point) =>
-    enqueue({
-      lane: 'logbook',
-      label: t('addLocation'),
-      call: call('PUT /archive/location', { body: { ids, location } }),
-      invalidates: LOGBOOK_VIEWS,
-    }).then(() => {
+    queueWrite('PUT /archive/location', { body: { ids, location } }, { label: t('addLocation') }).then(() => {
       toast.success(t('located'));
       onSaved?.();
     }, toast.error);

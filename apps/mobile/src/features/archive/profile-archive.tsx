@@ -1,8 +1,7 @@
-import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { lazy, Suspense, useCallback } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { lazy, Suspense } from 'react';
 import { StyleSheet } from 'react-native';
-import { LOGBOOK_VIEWS } from '@/features/logbook';
-import { invalidate, useApiQuery } from '@/platform/data/queries';
+import { useApiQuery } from '@/platform/data/queries';
 import { useFormat } from '@/platform/language/format';
 import { optionsOf, Segmented } from '@/ui/controls/segmented';
 import { Text } from '@/ui/text/text';
@@ -38,8 +37,6 @@ export function ProfileArchive() {
   const params = useLocalSearchParams<{ view?: string }>();
   const view = NAMES.find((name) => name === params.view) ?? 'calendar';
   const Shown = VIEWS[view];
-  // The tab stays mounted while posts are published, edited and deleted elsewhere.
-  useFocusEffect(useCallback(() => void invalidate(...LOGBOOK_VIEWS), []));
   return (
     <>
       <Segmented

@@ -1,8 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 import Gem from 'lucide-react-native/icons/gem';
-import { invalidate } from '@/platform/data/queries';
+import { write } from '@/platform/data/queries';
 import { toast } from '@/platform/device/toast';
-import { api } from '@/platform/server/api';
 import { showMenu, type MenuItem } from '@/ui/overlays/dialogs';
 import { useCommonTexts } from '@/ui/texts';
 import { useTexts } from './texts';
@@ -10,9 +9,8 @@ import { useTexts } from './texts';
 const MONTHS = [1, 3, 12];
 
 async function grant(id: string, until: string | null) {
-  await api('PUT /admin/members/:id/premium', { params: { id }, body: { until } });
+  await write('PUT /admin/members/:id/premium', { params: { id }, body: { until } });
   toast.success(useCommonTexts.translate('saved'));
-  await invalidate('GET /admin/members', 'GET /admin/log');
 }
 
 /** For an admin's menu about a member. */

@@ -22,9 +22,8 @@ function AdSheet({ ad, onClose }: { ad: HouseAd; onClose: () => void }) {
   const t = useAdminTexts();
   const params = { id: ad.id };
   const isNew = ad.title === '';
-  const written = { invalidates: ['GET /admin/ads' as const, 'GET /ads' as const], onSuccess: onClose };
-  const save = useApiMutation('PUT /admin/ads/:id', { ...written, onError: false });
-  const remove = useApiMutation('DELETE /admin/ads/:id', written);
+  const save = useApiMutation('PUT /admin/ads/:id', { onSuccess: onClose, onError: false });
+  const remove = useApiMutation('DELETE /admin/ads/:id', { onSuccess: onClose });
   const form = useForm(houseAdInput, {
     defaultValues: ad,
     onSubmit: (body) => save.mutateAsync({ params, body }),

@@ -1,5 +1,5 @@
 import type { connectTwilio } from '@/platform/chat-carrier/twilio';
-import { invalidate } from '@/platform/data/queries';
+import { invalidate, write } from '@/platform/data/queries';
 import { api } from '@/platform/server/api';
 import { receiveMessage, receiveTyping, refreshConversations } from './incoming';
 
@@ -49,6 +49,6 @@ export function followCarrier() {
 }
 
 export const signalTyping = (id: string) =>
-  (twilio ? twilio.signalTyping(id) : api('POST /conversations/:id/typing', { params: { id } })).catch(
+  (twilio ? twilio.signalTyping(id) : write('POST /conversations/:id/typing', { params: { id } })).catch(
     () => {},
   );

@@ -7,8 +7,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import { blockItem } from '@/features/friends';
-import { useApiMutation } from '@/platform/data/queries';
-import { defineSwitch } from '@/platform/outbox/switch';
+import { toast } from '@/platform/device/toast';
+import { queueWrite } from '@/platform/outbox';
+import { setSwitch } from '@/platform/outbox/switch';
 import { MoreButton } from '@/ui/controls/more-button';
 import { useExit } from '@/ui/layout/go-back';
 import { confirm, present, showMenu } from '@/ui/overlays/dialogs';
@@ -16,26 +17,21 @@ import { nameOf } from './conversation-row';
 import { GroupSheet } from './group-sheet';
 import { useTexts } from './texts';
 
-const LISTS = ['GET /conversations', 'GET /conversations/unread'] as const;
-
-const useMute = defineSwitch('/conversations/:id/mute', {
-  invalidates: [...LISTS, 'GET /conversations/:id'],
-});
-
-export function useLeave() {
+export function useLeave({ id }: { id: string }) {
   const exit = useExit();
-  return useApiMutation('DELETE /conversations/:id/membership', {
-    invalidates: [...LISTS, 'GET /events', 'GET /events/:id', 'GET /events/:id/attendees'],
-    onSuccess: () => exit.back('/chat'),
-  });
+  const label = useTexts()('leave');
+  return () =>
+    queueWrite('DELETE /conversations/:id/membership', { params: { id } }, { label }).then(
+      () => exit.back('/chat'),
+      toast.error,
+    );
 }
 
 export function ConversationMenu({ conversation }: { conversation: ApiResponse<'GET /conversations/:id'> }) {
   const t = useTexts();
-  const { id, kind, peer, members } = conversation;
-  const params = { id };
-  const [muted, toggleMute] = useMute(id, conversation.muted, t('mute'));
-  const leave = useLeave();
+  const { id, kind, peer, members, muted } = conversation;
+
+  const leave = useLeave(conversation);
   const exit = useExit();
 
   const memberItems = members.map((member) => ({
@@ -45,8 +41,7 @@ export function ConversationMenu({ conversation }: { conversation: ApiResponse<'
   }));
   async function askToLeave() {
     const message = kind === 'event' ? t('leaveEvent') : undefined;
-    if (await confirm({ title: `${t('leave')}?`, message, action: t('leave'), danger: true }))
-      leave.mutate({ params });
+    if (await confirm({ title: `${t('leave')}?`, message, action: t('leave'), danger: true })) await leave();
   }
 
   const show = () =>
@@ -73,7 +68,7 @@ export function ConversationMenu({ conversation }: { conversation: ApiResponse<'
         {
           label: t(muted ? 'unmute' : 'mute'),
           icon: BellOff,
-          onPress: toggleMute,
+          onPress: () => setSwitch('/conversations/:id/mute', id, !muted, t('mute')),
         },
         { label: t('leave'), icon: LogOut, danger: true, onPress: askToLeave },
         peer && blockItem(peer, () => exit.back('/chat')),

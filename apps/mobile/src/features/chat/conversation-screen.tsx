@@ -16,15 +16,13 @@ import { useTexts } from './texts';
 function RequestAnswer({ conversation }: { conversation: Conversation }) {
   const t = useTexts();
   const params = { id: conversation.id };
-  const accept = useApiMutation('PUT /conversations/:id/membership', {
-    invalidates: ['GET /conversations', 'GET /conversations/:id'],
-  });
-  const decline = useLeave();
+  const accept = useApiMutation('PUT /conversations/:id/membership');
+  const decline = useLeave(conversation);
   return (
     <VStack gap="sm">
       <Notice text={t('requestNotice', { name: nameOf(conversation) })} />
       <HStack>
-        <Button grow variant="secondary" label={t('decline')} onPress={() => decline.mutate({ params })} />
+        <Button grow variant="secondary" label={t('decline')} onPress={decline} />
         <Button
           grow
           label={t('accept')}

@@ -4,10 +4,8 @@ import {
   messageRemoved,
   typingStarted,
 } from '@spotter/domain/chat/broadcasts';
-import type { Message } from '@spotter/domain/chat/endpoints';
 import { useEffect } from 'react';
 import { invalidate } from '@/platform/data/queries';
-import { onSent } from '@/platform/outbox';
 import { useBroadcast } from '@/platform/server/broadcasts';
 import { useOnline } from '@/platform/server/online';
 import { followCarrier } from './carrier';
@@ -26,14 +24,6 @@ export function FollowChat() {
     Promise.all([refreshConversations(), invalidate('GET /conversations/:id')]),
   );
 
-  useEffect(
-    () =>
-      onSent(
-        ({ call }, answer) =>
-          call?.key === 'PUT /messages/:id' && answer && receiveMessage(answer as Message),
-      ),
-    [],
-  );
   useEffect(() => (online ? followCarrier() : undefined), [online]);
   return null;
 }

@@ -26,10 +26,7 @@ export function GroupSheet({ group, onClose }: GroupSheetProps) {
   const candidates = (useFriends().data ?? []).filter(
     (other) => other.friendship === 'friends' && !group?.members.some((member) => member.id === other.id),
   );
-  const save = useApiMutation('PUT /groups/:id', {
-    invalidates: ['GET /conversations', 'GET /conversations/:id'],
-    onError: false,
-  });
+  const save = useApiMutation('PUT /groups/:id', { onError: false });
   const form = useForm(groupInput, {
     defaultValues: { title: group?.title ?? '', add: [] },
     async onSubmit(body) {

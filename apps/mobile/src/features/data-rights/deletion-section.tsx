@@ -15,9 +15,8 @@ export function DeletionSection() {
   const t = useTexts();
   const format = useFormat();
   const { deletionRequestedAt } = useMe();
-  const request = useApiMutation('PUT /me/deletion', { invalidates: ['GET /me'] });
+  const request = useApiMutation('PUT /me/deletion');
   const withdraw = useApiMutation('DELETE /me/deletion', {
-    invalidates: ['GET /me'],
     onSuccess: () => toast.success(t('withdrawn')),
   });
 

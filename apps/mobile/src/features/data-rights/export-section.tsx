@@ -29,7 +29,7 @@ export function ExportSection() {
     { persist: false, staleTime: 0, refetchInterval: preparing ? WHILE_PREPARING_MS : FRESH_LINK_MS },
   );
   if (preparing !== (latest.data?.status === 'preparing')) setPreparing(!preparing);
-  const request = useApiMutation('PUT /me/exports/:id', { invalidates: ['GET /me/export'] });
+  const request = useApiMutation('PUT /me/exports/:id');
 
   return (
     <Section title={t('export')}>

@@ -21,7 +21,6 @@ import { Screen } from '@/ui/layout/screen';
 import { HStack } from '@/ui/layout/stack';
 import { LocationPicker } from '@/ui/map/location-picker';
 import { useCommonTexts } from '@/ui/texts';
-import { EVENT_VIEWS } from './queries';
 import { useTexts } from './texts';
 
 const fields = eventDetails
@@ -51,7 +50,7 @@ function EventForm({ event }: { event?: CommunityEvent }) {
   const { homeAirport } = useMe();
   const [id] = useState(() => event?.id ?? newId());
   const [picking, setPicking] = useState(false);
-  const save = useApiMutation('PUT /events/:id', { invalidates: EVENT_VIEWS, onError: false });
+  const save = useApiMutation('PUT /events/:id', { onError: false });
   const form = useForm(fields, {
     defaultValues: valuesOf(event),
     async onSubmit(body) {

@@ -9,16 +9,14 @@ import { MoreButton } from '@/ui/controls/more-button';
 import { useExit } from '@/ui/layout/go-back';
 import { confirm, showMenu } from '@/ui/overlays/dialogs';
 import { deleteItem, editItem, shareItem } from '@/ui/overlays/menu-items';
-import { EVENT_VIEWS } from './queries';
 import { useTexts } from './texts';
 
 export function EventMenu({ event: { id, title, author }, isOn }: { event: CommunityEvent; isOn: boolean }) {
   const t = useTexts();
   const exit = useExit();
   const isOwn = useMe().id === author?.id;
-  const cancel = useApiMutation('POST /events/:id/cancel', { invalidates: EVENT_VIEWS });
+  const cancel = useApiMutation('POST /events/:id/cancel');
   const remove = useApiMutation('DELETE /events/:id', {
-    invalidates: ['GET /events'],
     onSuccess: () => exit.back('/events'),
   });
 

@@ -1,4 +1,4 @@
-import { rsvpAnswer, type CommunityEvent } from '@spotter/domain/events/endpoints';
+import { rsvpAnswer, type CommunityEvent, type RsvpAnswer } from '@spotter/domain/events/endpoints';
 import { useLocalSearchParams } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Clock from 'lucide-react-native/icons/clock';
@@ -12,6 +12,7 @@ import { openDirections } from '@/platform/device/open-external';
 import { toast } from '@/platform/device/toast';
 import { useNow } from '@/platform/hooks/use-now';
 import { useFormat } from '@/platform/language/format';
+import { queueWrite } from '@/platform/outbox';
 import { Button } from '@/ui/controls/button';
 import { optionsOf, Segmented } from '@/ui/controls/segmented';
 import { Labelled } from '@/ui/forms/input';
@@ -27,20 +28,23 @@ import { LinkedText } from '@/ui/text/linked-text';
 import { Text } from '@/ui/text/text';
 import { Attendees } from './attendees';
 import { EventMenu } from './event-menu';
-import { EVENT_VIEWS } from './queries';
 import { useTexts } from './texts';
 
 function Rsvp({ event }: { event: CommunityEvent }) {
   const t = useTexts();
-  const rsvp = useApiMutation('PUT /events/:id/rsvp', { invalidates: EVENT_VIEWS });
-  const sent = rsvp.isError ? undefined : rsvp.variables?.body.answer;
+  const choose = (answer: RsvpAnswer) =>
+    queueWrite(
+      'PUT /events/:id/rsvp',
+      { params: { id: event.id }, body: { answer } },
+      { label: `${t(answer)}: ${event.title}` },
+    ).catch(toast.error);
   return (
     <Labelled label={t('areYouGoing')}>
       <Segmented
         aria-label={t('areYouGoing')}
         options={optionsOf(rsvpAnswer.options, t)}
-        value={sent ?? event.ownAnswer ?? undefined}
-        onChange={(answer) => rsvp.mutate({ params: { id: event.id }, body: { answer } })}
+        value={event.ownAnswer ?? undefined}
+        onChange={choose}
       />
     </Labelled>
   );

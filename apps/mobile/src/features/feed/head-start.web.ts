@@ -1,12 +1,12 @@
 import { pictureUrl } from '@spotter/domain/attachments/files';
 import { preload } from 'react-dom';
-import { cachedAnswer, pagesAhead } from '@/platform/data/queries';
+import { pagesAhead, shownAnswer } from '@/platform/data/queries';
 import { isActive } from '@/platform/session/me';
 import { sessionSettled, useSession } from '@/platform/session/session';
 
 async function loadAhead() {
   await sessionSettled();
-  const me = cachedAnswer('GET /me');
+  const me = shownAnswer('GET /me');
   if (useSession.getState().status !== 'signedIn' || (me && !isActive(me))) return;
   const items = await pagesAhead('GET /feed', { query: { audience: 'everyone' } });
   const photo = items.find((item) => item.type === 'post')?.post.media[0];

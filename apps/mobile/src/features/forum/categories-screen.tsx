@@ -19,8 +19,6 @@ import { deleteItem, editItem } from '@/ui/overlays/menu-items';
 import { Icon } from '@/ui/pictures/icon';
 import { useTexts } from './texts';
 
-const invalidates = ['GET /forum/categories' as const];
-
 function CategorySheet({
   category: { id, ...names },
   onClose,
@@ -30,7 +28,6 @@ function CategorySheet({
 }) {
   const t = useTexts();
   const save = useApiMutation('PUT /admin/forum/categories/:id', {
-    invalidates,
     onSuccess: onClose,
     onError: false,
   });
@@ -50,8 +47,8 @@ export function CategoriesScreen() {
   const t = useTexts();
   const german = useLanguage() === 'de';
   const categories = useApiQuery('GET /forum/categories');
-  const reorder = useApiMutation('PUT /admin/forum/category-order', { invalidates });
-  const remove = useApiMutation('DELETE /admin/forum/categories/:id', { invalidates });
+  const reorder = useApiMutation('PUT /admin/forum/category-order');
+  const remove = useApiMutation('DELETE /admin/forum/categories/:id');
   const [editing, setEditing] = useState<ForumCategory>();
   const add = { label: t('addCategory'), onPress: () => setEditing({ id: newId(), nameDe: '', nameEn: '' }) };
 

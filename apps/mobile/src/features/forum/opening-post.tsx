@@ -15,7 +15,7 @@ import { showMenu } from '@/ui/overlays/dialogs';
 import { deleteItem, editItem, shareItem } from '@/ui/overlays/menu-items';
 import { Text } from '@/ui/text/text';
 import { Contribution } from './contribution';
-import { THREAD_VIEWS, useCategories } from './queries';
+import { useCategories } from './queries';
 import { useTexts } from './texts';
 import { ThreadFigures } from './thread-figures';
 
@@ -23,10 +23,9 @@ function useModeratorItems({ id, pinned, locked }: Thread) {
   const t = useTexts();
   const categories = useCategories();
   const params = { id };
-  const written = { invalidates: THREAD_VIEWS };
-  const pin = useApiMutation(`${pinned ? 'DELETE' : 'PUT'} /admin/threads/:id/pin`, written);
-  const lock = useApiMutation(`${locked ? 'DELETE' : 'PUT'} /admin/threads/:id/lock`, written);
-  const move = useApiMutation('PUT /admin/threads/:id/category', written);
+  const pin = useApiMutation(`${pinned ? 'DELETE' : 'PUT'} /admin/threads/:id/pin`);
+  const lock = useApiMutation(`${locked ? 'DELETE' : 'PUT'} /admin/threads/:id/lock`);
+  const move = useApiMutation('PUT /admin/threads/:id/category');
   const targets = categories.map(({ value, label }) => ({
     label,
     onPress: () => move.mutate({ params, body: { categoryId: value } }),
@@ -44,7 +43,6 @@ export function OpeningPost({ thread }: { thread: Thread }) {
   const me = useMe();
   const moderatorItems = useModeratorItems(thread);
   const remove = useApiMutation('DELETE /threads/:id', {
-    invalidates: ['GET /threads', 'GET /feed'],
     onSuccess: () => exit.back('/forum'),
   });
   const { id, title, author } = thread;

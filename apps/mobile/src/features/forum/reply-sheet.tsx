@@ -8,7 +8,6 @@ import { TextField } from '@/ui/forms/field';
 import { useForm } from '@/ui/forms/form';
 import { FormSheet } from '@/ui/forms/form-sheet';
 import { useCommonTexts } from '@/ui/texts';
-import { THREAD_VIEWS } from './queries';
 import { useTexts } from './texts';
 
 export function ReplySheet({
@@ -23,10 +22,7 @@ export function ReplySheet({
   const t = useTexts();
   const common = useCommonTexts();
   const [id] = useState(() => reply?.id ?? newId());
-  const save = useApiMutation('PUT /replies/:id', {
-    invalidates: ['GET /threads/:id/replies', ...THREAD_VIEWS],
-    onError: false,
-  });
+  const save = useApiMutation('PUT /replies/:id', { onError: false });
   const form = useForm(replyInput, {
     defaultValues: { threadId, body: reply?.body ?? '', imageId: reply?.image?.id ?? null },
     async onSubmit(body) {

@@ -3,18 +3,18 @@ import ArrowBigUp from 'lucide-react-native/icons/arrow-big-up';
 import Lock from 'lucide-react-native/icons/lock';
 import Pin from 'lucide-react-native/icons/pin';
 import { StyleSheet } from 'react-native';
+import { setSwitch } from '@/platform/outbox/switch';
 import { CountButton } from '@/ui/controls/count-button';
 import { HStack } from '@/ui/layout/stack';
 import { Badge } from '@/ui/status/badge';
 import { Text } from '@/ui/text/text';
 import { space } from '@/ui/theme/tokens';
-import { useUpvote, withUpvote } from './queries';
 import { useTexts } from './texts';
 
 export function ThreadFigures({ thread }: { thread: Thread }) {
   const t = useTexts();
-  const [upvoted, toggle] = useUpvote(thread.id, thread.upvoted, t('upvote'));
-  const { upvoteCount } = withUpvote(thread, upvoted);
+  const { id, upvoted, upvoteCount } = thread;
+  const toggle = () => setSwitch('/threads/:id/upvote', id, !upvoted, t('upvote'));
   return (
     <HStack wrap style={styles.figures}>
       <CountButton icon={ArrowBigUp} label={t('upvote')} count={upvoteCount} on={upvoted} onPress={toggle} />

@@ -13,7 +13,7 @@ import { PendingForm } from '@/ui/forms/pending-form';
 import { useExit } from '@/ui/layout/go-back';
 import { Screen } from '@/ui/layout/screen';
 import { useCommonTexts } from '@/ui/texts';
-import { THREAD_VIEWS, useCategories } from './queries';
+import { useCategories } from './queries';
 import { useTexts } from './texts';
 
 function ThreadForm({ thread, categoryId }: { thread?: Thread; categoryId?: string }) {
@@ -22,10 +22,7 @@ function ThreadForm({ thread, categoryId }: { thread?: Thread; categoryId?: stri
   const common = useCommonTexts();
   const categories = useCategories();
   const [id] = useState(() => thread?.id ?? newId());
-  const save = useApiMutation('PUT /threads/:id', {
-    invalidates: [...THREAD_VIEWS, 'GET /feed'],
-    onError: false,
-  });
+  const save = useApiMutation('PUT /threads/:id', { onError: false });
   const form = useForm(threadInput, {
     defaultValues: {
       categoryId,

@@ -15,7 +15,7 @@ import { Notice } from '@/ui/status/notice';
 import { StateView } from '@/ui/status/state-view';
 import { Contribution } from './contribution';
 import { OpeningPost } from './opening-post';
-import { THREAD_VIEWS, useCategories } from './queries';
+import { useCategories } from './queries';
 import { ReplySheet } from './reply-sheet';
 import { useTexts } from './texts';
 
@@ -24,9 +24,7 @@ function Replies({ thread, onEdit }: { thread: Thread; onEdit?: (reply: Reply) =
   const me = useMe();
   const request = { params: { id: thread.id }, query: { limit: 100 } };
   const replies = useApiPages('GET /threads/:id/replies', request, { staleTime: 0 });
-  const remove = useApiMutation('DELETE /replies/:id', {
-    invalidates: ['GET /threads/:id/replies', ...THREAD_VIEWS],
-  });
+  const remove = useApiMutation('DELETE /replies/:id');
 
   const menuOf = (reply: Reply) =>
     reply.author?.id === me.id

@@ -1,8 +1,7 @@
 import type { MemberSummary } from '@spotter/domain/account/member';
 import Ban from 'lucide-react-native/icons/ban';
-import { queryClient } from '@/platform/data/query-client';
+import { write } from '@/platform/data/queries';
 import { toast } from '@/platform/device/toast';
-import { api } from '@/platform/server/api';
 import { confirm, type MenuItem } from '@/ui/overlays/dialogs';
 import { useTexts } from './texts';
 
@@ -18,10 +17,9 @@ export function blockItem({ id, displayName: name }: MemberSummary, onBlocked?: 
       danger: true,
     };
     if (!(await confirm(question))) return;
-    await api('PUT /blocks/:id', { params: { id } });
+    await write('PUT /blocks/:id', { params: { id } });
     onBlocked?.();
     toast.success(t('blockDone', { name }));
-    void queryClient.invalidateQueries();
   }
 
   return { label: t('block'), icon: Ban, danger: true, onPress: () => block().catch(toast.error) };

@@ -1,6 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
 import { useApiMutation, useApiQuery } from '@/platform/data/queries';
-import { queryClient } from '@/platform/data/query-client';
 import { Button } from '@/ui/controls/button';
 import { Card } from '@/ui/layout/card';
 import { Screen } from '@/ui/layout/screen';
@@ -12,7 +11,7 @@ import { useTexts } from './texts';
 export function BlockedScreen() {
   const t = useTexts();
   const blocked = useApiQuery('GET /blocks');
-  const unblock = useApiMutation('DELETE /blocks/:id', { onSuccess: () => queryClient.invalidateQueries() });
+  const unblock = useApiMutation('DELETE /blocks/:id');
   const empty = { icon: Ban, text: t('noneBlocked'), action: { label: t('toFriends'), href: '/friends' } };
   return (
     <Screen title={t('blocked')}>

@@ -1,12 +1,11 @@
 import type { MemberSummary } from '@spotter/domain/account/member';
-import type { Friendship } from '@spotter/domain/friends/endpoints';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
-import { updateAnswers, useApiMutation } from '@/platform/data/queries';
+import { useApiMutation } from '@/platform/data/queries';
 import { useMe } from '@/platform/session/me';
 import { Button } from '@/ui/controls/button';
 import { IconButton } from '@/ui/controls/icon-button';
@@ -27,20 +26,8 @@ export function FriendButton({ member, inRow }: { member: MemberSummary; inRow?:
   const friendship = useFriends().data?.find(({ id }) => id === member.id)?.friendship ?? 'none';
   const request = { params: { id: member.id } };
 
-  const show = (next: Friendship) =>
-    updateAnswers('GET /friends', (all) => [
-      ...all.filter(({ id }) => id !== member.id),
-      ...(next === 'none' ? [] : [{ homeAirport: null, ...member, friendship: next }]),
-    ]);
-  const add = useApiMutation('PUT /friends/:id', {
-    invalidates: ['GET /friends'],
-    onSuccess: (answer) => show(answer.friendship),
-  });
-  const end = useApiMutation('DELETE /friends/:id', {
-    invalidates: ['GET /friends'],
-    onSuccess: () => show('none'),
-  });
-
+  const add = useApiMutation('PUT /friends/:id');
+  const end = useApiMutation('DELETE /friends/:id');
   const canAdd = friendship === 'none' || friendship === 'received';
   const endLabel = t(friendship === 'sent' ? 'withdraw' : 'unfriend');
   const openMenu = () =>

@@ -1,11 +1,11 @@
+import { entries, type NewEntry } from '@spotter/domain/logbook/changes';
 import { entryInput } from '@spotter/domain/logbook/entry';
 import { dotted } from '@spotter/domain/text/dotted';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import Plane from 'lucide-react-native/icons/plane';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
 import { AircraftFields } from '@/features/aircraft';
-import { cachedItems, useApiQueryToEdit } from '@/platform/data/queries';
+import { useApiQueryToEdit, useKnown } from '@/platform/data/queries';
 import { toast } from '@/platform/device/toast';
 import { IconButton } from '@/ui/controls/icon-button';
 import { TextField } from '@/ui/forms/field';
@@ -18,7 +18,7 @@ import { Notice } from '@/ui/status/notice';
 import { useCommonTexts } from '@/ui/texts';
 import { entryLink } from './entry-row';
 import { LocationField } from './location-field';
-import { deleteEntry, saveEntries, useUnsentChanges, type NewEntry } from './queries';
+import { deleteEntry, saveEntries } from './queries';
 import { SightingFields } from './sighting-fields';
 import { useTexts } from './texts';
 
@@ -82,15 +82,8 @@ function EntryForm({ entry }: { entry: NewEntry }) {
 export function EntryScreen() {
   const t = useTexts();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const [unsent] = useState(useUnsentChanges().get(id)?.entry);
-  const listed = cachedItems('GET /logbook/entries').find((each) => each.id === id);
-  const query = useApiQueryToEdit(
-    'GET /logbook/entries/:id',
-    { params: { id } },
-    { persist: false, enabled: !unsent, offline: listed },
-  );
-  if (unsent) return <EntryForm entry={unsent} />;
-
+  const offline = useKnown(entries, id);
+  const query = useApiQueryToEdit('GET /logbook/entries/:id', { params: { id } }, { offline });
   const entry = query.data;
   if (entry?.postId) return <Redirect href={entryLink(entry)} />;
   if (entry) return <EntryForm entry={{ ...entry, registration: entry.registration ?? '' }} />;

@@ -1,3 +1,2 @@
 export { entryLink, EntryRow } from './entry-row';
-export { LOGBOOK_VIEWS } from './queries';
 export { SeenMark, useNewMark } from './seen-it';

@@ -22,10 +22,10 @@ import { Badge } from '@/ui/status/badge';
 import { Text } from '@/ui/text/text';
 import { space } from '@/ui/theme/tokens';
 import { entryLink, EntryRow } from './entry-row';
-import { useUnsentChanges } from './queries';
+import { useUnsentEntries } from './queries';
 import { useTexts } from './texts';
 
-const UNSENT_SHOWN = 30;
+const REFUSED_SHOWN = 30;
 
 function useTotalsText() {
   const t = useTexts();
@@ -65,11 +65,13 @@ export function LogbookScreen() {
     { query: { q, limit: 50 } },
     { keepPrevious: true, persist: !q },
   );
-  const changes = useUnsentChanges();
-  const entries = query.data?.filter(
-    ({ id }) => !changes.has(id) || changes.get(id)?.item.status === 'failed',
-  );
-  const unsent = [...changes.values()].flatMap(({ entry, item }) => (entry ? { entry, item } : []));
+  const entries = query.data;
+  const unsent = useUnsentEntries();
+  const refused = [...unsent.values()].filter(({ item }) => item.failed);
+  function badgeOf(id: string) {
+    const item = unsent.get(id)?.item;
+    return item && <Badge tone={item.failed ? 'danger' : 'neutral'} label={statusText(item)} />;
+  }
   const isEmpty = !text && !q && !query.isPlaceholderData && entries?.length === 0;
   const add = { label: t('add'), onPress: () => router.push('/logbook/new') };
 
@@ -81,7 +83,7 @@ export function LogbookScreen() {
       actions={<IconButton icon={Plus} {...add} />}
     >
       <PagedList
-        query={{ ...query, data: entries }}
+        query={query}
         separator="none"
         header={
           <>
@@ -89,26 +91,16 @@ export function LogbookScreen() {
               <SearchInput label={t('search')} maxLength={80} value={text} onChangeText={setText} />
             )}
             <Tools isEmpty={isEmpty} />
-            {unsent.length > 0 && (
+            {refused.length > 0 && (
               <VStack gap="none">
-                {unsent.slice(-UNSENT_SHOWN).map(({ entry, item }) => (
-                  <EntryRow
-                    key={entry.id}
-                    entry={entry}
-                    href={item.status === 'failed' ? '/settings/uploads' : `/logbook/${entry.id}`}
-                    badge={
-                      <Badge
-                        tone={item.status === 'failed' ? 'danger' : 'neutral'}
-                        label={statusText(item)}
-                      />
-                    }
-                  />
+                {refused.slice(-REFUSED_SHOWN).map(({ entry }) => (
+                  <EntryRow key={entry.id} entry={entry} href="/settings/uploads" badge={badgeOf(entry.id)} />
                 ))}
               </VStack>
             )}
           </>
         }
-        {...(unsent.length > 0 && { ListEmptyComponent: null })}
+        {...(refused.length > 0 && { ListEmptyComponent: null })}
         empty={
           q
             ? { text: t('nothingFound'), action: { label: t('showAll'), onPress: () => setText('') } }
@@ -121,7 +113,7 @@ export function LogbookScreen() {
                 {`${format.weekday(entry.day)}, ${format.date(entry.day)}`}
               </Text>
             )}
-            <EntryRow entry={entry} href={entryLink(entry)} />
+            <EntryRow entry={entry} href={entryLink(entry)} badge={badgeOf(entry.id)} />
           </>
         )}
       />

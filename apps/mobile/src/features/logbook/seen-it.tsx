@@ -13,14 +13,12 @@ import { Icon } from '@/ui/pictures/icon';
 import { Badge } from '@/ui/status/badge';
 import { makeStyles } from '@/ui/theme/theme';
 import { size } from '@/ui/theme/tokens';
-import { deleteEntry, saveEntries, useUnsentChanges } from './queries';
+import { deleteEntry, saveEntries } from './queries';
 import { useTexts } from './texts';
 
 function useSeenIt(sighting: ListedSighting) {
   const t = useTexts();
-  const { id, registration, airport, expectedAt, flightNo } = sighting;
-  const unsent = useUnsentChanges().get(id);
-  const seen = unsent && unsent.item.status !== 'failed' ? !!unsent.entry : sighting.logged;
+  const { id, registration, airport, expectedAt, flightNo, logged: seen } = sighting;
 
   async function log(registration: string) {
     // Every scanned airport keeps this time.
@@ -52,8 +50,7 @@ export function SeenMark({ sighting, style }: { sighting: ListedSighting } & Pic
 /** The word that marks an aircraft which the member has never logged, or else null. */
 export function useNewMark(sighting: ListedSighting) {
   const t = useTexts();
-  const { seen } = useSeenIt(sighting);
-  return sighting.newForMe && !seen ? t('isNew') : null;
+  return sighting.newForMe ? t('isNew') : null;
 }
 
 export function SeenItButton({ sighting }: { sighting: ListedSighting }) {
@@ -69,7 +66,7 @@ export function SeenItButton({ sighting }: { sighting: ListedSighting }) {
         label={t(seen ? 'inLogbook' : 'seenIt')}
         onPress={toggle}
       />
-      {sighting.newForMe && !seen && <Badge tone="accent" label={t('newForMe')} />}
+      {sighting.newForMe && <Badge tone="accent" label={t('newForMe')} />}
     </HStack>
   );
 }

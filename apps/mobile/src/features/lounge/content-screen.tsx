@@ -7,7 +7,7 @@ import { newId } from '@/platform/data/new-id';
 import { invalidate, useApiMutation, useApiQuery } from '@/platform/data/queries';
 import { pickFile } from '@/platform/device/files';
 import { toast } from '@/platform/device/toast';
-import { call, enqueue, useOutbox } from '@/platform/outbox';
+import { queueWrite, useOutbox } from '@/platform/outbox';
 import { useBroadcast } from '@/platform/server/broadcasts';
 import { Button } from '@/ui/controls/button';
 import { IconButton } from '@/ui/controls/icon-button';
@@ -22,28 +22,26 @@ import { useCommonTexts } from '@/ui/texts';
 import { useTexts } from './texts';
 
 const ITEMS = 'GET /admin/lounge/items';
-const LANE = 'lounge';
 
 async function upload(kind: 'video' | 'audio') {
   const picked = await pickFile();
   if (!picked) return;
   const attachmentId = newId();
   const title = picked.name.replace(/(.)\.\w+$/, '$1').slice(0, 120);
-  await enqueue({
-    lane: LANE,
-    label: title,
-    uploads: [await attachmentUpload('lounge', { id: attachmentId, kind, file: picked.file })],
-    call: call('PUT /admin/lounge/items/:id', { params: { id: newId() }, body: { attachmentId, title } }),
-    invalidates: [ITEMS],
-  });
+  const uploads = [await attachmentUpload('lounge', { id: attachmentId, kind, file: picked.file })];
+  await queueWrite(
+    'PUT /admin/lounge/items/:id',
+    { params: { id: newId() }, body: { attachmentId, title } },
+    { label: title, uploads },
+  );
 }
 
 export function ContentScreen() {
   const t = useTexts();
   const common = useCommonTexts();
   const items = useApiQuery(ITEMS, {}, { staleTime: 0 });
-  const uploads = useOutbox(LANE);
-  const remove = useApiMutation('DELETE /admin/lounge/items/:id', { invalidates: [ITEMS] });
+  const uploads = useOutbox('lounge');
+  const remove = useApiMutation('DELETE /admin/lounge/items/:id');
   useBroadcast(showChanged, () => invalidate(ITEMS), 'lounge');
 
   async function askAndRemove(id: string, title: string) {

@@ -8,7 +8,7 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { Fragment, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { newId } from '@/platform/data/new-id';
-import { updateAnswers, useApiMutation, useApiQuery } from '@/platform/data/queries';
+import { useApiMutation, useApiQuery } from '@/platform/data/queries';
 import { errorText } from '@/platform/language/error-text';
 import { useFormat } from '@/platform/language/format';
 import { Button } from '@/ui/controls/button';
@@ -68,16 +68,10 @@ export function SpotterPanel() {
   const [text, setText] = useState('');
   const query = useApiQuery('GET /spotter/questions');
   const ask = useApiMutation('PUT /spotter/questions/:id', {
-    invalidates: ['GET /spotter/questions'],
     onError: false,
-    onSuccess({ answer }, { params, body }) {
+    onSuccess(_, { body }) {
       // The next question may be under way already.
       setText((typed) => (typed === body.question ? '' : typed));
-      if (answer)
-        updateAnswers('GET /spotter/questions', (old) => ({
-          ...old,
-          items: [...old.items, { ...params, ...body, answer }],
-        }));
     },
   });
   const submit = () =>

@@ -31,7 +31,6 @@ export function DecisionSheet({
 }: Decision & { onClose: () => void }) {
   const t = useCaseTexts();
   const decide = useApiMutation(ENDPOINTS[about], {
-    invalidates: ['GET /admin/cases', 'GET /admin/members', 'GET /admin/log'],
     onSuccess: onClose,
     onError: false,
   });

@@ -17,7 +17,6 @@ import { useCaseTexts } from './case-texts';
 function AppealSheet({ id, onClose }: { id: string; onClose: () => void }) {
   const t = useCaseTexts();
   const appeal = useApiMutation('PUT /me/cases/:id/appeal', {
-    invalidates: ['GET /me/cases'],
     onSuccess: onClose,
     onError: false,
   });

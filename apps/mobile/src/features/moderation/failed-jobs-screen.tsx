@@ -13,7 +13,6 @@ export function FailedJobsScreen() {
   const format = useFormat();
   const jobs = useApiQuery('GET /admin/failed-jobs', {}, { persist: false, staleTime: 0 });
   const retry = useApiMutation('POST /admin/failed-jobs/:id/retry', {
-    invalidates: ['GET /admin/failed-jobs'],
     onSuccess: () => toast.success(t('queued')),
   });
   return (

@@ -33,9 +33,7 @@ export function MembersScreen() {
   const [decision, setDecision] = useState<Decision>();
   const q = useDebounced(search);
   const members = useApiPages('GET /admin/members', { query: { q } }, { keepPrevious: true, persist: false });
-  const setRole = useApiMutation('PUT /admin/members/:id/role', {
-    invalidates: ['GET /admin/members', 'GET /admin/log'],
-  });
+  const setRole = useApiMutation('PUT /admin/members/:id/role');
 
   async function askForRole(id: string, name: string, role: Role) {
     const question = { title: t('roleQuestion', { name }), message: t(`${role}Rights`) };

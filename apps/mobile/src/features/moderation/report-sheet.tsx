@@ -1,7 +1,7 @@
 import { reportInput, reportReason, type TargetType } from '@spotter/domain/moderation/report';
 import { useWatch } from 'react-hook-form';
+import { write } from '@/platform/data/queries';
 import { toast } from '@/platform/device/toast';
-import { api } from '@/platform/server/api';
 import { optionsOf } from '@/ui/controls/segmented';
 import { TextField } from '@/ui/forms/field';
 import { SubmitButton, useForm } from '@/ui/forms/form';
@@ -20,7 +20,7 @@ export default function ReportSheet({ onClose, ...target }: ReportSheetProps) {
   const form = useForm(reportInput, {
     defaultValues: { ...target, note: '' },
     async onSubmit(body) {
-      await api('POST /reports', { body });
+      await write('POST /reports', { body });
       onClose();
       toast.success(t('sent'));
     },

@@ -1,4 +1,5 @@
-import type { ApiKey } from '@spotter/domain/api/client';
+import type { Views } from '@spotter/domain/api/change';
+import { patchOf } from '@spotter/domain/api/records';
 import {
   notificationAdded,
   notificationChanged,
@@ -8,7 +9,7 @@ import type { Category } from '@spotter/domain/notifications/notification';
 import { focusManager } from '@tanstack/react-query';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { invalidate, updateAnswers } from '@/platform/data/queries';
+import { invalidate, learn } from '@/platform/data/queries';
 import { toast } from '@/platform/device/toast';
 import { devicePush, renewPush } from '@/platform/push';
 import { api } from '@/platform/server/api';
@@ -17,7 +18,7 @@ import { markRead } from './queries';
 import { useTexts } from './texts';
 
 /** What a notice speaks of must show on a page that is already open. The other features have live events. */
-const CHANGES: Partial<Record<Category, ApiKey[]>> = {
+const CHANGES: Partial<Record<Category, Views[]>> = {
   reactions: ['GET /posts/:id', 'GET /posts/:id/comments'],
   forum: ['GET /threads', 'GET /threads/:id', 'GET /threads/:id/replies'],
   events: ['GET /events', 'GET /events/:id'],
@@ -43,7 +44,7 @@ export function FollowNotifications() {
     void invalidate('GET /notifications', 'GET /alerts/history', 'GET /alerts/rules');
     const unread = await api('GET /notifications/unread').catch(() => null);
     if (!unread?.newest) return;
-    updateAnswers('GET /notifications/unread', () => unread);
+    learn(patchOf('GET /notifications/unread', () => unread));
 
     const { id, category, title, body, link } = unread.newest;
     void invalidate(...(CHANGES[category] ?? []));

@@ -1,11 +1,9 @@
 import { useEffect } from 'react';
-import { invalidate } from '@/platform/data/queries';
+import { write } from '@/platform/data/queries';
 import { useInSight } from '@/platform/hooks/use-in-sight';
-import { api } from '@/platform/server/api';
 
 export const markRead = (ids?: string[]) =>
-  api('POST /notifications/read', { body: { ids } }).then(
-    () => invalidate('GET /notifications/unread'),
+  write('POST /notifications/read', { body: { ids } }).catch(
     // It stays unread, and is marked the next time that it is shown.
     () => {},
   );

@@ -1,3 +1,4 @@
+import { patchOf } from '@spotter/domain/api/records';
 import {
   category,
   notificationSettings,
@@ -7,10 +8,9 @@ import { useMutation } from '@tanstack/react-query';
 import Moon from 'lucide-react-native/icons/moon';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState } from 'react';
-import { invalidate, updateAnswers, useApiQuery } from '@/platform/data/queries';
+import { invalidate, learn, useApiQuery, write } from '@/platform/data/queries';
 import { toast } from '@/platform/device/toast';
 import { textOfCode } from '@/platform/language/error-text';
-import { api } from '@/platform/server/api';
 import { Switch } from '@/ui/controls/switch';
 import { DateInput } from '@/ui/dates/date-input';
 import { Card } from '@/ui/layout/card';
@@ -117,8 +117,8 @@ export function NotificationSettingsScreen() {
   const save = useMutation({
     // Quick taps are sent in turn, so that the last one holds.
     scope: { id: 'notification settings' },
-    mutationFn: (body: NotificationSettings) => api('PUT /notifications/settings', { body }),
-    onMutate: (body) => updateAnswers('GET /notifications/settings', () => body),
+    mutationFn: (body: NotificationSettings) => write('PUT /notifications/settings', { body }),
+    onMutate: (body) => learn(patchOf('GET /notifications/settings', () => body)),
     onError(error) {
       toast.error(error);
       void invalidate('GET /notifications/settings');

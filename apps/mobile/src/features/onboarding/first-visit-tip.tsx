@@ -4,7 +4,7 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { updateAnswers, useApiMutation, useApiQuery } from '@/platform/data/queries';
+import { useApiMutation, useApiQuery } from '@/platform/data/queries';
 import { IconButton } from '@/ui/controls/icon-button';
 import { Notice } from '@/ui/status/notice';
 import { size, space } from '@/ui/theme/tokens';
@@ -21,9 +21,7 @@ function Tip({ area }: { area: TipArea }) {
   if (state === 'waiting' && data && !isStale && !data.seenTips.includes(area)) setState('shown');
 
   useEffect(() => {
-    if (state !== 'shown') return;
-    updateAnswers('GET /onboarding', (old) => ({ ...old, seenTips: [...old.seenTips, area] }));
-    remember({ params: { area } });
+    if (state === 'shown') remember({ params: { area } });
   }, [area, state, remember]);
 
   if (state !== 'shown') return null;

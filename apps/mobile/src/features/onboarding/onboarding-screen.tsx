@@ -62,7 +62,7 @@ export function OnboardingScreen() {
     {},
     { refetchInterval: useIsFocused() && RECHECK_INTERVAL },
   );
-  const skip = useApiMutation('PUT /onboarding/skip', { invalidates: ['GET /onboarding'], onError: false });
+  const skip = useApiMutation('PUT /onboarding/skip', { onError: false });
   const [chosen, setChosen] = useState<Step>();
 
   useFocusEffect(

@@ -5,9 +5,8 @@ import { useState } from 'react';
 import { useMapFocus } from '@/features/map';
 import { reportItem } from '@/features/moderation';
 import { newId } from '@/platform/data/new-id';
-import { invalidate, useApiMutation, useApiQuery } from '@/platform/data/queries';
+import { useApiMutation, useApiQuery, write } from '@/platform/data/queries';
 import { useFormat } from '@/platform/language/format';
-import { api } from '@/platform/server/api';
 import { useMe } from '@/platform/session/me';
 import { Button } from '@/ui/controls/button';
 import { MoreButton } from '@/ui/controls/more-button';
@@ -41,8 +40,8 @@ function PriceSheet({ placeId, currency, price, onClose }: PriceSheetProps) {
       currency,
     },
     async onSubmit(values) {
-      await api('PUT /place-prices/:id', { params: { id }, body: { ...values, placeId } });
-      void invalidate('GET /places/:id/prices');
+      await write('PUT /place-prices/:id', { params: { id }, body: { ...values, placeId } });
+
       onClose();
     },
   });
@@ -62,7 +61,7 @@ export function MemberPrices({ placeId }: { placeId: string }) {
   const me = useMe();
   const currency = regionalAirport(useMapFocus().airport)?.country === 'CH' ? 'CHF' : 'EUR';
   const prices = useApiQuery('GET /places/:id/prices', { params: { id: placeId } }).data?.items ?? [];
-  const remove = useApiMutation('DELETE /place-prices/:id', { invalidates: ['GET /places/:id/prices'] });
+  const remove = useApiMutation('DELETE /place-prices/:id');
 
   const edit = (price?: MemberPrice) =>
     present((close) => <PriceSheet placeId={placeId} currency={currency} price={price} onClose={close} />);

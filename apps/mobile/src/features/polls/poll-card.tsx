@@ -8,20 +8,18 @@ import { HStack, VStack } from '@/ui/layout/stack';
 import { Text } from '@/ui/text/text';
 import { OptionBar } from './option-bar';
 import { PollMenu } from './poll-menu';
-import { useLiveResults, useVote } from './queries';
+import { useLiveResults, vote } from './queries';
 import { useTexts } from './texts';
 
 export function PollCard({ poll }: { poll: Poll }) {
   const t = useTexts();
   const format = useFormat();
   const now = useNow();
-  const vote = useVote();
+
   useLiveResults(poll.id);
 
   const open = !poll.closed && Date.parse(poll.closesAt) > now;
   const total = poll.counts.reduce((sum, count) => sum + count, 0);
-  const chosen =
-    vote.isPending && vote.variables.params.id === poll.id ? vote.variables.body.option : poll.ownVote;
   const facts = [
     t('votes', { count: total }),
     open ? t('closes', { when: format.relative(poll.closesAt, now) }) : t('closed'),
@@ -46,8 +44,8 @@ export function PollCard({ poll }: { poll: Poll }) {
               key={label}
               label={label}
               percent={total && Math.round((100 * (poll.counts[option] ?? 0)) / total)}
-              chosen={option === chosen}
-              onChoose={open ? () => vote.mutate({ params: { id: poll.id }, body: { option } }) : undefined}
+              chosen={option === poll.ownVote}
+              onChoose={open ? () => vote(poll, option) : undefined}
             />
           ))}
         </VStack>

@@ -17,7 +17,6 @@ import { PendingForm } from '@/ui/forms/pending-form';
 import { useExit } from '@/ui/layout/go-back';
 import { Screen } from '@/ui/layout/screen';
 import { useCommonTexts } from '@/ui/texts';
-import { POLL_VIEWS } from './queries';
 import { useTexts } from './texts';
 
 const DEFAULT_DAYS = 3;
@@ -34,7 +33,7 @@ function PollForm({ poll }: { poll?: Poll }) {
   const exit = useExit();
   const common = useCommonTexts();
   const [id] = useState(() => poll?.id ?? newId());
-  const save = useApiMutation('PUT /polls/:id', { invalidates: POLL_VIEWS, onError: false });
+  const save = useApiMutation('PUT /polls/:id', { onError: false });
   const form = useForm(fields, {
     defaultValues: valuesOf(poll),
     async onSubmit(body) {

@@ -8,15 +8,14 @@ import { useMe } from '@/platform/session/me';
 import { MoreButton } from '@/ui/controls/more-button';
 import { confirm, showMenu } from '@/ui/overlays/dialogs';
 import { deleteItem, editItem, shareItem } from '@/ui/overlays/menu-items';
-import { POLL_VIEWS } from './queries';
 import { useTexts } from './texts';
 
 export function PollMenu({ poll, open }: { poll: Poll; open: boolean }) {
   const t = useTexts();
   const isOwn = useMe().id === poll.author?.id;
   const params = { id: poll.id };
-  const close = useApiMutation('POST /polls/:id/close', { invalidates: POLL_VIEWS });
-  const remove = useApiMutation('DELETE /polls/:id', { invalidates: POLL_VIEWS });
+  const close = useApiMutation('POST /polls/:id/close');
+  const remove = useApiMutation('DELETE /polls/:id');
 
   const show = () =>
     showMenu([

@@ -1,19 +1,16 @@
-import type { ApiKey } from '@spotter/domain/api/client';
 import { pollChanged } from '@spotter/domain/polls/broadcasts';
+import { polls } from '@spotter/domain/polls/changes';
 import type { Poll } from '@spotter/domain/polls/endpoints';
-import { updateAnswers, updateItems, useApiMutation } from '@/platform/data/queries';
+import { learn } from '@/platform/data/queries';
+import { toast } from '@/platform/device/toast';
+import { queueWrite } from '@/platform/outbox';
 import { useBroadcast } from '@/platform/server/broadcasts';
 
-export const POLL_VIEWS: ApiKey[] = ['GET /polls', 'GET /polls/:id', 'GET /feed'];
-
-function updatePoll(change: Partial<Poll>) {
-  const changed = (poll: Poll) => (poll.id === change.id ? { ...poll, ...change } : poll);
-  updateAnswers('GET /polls/:id', changed);
-  updateItems('GET /polls', (polls) => polls.map(changed));
-}
-
 export function useLiveResults(id: string) {
-  useBroadcast(pollChanged, (change) => change.id === id && updatePoll(change), 'community');
+  useBroadcast(pollChanged, (change) => change.id === id && learn(polls.refresh(change)), 'community');
 }
 
-export const useVote = () => useApiMutation('PUT /polls/:id/vote', { onSuccess: updatePoll });
+export const vote = ({ id, question }: Poll, option: number) =>
+  queueWrite('PUT /polls/:id/vote', { params: { id }, body: { option } }, { label: question }).catch(
+    toast.error,
+  );

@@ -9,7 +9,7 @@ import { reportItem } from '@/features/moderation';
 import { toast } from '@/platform/device/toast';
 import { useNow } from '@/platform/hooks/use-now';
 import { useFormat } from '@/platform/language/format';
-import { discard, retry, useStatusText, type OutboxItem } from '@/platform/outbox';
+import { discard, retry, useStatusText } from '@/platform/outbox';
 import { useMe } from '@/platform/session/me';
 import { MoreButton } from '@/ui/controls/more-button';
 import { Touchable } from '@/ui/controls/touchable';
@@ -82,7 +82,7 @@ export function CommentRow({ comment, isOwnPost, onEdit }: CommentRowProps) {
   );
 }
 
-export function UnsentCommentRow({ item }: { item: OutboxItem<UnsentComment> }) {
+export function UnsentCommentRow({ body, item }: UnsentComment) {
   const common = useCommonTexts();
   const statusText = useStatusText();
   return (
@@ -90,7 +90,7 @@ export function UnsentCommentRow({ item }: { item: OutboxItem<UnsentComment> }) 
       author={useMe()}
       note={statusText(item)}
       failed={item.failed}
-      body={item.meta.body}
+      body={body}
       menu={() => [
         item.failed && { label: common('retry'), icon: RotateCw, onPress: () => retry(item.id) },
         { label: common('discard'), icon: Trash, danger: true, onPress: () => discard(item.id) },

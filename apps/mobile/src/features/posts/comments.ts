@@ -1,40 +1,25 @@
 import type { Comment } from '@spotter/domain/posts/post';
 import { newId } from '@/platform/data/new-id';
-import { invalidate } from '@/platform/data/queries';
-import { call, enqueue, onSent, useOutbox } from '@/platform/outbox';
-import { api } from '@/platform/server/api';
-import { changeCachedPost } from './cache';
-
-const LANE = 'comment:';
+import { queueWrite, useOutbox, type OutboxItem } from '@/platform/outbox';
 
 export interface UnsentComment {
   id: string;
   body: string;
-  isNew: boolean;
+  item: OutboxItem;
 }
 
-const count = (postId: string, change: number) =>
-  changeCachedPost(postId, ({ commentCount }) => ({ commentCount: Math.max(0, commentCount + change) }));
+const named = (body: string) => ({ label: body.slice(0, 60) });
 
-onSent(({ lane, meta }) => {
-  if (lane.startsWith(LANE) && (meta as UnsentComment).isNew) count(lane.slice(LANE.length), 1);
-});
+export const sendComment = (postId: string, body: string, id = newId()) =>
+  queueWrite('PUT /comments/:id', { params: { id }, body: { postId, body } }, named(body));
 
-export const useUnsentComments = (postId: string) => useOutbox<UnsentComment>(LANE + postId);
+export const deleteComment = ({ id, body }: Comment) =>
+  queueWrite('DELETE /comments/:id', { params: { id } }, named(body));
 
-export function sendComment(postId: string, body: string, editedId?: string) {
-  const id = editedId ?? newId();
-  return enqueue({
-    lane: LANE + postId,
-    label: body.slice(0, 60),
-    meta: { id, body, isNew: !editedId } satisfies UnsentComment,
-    call: call('PUT /comments/:id', { params: { id }, body: { postId, body } }),
-    invalidates: ['GET /posts/:id/comments', 'GET /posts/:id'],
+/** The words below a post that the server has not confirmed. */
+export const useUnsentComments = (postId: string) =>
+  useOutbox('comments').flatMap((item): UnsentComment[] => {
+    const { call } = item;
+    if (call?.key !== 'PUT /comments/:id' || call.request.body.postId !== postId) return [];
+    return [{ id: call.request.params.id, body: call.request.body.body, item }];
   });
-}
-
-export async function deleteComment({ id, postId }: Comment) {
-  await api('DELETE /comments/:id', { params: { id } });
-  count(postId, -1);
-  await invalidate('GET /posts/:id/comments');
-}

@@ -4,14 +4,13 @@ import Download from 'lucide-react-native/icons/download';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { blockItem } from '@/features/friends';
 import { reportItem } from '@/features/moderation';
-import { queryClient } from '@/platform/data/query-client';
+import { write } from '@/platform/data/queries';
 import { openExternal } from '@/platform/device/open-external';
 import { shareLink } from '@/platform/device/share';
 import { toast } from '@/platform/device/toast';
 import { api } from '@/platform/server/api';
 import { showMenu } from '@/ui/overlays/dialogs';
 import { deleteItem, editItem, shareItem } from '@/ui/overlays/menu-items';
-import { dropCachedPost } from './cache';
 import { hasPlace, openRouteTo } from './route';
 import { useTexts } from './texts';
 
@@ -21,13 +20,10 @@ export const subjectOf = (post: Post) => post.registration ?? t('postBy', { name
 export const sharePost = (post: Post) => shareLink(`/post/${post.id}`, subjectOf(post));
 
 async function deletePost({ id }: Post, onGone?: () => void) {
-  await api('DELETE /posts/:id', { params: { id } });
+  await write('DELETE /posts/:id', { params: { id } });
   onGone?.();
-  dropCachedPost(id);
+
   toast.success(t('deleted'));
-  // The archive, the collection and Today show it too. Its own page, if still open, must not ask for it again.
-  void queryClient.invalidateQueries({ predicate: ({ queryKey }) => !JSON.stringify(queryKey).includes(id) });
-  void queryClient.invalidateQueries({ queryKey: ['GET /posts/:id'], refetchType: 'none' });
 }
 
 const downloadOriginal = (id: string) =>

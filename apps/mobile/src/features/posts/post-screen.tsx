@@ -1,13 +1,13 @@
 import type { FlashListRef } from '@shopify/flash-list';
+import { posts } from '@spotter/domain/posts/changes';
 import type { Comment, Post, PostDetail } from '@spotter/domain/posts/post';
 import { useLocalSearchParams } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Share from 'lucide-react-native/icons/share';
 import { useRef, useState } from 'react';
 import { StyleSheet, View, type TextInputInstance } from 'react-native';
-import { useApiPages, useApiQuery } from '@/platform/data/queries';
+import { useApiPages, useApiQuery, useKnown } from '@/platform/data/queries';
 import { errorCode } from '@/platform/language/error-text';
-import type { OutboxItem } from '@/platform/outbox';
 import { useMe } from '@/platform/session/me';
 import { Button } from '@/ui/controls/button';
 import { IconButton } from '@/ui/controls/icon-button';
@@ -19,7 +19,6 @@ import { SkeletonRows } from '@/ui/status/skeleton';
 import { StateView } from '@/ui/status/state-view';
 import { useCommonTexts } from '@/ui/texts';
 import { space } from '@/ui/theme/tokens';
-import { listedPost } from './cache';
 import { CommentField } from './comment-field';
 import { CommentRow, UnsentCommentRow } from './comment-row';
 import { useUnsentComments, type UnsentComment } from './comments';
@@ -28,16 +27,13 @@ import { PostFacts } from './post-facts';
 import { sharePost } from './post-menu';
 import { useTexts } from './texts';
 
-type Entry = Comment | OutboxItem<UnsentComment>;
+type Entry = Comment | UnsentComment;
 
-/** An unsent edit stands in place of its comment, and unsent new ones follow at the end. */
-function withUnsent(
-  comments: Comment[] | undefined,
-  unsent: OutboxItem<UnsentComment>[],
-): Entry[] | undefined {
+/** A comment that is on its way says so. One that was refused follows at the end, so that its words are not lost. */
+function withUnsent(comments: Comment[] | undefined, unsent: UnsentComment[]): Entry[] | undefined {
   if (unsent.length === 0) return comments;
   const byId = new Map<string, Entry>(comments?.map((comment) => [comment.id, comment]));
-  for (const item of unsent) byId.set(item.meta.id, item);
+  for (const each of unsent) byId.set(each.id, each);
   return [...byId.values()];
 }
 
@@ -104,8 +100,8 @@ function PostPage({ post, detail, refetch }: { post: Post; detail?: PostDetail; 
         }
         empty={{ compact: true, text: t('noComments') }}
         renderItem={(entry) =>
-          'meta' in entry ? (
-            <UnsentCommentRow item={entry} />
+          'item' in entry ? (
+            <UnsentCommentRow {...entry} />
           ) : (
             <CommentRow comment={entry} isOwnPost={isOwn} onEdit={edit} />
           )
@@ -119,7 +115,8 @@ export function PostScreen() {
   const t = useTexts();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery('GET /posts/:id', { params: { id } });
-  const post = errorCode(query.error) === 'not_found' ? undefined : (query.data ?? listedPost(id));
+  const listed = useKnown(posts, id);
+  const post = errorCode(query.error) === 'not_found' ? undefined : (query.data ?? listed);
   if (post) return <PostPage key={id} post={post} detail={query.data} refetch={query.refetch} />;
   return (
     <Screen title={t('post')} padded={false}>

@@ -1,8 +1,7 @@
 import { regionalAirports } from '@spotter/domain/aircraft/regional-airports';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { AirportPicker } from '@/features/aircraft';
-import { updateAnswers, useApiMutation } from '@/platform/data/queries';
-import { queryClient } from '@/platform/data/query-client';
+import { useApiMutation } from '@/platform/data/queries';
 import { useFormat } from '@/platform/language/format';
 import { useMe } from '@/platform/session/me';
 import { Card } from '@/ui/layout/card';
@@ -23,12 +22,7 @@ export function HomeAirportScreen() {
     .map(({ code, city }) => ({ code, city: format.city(city) }))
     .sort((a, b) => a.city.localeCompare(b.city));
   const save = useApiMutation('PATCH /me', {
-    onSuccess(me) {
-      updateAnswers('GET /me', () => me);
-      // Alerts, highlights and maps all depend on it.
-      void queryClient.invalidateQueries();
-      exit.back('/settings');
-    },
+    onSuccess: () => exit.back('/settings'),
   });
   const choose = (code: string | null) => !save.isPending && save.mutate({ body: { homeAirport: code } });
   return (

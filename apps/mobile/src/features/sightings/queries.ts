@@ -1,4 +1,4 @@
-import type { ApiKey } from '@spotter/domain/api/client';
+import type { Views } from '@spotter/domain/api/change';
 import { scanFinished } from '@spotter/domain/sightings/broadcasts';
 import { previewOf } from '@spotter/domain/sightings/preview';
 import { isComing } from '@spotter/domain/sightings/timing';
@@ -11,7 +11,7 @@ import { useMe } from '@/platform/session/me';
 /** After a scan every open app asks at once, so each waits a moment of its own. */
 const SPREAD_MS = 2000;
 
-export function useRefreshAfterScan(...keys: ApiKey[]) {
+export function useRefreshAfterScan(...keys: Views[]) {
   const refresh = () => invalidate(...keys);
   useBroadcast(scanFinished, () => setTimeout(refresh, Math.random() * SPREAD_MS), 'community');
 }

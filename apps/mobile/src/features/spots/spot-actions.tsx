@@ -11,11 +11,11 @@ import { IconButton } from '@/ui/controls/icon-button';
 import { HStack } from '@/ui/layout/stack';
 import { useLayout } from '@/ui/theme/theme';
 import { useTexts } from './texts';
-import { setCheckedIn, setStars, useCheckedIn, useMyStars } from './visit';
+import { setCheckedIn, setStars } from './visit';
 
 export function SpotActions({ spot, children }: { spot: Spot; children?: ReactNode }) {
   const t = useTexts();
-  const checkedIn = useCheckedIn(spot);
+  const { checkedIn } = spot;
   const online = useOnline();
   function toggle() {
     void setCheckedIn(spot, !checkedIn);
@@ -45,7 +45,7 @@ export function SpotActions({ spot, children }: { spot: Spot; children?: ReactNo
 
 export function StarPicker({ spot, onRated }: { spot: Spot; onRated?: () => void }) {
   const t = useTexts();
-  const myStars = useMyStars(spot);
+  const { myStars } = spot;
   const shown = myStars ?? 0;
   function rate(stars: number | null) {
     void setStars(spot, stars);

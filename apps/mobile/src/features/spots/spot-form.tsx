@@ -7,9 +7,8 @@ import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useImageField } from '@/features/attachments';
 import { newId } from '@/platform/data/new-id';
-import { useApiQuery, useApiQueryToEdit } from '@/platform/data/queries';
+import { useApiQuery, useApiQueryToEdit, write } from '@/platform/data/queries';
 import { useLocation } from '@/platform/location';
-import { api } from '@/platform/server/api';
 import { useMe } from '@/platform/session/me';
 import { SwitchField, TextField } from '@/ui/forms/field';
 import { SubmitButton, useDiscardGuard, useForm } from '@/ui/forms/form';
@@ -21,7 +20,6 @@ import { AIRPORT_ZOOM } from '@/ui/map';
 import { useCommonTexts } from '@/ui/texts';
 import { NumberField } from './number-field';
 import { PositionField } from './position-field';
-import { showChangedSpot } from './queries';
 import { RunwayChips } from './runway-chips';
 import { useTexts } from './texts';
 
@@ -62,7 +60,7 @@ function SpotForm({ spot, start }: { spot?: Spot; start?: Point }) {
     defaultValues: { ...(spot ?? BLANK), photoId: spot?.photo?.id ?? null },
     async onSubmit(details) {
       const body = { ...details, position: placed ?? (spot ? undefined : (fix ?? undefined)) };
-      showChangedSpot(await api('PUT /spots/:id', { params: { id }, body }));
+      await write('PUT /spots/:id', { params: { id }, body });
       if (spot) exit.back(`/spot/${id}`);
       else exit.to(`/spot/${id}`);
     },

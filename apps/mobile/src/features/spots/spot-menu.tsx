@@ -6,8 +6,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import MapIcon from 'lucide-react-native/icons/map';
 import { shareWithChats } from '@/features/chat';
 import { reportItem } from '@/features/moderation';
-import { useApiMutation } from '@/platform/data/queries';
-import { api } from '@/platform/server/api';
+import { useApiMutation, write } from '@/platform/data/queries';
 import { useMe } from '@/platform/session/me';
 import { MoreButton } from '@/ui/controls/more-button';
 import { TextField } from '@/ui/forms/field';
@@ -16,7 +15,6 @@ import { FormSheet } from '@/ui/forms/form-sheet';
 import { useExit } from '@/ui/layout/go-back';
 import { present, showMenu } from '@/ui/overlays/dialogs';
 import { deleteItem, editItem, shareItem } from '@/ui/overlays/menu-items';
-import { refreshSpotLists, showChangedSpot } from './queries';
 import { useTexts } from './texts';
 
 function CloseSheet({ id, onClose }: { id: string; onClose: () => void }) {
@@ -24,7 +22,7 @@ function CloseSheet({ id, onClose }: { id: string; onClose: () => void }) {
   const form = useForm(spotEndpoints['PUT /spots/:id/closure'].body, {
     defaultValues: { reason: '' },
     async onSubmit(body) {
-      showChangedSpot(await api('PUT /spots/:id/closure', { params: { id }, body }));
+      await write('PUT /spots/:id/closure', { params: { id }, body });
       onClose();
     },
   });
@@ -47,12 +45,9 @@ export function SpotMenu({ spot }: { spot: Spot }) {
   const me = useMe();
   const params = { id: spot.id };
   const [own, moderator] = [spot.creatorId === me.id, canModerate(me.role)];
-  const reopen = useApiMutation('DELETE /spots/:id/closure', { onSuccess: showChangedSpot });
+  const reopen = useApiMutation('DELETE /spots/:id/closure');
   const remove = useApiMutation('DELETE /spots/:id', {
-    onSuccess() {
-      exit.back('/map');
-      void refreshSpotLists();
-    },
+    onSuccess: () => exit.back('/map'),
   });
 
   const open = () =>

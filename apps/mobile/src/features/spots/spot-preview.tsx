@@ -22,7 +22,6 @@ import { useSpot } from './queries';
 import { SpotActions, StarPicker } from './spot-actions';
 import { FactChips, SpotByline, StatusBadge } from './spot-facts';
 import { useTexts } from './texts';
-import { useMyStars } from './visit';
 
 const THUMBNAILS = 3;
 
@@ -83,7 +82,7 @@ export function SpotPreview({ summary, onClose }: { summary: SpotSummary; onClos
   const common = useCommonTexts();
   const { fix } = useMapFocus();
   const spot = useSpot(summary.id).data ?? withoutDetails(summary);
-  const myStars = useMyStars(spot);
+  const { myStars } = spot;
   const friends = spot.friendsPresent.map(({ displayName }) => displayName);
   const askForStars = () =>
     present((close) => (

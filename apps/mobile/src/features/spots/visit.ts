@@ -1,40 +1,25 @@
 import type { Spot } from '@spotter/domain/spots/spot';
 import { toast } from '@/platform/device/toast';
-import { call, enqueue, onSent } from '@/platform/outbox';
-import { useUnsentOr } from '@/platform/outbox/switch';
-import { showChangedSpot } from './queries';
+import { queueWrite } from '@/platform/outbox';
 import { useTexts } from './texts';
 
-const LANE = 'spot:';
-const checkInLane = (id: string) => `${LANE}${id}:check-in`;
-const ratingLane = (id: string) => `${LANE}${id}:rating`;
+const t = useTexts.translate;
 
-onSent(({ lane }, answer) => {
-  if (lane.startsWith(LANE) && answer) showChangedSpot(answer as Spot);
-});
+/** A check-in counts from the tap, however long it waits for a signal. */
+export function setCheckedIn({ id, name }: Spot, checkedIn: boolean) {
+  const params = { id };
+  const named = { label: `${t(checkedIn ? 'checkIn' : 'checkOut')}: ${name}` };
+  const stored = checkedIn
+    ? queueWrite('PUT /spots/:id/check-in', { params, query: { at: new Date().toISOString() } }, named)
+    : queueWrite('DELETE /spots/:id/check-in', { params }, named);
+  return stored.catch(toast.error);
+}
 
-/** Both go through the outbox, because spots are where the signal is poor. A check-in counts from the tap. */
-export const setCheckedIn = ({ id, name }: Spot, checkedIn: boolean) =>
-  enqueue({
-    lane: checkInLane(id),
-    latestOnly: true,
-    label: `${useTexts.translate(checkedIn ? 'checkIn' : 'checkOut')}: ${name}`,
-    meta: checkedIn,
-    call: checkedIn
-      ? call('PUT /spots/:id/check-in', { params: { id }, query: { at: new Date().toISOString() } })
-      : call('DELETE /spots/:id/check-in', { params: { id } }),
-  }).catch(toast.error);
-
-export const setStars = ({ id, name }: Spot, stars: number | null) =>
-  enqueue({
-    lane: ratingLane(id),
-    latestOnly: true,
-    label: `${useTexts.translate('yourRating')}: ${name}`,
-    meta: stars,
-    call: stars
-      ? call('PUT /spots/:id/rating', { params: { id }, body: { stars } })
-      : call('DELETE /spots/:id/rating', { params: { id } }),
-  }).catch(toast.error);
-
-export const useCheckedIn = (spot: Spot) => useUnsentOr(checkInLane(spot.id), spot.checkedIn);
-export const useMyStars = (spot: Spot) => useUnsentOr(ratingLane(spot.id), spot.myStars);
+export function setStars({ id, name }: Spot, stars: number | null) {
+  const params = { id };
+  const named = { label: `${t('yourRating')}: ${name}` };
+  const stored = stars
+    ? queueWrite('PUT /spots/:id/rating', { params, body: { stars } }, named)
+    : queueWrite('DELETE /spots/:id/rating', { params }, named);
+  return stored.catch(toast.error);
+}

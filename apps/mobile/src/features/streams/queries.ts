@@ -1,7 +1,7 @@
 import { streamsChanged } from '@spotter/domain/streams/broadcasts';
 import { invalidate, useApiQuery } from '@/platform/data/queries';
 import { toast } from '@/platform/device/toast';
-import { defineSwitch } from '@/platform/outbox/switch';
+import { onSent } from '@/platform/outbox';
 import { useBroadcast } from '@/platform/server/broadcasts';
 import { useTexts } from './texts';
 
@@ -10,7 +10,6 @@ export function useStreams() {
   return useApiQuery('GET /streams');
 }
 
-export const useReminder = defineSwitch('/streams/:id/reminder', {
-  invalidates: ['GET /streams'],
-  onSwitched: (_, on) => on && toast.success(useTexts.translate('willRemind')),
+onSent(({ call }) => {
+  if (call?.key === 'PUT /streams/:id/reminder') toast.success(useTexts.translate('willRemind'));
 });

@@ -24,9 +24,8 @@ const fields = streamInput.extend({ startsAt: dayAndTime });
 function StreamSheet({ stream, onClose }: { stream?: Stream; onClose: () => void }) {
   const t = useTexts();
   const [params] = useState(() => ({ id: stream?.id ?? newId() }));
-  const done = { invalidates: ['GET /streams' as const], onSuccess: onClose };
-  const save = useApiMutation('PUT /admin/streams/:id', { ...done, onError: false });
-  const remove = useApiMutation('DELETE /admin/streams/:id', done);
+  const save = useApiMutation('PUT /admin/streams/:id', { onSuccess: onClose, onError: false });
+  const remove = useApiMutation('DELETE /admin/streams/:id', { onSuccess: onClose });
   const form = useForm(fields, {
     defaultValues: {
       title: '',

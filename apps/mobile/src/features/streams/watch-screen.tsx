@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import Radio from 'lucide-react-native/icons/radio';
 import { useFormat } from '@/platform/language/format';
+import { setSwitch } from '@/platform/outbox/switch';
 import { IconButton } from '@/ui/controls/icon-button';
 import { DateTile } from '@/ui/dates/date-tile';
 import { Card } from '@/ui/layout/card';
@@ -14,12 +15,12 @@ import { Badge } from '@/ui/status/badge';
 import { StateView } from '@/ui/status/state-view';
 import { Text } from '@/ui/text/text';
 import { Player } from './player';
-import { useReminder, useStreams } from './queries';
+import { useStreams } from './queries';
 import { useTexts } from './texts';
 
-function ReminderButton({ stream: { id, title, reminded: confirmed } }: { stream: Stream }) {
+function ReminderButton({ stream: { id, title, reminded } }: { stream: Stream }) {
   const t = useTexts();
-  const [reminded, toggle] = useReminder(id, confirmed, t('remind', { title }));
+  const toggle = () => setSwitch('/streams/:id/reminder', id, !reminded, t('remind', { title }));
   return (
     <IconButton
       icon={Bell}

@@ -15,7 +15,6 @@ import { RadioField } from '@/ui/forms/radio-field';
 import { useExit } from '@/ui/layout/go-back';
 import { Screen } from '@/ui/layout/screen';
 import { useCommonTexts } from '@/ui/texts';
-import { TRIP_VIEWS } from './queries';
 import { useTexts } from './texts';
 
 function TripForm({ trip, day = '' }: { trip?: Trip; day?: string }) {
@@ -24,7 +23,7 @@ function TripForm({ trip, day = '' }: { trip?: Trip; day?: string }) {
   const common = useCommonTexts();
   const { homeAirport } = useMe();
   const [id] = useState(() => trip?.id ?? newId());
-  const save = useApiMutation('PUT /trips/:id', { invalidates: TRIP_VIEWS, onError: false });
+  const save = useApiMutation('PUT /trips/:id', { onError: false });
   const form = useForm(tripInput, {
     defaultValues: {
       flightNo: trip?.flightNo ?? '',

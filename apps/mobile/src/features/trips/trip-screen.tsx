@@ -30,7 +30,6 @@ import { Notice } from '@/ui/status/notice';
 import { StateView } from '@/ui/status/state-view';
 import { Text } from '@/ui/text/text';
 import { space } from '@/ui/theme/tokens';
-import { TRIP_VIEWS } from './queries';
 import { useTexts } from './texts';
 import { TravellerRow } from './traveller-row';
 import { TripPicture } from './trip-row';
@@ -39,7 +38,6 @@ function TripMenu({ trip: { id, mine, flightNo } }: { trip: Trip }) {
   const t = useTexts();
   const exit = useExit();
   const remove = useApiMutation('DELETE /trips/:id', {
-    invalidates: TRIP_VIEWS,
     onSuccess() {
       toast.success(t('deleted'));
       exit.back('/trips');

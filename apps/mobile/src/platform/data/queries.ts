@@ -1,4 +1,7 @@
+import type { ReadKey } from '@spotter/domain/api/change';
+import type { QueuedKey } from '@spotter/domain/api/changes';
 import type { ApiKey, ApiRequest, ApiResponse } from '@spotter/domain/api/client';
+import { withPatches, type Identified, type Patch, type Records } from '@spotter/domain/api/records';
 import {
   infiniteQueryOptions,
   keepPreviousData,
@@ -11,12 +14,11 @@ import { useState } from 'react';
 import { toast } from '../device/toast';
 import { useElapsed } from '../hooks/use-elapsed';
 import { api } from '../server/api';
+import { joinPages, noteLoad, type Page } from './answers';
+import { cachedRecords, confirm, pendingPatches, usePendingPatches, type Call } from './changes';
 import { queryClient } from './query-client';
 
-interface Page<Item> {
-  items: Item[];
-  nextCursor: string | null;
-}
+export { invalidate, learn } from './answers';
 
 type PagedKey = { [Key in ApiKey]: ApiResponse<Key> extends Page<unknown> ? Key : never }[ApiKey];
 type ItemOf<Key extends ApiKey> = ApiResponse<Key> extends Page<infer Item> ? Item : never;
@@ -33,12 +35,19 @@ interface QueryOptions {
   persist?: boolean;
 }
 
+type Request<Key extends ApiKey> =
+  object extends ApiRequest<Key> ? [request?: ApiRequest<Key>] : [request: ApiRequest<Key>];
+
 type QueryArguments<Key extends ApiKey> =
   object extends ApiRequest<Key>
     ? [request?: ApiRequest<Key>, options?: QueryOptions]
     : [request: ApiRequest<Key>, options?: QueryOptions];
 
-const call = api as <Key extends ApiKey>(key: Key, request: unknown) => Promise<ApiResponse<Key>>;
+const call = api as <Key extends ApiKey>(
+  key: Key,
+  request: unknown,
+  options?: { signal: AbortSignal },
+) => Promise<ApiResponse<Key>>;
 
 const libraryOptions = ({ keepPrevious, persist, ...options }: QueryOptions = {}) => ({
   ...options,
@@ -46,12 +55,27 @@ const libraryOptions = ({ keepPrevious, persist, ...options }: QueryOptions = {}
   placeholderData: (keepPrevious ? keepPreviousData : undefined) as undefined,
 });
 
+function load<Key extends ApiKey>(key: Key, request: unknown, context: Parameters<typeof noteLoad>[0]) {
+  noteLoad(context);
+  return call(key, request, { signal: context.signal });
+}
+
+/** Where nothing was loaded, what the member has made on this device is still there to show. */
+function orUnsent<Result extends { data: unknown }>(query: Result, unsent: unknown): Result {
+  return unsent === undefined || query.data !== undefined ? query : { ...query, data: unsent, error: null };
+}
+
+/** The last answer, with the outbox's changes laid over it. */
 export function useApiQuery<Key extends ApiKey>(key: Key, ...[request, options]: QueryArguments<Key>) {
-  return useQuery({
+  const patches = usePendingPatches(key);
+  const overlay = <Answer>(answer: Answer) => withPatches(patches, key, request ?? {}, answer);
+  const query = useQuery({
     queryKey: [key, 'one', request ?? {}],
-    queryFn: () => call(key, request),
+    queryFn: (context) => load(key, request, context),
+    select: patches.length > 0 ? overlay<ApiResponse<Key>> : undefined,
     ...libraryOptions(options),
   });
+  return orUnsent(query, overlay(undefined));
 }
 
 const FORM_PATIENCE_MS = 1500;
@@ -74,16 +98,18 @@ export function useApiQueryToEdit<Key extends ApiKey>(
   return { ...query, data };
 }
 
-const itemsOf = <Item>({ pages }: InfiniteData<Page<Item>>) => pages.flatMap((page) => page.items);
+const itemsOf = <Item>(pages: InfiniteData<Page<Item>>) => joinPages(pages).items;
 
 function pagesQuery<Key extends PagedKey>(key: Key, request: unknown) {
   const { query } = (request ?? {}) as { query?: object };
   return infiniteQueryOptions({
     queryKey: [key, 'pages', request ?? {}],
-    queryFn: ({ pageParam }) =>
-      call(key, { ...(request as object), query: { ...query, cursor: pageParam } }) as Promise<
-        Page<ItemOf<Key>>
-      >,
+    queryFn: (context) =>
+      load(
+        key,
+        { ...(request as object), query: { ...query, cursor: context.pageParam } },
+        context,
+      ) as Promise<Page<ItemOf<Key>>>,
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
   });
@@ -91,77 +117,58 @@ function pagesQuery<Key extends PagedKey>(key: Key, request: unknown) {
 
 /** For endpoints that answer with `pageOf(item)`. `data` holds the items of all loaded pages. */
 export function useApiPages<Key extends PagedKey>(key: Key, ...[request, options]: QueryArguments<Key>) {
-  return useInfiniteQuery({
+  const patches = usePendingPatches(key);
+  const overlay = <Answer>(answer: Answer) => withPatches(patches, key, request ?? {}, answer);
+  const query = useInfiniteQuery({
     ...pagesQuery(key, request),
-    select: itemsOf<ItemOf<Key>>,
+    select: patches.length > 0 ? (pages) => overlay(joinPages(pages)).items : itemsOf<ItemOf<Key>>,
     ...libraryOptions(options),
   });
+  return orUnsent(query, overlay<Page<ItemOf<Key>> | undefined>(undefined)?.items);
 }
 
 /** The items that `useApiPages` will show: from the device if it has them, else asked for ahead of their screen. */
 export const pagesAhead = <Key extends PagedKey>(key: Key, request: ApiRequest<Key>) =>
   queryClient.ensureInfiniteQueryData(pagesQuery(key, request)).then(itemsOf);
 
+/** What `useApiQuery` would show now, outside a component. */
+export const shownAnswer = <Key extends ReadKey>(key: Key, request = {} as ApiRequest<Key>) =>
+  withPatches(
+    pendingPatches(key),
+    key,
+    request,
+    queryClient.getQueryData<ApiResponse<Key>>([key, 'one', request]),
+  );
+
+const knownUnder = <Item extends Identified>(patches: Patch[], records: Records<Item>, id: string) =>
+  withPatches(patches, records.name, {}, cachedRecords(records)).find((item) => item.id === id);
+
+/** What other answers say of a record, so that its page shows at once, also offline. */
+export const useKnown = <Item extends Identified>(records: Records<Item>, id: string) =>
+  knownUnder(usePendingPatches(records.name), records, id);
+
+type DirectKey = Exclude<ApiKey, QueuedKey>;
+
+/** Sends a write now, and brings the answers up to date as its endpoint declares. See also `queueWrite`. */
+export async function write<Key extends DirectKey>(key: Key, ...[request = {} as never]: Request<Key>) {
+  const made = { call: { key, request } as Call, createdAt: Date.now() };
+  const answer = await call(key, request);
+  void confirm(made, answer);
+  return answer;
+}
+
 interface MutationOptions<Key extends ApiKey> {
-  /** The endpoints whose answers this write changes. */
-  invalidates?: ApiKey[];
   onSuccess?: (response: ApiResponse<Key>, request: Variables<Key>) => unknown;
   /** A toast, unless given. False leaves the error to a form, which shows it in place. */
   onError?: ((error: Error) => unknown) | false;
 }
 
-export function useApiMutation<Key extends ApiKey>(key: Key, options: MutationOptions<Key> = {}) {
-  const { invalidates = [], onSuccess, onError = toast.error } = options;
+/** `write`, for a button that shows its progress. */
+export function useApiMutation<Key extends DirectKey>(key: Key, options: MutationOptions<Key> = {}) {
+  const { onSuccess, onError = toast.error } = options;
   return useMutation({
-    mutationFn: (request: Variables<Key>) => call(key, request),
-    onSuccess(response, request) {
-      onSuccess?.(response, request);
-      void invalidate(...invalidates);
-    },
+    mutationFn: (request: Variables<Key>) => write(key, ...([request] as Request<Key>)),
+    onSuccess: (response, request) => void onSuccess?.(response, request),
     onError: (error) => onError && onError(error),
   });
 }
-
-/** The last answer of an endpoint without parameters, outside a component. */
-export const cachedAnswer = <Key extends ApiKey>(key: Key) =>
-  queryClient.getQueryData<ApiResponse<Key>>([key, 'one', {}]);
-
-async function readAgain(key: ApiKey) {
-  // The library restarts a refresh but lets a first load run on, whose answer may be from before the change.
-  const loading = queryClient.getQueryCache().findAll({
-    queryKey: [key],
-    fetchStatus: 'fetching',
-    predicate: ({ state }) => state.data === undefined,
-  });
-  await Promise.all([
-    queryClient.invalidateQueries({ queryKey: [key] }),
-    ...loading.map(async ({ promise, queryKey }) => {
-      await promise?.catch(() => {});
-      await queryClient.invalidateQueries({ queryKey, exact: true }, { cancelRefetch: false });
-    }),
-  ]);
-}
-
-export const invalidate = (...keys: ApiKey[]) => Promise.all(keys.map(readAgain));
-
-/** Changes every cached `useApiQuery` answer of an endpoint. */
-export function updateAnswers<Key extends ApiKey>(
-  key: Key,
-  change: (old: ApiResponse<Key>) => ApiResponse<Key>,
-) {
-  queryClient.setQueriesData<ApiResponse<Key>>({ queryKey: [key, 'one'] }, (old) => old && change(old));
-}
-
-/** Changes the items of every cached `useApiPages` page of an endpoint. */
-export function updateItems<Key extends PagedKey>(key: Key, change: (items: ItemOf<Key>[]) => ItemOf<Key>[]) {
-  queryClient.setQueriesData<InfiniteData<Page<ItemOf<Key>>>>(
-    { queryKey: [key, 'pages'] },
-    (old) => old && { ...old, pages: old.pages.map((page) => ({ ...page, items: change(page.items) })) },
-  );
-}
-
-/** The items of every list of an endpoint that the device has, whatever its filters. */
-export const cachedItems = <Key extends PagedKey>(key: Key) =>
-  queryClient
-    .getQueriesData<InfiniteData<Page<ItemOf<Key>>>>({ queryKey: [key, 'pages'] })
-    .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? []);

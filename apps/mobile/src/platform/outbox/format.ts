@@ -1,3 +1,4 @@
+import { placeInOutbox } from '../data/changes';
 import { defineFormat } from '../storage/record-store';
 import type { StoredItem } from './item';
 
@@ -6,5 +7,10 @@ export const outboxFormat = defineFormat<StoredItem>('outbox', [
   ({ handedOver: _, ...item }: StoredItem & { handedOver?: boolean }) => ({
     ...item,
     begun: Boolean(item.uploads),
+  }),
+  // An item named its own lane and what it changes. Now its endpoint declares both.
+  ({ invalidates: _, ...item }: StoredItem & { invalidates?: unknown }) => ({
+    ...item,
+    ...(item.call && placeInOutbox(item.call)),
   }),
 ]);

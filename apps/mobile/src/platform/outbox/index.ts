@@ -1,9 +1,11 @@
+import type { QueuedKey } from '@spotter/domain/api/changes';
+import type { ApiRequest } from '@spotter/domain/api/client';
 import { ApiError } from '@spotter/domain/api/errors';
 import { router } from 'expo-router';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { changeOf, confirm, placeInOutbox, refuse, setWaiting } from '../data/changes';
 import { newId } from '../data/new-id';
-import { invalidate } from '../data/queries';
 import { usePreferences } from '../device/preferences';
 import { toast } from '../device/toast';
 import { textOfCode } from '../language/error-text';
@@ -17,7 +19,7 @@ import { clearRecords, shelf } from '../storage/shelf';
 import { isLeftToSystem } from './background';
 import { createOutbox, type Outbox } from './create-outbox';
 import { outboxFormat } from './format';
-import type { NewItem, OutboxItem, StoredItem } from './item';
+import { call, type NewItem, type OutboxItem, type StoredItem } from './item';
 import { watchMobileData } from './metered';
 import { otherTabs } from './tabs';
 import { useOutboxTexts } from './texts';
@@ -35,10 +37,29 @@ const useItems = create<OutboxItem[]>(() => []);
 const sentListeners = new Set<SentListener>();
 let running: { memberId: string; outbox: Outbox; stop(): Promise<unknown> } | undefined;
 
+/** Sent, but listed until its record is gone. Its change is in the answers by then, and must not show twice. */
+const confirmed = new Set<number>();
+
+/** The call by which an item changes what members see. */
+const madeBy = ({ call, uploads, createdAt }: StoredItem) =>
+  (call ? [call] : (uploads ?? []).map(({ finish }) => finish)).map((each) => ({ call: each, createdAt }));
+
+function list(items: OutboxItem[]) {
+  useItems.setState(items, true);
+  for (const time of confirmed)
+    if (!items.some(({ createdAt }) => createdAt === time)) confirmed.delete(time);
+  setWaiting(items.filter(({ failed, createdAt }) => !failed && !confirmed.has(createdAt)).flatMap(madeBy));
+}
+
 async function announceSent(item: StoredItem, answer: unknown) {
+  const made = madeBy(item);
+  const readAgain = Promise.all(made.map((each) => confirm(each, answer)));
+  confirmed.add(item.createdAt);
+  list(useItems.getState());
   for (const listener of sentListeners) listener(item, answer);
-  const patience = new Promise((resolve) => setTimeout(resolve, item.invalidates ? REFETCH_PATIENCE_MS : 0));
-  await Promise.race([invalidate(...(item.invalidates ?? [])), patience]);
+  // What the device cannot show by itself stays listed until the server's answers have it.
+  if (made.some(({ call }) => changeOf(call)?.shows)) return;
+  await Promise.race([readAgain, new Promise((resolve) => setTimeout(resolve, REFETCH_PATIENCE_MS))]);
 }
 
 function start(memberId: string) {
@@ -53,12 +74,12 @@ function start(memberId: string) {
     },
     otherTabs,
     dropFile: fileStore.drop,
-    onChange: (items) => useItems.setState(items, true),
+    onChange: list,
     onSent: announceSent,
-    onFailed({ error, invalidates = [] }) {
-      void invalidate(...invalidates);
+    onFailed(item) {
+      for (const made of madeBy(item)) void refuse(made);
       const view = { label: t('view'), onPress: () => router.navigate('/settings/uploads') };
-      toast.info(`${t('failed')}. ${textOfCode(error ?? undefined)}`, view);
+      toast.info(`${t('failed')}. ${textOfCode(item.error ?? undefined)}`, view);
     },
   });
 
@@ -81,7 +102,8 @@ function start(memberId: string) {
 
   function stop() {
     for (const unsubscribe of subscriptions) unsubscribe();
-    useItems.setState([], true);
+    list([]);
+
     return outbox.stop();
   }
   return { memberId, outbox, stop };
@@ -105,13 +127,23 @@ onSignOut({
   cleanUp: () => Promise.all([clearRecords(), fileStore.clear()]),
 });
 
-/** Stores the item and sends it when it can. Resolves with its id once it is stored. */
-export async function enqueue({ id = newId(), ...item }: NewItem) {
+async function store({ id = newId(), ...item }: NewItem) {
   if (!running) throw new ApiError('unauthorized', 'Nobody is signed in.');
   await running.outbox.enqueue({ id, ...item }).catch((error: unknown) => {
     throw new ApiError('device_full', String(error));
   });
   return id;
+}
+
+/** Stores files and uploads them when it can. Resolves with the item's id once it is stored. */
+export const enqueue: (item: Omit<NewItem, 'call' | 'latestOnly'>) => Promise<string> = store;
+
+type WriteOptions = Pick<NewItem, 'id' | 'label' | 'meta' | 'uploads'>;
+
+/** Stores a write, shows it at once wherever its endpoint declares, and sends it when it can. */
+export function queueWrite<Key extends QueuedKey>(key: Key, request: ApiRequest<Key>, options: WriteOptions) {
+  const made = call(key, request);
+  return store({ ...options, ...placeInOutbox(made), call: made });
 }
 
 export const retry = async (id: string) => running?.outbox.retry(id);

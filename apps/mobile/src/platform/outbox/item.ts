@@ -1,7 +1,8 @@
 import type { ApiKey, ApiRequest } from '@spotter/domain/api/client';
+import type { Call } from '../data/changes';
 import type { KeptFile } from '../storage/types';
 
-export type Call = { [Key in ApiKey]: { key: Key; request: ApiRequest<Key> } }[ApiKey];
+export type { Call };
 
 /** An API call to make later. It may be made more than once, so it must be safe to repeat. */
 export const call = <Key extends ApiKey>(key: Key, request: ApiRequest<Key>) => ({ key, request }) as Call;
@@ -32,8 +33,6 @@ export interface NewItem {
   label?: string;
   /** JSON for the screen that shows the item as pending. */
   meta?: unknown;
-  /** The endpoints whose answers it changes. */
-  invalidates?: ApiKey[];
 }
 
 export interface StoredItem extends NewItem {

@@ -23,13 +23,12 @@ import { Badge } from '@/ui/status/badge';
 import { useLayout } from '@/ui/theme/theme';
 import { LiveryRow } from './livery-row';
 import { openLiverySheet } from './livery-sheet';
-import { LIVERY_VIEWS } from './queries';
 import { useTexts } from './texts';
 
 function OwnProposals() {
   const t = useTexts();
   const { data = [] } = useApiPages('GET /livery-proposals');
-  const withdraw = useApiMutation('DELETE /livery-proposals/:id', { invalidates: LIVERY_VIEWS });
+  const withdraw = useApiMutation('DELETE /livery-proposals/:id');
   if (!data.length) return null;
   const offer = (id: string) =>
     showMenu([
@@ -59,7 +58,7 @@ function OwnProposals() {
 
 function LiveryMenu({ livery, isStaff }: { livery: Livery; isStaff: boolean }) {
   const t = useTexts();
-  const remove = useApiMutation('DELETE /liveries/:id', { invalidates: LIVERY_VIEWS });
+  const remove = useApiMutation('DELETE /liveries/:id');
   const { id, registration, endsOn } = livery;
 
   const open = () =>

@@ -1,10 +1,9 @@
 import { readLiveryFile } from '@spotter/domain/aircraft/livery-file';
 import { DateOrderError, type DateOrder } from '@spotter/domain/table/dates';
 import { useMutation } from '@tanstack/react-query';
-import { useApiMutation } from '@/platform/data/queries';
+import { useApiMutation, write } from '@/platform/data/queries';
 import { toast } from '@/platform/device/toast';
 import { errorCode, errorText } from '@/platform/language/error-text';
-import { api } from '@/platform/server/api';
 import { Button } from '@/ui/controls/button';
 import { DateOrderQuestion } from '@/ui/import/date-order-question';
 import { pickTable } from '@/ui/import/pick-table';
@@ -20,14 +19,13 @@ import { Notice } from '@/ui/status/notice';
 import { Text } from '@/ui/text/text';
 import { useCommonTexts } from '@/ui/texts';
 import { useProblemTexts } from './problem-texts';
-import { LIVERY_VIEWS } from './queries';
 import { useTexts } from './texts';
 
 const LISTED_CHANGES = 200;
 
 async function previewOf({ bytes, order }: { bytes: Uint8Array; order?: DateOrder }) {
   const { rows, problems } = await readLiveryFile(bytes, new Date().getFullYear(), order);
-  const { outcomes } = await api('POST /liveries/import', { body: { rows, preview: true } });
+  const { outcomes } = await write('POST /liveries/import', { body: { rows, preview: true } });
   const changes = rows.flatMap((row, index) => {
     const outcome = outcomes[index];
     return outcome && outcome !== 'unchanged' ? { ...row, outcome } : [];
@@ -43,7 +41,6 @@ export function LiveryImportScreen() {
   const problemText = useProblemTexts();
   const preview = useMutation({ mutationFn: previewOf });
   const apply = useApiMutation('POST /liveries/import', {
-    invalidates: LIVERY_VIEWS,
     onSuccess() {
       toast.success(common('saved'));
       exit.back('/admin/liveries');

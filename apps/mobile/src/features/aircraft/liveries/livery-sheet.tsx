@@ -2,9 +2,8 @@ import { LIVERY_KINDS, proposalInput, type Livery } from '@spotter/domain/aircra
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { newId } from '@/platform/data/new-id';
-import { invalidate } from '@/platform/data/queries';
+import { write } from '@/platform/data/queries';
 import { toast } from '@/platform/device/toast';
-import { api } from '@/platform/server/api';
 import { Chip, ChipRow } from '@/ui/controls/chip';
 import { OptionalDateField, TextField, type Bound } from '@/ui/forms/field';
 import { useForm } from '@/ui/forms/form';
@@ -14,7 +13,6 @@ import { present } from '@/ui/overlays/dialogs';
 import { Text } from '@/ui/text/text';
 import { useCommonTexts } from '@/ui/texts';
 import { AircraftFields } from '../fields';
-import { LIVERY_VIEWS } from './queries';
 import { useTexts } from './texts';
 
 /** Members propose and report; moderators add and edit. */
@@ -54,8 +52,8 @@ function LiverySheet({ action, livery, onClose }: Task & { onClose: () => void }
       endsLiveryId: action === 'reportEnded' ? livery.id : null,
     },
     async onSubmit(body) {
-      await api(isProposal ? 'PUT /livery-proposals/:id' : 'PUT /liveries/:id', { params: { id }, body });
-      void invalidate(...LIVERY_VIEWS);
+      await write(isProposal ? 'PUT /livery-proposals/:id' : 'PUT /liveries/:id', { params: { id }, body });
+
       onClose();
       toast.success(isProposal ? t('sent') : common('saved'));
     },

@@ -15,13 +15,12 @@ import { PagedList } from '@/ui/lists/paged-list';
 import { Badge } from '@/ui/status/badge';
 import { Text } from '@/ui/text/text';
 import { LiveryRow } from './livery-row';
-import { LIVERY_VIEWS } from './queries';
 import { useTexts } from './texts';
 
 function ProposalCard({ proposal }: { proposal: Proposal }) {
   const t = useTexts();
   const { id, endsLiveryId, evidence, proposer, replaces } = proposal;
-  const decision = useApiMutation('POST /livery-proposals/:id/decision', { invalidates: LIVERY_VIEWS });
+  const decision = useApiMutation('POST /livery-proposals/:id/decision');
   const decide = (verified: boolean) => decision.mutate({ params: { id }, body: { verified } });
   return (
     <Card>

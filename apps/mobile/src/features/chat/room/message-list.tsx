@@ -1,16 +1,15 @@
 import { messageAdded, messageRemoved } from '@spotter/domain/chat/broadcasts';
+import { chatLane } from '@spotter/domain/chat/changes';
 import { LOUNGE_ID } from '@spotter/domain/chat/limits';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useApiPages } from '@/platform/data/queries';
+import { useApiPages, write } from '@/platform/data/queries';
 import { useInSight } from '@/platform/hooks/use-in-sight';
 import { useOutbox } from '@/platform/outbox';
-import { api } from '@/platform/server/api';
 import { useBroadcast } from '@/platform/server/broadcasts';
 import { StateView } from '@/ui/status/state-view';
-import { dropMessage, receiveMessage, refreshConversations } from '../incoming';
-import { laneOf } from '../send';
+import { dropMessage, receiveMessage } from '../incoming';
 import { useTexts } from '../texts';
 import { MessageRow } from './message-row';
 import { PendingRow } from './pending-row';
@@ -20,10 +19,7 @@ function useMarkRead(id: string, readSeq: number | undefined) {
   const inSight = useInSight();
   useEffect(() => {
     if (!inSight || !readSeq || id === LOUNGE_ID) return;
-    api('PUT /conversations/:id/read', { params: { id }, body: { seq: readSeq } }).then(
-      refreshConversations,
-      () => {},
-    );
+    write('PUT /conversations/:id/read', { params: { id }, body: { seq: readSeq } }).catch(() => {});
   }, [id, readSeq, inSight]);
 }
 
@@ -47,8 +43,8 @@ export function MessageList({
     { staleTime: 0, persist: id !== LOUNGE_ID },
   );
   const messages = query.data ?? [];
-  const pending = useOutbox<string>(laneOf(id)).filter(
-    (item) => !messages.some((message) => message.id === item.id),
+  const pending = useOutbox<string>(chatLane(id)).filter(
+    (item) => item.call?.key === 'PUT /messages/:id' && !messages.some((message) => message.id === item.id),
   );
   useMarkRead(id, messages[0]?.seq);
 

@@ -4,15 +4,14 @@ import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import User from 'lucide-react-native/icons/user';
 import { reportItem } from '@/features/moderation';
+import { write } from '@/platform/data/queries';
 import { toast } from '@/platform/device/toast';
-import { api } from '@/platform/server/api';
 import { TextField } from '@/ui/forms/field';
 import { useForm } from '@/ui/forms/form';
 import { FormSheet } from '@/ui/forms/form-sheet';
 import { present, showMenu } from '@/ui/overlays/dialogs';
 import { deleteItem, editItem } from '@/ui/overlays/menu-items';
 import { useCommonTexts } from '@/ui/texts';
-import { dropMessage, receiveMessage } from '../incoming';
 import { useTexts } from '../texts';
 
 function EditSheet({ message: { id, body }, onClose }: { message: Message; onClose: () => void }) {
@@ -20,8 +19,7 @@ function EditSheet({ message: { id, body }, onClose }: { message: Message; onClo
   const common = useCommonTexts();
   const form = useForm(chatEndpoints['PATCH /messages/:id'].body, {
     defaultValues: { body },
-    onSubmit: (change) =>
-      api('PATCH /messages/:id', { params: { id }, body: change }).then(receiveMessage).then(onClose),
+    onSubmit: (change) => write('PATCH /messages/:id', { params: { id }, body: change }).then(onClose),
   });
   return (
     <FormSheet form={form} title={common('edit')} onClose={onClose}>
@@ -34,8 +32,7 @@ export function showMessageMenu(message: Message, isOwn: boolean) {
   const t = useTexts.translate;
   const { id, body, link, author } = message;
 
-  const remove = () =>
-    api('DELETE /messages/:id', { params: { id } }).then(() => dropMessage(message), toast.error);
+  const remove = () => write('DELETE /messages/:id', { params: { id } }).catch(toast.error);
 
   showMenu([
     !!body && { label: t('copy'), icon: Copy, onPress: () => setStringAsync(body) },

@@ -1,9 +1,9 @@
 import type { Point } from '@spotter/domain/api/schemas';
 import { isDueToSend } from '@spotter/domain/friends/location-timing';
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { write } from '@/platform/data/queries';
 import { errorCode } from '@/platform/language/error-text';
 import { useLocation } from '@/platform/location';
-import { api } from '@/platform/server/api';
 import { stopSending } from './sharing';
 
 /** Sends the position while a share lasts. */
@@ -18,7 +18,7 @@ export default function PositionSender({ until }: { until: number }) {
     const body = { lat: fix.lat, lng: fix.lng };
     last.current = { ...body, at: now };
     // A position that is lost is not repeated: the next one replaces it.
-    api('PUT /me/location', { body }).catch((error) => errorCode(error) === 'not_sharing' && stopSending());
+    write('PUT /me/location', { body }).catch((error) => errorCode(error) === 'not_sharing' && stopSending());
   });
 
   useEffect(() => {

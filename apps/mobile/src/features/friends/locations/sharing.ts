@@ -3,8 +3,8 @@ import type { Point } from '@spotter/domain/api/schemas';
 import { MINUTE_MS } from '@spotter/domain/time/units';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { invalidate } from '@/platform/data/queries';
-import { call, discard, enqueue, useOutbox } from '@/platform/outbox';
+import { write } from '@/platform/data/queries';
+import { discard, queueWrite, useOutbox } from '@/platform/outbox';
 import { api } from '@/platform/server/api';
 import { onSignOut } from '@/platform/session/session';
 import { useTexts } from './texts';
@@ -23,26 +23,20 @@ export const stopSending = () => useSharing.setState({ until: null });
 
 export async function startSharing({ lat, lng }: Point, minutes: number) {
   await discard(STOP);
-  await api('PUT /me/sharing', { body: { lat, lng, minutes } });
+  await write('PUT /me/sharing', { body: { lat, lng, minutes } });
   useSharing.setState({ until: Date.now() + minutes * MINUTE_MS });
-  await invalidate('GET /locations');
 }
 
 /** Through the outbox, so that the last position leaves the friends' maps even if there is no signal right now. */
 export function stopSharing() {
   stopSending();
-  return enqueue({
-    id: STOP,
-    lane: STOP,
-    label: useTexts.translate('stopSharing'),
-    call: call('DELETE /me/sharing', {}),
-    invalidates: ['GET /locations'],
-  });
+  return queueWrite('DELETE /me/sharing', {}, { id: STOP, label: useTexts.translate('stopSharing') });
 }
 
-export const useUnsentStop = () => useOutbox(STOP).at(-1);
+export const useUnsentStop = () => useOutbox().find(({ id }) => id === STOP);
 
 onSignOut({
+  // eslint-disable-next-line no-restricted-syntax -- signing out empties the outbox
   beforeSignOut: () => useSharing.getState().until && api('DELETE /me/sharing'),
   cleanUp: stopSending,
 });

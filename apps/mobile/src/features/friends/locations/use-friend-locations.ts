@@ -1,7 +1,8 @@
+import { patchOf } from '@spotter/domain/api/records';
 import { locationGone, locationMoved } from '@spotter/domain/friends/live-location';
 import { isStale, SEND_EVERY_MS } from '@spotter/domain/friends/location-timing';
 import { useIsFocused } from 'expo-router';
-import { invalidate, updateAnswers, useApiQuery } from '@/platform/data/queries';
+import { invalidate, learn, useApiQuery } from '@/platform/data/queries';
 import { useNow } from '@/platform/hooks/use-now';
 import { useBroadcast } from '@/platform/server/broadcasts';
 
@@ -16,19 +17,23 @@ export function useFriendLocations() {
 
   useBroadcast(locationMoved, ({ memberId, ...location }) => {
     if (!data?.friends.some(({ member }) => member.id === memberId)) return invalidate('GET /locations');
-    updateAnswers('GET /locations', (old) => ({
-      ...old,
-      now: location.updatedAt,
-      friends: old.friends.map((friend) =>
-        friend.member.id === memberId ? { ...friend, ...location } : friend,
-      ),
-    }));
+    learn(
+      patchOf('GET /locations', (old) => ({
+        ...old,
+
+        friends: old.friends.map((friend) =>
+          friend.member.id === memberId ? { ...friend, ...location } : friend,
+        ),
+      })),
+    );
   });
   useBroadcast(locationGone, ({ memberId }) => {
-    updateAnswers('GET /locations', (old) => ({
-      ...old,
-      friends: old.friends.filter(({ member }) => member.id !== memberId),
-    }));
+    learn(
+      patchOf('GET /locations', (old) => ({
+        ...old,
+        friends: old.friends.filter(({ member }) => member.id !== memberId),
+      })),
+    );
     void invalidate('GET /locations');
   });
 

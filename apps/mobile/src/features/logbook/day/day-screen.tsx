@@ -2,11 +2,11 @@ import { groupBursts, MAX_DAY_PHOTOS } from '@spotter/domain/logbook/day/bursts'
 import { berlinInstantOf } from '@spotter/domain/time/berlin';
 import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
+import { write } from '@/platform/data/queries';
 import { chooseFiles } from '@/platform/media/choose-files';
 import { inspectFiles } from '@/platform/media/inspect-files';
 import type { ChosenFile, PickedMedia } from '@/platform/media/types';
 import { useDroppedFiles } from '@/platform/media/use-dropped-files';
-import { api } from '@/platform/server/api';
 import { useMe } from '@/platform/session/me';
 import { DropZone } from '@/ui/forms/drop-zone';
 import { Card } from '@/ui/layout/card';
@@ -21,7 +21,7 @@ const KINDS = ['image'] as const;
 
 async function airportOf(photos: PickedMedia[]) {
   const point = photos.find(({ capture }) => capture.point)?.capture.point;
-  const place = point && (await api('POST /posts/place', { body: point }).catch(() => null));
+  const place = point && (await write('POST /posts/place', { body: point }).catch(() => null));
   return place?.airport;
 }
 

@@ -7,7 +7,6 @@ import { Section } from '@/ui/layout/section';
 import { Row } from '@/ui/lists/row';
 import { confirm } from '@/ui/overlays/dialogs';
 import { useCommonTexts } from '@/ui/texts';
-import { LOGBOOK_VIEWS } from '../queries';
 import { useTexts } from './texts';
 
 interface UndoButtonProps extends Pick<ButtonProps, 'variant'> {
@@ -19,7 +18,6 @@ interface UndoButtonProps extends Pick<ButtonProps, 'variant'> {
 export function UndoButton({ id, name, onUndone, variant }: UndoButtonProps) {
   const t = useTexts();
   const undo = useApiMutation('DELETE /logbook/imports/:id', {
-    invalidates: LOGBOOK_VIEWS,
     onSuccess() {
       toast.success(t('undone'));
       onUndone?.();

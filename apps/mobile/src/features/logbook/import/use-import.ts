@@ -3,9 +3,7 @@ import { importBatches } from '@spotter/domain/logbook/import-batches';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { newId } from '@/platform/data/new-id';
-import { invalidate } from '@/platform/data/queries';
-import { api } from '@/platform/server/api';
-import { LOGBOOK_VIEWS } from '../queries';
+import { write } from '@/platform/data/queries';
 
 const MAX_FILE_NAME = 200;
 
@@ -17,7 +15,7 @@ export function useImport(name: string) {
   async function send(entries: EntryInput[]) {
     const fileName = name.slice(0, MAX_FILE_NAME);
     for (const batch of importBatches(entries).slice(progress.batches)) {
-      const { added } = await api('POST /logbook/imports/:id/entries', {
+      const { added } = await write('POST /logbook/imports/:id/entries', {
         params: { id },
         body: { fileName, entries: batch },
       });
@@ -31,7 +29,6 @@ export function useImport(name: string) {
 
   const { mutate, status, error } = useMutation({
     mutationFn: send,
-    onSettled: () => void invalidate(...LOGBOOK_VIEWS),
   });
   return { id, ...progress, status, error, start: mutate };
 }

@@ -12,7 +12,6 @@ import { confirmDiscard } from '@/ui/overlays/dialogs';
 import { useCommonTexts } from '@/ui/texts';
 import { DetailsFields, faultOf } from './details-fields';
 import type { Details } from './draft';
-import { refreshEverywhere } from './publish';
 import { useSuggested } from './suggestions';
 import { useTexts } from './texts';
 
@@ -39,7 +38,7 @@ function EditForm({ post }: { post: PostDetail }) {
   const { seen, filled } = useSuggested(details, location);
   const { airport = null, aircraftType = post.aircraftType, airline = post.airline } = filled;
   const suggested = { seen, filled: { airport, aircraftType, airline } };
-  const save = useApiMutation('PATCH /posts/:id', { onSuccess: refreshEverywhere });
+  const save = useApiMutation('PATCH /posts/:id');
 
   usePreventRemove(Object.keys(changes).length > 0 && !save.isSuccess, async ({ repeat }) => {
     if (await confirmDiscard()) repeat();

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { queryClient } from '@/platform/data/query-client';
 import { toast } from '@/platform/device/toast';
 import { call, discard, enqueue, onSent, useUnsentCount } from '@/platform/outbox';
 import { toNewPost, uploadOf, type Draft } from './draft';
@@ -30,7 +29,6 @@ export async function publish(draft: Draft) {
       },
     ],
     companions: draft.files.filter(({ edited }) => edited).map(({ id }) => id),
-    invalidates: ['GET /feed'],
   });
   await forgetDraft(draft.id);
 }
@@ -42,11 +40,8 @@ export async function reopen(draft: Draft) {
   router.navigate(`/compose?draft=${draft.id}`);
 }
 
-/** A post shows in the archive, the logbook, the collection and Today too. Only what is on screen is fetched. */
-export const refreshEverywhere = () => queryClient.invalidateQueries();
-
 onSent(({ id, lane }) => {
   if (!lane.startsWith(POST_LANES)) return;
-  void refreshEverywhere();
+
   toast.success(t('published'), { label: t('view'), onPress: () => router.navigate(`/post/${id}`) });
 });

@@ -4,9 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
 import { AirportPicker } from '@/features/aircraft';
-import { invalidate, useApiQuery } from '@/platform/data/queries';
+import { useApiQuery, write } from '@/platform/data/queries';
 import { toast } from '@/platform/device/toast';
-import { api } from '@/platform/server/api';
 import { useMe } from '@/platform/session/me';
 import { Button } from '@/ui/controls/button';
 import { SubmitButton, useDiscardGuard, useForm } from '@/ui/forms/form';
@@ -15,7 +14,6 @@ import { Screen } from '@/ui/layout/screen';
 import { confirmDiscard } from '@/ui/overlays/dialogs';
 import { Text } from '@/ui/text/text';
 import { useCommonTexts } from '@/ui/texts';
-import { refreshSpotLists } from '../queries';
 import { HabitCard } from './habit-card';
 import { useTexts } from './texts';
 
@@ -30,10 +28,8 @@ function HabitsForm({ airport, runways, habits, onAirportChange }: HabitsFormPro
   const form = useForm(spotEndpoints['PUT /airports/:airport/habits'].body, {
     defaultValues: { habits },
     async onSubmit(body) {
-      await api('PUT /airports/:airport/habits', { params: { airport }, body });
+      await write('PUT /airports/:airport/habits', { params: { airport }, body });
       toast.success(common('saved'));
-      void refreshSpotLists();
-      await invalidate('GET /airports/:airport/habits');
     },
   });
   useDiscardGuard(form);

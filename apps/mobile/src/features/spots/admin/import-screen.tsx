@@ -3,10 +3,9 @@ import { MAX_IMPORTED_SPOTS } from '@spotter/domain/spots/spot';
 import { useMutation } from '@tanstack/react-query';
 import FileUp from 'lucide-react-native/icons/file-up';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
-import { useApiMutation } from '@/platform/data/queries';
+import { useApiMutation, write } from '@/platform/data/queries';
 import { toast } from '@/platform/device/toast';
 import { errorCode, errorText } from '@/platform/language/error-text';
-import { api } from '@/platform/server/api';
 import { Button } from '@/ui/controls/button';
 import { pickTable } from '@/ui/import/pick-table';
 import { ProblemList } from '@/ui/import/problem-list';
@@ -17,7 +16,6 @@ import { Row } from '@/ui/lists/row';
 import { Badge } from '@/ui/status/badge';
 import { Notice } from '@/ui/status/notice';
 import { Text } from '@/ui/text/text';
-import { refreshSpotLists } from '../queries';
 import { useTexts } from './texts';
 
 const ROWS_SHOWN = 200;
@@ -28,7 +26,7 @@ async function previewFile() {
   const { readSpotFile } = await import('@spotter/domain/spots/spot-file');
   const { spots, problems } = await readSpotFile(file.bytes);
   if (spots.length > MAX_IMPORTED_SPOTS) throw new ApiError('too_large', 'The file has too many spots.');
-  const outcomes = await api('POST /spots/import', { body: { spots, dryRun: true } });
+  const outcomes = await write('POST /spots/import', { body: { spots, dryRun: true } });
   return { name: file.name, spots, problems, outcomes };
 }
 
@@ -41,7 +39,6 @@ export function SpotImportScreen() {
     onSuccess(done) {
       toast.success(t('imported', { count: countNew(done) }));
       preview.reset();
-      void refreshSpotLists();
     },
   });
   const explained: Record<string, string> = {

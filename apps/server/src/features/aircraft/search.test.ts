@@ -76,7 +76,7 @@ test('a field with only an ICAO code can be found, watched and given a spot', as
   const airports = ['ETNW', 'XFW', 'OBF', 'SMV', 'RMS', 'LOXZ'];
   await lena.api('PUT /alerts/rules/:id', { params, body: { kind: 'type', value: 'A400', airports } });
   await lena.api('PATCH /me', { body: { homeAirport: 'ETNW' } });
-  const spot = { name: 'Am Zaun', position: { lat: wunstorf.lat + 0.005, lng: wunstorf.lng } };
+  const spot = { name: 'Am Zaun', position: { lat: wunstorf.lat + 0.005, lng: wunstorf.lng, accuracy: 5 } };
   await lena.api('PUT /spots/:id', { params, body: spot });
   expect(await lena.api('GET /spots/:id', { params })).toMatchObject({ airport: 'ETNW' });
   expect(findAirports('Mollis').map(({ code }) => code)).toEqual(['LSZM']);

@@ -1,0 +1,24 @@
+import type { Contents, Move, Row } from './contents.ts';
+
+function change(contents: Contents, table: string, to: (row: Row) => Row) {
+  contents[table] = contents[table]?.map(to) ?? [];
+}
+
+/** These describe the schema, which its own test checks. */
+const declarations: Move = (contents) => {
+  delete contents['private.data_catalogue'];
+  delete contents['private.reportables'];
+};
+
+/** A release may correct what it ships, but every code stays. */
+const shippedLists: Move = (contents) => {
+  change(contents, 'public.airports', ({ iata }) => ({ code: iata }));
+  change(contents, 'public.runways', ({ airport }) => ({ airport }));
+  change(contents, 'public.airlines', ({ icao }) => ({ icao }));
+  change(contents, 'public.aircraft_types', ({ icao }) => ({ icao }));
+};
+
+/** What the migrations after each release do to its rows on purpose. Any other difference is a loss. */
+export const MOVES_AFTER: Record<number, Move[]> = {
+  1: [declarations, shippedLists],
+};

@@ -4,6 +4,7 @@ import { parseRegistration } from '../aircraft/registration.ts';
 import { dateReader, readTime } from '../table/dates.ts';
 import { readRecords } from '../table/read-table.ts';
 import { fold, foldTight } from '../text/fold.ts';
+import { mapPaced, paced } from '../time/paced.ts';
 import { given } from './board-row.ts';
 import { flightRecord, type FlightRecord } from './flight-record.ts';
 
@@ -59,8 +60,8 @@ function entryOf(json: unknown, place: string): Entry {
   };
 }
 
-function jsonLineEntries(text: string) {
-  return text.split(/\r\n?|\n/).flatMap((line, index): Entry[] => {
+async function jsonLineEntries(text: string) {
+  const entries = await mapPaced(text.split(/\r\n?|\n/), (line, index): Entry[] => {
     const place = `Line ${index + 1}`;
     try {
       return line.trim() ? [entryOf(JSON.parse(line), place)] : [];
@@ -68,6 +69,7 @@ function jsonLineEntries(text: string) {
       return [{ place, fault: 'This is not JSON.' }];
     }
   });
+  return entries.flat();
 }
 
 function jsonEntries(text: string) {
@@ -79,7 +81,7 @@ function jsonEntries(text: string) {
     throw new Error('The file is not valid JSON', { cause });
   }
   const records = [(json as { flights?: unknown }).flights ?? json].flat();
-  return records.map((record, index) => entryOf(record, `Record ${index + 1}`));
+  return mapPaced(records, (record, index) => entryOf(record, `Record ${index + 1}`));
 }
 
 async function entriesOf(bytes: Uint8Array): Promise<Entry[]> {
@@ -143,7 +145,7 @@ export async function readFlightFile(bytes: Uint8Array, now: Date, timeZone?: st
   const readInstant = instantReader(dates, now, timeZone);
   const flights: FlightRecord[] = [];
   const problems: string[] = [];
-  for (const entry of entries) {
+  for await (const entry of paced(entries)) {
     try {
       if ('fault' in entry) throw new Error(entry.fault);
       flights.push(toRecord(entry.values, readInstant));

@@ -1,8 +1,10 @@
 import { toBoardRows } from '@spotter/domain/sightings/board-row';
 import { scanFinished } from '@spotter/domain/sightings/broadcasts';
 import { editionAt, scanWindow, spanOfToday } from '@spotter/domain/sightings/day';
+import type { FlightRecord } from '@spotter/domain/sightings/flight-record';
 import type { BoardRow } from '@spotter/domain/sightings/movement';
 import { daysAfter } from '@spotter/domain/time/days-after';
+import { paced, slicesOf } from '@spotter/domain/time/paced';
 import { addSeconds } from 'date-fns/addSeconds';
 import { publish } from '../../core/broadcast.ts';
 import type { Context } from '../../core/context.ts';
@@ -18,6 +20,7 @@ import { storeBoard } from './store.ts';
 
 /** The providers' terms allow no longer. */
 const KEPT_DAYS = 7;
+const FLIGHTS_PER_SLICE = 200;
 
 async function scannedAirports({ db, settings }: Context) {
   if (settings.SCAN_AIRPORTS) return settings.SCAN_AIRPORTS;
@@ -30,11 +33,18 @@ async function scannedAirports({ db, settings }: Context) {
   return airports.map(({ code }) => code);
 }
 
+async function rowsOf(flights: FlightRecord[], source: FlightSource) {
+  const rows: BoardRow[] = [];
+  for await (const slice of paced(slicesOf(flights, FLIGHTS_PER_SLICE)))
+    rows.push(...toBoardRows(slice, source.name));
+  return rows;
+}
+
 async function read({ log }: Context, source: FlightSource, request: BoardRequest): Promise<Reading> {
   let rows: BoardRow[] = [];
   try {
     const { flights, problems = [], pauseSeconds = 0 } = await source.read(request);
-    rows = toBoardRows(flights, source.name).filter((row) => request.airports.includes(row.airport));
+    rows = (await rowsOf(flights, source)).filter((row) => request.airports.includes(row.airport));
     if (problems.length > 0)
       log.warn({ source: source.name, problems: problems.slice(0, 5) }, 'A flight source had problems');
     const succeeded = rows.length > 0 || problems.length === 0;

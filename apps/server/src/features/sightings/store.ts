@@ -24,6 +24,7 @@ function knownAround(db: Db, rows: BoardRow[]) {
     .selectFrom('sightings')
     .select(COLUMNS)
     .where('airport', 'in', [...new Set(rows.map((row) => row.airport))])
+    .where('direction', 'in', [...new Set(rows.map((row) => row.direction))])
     .where((eb) => eb.or([eb.between('scheduledAt', from, to), eb.between('expectedAt', from, to)]))
     .orderBy('scheduledAt')
     .orderBy('id')
@@ -42,9 +43,7 @@ async function write(db: Db, movements: KnownMovement[]) {
   `.execute(db);
 }
 
-/** Writes what a board changes. The caller's transaction must hold the scan's lock. */
-export async function storeBoard(db: Db, rows: BoardRow[], now: Date) {
-  if (rows.length === 0) return;
+async function storeSide(db: Db, rows: BoardRow[], now: Date) {
   const { added, changed, merged } = reconcile(await knownAround(db, rows), rows, now);
   const movements = [...changed, ...added.map((movement) => ({ ...movement, id: randomUUID() }))];
   if (movements.length > 0) await write(db, movements);
@@ -52,4 +51,13 @@ export async function storeBoard(db: Db, rows: BoardRow[], now: Date) {
     await db.updateTable('sightings').set({ mergedInto: into }).where('id', '=', id).execute();
     await db.deleteFrom('sightings').where('id', '=', id).execute();
   }
+}
+
+/**
+ * Writes what a board changes. The caller's transaction must hold the scan's lock. Only rows of one airport and
+ * direction can be one movement, so each such side is stored by itself, and other requests get a turn in between.
+ */
+export async function storeBoard(db: Db, rows: BoardRow[], now: Date) {
+  const sides = Map.groupBy(rows, ({ airport, direction }) => `${airport} ${direction}`);
+  for (const side of sides.values()) await storeSide(db, side, now);
 }

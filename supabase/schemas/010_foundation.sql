@@ -145,16 +145,30 @@ create table private.job_requests (
   id bigint generated always as identity primary key,
   name text not null,
   payload jsonb not null,
-  run_at timestamptz not null
+  run_at timestamptz not null,
+  -- Whose turn it takes. Null for the server's own work.
+  member_id uuid,
+  requested_at timestamptz not null default private.now()
 );
 create index on private.job_requests (run_at, id);
 
-create function private.enqueue(job text, payload jsonb default '{}', run_at timestamptz default null) returns void
+create function private.enqueue(
+  job text, payload jsonb default '{}', run_at timestamptz default null, member_id uuid default null
+) returns void
 language plpgsql security definer set search_path = '' as $$
 begin
-  insert into private.job_requests (name, payload, run_at) values (job, payload, coalesce(run_at, private.now()));
+  insert into private.job_requests (name, payload, run_at, member_id)
+  values (job, payload, coalesce(run_at, private.now()), coalesce(member_id, auth.uid()));
   perform pg_notify('job_requests', '');
 end $$;
+
+-- On the database's own clock, which all workers share.
+create table private.schedules (
+  name text primary key,
+  cron text not null,
+  queued_at timestamptz not null default now(),
+  due_at timestamptz not null
+);
 
 
 -- Broadcasts. Members only receive; the server alone sends.
@@ -187,4 +201,5 @@ create unlogged table private.rate_counters (
 call private.declare_shared_data('private.data_catalogue');
 call private.declare_shared_data('private.reportables');
 call private.declare_shared_data('private.job_requests');
+call private.declare_shared_data('private.schedules');
 call private.declare_member_data('private.rate_counters', 'caller = $1::text');

@@ -144,7 +144,9 @@ begin
   select array_agg(user_id) into told from added;
 
   perform private.publish('user:' || member_id, 'notification-added', '{}') from unnest(told) as member_id;
-  if told is not null and not waits then perform private.enqueue('notifications.push'); end if;
+  if told is not null and not waits then
+    perform private.enqueue(case notify.category when 'chat' then 'notifications.push-direct' else 'notifications.push' end);
+  end if;
 end $$;
 
 
@@ -155,6 +157,8 @@ create table private.push_devices (
   kind text not null check (kind in ('web', 'expo', 'moengage')),
   address text not null unique,
   keys jsonb,
+  -- Expo's tokens do not tell it, and an app need not.
+  platform text check (platform in ('ios', 'android')),
   -- Of the latest push, where the service tells only later that the app is gone.
   receipt text,
   seen_at timestamptz not null default private.now()
@@ -164,10 +168,11 @@ create index on private.push_devices (user_id);
 call private.declare_member_data('private.push_devices', 'user_id = $1');
 
 -- A device belongs to whoever signed in on it last. A member keeps the ten used most recently.
-create function private.add_push_device(kind text, address text, keys jsonb) returns void
+create function private.add_push_device(kind text, address text, keys jsonb, platform text) returns void
 language sql security definer set search_path = '' as $$
-  insert into private.push_devices (user_id, kind, address, keys) values (auth.uid(), $1, $2, $3)
-  on conflict (address) do update set user_id = excluded.user_id, keys = excluded.keys, seen_at = excluded.seen_at;
+  insert into private.push_devices (user_id, kind, address, keys, platform) values (auth.uid(), $1, $2, $3, $4)
+  on conflict (address) do update
+    set user_id = excluded.user_id, keys = excluded.keys, platform = excluded.platform, seen_at = excluded.seen_at;
 
   delete from private.push_devices where id in (
     select id from private.push_devices where user_id = auth.uid() order by address = $2 desc, seen_at desc offset 10
@@ -182,7 +187,7 @@ $$;
 -- Leases all that waits for up to `members` members, so that each of them gets one push. In the morning, the
 -- night's notices wait for the alerts that were held with them, which the next check releases.
 -- Of the leases that have run out it takes only the oldest: each may have arrived, and must go again under its own id.
-create function private.claim_pushes(members integer) returns setof public.notifications
+create function private.claim_pushes(members integer, only_chat boolean) returns setof public.notifications
 language plpgsql set search_path = '' as $$
 declare
   moment timestamptz := private.now();
@@ -190,7 +195,7 @@ declare
     select user_id from public.notification_settings
     where user_id = any (array(
       select user_id from public.notifications join private.recipients on recipients.id = user_id
-      where push_at <= moment and (passes_night or not asleep and (
+      where push_at <= moment and (category = 'chat' or not only_chat) and (passes_night or not asleep and (
         suspended or not exists (select from private.held_alerts as held where held.user_id = recipients.id)
       ))
       order by push_at limit members
@@ -211,3 +216,30 @@ begin
     ))
   returning notifications.*;
 end $$;
+
+
+-- The calls to Expo that still count towards its limit for one second, on the database's own clock.
+create unlogged table private.expo_calls (
+  id bigint generated always as identity primary key,
+  pushes integer not null,
+  counts_until timestamptz not null
+);
+call private.declare_shared_data('private.expo_calls');
+
+-- Books as many of `wanted` as fit, if those are at least `fewest`. Otherwise it says when there is more room.
+create function private.book_expo_call(
+  wanted integer, fewest integer, allowed integer, counted_ms integer, out id bigint, out pushes integer, out wait_ms integer
+) language plpgsql set search_path = '' as $$
+declare room integer;
+begin
+  perform pg_advisory_xact_lock(hashtext('expo_calls'));
+  -- Those far ahead are from a clock that has been put back.
+  delete from private.expo_calls where counts_until not between clock_timestamp() and clock_timestamp() + interval '15 seconds';
+  select allowed - coalesce(sum(call.pushes), 0), ceil(1000 * extract(epoch from min(counts_until) - clock_timestamp()))
+  into room, wait_ms from private.expo_calls as call;
+  if room < fewest then return; end if;
+  insert into private.expo_calls as call (pushes, counts_until)
+  values (least(wanted, room), clock_timestamp() + counted_ms * interval '1 millisecond')
+  returning call.id, call.pushes, null into id, pushes, wait_ms;
+end $$;
+revoke execute on function private.book_expo_call from public;

@@ -14,11 +14,16 @@ export async function databaseVersion({ db }: Context) {
 }
 
 export async function jobBacklog({ db }: Context) {
-  const { rows } = await sql<{ count: number }>`
-    select count(*) from private.job_requests where run_at < private.now() - interval '5 minutes'
+  const { rows } = await sql<{ overdue: number; silentMinutes: number | null }>`
+    select (select count(*) from private.job_requests where run_at < private.now() - interval '5 minutes') as overdue,
+      (select round(extract(epoch from now() - max(queued_at)) / 60) from private.schedules) as silent_minutes
   `.execute(db);
-  if (rows[0]?.count)
-    throw new Error(`${rows[0].count} jobs have waited over five minutes. Is a worker running?`);
+  const [overdue, silentMinutes] = [rows[0]?.overdue, rows[0]?.silentMinutes ?? 0];
+  if (overdue) throw new Error(`${overdue} jobs have waited over five minutes. Is a worker running?`);
+  if (silentMinutes > 5)
+    throw new Error(`No scheduled job has run for ${silentMinutes} minutes. Is a worker running?`);
+  if (silentMinutes < -1)
+    throw new Error(`The clock was put back by ${-silentMinutes} minutes, and no worker has run since.`);
   return 'nothing is overdue';
 }
 

@@ -13,7 +13,11 @@ export const pushDevice = z.discriminatedUnion('kind', [
       auth: z.string().regex(/^[\w-]{22}={0,2}$/),
     }),
   }),
-  z.object({ kind: z.literal('expo'), address: z.string().regex(/^Expo(nent)?PushToken\[[\w-]{1,100}]$/) }),
+  z.object({
+    kind: z.literal('expo'),
+    address: z.string().regex(/^Expo(nent)?PushToken\[[\w-]{1,100}]$/),
+    platform: z.enum(['ios', 'android']).optional(),
+  }),
   // MoEngage keeps the member's phones itself, under the member's id.
   z.object({ kind: z.literal('moengage') }),
 ]);

@@ -44,7 +44,7 @@ export const devicePush: DevicePush = {
       return { kind: 'moengage' };
     }
     const token = await Notifications.getExpoPushTokenAsync({ projectId: expoProject });
-    return { kind: 'expo', address: token.data };
+    return { kind: 'expo', address: token.data, platform: Platform.OS === 'ios' ? 'ios' : 'android' };
   },
   async unsubscribe() {
     if (moEngageWorkspace) (await loadMoEngage()).logout();

@@ -47,7 +47,11 @@ test('an Expo token is registered once the member agrees, and withdrawn at sign-
   const push = start();
   await push.turnPushOn();
   expect(mockApi).toHaveBeenLastCalledWith('POST /push/devices', {
-    body: { kind: 'expo', address: 'ExpoPushToken[a]' },
+    body: {
+      kind: 'expo',
+      address: 'ExpoPushToken[a]',
+      platform: jest.requireActual('react-native').Platform.OS,
+    },
   });
   expect(await push.pushState()).toBe('on');
 

@@ -17,13 +17,16 @@ export class RateLimited extends ApiError {
   }
 }
 
+/** A window that ends later than a new one would is from a clock that has been put back since. */
+const isOpen = sql`(counter.resets_at > private.now() and counter.resets_at <= excluded.resets_at + interval '1 minute')`;
+
 const countUse = prepared(
   () => sql<{ used: number; secondsLeft: number }>`
     insert into private.rate_counters as counter (caller, bucket, used, resets_at)
     values ($1, $2, 1, private.now() + make_interval(secs => $3))
     on conflict (caller, bucket) do update set
-      used = case when counter.resets_at > private.now() then counter.used + 1 else 1 end,
-      resets_at = case when counter.resets_at > private.now() then counter.resets_at else excluded.resets_at end
+      used = case when ${isOpen} then counter.used + 1 else 1 end,
+      resets_at = case when ${isOpen} then counter.resets_at else excluded.resets_at end
     returning used, ceil(extract(epoch from resets_at - private.now())) as seconds_left
   `,
 );

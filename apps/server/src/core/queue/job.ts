@@ -15,6 +15,8 @@ interface JobOptions {
   timeoutSeconds?: number;
   /** Runs at once in one worker. */
   concurrency?: number;
+  /** For work that nobody waits for: a run starts when no job waits in these queues, or after a minute. */
+  yieldsTo?: Job<unknown>[];
 }
 
 export interface JobHandler extends JobOptions {
@@ -27,11 +29,23 @@ export const defineJob = <Payload extends object = Record<string, never>>(name: 
   name,
 });
 
-/** Queues the job if the transaction commits. `runAt` follows the injected clock. */
-export async function enqueue<Payload>(db: Db, job: Job<Payload>, payload: NoInfer<Payload>, runAt?: Date) {
-  await sql`select private.enqueue(${job.name}, ${JSON.stringify(payload)}::jsonb, ${runAt ?? null})`.execute(
-    db,
-  );
+interface Queueing {
+  /** By the injected clock. */
+  runAt?: Date;
+  /** Whose turn it takes, since every queue serves members in turn. In a member's transaction, theirs. */
+  memberId?: string;
+}
+
+/** Queues the job if the transaction commits. */
+export async function enqueue<Payload>(
+  db: Db,
+  job: Job<Payload>,
+  payload: NoInfer<Payload>,
+  { runAt, memberId }: Queueing = {},
+) {
+  await sql`
+    select private.enqueue(${job.name}, ${JSON.stringify(payload)}::jsonb, ${runAt ?? null}, ${memberId ?? null})
+  `.execute(db);
 }
 
 export const handle = <Payload>(

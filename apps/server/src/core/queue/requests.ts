@@ -3,15 +3,16 @@ import type { Context } from '../context.ts';
 import type { Db } from '../database/connect.ts';
 import type { JobHandler } from './job.ts';
 
-interface JobRequest {
+export interface JobRequest {
   name: string;
-  /** Text, so that the database layer leaves its keys alone. */
-  payload: string;
+  data: object;
+  memberId: string | null;
 }
 
 /** Removes the due requests for these jobs from the table that `private.enqueue` fills. */
 export async function takeDueRequests(db: Db, handlers: JobHandler[], limit: number) {
-  const { rows } = await sql<JobRequest>`
+  // The payload comes as text, so that the database layer leaves its keys alone.
+  const { rows } = await sql<Omit<JobRequest, 'data'> & { payload: string }>`
     with taken as (
       delete from private.job_requests
       where id = any (array(
@@ -21,9 +22,12 @@ export async function takeDueRequests(db: Db, handlers: JobHandler[], limit: num
       ))
       returning *
     )
-    select name, payload::text from taken order by run_at, id
+    select name, member_id, payload::text from taken order by run_at, id
   `.execute(db);
-  return rows.map(({ name, payload }) => ({ name, data: JSON.parse(payload) as object }));
+  return rows.map(({ payload, ...request }): JobRequest => ({
+    ...request,
+    data: JSON.parse(payload) as object,
+  }));
 }
 
 /** Runs what is due, and what that queues, right here and with no retries: for replays, seeding and tests. */

@@ -20,7 +20,7 @@ const doneWith = (count) => vi.waitFor(() => expect(done).toHaveLength(count), {
 
 test('two workers run each committed job once, and a delayed one when the clock says so', async () => {
   const inAnHour = new Date(server.clock.now().getTime() + 3_600_000);
-  await enqueue(server.db, job, { some_number: 99 }, inAnHour);
+  await enqueue(server.db, job, { some_number: 99 }, { runAt: inAnHour });
   const rolledBack = server.db.transaction().execute(async (tx) => {
     await enqueue(tx, job, { some_number: -1 });
     throw new Error('rolled back');

@@ -1,9 +1,12 @@
-import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import { fromKysely, PgBoss } from 'pg-boss';
 import type { Context } from '../context.ts';
 import { listen } from '../database/listen.ts';
+import { rewindFutureStamps, steadyClock } from './clock-jumps.ts';
 import type { JobHandler } from './job.ts';
+import { repeat } from './repeat.ts';
 import { takeDueRequests } from './requests.ts';
+import { queueDueSchedules, registerSchedules } from './schedules.ts';
+import { lullIn, turnTaking } from './turns.ts';
 
 const RELAY_BATCH = 500;
 /** Finds delayed requests, and all of them behind a pooler that drops LISTEN. */
@@ -12,6 +15,8 @@ const RELAY_POLL_MS = 1000;
 const QUEUE_POLL_SECONDS = 5;
 /** A job whose worker has been silent this long is handed to another. */
 const HEARTBEAT_SECONDS = 20;
+const SCHEDULE_POLL_MS = 5000;
+const CLOCK_CHECK_MS = 60_000;
 
 /** Runs the jobs on pg-boss. Tests turn `schedules` off and queue a scheduled job by its name. */
 export async function startWorker(context: Context, handlers: JobHandler[], { schedules = true } = {}) {
@@ -19,7 +24,8 @@ export async function startWorker(context: Context, handlers: JobHandler[], { sc
   const boss = new PgBoss({
     connectionString: settings.DATABASE_URL,
     max: 4,
-    schedule: schedules,
+    schedule: false,
+    clock: steadyClock,
     superviseIntervalSeconds: HEARTBEAT_SECONDS,
     monitorIntervalSeconds: HEARTBEAT_SECONDS,
   });
@@ -36,6 +42,7 @@ export async function startWorker(context: Context, handlers: JobHandler[], { sc
     retries = 5,
     timeoutSeconds = 900,
     concurrency = 1,
+    yieldsTo,
   }: JobHandler) {
     await boss.createQueue(name, {
       // A scheduled job does all that is due, so one waiting run serves every request for it.
@@ -48,10 +55,10 @@ export async function startWorker(context: Context, handlers: JobHandler[], { sc
       heartbeatSeconds: HEARTBEAT_SECONDS,
       deleteAfterSeconds: 7 * 24 * 3600,
     });
-    if (cron && schedules) await boss.schedule(name, cron, {}, { tz: AIRPORT_ZONE, missed: 'once' });
     const work = () =>
       boss.work(name, { pollingIntervalSeconds: QUEUE_POLL_SECONDS }, async ([job]) => {
         try {
+          if (yieldsTo) await lullIn(db, yieldsTo, job?.signal);
           await run(context, job?.data as never);
         } catch (err) {
           log.error({ err, job: name }, 'A job failed');
@@ -64,15 +71,12 @@ export async function startWorker(context: Context, handlers: JobHandler[], { sc
   }
   await Promise.all(handlers.map(register));
 
+  const inTurn = turnTaking();
   async function relay() {
     const requests = await db.transaction().execute(async (tx) => {
       const due = await takeDueRequests(tx, handlers, RELAY_BATCH);
       for (const [name, jobs] of Map.groupBy(due, (request) => request.name)) {
-        await boss.insert(
-          name,
-          jobs.map(({ data }) => ({ data })),
-          { db: fromKysely(tx) },
-        );
+        await boss.insert(name, await inTurn(tx, name, jobs), { db: fromKysely(tx) });
       }
       return due;
     });
@@ -80,25 +84,22 @@ export async function startWorker(context: Context, handlers: JobHandler[], { sc
     if (requests.length === RELAY_BATCH) await relay();
   }
 
-  let relaying = Promise.resolve();
-  let waiting = false;
-  function relaySoon() {
-    if (waiting) return;
-    waiting = true;
-    relaying = relaying.then(() => {
-      waiting = false;
-      return relay().catch((err: unknown) => log.warn({ err }, 'Job requests could not be queued'));
-    });
+  const warn = (message: string) => (err: unknown) => log.warn({ err }, message);
+  const relaying = repeat(RELAY_POLL_MS, relay, warn('Job requests could not be queued'));
+  const stopListening = await listen(context, 'job_requests', relaying.soon);
+  const loops = [relaying];
+  if (schedules) {
+    await registerSchedules(db, handlers);
+    loops.push(
+      repeat(CLOCK_CHECK_MS, () => rewindFutureStamps(db), warn("The queue's times could not be checked")),
+      repeat(SCHEDULE_POLL_MS, () => queueDueSchedules(db, handlers), warn('Schedules could not be queued')),
+    );
   }
-  const timer = setInterval(relaySoon, RELAY_POLL_MS);
-  const stopListening = await listen(context, 'job_requests', relaySoon);
-  relaySoon();
 
   return {
     async stop() {
-      clearInterval(timer);
       await stopListening();
-      await relaying;
+      await Promise.all(loops.map((loop) => loop.stop()));
       await boss.stop({ timeout: 5000 });
     },
   };

@@ -51,8 +51,12 @@ export const attachmentJobs = [
   handle(pictureJob, renderFirst, { retries, concurrency: 2 }),
   handle(audioJob, renderFirst, { retries, concurrency: 2 }),
   handle(videoJob, renderFirst, { retries, timeoutSeconds: HOUR_SECONDS }),
-  handle(largeSizesJob, addLargeSizes, { retries: 12, concurrency: 2 }),
-  handle(higherRungsJob, addHigherRungs, { retries: 12, timeoutSeconds: 2 * HOUR_SECONDS }),
+  handle(largeSizesJob, addLargeSizes, { retries: 12, concurrency: 2, yieldsTo: [pictureJob] }),
+  handle(higherRungsJob, addHigherRungs, {
+    retries: 12,
+    timeoutSeconds: 2 * HOUR_SECONDS,
+    yieldsTo: [pictureJob, videoJob],
+  }),
   handle(removeJob, removeFiles, { retries: 20 }),
   schedule('attachments.sweep', '20 4 * * *', sweep),
 ];

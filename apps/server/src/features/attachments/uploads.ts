@@ -49,6 +49,7 @@ export async function startProcessing(db: Db, rows: AttachmentRow[]) {
     .returningAll()
     .$castTo<AttachmentRow>()
     .execute();
-  for (const { id, kind } of started) await enqueue(db, FIRST_JOB[kind], { id });
+  for (const { id, kind, ownerId } of started)
+    await enqueue(db, FIRST_JOB[kind], { id }, { memberId: ownerId });
   return rows.map((row) => started.find(({ id }) => id === row.id) ?? row);
 }

@@ -14,13 +14,14 @@ const eraseFiles: Eraser = (context, memberId) =>
 /** Jobs that still wait may be the ones that clean up after the member, so they run first. */
 const eraseJobHistory: Eraser = async ({ db }, memberId) => {
   const finds = async (query: ReturnType<typeof sql>) => (await query.execute(db)).rows.length > 0;
-  if (await finds(sql`select from private.job_requests where strpos(payload::text, ${memberId}) > 0`))
+  if (await finds(sql`select from private.job_requests as job where strpos(job::text, ${memberId}) > 0`))
     return 'later';
   if (!(await finds(sql`select where to_regclass('pgboss.job') is not null`))) return;
-  await sql`delete from pgboss.job where state > 'active' and strpos(data::text, ${memberId}) > 0`.execute(
+  await sql`delete from pgboss.job where state > 'active' and strpos(concat(data, group_id), ${memberId}) > 0`.execute(
     db,
   );
-  if (await finds(sql`select from pgboss.job where strpos(data::text, ${memberId}) > 0`)) return 'later';
+  if (await finds(sql`select from pgboss.job where strpos(concat(data, group_id), ${memberId}) > 0`))
+    return 'later';
 };
 
 export const erasers: Record<string, Eraser> = {

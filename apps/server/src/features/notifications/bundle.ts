@@ -5,6 +5,7 @@ import { alertsOf, wordingOf } from './wording.ts';
 interface Waiting {
   id: string;
   link: string;
+  category: string;
   text: unknown;
   alerts: unknown;
 }
@@ -49,5 +50,6 @@ export function bundle(waiting: [Waiting, ...Waiting[]], language: Language): Pu
     link: waiting.every(({ link }) => link === oldest.link) ? oldest.link : '/inbox',
     alerts,
     ttlSeconds: alerts.length > 0 ? ALERT_TTL_SECONDS : NOTICE_TTL_SECONDS,
+    direct: waiting.some(({ category }) => category === 'chat'),
   };
 }

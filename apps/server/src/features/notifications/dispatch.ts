@@ -9,6 +9,8 @@ import type { PushOutcome, PushTarget } from '../../services/push/sender.ts';
 import { bundle } from './bundle.ts';
 
 const MEMBERS_AT_ONCE = 100;
+/** Enough to keep Expo's calls full, and few enough to be sent well within their lease. */
+const CLAIMS_AT_ONCE = 8;
 /** With pauses that grow to half an hour, this is about a day. */
 const MAX_ATTEMPTS = 50;
 
@@ -18,6 +20,7 @@ interface Claimed {
   id: string;
   userId: string;
   language: Language;
+  category: string;
   link: string;
   text: unknown;
   alerts: unknown;
@@ -32,10 +35,10 @@ interface Attempt {
   outcome: PushOutcome | { state: 'failed' };
 }
 
-async function claim({ db }: Context) {
+async function claim({ db }: Context, onlyChat: boolean) {
   const { rows } = await sql<Claimed>`
-    select claimed.id, user_id, link, text, alerts, push_attempts, language, array(
-      select json_build_object('id', device.id, 'kind', kind, 'address', address, 'keys', keys)
+    select claimed.id, user_id, category, link, text, alerts, push_attempts, language, array(
+      select json_build_object('id', device.id, 'kind', kind, 'address', address, 'keys', keys, 'platform', platform)
       from private.push_devices as device
       where device.user_id = claimed.user_id and device.id <> all (pushed_to)
         and read_at is null and category::text <> all (muted) and not leaving
@@ -46,7 +49,7 @@ async function claim({ db }: Context) {
         )
         and not exists (select from profiles where id = actor_id and deletion_requested_at is not null)
     ) as devices
-    from private.claim_pushes(${MEMBERS_AT_ONCE}) as claimed
+    from private.claim_pushes(${MEMBERS_AT_ONCE}, ${onlyChat}) as claimed
     join private.recipients on recipients.id = user_id
     order by created_at, claimed.id
   `.execute(db);
@@ -104,22 +107,33 @@ async function record({ db }: Context, claimed: Claimed[], attempts: Attempt[]) 
   `.execute(db);
 }
 
+async function push(context: Context, claimed: Claimed[]) {
+  // A scan queues its bundles in bulk and leaves the live update to this step.
+  const alerted = claimed.filter(({ alerts, pushAttempts }) => alerts && pushAttempts === 1);
+  await publish(
+    context.db,
+    alerted.map(({ userId }) => userTopic(userId)),
+    notificationAdded,
+    {},
+  );
+  await record(context, claimed, await sendAll(context, claimed));
+}
+
 /**
- * Pushes all that is due. Rows are leased, so two workers never share one. After a crash the lease runs out and
- * the push goes again under the same id, which a device that has it already shows only once.
+ * Pushes all that is due, or with `onlyChat` all for the members who have a message. Rows are leased, so two workers
+ * never share one. After a crash the lease runs out and the push goes again under the same id, which a device that
+ * has it already shows only once.
  */
-export async function dispatchPushes(context: Context) {
+export async function dispatchPushes(context: Context, { onlyChat = false } = {}) {
+  const pushing = new Set<Promise<void>>();
   for (;;) {
-    const claimed = await claim(context);
-    if (claimed.length === 0) return;
-    // A scan queues its bundles in bulk and leaves the live update to this step.
-    const alerted = claimed.filter(({ alerts, pushAttempts }) => alerts && pushAttempts === 1);
-    await publish(
-      context.db,
-      alerted.map(({ userId }) => userTopic(userId)),
-      notificationAdded,
-      {},
-    );
-    await record(context, claimed, await sendAll(context, claimed));
+    const claimed = pushing.size < CLAIMS_AT_ONCE ? await claim(context, onlyChat) : [];
+    if (claimed.length > 0) {
+      const done: Promise<void> = push(context, claimed).then(() => void pushing.delete(done));
+      // One that fails stays in the set, and ends the run at the next wait.
+      done.catch(() => {});
+      pushing.add(done);
+    } else if (pushing.size > 0) await Promise.race(pushing);
+    else return;
   }
 }

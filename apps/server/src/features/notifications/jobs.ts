@@ -29,9 +29,24 @@ const expireNotifications = ({ db }: Context) =>
     where created_at < (select private.now()) - case when category = 'alerts' then interval '1 year' else interval '90 days' end
   `.execute(db);
 
+async function pushAll(context: Context) {
+  // No push waits this long, unless it was queued by a clock that has been put back since.
+  await sql`
+    update notifications set push_at = private.now() where push_at > (select private.now()) + interval '31 minutes'
+  `.execute(context.db);
+  await dispatchPushes(context);
+}
+
 export const notificationJobs = [
   // Also queued with each notice. The schedule finds retries and what waited for the morning.
-  schedule('notifications.push', '* * * * *', dispatchPushes),
+  schedule('notifications.push', '* * * * *', pushAll),
+  // A queue of their own, so that messages pass a rush of alerts, and each other where a push service hangs.
+  schedule(
+    'notifications.push-direct',
+    '* * * * *',
+    (context) => dispatchPushes(context, { onlyChat: true }),
+    { concurrency: 4 },
+  ),
   schedule('notifications.receipts', '40 * * * *', forgetUninstalledApps),
   schedule('notifications.expire', '20 4 * * *', expireNotifications),
 ];

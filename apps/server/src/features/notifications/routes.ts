@@ -30,7 +30,8 @@ export const notificationRoutes = implement(notificationEndpoints, {
   'POST /push/devices': ({ db, member, body }) => {
     const address = body.kind === 'moengage' ? member.id : body.address;
     const keys = body.kind === 'web' ? JSON.stringify(body.keys) : null;
-    return sql`select private.add_push_device(${body.kind}, ${address}, ${keys})`.execute(db);
+    const platform = (body.kind === 'expo' && body.platform) || null;
+    return sql`select private.add_push_device(${body.kind}, ${address}, ${keys}, ${platform})`.execute(db);
   },
   'POST /push/devices/forget': ({ db, body }) =>
     sql`select private.forget_push_device(${body.address})`.execute(db),

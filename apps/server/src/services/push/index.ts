@@ -5,10 +5,10 @@ import type { PushSender } from './sender.ts';
 import { webPushSender } from './web-push.ts';
 
 /** Each device names the service that reaches it. */
-export const pushSender = defineService<PushSender>(({ settings }) => {
+export const pushSender = defineService<PushSender>(({ settings, db }) => {
   const senders: Record<string, PushSender | undefined> = {
     web: webPushSender(settings),
-    expo: expoSender(settings),
+    expo: expoSender(settings, db),
     moengage: settings.MOENGAGE_WORKSPACE_ID ? moEngageSender(settings) : undefined,
   };
   return {

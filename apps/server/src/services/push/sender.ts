@@ -11,12 +11,15 @@ export interface PushMessage {
   link: string;
   alerts: Alert[];
   ttlSeconds: number;
+  /** A member's own message, which passes those that wait. */
+  direct: boolean;
 }
 
 export interface PushTarget {
   kind: string;
   address: string;
   keys?: { p256dh: string; auth: string } | null;
+  platform?: 'ios' | 'android' | null;
 }
 
 export type PushOutcome = { state: 'accepted'; receipt?: string } | { state: 'gone' };

@@ -16,7 +16,8 @@ export function webPushSender(settings: Settings): PushSender {
       const { headers, body } = webPush.generateRequestDetails(
         { endpoint: address, keys },
         JSON.stringify({ title: message.title, body: message.body, data: dataOf(message) }),
-        { vapidDetails, TTL: message.ttlSeconds, urgency: 'high', topic: message.id.replaceAll('-', '') },
+        // No topic: Chrome's pushes go through Firebase, which keeps only four of those for a device without signal.
+        { vapidDetails, TTL: message.ttlSeconds, urgency: 'high' },
       );
       const response = await fetch(address, {
         method: 'POST',

@@ -80,7 +80,12 @@ export async function renderFirst(context: Context, { id }: { id: string }) {
       .executeTakeFirst();
     if (!numUpdatedRows) return;
     if (outcome.status === 'ready' && !outcome.complete) {
-      await enqueue(tx, row.kind === 'video' ? higherRungsJob : largeSizesJob, { id });
+      await enqueue(
+        tx,
+        row.kind === 'video' ? higherRungsJob : largeSizesJob,
+        { id },
+        { memberId: row.ownerId },
+      );
     }
     // A post announces itself, once all its files are done.
     if (!row.postId)

@@ -59,7 +59,7 @@ export const locationRoutes = implement(liveLocationEndpoints, {
       .onConflict((known) => known.column('userId').doUpdateSet({ ...share, updatedAt: databaseNow }))
       .returning('sharingUntil')
       .executeTakeFirstOrThrow();
-    await enqueue(db, expiryJob, {}, new Date(sharingUntil));
+    await enqueue(db, expiryJob, {}, { runAt: new Date(sharingUntil) });
   },
 
   'PUT /me/location': async ({ db, member, body }) => {

@@ -1,3 +1,4 @@
+import { pipeline } from 'node:stream/promises';
 import { LIVERY_PROBLEMS, readLiveryFile } from '@spotter/domain/aircraft/livery-file';
 import { describeProblem } from '@spotter/domain/table/problem';
 import { berlinDayOf } from '@spotter/domain/time/berlin';
@@ -40,8 +41,14 @@ export default (command: Command) => {
   command
     .command('export')
     .description('Print the verified list as CSV')
-    .action(
-      async () =>
-        void process.stdout.write(await withCommunity(({ db }) => exportLiveries(db), { mayCreate: false })),
+    .action(() =>
+      withCommunity(
+        ({ db }) =>
+          pipeline(
+            exportLiveries().parts((read) => read(db)),
+            process.stdout,
+          ),
+        { mayCreate: false },
+      ),
     );
 };

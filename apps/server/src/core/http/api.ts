@@ -13,10 +13,12 @@ import type { Context } from '../context.ts';
 import { asMember, readAsMember } from './caller.ts';
 import { clientAddress } from './client-address.ts';
 import { answerError } from './errors.ts';
-import { AfterCommit, type Route, type RunHandler } from './implement.ts';
+import { AfterCommit, type Route, type RunHandler, type Scope } from './implement.ts';
 import { parseInput } from './input.ts';
+import { memberShare } from './member-share.ts';
 import { spend } from './rate-limit.ts';
 import { isStaffAction, logStaffAction } from './staff-log.ts';
+import { Streamed } from './streamed.ts';
 import { tokenVerifier, type Claims } from './token.ts';
 
 async function signedIn(context: Context, http: HonoContext) {
@@ -40,20 +42,27 @@ async function runForMember(
   claims: Claims,
   readInput: () => ReturnType<typeof parseInput>,
 ) {
+  const inTurn = context.use(memberShare);
+  const asCaller = <Result>(work: (scope: Scope) => Result | Promise<Result>) =>
+    inTurn(claims.sub, () => asMember(context, claims, endpoint.access, work));
   if (typeof handler === 'function') {
-    return asMember(context, claims, endpoint.access, async (scope) => {
+    const outcome = await asCaller(async (scope) => {
       const input = readInput();
       if (isStaffAction(key, endpoint)) await logStaffAction(scope.db, key, input);
       return handler({ ...scope, ...input });
     });
+    return outcome instanceof Streamed
+      ? outcome.respond(context, (work) => asCaller(({ db }) => work(db)))
+      : outcome;
   }
   try {
     const input = { use: context.use, ...readInput() };
-    return handler.answer(input, await readAsMember(context, claims, endpoint.access, handler.read(input)));
+    const read = () => readAsMember(context, claims, endpoint.access, handler.read(input));
+    return handler.answer(input, await inTurn(claims.sub, read));
   } catch (error) {
     // As on every route, whoever may not call it hears that first.
     const isBadInput = error instanceof ApiError && error.code === 'invalid_input';
-    if (isBadInput) await asMember(context, claims, endpoint.access, () => {});
+    if (isBadInput) await asCaller(() => {});
     throw error;
   }
 }

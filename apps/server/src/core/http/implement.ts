@@ -2,6 +2,7 @@ import type { Role } from '@spotter/domain/account/member';
 import type { Endpoint, EndpointKey, Endpoints, InputOf, ResponseOf } from '@spotter/domain/api/endpoint';
 import type { Context } from '../context.ts';
 import type { Statement } from '../database/prepared.ts';
+import type { Streamed } from './streamed.ts';
 
 export interface Member {
   id: string;
@@ -43,7 +44,10 @@ export const singleRead = <Input, Row, Result>(
   answer: (input: Input & Pick<Context, 'use'>, rows: Row[]) => Result,
 ): SingleRead<Input, Row, Result> => ({ read, answer });
 
-type Answer<E> = undefined extends ResponseOf<E> ? unknown : ResponseOf<E> | AfterCommit<ResponseOf<E>>;
+type Answer<E> =
+  undefined extends ResponseOf<E>
+    ? unknown
+    : ResponseOf<E> | AfterCommit<ResponseOf<E>> | (E extends { produces: string } ? Streamed : never);
 type Handler<E> =
   | ((
       input: InputOf<E> & (E extends { access: 'public' } ? PublicScope : Scope),

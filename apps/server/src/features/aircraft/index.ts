@@ -1,2 +1,3 @@
-export { exportLiveries, importLiveries } from './liveries.ts';
+export { importLiveries } from './liveries.ts';
+export { exportLiveries } from './livery-export.ts';
 export { describeAircraft } from './search.ts';

@@ -5,7 +5,6 @@ import type { LiveryInput } from '@spotter/domain/aircraft/livery';
 import { importedChange, type LiveryChange } from '@spotter/domain/aircraft/livery-changes';
 import { registrationKey } from '@spotter/domain/aircraft/registration';
 import type { InputOf } from '@spotter/domain/api/endpoint';
-import { writeCsv } from '@spotter/domain/table/write-csv';
 import { sql } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
 import { paginate } from '../../core/database/paging.ts';
@@ -49,28 +48,6 @@ export async function listLiveries(db: Db, { q, kind, show, registration, ...pag
     .executeTakeFirstOrThrow();
   const order = ['liveries.registration', 'liveries.id'] as const;
   return { ...(await paginate(matching.select(LIVERY_COLUMNS), page, [...order], 'asc')), total };
-}
-
-export async function exportLiveries(db: Db) {
-  const rows = await verifiedLiveries(db)
-    .leftJoin('airlines', 'airlines.icao', 'liveries.airline')
-    .select([...LIVERY_COLUMNS, 'airlines.name as airlineName'])
-    .orderBy('registration')
-    .orderBy('endsOn')
-    .execute();
-  return writeCsv(
-    ['registration', 'airline_icao', 'airline', 'type_icao', 'livery', 'kind', 'starts_on', 'ends_on'],
-    rows.map((row) => [
-      row.registration,
-      row.airline,
-      row.airlineName,
-      row.type,
-      row.name,
-      row.kind,
-      row.startsOn,
-      row.endsOn,
-    ]),
-  );
 }
 
 /** Holds back other changes to the list until the transaction ends, so that what is read stays true. */

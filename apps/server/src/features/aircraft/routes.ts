@@ -2,7 +2,8 @@ import { aircraftEndpoints, liveryEndpoints } from '@spotter/domain/aircraft/end
 import { berlinDayOf } from '@spotter/domain/time/berlin';
 import { implement } from '../../core/http/implement.ts';
 import { nearestAirport, searchAirports, selectAirports } from './airports.ts';
-import { exportLiveries, importLiveries, listLiveries } from './liveries.ts';
+import { importLiveries, listLiveries } from './liveries.ts';
+import { exportLiveries } from './livery-export.ts';
 import { decide, listProposals, propose, saveLivery } from './proposals.ts';
 import { describeAircraft, searchAircraft, searchAirlines, searchTypes } from './search.ts';
 
@@ -21,8 +22,7 @@ const liveryRoutes = implement(liveryEndpoints, {
   'GET /liveries': ({ db, query }) => listLiveries(db, query),
   'PUT /liveries/:id': (scope) => saveLivery(scope, scope.params.id, scope.body),
   'DELETE /liveries/:id': ({ db, params }) => db.deleteFrom('liveries').where('id', '=', params.id).execute(),
-  'GET /liveries/export': async ({ db }) =>
-    new Response(await exportLiveries(db), { headers: { 'content-type': 'text/csv; charset=utf-8' } }),
+  'GET /liveries/export': exportLiveries,
   'POST /liveries/import': async ({ db, now, body: { rows, preview } }) => ({
     outcomes: await importLiveries(db, rows, { preview, today: berlinDayOf(now) }),
   }),

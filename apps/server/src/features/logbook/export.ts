@@ -1,25 +1,44 @@
-import { writeCsv } from '@spotter/domain/table/write-csv';
+import { csvLines, csvStart } from '@spotter/domain/table/write-csv';
 import { sql } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
+import { paginate } from '../../core/database/paging.ts';
+import { CSV, Streamed } from '../../core/http/streamed.ts';
 
-const TITLES = [
-  'registration',
-  'date',
-  'time',
-  'airport',
-  'type',
-  'airline',
-  'flight',
-  'note',
-  'latitude',
-  'longitude',
-];
+const LINES_PER_PART = 400;
 
-export async function exportLogbook(db: Db, separator: ',' | ';') {
-  const { rows } = await sql<Record<string, string | number | null>>`
-    select registration, day as date, time, coalesce(airport, place) as airport, coalesce(type, model) as type,
-      coalesce(airline, operator) as airline, flight_no as flight, note, lat as latitude, lng as longitude
-    from log_entries where registration is not null order by seen_at, id
-  `.execute(db);
-  return writeCsv(TITLES, rows.map(Object.values), separator);
-}
+/** The column or expression under each title. */
+const COLUMNS = {
+  registration: 'registration',
+  date: 'day',
+  time: 'time',
+  airport: 'coalesce(airport, place)',
+  type: 'coalesce(type, model)',
+  airline: 'coalesce(airline, operator)',
+  flight: 'flight_no',
+  note: 'note',
+  latitude: 'lat',
+  longitude: 'lng',
+};
+
+const cells = sql<(string | number | null)[]>`json_build_array(${sql.raw(Object.values(COLUMNS).join())})`;
+
+const selectLines = (db: Db) =>
+  db
+    .selectFrom('logEntries')
+    .select(['seenAt', 'id', cells.as('cells')])
+    .where('registration', 'is not', null);
+
+export const exportLogbook = (separator: ',' | ';') =>
+  new Streamed(CSV, async (db, cursor) => {
+    const page = await paginate(selectLines(db), { cursor, limit: LINES_PER_PART }, ['seenAt', 'id'], 'asc');
+    const start = cursor ? '' : csvStart(Object.keys(COLUMNS), separator);
+    return {
+      ...page,
+      text:
+        start +
+        csvLines(
+          page.items.map((line) => line.cells),
+          separator,
+        ),
+    };
+  });

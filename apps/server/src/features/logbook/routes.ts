@@ -16,10 +16,7 @@ export const logbookRoutes = implement(logbookEndpoints, {
   'DELETE /logbook/entries/:id': ({ db, params }) =>
     db.deleteFrom('logEntries').where('id', '=', params.id).execute(),
   'GET /logbook/totals': ({ db }) => totalsOf(db),
-  'GET /logbook/export': async ({ db, query }) =>
-    new Response(await exportLogbook(db, query.separator), {
-      headers: { 'content-type': 'text/csv; charset=utf-8' },
-    }),
+  'GET /logbook/export': ({ query }) => exportLogbook(query.separator),
   'GET /logbook/imports': ({ db, query }) =>
     paginate(
       db.selectFrom('logImports').select(['id', 'fileName', 'createdAt', entriesLeft.as('entries')]),

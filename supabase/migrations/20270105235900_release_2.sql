@@ -4,11 +4,23 @@ SET local check_function_bodies = off;
 
 DROP INDEX "public"."airports_iata_idx";
 
+ALTER TABLE "public"."aircraft"
+  DROP CONSTRAINT "aircraft_registration_check";
+
 ALTER TABLE "public"."airports"
   DROP CONSTRAINT "airports_iata_check";
 
+ALTER TABLE "public"."liveries"
+  DROP CONSTRAINT "liveries_registration_check";
+
 ALTER TABLE "public"."log_entries"
   DROP CONSTRAINT "log_entries_airport_check";
+
+ALTER TABLE "public"."log_entries"
+  DROP CONSTRAINT "log_entries_registration_check";
+
+ALTER TABLE "public"."posts"
+  DROP CONSTRAINT "posts_registration_check";
 
 ALTER TABLE "public"."profiles"
   DROP CONSTRAINT "profiles_home_airport_check";
@@ -424,6 +436,9 @@ ALTER TABLE "private"."push_devices"
 ALTER TABLE "public"."aircraft"
   ADD CONSTRAINT "aircraft_owner_check" CHECK ((owner = ANY (ARRAY['state'::text, 'private'::text])));
 
+ALTER TABLE "public"."aircraft"
+  ADD CONSTRAINT "aircraft_registration_check" CHECK ((registration ~ '^[A-Z0-9.+-]{2,12}$'::text));
+
 ALTER TABLE "public"."airports"
   ADD CONSTRAINT "airports_code_check" CHECK ((code ~ '^[A-Z]{3,4}$'::text));
 
@@ -433,8 +448,17 @@ ALTER TABLE "public"."liveries"
 ALTER TABLE "public"."liveries"
   ADD CONSTRAINT "liveries_listed_on_check" CHECK ((listed_on ~ '^\d{4}-\d\d(-\d\d)?$'::text));
 
+ALTER TABLE "public"."liveries"
+  ADD CONSTRAINT "liveries_registration_check" CHECK ((registration ~ '^[A-Z0-9.+-]{2,12}$'::text));
+
 ALTER TABLE "public"."log_entries"
   ADD CONSTRAINT "log_entries_airport_check" CHECK ((airport ~ '^[A-Z]{3,4}$'::text));
+
+ALTER TABLE "public"."log_entries"
+  ADD CONSTRAINT "log_entries_registration_check" CHECK ((registration ~ '^[A-Z0-9.+-]{2,12}$'::text));
+
+ALTER TABLE "public"."posts"
+  ADD CONSTRAINT "posts_registration_check" CHECK ((registration ~ '^[A-Z0-9.+-]{2,12}$'::text));
 
 ALTER TABLE "public"."profiles"
   ADD CONSTRAINT "profiles_home_airport_check" CHECK ((home_airport ~ '^[A-Z]{3,4}$'::text));

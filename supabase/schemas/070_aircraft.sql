@@ -75,7 +75,7 @@ create table public.aircraft_types (
 
 create table public.aircraft (
   key text primary key generated always as (private.registration_key(registration)) stored,
-  registration text not null check (registration ~ '^[A-Z0-9+-]{2,12}$'),
+  registration text not null check (registration ~ '^[A-Z0-9.+-]{2,12}$'),
   type text,
   airline text,
   -- The transponder's 24-bit address, in lower-case hex.
@@ -125,7 +125,7 @@ create type public.livery_kind as enum ('alliance', 'retro', 'promotion', 'art',
 
 create table public.liveries (
   id uuid primary key default gen_random_uuid(),
-  registration text not null check (registration ~ '^[A-Z0-9+-]{2,12}$'),
+  registration text not null check (registration ~ '^[A-Z0-9.+-]{2,12}$'),
   registration_key text not null generated always as (private.registration_key(registration)) stored,
   name text not null check (length(name) between 1 and 120),
   kind public.livery_kind not null default 'other',

@@ -3,7 +3,7 @@ create table public.posts (
   author_id uuid not null default auth.uid() references public.profiles on delete cascade,
   caption text not null default '' check (length(caption) <= 2000),
   airport text references public.airports on delete set null,
-  registration text check (registration ~ '^[A-Z0-9+-]{2,12}$'),
+  registration text check (registration ~ '^[A-Z0-9.+-]{2,12}$'),
   registration_key text generated always as (private.registration_key(registration)) stored,
   aircraft_type text check (aircraft_type ~ '^[A-Z0-9]{2,4}$'),
   airline text check (airline ~ '^[A-Z]{3}$'),

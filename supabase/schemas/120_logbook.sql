@@ -7,7 +7,7 @@ create table public.log_entries (
   post_id uuid references public.posts on delete cascade,
   -- The post's cover, for `pictureLink`.
   photo_id uuid,
-  registration text check (registration ~ '^[A-Z0-9+-]{2,12}$'),
+  registration text check (registration ~ '^[A-Z0-9.+-]{2,12}$'),
   registration_key text generated always as (replace(registration, '-', '')) stored,
   -- The wall clock where it was seen, so a day is the same for a viewer in any zone.
   day date not null check (day between '1900-01-01' and '9999-12-31'),

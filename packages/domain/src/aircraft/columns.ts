@@ -8,8 +8,8 @@ export const AIRCRAFT_COLUMNS = {
       'Luftfahrzeugkennzeichen, Flugzeugkennzeichen, Flugzeugkennung, Lfz-Kennzeichen, Kennz, Kz, Immat, serial',
   ),
   type: titles(
-    'type icao, icao type, type code, type, Typ, aircraft type, Flugzeugtyp, Muster, Flugzeugmuster, a/c type, ' +
-      'model, Modell, equipment, aircraft, Flugzeug, Maschine, a/c',
+    'type icao, icao type, type code, type, Typ, aircraft type, aircraft type name, Flugzeugtyp, Muster, Flugzeugmuster, a/c type, ' +
+      'model, Modell, equipment, aircraft, plane, Flugzeug, Maschine, a/c',
   ),
   airline: titles('airline, Fluggesellschaft, operator, Betreiber, Fluglinie, Gesellschaft, carrier, Halter'),
 };

@@ -18,6 +18,19 @@ test.each([
   ['ra96023', 'RA-96023'],
   ['08-8204', '08-8204'],
   ['zz336', 'ZZ336'],
+  ['lx-n90451', 'LX-N90451'],
+  ['LXN20199', 'LX-N20199'],
+  ['T.23-04', 'T.23-04'],
+  ['ud.1402', 'UD.14-02'],
+  ['C.9-72', 'C.9-72'],
+  ['A62-001', 'A62-001'],
+  ['a41206', 'A41-206'],
+  ['N-319', 'N-319'],
+  ['N319', 'N319'],
+  ['CSX62219', 'CSX62219'],
+  ['ja+111', 'JA+111'],
+  ['EC1-234', 'EC1-234'],
+  ['OMH-1201', 'OMH-1201'],
 ])('%s is spelled %s', (typed, proper) => expect(parseRegistration(typed)).toBe(proper));
 
 test.each(['', '-', 'D', 'D-ABYT!', 'Lufthansa', '=1+1', 'Ä-BCDE'])('"%s" is no registration', (text) =>

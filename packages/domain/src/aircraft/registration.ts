@@ -14,6 +14,10 @@ const TWO_CHARACTER_MARKS = `
 
 /** Each splits a key into what stands before and after the dash. The first that fits wins. */
 const DASHED = [
+  // The air forces of Spain and Australia, and NATO's own fleet.
+  /^([A-Z]{1,2}\.\d\d?[A-Z]?)(\d{1,3})$/,
+  /^(A\d\d)(\d{3})$/,
+  /^(LX)(N\d{5})$/,
   /^(A4O|A9C|9XR)([A-Z]{2,4})$/,
   new RegExp(`^(${TWO_CHARACTER_MARKS})([A-Z]{3})$`),
   /^([DFGIM2])([A-Z]{4})$/,
@@ -33,28 +37,31 @@ const DASHED = [
 
 /** The United States, Japan, South Korea and a few others write no dash. */
 const UNDASHED = /^(N[1-9]\d{0,4}[A-Z]{0,2}|JA[0-9A-Z]{4}|HL\d{4}|YV\d{3,4}[A-Z]?|HI\d{3,4}|UK\d{5})$/;
-const GERMAN_MILITARY = /^\d{2}\+\d{2}$/;
-const ANY_OTHER = /^[A-Z0-9]{3,7}$/;
+const GERMAN_MILITARY = /^(\d{2}\+\d{2}|[A-Z]{2}\+\d{3})$/;
+const ANY_OTHER = /^([A-Z0-9]{3,7}|[A-Z]{2,3}\d{5,6})$/;
+/** The world's serials fit no list, so a dash that was typed before a number stays where it is. */
+const TYPED_SERIAL = /^[A-Z0-9.]+-\d+$/;
+/** Without its dash, this Dutch helicopter would be an American aircraft. */
+const DUTCH_NH90 = /^N-\d{3}$/;
 const SEPARATORS = /[\s\u00ad\u200b\u2010-\u2015\u2212-]+/g;
 
 export const MAX_REGISTRATION_INPUT = 24;
 
-/** What two spellings of one registration share. A `+` counts, since 54+01 is not 5401. */
+/** What two spellings of one registration share. A `+` or a dot counts, since 54+01 is not 5401. */
 export const registrationKey = (text: string) => text.replace(SEPARATORS, '').toUpperCase();
 
 /** The proper spelling, such as D-ABYT for "dabyt", or null if the text cannot be a registration. */
 export function parseRegistration(text: string): string | null {
   if (text.length > MAX_REGISTRATION_INPUT) return null;
   const key = registrationKey(text);
+  const parts = text.toUpperCase().split(SEPARATORS).filter(Boolean);
+  const typed = parts.length === 2 ? parts.join('-') : key;
+  if (DUTCH_NH90.test(typed)) return typed;
   if (GERMAN_MILITARY.test(key) || (UNDASHED.test(key) && key.length <= 7)) return key;
-  for (const pattern of DASHED) {
-    const parts = pattern.exec(key);
-    if (parts) return `${parts[1]}-${parts[2]}`;
-  }
-  if (!ANY_OTHER.test(key)) return null;
+  const [, mark, rest] = DASHED.find((pattern) => pattern.test(key))?.exec(key) ?? [];
+  if (mark) return TYPED_SERIAL.test(typed) ? typed : `${mark}-${rest}`;
   // The country is unknown, so a dash that the member typed is the best guess.
-  const typed = text.toUpperCase().split(SEPARATORS).filter(Boolean);
-  return typed.length === 2 ? typed.join('-') : key;
+  return ANY_OTHER.test(key) ? typed : null;
 }
 
 /** Stricter than `parseRegistration`, which also lets many plain words and numbers pass. */

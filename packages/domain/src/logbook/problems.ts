@@ -3,6 +3,7 @@ import type { RowProblem } from '../table/problem.ts';
 export const LOGBOOK_PROBLEMS = {
   registrationMissing: 'The registration is missing.',
   registration: '"{{value}}" is not a registration.',
+  registrations: '"{{value}}" names several aircraft. The first was logged, and the others are in its note.',
   dateMissing: 'The date is missing.',
   date: '"{{value}}" is not a date.',
   dateFar: 'The date "{{value}}" lies in the future.',

@@ -96,3 +96,37 @@ test('a typed list splits at spaces, but not within a registration', () =>
     registrations: ['D-ABYT', 'HB-JMJ', '54+01', 'OE-LBO', 'N1'],
     refused: ['?!'],
   }));
+
+test.each([
+  ['D-AIRX Weimar', 'D-AIRX', 'Weimar · Sonne'],
+  ['HB IJL (Nyon)', 'HB-IJL', '(Nyon) · Sonne'],
+  ['D-AIRX R', 'D-AIRX', 'R · Sonne'],
+  ['Lufthansa D-AIRX', 'D-AIRX', 'Lufthansa · Sonne'],
+  ['08-8204 Ramstein', '08-8204', 'Ramstein · Sonne'],
+  ['T.23-04', 'T.23-04', 'Sonne'],
+  ['54 + 01', '54+01', 'Sonne'],
+])('"%s" gives the registration, and any other words go to the note', async (cell, registration, note) => {
+  const { entries, problems } = await read(`Reg;Datum;Notiz\n${cell};3.8.2011;Sonne`);
+  expect([entries, problems]).toMatchObject([[{ registration, note }], []]);
+});
+
+test('a second aircraft in the same cell is pointed out', async () => {
+  const { entries, problems } = await read('Reg;Datum\nD-AIMA, D-ABYT;3.8.2011');
+  expect(entries).toMatchObject([{ registration: 'D-AIMA', note: 'D-ABYT' }]);
+  expect(problems).toMatchObject([{ cause: 'registrations', skipped: false }]);
+});
+
+test.each([0, 1, 2, 80])(
+  'a header that sorting has moved below %i rows costs none of them',
+  async (above) => {
+    const rows = Array.from({ length: Math.max(2, above) }, (_, at) => `D-ABYT;3.8.2011;FRA;A${at};B744`);
+    const { entries, problems } = await read(rows.toSpliced(above, 0, 'Reg;Datum;Ort;Notiz;Typ').join('\n'));
+    expect(entries.map(({ note }) => note)).toEqual(rows.map((_, at) => `A${at}`));
+    expect(problems).toEqual([]);
+  },
+);
+
+test.each(['Aircraft Type Name', 'Plane'])('the type is read under "%s"', async (title) => {
+  const { entries } = await read(`Date,From,${title},Tail Number\n2019-05-02,FRA,Airbus A321,D-AIRX`);
+  expect(entries).toMatchObject([{ type: 'A321' }]);
+});

@@ -1,14 +1,15 @@
 import { resolveType } from '../aircraft/aircraft-types.ts';
 import { findAirline } from '../aircraft/airlines.ts';
 import { findAirports } from '../aircraft/airports.ts';
-import { parseRegistration } from '../aircraft/registration.ts';
 import { readTime, type CellDate } from '../table/dates.ts';
 import { problemAt } from '../table/problem.ts';
 import type { TableRecord } from '../table/read-table.ts';
+import { dotted } from '../text/dotted.ts';
 import { remembering } from '../text/remembering.ts';
 import type { LogbookField } from './columns.ts';
 import { MAX_FLIGHT_NO, MAX_NOTE, MAX_WORDS, type EntryInput } from './entry.ts';
 import type { LogbookProblem } from './problems.ts';
+import { readRegistrationCell } from './registration-cell.ts';
 
 /** What people and programs write for "nothing". */
 const BLANK = /^([-–—?./()\s]*|n\/?a|#n\/?[av]|k\.? ?a\.?|null|none|unknown|unbekannt|keine?|ohne|tb[ad])$/i;
@@ -53,13 +54,14 @@ export function rowReader(
     };
 
     if (!given(values.registration)) return skip('registrationMissing');
-    const registration = parseRegistration(values.registration.replace(/^([A-Z]{1,2})[._](?=\w{3})/i, '$1-'));
-    if (!registration) return skip('registration', values.registration);
+    const aircraft = readRegistrationCell(values.registration);
+    if (!aircraft) return skip('registration', values.registration);
     if (!values.date) return skip('dateMissing');
     const date = dateOf(values.date);
     if (!date) return skip('date', values.date);
     if (Number(date.day.slice(0, 4)) > thisYear) return skip('dateFar', values.date);
 
+    if (aircraft.namesAnother) warn('registrations', values.registration);
     if (record.overflows) warn('overflow');
     const time = given(values.time) ? (readTime(values.time) ?? dateOf(values.time)?.time) : date.time;
     if (given(values.time) && !time) warn('time', values.time);
@@ -74,7 +76,7 @@ export function rowReader(
 
     return [
       {
-        registration,
+        registration: aircraft.registration,
         day: date.day,
         time: time ?? null,
         airport: airport ?? null,
@@ -84,7 +86,7 @@ export function rowReader(
         model: type ? '' : within(MAX_WORDS, model),
         operator: airline ? '' : within(MAX_WORDS, operator),
         flightNo: within(MAX_FLIGHT_NO, given(values.flightNo)),
-        note: within(MAX_NOTE, values.note),
+        note: within(MAX_NOTE, dotted(aircraft.rest, values.note)),
         location,
       },
     ];

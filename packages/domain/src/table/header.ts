@@ -35,14 +35,12 @@ function mapTitles<Field extends string>(titles: string[], columns: Columns<Fiel
   return mapping;
 }
 
-/** The early row that names the most fields. Titles and empty rows may stand above it. */
+/** The row that names the most fields. Titles and empty rows may stand above it, and sorting can make it the last. */
 export function findHeader<Field extends string>(rows: string[][], columns: Columns<Field>) {
   let best = { index: -1, mapping: {} as Mapping<Field>, matches: 0 };
-  let tried = 0;
-  for (const [index, titles] of rows.entries()) {
-    if (!titles.some(Boolean)) continue;
-    if (++tried > HEADER_SEARCH_ROWS) break;
-    const mapping = mapTitles(titles, columns);
+  const filled = [...rows.keys()].filter((index) => rows[index]?.some(Boolean));
+  for (const index of [...filled.slice(0, HEADER_SEARCH_ROWS), ...filled.slice(-1)]) {
+    const mapping = mapTitles(rows[index] ?? [], columns);
     const matches = Object.keys(mapping).length;
     if (matches > best.matches) best = { index, mapping, matches };
   }

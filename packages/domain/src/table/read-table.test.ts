@@ -20,7 +20,7 @@ function workbook(...sheets) {
     ...Object.fromEntries(
       sheets.map((rows, index) => [
         `xl/sheet${index + 1}.xml`,
-        `<worksheet><sheetData>${rows}</sheetData></worksheet>`,
+        `<worksheet>${rows.includes('<sheetData>') ? rows : `<sheetData>${rows}</sheetData>`}</worksheet>`,
       ]),
     ),
   };
@@ -100,4 +100,15 @@ test('written cells never start a formula, and read back the same', async () => 
     }),
     { seed: 1, numRuns: 500 },
   );
+});
+
+test('a merged cell counts for each of its rows, on its own sheet only', async () => {
+  const rows = row(1, 'note', 'name') + row(2, 'Süd', 'A') + `<row r="3">${cell('B3', 'B')}</row>`;
+  const merged = `<sheetData>${rows}</sheetData><mergeCells><mergeCell ref="A2:A900000"/></mergeCells>`;
+  expect(await read(workbook(rows, merged))).toEqual([
+    ['A', 'Süd'],
+    ['B', ''],
+    ['A', 'Süd'],
+    ['B', 'Süd'],
+  ]);
 });

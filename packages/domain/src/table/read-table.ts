@@ -26,6 +26,8 @@ interface Sheet {
   separator?: string;
 }
 
+const TITLE_CELLS = 2;
+
 const startsWith = (bytes: Uint8Array, magic: string) =>
   magic.split('').every((letter, at) => bytes[at] === letter.charCodeAt(0));
 
@@ -50,10 +52,14 @@ function tableOf<Field extends string>(
     header.matches > 1 || (header.matches === 1 && !/\d/.test(rows[header.index]?.join('') ?? ''));
   const titles = (found && rows[header.index]) || [];
   const width = titles.length;
+  const isLast = !rows.slice(header.index + 1).some((cells) => cells.some(Boolean));
+  // Sorting moves a header among its rows. A title above it fills fewer cells than they do.
+  const isData = (cells: string[]) =>
+    cells.filter(Boolean).length >= (isLast ? 2 : TITLE_CELLS + 1) && /\d/.test(cells.join(''));
   const body: TableRow[] = [];
   for (const [index, cells] of rows.entries()) {
-    if ((found && index <= header.index) || !cells.some(Boolean)) continue;
-    // Files that were pasted together repeat their header.
+    if ((found && index < header.index && !isData(cells)) || !cells.some(Boolean)) continue;
+    // The header itself, which files that were pasted together repeat.
     if (found && titles.every((title, column) => (cells[column] ?? '') === title)) continue;
     if (found && separator && cells.slice(width).some(Boolean)) {
       const last = cells

@@ -1,6 +1,7 @@
 import { strFromU8, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { cleanCell } from './delimited.ts';
+import { columnNumber, fillMerged, mergesBySheet } from './merged-cells.ts';
 import { TableError, tooLarge, type TableLimits } from './table-error.ts';
 import { unzip } from './unzip.ts';
 
@@ -21,9 +22,6 @@ function gridSize(part: Uint8Array) {
   }
   return rows * columns;
 }
-
-const columnNumber = (letters: string) =>
-  letters.split('').reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
 
 /** A date cell has no zone; the reader puts its wall clock into UTC. A bare time lies on a day around 1900. */
 function textOf(value: unknown) {
@@ -46,7 +44,14 @@ export async function readWorkbook(bytes: Uint8Array, limits: TableLimits) {
     }
     // Stored without compression, because the reader would inflate in a worker, which Hermes lacks.
     const sheets = await readXlsxFile(zipSync(parts, { level: 0 }));
-    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map(textOf)) }));
+    const merges = mergesBySheet(parts);
+    return sheets.map(({ sheet, data }, index) => ({
+      name: sheet,
+      rows: fillMerged(
+        data.map((row) => row.map(textOf)),
+        merges[index] ?? [],
+      ),
+    }));
   } catch (error) {
     if (error instanceof TableError) throw error;
     throw new TableError(

@@ -87,6 +87,8 @@ export const useTexts = defineTexts('logbook-import', {
 export const useProblemTexts = defineTexts('logbook-problems', {
   de: {
     registrationMissing: 'Die Kennung fehlt.',
+    registrations:
+      '„{{value}}“ nennt mehrere Flugzeuge. Das erste ist eingetragen, die anderen stehen in seiner Notiz.',
     registration: '„{{value}}“ ist keine Kennung.',
     dateMissing: 'Das Datum fehlt.',
     date: '„{{value}}“ ist kein Datum.',

@@ -6,6 +6,8 @@ type CallOptions = Omit<RequestInit, 'headers'> & {
   seconds?: number;
   megabytes?: number;
   headers?: Record<string, string>;
+  /** Sees the headers of every answer, such as what is left of a quota. */
+  onHeaders?: (headers: Headers) => void;
 };
 
 /** Its message names only the host, because an address can hold a key. */
@@ -33,12 +35,13 @@ export async function readText({ body, url }: Response, megabytes = 32) {
   return body ? textOf(upTo(megabytes * 2 ** 20, body, tooLarge)) : '';
 }
 
-export async function fetchText(url: string, { seconds = 15, megabytes, ...init }: CallOptions = {}) {
+export async function fetchText(url: string, { seconds = 15, megabytes, onHeaders, ...init }: CallOptions = {}) {
   const response = await fetch(url, {
     ...init,
     headers: { 'user-agent': 'spotter-community/1.0', ...init.headers },
     signal: AbortSignal.timeout(seconds * 1000),
   });
+  onHeaders?.(response.headers);
   const text = await readText(response, megabytes);
   if (!response.ok) throw new VendorRefusal(url, response, text);
   return text;

@@ -14,6 +14,7 @@ export const DATA_CREDITS: Credit[] = [
   { name: 'Virtual Radar Server standing-data', terms: 'CC0', url: 'https://github.com/vradarserver/standing-data' },
   { name: 'adsb.lol', terms: 'ODbL', url: 'https://www.adsb.lol' },
   { name: 'AeroDataBox', terms: '© AeroDataBox', url: 'https://aerodatabox.com' },
+  { name: 'Lufthansa Open API', terms: '© Deutsche Lufthansa AG', url: 'https://developer.lufthansa.com' },
   { name: 'Aviation Weather Center', terms: 'Public Domain', url: 'https://aviationweather.gov' },
   { name: 'Tankerkönig, MTS-K', terms: 'CC BY 4.0', url: 'https://creativecommons.tankerkoenig.de' },
   { name: 'E-Control', terms: '© E-Control', url: 'https://www.spritpreisrechner.at' },

@@ -8,6 +8,7 @@ import { useTexts } from './texts';
 /** These providers' terms ask for a visible credit. */
 const CREDITS: Record<string, { name: string; url: string }> = {
   aerodatabox: { name: 'AeroDataBox', url: 'https://aerodatabox.com' },
+  lufthansa: { name: 'Lufthansa Open API', url: 'https://developer.lufthansa.com' },
   'adsb.lol': { name: 'adsb.lol (ODbL)', url: 'https://adsb.lol' },
 };
 

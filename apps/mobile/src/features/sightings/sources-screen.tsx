@@ -32,6 +32,7 @@ function SourceCard({ source }: { source: SourceHealth }) {
     file: t('file'),
     receiver: t('receiver'),
     aerodatabox: 'AeroDataBox',
+    lufthansa: 'Lufthansa',
   };
   const lines = [
     `${t(kind)} · ${t('counts', { flights: format.number(flights), withRegistration: format.number(withRegistration) })}`,

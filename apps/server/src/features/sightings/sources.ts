@@ -2,6 +2,7 @@ import { defineService, type Context } from '../../core/context.ts';
 import { adsbLol } from '../../services/flights/adsb-lol.ts';
 import { aeroDataBox } from '../../services/flights/aerodatabox.ts';
 import { flightFile } from '../../services/flights/file.ts';
+import { lufthansa } from '../../services/flights/lufthansa.ts';
 import { receiver } from '../../services/flights/receiver.ts';
 import { simulatedPositions } from '../../services/flights/simulated/positions.ts';
 import { simulatedTimetable } from '../../services/flights/simulated/timetable.ts';
@@ -31,6 +32,7 @@ export const flightSources = defineService((context): FlightSource[] => {
   const { settings } = context;
   const timetables = [
     ...(settings.AERODATABOX_KEY ? [aeroDataBox(settings.AERODATABOX_KEY, settings)] : []),
+    ...(settings.LUFTHANSA_CLIENT_ID ? [lufthansa(settings)] : []),
     ...(settings.FLIGHTS_FILE ? [flightFile(settings.FLIGHTS_FILE, settings.FLIGHTS_FILE_TIME_ZONE)] : []),
   ];
   const feed = aircraftFeed(context);

@@ -1,8 +1,6 @@
 import { flightRecord, type Direction, type FlightRecord } from '@spotter/domain/sightings/flight-record';
 import { z } from 'zod';
-import type { Board } from './source.ts';
-
-export type AirportBoard = Required<Pick<Board, 'flights' | 'problems'>>;
+import type { AirportBoard } from './paced-calls.ts';
 
 // The vendor writes `2023-05-30 03:55Z`.
 const time = z

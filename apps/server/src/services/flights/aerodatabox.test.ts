@@ -76,3 +76,48 @@ test.each([
     { status: ours },
   ]);
 });
+
+test.each([429, 503])('a call is made again after %i', async (status) => {
+  const answers = [Response.json({ message: 'Later' }, { status }), Response.json({ arrivals: [row()] })];
+  using vendor = await startFlightVendor(() => answers.shift());
+  expect(await read(vendor.url, ['FRA'])).toMatchObject({ flights: [{ flightNo: 'LH 401' }], problems: [] });
+});
+
+test('a vendor that stays busy gets three tries, and none if it asks for a long wait', async () => {
+  using vendor = await startFlightVendor(
+    ({ pathname }) =>
+      new Response('Busy', { status: 503, headers: pathname.endsWith('MUC') ? { 'retry-after': '900' } : {} }),
+  );
+  await expect(read(vendor.url, ['FRA', 'MUC'])).rejects.toThrow(/503/);
+  const asked = vendor.requests.map(({ url }) => new URL(url).pathname.slice(-3));
+  expect(asked.sort()).toEqual(['FRA', 'FRA', 'FRA', 'MUC']);
+});
+
+const MANY = ['FRA', 'MUC', 'BER', 'HAM', 'DUS', 'VIE', 'ZRH', 'STR'];
+const slowly = (url: string) =>
+  aeroDataBox('key', { AERODATABOX_URL: url, AERODATABOX_CHANNEL: 'direct', AERODATABOX_CALLS_PER_SECOND: 4 });
+const requestAt = (time: string) => ({ airports: MANY, now: new Date(time), ...scanWindow(new Date(time)) });
+
+test('a spent quota ends the scan, and keeps what was read', async () => {
+  using vendor = await startFlightVendor(({ pathname }) =>
+    pathname.endsWith('FRA')
+      ? Response.json({ arrivals: [row()] })
+      : Response.json({ message: 'You have exceeded the MONTHLY quota for API Units' }, { status: 429 }),
+  );
+  const { flights, problems } = await slowly(vendor.url).read(requestAt('2027-02-06T12:00:00Z'));
+  expect(flights).toHaveLength(1);
+  expect(problems).toEqual([expect.stringMatching(/^The quota is spent.*not read: 7/)]);
+  expect(vendor.requests.length).toBeLessThan(MANY.length);
+});
+
+test('with no units left, nothing is asked until the plan renews', async () => {
+  const headers = { 'x-ratelimit-api-units-remaining': '0', 'x-ratelimit-api-units-reset': '7200' };
+  using vendor = await startFlightVendor(() => Response.json({}, { headers }));
+  const source = slowly(vendor.url);
+  await source.read(requestAt('2027-02-06T12:00:00Z'));
+  const asked = vendor.requests.length;
+  await expect(source.read(requestAt('2027-02-06T13:00:00Z'))).rejects.toThrow(/quota is spent.*T14:00/);
+  expect(vendor.requests).toHaveLength(asked);
+  await source.read(requestAt('2027-02-06T14:00:00Z'));
+  expect(vendor.requests.length).toBeGreaterThan(asked);
+});

@@ -1,11 +1,10 @@
-import { setTimeout as pause } from 'node:timers/promises';
 import { scanHorizon } from '@spotter/domain/sightings/day';
-import { MINUTE_MS } from '@spotter/domain/time/units';
+import { DAY_MS, MINUTE_MS } from '@spotter/domain/time/units';
 import { z } from 'zod';
 import type { Settings } from '../../core/settings/index.ts';
-import { fetchJson, VendorRefusal } from '../fetch-json.ts';
-import { readAeroDataBoxBoard, type AirportBoard } from './aerodatabox-board.ts';
-import { describeFailure } from './failure.ts';
+import { fetchJson, type VendorRefusal } from '../fetch-json.ts';
+import { readAeroDataBoxBoard } from './aerodatabox-board.ts';
+import { pacedCalls, type Verdict } from './paced-calls.ts';
 import type { FlightSource } from './source.ts';
 
 const RAPID_API_HOST = 'aerodatabox.p.rapidapi.com';
@@ -21,7 +20,6 @@ const CHANNELS = {
   direct: { url: 'https://api.aerodatabox.com', headers: (key: string) => ({ 'X-Api-Key': key }) },
 };
 const MAX_WINDOW_MINUTES = 720;
-const KEY_REFUSED = [401, 403];
 
 /** Each call is paid for, so this source reads only as far as a scan must see. */
 function windowsAt(now: Date) {
@@ -35,48 +33,60 @@ function windowsAt(now: Date) {
   });
 }
 
+/** The gateway answers 429 both to a burst and to a used-up plan, and only its words tell them apart. */
+function judge(refusal: VendorRefusal): Verdict {
+  if (refusal.status === 429) return /quota/i.test(refusal.reason()) ? 'spent' : 'busy';
+  if (refusal.status === 503) return 'busy';
+  return [401, 403].includes(refusal.status) ? 'denied' : undefined;
+}
+
+/** When a plan with no units left is worth asking again. Past that point, a paid plan bills each call. */
+function spentUntil(headers: Headers, now: Date) {
+  const remaining = headers.get('x-ratelimit-api-units-remaining');
+  if (!remaining || !(Number(remaining) <= 0)) return null;
+  const resetMs = Number(headers.get('x-ratelimit-api-units-reset')) * 1000;
+  return new Date(+now + Math.min(resetMs || DAY_MS, DAY_MS));
+}
+
 export function aeroDataBox(key: string, settings: Settings): FlightSource {
   const channel = CHANNELS[settings.AERODATABOX_CHANNEL];
-  const spacingMs = 1000 / settings.AERODATABOX_CALLS_PER_SECOND;
-
-  async function readWindow(airport: string, window: Record<string, string>) {
-    const query = new URLSearchParams({
-      ...window,
-      withLeg: 'true',
-      withCodeshared: 'false',
-      withCancelled: 'true',
-    });
-    const url = `${settings.AERODATABOX_URL ?? channel.url}/flights/airports/iata/${airport}?${query}`;
-    const answer = await fetchJson(url, z.unknown(), { headers: channel.headers(key), seconds: 30 });
-    return readAeroDataBoxBoard(answer ?? {}, airport);
-  }
+  let restsUntil: Date | null = null;
 
   return {
     name: 'aerodatabox',
     kind: 'timetable',
     async read({ airports, now }) {
-      const boards: Promise<AirportBoard>[] = [];
-      let refusal: VendorRefusal | undefined;
-      let answered = 0;
-      // Calls start at the plan's rate and do not wait for each other, so an airport that hangs holds up no other.
-      for (const window of windowsAt(now)) {
-        for (const airport of airports) {
-          if (boards.length > 0) await pause(spacingMs);
-          if (refusal && answered === 0 && boards.length >= 3) throw refusal;
-          const board = readWindow(airport, window).then(
-            (read) => (answered++, read),
-            (error: unknown) => {
-              if (error instanceof VendorRefusal && KEY_REFUSED.includes(error.status)) refusal = error;
-              return { flights: [], problems: [`${airport}: ${describeFailure(error)}`] };
-            },
-          );
-          boards.push(board);
-        }
+      const calls = pacedCalls(settings.AERODATABOX_CALLS_PER_SECOND, judge);
+      function restIfSpent() {
+        if (restsUntil && restsUntil > now)
+          calls.stop(`The quota is spent. The next try is after ${restsUntil.toISOString()}.`);
       }
-      const read = await Promise.all(boards);
-      const problems = read.flatMap((board) => board.problems);
-      if (answered === 0 && problems.length > 0) throw new Error(problems[0]);
-      return { flights: read.flatMap((board) => board.flights), problems };
+
+      async function readWindow(airport: string, window: Record<string, string>) {
+        const query = new URLSearchParams({
+          ...window,
+          withLeg: 'true',
+          withCodeshared: 'false',
+          withCancelled: 'true',
+        });
+        const url = `${settings.AERODATABOX_URL ?? channel.url}/flights/airports/iata/${airport}?${query}`;
+        const answer = await fetchJson(url, z.unknown(), {
+          headers: channel.headers(key),
+          seconds: 30,
+          onHeaders(headers) {
+            restsUntil = spentUntil(headers, now) ?? restsUntil;
+            restIfSpent();
+          },
+        });
+        return readAeroDataBoxBoard(answer ?? {}, airport);
+      }
+
+      restIfSpent();
+      return calls.collect(
+        windowsAt(now).flatMap((window) =>
+          airports.map((airport) => [airport, calls.call(() => readWindow(airport, window))] as const),
+        ),
+      );
     },
   };
 }

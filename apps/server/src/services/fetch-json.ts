@@ -35,7 +35,10 @@ export async function readText({ body, url }: Response, megabytes = 32) {
   return body ? textOf(upTo(megabytes * 2 ** 20, body, tooLarge)) : '';
 }
 
-export async function fetchText(url: string, { seconds = 15, megabytes, onHeaders, ...init }: CallOptions = {}) {
+export async function fetchText(
+  url: string,
+  { seconds = 15, megabytes, onHeaders, ...init }: CallOptions = {},
+) {
   const response = await fetch(url, {
     ...init,
     headers: { 'user-agent': 'spotter-community/1.0', ...init.headers },

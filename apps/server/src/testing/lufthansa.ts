@@ -22,14 +22,17 @@ function pageOf(rows: Row[], { pathname, searchParams }: URL) {
   const page = listed.slice(offset, offset + Number(searchParams.get('limit') ?? 20));
   if (page.length === 0) return Response.json({ ProcessingErrors: {} }, { status: 404 });
   const Flight = page.length === 1 ? page[0] : page;
-  return Response.json({ FlightStatusResource: { Flights: { Flight }, Meta: { TotalCount: listed.length } } });
+  return Response.json({
+    FlightStatusResource: { Flights: { Flight }, Meta: { TotalCount: listed.length } },
+  });
 }
 
 /** Lufthansa's Open API on loopback, as its documentation describes it. `interfere` may answer a board in its place. */
 export async function startLufthansa(rows: Row[], interfere?: (url: URL) => Response | undefined) {
   const vendor = await startFlightVendor(async (url, request) => {
     if (url.pathname === '/oauth/token') {
-      const isKnown = (await request.text()) === 'client_id=id&client_secret=secret&grant_type=client_credentials';
+      const isKnown =
+        (await request.text()) === 'client_id=id&client_secret=secret&grant_type=client_credentials';
       return isKnown
         ? Response.json({ access_token: 'token', token_type: 'bearer', expires_in: 129_600 })
         : Response.json({ error: 'invalid_client' }, { status: 401 });

@@ -25,10 +25,17 @@ export const flightSettings = {
     .describe('Where that key was bought.'),
   AERODATABOX_URL: address.optional().describe("Replaces the channel's address."),
   AERODATABOX_CALLS_PER_SECOND: z.coerce.number().positive().default(1).describe("The plan's rate limit."),
-  LUFTHANSA_CLIENT_ID: z.string().optional().describe("With its secret, turns Lufthansa's Open API on as a timetable."),
+  LUFTHANSA_CLIENT_ID: z
+    .string()
+    .optional()
+    .describe("With its secret, turns Lufthansa's Open API on as a timetable."),
   LUFTHANSA_CLIENT_SECRET: z.string().optional().describe('The secret of that client.'),
   LUFTHANSA_URL: address.optional().describe('Replaces `https://api.lufthansa.com/v1`.'),
-  LUFTHANSA_CALLS_PER_SECOND: z.coerce.number().positive().default(5).describe("Just below the key's rate limit."),
+  LUFTHANSA_CALLS_PER_SECOND: z.coerce
+    .number()
+    .positive()
+    .default(5)
+    .describe("Just below the key's rate limit."),
   FLIGHTS_FILE: z
     .string()
     .optional()

@@ -86,7 +86,10 @@ test.each([429, 503])('a call is made again after %i', async (status) => {
 test('a vendor that stays busy gets three tries, and none if it asks for a long wait', async () => {
   using vendor = await startFlightVendor(
     ({ pathname }) =>
-      new Response('Busy', { status: 503, headers: pathname.endsWith('MUC') ? { 'retry-after': '900' } : {} }),
+      new Response('Busy', {
+        status: 503,
+        headers: pathname.endsWith('MUC') ? { 'retry-after': '900' } : {},
+      }),
   );
   await expect(read(vendor.url, ['FRA', 'MUC'])).rejects.toThrow(/503/);
   const asked = vendor.requests.map(({ url }) => new URL(url).pathname.slice(-3));
@@ -95,7 +98,11 @@ test('a vendor that stays busy gets three tries, and none if it asks for a long 
 
 const MANY = ['FRA', 'MUC', 'BER', 'HAM', 'DUS', 'VIE', 'ZRH', 'STR'];
 const slowly = (url: string) =>
-  aeroDataBox('key', { AERODATABOX_URL: url, AERODATABOX_CHANNEL: 'direct', AERODATABOX_CALLS_PER_SECOND: 4 });
+  aeroDataBox('key', {
+    AERODATABOX_URL: url,
+    AERODATABOX_CHANNEL: 'direct',
+    AERODATABOX_CALLS_PER_SECOND: 4,
+  });
 const requestAt = (time: string) => ({ airports: MANY, now: new Date(time), ...scanWindow(new Date(time)) });
 
 test('a spent quota ends the scan, and keeps what was read', async () => {

@@ -4,7 +4,12 @@ import type { AirportBoard } from './paced-calls.ts';
 
 // The vendor writes `2024-09-24T02:45Z`.
 const time = z
-  .object({ DateTime: z.string().transform((text) => new Date(text)).pipe(z.date()) })
+  .object({
+    DateTime: z
+      .string()
+      .transform((text) => new Date(text))
+      .pipe(z.date()),
+  })
   .transform(({ DateTime }) => DateTime.toISOString())
   .nullish();
 // Whatever looks like a number can come as one, such as the type 320.

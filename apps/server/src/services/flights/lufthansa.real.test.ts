@@ -25,11 +25,15 @@ test('no departure of a real day at Frankfurt is lost or misread', async () => {
   const { flights, problems } = await vendor.read(['FRA'], '2024-09-24T01:00:00Z');
   const rows = toBoardRows(flights, 'lufthansa').filter(({ direction }) => direction === 'dep');
   // The adapter reads UTC, so the local time is an independent witness.
-  const read = rows.map((row) => `${berlinClockOf(row.scheduledAt).slice(0, 16)} ${row.farAirport} ${row.registrationKey ?? ''}`);
-  const recorded = flat.filter((row) => row.Departure_ScheduledTimeLocal_DateTime >= '2024-09-24').map(
-    (row) =>
-      `${row.Departure_ScheduledTimeLocal_DateTime} ${row.Arrival_AirportCode} ${row.Equipment_AircraftRegistration}`,
+  const read = rows.map(
+    (row) => `${berlinClockOf(row.scheduledAt).slice(0, 16)} ${row.farAirport} ${row.registrationKey ?? ''}`,
   );
+  const recorded = flat
+    .filter((row) => row.Departure_ScheduledTimeLocal_DateTime >= '2024-09-24')
+    .map(
+      (row) =>
+        `${row.Departure_ScheduledTimeLocal_DateTime} ${row.Arrival_AirportCode} ${row.Equipment_AircraftRegistration}`,
+    );
   expect(problems).toEqual([]);
   expect(read.sort()).toEqual(recorded.sort());
   expect(rows.filter(({ status }) => status === 'cancelled')).toHaveLength(12);
@@ -44,5 +48,7 @@ test("requests follow Lufthansa's description", async () => {
   expect(description).toContain(`tokenUrl: https://api.lufthansa.com/v1${token}`);
   expect(boards).toHaveLength(8);
   for (const path of boards)
-    expect(description).toContain(`  ${path.replace(/FRA\/[\d-]{10}T\d\d:\d\d$/, '{airportCode}/{fromDateTime}')}:`);
+    expect(description).toContain(
+      `  ${path.replace(/FRA\/[\d-]{10}T\d\d:\d\d$/, '{airportCode}/{fromDateTime}')}:`,
+    );
 });

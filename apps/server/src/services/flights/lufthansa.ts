@@ -66,7 +66,8 @@ export function lufthansa(settings: Settings): FlightSource {
       let spent = 1;
 
       function fetchPage(path: string, offset: number) {
-        if (++spent >= CALLS_PER_HOUR) calls.stop("The hour's quota is spent. Set SCAN_AIRPORTS to need less.");
+        if (++spent >= CALLS_PER_HOUR)
+          calls.stop("The hour's quota is spent. Set SCAN_AIRPORTS to need less.");
         const query = `serviceType=all&limit=${PAGE_ROWS}&offset=${offset}`;
         return fetchJson(`${base}/operations/flightstatus/${path}?${query}`, z.unknown(), {
           headers,
@@ -76,7 +77,7 @@ export function lufthansa(settings: Settings): FlightSource {
 
       async function readBoard(airport: string, side: Direction, from: string) {
         const board: AirportBoard = { flights: [], problems: [] };
-        for (let offset = 0; offset < MOST_ROWS; ) {
+        for (let offset = 0; offset < MOST_ROWS;) {
           const answer = await calls.call(() => fetchPage(`${BOARDS[side]}/${airport}/${from}`, offset));
           if (!answer) break;
           const { flights, problems, rows, total } = readLufthansaPage(answer, airport, side);

@@ -47,7 +47,9 @@ export function pacedCalls(perSecond: number, judge: (refusal: VendorRefusal) =>
       if (verdict === 'spent') stop(`The quota is spent. ${describeFailure(error)}`);
       if (verdict === 'denied' && ++denials >= DENIALS && answers === 0) stop(describeFailure(error));
       if (stopReason) throw new Stopped();
-      const waitMs = error.retryAfterSeconds ? error.retryAfterSeconds * 1000 : spacingMs * 2 ** (attempt + 1);
+      const waitMs = error.retryAfterSeconds
+        ? error.retryAfterSeconds * 1000
+        : spacingMs * 2 ** (attempt + 1);
       if (verdict !== 'busy' || attempt === RETRIES || waitMs > LONGEST_WAIT_SECONDS * 1000) throw error;
       await pause(waitMs);
       return call(send, attempt + 1);
@@ -55,7 +57,9 @@ export function pacedCalls(perSecond: number, judge: (refusal: VendorRefusal) =>
   }
 
   /** Joins the boards. One that failed is named and costs no other; with no answer at all, this throws. */
-  async function collect(reads: (readonly [airport: string, board: Promise<AirportBoard>])[]): Promise<AirportBoard> {
+  async function collect(
+    reads: (readonly [airport: string, board: Promise<AirportBoard>])[],
+  ): Promise<AirportBoard> {
     let unread = 0;
     const boards = await Promise.all(
       reads.map(([airport, board]) =>

@@ -35,6 +35,7 @@ const SUITES: Record<string, Step[]> = {
     { name: 'alert scenarios', command: ['node', '../shared/scenarios/check.mjs'] },
     { name: 'logbooks', command: ['node', '../shared/logbooks/check.mjs'] },
     { name: 'odd logbooks', command: ['node', '../shared/logbooks/check.mjs', '../shared/logbooks/more'] },
+    { name: 'forecasts', command: ['node', '../shared/forecast/check.mjs'] },
     vitest('real files and API descriptions', 'real'),
     journeys('journeys with real files', '--pass-with-no-tests', '.real.spec.ts'),
   ],

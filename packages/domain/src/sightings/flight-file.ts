@@ -1,7 +1,6 @@
-import { TZDate } from '@date-fns/tz';
 import { findAirports } from '../aircraft/airports.ts';
 import { parseRegistration } from '../aircraft/registration.ts';
-import { dateReader, readTime } from '../table/dates.ts';
+import { instantReader } from '../table/instants.ts';
 import { readRecords } from '../table/read-table.ts';
 import { fold, foldTight } from '../text/fold.ts';
 import { mapPaced, paced } from '../time/paced.ts';
@@ -31,7 +30,6 @@ type Entry = { place: string; values: Record<Field, string> } | { place: string;
 
 const FIELDS = Object.keys(COLUMNS) as Field[];
 const TIME_FIELDS = ['scheduledAt', 'estimatedAt', 'farAt'] as const;
-const ZONE = /(?<=\d:\d\d(?:[.,]\d+)?)\s*(?:(z|utc|gmt)|([+-]\d\d):?(\d\d)?)$/i;
 
 /** Other words for our own, as `fold` spells them. */
 const SYNONYMS = new Map(
@@ -95,24 +93,6 @@ async function entriesOf(bytes: Uint8Array): Promise<Entry[]> {
   );
 }
 
-/** Reads a time with its own offset, or on the clock of `timeZone`. With neither, it could be UTC or local time. */
-function instantReader(cells: string[], now: Date, timeZone?: string) {
-  const readDate = dateReader(cells, now.getUTCFullYear());
-  return (text: string, day: string) => {
-    const date = readDate(text) ?? (day ? { day: readDate(day)?.day, time: readTime(text) } : null);
-    if (!date?.day || !date.time) throw new Error(`"${text}" is not a date with a time.`);
-    const [written, isUtc, hours, minutes = '00'] = ZONE.exec(text) ?? [];
-    if (written)
-      return new Date(`${date.day}T${date.time}${isUtc ? 'Z' : `${hours}:${minutes}`}`).toISOString();
-    if (!timeZone)
-      throw new Error(`"${text}" has no time zone. Add Z or an offset, or set FLIGHTS_FILE_TIME_ZONE.`);
-    const [year = 0, month = 1, ...rest] = `${date.day}-${date.time}`.split(/[-:]/).map(Number);
-    return new Date(
-      +new TZDate(year, month - 1, ...(rest as [number, number, number, number]), timeZone),
-    ).toISOString();
-  };
-}
-
 function toRecord(values: Record<Field, string>, readInstant: ReturnType<typeof instantReader>) {
   const [airport, another] = findAirports(values.airport);
   if (!airport || another) throw new Error(`"${values.airport}" names no single airport.`);
@@ -142,7 +122,10 @@ export async function readFlightFile(bytes: Uint8Array, now: Date, timeZone?: st
   const dates = entries.flatMap((entry) =>
     'values' in entry ? [entry.values.day, ...TIME_FIELDS.map((field) => entry.values[field])] : [],
   );
-  const readInstant = instantReader(dates, now, timeZone);
+  const readInstant = instantReader(dates, now.getUTCFullYear(), {
+    timeZone,
+    zoneHint: 'set FLIGHTS_FILE_TIME_ZONE',
+  });
   const flights: FlightRecord[] = [];
   const problems: string[] = [];
   for await (const entry of paced(entries)) {

@@ -15,10 +15,10 @@ A310;Airbus A310;;w;310 312 313 31F 31X 31Y;A?310
 A318;Airbus A318;Airbus A320 family;n;318 31A 32C;A?318
 A19N;Airbus A319neo;Airbus A320 family;n;31N;A?319(\d{3})?N
 A319;Airbus A319;Airbus A320 family;n;319 31B 32D;A?319
-A20N;Airbus A320neo;Airbus A320 family;n;32N;A?320(\d{3})?N
-A320;Airbus A320;Airbus A320 family;n;320 32A;A?320
+A20N;Airbus A320neo;Airbus A320 family;n;32N 32L;A?320(\d{3})?N
+A320;Airbus A320;Airbus A320 family;n;320 32A 32V;A?320
 A21N;Airbus A321neo;Airbus A320 family;n;32Q;A?321(\d{3})?(N|X?LR)
-A321;Airbus A321;Airbus A320 family;n;321 32B 32X;A?321
+A321;Airbus A321;Airbus A320 family;n;321 32B 32M 32X;A?321
 A332;Airbus A330-200;Airbus A330;w;332 33X 33F;A?330(2|MRTT|F)
 A333;Airbus A330-300;Airbus A330;w;333 33Y;A?3303
 A338;Airbus A330-800;Airbus A330;w;338;A?330(NEO)?8
@@ -65,7 +65,7 @@ B773;Boeing 777-300;Boeing 777;w;773;B?7773
 B778;Boeing 777-8;Boeing 777;w;778;B?7778
 B779;Boeing 777-9;Boeing 777;w;779;B?777(9|X)
 B788;Boeing 787-8;Boeing 787;w;788;B?787(DREAMLINER)?8
-B789;Boeing 787-9;Boeing 787;w;789;B?787(DREAMLINER)?9
+B789;Boeing 787-9;Boeing 787;w;789 78S;B?787(DREAMLINER)?9
 B78X;Boeing 787-10;Boeing 787;w;781 78J 78X;B?787(DREAMLINER)?10
 E290;Embraer E190-E2;Embraer E-Jet;n;290;(E|ERJ|EMB)?190(E2|300)|E2190
 E295;Embraer E195-E2;Embraer E-Jet;n;295;(E|ERJ|EMB)?(195E2|19[05]400)|E2195

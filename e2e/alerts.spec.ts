@@ -160,3 +160,33 @@ test('a rule is narrowed, paused and deleted', async ({ member, server }) => {
   await page.getByRole('button', { name: 'Löschen', exact: true }).click();
   await expect(page.getByText('Sag uns, worauf du wartest.')).toBeVisible();
 });
+
+test('the military is found among the types, and the home rule has a switch for each special', async ({
+  member,
+}) => {
+  const lena = await member({ homeAirport: 'FRA' });
+  const { page } = lena;
+  await page.goto('/alerts/new?kind=type');
+  await page.getByRole('button', { name: /^Typ/ }).click();
+  await page.getByRole('searchbox').fill('Militär');
+  await page.getByRole('button', { name: /^Staat und Militär/ }).click();
+  await expect(page.getByLabel('Staat und Militär')).toBeChecked();
+  await page.getByRole('button', { name: 'Alarm anlegen' }).click();
+
+  await page.getByRole('link', { name: /^Alles Besondere/ }).click();
+  await expect(page.getByLabel('Ohne Stammgäste')).toBeChecked();
+  await page.getByLabel('Sticker', { exact: true }).click();
+  await page.getByRole('button', { name: 'Speichern' }).click();
+  await expect(page.getByTestId('rule')).toHaveText([
+    /^Volle Lackierungen, Staat und Militär/,
+    /^Staat und Militär/,
+  ]);
+});
+
+test('a flight number is refused as a registration, with the reason', async ({ member, browserErrors }) => {
+  const { page } = await member();
+  await page.goto('/alerts');
+  await createInBrowser(page, 'EK412');
+  await expect(page.getByText('Das ist eine Flugnummer.')).toBeVisible();
+  browserErrors.splice(0, Infinity, ...browserErrors.filter((error) => !error.includes('422')));
+});

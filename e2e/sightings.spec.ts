@@ -104,3 +104,57 @@ test('the rule form says what live positions alone cannot foresee', async ({ mem
     page.getByText(/Abflüge sind nicht vorhersehbar.*Airlines werden erst in der Nähe erkannt/),
   ).toBeVisible();
 });
+
+test('Today opens on my airport with five flights in sight, and remembers another choice', async ({
+  member,
+  server,
+}) => {
+  const likely = { certainty: 'likely', reason: { kind: 'descending' } } as const;
+  const jumbos = [1, 2, 3, 4].map((number) =>
+    flight(`KE90${number}`, at(`16:0${number}`), {
+      registration: `HL764${number}`,
+      type: 'B748',
+      ...(number > 2 && likely),
+    }),
+  );
+  board.show([RETRO, A380, ...jumbos]);
+  await server.runScheduled('sightings.scan');
+  const { page } = await member({ homeAirport: 'FRA' });
+  await page.setViewportSize({ width: 390, height: 844 });
+  await page.goto('/today');
+  const rows = page.getByTestId('sighting');
+  await expect(rows).toHaveCount(5);
+  await expect(rows.last()).toBeInViewport({ ratio: 1 });
+  await expect(rows.last()).toContainText('hier selten');
+  await expect(page.getByTestId('doubt')).toHaveText([/^Wahrscheinlich: sinkt/, /^Wahrscheinlich: sinkt/]);
+
+  await page.getByRole('button', { name: 'Entfernen: FRA' }).click();
+  await page.getByRole('button', { name: 'Abflug' }).click();
+  await page.goto('/today');
+  await expect(rows).toHaveText([/A6-EUA/]);
+});
+
+test('the board is one tap from Today, and opens on what is next', async ({ member, server }) => {
+  board.show([flight('LH7', at('11:40')), flight('LH9', at('12:05'), { status: 'landed' }), RETRO]);
+  await server.runScheduled('sightings.scan');
+  const { page } = await member({ homeAirport: 'FRA' });
+  await page.goto('/today');
+  await page.getByRole('link', { name: 'Alle Flüge' }).click();
+  await expect(page).toHaveURL('/board/FRA');
+  await expect(page.getByTestId('sighting').filter({ visible: true })).toHaveText([
+    /OS201 · aus Wien.*15:00in \d Std/s,
+  ]);
+});
+
+test('a silent source shows on Today and beside the rules', async ({ member, server }) => {
+  await server.runScheduled('sightings.scan');
+  await server.db
+    .updateTable('flightSourceHealth')
+    .set({ heardAt: at('06:00') })
+    .execute();
+  const { page } = await member();
+  for (const path of ['/today', '/alerts']) {
+    await page.goto(path);
+    await expect(page.getByText('Seit 06:00 fehlen Flugdaten.')).toBeVisible();
+  }
+});

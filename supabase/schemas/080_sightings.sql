@@ -33,6 +33,10 @@ create table public.sightings (
   -- On a timetable's flight, only the registration can be less than confirmed.
   certainty text not null default 'confirmed' check (certainty in ('confirmed', 'likely', 'tip')),
   reason jsonb,
+  -- What the aircraft is to this airport, by the airport's own history.
+  traits text[] not null default '{}' check (traits <@ '{state,rare,firstVisit}'),
+  regular boolean not null default false,
+  last_here_on date,
   position jsonb,
   source text not null,
   -- Set just before a row is deleted because it turned out to be that other movement, for triggers to follow.
@@ -47,6 +51,9 @@ create index on public.sightings (registration_key, expected_at) where registrat
 create table public.highlights (
   sighting_id uuid not null references public.sightings on delete cascade,
   reason public.highlight_reason not null,
+  -- The confirmed aircraft for which it was listed.
+  registration text,
+  type_icao text,
   primary key (sighting_id, reason)
 );
 
@@ -57,13 +64,17 @@ create table public.scan_state (
   highlights_chosen_at timestamptz,
   routes_due_at timestamptz,
   -- The worker's sources as `{name, kind}`, since the API may run with other settings.
-  sources jsonb not null default '[]'
+  sources jsonb not null default '[]',
+  -- And its SCAN_AIRPORTS.
+  airports text[]
 );
 
 create table public.flight_source_health (
   source text primary key,
   tried_at timestamptz,
   succeeded_at timestamptz,
+  -- When it last had something to say, or else when it was first tried.
+  heard_at timestamptz,
   paused_until timestamptz,
   flights integer not null default 0,
   with_registration integer not null default 0,
@@ -80,3 +91,13 @@ create policy read on public.sightings for select to authenticated using (true);
 create policy read on public.highlights for select to authenticated using (true);
 create policy read on public.scan_state for select to authenticated using (true);
 create policy read on public.flight_source_health for select to authenticated using ((select private.is_admin()));
+
+-- The sources that alerts can no longer rely on, also because no worker reads them. One that has asked for a pause
+-- after a good answer is not among them.
+create function private.silent_sources() returns table (source text, since timestamptz)
+language sql stable security definer set search_path = '' as $$
+  select source, heard_at from public.flight_source_health, public.scan_state
+  where sources @> jsonb_build_array(jsonb_build_object('name', source))
+    and heard_at is not null
+    and case when tried_at = heard_at then paused_until else heard_at end <= private.now() - interval '3 hours'
+$$;

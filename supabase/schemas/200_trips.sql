@@ -116,12 +116,15 @@ begin
         and (only_trip is null or trips.id = only_trip)
     ), found as (
       select distinct on (near.id, s.direction)
-        near.id, s.direction, s.id as sighting_id, s.airport, s.expected_at, s.registration, s.registration_key, s.type_icao
+        near.id, s.direction, s.id as sighting_id, s.airport, s.expected_at,
+        -- A forecast's aircraft is not what the airline has planned.
+        case when s.certainty = 'confirmed' then s.registration end as registration,
+        case when s.certainty = 'confirmed' then s.registration_key end as registration_key, s.type_icao
       from near
       cross join unnest(array[near.flight_no, near.callsign]) as wanted (number)
       join (
         select sightings.*, number from public.sightings, unnest(codeshares || flight_no || callsign) as number
-        where expected_at > moment - interval '2 days'
+        where expected_at > moment - interval '2 days' and (certainty = 'confirmed' or not inferred)
       ) as s using (number)
       where s.airport = case s.direction when 'dep' then from_airport else to_airport end
         and day = (

@@ -23,7 +23,7 @@ function asJson({ at, user, alerts }: ReplayedPush) {
 }
 
 function asText({ at, user, alerts }: ReplayedPush) {
-  const lines = alerts.map((alert) => `  ${aircraftNameOf(alert)}: ${alertSentence(alert, 'en')}`);
+  const lines = alerts.map((alert) => `  ${aircraftNameOf(alert)}: ${alertSentence(alert, 'en', at)}`);
   return [`${utc(at)} to ${user}`, ...lines].join('\n');
 }
 

@@ -4,6 +4,7 @@ import { matchedRoutes } from 'hono/route';
 import { sql } from 'kysely';
 import { collectDefaultMetrics, Gauge, Histogram, register, Registry } from 'prom-client';
 import type { Context } from '../core/context.ts';
+import { readScanState } from '../features/sightings/index.ts';
 import { isReachableFromOutside } from './exposure.ts';
 
 const SLOW_MS = 2000;
@@ -33,6 +34,19 @@ export function monitoring({ db, log, settings }: Context, openSockets: () => nu
     registers,
   });
 
+  const silence = new Gauge({
+    name: 'spotter_flight_source_silent',
+    help: 'Whether a flight source has failed, or had nothing to say, for three hours.',
+    labelNames: ['source'],
+    registers,
+  });
+
+  async function checkSources() {
+    silence.reset();
+    for (const { name, silentSince } of (await readScanState(db)).sources)
+      silence.set({ source: name }, silentSince ? 1 : 0);
+  }
+
   async function countJobs() {
     jobs.reset();
     const { rows } = await sql<{ job: string; state: string; count: number }>`
@@ -58,7 +72,7 @@ export function monitoring({ db, log, settings }: Context, openSockets: () => nu
       return http.text('Set METRICS_TOKEN.', 404);
     connections.set(openSockets());
     // The other figures matter most when the database is down.
-    await countJobs().catch(() => {});
+    await Promise.allSettled([countJobs(), checkSources()]);
     const text = await Registry.merge([register, registry]).metrics();
     return http.text(text, 200, { 'content-type': registry.contentType });
   });

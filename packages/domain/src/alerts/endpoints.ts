@@ -8,7 +8,12 @@ export const alertEndpoints = {
   'GET /alerts/rules': {
     summary: 'Own alert rules, and how many matches wait for the end of night mode',
     access: 'member',
-    response: z.object({ rules: z.array(rule), held: z.number() }),
+    response: z.object({
+      rules: z.array(rule),
+      held: z.number(),
+      /** Those of the rules' airports that this community does not scan. */
+      unscanned: z.array(z.string()),
+    }),
   },
   'PUT /alerts/rules/:id': {
     summary: 'Save a rule and check it at once. Past the free limit the answer is `rule_limit`.',

@@ -10,12 +10,15 @@ export const MAX_LEAD_HOURS = 12;
 export const PREVIEW_DAYS = 7;
 
 export const ruleKind = z.enum(['livery', 'registration', 'type', 'airline']);
+/** What a livery rule can count as special. `full` and `sticker` are the liveries themselves. */
+export const special = z.enum(['full', 'sticker', 'state', 'rare', 'firstVisit', 'diversion']);
 const exclusion = z.object({ kind: ruleKind.exclude(['livery']), value: requiredText(80) });
 
 const ruleFields = z.object({
   kind: ruleKind,
-  /** A code, a name or a family such as "Boeing 747". A livery rule has none. */
+  /** A code, a name, a family such as "Boeing 747" or a beginning such as "10+*". A livery rule has none. */
   value: optionalText(80).default(''),
+  specials: z.array(special).max(special.options.length).default(['full', 'sticker']),
   /** None means all. */
   airports: z.array(airportCode).max(60).default([]),
   leadHours: z.number().int().min(1).max(MAX_LEAD_HOURS).default(DEFAULT_LEAD_HOURS),
@@ -24,12 +27,23 @@ const ruleFields = z.object({
   wakeMe: z.boolean().default(false),
   /** Only aircraft that the member has never logged. */
   newOnly: z.boolean().default(false),
+  /** Leaves out aircraft that moved at the airport on three or more of the six days before. */
+  skipRegulars: z.boolean().default(false),
+  /** Leaves out what is only likely or a tip, until it is confirmed. */
+  confirmedOnly: z.boolean().default(false),
+  /** A registration rule also tells when the aircraft takes off, wherever that is. */
+  takeOff: z.boolean().default(false),
 });
 
-export const ruleInput = ruleFields.refine(({ kind, value }) => kind === 'livery' || value !== '', {
-  path: ['value'],
-  params: { code: 'no_subject' },
-});
+export const ruleInput = ruleFields
+  .refine(({ kind, value }) => kind === 'livery' || value !== '', {
+    path: ['value'],
+    params: { code: 'no_subject' },
+  })
+  .refine(({ kind, specials }) => kind !== 'livery' || specials.length > 0, {
+    path: ['specials'],
+    params: { code: 'no_subject' },
+  });
 
 export const rule = ruleFields.extend({
   id,
@@ -37,11 +51,12 @@ export const rule = ruleFields.extend({
   label: z.string(),
   exclude: z.array(exclusion.extend({ label: z.string() })),
   active: z.boolean(),
-  /** The livery rule that comes with the home airport. It does not count toward the free limit. */
+  /** The rule for everything special that comes with the home airport. It does not count toward the free limit. */
   automatic: z.boolean(),
 });
 
 export type RuleKind = z.infer<typeof ruleKind>;
+export type Special = z.infer<typeof special>;
 export type RuleInput = z.infer<typeof ruleInput>;
 export type Rule = z.infer<typeof rule>;
 

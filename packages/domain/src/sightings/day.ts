@@ -8,7 +8,7 @@ const LONGEST_LEAD_MS = 12 * HOUR_MS;
 /** An hour on the Berlin clock, `days` after the day of `now`. */
 const later = (a: Date, b: number) => new Date(Math.max(+a, b));
 
-/** When highlights were last due to be chosen: at 06:00, 12:00, 18:00, and when the day begins. */
+/** When all flights were last due to be judged afresh: at 06:00, 12:00, 18:00, and when the day begins. */
 export const editionAt = (now: Date) =>
   EDITION_HOURS.map((hour) => berlinHour(now, hour)).find((start) => start <= now) as Date;
 

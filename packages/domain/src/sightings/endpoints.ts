@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { registration } from '../aircraft/registration.ts';
 import type { Endpoints } from '../api/endpoint.ts';
-import { airportCode, byId, instant, pageOf, pageQuery, queryNumber } from '../api/schemas.ts';
+import { airportCode, byId, instant, pageOf, pageQuery, queryFlag, queryNumber } from '../api/schemas.ts';
 import { direction } from './flight-record.ts';
 import { flightSource, listedSighting, sighting } from './sighting.ts';
 
@@ -12,6 +12,8 @@ const sightingsQuery = pageQuery.extend({
   /** Without it, half an hour ago. */
   from: instant.optional(),
   to: instant.optional(),
+  /** Leaves out what has landed or left, or is ten minutes overdue. */
+  coming: queryFlag.optional(),
   limit: queryNumber.int().min(1).max(500).default(50),
 });
 

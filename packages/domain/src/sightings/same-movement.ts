@@ -10,7 +10,7 @@ import {
   type Movement,
 } from './movement.ts';
 
-export const RETIMING_REACH_MS = 6 * HOUR_MS;
+export const RETIMING_REACH_MS = 12 * HOUR_MS;
 /** No aircraft lands twice at one airport within this time, so it needs no flight number to be recognised. */
 const TURNAROUND_MS = HOUR_MS;
 /** How far an estimate from a position may lie from the timetable's time for the same landing. */

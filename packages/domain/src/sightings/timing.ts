@@ -5,7 +5,7 @@ import type { ListedSighting, Sighting } from './sighting.ts';
 /** The usual line between punctual and late. */
 const PUNCTUAL_MINUTES = 15;
 /** Times are seldom exact, so a flight that no source has closed stays upcoming a little longer. */
-const GRACE_MS = 10 * MINUTE_MS;
+export const GRACE_MS = 10 * MINUTE_MS;
 
 /** Negative when early, and zero when punctual or when there is no timetable to be late for. */
 export function delayMinutes({ scheduledAt, expectedAt, inferred, status }: ListedSighting) {

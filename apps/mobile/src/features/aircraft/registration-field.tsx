@@ -1,4 +1,5 @@
 import type { AircraftSummary } from '@spotter/domain/aircraft/endpoints';
+import { isFlightNumber } from '@spotter/domain/aircraft/is-flight-number';
 import {
   MAX_REGISTRATION_INPUT,
   parseRegistration,
@@ -62,8 +63,8 @@ export function RegistrationField({ value, onChange, onPick, hint, ...input }: R
         value={text}
         onChangeText={change}
         onBlur={(event) => {
-          // With suggestions on show, the member may be about to tap one.
-          const proper = (known || !matches.length) && parseRegistration(text);
+          // With suggestions on show, the member may be about to tap one. And a dash would make a registration of EK412.
+          const proper = (known || !(matches.length || isFlightNumber(text))) && parseRegistration(text);
           if (proper && proper !== text) onChange(proper);
           input.onBlur?.(event);
         }}

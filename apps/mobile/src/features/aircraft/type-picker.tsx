@@ -1,4 +1,5 @@
 import { aircraftTypes, type AircraftType } from '@spotter/domain/aircraft/aircraft-types';
+import { fold } from '@spotter/domain/text/fold';
 import { useApiQuery } from '@/platform/data/queries';
 import { typeName } from './names';
 import {
@@ -19,9 +20,11 @@ const BY_NAME = [...aircraftTypes].sort(
 interface Breadth {
   /** Also offers whole families. Their value is their name, such as "Boeing 747". */
   families?: boolean;
+  /** Offered first to whoever searches for one of its `words`. */
+  group?: { choice: Choice; words: RegExp };
 }
 
-function TypeSheet({ families, ...sheet }: SheetProps & Breadth) {
+function TypeSheet({ families, group, ...sheet }: SheetProps & Breadth) {
   const t = usePickerTexts();
   const search = useSearchText();
   const found = useApiQuery(
@@ -40,24 +43,25 @@ function TypeSheet({ families, ...sheet }: SheetProps & Breadth) {
       return wantsFamily ? [whole, type] : [type, whole];
     });
 
+  const offered = group?.words.test(fold(search.text)) ? [group.choice] : [];
   return (
     <ChoiceSheet
       {...sheet}
       prompt={t('typeSearch')}
       search={search}
       shipped={choicesOf(BY_NAME)}
-      found={found.data && choicesOf(found.data)}
+      found={offered.length > 0 || found.data ? [...offered, ...choicesOf(found.data ?? [])] : undefined}
       isSearching={found.isFetching}
     />
   );
 }
 
-export function TypePicker({ families, ...props }: PickerProps & Breadth) {
+export function TypePicker({ families, group, ...props }: PickerProps & Breadth) {
   return (
     <PickerField
       {...props}
       text={props.value && typeName(props.value)}
-      sheet={(sheet) => <TypeSheet {...sheet} families={families} />}
+      sheet={(sheet) => <TypeSheet {...sheet} families={families} group={group} />}
     />
   );
 }

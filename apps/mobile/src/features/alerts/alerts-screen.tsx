@@ -1,5 +1,6 @@
 import Settings from 'lucide-react-native/icons/settings';
 import { PushOffer, useMarkRead } from '@/features/notifications';
+import { SilenceNote } from '@/features/sightings';
 import { useApiPages, useApiQuery } from '@/platform/data/queries';
 import { IconButton } from '@/ui/controls/icon-button';
 import { Screen } from '@/ui/layout/screen';
@@ -19,7 +20,7 @@ export function AlertsScreen() {
   const bundles = useApiPages('GET /alerts/history', {}, { staleTime: 0 });
   useMarkRead(bundles.data);
   const history = bundles.data?.flatMap(({ id, createdAt, alerts }) =>
-    alerts.map((alert) => ({ id: `${id} ${alert.sightingId}`, toldAt: createdAt, alert })),
+    alerts.map((alert) => ({ id: `${id} ${alert.sightingId} ${alert.change}`, toldAt: createdAt, alert })),
   );
 
   const header = (
@@ -27,7 +28,8 @@ export function AlertsScreen() {
       <StateView query={rules}>
         {(answer) => (
           <>
-            <RuleList rules={answer.rules} />
+            <SilenceNote />
+            <RuleList rules={answer.rules} unscanned={answer.unscanned} />
             <NightLine held={answer.held} />
             {answer.rules.some(({ active }) => active) && <PushOffer />}
           </>

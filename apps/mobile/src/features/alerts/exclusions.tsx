@@ -1,5 +1,5 @@
+import { readSubject } from '@spotter/domain/alerts/kinds';
 import type { RuleInput } from '@spotter/domain/alerts/rule';
-import { readSubject } from '@spotter/domain/alerts/subject';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { textOfCode } from '@/platform/language/error-text';
@@ -7,13 +7,13 @@ import { Button } from '@/ui/controls/button';
 import { Chip, ChipRow } from '@/ui/controls/chip';
 import { Labelled } from '@/ui/forms/input';
 import { Sheet } from '@/ui/overlays/sheet';
-import { KIND_ICONS } from './kinds';
+import { KIND_ICONS, KINDS } from './kinds';
 import { KindChoice, SubjectField } from './subject-fields';
 import { useTexts } from './texts';
 
 type Exclusion = RuleInput['exclude'][number];
 
-const KINDS = ['airline', 'type', 'registration'] as const;
+const EXCLUDABLE = KINDS.filter((kind) => kind !== 'livery').reverse();
 
 function ExclusionSheet({ onAdd, onClose }: { onAdd: (exclusion: Exclusion) => void; onClose: () => void }) {
   const t = useTexts();
@@ -32,7 +32,11 @@ function ExclusionSheet({ onAdd, onClose }: { onAdd: (exclusion: Exclusion) => v
 
   return (
     <Sheet title={t('addExclusion')} dirty={value !== ''} onClose={onClose}>
-      <KindChoice kinds={KINDS} value={kind} onChange={(chosen) => setDraft({ kind: chosen, value: '' })} />
+      <KindChoice
+        kinds={EXCLUDABLE}
+        value={kind}
+        onChange={(chosen) => setDraft({ kind: chosen, value: '' })}
+      />
       <SubjectField
         kind={kind}
         value={value}

@@ -1,10 +1,11 @@
 import { aircraftNameOf, type Alert } from '@spotter/domain/alerts/alert';
-import { alertSentence } from '@spotter/domain/alerts/alert-text';
+import { alertSentence, alertWhy } from '@spotter/domain/alerts/alert-text';
 import { skyAt } from '@spotter/domain/illustration/sky';
 import { DAY_MS } from '@spotter/domain/time/units';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { View } from 'react-native';
+import { DoubtLine } from '@/features/sightings';
 import { useNow } from '@/platform/hooks/use-now';
 import { useFormat } from '@/platform/language/format';
 import { useLanguage } from '@/platform/language/texts';
@@ -55,17 +56,20 @@ export function HistoryRow({ alert, toldAt, first, last }: HistoryRowProps) {
       <Row
         mono
         testID="alert"
-        href={recent ? `/flight/${sightingId}` : olderPage}
+        href={recent && sightingId ? `/flight/${sightingId}` : olderPage}
         picture={<Photo fallback={drawing} width={66} height={44} radius="thumbnail" />}
         title={aircraftNameOf(alert)}
         badge={livery && <Icon icon={Sparkles} color="livery" size={16} />}
-        subtitle={[alertSentence(alert, language), livery].filter(Boolean).join('\n')}
+        subtitle={[alertSentence(alert, language, new Date(now)), alertWhy(alert, language)]
+          .filter(Boolean)
+          .join('\n')}
         trailing={
           <Text variant="caption" mono color="muted">
             {format.date(toldAt) === format.date(now) ? format.time(toldAt) : earlier}
           </Text>
         }
       />
+      <DoubtLine {...alert} />
     </View>
   );
 }

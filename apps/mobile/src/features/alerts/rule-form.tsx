@@ -1,4 +1,4 @@
-import { ruleInput, type RuleInput } from '@spotter/domain/alerts/rule';
+import { ruleInput, type RuleInput, type RuleKind } from '@spotter/domain/alerts/rule';
 import Trash from 'lucide-react-native/icons/trash';
 import { useController, useWatch } from 'react-hook-form';
 import { AirportsPicker } from '@/features/aircraft';
@@ -17,14 +17,14 @@ import { Screen } from '@/ui/layout/screen';
 import { confirmDelete } from '@/ui/overlays/dialogs';
 import { useCommonTexts } from '@/ui/texts';
 import { Exclusions } from './exclusions';
+import { KINDS } from './kinds';
 import { LeadStepper } from './lead-stepper';
 import { offerPremium } from './premium-prompt';
 import { RulePreview } from './rule-preview';
+import { SpecialSwitches } from './special-switches';
 import { KindChoice, SubjectField } from './subject-fields';
 import { useTexts } from './texts';
 import { useNightEnd } from './use-night-end';
-
-const KINDS = ['registration', 'type', 'airline', 'livery'] as const;
 
 interface RuleFormProps {
   id: string;
@@ -56,12 +56,18 @@ export function RuleForm({ id, initial, stored }: RuleFormProps) {
   useDiscardGuard(form);
 
   const { control } = form;
-  const { kind, value, airports, leadHours, direction, exclude, newOnly } = useWatch({
-    control,
-  }) as RuleInput;
+  const rule = useWatch({ control }) as RuleInput;
+  const { kind, value, airports, leadHours, direction, exclude } = rule;
+  const specials = useController({ control, name: 'specials' });
   const subject = useController({ control, name: 'value' });
   const places = useController({ control, name: 'airports' });
   const edited = { shouldDirty: true };
+
+  function chooseKind(chosen: RuleKind) {
+    form.setValue('kind', chosen, edited);
+    form.setValue('value', '', edited);
+    form.clearErrors();
+  }
 
   async function askToDelete() {
     if (!(await confirmDelete({ title: t('deleteQuestion') }))) return;
@@ -81,30 +87,34 @@ export function RuleForm({ id, initial, stored }: RuleFormProps) {
     >
       {!stored?.automatic && (
         <Labelled label={t('kind')}>
-          <KindChoice
-            kinds={KINDS}
-            value={kind}
-            onChange={(chosen) => {
-              form.setValue('kind', chosen, edited);
-              form.setValue('value', '', edited);
-              form.clearErrors();
-            }}
-          />
+          <KindChoice kinds={KINDS} value={kind} onChange={chooseKind} />
         </Labelled>
       )}
-      <SubjectField
-        kind={kind}
-        value={value}
-        error={subject.fieldState.error?.message}
-        onChange={subject.field.onChange}
-      />
+      {kind === 'livery' ? (
+        <SpecialSwitches
+          value={rule.specials}
+          error={specials.fieldState.error?.message}
+          onChange={specials.field.onChange}
+        />
+      ) : (
+        <SubjectField
+          kind={kind}
+          value={value}
+          error={subject.fieldState.error?.message}
+          onChange={subject.field.onChange}
+          onState={() => {
+            chooseKind('livery');
+            specials.field.onChange(['state']);
+          }}
+        />
+      )}
       <AirportsPicker
         label={t('airports')}
         value={airports}
         error={places.fieldState.error?.message}
         onChange={places.field.onChange}
       />
-      <RulePreview {...{ kind, value, airports, direction, exclude, newOnly }} />
+      <RulePreview rule={rule} />
       <ForesightNote kind={kind} value={value} />
       <LeadStepper value={leadHours} onChange={(hours) => form.setValue('leadHours', hours, edited)} />
       <Labelled label={t('direction')}>
@@ -116,6 +126,21 @@ export function RuleForm({ id, initial, stored }: RuleFormProps) {
         />
       </Labelled>
       <Exclusions value={exclude} onChange={(exclusions) => form.setValue('exclude', exclusions, edited)} />
+      {kind === 'registration' && (
+        <SwitchField control={control} name="takeOff" label={t('takeOff')} hint={t('takeOffHint')} />
+      )}
+      <SwitchField
+        control={control}
+        name="skipRegulars"
+        label={t('skipRegulars')}
+        hint={t('skipRegularsHint')}
+      />
+      <SwitchField
+        control={control}
+        name="confirmedOnly"
+        label={t('confirmedOnly')}
+        hint={t('confirmedOnlyHint')}
+      />
       <SwitchField control={control} name="newOnly" label={t('newOnly')} hint={t('newOnlyHint')} />
       <SwitchField control={control} name="wakeMe" label={t('wakeMe')} hint={t('wakeMeHint')} />
     </Screen>

@@ -1,4 +1,4 @@
-import { countedRules, FREE_ACTIVE_RULES, type Rule } from '@spotter/domain/alerts/rule';
+import { countedRules, FREE_ACTIVE_RULES, special, type Rule } from '@spotter/domain/alerts/rule';
 import { dotted } from '@spotter/domain/text/dotted';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
@@ -16,19 +16,35 @@ import { KIND_ICONS } from './kinds';
 import { offerPremium } from './premium-prompt';
 import { useTexts } from './texts';
 
-function RuleRow({ rule }: { rule: Rule }) {
+function useRuleName({ label, specials }: Rule) {
   const t = useTexts();
-  const { id, kind, label, airports, leadHours, direction, exclude, wakeMe, active, automatic } = rule;
+  if (label) return label;
+  if (special.options.every((each) => specials.includes(each))) return t('everything');
+  const hasAllLiveries = specials.includes('full') && specials.includes('sticker');
+  const names = specials.map((each) =>
+    t(hasAllLiveries && (each === 'full' || each === 'sticker') ? 'liveries' : each),
+  );
+  return [...new Set(names)].join(', ');
+}
+
+function RuleRow({ rule, unscanned }: { rule: Rule; unscanned: string[] }) {
+  const t = useTexts();
+  const { id, kind, airports, leadHours, direction, exclude, wakeMe, active, automatic } = rule;
   const turn = useApiMutation(active ? 'DELETE /alerts/rules/:id/active' : 'PUT /alerts/rules/:id/active', {
     onError: (error) => (errorCode(error) === 'rule_limit' ? void offerPremium() : toast.error(error)),
   });
-  const name = label || t('liveries');
+  const name = useRuleName(rule);
   const details = [
-    airports.join(', ') || t('allAirports'),
+    airports
+      .map((airport) => (unscanned.includes(airport) ? t('unscanned', { airport }) : airport))
+      .join(', ') || t('allAirports'),
     active ? t('lead', { count: leadHours }) : t('paused'),
     direction && t(direction === 'arr' ? 'onlyArr' : 'onlyDep'),
     exclude.length > 0 && t('without', { names: exclude.map((each) => each.label).join(', ') }),
     rule.newOnly && t('onlyNew'),
+    rule.skipRegulars && t('withoutRegulars'),
+    rule.confirmedOnly && t('onlyConfirmed'),
+    rule.takeOff && t('withTakeOff'),
     wakeMe && t('wakes'),
     automatic && t('included'),
   ];
@@ -50,7 +66,7 @@ function RuleRow({ rule }: { rule: Rule }) {
   );
 }
 
-export function RuleList({ rules }: { rules: Rule[] }) {
+export function RuleList({ rules, unscanned }: { rules: Rule[]; unscanned: string[] }) {
   const t = useTexts();
   const { premium } = useMe();
   const count = countedRules(rules);
@@ -66,7 +82,7 @@ export function RuleList({ rules }: { rules: Rule[] }) {
         ) : (
           <Card list>
             {rules.map((rule) => (
-              <RuleRow key={rule.id} rule={rule} />
+              <RuleRow key={rule.id} rule={rule} unscanned={unscanned} />
             ))}
           </Card>
         )}

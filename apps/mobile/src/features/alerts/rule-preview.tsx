@@ -1,5 +1,5 @@
-import type { RuleInput } from '@spotter/domain/alerts/rule';
-import { readSubject } from '@spotter/domain/alerts/subject';
+import { readSubject } from '@spotter/domain/alerts/kinds';
+import { ruleInput, type RuleInput } from '@spotter/domain/alerts/rule';
 import History from 'lucide-react-native/icons/history';
 import { useApiQuery } from '@/platform/data/queries';
 import { useDebounced } from '@/platform/hooks/use-debounced';
@@ -7,13 +7,14 @@ import { Notice } from '@/ui/status/notice';
 import { Skeleton } from '@/ui/status/skeleton';
 import { useTexts } from './texts';
 
-type Matching = Pick<RuleInput, 'kind' | 'value' | 'airports' | 'direction' | 'exclude' | 'newOnly'>;
+/** These change no count, so they ask for no new one. */
+const IGNORED = { leadHours: undefined, wakeMe: undefined, takeOff: undefined };
 
 /** Shows before saving whether a rule would be silent or a flood. */
-export function RulePreview(rule: Matching) {
+export function RulePreview({ rule }: { rule: RuleInput }) {
   const t = useTexts();
-  const body: Matching = JSON.parse(useDebounced(JSON.stringify(rule)));
-  const enabled = readSubject(body.kind, body.value) !== null;
+  const body: RuleInput = JSON.parse(useDebounced(JSON.stringify({ ...rule, ...IGNORED })));
+  const enabled = ruleInput.safeParse(body).success && readSubject(body.kind, body.value) !== null;
   const { data, isLoading } = useApiQuery(
     'POST /alerts/preview',
     { body },

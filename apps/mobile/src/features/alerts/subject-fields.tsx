@@ -1,7 +1,7 @@
 import type { RuleKind } from '@spotter/domain/alerts/rule';
+import type { ReactNode } from 'react';
 import { AirlinePicker, RegistrationField, TypePicker } from '@/features/aircraft';
 import { Segmented } from '@/ui/controls/segmented';
-import { Text } from '@/ui/text/text';
 import { useTexts } from './texts';
 
 export function KindChoice<Kind extends RuleKind>(props: {
@@ -23,17 +23,41 @@ export function KindChoice<Kind extends RuleKind>(props: {
   );
 }
 
+type NamedKind = Exclude<RuleKind, 'livery'>;
+
 interface SubjectFieldProps {
-  kind: RuleKind;
+  kind: NamedKind;
   value: string | undefined;
   error?: string;
   onChange: (value: string) => void;
+  /** For a member who looks for the military among the types. */
+  onState?: () => void;
 }
 
-export function SubjectField({ kind, value, error, onChange }: SubjectFieldProps) {
+const STATE = {
+  value: 'state',
+  words: /^(mili|staat|state|regierung|govern|luftwaffe|air ?force|bundeswehr|armee|army)/,
+};
+
+export function SubjectField({ kind, value, error, onChange, onState }: SubjectFieldProps) {
   const t = useTexts();
-  if (kind === 'livery') return <Text color="muted">{t('liveryHint')}</Text>;
   const field = { label: t(kind), value, error, onChange: (chosen: string | null) => onChange(chosen ?? '') };
-  if (kind === 'registration') return <RegistrationField {...field} />;
-  return kind === 'type' ? <TypePicker {...field} families /> : <AirlinePicker {...field} />;
+  const fields: Record<NamedKind, ReactNode> = {
+    registration: <RegistrationField {...field} hint={t('beginningHint')} />,
+    type: (
+      <TypePicker
+        {...field}
+        families
+        group={
+          onState && {
+            words: STATE.words,
+            choice: { value: STATE.value, title: t('state'), subtitle: t('stateHint') },
+          }
+        }
+        onChange={(chosen) => (chosen === STATE.value ? onState?.() : field.onChange(chosen))}
+      />
+    ),
+    airline: <AirlinePicker {...field} />,
+  };
+  return fields[kind];
 }

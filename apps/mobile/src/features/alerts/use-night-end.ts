@@ -1,3 +1,4 @@
+import { isNight } from '@spotter/domain/notifications/night';
 import { useApiQuery } from '@/platform/data/queries';
 import { useNow } from '@/platform/hooks/use-now';
 import { useFormat } from '@/platform/language/format';
@@ -6,8 +7,5 @@ import { useFormat } from '@/platform/language/format';
 export function useNightEnd() {
   const time = useFormat().time(useNow());
   const { data } = useApiQuery('GET /notifications/settings');
-  if (!data?.nightMode) return undefined;
-  const { nightStart, nightEnd } = data;
-  const [hasBegun, stillLasts] = [time >= nightStart, time < nightEnd];
-  return (nightStart < nightEnd ? hasBegun && stillLasts : hasBegun || stillLasts) ? nightEnd : undefined;
+  return data && isNight(data, time) ? data.nightEnd : undefined;
 }

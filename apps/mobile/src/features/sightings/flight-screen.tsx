@@ -1,3 +1,5 @@
+import { isWithdrawn } from '@spotter/domain/sightings/movement';
+import { doubtText } from '@spotter/domain/sightings/reason-text';
 import type { Sighting } from '@spotter/domain/sightings/sighting';
 import { dotted } from '@spotter/domain/text/dotted';
 import { useLocalSearchParams } from 'expo-router';
@@ -9,6 +11,7 @@ import { StyleSheet } from 'react-native';
 import { shareWithChats } from '@/features/chat';
 import { useNow } from '@/platform/hooks/use-now';
 import { isNotFound } from '@/platform/language/error-text';
+import { useLanguage } from '@/platform/language/texts';
 import { Button } from '@/ui/controls/button';
 import { IconButton } from '@/ui/controls/icon-button';
 import { Touchable } from '@/ui/controls/touchable';
@@ -61,6 +64,7 @@ function Hero({ sighting }: { sighting: Sighting }) {
 export function FlightScreen({ cards, routeButton }: FlightScreenProps) {
   const t = useTexts();
   const now = useNow();
+  const language = useLanguage();
   const query = useSighting(useLocalSearchParams<{ id: string }>().id);
   const sighting = query.data;
 
@@ -76,6 +80,7 @@ export function FlightScreen({ cards, routeButton }: FlightScreenProps) {
     );
   }
 
+  const doubt = doubtText(sighting, language) ?? (sighting.inferred && t('inferred'));
   const title = dotted(nameOf(sighting), sighting.airport);
   return (
     <Screen
@@ -107,7 +112,7 @@ export function FlightScreen({ cards, routeButton }: FlightScreenProps) {
       <Hero sighting={sighting} />
       <VStack gap="lg" style={styles.body}>
         <FlightSummary sighting={sighting} now={now} />
-        {sighting.inferred && <Notice icon={Radar} text={t('inferred')} />}
+        {!!doubt && !isWithdrawn(sighting.status) && <Notice icon={Radar} text={doubt} />}
         {cards(sighting)}
         <FlightFacts sighting={sighting} now={now} />
         {!!sighting.registration && (

@@ -1,10 +1,12 @@
 import { isOver, isWithdrawn } from '@spotter/domain/sightings/movement';
 import type { Sighting } from '@spotter/domain/sightings/sighting';
 import { delayMinutes } from '@spotter/domain/sightings/timing';
+import { whyTexts } from '@spotter/domain/sightings/why-text';
 import { dotted } from '@spotter/domain/text/dotted';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '@/platform/language/format';
+import { useLanguage } from '@/platform/language/texts';
 import { HStack, VStack } from '@/ui/layout/stack';
 import { Badge } from '@/ui/status/badge';
 import { Text } from '@/ui/text/text';
@@ -20,7 +22,8 @@ const BADGE_LETTERS = 24;
 export function FlightSummary({ sighting, now }: { sighting: Sighting; now: number }) {
   const t = useTexts();
   const format = useFormat();
-  const { livery, reasons, airlineName, typeName, expectedAt, scheduledAt, status, inferred } = sighting;
+  const language = useLanguage();
+  const { livery, regular, airlineName, typeName, expectedAt, scheduledAt, status, inferred } = sighting;
   const delay = delayMinutes(sighting);
   const { largeText } = useLayout();
   const isNamedApart = !!livery && (largeText || livery.length > BADGE_LETTERS);
@@ -43,7 +46,10 @@ export function FlightSummary({ sighting, now }: { sighting: Sighting; now: numb
             {livery}
           </Text>
         )}
-        {reasons.includes('rare') && <Badge tone="accent" label={t('rare')} />}
+        {whyTexts(sighting, language).map((why) => (
+          <Badge key={why} tone="accent" label={why.charAt(0).toUpperCase() + why.slice(1)} />
+        ))}
+        {regular && <Badge label={t('regular')} />}
         <ChangeBadge sighting={sighting} />
       </HStack>
       <VStack gap="none">

@@ -19,9 +19,13 @@ export function ForesightNote({ kind, value = '' }: { kind?: RuleKind; value?: s
 
   function detail() {
     if (sources?.some(({ name }) => name === 'receiver')) return t('ownReceiver');
-    if (kind === 'type') return t('adsbTypes');
-    if (kind === 'airline') return t('adsbAirlines');
-    return value.includes('+') ? t('adsbMilitary') : '';
+    const details: Record<RuleKind, string> = {
+      livery: '',
+      registration: value.includes('+') ? t('adsbMilitary') : '',
+      type: t('adsbTypes'),
+      airline: t('adsbAirlines'),
+    };
+    return kind ? details[kind] : '';
   }
   return <Notice icon={Radar} text={`${t('onlyAdsb')} ${detail()}`.trim()} />;
 }

@@ -1,6 +1,7 @@
 import { isWithdrawn } from '@spotter/domain/sightings/movement';
 import type { ListedSighting } from '@spotter/domain/sightings/sighting';
 import { delayMinutes } from '@spotter/domain/sightings/timing';
+import { whyTexts } from '@spotter/domain/sightings/why-text';
 import { dotted } from '@spotter/domain/text/dotted';
 import { berlinDayOf } from '@spotter/domain/time/berlin';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
@@ -8,11 +9,13 @@ import { StyleSheet, View } from 'react-native';
 import { SeenMark, useNewMark } from '@/features/logbook';
 import { useNow } from '@/platform/hooks/use-now';
 import { useFormat } from '@/platform/language/format';
+import { useLanguage } from '@/platform/language/texts';
 import { VStack } from '@/ui/layout/stack';
 import { Row } from '@/ui/lists/row';
 import { Text } from '@/ui/text/text';
 import { useLayout } from '@/ui/theme/theme';
 import { ChangeBadge } from './change-badge';
+import { DoubtLine } from './doubt-line';
 import { FlightPicture } from './flight-picture';
 import { nameOf, shortTypeOf, timeLabelOf } from './flight-words';
 import { useTexts } from './texts';
@@ -20,16 +23,26 @@ import { useTexts } from './texts';
 /** No line begins or ends with it. */
 const BOUND_DOT = '\u00a0·\u00a0';
 
-function Subtitle({ sighting }: { sighting: ListedSighting }) {
+interface SightingRowProps {
+  sighting: ListedSighting;
+  /** In place of the airline. */
+  route?: string;
+  /** Below the time, in place of the airport. */
+  caption?: string;
+}
+
+function Subtitle({ sighting, route }: SightingRowProps) {
   const t = useTexts();
   const format = useFormat();
-  const { livery, airlineName, previousRegistration, scheduledAt, reasons, flightNo } = sighting;
-  const lead = livery
-    ? t('quoted', { name: livery })
-    : dotted(reasons.includes('trip') && flightNo, airlineName);
+  const { livery, airlineName, previousRegistration, scheduledAt, reasons, flightNo, alerted } = sighting;
+  const why = dotted(livery && t('quoted', { name: livery }), ...whyTexts(sighting, useLanguage()));
+  const operator = dotted(alerted && t('yourAlert'), reasons.includes('trip') && flightNo, airlineName);
+  const lead = why || route || operator;
   const before =
     previousRegistration ?? (delayMinutes(sighting) ? format.time(scheduledAt, AIRPORT_ZONE) : null);
-  const detail = [shortTypeOf(sighting), before && t('insteadOf')].filter(Boolean).join(BOUND_DOT);
+  const detail = [why && route, shortTypeOf(sighting), before && t('insteadOf')]
+    .filter(Boolean)
+    .join(BOUND_DOT);
   const newMark = useNewMark(sighting);
   return (
     <>
@@ -52,7 +65,7 @@ function Subtitle({ sighting }: { sighting: ListedSighting }) {
   );
 }
 
-export function SightingRow({ sighting }: { sighting: ListedSighting }) {
+export function SightingRow({ sighting, route, caption }: SightingRowProps) {
   const t = useTexts();
   const format = useFormat();
   const { id, expectedAt, airport, status } = sighting;
@@ -60,40 +73,49 @@ export function SightingRow({ sighting }: { sighting: ListedSighting }) {
   const hasPicture = !useLayout().largeText;
   return (
     <View>
-      <Row
-        tall
-        mono
-        testID="sighting"
-        href={`/flight/${id}`}
-        picture={<FlightPicture sighting={sighting} width={84} height={56} radius="thumbnail" />}
-        title={nameOf(sighting) ?? t('unknownAircraft')}
-        badge={<ChangeBadge sighting={sighting} />}
-        subtitle={<Subtitle sighting={sighting} />}
-        trailing={
-          <VStack gap="none" align="flex-end">
-            {!isToday && (
-              <Text variant="label" color="muted">
-                {format.weekday(expectedAt, AIRPORT_ZONE)}
+      <View>
+        <Row
+          tall
+          mono
+          testID="sighting"
+          href={`/flight/${id}`}
+          picture={<FlightPicture sighting={sighting} width={84} height={56} radius="thumbnail" />}
+          title={nameOf(sighting) ?? t('unknownAircraft')}
+          badge={<ChangeBadge sighting={sighting} />}
+          subtitle={<Subtitle sighting={sighting} route={route} />}
+          trailing={
+            <VStack gap="none" align="flex-end">
+              {!isToday && (
+                <Text variant="label" color="muted">
+                  {format.weekday(expectedAt, AIRPORT_ZONE)}
+                </Text>
+              )}
+              <Text
+                variant="section"
+                mono
+                color={delayMinutes(sighting) ? 'danger' : 'text'}
+                style={isWithdrawn(status) && styles.struck}
+              >
+                {format.time(expectedAt, AIRPORT_ZONE)}
               </Text>
-            )}
-            <Text
-              variant="section"
-              mono
-              color={delayMinutes(sighting) ? 'danger' : 'text'}
-              style={isWithdrawn(status) && styles.struck}
-            >
-              {format.time(expectedAt, AIRPORT_ZONE)}
-            </Text>
-            <Text variant="caption" mono color="muted">
-              {timeLabelOf(sighting)}{' '}
-              <Text mono strong color="text">
-                {airport}
-              </Text>
-            </Text>
-          </VStack>
-        }
-      />
-      {hasPicture && <SeenMark sighting={sighting} style={styles.seen} />}
+              {caption ? (
+                <Text variant="label" color="muted">
+                  {caption}
+                </Text>
+              ) : (
+                <Text variant="caption" mono color="muted">
+                  {timeLabelOf(sighting)}{' '}
+                  <Text mono strong color="text">
+                    {airport}
+                  </Text>
+                </Text>
+              )}
+            </VStack>
+          }
+        />
+        {hasPicture && <SeenMark sighting={sighting} style={styles.seen} />}
+      </View>
+      {!isWithdrawn(status) && <DoubtLine {...sighting} />}
     </View>
   );
 }

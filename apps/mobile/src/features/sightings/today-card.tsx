@@ -1,7 +1,9 @@
+import { doubtText } from '@spotter/domain/sightings/reason-text';
 import { dotted } from '@spotter/domain/text/dotted';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useFormat } from '@/platform/language/format';
+import { useLanguage } from '@/platform/language/texts';
 import { Touchable } from '@/ui/controls/touchable';
 import { Card } from '@/ui/layout/card';
 import { HStack, VStack } from '@/ui/layout/stack';
@@ -9,6 +11,7 @@ import { Badge } from '@/ui/status/badge';
 import { Skeleton } from '@/ui/status/skeleton';
 import { Text } from '@/ui/text/text';
 import { size, space } from '@/ui/theme/tokens';
+import { DoubtLine } from './doubt-line';
 import { FlightPicture } from './flight-picture';
 import { nameOf } from './flight-words';
 import { useNextHighlights } from './queries';
@@ -22,6 +25,7 @@ const ROOMY_WIDTH = 390;
 export function TodayCard() {
   const t = useTexts();
   const format = useFormat();
+  const language = useLanguage();
   const { query, sightings } = useNextHighlights(PLACES.length);
   const { data, isLoading } = query;
   const liveryCount = data?.liveryCount ?? 0;
@@ -42,7 +46,12 @@ export function TodayCard() {
       <Touchable
         key={sighting.id}
         href={`/flight/${sighting.id}`}
-        aria-label={dotted(nameOf(sighting), sighting.livery, `${time} ${sighting.airport}`)}
+        aria-label={dotted(
+          nameOf(sighting),
+          sighting.livery,
+          `${time} ${sighting.airport}`,
+          doubtText(sighting, language),
+        )}
         style={styles.place}
       >
         <FlightPicture sighting={sighting} aspectRatio={PICTURE_SHAPE} radius="thumbnail" />
@@ -52,6 +61,7 @@ export function TodayCard() {
             {sighting.airport}
           </Text>
         </Text>
+        <DoubtLine certainty={sighting.certainty} />
       </Touchable>
     );
   };

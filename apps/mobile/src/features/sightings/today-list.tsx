@@ -16,20 +16,20 @@ import { SightingRow } from './sighting-row';
 import { SourceCredit } from './source-credit';
 import { useTexts } from './texts';
 
-type Group = 'liveries' | 'highlights' | 'moreHighlights' | 'passed';
+type Group = 'liveries' | 'highlights' | 'moreHighlights' | 'elsewhere' | 'passed';
 
 /** Each group's first line carries its heading. */
-function linesOf(sightings: ListedSighting[], now: number) {
+function linesOf(sightings: ListedSighting[], elsewhere: ListedSighting[], now: number) {
   const hasLiveries = sightings.some((sighting) => sighting.livery && !hasPassed(sighting, now));
   const others = hasLiveries ? 'moreHighlights' : 'highlights';
   const groupOf = (sighting: ListedSighting): Group => {
     if (hasPassed(sighting, now)) return 'passed';
     return sighting.livery ? 'liveries' : others;
   };
-  return (['liveries', others, 'passed'] as const).flatMap((group) =>
-    sightings
-      .filter((sighting) => groupOf(sighting) === group)
-      .map((sighting, index) => ({ id: sighting.id, sighting, heading: index === 0 ? group : undefined })),
+  return (['liveries', others, 'elsewhere', 'passed'] as const).flatMap((group) =>
+    (group === 'elsewhere' ? elsewhere : sightings.filter((sighting) => groupOf(sighting) === group)).map(
+      (sighting, index) => ({ id: sighting.id, sighting, heading: index === 0 ? group : undefined }),
+    ),
   );
 }
 
@@ -61,18 +61,20 @@ function Heading({ group, note }: { group: Group; note?: string }) {
 interface TodayListProps {
   query: QueryState<Today>;
   sightings: ListedSighting[];
+  /** The member's alerted flights at other airports. */
+  elsewhere: ListedSighting[];
   empty: EmptyProps;
   now: number;
 }
 
-export function TodayList({ query, sightings, empty, now }: TodayListProps) {
+export function TodayList({ query, sightings, elsewhere, empty, now }: TodayListProps) {
   const t = useTexts();
   const sources = query.data?.sources ?? [];
   const note = sources.some(({ name }) => isSimulated(name)) ? t('demoFlights') : undefined;
   const { error, isPaused, refetch } = query;
   return (
     <PagedList
-      query={{ error, isPaused, refetch, data: query.data && linesOf(sightings, now) }}
+      query={{ error, isPaused, refetch, data: query.data && linesOf(sightings, elsewhere, now) }}
       empty={empty}
       separator="none"
       renderItem={({ sighting, heading }, index) => (

@@ -4,10 +4,17 @@ import { currentPosition } from '@spotter/domain/sightings/timing';
 import { dotted } from '@spotter/domain/text/dotted';
 import { router } from 'expo-router';
 import Plane from 'lucide-react-native/icons/plane';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useMe } from '@/platform/session/me';
-import { degreesPerPixel, Map, usePanelPadding, type MapMarker } from '@/ui/map';
+import {
+  degreesPerPixel,
+  Map,
+  usePanelPadding,
+  WHOLE_REGION,
+  type MapHandle,
+  type MapMarker,
+} from '@/ui/map';
 import { MapPin } from '@/ui/map/map-pin';
 import { Icon } from '@/ui/pictures/icon';
 import { makeStyles } from '@/ui/theme/theme';
@@ -16,25 +23,34 @@ import { airportPins, makeRoom, type AirportPin } from './airport-pins';
 import { nameOf } from './flight-words';
 import { useTexts } from './texts';
 
-export const PANEL_SHARE = 0.4;
 const ICON_HEADING = 45;
+/** Shows the neighbours, and what is on its way in. */
+const AROUND_AIRPORT_ZOOM = 5.5;
+
+function viewOf(code: string | undefined) {
+  const center = regionalAirport(code ?? '');
+  return center ? { center, zoom: AROUND_AIRPORT_ZOOM } : WHOLE_REGION;
+}
 
 interface TodayMapProps {
   sightings: ListedSighting[];
   airport?: string;
   onAirport: (airport?: string) => void;
+  panelShare: number;
   now: number;
 }
 
-export function TodayMap({ sightings, airport, onAirport, now }: TodayMapProps) {
+export function TodayMap({ sightings, airport, onAirport, panelShare, now }: TodayMapProps) {
   const t = useTexts();
   const styles = useStyles();
-  const padding = usePanelPadding(PANEL_SHARE);
+  const padding = usePanelPadding(panelShare);
   const [zoom, setZoom] = useState(4);
   const { labelled, crowded } = makeRoom(airportPins(sightings), degreesPerPixel(zoom), [
     airport,
     useMe().homeAirport,
   ]);
+  const map = useRef<MapHandle>(null);
+  useEffect(() => map.current?.moveTo(viewOf(airport)), [airport]);
   const labelOf = ({ id, count }: AirportPin) => t('pin', { airport: id, count });
 
   const inbound = sightings.flatMap((sighting) => {
@@ -64,7 +80,9 @@ export function TodayMap({ sightings, airport, onAirport, now }: TodayMapProps) 
 
   return (
     <Map
+      ref={map}
       label={t('map')}
+      initialView={viewOf(airport)}
       padding={padding}
       pins={labelled}
       markers={[...dots, ...aircraft]}

@@ -7,7 +7,7 @@ import List from 'lucide-react-native/icons/list';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import Sun from 'lucide-react-native/icons/sun';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useNow } from '@/platform/hooks/use-now';
 import { useFormat } from '@/platform/language/format';
 import { useMe } from '@/platform/session/me';
@@ -15,6 +15,7 @@ import { Chip, ChipRow } from '@/ui/controls/chip';
 import { IconButton } from '@/ui/controls/icon-button';
 import { Touchable } from '@/ui/controls/touchable';
 import { Screen } from '@/ui/layout/screen';
+import { HStack } from '@/ui/layout/stack';
 import { usePanelPadding } from '@/ui/map';
 import { MapPanel } from '@/ui/map/map-panel';
 import { MapPin } from '@/ui/map/map-pin';
@@ -23,12 +24,16 @@ import { space } from '@/ui/theme/tokens';
 import { AirportSheet } from './airport-sheet';
 import { DirectionChips } from './direction-chips';
 import { useToday } from './queries';
+import { SilenceNote } from './silence-note';
 import { useTexts } from './texts';
 import { applyFilter, useTodayFilter } from './today-filter';
 import { TodayList } from './today-list';
-import { PANEL_SHARE, TodayMap } from './today-map';
+import { TodayMap } from './today-map';
 
 const STALE_MS = 12 * HOUR_MS;
+/** For all airports the map leads. For one the list does, with room for five flights. */
+const MAP_PANEL_SHARE = 0.4;
+const LIST_PANEL = { height: 580, mostShare: 0.7 };
 
 function UpdatedAt({ time, now }: { time: string; now: number }) {
   const t = useTexts();
@@ -39,16 +44,19 @@ function UpdatedAt({ time, now }: { time: string; now: number }) {
   return <Chip icon={Clock} label={largeText ? when : `${t('updatedAt')} ${when}`} />;
 }
 
-/** Lies on the map, just above its credit, because the panel has no line to spare. */
-function HomePlan() {
+/** They lie on the map, just above its credit, because the panel has no line to spare. */
+function AirportLinks({ airport, panelShare }: { airport: string; panelShare: number }) {
   const t = useTexts();
-  const { homeAirport } = useMe();
-  const { bottom } = usePanelPadding(PANEL_SHARE);
-  if (!homeAirport) return null;
+  const { bottom } = usePanelPadding(panelShare);
   return (
-    <Touchable href={`/plan/${homeAirport}`} style={[styles.homePlan, { bottom: bottom + space.sm }]}>
-      <MapPin icon={Sun} label={t('dayPlanOf', { airport: homeAirport })} />
-    </Touchable>
+    <HStack wrap justify="flex-end" style={[styles.links, { bottom: bottom + space.sm }]}>
+      <Touchable href={`/plan/${airport}`}>
+        <MapPin icon={Sun} label={t('dayPlanOf', { airport })} />
+      </Touchable>
+      <Touchable href={`/board/${airport}`}>
+        <MapPin icon={List} label={t('allFlights')} />
+      </Touchable>
+    </HStack>
   );
 }
 
@@ -60,6 +68,13 @@ export function TodayScreen() {
   const [choosing, setChoosing] = useState(false);
   const highlights = today.data?.highlights ?? [];
   const upcoming = highlights.filter((sighting) => !hasPassed(sighting, now));
+  const { homeAirport } = useMe();
+  const linked = airport ?? homeAirport;
+  const elsewhere = upcoming.filter(
+    (each) => each.alerted && airport === homeAirport && each.airport !== airport,
+  );
+  const { height } = useWindowDimensions();
+  const panelShare = airport ? Math.min(LIST_PANEL.mostShare, LIST_PANEL.height / height) : MAP_PANEL_SHARE;
   const setAirport = (chosen?: string) => setFilter({ airport: chosen });
   const clearFilter = () => setFilter({ airport: undefined, direction: undefined });
 
@@ -80,17 +95,13 @@ export function TodayScreen() {
         sightings={applyFilter(upcoming, { direction })}
         airport={airport}
         onAirport={setAirport}
+        panelShare={panelShare}
         now={now}
       />
-      {!airport && <HomePlan />}
-      <MapPanel height={PANEL_SHARE}>
+      {!!linked && <AirportLinks airport={linked} panelShare={panelShare} />}
+      <MapPanel height={panelShare}>
         <View style={styles.filters}>
           <ChipRow>
-            <DirectionChips
-              value={direction}
-              onChange={(chosen) => setFilter({ direction: chosen })}
-              total={today.data && applyFilter(upcoming, { airport }).length}
-            />
             <Chip
               icon={airport ? undefined : MapPinIcon}
               label={airport ?? t('airport')}
@@ -98,18 +109,19 @@ export function TodayScreen() {
               onPress={() => setChoosing(true)}
               onRemove={airport ? () => setAirport() : undefined}
             />
+            <DirectionChips
+              value={direction}
+              onChange={(chosen) => setFilter({ direction: chosen })}
+              total={today.data && applyFilter(upcoming, { airport }).length}
+            />
           </ChipRow>
-          {!!airport && (
-            <ChipRow>
-              <Chip icon={Sun} label={t('dayPlan')} href={`/plan/${airport}`} />
-              <Chip icon={List} label={t('allFlights')} href={`/board/${airport}`} />
-            </ChipRow>
-          )}
+          <SilenceNote />
         </View>
         <TodayList
           key={`${airport} ${direction}`}
           query={today}
           sightings={applyFilter(highlights, { airport, direction })}
+          elsewhere={applyFilter(elsewhere, { direction })}
           empty={{ ...empty, compact: true }}
           now={now}
         />
@@ -123,5 +135,5 @@ export function TodayScreen() {
 
 const styles = StyleSheet.create({
   filters: { paddingHorizontal: space.gutter },
-  homePlan: { position: 'absolute', right: space.gutter },
+  links: { position: 'absolute', right: space.gutter, maxWidth: '90%', rowGap: 0, pointerEvents: 'box-none' },
 });

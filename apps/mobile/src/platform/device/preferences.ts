@@ -7,6 +7,8 @@ export interface Preferences {
   theme: 'system' | 'dark' | 'light';
   language: 'system' | Language;
   wifiOnly: boolean;
+  /** Today's last filter, and whose it was. */
+  today?: { owner: string; filter: { airport?: string; direction?: 'arr' | 'dep' } };
 }
 
 /** Choices that belong to the device, not to a member, so they outlast a sign-out. */

@@ -1,4 +1,4 @@
-export { AIRPORT_ZOOM, degreesPerPixel } from './camera';
+export { AIRPORT_ZOOM, degreesPerPixel, WHOLE_REGION } from './camera';
 export { isGoogleMap } from './engine-name';
 export { InsetMap } from './inset-map';
 export { Map, type MapProps } from './map';

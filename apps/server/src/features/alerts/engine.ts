@@ -13,6 +13,8 @@ export const forgetPastAlerts = (db: Db) =>
     with deliveries as (
       delete from private.alert_deliveries
       where expected_at < (select private.now()) - interval '2 days'
+    ), looks as (
+      delete from private.told_flights where not exists (select from sightings where id = sighting_id)
     )
     delete from private.held_alerts where not exists (
       select from sightings where id = sighting_id and expected_at > (select private.now()) - interval '2 days'

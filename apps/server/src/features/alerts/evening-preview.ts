@@ -17,7 +17,7 @@ interface Preview {
  * In the last hour before night mode, tells those who asked for it of the matches that they would hear of late
  * or not at all: those that pass during the night, or within two hours of its end.
  */
-export async function sendEveningPreviews({ db }: Context) {
+export async function sendEveningPreviews({ db, clock }: Context) {
   const { rows } = await sql<Preview>`
     with readers as (
       select id, local::date as day,
@@ -32,9 +32,9 @@ export async function sendEveningPreviews({ db }: Context) {
       on expected_at between (select private.now()) and morning + interval '2 hours' and withdrawal is null
     where exists (
       select from alert_rules as rule
-      where rule.user_id = readers.id and active and not wake_me and match_key = any (keys)
-        and private.rule_matches(match_key, airports, rule.direction, excluded_keys, keys, airport, flight.direction)
-        and (not new_only or private.is_new_for(readers.id, flight.registration))
+      where rule.user_id = readers.id and active and match_key = any (keys)
+        and (not wake_me or doubt = any (marks))
+        and private.rule_matches(rule, airport, flight.direction, keys, marks, flight.registration)
     ) and not exists (select from private.alert_deliveries where user_id = readers.id and sighting_id = flight.id)
     group by readers.id, day
   `.execute(db);
@@ -42,7 +42,7 @@ export async function sendEveningPreviews({ db }: Context) {
   for (const { id, day, alerts } of rows) {
     const wording = (language: Language) => ({
       title: TITLES[language],
-      body: alertLines(alerts, language),
+      body: alertLines(alerts, language, clock.now()),
     });
     await notify(db, {
       to: id,

@@ -6,7 +6,7 @@ import { implement } from '../../core/http/implement.ts';
 import { listRules, previewRule, saveRule, setActive } from './rules.ts';
 
 export const alertRoutes = implement(alertEndpoints, {
-  'GET /alerts/rules': ({ db }) => listRules(db),
+  'GET /alerts/rules': listRules,
   'PUT /alerts/rules/:id': (scope) => saveRule(scope, scope.params.id, scope.body),
   'DELETE /alerts/rules/:id': ({ db, params }) =>
     db.deleteFrom('alertRules').where('id', '=', params.id).execute(),

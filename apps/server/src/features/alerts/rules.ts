@@ -1,23 +1,29 @@
+import { readSubject } from '@spotter/domain/alerts/kinds';
 import { PREVIEW_DAYS, type Rule, type RuleInput, type RuleKind } from '@spotter/domain/alerts/rule';
-import { readSubject } from '@spotter/domain/alerts/subject';
 import { ApiError } from '@spotter/domain/api/errors';
 import { sql } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
 import type { Scope } from '../../core/http/implement.ts';
 import { enqueue } from '../../core/queue/job.ts';
+import { unscannedAmong } from '../sightings/index.ts';
 import { memberCheckJob } from './queue.ts';
+import { refuseFlightNumber, refuseUseless } from './refusals.ts';
 
 const columns = [
   'id',
   'kind',
   'value',
   'label',
+  'specials',
   'airports',
   'leadHours',
   'direction',
   'exclude',
   'wakeMe',
   'newOnly',
+  'skipRegulars',
+  'confirmedOnly',
+  'takeOff',
   'active',
   'automatic',
 ] as const;
@@ -35,12 +41,14 @@ export function ruleRow(input: RuleInput) {
   return {
     ...input,
     ...subjectOf(input, 'value'),
+    takeOff: input.kind === 'registration' && input.takeOff,
     airports: [...new Set(input.airports)],
     exclude: JSON.stringify(exclude),
   };
 }
 
-export async function listRules(db: Db) {
+export async function listRules(scope: Scope) {
+  const { db } = scope;
   const [rules, { held }] = await Promise.all([
     db
       .selectFrom('alertRules')
@@ -51,30 +59,25 @@ export async function listRules(db: Db) {
       .execute(),
     db.selectNoFrom(sql<number>`private.own_held_alerts()`.as('held')).executeTakeFirstOrThrow(),
   ]);
-  return { rules: rules as Rule[], held };
+  const unscanned = await unscannedAmong(scope, [...new Set(rules.flatMap(({ airports }) => airports))]);
+  return { rules: rules as Rule[], held, unscanned };
 }
 
-async function thenCheck({ db, member }: Scope, saved: { active: boolean }) {
-  if (saved.active) await enqueue(db, memberCheckJob, { memberId: member.id });
-  return saved as Rule;
-}
-
-/** A rule for an airport that is never scanned would stay silent for ever. */
-async function refuseUnscanned(db: Db, airports: string[]) {
-  const scanned = await db.selectFrom('airports').select('code').where('watched', '=', true).execute();
-  const unscanned = airports.find((airport) => !scanned.some(({ code }) => code === airport));
-  if (unscanned)
-    throw new ApiError('airport_not_scanned', `${unscanned} is not scanned.`, { airports: 'not scanned' });
+async function thenCheck(scope: Scope, saved: Rule) {
+  await refuseUseless(scope, saved);
+  if (saved.active) await enqueue(scope.db, memberCheckJob, { memberId: scope.member.id });
+  return saved;
 }
 
 export async function saveRule(scope: Scope, id: string, input: RuleInput) {
-  await refuseUnscanned(scope.db, input.airports);
+  await refuseFlightNumber(scope.db, input);
   const row = ruleRow(input);
   const saved = await scope.db
     .insertInto('alertRules')
     .values({ id, ...row })
     .onConflict((known) => known.column('id').doUpdateSet(row))
     .returning(columns)
+    .$castTo<Rule>()
     .executeTakeFirstOrThrow();
   return thenCheck(scope, saved);
 }
@@ -85,14 +88,20 @@ export async function setActive(scope: Scope, id: string, active: boolean) {
     .set({ active })
     .where('id', '=', id)
     .returning(columns)
+    .$castTo<Rule>()
     .executeTakeFirstOrThrow();
-  return thenCheck(scope, saved);
+  return active ? thenCheck(scope, saved) : saved;
 }
 
 export function previewRule(db: Db, input: RuleInput) {
-  const { kind, value, airports, direction, exclude } = ruleRow(input);
-  const preview = sql<{ count: number; days: number }>`
-    private.preview_rule(${kind}, ${value}, ${airports}, ${direction}, ${exclude}, ${input.newOnly}, ${PREVIEW_DAYS})
-  `;
+  const { kind, value, specials, airports, direction, exclude, ...flags } = ruleRow(input);
+  const draft = JSON.stringify({
+    ...{ kind, value, specials, airports, direction },
+    exclude: JSON.parse(exclude),
+    new_only: flags.newOnly,
+    skip_regulars: flags.skipRegulars,
+    confirmed_only: flags.confirmedOnly,
+  });
+  const preview = sql<{ count: number; days: number }>`private.preview_rule(${draft}, ${PREVIEW_DAYS})`;
   return db.selectFrom(preview.as('preview')).selectAll().executeTakeFirstOrThrow();
 }

@@ -1,10 +1,10 @@
 import { healthEndpoints } from '@spotter/domain/health/endpoints';
-import { sql } from 'kysely';
 import { implement } from '../../core/http/implement.ts';
+import { silentSources } from '../sightings/index.ts';
 
 export const healthRoutes = implement(healthEndpoints, {
   'GET /health': async ({ context }) => {
-    await sql`select 1`.execute(context.db);
-    return { status: 'ok' as const, time: context.clock.now().toISOString() };
+    const flights = (await silentSources(context.db)).length > 0 ? 'silent' : 'ok';
+    return { status: 'ok', time: context.clock.now().toISOString(), flights } as const;
   },
 });

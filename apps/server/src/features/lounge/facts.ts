@@ -1,5 +1,6 @@
 import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import type { Fact } from '@spotter/domain/lounge/endpoints';
+import { isWithdrawn } from '@spotter/domain/sightings/movement';
 import { dotted } from '@spotter/domain/text/dotted';
 import { daysAfter } from '@spotter/domain/time/days-after';
 import type { Scope } from '../../core/http/implement.ts';
@@ -16,7 +17,7 @@ export async function knownFacts(scope: Scope): Promise<Fact[]> {
   );
   const streams = (await listStreams(scope.db)).filter(({ state }) => state !== 'ended');
   const flights = (await listHighlights(scope, { from: scope.now, to: daysAfter(scope.now, 1) })).filter(
-    ({ status }) => status !== 'cancelled' && status !== 'diverted',
+    ({ status, certainty }) => !isWithdrawn(status) && certainty === 'confirmed',
   );
   return [
     ...events.map(({ id, title, location, startsAt }): Fact => ({

@@ -25,23 +25,23 @@ const NOTICE_TTL_SECONDS = 3 * 24 * 3600;
 const shorten = (words: string, length: number) =>
   words.length > length ? `${words.slice(0, length - 1).toWellFormed()}…` : words;
 
-function summarize(waiting: [Waiting, ...Waiting[]], language: Language) {
-  if (waiting.length === 1) return wordingOf(waiting[0], language);
+function summarize(waiting: [Waiting, ...Waiting[]], language: Language, now: Date) {
+  if (waiting.length === 1) return wordingOf(waiting[0], language, now);
   const headlines = HEADLINES[language];
   const notices = waiting.filter(({ text }) => text);
   if (notices.length === waiting.length) {
-    const latest = notices.slice(-LINES_SHOWN).map((notice) => wordingOf(notice, language));
+    const latest = notices.slice(-LINES_SHOWN).map((notice) => wordingOf(notice, language, now));
     const lines = latest.map(({ title, body }) => shorten([title, body].filter(Boolean).join(': '), 100));
     return { title: headlines.all(waiting.length), body: lines.join('\n') };
   }
-  const { title, body } = wordingOf({ text: null, alerts: waiting.flatMap(alertsOf) }, language);
+  const { title, body } = wordingOf({ text: null, alerts: waiting.flatMap(alertsOf) }, language, now);
   return { title, body: notices.length > 0 ? `${body}\n${headlines.more(notices.length)}` : body };
 }
 
 /** One push for all that waits, given oldest first. Alerts lead it. */
-export function bundle(waiting: [Waiting, ...Waiting[]], language: Language): PushMessage {
+export function bundle(waiting: [Waiting, ...Waiting[]], language: Language, now: Date): PushMessage {
   const [oldest] = waiting;
-  const { title, body } = summarize(waiting, language);
+  const { title, body } = summarize(waiting, language, now);
   const alerts = waiting.flatMap(alertsOf);
   return {
     id: oldest.id,

@@ -56,7 +56,7 @@ async function claim({ db }: Context, onlyChat: boolean) {
   return rows;
 }
 
-function sendAll({ use, log }: Context, claimed: Claimed[]) {
+function sendAll({ use, log, clock }: Context, claimed: Claimed[]) {
   const byDevice = new Map<string, { device: Device; rows: [Claimed, ...Claimed[]] }>();
   for (const row of claimed) {
     for (const device of row.devices) {
@@ -68,7 +68,11 @@ function sendAll({ use, log }: Context, claimed: Claimed[]) {
   return Promise.all(
     [...byDevice.values()].map(async ({ device, rows }): Promise<Attempt> => {
       try {
-        return { device, rows, outcome: await use(pushSender).send(device, bundle(rows, rows[0].language)) };
+        return {
+          device,
+          rows,
+          outcome: await use(pushSender).send(device, bundle(rows, rows[0].language, clock.now())),
+        };
       } catch (err) {
         log.warn(
           { err, service: device.kind, notification: rows[0].id },

@@ -20,16 +20,16 @@ async function ownLanguage({ db }: Scope) {
   return language;
 }
 
-const inWords = (rows: Row[], language: Language) =>
+const inWords = (rows: Row[], language: Language, now: Date) =>
   rows.map(({ text, alerts, readAt, ...row }): Notification => ({
     ...row,
-    ...wordingOf({ text, alerts }, language),
+    ...wordingOf({ text, alerts }, language, now),
     read: readAt !== null,
   }));
 
 export async function listNotifications(scope: Scope, query: PageRequest & { language?: Language }) {
   const { items, nextCursor } = await paginate(inbox(scope), query, ['createdAt', 'id']);
-  return { items: inWords(items, query.language ?? (await ownLanguage(scope))), nextCursor };
+  return { items: inWords(items, query.language ?? (await ownLanguage(scope)), scope.now), nextCursor };
 }
 
 export async function countUnread(scope: Scope) {
@@ -38,6 +38,6 @@ export async function countUnread(scope: Scope) {
     .orderBy('createdAt', 'desc')
     .limit(COUNTED_UP_TO)
     .execute();
-  const [newest = null] = inWords(unread.slice(0, 1), await ownLanguage(scope));
+  const [newest = null] = inWords(unread.slice(0, 1), await ownLanguage(scope), scope.now);
   return { count: unread.length, newest };
 }

@@ -11,8 +11,8 @@ interface Content {
 
 export const alertsOf = ({ alerts }: Pick<Content, 'alerts'>) => (alerts ?? []) as Alert[];
 
-export function wordingOf(content: Content, language: Language) {
-  if (!content.text) return alertBundleText(alertsOf(content), language);
+export function wordingOf(content: Content, language: Language, now: Date) {
+  if (!content.text) return alertBundleText(alertsOf(content), language, now);
   const { [language]: wording, quote } = content.text as Translated & { quote?: string };
   return { title: wording.title, body: quote || wording.body };
 }

@@ -2,7 +2,8 @@ import { registrationKey } from '@spotter/domain/aircraft/registration';
 import type { Certainty, Reason } from '@spotter/domain/sightings/certainty';
 import type { SightingsQuery } from '@spotter/domain/sightings/endpoints';
 import type { Position } from '@spotter/domain/sightings/flight-record';
-import type { Sighting } from '@spotter/domain/sightings/sighting';
+import type { Sighting, Trait } from '@spotter/domain/sightings/sighting';
+import { GRACE_MS } from '@spotter/domain/sightings/timing';
 import { subMinutes } from 'date-fns/subMinutes';
 import { sql } from 'kysely';
 import type { Context } from '../../core/context.ts';
@@ -25,7 +26,12 @@ const PHOTO = sql<{ postId: string; authorId: string; file: StoredAttachment }>`
 )`;
 
 /** With `is true` Postgres hashes the few highlights. As a join it would look up each of the day's flights. */
-export const isHighlight = sql<boolean>`(sightings.id in (select sighting_id from public.highlights)) is true`;
+const isListed = sql<boolean>`(sightings.id in (select sighting_id from public.highlights)) is true`;
+
+export const isAlerted = sql<boolean>`(sightings.id in (select unnest(private.own_alerted_sightings()))) is true`;
+
+/** What the reader was alerted to is a highlight to them. */
+export const isHighlight = sql<boolean>`(${isListed} or ${isAlerted})`;
 
 export const sightingsWithLivery = (db: Db) =>
   db.selectFrom('sightings').leftJoinLateral(LIVERY.as('livery'), (join) => join.onTrue());
@@ -54,6 +60,10 @@ export const selectSightings = (db: Db) =>
       sql<Certainty>`certainty`.as('certainty'),
       sql<Reason | null>`sightings.reason`.as('reason'),
       'divertedFrom',
+      sql<Trait[]>`traits`.as('traits'),
+      'regular',
+      'lastHereOn',
+      isAlerted.as('alerted'),
       sql<Position | null>`position`.as('position'),
       sql<boolean>`sightings.registration_key is not null and (
         select count(*) = 0 from logged_aircraft logged
@@ -98,6 +108,12 @@ export async function listSightings(reader: Reader, query: SightingsQuery) {
   const { airport, registration, direction, from = subMinutes(reader.now, 30).toISOString(), to } = query;
   let sightings = selectWhole(reader.db).where('expectedAt', '>=', from);
   if (to) sightings = sightings.where('expectedAt', '<', to);
+  if (query.coming) {
+    const overdue = new Date(+reader.now - GRACE_MS).toISOString();
+    sightings = sightings
+      .where('expectedAt', '>=', overdue)
+      .where('sightings.status', 'not in', ['landed', 'departed']);
+  }
   if (airport) sightings = sightings.where('sightings.airport', '=', airport);
   if (direction) sightings = sightings.where('direction', '=', direction);
   if (registration)

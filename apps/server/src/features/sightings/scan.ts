@@ -1,6 +1,6 @@
 import { toBoardRows } from '@spotter/domain/sightings/board-row';
 import { scanFinished } from '@spotter/domain/sightings/broadcasts';
-import { editionAt, scanWindow, spanOfToday } from '@spotter/domain/sightings/day';
+import { scanWindow } from '@spotter/domain/sightings/day';
 import type { FlightRecord } from '@spotter/domain/sightings/flight-record';
 import type { BoardRow } from '@spotter/domain/sightings/movement';
 import { daysAfter } from '@spotter/domain/time/days-after';
@@ -12,9 +12,10 @@ import type { Db } from '../../core/database/connect.ts';
 import { enqueue } from '../../core/queue/job.ts';
 import { describeFailure } from '../../services/flights/failure.ts';
 import type { BoardRequest, FlightSource } from '../../services/flights/source.ts';
-import { claimTurn, readScanState, recordHealth, type Reading } from './health.ts';
-import { addNewHighlights, chooseHighlights } from './highlights.ts';
+import { claimTurn, readScanState, recordHealth, wasHeard, type Reading } from './health.ts';
+import { refreshHighlights } from './highlights.ts';
 import { scanJob } from './queue.ts';
+import { reportSilence } from './silence.ts';
 import { flightSources } from './sources.ts';
 import { storeBoard } from './store.ts';
 
@@ -57,11 +58,7 @@ async function read({ log }: Context, source: FlightSource, request: BoardReques
 
 async function store(tx: Db, readings: Reading[], sources: FlightSource[], now: Date) {
   // The row's lock makes two workers take turns, so that neither adds what the other just has.
-  const state = await tx
-    .selectFrom('scanState')
-    .select('highlightsChosenAt')
-    .forUpdate()
-    .executeTakeFirstOrThrow();
+  await tx.selectFrom('scanState').select('onlyRow').forUpdate().executeTakeFirstOrThrow();
   for (const reading of readings) {
     await storeBoard(tx, reading.rows, now);
     await recordHealth(tx, reading, now);
@@ -71,22 +68,15 @@ async function store(tx: Db, readings: Reading[], sources: FlightSource[], now: 
     .where('expectedAt', '<', daysAfter(now, -KEPT_DAYS).toISOString())
     .execute();
 
-  // A choice that a failed scan or a stopped server has missed is made by the next good scan.
-  const hasTimetable = readings.some(({ source, rows }) => source.kind === 'timetable' && rows.length > 0);
-  const canChoose = hasTimetable || sources.every(({ kind }) => kind === 'live');
-  const chooses =
-    canChoose && !(state.highlightsChosenAt && new Date(state.highlightsChosenAt) >= editionAt(now));
-  const startOfDay = spanOfToday(now).from;
-  await (chooses ? chooseHighlights(tx, startOfDay, now) : addNewHighlights(tx, startOfDay));
-
+  await refreshHighlights(tx, now);
   await tx
     .updateTable('scanState')
     .set({
       sources: JSON.stringify(sources.map(({ name, kind }) => ({ name, kind }))),
-      scannedAt: readings.some(({ succeeded }) => succeeded) ? now.toISOString() : undefined,
-      highlightsChosenAt: chooses ? now.toISOString() : undefined,
+      scannedAt: readings.some(wasHeard) ? now.toISOString() : undefined,
     })
     .execute();
+  await reportSilence(tx);
   await publish(tx, 'community', scanFinished, {});
 }
 
@@ -116,7 +106,11 @@ export async function scanAdsbFlights(context: Context) {
 }
 
 /** At start-up, so that an operator who has just set up a source need not wait for the full hour. */
-export async function scanNewSources({ db, use }: Context) {
+export async function scanNewSources({ db, use, settings }: Context) {
+  await db
+    .updateTable('scanState')
+    .set({ airports: settings.SCAN_AIRPORTS ?? null })
+    .execute();
   const namesOf = (sources: { name: string }[]) => sources.map(({ name }) => name).join();
   if (namesOf((await readScanState(db)).sources) !== namesOf(use(flightSources)))
     await enqueue(db, scanJob, {});

@@ -4,7 +4,14 @@ import { previewOf } from '@spotter/domain/sightings/preview';
 import { subHours } from 'date-fns/subHours';
 import { sql } from 'kysely';
 import { readScanState } from './health.ts';
-import { isHighlight, selectSightings, sightingsWithLivery, toSightings, type Reader } from './queries.ts';
+import {
+  isAlerted,
+  isHighlight,
+  selectSightings,
+  sightingsWithLivery,
+  toSightings,
+  type Reader,
+} from './queries.ts';
 
 const MAX_HIGHLIGHTS = 600;
 /** What passed longer ago than this is of no use at the fence, and would double the answer by the evening. */
@@ -17,11 +24,11 @@ interface Span {
   to: Date;
 }
 
-/** Liveries first, then the others, each group by time. */
+/** Liveries first, then the others, each group by time. An alert can reach further ahead than the span. */
 const highlightsIn = ({ db }: Reader, { from, to }: Span) =>
   sightingsWithLivery(db)
     .where('expectedAt', '>=', from.toISOString())
-    .where('expectedAt', '<', to.toISOString())
+    .where((eb) => eb.or([eb('expectedAt', '<', to.toISOString()), isAlerted]))
     .where(isHighlight)
     .orderBy(sql`livery.name is null`)
     .orderBy('expectedAt')

@@ -36,7 +36,7 @@ export const TIMEOUT_SECONDS = 10;
 
 export function dataOf({ id, link, alerts }: PushMessage) {
   if (alerts.length === 0) return { type: 'notification', id, link };
-  const sightingIds = alerts.slice(0, MAX_SIGHTING_IDS).map(({ sightingId }) => sightingId);
+  const sightingIds = alerts.slice(0, MAX_SIGHTING_IDS).flatMap(({ sightingId }) => sightingId ?? []);
   return { type: 'alert_bundle', id, link, count: alerts.length, sightingIds };
 }
 

@@ -14,6 +14,8 @@ const manifest = z.object({
   madeAt: z.string(),
   /** Bytes by storage key. */
   files: z.record(z.string(), z.number()),
+  /** What the storage called each file's version. The first release wrote none. */
+  versions: z.record(z.string(), z.string()).optional(),
 });
 export type Manifest = z.infer<typeof manifest>;
 

@@ -1,6 +1,7 @@
 import type { Command } from 'commander';
 import type { Context } from '../core/context.ts';
 import { capabilities, type Provider } from '../doctor/capabilities.ts';
+import { Warning } from '../doctor/warning.ts';
 import { checkReadyToServe } from '../embedded/exposure.ts';
 import { environmentOf, withCommunity } from './community.ts';
 
@@ -10,7 +11,12 @@ async function examine(capability: string, [provider, probe]: Provider) {
   } catch (error) {
     const { message, cause } = error as Error;
     const detail = cause instanceof Error ? `${message}: ${cause.message}` : message;
-    return { capability, provider, state: 'FAILED', detail: detail.replaceAll(/\s+/g, ' ') };
+    return {
+      capability,
+      provider,
+      state: error instanceof Warning ? 'WARNING' : 'FAILED',
+      detail: detail.replaceAll(/\s+/g, ' '),
+    };
   }
 }
 

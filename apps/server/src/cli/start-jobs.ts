@@ -1,3 +1,4 @@
+import { backupJobs } from '../backup/jobs.ts';
 import type { Context } from '../core/context.ts';
 import { startWorker } from '../core/queue/worker.ts';
 import { catchUp, catchUpJob } from '../demo/catch-up.ts';
@@ -7,7 +8,7 @@ import { jobs } from '../jobs.ts';
 
 export async function startJobs(context: Context) {
   await scanNewSources(context);
-  if (!context.settings.DEMO) return startWorker(context, jobs);
+  if (!context.settings.DEMO) return startWorker(context, [...jobs, ...backupJobs(context.settings)]);
   await Promise.all([placeRegulars(context), catchUp(context)]);
   return startWorker(context, [...jobs, presenceJob, catchUpJob]);
 }

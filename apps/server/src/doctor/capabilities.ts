@@ -1,6 +1,7 @@
 import { giphy } from '@spotter/domain/chat/giphy';
 import { HOUR_MS } from '@spotter/domain/time/units';
 import { z } from 'zod';
+import { backupAge } from '../backup/age.ts';
 import type { Context } from '../core/context.ts';
 import { smtpTransport } from '../embedded/auth/mailer.ts';
 import { flightSources } from '../features/sightings/jobs.ts';
@@ -10,7 +11,14 @@ import type { FlightSource } from '../services/flights/source.ts';
 import { googleSearch, placeProviders } from '../services/places/index.ts';
 import { streamPlatform } from '../services/streams/index.ts';
 import { weatherSource } from '../services/weather/index.ts';
-import { databaseVersion, ffmpegEncoders, hostAnswers, jobBacklog, mediaRoundTrip } from './probes.ts';
+import {
+  databaseVersion,
+  diskRoom,
+  ffmpegEncoders,
+  hostAnswers,
+  jobBacklog,
+  mediaRoundTrip,
+} from './probes.ts';
 
 /** The probe tells what it found, or throws what is wrong. */
 export type Provider = [name: string, probe?: () => Promise<string>];
@@ -53,6 +61,8 @@ export function capabilities(context: Context): Record<string, Providers> {
     Mail: [SUPABASE_URL ? ['Supabase Auth'] : SMTP_URL ? ['SMTP', smtp] : ['printed in the terminal']],
     'Live updates': [[SUPABASE_URL ? 'Supabase Realtime' : 'embedded']],
     Media: [[settings.GCS_BUCKET ? 'Google Cloud Storage' : 'disk', () => mediaRoundTrip(context)]],
+    Disk: [['data folder', () => diskRoom(context)]],
+    Backups: [[settings.BACKUP_DIR ? 'nightly' : 'by hand', () => backupAge(context)]],
     Video: [['ffmpeg', ffmpegEncoders]],
     Push: [['inbox'], ['Web Push'], ['Expo'], settings.MOENGAGE_WORKSPACE_ID && ['MoEngage', () => hostAnswers(settings.MOENGAGE_PUSH_URL)]],
     Premium: [['granted by admins'], settings.NAMI_WEBHOOK_SECRET && ['Nami webhook']],

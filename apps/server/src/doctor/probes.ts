@@ -5,6 +5,8 @@ import { promisify } from 'node:util';
 import { sql } from 'kysely';
 import type { Context } from '../core/context.ts';
 import { storage } from '../services/storage/index.ts';
+import { measureDisk } from '../services/storage/reserve.ts';
+import { Warning } from './warning.ts';
 
 const PATIENCE_MS = 15_000;
 
@@ -35,6 +37,14 @@ export async function mediaRoundTrip({ use }: Context) {
   await media.remove(key);
   if (readBack !== key) throw new Error('A file came back changed.');
   return 'wrote, read and removed a file';
+}
+
+export async function diskRoom({ settings }: Context) {
+  const { state, freeBytes, reserveBytes } = await measureDisk(settings);
+  const [free, reserve] = [freeBytes, reserveBytes].map((bytes) => (bytes / 2 ** 30).toFixed(1));
+  const finding = `${free} GB free, of which ${reserve} GB are kept for the database`;
+  if (state === 'ok') return finding;
+  throw new (state === 'low' ? Warning : Error)(`Only ${finding}.`);
 }
 
 export async function ffmpegEncoders() {

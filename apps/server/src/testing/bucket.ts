@@ -42,7 +42,8 @@ function stringToSign(request: Request) {
 /** A stand-in for a private Cloud Storage bucket's XML API. It checks every signature against its own key. */
 export async function startBucket(now: () => Date) {
   const { publicKey, privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
-  const objects = new Map<string, { bytes: ArrayBuffer; type: string }>();
+  const objects = new Map<string, { bytes: ArrayBuffer; type: string; generation: number }>();
+  let generation = 0;
   const sessions = new Map<string, { key: string; held: Buffer; done?: boolean }>();
   const state: { fault?: () => Response } = {};
 
@@ -62,7 +63,11 @@ export async function startBucket(now: () => Date) {
       if (bytes.length === Number(total)) {
         if (objects.has(session.key)) return refuse(412, 'PreconditionFailed');
         session.done = true;
-        objects.set(session.key, { bytes: new Uint8Array(bytes).buffer, type: 'application/octet-stream' });
+        objects.set(session.key, {
+          bytes: new Uint8Array(bytes).buffer,
+          type: 'application/octet-stream',
+          generation: ++generation,
+        });
       }
     }
     const { length } = session.held;
@@ -91,7 +96,12 @@ export async function startBucket(now: () => Date) {
       const { prefix = '', marker = '' } = http.req.query();
       const keys = [...objects.keys()].filter((key) => key.startsWith(prefix) && key > marker).sort();
       const next = keys.length > KEYS_PER_PAGE ? `<NextMarker>${keys[KEYS_PER_PAGE - 1]}</NextMarker>` : '';
-      const contents = keys.slice(0, KEYS_PER_PAGE).map((key) => `<Contents><Key>${key}</Key></Contents>`);
+      const contents = keys
+        .slice(0, KEYS_PER_PAGE)
+        .map(
+          (key) =>
+            `<Contents><Key>${key}</Key><Generation>${objects.get(key)?.generation}</Generation></Contents>`,
+        );
       return http.body(
         `<ListBucketResult xmlns="http://doc.s3.amazonaws.com/2006-03-01">${next}${contents.join('')}</ListBucketResult>`,
       );
@@ -111,7 +121,7 @@ export async function startBucket(now: () => Date) {
         if (bytes.byteLength > maxBytes) return refuse(400, 'EntityTooLarge');
         if (object && http.req.header('x-goog-if-generation-match') === '0')
           return refuse(412, 'PreconditionFailed');
-        objects.set(key, { bytes, type: http.req.header('content-type') ?? '' });
+        objects.set(key, { bytes, type: http.req.header('content-type') ?? '', generation: ++generation });
         return http.body(null, 200, GENERATION);
       }
       if (!object) return refuse(404, 'NoSuchKey');

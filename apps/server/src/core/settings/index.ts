@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { UserError } from '../user-error.ts';
+import { backupSettings } from './backups.ts';
 import { billingSettings } from './billing.ts';
 import { chatSettings } from './chat.ts';
 import { flightSettings } from './flights.ts';
@@ -19,6 +20,7 @@ export const settingsSchema = z.object({
   ...serverSettings,
   ...pushSettings,
   ...storageSettings,
+  ...backupSettings,
   ...flightSettings,
   ...hostingSettings,
   ...weatherSettings,

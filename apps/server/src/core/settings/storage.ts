@@ -10,6 +10,12 @@ const keyFile = z.string().transform((json, check) => {
 });
 
 export const storageSettings = {
+  DISK_RESERVE_MB: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .optional()
+    .describe('What media leaves free for the database. Without it, 2 GB or a tenth of a small disk.'),
   GCS_BUCKET: z
     .string()
     .optional()

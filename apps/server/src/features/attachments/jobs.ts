@@ -3,6 +3,7 @@ import type { Context } from '../../core/context.ts';
 import { handle, schedule } from '../../core/queue/job.ts';
 import { removeLeftPartials } from '../../services/storage/disk.ts';
 import { storage } from '../../services/storage/index.ts';
+import { postponedForBackup } from '../../services/storage/removal.ts';
 import { MAX_ATTEMPTS, renderFirst } from './processing/first-rendition.ts';
 import { addHigherRungs, addLargeSizes } from './processing/later-renditions.ts';
 import { removeLeftWorkspaces } from './processing/workspace.ts';
@@ -22,7 +23,9 @@ export { renderFirst };
 const ABANDONED_AFTER_MS = 7 * DAY_MS;
 const HOUR_SECONDS = 3600;
 
-async function removeFiles({ db, use }: Context, { id, folder, session }: Removal) {
+async function removeFiles(context: Context, removal: Removal) {
+  if (await postponedForBackup(context, removeJob, removal)) return;
+  const [{ db, use }, { id, folder, session }] = [context, removal];
   if (session) await use(storage).cancelUpload(session);
   // An outbox that was offline for long announces a swept file again, under the same id.
   const reborn = await db.selectFrom('attachments').select('folder').where('id', '=', id).executeTakeFirst();

@@ -3,13 +3,16 @@ import type { Context } from '../../core/context.ts';
 import { chatCarrier } from '../../services/chat/index.ts';
 import { eraseAtMoEngage } from '../../services/push/moengage.ts';
 import { storage } from '../../services/storage/index.ts';
+import { isBackingUp } from '../../services/storage/removal.ts';
 import { STORAGE_AREAS } from '../../services/storage/storage.ts';
 
 /** Erases a purged member in one place outside our tables, and is safe to repeat. `later` asks for another turn. */
 type Eraser = (context: Context, memberId: string) => Promise<unknown>;
 
-const eraseFiles: Eraser = (context, memberId) =>
-  Promise.all(STORAGE_AREAS.map((area) => context.use(storage).remove(`${area}/${memberId}/`)));
+const eraseFiles: Eraser = async ({ db, use }, memberId) => {
+  if (await isBackingUp(db)) return 'later';
+  await Promise.all(STORAGE_AREAS.map((area) => use(storage).remove(`${area}/${memberId}/`)));
+};
 
 /** Jobs that still wait may be the ones that clean up after the member, so they run first. */
 const eraseJobHistory: Eraser = async ({ db }, memberId) => {

@@ -3,6 +3,7 @@ import { daysAfter } from '@spotter/domain/time/days-after';
 import type { Context } from '../../core/context.ts';
 import { isDiskFull } from '../../core/disk-full.ts';
 import { storage } from '../../services/storage/index.ts';
+import { removeUnused } from '../../services/storage/removal.ts';
 import { notify } from '../notifications/index.ts';
 import { withArchive } from './archive.ts';
 import { exportFolder, exportKey } from './export-state.ts';
@@ -27,7 +28,8 @@ export async function makeExport(context: Context, { exportId }: { exportId: str
   const files = context.use(storage);
   const key = exportKey(request.memberId, exportId);
   try {
-    await files.remove(exportFolder(request.memberId));
+    for (const old of await files.list(exportFolder(request.memberId)))
+      if (old !== key) await removeUnused(context, old);
     await withArchive(context, request.memberId, (archive) => files.write(key, archive));
   } catch (error) {
     const failure = isDiskFull(error) ? 'storage_full' : 'internal';
@@ -68,7 +70,7 @@ export async function removeExpiredExports(context: Context) {
     .where('expiresAt', '<=', clock.now().toISOString())
     .execute();
   for (const { id, memberId } of expired) {
-    await context.use(storage).remove(exportKey(memberId, id));
+    await removeUnused(context, exportKey(memberId, id));
     await db.deleteFrom('dataExports').where('id', '=', id).execute();
   }
 }

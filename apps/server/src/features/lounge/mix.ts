@@ -10,6 +10,7 @@ import { publish } from '../../core/broadcast.ts';
 import type { Context } from '../../core/context.ts';
 import type { Db } from '../../core/database/connect.ts';
 import { storage } from '../../services/storage/index.ts';
+import { removeUnused } from '../../services/storage/removal.ts';
 import { originalKey } from '../attachments/index.ts';
 import { ffmpeg, input, WITHOUT_METADATA } from '../attachments/jobs.ts';
 import { showKey } from './show.ts';
@@ -97,5 +98,5 @@ export async function mixShow(context: Context) {
     await publish(tx, 'lounge', showChanged, {});
     return replaced;
   });
-  for (const { id } of unused) await context.use(storage).remove(showKey(id));
+  for (const { id } of unused) await removeUnused(context, showKey(id));
 }

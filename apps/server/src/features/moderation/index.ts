@@ -1,2 +1,2 @@
-export { tellStaff } from './tell-staff.ts';
+export { tellAdmins, tellStaff } from './tell-staff.ts';
 export { isWithheld } from './withheld.ts';

@@ -9,3 +9,9 @@ export async function tellStaff(db: Db, notice: Notice, except?: string | null) 
   const to = staff.map(({ id }) => id).filter((id) => id !== except);
   await notify(db, { ...notice, to, category: 'moderation' });
 }
+
+/** For what only an operator can mend. */
+export async function tellAdmins(db: Db, notice: Notice) {
+  const admins = await db.selectFrom('profiles').select('id').where('role', '=', 'admin').execute();
+  await notify(db, { ...notice, to: admins.map(({ id }) => id), category: 'moderation' });
+}

@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { Readable } from 'node:stream';
 import { FileStore } from '@tus/file-store';
 import { Server, Upload } from '@tus/server';
 import type { Context } from '../../core/context.ts';
@@ -6,6 +7,7 @@ import { enqueue } from '../../core/queue/job.ts';
 import { bytesOfPart, partOf, settlePart } from './disk-resumable.ts';
 import { fileOf, TUS_PATH, type Grant } from './disk.ts';
 import { uploadArrivedJob } from './queue.ts';
+import { checkRoom, withinReserve } from './reserve.ts';
 
 /** A request that hangs gives way to the next one at once: its sender has given it up. */
 const LOCK_DRAIN_MS = 20;
@@ -20,9 +22,14 @@ export function tusServer({ settings, db }: Context) {
     async set() {},
     async delete() {},
   };
+  class ReservingStore extends FileStore {
+    override write(bytes: Readable, id: string, offset: number) {
+      return super.write(Readable.from(withinReserve(settings, bytes)), id, offset);
+    }
+  }
   const server = new Server({
     path: TUS_PATH,
-    datastore: new FileStore({ directory: resolve(settings.DATA_DIR, 'media'), configstore }),
+    datastore: new ReservingStore({ directory: resolve(settings.DATA_DIR, 'media'), configstore }),
     lockDrainTimeout: LOCK_DRAIN_MS,
     getFileIdFromRequest: (request) => partOf(grantOf(request).key, grantOf(request).maxBytes),
     async onUploadFinish(request) {
@@ -32,7 +39,8 @@ export function tusServer({ settings, db }: Context) {
       return {};
     },
   });
-  return (request: Request, grant: Grant) => {
+  return async (request: Request, grant: Grant) => {
+    if (request.method === 'PATCH') await checkRoom(settings, Number(request.headers.get('content-length')));
     grants.set(request, grant);
     return server.handleWeb(request);
   };

@@ -1,11 +1,13 @@
 import { createHmac, randomUUID } from 'node:crypto';
 import { link, mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join, relative, resolve } from 'node:path';
+import { mapPaced } from '@spotter/domain/time/paced';
 import { DAY_MS } from '@spotter/domain/time/units';
 import type { Context } from '../../core/context.ts';
 import type { Settings } from '../../core/settings/index.ts';
 import { fileResponse } from './disk-file.ts';
 import { settlePart } from './disk-resumable.ts';
+import { withinReserve } from './reserve.ts';
 import { UPLOAD_URL_SECONDS, type Storage } from './storage.ts';
 
 export const DISK_PATH = '/storage';
@@ -50,7 +52,9 @@ export async function store(
   const partial = join(partialFolder(settings), randomUUID());
   await mkdir(dirname(partial), { recursive: true });
   try {
-    await writeFile(partial, content, { flush: true });
+    await writeFile(partial, withinReserve(settings, content instanceof Uint8Array ? [content] : content), {
+      flush: true,
+    });
     await mkdir(dirname(file), { recursive: true });
     await (replace ? rename : link)(partial, file);
     // The name must outlast a power cut too.
@@ -90,6 +94,13 @@ export function diskStorage({ settings, clock }: Context): Storage {
     return signedUrl({ method, key, expires, maxBytes });
   }
 
+  async function list(folder: string) {
+    const root = fileOf(settings, folder);
+    const entries = await readdir(root, { recursive: true, withFileTypes: true }).catch(unlessMissing([]));
+    const files = entries.filter((entry) => entry.isFile() && !entry.name.startsWith('.'));
+    return mapPaced(files, (entry) => folder + relative(root, join(entry.parentPath, entry.name)));
+  }
+
   return {
     async uploadTarget(key, { contentType, maxBytes }) {
       return { url: uploadUrl('PUT', key, maxBytes), headers: { 'content-type': contentType } };
@@ -114,12 +125,14 @@ export function diskStorage({ settings, clock }: Context): Storage {
       return fileOf(settings, key);
     },
     write: (key, content) => store(settings, key, content, { replace: true }),
-    async list(folder) {
-      const root = fileOf(settings, folder);
-      const entries = await readdir(root, { recursive: true, withFileTypes: true }).catch(unlessMissing([]));
-      return entries
-        .filter((entry) => entry.isFile() && !entry.name.startsWith('.'))
-        .map((entry) => folder + relative(root, join(entry.parentPath, entry.name)));
+    list,
+    async versions(folder) {
+      const versions = new Map<string, string>();
+      for (const key of await list(folder)) {
+        const found = await stat(fileOf(settings, key), { bigint: true }).catch(unlessMissing(null));
+        if (found) versions.set(key, `${found.size} ${found.mtimeNs}`);
+      }
+      return versions;
     },
     remove: (key) => rm(fileOf(settings, key), { recursive: true, force: true }),
   };

@@ -107,14 +107,19 @@ export function cloudStorage({ settings, clock }: Context): Storage {
     return body;
   }
 
-  async function list(folder: string, marker?: string): Promise<string[]> {
+  async function versions(folder: string, found = new Map<string, string>(), marker?: string) {
     const xml = await readText(
       await call('GET', '', { query: { prefix: folder, ...(marker && { marker }) } }),
     );
     if (!xml.includes('<ListBucketResult')) throw unavailable('sent no listing');
     const [next] = elements(xml, 'NextMarker');
-    return [...elements(xml, 'Key'), ...(next ? await list(folder, next) : [])];
+    const generations = elements(xml, 'Generation');
+    elements(xml, 'Key').forEach((key, index) => found.set(key, generations[index] as string));
+    if (next) await versions(folder, found, next);
+    return found;
   }
+
+  const list = async (folder: string) => [...(await versions(folder)).keys()];
 
   async function size(key: string) {
     const { ok, headers } = await call('HEAD', key);
@@ -173,6 +178,7 @@ export function cloudStorage({ settings, clock }: Context): Storage {
       await (content instanceof Uint8Array ? put(content, content.length) : withLength(content, put));
     },
     list,
+    versions,
     async remove(key) {
       const keys = key.endsWith('/') ? await list(key) : [key];
       while (keys.length > 0)

@@ -25,6 +25,8 @@ export interface Storage {
   write(key: string, content: Uint8Array | AsyncIterable<Uint8Array>): Promise<void>;
   /** The keys below a folder, which ends in `/`. */
   list(folder: string): Promise<string[]>;
+  /** The same keys, each with a text that changes whenever its file does. */
+  versions(folder: string): Promise<Map<string, string>>;
   /** Removes one file, or a whole folder where the key ends in `/`. Nothing there is no error. */
   remove(key: string): Promise<void>;
 }

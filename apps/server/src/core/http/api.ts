@@ -42,15 +42,16 @@ async function runForMember(
   claims: Claims,
   readInput: () => ReturnType<typeof parseInput>,
 ) {
-  const inTurn = context.use(memberShare);
+  const inShare = context.use(memberShare);
   const asCaller = <Result>(work: (scope: Scope) => Result | Promise<Result>) =>
-    inTurn(claims.sub, () => asMember(context, claims, endpoint.access, work));
+    asMember(context, claims, endpoint.access, work);
   if (typeof handler === 'function') {
-    const outcome = await asCaller(async (scope) => {
+    const handle = async (scope: Scope) => {
       const input = readInput();
       if (isStaffAction(key, endpoint)) await logStaffAction(scope.db, key, input);
       return handler({ ...scope, ...input });
-    });
+    };
+    const outcome = await inShare(claims.sub, () => asCaller(handle));
     return outcome instanceof Streamed
       ? outcome.respond(context, (work) => asCaller(({ db }) => work(db)))
       : outcome;
@@ -58,11 +59,11 @@ async function runForMember(
   try {
     const input = { use: context.use, ...readInput() };
     const read = () => readAsMember(context, claims, endpoint.access, handler.read(input));
-    return handler.answer(input, await inTurn(claims.sub, read));
+    return handler.answer(input, await inShare(claims.sub, read));
   } catch (error) {
     // As on every route, whoever may not call it hears that first.
     const isBadInput = error instanceof ApiError && error.code === 'invalid_input';
-    if (isBadInput) await asCaller(() => {});
+    if (isBadInput) await inShare(claims.sub, () => asCaller(() => {}));
     throw error;
   }
 }

@@ -2,8 +2,8 @@ import pLimit from 'p-limit';
 import { defineService, type Context } from '../context.ts';
 import type { Db } from '../database/connect.ts';
 
-/** All large answers of a process share these turns, so that many of them cost other requests no more than a few do. */
-const turns = defineService(() => pLimit(2));
+/** All large answers of a process take turns, so that many of them cost other requests no more than one does. */
+const turns = defineService(() => pLimit(1));
 
 /** The text from the cursor on, for a millisecond or two of work. The first part has no cursor, the last gives none. */
 type ReadPart = (db: Db, cursor?: string) => Promise<{ text: string; nextCursor: string | null }>;

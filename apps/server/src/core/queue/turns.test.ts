@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { afterAll, expect, test, vi } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { startTestServer } from '../../testing/server.ts';
 import { defineJob, enqueue, handle } from './job.ts';
 import { startWorker } from './worker.ts';
@@ -29,15 +29,15 @@ function gatedJob(name, options?) {
   return { job, handler: handle(job, run, options), started, open: gate.resolve, queueAs };
 }
 
-async function working(...handlers) {
+async function startWorking(...handlers) {
   const worker = await startWorker(server.context, handlers, { schedules: false });
-  return { [Symbol.asyncDispose]: worker.stop };
+  onTestFinished(worker.stop);
 }
 
 test('a newcomer goes next, and members with many jobs take turns', async () => {
   const [anna, ben, cleo] = await server.members(3);
   const photos = gatedJob('test.photo');
-  await using _ = await working(photos.handler);
+  await startWorking(photos.handler);
   await photos.queueAs(anna, 'a', 6);
   await eventually(() => expect(photos.started).toEqual(['a']));
   await photos.queueAs(ben, 'b', 4);
@@ -55,7 +55,7 @@ test('a job that yields starts only when the other queue has run dry', async () 
   const first = gatedJob('test.first');
   const later = gatedJob('test.later', { yieldsTo: [first.job] });
   later.open();
-  await using _ = await working(first.handler, later.handler);
+  await startWorking(first.handler, later.handler);
   await first.queueAs(anna, 'first', 2);
   await eventually(() => expect(first.started).toHaveLength(1));
   await later.queueAs(anna, 'later', 1);

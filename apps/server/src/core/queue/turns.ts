@@ -50,10 +50,10 @@ export function turnTaking() {
   };
 }
 
-/** Waits until no job waits in any of these queues. */
-export async function lullIn(db: Db, jobs: Job<unknown>[], signal?: AbortSignal) {
+/** Waits until no job waits in any of these queues, or the worker stops. */
+export async function lullIn(db: Db, jobs: Job<unknown>[], stopping: AbortSignal) {
   const waiting = sql`select from pgboss.job where name = any (${jobs.map(({ name }) => name)}) and ${isWaiting} limit 1`;
   const end = performance.now() + LULL_PATIENCE_MS;
-  while (performance.now() < end && (await waiting.execute(db)).rows.length > 0)
-    await setTimeout(LULL_POLL_MS, undefined, { signal });
+  while (!stopping.aborted && performance.now() < end && (await waiting.execute(db)).rows.length > 0)
+    await setTimeout(LULL_POLL_MS);
 }

@@ -32,6 +32,7 @@ export async function startWorker(context: Context, handlers: JobHandler[], { sc
   boss.on('error', (err) => log.error({ err }, 'The job queue failed'));
   await boss.start();
 
+  const stopping = new AbortController();
   const workerIds = new Map<string, string[]>();
   const wake = (name: string) => workerIds.get(name)?.forEach((id) => boss.notifyWorker(id));
 
@@ -58,7 +59,7 @@ export async function startWorker(context: Context, handlers: JobHandler[], { sc
     const work = () =>
       boss.work(name, { pollingIntervalSeconds: QUEUE_POLL_SECONDS }, async ([job]) => {
         try {
-          if (yieldsTo) await lullIn(db, yieldsTo, job?.signal);
+          if (yieldsTo) await lullIn(db, yieldsTo, stopping.signal);
           await run(context, job?.data as never);
         } catch (err) {
           log.error({ err, job: name }, 'A job failed');
@@ -98,6 +99,7 @@ export async function startWorker(context: Context, handlers: JobHandler[], { sc
 
   return {
     async stop() {
+      stopping.abort();
       await stopListening();
       await Promise.all(loops.map((loop) => loop.stop()));
       await boss.stop({ timeout: 5000 });

@@ -32,13 +32,6 @@ export const exportLogbook = (separator: ',' | ';') =>
   new Streamed(CSV, async (db, cursor) => {
     const page = await paginate(selectLines(db), { cursor, limit: LINES_PER_PART }, ['seenAt', 'id'], 'asc');
     const start = cursor ? '' : csvStart(Object.keys(COLUMNS), separator);
-    return {
-      ...page,
-      text:
-        start +
-        csvLines(
-          page.items.map((line) => line.cells),
-          separator,
-        ),
-    };
+    const lines = page.items.map((line) => line.cells);
+    return { text: start + csvLines(lines, separator), nextCursor: page.nextCursor };
   });

@@ -42,6 +42,15 @@ DROP FUNCTION "private"."preview_rule"(text, text, text[], public.flight_directi
 
 DROP FUNCTION "private"."rule_matches"(text, text[], public.flight_direction, text[], text[], text, public.flight_direction);
 
+CREATE TABLE "private"."backups" (
+  "folder"  text                     NOT NULL,
+  "made_at" timestamp with time zone NOT NULL,
+  CONSTRAINT "backups_pkey" PRIMARY KEY (folder)
+);
+
+ALTER TABLE "private"."backups"
+  ENABLE ROW LEVEL SECURITY;
+
 CREATE UNLOGGED TABLE "private"."expo_calls" (
   "id"           bigint                   GENERATED ALWAYS AS IDENTITY NOT NULL,
   "pushes"       integer                  NOT NULL,
@@ -85,6 +94,19 @@ CREATE TABLE "private"."told_flights" (
 ALTER TABLE "private"."told_flights"
   ENABLE ROW LEVEL SECURITY;
 
+CREATE TABLE "public"."default_storage_quota" (
+  "id"    boolean NOT NULL DEFAULT true,
+  "bytes" bigint  NOT NULL,
+  CONSTRAINT "default_storage_quota_bytes_check" CHECK ((bytes >= 0)),
+  CONSTRAINT "default_storage_quota_id_check" CHECK (id),
+  CONSTRAINT "default_storage_quota_pkey" PRIMARY KEY (id)
+);
+
+ALTER TABLE "public"."default_storage_quota"
+  ENABLE ROW LEVEL SECURITY;
+
+REVOKE ALL ON TABLE "public"."default_storage_quota" FROM "anon", "service_role";
+
 CREATE TABLE "public"."legs" (
   "id"               bigint                   GENERATED ALWAYS AS IDENTITY NOT NULL,
   "registration"     text                     NOT NULL,
@@ -108,6 +130,18 @@ ALTER TABLE "public"."legs"
   ENABLE ROW LEVEL SECURITY;
 
 REVOKE ALL ON TABLE "public"."legs" FROM "anon", "service_role";
+
+CREATE TABLE "public"."storage_quotas" (
+  "member_id" uuid   NOT NULL,
+  "bytes"     bigint NOT NULL,
+  CONSTRAINT "storage_quotas_bytes_check" CHECK ((bytes >= 0)),
+  CONSTRAINT "storage_quotas_pkey" PRIMARY KEY (member_id)
+);
+
+ALTER TABLE "public"."storage_quotas"
+  ENABLE ROW LEVEL SECURITY;
+
+REVOKE ALL ON TABLE "public"."storage_quotas" FROM "anon", "service_role";
 
 ALTER TABLE "private"."job_requests"
   ADD COLUMN "member_id" uuid;
@@ -291,6 +325,16 @@ begin
   returning notifications.*;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.default_quota()
+  RETURNS bigint
+  LANGUAGE sql
+  STABLE
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+  select coalesce((select bytes from public.default_storage_quota), 20 * 1073741824::bigint)
+$function$;
+
 CREATE OR REPLACE FUNCTION private.doubt_of (
   kind     text,
   new_only boolean
@@ -453,6 +497,22 @@ begin
   );
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.limit_storage()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+declare quota bigint := private.own_quota();
+begin
+  -- A member's announcements take turns, so that each counts those before it.
+  perform pg_advisory_xact_lock(hashtext('storage quota'), hashtext(new.owner_id::text));
+  if (select sum(bytes) from private.counted_files where owner_id = new.owner_id) > quota then
+    perform private.refuse('storage_quota', format('Your files would take more than your quota of %s.', pg_size_pretty(quota)));
+  end if;
+  return null;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.list_highlights()
   RETURNS boolean
   LANGUAGE plpgsql
@@ -560,6 +620,16 @@ CREATE OR REPLACE FUNCTION private.own_alerted_sightings()
   SECURITY DEFINER
   SET search_path TO ''
 RETURN ARRAY(SELECT alert_deliveries.sighting_id FROM private.alert_deliveries WHERE (alert_deliveries.user_id = auth.uid()));
+
+CREATE OR REPLACE FUNCTION private.own_quota()
+  RETURNS bigint
+  LANGUAGE sql
+  STABLE
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+  select coalesce((select bytes from public.storage_quotas where member_id = auth.uid()), private.default_quota())
+$function$;
 
 CREATE OR REPLACE FUNCTION private.prefix_keys (
   registration text
@@ -979,6 +1049,29 @@ CREATE OR REPLACE FUNCTION private.silent_sources()
     and case when tried_at = heard_at then paused_until else heard_at end <= private.now() - interval '3 hours'
 $function$;
 
+CREATE OR REPLACE FUNCTION private.storage_by_member (
+  words text
+)
+  RETURNS TABLE (
+    id              uuid,
+    display_name    text,
+    used_bytes      bigint,
+    own_quota_bytes bigint
+  )
+  LANGUAGE plpgsql
+  STABLE
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  return query
+  select member.id, member.display_name, coalesce(used.bytes, 0)::bigint, quota.bytes
+  from private.members_for_staff as member
+  left join (select owner_id, sum(bytes) as bytes from private.counted_files group by owner_id) as used on owner_id = member.id
+  left join public.storage_quotas as quota on member_id = member.id
+  where (select private.is_admin()) and member.folded_name like private.containing(private.fold(words));
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.tally_cells()
   RETURNS TRIGGER
   LANGUAGE plpgsql
@@ -1054,6 +1147,15 @@ ALTER TABLE "public"."sightings"
 ALTER TABLE "public"."sightings"
   ADD CONSTRAINT "sightings_traits_check" CHECK ((traits <@ '{state,rare,firstVisit}'::text[]));
 
+ALTER TABLE "public"."storage_quotas"
+  ADD CONSTRAINT "storage_quotas_member_id_fkey" FOREIGN KEY (member_id) REFERENCES public.profiles(id) ON DELETE CASCADE;
+
+CREATE VIEW "private"."counted_files" WITH (security_invoker=true) AS  SELECT attachments.owner_id,
+    attachments.purpose,
+    attachments.bytes
+   FROM public.attachments
+  WHERE (attachments.purpose <> ALL (ARRAY['lounge'::text, 'ad'::text]));
+
 CREATE INDEX aircraft_icao24_idx ON public.aircraft USING btree (icao24);
 
 CREATE INDEX airports_code_idx ON public.airports USING btree (code)
@@ -1062,20 +1164,42 @@ CREATE INDEX airports_code_idx ON public.airports USING btree (code)
 CREATE INDEX attachments_arriving ON public.attachments USING btree (folder)
   WHERE ((status = 'uploading'::text) AND (upload_session IS NOT NULL));
 
+CREATE TRIGGER limit_storage
+  AFTER INSERT ON public.attachments
+  FOR EACH ROW
+  WHEN (((CURRENT_USER = 'authenticated'::name) AND (new.purpose <> ALL (ARRAY['lounge'::text, 'ad'::text]))))
+  EXECUTE FUNCTION private.limit_storage();
+
 CREATE TRIGGER follow_liveries
   AFTER INSERT OR DELETE OR UPDATE ON public.liveries
   FOR EACH STATEMENT
   EXECUTE FUNCTION private.follow_liveries();
+
+CREATE TRIGGER refuse_inactive_writers
+  BEFORE INSERT OR DELETE OR UPDATE ON public.storage_quotas
+  FOR EACH STATEMENT
+  WHEN ((CURRENT_USER = 'authenticated'::name))
+  EXECUTE FUNCTION private.refuse_inactive_writers();
 
 CREATE POLICY "take_back" ON "public"."attachments"
   FOR DELETE
   TO "authenticated"
   USING (((owner_id = ( SELECT auth.uid() AS uid)) AND (post_id IS NULL) AND (uses = 0)));
 
+CREATE POLICY "manage" ON "public"."default_storage_quota"
+  FOR ALL
+  TO "authenticated"
+  USING (( SELECT private.is_admin() AS is_admin));
+
 CREATE POLICY "read" ON "public"."legs"
   FOR SELECT
   TO "authenticated"
   USING (true);
+
+CREATE POLICY "manage" ON "public"."storage_quotas"
+  FOR ALL
+  TO "authenticated"
+  USING (( SELECT private.is_admin() AS is_admin));
 
 REVOKE ALL ON FUNCTION "private"."book_expo_call"(integer, integer, integer, integer) FROM PUBLIC;
 
@@ -1095,9 +1219,31 @@ REVOKE ALL ("take_off") ON TABLE "public"."alert_rules" FROM "authenticated";
 
 GRANT INSERT ("take_off"), UPDATE ("take_off") ON TABLE "public"."alert_rules" TO "authenticated";
 
+REVOKE ALL ON TABLE "public"."default_storage_quota" FROM "authenticated";
+
+REVOKE ALL ("bytes") ON TABLE "public"."default_storage_quota" FROM "authenticated";
+
+GRANT INSERT ("bytes"), UPDATE ("bytes") ON TABLE "public"."default_storage_quota" TO "authenticated";
+
+GRANT SELECT ON TABLE "public"."default_storage_quota" TO "authenticated";
+
 REVOKE ALL ON TABLE "public"."legs" FROM "authenticated";
 
 GRANT SELECT ON TABLE "public"."legs" TO "authenticated";
+
+REVOKE ALL ON TABLE "public"."storage_quotas" FROM "authenticated";
+
+REVOKE ALL ("bytes") ON TABLE "public"."storage_quotas" FROM "authenticated";
+
+GRANT INSERT ("bytes"), UPDATE ("bytes") ON TABLE "public"."storage_quotas" TO "authenticated";
+
+REVOKE ALL ("member_id") ON TABLE "public"."storage_quotas" FROM "authenticated";
+
+GRANT INSERT ("member_id") ON TABLE "public"."storage_quotas" TO "authenticated";
+
+GRANT DELETE, SELECT ON TABLE "public"."storage_quotas" TO "authenticated";
+
+GRANT SELECT ON TABLE "private"."counted_files" TO "authenticated";
 
 ALTER TABLE "private"."job_requests"
   ADD COLUMN "requested_at" timestamp WITH time zone NOT NULL DEFAULT private.now();
@@ -1265,10 +1411,11 @@ CREATE INDEX alert_rules_match_key_idx ON public.alert_rules USING btree (match_
 
 CREATE INDEX legs_registration_key_landing_idx ON public.legs USING btree (registration_key, landing);
 
-delete from private.data_catalogue where table_name not in ('private.alert_deliveries', 'private.data_catalogue', 'private.erasures', 'private.expo_calls', 'private.held_alerts', 'private.job_requests', 'private.push_devices', 'private.rate_counters', 'private.reportables', 'private.schedules', 'private.shipped_rows', 'private.told_flights', 'public.aircraft', 'public.aircraft_types', 'public.airlines', 'public.airport_weather', 'public.airports', 'public.alert_rules', 'public.attachments', 'public.blocks', 'public.check_ins', 'public.comments', 'public.conversation_members', 'public.conversations', 'public.data_exports', 'public.entitlements', 'public.events', 'public.flight_source_health', 'public.forum_categories', 'public.friendships', 'public.highlights', 'public.house_ads', 'public.legs', 'public.live_locations', 'public.liveries', 'public.log_cells', 'public.log_entries', 'public.log_imports', 'public.log_totals', 'public.logged_aircraft', 'public.lounge_items', 'public.lounge_shows', 'public.messages', 'public.moderation_cases', 'public.notification_settings', 'public.notifications', 'public.onboarding_marks', 'public.place_imports', 'public.place_prices', 'public.places', 'public.poll_votes', 'public.polls', 'public.post_likes', 'public.post_locations', 'public.posts', 'public.profiles', 'public.replies', 'public.reports', 'public.routes', 'public.rsvps', 'public.runway_habits', 'public.runways', 'public.scan_state', 'public.sightings', 'public.spot_ratings', 'public.spots', 'public.spotter_questions', 'public.staff_actions', 'public.stream_reminders', 'public.streams', 'public.thread_upvotes', 'public.threads', 'public.trip_movements', 'public.trips');
+delete from private.data_catalogue where table_name not in ('private.alert_deliveries', 'private.backups', 'private.data_catalogue', 'private.erasures', 'private.expo_calls', 'private.held_alerts', 'private.job_requests', 'private.push_devices', 'private.rate_counters', 'private.reportables', 'private.schedules', 'private.shipped_rows', 'private.told_flights', 'public.aircraft', 'public.aircraft_types', 'public.airlines', 'public.airport_weather', 'public.airports', 'public.alert_rules', 'public.attachments', 'public.blocks', 'public.check_ins', 'public.comments', 'public.conversation_members', 'public.conversations', 'public.data_exports', 'public.default_storage_quota', 'public.entitlements', 'public.events', 'public.flight_source_health', 'public.forum_categories', 'public.friendships', 'public.highlights', 'public.house_ads', 'public.legs', 'public.live_locations', 'public.liveries', 'public.log_cells', 'public.log_entries', 'public.log_imports', 'public.log_totals', 'public.logged_aircraft', 'public.lounge_items', 'public.lounge_shows', 'public.messages', 'public.moderation_cases', 'public.notification_settings', 'public.notifications', 'public.onboarding_marks', 'public.place_imports', 'public.place_prices', 'public.places', 'public.poll_votes', 'public.polls', 'public.post_likes', 'public.post_locations', 'public.posts', 'public.profiles', 'public.replies', 'public.reports', 'public.routes', 'public.rsvps', 'public.runway_habits', 'public.runways', 'public.scan_state', 'public.sightings', 'public.spot_ratings', 'public.spots', 'public.spotter_questions', 'public.staff_actions', 'public.storage_quotas', 'public.stream_reminders', 'public.streams', 'public.thread_upvotes', 'public.threads', 'public.trip_movements', 'public.trips');
 
 insert into private.data_catalogue (table_name, member_rows) values
   ('private.alert_deliveries', 'user_id = $1'),
+  ('private.backups', null),
   ('private.data_catalogue', null),
   ('private.erasures', null),
   ('private.expo_calls', null),
@@ -1293,6 +1440,7 @@ insert into private.data_catalogue (table_name, member_rows) values
   ('public.conversation_members', 'member_id = $1'),
   ('public.conversations', 'id in (select conversation_id from public.conversation_members where member_id = $1)'),
   ('public.data_exports', 'member_id = $1'),
+  ('public.default_storage_quota', null),
   ('public.entitlements', 'user_id = $1'),
   ('public.events', 'author_id = $1'),
   ('public.flight_source_health', null),
@@ -1336,6 +1484,7 @@ insert into private.data_catalogue (table_name, member_rows) values
   ('public.spots', 'creator_id = $1'),
   ('public.spotter_questions', 'member_id = $1'),
   ('public.staff_actions', 'actor_id = $1 or target = $1::text'),
+  ('public.storage_quotas', 'member_id = $1'),
   ('public.stream_reminders', 'member_id = $1'),
   ('public.streams', null),
   ('public.thread_upvotes', 'member_id = $1'),

@@ -11,12 +11,15 @@ import { moderationJobs } from './features/moderation/jobs.ts';
 import { notificationJobs } from './features/notifications/jobs.ts';
 import { placeJobs } from './features/places/jobs.ts';
 import { postJobs } from './features/posts/jobs.ts';
+import { quotaJobs } from './features/quota/jobs.ts';
 import { sightingJobs } from './features/sightings/jobs.ts';
 import { spotJobs } from './features/spots/jobs.ts';
 import { streamJobs } from './features/streams/jobs.ts';
+import { postponedRemoval } from './services/storage/removal.ts';
 
 export const jobs = [
   rateLimitSweep,
+  postponedRemoval,
   ...alertJobs,
   ...attachmentJobs,
   ...billingJobs,
@@ -30,6 +33,7 @@ export const jobs = [
   ...notificationJobs,
   ...placeJobs,
   ...postJobs,
+  ...quotaJobs,
   ...sightingJobs,
   ...spotJobs,
 ];

@@ -21,6 +21,7 @@ import { onboardingRoutes } from './features/onboarding/routes.ts';
 import { placeRoutes } from './features/places/routes.ts';
 import { pollRoutes } from './features/polls/routes.ts';
 import { postRoutes } from './features/posts/routes.ts';
+import { quotaRoutes } from './features/quota/routes.ts';
 import { sightingRoutes } from './features/sightings/routes.ts';
 import { spotRoutes } from './features/spots/routes.ts';
 import { streamRoutes } from './features/streams/routes.ts';
@@ -51,6 +52,7 @@ export const routes = [
   ...placeRoutes,
   ...pollRoutes,
   ...postRoutes,
+  ...quotaRoutes,
   ...sightingRoutes,
   ...spotRoutes,
   ...tripRoutes,

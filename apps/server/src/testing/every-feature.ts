@@ -25,13 +25,17 @@ type Use = (scene: Scene) => Promise<unknown>;
 const fresh = () => ({ id: randomUUID() });
 const AT_FRA = { lat: 50.04, lng: 8.59 };
 
-const account: Use = async ({ member, friend, stranger, photo, write, secret }) => {
+const account: Use = async ({ server, member, friend, stranger, photo, write, secret }) => {
   const avatarId = await uploadAttachment(member, 'avatar', { content: photo });
   await member.api('PATCH /me', { body: { bio: write('bio'), avatarId, homeAirport: 'FRA' } });
   await member.api('PUT /onboarding/skip');
   await makeFriends(member, friend);
   await member.api('PUT /me/sharing', { body: { lat: secret(50.123457), lng: 8.6, minutes: 60 } });
   await member.api('PUT /blocks/:id', { params: stranger });
+  await server.db
+    .insertInto('storageQuotas')
+    .values({ memberId: member.id, bytes: 2 ** 30 })
+    .execute();
   secret(member.email);
 };
 

@@ -21,6 +21,7 @@ import { onboardingEndpoints } from '../onboarding/endpoints.ts';
 import { placeEndpoints } from '../places/endpoints.ts';
 import { pollEndpoints } from '../polls/endpoints.ts';
 import { postEndpoints } from '../posts/endpoints.ts';
+import { quotaEndpoints } from '../quota/endpoints.ts';
 import { sightingEndpoints } from '../sightings/endpoints.ts';
 import { spotEndpoints } from '../spots/endpoints.ts';
 import { streamEndpoints } from '../streams/endpoints.ts';
@@ -52,6 +53,7 @@ export const endpoints = {
   ...placeEndpoints,
   ...pollEndpoints,
   ...postEndpoints,
+  ...quotaEndpoints,
   ...sightingEndpoints,
   ...spotEndpoints,
   ...tripEndpoints,

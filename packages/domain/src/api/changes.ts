@@ -17,6 +17,7 @@ import { onboardingChanges } from '../onboarding/changes.ts';
 import { placeChanges } from '../places/changes.ts';
 import { pollChanges, polls } from '../polls/changes.ts';
 import { postChanges, posts } from '../posts/changes.ts';
+import { quotaChanges } from '../quota/changes.ts';
 import { sightingChanges, sightings } from '../sightings/changes.ts';
 import { spotChanges, spots } from '../spots/changes.ts';
 import { streamChanges } from '../streams/changes.ts';
@@ -45,6 +46,7 @@ export const changes = {
   ...placeChanges,
   ...pollChanges,
   ...postChanges,
+  ...quotaChanges,
   ...sightingChanges,
   ...spotChanges,
   ...streamChanges,

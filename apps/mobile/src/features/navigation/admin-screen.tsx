@@ -1,5 +1,6 @@
 import { canModerate } from '@spotter/domain/account/member';
 import Flag from 'lucide-react-native/icons/flag';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
@@ -35,6 +36,7 @@ const FOR_ADMINS: HubLink[] = [
   { href: '/admin/streams', icon: Radio, de: ['Streams', 'Sendeplan und Live-Status'], en: ['Streams', 'Schedule and live state'] },
   { href: '/admin/runways', icon: Wind, de: ['Pistennutzung', 'Grundlage für „Wo stehen?“'], en: ['Runway use', 'The basis of "Where to stand"'] },
   { href: '/admin/lounge', icon: Moon, de: ['Lounge', 'Video und Musik'], en: ['Lounge', 'Video and music'] },
+  { href: '/admin/storage', icon: HardDrive, de: ['Speicher', 'Kontingente, freier Platz, Backup'], en: ['Storage', 'Quotas, free space, backup'] },
   { href: '/admin/jobs', icon: TriangleAlert, de: ['Fehlgeschlagene Jobs'], en: ['Failed jobs'] },
 ];
 

@@ -4,6 +4,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Database from 'lucide-react-native/icons/database';
 import Gem from 'lucide-react-native/icons/gem';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Heart from 'lucide-react-native/icons/heart';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -32,6 +33,7 @@ export const ACCOUNT_LINKS: HubLink[] = [
   { href: '/settings/password', icon: KeyRound, de: ['Passwort ändern'], en: ['Change password'] },
   { href: '/settings/blocked', icon: Ban, de: ['Blockierte Mitglieder'], en: ['Blocked members'] },
   { href: '/settings/decisions', icon: Scale, de: ['Entscheidungen der Moderation'], en: ["Moderators' decisions"] },
+  { href: '/settings/storage', icon: HardDrive, de: ['Speicher', 'Was deine Dateien belegen'], en: ['Storage', 'What your files take'] },
   { href: '/settings/data', icon: Database, de: ['Deine Daten', 'Export und Konto löschen'], en: ['Your data', 'Export and account deletion'] },
 ];
 

@@ -33,6 +33,8 @@ addTexts('format', {
 const dateOf = (moment: Moment) =>
   new Date(typeof moment === 'string' && moment.length === 10 ? `${moment}T12:00` : moment);
 
+const BYTE_UNITS = ['KB', 'MB', 'GB', 'TB'];
+
 function createFormats(language: Language) {
   const locale = LOCALES[language];
   const t = i18n.getFixedT(language, 'format');
@@ -99,6 +101,12 @@ function createFormats(language: Language) {
     duration,
     number,
     city: (name: string | null | undefined) => cityName(name ?? '', language),
+    /** 1,5 GB */
+    bytes(count: number) {
+      const power = Math.min(BYTE_UNITS.length, Math.max(1, Math.floor(Math.log2(count) / 10)));
+      const amount = Math.round((10 * count) / 1024 ** power) / 10;
+      return `${number(amount, amount < 100 && !Number.isInteger(amount) ? 1 : 0)}\u00a0${BYTE_UNITS[power - 1]}`;
+    },
     distance: (meters: number) =>
       meters < 995
         ? `${Math.round(meters / 10) * 10} m`

@@ -1,0 +1,1 @@
+export { QuotasScreen as default } from '@/features/quota/quotas-screen';

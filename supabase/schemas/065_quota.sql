@@ -1,0 +1,60 @@
+-- One row at most, once an admin has changed the quota.
+create table public.default_storage_quota (
+  id boolean primary key default true check (id),
+  bytes bigint not null check (bytes >= 0)
+);
+
+call private.declare_shared_data('public.default_storage_quota');
+grant select, insert (bytes), update (bytes) on public.default_storage_quota to authenticated;
+create policy manage on public.default_storage_quota to authenticated using ((select private.is_admin()));
+
+create table public.storage_quotas (
+  member_id uuid primary key references public.profiles on delete cascade,
+  bytes bigint not null check (bytes >= 0)
+);
+
+call private.declare_member_data('public.storage_quotas', 'member_id = $1');
+grant select, delete, insert (member_id, bytes), update (bytes) on public.storage_quotas to authenticated;
+create policy manage on public.storage_quotas to authenticated using ((select private.is_admin()));
+
+create function private.default_quota() returns bigint
+language sql stable security definer set search_path = '' as $$
+  select coalesce((select bytes from public.default_storage_quota), 20 * 1073741824::bigint)
+$$;
+
+create function private.own_quota() returns bigint
+language sql stable security definer set search_path = '' as $$
+  select coalesce((select bytes from public.storage_quotas where member_id = auth.uid()), private.default_quota())
+$$;
+
+-- A file counts with its announced size, from before its first byte. The lounge's and the ads' are the community's.
+create view private.counted_files with (security_invoker = true) as
+  select owner_id, purpose, bytes from public.attachments where purpose not in ('lounge', 'ad');
+grant select on private.counted_files to authenticated;
+
+create function private.limit_storage() returns trigger
+language plpgsql security definer set search_path = '' as $$
+declare quota bigint := private.own_quota();
+begin
+  -- A member's announcements take turns, so that each counts those before it.
+  perform pg_advisory_xact_lock(hashtext('storage quota'), hashtext(new.owner_id::text));
+  if (select sum(bytes) from private.counted_files where owner_id = new.owner_id) > quota then
+    perform private.refuse('storage_quota', format('Your files would take more than your quota of %s.', pg_size_pretty(quota)));
+  end if;
+  return null;
+end $$;
+
+create trigger limit_storage after insert on public.attachments for each row
+  when (current_user = 'authenticated' and new.purpose not in ('lounge', 'ad')) execute function private.limit_storage();
+
+create function private.storage_by_member(words text)
+returns table (id uuid, display_name text, used_bytes bigint, own_quota_bytes bigint)
+language plpgsql stable security definer set search_path = '' as $$
+begin
+  return query
+  select member.id, member.display_name, coalesce(used.bytes, 0)::bigint, quota.bytes
+  from private.members_for_staff as member
+  left join (select owner_id, sum(bytes) as bytes from private.counted_files group by owner_id) as used on owner_id = member.id
+  left join public.storage_quotas as quota on member_id = member.id
+  where (select private.is_admin()) and member.folded_name like private.containing(private.fold(words));
+end $$;

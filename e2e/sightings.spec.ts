@@ -100,9 +100,7 @@ test('the rule form says what live positions alone cannot foresee', async ({ mem
   await server.db.updateTable('scanState').set({ sources }).execute();
   const { page } = await member();
   await page.goto('/alerts/new?kind=airline');
-  await expect(
-    page.getByText(/Abflüge sind nicht vorhersehbar.*Airlines werden erst in der Nähe erkannt/),
-  ).toBeVisible();
+  await expect(page.getByText(/hat keinen Flugplan.*Airlines werden erst in der Nähe erkannt/)).toBeVisible();
 });
 
 test('Today opens on my airport with five flights in sight, and remembers another choice', async ({

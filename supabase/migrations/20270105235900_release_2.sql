@@ -131,6 +131,23 @@ ALTER TABLE "public"."legs"
 
 REVOKE ALL ON TABLE "public"."legs" FROM "anon", "service_role";
 
+CREATE TABLE "public"."scored_forecasts" (
+  "expected_at"  timestamp with time zone NOT NULL,
+  "registration" text                     NOT NULL,
+  "airport"      text                     NOT NULL,
+  "direction"    public.flight_direction  NOT NULL,
+  "lead_hours"   integer                  NOT NULL,
+  "chance"       double precision         NOT NULL,
+  "told"         boolean                  NOT NULL,
+  "came_true"    boolean,
+  CONSTRAINT "scored_forecasts_pkey" PRIMARY KEY (expected_at, registration, airport, direction, lead_hours)
+);
+
+ALTER TABLE "public"."scored_forecasts"
+  ENABLE ROW LEVEL SECURITY;
+
+REVOKE ALL ON TABLE "public"."scored_forecasts" FROM "anon", "service_role";
+
 CREATE TABLE "public"."storage_quotas" (
   "member_id" uuid   NOT NULL,
   "bytes"     bigint NOT NULL,
@@ -1196,6 +1213,11 @@ CREATE POLICY "read" ON "public"."legs"
   TO "authenticated"
   USING (true);
 
+CREATE POLICY "read" ON "public"."scored_forecasts"
+  FOR SELECT
+  TO "authenticated"
+  USING (( SELECT private.is_admin() AS is_admin));
+
 CREATE POLICY "manage" ON "public"."storage_quotas"
   FOR ALL
   TO "authenticated"
@@ -1230,6 +1252,10 @@ GRANT SELECT ON TABLE "public"."default_storage_quota" TO "authenticated";
 REVOKE ALL ON TABLE "public"."legs" FROM "authenticated";
 
 GRANT SELECT ON TABLE "public"."legs" TO "authenticated";
+
+REVOKE ALL ON TABLE "public"."scored_forecasts" FROM "authenticated";
+
+GRANT SELECT ON TABLE "public"."scored_forecasts" TO "authenticated";
 
 REVOKE ALL ON TABLE "public"."storage_quotas" FROM "authenticated";
 
@@ -1411,7 +1437,7 @@ CREATE INDEX alert_rules_match_key_idx ON public.alert_rules USING btree (match_
 
 CREATE INDEX legs_registration_key_landing_idx ON public.legs USING btree (registration_key, landing);
 
-delete from private.data_catalogue where table_name not in ('private.alert_deliveries', 'private.backups', 'private.data_catalogue', 'private.erasures', 'private.expo_calls', 'private.held_alerts', 'private.job_requests', 'private.push_devices', 'private.rate_counters', 'private.reportables', 'private.schedules', 'private.shipped_rows', 'private.told_flights', 'public.aircraft', 'public.aircraft_types', 'public.airlines', 'public.airport_weather', 'public.airports', 'public.alert_rules', 'public.attachments', 'public.blocks', 'public.check_ins', 'public.comments', 'public.conversation_members', 'public.conversations', 'public.data_exports', 'public.default_storage_quota', 'public.entitlements', 'public.events', 'public.flight_source_health', 'public.forum_categories', 'public.friendships', 'public.highlights', 'public.house_ads', 'public.legs', 'public.live_locations', 'public.liveries', 'public.log_cells', 'public.log_entries', 'public.log_imports', 'public.log_totals', 'public.logged_aircraft', 'public.lounge_items', 'public.lounge_shows', 'public.messages', 'public.moderation_cases', 'public.notification_settings', 'public.notifications', 'public.onboarding_marks', 'public.place_imports', 'public.place_prices', 'public.places', 'public.poll_votes', 'public.polls', 'public.post_likes', 'public.post_locations', 'public.posts', 'public.profiles', 'public.replies', 'public.reports', 'public.routes', 'public.rsvps', 'public.runway_habits', 'public.runways', 'public.scan_state', 'public.sightings', 'public.spot_ratings', 'public.spots', 'public.spotter_questions', 'public.staff_actions', 'public.storage_quotas', 'public.stream_reminders', 'public.streams', 'public.thread_upvotes', 'public.threads', 'public.trip_movements', 'public.trips');
+delete from private.data_catalogue where table_name not in ('private.alert_deliveries', 'private.backups', 'private.data_catalogue', 'private.erasures', 'private.expo_calls', 'private.held_alerts', 'private.job_requests', 'private.push_devices', 'private.rate_counters', 'private.reportables', 'private.schedules', 'private.shipped_rows', 'private.told_flights', 'public.aircraft', 'public.aircraft_types', 'public.airlines', 'public.airport_weather', 'public.airports', 'public.alert_rules', 'public.attachments', 'public.blocks', 'public.check_ins', 'public.comments', 'public.conversation_members', 'public.conversations', 'public.data_exports', 'public.default_storage_quota', 'public.entitlements', 'public.events', 'public.flight_source_health', 'public.forum_categories', 'public.friendships', 'public.highlights', 'public.house_ads', 'public.legs', 'public.live_locations', 'public.liveries', 'public.log_cells', 'public.log_entries', 'public.log_imports', 'public.log_totals', 'public.logged_aircraft', 'public.lounge_items', 'public.lounge_shows', 'public.messages', 'public.moderation_cases', 'public.notification_settings', 'public.notifications', 'public.onboarding_marks', 'public.place_imports', 'public.place_prices', 'public.places', 'public.poll_votes', 'public.polls', 'public.post_likes', 'public.post_locations', 'public.posts', 'public.profiles', 'public.replies', 'public.reports', 'public.routes', 'public.rsvps', 'public.runway_habits', 'public.runways', 'public.scan_state', 'public.scored_forecasts', 'public.sightings', 'public.spot_ratings', 'public.spots', 'public.spotter_questions', 'public.staff_actions', 'public.storage_quotas', 'public.stream_reminders', 'public.streams', 'public.thread_upvotes', 'public.threads', 'public.trip_movements', 'public.trips');
 
 insert into private.data_catalogue (table_name, member_rows) values
   ('private.alert_deliveries', 'user_id = $1'),
@@ -1479,6 +1505,7 @@ insert into private.data_catalogue (table_name, member_rows) values
   ('public.runway_habits', null),
   ('public.runways', null),
   ('public.scan_state', null),
+  ('public.scored_forecasts', null),
   ('public.sightings', null),
   ('public.spot_ratings', 'user_id = $1'),
   ('public.spots', 'creator_id = $1'),

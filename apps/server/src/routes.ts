@@ -9,6 +9,7 @@ import { chatRoutes } from './features/chat/routes.ts';
 import { dataRightsRoutes } from './features/data-rights/routes.ts';
 import { eventRoutes } from './features/events/routes.ts';
 import { feedRoutes } from './features/feed/routes.ts';
+import { forecastRoutes } from './features/forecast/routes.ts';
 import { forumRoutes } from './features/forum/routes.ts';
 import { locationRoutes } from './features/friends/locations/routes.ts';
 import { friendRoutes } from './features/friends/routes.ts';
@@ -38,6 +39,7 @@ export const routes = [
   ...dataRightsRoutes,
   ...eventRoutes,
   ...feedRoutes,
+  ...forecastRoutes,
   ...forumRoutes,
   ...friendRoutes,
   ...healthRoutes,

@@ -9,6 +9,7 @@ import { chatEndpoints } from '../chat/endpoints.ts';
 import { dataRightsEndpoints } from '../data-rights/endpoints.ts';
 import { eventEndpoints } from '../events/endpoints.ts';
 import { feedEndpoints } from '../feed/endpoints.ts';
+import { forecastEndpoints } from '../forecast/endpoints.ts';
 import { forumEndpoints } from '../forum/endpoints.ts';
 import { friendEndpoints } from '../friends/endpoints.ts';
 import { liveLocationEndpoints } from '../friends/live-location.ts';
@@ -38,6 +39,7 @@ export const endpoints = {
   ...dataRightsEndpoints,
   ...eventEndpoints,
   ...feedEndpoints,
+  ...forecastEndpoints,
   ...forumEndpoints,
   ...friendEndpoints,
   ...healthEndpoints,

@@ -62,7 +62,9 @@ function shortestTurnaround({ stays }: Route) {
 /** The timetable that the precedents imply, made up as one forecast asks for it. */
 export class Departures {
   readonly #memory: LegMemory;
-  readonly #slotsOf = remembering((_: Route) => remembering((_: number): Departure[] => []));
+  readonly #slotsOf = remembering<(slot: number) => Departure[], Route>(() =>
+    remembering<Departure[], number>(() => []),
+  );
   readonly #services = new Map<Route, Service[]>();
   readonly #durations = new Map<Route, Map<string | null, number | null>>();
 

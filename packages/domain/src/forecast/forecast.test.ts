@@ -134,13 +134,9 @@ test('nothing that lies ahead changes a forecast', () => {
 });
 
 test("the threshold follows last week's forecasts", () => {
-  const scored = (chance: number, right: number, wrong: number) =>
-    Array.from({ length: right + wrong }, (_, index) => ({
-      direction: 'arr',
-      leadHours: 4,
-      chance,
-      cameTrue: index < right,
-    }));
+  const scored = (chance: number, right: number, wrong: number) => [
+    { direction: 'arr', leadHours: 4, chance, right, count: right + wrong },
+  ];
   const tells = (week, chance: number) =>
     thresholdsFrom(week).isTold({ direction: 'arr', chance, time: at('04:00') }, at('00:00'));
   const [good, poor] = [

@@ -22,7 +22,7 @@ export interface Forecast {
 type Possible = Omit<Forecast, 'after' | 'airport' | 'direction'>;
 
 /** Too little to tell, but enough to let stand what was told. */
-export const LEAST_CHANCE = 0.25;
+const LEAST_CHANCE = 0.25;
 /** The share of a forecast's chance that must agree on the flight, or on the far airport, for it to be named. */
 const AGREEMENT = 0.75;
 

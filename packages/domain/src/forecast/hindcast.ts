@@ -1,22 +1,28 @@
 import { flownReader, type Flown, type FlownLeg } from './flown.ts';
 import { forecast, type Forecast } from './forecast.ts';
-import { entryOf, LegMemory } from './memory.ts';
-import { TOLERANCE_MS } from './peaks.ts';
-import { FORECAST_EVERY_MS, SCORED_MS, scoredLeadOf, thresholdsFrom, type Scored } from './threshold.ts';
+import { LegMemory } from './memory.ts';
+import { cameTrue, TOLERANCE_MS } from './outcome.ts';
+import {
+  FORECAST_EVERY_MS,
+  SCORED_MS,
+  scoredChanceOf,
+  scoredLeadOf,
+  thresholdsFrom,
+  type Scored,
+} from './threshold.ts';
 
 /** Hands recorded legs to a memory as they became known: each at its take-off, and its landing once past. */
 function playBack(legs: FlownLeg[]) {
   const memory = new LegMemory();
-  const byAircraft = new Map<string, Flown[]>();
   const toFlown = flownReader();
   const news = legs.flatMap((leg) => {
     const { landing, ...rest } = toFlown(leg);
     const flown: Flown = { ...rest, landing: null };
-    function add() {
-      memory.add(flown);
-      entryOf(byAircraft, flown.registration, () => []).push(flown);
-    }
-    const begins = { at: leg.takeOff ? flown.takeOff : Number(landing), flown, learn: add };
+    const begins = {
+      at: leg.takeOff ? flown.takeOff : Number(landing),
+      flown,
+      learn: () => memory.add(flown),
+    };
     return landing === null
       ? [begins]
       : [begins, { at: landing, flown, learn: () => void (flown.landing = landing) }];
@@ -34,12 +40,7 @@ function playBack(legs: FlownLeg[]) {
     for (let next; (next = news[learnt]) && next.at <= now; learnt++) next.learn();
   }
 
-  const cameTrue = ({ after, airport, direction, time }: Forecast) =>
-    (byAircraft.get(after.registration) ?? []).slice(-12).some((leg) => {
-      const [place, at] = direction === 'arr' ? [leg.to, leg.landing] : [leg.from, leg.takeOff];
-      return place === airport && at !== null && Math.abs(at - time) <= TOLERANCE_MS;
-    });
-  return { memory, advanceTo, cameTrue };
+  return { memory, advanceTo };
 }
 
 /**
@@ -47,7 +48,7 @@ function playBack(legs: FlownLeg[]) {
  * threshold follows last week's forecasts.
  */
 export function* hindcast(legs: FlownLeg[], airport: string, from: number, to: number) {
-  const { memory, advanceTo, cameTrue } = playBack(legs);
+  const { memory, advanceTo } = playBack(legs);
   let open: (Forecast & { leadHours: number })[] = [];
   let scored: (Scored & { time: number })[] = [];
 
@@ -55,14 +56,19 @@ export function* hindcast(legs: FlownLeg[], airport: string, from: number, to: n
     advanceTo(now);
     const isDue = ({ time }: Forecast) => time + TOLERANCE_MS <= now;
     scored = scored.filter(({ time }) => time > now - SCORED_MS);
-    scored.push(...open.filter(isDue).map((each) => ({ ...each, cameTrue: cameTrue(each) })));
+    for (const each of open.filter(isDue))
+      scored.push({
+        ...each,
+        count: 1,
+        right: Number(cameTrue(each, memory.legsOf(each.after.registration))),
+      });
     open = open.filter((each) => !isDue(each));
 
     const outlook = { now, blindMs: 0, networks: new Map() };
     const forecasts = [...forecast(memory, outlook, (code) => code === airport)].flat();
     for (const each of forecasts) {
-      const leadHours = scoredLeadOf(each.time - now);
-      if (leadHours) open.push({ ...each, leadHours });
+      const [leadHours, chance] = [scoredLeadOf(each.time - now), scoredChanceOf(each.chance)];
+      if (leadHours && chance) open.push({ ...each, leadHours, chance });
     }
     if (now < from) continue;
     const { isTold } = thresholdsFrom(scored);

@@ -58,6 +58,10 @@ export class LegMemory {
     return [...this.#aircraft.values()].map(({ legs }) => legs);
   }
 
+  legsOf(registration: string) {
+    return this.#aircraft.get(registration)?.legs ?? [];
+  }
+
   route(operator: string, from: string, to: string) {
     return entryOf(this.#routes, `${operator} ${from} ${to}`, () => ({ from, to, legs: [], stays: [] }));
   }

@@ -1,7 +1,5 @@
 import { MINUTE_MS } from '../time/units.ts';
-
-/** A forecast has come true if it is off by no more than this. */
-export const TOLERANCE_MS = 45 * MINUTE_MS;
+import { TOLERANCE_MS } from './outcome.ts';
 
 const STEP_MS = 5 * MINUTE_MS;
 /** The standard deviation of a time about its precedent's. */

@@ -10,6 +10,10 @@ export const reason = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('descending') }),
   /** It left this airport for another, from which it usually comes straight back. */
   z.object({ kind: z.literal('returns'), leftFor: z.string(), leftAt: instant }),
+  /** It is on its way here, but out of every receiver's reach. */
+  z.object({ kind: z.literal('underway'), from: z.string(), leftAt: instant }),
+  /** This movement usually follows the leg that it was last seen on. */
+  z.object({ kind: z.literal('rotation'), from: z.string(), leftFor: z.string(), leftAt: instant }),
   z.object({ kind: z.literal('tip'), confirmations: z.number().int() }),
 ]);
 

@@ -13,6 +13,14 @@ const WORDINGS: { [Kind in Reason['kind']]: Wording<Kind> } = {
     de: `um ${clock(leftAt)} nach ${leftFor} gestartet, kommt meist direkt zurück`,
     en: `left for ${leftFor} at ${clock(leftAt)} and usually comes straight back`,
   }),
+  underway: ({ from }) => ({
+    de: `in ${from} gestartet und auf dem Weg hierher`,
+    en: `has left ${from} and is on its way here`,
+  }),
+  rotation: ({ from, leftFor }) => ({
+    de: `flog zuletzt ${from}–${leftFor}, danach geht es meist so weiter`,
+    en: `last flew ${from}–${leftFor}, and this is what usually follows`,
+  }),
   tip: ({ confirmations }) =>
     confirmations > 0
       ? { de: `${confirmations}-mal bestätigt`, en: `confirmed by ${confirmations}` }

@@ -1,6 +1,7 @@
 import { scanFinished } from '@spotter/domain/sightings/broadcasts';
 import type { SourceHealth } from '@spotter/domain/sightings/endpoints';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactNode } from 'react';
 import { useApiMutation, useApiQuery } from '@/platform/data/queries';
 import { toast } from '@/platform/device/toast';
 import { useNow } from '@/platform/hooks/use-now';
@@ -59,7 +60,8 @@ function SourceCard({ source }: { source: SourceHealth }) {
   );
 }
 
-export function SourcesScreen() {
+/** `children` stand below the sources. */
+export function SourcesScreen({ children }: { children?: ReactNode }) {
   const t = useTexts();
   const sources = useApiQuery('GET /admin/flight-sources', {}, { persist: false });
   const scan = useApiMutation('POST /admin/scan', { onSuccess: () => toast.info(t('queued')) });
@@ -99,6 +101,7 @@ export function SourcesScreen() {
           </VStack>
         )}
       </StateView>
+      {children}
     </Screen>
   );
 }

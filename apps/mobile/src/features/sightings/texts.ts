@@ -86,7 +86,7 @@ export const useTexts = defineTexts('sightings', {
       'Diese Community hat gerade keine Flugdaten. Alarme kommen erst, wenn ein Admin eine Quelle einrichtet.',
     setUp: 'Einrichten',
     onlyAdsb:
-      'Diese Community sieht nur Flugzeuge, die schon in der Luft sind. Abflüge sind nicht vorhersehbar, und die Vorwarnung ist höchstens so lang wie der Flug.',
+      'Diese Community hat keinen Flugplan. Sicher ist nur, was schon in der Luft ist. Was danach meist folgt, steht bis zu zwölf Stunden vorher als wahrscheinlich da.',
     adsbTypes: 'Typen werden gesucht, soweit das Kontingent der Quelle reicht.',
     adsbAirlines: 'Airlines werden erst in der Nähe erkannt, meist weniger als eine Stunde vor der Landung.',
     adsbMilitary: 'Militärische Kennungen mit „+“ lassen sich nicht abfragen.',
@@ -175,7 +175,7 @@ export const useTexts = defineTexts('sightings', {
     noSource: 'This community has no flight data right now. Alerts start once an admin sets up a source.',
     setUp: 'Set up',
     onlyAdsb:
-      'This community sees only aircraft that are already in the air. Departures cannot be foreseen, and the warning is at most as long as the flight.',
+      'This community has no timetable. Only what is already in the air is certain. What usually follows is shown as likely, up to twelve hours ahead.',
     adsbTypes: "Types are looked up as far as the source's quota allows.",
     adsbAirlines: 'Airlines are recognised only nearby, mostly less than an hour before landing.',
     adsbMilitary: 'Military serials with a “+” cannot be looked up.',

@@ -1,5 +1,6 @@
 import type { Context } from '../../core/context.ts';
 import { handle, schedule } from '../../core/queue/job.ts';
+import { forecastFlights } from '../forecast/jobs.ts';
 import { scanJob } from '../sightings/index.ts';
 import { scanAdsbFlights, scanFlights } from '../sightings/jobs.ts';
 import { forgetPastAlerts, queueAllDue, queueUrgent } from './engine.ts';
@@ -8,6 +9,7 @@ import { memberCheckJob } from './queue.ts';
 
 export async function hourlyScan(context: Context) {
   await scanFlights(context);
+  await forecastFlights(context);
   await queueAllDue(context.db);
   await sendEveningPreviews(context);
   await forgetPastAlerts(context.db);
@@ -15,6 +17,7 @@ export async function hourlyScan(context: Context) {
 
 export async function checkBetweenScans(context: Context) {
   await scanAdsbFlights(context);
+  await forecastFlights(context);
   await queueUrgent(context.db);
 }
 

@@ -4,10 +4,11 @@ import type { FlightSourceInfo } from '@spotter/domain/sightings/sighting';
 import { addMinutes } from 'date-fns/addMinutes';
 import { sql } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
+import type { FlightSource } from '../../services/flights/source.ts';
 import { silentSources } from './silence.ts';
 
 export interface Reading {
-  source: Omit<FlightSourceInfo, 'silentSince'>;
+  source: Pick<FlightSource, 'name' | 'kind'>;
   rows: BoardRow[];
   problems: string[];
   succeeded: boolean;
@@ -70,7 +71,7 @@ export async function readScanState(db: Db) {
   const { scannedAt, sources } = await db
     .selectFrom('scanState')
     .select(['scannedAt', 'sources'])
-    .$castTo<{ scannedAt: string | null; sources: Reading['source'][] }>()
+    .$castTo<{ scannedAt: string | null; sources: Omit<FlightSourceInfo, 'silentSince'>[] }>()
     .executeTakeFirstOrThrow();
   const silent = new Map((await silentSources(db)).map(({ source, since }) => [source, since]));
   return {

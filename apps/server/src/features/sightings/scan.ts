@@ -105,6 +105,11 @@ export async function scanAdsbFlights(context: Context) {
   if (due.length > 0) await scan(context, due);
 }
 
+/** Reads a source that builds on what the others have brought, if its pause is over. */
+export async function scanDerived(context: Context, source: FlightSource) {
+  if (await claimTurn(context.db, source.name, context.clock.now())) await scan(context, [source]);
+}
+
 /** At start-up, so that an operator who has just set up a source need not wait for the full hour. */
 export async function scanNewSources({ db, use, settings }: Context) {
   await db

@@ -17,8 +17,8 @@ export interface Board {
 
 export interface FlightSource {
   name: string;
-  /** A timetable knows flights hours ahead. A live source knows only what is already in the air. */
-  kind: 'timetable' | 'live';
+  /** A timetable knows flights hours ahead. A live source knows only what is already in the air, and a forecast what follows from that. */
+  kind: 'timetable' | 'live' | 'forecast';
   /** Throws when nothing could be read. */
   read(request: BoardRequest): Promise<Board>;
 }

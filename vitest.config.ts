@@ -31,6 +31,15 @@ export default defineConfig({
       },
       {
         test: {
+          name: 'devices',
+          include: ['apps/mobile/src/**/*.server.test.ts'],
+          // Each simulated device needs its own copy of the library's state.
+          server: { deps: { inline: [/@tanstack/] } },
+          ...withDatabase,
+        },
+      },
+      {
+        test: {
           name: 'full',
           include: [`apps/server/src/${SLOW}`],
           ...withDatabase,

@@ -17,7 +17,7 @@ const journeys = (name: string, ...args: string[]): Step => ({
 const SUITES: Record<string, Step[]> = {
   quick: [
     journeys('acceptance checks', '--grep', ACCEPTANCE),
-    vitest('domain and server', 'domain', 'server'),
+    vitest('domain and server', 'domain', 'server', 'devices'),
     { name: 'iOS and Android presets', command: ['jest', '--maxWorkers=2'], folder: 'apps/mobile', cores: 2 },
     { name: 'lint', command: ['eslint', '.', '--max-warnings=0'] },
     { name: 'app types', command: ['tsc', '-p', 'apps/mobile'] },

@@ -18,6 +18,8 @@ const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+  // Those run in Vitest, beside the real server.
+  testPathIgnorePatterns: ['\\.server\\.test\\.ts$'],
   resolver: 'react-native-reanimated/jest/resolver.js',
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!${SHIPPED_UNCOMPILED.join('|')})`],

@@ -61,6 +61,17 @@ CREATE UNLOGGED TABLE "private"."expo_calls" (
 ALTER TABLE "private"."expo_calls"
   ENABLE ROW LEVEL SECURITY;
 
+CREATE TABLE "private"."made_changes" (
+  "member_id"  uuid                     NOT NULL,
+  "id"         text                     NOT NULL,
+  CONSTRAINT "made_changes_id_check" CHECK ((length(id) <= 100)),
+  CONSTRAINT "made_changes_pkey" PRIMARY KEY (member_id, id),
+  "created_at" timestamp with time zone NOT NULL DEFAULT private.now()
+);
+
+ALTER TABLE "private"."made_changes"
+  ENABLE ROW LEVEL SECURITY;
+
 CREATE TABLE "private"."schedules" (
   "name"      text                     NOT NULL,
   "cron"      text                     NOT NULL,
@@ -584,6 +595,20 @@ CREATE OR REPLACE FUNCTION private.livery_on (
   order by l.starts_on desc nulls last, l.ends_on nulls last
   limit 1
 $function$;
+
+CREATE OR REPLACE FUNCTION private.note_change (
+  change_id text
+)
+  RETURNS boolean
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  delete from private.made_changes where member_id = auth.uid() and created_at < private.now() - interval '90 days';
+  insert into private.made_changes (member_id, id) values (auth.uid(), change_id) on conflict do nothing;
+  return found;
+end $function$;
 
 CREATE OR REPLACE FUNCTION private.notify (
   member_ids uuid[],
@@ -1119,6 +1144,9 @@ begin
   return null;
 end $function$;
 
+ALTER TABLE "private"."made_changes"
+  ADD CONSTRAINT "made_changes_member_id_fkey" FOREIGN KEY (member_id) REFERENCES public.profiles(id) ON DELETE CASCADE;
+
 ALTER TABLE "private"."push_devices"
   ADD CONSTRAINT "push_devices_platform_check" CHECK ((platform = ANY (ARRAY['ios'::text, 'android'::text])));
 
@@ -1180,6 +1208,12 @@ CREATE INDEX airports_code_idx ON public.airports USING btree (code)
 
 CREATE INDEX attachments_arriving ON public.attachments USING btree (folder)
   WHERE ((status = 'uploading'::text) AND (upload_session IS NOT NULL));
+
+CREATE TRIGGER refuse_inactive_writers
+  BEFORE INSERT OR DELETE OR UPDATE ON private.made_changes
+  FOR EACH STATEMENT
+  WHEN ((CURRENT_USER = 'authenticated'::name))
+  EXECUTE FUNCTION private.refuse_inactive_writers();
 
 CREATE TRIGGER limit_storage
   AFTER INSERT ON public.attachments
@@ -1273,6 +1307,8 @@ GRANT SELECT ON TABLE "private"."counted_files" TO "authenticated";
 
 ALTER TABLE "private"."job_requests"
   ADD COLUMN "requested_at" timestamp WITH time zone NOT NULL DEFAULT private.now();
+
+CREATE INDEX made_changes_member_id_created_at_idx ON private.made_changes USING btree (member_id, created_at);
 
 ALTER TABLE "public"."alert_rules"
   ADD COLUMN "doubt" text GENERATED ALWAYS AS (private.doubt_of(kind, new_only)) STORED NOT NULL;
@@ -1437,7 +1473,7 @@ CREATE INDEX alert_rules_match_key_idx ON public.alert_rules USING btree (match_
 
 CREATE INDEX legs_registration_key_landing_idx ON public.legs USING btree (registration_key, landing);
 
-delete from private.data_catalogue where table_name not in ('private.alert_deliveries', 'private.backups', 'private.data_catalogue', 'private.erasures', 'private.expo_calls', 'private.held_alerts', 'private.job_requests', 'private.push_devices', 'private.rate_counters', 'private.reportables', 'private.schedules', 'private.shipped_rows', 'private.told_flights', 'public.aircraft', 'public.aircraft_types', 'public.airlines', 'public.airport_weather', 'public.airports', 'public.alert_rules', 'public.attachments', 'public.blocks', 'public.check_ins', 'public.comments', 'public.conversation_members', 'public.conversations', 'public.data_exports', 'public.default_storage_quota', 'public.entitlements', 'public.events', 'public.flight_source_health', 'public.forum_categories', 'public.friendships', 'public.highlights', 'public.house_ads', 'public.legs', 'public.live_locations', 'public.liveries', 'public.log_cells', 'public.log_entries', 'public.log_imports', 'public.log_totals', 'public.logged_aircraft', 'public.lounge_items', 'public.lounge_shows', 'public.messages', 'public.moderation_cases', 'public.notification_settings', 'public.notifications', 'public.onboarding_marks', 'public.place_imports', 'public.place_prices', 'public.places', 'public.poll_votes', 'public.polls', 'public.post_likes', 'public.post_locations', 'public.posts', 'public.profiles', 'public.replies', 'public.reports', 'public.routes', 'public.rsvps', 'public.runway_habits', 'public.runways', 'public.scan_state', 'public.scored_forecasts', 'public.sightings', 'public.spot_ratings', 'public.spots', 'public.spotter_questions', 'public.staff_actions', 'public.storage_quotas', 'public.stream_reminders', 'public.streams', 'public.thread_upvotes', 'public.threads', 'public.trip_movements', 'public.trips');
+delete from private.data_catalogue where table_name not in ('private.alert_deliveries', 'private.backups', 'private.data_catalogue', 'private.erasures', 'private.expo_calls', 'private.held_alerts', 'private.job_requests', 'private.made_changes', 'private.push_devices', 'private.rate_counters', 'private.reportables', 'private.schedules', 'private.shipped_rows', 'private.told_flights', 'public.aircraft', 'public.aircraft_types', 'public.airlines', 'public.airport_weather', 'public.airports', 'public.alert_rules', 'public.attachments', 'public.blocks', 'public.check_ins', 'public.comments', 'public.conversation_members', 'public.conversations', 'public.data_exports', 'public.default_storage_quota', 'public.entitlements', 'public.events', 'public.flight_source_health', 'public.forum_categories', 'public.friendships', 'public.highlights', 'public.house_ads', 'public.legs', 'public.live_locations', 'public.liveries', 'public.log_cells', 'public.log_entries', 'public.log_imports', 'public.log_totals', 'public.logged_aircraft', 'public.lounge_items', 'public.lounge_shows', 'public.messages', 'public.moderation_cases', 'public.notification_settings', 'public.notifications', 'public.onboarding_marks', 'public.place_imports', 'public.place_prices', 'public.places', 'public.poll_votes', 'public.polls', 'public.post_likes', 'public.post_locations', 'public.posts', 'public.profiles', 'public.replies', 'public.reports', 'public.routes', 'public.rsvps', 'public.runway_habits', 'public.runways', 'public.scan_state', 'public.scored_forecasts', 'public.sightings', 'public.spot_ratings', 'public.spots', 'public.spotter_questions', 'public.staff_actions', 'public.storage_quotas', 'public.stream_reminders', 'public.streams', 'public.thread_upvotes', 'public.threads', 'public.trip_movements', 'public.trips');
 
 insert into private.data_catalogue (table_name, member_rows) values
   ('private.alert_deliveries', 'user_id = $1'),
@@ -1447,6 +1483,7 @@ insert into private.data_catalogue (table_name, member_rows) values
   ('private.expo_calls', null),
   ('private.held_alerts', 'user_id = $1'),
   ('private.job_requests', null),
+  ('private.made_changes', 'member_id = $1'),
   ('private.push_devices', 'user_id = $1'),
   ('private.rate_counters', 'caller = $1::text'),
   ('private.reportables', null),

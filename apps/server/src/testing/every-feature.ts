@@ -41,7 +41,7 @@ const account: Use = async ({ server, member, friend, stranger, photo, write, se
 
 const notifications: Use = async ({ member, secret }) => {
   const body = { muted: [], nightMode: true, nightStart: '00:01', nightEnd: '00:00' };
-  await member.api('PUT /notifications/settings', { body });
+  await member.api('PUT /notifications/settings', { body }, { changeId: 'night' });
   await member.api('POST /push/devices', {
     body: { kind: 'expo', address: secret('ExponentPushToken[ozelot]') },
   });

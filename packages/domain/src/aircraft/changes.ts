@@ -15,6 +15,7 @@ const list = {
 
 export const liveryChanges = {
   'PUT /liveries/:id': list,
+  'PATCH /liveries/:id': list,
   'DELETE /liveries/:id': list,
   'POST /liveries/import': list,
   'PUT /livery-proposals/:id': proposals,

@@ -3,6 +3,7 @@ import type { Endpoints } from '../api/endpoint.ts';
 import {
   airportCode,
   byId,
+  editOf,
   optionalText,
   pageOf,
   pageQuery,
@@ -110,6 +111,12 @@ export const liveryEndpoints = {
     access: 'moderator',
     params: byId,
     body: liveryInput,
+  },
+  'PATCH /liveries/:id': {
+    summary: 'Correct some fields of a livery',
+    access: 'moderator',
+    params: byId,
+    body: editOf(liveryInput),
   },
   'DELETE /liveries/:id': {
     summary: 'Strike a livery that never existed',

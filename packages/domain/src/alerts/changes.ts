@@ -12,6 +12,7 @@ const savedRule = {
 
 export const alertChanges = {
   'PUT /alerts/rules/:id': savedRule,
+  'PATCH /alerts/rules/:id': savedRule,
   'DELETE /alerts/rules/:id': {
     outdates: ['GET /alerts/rules'],
     shows: ({ params }) => [rules.remove(params.id)],

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoints } from '../api/endpoint.ts';
-import { byId, id, instant, pageOf, pageQuery } from '../api/schemas.ts';
+import { byId, editOf, id, instant, pageOf, pageQuery } from '../api/schemas.ts';
 import { alert } from './alert.ts';
 import { rule, ruleInput } from './rule.ts';
 
@@ -20,6 +20,13 @@ export const alertEndpoints = {
     access: 'member',
     params: byId,
     body: ruleInput,
+    response: rule,
+  },
+  'PATCH /alerts/rules/:id': {
+    summary: 'Change some fields of a rule, and check it at once',
+    access: 'member',
+    params: byId,
+    body: editOf(ruleInput),
     response: rule,
   },
   'DELETE /alerts/rules/:id': { summary: 'Delete a rule', access: 'member', params: byId },

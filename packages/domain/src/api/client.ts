@@ -1,5 +1,5 @@
 import type { endpoints } from './catalog.ts';
-import { API_PATH, splitKey, type RequestOf, type ResponseOf } from './endpoint.ts';
+import { API_PATH, CHANGE_ID_HEADER, splitKey, type RequestOf, type ResponseOf } from './endpoint.ts';
 import { ApiError, type ErrorBody } from './errors.ts';
 
 type Catalog = typeof endpoints;
@@ -9,6 +9,8 @@ export type ApiResponse<Key extends ApiKey> = ResponseOf<Catalog[Key]>;
 
 interface CallOptions {
   signal?: AbortSignal;
+  /** Names one write, so that a repeat of it is refused with `already_made`. */
+  changeId?: string;
 }
 
 type Arguments<Key extends ApiKey> =
@@ -27,7 +29,7 @@ interface RequestParts {
 /** Sends a request to a path below the server's address, with whatever credentials the caller has. */
 export type Transport = (
   path: string,
-  init: { method: string; headers: Record<string, string>; body?: string } & CallOptions,
+  init: { method: string; headers: Record<string, string>; body?: string; signal?: AbortSignal },
 ) => Promise<Response>;
 
 function pathOf(template: string, { params = {}, query = {} }: RequestParts) {
@@ -48,12 +50,16 @@ async function refusalOf(response: Response) {
 export function createApiClient(transport: Transport): ApiClient {
   return async (key, ...rest) => {
     const parts = (rest[0] ?? {}) as RequestParts;
+    const { signal, changeId } = rest[1] ?? {};
     const { method, path } = splitKey(key);
     const response = await transport(pathOf(path, parts), {
       method,
-      headers: parts.body === undefined ? {} : { 'content-type': 'application/json' },
+      headers: {
+        ...(parts.body !== undefined && { 'content-type': 'application/json' }),
+        ...(changeId && { [CHANGE_ID_HEADER]: changeId }),
+      },
       body: JSON.stringify(parts.body),
-      signal: rest[1]?.signal,
+      signal,
     });
     if (!response.ok) throw await refusalOf(response);
     if (response.status === 204) return undefined as never;

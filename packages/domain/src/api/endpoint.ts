@@ -31,6 +31,8 @@ export type EndpointKey = `${Method} /${string}`;
 export type Endpoints = Record<EndpointKey, Endpoint>;
 
 export const API_PATH = '/functions/v1/api';
+/** A write that carries this header is made once, however often it arrives. */
+export const CHANGE_ID_HEADER = 'change-id';
 export const DEFAULT_WRITE_LIMIT: RateLimit = { count: 120, seconds: 60 };
 export const DEFAULT_MAX_BODY_BYTES = 256 * 1024;
 export const MAX_BODY_DEPTH = 16;

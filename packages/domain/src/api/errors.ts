@@ -6,6 +6,7 @@ const STATUS_BY_CODE = {
   deletion_pending: 403,
   not_found: 404,
   conflict: 409,
+  already_made: 409,
   too_large: 413,
   update_required: 426,
   rate_limited: 429,

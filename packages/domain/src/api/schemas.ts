@@ -24,4 +24,19 @@ export const pageQuery = z.object({
 export const pageOf = <Item extends z.ZodType>(item: Item) =>
   z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 
+type Edit<Shape extends z.ZodRawShape> = {
+  [Field in keyof Shape]: z.ZodOptional<
+    Shape[Field] extends z.ZodDefault<infer Inner> ? Inner : Shape[Field]
+  >;
+};
+
+/** The body of a PATCH: any of a record's fields. It has no defaults, which would undo what it leaves out. */
+export function editOf<Shape extends z.ZodRawShape>({ shape }: z.ZodObject<Shape>) {
+  const fields = Object.entries(shape).map(([name, field]) => [
+    name,
+    z.optional(field instanceof z.ZodDefault ? field.unwrap() : field),
+  ]);
+  return z.object(Object.fromEntries(fields) as Edit<Shape>);
+}
+
 export type Point = z.infer<typeof point>;

@@ -12,5 +12,6 @@ export const billingChanges = {
   'PUT /admin/members/:id/premium': { outdates: ['GET /admin/members', 'GET /admin/log'] },
   'POST /webhooks/nami': NOTHING,
   'PUT /admin/ads/:id': ads,
+  'PATCH /admin/ads/:id': ads,
   'DELETE /admin/ads/:id': ads,
 } satisfies Changes<typeof billingEndpoints>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoints } from '../api/endpoint.ts';
-import { byId, instant } from '../api/schemas.ts';
+import { byId, editOf, instant } from '../api/schemas.ts';
 import { houseAd, houseAdInput } from './house-ad.ts';
 
 export const billingEndpoints = {
@@ -32,5 +32,11 @@ export const billingEndpoints = {
   },
   'GET /admin/ads': { summary: 'All house ads', access: 'admin', response: z.array(houseAd) },
   'PUT /admin/ads/:id': { summary: 'Save a house ad', access: 'admin', params: byId, body: houseAdInput },
+  'PATCH /admin/ads/:id': {
+    summary: 'Change some fields of a house ad',
+    access: 'admin',
+    params: byId,
+    body: editOf(houseAdInput),
+  },
   'DELETE /admin/ads/:id': { summary: 'Delete a house ad', access: 'admin', params: byId },
 } satisfies Endpoints;

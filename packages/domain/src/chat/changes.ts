@@ -19,6 +19,10 @@ const LISTS = ['GET /conversations', 'GET /conversations/unread'] as const;
 
 export const chatLane = (id: string) => `chat:${id}`;
 
+// A file gets its own lane, so that it holds up no text.
+const messageLane = (id: string, { attachmentId }: { attachmentId?: string }) =>
+  chatLane(id) + (attachmentId ? ':files' : '');
+
 const mute = (muted: boolean) =>
   ({
     lane: ({ params }) => `mute:${params.id}`,
@@ -30,6 +34,7 @@ const mute = (muted: boolean) =>
 export const chatChanges = {
   'PUT /members/:id/conversation': NOTHING,
   'PUT /groups/:id': { outdates: ['GET /conversations', 'GET /conversations/:id'] },
+  'PATCH /groups/:id': { outdates: ['GET /conversations', 'GET /conversations/:id'] },
   'PUT /conversations/:id/read': { outdates: LISTS },
   'PUT /conversations/:id/mute': mute(true),
   'DELETE /conversations/:id/mute': mute(false),
@@ -45,16 +50,19 @@ export const chatChanges = {
   },
   'POST /conversations/:id/typing': NOTHING,
   'PUT /messages/:id': {
-    // A file gets its own lane, so that it holds up no text.
-    lane: ({ body }) => chatLane(body.conversationId) + (body.attachmentId ? ':files' : ''),
+    lane: ({ body }) => messageLane(body.conversationId, body),
     outdates: LISTS,
     // Only the server can give it its place in the history.
     shows: ({ body: { conversationId, body } }, { answer, me, at }) => [
-      answer ? messages.put(answer) : {},
+      messages.put(...(answer ? [answer] : [])),
       conversations.change(conversationId, () =>
         body ? { activeAt: at, latest: { body, kind: null, authorName: me.displayName } } : {},
       ),
     ],
+  },
+  'PUT /direct-messages/:id': {
+    lane: ({ body }) => messageLane(body.recipientId, body),
+    outdates: [...LISTS, 'GET /conversations/:id/messages'],
   },
   'PATCH /messages/:id': { outdates: LISTS, shows: (_, { answer }) => [messages.refresh(answer)] },
   'DELETE /messages/:id': { outdates: LISTS, shows: ({ params }) => [messages.remove(params.id)] },

@@ -1,13 +1,12 @@
 import { z } from 'zod';
 import { memberSummary } from '../account/member.ts';
 import type { Endpoints } from '../api/endpoint.ts';
-import { byId, id, instant, optionalText, pageOf, pageQuery, requiredText } from '../api/schemas.ts';
+import { byId, editOf, id, instant, optionalText, pageOf, pageQuery, requiredText } from '../api/schemas.ts';
 import { attachment, attachmentKind } from '../attachments/attachment.ts';
 import { MAX_GROUP_MEMBERS, MAX_MESSAGE_LENGTH } from './limits.ts';
 
-const messageInput = z
+const messageContent = z
   .object({
-    conversationId: id,
     body: optionalText(MAX_MESSAGE_LENGTH).default(''),
     attachmentId: id.optional(),
     gifId: z
@@ -24,6 +23,8 @@ const messageInput = z
     path: ['body'],
     params: { code: 'message_empty' },
   });
+
+const messageInput = messageContent.safeExtend({ conversationId: id });
 
 const message = z.object({
   id,
@@ -89,6 +90,13 @@ export const chatEndpoints = {
     body: groupInput,
     limit: { count: 60, seconds: 3600 },
   },
+  'PATCH /groups/:id': {
+    summary: 'Rename a group, or add friends to it',
+    access: 'member',
+    params: byId,
+    body: editOf(groupInput),
+    limit: { count: 60, seconds: 3600 },
+  },
   'PUT /conversations/:id/read': {
     summary: 'Mark a conversation read up to a message',
     access: 'member',
@@ -127,6 +135,14 @@ export const chatEndpoints = {
     params: byId,
     body: messageInput,
     response: message,
+  },
+  'PUT /direct-messages/:id': {
+    summary: 'Send a message to a member, in the direct conversation, which is made if need be',
+    access: 'member',
+    params: byId,
+    body: messageContent.safeExtend({ recipientId: id }),
+    response: message,
+    limit: { count: 120, seconds: 3600 },
   },
   'PATCH /messages/:id': {
     summary: 'Edit an own message',

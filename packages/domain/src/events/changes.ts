@@ -17,6 +17,7 @@ const outdates = ['GET /events/*', 'GET /conversations'] as const;
 
 export const eventChanges = {
   'PUT /events/:id': { outdates },
+  'PATCH /events/:id': { outdates },
   'POST /events/:id/cancel': { outdates },
   'DELETE /events/:id': { outdates, shows: ({ params }) => [events.remove(params.id)] },
   'PUT /events/:id/rsvp': {

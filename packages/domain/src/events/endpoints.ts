@@ -3,6 +3,7 @@ import { memberSummary } from '../account/member.ts';
 import type { Endpoints } from '../api/endpoint.ts';
 import {
   byId,
+  editOf,
   id,
   instant,
   optionalText,
@@ -26,7 +27,7 @@ export const eventDetails = z.object({
 export const isEventSpan = (startsAt: Date | string, endsAt: Date | string) =>
   new Date(endsAt) > new Date(startsAt) && new Date(endsAt) <= daysAfter(startsAt, MAX_EVENT_DAYS);
 
-const eventInput = eventDetails
+export const eventInput = eventDetails
   .extend({ startsAt: instant, endsAt: instant })
   .refine(({ startsAt, endsAt }) => isEventSpan(startsAt, endsAt), {
     path: ['endsAt'],
@@ -68,6 +69,13 @@ export const eventEndpoints = {
     access: 'member',
     params: byId,
     body: eventInput,
+    limit: { count: 30, seconds: 3600 },
+  },
+  'PATCH /events/:id': {
+    summary: 'Change some fields of an own event. Attendees hear of a new time or place.',
+    access: 'member',
+    params: byId,
+    body: editOf(eventInput),
     limit: { count: 30, seconds: 3600 },
   },
   'POST /events/:id/cancel': {

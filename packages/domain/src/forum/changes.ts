@@ -28,9 +28,11 @@ const topicAndFeed = { outdates: ['GET /threads/*', 'GET /feed'] } as const;
 
 export const forumChanges = {
   'PUT /admin/forum/categories/:id': categories,
+  'PATCH /admin/forum/categories/:id': categories,
   'PUT /admin/forum/category-order': categories,
   'DELETE /admin/forum/categories/:id': categories,
   'PUT /threads/:id': topicAndFeed,
+  'PATCH /threads/:id': topicAndFeed,
   'DELETE /threads/:id': topicAndFeed,
   'PUT /admin/threads/:id/pin': topic,
   'DELETE /admin/threads/:id/pin': topic,
@@ -40,5 +42,6 @@ export const forumChanges = {
   'PUT /threads/:id/upvote': upvote(true),
   'DELETE /threads/:id/upvote': upvote(false),
   'PUT /replies/:id': topic,
+  'PATCH /replies/:id': topic,
   'DELETE /replies/:id': topic,
 } satisfies Changes<typeof forumEndpoints>;

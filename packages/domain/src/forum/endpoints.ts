@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { memberSummary } from '../account/member.ts';
 import type { Endpoints } from '../api/endpoint.ts';
-import { byId, id, instant, optionalText, pageOf, pageQuery, requiredText } from '../api/schemas.ts';
+import { byId, editOf, id, instant, optionalText, pageOf, pageQuery, requiredText } from '../api/schemas.ts';
 import { attachment } from '../attachments/attachment.ts';
 
 export const categoryInput = z.object({ nameDe: requiredText(40), nameEn: requiredText(40) });
@@ -61,6 +61,12 @@ export const forumEndpoints = {
     params: byId,
     body: categoryInput,
   },
+  'PATCH /admin/forum/categories/:id': {
+    summary: 'Rename a category in either language',
+    access: 'moderator',
+    params: byId,
+    body: editOf(categoryInput),
+  },
   'PUT /admin/forum/category-order': {
     summary: 'Put the categories in this order',
     access: 'moderator',
@@ -83,6 +89,13 @@ export const forumEndpoints = {
     access: 'member',
     params: byId,
     body: threadInput,
+    limit: { count: 30, seconds: 3600 },
+  },
+  'PATCH /threads/:id': {
+    summary: 'Change some fields of an own topic',
+    access: 'member',
+    params: byId,
+    body: editOf(threadInput),
     limit: { count: 30, seconds: 3600 },
   },
   'DELETE /threads/:id': {
@@ -114,6 +127,13 @@ export const forumEndpoints = {
     access: 'member',
     params: byId,
     body: replyInput,
+    limit: { count: 120, seconds: 3600 },
+  },
+  'PATCH /replies/:id': {
+    summary: 'Change the text or picture of an own reply',
+    access: 'member',
+    params: byId,
+    body: editOf(replyInput).omit({ threadId: true }),
     limit: { count: 120, seconds: 3600 },
   },
   'DELETE /replies/:id': { summary: 'Delete a reply', access: 'member', params: byId },

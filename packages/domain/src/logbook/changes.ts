@@ -76,7 +76,9 @@ function written(before: Entry[], after: Entry[]) {
 const BLANK = { postId: null, photoUrl: null, livery: null, time: null, airport: null, location: null };
 const NO_WORDS = { place: '', model: '', operator: '', note: '' };
 
-const asEntry = ({ type = null, airline = null, flightNo, ...given }: NewEntry): Entry => ({
+type Given = Omit<NewEntry, 'registration'> & Pick<Entry, 'registration'>;
+
+const asEntry = ({ type = null, airline = null, flightNo, ...given }: Given): Entry => ({
   ...BLANK,
   ...NO_WORDS,
   ...given,
@@ -99,6 +101,11 @@ export const LOGBOOK = {
 } as const satisfies Change<'PUT /logbook/entries'>;
 
 export const logbookChanges = {
+  'POST /logbook/entries': {
+    ...LOGBOOK,
+    shows: ({ body }, { known }) =>
+      written([], body.entries.filter(({ id }) => !known(entries, id)).map(asEntry)),
+  },
   'PUT /logbook/entries': {
     ...LOGBOOK,
     shows: ({ body }, { known }) =>
@@ -106,6 +113,13 @@ export const logbookChanges = {
         body.entries.flatMap(({ id }) => known(entries, id) ?? []),
         body.entries.map(asEntry),
       ),
+  },
+  'PATCH /logbook/entries/:id': {
+    ...LOGBOOK,
+    shows({ params, body }, { known }) {
+      const before = known(entries, params.id);
+      return before ? written([before], [asEntry({ ...before, ...body })]) : [];
+    },
   },
   'DELETE /logbook/entries/:id': {
     ...LOGBOOK,

@@ -6,6 +6,7 @@ import {
   airportCode,
   byId,
   day,
+  editOf,
   id,
   instant,
   optionalText,
@@ -32,6 +33,13 @@ const importBatch = z.object({
   entries: z.array(entryInput.extend({ occurrence: z.int32().min(1).default(1) })).max(MAX_BATCH_ROWS),
 });
 
+const newEntries = {
+  access: 'member',
+  body: z.object({ entries: z.array(entryInput.extend({ id })).min(1).max(MAX_ENTRIES_AT_ONCE) }),
+  maxBodyBytes: MAX_BATCH_BYTES,
+  limit: { count: 600, seconds: 60 },
+} as const;
+
 export type EntriesQuery = z.infer<typeof entriesQuery>;
 export type ImportBatch = z.infer<typeof importBatch>;
 
@@ -43,11 +51,13 @@ export const logbookEndpoints = {
     response: pageOf(entry),
   },
   'GET /logbook/entries/:id': { summary: 'One own entry', access: 'member', params: byId, response: entry },
-  'PUT /logbook/entries': {
-    summary: 'Write or replace log lines',
+  'POST /logbook/entries': { summary: 'Add log lines; one whose id is there stays as it is', ...newEntries },
+  'PUT /logbook/entries': { summary: 'Write or replace log lines', ...newEntries },
+  'PATCH /logbook/entries/:id': {
+    summary: 'Change some fields of a log line',
     access: 'member',
-    body: z.object({ entries: z.array(entryInput.extend({ id })).min(1).max(MAX_ENTRIES_AT_ONCE) }),
-    maxBodyBytes: MAX_BATCH_BYTES,
+    params: byId,
+    body: editOf(entryInput),
     limit: { count: 600, seconds: 60 },
   },
   'DELETE /logbook/entries/:id': { summary: 'Delete a log line', access: 'member', params: byId },

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { language } from '../account/member.ts';
 import type { Endpoints } from '../api/endpoint.ts';
-import { id, pageOf, pageQuery } from '../api/schemas.ts';
-import { notification, notificationSettings } from './notification.ts';
+import { editOf, id, pageOf, pageQuery } from '../api/schemas.ts';
+import { category, notification, notificationSettings } from './notification.ts';
 import { pushDevice } from './push-device.ts';
 
 export const notificationEndpoints = {
@@ -31,6 +31,12 @@ export const notificationEndpoints = {
     summary: 'Set muted categories and night mode',
     access: 'member',
     body: notificationSettings,
+    response: notificationSettings,
+  },
+  'PATCH /notifications/settings': {
+    summary: 'Change some settings. `muted` names the categories to mute (true) or to hear again (false).',
+    access: 'member',
+    body: editOf(notificationSettings).extend({ muted: z.partialRecord(category, z.boolean()).optional() }),
     response: notificationSettings,
   },
   'GET /push/key': {

@@ -5,5 +5,6 @@ const prices = { outdates: ['GET /places/:id/prices'] } as const;
 
 export const placeChanges = {
   'PUT /place-prices/:id': prices,
+  'PATCH /place-prices/:id': prices,
   'DELETE /place-prices/:id': prices,
 } satisfies Changes<typeof placeEndpoints>;

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { defineBroadcast } from '../api/broadcast.ts';
 import type { Endpoints } from '../api/endpoint.ts';
-import { airportCode, byId, id } from '../api/schemas.ts';
+import { airportCode, byId, editOf, id } from '../api/schemas.ts';
 import { memberPrice, place, placeCategory, placeSource, priceInput } from './place.ts';
 
 export const placesRefreshed = defineBroadcast<{ airport: string }>('places.refreshed');
+
+export const notedPrice = priceInput.extend({ placeId: id });
 
 export const placeEndpoints = {
   'GET /places': {
@@ -37,7 +39,14 @@ export const placeEndpoints = {
     summary: 'Note or change a price',
     access: 'member',
     params: byId,
-    body: priceInput.extend({ placeId: id }),
+    body: notedPrice,
+    limit: { count: 60, seconds: 3600 },
+  },
+  'PATCH /place-prices/:id': {
+    summary: 'Change some fields of an own price',
+    access: 'member',
+    params: byId,
+    body: editOf(priceInput),
     limit: { count: 60, seconds: 3600 },
   },
   'DELETE /place-prices/:id': { summary: 'Delete a noted price', access: 'member', params: byId },

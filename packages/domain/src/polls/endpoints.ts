@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { memberSummary } from '../account/member.ts';
 import type { Endpoints } from '../api/endpoint.ts';
-import { byId, id, instant, pageOf, pageQuery, requiredText } from '../api/schemas.ts';
+import { byId, editOf, id, instant, pageOf, pageQuery, requiredText } from '../api/schemas.ts';
 import { MAX_OPTIONS, MIN_OPTIONS } from './limits.ts';
 
 export const pollInput = z.object({
@@ -54,6 +54,13 @@ export const pollEndpoints = {
     body: pollInput,
     limit: { count: 20, seconds: 3600 },
   },
+  'PATCH /polls/:id': {
+    summary: 'Change some fields of an own poll',
+    access: 'member',
+    params: byId,
+    body: editOf(pollInput),
+    limit: { count: 20, seconds: 3600 },
+  },
   'POST /polls/:id/close': { summary: 'Close an own poll now', access: 'member', params: byId },
   'DELETE /polls/:id': { summary: 'Delete an own poll', access: 'member', params: byId },
   'PUT /polls/:id/vote': {
@@ -66,6 +73,10 @@ export const pollEndpoints = {
         .int()
         .min(0)
         .max(MAX_OPTIONS - 1),
+      seen: z
+        .object({ question: z.string(), option: z.string() })
+        .optional()
+        .describe('The words that the voter read. If they have changed since, the answer is `poll_changed`.'),
     }),
     response: poll,
   },

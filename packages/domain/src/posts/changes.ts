@@ -62,6 +62,12 @@ export const postChanges = {
       return [comments.put(comment), countComments(body.postId, before ? 0 : 1)];
     },
   },
+  'PATCH /comments/:id': {
+    ...COMMENT,
+    shows: ({ params, body }, { answer, at }) => [
+      comments.change(params.id, () => answer ?? { ...body, editedAt: at }),
+    ],
+  },
   'DELETE /comments/:id': {
     ...COMMENT,
     shows({ params: { id } }, { known }) {

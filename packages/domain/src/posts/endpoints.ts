@@ -7,6 +7,8 @@ import { comment, post, postDetail, postPlace, postUpload } from './post.ts';
 
 const likeState = z.object({ liked: z.boolean(), likeCount: z.number() });
 
+export const commentInput = z.object({ postId: id, body: requiredText(MAX_COMMENT_LENGTH) });
+
 export const postEndpoints = {
   'PUT /posts/:id': {
     summary: 'Start a post and get its upload URLs; repeat to renew them or to change an unfinished post',
@@ -67,7 +69,15 @@ export const postEndpoints = {
     summary: 'Write or edit a comment',
     access: 'member',
     params: byId,
-    body: z.object({ postId: id, body: requiredText(MAX_COMMENT_LENGTH) }),
+    body: commentInput,
+    response: comment,
+    limit: { count: 30, seconds: 60 },
+  },
+  'PATCH /comments/:id': {
+    summary: 'Change the words of an own comment',
+    access: 'member',
+    params: byId,
+    body: commentInput.pick({ body: true }),
     response: comment,
     limit: { count: 30, seconds: 60 },
   },

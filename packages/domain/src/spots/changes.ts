@@ -1,5 +1,9 @@
+import { regionalAirports } from '../aircraft/regional-airports.ts';
 import type { Changes } from '../api/change.ts';
+import type { ApiRequest } from '../api/client.ts';
 import { defineRecords, inArray, itself, recount } from '../api/records.ts';
+import type { Point } from '../api/schemas.ts';
+import { distanceMetres } from '../geo/sphere.ts';
 import type { spotEndpoints } from './endpoints.ts';
 import type { Spot, SpotSummary } from './spot.ts';
 
@@ -10,6 +14,46 @@ export const spots = defineRecords<ShownSpot>('spots', {
   'GET /spots': inArray({ takes: ({ airport }, { query }) => airport === query.airport }),
   'GET /spots/:id': itself(),
 });
+
+const BLANK = {
+  description: '',
+  accessNotes: '',
+  runways: [],
+  focalMin: null,
+  focalMax: null,
+  ladder: false,
+};
+const UNVISITED = {
+  ratingAvg: null,
+  ratingCount: 0,
+  myStars: null,
+  present: 0,
+  checkedIn: false,
+  friendsPresent: [],
+};
+
+function asSpot(
+  id: string,
+  { position, ...details }: ApiRequest<'PUT /spots/:id'>['body'],
+  creatorId: string,
+) {
+  if (!position) return undefined;
+  const { lat, lng } = position;
+  const distance = (airport: Point) => distanceMetres(airport, position);
+  const { code } = regionalAirports.reduce((a, b) => (distance(a) <= distance(b) ? a : b));
+  const rest = { closed: false, closedReason: null, photo: null, goodLight: [] };
+  return {
+    ...BLANK,
+    ...UNVISITED,
+    ...details,
+    ...rest,
+    id,
+    creatorId,
+    lat,
+    lng,
+    airport: code,
+  } satisfies Spot;
+}
 
 /** Lists do not say where the member is, so their count follows what the spot's own page said. */
 const withCheckIn = ({ id, present, checkedIn: was = false }: ShownSpot, checkedIn: boolean) =>
@@ -39,8 +83,21 @@ const answered = {
 };
 
 export const spotChanges = {
-  'PUT /spots/:id': answered,
-  'DELETE /spots/:id': { outdates, shows: ({ params }) => [spots.remove(params.id)] },
+  'PUT /spots/:id': {
+    ...QUEUED,
+    shows({ params, body }, { answer, me }) {
+      const spot = answer ?? asSpot(params.id, body, me.id);
+      return spot ? [spots.put(spot)] : [];
+    },
+  },
+  'PATCH /spots/:id': {
+    ...QUEUED,
+    shows: ({ params, body: { position, photoId, ...details } = {} }, { answer }) => [
+      spots.change(params.id, () => ({ ...details, ...position, ...(photoId === null && { photo: null }) })),
+      spots.refresh(answer),
+    ],
+  },
+  'DELETE /spots/:id': { ...QUEUED, shows: ({ params }) => [spots.remove(params.id)] },
   'POST /spots/import': { outdates },
   'PUT /spots/:id/closure': answered,
   'DELETE /spots/:id/closure': answered,

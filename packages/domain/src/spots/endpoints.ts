@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoints } from '../api/endpoint.ts';
-import { airportCode, byId, day, instant, point, queryNumber, requiredText } from '../api/schemas.ts';
+import { airportCode, byId, day, editOf, instant, point, queryNumber, requiredText } from '../api/schemas.ts';
 import { advice } from './forecast/advice.ts';
 import { dayPlan } from './forecast/day-plan.ts';
 import { runwayHabits } from './forecast/habits.ts';
@@ -32,6 +32,14 @@ export const spotEndpoints = {
     access: 'member',
     params: byId,
     body: spotInput,
+    response: spot,
+    limit: { count: 60, seconds: 3600 },
+  },
+  'PATCH /spots/:id': {
+    summary: 'Change some fields of a spot. Moderators may move it.',
+    access: 'member',
+    params: byId,
+    body: editOf(spotInput),
     response: spot,
     limit: { count: 60, seconds: 3600 },
   },

@@ -18,5 +18,6 @@ export const streamChanges = {
   'PUT /streams/:id/reminder': reminder(true),
   'DELETE /streams/:id/reminder': reminder(false),
   'PUT /admin/streams/:id': schedule,
+  'PATCH /admin/streams/:id': schedule,
   'DELETE /admin/streams/:id': schedule,
 } satisfies Changes<typeof streamEndpoints>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoints } from '../api/endpoint.ts';
-import { byId, id, instant, requiredText } from '../api/schemas.ts';
+import { byId, editOf, id, instant, requiredText } from '../api/schemas.ts';
 import { readVideoId } from './video-id.ts';
 
 export const streamState = z.enum(['scheduled', 'live', 'ended']);
@@ -44,6 +44,12 @@ export const streamEndpoints = {
     access: 'admin',
     params: byId,
     body: streamInput,
+  },
+  'PATCH /admin/streams/:id': {
+    summary: 'Change some fields of a stream',
+    access: 'admin',
+    params: byId,
+    body: editOf(streamInput),
   },
   'DELETE /admin/streams/:id': { summary: 'Take a stream off the schedule', access: 'admin', params: byId },
 } satisfies Endpoints;

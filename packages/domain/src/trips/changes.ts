@@ -15,5 +15,6 @@ const outdates = [
 
 export const tripChanges = {
   'PUT /trips/:id': { outdates, shows: (_, { answer }) => [trips.refresh(answer)] },
+  'PATCH /trips/:id': { outdates, shows: (_, { answer }) => [trips.refresh(answer)] },
   'DELETE /trips/:id': { outdates, shows: ({ params }) => [trips.remove(params.id)] },
 } satisfies Changes<typeof tripEndpoints>;

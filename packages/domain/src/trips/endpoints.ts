@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoints } from '../api/endpoint.ts';
-import { byId, day, id, pageOf, pageQuery, queryFlag } from '../api/schemas.ts';
+import { byId, day, editOf, id, pageOf, pageQuery, queryFlag } from '../api/schemas.ts';
 import { attachment } from '../attachments/attachment.ts';
 import { trip, tripInput } from './trip.ts';
 
@@ -38,6 +38,14 @@ export const tripEndpoints = {
     access: 'member',
     params: byId,
     body: tripInput,
+    response: trip,
+    limit: { count: 60, seconds: 3600 },
+  },
+  'PATCH /trips/:id': {
+    summary: 'Change some fields of an own flight',
+    access: 'member',
+    params: byId,
+    body: editOf(tripInput),
     response: trip,
     limit: { count: 60, seconds: 3600 },
   },

@@ -16,7 +16,7 @@ function ProfileForm({ me: { displayName, bio } }: { me: Me }) {
   const common = useCommonTexts();
   const form = useForm(profileChange, {
     defaultValues: { displayName, bio },
-    async onSubmit(body) {
+    async onSubmit(_, body) {
       await write('PATCH /me', { body });
       exit.back('/profile');
     },

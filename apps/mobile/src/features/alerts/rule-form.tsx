@@ -4,7 +4,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { AirportsPicker } from '@/features/aircraft';
 import { askForPush } from '@/features/notifications';
 import { ForesightNote } from '@/features/sightings';
-import { useApiMutation } from '@/platform/data/queries';
+import { saveRecord, useApiMutation } from '@/platform/data/queries';
 import { toast } from '@/platform/device/toast';
 import { errorCode } from '@/platform/language/error-text';
 import { IconButton } from '@/ui/controls/icon-button';
@@ -37,16 +37,17 @@ export function RuleForm({ id, initial, stored }: RuleFormProps) {
   const exit = useExit();
   const common = useCommonTexts();
   const nightEnd = useNightEnd();
-  const save = useApiMutation('PUT /alerts/rules/:id', {
-    onError: (error) => errorCode(error) === 'rule_limit' && offerPremium(),
-  });
+  const save = saveRecord('/alerts/rules/:id', id, !!stored);
   const remove = useApiMutation('DELETE /alerts/rules/:id', {
     onSuccess: () => exit.back('/alerts'),
   });
   const form = useForm(ruleInput, {
     defaultValues: initial,
-    async onSubmit(body) {
-      await save.mutateAsync({ params: { id }, body });
+    async onSubmit(body, changed) {
+      await save(body, changed).catch((error: unknown) => {
+        if (errorCode(error) === 'rule_limit') void offerPremium();
+        throw error;
+      });
       const created = nightEnd && !body.wakeMe ? t('createdAtNight', { time: nightEnd }) : t('created');
       toast.success(stored ? common('saved') : created);
       exit.back('/alerts');

@@ -9,7 +9,7 @@ import { Labelled, type LabelProps } from '@/ui/forms/input';
 import { HStack, VStack } from '@/ui/layout/stack';
 import { Photo } from '@/ui/pictures/photo';
 import { useCommonTexts } from '@/ui/texts';
-import type { Purpose } from './keep-attachment';
+import type { Attachable, Purpose } from './keep-attachment';
 import { LocalPicture } from './local-picture';
 import { useTexts } from './texts';
 import { UploadStatus } from './upload-status';
@@ -19,20 +19,26 @@ interface AttachmentFieldProps extends LabelProps {
   purpose: Purpose;
   value: Pick<Attachment, 'baseUrl' | 'thumbhash'> | null;
   onChange: (attachment: Attachment | null) => void;
-  /** So that the form can hold its save button while the file is on its way. */
-  onBusyChange?: (busy: boolean) => void;
+  /** Names the file for as long as it is on its way. */
+  onUnsentChange?: (file: Attachable | undefined) => void;
 }
 
 const THUMBNAIL = { width: 96, height: 72 };
 
-export function AttachmentField({ purpose, value, onChange, onBusyChange, ...label }: AttachmentFieldProps) {
+export function AttachmentField({
+  purpose,
+  value,
+  onChange,
+  onUnsentChange,
+  ...label
+}: AttachmentFieldProps) {
   const t = useTexts();
   const common = useCommonTexts();
-  const { busy, preview, item, pick, cancel } = useAttachment(purpose, onChange);
-  const reportBusy = useEffectEvent((isBusy: boolean) => onBusyChange?.(isBusy));
+  const { busy, file, preview, item, pick, cancel } = useAttachment(purpose, onChange);
+  const report = useEffectEvent((unsent?: Attachable) => onUnsentChange?.(unsent));
   useEffect(() => {
-    reportBusy(busy);
-  }, [busy]);
+    report(file);
+  }, [file]);
 
   return (
     <Labelled {...label}>

@@ -6,3 +6,4 @@ export { useImageField } from './use-image-field';
 export { AttachmentView } from './view/attachment-view';
 export { Carousel } from './view/carousel';
 export { openViewer } from './view/open-viewer';
+export type { Attachable } from './keep-attachment';

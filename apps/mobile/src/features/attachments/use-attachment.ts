@@ -9,8 +9,8 @@ import { attachmentUpload, pickAttachment, type Attachable, type Purpose } from 
 
 /** Picks and uploads one file for a form, and calls `onReady` once it is processed. Leaving the form cancels it. */
 export function useAttachment(purpose: Purpose, onReady: (attachment: Attachment) => void) {
-  const [current, setCurrent] = useState<{ id: string; preview?: Previewable }>();
-  const id = current?.id;
+  const [current, setCurrent] = useState<{ file: Attachable; preview?: Previewable }>();
+  const id = current?.file.id;
   const [item] = useOutbox(`attachment:${id}`);
 
   const finish = useEffectEvent((attachment: Attachment) => {
@@ -34,7 +34,7 @@ export function useAttachment(purpose: Purpose, onReady: (attachment: Attachment
   }, [id]);
 
   async function upload(file: Attachable, preview?: Previewable) {
-    setCurrent({ id: file.id, preview });
+    setCurrent({ file, preview });
     try {
       await enqueue({
         id: file.id,
@@ -50,6 +50,7 @@ export function useAttachment(purpose: Purpose, onReady: (attachment: Attachment
   return {
     /** True from the pick until the file is ready or cancelled. A form should not be sent meanwhile. */
     busy: current !== undefined,
+    file: current?.file,
     preview: current?.preview,
     item,
     upload,

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import type { Bound } from '@/ui/forms/field';
 import { AttachmentField } from './attachment-field';
-import type { Purpose } from './keep-attachment';
+import type { Attachable, Purpose } from './keep-attachment';
 
 interface ImageFieldOptions<Values extends FieldValues> extends Bound<Values> {
   purpose: Purpose;
@@ -11,18 +11,18 @@ interface ImageFieldOptions<Values extends FieldValues> extends Bound<Values> {
   initial: Attachment | null | undefined;
 }
 
-/** A form's picture, whose id is the value of `name`. Hold the save button while it is `uploading`. */
+/** A form's picture, whose id is the value of `name`. Hold the save button while it is `uploading`, or send the `unsent` file later. */
 export function useImageField<Values extends FieldValues>(options: ImageFieldOptions<Values>) {
   const { control, name, initial = null, ...props } = options;
   const { onChange } = useController({ control, name }).field;
   const [image, setImage] = useState(initial);
-  const [uploading, setUploading] = useState(false);
+  const [unsent, setUnsent] = useState<Attachable>();
 
   function change(picked: Attachment | null) {
     setImage(picked);
     onChange(picked?.id ?? null);
   }
 
-  const field = <AttachmentField {...props} value={image} onChange={change} onBusyChange={setUploading} />;
-  return { field, uploading };
+  const field = <AttachmentField {...props} value={image} onChange={change} onUnsentChange={setUnsent} />;
+  return { field, unsent, uploading: !!unsent };
 }

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useImageField } from '@/features/attachments';
 import { newId } from '@/platform/data/new-id';
-import { useApiMutation, useApiQuery } from '@/platform/data/queries';
+import { saveRecord, useApiMutation, useApiQuery } from '@/platform/data/queries';
 import { IconButton } from '@/ui/controls/icon-button';
 import { SwitchField, TextField } from '@/ui/forms/field';
 import { useForm } from '@/ui/forms/form';
@@ -22,11 +22,11 @@ function AdSheet({ ad, onClose }: { ad: HouseAd; onClose: () => void }) {
   const t = useAdminTexts();
   const params = { id: ad.id };
   const isNew = ad.title === '';
-  const save = useApiMutation('PUT /admin/ads/:id', { onSuccess: onClose, onError: false });
+  const save = saveRecord('/admin/ads/:id', ad.id, !isNew);
   const remove = useApiMutation('DELETE /admin/ads/:id', { onSuccess: onClose });
   const form = useForm(houseAdInput, {
     defaultValues: ad,
-    onSubmit: (body) => save.mutateAsync({ params, body }),
+    onSubmit: (body, changed) => save(body, changed).then(onClose),
   });
   const { control } = form;
   const image = useImageField({

@@ -1,6 +1,8 @@
+import { conversations } from '@spotter/domain/chat/changes';
 import type { Conversation } from '@spotter/domain/chat/endpoints';
 import { useLocalSearchParams } from 'expo-router';
-import { useApiMutation, useApiQuery } from '@/platform/data/queries';
+import { useApiMutation, useApiQuery, useCutOff, useKnown } from '@/platform/data/queries';
+import { isGone } from '@/platform/language/error-text';
 import { Button } from '@/ui/controls/button';
 import { Screen } from '@/ui/layout/screen';
 import { HStack, VStack } from '@/ui/layout/stack';
@@ -34,11 +36,11 @@ function RequestAnswer({ conversation }: { conversation: Conversation }) {
   );
 }
 
-function Footer({ conversation }: { conversation: Conversation }) {
+function Footer({ id, conversation }: { id: string; conversation?: Conversation }) {
   const t = useTexts();
-  const { id, kind, peer, isRequest } = conversation;
-  if (kind === 'direct' && !peer) return <Notice text={t('peerGone')} />;
-  return isRequest ? <RequestAnswer conversation={conversation} /> : <MessageInput conversationId={id} />;
+  if (conversation?.kind === 'direct' && !conversation.peer) return <Notice text={t('peerGone')} />;
+  if (conversation?.isRequest) return <RequestAnswer conversation={conversation} />;
+  return <MessageInput to={{ conversationId: id }} />;
 }
 
 export function ConversationScreen() {
@@ -46,8 +48,10 @@ export function ConversationScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery('GET /conversations/:id', { params: { id } }, { staleTime: 0 });
   const typistId = useTypists((typists) => typists[id]?.memberId);
-  const conversation = query.data;
-  if (!conversation) {
+  const listed = useKnown(conversations, id);
+  const isCutOff = useCutOff(query);
+  const conversation = query.data ?? (listed && { ...listed, members: [] });
+  if (isGone(query.error) || (!conversation && !isCutOff)) {
     return (
       <Screen title={t('chat')}>
         <StateView query={query}>{() => null}</StateView>
@@ -55,16 +59,16 @@ export function ConversationScreen() {
     );
   }
 
-  const { kind, peer, members } = conversation;
+  const { kind, peer, members = [] } = conversation ?? {};
   const typist = [peer, ...members].find((member) => member?.id === typistId && typistId);
-  const size = kind === 'direct' ? undefined : t('members', { count: members.length });
+  const size = query.data && kind !== 'direct' ? t('members', { count: members.length }) : undefined;
   return (
     <Screen
-      title={nameOf(conversation)}
+      title={conversation ? nameOf(conversation) : t('chat')}
       subtitle={typist ? t(peer ? 'peerTyping' : 'typing', { name: typist.displayName }) : size}
       scroll={false}
-      actions={<ConversationMenu conversation={conversation} />}
-      footer={<Footer conversation={conversation} />}
+      actions={conversation && <ConversationMenu conversation={conversation} />}
+      footer={<Footer id={id} conversation={conversation} />}
     >
       <MessageList conversationId={id} showsAuthors={kind !== 'direct'} />
     </Screen>

@@ -62,7 +62,7 @@ export function ConversationsScreen() {
 
   function choose(id: string) {
     close();
-    open.mutate({ params: { id } });
+    open.mutate(id);
   }
 
   return (

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useFriends } from '@/features/friends';
 import { newId } from '@/platform/data/new-id';
-import { useApiMutation } from '@/platform/data/queries';
+import { saveRecord } from '@/platform/data/queries';
 import { CheckMark } from '@/ui/controls/check-mark';
 import { TextField } from '@/ui/forms/field';
 import { useForm } from '@/ui/forms/form';
@@ -26,11 +26,11 @@ export function GroupSheet({ group, onClose }: GroupSheetProps) {
   const candidates = (useFriends().data ?? []).filter(
     (other) => other.friendship === 'friends' && !group?.members.some((member) => member.id === other.id),
   );
-  const save = useApiMutation('PUT /groups/:id', { onError: false });
+  const save = saveRecord('/groups/:id', id, !!group);
   const form = useForm(groupInput, {
     defaultValues: { title: group?.title ?? '', add: [] },
-    async onSubmit(body) {
-      await save.mutateAsync({ params: { id }, body });
+    async onSubmit(body, changed) {
+      await save(body, changed);
       onClose();
       if (!group) router.push(`/chat/${id}`);
     },

@@ -5,12 +5,16 @@ import { useTexts } from './texts';
 
 export type Draft = Partial<Omit<MessageInput, 'conversationId'>>;
 
-/** `preview` stands for the message while it waits.  */
-export function sendMessage(conversationId: string, draft: Draft, preview: string, upload?: Upload) {
+/** A conversation, or a member whose conversation this device does not know yet. */
+export type Addressee = { conversationId: string } | { recipientId: string };
+
+export const idOf = (to: Addressee) => ('conversationId' in to ? to.conversationId : to.recipientId);
+
+/** `preview` stands for the message while it waits. */
+export function sendMessage(to: Addressee, draft: Draft, preview: string, upload?: Upload) {
   const id = newId();
-  return queueWrite(
-    'PUT /messages/:id',
-    { params: { id }, body: { conversationId, ...draft } },
-    { id, uploads: upload && [upload], label: useTexts.translate('message'), meta: preview },
-  );
+  const options = { id, uploads: upload && [upload], label: useTexts.translate('message'), meta: preview };
+  return 'conversationId' in to
+    ? queueWrite('PUT /messages/:id', { params: { id }, body: { ...to, ...draft } }, options)
+    : queueWrite('PUT /direct-messages/:id', { params: { id }, body: { ...to, ...draft } }, options);
 }

@@ -29,7 +29,10 @@ export default function ShareSheet({
   function sendTo(id: string) {
     onClose();
     const open = { label: t('open'), onPress: () => router.push(`/chat/${id}`) };
-    sendMessage(id, { link, body: title }, title).then(() => toast.success(t('shared'), open), toast.error);
+    sendMessage({ conversationId: id }, { link, body: title }, title).then(
+      () => toast.success(t('shared'), open),
+      toast.error,
+    );
   }
 
   return (

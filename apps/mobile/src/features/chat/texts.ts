@@ -4,6 +4,7 @@ import { defineTexts } from '@/platform/language/texts';
 
 export const useTexts = defineTexts('chat', {
   de: {
+    writeAhead: 'Schreib schon mal. Deine Nachricht geht raus, sobald du Netz hast.',
     chat: 'Chat',
     empty: 'Noch keine Unterhaltung. Schreib jemandem, mit dem du am Zaun stehst.',
     newChat: 'Neuer Chat',
@@ -69,6 +70,7 @@ export const useTexts = defineTexts('chat', {
     open: 'Öffnen',
   },
   en: {
+    writeAhead: 'Go ahead and write. Your message leaves once you have a signal.',
     chat: 'Chat',
     empty: 'No conversations yet. Write to someone you share the fence with.',
     newChat: 'New chat',

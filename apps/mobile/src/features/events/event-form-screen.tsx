@@ -8,7 +8,7 @@ import { useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { sendMessage } from '@/features/chat';
 import { newId } from '@/platform/data/new-id';
-import { useApiMutation, useApiQueryToEdit } from '@/platform/data/queries';
+import { saveRecord, useApiQueryToEdit } from '@/platform/data/queries';
 import { useMe } from '@/platform/session/me';
 import { Button } from '@/ui/controls/button';
 import { IconButton } from '@/ui/controls/icon-button';
@@ -50,12 +50,13 @@ function EventForm({ event }: { event?: CommunityEvent }) {
   const { homeAirport } = useMe();
   const [id] = useState(() => event?.id ?? newId());
   const [picking, setPicking] = useState(false);
-  const save = useApiMutation('PUT /events/:id', { onError: false });
+  const save = saveRecord('/events/:id', id, !!event);
   const form = useForm(fields, {
     defaultValues: valuesOf(event),
-    async onSubmit(body) {
-      await save.mutateAsync({ params: { id }, body });
-      if (chat) await sendMessage(chat, { link: `/event/${id}`, body: body.title }, body.title);
+    async onSubmit(body, changed) {
+      await save(body, changed);
+      if (chat)
+        await sendMessage({ conversationId: chat }, { link: `/event/${id}`, body: body.title }, body.title);
       if (event) exit.back(`/event/${id}`);
       else exit.to(`/event/${id}`);
     },

@@ -5,7 +5,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { newId } from '@/platform/data/new-id';
-import { useApiMutation, useApiQuery } from '@/platform/data/queries';
+import { saveRecord, useApiMutation, useApiQuery } from '@/platform/data/queries';
 import { useLanguage } from '@/platform/language/texts';
 import { IconButton } from '@/ui/controls/icon-button';
 import { TextField } from '@/ui/forms/field';
@@ -27,13 +27,10 @@ function CategorySheet({
   onClose: () => void;
 }) {
   const t = useTexts();
-  const save = useApiMutation('PUT /admin/forum/categories/:id', {
-    onSuccess: onClose,
-    onError: false,
-  });
+  const save = saveRecord('/admin/forum/categories/:id', id, names.nameDe !== '');
   const form = useForm(categoryInput, {
     defaultValues: names,
-    onSubmit: (body) => save.mutateAsync({ params: { id }, body }),
+    onSubmit: (body, changed) => save(body, changed).then(onClose),
   });
   return (
     <FormSheet form={form} title={t('category')} onClose={onClose}>

@@ -2,7 +2,7 @@ import { replyInput, type Reply } from '@spotter/domain/forum/endpoints';
 import { useState } from 'react';
 import { useImageField } from '@/features/attachments';
 import { newId } from '@/platform/data/new-id';
-import { useApiMutation } from '@/platform/data/queries';
+import { saveRecord } from '@/platform/data/queries';
 import { toast } from '@/platform/device/toast';
 import { TextField } from '@/ui/forms/field';
 import { useForm } from '@/ui/forms/form';
@@ -22,11 +22,11 @@ export function ReplySheet({
   const t = useTexts();
   const common = useCommonTexts();
   const [id] = useState(() => reply?.id ?? newId());
-  const save = useApiMutation('PUT /replies/:id', { onError: false });
+  const save = saveRecord('/replies/:id', id, !!reply);
   const form = useForm(replyInput, {
     defaultValues: { threadId, body: reply?.body ?? '', imageId: reply?.image?.id ?? null },
-    async onSubmit(body) {
-      await save.mutateAsync({ params: { id }, body });
+    async onSubmit(body, changed) {
+      await save(body, changed);
       onClose();
       toast.success(reply ? common('saved') : t('replySent'));
     },

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useImageField } from '@/features/attachments';
 import { newId } from '@/platform/data/new-id';
-import { useApiMutation, useApiQueryToEdit } from '@/platform/data/queries';
+import { saveRecord, useApiQueryToEdit } from '@/platform/data/queries';
 import { Chip, ChipRow } from '@/ui/controls/chip';
 import { TextField } from '@/ui/forms/field';
 import { SubmitButton, useDiscardGuard, useForm } from '@/ui/forms/form';
@@ -22,7 +22,7 @@ function ThreadForm({ thread, categoryId }: { thread?: Thread; categoryId?: stri
   const common = useCommonTexts();
   const categories = useCategories();
   const [id] = useState(() => thread?.id ?? newId());
-  const save = useApiMutation('PUT /threads/:id', { onError: false });
+  const save = saveRecord('/threads/:id', id, !!thread);
   const form = useForm(threadInput, {
     defaultValues: {
       categoryId,
@@ -30,8 +30,8 @@ function ThreadForm({ thread, categoryId }: { thread?: Thread; categoryId?: stri
       body: thread?.body ?? '',
       imageId: thread?.image?.id ?? null,
     },
-    async onSubmit(body) {
-      await save.mutateAsync({ params: { id }, body });
+    async onSubmit(body, changed) {
+      await save(body, changed);
       if (thread) exit.back(`/thread/${id}`);
       else exit.to(`/thread/${id}`);
     },

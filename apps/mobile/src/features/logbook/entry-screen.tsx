@@ -18,24 +18,24 @@ import { Notice } from '@/ui/status/notice';
 import { useCommonTexts } from '@/ui/texts';
 import { entryLink } from './entry-row';
 import { LocationField } from './location-field';
-import { deleteEntry, saveEntries } from './queries';
+import { deleteEntry, editEntry } from './queries';
 import { SightingFields } from './sighting-fields';
 import { useTexts } from './texts';
 
 function EntryForm({ entry }: { entry: NewEntry }) {
   const t = useTexts();
   const common = useCommonTexts();
-  const { id, registration, place = '', model = '', operator = '' } = entry;
+  const { id, registration, place, model, operator } = entry;
   const form = useForm(entryInput, {
     defaultValues: entry,
-    async onSubmit(values) {
+    async onSubmit(_, changed) {
       // A code takes the place of the file's words.
       const words = {
-        place: values.airport ? '' : place,
-        model: values.type ? '' : model,
-        operator: values.airline ? '' : operator,
+        ...(changed.airport && { place: '' }),
+        ...(changed.type && { model: '' }),
+        ...(changed.airline && { operator: '' }),
       };
-      await saveEntries([{ ...values, ...words, id }]);
+      if (Object.keys(changed).length > 0) await editEntry(id, { ...changed, ...words });
       goBack('/logbook');
     },
   });

@@ -58,7 +58,7 @@ export function LoungeScreen() {
       title={t('lounge')}
       subtitle={lounge.open ? t('openUntil', { time: format.time(lounge.closesAt) }) : t('preview')}
       scroll={false}
-      footer={panel === 'chat' && <MessageInput conversationId={LOUNGE_ID} />}
+      footer={panel === 'chat' && <MessageInput to={{ conversationId: LOUNGE_ID }} />}
     >
       <FollowShow />
       <VStack gap="none" style={{ paddingHorizontal: space.gutter, paddingBottom: space.sm }}>

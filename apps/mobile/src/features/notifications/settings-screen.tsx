@@ -1,16 +1,17 @@
-import { patchOf } from '@spotter/domain/api/records';
+import type { SettingsEdit } from '@spotter/domain/notifications/changes';
 import {
   category,
   notificationSettings,
   type NotificationSettings,
 } from '@spotter/domain/notifications/notification';
-import { useMutation } from '@tanstack/react-query';
 import Moon from 'lucide-react-native/icons/moon';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState } from 'react';
-import { invalidate, learn, useApiQuery, write } from '@/platform/data/queries';
+import { changedFields } from '@/platform/data/changed-fields';
+import { useApiQuery } from '@/platform/data/queries';
 import { toast } from '@/platform/device/toast';
 import { textOfCode } from '@/platform/language/error-text';
+import { queueWrite } from '@/platform/outbox';
 import { Switch } from '@/ui/controls/switch';
 import { DateInput } from '@/ui/dates/date-input';
 import { Card } from '@/ui/layout/card';
@@ -24,9 +25,11 @@ import { CATEGORY_ICONS } from './categories';
 import { useTexts } from './texts';
 import { usePush } from './use-push';
 
+type Night = Pick<NotificationSettings, 'nightStart' | 'nightEnd'>;
+
 interface Editing {
   settings: NotificationSettings;
-  change: (part: Partial<NotificationSettings>) => void;
+  change: (part: SettingsEdit) => void;
 }
 
 function ThisDevice() {
@@ -52,14 +55,14 @@ function ThisDevice() {
 function NightWindow({ settings, change }: Editing) {
   const t = useTexts();
   // A time that is half typed stays here until it is one that can be saved.
-  const [typed, setTyped] = useState<Partial<NotificationSettings>>({});
+  const [typed, setTyped] = useState<Partial<Night>>({});
   const { nightStart, nightEnd } = { ...settings, ...typed };
 
-  function type(part: Partial<NotificationSettings>) {
+  function type(part: Partial<Night>) {
     const times = { nightStart, nightEnd, ...part };
     const valid = notificationSettings.safeParse({ ...settings, ...times }).success;
     setTyped(valid ? {} : times);
-    if (valid) change(times);
+    if (valid) change(changedFields(settings, times));
   }
 
   return (
@@ -99,9 +102,7 @@ function Categories({ settings: { muted }, change }: Editing) {
               <Switch
                 label={t(name)}
                 value={!muted.includes(name)}
-                onChange={(on) =>
-                  change({ muted: on ? muted.filter((other) => other !== name) : [...muted, name] })
-                }
+                onChange={(on) => change({ muted: { [name]: !on } })}
               />
             }
           />
@@ -114,44 +115,33 @@ function Categories({ settings: { muted }, change }: Editing) {
 export function NotificationSettingsScreen() {
   const t = useTexts();
   const query = useApiQuery('GET /notifications/settings');
-  const save = useMutation({
-    // Quick taps are sent in turn, so that the last one holds.
-    scope: { id: 'notification settings' },
-    mutationFn: (body: NotificationSettings) => write('PUT /notifications/settings', { body }),
-    onMutate: (body) => learn(patchOf('GET /notifications/settings', () => body)),
-    onError(error) {
-      toast.error(error);
-      void invalidate('GET /notifications/settings');
-    },
-  });
+  const change: Editing['change'] = (body) =>
+    queueWrite('PATCH /notifications/settings', { body }, { label: t('settings') }).catch(toast.error);
 
   return (
     <Screen title={t('settings')} width="form">
       <ThisDevice />
       <StateView query={query}>
-        {(settings) => {
-          const change: Editing['change'] = (part) => save.mutate({ ...settings, ...part });
-          return (
-            <>
-              <Card list>
-                <Row
-                  icon={Moon}
-                  title={t('night')}
-                  subtitle={t('nightHint')}
-                  action={
-                    <Switch
-                      label={t('night')}
-                      value={settings.nightMode}
-                      onChange={(nightMode) => change({ nightMode })}
-                    />
-                  }
-                />
-              </Card>
-              {settings.nightMode && <NightWindow settings={settings} change={change} />}
-              <Categories settings={settings} change={change} />
-            </>
-          );
-        }}
+        {(settings) => (
+          <>
+            <Card list>
+              <Row
+                icon={Moon}
+                title={t('night')}
+                subtitle={t('nightHint')}
+                action={
+                  <Switch
+                    label={t('night')}
+                    value={settings.nightMode}
+                    onChange={(nightMode) => change({ nightMode })}
+                  />
+                }
+              />
+            </Card>
+            {settings.nightMode && <NightWindow settings={settings} change={change} />}
+            <Categories settings={settings} change={change} />
+          </>
+        )}
       </StateView>
     </Screen>
   );

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useMapFocus } from '@/features/map';
 import { reportItem } from '@/features/moderation';
 import { newId } from '@/platform/data/new-id';
-import { useApiMutation, useApiQuery, write } from '@/platform/data/queries';
+import { saveRecord, useApiMutation, useApiQuery } from '@/platform/data/queries';
 import { useFormat } from '@/platform/language/format';
 import { useMe } from '@/platform/session/me';
 import { Button } from '@/ui/controls/button';
@@ -33,17 +33,14 @@ function PriceSheet({ placeId, currency, price, onClose }: PriceSheetProps) {
   const t = useTexts();
   const format = useFormat();
   const [id] = useState(() => price?.id ?? newId());
+  const save = saveRecord('/place-prices/:id', id, !!price);
   const form = useForm(typedPrice, {
     defaultValues: {
       label: price?.label ?? '',
       cents: price ? format.number(price.cents / 100, 2) : '',
       currency,
     },
-    async onSubmit(values) {
-      await write('PUT /place-prices/:id', { params: { id }, body: { ...values, placeId } });
-
-      onClose();
-    },
+    onSubmit: (values, changed) => save({ ...values, placeId }, changed).then(onClose),
   });
   const { control } = form;
   return (

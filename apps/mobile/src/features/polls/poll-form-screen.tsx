@@ -7,7 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { newId } from '@/platform/data/new-id';
-import { useApiMutation, useApiQueryToEdit } from '@/platform/data/queries';
+import { saveRecord, useApiQueryToEdit } from '@/platform/data/queries';
 import { Button } from '@/ui/controls/button';
 import { IconButton } from '@/ui/controls/icon-button';
 import { DateTimeFields, dayAndTime, dayAndTimeOf } from '@/ui/dates/date-time-fields';
@@ -33,11 +33,11 @@ function PollForm({ poll }: { poll?: Poll }) {
   const exit = useExit();
   const common = useCommonTexts();
   const [id] = useState(() => poll?.id ?? newId());
-  const save = useApiMutation('PUT /polls/:id', { onError: false });
+  const save = saveRecord('/polls/:id', id, !!poll);
   const form = useForm(fields, {
     defaultValues: valuesOf(poll),
-    async onSubmit(body) {
-      await save.mutateAsync({ params: { id }, body });
+    async onSubmit(body, changed) {
+      await save(body, changed);
       exit.back('/polls');
     },
   });

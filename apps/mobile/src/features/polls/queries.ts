@@ -10,7 +10,7 @@ export function useLiveResults(id: string) {
   useBroadcast(pollChanged, (change) => change.id === id && learn(polls.refresh(change)), 'community');
 }
 
-export const vote = ({ id, question }: Poll, option: number) =>
-  queueWrite('PUT /polls/:id/vote', { params: { id }, body: { option } }, { label: question }).catch(
-    toast.error,
-  );
+export function vote({ id, question, options }: Poll, option: number) {
+  const body = { option, seen: { question, option: options[option] ?? '' } };
+  queueWrite('PUT /polls/:id/vote', { params: { id }, body }, { label: question }).catch(toast.error);
+}

@@ -46,12 +46,14 @@ export const useTexts = defineTexts('polls', {
 defineErrorTexts({
   de: {
     poll_closed: 'Diese Umfrage ist beendet.',
+    poll_changed: 'Die Umfrage wurde inzwischen geändert. Lies sie noch einmal und stimme neu ab.',
     poll_has_votes: 'Nach der ersten Stimme kannst du nur noch das Ende ändern.',
     option_twice: 'Diese Antwort gibt es schon.',
     bad_closing_time: `Das Ende muss in den nächsten ${MAX_POLL_DAYS} Tagen liegen.`,
   },
   en: {
     poll_closed: 'This poll has closed.',
+    poll_changed: 'The poll has been changed since. Read it again and vote anew.',
     poll_has_votes: 'After the first vote you can only change the closing time.',
     option_twice: 'This option is there already.',
     bad_closing_time: `The poll must close within the next ${MAX_POLL_DAYS} days.`,

@@ -10,8 +10,14 @@ export interface UnsentComment {
 
 const named = (body: string) => ({ label: body.slice(0, 60) });
 
-export const sendComment = (postId: string, body: string, id = newId()) =>
-  queueWrite('PUT /comments/:id', { params: { id }, body: { postId, body } }, named(body));
+export const sendComment = (postId: string, body: string, editedId?: string) =>
+  editedId
+    ? queueWrite(
+        'PATCH /comments/:id',
+        { params: { id: editedId }, body: { body } },
+        { ...named(body), meta: postId },
+      )
+    : queueWrite('PUT /comments/:id', { params: { id: newId() }, body: { postId, body } }, named(body));
 
 export const deleteComment = ({ id, body }: Comment) =>
   queueWrite('DELETE /comments/:id', { params: { id } }, named(body));
@@ -20,6 +26,8 @@ export const deleteComment = ({ id, body }: Comment) =>
 export const useUnsentComments = (postId: string) =>
   useOutbox('comments').flatMap((item): UnsentComment[] => {
     const { call } = item;
-    if (call?.key !== 'PUT /comments/:id' || call.request.body.postId !== postId) return [];
-    return [{ id: call.request.params.id, body: call.request.body.body, item }];
+    const isHere =
+      (call?.key === 'PUT /comments/:id' && call.request.body.postId === postId) ||
+      (call?.key === 'PATCH /comments/:id' && item.meta === postId);
+    return isHere ? [{ id: call.request.params.id, body: call.request.body.body, item }] : [];
   });

@@ -5,10 +5,11 @@ import { MAX_FIX_METRES, spotDetails, type Spot } from '@spotter/domain/spots/sp
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
-import { useImageField } from '@/features/attachments';
+import { attachmentUpload, useImageField, type Attachable } from '@/features/attachments';
 import { newId } from '@/platform/data/new-id';
-import { useApiQuery, useApiQueryToEdit, write } from '@/platform/data/queries';
+import { useApiQuery, useApiQueryToEdit } from '@/platform/data/queries';
 import { useLocation } from '@/platform/location';
+import { queueWrite, submitWrite } from '@/platform/outbox';
 import { useMe } from '@/platform/session/me';
 import { SwitchField, TextField } from '@/ui/forms/field';
 import { SubmitButton, useDiscardGuard, useForm } from '@/ui/forms/form';
@@ -44,6 +45,13 @@ function useSurroundings(position: Point | null) {
   ).data;
 }
 
+/** A photo that is still on its way follows its spot, as an upload that outlasts the form. */
+async function sendPhoto(id: string, label: string, file: Attachable) {
+  const photoId = newId();
+  const uploads = [await attachmentUpload('spot', { ...file, id: photoId })];
+  await queueWrite('PATCH /spots/:id', { params: { id }, body: { photoId } }, { label, uploads });
+}
+
 function SpotForm({ spot, start }: { spot?: Spot; start?: Point }) {
   const t = useTexts();
   const exit = useExit();
@@ -58,9 +66,22 @@ function SpotForm({ spot, start }: { spot?: Spot; start?: Point }) {
 
   const form = useForm(spotDetails, {
     defaultValues: { ...(spot ?? BLANK), photoId: spot?.photo?.id ?? null },
-    async onSubmit(details) {
-      const body = { ...details, position: placed ?? (spot ? undefined : (fix ?? undefined)) };
-      await write('PUT /spots/:id', { params: { id }, body });
+    async onSubmit(details, changed) {
+      const [params, named] = [{ id }, { label: details.name }];
+      // The fix goes with it, so the spot lies where it was saved, wherever the signal comes back.
+      if (!spot)
+        await submitWrite(
+          'PUT /spots/:id',
+          { params, body: { ...details, position: placed ?? fix ?? undefined } },
+          named,
+        );
+      else
+        await submitWrite(
+          'PATCH /spots/:id',
+          { params, body: { ...changed, ...(placed && { position: placed }) } },
+          named,
+        );
+      if (photo.unsent) await sendPhoto(id, details.name, photo.unsent);
       if (spot) exit.back(`/spot/${id}`);
       else exit.to(`/spot/${id}`);
     },
@@ -81,13 +102,7 @@ function SpotForm({ spot, start }: { spot?: Spot; start?: Point }) {
       title={t(spot ? 'editTitle' : 'add')}
       back="close"
       width="form"
-      footer={
-        <SubmitButton
-          form={form}
-          label={spot ? common('save') : t('add')}
-          disabled={!located || photo.uploading}
-        />
-      }
+      footer={<SubmitButton form={form} label={spot ? common('save') : t('add')} disabled={!located} />}
     >
       {(moderator || !spot) && (
         <PositionField

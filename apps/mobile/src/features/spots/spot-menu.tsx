@@ -7,6 +7,8 @@ import MapIcon from 'lucide-react-native/icons/map';
 import { shareWithChats } from '@/features/chat';
 import { reportItem } from '@/features/moderation';
 import { useApiMutation, write } from '@/platform/data/queries';
+import { toast } from '@/platform/device/toast';
+import { queueWrite } from '@/platform/outbox';
 import { useMe } from '@/platform/session/me';
 import { MoreButton } from '@/ui/controls/more-button';
 import { TextField } from '@/ui/forms/field';
@@ -46,9 +48,11 @@ export function SpotMenu({ spot }: { spot: Spot }) {
   const params = { id: spot.id };
   const [own, moderator] = [spot.creatorId === me.id, canModerate(me.role)];
   const reopen = useApiMutation('DELETE /spots/:id/closure');
-  const remove = useApiMutation('DELETE /spots/:id', {
-    onSuccess: () => exit.back('/map'),
-  });
+  const remove = () =>
+    queueWrite('DELETE /spots/:id', { params }, { label: spot.name }).then(
+      () => exit.back('/map'),
+      toast.error,
+    );
 
   const open = () =>
     showMenu([
@@ -67,8 +71,7 @@ export function SpotMenu({ spot }: { spot: Spot }) {
             ? reopen.mutate({ params })
             : present((close) => <CloseSheet id={spot.id} onClose={close} />),
       },
-      (own || moderator) &&
-        deleteItem(() => remove.mutate({ params }), { title: t('deleteTitle'), message: t('deleteMessage') }),
+      (own || moderator) && deleteItem(remove, { title: t('deleteTitle'), message: t('deleteMessage') }),
       !own && reportItem('spot', spot.id),
     ]);
 

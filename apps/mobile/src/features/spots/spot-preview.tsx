@@ -65,7 +65,6 @@ function Thumbnails({ spot }: { spot: Spot }) {
 
 /** Offline, a spot that was never opened still has what the list knew. */
 const withoutDetails = (summary: SpotSummary): Spot => ({
-  ...summary,
   description: '',
   accessNotes: '',
   closedReason: null,
@@ -75,6 +74,7 @@ const withoutDetails = (summary: SpotSummary): Spot => ({
   checkedIn: false,
   friendsPresent: [],
   goodLight: [],
+  ...summary,
 });
 
 export function SpotPreview({ summary, onClose }: { summary: SpotSummary; onClose: () => void }) {

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Radio from 'lucide-react-native/icons/radio';
 import { useState } from 'react';
 import { newId } from '@/platform/data/new-id';
-import { useApiMutation } from '@/platform/data/queries';
+import { saveRecord, useApiMutation } from '@/platform/data/queries';
 import { useFormat } from '@/platform/language/format';
 import { IconButton } from '@/ui/controls/icon-button';
 import { optionsOf } from '@/ui/controls/segmented';
@@ -24,7 +24,7 @@ const fields = streamInput.extend({ startsAt: dayAndTime });
 function StreamSheet({ stream, onClose }: { stream?: Stream; onClose: () => void }) {
   const t = useTexts();
   const [params] = useState(() => ({ id: stream?.id ?? newId() }));
-  const save = useApiMutation('PUT /admin/streams/:id', { onSuccess: onClose, onError: false });
+  const save = saveRecord('/admin/streams/:id', params.id, !!stream);
   const remove = useApiMutation('DELETE /admin/streams/:id', { onSuccess: onClose });
   const form = useForm(fields, {
     defaultValues: {
@@ -34,7 +34,7 @@ function StreamSheet({ stream, onClose }: { stream?: Stream; onClose: () => void
       ...stream,
       startsAt: dayAndTimeOf(stream?.startsAt ?? new Date()),
     },
-    onSubmit: (body) => save.mutateAsync({ params, body }),
+    onSubmit: (body, changed) => save(body, changed).then(onClose),
   });
   const { control } = form;
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { AirportPicker } from '@/features/aircraft';
 import { newId } from '@/platform/data/new-id';
-import { useApiMutation, useApiQueryToEdit } from '@/platform/data/queries';
+import { saveRecord, useApiQueryToEdit } from '@/platform/data/queries';
 import { toast } from '@/platform/device/toast';
 import { useMe } from '@/platform/session/me';
 import { optionsOf } from '@/ui/controls/segmented';
@@ -23,7 +23,7 @@ function TripForm({ trip, day = '' }: { trip?: Trip; day?: string }) {
   const common = useCommonTexts();
   const { homeAirport } = useMe();
   const [id] = useState(() => trip?.id ?? newId());
-  const save = useApiMutation('PUT /trips/:id', { onError: false });
+  const save = saveRecord('/trips/:id', id, !!trip);
   const form = useForm(tripInput, {
     defaultValues: {
       flightNo: trip?.flightNo ?? '',
@@ -32,8 +32,8 @@ function TripForm({ trip, day = '' }: { trip?: Trip; day?: string }) {
       toAirport: trip?.toAirport ?? '',
       nameShownTo: trip?.nameShownTo ?? 'friends',
     },
-    async onSubmit(body) {
-      await save.mutateAsync({ params: { id }, body });
+    async onSubmit(body, changed) {
+      await save(body, changed);
       toast.success(common('saved'));
       exit.back('/trips');
     },

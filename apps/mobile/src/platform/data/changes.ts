@@ -8,7 +8,10 @@ import { useShallow } from 'zustand/react/shallow';
 import { cachedAnswers, learn, onAnswer, readAgain, type AnswerKey } from './answers';
 import { queryClient } from './query-client';
 
-export type Call = { [Key in ApiKey]: { key: Key; request: ApiRequest<Key> } }[ApiKey];
+export type Call = { [Key in ApiKey]: { key: Key; request: ApiRequest<Key> } }[ApiKey] & {
+  /** With it, the server makes the call once, however often it is sent. */
+  changeId?: string;
+};
 
 export interface MadeCall {
   call: Call;
@@ -103,8 +106,12 @@ export function confirm(made: MadeCall, answer: unknown) {
   return readAgain((key) => isOutdatedBy(call, key) && !isDeletedBy(call, key));
 }
 
-/** The server has refused the change, so what it was made on is probably out of date. */
-export function refuse(made: MadeCall) {
+/** Reads again all that a write bears on, when it was refused or what came of it is not known. */
+export function doubt(made: MadeCall) {
   const patches = patchesOf([made]);
-  return readAgain((key) => isOutdatedBy(made.call, key) || patches.some((patch) => key[0] in patch));
+  return readAgain(
+    (key) =>
+      !isDeletedBy(made.call, key) &&
+      (isOutdatedBy(made.call, key) || patches.some((patch) => key[0] in patch)),
+  );
 }

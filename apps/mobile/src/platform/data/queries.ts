@@ -1,29 +1,25 @@
 import type { ReadKey } from '@spotter/domain/api/change';
-import type { QueuedKey } from '@spotter/domain/api/changes';
 import type { ApiKey, ApiRequest, ApiResponse } from '@spotter/domain/api/client';
 import { withPatches, type Identified, type Patch, type Records } from '@spotter/domain/api/records';
 import {
   infiniteQueryOptions,
   keepPreviousData,
   useInfiniteQuery,
-  useMutation,
   useQuery,
   type InfiniteData,
 } from '@tanstack/react-query';
 import { useState } from 'react';
-import { toast } from '../device/toast';
 import { useElapsed } from '../hooks/use-elapsed';
 import { api } from '../server/api';
 import { joinPages, noteLoad, type Page } from './answers';
-import { cachedRecords, confirm, pendingPatches, usePendingPatches, type Call } from './changes';
+import { cachedRecords, pendingPatches, usePendingPatches } from './changes';
 import { queryClient } from './query-client';
 
 export { invalidate, learn } from './answers';
+export { saveRecord, useApiMutation, write } from './writes';
 
 type PagedKey = { [Key in ApiKey]: ApiResponse<Key> extends Page<unknown> ? Key : never }[ApiKey];
 type ItemOf<Key extends ApiKey> = ApiResponse<Key> extends Page<infer Item> ? Item : never;
-type Variables<Key extends ApiKey> =
-  object extends ApiRequest<Key> ? ApiRequest<Key> | void : ApiRequest<Key>;
 
 interface QueryOptions {
   enabled?: boolean;
@@ -34,9 +30,6 @@ interface QueryOptions {
   /** False keeps the answer off the device's storage. */
   persist?: boolean;
 }
-
-type Request<Key extends ApiKey> =
-  object extends ApiRequest<Key> ? [request?: ApiRequest<Key>] : [request: ApiRequest<Key>];
 
 type QueryArguments<Key extends ApiKey> =
   object extends ApiRequest<Key>
@@ -78,11 +71,14 @@ export function useApiQuery<Key extends ApiKey>(key: Key, ...[request, options]:
   return orUnsent(query, overlay(undefined));
 }
 
-const FORM_PATIENCE_MS = 1500;
+export const PATIENCE_MS = 1500;
+
+/** Whether a screen should stop waiting for the server, and go on with what the device has. */
+export const useCutOff = (query: { isPaused: boolean }) => useElapsed(PATIENCE_MS) || query.isPaused;
 
 /**
- * What a form starts from. An old answer would undo, on saving, what was changed since, so it counts only when the
- * server does not answer soon. Once there is data it stays, and the form with it.
+ * What a form starts from: a fresh answer, or else what the device has, if the server does not answer soon.
+ * Once there is data it stays, and the form with it.
  */
 export function useApiQueryToEdit<Key extends ApiKey>(
   key: Key,
@@ -92,7 +88,7 @@ export function useApiQueryToEdit<Key extends ApiKey>(
   const { offline, ...rest } = options ?? {};
   const query = useApiQuery(key, ...([request, { ...rest, staleTime: 0 }] as QueryArguments<Key>));
   const [data, setData] = useState<ApiResponse<Key>>();
-  const isCutOff = useElapsed(FORM_PATIENCE_MS) || query.isPaused;
+  const isCutOff = useCutOff(query);
   const known = query.data ?? (isCutOff ? offline : undefined);
   if (!data && known && (query.isFetchedAfterMount || isCutOff)) setData(known);
   return { ...query, data };
@@ -146,29 +142,3 @@ const knownUnder = <Item extends Identified>(patches: Patch[], records: Records<
 /** What other answers say of a record, so that its page shows at once, also offline. */
 export const useKnown = <Item extends Identified>(records: Records<Item>, id: string) =>
   knownUnder(usePendingPatches(records.name), records, id);
-
-type DirectKey = Exclude<ApiKey, QueuedKey>;
-
-/** Sends a write now, and brings the answers up to date as its endpoint declares. See also `queueWrite`. */
-export async function write<Key extends DirectKey>(key: Key, ...[request = {} as never]: Request<Key>) {
-  const made = { call: { key, request } as Call, createdAt: Date.now() };
-  const answer = await call(key, request);
-  void confirm(made, answer);
-  return answer;
-}
-
-interface MutationOptions<Key extends ApiKey> {
-  onSuccess?: (response: ApiResponse<Key>, request: Variables<Key>) => unknown;
-  /** A toast, unless given. False leaves the error to a form, which shows it in place. */
-  onError?: ((error: Error) => unknown) | false;
-}
-
-/** `write`, for a button that shows its progress. */
-export function useApiMutation<Key extends DirectKey>(key: Key, options: MutationOptions<Key> = {}) {
-  const { onSuccess, onError = toast.error } = options;
-  return useMutation({
-    mutationFn: (request: Variables<Key>) => write(key, ...([request] as Request<Key>)),
-    onSuccess: (response, request) => void onSuccess?.(response, request),
-    onError: (error) => onError && onError(error),
-  });
-}

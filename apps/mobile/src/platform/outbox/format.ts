@@ -13,4 +13,9 @@ export const outboxFormat = defineFormat<StoredItem>('outbox', [
     ...item,
     ...(item.call && placeInOutbox(item.call)),
   }),
+  // A call had nothing by which the server could tell its repeat.
+  ({ call, ...item }: StoredItem) => ({
+    ...item,
+    ...(call && { call: { ...call, changeId: `${item.id}:${item.createdAt}` } }),
+  }),
 ]);

@@ -4,7 +4,7 @@ import { ApiError } from '@spotter/domain/api/errors';
 import { router } from 'expo-router';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { changeOf, confirm, placeInOutbox, refuse, setWaiting } from '../data/changes';
+import { placeInOutbox } from '../data/changes';
 import { newId } from '../data/new-id';
 import { usePreferences } from '../device/preferences';
 import { toast } from '../device/toast';
@@ -18,6 +18,7 @@ import { recordStore } from '../storage/record-store';
 import { clearRecords, shelf } from '../storage/shelf';
 import { isLeftToSystem } from './background';
 import { createOutbox, type Outbox } from './create-outbox';
+import { answerOf, showSent, showUnsure, showWaiting, unlessMadeBefore } from './effects';
 import { outboxFormat } from './format';
 import { call, type NewItem, type OutboxItem, type StoredItem } from './item';
 import { watchMobileData } from './metered';
@@ -28,38 +29,36 @@ import { isUndo } from './undo';
 export { call, filesOf, type OutboxItem, type Upload } from './item';
 export { isUndo };
 
-/** `answer` is that of the item's last call, or undefined if another tab has sent it. */
+/** `answer` is that of the item's last call, or undefined if it was lost or another tab has sent it. */
 type SentListener = (item: StoredItem, answer: unknown) => void;
 
-const REFETCH_PATIENCE_MS = 3000;
+const FORM_PATIENCE_MS = 2000;
 const t = useOutboxTexts.translate;
 const useItems = create<OutboxItem[]>(() => []);
 const sentListeners = new Set<SentListener>();
 let running: { memberId: string; outbox: Outbox; stop(): Promise<unknown> } | undefined;
 
-/** Sent, but listed until its record is gone. Its change is in the answers by then, and must not show twice. */
-const confirmed = new Set<number>();
-
-/** The call by which an item changes what members see. */
-const madeBy = ({ call, uploads, createdAt }: StoredItem) =>
-  (call ? [call] : (uploads ?? []).map(({ finish }) => finish)).map((each) => ({ call: each, createdAt }));
+/** By item, the forms that wait for what becomes of it: nothing once it is sent, or else the refusal. */
+const openForms = new Map<string, (refusal?: ApiError) => void>();
 
 function list(items: OutboxItem[]) {
   useItems.setState(items, true);
-  for (const time of confirmed)
-    if (!items.some(({ createdAt }) => createdAt === time)) confirmed.delete(time);
-  setWaiting(items.filter(({ failed, createdAt }) => !failed && !confirmed.has(createdAt)).flatMap(madeBy));
+  showWaiting(items);
 }
 
-async function announceSent(item: StoredItem, answer: unknown) {
-  const made = madeBy(item);
-  const readAgain = Promise.all(made.map((each) => confirm(each, answer)));
-  confirmed.add(item.createdAt);
-  list(useItems.getState());
-  for (const listener of sentListeners) listener(item, answer);
-  // What the device cannot show by itself stays listed until the server's answers have it.
-  if (made.some(({ call }) => changeOf(call)?.shows)) return;
-  await Promise.race([readAgain, new Promise((resolve) => setTimeout(resolve, REFETCH_PATIENCE_MS))]);
+function announceSent(item: StoredItem, outcome: unknown) {
+  const shown = showSent(item, outcome);
+  for (const listener of sentListeners) listener(item, answerOf(outcome));
+  openForms.get(item.id)?.();
+  return shown;
+}
+
+function announceFailed(item: StoredItem) {
+  void showUnsure(item);
+  const form = openForms.get(item.id);
+  if (form) return form(new ApiError(item.error ?? 'internal', 'The server has refused the change.'));
+  const view = { label: t('view'), onPress: () => router.navigate('/settings/uploads') };
+  toast.info(`${t('failed')}. ${textOfCode(item.error ?? undefined)}`, view);
 }
 
 function start(memberId: string) {
@@ -67,7 +66,8 @@ function start(memberId: string) {
     name: `outbox/${memberId}`,
     records: recordStore(outboxFormat, memberId),
     wire: {
-      call: ({ key, request }, signal) => api(key, request as never, { signal }),
+      call: ({ key, request, changeId }, signal) =>
+        api(key, request as never, { signal, changeId }).catch(unlessMadeBefore),
       open: fileStore.open,
       put: putFile,
       isLeftToSystem,
@@ -76,11 +76,7 @@ function start(memberId: string) {
     dropFile: fileStore.drop,
     onChange: list,
     onSent: announceSent,
-    onFailed(item) {
-      for (const made of madeBy(item)) void refuse(made);
-      const view = { label: t('view'), onPress: () => router.navigate('/settings/uploads') };
-      toast.info(`${t('failed')}. ${textOfCode(item.error ?? undefined)}`, view);
-    },
+    onFailed: announceFailed,
   });
 
   // Until the device has told, no file may leave under the Wi-Fi rule.
@@ -142,8 +138,28 @@ type WriteOptions = Pick<NewItem, 'id' | 'label' | 'meta' | 'uploads'>;
 
 /** Stores a write, shows it at once wherever its endpoint declares, and sends it when it can. */
 export function queueWrite<Key extends QueuedKey>(key: Key, request: ApiRequest<Key>, options: WriteOptions) {
-  const made = call(key, request);
+  const made = { ...call(key, request), changeId: newId() };
   return store({ ...options, ...placeInOutbox(made), call: made });
+}
+
+/** `queueWrite` for a form. A prompt refusal is thrown, so that the form keeps its input and says why. */
+export async function submitWrite<Key extends QueuedKey>(
+  key: Key,
+  request: ApiRequest<Key>,
+  options: Omit<WriteOptions, 'id'>,
+) {
+  const id = newId();
+  const outcome = new Promise<ApiError | 'waits' | undefined>((resolve) => {
+    openForms.set(id, resolve);
+    setTimeout(resolve, isOnline() ? FORM_PATIENCE_MS : 0, 'waits');
+  }).finally(() => openForms.delete(id));
+  await queueWrite(key, request, { ...options, id });
+  const refusal = await outcome;
+  if (refusal === 'waits') toast.info(t('kept'));
+  else if (refusal) {
+    await discard(id);
+    throw refusal;
+  }
 }
 
 export const retry = async (id: string) => running?.outbox.retry(id);

@@ -3,6 +3,7 @@ import { defineTexts } from '../language/texts';
 
 export const useOutboxTexts = defineTexts('outbox', {
   de: {
+    kept: 'Gespeichert. Wird gesendet, sobald du Netz hast.',
     network: 'Wartet auf Netz',
     wifi: 'Wartet auf WLAN',
     update: 'Wartet auf das Update der App',
@@ -17,6 +18,7 @@ export const useOutboxTexts = defineTexts('outbox', {
       '{{count}} Entwürfe und Änderungen sind noch nicht gesendet und werden von diesem Gerät gelöscht.',
   },
   en: {
+    kept: 'Saved. It will be sent once you have a signal.',
     network: 'Waiting for a network',
     wifi: 'Waiting for Wi-Fi',
     update: 'Waiting for the app to be updated',

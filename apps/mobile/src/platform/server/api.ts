@@ -47,7 +47,7 @@ const deadlineOf = ({ body = '' }: { body?: unknown } = {}) =>
 export const api: ApiClient = async (key, ...[request, options]) => {
   try {
     return await withDeadline(deadlineOf(request as object), options?.signal, (signal) =>
-      client(key, ...([request, { signal }] as never)),
+      client(key, ...([request, { ...options, signal }] as never)),
     );
   } catch (error) {
     if (error instanceof ApiError) {

@@ -11,6 +11,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import type { z } from 'zod';
+import { changedFields } from '@/platform/data/changed-fields';
 import { toast } from '@/platform/device/toast';
 import { errorText, textOfCode } from '@/platform/language/error-text';
 import { Button, type ButtonProps } from '../controls/button';
@@ -38,8 +39,8 @@ function issueText(issue: z.core.$ZodRawIssue) {
 
 interface FormOptions<Input, Output> {
   defaultValues: DefaultValues<Input>;
-  /** What it throws is shown above the `SubmitButton`, and the input stays. */
-  onSubmit: (values: Output) => unknown;
+  /** An edit sends only `changed`. What it throws is shown above the `SubmitButton`, and the input stays. */
+  onSubmit: (values: Output, changed: Partial<Output>) => unknown;
 }
 
 export interface Form<Values extends FieldValues> {
@@ -66,7 +67,8 @@ export function useForm<Input extends FieldValues, Output extends FieldValues>(
   const submit = () =>
     form.handleSubmit(async (values) => {
       try {
-        await onSubmit(values as Output);
+        const start = form.formState.defaultValues ?? {};
+        await onSubmit(values as Output, changedFields(start, values as Output, form.getValues()));
       } catch (error) {
         if (closed.current) toast.error(error);
         form.setError('root', { message: errorText(error) });

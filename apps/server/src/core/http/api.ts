@@ -1,5 +1,6 @@
 import {
   API_PATH,
+  CHANGE_ID_HEADER,
   DEFAULT_MAX_BODY_BYTES,
   DEFAULT_WRITE_LIMIT,
   splitKey,
@@ -15,6 +16,7 @@ import { clientAddress } from './client-address.ts';
 import { answerError } from './errors.ts';
 import { AfterCommit, type Route, type RunHandler, type Scope } from './implement.ts';
 import { parseInput } from './input.ts';
+import { refuseRepeat } from './made-once.ts';
 import { memberShare } from './member-share.ts';
 import { spend } from './rate-limit.ts';
 import { isStaffAction, logStaffAction } from './staff-log.ts';
@@ -41,6 +43,7 @@ async function runForMember(
   { key, endpoint, handler }: Route,
   claims: Claims,
   readInput: () => ReturnType<typeof parseInput>,
+  changeId?: string,
 ) {
   const inShare = context.use(memberShare);
   const asCaller = <Result>(work: (scope: Scope) => Result | Promise<Result>) =>
@@ -48,6 +51,7 @@ async function runForMember(
   if (typeof handler === 'function') {
     const handle = async (scope: Scope) => {
       const input = readInput();
+      if (changeId && !key.startsWith('GET')) await refuseRepeat(scope.db, changeId);
       if (isStaffAction(key, endpoint)) await logStaffAction(scope.db, key, input);
       return handler({ ...scope, ...input });
     };
@@ -89,7 +93,7 @@ function serve(context: Context, route: Route) {
     const readInput = () => parseInput(endpoint, http.req, bodyText);
 
     const outcome = await (claims
-      ? runForMember(context, route, claims, readInput)
+      ? runForMember(context, route, claims, readInput, http.req.header(CHANGE_ID_HEADER))
       : (route.handler as RunHandler)({ context, request: http.req.raw, ...readInput() }));
     const result: unknown = outcome instanceof AfterCommit ? await outcome.run(context) : outcome;
 

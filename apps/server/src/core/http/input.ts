@@ -32,6 +32,9 @@ function parse(schema: z.ZodType, value: unknown, part: string) {
   throw new ApiError('invalid_input', message, Object.fromEntries(faults));
 }
 
+export const parseBody = <Schema extends z.ZodType>(schema: Schema, value: unknown) =>
+  parse(schema, value, 'body') as z.output<Schema>;
+
 function parseJson(text: string) {
   try {
     return JSON.parse(text || '{}') as unknown;

@@ -1,11 +1,15 @@
 import { aircraftEndpoints, liveryEndpoints } from '@spotter/domain/aircraft/endpoints';
+import { liveryInput } from '@spotter/domain/aircraft/livery';
 import { berlinDayOf } from '@spotter/domain/time/berlin';
+import { editing, type Saving } from '../../core/http/editing.ts';
 import { implement } from '../../core/http/implement.ts';
 import { nearestAirport, searchAirports, selectAirports } from './airports.ts';
 import { importLiveries, listLiveries } from './liveries.ts';
 import { exportLiveries } from './livery-export.ts';
 import { decide, listProposals, propose, saveLivery } from './proposals.ts';
 import { describeAircraft, searchAircraft, searchAirlines, searchTypes } from './search.ts';
+
+const putLivery = (scope: Saving<typeof liveryInput>) => saveLivery(scope, scope.params.id, scope.body);
 
 const referenceRoutes = implement(aircraftEndpoints, {
   'GET /airports': ({ db, query }) => searchAirports(db, query),
@@ -20,7 +24,8 @@ const referenceRoutes = implement(aircraftEndpoints, {
 
 const liveryRoutes = implement(liveryEndpoints, {
   'GET /liveries': ({ db, query }) => listLiveries(db, query),
-  'PUT /liveries/:id': (scope) => saveLivery(scope, scope.params.id, scope.body),
+  'PUT /liveries/:id': putLivery,
+  'PATCH /liveries/:id': editing('liveries', liveryInput, putLivery),
   'DELETE /liveries/:id': ({ db, params }) => db.deleteFrom('liveries').where('id', '=', params.id).execute(),
   'GET /liveries/export': exportLiveries,
   'POST /liveries/import': async ({ db, now, body: { rows, preview } }) => ({

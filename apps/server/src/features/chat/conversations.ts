@@ -60,6 +60,13 @@ export async function readConversation(scope: Scope, id: string) {
   };
 }
 
+/** With one other member, made if need be. */
+export const directConversation = (db: Db, peerId: string) =>
+  db.selectNoFrom(sql<string>`private.direct_conversation(${peerId})`.as('id')).executeTakeFirstOrThrow();
+
+export const saveGroup = (db: Db, id: string, title: string, added: string[]) =>
+  sql`select private.add_to_group(${id}, ${title}, ${added})`.execute(db);
+
 export const countUnread = (db: Db) =>
   own(db)
     .select(sql<number>`count(*)`.as('count'))

@@ -43,6 +43,9 @@ export function toEntry(scope: Scope, { photoId, ...entry }: EntryRow): Entry {
   return { ...entry, photoUrl: pictureLink(scope, photoId, 'thumb') };
 }
 
+export const readEntry = async (scope: Scope, id: string) =>
+  toEntry(scope, await selectEntries(scope.db).where('id', '=', id).executeTakeFirstOrThrow());
+
 function matching(q: string) {
   const { icao, family } = identifyType(q);
   const types = icao ? [icao] : family ? typesOfFamily(family).map((type) => type.icao) : [];

@@ -1,18 +1,26 @@
 import { logbookEndpoints } from '@spotter/domain/logbook/endpoints';
+import { entryInput } from '@spotter/domain/logbook/entry';
 import { sql } from 'kysely';
 import { paginate } from '../../core/database/paging.ts';
+import { editing } from '../../core/http/editing.ts';
 import { implement } from '../../core/http/implement.ts';
-import { listEntries, selectEntries, toEntry, totalsOf } from './entries.ts';
+import { listEntries, readEntry, totalsOf } from './entries.ts';
 import { exportLogbook } from './export.ts';
-import { importEntries, saveEntries, undoImport } from './writing.ts';
+import { addEntries, entryToEdit, importEntries, saveEntries, undoImport } from './writing.ts';
 
 const entriesLeft = sql<number>`(select count(*) from log_entries where import_id = log_imports.id)`;
 
 export const logbookRoutes = implement(logbookEndpoints, {
   'GET /logbook/entries': (scope) => listEntries(scope, scope.query),
-  'GET /logbook/entries/:id': async (scope) =>
-    toEntry(scope, await selectEntries(scope.db).where('id', '=', scope.params.id).executeTakeFirstOrThrow()),
+  'GET /logbook/entries/:id': (scope) => readEntry(scope, scope.params.id),
+  'POST /logbook/entries': ({ db, body }) => addEntries(db, body.entries),
   'PUT /logbook/entries': ({ db, body }) => saveEntries(db, body.entries),
+  'PATCH /logbook/entries/:id': editing(
+    'logEntries',
+    entryInput,
+    ({ db, params, body }) => saveEntries(db, [{ ...body, ...params }]),
+    entryToEdit,
+  ),
   'DELETE /logbook/entries/:id': ({ db, params }) =>
     db.deleteFrom('logEntries').where('id', '=', params.id).execute(),
   'GET /logbook/totals': ({ db }) => totalsOf(db),

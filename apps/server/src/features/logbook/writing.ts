@@ -1,7 +1,10 @@
+import { registrationKey } from '@spotter/domain/aircraft/registration';
 import type { ImportBatch } from '@spotter/domain/logbook/endpoints';
 import type { EntryInput } from '@spotter/domain/logbook/entry';
 import { sql } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
+import type { Scope } from '../../core/http/implement.ts';
+import { readEntry } from './entries.ts';
 
 const FIELDS = 'registration day time airport type airline place model operator flight_no note lat lng'.split(
   ' ',
@@ -29,12 +32,33 @@ function rowsOf(entries: (EntryInput & { id?: string; occurrence?: number })[]) 
   )`;
 }
 
-export function saveEntries(db: Db, entries: (EntryInput & { id: string })[]) {
+type NewEntry = EntryInput & { id: string };
+
+export const addEntries = (db: Db, entries: NewEntry[]) =>
+  sql`
+    insert into log_entries (id, ${columns}) select id, ${columns} from ${rowsOf(entries)} line on conflict do nothing
+  `.execute(db);
+
+export function saveEntries(db: Db, entries: NewEntry[]) {
   const latestOfEach = [...new Map(entries.map((entry) => [entry.id.toLowerCase(), entry])).values()];
   return sql`
     insert into log_entries (id, ${columns}) select id, ${columns} from ${rowsOf(latestOfEach)} line
     on conflict (member_id, id) do update set (${columns}) = (${sql.raw(FIELDS.map((field) => `excluded.${field}`).join(', '))})
   `.execute(db);
+}
+
+/** With another registration, the type and airline that came from the old aircraft come from the new one. */
+export async function entryToEdit(scope: Scope & { body: Partial<EntryInput> }, id: string) {
+  const entry = await readEntry(scope, id);
+  if ((scope.body.registration ?? entry.registration) === entry.registration) return entry;
+  const aircraft = await scope.db
+    .selectFrom('aircraft')
+    .select(['type', 'airline'])
+    .where('key', '=', registrationKey(entry.registration ?? ''))
+    .executeTakeFirst();
+  const ownWord = (field: 'type' | 'airline') =>
+    entry[field] === (aircraft?.[field] ?? null) ? undefined : entry[field];
+  return { ...entry, type: ownWord('type'), airline: ownWord('airline') };
 }
 
 /**

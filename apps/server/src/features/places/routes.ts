@@ -1,14 +1,22 @@
 import { ApiError } from '@spotter/domain/api/errors';
 import { SHOWN_STATES } from '@spotter/domain/moderation/states';
-import { placeEndpoints } from '@spotter/domain/places/endpoints';
+import { notedPrice, placeEndpoints } from '@spotter/domain/places/endpoints';
 import type { MemberPrice } from '@spotter/domain/places/place';
 import { sql } from 'kysely';
+import { editing, type Saving } from '../../core/http/editing.ts';
 import { afterCommit, implement } from '../../core/http/implement.ts';
 import { googleSearch } from '../../services/places/index.ts';
 import { placeArea } from './area.ts';
 import { listPlaces } from './list.ts';
 
 const PRICES_SHOWN = 20;
+
+const putPrice = ({ db, params, body: { placeId, ...price } }: Saving<typeof notedPrice>) =>
+  db
+    .insertInto('placePrices')
+    .values({ id: params.id, placeId, ...price })
+    .onConflict((known) => known.column('id').doUpdateSet({ ...price, updatedAt: sql`private.now()` }))
+    .execute();
 
 export const placeRoutes = implement(placeEndpoints, {
   'GET /places': (scope) => listPlaces(scope, scope.query.airport),
@@ -37,12 +45,8 @@ export const placeRoutes = implement(placeEndpoints, {
       .execute(),
   }),
 
-  'PUT /place-prices/:id': ({ db, params, body: { placeId, ...price } }) =>
-    db
-      .insertInto('placePrices')
-      .values({ id: params.id, placeId, ...price })
-      .onConflict((known) => known.column('id').doUpdateSet({ ...price, updatedAt: sql`private.now()` }))
-      .execute(),
+  'PUT /place-prices/:id': putPrice,
+  'PATCH /place-prices/:id': editing('placePrices', notedPrice, putPrice),
 
   'DELETE /place-prices/:id': ({ db, params }) =>
     db.deleteFrom('placePrices').where('id', '=', params.id).execute(),

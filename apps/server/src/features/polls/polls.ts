@@ -1,5 +1,7 @@
+import type { InputOf } from '@spotter/domain/api/endpoint';
 import { ApiError } from '@spotter/domain/api/errors';
-import type { Poll, PollInput } from '@spotter/domain/polls/endpoints';
+import { isAsSeen } from '@spotter/domain/polls/changes';
+import type { Poll, pollEndpoints, PollInput } from '@spotter/domain/polls/endpoints';
 import { MAX_POLL_DAYS } from '@spotter/domain/polls/limits';
 import { daysAfter } from '@spotter/domain/time/days-after';
 import { sql } from 'kysely';
@@ -8,6 +10,8 @@ import { paginate, type PageRequest } from '../../core/database/paging.ts';
 import type { Scope } from '../../core/http/implement.ts';
 import { withAuthors } from '../account/index.ts';
 import { isWithheld } from '../moderation/index.ts';
+
+type Vote = InputOf<(typeof pollEndpoints)['PUT /polls/:id/vote']>['body'];
 
 const polls = (db: Db) =>
   db
@@ -45,11 +49,18 @@ export async function savePoll({ db, now }: Scope, id: string, input: PollInput)
     .execute();
 }
 
-export async function vote(scope: Scope, pollId: string, optionIndex: number) {
+export async function vote(scope: Scope, pollId: string, { option: optionIndex, seen }: Vote) {
+  async function unchangedPoll() {
+    const poll = await readPoll(scope, pollId);
+    if (isAsSeen(poll, optionIndex, seen)) return poll;
+    throw new ApiError('poll_changed', 'The poll has been reworded since it was read.');
+  }
+  await unchangedPoll();
   await scope.db
     .insertInto('pollVotes')
     .values({ pollId, optionIndex })
     .onConflict((known) => known.columns(['pollId', 'memberId']).doUpdateSet({ optionIndex }))
     .execute();
-  return readPoll(scope, pollId);
+  // Counting the vote has locked the poll, so only now is no edit under way.
+  return unchangedPoll();
 }

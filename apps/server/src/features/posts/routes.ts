@@ -1,10 +1,13 @@
-import { postEndpoints } from '@spotter/domain/posts/endpoints';
+import { commentInput, postEndpoints } from '@spotter/domain/posts/endpoints';
+import { editing, type Saving } from '../../core/http/editing.ts';
 import { implement } from '../../core/http/implement.ts';
 import { changePost, lockOwnPost, publicPlaceOf } from './edit.ts';
 import { listPosts } from './list.ts';
 import { listComments, saveComment, setLike } from './reactions.ts';
 import { readPost } from './read.ts';
 import { finishPost, readUpload, startPost } from './upload.ts';
+
+const putComment = (scope: Saving<typeof commentInput>) => saveComment(scope, scope.params.id, scope.body);
 
 export const postRoutes = implement(postEndpoints, {
   'PUT /posts/:id': (scope) => startPost(scope, scope.params.id, scope.body),
@@ -22,6 +25,7 @@ export const postRoutes = implement(postEndpoints, {
   'PUT /posts/:id/like': (scope) => setLike(scope, scope.params.id, true),
   'DELETE /posts/:id/like': (scope) => setLike(scope, scope.params.id, false),
   'GET /posts/:id/comments': (scope) => listComments(scope, scope.params.id, scope.query),
-  'PUT /comments/:id': (scope) => saveComment(scope, scope.params.id, scope.body),
+  'PUT /comments/:id': putComment,
+  'PATCH /comments/:id': editing('comments', commentInput, putComment),
   'DELETE /comments/:id': ({ db, params }) => db.deleteFrom('comments').where('id', '=', params.id).execute(),
 });

@@ -1,5 +1,7 @@
 import { spotEndpoints } from '@spotter/domain/spots/endpoints';
 import { advise } from '@spotter/domain/spots/forecast/advise';
+import { spotInput } from '@spotter/domain/spots/spot';
+import { editing, type Saving } from '../../core/http/editing.ts';
 import { implement, type Scope } from '../../core/http/implement.ts';
 import { loadAirfield } from './forecast/airfield.ts';
 import { planDay } from './forecast/day-plan.ts';
@@ -7,7 +9,7 @@ import { readHabits, saveHabits } from './forecast/habits.ts';
 import { importSpots } from './import.ts';
 import { runwayNames } from './layout.ts';
 import { airportsWithSpots, readSpot, spotsAt, surroundingsOf } from './read.ts';
-import { checkIn, deleteSpot, rateSpot, saveSpot, setClosure } from './write.ts';
+import { checkIn, deleteSpot, detailsOf, rateSpot, saveSpot, setClosure } from './write.ts';
 
 /** Answers a write with the spot as it is afterwards. */
 const thenRead =
@@ -22,12 +24,15 @@ const deleteOwn = (table: 'spotRatings' | 'checkIns') =>
     db.deleteFrom(table).where('spotId', '=', params.id).where('userId', '=', member.id).execute(),
   );
 
+const putSpot = thenRead((scope: Saving<typeof spotInput>) => saveSpot(scope, scope.params.id, scope.body));
+
 export const spotRoutes = implement(spotEndpoints, {
   'GET /spot-airports': ({ db }) => airportsWithSpots(db),
   'GET /spot-surroundings': ({ db, query }) => surroundingsOf(db, query),
   'GET /spots': ({ db, query }) => spotsAt(db, query.airport),
   'GET /spots/:id': (scope) => readSpot(scope, scope.params.id),
-  'PUT /spots/:id': thenRead((scope) => saveSpot(scope, scope.params.id, scope.body)),
+  'PUT /spots/:id': putSpot,
+  'PATCH /spots/:id': editing('spots', spotInput, putSpot, detailsOf),
   'DELETE /spots/:id': (scope) => deleteSpot(scope, scope.params.id),
   'POST /spots/import': ({ db, body }) => importSpots(db, body.spots, body),
   'PUT /spots/:id/closure': thenRead((scope) => setClosure(scope, scope.params.id, scope.body.reason)),

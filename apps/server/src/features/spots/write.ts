@@ -1,6 +1,6 @@
 import { canModerate } from '@spotter/domain/account/member';
 import { ApiError } from '@spotter/domain/api/errors';
-import { MAX_FIX_METRES, type SpotInput } from '@spotter/domain/spots/spot';
+import { MAX_FIX_METRES, spotDetails, type SpotInput } from '@spotter/domain/spots/spot';
 import { sql } from 'kysely';
 import type { Scope } from '../../core/http/implement.ts';
 
@@ -22,6 +22,9 @@ async function createSpot({ db, member }: Scope, id: string, { position, ...deta
     .onConflict((known) => known.doNothing())
     .execute();
 }
+
+export const detailsOf = ({ db }: Scope, id: string) =>
+  db.selectFrom('spots').select(spotDetails.keyof().options).where('id', '=', id).executeTakeFirstOrThrow();
 
 export async function saveSpot(scope: Scope, id: string, input: SpotInput) {
   if (!(await findSpot(scope, id).executeTakeFirst())) return createSpot(scope, id, input);

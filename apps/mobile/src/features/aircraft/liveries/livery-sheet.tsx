@@ -2,7 +2,7 @@ import { LIVERY_KINDS, proposalInput, type Livery } from '@spotter/domain/aircra
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { newId } from '@/platform/data/new-id';
-import { write } from '@/platform/data/queries';
+import { saveRecord, write } from '@/platform/data/queries';
 import { toast } from '@/platform/device/toast';
 import { Chip, ChipRow } from '@/ui/controls/chip';
 import { OptionalDateField, TextField, type Bound } from '@/ui/forms/field';
@@ -51,8 +51,9 @@ function LiverySheet({ action, livery, onClose }: Task & { onClose: () => void }
       evidence: '',
       endsLiveryId: action === 'reportEnded' ? livery.id : null,
     },
-    async onSubmit(body) {
-      await write(isProposal ? 'PUT /livery-proposals/:id' : 'PUT /liveries/:id', { params: { id }, body });
+    async onSubmit(body, changed) {
+      if (isProposal) await write('PUT /livery-proposals/:id', { params: { id }, body });
+      else await saveRecord('/liveries/:id', id, action === 'edit')(body, changed);
 
       onClose();
       toast.success(isProposal ? t('sent') : common('saved'));

@@ -16,7 +16,7 @@ import { HStack } from '@/ui/layout/stack';
 import { showMenu } from '@/ui/overlays/dialogs';
 import { size } from '@/ui/theme/tokens';
 import { signalTyping } from '../carrier';
-import { sendMessage } from '../send';
+import { idOf, sendMessage, type Addressee } from '../send';
 import { useTexts } from '../texts';
 import { useGiphy } from '../use-giphy';
 import { GifSheet } from './gif-sheet';
@@ -24,24 +24,19 @@ import { useVoice } from './use-voice';
 import { MicrophoneButton, RecordingStatus } from './voice-controls';
 
 /** By conversation, so that typed text is still there after a look at another screen. */
-const useDrafts = create<Record<string, string>>(() => ({}));
+export const useDrafts = create<Record<string, string>>(() => ({}));
 onSignOut({ cleanUp: () => useDrafts.setState({}, true) });
 
-export function MessageInput({ conversationId }: { conversationId: string }) {
+export function MessageInput({ to }: { to: Addressee }) {
   const t = useTexts();
   const giphy = useGiphy();
-  const text = useDrafts((drafts) => drafts[conversationId] ?? '');
-  const setText = (next: string) => useDrafts.setState({ [conversationId]: next });
+  const text = useDrafts((drafts) => drafts[idOf(to)] ?? '');
+  const setText = (next: string) => useDrafts.setState({ [idOf(to)]: next });
   const [choosingGif, setChoosingGif] = useState(false);
   const signalledAt = useRef(0);
 
   async function sendFile(file: Parameters<typeof attachmentUpload>[1]) {
-    await sendMessage(
-      conversationId,
-      { attachmentId: file.id },
-      t(file.kind),
-      await attachmentUpload('chat', file),
-    );
+    await sendMessage(to, { attachmentId: file.id }, t(file.kind), await attachmentUpload('chat', file));
   }
   const voice = useVoice((file) => sendFile({ id: newId(), kind: 'audio', file }));
 
@@ -59,10 +54,14 @@ export function MessageInput({ conversationId }: { conversationId: string }) {
 
   function type(next: string) {
     setText(next);
-    if (conversationId === LOUNGE_ID || Date.now() - signalledAt.current < TYPING_SIGNAL_SECONDS * 1000)
+    if (
+      !('conversationId' in to) ||
+      to.conversationId === LOUNGE_ID ||
+      Date.now() - signalledAt.current < TYPING_SIGNAL_SECONDS * 1000
+    )
       return;
     signalledAt.current = Date.now();
-    void signalTyping(conversationId);
+    void signalTyping(to.conversationId);
   }
 
   function sendText() {
@@ -70,7 +69,7 @@ export function MessageInput({ conversationId }: { conversationId: string }) {
     if (!body) return;
     setText('');
     signalledAt.current = 0;
-    sendMessage(conversationId, { body }, body).catch((error: unknown) => {
+    sendMessage(to, { body }, body).catch((error: unknown) => {
       setText(text);
       toast.error(error);
     });
@@ -123,7 +122,7 @@ export function MessageInput({ conversationId }: { conversationId: string }) {
       )}
       {choosingGif && (
         <GifSheet
-          onChoose={(gifId) => sendMessage(conversationId, { gifId }, t('gif')).catch(toast.error)}
+          onChoose={(gifId) => sendMessage(to, { gifId }, t('gif')).catch(toast.error)}
           onClose={() => setChoosingGif(false)}
         />
       )}

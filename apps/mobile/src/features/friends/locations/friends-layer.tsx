@@ -71,7 +71,7 @@ export function FriendsLayer() {
       onPinPress={showPoint}
     >
       <PanelContent>
-        <SharingControl until={sharingUntil} />
+        <SharingControl confirmed={sharingUntil} />
         <StateView query={query} skeleton={<SkeletonRows count={1} />}>
           {() => (
             <View>

@@ -17,11 +17,13 @@ import { useTexts } from './texts';
 
 const MINUTES = [30, 60, 120, 240, 480];
 
-export function SharingControl({ until }: { until: string | null }) {
+/** `confirmed` is the end that the server has named. What this device sends or has yet to stop shows without it. */
+export function SharingControl({ confirmed }: { confirmed: string | null }) {
   const t = useTexts();
   const format = useFormat();
   const { permission, fix } = useLocation(false);
-  const fromHere = useSharing().until !== null;
+  const fromHere = useSharing().until;
+  const until = confirmed ?? fromHere;
   const start = useMutation({
     mutationFn: (share: [Point, number]) => startSharing(...share),
     onError: toast.error,
@@ -29,11 +31,11 @@ export function SharingControl({ until }: { until: string | null }) {
   const stopping = useUnsentStop();
   const statusText = useStatusText();
 
-  if (until) {
+  if (until || stopping) {
     return (
       <Row
         icon={Radio}
-        title={t('sharingUntil', { time: format.time(until) })}
+        title={until ? t('sharingUntil', { time: format.time(until) }) : t('sharing')}
         subtitle={stopping ? statusText(stopping) : t(fromHere ? 'sharingHint' : 'sharingElsewhere')}
         action={
           <Button

@@ -2,6 +2,7 @@ import { parseRegistration } from '@spotter/domain/aircraft/registration';
 import type { PostDetail } from '@spotter/domain/posts/post';
 import { usePreventRemove } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { changedFields } from '@/platform/data/changed-fields';
 import { useApiMutation, useApiQueryToEdit } from '@/platform/data/queries';
 import { toast } from '@/platform/device/toast';
 import { Button } from '@/ui/controls/button';
@@ -51,7 +52,11 @@ function EditForm({ post }: { post: PostDetail }) {
     const fault = faultOf(details);
     setShowsErrors(true);
     if (fault) return toast.error(t(fault));
-    const body = { ...details, ...suggested.filled, registration: details.registration.trim() || null };
+    const body = changedFields(post, {
+      ...details,
+      ...suggested.filled,
+      registration: details.registration.trim() || null,
+    });
     save.mutate({ params: { id: post.id }, body });
   }
 

@@ -1,0 +1,1 @@
+export { FirstMessageScreen as default } from '@/features/chat/first-message-screen';

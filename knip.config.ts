@@ -12,8 +12,8 @@ export default {
         'bench/*.ts',
         'bench/feed/lite-server.ts',
       ],
-      // Programs that tests and scripts/test.ts start by name.
-      ignoreDependencies: ['deno', 'dependency-cruiser', 'supabase', 'geojson'],
+      // Programs that tests and scripts/test.ts start by name, and what the bundled server loads.
+      ignoreDependencies: ['bcrypt', 'deno', 'dependency-cruiser', 'supabase', 'geojson'],
     },
     'apps/server': {
       entry: ['src/cli/main.ts', 'src/**/*-{thread,child}.ts', 'src/testing/deno-api.ts', 'src/**/*.test.ts'],

@@ -9,6 +9,7 @@ import {
 import { createApiClient, type ApiClient } from '@spotter/domain/api/client';
 import { TIP_AREAS } from '@spotter/domain/onboarding/progress';
 import { createAccount } from '../../apps/server/src/embedded/auth/accounts.ts';
+import { TWO_DAYS_AGO } from '../../apps/server/src/testing/members.ts';
 import type { MemberTraits } from '../../apps/server/src/testing/members.ts';
 import { setBrowserTime, signInWithPassword, storageWith, watchForErrors } from './browser.ts';
 import { startCommunity, type CommunityOptions } from './community.ts';
@@ -91,7 +92,7 @@ export const test = base.extend<Fixtures>({
       const id = await createAccount(server.db, { ...account, cost: 4, acceptedTerms: true });
       const { displayName, language } = await server.db
         .updateTable('profiles')
-        .set({ premiumUntil: premium ? '2100-01-01T00:00:00Z' : null, ...traits })
+        .set({ premiumUntil: premium ? '2100-01-01T00:00:00Z' : null, createdAt: TWO_DAYS_AGO, ...traits })
         .where('id', '=', id)
         .returningAll()
         .executeTakeFirstOrThrow();

@@ -19,7 +19,7 @@ const threads: Plugin = {
   },
 };
 
-/** Node strips no types below `node_modules`, so the package ships built code. Only sharp, being native, stays outside. */
+/** Node strips no types below `node_modules`, so the package ships built code. Only sharp and bcrypt, being native, stay outside. */
 export async function bundleServer() {
   const outdir = join(projectRoot, 'dist/server');
   const entries = globSync(['apps/server/src/cli/main.ts', 'apps/server/src/**/*-{thread,child}.ts'], {
@@ -31,7 +31,7 @@ export async function bundleServer() {
     entryPoints: entries.map((file) => ({ in: file, out: basename(file, '.ts') })),
     outdir,
     splitting: true,
-    external: ['sharp'],
+    external: ['sharp', 'bcrypt'],
     // Packages that were written as CommonJS look for their own folder.
     define: { __dirname: 'import.meta.dirname', __filename: 'import.meta.filename' },
     plugins: [...bundling.plugins, threads],

@@ -2,7 +2,21 @@
 
 SET local check_function_bodies = off;
 
+DROP POLICY "accept" ON "public"."friendships";
+
+DROP POLICY "request" ON "public"."friendships";
+
+DROP POLICY "read" ON "public"."rsvps";
+
+DROP POLICY "change" ON "public"."threads";
+
+DROP POLICY "read" ON "public"."trips";
+
+DROP TRIGGER "hide" ON "public"."reports";
+
 DROP INDEX "public"."airports_iata_idx";
+
+DROP VIEW "private"."listed_trips";
 
 ALTER TABLE "public"."aircraft"
   DROP CONSTRAINT "aircraft_registration_check";
@@ -39,6 +53,8 @@ DROP FUNCTION "private"."claim_pushes"(integer);
 DROP FUNCTION "private"."enqueue"(text, jsonb, timestamp WITH time zone);
 
 DROP FUNCTION "private"."preview_rule"(text, text, text[], public.flight_direction, jsonb, boolean, integer);
+
+DROP FUNCTION "private"."request_deletion"();
 
 DROP FUNCTION "private"."rule_matches"(text, text[], public.flight_direction, text[], text[], text, public.flight_direction);
 
@@ -177,6 +193,9 @@ ALTER TABLE "private"."job_requests"
 ALTER TABLE "private"."push_devices"
   ADD COLUMN "platform" text;
 
+ALTER TABLE "private"."push_devices"
+  ADD COLUMN "session_id" uuid;
+
 ALTER TABLE "public"."aircraft"
   ADD COLUMN "owner" text;
 
@@ -216,6 +235,12 @@ ALTER TABLE "public"."liveries"
 ALTER TABLE "public"."liveries"
   ADD COLUMN "listed_on" text;
 
+ALTER TABLE "public"."moderation_cases"
+  ADD COLUMN "fingerprint" text;
+
+ALTER TABLE "public"."reports"
+  ADD COLUMN "outdated" boolean NOT NULL DEFAULT false;
+
 ALTER TABLE "public"."scan_state"
   ADD COLUMN "airports" text[];
 
@@ -254,9 +279,11 @@ CREATE OR REPLACE FUNCTION private.add_push_device (
   SECURITY DEFINER
   SET search_path TO ''
   AS $function$
-  insert into private.push_devices (user_id, kind, address, keys, platform) values (auth.uid(), $1, $2, $3, $4)
+  insert into private.push_devices (user_id, kind, address, keys, platform, session_id)
+  values (auth.uid(), $1, $2, $3, $4, private.session_id())
   on conflict (address) do update
-    set user_id = excluded.user_id, keys = excluded.keys, platform = excluded.platform, seen_at = excluded.seen_at;
+    set user_id = excluded.user_id, keys = excluded.keys, platform = excluded.platform,
+      session_id = excluded.session_id, seen_at = excluded.seen_at;
 
   delete from private.push_devices where id in (
     select id from private.push_devices where user_id = auth.uid() order by address = $2 desc, seen_at desc offset 10
@@ -278,6 +305,47 @@ CREATE OR REPLACE FUNCTION private.airport_near (
   order by private.metres_apart(lat, lng, at_lat, at_lng) / size
   limit 1
 $function$;
+
+CREATE OR REPLACE FUNCTION private.announce_location()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+declare
+  sharer uuid := coalesce(new.user_id, old.user_id);
+  event text := 'location.gone';
+  payload jsonb := jsonb_build_object('memberId', sharer);
+begin
+  if new.sharing_until > private.now() then
+    event := 'location.moved';
+    payload := payload || jsonb_build_object(
+      'lat', new.lat, 'lng', new.lng, 'updatedAt', new.updated_at, 'sharingUntil', new.sharing_until
+    );
+  end if;
+  perform private.publish('user:' || friend, event, payload) from unnest(private.friends_of(sharer)) as friend;
+  return null;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.apply_case()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  if new.target_type = 'account' then
+    update public.profiles set suspended_at = case when new.state = 'removed' then new.updated_at end
+    where id = new.target_id;
+  else
+    execute format('update %s set moderation = $1 where id = $2', (private.reportable(new.target_type)).table_name)
+    using new.state, new.target_id;
+  end if;
+  if new.state in ('hidden', 'removed') or old.state in ('hidden', 'removed') then
+    perform private.enqueue('moderation.tell-author', jsonb_build_object('caseId', new.id));
+  end if;
+  return null;
+end $function$;
 
 CREATE OR REPLACE FUNCTION private.asks_for_aircraft (
   kind     text,
@@ -353,6 +421,26 @@ begin
   returning notifications.*;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.create_profile()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+declare given jsonb := new.raw_user_meta_data;
+begin
+  -- Anyone can sign up with any address, so only a confirmed one makes a member.
+  if new.email_confirmed_at is null then return null; end if;
+  insert into public.profiles (id, display_name, language, terms_accepted_at)
+  values (
+    new.id,
+    coalesce(nullif(left(trim(given ->> 'display_name'), 50), ''), private.stand_in_name(new.id)),
+    case when given ->> 'language' = 'en' then 'en' else 'de' end::public.language,
+    case when given ->> 'accepted_terms' = 'true' then private.now() end
+  ) on conflict do nothing;
+  return null;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.default_quota()
   RETURNS bigint
   LANGUAGE sql
@@ -362,6 +450,45 @@ CREATE OR REPLACE FUNCTION private.default_quota()
   AS $function$
   select coalesce((select bytes from public.default_storage_quota), 20 * 1073741824::bigint)
 $function$;
+
+CREATE OR REPLACE FUNCTION private.direct_conversation (
+  peer uuid
+)
+  RETURNS uuid
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+declare
+  caller uuid := auth.uid();
+  conversation uuid;
+begin
+  if peer = caller or peer = any (private.unreachable_members()) then
+    perform private.refuse('not_found', 'There is no such member.');
+  end if;
+  perform pg_advisory_xact_lock(hashtext(least(caller, peer)::text || greatest(caller, peer)::text));
+  update public.conversation_members set state = 'active' where (member_id, peer_id) = (caller, peer)
+  returning conversation_id into conversation;
+  if not found then
+    insert into public.conversations (kind) values ('direct') returning id into conversation;
+    -- The other member learns of it with the first message.
+    insert into public.conversation_members (conversation_id, member_id, peer_id, state)
+    values (conversation, caller, peer, 'active'), (conversation, peer, caller, 'left');
+  end if;
+  return conversation;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.distrust_sign_up()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SET search_path TO ''
+  AS $function$
+begin
+  new.encrypted_password := null;
+  new.raw_user_meta_data := '{}';
+  new.raw_app_meta_data := coalesce(new.raw_app_meta_data, '{}') || '{"needs_password": true}';
+  return new;
+end $function$;
 
 CREATE OR REPLACE FUNCTION private.doubt_of (
   kind     text,
@@ -373,6 +500,28 @@ CREATE OR REPLACE FUNCTION private.doubt_of (
   PARALLEL SAFE
   SET search_path TO ''
 RETURN CASE WHEN ((kind = ANY (ARRAY['type'::text, 'airline'::text])) AND (NOT new_only)) THEN 'guessedFlight'::text ELSE 'guessedAircraft'::text END;
+
+CREATE OR REPLACE FUNCTION private.end_session (
+  session_id uuid
+)
+  RETURNS void
+  LANGUAGE sql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+  delete from auth.sessions where id = session_id and user_id = auth.uid()
+$function$;
+
+CREATE OR REPLACE FUNCTION private.end_sessions_of_user()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  delete from auth.sessions where user_id = new.id;
+  return null;
+end $function$;
 
 CREATE OR REPLACE FUNCTION private.enqueue (
   job       text,
@@ -509,6 +658,42 @@ begin
   return null;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.grant_premium (
+  member_id uuid,
+  until     timestamp with time zone
+)
+  RETURNS void
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  if not private.is_admin() then perform private.refuse('forbidden', 'Only an admin grants premium.'); end if;
+  insert into public.entitlements as known (user_id, source, ends_at)
+  values (member_id, 'grant', coalesce(until, private.now()))
+  on conflict (user_id, source) do update set stated_at = excluded.stated_at,
+    ends_at = case when until is null then excluded.ends_at else greatest(known.ends_at, until) end;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.hide_at_third_report()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  update public.moderation_cases set state = 'hidden', updated_at = private.now()
+  where (target_type, target_id) = (new.target_type, new.target_id) and state = 'visible'
+    and not private.is_staff(author_id)
+    and 3 <= (
+      select count(distinct private.mailbox(users.email))
+      from public.reports join public.profiles on profiles.id = reporter_id join auth.users on users.id = reporter_id
+      where (target_type, target_id) = (new.target_type, new.target_id) and not outdated
+        and profiles.created_at <= reports.created_at - interval '24 hours'
+    );
+  return null;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.is_new_for (
   member   uuid,
   aircraft text
@@ -522,6 +707,38 @@ CREATE OR REPLACE FUNCTION private.is_new_for (
 begin
   return aircraft is not null and not exists (
     select from public.logged_aircraft where member_id = member and registration_key = private.registration_key(aircraft)
+  );
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.is_queued (
+  reported_type text,
+  reported_id   uuid
+)
+  RETURNS boolean
+  LANGUAGE sql
+  STABLE
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+  select exists (
+    select from public.moderation_cases join public.reports using (target_type, target_id)
+    where (target_type, target_id, reporter_id) = (reported_type, reported_id, auth.uid()) and waiting_since is not null
+  )
+$function$;
+
+CREATE OR REPLACE FUNCTION private.is_staff (
+  member_id uuid
+)
+  RETURNS boolean
+  LANGUAGE plpgsql
+  STABLE
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  return exists (
+    select from public.profiles
+    where id = member_id and role <> 'user' and suspended_at is null and deletion_requested_at is null
   );
 end $function$;
 
@@ -596,6 +813,19 @@ CREATE OR REPLACE FUNCTION private.livery_on (
   limit 1
 $function$;
 
+CREATE OR REPLACE FUNCTION private.mailbox (
+  email text
+)
+  RETURNS text
+  LANGUAGE sql
+  IMMUTABLE
+  SET search_path TO ''
+  AS $function$
+  select case when domain in ('gmail.com', 'googlemail.com') then replace(name, '.', '') || '@gmail.com'
+    else name || '@' || domain end
+  from split_part(split_part(lower(email), '@', 1), '+', 1) as name, split_part(lower(email), '@', 2) as domain
+$function$;
+
 CREATE OR REPLACE FUNCTION private.note_change (
   change_id text
 )
@@ -655,6 +885,53 @@ begin
   end if;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.open_case()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+declare
+  kind private.reportables := private.reportable(new.target_type);
+  item record;
+  known public.moderation_cases;
+  earlier public.reports;
+  rewritten boolean;
+begin
+  execute format(
+    'select %1$s as author_id, left(coalesce(%2$s, ''''), 4000) as excerpt, md5(concat(%2$s, %3$s)) as fingerprint,
+       %4$s as link from %5$s where id = $1',
+    kind.author, kind.excerpt, coalesce(kind.attachment_ids, 'null'), kind.link, kind.table_name
+  ) into item using new.target_id;
+  if item.author_id = new.reporter_id then
+    perform private.refuse('own_item', 'Your own items can be edited or deleted, not reported.');
+  end if;
+
+  insert into public.moderation_cases (target_type, target_id, author_id, excerpt, link)
+  values (new.target_type, new.target_id, item.author_id, item.excerpt, item.link) on conflict do nothing;
+  select * into known from public.moderation_cases
+  where (target_type, target_id) = (new.target_type, new.target_id) for update;
+  rewritten := coalesce(known.fingerprint <> item.fingerprint, known.excerpt <> item.excerpt);
+
+  -- A moderator kept what they saw, not what it has become.
+  if rewritten and known.state = 'cleared' then
+    update public.reports set outdated = true where (target_type, target_id) = (new.target_type, new.target_id);
+    update public.moderation_cases set state = 'visible', reason = null, appeal = null where id = known.id;
+  end if;
+
+  select * into earlier from public.reports
+  where (target_type, target_id, reporter_id) = (new.target_type, new.target_id, new.reporter_id);
+  if not (rewritten or coalesce(earlier.outdated, true)) then return null; end if;
+
+  update public.moderation_cases
+  set excerpt = item.excerpt, fingerprint = item.fingerprint, waiting_since = coalesce(waiting_since, private.now())
+  where id = known.id;
+  update public.reports set reason = new.reason, note = new.note, outdated = false, created_at = new.created_at
+  where (target_type, target_id, reporter_id) = (new.target_type, new.target_id, new.reporter_id);
+  if found then return null; end if;
+  return new;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.own_alerted_sightings()
   RETURNS uuid[]
   LANGUAGE sql
@@ -662,6 +939,25 @@ CREATE OR REPLACE FUNCTION private.own_alerted_sightings()
   SECURITY DEFINER
   SET search_path TO ''
 RETURN ARRAY(SELECT alert_deliveries.sighting_id FROM private.alert_deliveries WHERE (alert_deliveries.user_id = auth.uid()));
+
+CREATE OR REPLACE FUNCTION private.own_conversations()
+  RETURNS uuid[]
+  LANGUAGE plpgsql
+  STABLE
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+declare unseen uuid[] := private.unreachable_members();
+begin
+  if not private.is_active() then return '{}'; end if;
+  return array(
+    select conversation_id from public.conversation_members
+    where member_id = auth.uid() and state in ('active', 'request') and (peer_id is null or peer_id <> all (unseen))
+    union all
+    select '00000000-0000-4000-8000-000000000001'
+    where (private.lounge_hours()).opens_at <= private.now() or private.is_admin()
+  );
+end $function$;
 
 CREATE OR REPLACE FUNCTION private.own_quota()
   RETURNS bigint
@@ -671,6 +967,23 @@ CREATE OR REPLACE FUNCTION private.own_quota()
   SET search_path TO ''
   AS $function$
   select coalesce((select bytes from public.storage_quotas where member_id = auth.uid()), private.default_quota())
+$function$;
+
+CREATE OR REPLACE FUNCTION private.own_sessions()
+  RETURNS TABLE (
+    id           uuid,
+    user_agent   text,
+    signed_in_at timestamp with time zone,
+    last_used_at timestamp with time zone,
+    current      boolean
+  )
+  LANGUAGE sql
+  STABLE
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+  select id, user_agent, created_at, updated_at, coalesce(id = private.session_id(), false)
+  from auth.sessions where user_id = auth.uid() and coalesce(not_after > now(), true)
 $function$;
 
 CREATE OR REPLACE FUNCTION private.prefix_keys (
@@ -717,6 +1030,29 @@ begin
   where expected_at between since and moment and withdrawal is null and rule.match_key = any (keys)
     and (rule.airports = '{}' or airport = any (rule.airports))
     and private.rule_matches(rule, airport, direction, keys, marks, registration);
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.publish (
+  topic   text,
+  event   text,
+  payload jsonb
+)
+  RETURNS void
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+declare ids jsonb;
+begin
+  if topic <> 'community' and to_regclass('realtime.messages') is not null then
+    select coalesce(jsonb_object_agg(key, value), '{}') into ids from jsonb_each(payload)
+    where key = 'status' or (key ~ '^id$|Id$' and value #>> '{}' ~ '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$');
+    if ids <> payload then
+      event := event || ':hint';
+      payload := ids;
+    end if;
+  end if;
+  perform realtime.send(payload, event, topic, true);
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.queue_alerts (
@@ -1017,6 +1353,25 @@ begin
   return first_ids;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.recipients_in (
+  conversation uuid
+)
+  RETURNS TABLE (
+    member_id uuid,
+    muted     boolean,
+    requested boolean
+  )
+  LANGUAGE sql
+  STABLE
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+  select member_id, muted, state = 'request' from public.conversation_members
+  where conversation_id = conversation and conversation = any ((select private.own_conversations())::uuid[])
+    and state in ('active', 'request') and member_id <> all ((select private.unreachable_members())::uuid[])
+    and not exists (select from public.profiles where id = member_id and suspended_at is not null)
+$function$;
+
 CREATE OR REPLACE FUNCTION private.registration_keys (
   registration text
 )
@@ -1042,6 +1397,22 @@ begin
   )
   from unnest('{0,2 hours}'::interval[]) as pause;
   return null;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.request_deletion()
+  RETURNS void
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  -- The lock of set_role(): two admins who leave at once must not both find the other.
+  perform pg_advisory_xact_lock(hashtext('roles'));
+  if private.is_admin()
+    and not exists (select from public.profiles where role = 'admin' and id <> auth.uid() and private.is_staff(id)) then
+    perform private.refuse('last_admin', 'Make another member an admin first.');
+  end if;
+  update public.profiles set deletion_requested_at = private.now() where id = auth.uid() and deletion_requested_at is null;
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.rule_matches (
@@ -1074,6 +1445,27 @@ CREATE OR REPLACE FUNCTION private.search_words (
   PARALLEL SAFE
   SET search_path TO ''
 RETURN (' '::text || btrim(regexp_replace(private.fold_german(words), '[^a-z0-9]+'::text, ' '::text, 'g'::text)));
+
+CREATE OR REPLACE FUNCTION private.session_id()
+  RETURNS uuid
+  LANGUAGE sql
+  STABLE
+  SET search_path TO ''
+  AS $function$ select (auth.jwt() ->> 'session_id')::uuid $function$;
+
+CREATE OR REPLACE FUNCTION private.sign_out_device()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  -- An address from release 1 names no session until its app is next opened.
+  delete from private.push_devices
+  where user_id = old.user_id and coalesce(session_id = old.id, seen_at >= old.created_at);
+  perform private.publish('user:' || old.user_id, 'session-ended', jsonb_build_object('sessionId', old.id));
+  return null;
+end $function$;
 
 CREATE OR REPLACE FUNCTION private.silent_sources()
   RETURNS TABLE (
@@ -1144,6 +1536,56 @@ begin
   return null;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.unreachable_members()
+  RETURNS uuid[]
+  LANGUAGE plpgsql
+  STABLE
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  return private.unseen_members() || array(select blocker_id from public.blocks where blocked_id = auth.uid());
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.unseen_members()
+  RETURNS uuid[]
+  LANGUAGE plpgsql
+  STABLE
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+declare caller uuid := auth.uid();
+begin
+  return array(
+    select blocked_id from public.blocks where blocker_id = caller
+    union all select blocker_id from public.blocks where blocked_id = caller and not private.is_staff(blocked_id)
+    union all select id from public.profiles where deletion_requested_at is not null and id <> caller
+  );
+end $function$;
+
+CREATE OR REPLACE PROCEDURE private.purge_member (
+  IN member_id uuid,
+  IN steps text[]
+)
+  LANGUAGE plpgsql
+  SET search_path TO ''
+  AS $procedure$
+declare entry private.data_catalogue;
+begin
+  -- A hosted project's Auth refers to a user from these without a foreign key.
+  if to_regclass('auth.audit_log_entries') is not null then
+    delete from auth.audit_log_entries where strpos(payload::text, member_id::text) > 0;
+    delete from auth.refresh_tokens where user_id::text = member_id::text;
+    delete from auth.flow_state where user_id::text = member_id::text;
+  end if;
+  delete from auth.users where id = member_id;
+  -- The cascade has taken most rows and kept some without their author. This takes the rest.
+  for entry in select * from private.data_catalogue where member_rows is not null loop
+    execute format('delete from %s where %s', entry.table_name, entry.member_rows) using member_id;
+  end loop;
+  insert into private.erasures values (member_id, steps);
+end $procedure$;
+
 ALTER TABLE "private"."made_changes"
   ADD CONSTRAINT "made_changes_member_id_fkey" FOREIGN KEY (member_id) REFERENCES public.profiles(id) ON DELETE CASCADE;
 
@@ -1201,6 +1643,27 @@ CREATE VIEW "private"."counted_files" WITH (security_invoker=true) AS  SELECT at
    FROM public.attachments
   WHERE (attachments.purpose <> ALL (ARRAY['lounge'::text, 'ad'::text]));
 
+CREATE VIEW "private"."listed_trips" AS  SELECT trips.id,
+    trips.flight_no,
+    trips.day,
+    trips.from_airport,
+    trips.to_airport,
+    own.mine,
+        CASE
+            WHEN own.mine THEN trips.name_shown_to
+            ELSE NULL::public.trip_audience
+        END AS name_shown_to,
+        CASE
+            WHEN (trips.traveller_id = ANY (( SELECT private.unreachable_members() AS unreachable_members)::uuid[])) THEN NULL::uuid
+            WHEN (own.mine OR (trips.name_shown_to = 'members'::public.trip_audience)) THEN trips.traveller_id
+            WHEN ((trips.name_shown_to = 'friends'::public.trip_audience) AND (trips.traveller_id = ANY (( SELECT private.friend_ids() AS friend_ids)::uuid[]))) THEN trips.traveller_id
+            ELSE NULL::uuid
+        END AS traveller_id
+   FROM ((public.trips
+     JOIN public.profiles ON (((profiles.id = trips.traveller_id) AND (profiles.deletion_requested_at IS NULL))))
+     CROSS JOIN LATERAL ( SELECT (trips.traveller_id = ( SELECT auth.uid() AS uid)) AS mine) own)
+  WHERE (own.mine OR ((trips.moderation = ANY (ARRAY['visible'::public.moderation_state, 'cleared'::public.moderation_state])) AND ((trips.name_shown_to <> 'members'::public.trip_audience) OR (trips.traveller_id <> ALL (( SELECT private.unreachable_members() AS unreachable_members)::uuid[])))));
+
 CREATE INDEX aircraft_icao24_idx ON public.aircraft USING btree (icao24);
 
 CREATE INDEX airports_code_idx ON public.airports USING btree (code)
@@ -1208,6 +1671,17 @@ CREATE INDEX airports_code_idx ON public.airports USING btree (code)
 
 CREATE INDEX attachments_arriving ON public.attachments USING btree (folder)
   WHERE ((status = 'uploading'::text) AND (upload_session IS NOT NULL));
+
+CREATE TRIGGER sign_out_device
+  AFTER DELETE ON auth.sessions
+  FOR EACH ROW
+  EXECUTE FUNCTION private.sign_out_device();
+
+CREATE TRIGGER create_confirmed_profile
+  AFTER UPDATE ON auth.users
+  FOR EACH ROW
+  WHEN (((old.email_confirmed_at IS NULL) AND (new.email_confirmed_at IS NOT NULL)))
+  EXECUTE FUNCTION private.create_profile();
 
 CREATE TRIGGER refuse_inactive_writers
   BEFORE INSERT OR DELETE OR UPDATE ON private.made_changes
@@ -1226,6 +1700,11 @@ CREATE TRIGGER follow_liveries
   FOR EACH STATEMENT
   EXECUTE FUNCTION private.follow_liveries();
 
+CREATE TRIGGER hide
+  AFTER INSERT OR UPDATE OF created_at ON public.reports
+  FOR EACH ROW
+  EXECUTE FUNCTION private.hide_at_third_report();
+
 CREATE TRIGGER refuse_inactive_writers
   BEFORE INSERT OR DELETE OR UPDATE ON public.storage_quotas
   FOR EACH STATEMENT
@@ -1242,10 +1721,30 @@ CREATE POLICY "manage" ON "public"."default_storage_quota"
   TO "authenticated"
   USING (( SELECT private.is_admin() AS is_admin));
 
+CREATE POLICY "accept" ON "public"."friendships"
+  FOR UPDATE
+  TO "authenticated"
+  USING (((addressee_id = ( SELECT auth.uid() AS uid)) AND (requester_id <> ALL (( SELECT private.unreachable_members() AS unreachable_members)::uuid[]))))
+  WITH CHECK (((addressee_id = ( SELECT auth.uid() AS uid)) AND accepted));
+
+CREATE POLICY "request" ON "public"."friendships"
+  FOR INSERT
+  TO "authenticated"
+  WITH CHECK (((requester_id = ( SELECT auth.uid() AS uid)) AND (addressee_id <> ALL (( SELECT private.unreachable_members() AS unreachable_members)::uuid[]))));
+
 CREATE POLICY "read" ON "public"."legs"
   FOR SELECT
   TO "authenticated"
   USING (true);
+
+CREATE POLICY "read" ON "public"."rsvps"
+  FOR SELECT
+  TO "authenticated"
+  USING
+    (((member_id = ( SELECT auth.uid() AS uid)) OR ((answer <> 'no'::public.rsvp_answer) AND (member_id <> ALL (( SELECT private.unreachable_members() AS
+    unreachable_members)::uuid[])) AND ( SELECT true
+   FROM public.events
+  WHERE (events.id = rsvps.event_id)))));
 
 CREATE POLICY "read" ON "public"."scored_forecasts"
   FOR SELECT
@@ -1256,6 +1755,20 @@ CREATE POLICY "manage" ON "public"."storage_quotas"
   FOR ALL
   TO "authenticated"
   USING (( SELECT private.is_admin() AS is_admin));
+
+CREATE POLICY "change" ON "public"."threads"
+  FOR UPDATE
+  TO "authenticated"
+  USING ((author_id = ( SELECT auth.uid() AS uid)))
+  WITH CHECK (((author_id = ( SELECT auth.uid() AS uid)) AND ((NOT locked) OR ( SELECT private.is_moderator() AS is_moderator))));
+
+CREATE POLICY "read" ON "public"."trips"
+  FOR SELECT
+  TO "authenticated"
+  USING
+    (((traveller_id = ( SELECT auth.uid() AS uid)) OR ( SELECT private.is_moderator() AS is_moderator) OR ((moderation = ANY (ARRAY['visible'::public.moderation_state,
+    'cleared'::public.moderation_state])) AND
+    ((name_shown_to <> 'members'::public.trip_audience) OR (traveller_id <> ALL (( SELECT private.unreachable_members() AS unreachable_members)::uuid[]))))));
 
 REVOKE ALL ON FUNCTION "private"."book_expo_call"(integer, integer, integer, integer) FROM PUBLIC;
 
@@ -1304,6 +1817,8 @@ GRANT INSERT ("member_id") ON TABLE "public"."storage_quotas" TO "authenticated"
 GRANT DELETE, SELECT ON TABLE "public"."storage_quotas" TO "authenticated";
 
 GRANT SELECT ON TABLE "private"."counted_files" TO "authenticated";
+
+GRANT SELECT ON TABLE "private"."listed_trips" TO "authenticated";
 
 ALTER TABLE "private"."job_requests"
   ADD COLUMN "requested_at" timestamp WITH time zone NOT NULL DEFAULT private.now();

@@ -173,21 +173,24 @@ create table private.schedules (
 
 -- Broadcasts. Members only receive; the server alone sends.
 
+-- Hosted Realtime stores each payload for days and can replay it. So only `community`, which is for public facts, gets
+-- whole payloads there. Any other that holds more than ids and a status goes as a hint, and the app reads the rest.
 create function private.publish(topic text, event text, payload jsonb) returns void
 language plpgsql security definer set search_path = '' as $$
+declare ids jsonb;
 begin
+  if topic <> 'community' and to_regclass('realtime.messages') is not null then
+    select coalesce(jsonb_object_agg(key, value), '{}') into ids from jsonb_each(payload)
+    where key = 'status' or (key ~ '^id$|Id$' and value #>> '{}' ~ '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$');
+    if ids <> payload then
+      event := event || ':hint';
+      payload := ids;
+    end if;
+  end if;
   perform realtime.send(payload, event, topic, true);
 end $$;
 
-do $$
-begin
-  -- Only hosted Realtime has this table. The embedded one applies the same rule itself.
-  if to_regclass('realtime.messages') is not null then
-    create policy receive on realtime.messages for select to authenticated using (
-      extension = 'broadcast' and (select realtime.topic()) in ('user:' || (select auth.uid()), 'community', 'lounge')
-    );
-  end if;
-end $$;
+-- Who may join a topic: the migration `hosted_sign_in` has hosted Realtime's policy, and the embedded one the same rule.
 
 
 create unlogged table private.rate_counters (

@@ -72,6 +72,15 @@ language sql stable set search_path = '' return private.has_standing('{mod,admin
 create function private.is_admin() returns boolean
 language sql stable set search_path = '' return private.has_standing('{admin}');
 
+create function private.is_staff(member_id uuid) returns boolean
+language plpgsql stable security definer set search_path = '' as $$
+begin
+  return exists (
+    select from public.profiles
+    where id = member_id and role <> 'user' and suspended_at is null and deletion_requested_at is null
+  );
+end $$;
+
 create function private.is_premium(member_id uuid) returns boolean
 language plpgsql stable security definer set search_path = '' as $$
 begin
@@ -116,17 +125,22 @@ create function private.create_profile() returns trigger
 language plpgsql security definer set search_path = '' as $$
 declare given jsonb := new.raw_user_meta_data;
 begin
+  -- Anyone can sign up with any address, so only a confirmed one makes a member.
+  if new.email_confirmed_at is null then return null; end if;
   insert into public.profiles (id, display_name, language, terms_accepted_at)
   values (
     new.id,
     coalesce(nullif(left(trim(given ->> 'display_name'), 50), ''), private.stand_in_name(new.id)),
     case when given ->> 'language' = 'en' then 'en' else 'de' end::public.language,
     case when given ->> 'accepted_terms' = 'true' then private.now() end
-  );
+  ) on conflict do nothing;
   return null;
 end $$;
 
 create trigger create_profile after insert on auth.users for each row execute function private.create_profile();
+create trigger create_confirmed_profile after update on auth.users
+  for each row when (old.email_confirmed_at is null and new.email_confirmed_at is not null)
+  execute function private.create_profile();
 
 create function private.announce_standing() returns trigger
 language plpgsql security definer set search_path = '' as $$

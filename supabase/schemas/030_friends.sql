@@ -11,16 +11,24 @@ call private.declare_member_data('public.blocks', 'blocker_id = $1');
 grant select, delete, insert (blocked_id) on public.blocks to authenticated;
 create policy own on public.blocks to authenticated using (blocker_id = (select auth.uid()));
 
--- Whom the caller must not see or reach: blocked in either direction, or awaiting deletion.
+-- Whose public items the caller must not see: blocked in either direction, or awaiting deletion. Nobody gets out of
+-- the staff's sight by blocking them.
 create function private.unseen_members() returns uuid[]
 language plpgsql stable security definer set search_path = '' as $$
 declare caller uuid := auth.uid();
 begin
   return array(
     select blocked_id from public.blocks where blocker_id = caller
-    union all select blocker_id from public.blocks where blocked_id = caller
+    union all select blocker_id from public.blocks where blocked_id = caller and not private.is_staff(blocked_id)
     union all select id from public.profiles where deletion_requested_at is not null and id <> caller
   );
+end $$;
+
+-- Whom the caller must not approach or locate. Here a block holds against the staff too.
+create function private.unreachable_members() returns uuid[]
+language plpgsql stable security definer set search_path = '' as $$
+begin
+  return private.unseen_members() || array(select blocker_id from public.blocks where blocked_id = auth.uid());
 end $$;
 
 create policy read on public.profiles for select to authenticated
@@ -57,9 +65,9 @@ grant select, delete, insert (addressee_id), update (accepted) on public.friends
 create policy read on public.friendships for select to authenticated
   using (requester_id = (select auth.uid()) or addressee_id = (select auth.uid()));
 create policy request on public.friendships for insert to authenticated
-  with check (requester_id = (select auth.uid()) and addressee_id <> all ((select private.unseen_members())::uuid[]));
+  with check (requester_id = (select auth.uid()) and addressee_id <> all ((select private.unreachable_members())::uuid[]));
 create policy accept on public.friendships for update to authenticated
-  using (addressee_id = (select auth.uid()) and requester_id <> all ((select private.unseen_members())::uuid[]))
+  using (addressee_id = (select auth.uid()) and requester_id <> all ((select private.unreachable_members())::uuid[]))
   with check (addressee_id = (select auth.uid()) and accepted);
 create policy dissolve on public.friendships for delete to authenticated
   using (requester_id = (select auth.uid()) or addressee_id = (select auth.uid()));

@@ -8,6 +8,8 @@ create table public.moderation_cases (
   author_id uuid references public.profiles on delete cascade,
   -- As it was when last reported, so that an edit does not hide what the report was about.
   excerpt text not null,
+  -- Of its whole text and its files at that time.
+  fingerprint text,
   link text not null,
   state public.moderation_state not null default 'visible',
   -- Set while the case waits in the queue.
@@ -33,6 +35,8 @@ create table public.reports (
   reporter_id uuid not null default auth.uid() references public.profiles on delete cascade,
   reason public.report_reason not null,
   note text not null default '' check (length(note) <= 1000),
+  -- It was about a version that a moderator kept and the author has replaced since.
+  outdated boolean not null default false,
   created_at timestamptz not null default private.now(),
   primary key (target_type, target_id, reporter_id),
   foreign key (target_type, target_id) references public.moderation_cases (target_type, target_id) on delete cascade
@@ -67,47 +71,88 @@ begin
   return new;
 end $$;
 
--- The upsert locks the case, so reports that arrive together are counted one after another.
+-- The lock makes reports that arrive together count one after another.
 create function private.open_case() returns trigger
 language plpgsql security definer set search_path = '' as $$
 declare
   kind private.reportables := private.reportable(new.target_type);
   item record;
+  known public.moderation_cases;
+  earlier public.reports;
+  rewritten boolean;
 begin
-  if exists (
-    select from public.reports
-    where (target_type, target_id, reporter_id) = (new.target_type, new.target_id, new.reporter_id)
-  ) then
-    return null;
-  end if;
   execute format(
-    'select %s as author_id, left(coalesce(%s, ''''), 4000) as excerpt, %s as link from %s where id = $1',
-    kind.author, kind.excerpt, kind.link, kind.table_name
+    'select %1$s as author_id, left(coalesce(%2$s, ''''), 4000) as excerpt, md5(concat(%2$s, %3$s)) as fingerprint,
+       %4$s as link from %5$s where id = $1',
+    kind.author, kind.excerpt, coalesce(kind.attachment_ids, 'null'), kind.link, kind.table_name
   ) into item using new.target_id;
   if item.author_id = new.reporter_id then
     perform private.refuse('own_item', 'Your own items can be edited or deleted, not reported.');
   end if;
 
-  insert into public.moderation_cases as known (target_type, target_id, author_id, excerpt, link, waiting_since)
-  values (new.target_type, new.target_id, item.author_id, item.excerpt, item.link, private.now())
-  on conflict (target_type, target_id) do update
-    set excerpt = excluded.excerpt, waiting_since = coalesce(known.waiting_since, excluded.waiting_since);
+  insert into public.moderation_cases (target_type, target_id, author_id, excerpt, link)
+  values (new.target_type, new.target_id, item.author_id, item.excerpt, item.link) on conflict do nothing;
+  select * into known from public.moderation_cases
+  where (target_type, target_id) = (new.target_type, new.target_id) for update;
+  rewritten := coalesce(known.fingerprint <> item.fingerprint, known.excerpt <> item.excerpt);
+
+  -- A moderator kept what they saw, not what it has become.
+  if rewritten and known.state = 'cleared' then
+    update public.reports set outdated = true where (target_type, target_id) = (new.target_type, new.target_id);
+    update public.moderation_cases set state = 'visible', reason = null, appeal = null where id = known.id;
+  end if;
+
+  select * into earlier from public.reports
+  where (target_type, target_id, reporter_id) = (new.target_type, new.target_id, new.reporter_id);
+  if not (rewritten or coalesce(earlier.outdated, true)) then return null; end if;
+
+  update public.moderation_cases
+  set excerpt = item.excerpt, fingerprint = item.fingerprint, waiting_since = coalesce(waiting_since, private.now())
+  where id = known.id;
+  update public.reports set reason = new.reason, note = new.note, outdated = false, created_at = new.created_at
+  where (target_type, target_id, reporter_id) = (new.target_type, new.target_id, new.reporter_id);
+  if found then return null; end if;
   return new;
 end $$;
 
+-- What all aliases of an address share: no +tag, and at Gmail no dots.
+create function private.mailbox(email text) returns text
+language sql immutable set search_path = '' as $$
+  select case when domain in ('gmail.com', 'googlemail.com') then replace(name, '.', '') || '@gmail.com'
+    else name || '@' || domain end
+  from split_part(split_part(lower(email), '@', 1), '+', 1) as name, split_part(lower(email), '@', 2) as domain
+$$;
+
+-- Accounts cost nothing, so a report counts only from one that was a day old, and once for each mailbox.
 create function private.hide_at_third_report() returns trigger
 language plpgsql security definer set search_path = '' as $$
 begin
   update public.moderation_cases set state = 'hidden', updated_at = private.now()
   where (target_type, target_id) = (new.target_type, new.target_id) and state = 'visible'
-    and (select count(*) from public.reports where (target_type, target_id) = (new.target_type, new.target_id)) >= 3;
+    and not private.is_staff(author_id)
+    and 3 <= (
+      select count(distinct private.mailbox(users.email))
+      from public.reports join public.profiles on profiles.id = reporter_id join auth.users on users.id = reporter_id
+      where (target_type, target_id) = (new.target_type, new.target_id) and not outdated
+        and profiles.created_at <= reports.created_at - interval '24 hours'
+    );
   return null;
 end $$;
+
+-- Only for those who reported the item.
+create function private.is_queued(reported_type text, reported_id uuid) returns boolean
+language sql stable security definer set search_path = '' as $$
+  select exists (
+    select from public.moderation_cases join public.reports using (target_type, target_id)
+    where (target_type, target_id, reporter_id) = (reported_type, reported_id, auth.uid()) and waiting_since is not null
+  )
+$$;
 
 -- Triggers fire in the order of their names.
 create trigger check_item before insert on public.reports for each row execute function private.check_reported_item();
 create trigger open_case before insert on public.reports for each row execute function private.open_case();
-create trigger hide after insert on public.reports for each row execute function private.hide_at_third_report();
+create trigger hide after insert or update of created_at on public.reports
+  for each row execute function private.hide_at_third_report();
 
 -- The case's state is the one source: the item follows it, and its author is told.
 create function private.apply_case() returns trigger
@@ -120,7 +165,7 @@ begin
     execute format('update %s set moderation = $1 where id = $2', (private.reportable(new.target_type)).table_name)
     using new.state, new.target_id;
   end if;
-  if new.state <> 'cleared' or old.state in ('hidden', 'removed') then
+  if new.state in ('hidden', 'removed') or old.state in ('hidden', 'removed') then
     perform private.enqueue('moderation.tell-author', jsonb_build_object('caseId', new.id));
   end if;
   return null;

@@ -159,6 +159,7 @@ create table private.push_devices (
   keys jsonb,
   -- Expo's tokens do not tell it, and an app need not.
   platform text check (platform in ('ios', 'android')),
+  session_id uuid,
   -- Of the latest push, where the service tells only later that the app is gone.
   receipt text,
   seen_at timestamptz not null default private.now()
@@ -170,9 +171,11 @@ call private.declare_member_data('private.push_devices', 'user_id = $1');
 -- A device belongs to whoever signed in on it last. A member keeps the ten used most recently.
 create function private.add_push_device(kind text, address text, keys jsonb, platform text) returns void
 language sql security definer set search_path = '' as $$
-  insert into private.push_devices (user_id, kind, address, keys, platform) values (auth.uid(), $1, $2, $3, $4)
+  insert into private.push_devices (user_id, kind, address, keys, platform, session_id)
+  values (auth.uid(), $1, $2, $3, $4, private.session_id())
   on conflict (address) do update
-    set user_id = excluded.user_id, keys = excluded.keys, platform = excluded.platform, seen_at = excluded.seen_at;
+    set user_id = excluded.user_id, keys = excluded.keys, platform = excluded.platform,
+      session_id = excluded.session_id, seen_at = excluded.seen_at;
 
   delete from private.push_devices where id in (
     select id from private.push_devices where user_id = auth.uid() order by address = $2 desc, seen_at desc offset 10

@@ -34,7 +34,7 @@ begin
       'lat', new.lat, 'lng', new.lng, 'updatedAt', new.updated_at, 'sharingUntil', new.sharing_until
     );
   end if;
-  perform realtime.send(payload, event, 'user:' || friend, true) from unnest(private.friends_of(sharer)) as friend;
+  perform private.publish('user:' || friend, event, payload) from unnest(private.friends_of(sharer)) as friend;
   return null;
 end $$;
 

@@ -67,7 +67,7 @@ $$;
 
 create function private.own_conversations() returns uuid[]
 language plpgsql stable security definer set search_path = '' as $$
-declare unseen uuid[] := private.unseen_members();
+declare unseen uuid[] := private.unreachable_members();
 begin
   if not private.is_active() then return '{}'; end if;
   return array(
@@ -114,7 +114,7 @@ create function private.recipients_in(conversation uuid) returns table (member_i
 language sql stable security definer set search_path = '' as $$
   select member_id, muted, state = 'request' from public.conversation_members
   where conversation_id = conversation and conversation = any ((select private.own_conversations())::uuid[])
-    and state in ('active', 'request') and member_id <> all ((select private.unseen_members())::uuid[])
+    and state in ('active', 'request') and member_id <> all ((select private.unreachable_members())::uuid[])
     and not exists (select from public.profiles where id = member_id and suspended_at is not null)
 $$;
 
@@ -124,7 +124,7 @@ declare
   caller uuid := auth.uid();
   conversation uuid;
 begin
-  if peer = caller or peer = any (private.unseen_members()) then
+  if peer = caller or peer = any (private.unreachable_members()) then
     perform private.refuse('not_found', 'There is no such member.');
   end if;
   perform pg_advisory_xact_lock(hashtext(least(caller, peer)::text || greatest(caller, peer)::text));

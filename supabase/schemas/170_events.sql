@@ -90,7 +90,7 @@ grant select, insert (event_id, answer), update (answer) on public.rsvps to auth
 create policy read on public.rsvps for select to authenticated using (
   member_id = (select auth.uid())
   or (
-    answer <> 'no' and member_id <> all ((select private.unseen_members())::uuid[])
+    answer <> 'no' and member_id <> all ((select private.unreachable_members())::uuid[])
     and (select true from public.events where id = event_id)
   )
 );

@@ -53,7 +53,8 @@ create policy read on public.threads for select to authenticated using (
   )
 );
 create policy add on public.threads for insert to authenticated with check (author_id = (select auth.uid()));
-create policy change on public.threads for update to authenticated using (author_id = (select auth.uid()));
+create policy change on public.threads for update to authenticated using (author_id = (select auth.uid()))
+  with check (author_id = (select auth.uid()) and (not locked or (select private.is_moderator())));
 create policy remove on public.threads for delete to authenticated using (author_id = (select auth.uid()));
 
 create function private.manage_thread(thread_id uuid, pin boolean, lock boolean, move_to uuid) returns void

@@ -34,7 +34,7 @@ create policy read on public.trips for select to authenticated using (
   traveller_id = (select auth.uid())
   or (select private.is_moderator())
   or (moderation in ('visible', 'cleared')
-    and (name_shown_to <> 'members' or traveller_id <> all ((select private.unseen_members())::uuid[])))
+    and (name_shown_to <> 'members' or traveller_id <> all ((select private.unreachable_members())::uuid[])))
 );
 create policy add on public.trips for insert to authenticated with check (traveller_id = (select auth.uid()));
 create policy change on public.trips for update to authenticated using (traveller_id = (select auth.uid()));
@@ -44,7 +44,7 @@ create view private.listed_trips as
 select trips.id, flight_no, day, from_airport, to_airport, mine,
   case when mine then name_shown_to end as name_shown_to,
   case
-    when traveller_id = any ((select private.unseen_members())::uuid[]) then null
+    when traveller_id = any ((select private.unreachable_members())::uuid[]) then null
     when mine or name_shown_to = 'members' then traveller_id
     when name_shown_to = 'friends' and traveller_id = any ((select private.friend_ids())::uuid[]) then traveller_id
   end as traveller_id
@@ -52,7 +52,7 @@ from public.trips
 join public.profiles on profiles.id = traveller_id and deletion_requested_at is null
 cross join lateral (select traveller_id = (select auth.uid()) as mine) as own
 where mine or (trips.moderation in ('visible', 'cleared')
-  and (name_shown_to <> 'members' or traveller_id <> all ((select private.unseen_members())::uuid[])));
+  and (name_shown_to <> 'members' or traveller_id <> all ((select private.unreachable_members())::uuid[])));
 grant select on private.listed_trips to authenticated;
 
 create function private.limit_trips() returns trigger

@@ -30,8 +30,10 @@ create function private.grant_premium(member_id uuid, until timestamptz) returns
 language plpgsql security definer set search_path = '' as $$
 begin
   if not private.is_admin() then perform private.refuse('forbidden', 'Only an admin grants premium.'); end if;
-  insert into public.entitlements (user_id, source, ends_at) values (member_id, 'grant', coalesce(until, private.now()))
-  on conflict (user_id, source) do update set ends_at = excluded.ends_at, stated_at = excluded.stated_at;
+  insert into public.entitlements as known (user_id, source, ends_at)
+  values (member_id, 'grant', coalesce(until, private.now()))
+  on conflict (user_id, source) do update set stated_at = excluded.stated_at,
+    ends_at = case when until is null then excluded.ends_at else greatest(known.ends_at, until) end;
 end $$;
 
 

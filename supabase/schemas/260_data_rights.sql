@@ -26,9 +26,16 @@ begin
 end $$;
 
 create function private.request_deletion() returns void
-language sql security definer set search_path = '' as $$
-  update public.profiles set deletion_requested_at = private.now() where id = auth.uid() and deletion_requested_at is null
-$$;
+language plpgsql security definer set search_path = '' as $$
+begin
+  -- The lock of set_role(): two admins who leave at once must not both find the other.
+  perform pg_advisory_xact_lock(hashtext('roles'));
+  if private.is_admin()
+    and not exists (select from public.profiles where role = 'admin' and id <> auth.uid() and private.is_staff(id)) then
+    perform private.refuse('last_admin', 'Make another member an admin first.');
+  end if;
+  update public.profiles set deletion_requested_at = private.now() where id = auth.uid() and deletion_requested_at is null;
+end $$;
 
 create function private.withdraw_deletion(grace interval) returns void
 language plpgsql security definer set search_path = '' as $$
@@ -52,10 +59,12 @@ create procedure private.purge_member(member_id uuid, steps text[])
 language plpgsql set search_path = '' as $$
 declare entry private.data_catalogue;
 begin
-  -- Supabase Auth refers to a user from these without a foreign key.
-  delete from auth.audit_log_entries where strpos(payload::text, member_id::text) > 0;
-  delete from auth.refresh_tokens where user_id::text = member_id::text;
-  delete from auth.flow_state where user_id::text = member_id::text;
+  -- A hosted project's Auth refers to a user from these without a foreign key.
+  if to_regclass('auth.audit_log_entries') is not null then
+    delete from auth.audit_log_entries where strpos(payload::text, member_id::text) > 0;
+    delete from auth.refresh_tokens where user_id::text = member_id::text;
+    delete from auth.flow_state where user_id::text = member_id::text;
+  end if;
   delete from auth.users where id = member_id;
   -- The cascade has taken most rows and kept some without their author. This takes the rest.
   for entry in select * from private.data_catalogue where member_rows is not null loop

@@ -8,6 +8,8 @@ export async function runPostgresClient(name: string, args: string[], databaseUr
   const url = databaseUrl ? new URL(databaseUrl) : undefined;
   const env = { ...process.env, ...(url?.password && { PGPASSWORD: decodeURIComponent(url.password) }) };
   if (url) url.password = '';
+  // Only node-postgres knows this one.
+  if (url) url.search = url.search.replace('&uselibpqcompat=true', '');
   try {
     await promisify(execFile)(postgresProgram(name), [...(url ? [`--dbname=${url}`] : []), ...args], { env });
   } catch (error) {

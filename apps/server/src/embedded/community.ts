@@ -71,7 +71,7 @@ export async function openCommunity(
   if (!environment.DATABASE_URL) await checkOwner(folder);
   const { JWT_SECRET, SIGNING_SECRET } = await secretsOf(folder);
   const database = environment.DATABASE_URL
-    ? { url: environment.DATABASE_URL, release: async () => {} }
+    ? { url: previewSettings(environment).DATABASE_URL, release: async () => {} }
     : await sharePostgres(resolve(folder, 'postgres'));
 
   try {

@@ -1,3 +1,4 @@
+import { isLoopback } from '../core/settings/database-url.ts';
 import type { Environment, Settings } from '../core/settings/index.ts';
 import { UserError } from '../core/user-error.ts';
 
@@ -10,8 +11,6 @@ const NEEDED_WITH: Partial<Record<keyof Settings, (keyof Settings)[]>> = {
   TWILIO_SERVICE_SID: ['TWILIO_ACCOUNT_SID', 'TWILIO_KEY_SID', 'TWILIO_KEY_SECRET'],
   YOUTUBE_CHANNEL_ID: ['YOUTUBE_API_KEY'],
 };
-
-const isLoopback = (host: string) => /^(localhost|127(\.\d+){3}|\[?::1]?)$/.test(host);
 
 export const isReachableFromOutside = ({ HOST, PUBLIC_URL, TRUSTED_PROXIES }: Settings) =>
   !isLoopback(HOST) || !isLoopback(new URL(PUBLIC_URL).hostname) || TRUSTED_PROXIES > 0;

@@ -17,9 +17,10 @@ import { seedDemo } from '../demo/seed.ts';
 import { previewSettings } from '../embedded/community.ts';
 import { migrate } from '../embedded/database/migrate.ts';
 import { startThrowawayPostgres } from '../embedded/database/postgres.ts';
-import { supabaseSchemaSql } from '../embedded/database/supabase-schema.ts';
+import { prepareStandIn } from '../embedded/database/supabase-schema.ts';
 import { projectRoot } from '../embedded/project.ts';
 import { serveInDeno } from '../testing/deno.ts';
+import { HOSTED_TABLES } from '../testing/hosted-project.ts';
 import { serveOnLoopback } from '../testing/loopback.ts';
 import { createMember } from '../testing/members.ts';
 import { startPooler } from '../testing/pgbouncer.ts';
@@ -33,9 +34,7 @@ const HOSTED_PROJECT = `
   alter default privileges for role project_owner in schema public grant all on tables to anon, authenticated;
   alter default privileges for role project_owner in schema public grant all on sequences to anon, authenticated;
   alter default privileges for role project_owner in schema public grant all on functions to anon, authenticated;
-  create table realtime.messages (topic text, extension text);
-  alter table realtime.messages enable row level security, owner to project_owner;
-  create function realtime.topic() returns text language sql stable return current_setting('realtime.topic', true);
+  alter table realtime.messages owner to project_owner;
   -- Supabase lets the owner create these, which plain PostgreSQL does not.
   create extension cube with schema extensions;
   create extension earthdistance with schema extensions`;
@@ -68,7 +67,8 @@ let pooler, context, members, edge;
 beforeAll(async () => {
   const admin = new pg.Client(postgres.url);
   await admin.connect();
-  await admin.query(`${await supabaseSchemaSql()}; ${HOSTED_PROJECT}`).finally(() => admin.end());
+  await prepareStandIn(admin);
+  await admin.query(`${HOSTED_TABLES}; ${HOSTED_PROJECT}`).finally(() => admin.end());
   await supabase('db', 'push', '--yes');
 
   pooler = await startPooler(ownerUrl);

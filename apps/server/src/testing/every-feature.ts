@@ -196,9 +196,10 @@ const lounge: Use = async ({ server, member, write, secret }) => {
   const content = await recording('wav', '-f lavfi -i sine=d=0.5');
   const attachmentId = await uploadAttachment(member, 'lounge', { kind: 'audio', content });
   await server.runJobs();
+  // It is the community's, and stays when the member goes.
   await member.api('PUT /admin/lounge/items/:id', {
     params: fresh(),
-    body: { attachmentId, title: write('track') },
+    body: { attachmentId, title: 'track' },
   });
   const question = {
     ...fresh(),

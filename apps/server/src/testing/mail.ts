@@ -1,6 +1,6 @@
-import type { EmailMessage } from '@supabase/lite';
+import type { Letter } from '../embedded/auth/mailer.ts';
 
-export const readMail = ({ to, subject, text = '' }: EmailMessage) => ({
+export const readMail = ({ to, subject, text }: Letter) => ({
   to,
   subject,
   text,

@@ -1,8 +1,12 @@
 import { z } from 'zod';
 import { profileChange } from './endpoints.ts';
 
+export const MIN_PASSWORD_LENGTH = 8;
+/** bcrypt reads no further. */
+export const MAX_PASSWORD_LENGTH = 72;
+
 const email = z.string().trim().toLowerCase().pipe(z.email());
-const newPassword = z.string().min(8).max(72);
+const newPassword = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 
 export const emailInput = z.object({ email });
 export const passwordInput = z.object({ password: newPassword });

@@ -31,6 +31,17 @@ export const me = profile.extend({
   deletionRequestedAt: instant.nullable(),
 });
 
+const signedInDevice = z.object({
+  id,
+  /** Null for the phone app. */
+  browser: z.string().nullable(),
+  system: z.string().nullable(),
+  signedInAt: instant,
+  lastUsedAt: instant,
+  current: z.boolean(),
+});
+
+export type SignedInDevice = z.infer<typeof signedInDevice>;
 export type Profile = z.infer<typeof profile>;
 export type Me = z.infer<typeof me>;
 
@@ -42,5 +53,12 @@ export const accountEndpoints = {
     access: 'account',
     response: me,
   },
+  'GET /me/sessions': {
+    summary: 'The signed-in devices, the calling one first',
+    access: 'account',
+    response: z.array(signedInDevice),
+  },
+  'DELETE /me/sessions/:id': { summary: 'Sign a device out, at once', access: 'account', params: byId },
+  'DELETE /me/sessions': { summary: 'Sign all other devices out', access: 'account' },
   'GET /members/:id': { summary: "A member's profile", access: 'member', params: byId, response: profile },
 } satisfies Endpoints;

@@ -49,6 +49,12 @@ export const attachmentEndpoints = {
     params: byId,
     response: z.object({ url: z.string() }),
   },
+  'GET /originals/:token': {
+    summary: 'The file behind a link to an original',
+    access: 'public',
+    params: z.object({ token: z.string().max(200) }),
+    produces: 'application/octet-stream',
+  },
   'GET /files/:token/:name': {
     summary: 'A picture, playlist, segment or sound below the `baseUrl` of an attachment',
     access: 'public',

@@ -35,3 +35,6 @@ export function maxDurationMs(purpose: AttachmentPurpose, kind: 'video' | 'audio
   if (purpose === 'lounge') return MAX_LOUNGE_MS;
   return kind === 'video' ? MAX_VIDEO_MS : MAX_VOICE_MS;
 }
+
+/** Admins upload these for the whole community, so they outlast the uploader's account. */
+export const COMMUNITY_PURPOSES = ['lounge', 'ad'] satisfies AttachmentPurpose[];

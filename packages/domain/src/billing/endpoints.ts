@@ -15,7 +15,8 @@ export const billingEndpoints = {
   },
   'DELETE /premium/test-purchase': { summary: "End the demo's test purchase", access: 'member' },
   'PUT /admin/members/:id/premium': {
-    summary: "Grant premium until a time, or take a grant back with null. A store's subscription stays.",
+    summary:
+      "Grant premium until at least a time, or take a grant back with null. A store's subscription stays.",
     access: 'admin',
     params: byId,
     body: z.object({ until: instant.nullable() }),

@@ -7,6 +7,7 @@ import { id, instant, point } from '../api/schemas.ts';
 const MAX_SHARING_MINUTES = 8 * 60;
 
 const liveLocation = point.extend({ updatedAt: instant, sharingUntil: instant });
+const movedLocation = liveLocation.extend({ memberId: id });
 const friendLocation = liveLocation.extend({ member: memberSummary });
 const friendCheckIn = point.extend({
   member: memberSummary,
@@ -17,8 +18,9 @@ const friendCheckIn = point.extend({
 
 export type FriendLocation = z.infer<typeof friendLocation>;
 
-export const locationMoved = defineBroadcast<z.infer<typeof liveLocation> & { memberId: string }>(
+export const locationMoved = defineBroadcast<z.infer<typeof movedLocation>>(
   'location.moved',
+  'GET /locations/:memberId',
 );
 export const locationGone = defineBroadcast<{ memberId: string }>('location.gone');
 
@@ -33,6 +35,12 @@ export const liveLocationEndpoints = {
       friends: z.array(friendLocation),
       checkIns: z.array(friendCheckIn),
     }),
+  },
+  'GET /locations/:memberId': {
+    summary: 'The position that a friend shares',
+    access: 'member',
+    params: z.object({ memberId: id }),
+    response: movedLocation,
   },
   'PUT /me/sharing': {
     summary: 'Share the own position with friends, for at most 8 hours',

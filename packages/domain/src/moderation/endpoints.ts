@@ -71,9 +71,11 @@ export type FailedJob = z.infer<typeof failedJob>;
 
 export const moderationEndpoints = {
   'POST /reports': {
-    summary: 'Report something to the moderators',
+    summary:
+      'Report something to the moderators. A repeat is not queued if they have decided on it as it is.',
     access: 'member',
     body: reportInput,
+    response: z.object({ queued: z.boolean() }),
     limit: { count: 30, seconds: 3600 },
   },
   'GET /me/cases': {

@@ -1,1 +1,1 @@
-export { EmailScreen as default } from '@/features/account/credentials-screen';
+export { EmailScreen as default } from '@/features/account/email-screen';

@@ -1,1 +1,1 @@
-export { PasswordScreen as default } from '@/features/account/credentials-screen';
+export { PasswordScreen as default } from '@/features/account/password-screen';

@@ -1,5 +1,11 @@
 import { ApiError } from '@spotter/domain/api/errors';
-import { isAuthRetryableFetchError, type AuthError, type SupabaseClient } from '@supabase/supabase-js';
+import { MINUTE_MS } from '@spotter/domain/time/units';
+import {
+  isAuthRetryableFetchError,
+  type AuthError,
+  type SupabaseClient,
+  type User,
+} from '@supabase/supabase-js';
 import { createURL } from 'expo-linking';
 import { currentLanguage } from '@/platform/language/texts';
 import { getSupabase } from '@/platform/server/supabase';
@@ -38,3 +44,8 @@ export function sendMail(kind: MailKind, email: string, next?: string) {
 }
 
 export const NEW_PASSWORD_PATH = '/settings/password';
+
+/** This sign-in confirmed the address, but the server could not tell whose password had come with it. */
+export const needsPassword = (user: User | null) =>
+  Boolean(user?.app_metadata.needs_password) &&
+  Date.parse(user?.last_sign_in_at ?? '') - Date.parse(user?.email_confirmed_at ?? '') < MINUTE_MS;

@@ -1,11 +1,8 @@
-import { codeInput, emailInput } from '@spotter/domain/account/credentials';
-import { toast } from '@/platform/device/toast';
-import { Button } from '@/ui/controls/button';
-import { TextField } from '@/ui/forms/field';
+import { emailInput } from '@spotter/domain/account/credentials';
 import { SubmitButton, useForm } from '@/ui/forms/form';
 import { Section } from '@/ui/layout/section';
 import { Text } from '@/ui/text/text';
-import { sendMail, withAuth } from './auth';
+import { sendMail } from './auth';
 import { EmailField } from './credential-fields';
 import type { MailStep } from './password-forms';
 import { useTexts } from './texts';
@@ -13,13 +10,10 @@ import { useTexts } from './texts';
 interface MailFormProps {
   step: MailStep;
   next?: string;
+  onSent: (step: MailStep) => void;
 }
 
-export function MailRequestForm({
-  step,
-  next,
-  onSent,
-}: MailFormProps & { onSent: (step: MailStep) => void }) {
+export function MailRequestForm({ step, next, onSent }: MailFormProps) {
   const t = useTexts();
   const kind = step.kind === 'recovery' ? 'recovery' : 'magiclink';
   const form = useForm(emailInput, {
@@ -42,34 +36,6 @@ export function MailRequestForm({
         onSubmitEditing={form.submit}
       />
       <SubmitButton form={form} label={t('sendMail')} />
-    </>
-  );
-}
-
-export function CodeForm({ step: { kind, email }, next }: MailFormProps) {
-  const t = useTexts();
-  const form = useForm(codeInput, {
-    defaultValues: { code: '' },
-    onSubmit: ({ code }) => withAuth((auth) => auth.verifyOtp({ email, token: code, type: kind })),
-  });
-  const resend = () => sendMail(kind, email, next).then(() => toast.success(t('resent')), toast.error);
-  return (
-    <>
-      <Section title={t('checkMail')}>
-        <Text color="muted">{t('checkMailText', { email })}</Text>
-      </Section>
-      <TextField
-        control={form.control}
-        name="code"
-        label={t('code')}
-        mono
-        autoFocus
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        onSubmitEditing={form.submit}
-      />
-      <SubmitButton form={form} label={t('confirmCode')} />
-      <Button variant="secondary" label={t('resend')} onPress={resend} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { standingChanged } from '@spotter/domain/account/broadcasts';
+import { sessionEnded, standingChanged } from '@spotter/domain/account/broadcasts';
 import { getCalendars } from 'expo-localization';
 import { SplashScreen } from 'expo-router';
 import { useDeferredValue, useEffect, type ReactNode } from 'react';
@@ -15,6 +15,8 @@ export function useMeQuery() {
 
 function FollowStanding() {
   useBroadcast(standingChanged, () => invalidate('GET /me'));
+  // If it is this device's session, the refusal signs it out.
+  useBroadcast(sessionEnded, () => invalidate('GET /me', 'GET /me/sessions'));
   return null;
 }
 

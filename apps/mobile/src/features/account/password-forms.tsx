@@ -5,7 +5,7 @@ import { Button } from '@/ui/controls/button';
 import { SwitchField } from '@/ui/forms/field';
 import { SubmitButton, useForm } from '@/ui/forms/form';
 import { HStack, VStack } from '@/ui/layout/stack';
-import { mailLink, withAuth, type MailKind } from './auth';
+import { mailLink, sendMail, withAuth, type MailKind } from './auth';
 import { EmailField, NameField, PasswordField } from './credential-fields';
 import { useTexts } from './texts';
 
@@ -15,9 +15,15 @@ export interface MailStep {
   sent: boolean;
 }
 
+export interface Credentials {
+  email: string;
+  password: string;
+}
+
 interface FormProps {
   next?: string;
-  onMailStep: (step: MailStep) => void;
+  /** With the password that the member has chosen for an address that is yet to be confirmed. */
+  onMailStep: (step: MailStep, chosen?: Credentials) => void;
 }
 
 export function SignInForm({ onMailStep }: FormProps) {
@@ -27,7 +33,7 @@ export function SignInForm({ onMailStep }: FormProps) {
     onSubmit: (credentials) =>
       withAuth((auth) => auth.signInWithPassword(credentials)).catch((error: unknown) => {
         if (errorCode(error) !== 'email_not_confirmed') throw error;
-        onMailStep({ kind: 'signup', email: credentials.email, sent: true });
+        onMailStep({ kind: 'signup', email: credentials.email, sent: true }, credentials);
       }),
   });
   const byMail = (kind: MailKind) => onMailStep({ kind, email: form.getValues('email'), sent: false });
@@ -59,8 +65,12 @@ export function SignUpForm({ next, onMailStep }: FormProps) {
     async onSubmit({ displayName, email, password }) {
       const data = { display_name: displayName, language, accepted_terms: true };
       const options = { data, emailRedirectTo: mailLink(next) };
-      const { session } = await withAuth((auth) => auth.signUp({ email, password, options }));
-      if (!session) onMailStep({ kind: 'signup', email, sent: true });
+      const { session, user } = await withAuth((auth) => auth.signUp({ email, password, options }));
+      if (session) return;
+      // That is how hosted Supabase answers for a known address, to which it sends nothing.
+      const kind = user?.identities?.length === 0 ? 'magiclink' : 'signup';
+      if (kind === 'magiclink') await sendMail(kind, email, next);
+      onMailStep({ kind, email, sent: true }, { email, password });
     },
   });
   return (

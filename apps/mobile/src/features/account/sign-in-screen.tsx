@@ -12,14 +12,16 @@ import { Photo } from '@/ui/pictures/photo';
 import { Text } from '@/ui/text/text';
 import { useLayout } from '@/ui/theme/theme';
 import { space } from '@/ui/theme/tokens';
-import { NEW_PASSWORD_PATH } from './auth';
+import { sendMail } from './auth';
+import { CodeForm } from './code-form';
 import { DemoEntry } from './demo-entry';
 import { LegalLinks } from './legal-links';
-import { CodeForm, MailRequestForm } from './mail-forms';
+import { MailRequestForm } from './mail-forms';
 import { safePath } from './next-path';
 import { Onward } from './onward';
-import { SignInForm, SignUpForm, type MailStep } from './password-forms';
+import { SignInForm, SignUpForm } from './password-forms';
 import { useTexts } from './texts';
+import { useMailStep } from './use-mail-step';
 
 const MODES = ['signIn', 'signUp'] as const;
 const HERO = { typeIcao: 'B744', sky: 'evening', phase: 'takeoff' } as const;
@@ -29,12 +31,12 @@ export function SignInScreen() {
   const next = safePath(useLocalSearchParams().next);
   const signedIn = useSession((session) => session.status === 'signedIn');
   const [mode, setMode] = useState<(typeof MODES)[number]>('signIn');
-  const [mail, setMail] = useState<MailStep>();
+  const { step: mail, goTo, enterCode, isConfirming, detour } = useMailStep();
   const Form = mode === 'signIn' ? SignInForm : SignUpForm;
   const { desktop } = useLayout();
   const hero = { width: 880, height: desktop ? 600 : 400 };
 
-  if (signedIn) return <Onward next={mail?.kind === 'recovery' ? NEW_PASSWORD_PATH : next} />;
+  if (signedIn && !isConfirming) return <Onward next={detour ?? next} />;
   return (
     <Screen title={t('signIn')} header={null} width={desktop ? 'full' : 'form'}>
       <VStack gap="lg" style={[styles.page, desktop && styles.sideBySide]}>
@@ -62,17 +64,21 @@ export function SignInScreen() {
           {mail ? (
             <>
               {mail.sent ? (
-                <CodeForm step={mail} next={next} />
+                <CodeForm
+                  text={t('checkMailText', { email: mail.email })}
+                  onCode={(code) => enterCode(mail, code)}
+                  onResend={() => sendMail(mail.kind, mail.email, next)}
+                />
               ) : (
-                <MailRequestForm step={mail} next={next} onSent={setMail} />
+                <MailRequestForm step={mail} next={next} onSent={goTo} />
               )}
-              <Button variant="text" label={t('backToSignIn')} onPress={() => setMail(undefined)} />
+              <Button variant="text" label={t('backToSignIn')} onPress={() => goTo()} />
             </>
           ) : (
             <>
               <DemoEntry />
               <Segmented options={optionsOf(MODES, t)} value={mode} onChange={setMode} />
-              <Form next={next} onMailStep={setMail} />
+              <Form next={next} onMailStep={goTo} />
             </>
           )}
         </VStack>

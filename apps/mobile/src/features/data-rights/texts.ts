@@ -48,6 +48,9 @@ export const useTexts = defineTexts('data-rights', {
 });
 
 defineErrorTexts({
-  de: { too_late: 'Die Frist für den Widerruf ist abgelaufen.' },
-  en: { too_late: 'The time to withdraw has passed.' },
+  de: {
+    too_late: 'Die Frist für den Widerruf ist abgelaufen.',
+    last_admin: 'Mach zuerst ein anderes Mitglied zum Admin.',
+  },
+  en: { too_late: 'The time to withdraw has passed.', last_admin: 'Make another member an admin first.' },
 });

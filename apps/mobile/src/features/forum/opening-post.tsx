@@ -51,7 +51,9 @@ export function OpeningPost({ thread }: { thread: Thread }) {
   const show = () =>
     showMenu([
       shareItem(() => shareLink(`/thread/${id}`, title)),
-      isOwn && editItem(() => router.push(`/thread/edit?id=${id}`)),
+      isOwn &&
+        (!thread.locked || canModerate(me.role)) &&
+        editItem(() => router.push(`/thread/edit?id=${id}`)),
       ...(canModerate(me.role) ? moderatorItems : []),
       isOwn &&
         deleteItem(() => remove.mutate({ params: { id } }), {

@@ -20,9 +20,10 @@ export default function ReportSheet({ onClose, ...target }: ReportSheetProps) {
   const form = useForm(reportInput, {
     defaultValues: { ...target, note: '' },
     async onSubmit(body) {
-      await write('POST /reports', { body });
+      const { queued } = await write('POST /reports', { body });
       onClose();
-      toast.success(t('sent'));
+      if (queued) toast.success(t('sent'));
+      else toast.info(t('decided'));
     },
   });
   const note = useWatch({ control: form.control, name: 'note' });

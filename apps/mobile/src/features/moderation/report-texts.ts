@@ -13,6 +13,7 @@ export const useReportTexts = defineTexts('report', {
     anonymous: 'Wer gemeldet wird, erfährt deinen Namen nicht.',
     send: 'Meldung senden',
     sent: 'Danke. Die Moderation schaut sich das an.',
+    decided: 'Deine Meldung wurde schon geprüft. Der Inhalt ist seitdem unverändert.',
   },
   en: {
     title: 'What is wrong?',
@@ -26,5 +27,6 @@ export const useReportTexts = defineTexts('report', {
     anonymous: 'The reported member does not learn your name.',
     send: 'Send report',
     sent: 'Thank you. The moderators will look at it.',
+    decided: 'Your report has been reviewed, and the item has not changed since.',
   },
 });

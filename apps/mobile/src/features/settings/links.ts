@@ -11,6 +11,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Mail from 'lucide-react-native/icons/mail';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import Route from 'lucide-react-native/icons/route';
 import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -31,6 +32,7 @@ export const ACCOUNT_LINKS: HubLink[] = [
   { href: '/settings/ads', icon: Megaphone, de: ['Anzeigen und Einwilligung'], en: ['Ads and consent'] },
   { href: '/settings/email', icon: Mail, de: ['E-Mail ändern'], en: ['Change email'] },
   { href: '/settings/password', icon: KeyRound, de: ['Passwort ändern'], en: ['Change password'] },
+  { href: '/settings/devices', icon: MonitorSmartphone, de: ['Angemeldete Geräte'], en: ['Signed-in devices'] },
   { href: '/settings/blocked', icon: Ban, de: ['Blockierte Mitglieder'], en: ['Blocked members'] },
   { href: '/settings/decisions', icon: Scale, de: ['Entscheidungen der Moderation'], en: ["Moderators' decisions"] },
   { href: '/settings/storage', icon: HardDrive, de: ['Speicher', 'Was deine Dateien belegen'], en: ['Storage', 'What your files take'] },

@@ -27,9 +27,12 @@ const send: Transport = async (path, init) => {
   const response = await sendAs(data.session?.access_token);
   if (response.status !== 401 || !data.session) return response;
 
-  // The device's clock may be wrong, or the account gone. A refused refresh ends the session.
-  const renewed = (await unlessOffline(auth.refreshSession())).data.session;
-  return renewed ? sendAs(renewed.access_token) : response;
+  // The device's clock may be wrong, the device signed out, or the account gone.
+  const renewal = await unlessOffline(auth.refreshSession());
+  if (renewal.data.session) return sendAs(renewal.data.session.access_token);
+  // supabase-js would keep the session until its token expires.
+  if (renewal.error?.status === 400) await unlessOffline(auth.signOut({ scope: 'local' }));
+  return response;
 };
 
 const client = createApiClient(send);

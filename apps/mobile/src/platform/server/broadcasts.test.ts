@@ -19,6 +19,8 @@ jest.mock('./supabase', () => ({
     },
   }),
 }));
+const mockApi = jest.fn();
+jest.mock('./api', () => ({ api: (...call) => mockApi(...call) }));
 jest.useFakeTimers();
 
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -55,4 +57,33 @@ test('a screen that was left while the network was gone joins nothing when it is
   connect();
   await wait(0);
   expect(mockChannels).toEqual([]);
+});
+
+test('a hint is read once for all listeners, in order with what follows, and dropped if its content is gone', async () => {
+  const heard = jest.fn();
+  const { unmount } = await renderHook(() => {
+    useBroadcast({ name: 'added', readAt: 'GET /messages/:id' }, heard);
+    useBroadcast({ name: 'added', readAt: 'GET /messages/:id' }, () => {});
+    useBroadcast({ name: 'removed' }, heard);
+  });
+  let answer;
+  mockApi
+    .mockReturnValueOnce(new Promise((resolve) => (answer = resolve)))
+    .mockRejectedValueOnce({ code: 'not_found' });
+  for (const [event, id] of [
+    ['added:hint', 1],
+    ['added:hint', 2],
+    ['removed', 1],
+    ['unheard:hint', 3],
+  ])
+    mockChannels[0].send({ event, payload: { id } });
+  await wait(0);
+  expect(heard).not.toHaveBeenCalled();
+
+  answer({ id: 1, body: 'Am Zaun' });
+  await wait(0);
+  expect(heard.mock.calls).toEqual([[{ id: 1, body: 'Am Zaun' }], [{ id: 1 }]]);
+  expect(mockApi.mock.calls).toEqual([1, 2].map((id) => ['GET /messages/:id', { params: { id } }]));
+  await unmount();
+  await wait(10_000);
 });

@@ -1,11 +1,15 @@
-import { userTopic, type Broadcast, type Topic } from '@spotter/domain/api/broadcast';
+import { hintOf, userTopic, type Broadcast, type Topic } from '@spotter/domain/api/broadcast';
+import type { ApiError } from '@spotter/domain/api/errors';
 import type { RealtimeChannel } from '@supabase/supabase-js';
 import { useEffect, useEffectEvent } from 'react';
 import { queryClient } from '../data/query-client';
 import { useSession } from '../session/session';
+import { api } from './api';
 import { getSupabase } from './supabase';
 
-type Listener = (event: string, payload: unknown) => void;
+interface Listener extends Broadcast<unknown> {
+  handle(payload: unknown): void;
+}
 
 const REJOIN_DELAY = 2000;
 /** A channel outlasts its last listener a little, so that moving between screens does not rejoin it. */
@@ -13,10 +17,35 @@ const LINGER = 5000;
 
 const rooms = new Map<Topic, Set<Listener>>();
 
+/** Gives nothing for what is gone already, or is not the member's to see. */
+const readContent = (key: string, params: unknown) =>
+  (api as (key: string, request: object) => Promise<unknown>)(key, { params }).catch((error: ApiError) => {
+    if (error.code !== 'not_found') void queryClient.invalidateQueries();
+  });
+
 function openRoom(topic: Topic) {
   const listeners = new Set<Listener>();
   let channel: RealtimeChannel | undefined;
   let missedBroadcasts = false;
+
+  let previous: Promise<unknown> = Promise.resolve();
+  let waiting = 0;
+
+  function tell(name: string, payload: unknown) {
+    for (const listener of listeners) if (listener.name === name) listener.handle(payload);
+  }
+
+  /** What follows a hint waits for its content, so that a deletion cannot overtake what it deletes. */
+  function receive(event: string, payload: unknown) {
+    const { name = event, readAt } = [...listeners].find((listener) => hintOf(listener.name) === event) ?? {};
+    if (!readAt && waiting === 0) return tell(event, payload);
+    const content = readAt ? readContent(readAt, payload) : payload;
+    waiting++;
+    previous = Promise.all([content, previous])
+      .then(([read]) => read && tell(name, read))
+      .catch(console.error)
+      .finally(() => waiting--);
+  }
 
   function rejoinSoon() {
     missedBroadcasts = true;
@@ -32,9 +61,7 @@ function openRoom(topic: Topic) {
       if (rooms.get(topic) !== listeners) return;
       channel = supabase
         .channel(topic, { config: { private: true } })
-        .on('broadcast', { event: '*' }, ({ event, payload }) =>
-          listeners.forEach((tell) => tell(event, payload)),
-        )
+        .on('broadcast', { event: '*' }, ({ event, payload }) => receive(event, payload))
         .subscribe((status) => {
           // The library retries after errors, but not after the server closed a channel for an expired token.
           if (status === 'CLOSED') return rejoinSoon();
@@ -58,16 +85,15 @@ function openRoom(topic: Topic) {
   return listeners;
 }
 
-function listen<Payload>(topic: Topic, { name }: Broadcast<Payload>, handle: (payload: Payload) => void) {
+function listen(topic: Topic, listener: Listener) {
   const listeners = rooms.get(topic) ?? openRoom(topic);
-  const listener: Listener = (event, payload) => event === name && handle(payload as Payload);
   listeners.add(listener);
   return () => void listeners.delete(listener);
 }
 
 /** Listens on the member's own topic unless told another. After a reconnect, every shown query is fetched again. */
 export function useBroadcast<Payload>(
-  event: Broadcast<Payload>,
+  { name, readAt }: Broadcast<Payload>,
   handler: (payload: Payload) => unknown,
   topic?: Topic,
 ) {
@@ -75,6 +101,10 @@ export function useBroadcast<Payload>(
   const handle = useEffectEvent(handler);
   useEffect(() => {
     if (userId)
-      return listen<Payload>(topic ?? userTopic(userId), { name: event.name }, (payload) => handle(payload));
-  }, [event.name, topic, userId]);
+      return listen(topic ?? userTopic(userId), {
+        name,
+        readAt,
+        handle: (payload: Payload) => handle(payload),
+      });
+  }, [name, readAt, topic, userId]);
 }

@@ -1,7 +1,8 @@
-import { sql } from 'kysely';
-import { afterAll, expect, test } from 'vitest';
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { startTestServer } from '../../testing/server.ts';
-import { inOneTrip } from './connection.ts';
+import { connectionOf, inOneTrip } from './connection.ts';
 import { prepared } from './prepared.ts';
 
 const server = await startTestServer();
@@ -56,4 +57,26 @@ test('statements in one trip are one transaction, and a failed one leaves the co
     { value: 2 },
     { value: 3 },
   ]);
+});
+
+test('through a pooler, each statement waits for the answer to the one before', async () => {
+  const client = new pg.Client({ connectionString: server.context.settings.DATABASE_URL, pipeline: true });
+  await client.connect();
+  onTestFinished(() => client.end());
+  // As a pooler does.
+  client.processID = -1;
+  const send = client.query.bind(client);
+  let [open, most] = [0, 0];
+  client.query = (...query) => {
+    most = Math.max(most, ++open);
+    return send(...query).finally(() => open--);
+  };
+  const pool = { connect: () => connectionOf(Object.assign(client, { release() {} })) };
+  const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
+  const number = prepared(() => sql`select $1::integer as value`);
+
+  await db.transaction().execute((tx) => number(1).execute(tx));
+  await expect(inOneTrip(db, number(1), number('many'))).rejects.toThrow('invalid input syntax');
+  expect(await inOneTrip(db, number(2), number(3))).toEqual([[{ value: 2 }], [{ value: 3 }]]);
+  expect(most).toBe(1);
 });

@@ -27,23 +27,38 @@ async function isDirect(client: pg.Client & { processID?: number }) {
   return rows[0]?.pid === client.processID;
 }
 
-/** What Kysely sends its statements to. It saves round trips, and planning where that is safe. */
+/** What Kysely sends its statements to. On a direct connection it saves round trips and planning. */
 export async function connectionOf(pooled: pg.PoolClient) {
   const client = pooled as unknown as pg.Client;
-  const keepsPlans = await isDirect(client);
+  const direct = await isDirect(client);
   columnNames.renameOn(client);
   let mustBegin = false;
 
   /** In one packet, because a write to the socket costs more than a small statement does. */
-  function send(queries: Query[]) {
+  function sendAtOnce(queries: Query[]) {
     client.connection.stream.cork();
     const results = queries.map(({ sql: text, parameters }) => {
-      const [name, values] = [keepsPlans && statementNames.get(text), parameters as unknown[]];
+      const [name, values] = [statementNames.get(text), parameters as unknown[]];
       return name ? client.query({ name, text, values }) : client.query(text, values);
     });
     client.connection.stream.uncork();
     return Promise.all(results);
   }
+
+  /** Supavisor cannot be trusted with pipelined statements: github.com/supabase/supavisor/issues/1061 */
+  async function sendInTurn(queries: Query[]) {
+    const results = [];
+    try {
+      for (const { sql, parameters } of queries)
+        results.push(await client.query(sql, parameters as unknown[]));
+    } catch (error) {
+      if (queries.at(-1) === COMMIT) await client.query('rollback');
+      throw error;
+    }
+    return results;
+  }
+
+  const send = direct ? sendAtOnce : sendInTurn;
 
   async function query(sql: string, parameters: unknown[]) {
     if (sql === WHOLE_TRANSACTION) {

@@ -38,7 +38,13 @@ test('only these operations are public', () => {
       .filter(({ access }) => access === 'public')
       .map(({ name }) => name)
       .sort(),
-  ).toEqual(['GET /files/{token}/{name}', 'GET /health', 'GET /legal/{page}', 'POST /webhooks/nami']);
+  ).toEqual([
+    'GET /files/{token}/{name}',
+    'GET /health',
+    'GET /legal/{page}',
+    'GET /originals/{token}',
+    'POST /webhooks/nami',
+  ]);
 });
 
 test.each(operations.filter(({ access }) => access !== 'public'))(

@@ -15,6 +15,7 @@ interface Standing {
   premium: boolean;
   suspended: boolean;
   leaving: boolean;
+  signedIn: boolean;
 }
 
 /** It gives up the server's rights even if there is no such member, because a statement may follow unasked. */
@@ -22,6 +23,7 @@ const takeIdentity = prepared(
   () => sql<Standing>`
     select role, coalesce(premium_until > private.now(), false) as premium,
       suspended_at is not null as suspended, deletion_requested_at is not null as leaving,
+      $3::uuid is null or exists (select from auth.sessions where sessions.id = $3::uuid) as signed_in,
       set_config('request.jwt.claims', $2, true),
       set_config('request.jwt.claim.sub', $1::text, true),
       set_config('statement_timeout', ${sql.lit(STATEMENT_TIMEOUT)}, true),
@@ -30,10 +32,12 @@ const takeIdentity = prepared(
   `,
 );
 
-const becomeMember = ({ sub }: Claims) => takeIdentity(sub, JSON.stringify({ sub, role: 'authenticated' }));
+const becomeMember = ({ sub, session_id }: Claims) =>
+  takeIdentity(sub, JSON.stringify({ sub, role: 'authenticated', session_id }), session_id ?? null);
 
 function admit({ sub }: Claims, access: Access, standing: Standing | undefined): Member {
   if (!standing?.role) throw new ApiError('unauthorized', 'This account no longer exists.');
+  if (!standing.signedIn) throw new ApiError('unauthorized', 'This device has been signed out.');
   const { role, premium, suspended, leaving } = standing;
   if (access !== 'account') {
     if (suspended) throw new ApiError('suspended', 'This account is suspended.');

@@ -13,7 +13,8 @@ import { defineService } from '../context.ts';
 import { recent } from '../recent.ts';
 import type { Settings } from '../settings/index.ts';
 
-export type Claims = JWTPayload & { sub: string };
+/** Auth names a session in every token. One without was made with the signing key itself, and cannot be signed out. */
+export type Claims = JWTPayload & { sub: string; session_id?: string };
 
 const KEY_LIST_LIMITS = { seconds: 5, megabytes: 1, redirect: 'error' } as const;
 const REMEMBERED_TOKENS = 5000;

@@ -3,6 +3,7 @@ import { UserError } from '../user-error.ts';
 import { backupSettings } from './backups.ts';
 import { billingSettings } from './billing.ts';
 import { chatSettings } from './chat.ts';
+import { withTls } from './database-url.ts';
 import { flightSettings } from './flights.ts';
 import { hostingSettings } from './hosting.ts';
 import { legalSettings } from './legal.ts';
@@ -43,5 +44,6 @@ export function readSettings(environment: Environment) {
     const faults = error.issues.map(({ path, message }) => `  ${path.join('.')}: ${message}`);
     throw new UserError(['These settings are not valid:', ...faults].join('\n'));
   }
-  return { ...data, PUBLIC_URL: data.PUBLIC_URL ?? `http://localhost:${data.PORT}` };
+  const DATABASE_URL = environment.PGSSLMODE ? data.DATABASE_URL : withTls(data.DATABASE_URL);
+  return { ...data, DATABASE_URL, PUBLIC_URL: data.PUBLIC_URL ?? `http://localhost:${data.PORT}` };
 }

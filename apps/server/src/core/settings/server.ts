@@ -22,7 +22,9 @@ export const serverSettings = {
     .describe('Holds the database, media and generated secrets, in `community/` and `demo/`.'),
   DATABASE_URL: z
     .url({ protocol: /^postgres(ql)?$/ })
-    .describe('PostgreSQL 15 or later. Without it, the server starts its own in `DATA_DIR`.'),
+    .describe(
+      'PostgreSQL 15 or later, over TLS unless it is on loopback. Without it, the server starts its own in `DATA_DIR`.',
+    ),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10).describe('Connections per process.'),
   SUPABASE_URL: z.url().optional().describe('A hosted Supabase project, for Auth and Realtime.'),
   SUPABASE_PUBLISHABLE_KEY: z.string().optional().describe("That project's publishable key."),

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { hash } from 'bcryptjs';
 import { sql } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
+import { hashPassword } from './passwords.ts';
 
 interface Account {
   email: string;
@@ -12,18 +12,17 @@ interface Account {
   acceptedTerms?: boolean;
 }
 
-/** Makes a confirmed account in the embedded Auth, which has no admin API, and gives its id. */
-export async function createAccount(db: Db, { email, password, cost = 10, acceptedTerms = false }: Account) {
+/** Makes a confirmed account in the embedded Auth, within the caller's transaction, and gives its id. */
+export async function createAccount(db: Db, { email, password, cost, acceptedTerms = false }: Account) {
   const id = randomUUID();
-  const passwordHash = password ? await hash(password, cost) : null;
+  const passwordHash = password ? await hashPassword(password, cost) : null;
   await sql`
-    with account as (
-      insert into auth.users (id, email, encrypted_password, email_confirmed_at, raw_user_meta_data)
-      values (${id}, ${email}, ${passwordHash}, now(), ${JSON.stringify({ accepted_terms: acceptedTerms })})
-      returning id, email
+    with member as (
+      insert into auth.users (id, email, raw_user_meta_data)
+      values (${id}, ${email}, ${JSON.stringify({ accepted_terms: acceptedTerms })}) returning id
     )
-    insert into auth.identities (id, provider, provider_id, user_id, identity_data)
-    select gen_random_uuid(), 'email', id, id, jsonb_build_object('sub', id, 'email', email) from account
+    insert into auth.accounts (user_id, account_id, provider_id, password)
+    select id, id, 'credential', ${passwordHash} from member where ${passwordHash !== null}
   `.execute(db);
   return id;
 }

@@ -1,5 +1,11 @@
-import type { EmailDriver } from '@supabase/lite';
 import { defineService } from '../../core/context.ts';
+
+export interface Letter {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+}
 
 const PATIENCE_MS = 15_000;
 
@@ -18,8 +24,8 @@ export async function smtpTransport(url: string) {
   return createTransport(address.href);
 }
 
-export const mailer = defineService<EmailDriver>(({ settings: { SMTP_URL, MAIL_FROM } }) => ({
-  async send({ to, subject, text, html }) {
+export const mailer = defineService(({ settings: { SMTP_URL, MAIL_FROM } }) => ({
+  async send({ to, subject, text, html }: Letter) {
     if (!SMTP_URL) return console.error(`\nMail to ${to}: ${subject}\n${text}\n`);
     const transport = await smtpTransport(SMTP_URL);
     await transport.sendMail({ from: MAIL_FROM, to: { name: '', address: to }, subject, text, html });

@@ -2,7 +2,7 @@ import pg from 'pg';
 import { UserError } from '../../core/user-error.ts';
 import { loadShippedData } from './shipped-data.ts';
 import { readSqlFiles, runSqlFile, type SqlFile } from './sql-files.ts';
-import { supabaseSchemaSql } from './supabase-schema.ts';
+import { prepareStandIn } from './supabase-schema.ts';
 
 // The Supabase CLI's own table, so that either can go on where the other stopped.
 const HISTORY = `
@@ -39,8 +39,7 @@ export async function applyMigrations(
   try {
     await client.query(`begin; select pg_advisory_xact_lock(hashtext('migrations')); ${HISTORY}`);
     const pending = await pendingMigrations(client, migrations);
-    const { rows } = await client.query("select 1 from pg_namespace where nspname = 'realtime'");
-    if (rows.length === 0) await client.query(await supabaseSchemaSql());
+    await prepareStandIn(client);
     for (const migration of pending) {
       const { version, name, source } = migration;
       await runSqlFile(client, migration);

@@ -1,9 +1,11 @@
 import { userTopic } from '@spotter/domain/api/broadcast';
 import type { WebSocket } from 'ws';
+import { recent } from '../../core/recent.ts';
 import { broadcastFrame, channelOf, closeFrame, parseFrame, replyFrame, type Frame } from './frames.ts';
 
 export interface Listener {
   memberId: string;
+  sessionId?: string;
   expiresAt: number;
 }
 
@@ -11,6 +13,9 @@ const SHARED_TOPICS = ['community', 'lounge'];
 const MAX_UNSENT_BYTES = 1024 * 1024;
 const MAX_WAITING_FRAMES = 100;
 const PROTOCOL_ERROR = 1002;
+const POLICY_VIOLATION = 1008;
+/** How long a socket may stay without a valid token. */
+const GRACE_MS = 10_000;
 
 const mayJoin = ({ memberId }: Listener, channel: string) =>
   [userTopic(memberId), ...SHARED_TOPICS].some((topic) => channelOf(topic) === channel);
@@ -18,6 +23,9 @@ const mayJoin = ({ memberId }: Listener, channel: string) =>
 /** Keeps track of who listens to which topic. Clients only receive. */
 export function createHub(identify: (token: string) => Promise<Listener | undefined>) {
   const channels = new Map<string, Map<WebSocket, { join: Frame; expiresAt: number }>>();
+  const visitors = new Map<WebSocket, { sessionIds: Set<string | undefined>; expiresAt: number }>();
+  /** For a join whose token was checked just before its session ended. */
+  const endedSessions = recent<true>(10_000);
 
   function leave(socket: WebSocket, channel: string) {
     const sockets = channels.get(channel);
@@ -33,6 +41,9 @@ export function createHub(identify: (token: string) => Promise<Listener | undefi
   async function admit(socket: WebSocket, join: Frame, token: string) {
     const listener = await identify(token);
     if (!listener || !mayJoin(listener, join.channel) || socket.readyState !== socket.OPEN) return false;
+    if (listener.sessionId && endedSessions.get(listener.sessionId)) return false;
+    const sessionIds = new Set(visitors.get(socket)?.sessionIds).add(listener.sessionId);
+    visitors.set(socket, { sessionIds, expiresAt: listener.expiresAt });
     const sockets = channels.get(join.channel) ?? new Map();
     channels.set(join.channel, sockets.set(socket, { join, expiresAt: listener.expiresAt }));
     return true;
@@ -60,6 +71,7 @@ export function createHub(identify: (token: string) => Promise<Listener | undefi
 
   function accept(socket: WebSocket) {
     const joined = new Set<string>();
+    visitors.set(socket, { sessionIds: new Set(), expiresAt: Date.now() });
     let previous = Promise.resolve();
     let waiting = 0;
     socket.on('message', (data) => {
@@ -71,7 +83,10 @@ export function createHub(identify: (token: string) => Promise<Listener | undefi
         .catch(() => socket.terminate())
         .finally(() => waiting--);
     });
-    socket.on('close', () => joined.forEach((channel) => leave(socket, channel)));
+    socket.on('close', () => {
+      visitors.delete(socket);
+      joined.forEach((channel) => leave(socket, channel));
+    });
     socket.on('error', () => socket.terminate());
   }
 
@@ -87,5 +102,15 @@ export function createHub(identify: (token: string) => Promise<Listener | undefi
     }
   }
 
-  return { accept, broadcast };
+  function endSession(sessionId: string) {
+    endedSessions.keep(sessionId, true);
+    for (const [socket, { sessionIds }] of visitors)
+      if (sessionIds.has(sessionId)) socket.close(POLICY_VIOLATION);
+  }
+
+  function dropStrangers() {
+    for (const [socket, { expiresAt }] of visitors) if (expiresAt + GRACE_MS < Date.now()) socket.terminate();
+  }
+
+  return { accept, broadcast, endSession, dropStrangers };
 }

@@ -1,4 +1,5 @@
 import type { Server } from 'node:http';
+import { sessionEnded } from '@spotter/domain/account/broadcasts';
 import { ApiError } from '@spotter/domain/api/errors';
 import { sql } from 'kysely';
 import { WebSocketServer, type WebSocket } from 'ws';
@@ -9,6 +10,7 @@ import { createHub } from './hub.ts';
 
 const MAX_FRAME_BYTES = 16 * 1024;
 const PING_MS = 30_000;
+const SWEEP_MS = 2000;
 
 interface Broadcast {
   topic: string;
@@ -20,8 +22,10 @@ interface Broadcast {
 export async function startRealtime(context: Context, http: Server) {
   const hub = createHub(async (token) => {
     try {
-      const { sub, exp = 0 } = await context.use(tokenVerifier)(token);
-      return { memberId: sub, expiresAt: exp * 1000 };
+      const { sub, exp = 0, session_id: sessionId } = await context.use(tokenVerifier)(token);
+      const session = sql`select from auth.sessions where id = ${sessionId}`;
+      if (sessionId && (await session.execute(context.db)).rows.length === 0) return undefined;
+      return { memberId: sub, sessionId, expiresAt: exp * 1000 };
     } catch (error) {
       if (error instanceof ApiError) return undefined;
       throw error;
@@ -41,7 +45,12 @@ export async function startRealtime(context: Context, http: Server) {
       else socket.ping();
       silent.add(socket);
     }
+    // They hold members' words, and every process has read them long since.
+    sql`delete from realtime.long_messages where created_at < now() - interval '30 seconds'`
+      .execute(context.db)
+      .catch((err: unknown) => context.log.warn({ err }, 'Long broadcasts were not cleared'));
   }, PING_MS);
+  const sweeps = setInterval(hub.dropStrangers, SWEEP_MS);
 
   async function relay(notice: string) {
     let message = JSON.parse(notice) as Broadcast | { id: number };
@@ -52,6 +61,8 @@ export async function startRealtime(context: Context, http: Server) {
       message = JSON.parse(rows[0]?.message ?? '') as Broadcast;
     }
     hub.broadcast(message.topic, message.event, message.payload);
+    if (message.event === sessionEnded.name)
+      hub.endSession((message.payload as { sessionId: string }).sessionId);
   }
 
   // Apps refetch after a reconnect, which makes up for what was missed.
@@ -70,6 +81,7 @@ export async function startRealtime(context: Context, http: Server) {
     connections: () => sockets.clients.size,
     async stop() {
       clearInterval(pings);
+      clearInterval(sweeps);
       sockets.close();
       disconnectAll();
       await stopListening();

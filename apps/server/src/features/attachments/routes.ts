@@ -2,7 +2,7 @@ import { ApiError } from '@spotter/domain/api/errors';
 import { attachmentEndpoints } from '@spotter/domain/attachments/endpoints';
 import type { Db } from '../../core/database/connect.ts';
 import { afterCommit, implement } from '../../core/http/implement.ts';
-import { linkToOriginal } from './original.ts';
+import { linkToOriginal, serveOriginal } from './original.ts';
 import { resumeUpload } from './resume.ts';
 import { selectAttachments } from './rows.ts';
 import { serveFile } from './serve.ts';
@@ -42,10 +42,9 @@ export const attachmentRoutes = implement(attachmentEndpoints, {
     const row = await readOwn(db, params.id);
     return afterCommit((context) => toUpload(context, row));
   },
-  'GET /attachments/:id/original': async ({ db, params }) => {
-    const row = await readOwn(db, params.id);
-    return afterCommit((context) => linkToOriginal(context, row));
-  },
+  'GET /attachments/:id/original': async (scope) =>
+    linkToOriginal(scope, await readOwn(scope.db, scope.params.id)),
+  'GET /originals/:token': ({ context, request, params }) => serveOriginal(context, request, params.token),
   'GET /files/:token/:name': ({ context, request, params }) =>
     serveFile(context, request, params.token, params.name),
 });

@@ -1,6 +1,7 @@
 import { text } from 'node:stream/consumers';
 import { ApiError } from '@spotter/domain/api/errors';
 import { AUDIO_FILE, STREAM_FILE } from '@spotter/domain/attachments/files';
+import { COMMUNITY_PURPOSES } from '@spotter/domain/attachments/limits';
 import type { Context } from '../../core/context.ts';
 import { storage } from '../../services/storage/index.ts';
 import { fileLinks } from './links.ts';
@@ -41,7 +42,7 @@ export async function serveFile(context: Context, request: Request, token: strin
     .select(['kind', 'folder', 'complete', 'rungs'])
     .where('attachments.id', '=', link.id)
     .where('status', '=', 'ready')
-    .where('profiles.deletionRequestedAt', 'is', null)
+    .where((eb) => eb('profiles.deletionRequestedAt', 'is', null).or('purpose', 'in', COMMUNITY_PURPOSES))
     .$if(!link.withheld, (query) => query.where('withheld', '=', false))
     .$castTo<Served>()
     .executeTakeFirst();

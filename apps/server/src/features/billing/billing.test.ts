@@ -147,3 +147,11 @@ test('free members see the active house ads, premium members none, and only admi
   await lena.direct((db) => db.deleteFrom('houseAds').execute());
   expect(await admin.api('GET /admin/ads')).toHaveLength(2);
 });
+
+test('a shorter grant leaves a longer one as it is', async () => {
+  const [granter, member] = [await server.member({ role: 'admin' }), await server.member()];
+  const grant = (until) => granter.api('PUT /admin/members/:id/premium', { params: member, body: { until } });
+  await grant('2099-01-01T00:00:00.000Z');
+  await grant('2098-01-01T00:00:00.000Z');
+  expect(await member.api('GET /me')).toMatchObject({ premiumUntil: '2099-01-01T00:00:00.000Z' });
+});

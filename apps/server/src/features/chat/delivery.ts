@@ -28,7 +28,10 @@ const topicsOf = (recipients: Recipient[]) => recipients.map(({ memberId }) => u
 
 /** One broadcast for the whole room. Those with a block on the author are told first to leave it out. */
 async function deliverInLounge({ db }: Scope, message: Message) {
-  const { rows } = await sql<{ id: string }>`select unnest(private.unseen_members()) as id`.execute(db);
+  const { rows } = await sql<{ id: string }>`
+    select unnest(private.unreachable_members()) as id
+    except select blocked_id from blocks where private.is_staff(blocked_id)
+  `.execute(db);
   if (rows.length > 0)
     await publish(
       db,

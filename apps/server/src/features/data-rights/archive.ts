@@ -38,6 +38,11 @@ async function* dataFiles({ db }: Context, memberId: string) {
     };
     const sources = [
       { ...account, memberRows: 'id = $1' },
+      {
+        tableName: 'auth.sessions',
+        from: '(select user_id, user_agent, created_at, updated_at from auth.sessions)',
+        memberRows: 'user_id = $1',
+      },
       ...tables.map((table) => ({ ...table, from: table.tableName })),
     ];
     for (const { tableName, from, memberRows } of sources) {

@@ -60,6 +60,7 @@ test('a member who used every feature gets all of it in the export, and the purg
   const originals = Object.entries(files).filter(([name]) => /^media\/.*\.jpg$/.test(name));
   expect(originals.some(([, content]) => photo.equals(content))).toBe(true);
 
+  await server.member({ role: 'admin' });
   await member.api('PUT /me/deletion');
   await purgeAfter(14);
   await purgeAfter(1);

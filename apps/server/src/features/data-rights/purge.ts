@@ -3,15 +3,19 @@ import { daysAfter } from '@spotter/domain/time/days-after';
 import { sql } from 'kysely';
 import type { Context } from '../../core/context.ts';
 import { erasers } from './erasers.ts';
+import { handOverCommunityFiles } from './hand-over.ts';
 
-async function purgeRows({ db, clock }: Context) {
+async function purgeRows(context: Context) {
+  const { db, clock } = context;
   const due = db
     .selectFrom('profiles')
     .select('id')
     .where('deletionRequestedAt', '<=', daysAfter(clock.now(), -DELETION_GRACE_DAYS).toISOString());
   const outcomes = [];
   for (const { id } of await due.execute()) {
-    const purge = sql`call private.purge_member(${id}, ${Object.keys(erasers)})`.execute(db);
+    const purge = handOverCommunityFiles(context, id).then(() =>
+      sql`call private.purge_member(${id}, ${Object.keys(erasers)})`.execute(db),
+    );
     outcomes.push(...(await Promise.allSettled([purge])));
   }
   return outcomes;

@@ -5,12 +5,13 @@ import { listCases, listOwnCases } from './cases.ts';
 import { listMembers, listStaffActions } from './staff.ts';
 
 export const moderationRoutes = implement(moderationEndpoints, {
-  'POST /reports': ({ db, body }) =>
-    db
-      .insertInto('reports')
-      .values(body)
-      .onConflict((known) => known.doNothing())
-      .execute(),
+  'POST /reports': async ({ db, body }) => {
+    // The table's trigger turns a repeat into an update, or skips it.
+    await db.insertInto('reports').values(body).execute();
+    return db
+      .selectNoFrom(sql<boolean>`private.is_queued(${body.targetType}, ${body.targetId})`.as('queued'))
+      .executeTakeFirstOrThrow();
+  },
   'GET /me/cases': (scope) => listOwnCases(scope, scope.query),
   'PUT /me/cases/:id/appeal': ({ db, params, body }) =>
     sql`select private.appeal_case(${params.id}, ${body.appeal})`.execute(db),

@@ -18,7 +18,11 @@ const shippedLists: Move = (contents) => {
   change(contents, 'public.aircraft_types', ({ icao }) => ({ icao }));
 };
 
+/** They go to `auth.accounts`, and the test signs in with one. */
+const passwords: Move = (contents) =>
+  contents['auth.users']?.forEach((user) => delete user.encrypted_password);
+
 /** What the migrations after each release do to its rows on purpose. Any other difference is a loss. */
 export const MOVES_AFTER: Record<number, Move[]> = {
-  1: [declarations, shippedLists],
+  1: [declarations, shippedLists, passwords],
 };

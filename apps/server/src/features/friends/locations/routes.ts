@@ -51,6 +51,13 @@ export const locationRoutes = implement(liveLocationEndpoints, {
     };
   },
 
+  'GET /locations/:memberId': ({ db, params }) =>
+    db
+      .selectFrom('liveLocations')
+      .select(['userId as memberId', 'lat', 'lng', 'updatedAt', 'sharingUntil'])
+      .where('userId', '=', params.memberId)
+      .executeTakeFirstOrThrow(),
+
   'PUT /me/sharing': async ({ db, body: { minutes, lat, lng } }) => {
     const share = { lat, lng, sharingUntil: sql<string>`private.now() + make_interval(mins => ${minutes})` };
     const { sharingUntil } = await db

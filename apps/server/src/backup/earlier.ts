@@ -26,7 +26,7 @@ export async function sharingWithEarlier(db: Db, draft: string) {
   const manifest = folder ? await readManifest(folder).catch(() => undefined) : undefined;
 
   return async (key: string, version: string) => {
-    if (!folder || manifest?.versions?.[key] !== version) return false;
+    if (!folder || !version || manifest?.versions?.[key] !== version) return false;
     const held = join(folder, MEDIA, key);
     try {
       if ((await stat(held)).size !== manifest.files[key]) return false;

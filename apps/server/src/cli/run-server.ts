@@ -10,7 +10,7 @@ import { openPort } from '../embedded/port.ts';
 import { isCheckout } from '../embedded/project.ts';
 import { ensureWebBuild } from '../embedded/web/build.ts';
 import { isPlaceGiven } from './community.ts';
-import { boundYoungGeneration, holdYoungGeneration } from './young-generation.ts';
+import { boundHeap, holdYoungGeneration } from './heap.ts';
 
 interface Parts {
   http?: boolean;
@@ -86,7 +86,7 @@ export async function runServer(kind: Kind, given: Environment, { http, worker, 
   try {
     holdYoungGeneration();
     await start();
-    boundYoungGeneration();
+    boundHeap();
     await stopRequested;
   } catch (error) {
     if (!signal.aborted) throw error;

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-type Cell = string | number | null | undefined;
+export type Cell = string | number | null | undefined;
 type Delimiter = ',' | ';';
 
 const BYTE_ORDER_MARK = '\ufeff';

@@ -22,7 +22,7 @@ export function StorageScreen() {
   const format = useFormat();
   const storage = useApiQuery('GET /me/storage', {}, { staleTime: 0 });
   return (
-    <Screen title={t('title')} width="form">
+    <Screen title={t('title')}>
       <StateView query={storage}>
         {({ usedBytes, quotaBytes, byPurpose }) => (
           <>

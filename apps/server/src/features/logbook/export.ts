@@ -1,10 +1,9 @@
-import { csvLines, csvStart } from '@spotter/domain/table/write-csv';
+import { csvLines, csvStart, type Cell } from '@spotter/domain/table/write-csv';
 import { sql } from 'kysely';
-import type { Db } from '../../core/database/connect.ts';
-import { paginate } from '../../core/database/paging.ts';
 import { CSV, Streamed } from '../../core/http/streamed.ts';
 
-const LINES_PER_PART = 400;
+const LINES_PER_PART = 300;
+const BEFORE_ALL = '-infinity/00000000-0000-0000-0000-000000000000';
 
 /** The column or expression under each title. */
 const COLUMNS = {
@@ -20,18 +19,19 @@ const COLUMNS = {
   longitude: 'lng',
 };
 
-const cells = sql<(string | number | null)[]>`json_build_array(${sql.raw(Object.values(COLUMNS).join())})`;
-
-const selectLines = (db: Db) =>
-  db
-    .selectFrom('logEntries')
-    .select(['seenAt', 'id', cells.as('cells')])
-    .where('registration', 'is not', null);
+/** As one value, which costs the event loop a fraction of what a row for each line would. */
+const partAfter = (seenAt?: string, id?: string) => sql<{ lines: Cell[][] | null; last: string | null }>`
+    with part as (
+      select seen_at, id, json_build_array(${sql.raw(Object.values(COLUMNS).join())}) as cells from log_entries
+      where registration is not null and (seen_at, id) > (${seenAt}, ${id}) order by seen_at, id limit ${sql.lit(LINES_PER_PART)}
+    )
+    select (select json_agg(cells order by seen_at, id) from part) as lines,
+      (select seen_at || '/' || id from part order by seen_at desc, id desc limit 1) as last
+  `;
 
 export const exportLogbook = (separator: ',' | ';') =>
   new Streamed(CSV, async (db, cursor) => {
-    const page = await paginate(selectLines(db), { cursor, limit: LINES_PER_PART }, ['seenAt', 'id'], 'asc');
+    const { rows: [part] } = await partAfter(...(cursor ?? BEFORE_ALL).split('/')).execute(db);
     const start = cursor ? '' : csvStart(Object.keys(COLUMNS), separator);
-    const lines = page.items.map((line) => line.cells);
-    return { text: start + csvLines(lines, separator), nextCursor: page.nextCursor };
+    return { text: start + csvLines(part?.lines ?? [], separator), nextCursor: part?.last ?? null };
   });

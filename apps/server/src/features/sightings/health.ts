@@ -33,7 +33,11 @@ export async function claimTurn(db: Db, source: string, now: Date) {
       known
         .column('source')
         .doUpdateSet({ pausedUntil })
-        .where('flightSourceHealth.pausedUntil', '<=', now.toISOString()),
+        .where((eb) =>
+          eb('flightSourceHealth.pausedUntil', '<=', now.toISOString())
+            // The clock has been put back since.
+            .or('flightSourceHealth.triedAt', '>', pausedUntil),
+        ),
     )
     .returning('source')
     .executeTakeFirst();

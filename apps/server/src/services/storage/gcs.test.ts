@@ -76,3 +76,14 @@ test('an answer that is no listing does not pass as an empty folder, nor a page 
   await expect(server.context.use(storage).remove('posts/')).rejects.toThrow('no listing');
   await expect(server.context.use(storage).remove('posts/file')).rejects.toThrow('no file');
 });
+
+test("a file's version changes when it is written again, and no other's does", async () => {
+  const media = server.context.use(storage);
+  const keys = Array.from({ length: 12 }, (_, index) => `spot/versions/${index}`);
+  for (const key of keys) await media.write(key, Buffer.from('old'));
+  const before = await media.versions('spot/');
+  await media.write(keys[7], Buffer.from('new'));
+  const after = await media.versions('spot/');
+  expect([after.size, keys.filter((key) => after.get(key) !== before.get(key))]).toEqual([12, [keys[7]]]);
+  await media.remove('spot/');
+});

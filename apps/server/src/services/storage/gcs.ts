@@ -114,7 +114,7 @@ export function cloudStorage({ settings, clock }: Context): Storage {
     if (!xml.includes('<ListBucketResult')) throw unavailable('sent no listing');
     const [next] = elements(xml, 'NextMarker');
     const generations = elements(xml, 'Generation');
-    elements(xml, 'Key').forEach((key, index) => found.set(key, generations[index] as string));
+    elements(xml, 'Key').forEach((key, index) => found.set(key, generations[index] ?? ''));
     if (next) await versions(folder, found, next);
     return found;
   }

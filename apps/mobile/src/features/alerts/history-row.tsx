@@ -1,6 +1,7 @@
 import { aircraftNameOf, type Alert } from '@spotter/domain/alerts/alert';
 import { alertSentence, alertWhy } from '@spotter/domain/alerts/alert-text';
 import { skyAt } from '@spotter/domain/illustration/sky';
+import { dotted } from '@spotter/domain/text/dotted';
 import { DAY_MS } from '@spotter/domain/time/units';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -60,9 +61,7 @@ export function HistoryRow({ alert, toldAt, first, last }: HistoryRowProps) {
         picture={<Photo fallback={drawing} width={66} height={44} radius="thumbnail" />}
         title={aircraftNameOf(alert)}
         badge={livery && <Icon icon={Sparkles} color="livery" size={16} />}
-        subtitle={[alertSentence(alert, language, new Date(now)), alertWhy(alert, language)]
-          .filter(Boolean)
-          .join('\n')}
+        subtitle={dotted(alertSentence(alert, language, new Date(now)), alertWhy(alert, language))}
         trailing={
           <Text variant="caption" mono color="muted">
             {format.date(toldAt) === format.date(now) ? format.time(toldAt) : earlier}

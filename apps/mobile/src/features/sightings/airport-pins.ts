@@ -20,14 +20,14 @@ export function airportPins(sightings: ListedSighting[]): AirportPin[] {
   });
 }
 
-/** Where labels would cover each other, the favourite or busier airport keeps its own until the map is zoomed in. */
+/** Where labels would cover each other, the home airport or the busier airport keeps its own until the map is zoomed in. */
 export function makeRoom(
   pins: AirportPin[],
   degreesPerPixel: number,
-  favourites: (string | null | undefined)[],
+  home: string | null,
 ) {
   const weight = ({ id, count }: AirportPin) =>
-    favourites.includes(id) ? 1e6 / (favourites.indexOf(id) + 1) : count;
+    id === home ? 1e6 : count;
   const overlap = (a: Point, b: Point) =>
     Math.abs(a.lng - b.lng) < LABEL.width * degreesPerPixel &&
     Math.abs(a.lat - b.lat) < LABEL.height * degreesPerPixel * Math.cos(toRadians(a.lat));

@@ -15,14 +15,8 @@ export function BoardRow({ sighting, now }: { sighting: Sighting; now: number })
   const place = format.city(farAirportName) || farAirport;
   const left = Date.parse(expectedAt) - now;
   const countdown = left < MINUTE_MS ? t('now') : t('timeLeft', { span: format.duration(left) });
-  return (
-    <SightingRow
-      sighting={sighting}
-      route={dotted(
-        flightNo ?? callsign,
-        place ? t(direction === 'arr' ? 'from' : 'to', { place }) : t(direction),
-      )}
-      caption={isComing(sighting, now) ? countdown : timeLabelOf(sighting)}
-    />
-  );
+  const route = dotted(flightNo ?? callsign, place && t(direction === 'arr' ? 'from' : 'to', { place }));
+  // With no "from" or "to", only the label tells an arrival from a departure.
+  const caption = dotted(!place && timeLabelOf(sighting), isComing(sighting, now) && countdown);
+  return <SightingRow sighting={sighting} route={route} caption={caption} />;
 }

@@ -24,7 +24,7 @@ import { nameOf } from './flight-words';
 import { useTexts } from './texts';
 
 const ICON_HEADING = 45;
-/** Shows the neighbours, and what is on its way in. */
+/** Shows what is on its way in. */
 const AROUND_AIRPORT_ZOOM = 5.5;
 
 function viewOf(code: string | undefined) {
@@ -45,10 +45,7 @@ export function TodayMap({ sightings, airport, onAirport, panelShare, now }: Tod
   const styles = useStyles();
   const padding = usePanelPadding(panelShare);
   const [zoom, setZoom] = useState(4);
-  const { labelled, crowded } = makeRoom(airportPins(sightings), degreesPerPixel(zoom), [
-    airport,
-    useMe().homeAirport,
-  ]);
+  const { labelled, crowded } = makeRoom(airportPins(sightings), degreesPerPixel(zoom), useMe().homeAirport);
   const map = useRef<MapHandle>(null);
   useEffect(() => map.current?.moveTo(viewOf(airport)), [airport]);
   const labelOf = ({ id, count }: AirportPin) => t('pin', { airport: id, count });
@@ -56,7 +53,7 @@ export function TodayMap({ sightings, airport, onAirport, panelShare, now }: Tod
   const inbound = sightings.flatMap((sighting) => {
     const position = currentPosition(sighting, now);
     const goal = regionalAirport(sighting.airport);
-    return position && goal && (!airport || airport === goal.code) ? [{ sighting, position, goal }] : [];
+    return position && goal ? [{ sighting, position, goal }] : [];
   });
   const aircraft = inbound.map(({ sighting, position }): MapMarker => ({
     id: sighting.id,

@@ -92,7 +92,7 @@ export function TodayScreen() {
   return (
     <Screen tab over="map" width="full" scroll={false} title={t('today')} actions={actions}>
       <TodayMap
-        sightings={applyFilter(upcoming, { direction })}
+        sightings={applyFilter(upcoming, { airport, direction })}
         airport={airport}
         onAirport={setAirport}
         panelShare={panelShare}

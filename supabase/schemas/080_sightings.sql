@@ -96,8 +96,8 @@ create policy read on public.flight_source_health for select to authenticated us
 -- after a good answer is not among them.
 create function private.silent_sources() returns table (source text, since timestamptz)
 language sql stable security definer set search_path = '' as $$
-  select source, heard_at from public.flight_source_health, public.scan_state
-  where sources @> jsonb_build_array(jsonb_build_object('name', source))
-    and heard_at is not null
+  select source, heard_at from public.scan_state, jsonb_to_recordset(sources) as chosen (name text, kind text)
+  join public.flight_source_health on source = name
+  where kind in ('timetable', 'live') and heard_at is not null
     and case when tried_at = heard_at then paused_until else heard_at end <= private.now() - interval '3 hours'
 $$;

@@ -101,4 +101,5 @@ test('metrics name routes by pattern, never by id', async () => {
   ).text();
   expect(metrics).toContain('route="/functions/v1/api/members/:id",status="200"');
   expect(metrics).not.toContain(id);
+  expect(metrics).toContain('# TYPE spotter_flight_source_silent gauge');
 });

@@ -145,6 +145,16 @@ test('odd text in one row costs no flight', async () => {
   expect(await stored()).toMatchObject([{ airlineIcao: 'DLH', registration: null, typeName: null }]);
 });
 
+test('`coming` leaves out what has landed or is overdue', async () => {
+  await scanAt('10:00', [
+    flight('LH1', at('09:45')),
+    flight('LH2', at('09:55')),
+    flight('LH3', at('10:05'), { status: 'landed' }),
+  ]);
+  const { items } = await member.api('GET /sightings', { query: { coming: true } });
+  expect(items).toMatchObject([{ flightNo: 'LH2' }]);
+});
+
 test('the list pages by time and filters', async () => {
   await scanAt('06:00', [
     flight('LH3', at('12:00'), RETRO),

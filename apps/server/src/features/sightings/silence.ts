@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
-import { notify } from '../notifications/index.ts';
+import { tellAdmins } from '../moderation/index.ts';
 
 const KEY = 'silent-source:';
 
@@ -14,10 +14,7 @@ export const silentSources = (db: Db) =>
 /** Each admin hears once of each silence, and the notice goes when the source is back. */
 export async function reportSilence(db: Db) {
   for (const { source } of await silentSources(db)) {
-    const admins = await db.selectFrom('profiles').select('id').where('role', '=', 'admin').execute();
-    await notify(db, {
-      to: admins.map(({ id }) => id),
-      category: 'account',
+    await tellAdmins(db, {
       link: '/admin/flights',
       key: KEY + source,
       text: {

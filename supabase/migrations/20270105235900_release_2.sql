@@ -1276,6 +1276,7 @@ CREATE OR REPLACE FUNCTION private.queue_take_offs (
   RETURNS integer
   LANGUAGE plpgsql
   SET search_path TO ''
+  SET enable_nestloop TO 'on'
   AS $function$
 declare
   queued integer;
@@ -1477,9 +1478,9 @@ CREATE OR REPLACE FUNCTION private.silent_sources()
   SECURITY DEFINER
   SET search_path TO ''
   AS $function$
-  select source, heard_at from public.flight_source_health, public.scan_state
-  where sources @> jsonb_build_array(jsonb_build_object('name', source))
-    and heard_at is not null
+  select source, heard_at from public.scan_state, jsonb_to_recordset(sources) as chosen (name text, kind text)
+  join public.flight_source_health on source = name
+  where kind in ('timetable', 'live') and heard_at is not null
     and case when tried_at = heard_at then paused_until else heard_at end <= private.now() - interval '3 hours'
 $function$;
 

@@ -22,7 +22,7 @@ return json_strip_nulls(json_build_object(
 
 -- Tells of each leg once, by its key. A take-off is in the past, so there is nothing to correct or to take back.
 create function private.queue_take_offs(member uuid) returns integer
-language plpgsql set search_path = '' as $$
+language plpgsql set search_path = '' set enable_nestloop = on as $$
 declare
   queued integer;
 begin

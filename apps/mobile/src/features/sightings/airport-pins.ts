@@ -21,13 +21,8 @@ export function airportPins(sightings: ListedSighting[]): AirportPin[] {
 }
 
 /** Where labels would cover each other, the home airport or the busier airport keeps its own until the map is zoomed in. */
-export function makeRoom(
-  pins: AirportPin[],
-  degreesPerPixel: number,
-  home: string | null,
-) {
-  const weight = ({ id, count }: AirportPin) =>
-    id === home ? 1e6 : count;
+export function makeRoom(pins: AirportPin[], degreesPerPixel: number, home: string | null) {
+  const weight = ({ id, count }: AirportPin) => (id === home ? 1e6 : count);
   const overlap = (a: Point, b: Point) =>
     Math.abs(a.lng - b.lng) < LABEL.width * degreesPerPixel &&
     Math.abs(a.lat - b.lat) < LABEL.height * degreesPerPixel * Math.cos(toRadians(a.lat));

@@ -6,7 +6,7 @@ RUN npm ci && npm pack --pack-destination /tmp
 
 FROM node:24-bookworm-slim
 RUN apt-get update \
-  && apt-get install -y --no-install-recommends ca-certificates ffmpeg \
+  && apt-get install -y --no-install-recommends ca-certificates ffmpeg perl \
   && rm -rf /var/lib/apt/lists/*
 COPY --from=build /tmp/spotter-*.tgz /tmp/
 RUN npm install --global /tmp/spotter-*.tgz && mkdir /data && chown node /data

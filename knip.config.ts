@@ -13,7 +13,14 @@ export default {
         'bench/feed/lite-server.ts',
       ],
       // Programs that tests and scripts/test.ts start by name, and what the bundled server loads.
-      ignoreDependencies: ['bcrypt', 'deno', 'dependency-cruiser', 'supabase', 'geojson'],
+      ignoreDependencies: [
+        'bcrypt',
+        'exiftool-vendored.pl',
+        'deno',
+        'dependency-cruiser',
+        'supabase',
+        'geojson',
+      ],
     },
     'apps/server': {
       entry: ['src/cli/main.ts', 'src/**/*-{thread,child}.ts', 'src/testing/deno-api.ts', 'src/**/*.test.ts'],

@@ -31,7 +31,7 @@ export async function bundleServer() {
     entryPoints: entries.map((file) => ({ in: file, out: basename(file, '.ts') })),
     outdir,
     splitting: true,
-    external: ['sharp', 'bcrypt'],
+    external: ['sharp', 'bcrypt', 'exiftool-vendored.pl'],
     // Packages that were written as CommonJS look for their own folder.
     define: { __dirname: 'import.meta.dirname', __filename: 'import.meta.filename' },
     plugins: [...bundling.plugins, threads],

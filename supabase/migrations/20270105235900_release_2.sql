@@ -658,6 +658,20 @@ begin
   return null;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.forget_place()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+declare post uuid := to_jsonb(old) ->> tg_argv[0];
+begin
+  perform private.enqueue('attachments.forget-place', jsonb_build_object('id', id), member_id => owner_id)
+  from public.attachments where post_id = post and status = 'ready'
+    and not exists (select from public.post_locations where post_id = post and source = 'exif');
+  return null;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.grant_premium (
   member_id uuid,
   until     timestamp with time zone
@@ -1700,6 +1714,17 @@ CREATE TRIGGER follow_liveries
   AFTER INSERT OR DELETE OR UPDATE ON public.liveries
   FOR EACH STATEMENT
   EXECUTE FUNCTION private.follow_liveries();
+
+CREATE TRIGGER forget_place
+  AFTER DELETE ON public.post_locations
+  FOR EACH ROW
+  EXECUTE FUNCTION private.forget_place('post_id');
+
+CREATE TRIGGER forget_place
+  AFTER UPDATE OF status ON public.posts
+  FOR EACH ROW
+  WHEN ((new.status = 'published'::text))
+  EXECUTE FUNCTION private.forget_place('id');
 
 CREATE TRIGGER hide
   AFTER INSERT OR UPDATE OF created_at ON public.reports

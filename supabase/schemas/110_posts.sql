@@ -170,6 +170,22 @@ end $$;
 create trigger show_location after insert or update or delete on public.post_locations
   for each row execute function private.show_post_location();
 
+-- An original keeps the camera's coordinates only as long as its post does.
+create function private.forget_place() returns trigger
+language plpgsql security definer set search_path = '' as $$
+declare post uuid := to_jsonb(old) ->> tg_argv[0];
+begin
+  perform private.enqueue('attachments.forget-place', jsonb_build_object('id', id), member_id => owner_id)
+  from public.attachments where post_id = post and status = 'ready'
+    and not exists (select from public.post_locations where post_id = post and source = 'exif');
+  return null;
+end $$;
+
+create trigger forget_place after delete on public.post_locations
+  for each row execute function private.forget_place('post_id');
+create trigger forget_place after update of status on public.posts
+  for each row when (new.status = 'published') execute function private.forget_place('id');
+
 
 -- Likes and comments
 

@@ -36,7 +36,7 @@ test.each([
   [box('ftyp', 'heic\0\0\0\0mif1'), 'image/heic'],
   [box('ftyp', 'mif1\0\0\0\0avif'), 'image/avif'],
   [box('ftyp', 'qt  '), 'video/quicktime'],
-  [box('ftyp', 'crx '), null],
+  [box('ftyp', 'crx '), 'image/x-raw'],
   ['#EXTM3U\n', null],
 ])('the type is told by content: %#', (head, type) => expect(mediaTypeOf(bytes(head))).toBe(type));
 

@@ -1,15 +1,9 @@
 import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
 import ExifReader from 'exifreader';
 import { camera, type Camera } from '../attachments/attachment.ts';
-import {
-  NO_CAPTURE,
-  parseOffset,
-  parseWallClock,
-  pointOf,
-  type ByteSource,
-  type Capture,
-} from './capture.ts';
+import { type ByteSource, type Capture } from './capture.ts';
 import type { MediaType } from './media-type.ts';
+import { captureOf } from './photo-capture.ts';
 import { wordsOf } from './photo-words.ts';
 
 export type Gamut = 'srgb' | 'p3' | 'adobe';
@@ -54,7 +48,7 @@ function gamutOf(profileName = ''): Gamut {
   return /adobe ?rgb|A98C/i.test(profileName) ? 'adobe' : 'srgb';
 }
 
-function tagsOf(bytes: Uint8Array) {
+export function tagsOf(bytes: Uint8Array) {
   try {
     return ExifReader.load(bytes, {
       expanded: true,
@@ -68,19 +62,13 @@ function tagsOf(bytes: Uint8Array) {
   }
 }
 
-export async function readPhoto(file: ByteSource, type: MediaType): Promise<PhotoFacts> {
-  const tags = tagsOf(await file.read(0, type === 'image/jpeg' ? JPEG_HEAD_BYTES : file.size));
-  if (!tags) return { capture: NO_CAPTURE, camera: null, gamut: 'srgb', words: [] };
-  const { exif, gps, icc } = tags;
-  const takenAt = parseWallClock(exif?.DateTimeOriginal?.description);
-  return {
-    capture: {
-      takenAt,
-      offsetMinutes: takenAt ? parseOffset(exif?.OffsetTimeOriginal?.description) : null,
-      point: pointOf(gps?.Latitude, gps?.Longitude),
-    },
-    camera: cameraOf(exif),
-    gamut: gamutOf(icc?.['ICC Description']?.description),
-    words: wordsOf(tags),
-  };
+export const factsOf = (tags: ExifReader.ExpandedTags): PhotoFacts => ({
+  capture: captureOf(tags),
+  camera: cameraOf(tags.exif),
+  gamut: gamutOf(tags.icc?.['ICC Description']?.description),
+  words: wordsOf(tags),
+});
+
+export async function readPhoto(file: ByteSource, type: MediaType) {
+  return factsOf(tagsOf(await file.read(0, type === 'image/jpeg' ? JPEG_HEAD_BYTES : file.size)) ?? {});
 }

@@ -52,9 +52,18 @@ const timeOfHeader = (secondsSince1904: number) =>
   secondsSince1904 > SECONDS_FROM_1904_TO_1970 &&
   onDeviceClock(new Date((secondsSince1904 - SECONDS_FROM_1904_TO_1970) * 1000));
 
+/** Phones write ISO 8601. Cameras write as in EXIF, and often put their local time into the header as if it were UTC. */
+function writtenTime(metadata: string) {
+  const iso = metadata.match(/\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d[+-]\d\d:?\d\d/)?.[0];
+  const takenAt = parseWallClock(iso ?? metadata.match(/\d{4}:\d\d:\d\d \d\d:\d\d:\d\d/)?.[0]);
+  const offset = iso ?? metadata.match(/[+-]\d\d:\d\d(?=\0)/)?.[0];
+  return takenAt ? { takenAt, offsetMinutes: parseOffset(offset) } : null;
+}
+
 /** Length, time and place of an MP4 or QuickTime file, also where the device cannot play its codec. */
 export async function readVideo(file: ByteSource): Promise<{ durationMs: number | null; capture: Capture }> {
-  const movie = (await boxesIn(file, { start: 0, end: file.size })).find(({ type }) => type === 'moov');
+  const outer = await boxesIn(file, { start: 0, end: file.size });
+  const movie = outer.find(({ type }) => type === 'moov');
   const boxes = movie ? await boxesIn(file, movie) : [];
   const header = boxes.find(({ type }) => type === 'mvhd');
   if (!header) return { durationMs: null, capture: NO_CAPTURE };
@@ -62,14 +71,11 @@ export async function readVideo(file: ByteSource): Promise<{ durationMs: number 
   const contentOf = ({ start, end }: Box) => file.read(start, Math.min(end - start, MAX_METADATA_BYTES));
   const { created, durationMs } = readMovieHeader(await contentOf(header));
   let metadata = '';
-  for (const box of boxes)
+  for (const box of [...boxes, ...outer])
     if (box.type === 'udta' || box.type === 'meta') metadata += ascii(await contentOf(box));
 
   const place = metadata.match(/([+-]\d\d\.\d+)([+-]\d{1,3}\.\d+)/);
-  const localTime = metadata.match(/\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d[+-]\d\d:?\d\d/)?.[0];
-  const time = localTime
-    ? { takenAt: parseWallClock(localTime), offsetMinutes: parseOffset(localTime) }
-    : timeOfHeader(created);
+  const time = writtenTime(metadata) ?? timeOfHeader(created);
   return {
     durationMs,
     capture: { ...NO_CAPTURE, ...time, point: place && pointOf(Number(place[1]), Number(place[2])) },

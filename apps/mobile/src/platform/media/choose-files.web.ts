@@ -1,6 +1,10 @@
 import type { ChooseOptions, ChosenFile } from './types';
 
-const ACCEPTED = { image: 'image/*,.heic,.heif,.avif', gif: 'image/gif', video: 'video/*,.mov' };
+const ACCEPTED = {
+  image: 'image/*,.heic,.heif,.hif,.avif,.cr2,.cr3,.nef,.arw,.dng,.raf,.orf,.rw2,.pef',
+  gif: 'image/gif',
+  video: 'video/*,.mov,.mts,.m2ts',
+};
 
 /** Expo's web picker decodes every file before it answers, which a day's photos cannot afford. */
 export const chooseFiles = ({ kinds, limit }: ChooseOptions) =>

@@ -1,6 +1,6 @@
 import { MAX_BYTES, MAX_VIDEO_MS } from '@spotter/domain/attachments/limits';
-import { onDeviceClock, type Capture } from '@spotter/domain/capture/capture';
-import { mediaTypeOf, SIGNATURE_BYTES } from '@spotter/domain/capture/media-type';
+import { onDeviceClock, type ByteSource, type Capture } from '@spotter/domain/capture/capture';
+import { mediaTypeOf, SIGNATURE_BYTES, type MediaType } from '@spotter/domain/capture/media-type';
 import { readVideo } from '@spotter/domain/capture/video';
 import { MINUTE_MS } from '@spotter/domain/time/units';
 import { newId } from '../data/new-id';
@@ -23,13 +23,24 @@ async function subjectOf({ name, path = name }: ChosenFile, words: string[], { t
   return readWords({ path, words, takenAt }, onDeviceClock(new Date()).takenAt?.slice(0, 10) ?? '');
 }
 
+/** Above a 16-bit TIFF of 60 megapixels. Only its JPEG is sent. */
+const MAX_RAW_BYTES = 400 * 2 ** 20;
+
+const needsDeveloping = (type: MediaType) => type === 'image/x-raw' || type === 'image/tiff';
+
+async function photoIn(source: ByteSource, type: MediaType) {
+  if (needsDeveloping(type)) return (await import('./develop')).develop(source);
+  return { facts: await (await import('@spotter/domain/capture/photo')).readPhoto(source, type) };
+}
+
 async function inspect(chosen: ChosenFile, options: InspectOptions): Promise<PickedMedia | Refusal> {
   const { name, file } = chosen;
   const source = bytesOf(file);
   const type = mediaTypeOf(await source.read(0, SIGNATURE_BYTES));
   const kind = type?.startsWith('video/') ? 'video' : type === 'image/gif' ? 'gif' : 'image';
   if (!type || !options.kinds.includes(kind)) return { name, reason: 'unsupported_format' };
-  if (source.size > MAX_BYTES[kind]) return { name, reason: 'too_large', limit: MAX_BYTES[kind] / 2 ** 20 };
+  const maxBytes = needsDeveloping(type) ? MAX_RAW_BYTES : MAX_BYTES[kind];
+  if (source.size > maxBytes) return { name, reason: 'too_large', limit: maxBytes / 2 ** 20 };
   const media = { id: newId(), name, file, bytes: source.size, type, kind } as const;
 
   if (kind === 'video') {
@@ -41,15 +52,19 @@ async function inspect(chosen: ChosenFile, options: InspectOptions): Promise<Pic
     const subject = options.withSubject ? await subjectOf(chosen, [], video.capture) : undefined;
     return { ...media, ...video, camera: null, subject };
   }
-  const { readPhoto } = await import('@spotter/domain/capture/photo');
-  const { capture, camera, words } = await readPhoto(source, type);
+  const photo = await photoIn(source, type);
+  if (!photo) return { name, reason: 'unsupported_format' };
+  const {
+    facts: { capture, camera, words },
+    ...developed
+  } = photo;
   const asksLibrary = options.withPlace && !capture.point;
   const point =
     asksLibrary && capture.takenAt
       ? await libraryPlace(chosen, capture.takenAt).catch(() => null)
       : capture.point;
   const subject = options.withSubject ? await subjectOf(chosen, words, capture) : undefined;
-  return { ...media, durationMs: null, camera, capture: { ...capture, point }, subject };
+  return { ...media, ...developed, durationMs: null, camera, capture: { ...capture, point }, subject };
 }
 
 /** One file at a time and without decoding, so that memory stays flat for hundreds. */

@@ -41,7 +41,7 @@ defineErrorTexts({
     device_full: 'Auf diesem Gerät ließ sich nichts speichern. Prüfe den freien Speicher.',
     unreadable: 'Die Datei lässt sich nicht öffnen.',
     unsupported_format:
-      'Dieses Dateiformat geht hier nicht. Fotos gehen als JPEG, HEIC, PNG, WebP oder AVIF.',
+      'Dieses Dateiformat geht hier nicht. Fotos gehen als JPEG, HEIC, PNG, WebP, AVIF, TIFF oder RAW, Videos als MP4, MOV, MTS, AVI oder WebM.',
     broken_file: 'Die Datei ist beschädigt.',
     too_many_pixels: 'Das Bild hat zu viele Pixel.',
     too_many_scans: 'Dieses JPEG ist in zu viele Durchgänge zerlegt. Speichere es neu.',
@@ -57,7 +57,8 @@ defineErrorTexts({
     file_missing: 'The file is no longer on this device.',
     device_full: 'Nothing could be saved on this device. Check its free space.',
     unreadable: 'The file cannot be opened.',
-    unsupported_format: 'This file format does not work here. Photos can be JPEG, HEIC, PNG, WebP or AVIF.',
+    unsupported_format:
+      'This file format does not work here. Photos can be JPEG, HEIC, PNG, WebP, AVIF, TIFF or RAW, and videos MP4, MOV, MTS, AVI or WebM.',
     broken_file: 'The file is damaged.',
     too_many_pixels: 'The picture has too many pixels.',
     too_many_scans: 'This JPEG is split into too many passes. Save it anew.',

@@ -5,7 +5,7 @@ import { COMMUNITY_PURPOSES } from '@spotter/domain/attachments/limits';
 import type { Context } from '../../core/context.ts';
 import { storage } from '../../services/storage/index.ts';
 import { fileLinks } from './links.ts';
-import { masterPlaylist } from './playlist.ts';
+import { masterPlaylist, OPENING, openingPlaylist, wholeRungs } from './playlist.ts';
 import { rungsOf, type AttachmentRow } from './rows.ts';
 
 type Served = Pick<AttachmentRow, 'kind' | 'folder' | 'complete' | 'rungs'>;
@@ -52,7 +52,12 @@ export async function serveFile(context: Context, request: Request, token: strin
   const file = new Map(Object.entries(renditionsOf(row))).get(name);
   if (!file) throw missing();
   // A redirect to the bucket would make the playlist's relative segment names point there, unsigned.
-  if (file.endsWith('.m3u8')) return playlist(await text(await context.use(storage).read(row.folder + file)));
+  const stored = async (file: string) => text(await context.use(storage).read(row.folder + file));
+  if (file === `${OPENING}.m3u8`) {
+    const [lowest] = wholeRungs(rungsOf(row));
+    return playlist(openingPlaylist(await stored(file), lowest && (await stored(`${lowest.name}.m3u8`))));
+  }
+  if (file.endsWith('.m3u8')) return playlist(await stored(file));
 
   const response = await context.use(storage).serve(row.folder + file, request);
   const isStandIn = !row.complete && (name === 'screen' || name === 'full');

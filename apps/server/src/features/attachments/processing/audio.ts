@@ -5,6 +5,7 @@ import {
   input,
   probe,
   refuseIfTooLong,
+  soundOf,
   statedDurationMs,
   stopAfter,
   WITHOUT_METADATA,
@@ -28,7 +29,7 @@ function waveformOf(samples: Int16Array) {
 /** Browsers and phones each record their own format. AAC in MP4 plays on all of them. */
 export async function renderAudio(path: string, maxMs: number, folder: string) {
   const probed = await probe(path);
-  const stream = probed.streams.find(({ codec_type }) => codec_type === 'audio');
+  const stream = soundOf(probed);
   if (!stream) throw new FileRefusal('unsupported_format');
   refuseIfTooLong(statedDurationMs(probed), maxMs);
 

@@ -13,6 +13,8 @@ const CAPS = { ffprobe: { seconds: 20, megabytes: 2000 }, ffmpeg: { seconds: 55 
 export interface ProbedStream {
   index: number;
   codec_type: string;
+  codec_name?: string;
+  field_order?: string;
   width?: number;
   height?: number;
   sample_aspect_ratio?: string;
@@ -72,6 +74,12 @@ export async function probe(path: string) {
   const json = await run('ffprobe', ['-show_streams', '-show_format', '-of', 'json', ...input(path)]);
   return JSON.parse(json.toString()) as Probe;
 }
+
+/** An iPhone puts its spatial sound, which ffmpeg cannot decode, before the ordinary one. */
+export const soundOf = ({ streams }: Probe) =>
+  streams.find(
+    ({ codec_type, codec_name = 'unknown' }) => codec_type === 'audio' && !/unknown|apac/.test(codec_name),
+  );
 
 /** A clip trimmed to exactly the limit comes out a few frames longer. */
 const DURATION_TOLERANCE_MS = 1000;

@@ -8,12 +8,13 @@ import type { Context } from '../../../core/context.ts';
 import type { Attachments } from '../../../core/database/tables.generated.ts';
 import { isDiskFull } from '../../../core/disk-full.ts';
 import { enqueue } from '../../../core/queue/job.ts';
-import { higherRungsJob, largeSizesJob } from '../queue.ts';
+import { largeSizesJob, lowestRungJob } from '../queue.ts';
 import type { AttachmentRow } from '../rows.ts';
 import { renderAudio } from './audio.ts';
+import { extractFrame, openClip } from './clip.ts';
 import { renderPicture, thumbhashIn } from './picture.ts';
 import { FileRefusal } from './refusal.ts';
-import { extractFrame, LOWEST_STEP, openClip, renderRung } from './video.ts';
+import { renderPlayable } from './rungs.ts';
 import { inWorkspace, type Workspace } from './workspace.ts';
 
 export const MAX_ATTEMPTS = 5;
@@ -30,12 +31,12 @@ async function picture(row: AttachmentRow, { original, folder, store }: Workspac
 
 async function video(row: AttachmentRow, { original, folder, store }: Workspace): Promise<Findings> {
   const clip = await openClip(original, maxDurationMs(row.purpose, 'video'));
-  const { rung, durationMs, files } = await renderRung(clip, LOWEST_STEP, folder);
+  const { rungs, durationMs, files } = await renderPlayable(clip, folder);
   const coverTimeMs = Math.max(0, Math.min(row.coverTimeMs ?? 0, durationMs - 100));
   const cover = await renderPicture('preview', await extractFrame(clip, coverTimeMs, folder), folder);
   const [thumbhash] = await Promise.all([thumbhashIn(folder), store([...files, ...cover.files])]);
   const { width, height } = clip;
-  return { width, height, durationMs, thumbhash, rungs: JSON.stringify([rung]) };
+  return { width, height, durationMs, thumbhash, rungs: JSON.stringify(rungs) };
 }
 
 async function audio(row: AttachmentRow, { original, folder, store }: Workspace): Promise<Findings> {
@@ -82,7 +83,7 @@ export async function renderFirst(context: Context, { id }: { id: string }) {
     if (outcome.status === 'ready' && !outcome.complete) {
       await enqueue(
         tx,
-        row.kind === 'video' ? higherRungsJob : largeSizesJob,
+        row.kind === 'video' ? lowestRungJob : largeSizesJob,
         { id },
         { memberId: row.ownerId },
       );

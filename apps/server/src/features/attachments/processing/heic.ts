@@ -3,15 +3,13 @@ import { dirname } from 'node:path';
 import libheif from 'libheif-js/wasm-bundle.js';
 import sharp from 'sharp';
 import { stack } from './bands.ts';
+import { converterFrom, needsConversion, type Nclx } from './wide-colour.ts';
 
 const ICC_SEGMENT_START = Buffer.from('ICC_PROFILE\0\x01\x01', 'latin1');
 const MAX_SEGMENT_BYTES = 0xffff;
 
 const { heif_colorspace, heif_chroma, heif_channel } = libheif;
-const RGB = [
-  heif_colorspace.heif_colorspace_RGB.value,
-  heif_chroma.heif_chroma_interleaved_RGB.value,
-] as const;
+const RGB = heif_colorspace.heif_colorspace_RGB.value;
 
 // The JavaScript bindings decode only whole pictures, so these are libheif's C functions. Each writes a
 // `heif_error` to its first argument, and its result to `out`.
@@ -30,6 +28,18 @@ function openPrimary(file: Buffer) {
   check();
   return wordAt(out);
 }
+
+/** What must be converted here, since libvips would take it for sRGB. */
+function wideColourOf(picture: number, hasProfile: boolean): Nclx | undefined {
+  libheif._heif_image_handle_get_nclx_color_profile(error, picture, out);
+  if (wordAt(error) !== 0) return undefined;
+  const nclx = { primaries: wordAt(wordAt(out), 1), transfer: wordAt(wordAt(out), 2) };
+  return needsConversion(nclx, hasProfile) ? nclx : undefined;
+}
+
+/** Also reads an AVIF, which has the same container. */
+export const wideColourIn = async (path: string, hasProfile: boolean) =>
+  wideColourOf(openPrimary(await readFile(path)), hasProfile);
 
 function readTiling(picture: number, { transformed }: { transformed: boolean }) {
   libheif._heif_image_handle_get_image_tiling(error, picture, Number(transformed), out);
@@ -55,13 +65,17 @@ function tilingOf(picture: number) {
 }
 
 /** Phones store a photo as a grid of small tiles. Decoded a row at a time, it is never whole in memory. */
-function* rowsOfTiles(picture: number, { columns, rows, tile }: ReturnType<typeof tilingOf>) {
-  const [tileBytes, lineBytes] = [tile.width * 3, columns * tile.width * 3];
+function* rowsOfTiles(picture: number, { columns, rows, tile }: ReturnType<typeof tilingOf>, wide?: Nclx) {
+  const chroma =
+    heif_chroma[wide ? 'heif_chroma_interleaved_RRGGBB_LE' : 'heif_chroma_interleaved_RGB'].value;
+  const tileBytes = tile.width * (wide ? 6 : 3);
+  const lineBytes = columns * tileBytes;
   const band = Buffer.alloc(lineBytes * tile.height);
+  let bits = 8;
   for (let row = 0; row < rows; row++) {
     for (let column = 0; column < columns; column++) {
-      if (columns * rows === 1) libheif._heif_decode_image(error, picture, out, ...RGB, 0);
-      else libheif._heif_image_handle_decode_image_tile(error, picture, out, ...RGB, 0, column, row);
+      if (columns * rows === 1) libheif._heif_decode_image(error, picture, out, RGB, chroma, 0);
+      else libheif._heif_image_handle_decode_image_tile(error, picture, out, RGB, chroma, 0, column, row);
       check();
       const image = wordAt(out);
       const pixels = libheif._heif_image_get_plane_readonly(
@@ -73,9 +87,11 @@ function* rowsOfTiles(picture: number, { columns, rows, tile }: ReturnType<typeo
         const start = pixels + line * wordAt(out);
         band.set(libheif.HEAPU8.subarray(start, start + tileBytes), line * lineBytes + column * tileBytes);
       }
+      bits = libheif._heif_image_get_bits_per_pixel_range(image, heif_channel.heif_channel_interleaved.value);
       libheif._heif_image_release(image);
     }
-    yield sharp(band, { raw: { width: columns * tile.width, height: tile.height, channels: 3 } });
+    const pixels = wide ? converterFrom(wide, 2 ** bits - 1)(new Uint16Array(band.buffer)) : band;
+    yield sharp(pixels, { raw: { width: columns * tile.width, height: tile.height, channels: 3 } });
   }
 }
 
@@ -87,13 +103,14 @@ function withProfile(jpeg: Buffer, icc: Buffer) {
   return [jpeg.subarray(0, 2), app2, ICC_SEGMENT_START, icc, jpeg.subarray(2)];
 }
 
-/** sharp's own build has no HEVC decoder. The result is upright and keeps the file's colour profile. */
+/** sharp's own build has no HEVC decoder. The result is upright and has the file's colour profile, or is sRGB. */
 export async function heicToJpeg(path: string, icc: Buffer | undefined, target: string) {
   const picture = openPrimary(await readFile(path));
   const tiling = tilingOf(picture);
-  const stacked = await stack(rowsOfTiles(picture, tiling), tiling.region, dirname(target));
+  const wide = wideColourOf(picture, Boolean(icc));
+  const stacked = await stack(rowsOfTiles(picture, tiling, wide), tiling.region, dirname(target));
   const jpeg = await stacked
     .jpeg({ quality: 98, chromaSubsampling: '4:4:4', optimiseCoding: false })
     .toBuffer();
-  await writeFile(target, icc ? withProfile(jpeg, icc) : jpeg);
+  await writeFile(target, icc && !wide ? withProfile(jpeg, icc) : jpeg);
 }

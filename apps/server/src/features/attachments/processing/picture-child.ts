@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { needsBands, turnInBands, unpacked } from './bands.ts';
+import { convertInBands, needsBands, turnInBands, unpacked } from './bands.ts';
 import { DECODING, SIZES, streams, type Sizes } from './picture-sizes.ts';
 import { UNREADABLE_EXIT_CODE } from './refusal.ts';
 
@@ -10,7 +10,10 @@ const [sizes, original, folder] = process.argv.slice(2) as [Sizes, string, strin
 async function decoded(path: string) {
   const metadata = await sharp(path).metadata();
   const copy = join(folder, 'decoded');
-  if (metadata.compression === 'hevc') await (await import('./heic.ts')).heicToJpeg(path, metadata.icc, copy);
+  const heif = metadata.format === 'heif' ? await import('./heic.ts') : undefined;
+  const wide = metadata.compression === 'av1' && (await heif?.wideColourIn(path, metadata.hasProfile));
+  if (metadata.compression === 'hevc') await heif?.heicToJpeg(path, metadata.icc, copy);
+  else if (wide) await unpacked(await convertInBands(path, wide, folder)).toFile(copy);
   else if (sizes === 'large' && !streams(metadata))
     await unpacked(sharp(path, DECODING).keepExif()).toFile(copy);
   else return path;

@@ -260,3 +260,54 @@ test('a location is chosen on the map', async ({ member }) => {
   await pressPublish(anna.page);
   expect(await onlyPost(anna)).toMatchObject({ airport: 'ZRH', locationSource: 'manual' });
 });
+
+test('an upload that is cut goes on with the rest of the file', async ({ member, server }) => {
+  const anna = await member();
+  const original = await photo('cut');
+  const offsets: string[] = [];
+  await anna.page.route(isUpload, async (route) => {
+    if (offsets.push(route.request().headers()['upload-offset']) > 5) return route.continue();
+    const from = Number(offsets.at(-1));
+    await route.fetch({ postData: original.buffer.subarray(from, from + 100) });
+    await route.abort();
+  });
+  await compose(anna.page, original);
+  await pressPublish(anna.page);
+  expect(await originalOf(server, (await onlyPost(anna)).media[0]!.id)).toEqual(original.buffer);
+  expect(offsets).toEqual(['0', '100', '200', '300', '400', '500']);
+});
+
+test('a post discarded during processing is not published, and leaves nothing on the server', async ({
+  member,
+  server,
+}) => {
+  const { page } = await member();
+  await page.route('**/posts/*/{finish,upload}', async (route) => {
+    const answer = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...answer, status: 'processing' } });
+  });
+  await compose(page, await photo('regretted'));
+  await pressPublish(page);
+  await expect(page.getByTestId('pending-post')).toContainText('Wird verarbeitet');
+  await page.goto('/settings/uploads');
+  await page.getByRole('button', { name: /^Verwerfen:/ }).click();
+  await page.getByRole('button', { name: 'Verwerfen', exact: true }).click();
+  await expect.poll(() => server.db.selectFrom('posts').select('id').execute()).toEqual([]);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+});
+
+test('a stopped post leaves neither caption, point nor photo on the server', async ({ member, server }) => {
+  const { page } = await member();
+  await page.route(/\/storage\//, () => {});
+  await compose(page, await photo('stopped', { located: true }));
+  await pressPublish(page);
+  const tables = ['posts', 'postLocations', 'attachments'] as const;
+  const rows = () =>
+    Promise.all(
+      tables.map(async (table) => (await server.db.selectFrom(table).selectAll().execute()).length),
+    );
+  await expect.poll(rows).toEqual([1, 1, 1]);
+  await page.getByTestId('pending-post').getByRole('button').click();
+  await expect(page.getByRole('button', { name: 'Studio' })).toBeVisible();
+  await expect.poll(rows).toEqual([0, 0, 0]);
+});

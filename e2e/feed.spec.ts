@@ -240,6 +240,8 @@ test('the post page shows camera data, and its viewer pages and zooms to the ful
   await page.mouse.wheel(0, -300);
   await expect.poll(width).toBeCloseTo(2 * fitted, -1);
   expect((await sharp(await (await full).body()).metadata()).width).toBe(3000);
+  await page.mouse.dblclick(600, 400, { delay: 30 });
+  await expect.poll(width).toBeCloseTo(fitted, -1);
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });

@@ -31,3 +31,30 @@ test('large text breaks a long word at its joint', async ({ member }) => {
   await openScreen(page, '/settings');
   expect(await page.getByText('Nutzungsbedingungen').textContent()).toBe('Nutzungs\u00adbedingungen');
 });
+
+test('installed on a phone, the app keeps clear of the notch and the home bar', async ({ member }) => {
+  const { page } = await member({}, { viewport: { width: 390, height: 844 } });
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 59, bottom: 34 } });
+  await openScreen(page, '/settings');
+  const title = (await page.getByRole('heading', { name: 'Einstellungen' }).boundingBox())!;
+  const tab = (await page.getByRole('link', { name: 'Profil', exact: true }).last().boundingBox())!;
+  expect([title.y >= 59, tab.y + tab.height <= 844 - 34]).toEqual([true, true]);
+});
+
+test("a map's panel follows a drag of its handle, and stays at the nearest stop", async ({ member }) => {
+  const { page } = await member({}, { viewport: { width: 390, height: 844 } });
+  await openScreen(page, '/today');
+  const handle = page.getByTestId('panel-grip').getByRole('button');
+  const top = async () => (await handle.boundingBox())!.y;
+  const atRest = await top();
+  await page.mouse.move(195, atRest + 12);
+  await page.mouse.down();
+  await page.mouse.move(195, atRest + 240, { steps: 24 });
+  await expect.poll(top).toBeGreaterThan(atRest + 200);
+  await page.mouse.up();
+  await expect.poll(top).toBeCloseTo(atRest + 0.4 * 844 - 96, -1);
+  await page.waitForTimeout(500);
+  await handle.click();
+  await expect.poll(top).toBeCloseTo(atRest, -1);
+});

@@ -14,7 +14,18 @@ if (env.EAS_BUILD && !linkHost)
   throw new Error("Set EXPO_PUBLIC_SERVER_URL to the community's https address.");
 
 /** The routes that are shared as links. Android cannot exclude paths, and must leave the API to the browser. */
-const SHARED_ROUTES = ['post', 'flight', 'aircraft', 'member', 'spot', 'plan', 'event', 'thread'];
+const SHARED_ROUTES = [
+  'post',
+  'flight',
+  'aircraft',
+  'member',
+  'spot',
+  'plan',
+  'event',
+  'thread',
+  'trip',
+  'poll',
+];
 
 const photosPermission = reasons.NSPhotoLibraryUsageDescription;
 const microphonePermission = reasons.NSMicrophoneUsageDescription;
@@ -64,35 +75,77 @@ const devicePlugins: Plugins = [
   ],
 ];
 
-const vendorPlugins: Partial<Record<keyof typeof vendors, object>> = {
-  'react-native-google-cast': { receiverAppId: env.EXPO_PUBLIC_CAST_APP_ID },
-  'react-native-google-mobile-ads': {
-    iosAppId: env.EXPO_PUBLIC_ADMOB_IOS_APP_ID,
-    androidAppId: env.EXPO_PUBLIC_ADMOB_ANDROID_APP_ID,
-    // Nothing is measured before the member has consented.
-    delayAppMeasurementInit: true,
-  },
-};
+const hasAds = vendors['react-native-google-mobile-ads'].android;
+const hasNamiOnAndroid = vendors['react-native-nami-sdk'].android;
+const hasMoEngage = vendors['react-native-moengage'].android;
 
-// MoEngage's plugin is installed by those who use it, together with the two files from its dashboard.
-const moEngagePlugin: Plugins[number] = [
-  'react-native-expo-moengage',
-  {
-    android: { configFilePath: env.MOENGAGE_ANDROID_CONFIG, isExpoNotificationIntegration: true },
-    apple: { configFilePath: env.MOENGAGE_APPLE_CONFIG },
-  },
+const pluginsIf = (isWanted: unknown, ...plugins: Plugins) => (isWanted ? plugins : []);
+
+const vendorPlugins: Plugins = [
+  ...pluginsIf(vendors['react-native-google-cast'].android, [
+    'react-native-google-cast',
+    { receiverAppId: env.EXPO_PUBLIC_CAST_APP_ID },
+  ]),
+  ...pluginsIf(hasAds, [
+    'react-native-google-mobile-ads',
+    {
+      iosAppId: env.EXPO_PUBLIC_ADMOB_IOS_APP_ID,
+      androidAppId: env.EXPO_PUBLIC_ADMOB_ANDROID_APP_ID,
+      // Nothing is measured before the member has consented.
+      delayAppMeasurementInit: true,
+    },
+  ]),
+  ...pluginsIf(hasNamiOnAndroid, './native/with-nami.js'),
+  // Those who use MoEngage install its plugin. Ours is listed first, which lets it write last.
+  ...pluginsIf(
+    hasMoEngage && (env.MOENGAGE_ANDROID_CONFIG || env.MOENGAGE_APPLE_CONFIG),
+    './native/with-moengage-consent.js',
+    [
+      'react-native-expo-moengage',
+      {
+        android: {
+          configFilePath: env.MOENGAGE_ANDROID_CONFIG,
+          // One service gets all of Android's pushes. Together, these add the one that serves MoEngage and Expo.
+          isExpoNotificationIntegration: true,
+          shouldIncludeMoEngageFirebaseMessagingService: true,
+        },
+        apple: { configFilePath: env.MOENGAGE_APPLE_CONFIG },
+      },
+    ],
+  ),
+  [
+    'expo-build-properties',
+    {
+      android: {
+        ...(hasNamiOnAndroid && { extraMavenRepos: ['https://packages.namiml.com/NamiSDK/Android/'] }),
+        ...(hasAds && {
+          extraProguardRules: '-keep class com.google.android.gms.internal.consent_sdk.** { *; }',
+        }),
+      },
+    },
+  ],
 ];
+
+// By the fingerprint, an update reaches only the builds whose native code it was made for.
+const updates: Partial<ExpoConfig> = env.EAS_PROJECT_ID
+  ? {
+      updates: { url: `https://u.expo.dev/${env.EAS_PROJECT_ID}` },
+      runtimeVersion: { policy: 'fingerprint' },
+    }
+  : { updates: { enabled: false } };
 
 const config: ExpoConfig = {
   name: 'Spotter',
   slug: 'spotter',
   scheme: 'spotter',
   version: '1.0.0',
+  ...updates,
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   locales: { de: './native/de.json', en: './native/en.json' },
   ios: {
     bundleIdentifier: appId,
+    appStoreUrl: env.APP_STORE_URL,
     supportsTablet: true,
     associatedDomains: linkHost ? [`applinks:${linkHost}`, `webcredentials:${linkHost}`] : [],
     config: { usesNonExemptEncryption: false },
@@ -137,8 +190,7 @@ const config: ExpoConfig = {
       },
     ],
     ...devicePlugins,
-    ...Object.entries(vendorPlugins).filter(([name]) => vendors[name as keyof typeof vendors]),
-    ...(env.MOENGAGE_ANDROID_CONFIG || env.MOENGAGE_APPLE_CONFIG ? [moEngagePlugin] : []),
+    ...vendorPlugins,
   ],
   // Otherwise all that any two routes share would be part of the first load.
   experiments: { reactCompiler: true, chunking: { mode: 'granular' } },

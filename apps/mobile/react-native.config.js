@@ -1,9 +1,12 @@
 const { vendorsIn } = require('./native/vendors');
 
-const unlinked = Object.entries(vendorsIn(process.env)).filter(([, configured]) => !configured);
+const unlinked = ({ ios, android }) => ({ ...(!ios && { ios: null }), ...(!android && { android: null }) });
 
 module.exports = {
   dependencies: Object.fromEntries(
-    unlinked.map(([name]) => [name, { platforms: { ios: null, android: null } }]),
+    Object.entries(vendorsIn(process.env)).map(([name, platforms]) => [
+      name,
+      { platforms: unlinked(platforms) },
+    ]),
   ),
 };

@@ -52,8 +52,8 @@ export async function onlyPost({ api, id }: Member) {
   return api('GET /posts/:id', { params: { id: (await list())[0]!.id } });
 }
 
-/** The signed PUTs that carry files. */
-export const isUpload = (url: URL) => url.pathname.startsWith('/storage/posts/');
+/** The requests that carry files. */
+export const isUpload = (url: URL) => url.pathname.startsWith('/storage/tus/posts/');
 
 /** The file as it was uploaded. */
 export async function originalOf(server: Server, attachmentId: string) {

@@ -53,8 +53,6 @@ create policy read on public.attachments for select to authenticated using (owne
 create policy announce on public.attachments for insert to authenticated with check (
   owner_id = (select auth.uid()) and (purpose not in ('lounge', 'ad') or (select private.is_admin()))
 );
-create policy take_back on public.attachments for delete to authenticated
-  using (owner_id = (select auth.uid()) and post_id is null and uses = 0);
 
 create function private.limit_daily_uploads() returns trigger
 language plpgsql security definer set search_path = '' as $$

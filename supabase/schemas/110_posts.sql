@@ -82,7 +82,9 @@ grant delete, insert (post_id, position, format, camera), update (position, cove
 create policy add_to_draft on public.attachments as restrictive for insert to authenticated
   with check (post_id is null or private.is_own_draft(post_id));
 create policy change_in_draft on public.attachments for update to authenticated using (private.is_own_draft(post_id));
-create policy remove_from_draft on public.attachments for delete to authenticated using (private.is_own_draft(post_id));
+create policy take_back on public.attachments for delete to authenticated using (
+  owner_id = (select auth.uid()) and uses = 0 and (post_id is null or private.is_own_draft(post_id))
+);
 
 -- Publishes a post once all its files are ready, or fails it with the first that fails.
 create function private.settle_post(settled_id uuid) returns void

@@ -3,6 +3,7 @@ import { alertJobs } from './features/alerts/jobs.ts';
 import { attachmentJobs } from './features/attachments/jobs.ts';
 import { billingJobs } from './features/billing/jobs.ts';
 import { chatJobs } from './features/chat/jobs.ts';
+import { crashJobs } from './features/crashes/jobs.ts';
 import { dataRightsJobs } from './features/data-rights/jobs.ts';
 import { eventJobs } from './features/events/jobs.ts';
 import { locationJobs } from './features/friends/locations/jobs.ts';
@@ -24,6 +25,7 @@ export const jobs = [
   ...attachmentJobs,
   ...billingJobs,
   ...chatJobs,
+  ...crashJobs,
   ...dataRightsJobs,
   ...eventJobs,
   ...streamJobs,

@@ -6,6 +6,7 @@ import { archiveRoutes } from './features/archive/routes.ts';
 import { attachmentRoutes } from './features/attachments/routes.ts';
 import { billingRoutes } from './features/billing/routes.ts';
 import { chatRoutes } from './features/chat/routes.ts';
+import { crashRoutes } from './features/crashes/routes.ts';
 import { dataRightsRoutes } from './features/data-rights/routes.ts';
 import { eventRoutes } from './features/events/routes.ts';
 import { feedRoutes } from './features/feed/routes.ts';
@@ -36,6 +37,7 @@ export const routes = [
   ...attachmentRoutes,
   ...billingRoutes,
   ...chatRoutes,
+  ...crashRoutes,
   ...dataRightsRoutes,
   ...eventRoutes,
   ...feedRoutes,

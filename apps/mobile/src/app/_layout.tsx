@@ -3,6 +3,7 @@ import '@/platform/store';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { SplashScreen, Stack } from 'expo-router';
 import { lazy, Suspense } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Gate } from '@/features/account/gate';
 import { MemberProvider } from '@/features/account/member-provider';
 import { FollowChat } from '@/features/chat/follow-chat';
@@ -11,12 +12,14 @@ import { SharingRunner } from '@/features/friends/locations/sharing-runner';
 import { SharingSign } from '@/features/friends/locations/sharing-sign';
 import { AppFrame } from '@/features/navigation/app-frame';
 import { CrashBoundary } from '@/features/navigation/crash-boundary';
+import { FollowBuilds } from '@/features/navigation/follow-builds';
 import { FormDialog, presentationOf } from '@/features/navigation/form-dialog';
 import { LoadingRoute } from '@/features/navigation/loading-route';
 import { SingleParams } from '@/features/navigation/single-params';
 import { FollowNotifications } from '@/features/notifications/follow-notifications';
 import { FirstVisitTip } from '@/features/onboarding/first-visit-tip';
 import { StreamBanner } from '@/features/streams/stream-banner';
+import { NoteScreenForCrashes, startCrashReports } from '@/platform/crashes';
 import { queryClient } from '@/platform/data/query-client';
 import { KeepLibraries } from '@/platform/device/keep-libraries';
 import { startSession } from '@/platform/session/session';
@@ -26,6 +29,7 @@ import { useLayout } from '@/ui/theme/theme';
 const TodayAside = lazy(() => import('@/features/sightings/today-aside'));
 
 void SplashScreen.preventAutoHideAsync();
+startCrashReports();
 startSession();
 giveFeedHeadStart();
 
@@ -57,7 +61,7 @@ const banner = (
   </>
 );
 
-export default function RootLayout() {
+function App() {
   const { wide } = useLayout();
   return (
     <QueryClientProvider client={queryClient}>
@@ -84,6 +88,17 @@ export default function RootLayout() {
           </AppFrame>
         </MemberProvider>
       </Appearance>
+      <FollowBuilds />
+      <NoteScreenForCrashes />
     </QueryClientProvider>
+  );
+}
+
+/** In a browser the router's own provider measures nothing, though the page reaches under the notch and the home bar. */
+export default function RootLayout() {
+  return (
+    <SafeAreaProvider>
+      <App />
+    </SafeAreaProvider>
   );
 }

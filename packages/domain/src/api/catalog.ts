@@ -6,6 +6,7 @@ import { archiveEndpoints } from '../archive/endpoints.ts';
 import { attachmentEndpoints } from '../attachments/endpoints.ts';
 import { billingEndpoints } from '../billing/endpoints.ts';
 import { chatEndpoints } from '../chat/endpoints.ts';
+import { crashEndpoints } from '../crashes/endpoints.ts';
 import { dataRightsEndpoints } from '../data-rights/endpoints.ts';
 import { eventEndpoints } from '../events/endpoints.ts';
 import { feedEndpoints } from '../feed/endpoints.ts';
@@ -36,6 +37,7 @@ export const endpoints = {
   ...attachmentEndpoints,
   ...billingEndpoints,
   ...chatEndpoints,
+  ...crashEndpoints,
   ...dataRightsEndpoints,
   ...eventEndpoints,
   ...feedEndpoints,

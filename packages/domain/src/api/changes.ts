@@ -5,6 +5,7 @@ import { archiveChanges } from '../archive/changes.ts';
 import { attachmentChanges } from '../attachments/changes.ts';
 import { billingChanges } from '../billing/changes.ts';
 import { chatChanges, conversations } from '../chat/changes.ts';
+import { crashChanges } from '../crashes/changes.ts';
 import { dataRightsChanges } from '../data-rights/changes.ts';
 import { eventChanges, events } from '../events/changes.ts';
 import { forumChanges, threads } from '../forum/changes.ts';
@@ -34,6 +35,7 @@ export const changes = {
   ...attachmentChanges,
   ...billingChanges,
   ...chatChanges,
+  ...crashChanges,
   ...dataRightsChanges,
   ...eventChanges,
   ...forumChanges,

@@ -1,4 +1,5 @@
 import { canModerate } from '@spotter/domain/account/member';
+import Bug from 'lucide-react-native/icons/bug';
 import Flag from 'lucide-react-native/icons/flag';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
@@ -38,6 +39,7 @@ const FOR_ADMINS: HubLink[] = [
   { href: '/admin/lounge', icon: Moon, de: ['Lounge', 'Video und Musik'], en: ['Lounge', 'Video and music'] },
   { href: '/admin/storage', icon: HardDrive, de: ['Speicher', 'Kontingente, freier Platz, Backup'], en: ['Storage', 'Quotas, free space, backup'] },
   { href: '/admin/jobs', icon: TriangleAlert, de: ['Fehlgeschlagene Jobs'], en: ['Failed jobs'] },
+  { href: '/admin/crashes', icon: Bug, de: ['Abstürze', 'Fehler, die die Apps gemeldet haben'], en: ['Crashes', 'Errors that the apps have reported'] },
 ];
 
 export function AdminScreen({ badges }: { badges: Record<string, ReactNode> }) {

@@ -11,6 +11,7 @@ import { size } from '@/ui/theme/tokens';
 import { SideNavigation } from './side-navigation';
 import { TabBar } from './tab-bar';
 import { openTab, TABS, type Tab } from './tabs';
+import { UpdateNotice } from './update-notice';
 
 const BEFORE_TABS = ['/sign-in', '/mail-link', '/onboarding'];
 
@@ -39,7 +40,14 @@ export function AppFrame({ aside, banner, children }: Record<'aside' | 'banner' 
       {wide && expected && <View style={{ width: desktop ? size.sidebar : size.rail }} />}
       <View style={styles.screens}>
         <AsideContext value={inside && aside}>
-          <BannerContext value={inside && banner}>
+          <BannerContext
+            value={
+              <>
+                <UpdateNotice />
+                {inside && banner}
+              </>
+            }
+          >
             <TabBarContext value={inside && !wide && <TabBar active={active} onOpen={openTab} />}>
               {children}
             </TabBarContext>

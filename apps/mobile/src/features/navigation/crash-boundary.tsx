@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component, type ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { reportCrash } from '@/platform/crashes';
 import { Screen } from '@/ui/layout/screen';
 import { EmptyState } from '@/ui/status/state-view';
 import { useCommonTexts } from '@/ui/texts';
@@ -11,6 +12,10 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { crashed:
   state = { crashed: false };
 
   static getDerivedStateFromError = () => ({ crashed: true });
+
+  componentDidCatch(error: unknown) {
+    void reportCrash(error);
+  }
 
   // On the web the likely cause is a part of the app that failed to load, which only a reload fetches again.
   retry = () => (Platform.OS === 'web' ? window.location.reload() : this.setState({ crashed: false }));

@@ -13,6 +13,8 @@ export const useTexts = defineTexts('navigation', {
     staffOnly: 'Dieser Bereich ist für Moderation und Verwaltung.',
     notFound: 'Nicht gefunden',
     notFoundText: 'Diese Seite gibt es nicht.',
+    outdated: 'Diese App ist zu alt für den Server. Ungesendetes bleibt erhalten.',
+    update: 'Aktualisieren',
     crashed: 'Diese Seite ließ sich nicht öffnen.',
   },
   en: {
@@ -27,6 +29,8 @@ export const useTexts = defineTexts('navigation', {
     staffOnly: 'This section is for moderators and admins.',
     notFound: 'Not found',
     notFoundText: 'This page does not exist.',
+    outdated: 'This app is too old for the server. What is unsent is kept.',
+    update: 'Update',
     crashed: 'This page could not be opened.',
   },
 });

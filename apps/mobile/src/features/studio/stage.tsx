@@ -8,8 +8,10 @@ import {
   type Vector,
 } from '@spotter/domain/studio/geometry';
 import { layerAt, moveLayer, scaleLayer, strokeFrom, type Layer } from '@spotter/domain/studio/layers';
+import { recrop } from '@spotter/domain/studio/recrop';
 import { useRef, useState } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { newId } from '@/platform/data/new-id';
 import { palettes, space } from '@/ui/theme/tokens';
 import { drawEdit } from './drawing/draw-edit';
@@ -59,9 +61,10 @@ function SizedStage({ room, photo, history, mode, selected, onSelect }: StagePro
 
   function transform(layerId: string | undefined, by: Vector, scale: number) {
     if (mode.kind === 'crop') {
-      history.preview(({ crop }) => ({
-        crop: swipe(keepInside({ ...crop, zoom: crop.zoom * scale }, photo.size), photo.size, frame, by),
-      }));
+      history.preview((now) => {
+        const zoomed = keepInside({ ...now.crop, zoom: now.crop.zoom * scale }, photo.size);
+        return recrop(now, swipe(zoomed, photo.size, frame, by), photo.size);
+      });
     } else if (layerId)
       history.changeLayer(layerId, (layer) => scaleLayer(moveLayer(layer, frame, by), scale));
   }
@@ -73,11 +76,13 @@ function SizedStage({ room, photo, history, mode, selected, onSelect }: StagePro
       if (touched) onSelect(touched.id);
       extendStroke(at);
     },
-    move({ at, by, scale, fingers }) {
-      if (mode.kind === 'draw') return fingers === 1 ? extendStroke(at) : undefined;
+    drag({ at, by, fingers }) {
+      if (mode.kind !== 'draw') transform(gesture.current.layerId, by, 1);
+      else if (fingers === 1) extendStroke(at);
+    },
+    pinch(factor) {
       // Two fingers rarely fit on a small layer, so a pinch anywhere scales the selected one.
-      if (fingers > 1) gesture.current.layerId ??= selected?.id;
-      transform(gesture.current.layerId, by, scale);
+      if (mode.kind !== 'draw') transform((gesture.current.layerId ??= selected?.id), { x: 0, y: 0 }, factor);
     },
     end() {
       if (!gesture.current.layerId) onSelect(undefined);
@@ -106,14 +111,11 @@ function SizedStage({ room, photo, history, mode, selected, onSelect }: StagePro
     <>
       <PreviewCanvas size={room} draw={draw} />
       <FrameOverlay frame={frame} corner={corner} cropping={mode.kind === 'crop'} selected={selected} />
-      <View
-        {...touches}
-        {...mouseAndKeys}
-        accessible
-        role="img"
-        aria-label={t('preview')}
-        style={styles.touchArea}
-      />
+      <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+        <GestureDetector gesture={touches}>
+          <View {...mouseAndKeys} accessible role="img" aria-label={t('preview')} style={styles.touchArea} />
+        </GestureDetector>
+      </GestureHandlerRootView>
       {mode.kind === 'arrange' && <LayerActions selected={selected} history={history} onSelect={onSelect} />}
     </>
   );
@@ -134,10 +136,5 @@ export function Stage(props: StageProps) {
 const styles = StyleSheet.create({
   // A photo is judged against a dark ground in either theme.
   stage: { flex: 1, overflow: 'hidden', backgroundColor: palettes.dark.bg },
-  touchArea: {
-    ...StyleSheet.absoluteFill,
-    outlineOffset: -2,
-    userSelect: 'none',
-    ...({ touchAction: 'none' } as object),
-  },
+  touchArea: { flex: 1, outlineOffset: -2 },
 });

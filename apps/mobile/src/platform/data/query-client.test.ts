@@ -9,6 +9,7 @@ jest.mock('./cache-storage', () => ({
     remove: async () => {},
   },
 }));
+jest.mock('../updates/build', () => ({ __esModule: true, build: 'first' }));
 jest.useFakeTimers();
 
 async function restartAs(memberId) {
@@ -44,4 +45,22 @@ test.each([
   await restartAs('lena');
   expect(queryClient.getQueryData(['GET /me'])).toBe(kept);
   expect(queryClient.getQueryState(['GET /me'])?.error).toBeFalsy();
+});
+
+test("of another build's answers, only those in today's shape are kept", async () => {
+  const health = { status: 'ok', time: '2027-02-06T11:00:00Z' };
+  const pages = (...items) => ({ pages: [{ items, nextCursor: null }], pageParams: [null] });
+  const kept = [
+    [['GET /health', 'one', {}], health],
+    [['GET /posts', 'pages', {}], pages()],
+  ];
+  const outdated = [
+    [['GET /feed', 'pages', {}], pages({ post: 'in an old shape' })],
+    [['GET /gone', 'one', {}], {}],
+  ];
+  for (const [key, data] of [...kept, ...outdated]) queryClient.setQueryData(key, data);
+  await jest.advanceTimersByTimeAsync(1000);
+  jest.requireMock('../updates/build').build = 'second';
+  await restartAs('lena');
+  expect(queryClient.getQueriesData({})).toEqual(kept);
 });

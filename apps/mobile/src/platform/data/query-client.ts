@@ -5,11 +5,12 @@ import {
   hydrate,
   QueryCache,
   QueryClient,
+  type DehydratedState,
   type InfiniteData,
 } from '@tanstack/react-query';
-import Constants from 'expo-constants';
 import { AppState } from 'react-native';
 import { errorCode, isGone } from '../language/error-text';
+import { build } from '../updates/build';
 import { cacheStorage } from './cache-storage';
 
 const KEPT_FOR = 7 * DAY_MS;
@@ -42,8 +43,7 @@ const firstPages = (data: unknown) =>
     ? { pages: data.pages.slice(0, KEPT_PAGES), pageParams: data.pageParams.slice(0, KEPT_PAGES) }
     : data;
 
-// Answers of another version may have another shape.
-const stampOf = (ownerId: string) => `${ownerId} ${Constants.expoConfig?.version}`;
+const stampOf = (ownerId: string) => `${ownerId} ${build}`;
 
 function save(ownerId: string) {
   const { queries } = dehydrate(queryClient, {
@@ -61,8 +61,16 @@ function save(ownerId: string) {
 }
 
 async function restore(ownerId: string) {
-  const { stamp, queries } = JSON.parse((await cacheStorage.read()) ?? '{}');
-  if (stamp !== stampOf(ownerId)) return;
+  const stored: Partial<DehydratedState & { stamp: string }> = JSON.parse(
+    (await cacheStorage.read()) ?? '{}',
+  );
+  if (!stored.stamp?.startsWith(`${ownerId} `)) return;
+  let { queries = [] } = stored;
+  // Not all are dropped: the first start after an update may be at a fence with no signal.
+  if (stored.stamp !== stampOf(ownerId)) {
+    const { hasTodaysShape } = await import('./todays-shape');
+    queries = queries.filter(({ queryKey, state }) => hasTodaysShape(queryKey, state.data));
+  }
   hydrate(queryClient, { queries, mutations: [] });
   await queryClient.invalidateQueries({ refetchType: 'none' });
 }

@@ -31,6 +31,8 @@ export function createOutbox({ records, ...ports }: OutboxPorts) {
   let shown = new Map<string, OutboxItem>();
   let stopped = false;
   let lastWrite: Promise<unknown> = Promise.resolve();
+  /** The most bytes that an item had sent when an attempt broke off. */
+  const furthest = new Map<string, number>();
   const busyLanes = new Set<string>();
   const attempts = new Map<string, { controller: AbortController; activity?: Activity }>();
 
@@ -118,6 +120,7 @@ export function createOutbox({ records, ...ports }: OutboxPorts) {
 
   async function remove(item: StoredItem, keepFiles = false) {
     await records.remove(item.id);
+    furthest.delete(item.id);
     const fileIds = [...filesOf(item).map(({ id }) => id), ...(item.companions ?? [])];
     if (!keepFiles) await Promise.all(fileIds.map((id) => ports.dropFile(id)));
   }
@@ -144,6 +147,10 @@ export function createOutbox({ records, ...ports }: OutboxPorts) {
       return 0;
     } catch (cause) {
       if (signal.aborted) return 0;
+      const sentBytes = Object.values(running.activity?.sentBytes ?? {}).reduce(
+        (sum, bytes) => sum + bytes,
+        0,
+      );
       running.activity = undefined;
       const error = connection.online ? codeOf(cause) : 'offline';
       const counted = item.attempts + (isWaitedOut(error) ? 0 : 1);
@@ -155,8 +162,11 @@ export function createOutbox({ records, ...ports }: OutboxPorts) {
         ports.onFailed({ ...item, ...tried });
         return 0;
       }
-      await pause(backOffMs(waits + 1), signal);
-      return waits + 1;
+      // An upload that gets on has a link, however poor.
+      const inVain = sentBytes > (furthest.get(item.id) ?? 0) ? 1 : waits + 1;
+      if (inVain === 1) furthest.set(item.id, sentBytes);
+      await pause(backOffMs(inVain), signal);
+      return inVain;
     } finally {
       attempts.delete(item.id);
       show();

@@ -309,3 +309,17 @@ test('what has never left the device is discarded without a word to the server',
   await halfAMinute();
   expect([device.calls, device.dropped]).toEqual([[], ['a']]);
 });
+
+test('the pauses do not grow while an upload gets on', async () => {
+  const device = world();
+  device.answerPut = async () => {
+    device.arrived.set('a', device.puts.length);
+    throw new Error('The upload broke off.');
+  };
+  // After each break, the question where to go on is lost too.
+  device.refuse = ({ key }) =>
+    key.endsWith('resume') && device.calls.at(-2) === key && new TypeError('No network');
+  await device.launch().enqueue(post(['a']));
+  await halfAMinute();
+  expect(device.sent).toEqual(['post']);
+});

@@ -1,6 +1,8 @@
 import Constants from 'expo-constants';
+import { File, Paths } from 'expo-file-system';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { consentFile } from '../../../native/moengage.json';
 import type { DevicePush, PushPermission } from './types';
 
 const moEngageWorkspace = process.env.EXPO_PUBLIC_MOENGAGE_WORKSPACE_ID;
@@ -9,6 +11,9 @@ const expoProject: string | undefined = Constants.expoConfig?.extra?.eas?.projec
 /** Its import throws in a build that does not link it. */
 const loadMoEngage = async () => (await import('react-native-moengage')).default;
 
+/** The native start looks for it, and without it starts the SDK disabled. */
+const consent = () => new File(Paths.document, consentFile);
+
 function permissionOf({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): PushPermission {
   if (granted) return 'granted';
   return canAskAgain ? 'undetermined' : 'denied';
@@ -16,12 +21,20 @@ function permissionOf({ granted, canAskAgain }: Notifications.NotificationPermis
 
 async function subscribeAtMoEngage(workspace: string, memberId: string) {
   const moEngage = await loadMoEngage();
+  consent().create({ overwrite: true });
   moEngage.initialize(workspace);
   moEngage.enableSdk();
   moEngage.identifyUser(memberId);
   if (Platform.OS === 'ios') return moEngage.registerForPush();
   moEngage.pushPermissionResponseAndroid(true);
   moEngage.passFcmPushToken((await Notifications.getDevicePushTokenAsync()).data);
+}
+
+async function leaveMoEngage() {
+  if (consent().exists) consent().delete();
+  const moEngage = await loadMoEngage();
+  moEngage.logout();
+  moEngage.disableSdk();
 }
 
 export const devicePush: DevicePush = {
@@ -47,7 +60,7 @@ export const devicePush: DevicePush = {
     return { kind: 'expo', address: token.data, platform: Platform.OS === 'ios' ? 'ios' : 'android' };
   },
   async unsubscribe() {
-    if (moEngageWorkspace) (await loadMoEngage()).logout();
+    if (moEngageWorkspace) await leaveMoEngage();
     else await Notifications.unregisterForNotificationsAsync();
     await Notifications.dismissAllNotificationsAsync();
   },

@@ -24,9 +24,19 @@ const mockMoEngage = Object.fromEntries(
     'pushPermissionResponseAndroid',
     'passFcmPushToken',
     'logout',
+    'disableSdk',
   ].map((name) => [name, jest.fn()]),
 );
 
+const mockFiles = new Set();
+jest.mock('expo-file-system', () => ({
+  Paths: {},
+  File: jest.fn((_, name) => ({
+    exists: mockFiles.has(name),
+    create: () => mockFiles.add(name),
+    delete: () => mockFiles.delete(name),
+  })),
+}));
 jest.mock('expo-notifications', () => mockExpo);
 jest.mock('react-native-moengage', () => ({ __esModule: true, default: mockMoEngage }));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { eas: { projectId: 'project' } } } }));
@@ -84,6 +94,8 @@ test("MoEngage starts on the member's yes, not on the system's permission", asyn
   await push.turnPushOn();
   expect(mockMoEngage.identifyUser).toHaveBeenCalledWith('lena');
   expect(mockApi).toHaveBeenLastCalledWith('POST /push/devices', { body: { kind: 'moengage' } });
+  expect([...mockFiles]).toEqual(['moengage-consent']);
   await push.turnPushOff();
   expect(mockMoEngage.logout).toHaveBeenCalled();
+  expect([mockMoEngage.disableSdk.mock.calls.length, mockFiles.size]).toEqual([1, 0]);
 });

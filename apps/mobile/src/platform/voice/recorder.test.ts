@@ -2,6 +2,7 @@ import { AudioStudioModule } from '@siteed/audio-studio';
 import { requestRecordingPermissionsAsync } from 'expo-audio';
 import { startRecording } from './recorder';
 
+jest.mock('expo', () => ({ requireOptionalNativeModule: () => ({}) }));
 jest.mock('expo-audio', () => ({ requestRecordingPermissionsAsync: jest.fn() }));
 jest.mock('@siteed/audio-studio', () => ({
   AudioStudioModule: {

@@ -1,15 +1,13 @@
 import { ApiError } from '@spotter/domain/api/errors';
+import { requireOptionalNativeModule } from 'expo';
 import { requestRecordingPermissionsAsync } from 'expo-audio';
 import type { Recording } from './types';
 
-/** The library throws on import where its native part is missing, as in Expo Go. */
-const load = () =>
-  import('@siteed/audio-studio').catch(() => {
-    throw new ApiError('recorder_missing', 'This build cannot record.');
-  });
-
 export async function startRecording(): Promise<Recording> {
-  const { AudioStudioModule: recorder } = await load();
+  // Without its native part, as in Expo Go, the library throws on import. Metro makes that fatal, whoever catches it.
+  if (!requireOptionalNativeModule('AudioStudio'))
+    throw new ApiError('recorder_missing', 'This build cannot record.');
+  const { AudioStudioModule: recorder } = await import('@siteed/audio-studio');
   if (!(await requestRecordingPermissionsAsync()).granted)
     throw new ApiError('microphone_denied', 'No microphone access.');
   const output = {

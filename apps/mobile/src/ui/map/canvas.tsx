@@ -1,12 +1,13 @@
 import type { Point } from '@spotter/domain/api/schemas';
 import { useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import NativeMap, { Marker, Polyline, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
+import NativeMap, { Polyline, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
 import { useScheme } from '../theme/theme';
 import { AIRPORT_ZOOM } from './camera';
 import { MAP_COLORS } from './colors';
 import { isGoogleMap } from './engine-name';
 import { googleStyle } from './google-style';
+import { NativeMarker } from './native-marker';
 import { fromNativeRegion, toNativeRegion, type Viewport } from './native-region';
 import type { MapCanvasProps } from './types';
 
@@ -90,7 +91,7 @@ export function MapCanvas({
             />
           ))}
           {markers.map((marker) => (
-            <Marker
+            <NativeMarker
               key={marker.id}
               coordinate={coordinate(marker)}
               anchor={CENTRE}
@@ -100,7 +101,7 @@ export function MapCanvas({
               onPress={marker.onPress}
             >
               {marker.content}
-            </Marker>
+            </NativeMarker>
           ))}
         </NativeMap>
       )}

@@ -1,8 +1,8 @@
-import { useState, type ReactNode } from 'react';
-import { Animated, PanResponder, Pressable, useWindowDimensions, View } from 'react-native';
-import { useCommonTexts } from '../texts';
+import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { makeStyles, useLayout } from '../theme/theme';
 import { radius, size, space } from '../theme/tokens';
+import { HANDLE_HEIGHT, PlainGrip } from './panel-grip';
 
 interface MapPanelProps {
   /** The share of the window that it takes at rest. `content` makes it as high as what it holds. */
@@ -13,45 +13,27 @@ interface MapPanelProps {
 const EXPANDED = 0.74;
 const COLLAPSED = 96;
 
+// In a browser the gesture libraries are a megabyte of script, for which no map should wait.
+const Grip = lazy(() =>
+  import('./draggable-grip').then(
+    ({ DraggableGrip }) => ({ default: DraggableGrip }),
+    () => ({ default: PlainGrip }),
+  ),
+);
+
+/** The content lies over the grip and not in it, so it keeps its state when the grip has loaded. */
 function ResizablePanel({ share, children }: { share: number; children: ReactNode }) {
   const styles = useStyles();
-  const t = useCommonTexts();
-  const window = useWindowDimensions();
-  const stops = [COLLAPSED, window.height * share, window.height * EXPANDED];
-  const [stop, setStop] = useState(1);
-  const [drag] = useState(() => new Animated.Value(0));
-  const height = stops[stop] ?? COLLAPSED;
-
-  function settle(next: number, dragged = 0) {
-    drag.setValue((stops[next] ?? COLLAPSED) - height + dragged);
-    setStop(next);
-    Animated.timing(drag, { toValue: 0, duration: 160, useNativeDriver: false }).start();
-  }
-
-  const { panHandlers } = PanResponder.create({
-    onMoveShouldSetPanResponderCapture: (_, { dy }) => Math.abs(dy) > 4,
-    onPanResponderMove: (_, { dy }) => drag.setValue(dy),
-    onPanResponderRelease(_, { dy, vy }) {
-      const misses = stops.map((candidate) => Math.abs(candidate - (height - dy - vy * 150)));
-      settle(misses.indexOf(Math.min(...misses)), dy);
-    },
-  });
-
+  const { height } = useWindowDimensions();
+  const [stop, onStop] = useState(1);
+  const grip = { heights: [COLLAPSED, height * share, height * EXPANDED], stop, onStop };
   return (
-    <Animated.View style={[styles.bottom, { height: Animated.subtract(height, drag) }]}>
-      <View {...panHandlers} style={styles.handleArea}>
-        <Pressable
-          role="button"
-          aria-label={t(stop === 2 ? 'collapse' : 'expand')}
-          hitSlop={10}
-          onPress={() => settle(stop === 1 ? 2 : 1)}
-          style={styles.handleTarget}
-        >
-          <View style={styles.handle} />
-        </Pressable>
-      </View>
-      {children}
-    </Animated.View>
+    <View style={styles.bottom}>
+      <Suspense fallback={<PlainGrip {...grip} />}>
+        <Grip {...grip} />
+      </Suspense>
+      <View style={styles.content}>{children}</View>
+    </View>
   );
 }
 
@@ -91,13 +73,5 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   sideFull: { bottom: space.gutter, maxHeight: '100%' },
-  handleArea: { userSelect: 'none' },
-  handleTarget: {
-    height: 24,
-    borderRadius: radius.sheet,
-    outlineOffset: -2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  handle: { width: 36, height: 4, borderRadius: radius.round, backgroundColor: colors.outline },
+  content: { position: 'absolute', top: HANDLE_HEIGHT, left: 0, right: 0, bottom: 0 },
 }));

@@ -1,8 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { Platform, Text } from 'react-native';
+import { Photo } from '../pictures/photo';
 import { Map } from './map';
 
-const mockNative = { props: undefined, animateToRegion: jest.fn() };
+const mockNative = { props: undefined, animateToRegion: jest.fn(), redraw: jest.fn() };
 
 jest.mock('react-native-maps', () => {
   const { Pressable, View } = jest.requireActual('react-native');
@@ -11,7 +12,11 @@ jest.mock('react-native-maps', () => {
     ref.current = mockNative;
     return props.children;
   }
-  return { __esModule: true, default: NativeMap, Marker: Pressable, Polyline: View };
+  function Marker({ ref, ...props }) {
+    if (ref) ref.current = mockNative;
+    return <Pressable {...props} />;
+  }
+  return { __esModule: true, default: NativeMap, Marker, Polyline: View };
 });
 
 const FENCE = { lat: 50.04, lng: 8.59 };
@@ -71,4 +76,10 @@ test('a press picks a point, unless it was meant for a pin', async () => {
   mockNative.props.onPress({ nativeEvent: { coordinate, action: 'marker-press' } });
   mockNative.props.onPress({ nativeEvent: { coordinate } });
   expect(onPress.mock.calls).toEqual([[{ lat: 50, lng: 8 }]]);
+});
+
+test('Android, which draws a pin once, draws it again when its photo has come', async () => {
+  await renderMap({ pins: [PINS[2]], renderPin: () => <Photo uri="https://spotter.example/a" alt="Foto" /> });
+  await fireEvent(screen.getByLabelText('Foto'), 'display');
+  expect(mockNative.redraw).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });

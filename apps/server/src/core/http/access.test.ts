@@ -43,6 +43,7 @@ test('only these operations are public', () => {
     'GET /health',
     'GET /legal/{page}',
     'GET /originals/{token}',
+    'POST /crashes',
     'POST /webhooks/nami',
   ]);
 });

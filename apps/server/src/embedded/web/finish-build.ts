@@ -45,7 +45,10 @@ async function drawIcons(folder: string) {
 
 /** Turns Expo's export into an installable app that opens offline, with its files compressed ahead of time. */
 export async function finishBuild(folder: string, version: string) {
-  const page = (await readFile(join(folder, 'index.html'), 'utf8')).replace('</head>', INSTALLABLE);
+  const page = (await readFile(join(folder, 'index.html'), 'utf8')).replace(
+    '</head>',
+    `<meta name="build" content="${version}">\n${INSTALLABLE}`,
+  );
   await writeFile(join(folder, 'index.html'), page);
 
   await drawIcons(join(folder, 'icons'));
@@ -72,6 +75,7 @@ export async function finishBuild(folder: string, version: string) {
     .filter((path) => APP_FILE.test(path) && !precached.includes(path));
   const build = JSON.stringify({ version, precached, libraries });
   await writeFile(join(folder, 'build.js'), `self.build = ${build};\n`);
+  await writeFile(join(folder, 'build.json'), JSON.stringify({ version }));
 
   for (const { file, loadedFirst } of files) {
     if (loadedFirst && file.endsWith('.js'))

@@ -6,6 +6,7 @@ import {
   MAX_ZOOM,
   type Crop,
 } from '@spotter/domain/studio/geometry';
+import { recrop } from '@spotter/domain/studio/recrop';
 import { Image } from 'expo-image';
 import { ScrollView, View } from 'react-native';
 import { useFormat } from '@/platform/language/format';
@@ -25,8 +26,8 @@ export interface ToolProps {
   history: EditHistory;
 }
 
-const recrop = ({ photo, history }: ToolProps, change: Partial<Crop>) =>
-  history.preview(({ crop }) => ({ crop: keepInside({ ...crop, ...change }, photo.size) }));
+const changeCrop = ({ photo, history }: ToolProps, change: Partial<Crop>) =>
+  history.preview((edit) => recrop(edit, keepInside({ ...edit.crop, ...change }, photo.size), photo.size));
 
 function Formats(props: ToolProps) {
   const t = useTexts();
@@ -36,7 +37,7 @@ function Formats(props: ToolProps) {
       options={MEDIA_FORMATS.map((value) => ({ value, label: value === 'original' ? t('original') : value }))}
       value={props.history.edit.crop.format}
       onChange={(format) => {
-        recrop(props, { format });
+        changeCrop(props, { format });
         props.history.settle();
       }}
     />
@@ -68,7 +69,7 @@ export function FormatTool(props: ToolProps) {
           min={-MAX_STRAIGHTEN_DEGREES}
           max={MAX_STRAIGHTEN_DEGREES}
           step={0.1}
-          onChange={(degrees) => recrop(props, { degrees })}
+          onChange={(degrees) => changeCrop(props, { degrees })}
           onSettle={settle}
         />
         <SliderRow
@@ -79,7 +80,7 @@ export function FormatTool(props: ToolProps) {
           min={1}
           max={MAX_ZOOM}
           step={0.05}
-          onChange={(zoom) => recrop(props, { zoom })}
+          onChange={(zoom) => changeCrop(props, { zoom })}
           onSettle={settle}
         />
       </View>

@@ -1,0 +1,1 @@
+export { CrashesScreen as default } from '@/features/crashes/crashes-screen';

@@ -26,7 +26,12 @@ export default {
       entry: ['src/cli/main.ts', 'src/**/*-{thread,child}.ts', 'src/testing/deno-api.ts', 'src/**/*.test.ts'],
     },
     'apps/mobile': {
-      entry: ['src/app/**/*.tsx', 'src/**/*.{web,ios,android,native}.{ts,tsx}', 'public/*.js'],
+      entry: [
+        'src/app/**/*.tsx',
+        'src/**/*.{web,ios,android,native}.{ts,tsx}',
+        'public/*.js',
+        'native/with-*.js',
+      ],
       // Expo, Jest and Skia bring or load these, and must decide their versions.
       ignoreDependencies: [
         'babel-plugin-react-compiler',

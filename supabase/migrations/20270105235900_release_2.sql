@@ -2,6 +2,8 @@
 
 SET local check_function_bodies = off;
 
+DROP POLICY "remove_from_draft" ON "public"."attachments";
+
 DROP POLICY "accept" ON "public"."friendships";
 
 DROP POLICY "request" ON "public"."friendships";
@@ -120,6 +122,20 @@ CREATE TABLE "private"."told_flights" (
 
 ALTER TABLE "private"."told_flights"
   ENABLE ROW LEVEL SECURITY;
+
+CREATE TABLE "public"."crashes" (
+  "id"       text                     NOT NULL,
+  "report"   jsonb                    NOT NULL,
+  "count"    integer                  NOT NULL DEFAULT 1,
+  CONSTRAINT "crashes_pkey" PRIMARY KEY (id),
+  "first_at" timestamp with time zone NOT NULL DEFAULT private.now(),
+  "last_at"  timestamp with time zone NOT NULL DEFAULT private.now()
+);
+
+ALTER TABLE "public"."crashes"
+  ENABLE ROW LEVEL SECURITY;
+
+REVOKE ALL ON TABLE "public"."crashes" FROM "anon", "service_role";
 
 CREATE TABLE "public"."default_storage_quota" (
   "id"    boolean NOT NULL DEFAULT true,
@@ -1740,7 +1756,12 @@ CREATE TRIGGER refuse_inactive_writers
 CREATE POLICY "take_back" ON "public"."attachments"
   FOR DELETE
   TO "authenticated"
-  USING (((owner_id = ( SELECT auth.uid() AS uid)) AND (post_id IS NULL) AND (uses = 0)));
+  USING (((owner_id = ( SELECT auth.uid() AS uid)) AND (uses = 0) AND ((post_id IS NULL) OR private.is_own_draft(post_id))));
+
+CREATE POLICY "read" ON "public"."crashes"
+  FOR SELECT
+  TO "authenticated"
+  USING (( SELECT private.is_admin() AS is_admin));
 
 CREATE POLICY "manage" ON "public"."default_storage_quota"
   FOR ALL
@@ -1813,6 +1834,10 @@ GRANT INSERT ("specials"), UPDATE ("specials") ON TABLE "public"."alert_rules" T
 REVOKE ALL ("take_off") ON TABLE "public"."alert_rules" FROM "authenticated";
 
 GRANT INSERT ("take_off"), UPDATE ("take_off") ON TABLE "public"."alert_rules" TO "authenticated";
+
+REVOKE ALL ON TABLE "public"."crashes" FROM "authenticated";
+
+GRANT SELECT ON TABLE "public"."crashes" TO "authenticated";
 
 REVOKE ALL ON TABLE "public"."default_storage_quota" FROM "authenticated";
 
@@ -2014,7 +2039,7 @@ CREATE INDEX alert_rules_match_key_idx ON public.alert_rules USING btree (match_
 
 CREATE INDEX legs_registration_key_landing_idx ON public.legs USING btree (registration_key, landing);
 
-delete from private.data_catalogue where table_name not in ('private.alert_deliveries', 'private.backups', 'private.data_catalogue', 'private.erasures', 'private.expo_calls', 'private.held_alerts', 'private.job_requests', 'private.made_changes', 'private.push_devices', 'private.rate_counters', 'private.reportables', 'private.schedules', 'private.shipped_rows', 'private.told_flights', 'public.aircraft', 'public.aircraft_types', 'public.airlines', 'public.airport_weather', 'public.airports', 'public.alert_rules', 'public.attachments', 'public.blocks', 'public.check_ins', 'public.comments', 'public.conversation_members', 'public.conversations', 'public.data_exports', 'public.default_storage_quota', 'public.entitlements', 'public.events', 'public.flight_source_health', 'public.forum_categories', 'public.friendships', 'public.highlights', 'public.house_ads', 'public.legs', 'public.live_locations', 'public.liveries', 'public.log_cells', 'public.log_entries', 'public.log_imports', 'public.log_totals', 'public.logged_aircraft', 'public.lounge_items', 'public.lounge_shows', 'public.messages', 'public.moderation_cases', 'public.notification_settings', 'public.notifications', 'public.onboarding_marks', 'public.place_imports', 'public.place_prices', 'public.places', 'public.poll_votes', 'public.polls', 'public.post_likes', 'public.post_locations', 'public.posts', 'public.profiles', 'public.replies', 'public.reports', 'public.routes', 'public.rsvps', 'public.runway_habits', 'public.runways', 'public.scan_state', 'public.scored_forecasts', 'public.sightings', 'public.spot_ratings', 'public.spots', 'public.spotter_questions', 'public.staff_actions', 'public.storage_quotas', 'public.stream_reminders', 'public.streams', 'public.thread_upvotes', 'public.threads', 'public.trip_movements', 'public.trips');
+delete from private.data_catalogue where table_name not in ('private.alert_deliveries', 'private.backups', 'private.data_catalogue', 'private.erasures', 'private.expo_calls', 'private.held_alerts', 'private.job_requests', 'private.made_changes', 'private.push_devices', 'private.rate_counters', 'private.reportables', 'private.schedules', 'private.shipped_rows', 'private.told_flights', 'public.aircraft', 'public.aircraft_types', 'public.airlines', 'public.airport_weather', 'public.airports', 'public.alert_rules', 'public.attachments', 'public.blocks', 'public.check_ins', 'public.comments', 'public.conversation_members', 'public.conversations', 'public.crashes', 'public.data_exports', 'public.default_storage_quota', 'public.entitlements', 'public.events', 'public.flight_source_health', 'public.forum_categories', 'public.friendships', 'public.highlights', 'public.house_ads', 'public.legs', 'public.live_locations', 'public.liveries', 'public.log_cells', 'public.log_entries', 'public.log_imports', 'public.log_totals', 'public.logged_aircraft', 'public.lounge_items', 'public.lounge_shows', 'public.messages', 'public.moderation_cases', 'public.notification_settings', 'public.notifications', 'public.onboarding_marks', 'public.place_imports', 'public.place_prices', 'public.places', 'public.poll_votes', 'public.polls', 'public.post_likes', 'public.post_locations', 'public.posts', 'public.profiles', 'public.replies', 'public.reports', 'public.routes', 'public.rsvps', 'public.runway_habits', 'public.runways', 'public.scan_state', 'public.scored_forecasts', 'public.sightings', 'public.spot_ratings', 'public.spots', 'public.spotter_questions', 'public.staff_actions', 'public.storage_quotas', 'public.stream_reminders', 'public.streams', 'public.thread_upvotes', 'public.threads', 'public.trip_movements', 'public.trips');
 
 insert into private.data_catalogue (table_name, member_rows) values
   ('private.alert_deliveries', 'user_id = $1'),
@@ -2043,6 +2068,7 @@ insert into private.data_catalogue (table_name, member_rows) values
   ('public.comments', 'author_id = $1'),
   ('public.conversation_members', 'member_id = $1'),
   ('public.conversations', 'id in (select conversation_id from public.conversation_members where member_id = $1)'),
+  ('public.crashes', null),
   ('public.data_exports', 'member_id = $1'),
   ('public.default_storage_quota', null),
   ('public.entitlements', 'user_id = $1'),

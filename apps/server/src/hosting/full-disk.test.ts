@@ -98,3 +98,18 @@ test('the nightly sweep frees what a killed process was writing', async () => {
   await server.runScheduled('attachments.sweep');
   expect(await readdir(partials)).toEqual(['growing']);
 });
+
+test('a resumable upload stays out of the reserve, says why, and goes on once there is room', async () => {
+  const { api } = await server.member();
+  const params = { id: randomUUID() };
+  await api('PUT /attachments/:id', { params, body: { purpose: 'chat', kind: 'image', bytes: 4 } });
+  const resume = () => api('POST /attachments/:id/resume', { params });
+  const { url, method, headers } = (await resume()).rest;
+  const send = async () => (await fetch(url, { method, headers, body: 'half' })).status;
+
+  disk.full = true;
+  expect(await send()).toBe(507);
+  await expect(resume()).rejects.toMatchObject({ code: 'storage_full' });
+  disk.full = false;
+  expect([await send(), await resume()]).toEqual([204, { rest: null }]);
+});

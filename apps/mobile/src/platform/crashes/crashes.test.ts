@@ -20,7 +20,7 @@ test('a fatal error still ends the app, and is reported without a token at the n
   startCrashReports();
   await settled();
   global.fetch = jest.fn(async () => new Response(null, { status: 204 }));
-  for (const _ of ['with a signal', 'once more']) {
+  for (let start = 0; start < 2; start++) {
     startCrashReports();
     await settled();
   }

@@ -48,10 +48,9 @@ test.each([
 });
 
 test("of another build's answers, only those in today's shape are kept", async () => {
-  const health = { status: 'ok', time: '2027-02-06T11:00:00Z' };
   const pages = (...items) => ({ pages: [{ items, nextCursor: null }], pageParams: [null] });
   const kept = [
-    [['GET /health', 'one', {}], health],
+    [['GET /admin/crashes', 'one', {}], []],
     [['GET /posts', 'pages', {}], pages()],
   ];
   const outdated = [

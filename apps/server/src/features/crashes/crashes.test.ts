@@ -4,10 +4,7 @@ import { startTestServer } from '../../testing/server.ts';
 const server = await startTestServer();
 afterAll(server.stop);
 
-const [admin, moderator] = [
-  await server.member({ role: 'admin' }),
-  await server.member({ role: 'mod' }),
-];
+const [admin, moderator] = [await server.member({ role: 'admin' }), await server.member({ role: 'mod' })];
 const crash = {
   platform: 'ios',
   build: '1.0.0',
@@ -30,7 +27,7 @@ test('reports are counted by kind, shown to admins alone, and kept for 30 days',
   await expect(moderator.api('GET /admin/crashes')).rejects.toMatchObject({ code: 'forbidden' });
   expect(await moderator.direct((db) => db.selectFrom('crashes').selectAll().execute())).toEqual([]);
 
-  server.clock.advance({ days: 31 });
+  server.clock.advance({ hours: 31 * 24 });
   await server.runScheduled('crashes.sweep');
   expect(await server.db.selectFrom('crashes').selectAll().execute()).toEqual([]);
 });

@@ -7,7 +7,7 @@ import type { Context } from '../../core/context.ts';
 import type { Settings } from '../../core/settings/index.ts';
 import { fileResponse } from './disk-file.ts';
 import { settlePart } from './disk-resumable.ts';
-import { withinReserve } from './reserve.ts';
+import { checkRoom, withinReserve } from './reserve.ts';
 import { UPLOAD_URL_SECONDS, type Storage } from './storage.ts';
 
 export const DISK_PATH = '/storage';
@@ -107,6 +107,8 @@ export function diskStorage({ settings, clock }: Context): Storage {
     },
     async resumeUpload(key, bytes) {
       const offset = await settlePart(fileOf(settings, key), bytes);
+      // Said here too, because a sender that is refused mid-way often sees only a broken connection.
+      if (offset < bytes) await checkRoom(settings, bytes - offset);
       const headers = { ...TUS_HEADERS, 'upload-offset': String(offset) };
       const rest = { method: 'PATCH', url: uploadUrl('PATCH', key, bytes), headers, offset } as const;
       return { session: 'tus', rest: offset < bytes ? rest : null };

@@ -2,8 +2,8 @@ import { MINUTE_MS } from '@spotter/domain/time/units';
 import { headersOf, Refusal, unlessRefused, type Call } from './call.ts';
 import type { SignedIn } from './engine.ts';
 import { mailErrand } from './errands.ts';
-import { hashingLanes } from './hashing-lanes.ts';
-import { asGuess, asMail } from './limits.ts';
+import { lanes } from './lanes.ts';
+import { asGuess, limited } from './limits.ts';
 import { voidErrandsOf, voidMails } from './links.ts';
 import { sendMail, sendNotice, WORDING } from './mails.ts';
 import { hashPassword } from './passwords.ts';
@@ -15,7 +15,7 @@ const FRESH_MS = 10 * MINUTE_MS;
 export async function mailProof(call: Call) {
   const { email } = (await callerOf(call)).user;
   const { api, codeFrom } = call.engine;
-  await asMail(call, email, async () => {
+  await limited(call, 'mail', email, async () => {
     const code = await codeFrom(() =>
       api.sendVerificationOTP({ body: { email, type: 'email-verification' } }),
     );
@@ -28,7 +28,7 @@ export async function mailProof(call: Call) {
 async function demandProof(call: Call, { session, user: { id, email } }: SignedIn) {
   const { current_password: password, nonce: otp } = call.input;
   if (password) {
-    const isRight = async () => call.use(hashingLanes).members(() => hasPassword(call, id, password));
+    const isRight = async () => call.use(lanes).members(() => hasPassword(call, id, password));
     if (!(await asGuess(call, 'password', email, isRight)))
       throw new Refusal(400, 'current_password_invalid', 'The current password is wrong.');
   } else if (otp) {
@@ -46,7 +46,7 @@ async function demandProof(call: Call, { session, user: { id, email } }: SignedI
 
 async function changePassword(call: Call, { session, user }: SignedIn, password: string) {
   const { api, store } = call.engine;
-  const inTurn = call.use(hashingLanes).members;
+  const inTurn = call.use(lanes).members;
   if (await inTurn(() => hasPassword(call, user.id, password)))
     throw new Refusal(422, 'same_password', 'This is the current password.');
 
@@ -64,7 +64,7 @@ async function changePassword(call: Call, { session, user }: SignedIn, password:
 }
 
 async function askForAddress(call: Call, { session }: SignedIn, email: string) {
-  const isFree = await asMail(call, email, async () => {
+  const isFree = await limited(call, 'mail', email, async () => {
     await forgetLapsedSignUp(call, email);
     if (await userWith(call, email)) return false;
     // A mistyped address from the last try must not be able to take the account.
@@ -83,7 +83,7 @@ export async function changeUser(call: Call) {
   if (password !== undefined) checkNewPassword(password);
   if (password || email) await demandProof(call, caller);
 
-  if (password) await changePassword(call, caller, password);
+  if (password) await limited(call, 'change', user.email, () => changePassword(call, caller, password));
   if (email) await askForAddress(call, caller, email);
   if (data) await call.engine.store.updateUser(user.id, { userMetadata: { ...user.userMetadata, ...data } });
   return { ...presentUser((await callerOf(call)).user), new_email: email };

@@ -1,8 +1,10 @@
 import { createHash } from 'node:crypto';
 import type { RateLimit } from '@spotter/domain/api/endpoint';
 import { sql } from 'kysely';
+import type { Context } from '../../core/context.ts';
 import { RateLimited, spend } from '../../core/http/rate-limit.ts';
 import type { Call } from './call.ts';
+import { lanes } from './lanes.ts';
 
 const [HOUR, DAY] = [3600, 86_400];
 
@@ -16,10 +18,14 @@ export const LIMITS = {
   password: { here: { count: 10, seconds: HOUR }, everywhere: { count: 30, seconds: HOUR }, network: { count: 300, seconds: 900 } },
   code: { here: { count: 10, seconds: DAY }, everywhere: { count: 30, seconds: DAY }, network: { count: 300, seconds: 900 } },
   mail: { here: { count: 6, seconds: HOUR }, everywhere: { count: 20, seconds: HOUR }, network: { count: 300, seconds: HOUR } },
+  change: { here: { count: 10, seconds: HOUR }, everywhere: { count: 30, seconds: HOUR }, network: { count: 300, seconds: HOUR } },
 } satisfies Record<string, Record<string, RateLimit>>;
 
 export const MAIL_LASTS_SECONDS = HOUR;
-export const ALL_REQUESTS: RateLimit = { count: 3000, seconds: 300 };
+const ALL_REQUESTS: RateLimit = { count: 3000, seconds: 300 };
+
+export const countRequest = ({ db, use }: Context, network: string) =>
+  use(lanes).counting(() => spend(db, 'auth', network, ALL_REQUESTS));
 
 async function isSignedInFromHere({ db, network }: Call, email: string) {
   const { rows } = await sql`
@@ -60,27 +66,27 @@ async function count(call: Call, kind: keyof typeof LIMITS, email: string) {
   return takeBack;
 }
 
+/** Runs work within the limits of its kind. It does not count if it fails, or if `isFree` says so of its result. */
+export async function limited<Result>(
+  call: Call,
+  kind: keyof typeof LIMITS,
+  email: string,
+  work: () => Promise<Result>,
+  isFree?: (result: Result) => boolean,
+) {
+  const takeBack = await call.use(lanes).counting(() => count(call, kind, email));
+  const result = await work().catch(async (error: unknown) => {
+    await takeBack();
+    throw error;
+  });
+  if (isFree?.(result)) await takeBack();
+  return result;
+}
+
 /** For a check that gives nothing where the password or code is wrong. Only those count. */
-export async function asGuess<Result>(
+export const asGuess = <Result>(
   call: Call,
   kind: 'password' | 'code',
   email: string,
   check: () => Promise<Result>,
-) {
-  const takeBack = await count(call, kind, email);
-  const result = await check().catch(async (error: unknown) => {
-    await takeBack();
-    throw error;
-  });
-  if (result) await takeBack();
-  return result;
-}
-
-/** For work that ends in a mail to the address. It does not count if it fails. */
-export async function asMail<Result>(call: Call, email: string, send: () => Promise<Result>) {
-  const takeBack = await count(call, 'mail', email);
-  return send().catch(async (error: unknown) => {
-    await takeBack();
-    throw error;
-  });
-}
+) => limited(call, kind, email, check, Boolean);

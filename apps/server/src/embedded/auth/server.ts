@@ -5,10 +5,10 @@ import { bodyLimit } from 'hono/body-limit';
 import { cors } from 'hono/cors';
 import type { Context } from '../../core/context.ts';
 import { clientAddress } from '../../core/http/client-address.ts';
-import { RateLimited, spend } from '../../core/http/rate-limit.ts';
+import { RateLimited } from '../../core/http/rate-limit.ts';
 import { callInput, Refusal } from './call.ts';
 import type { Engine } from './engine.ts';
-import { ALL_REQUESTS } from './limits.ts';
+import { countRequest } from './limits.ts';
 import { authRoutes } from './routes.ts';
 
 const MAX_BODY_BYTES = 8 * 1024;
@@ -41,7 +41,7 @@ export function createAuthServer(context: Context) {
     const route = authRoutes[`${http.req.method} ${http.req.path.slice('/auth/v1'.length)}`];
     if (!route) throw new Refusal(404, 'not_found', 'There is no such endpoint.');
     const network = networkOf(http, context);
-    await spend(context.db, 'auth', network, ALL_REQUESTS);
+    await countRequest(context, network);
     engine ??= import('./engine.ts').then(({ startEngine }) => startEngine(context));
     const result = await route({
       ...context,

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { tokenVerifier } from '../../core/http/token.ts';
 import { headersOf, needed, Refusal, refusalCode, type Call } from './call.ts';
 import type { SignedIn, User } from './engine.ts';
-import { hashingLanes } from './hashing-lanes.ts';
+import { lanes } from './lanes.ts';
 import { asGuess } from './limits.ts';
 
 const ACCESS_SECONDS = 3600;
@@ -75,7 +75,7 @@ async function signInWithPassword(call: Call) {
   const body = { email: needed(call, 'email'), password: needed(call, 'password') };
   const signedIn = await asGuess(call, 'password', body.email, async () =>
     call
-      .use(hashingLanes)
+      .use(lanes)
       .members(() => call.engine.api.signInEmail({ body, headers: headersOf(call) }))
       .catch((error: unknown) => {
         if (refusalCode(error) === 'EMAIL_NOT_VERIFIED')

@@ -1,8 +1,8 @@
 import { needed, Refusal, unlessRefused, type Call } from './call.ts';
 import type { User } from './engine.ts';
 import { mailErrand } from './errands.ts';
-import { hashingLanes } from './hashing-lanes.ts';
-import { asMail } from './limits.ts';
+import { lanes } from './lanes.ts';
+import { limited } from './limits.ts';
 import { WORDING } from './mails.ts';
 import { openSession, presentSession, presentUser } from './sessions.ts';
 import { checkNewPassword, distrustSignUp, forgetLapsedSignUp, hasPassword, userWith } from './users.ts';
@@ -29,9 +29,9 @@ const mailWayIn = (call: Call, { email, emailVerified }: User) =>
 export async function signUp(call: Call) {
   const [email, password] = [needed(call, 'email'), needed(call, 'password')];
   checkNewPassword(password);
-  const inTurn = () => call.use(hashingLanes).newcomers(() => register(call, email, password));
+  const inTurn = () => call.use(lanes).newcomers(() => register(call, email, password));
   if (call.settings.SMTP_URL) {
-    return asMail(call, email, async () => {
+    return limited(call, 'mail', email, async () => {
       const { user, shown } = await inTurn();
       await mailWayIn(call, user);
       return presentUser(shown);
@@ -47,7 +47,7 @@ export async function signUp(call: Call) {
 /** Answers the same whether or not the address has an account. */
 async function mailOnRequest(call: Call, send: (email: string, user?: User) => Promise<void> | undefined) {
   const email = needed(call, 'email');
-  await asMail(call, email, async () => send(email, await userWith(call, email)));
+  await limited(call, 'mail', email, async () => send(email, await userWith(call, email)));
   return {};
 }
 

@@ -183,6 +183,19 @@ call private.declare_shared_data('public.airport_weather');
 grant select on public.airport_weather to authenticated;
 create policy read on public.airport_weather for select to authenticated using (true);
 
+create table public.airport_outlooks (
+  airport text primary key,
+  periods jsonb not null,
+  -- The service's own `Last-Modified`, which it wants back as it was.
+  last_modified text,
+  checked_at timestamptz not null,
+  due_at timestamptz not null
+);
+
+call private.declare_shared_data('public.airport_outlooks');
+grant select on public.airport_outlooks to authenticated;
+create policy read on public.airport_outlooks for select to authenticated using (true);
+
 
 create table public.runway_habits (
   airport text primary key check (airport ~ '^[A-Z]{3,4}$'),

@@ -10,7 +10,7 @@ import { fetchJson } from '../services/fetch-json.ts';
 import type { FlightSource } from '../services/flights/source.ts';
 import { googleSearch, placeProviders } from '../services/places/index.ts';
 import { streamPlatform } from '../services/streams/index.ts';
-import { weatherSource } from '../services/weather/index.ts';
+import { outlookSource, weatherSource } from '../services/weather/index.ts';
 import {
   databaseVersion,
   diskRoom,
@@ -39,7 +39,7 @@ async function readBoard(source: FlightSource, airport: string, now: Date) {
 export function capabilities(context: Context): Record<string, Providers> {
   const { settings, use, clock } = context;
   const { SUPABASE_URL, SMTP_URL, GIPHY_KEY } = settings;
-  const [weather, google] = [use(weatherSource), use(googleSearch)];
+  const [weather, outlook, google] = [use(weatherSource), use(outlookSource), use(googleSearch)];
   const [twilio, youTube] = [use(chatCarrier), use(streamPlatform)];
 
   async function hostedAuth() {
@@ -74,7 +74,10 @@ export function capabilities(context: Context): Record<string, Providers> {
     GIFs: [['files'], GIPHY_KEY && ['GIPHY', async () => `${(await giphy(GIPHY_KEY).search('', 'de')).length} GIFs`]],
     'Live state': [['set by an admin'], youTube && ['YouTube', async () => `${(await youTube.latestVideoIds()).length} videos`]],
     'AI spotter': [settings.REPLICATE_TOKEN && ['Replicate', () => hostAnswers(settings.REPLICATE_URL)]],
-    Weather: [weather && ['aviationweather.gov', async () => `${(await weather.read(['EDDF'])).size} report`]],
+    Weather: [
+      weather && ['aviationweather.gov', async () => `${(await weather.read(['EDDF'])).size} report`],
+      outlook && ['MET Norway', async () => `${(await outlook.read(FRANKFURT, null)).periods?.length} periods`],
+    ],
     Places: [
       ...use(placeProviders).map(({ name, country, read }): Provider => [
         name,

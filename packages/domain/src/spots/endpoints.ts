@@ -4,6 +4,7 @@ import { airportCode, byId, day, editOf, instant, point, queryNumber, requiredTe
 import { advice } from './forecast/advice.ts';
 import { dayPlan } from './forecast/day-plan.ts';
 import { runwayHabits } from './forecast/habits.ts';
+import { week, weekQuery } from './forecast/week.ts';
 import { importedSpot, importOutcome, MAX_IMPORTED_SPOTS, spot, spotInput, spotSummary } from './spot.ts';
 
 const byAirport = z.object({ airport: airportCode });
@@ -101,6 +102,12 @@ export const spotEndpoints = {
     params: byAirport,
     query: z.object({ day: day.optional() }),
     response: dayPlan,
+  },
+  'GET /week': {
+    summary: 'Seven days at a few airports: the weather, the likely runway and how much that is special usually comes',
+    access: 'member',
+    query: weekQuery,
+    response: week,
   },
   'GET /airports/:airport/habits': {
     summary: "An airport's runway names and how it prefers to use them",

@@ -28,6 +28,7 @@ export const useTexts = defineTexts('sightings', {
     allAirports: 'Alle Flughäfen',
     allFlights: 'Alle Flüge',
     flightsAt: 'Flüge in {{airport}}',
+    week: 'Woche',
     dayPlanOf: 'Tagesplan {{airport}}',
     nothingToday:
       'Für heute ist nichts Besonderes bekannt. Mit einem Alarm erfährst du es, sobald sich das ändert.',
@@ -119,6 +120,7 @@ export const useTexts = defineTexts('sightings', {
     allAirports: 'All airports',
     allFlights: 'All flights',
     flightsAt: 'Flights at {{airport}}',
+    week: 'Week',
     dayPlanOf: 'Day plan {{airport}}',
     nothingToday: 'Nothing special is known for today. With an alert, you hear as soon as that changes.',
     nothingHere: 'Nothing special is known for this today.',

@@ -2,6 +2,7 @@ import { hasPassed } from '@spotter/domain/sightings/timing';
 import { HOUR_MS } from '@spotter/domain/time/units';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import Bell from 'lucide-react-native/icons/bell';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Clock from 'lucide-react-native/icons/clock';
 import List from 'lucide-react-native/icons/list';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
@@ -114,6 +115,7 @@ export function TodayScreen() {
               onChange={(chosen) => setFilter({ direction: chosen })}
               total={today.data && applyFilter(upcoming, { airport }).length}
             />
+            <Chip icon={CalendarRange} label={t('week')} href="/week" />
           </ChipRow>
           <SilenceNote />
         </View>

@@ -6,6 +6,7 @@ import { implement, type Scope } from '../../core/http/implement.ts';
 import { loadAirfield } from './forecast/airfield.ts';
 import { planDay } from './forecast/day-plan.ts';
 import { readHabits, saveHabits } from './forecast/habits.ts';
+import { planWeek } from './forecast/week.ts';
 import { importSpots } from './import.ts';
 import { runwayNames } from './layout.ts';
 import { airportsWithSpots, readSpot, spotsAt, surroundingsOf } from './read.ts';
@@ -45,6 +46,7 @@ export const spotRoutes = implement(spotEndpoints, {
   'GET /airports/:airport/advice': async (scope) =>
     advise(await loadAirfield(scope, scope.params.airport), scope.query.direction, new Date(scope.query.at)),
   'GET /airports/:airport/plan': (scope) => planDay(scope, scope.params.airport, scope.query.day),
+  'GET /week': (scope) => planWeek(scope, scope.query.airports?.split(',')),
   'GET /airports/:airport/habits': async ({ db, params }) => ({
     runways: await runwayNames(db, params.airport),
     habits: await readHabits(db, params.airport),

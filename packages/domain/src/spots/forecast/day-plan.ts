@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { airportCode, day, instant } from '../../api/schemas.ts';
 import { listedSighting } from '../../sightings/sighting.ts';
 import { advice, rankedSpot, runwayChoice } from './advice.ts';
+import { spell, usualArrival } from './week.ts';
 
 export const PLAN_DAYS_AHEAD = 7;
 
@@ -24,6 +25,10 @@ export const dayPlan = z.object({
   madeAt: instant,
   /** Null in a polar day or night. */
   daylight: z.object({ from: instant, to: instant }).nullable(),
+  /** The thirds of the daylight, as far as they are still to come and forecast. */
+  spells: z.array(spell),
+  /** The special arrivals that this weekday has had. */
+  usual: z.array(usualArrival),
   /** For the daylight that is still to come. */
   stints: z.array(stint),
   /** How far the last scan has read a timetable. Null with none. */

@@ -5,7 +5,8 @@ import { MINUTE_MS } from '../../time/units.ts';
 /** For this long an observation says more than a forecast does. */
 const OBSERVATION_LEADS = 90 * MINUTE_MS;
 const OBSERVATION_EXPIRES = 180 * MINUTE_MS;
-const KNOTS_PER_UNIT = { KT: 1, MPS: 1.944, KMH: 0.54 };
+const OVERCAST = 0.9;
+export const KNOTS_PER_UNIT = { KT: 1, MPS: 1.944, KMH: 0.54 };
 
 /** `direction` is where the wind comes from, in true degrees; null if it is variable or calm. */
 export const wind = z.object({ direction: z.number().nullable(), knots: z.number() });
@@ -16,9 +17,20 @@ export const airportWeather = z.object({
   forecast: z.array(conditions.extend({ from: instant, to: instant })),
 });
 
+/** A weather model's word on some hours. `cloud` runs from 0 to 1. */
+export interface OutlookPeriod {
+  from: string;
+  to: string;
+  wind: Wind;
+  cloud: number;
+  rainMmPerHour: number;
+  celsius: number;
+}
+
 export type Wind = z.infer<typeof wind>;
 export type Conditions = z.infer<typeof conditions>;
-export type AirportWeather = z.infer<typeof airportWeather>;
+/** The airport's own reports reach a day ahead, and a model's `outlook` more than a week. */
+export type AirportWeather = z.infer<typeof airportWeather> & { outlook?: OutlookPeriod[] };
 
 /** The wind and sky of a METAR, or null if the station measured no wind. */
 export function readMetar(report: string): Conditions | null {
@@ -34,13 +46,16 @@ export function readMetar(report: string): Conditions | null {
   };
 }
 
-export function conditionsAt({ observed, forecast }: AirportWeather, at: Date) {
+export const periodAt = <Period extends { from: string; to: string }>(periods: Period[], at: Date) =>
+  periods.findLast(({ from, to }) => Date.parse(from) <= at.getTime() && at.getTime() < Date.parse(to));
+
+export function conditionsAt({ observed, forecast, outlook = [] }: AirportWeather, at: Date) {
   const age = observed ? Math.abs(at.getTime() - Date.parse(observed.at)) : Infinity;
-  const period = forecast.findLast(
-    ({ from, to }) => Date.parse(from) <= at.getTime() && at.getTime() < Date.parse(to),
-  );
+  const period = periodAt(forecast, at);
   if (observed && age <= (period ? OBSERVATION_LEADS : OBSERVATION_EXPIRES)) {
     return { wind: observed.wind, overcast: observed.overcast, source: 'metar' as const };
   }
-  return period ? { wind: period.wind, overcast: period.overcast, source: 'taf' as const } : null;
+  if (period) return { wind: period.wind, overcast: period.overcast, source: 'taf' as const };
+  const model = periodAt(outlook, at);
+  return model ? { wind: model.wind, overcast: model.cloud >= OVERCAST, source: 'model' as const } : null;
 }

@@ -31,7 +31,8 @@ function WindFigure({ weather }: Pick<Advice, 'weather'>) {
   const t = useTexts();
   if (!weather) return <Figure label={t('wind')} note={t('unknown')} />;
   const { direction, knots } = weather.wind;
-  const label = weather.simulated ? t('wind') : t('windFrom', { source: weather.source.toUpperCase() });
+  const source = weather.source === 'model' ? 'MET Norway' : weather.source.toUpperCase();
+  const label = weather.simulated ? t('wind') : t('windFrom', { source });
   if (direction !== null) return <Figure label={label} value={degrees(direction)} note={`${knots} kt`} />;
   return <Figure label={label} note={knots === 0 ? t('windCalm') : `${t('windVariable')}, ${knots} kt`} />;
 }

@@ -2,9 +2,9 @@ import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import { PLAN_DAYS_AHEAD, type DayPlan } from '@spotter/domain/spots/forecast/day-plan';
 import { berlinDayOf, berlinHour } from '@spotter/domain/time/berlin';
 import { router, useLocalSearchParams } from 'expo-router';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Check from 'lucide-react-native/icons/check';
 import Download from 'lucide-react-native/icons/download';
-import Sun from 'lucide-react-native/icons/sun';
 import { useRefreshAfterScan } from '@/features/sightings';
 import { useApiQuery } from '@/platform/data/queries';
 import { useNow } from '@/platform/hooks/use-now';
@@ -12,13 +12,14 @@ import { isNotFound } from '@/platform/language/error-text';
 import { useFormat } from '@/platform/language/format';
 import { Button } from '@/ui/controls/button';
 import { Chip, ChipRow } from '@/ui/controls/chip';
-import { Card } from '@/ui/layout/card';
 import { Screen } from '@/ui/layout/screen';
-import { Row } from '@/ui/lists/row';
 import { StateView } from '@/ui/status/state-view';
 import { Text } from '@/ui/text/text';
 import { PlanFlights } from './plan-flights';
 import { PlanSpots } from './plan-spots';
+import { PlanUsual } from './plan-usual';
+import { PlanWeather } from './plan-weather';
+import { OutlookCredit } from './spell-parts';
 import { useTexts } from './texts';
 import { useSavedPlan } from './use-saved-plan';
 
@@ -35,6 +36,7 @@ function DayChips({ days, chosen }: { days: string[]; chosen: string }) {
           onPress={() => router.setParams({ day })}
         />
       ))}
+      <Chip icon={CalendarRange} label={t('compareWeek')} href="/week" />
     </ChipRow>
   );
 }
@@ -48,21 +50,14 @@ function Plan({ plan }: { plan: DayPlan }) {
   );
   return (
     <>
-      {daylight && (
-        <Card list>
-          <Row
-            mono
-            icon={Sun}
-            title={`${format.time(daylight.from, timeZone)}–${format.time(daylight.to, timeZone)}`}
-            subtitle={t('daylight')}
-          />
-        </Card>
-      )}
+      <PlanWeather plan={plan} />
       {daylight && daylight.to > madeAt && <PlanSpots plan={plan} />}
       <PlanFlights plan={plan} />
+      <PlanUsual plan={plan} />
       <Text variant="caption" color="muted">
         {t('planNote', { time: format.dateTime(madeAt, timeZone) })} {simulated && t('planSimulated')}
       </Text>
+      {!simulated && <OutlookCredit />}
     </>
   );
 }

@@ -5,17 +5,19 @@ import { simulatedWeather } from '../../../services/weather/simulated.ts';
 import { airportLayout } from '../layout.ts';
 import { spotsAt } from '../read.ts';
 import { readHabits } from './habits.ts';
+import { readOutlook } from './outlooks.ts';
 
 type Reader = Pick<Scope, 'db' | 'settings' | 'now'>;
 
 async function weatherAt({ db, settings, now }: Reader, airport: string) {
-  if (settings.DEMO) return { ...simulatedWeather(now), simulated: true };
+  if (settings.DEMO) return { ...simulatedWeather(now, airport), simulated: true };
   const row = await db
     .selectFrom('airportWeather')
     .select('report')
     .where('airport', '=', airport)
     .executeTakeFirst();
-  return row ? { ...(row.report as AirportWeather), simulated: false } : null;
+  const reports = (row?.report as AirportWeather | undefined) ?? { observed: null, forecast: [] };
+  return { ...reports, outlook: await readOutlook(db, airport, now), simulated: false };
 }
 
 export const loadAirfield = async (reader: Reader, airport: string): Promise<Airfield> => ({

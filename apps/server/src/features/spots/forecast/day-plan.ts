@@ -4,6 +4,7 @@ import { scanHorizon } from '@spotter/domain/sightings/day';
 import { advise } from '@spotter/domain/spots/forecast/advise';
 import { PLAN_DAYS_AHEAD, type DayPlan } from '@spotter/domain/spots/forecast/day-plan';
 import { daylightAround } from '@spotter/domain/spots/forecast/light';
+import { spellsOfDay } from '@spotter/domain/spots/forecast/spells';
 import { stintsBetween } from '@spotter/domain/spots/forecast/stints';
 import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
@@ -14,6 +15,7 @@ import { subMinutes } from 'date-fns/subMinutes';
 import type { Scope } from '../../../core/http/implement.ts';
 import { isHighlight, readScanState, selectSightings, toSightings } from '../../sightings/index.ts';
 import { loadAirfield } from './airfield.ts';
+import { usualArrivals } from './usual.ts';
 
 const MAX_ENTRIES = 100;
 /** A flight that is due may be late without any source knowing. */
@@ -69,6 +71,8 @@ export async function planDay(scope: Scope, airport: string, wantedDay?: string)
     timeZone: airfield.timeZone,
     madeAt: now.toISOString(),
     daylight,
+    spells: daylight ? spellsOfDay(airfield, daylight, +now) : [],
+    usual: (await usualArrivals(scope, airport, airfield.timeZone))(day),
     stints: daylight
       ? stintsBetween(airfield, Math.max(+now, Date.parse(daylight.from)), Date.parse(daylight.to))
       : [],

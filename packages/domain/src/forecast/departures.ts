@@ -1,7 +1,8 @@
 import { remembering } from '../text/remembering.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/units.ts';
 import { durationByDistance, type Flown } from './flown.ts';
-import { entryOf, type LegMemory, type Route } from './memory.ts';
+import { entryOf, type LegMemory, type Route, type Stay } from './memory.ts';
+import { askPrecedents, voteBySisters, type Arrival, type Vote } from './precedents.ts';
 
 /** One flight of the day, which only one aircraft can take, whatever time each precedent gives it. */
 export interface Service {
@@ -24,6 +25,9 @@ export interface Departure {
   ranLastWeek: boolean;
 }
 
+type Votes = Map<Departure, number>;
+
+const FAINTEST_VOTE = 0.001;
 const SLOT_MS = 15 * MINUTE_MS;
 const WEEK_MS = 7 * DAY_MS;
 const SAME_FLIGHT_MS = 3 * HOUR_MS;
@@ -65,6 +69,7 @@ export class Departures {
   readonly #slotsOf = remembering<(slot: number) => Departure[], Route>(() =>
     remembering<Departure[], number>(() => []),
   );
+  readonly #sisterVotes = remembering<Map<number, Votes>, Stay[][]>(() => new Map());
   readonly #services = new Map<Route, Service[]>();
   readonly #durations = new Map<Route, Map<string | null, number | null>>();
 
@@ -75,7 +80,32 @@ export class Departures {
     this.#memory = memory;
   }
 
-  at(route: Route, flight: string | null, takeOff: number) {
+  /** The weight of the precedents for each departure that may follow an arrival. */
+  votesAfter(arrival: Arrival) {
+    const votes: Votes = new Map(arrival.atBase ? this.#sisterVotesFor(arrival) : []);
+    askPrecedents(this.#memory, arrival, this.#countInto(votes));
+    return votes;
+  }
+
+  /** They are many, and the same for all sisters that land in one slot. */
+  #sisterVotesFor({ leg, route, landing }: Arrival) {
+    const [stays, slot] = [this.#memory.sisterStays(leg, route.to), slotOf(landing)];
+    return entryOf(this.#sisterVotes(stays), slot, () => {
+      const votes: Votes = new Map();
+      voteBySisters(stays, leg, slot * SLOT_MS, this.#countInto(votes));
+      return votes;
+    });
+  }
+
+  #countInto(votes: Votes): Vote {
+    return (route, flight, takeOff, weight) => {
+      if (weight < FAINTEST_VOTE) return;
+      const departure = this.#at(route, flight, takeOff);
+      votes.set(departure, (votes.get(departure) ?? 0) + weight);
+    };
+  }
+
+  #at(route: Route, flight: string | null, takeOff: number) {
     const slot = slotOf(takeOff);
     const inSlot = this.#slotsOf(route)(slot);
     for (const departure of inSlot) if (departure.flight === flight) return departure;

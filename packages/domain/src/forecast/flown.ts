@@ -21,7 +21,8 @@ export interface Flown {
   clockAhead: number;
 }
 
-export type FlownLeg = Omit<Leg, 'takeOffRunway' | 'landingRunway'>;
+/** A leg as it is stored, with either of its times unknown. */
+export type Recorded = Omit<Flown, 'operator' | 'takeOff' | 'clockAhead'> & { takeOff: number | null };
 
 const CRUISE_METRES_PER_MS = 820 / 3600;
 const CLIMB_AND_APPROACH_MS = 20 * MINUTE_MS;
@@ -42,14 +43,20 @@ export function flownReader() {
     (hour: number) => Date.parse(`${berlinClockOf(hour * HOUR_MS)}Z`) - hour * HOUR_MS,
   );
 
-  return ({ registration, typeIcao, from, to, ...leg }: FlownLeg): Flown => {
-    const flight = leg.callsign ?? leg.flightNo;
-    const landing = leg.landing ? Date.parse(leg.landing) : null;
-    const takeOff = leg.takeOff
-      ? Date.parse(leg.takeOff)
-      : Number(landing) - (durationByDistance(from, to) ?? ORDINARY_FLIGHT_MS);
+  return ({ registration, flight, type, from, to, takeOff: seen, landing }: Recorded): Flown => {
+    const takeOff = seen ?? Number(landing) - (durationByDistance(from, to) ?? ORDINARY_FLIGHT_MS);
     const operator = (flight && operatorOf(flight)) || registration;
     const clockAhead = clockAheadAt(Math.floor(takeOff / HOUR_MS));
-    return { registration, operator, flight, type: typeIcao, from, to, takeOff, landing, clockAhead };
+    return { registration, operator, flight, type, from, to, takeOff, landing, clockAhead };
   };
 }
+
+export const recordedOf = ({ registration, callsign, flightNo, typeIcao, from, to, takeOff, landing }: Leg): Recorded => ({
+  registration,
+  flight: callsign ?? flightNo,
+  type: typeIcao,
+  from,
+  to,
+  takeOff: takeOff ? Date.parse(takeOff) : null,
+  landing: landing ? Date.parse(landing) : null,
+});

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../time/units.ts';
 import { networksOf } from './bases.ts';
-import { flownReader } from './flown.ts';
+import { flownReader, recordedOf } from './flown.ts';
 import { forecast } from './forecast.ts';
 import { hindcast } from './hindcast.ts';
 import { LegMemory } from './memory.ts';
@@ -51,7 +51,7 @@ const history = (days = 14, today = TODAY) =>
 
 function told(legs, now: number, { routes = [], blindMs = 0, airport = 'FRA' } = {}) {
   const memory = new LegMemory();
-  legs.map(flownReader()).forEach((each) => memory.add(each));
+  legs.map(recordedOf).map(flownReader()).forEach((each) => memory.add(each));
   const { isTold } = thresholdsFrom([]);
   return [...forecast(memory, { now, blindMs, networks: networksOf(routes) }, (code) => code === airport)]
     .flat()

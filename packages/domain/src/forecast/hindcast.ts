@@ -1,4 +1,5 @@
-import { flownReader, type Flown, type FlownLeg } from './flown.ts';
+import type { Leg } from '../legs/leg.ts';
+import { flownReader, recordedOf, type Flown } from './flown.ts';
 import { forecast, type Forecast } from './forecast.ts';
 import { LegMemory } from './memory.ts';
 import { cameTrue, TOLERANCE_MS } from './outcome.ts';
@@ -12,11 +13,11 @@ import {
 } from './threshold.ts';
 
 /** Hands recorded legs to a memory as they became known: each at its take-off, and its landing once past. */
-function playBack(legs: FlownLeg[]) {
+function playBack(legs: Leg[]) {
   const memory = new LegMemory();
   const toFlown = flownReader();
   const news = legs.flatMap((leg) => {
-    const { landing, ...rest } = toFlown(leg);
+    const { landing, ...rest } = toFlown(recordedOf(leg));
     const flown: Flown = { ...rest, landing: null };
     const begins = {
       at: leg.takeOff ? flown.takeOff : Number(landing),
@@ -47,7 +48,7 @@ function playBack(legs: FlownLeg[]) {
  * What would have been told at each half hour, had these legs been observed. It starts a week early, since the
  * threshold follows last week's forecasts.
  */
-export function* hindcast(legs: FlownLeg[], airport: string, from: number, to: number) {
+export function* hindcast(legs: Leg[], airport: string, from: number, to: number) {
   const { memory, advanceTo } = playBack(legs);
   let open: (Forecast & { leadHours: number })[] = [];
   let scored: (Scored & { time: number })[] = [];

@@ -1,3 +1,4 @@
+import { remembering } from '../text/remembering.ts';
 import { DAY_MS, HOUR_MS } from '../time/units.ts';
 import type { Flown } from './flown.ts';
 
@@ -27,18 +28,31 @@ export function entryOf<Key, Value>(map: Map<Key, Value>, key: Key, create: () =
   return value;
 }
 
-const hourOfDay = (time: number) => Math.floor(time / HOUR_MS) % 24;
+interface Aircraft {
+  legs: Flown[];
+  cameBy: Route | null;
+}
+
+const newAircraft = (): Aircraft => ({ legs: [], cameBy: null });
+
+export const hourOfDay = (time: number) => Math.floor(time / HOUR_MS) % 24;
 
 /** The legs known so far, filed for the questions that a forecast asks. */
 export class LegMemory {
-  readonly #aircraft = new Map<string, { legs: Flown[]; cameBy: Route | null }>();
-  readonly #routes = new Map<string, Route>();
-  readonly #fleetStays = new Map<string, Stay[][]>();
+  readonly #aircraft = new Map<string, Aircraft>();
+  readonly #routes = remembering(() =>
+    remembering((from) => remembering((to): Route => ({ from, to, legs: [], stays: [] }))),
+  );
+  /** By operator, airport, type and the hour of the day in which they began. */
+  readonly #fleetStays = remembering(() =>
+    remembering(() => remembering<Stay[][], string | null>(() => Array.from({ length: 24 }, () => []))),
+  );
 
   /** Takes each aircraft's legs in the order of their take-offs. A landing can be set on the leg later. */
   add(leg: Flown) {
-    const aircraft = entryOf(this.#aircraft, leg.registration, () => ({ legs: [], cameBy: null }));
-    const [came, cameBy] = [aircraft.legs.at(-1), aircraft.cameBy];
+    const aircraft = entryOf(this.#aircraft, leg.registration, newAircraft);
+    const { cameBy } = aircraft;
+    const came = aircraft.legs.at(-1);
     if (came?.takeOff === leg.takeOff) return;
     const leftBy = this.routeOf(leg);
     aircraft.legs.push(leg);
@@ -48,7 +62,7 @@ export class LegMemory {
       return;
     const stay = { came, left: leg, leftBy };
     cameBy.stays.push(stay);
-    this.#staysByHour(came, cameBy.to)[hourOfDay((came.landing ?? leg.takeOff) + came.clockAhead)]?.push(
+    this.sisterStays(came, cameBy.to)[hourOfDay((came.landing ?? leg.takeOff) + came.clockAhead)]?.push(
       stay,
     );
   }
@@ -63,7 +77,7 @@ export class LegMemory {
   }
 
   route(operator: string, from: string, to: string) {
-    return entryOf(this.#routes, `${operator} ${from} ${to}`, () => ({ from, to, legs: [], stays: [] }));
+    return this.#routes(operator)(from)(to);
   }
 
   /** Null where an end is unknown, and for a flight that came back to where it began. */
@@ -71,15 +85,8 @@ export class LegMemory {
     return from && to && from !== to ? this.route(operator, from, to) : null;
   }
 
-  /** The stays of this aircraft's sisters at an airport that began within about an hour of that time of day. */
-  sisterStays(leg: Flown, airport: string, landing: number) {
-    const byHour = this.#staysByHour(leg, airport);
-    return [-1, 0, 1].map((hours) => byHour[hourOfDay(landing + leg.clockAhead + hours * HOUR_MS)] ?? []);
-  }
-
-  #staysByHour({ operator, type }: Flown, airport: string) {
-    return entryOf(this.#fleetStays, `${operator} ${type} ${airport}`, () =>
-      Array.from({ length: 24 }, () => []),
-    );
+  /** The stays at an airport of this operator's aircraft of this type, by the hour of the day in which they began. */
+  sisterStays({ operator, type }: Flown, airport: string) {
+    return this.#fleetStays(operator)(airport)(type);
   }
 }

@@ -1,7 +1,6 @@
 import { MINUTE_MS } from '../time/units.ts';
 import type { Departure, Departures } from './departures.ts';
-import type { LegMemory } from './memory.ts';
-import { askPrecedents, closeness, type Arrival } from './precedents.ts';
+import { closeness, type Arrival } from './precedents.ts';
 
 /** One way in which an aircraft may go on. */
 export interface NextLeg {
@@ -18,25 +17,19 @@ const DOUBT = { taken: 0.05, notLastWeek: 0.25 };
 /** A base gives a flight to another aircraft before it lets it wait. Elsewhere the flight has to. */
 const PATIENCE_MS = { tooLate: 25 * MINUTE_MS, overdueAtBase: 30 * MINUTE_MS, overdueAway: 60 * MINUTE_MS };
 const ABOUT_TO_LEAVE_MS = 10 * MINUTE_MS;
-const FAINTEST_VOTE = 0.001;
 const FAINTEST_CHANCE = 0.004;
 
 /** The legs that may follow an arrival, given that none had begun by `stillThere`. Their chances leave room for none. */
-export function nextLegs(memory: LegMemory, departures: Departures, arrival: Arrival, stillThere: number) {
-  const votes = new Map<Departure, number>();
-  askPrecedents(memory, arrival, (route, flight, takeOff, weight) => {
-    if (weight < FAINTEST_VOTE) return;
-    const departure = departures.at(route, flight, takeOff);
-    votes.set(departure, (votes.get(departure) ?? 0) + weight);
-  });
-
+export function nextLegs(departures: Departures, arrival: Arrival, stillThere: number) {
+  const votes = departures.votesAfter(arrival);
   const { leg, atBase } = arrival;
   const ready = arrival.landing + departures.turnaround(arrival.route);
   const options: NextLeg[] = [];
   let total = atBase ? SURPRISE.atBase : SURPRISE.away;
   for (const [departure, weight] of votes) {
     const { takenBy, ranLastWeek, flight, time, route } = departure;
-    let [chance, takeOff] = [weight, Math.max(time, ready)];
+    let chance = weight;
+    let takeOff = Math.max(time, ready);
     if (takenBy && takenBy.registration !== leg.registration) chance *= DOUBT.taken;
     if (!ranLastWeek && flight !== null) chance *= DOUBT.notLastWeek;
     if (atBase) chance *= closeness(takeOff - time, PATIENCE_MS.tooLate);

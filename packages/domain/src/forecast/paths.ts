@@ -100,7 +100,7 @@ export class Paths {
       const next = new Map<Stop, number>();
       for (const [stop, reached] of level) {
         if (reached < FAINTEST_PATH || stop.landing > now + HORIZON_MS) continue;
-        const steps: Step[] = (stop.steps ??= nextLegs(this.#memory, this.#departures, stop, now - blindMs));
+        const steps: Step[] = (stop.steps ??= nextLegs(this.#departures, stop, now - blindMs));
         let total = 1;
         for (const { chance, departure } of steps) total += chance * (pull(departure.service) - 1);
         for (const step of steps) {

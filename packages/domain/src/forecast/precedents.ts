@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/units.ts';
 import type { Flown } from './flown.ts';
-import { MEMORY_DAYS, type LegMemory, type Route } from './memory.ts';
+import { hourOfDay, MEMORY_DAYS, type LegMemory, type Route, type Stay } from './memory.ts';
 
 /** An aircraft's arrival, seen or foreseen. */
 export interface Arrival {
@@ -71,9 +71,9 @@ function voteByRoute({ leg, route, atBase }: Arrival, vote: Vote) {
 }
 
 /** What aircraft of this type did that came in at about this time, from wherever. */
-function voteBySisters(memory: LegMemory, { leg, route, landing }: Arrival, vote: Vote) {
-  for (const stays of memory.sisterStays(leg, route.to, landing)) {
-    for (const { came, left, leftBy } of stays) {
+export function voteBySisters(staysByHour: Stay[][], leg: Flown, landing: number, vote: Vote) {
+  for (const hours of [-1, 0, 1]) {
+    for (const { came, left, leftBy } of staysByHour[hourOfDay(landing + leg.clockAhead + hours * HOUR_MS)] ?? []) {
       const landed = came.landing ?? left.takeOff;
       const days = Math.round((landing - landed) / DAY_MS);
       if (days < 1 || days > MEMORY_DAYS) continue;
@@ -90,12 +90,11 @@ function comesStraightBack({ leg, landing, fromBase }: Arrival) {
   return fromBase && landing - leg.takeOff < LONG_HAUL_MS && hour < NIGHT_STOP.from && hour >= NIGHT_STOP.to;
 }
 
-/** Has each comparable stay of the past weeks vote for the departure that would repeat it now. */
+/** Has each stay that followed this route in the past weeks vote for the departure that would repeat it now. */
 export function askPrecedents(memory: LegMemory, arrival: Arrival, vote: Vote) {
   voteByRoute(arrival, vote);
-  if (arrival.atBase) return voteBySisters(memory, arrival, vote);
   const { leg, route, landing } = arrival;
-  if (comesStraightBack(arrival))
+  if (!arrival.atBase && comesStraightBack(arrival))
     vote(
       memory.route(leg.operator, route.to, route.from),
       null,

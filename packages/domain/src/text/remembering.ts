@@ -2,7 +2,8 @@
 export function remembering<Value, Key = string>(read: (text: Key) => Value) {
   const known = new Map<Key, Value>();
   return (text: Key) => {
-    if (!known.has(text)) known.set(text, read(text));
-    return known.get(text) as Value;
+    let value = known.get(text);
+    if (value === undefined && !known.has(text)) known.set(text, (value = read(text)));
+    return value as Value;
   };
 }

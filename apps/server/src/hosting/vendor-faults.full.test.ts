@@ -57,6 +57,7 @@ async function chatWith(member, friend) {
 const keyless = (url) => ({
   OFFLINE: '0',
   WEATHER_URL: url,
+  OUTLOOK_URL: url,
   OVERPASS_URL: url,
   E_CONTROL_URL: url,
   ADSB: '0',
@@ -78,6 +79,7 @@ const VENDORS = {
     ...scheduled('sightings.scan'),
   },
   'The weather service': { settings: keyless, ...scheduled('spots.refresh-weather') },
+  'MET Norway': { settings: keyless, ...scheduled('spots.refresh-outlooks') },
   'Overpass, with E-Control,': { settings: keyless, ...placesAt('VIE') },
   Tankerkönig: {
     settings: (url) => ({ TANKERKOENIG_KEY: 'key', TANKERKOENIG_URL: url }),

@@ -1,6 +1,13 @@
 import { text as textOf } from 'node:stream/consumers';
 import type { z } from 'zod';
+import type { Settings } from '../core/settings/index.ts';
 import { upTo } from './up-to.ts';
+
+const PRODUCT = 'spotter-community/1.0';
+
+/** For free services, which want to know whom to write to. */
+export const userAgent = ({ CONTACT, PUBLIC_URL = 'http://localhost' }: Settings) =>
+  `${PRODUCT} (+${CONTACT ?? new URL(PUBLIC_URL).origin})`;
 
 type CallOptions = Omit<RequestInit, 'headers'> & {
   seconds?: number;
@@ -41,7 +48,7 @@ export async function fetchText(
 ) {
   const response = await fetch(url, {
     ...init,
-    headers: { 'user-agent': 'spotter-community/1.0', ...init.headers },
+    headers: { 'user-agent': PRODUCT, ...init.headers },
     signal: AbortSignal.timeout(seconds * 1000),
   });
   onHeaders?.(response.headers);

@@ -10,6 +10,11 @@ export const serverSettings = {
     .transform((url) => url.replace(/\/+$/, ''))
     .optional()
     .describe('Where members reach the web app. Without it, `http://localhost:PORT`.'),
+  CONTACT: z
+    .string()
+    .regex(/^[!-'*-~]{3,200}$/, 'Give a mail or web address')
+    .optional()
+    .describe('A mail or web address, named to free services in the user agent. Without it, `PUBLIC_URL`.'),
   TRUSTED_PROXIES: z.coerce
     .number()
     .int()

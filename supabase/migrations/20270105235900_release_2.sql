@@ -123,6 +123,20 @@ CREATE TABLE "private"."told_flights" (
 ALTER TABLE "private"."told_flights"
   ENABLE ROW LEVEL SECURITY;
 
+CREATE TABLE "public"."airport_outlooks" (
+  "airport"       text                     NOT NULL,
+  "periods"       jsonb                    NOT NULL,
+  "last_modified" text,
+  "checked_at"    timestamp with time zone NOT NULL,
+  "due_at"        timestamp with time zone NOT NULL,
+  CONSTRAINT "airport_outlooks_pkey" PRIMARY KEY (airport)
+);
+
+ALTER TABLE "public"."airport_outlooks"
+  ENABLE ROW LEVEL SECURITY;
+
+REVOKE ALL ON TABLE "public"."airport_outlooks" FROM "anon", "service_role";
+
 CREATE TABLE "public"."crashes" (
   "id"       text                     NOT NULL,
   "report"   jsonb                    NOT NULL,
@@ -1753,6 +1767,11 @@ CREATE TRIGGER refuse_inactive_writers
   WHEN ((CURRENT_USER = 'authenticated'::name))
   EXECUTE FUNCTION private.refuse_inactive_writers();
 
+CREATE POLICY "read" ON "public"."airport_outlooks"
+  FOR SELECT
+  TO "authenticated"
+  USING (true);
+
 CREATE POLICY "take_back" ON "public"."attachments"
   FOR DELETE
   TO "authenticated"
@@ -1818,6 +1837,10 @@ CREATE POLICY "read" ON "public"."trips"
     ((name_shown_to <> 'members'::public.trip_audience) OR (traveller_id <> ALL (( SELECT private.unreachable_members() AS unreachable_members)::uuid[]))))));
 
 REVOKE ALL ON FUNCTION "private"."book_expo_call"(integer, integer, integer, integer) FROM PUBLIC;
+
+REVOKE ALL ON TABLE "public"."airport_outlooks" FROM "authenticated";
+
+GRANT SELECT ON TABLE "public"."airport_outlooks" TO "authenticated";
 
 REVOKE ALL ("confirmed_only") ON TABLE "public"."alert_rules" FROM "authenticated";
 
@@ -2039,7 +2062,7 @@ CREATE INDEX alert_rules_match_key_idx ON public.alert_rules USING btree (match_
 
 CREATE INDEX legs_registration_key_landing_idx ON public.legs USING btree (registration_key, landing);
 
-delete from private.data_catalogue where table_name not in ('private.alert_deliveries', 'private.backups', 'private.data_catalogue', 'private.erasures', 'private.expo_calls', 'private.held_alerts', 'private.job_requests', 'private.made_changes', 'private.push_devices', 'private.rate_counters', 'private.reportables', 'private.schedules', 'private.shipped_rows', 'private.told_flights', 'public.aircraft', 'public.aircraft_types', 'public.airlines', 'public.airport_weather', 'public.airports', 'public.alert_rules', 'public.attachments', 'public.blocks', 'public.check_ins', 'public.comments', 'public.conversation_members', 'public.conversations', 'public.crashes', 'public.data_exports', 'public.default_storage_quota', 'public.entitlements', 'public.events', 'public.flight_source_health', 'public.forum_categories', 'public.friendships', 'public.highlights', 'public.house_ads', 'public.legs', 'public.live_locations', 'public.liveries', 'public.log_cells', 'public.log_entries', 'public.log_imports', 'public.log_totals', 'public.logged_aircraft', 'public.lounge_items', 'public.lounge_shows', 'public.messages', 'public.moderation_cases', 'public.notification_settings', 'public.notifications', 'public.onboarding_marks', 'public.place_imports', 'public.place_prices', 'public.places', 'public.poll_votes', 'public.polls', 'public.post_likes', 'public.post_locations', 'public.posts', 'public.profiles', 'public.replies', 'public.reports', 'public.routes', 'public.rsvps', 'public.runway_habits', 'public.runways', 'public.scan_state', 'public.scored_forecasts', 'public.sightings', 'public.spot_ratings', 'public.spots', 'public.spotter_questions', 'public.staff_actions', 'public.storage_quotas', 'public.stream_reminders', 'public.streams', 'public.thread_upvotes', 'public.threads', 'public.trip_movements', 'public.trips');
+delete from private.data_catalogue where table_name not in ('private.alert_deliveries', 'private.backups', 'private.data_catalogue', 'private.erasures', 'private.expo_calls', 'private.held_alerts', 'private.job_requests', 'private.made_changes', 'private.push_devices', 'private.rate_counters', 'private.reportables', 'private.schedules', 'private.shipped_rows', 'private.told_flights', 'public.aircraft', 'public.aircraft_types', 'public.airlines', 'public.airport_outlooks', 'public.airport_weather', 'public.airports', 'public.alert_rules', 'public.attachments', 'public.blocks', 'public.check_ins', 'public.comments', 'public.conversation_members', 'public.conversations', 'public.crashes', 'public.data_exports', 'public.default_storage_quota', 'public.entitlements', 'public.events', 'public.flight_source_health', 'public.forum_categories', 'public.friendships', 'public.highlights', 'public.house_ads', 'public.legs', 'public.live_locations', 'public.liveries', 'public.log_cells', 'public.log_entries', 'public.log_imports', 'public.log_totals', 'public.logged_aircraft', 'public.lounge_items', 'public.lounge_shows', 'public.messages', 'public.moderation_cases', 'public.notification_settings', 'public.notifications', 'public.onboarding_marks', 'public.place_imports', 'public.place_prices', 'public.places', 'public.poll_votes', 'public.polls', 'public.post_likes', 'public.post_locations', 'public.posts', 'public.profiles', 'public.replies', 'public.reports', 'public.routes', 'public.rsvps', 'public.runway_habits', 'public.runways', 'public.scan_state', 'public.scored_forecasts', 'public.sightings', 'public.spot_ratings', 'public.spots', 'public.spotter_questions', 'public.staff_actions', 'public.storage_quotas', 'public.stream_reminders', 'public.streams', 'public.thread_upvotes', 'public.threads', 'public.trip_movements', 'public.trips');
 
 insert into private.data_catalogue (table_name, member_rows) values
   ('private.alert_deliveries', 'user_id = $1'),
@@ -2059,6 +2082,7 @@ insert into private.data_catalogue (table_name, member_rows) values
   ('public.aircraft', null),
   ('public.aircraft_types', null),
   ('public.airlines', null),
+  ('public.airport_outlooks', null),
   ('public.airport_weather', null),
   ('public.airports', null),
   ('public.alert_rules', 'user_id = $1'),

@@ -1,10 +1,8 @@
 import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import { isWeekend, type AirportDay, type Week } from '@spotter/domain/spots/forecast/week';
-import { berlinDayOf } from '@spotter/domain/time/berlin';
 import Plane from 'lucide-react-native/icons/plane';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { ScrollView, View } from 'react-native';
-import { useNow } from '@/platform/hooks/use-now';
 import { useFormat } from '@/platform/language/format';
 import { Touchable } from '@/ui/controls/touchable';
 import { HStack, VStack } from '@/ui/layout/stack';
@@ -16,7 +14,7 @@ import { radius, space, type ColorName } from '@/ui/theme/tokens';
 import { RunwayLine, SkyLine, useSpellWords, WindLine } from './spell-parts';
 import { useWeekTexts } from './week-texts';
 
-const WIDTH = { day: 40, leastCell: 88 };
+const WIDTH = { day: 36, leastCell: 88 };
 
 function Count({ icon, color, count }: { icon: IconType; color: ColorName; count: number }) {
   if (count === 0) return null;
@@ -68,11 +66,9 @@ function Cell({ day, isBest, weather, ...rest }: AirportDay & { day: string; isB
 
 /** A line for each day and a column for each airport. Columns that do not fit scroll sideways. */
 export function WeekGrid({ week: { airports, days }, best }: { week: Week; best?: { day: string; airport: string } }) {
-  const t = useWeekTexts();
   const styles = useStyles();
   const format = useFormat();
   const scale = useFontScale();
-  const today = berlinDayOf(new Date(useNow()));
   const dayWidth = { width: WIDTH.day * scale };
   const minWidth = (WIDTH.day + airports.length * (WIDTH.leastCell + space.xs)) * scale;
   return (
@@ -95,7 +91,7 @@ export function WeekGrid({ week: { airports, days }, best }: { week: Week; best?
           <HStack key={day} gap="xs" align="stretch">
             <VStack gap="none" justify="center" style={dayWidth}>
               <Text variant="caption" strong color={isWeekend(day) ? 'accent' : 'muted'}>
-                {day === today ? t('today') : format.weekday(day)}
+                {format.weekday(day)}
               </Text>
               <Text variant="section" mono color={isWeekend(day) ? 'accent' : 'text'}>
                 {Number(day.slice(8))}

@@ -4,7 +4,6 @@ export const useWeekTexts = defineTexts('week', {
   de: {
     title: 'Die Woche',
     addAirport: 'Flughafen',
-    today: 'Heute',
     best: 'Bestes Licht am Wochenende',
     bestAt: '{{day}} in {{city}}',
     grey: 'Das Wochenende bleibt an diesen Flughäfen wohl grau.',
@@ -41,7 +40,6 @@ export const useWeekTexts = defineTexts('week', {
   en: {
     title: 'The week',
     addAirport: 'Airport',
-    today: 'Today',
     best: 'Best light of the weekend',
     bestAt: '{{day}} in {{city}}',
     grey: 'The weekend will likely stay grey at these airports.',

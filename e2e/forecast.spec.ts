@@ -7,7 +7,8 @@ const DAY_MINUTES = 24 * 60;
 
 /** Each day for two weeks, the retro jet has left Frankfurt an hour before this time of day and come straight back. */
 function shuttle(now: Date) {
-  const after = (minutes: number) => (minutes > 0 ? null : new Date(+now + minutes * MINUTE_MS).toISOString());
+  const after = (minutes: number) =>
+    minutes > 0 ? null : new Date(+now + minutes * MINUTE_MS).toISOString();
   const leg = (callsign: string, from: string, to: string, minutes: number) => ({
     registration: 'OE-LBO',
     typeIcao: 'A320',
@@ -54,7 +55,9 @@ test('a member compares airports for the week, and opens a day', async ({ member
   await page.getByText('München', { exact: true }).first().click();
   await expect(page.getByRole('link', { name: /^MUC, Sonntag.*Wind aus/ })).toBeVisible();
 
-  await page.getByRole('link', { name: /^FRA, Sonntag.*Landungen wohl auf.*meist 1 Sonderlackierung/ }).click();
+  await page
+    .getByRole('link', { name: /^FRA, Sonntag.*Landungen wohl auf.*meist 1 Sonderlackierung/ })
+    .click();
   await expect(page).toHaveURL(/\/plan\/FRA\?day=/);
   await expect(page.getByRole('img', { name: /Wind aus/ })).toHaveCount(3);
   await expect(page.getByRole('link', { name: /OE-LBO.*in 2 von 2 Wochen/ })).toBeVisible();

@@ -51,7 +51,16 @@ export function flownReader() {
   };
 }
 
-export const recordedOf = ({ registration, callsign, flightNo, typeIcao, from, to, takeOff, landing }: Leg): Recorded => ({
+export const recordedOf = ({
+  registration,
+  callsign,
+  flightNo,
+  typeIcao,
+  from,
+  to,
+  takeOff,
+  landing,
+}: Leg): Recorded => ({
   registration,
   flight: callsign ?? flightNo,
   type: typeIcao,

@@ -51,7 +51,10 @@ const history = (days = 14, today = TODAY) =>
 
 function told(legs, now: number, { routes = [], blindMs = 0, airport = 'FRA' } = {}) {
   const memory = new LegMemory();
-  legs.map(recordedOf).map(flownReader()).forEach((each) => memory.add(each));
+  legs
+    .map(recordedOf)
+    .map(flownReader())
+    .forEach((each) => memory.add(each));
   const { isTold } = thresholdsFrom([]);
   return [...forecast(memory, { now, blindMs, networks: networksOf(routes) }, (code) => code === airport)]
     .flat()

@@ -62,9 +62,7 @@ export class LegMemory {
       return;
     const stay = { came, left: leg, leftBy };
     cameBy.stays.push(stay);
-    this.sisterStays(came, cameBy.to)[hourOfDay((came.landing ?? leg.takeOff) + came.clockAhead)]?.push(
-      stay,
-    );
+    this.sisterStays(came, cameBy.to)[hourOfDay((came.landing ?? leg.takeOff) + came.clockAhead)]?.push(stay);
   }
 
   /** Each aircraft's legs, oldest first. */

@@ -73,7 +73,8 @@ function voteByRoute({ leg, route, atBase }: Arrival, vote: Vote) {
 /** What aircraft of this type did that came in at about this time, from wherever. */
 export function voteBySisters(staysByHour: Stay[][], leg: Flown, landing: number, vote: Vote) {
   for (const hours of [-1, 0, 1]) {
-    for (const { came, left, leftBy } of staysByHour[hourOfDay(landing + leg.clockAhead + hours * HOUR_MS)] ?? []) {
+    for (const { came, left, leftBy } of staysByHour[hourOfDay(landing + leg.clockAhead + hours * HOUR_MS)] ??
+      []) {
       const landed = came.landing ?? left.takeOff;
       const days = Math.round((landing - landed) / DAY_MS);
       if (days < 1 || days > MEMORY_DAYS) continue;

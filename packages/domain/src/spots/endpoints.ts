@@ -104,7 +104,8 @@ export const spotEndpoints = {
     response: dayPlan,
   },
   'GET /week': {
-    summary: 'Seven days at a few airports: the weather, the likely runway and how much that is special usually comes',
+    summary:
+      'Seven days at a few airports: the weather, the likely runway and how much that is special usually comes',
     access: 'member',
     query: weekQuery,
     response: week,

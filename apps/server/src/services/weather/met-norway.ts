@@ -4,7 +4,9 @@ import { z } from 'zod';
 import type { Settings } from '../../core/settings/index.ts';
 import { fetchJson, userAgent, VendorRefusal } from '../fetch-json.ts';
 
-const rain = z.object({ details: z.object({ precipitation_amount: z.number().optional() }).optional() }).optional();
+const rain = z
+  .object({ details: z.object({ precipitation_amount: z.number().optional() }).optional() })
+  .optional();
 
 const step = z.object({
   time: z.iso.datetime().transform(Date.parse),
@@ -56,15 +58,24 @@ export const metNorway = (settings: Settings) => ({
     let headers = new Headers();
     // The service refuses more than four decimals.
     const place = `lat=${lat.toFixed(3)}&lon=${lng.toFixed(3)}`;
-    const forecast = await fetchJson(`${settings.OUTLOOK_URL}/weatherapi/locationforecast/2.0/compact?${place}`, answer, {
-      headers: { 'user-agent': userAgent(settings), ...(lastModified && { 'if-modified-since': lastModified }) },
-      onHeaders: (given) => (headers = given),
-    }).catch((error: unknown) => {
+    const forecast = await fetchJson(
+      `${settings.OUTLOOK_URL}/weatherapi/locationforecast/2.0/compact?${place}`,
+      answer,
+      {
+        headers: {
+          'user-agent': userAgent(settings),
+          ...(lastModified && { 'if-modified-since': lastModified }),
+        },
+        onHeaders: (given) => (headers = given),
+      },
+    ).catch((error: unknown) => {
       if (error instanceof VendorRefusal && error.status === 304) return null;
       throw error;
     });
     return {
-      periods: forecast && periodsOf(forecast.properties.timeseries.flatMap((each) => step.safeParse(each).data ?? [])),
+      periods:
+        forecast &&
+        periodsOf(forecast.properties.timeseries.flatMap((each) => step.safeParse(each).data ?? [])),
       lastModified: headers.get('last-modified') ?? lastModified,
       expires: Date.parse(headers.get('expires') ?? '') || 0,
     };

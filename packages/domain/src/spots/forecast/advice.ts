@@ -36,7 +36,12 @@ export const rankedSpot = z.object({
 export const advice = z.object({
   runway: runwayChoice.extend({ heading: z.number().nullable() }),
   weather: z
-    .object({ wind, overcast: z.boolean(), source: z.enum(['metar', 'taf', 'model']), simulated: z.boolean() })
+    .object({
+      wind,
+      overcast: z.boolean(),
+      source: z.enum(['metar', 'taf', 'model']),
+      simulated: z.boolean(),
+    })
     .nullable(),
   sun,
   spots: z.array(rankedSpot),

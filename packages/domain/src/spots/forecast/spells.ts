@@ -14,7 +14,9 @@ const mean = (values: number[]) => values.reduce((sum, value) => sum + value, 0)
 
 function meanWind(winds: Wind[]): Wind {
   const along = (project: (radians: number) => number) =>
-    mean(winds.map(({ direction, knots }) => (direction === null ? 0 : knots * project(toRadians(direction)))));
+    mean(
+      winds.map(({ direction, knots }) => (direction === null ? 0 : knots * project(toRadians(direction)))),
+    );
   const [east, north, knots] = [along(Math.sin), along(Math.cos), mean(winds.map((wind) => wind.knots))];
   const tens = Math.round((Math.atan2(east, north) * 18) / Math.PI);
   const isSteady = Math.hypot(east, north) > STEADY * knots;
@@ -46,7 +48,10 @@ export function spellBetween(airfield: Airfield, start: number, end: number): Sp
 
   const hoursOn = (runway: string | null) => hours.filter((hour) => hour.runway === runway).length;
   const [runway = null] = hours.map((hour) => hour.runway).sort((a, b) => hoursOn(b) - hoursOn(a));
-  const [cloud, rain] = [mean(hours.map((hour) => hour.cloud)), mean(hours.map((hour) => hour.rainMmPerHour))];
+  const [cloud, rain] = [
+    mean(hours.map((hour) => hour.cloud)),
+    mean(hours.map((hour) => hour.rainMmPerHour)),
+  ];
   return {
     from: new Date(start).toISOString(),
     to: new Date(end).toISOString(),
@@ -56,7 +61,8 @@ export function spellBetween(airfield: Airfield, start: number, end: number): Sp
     celsius: Math.round(Math.max(...hours.map((hour) => hour.celsius))) || 0,
     wind: meanWind(hours.map((hour) => hour.wind)),
     runway,
-    uncertain: hoursOn(runway) < 0.75 * hours.length || mean(hours.map((hour) => Number(hour.uncertain))) > 0.5,
+    uncertain:
+      hoursOn(runway) < 0.75 * hours.length || mean(hours.map((hour) => Number(hour.uncertain))) > 0.5,
   };
 }
 
@@ -66,6 +72,10 @@ export function spellsOfDay(airfield: Airfield, daylight: { from: string; to: st
   const edge = (third: number) => Math.round((start + (third * (end - start)) / 3) / HOUR_MS) * HOUR_MS;
   return [0, 1, 2].flatMap(
     (third) =>
-      spellBetween(airfield, Math.max(now, third === 0 ? start : edge(third)), third === 2 ? end : edge(third + 1)) ?? [],
+      spellBetween(
+        airfield,
+        Math.max(now, third === 0 ? start : edge(third)),
+        third === 2 ? end : edge(third + 1),
+      ) ?? [],
   );
 }

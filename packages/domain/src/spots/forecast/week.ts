@@ -41,7 +41,9 @@ export const weekQuery = z.object({
     .string()
     .regex(new RegExp(`^[A-Z]{3,4}(,[A-Z]{3,4}){0,${WEEK_AIRPORTS - 1}}$`))
     .optional()
-    .describe("Up to four codes with commas. Without it, the home airport, those of the member's rules, and neighbours."),
+    .describe(
+      "Up to four codes with commas. Without it, the home airport, those of the member's rules, and neighbours.",
+    ),
 });
 
 const airportDay = z.object({

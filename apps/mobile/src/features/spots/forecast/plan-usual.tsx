@@ -17,7 +17,10 @@ const FIRST_SHOWN = 6;
 
 function UsualRow({ registration, livery, typeIcao, airlineIcao, from, time, days, ofDays }: UsualArrival) {
   const t = useWeekTexts();
-  const what = dotted(livery ?? (airlineIcao && airlineName(airlineIcao)), from && t('from', { airport: from }));
+  const what = dotted(
+    livery ?? (airlineIcao && airlineName(airlineIcao)),
+    from && t('from', { airport: from }),
+  );
   const often = ofDays === 1 ? t('lastWeek') : t('ofDays', { days, ofDays });
   return (
     <Row
@@ -58,7 +61,11 @@ export function PlanUsual({ plan: { usual = [] } }: { plan: DayPlan }) {
         ))}
       </Card>
       {shown.length < usual.length && (
-        <Button variant="secondary" label={t('showAll', { count: usual.length })} onPress={() => setShowsAll(true)} />
+        <Button
+          variant="secondary"
+          label={t('showAll', { count: usual.length })}
+          onPress={() => setShowsAll(true)}
+        />
       )}
       <Text variant="caption" color="muted">
         {t('usualNote')}

@@ -17,10 +17,20 @@ function SpellColumn({ spell, timeZone }: { spell: Spell; timeZone: string }) {
   const t = useWeekTexts();
   const format = useFormat();
   const hours = `${format.time(spell.from, timeZone)}–${format.time(spell.to, timeZone)}`;
-  const cover = spell.sky === 'rain' ? `${format.number(spell.rainMm)} mm` : t('cloud', { percent: Math.round(spell.cloud * 100) });
+  const cover =
+    spell.sky === 'rain'
+      ? `${format.number(spell.rainMm)} mm`
+      : t('cloud', { percent: Math.round(spell.cloud * 100) });
   const label = [hours, ...Object.values(useSpellWords()(spell)), cover].join(', ');
   return (
-    <VStack accessible role="img" aria-label={label} gap="xs" align="center" style={{ flexGrow: 1, flexBasis: 88 * useFontScale() }}>
+    <VStack
+      accessible
+      role="img"
+      aria-label={label}
+      gap="xs"
+      align="center"
+      style={{ flexGrow: 1, flexBasis: 88 * useFontScale() }}
+    >
       <Text variant="label" mono color="muted">
         {hours}
       </Text>

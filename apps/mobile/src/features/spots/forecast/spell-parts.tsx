@@ -18,7 +18,13 @@ import { useWeekTexts } from './week-texts';
 const SKY_ICONS = { sunny: Sun, partly: CloudSun, cloudy: Cloud, rain: CloudRain };
 
 export function SkyIcon({ sky, size }: { sky: Spell['sky']; size?: number }) {
-  return <Icon icon={SKY_ICONS[sky]} size={size} color={sky === 'sunny' || sky === 'partly' ? 'accent' : 'muted'} />;
+  return (
+    <Icon
+      icon={SKY_ICONS[sky]}
+      size={size}
+      color={sky === 'sunny' || sky === 'partly' ? 'accent' : 'muted'}
+    />
+  );
 }
 
 export function SkyLine({ sky, celsius }: Spell) {
@@ -68,5 +74,7 @@ export function useSpellWords() {
 
 export function OutlookCredit() {
   const t = useWeekTexts();
-  return <Button compact variant="text" label={t('credit')} onPress={() => openExternal('https://api.met.no')} />;
+  return (
+    <Button compact variant="text" label={t('credit')} onPress={() => openExternal('https://api.met.no')} />
+  );
 }

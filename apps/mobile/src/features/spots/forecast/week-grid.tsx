@@ -65,7 +65,13 @@ function Cell({ day, isBest, weather, ...rest }: AirportDay & { day: string; isB
 }
 
 /** A line for each day and a column for each airport. Columns that do not fit scroll sideways. */
-export function WeekGrid({ week: { airports, days }, best }: { week: Week; best?: { day: string; airport: string } }) {
+export function WeekGrid({
+  week: { airports, days },
+  best,
+}: {
+  week: Week;
+  best?: { day: string; airport: string };
+}) {
   const styles = useStyles();
   const format = useFormat();
   const scale = useFontScale();
@@ -98,7 +104,12 @@ export function WeekGrid({ week: { airports, days }, best }: { week: Week; best?
               </Text>
             </VStack>
             {cells.map((cell) => (
-              <Cell key={cell.airport} {...cell} day={day} isBest={best?.day === day && best.airport === cell.airport} />
+              <Cell
+                key={cell.airport}
+                {...cell}
+                day={day}
+                isBest={best?.day === day && best.airport === cell.airport}
+              />
             ))}
           </HStack>
         ))}

@@ -66,9 +66,16 @@ function AirportChips({ airports }: { airports: string[] }) {
           onRemove={airports.length > 1 ? () => show(airports.filter((other) => other !== code)) : undefined}
         />
       ))}
-      {airports.length < WEEK_AIRPORTS && <Chip icon={Plus} label={t('addAirport')} onPress={() => setChoosing(true)} />}
+      {airports.length < WEEK_AIRPORTS && (
+        <Chip icon={Plus} label={t('addAirport')} onPress={() => setChoosing(true)} />
+      )}
       {isChoosing && (
-        <AirportSheet watched title={t('addAirport')} onChoose={(code) => show([...airports, code])} onClose={() => setChoosing(false)} />
+        <AirportSheet
+          watched
+          title={t('addAirport')}
+          onChoose={(code) => show([...airports, code])}
+          onClose={() => setChoosing(false)}
+        />
       )}
     </ChipRow>
   );

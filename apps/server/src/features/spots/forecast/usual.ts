@@ -6,7 +6,11 @@ import type { Scope } from '../../../core/http/implement.ts';
 const weekdayOf = (day: string) => new Date(day).getUTCDay();
 
 /** Reads the last weeks' whole days at an airport, and says for any day what its weekday has usually brought. */
-export async function usualArrivals({ db, now }: Pick<Scope, 'db' | 'now'>, airport: string, timeZone: string) {
+export async function usualArrivals(
+  { db, now }: Pick<Scope, 'db' | 'now'>,
+  airport: string,
+  timeZone: string,
+) {
   const today = sql`(${now}::timestamptz at time zone ${timeZone})::date`;
   const { rows: days } = await sql<{ day: string; landings: PastLanding[] }>`
     with landed as (
@@ -30,6 +34,9 @@ export async function usualArrivals({ db, now }: Pick<Scope, 'db' | 'now'>, airp
 
   return (day: string) => {
     const alike = days.filter((each) => weekdayOf(each.day) === weekdayOf(day));
-    return usualAmong(alike.flatMap(({ landings }) => landings), alike.length);
+    return usualAmong(
+      alike.flatMap(({ landings }) => landings),
+      alike.length,
+    );
   };
 }

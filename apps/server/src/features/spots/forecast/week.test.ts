@@ -11,24 +11,31 @@ const [SATURDAY, SUNDAY] = ['2027-05-22', '2027-05-23'];
 const MODIFIED = 'Tue, 18 May 2027 05:30:00 GMT';
 
 /** Hourly for two days, then every six hours, as the service has it. Saturday is clear with an easterly, and the rest is wet. */
-const timeseries = [...Array(48).keys(), ...Array.from({ length: 28 }, (_, index) => 48 + 6 * index)].map((hours) => {
-  const time = new Date(Date.parse(NOW) + hours * HOUR_MS).toISOString().replace('.000', '');
-  const isFine = time.startsWith(SATURDAY);
-  const details = {
-    air_temperature: 17.6,
-    cloud_area_fraction: isFine ? 10 : 100,
-    wind_from_direction: isFine ? 68.4 : 251.2,
-    wind_speed: 6.2,
-  };
-  const rain = (span: number) => ({ details: { precipitation_amount: isFine ? 0 : span / 2 } });
-  return { time, data: { instant: { details }, next_6_hours: rain(6), ...(hours < 48 && { next_1_hours: rain(1) }) } };
-});
+const timeseries = [...Array(48).keys(), ...Array.from({ length: 28 }, (_, index) => 48 + 6 * index)].map(
+  (hours) => {
+    const time = new Date(Date.parse(NOW) + hours * HOUR_MS).toISOString().replace('.000', '');
+    const isFine = time.startsWith(SATURDAY);
+    const details = {
+      air_temperature: 17.6,
+      cloud_area_fraction: isFine ? 10 : 100,
+      wind_from_direction: isFine ? 68.4 : 251.2,
+      wind_speed: 6.2,
+    };
+    const rain = (span: number) => ({ details: { precipitation_amount: isFine ? 0 : span / 2 } });
+    return {
+      time,
+      data: { instant: { details }, next_6_hours: rain(6), ...(hours < 48 && { next_1_hours: rain(1) }) },
+    };
+  },
+);
 
 let refusal: number | undefined;
 const vendor = await startFlightVendor((_, { headers }) => {
   const cache = { 'last-modified': MODIFIED, expires: 'Tue, 18 May 2027 10:00:00 GMT' };
   const status = refusal ?? (headers.get('if-modified-since') === MODIFIED ? 304 : undefined);
-  return status ? new Response(null, { status, headers: cache }) : Response.json({ properties: { timeseries } }, { headers: cache });
+  return status
+    ? new Response(null, { status, headers: cache })
+    : Response.json({ properties: { timeseries } }, { headers: cache });
 });
 const server = await startTestServer({ now: NOW, settings: { OFFLINE: '0', OUTLOOK_URL: vendor.url } });
 afterAll(vendor[Symbol.dispose]);
@@ -40,7 +47,8 @@ async function refresh(time = NOW) {
   await server.runScheduled('spots.refresh-outlooks');
   return vendor.requests.splice(0);
 }
-const planOf = (day: string) => lena.api('GET /airports/:airport/plan', { params: { airport: 'FRA' }, query: { day } });
+const planOf = (day: string) =>
+  lena.api('GET /airports/:airport/plan', { params: { airport: 'FRA' }, query: { day } });
 const weekAt = async (airports: string, day: string) =>
   (await lena.api('GET /week', { query: { airports } })).days.find((each) => each.day === day).airports;
 
@@ -50,7 +58,10 @@ test('Saturday has wind, cloud and a landing direction', async () => {
   expect(request.url).toMatch(/locationforecast\/2\.0\/compact\?lat=\d+\.\d{1,4}&lon=\d+\.\d{1,4}$/);
 
   expect(await weekAt('FRA,MUC', SATURDAY)).toMatchObject([
-    { airport: 'FRA', weather: { sky: 'sunny', wind: { direction: 70, knots: 12 }, celsius: 18, runway: '07R' } },
+    {
+      airport: 'FRA',
+      weather: { sky: 'sunny', wind: { direction: 70, knots: 12 }, celsius: 18, runway: '07R' },
+    },
     { airport: 'MUC', weather: { runway: expect.stringMatching(/^08/) } },
   ]);
   expect(await weekAt('FRA', SUNDAY)).toMatchObject([{ weather: { sky: 'rain', runway: '25L' } }]);
@@ -94,7 +105,15 @@ test('what came on most Saturdays is what usually comes', async () => {
     ...['01', '08', '15'].map((day) => landed(day, '08:00', 'D-AIZZ', 'A320', 'DLH1')),
   ]);
   expect((await planOf(SATURDAY)).usual).toMatchObject([
-    { registration: null, typeIcao: 'A388', airlineIcao: 'UAE', from: 'DXB', time: '13:15', days: 3, ofDays: 3 },
+    {
+      registration: null,
+      typeIcao: 'A388',
+      airlineIcao: 'UAE',
+      from: 'DXB',
+      time: '13:15',
+      days: 3,
+      ofDays: 3,
+    },
     { registration: 'OE-LBO', livery: expect.any(String), time: null, days: 2 },
   ]);
   expect((await planOf(SUNDAY)).usual).toEqual([]);
@@ -110,5 +129,7 @@ test("my airports are my home, my rules' and a neighbour, and after sunset the w
   const { airports, days } = await reto.api('GET /week');
   expect(airports).toEqual(['ZRH', 'GVA', expect.stringMatching(/^(BSL|STR|MUC)$/)]);
   expect([days[0].day, days.length]).toEqual(['2027-05-19', 7]);
-  await expect(reto.api('GET /week', { query: { airports: 'QQQ' } })).rejects.toMatchObject({ code: 'not_found' });
+  await expect(reto.api('GET /week', { query: { airports: 'QQQ' } })).rejects.toMatchObject({
+    code: 'not_found',
+  });
 });

@@ -40,7 +40,9 @@ async function daysAt(scope: Scope, airport: string, noons: Date[]) {
     const usualLiveries = usual.filter(({ livery }) => livery).length;
     return {
       airport,
-      weather: daylight && spellBetween(airfield, Math.max(+scope.now, Date.parse(daylight.from)), Date.parse(daylight.to)),
+      weather:
+        daylight &&
+        spellBetween(airfield, Math.max(+scope.now, Date.parse(daylight.from)), Date.parse(daylight.to)),
       usualLiveries,
       usualRare: usual.length - usualLiveries,
     };
@@ -61,6 +63,9 @@ export async function planWeek(scope: Scope, wanted?: string[]): Promise<Week> {
   return {
     airports,
     simulated: settings.DEMO,
-    days: noons.map((noon, index) => ({ day: berlinDayOf(noon), airports: columns.flatMap((column) => column[index] ?? []) })),
+    days: noons.map((noon, index) => ({
+      day: berlinDayOf(noon),
+      airports: columns.flatMap((column) => column[index] ?? []),
+    })),
   };
 }

@@ -1,3 +1,5 @@
+import { uploadPost } from '../apps/server/src/testing/posts.ts';
+import { onlyPost } from './support/composer.ts';
 import { button } from './support/locators.ts';
 import { expect, test } from './support/test.ts';
 
@@ -35,4 +37,20 @@ test('a moderator previews a list with a bad row, then imports it', async ({ mem
   expect((await api('GET /liveries', { query: { q: 'daxkm' } })).items).toMatchObject([
     { name: 'Alpenglühen' },
   ]);
+});
+
+test('one tap under a post confirms a livery of the list', async ({ member }) => {
+  const anna = await member();
+  const id = await uploadPost(anna, { registration: 'SX-DVQ' });
+  await onlyPost(anna);
+  await anna.page.goto('/liveries?q=SX-DVQ');
+  await expect(anna.page.getByText('Ungeprüft', { exact: true })).toBeVisible();
+  await anna.page.goto(`/post/${id}`);
+  const saved = anna.page.waitForResponse(
+    (response) => response.request().method() === 'PUT' && response.url().endsWith('/livery-check'),
+  );
+  await anna.page.getByRole('button', { name: 'Ja', exact: true }).click();
+  await saved;
+  await anna.page.goto('/liveries?q=SX-DVQ');
+  await expect(anna.page.getByText('Gesehen', { exact: true })).toBeVisible();
 });

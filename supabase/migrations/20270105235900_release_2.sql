@@ -188,6 +188,19 @@ ALTER TABLE "public"."legs"
 
 REVOKE ALL ON TABLE "public"."legs" FROM "anon", "service_role";
 
+CREATE TABLE "public"."livery_checks" (
+  "post_id"   uuid    NOT NULL,
+  "livery_id" uuid    NOT NULL,
+  "confirms"  boolean NOT NULL,
+  "member_id" uuid    NOT NULL DEFAULT auth.uid(),
+  CONSTRAINT "livery_checks_pkey" PRIMARY KEY (post_id, member_id)
+);
+
+ALTER TABLE "public"."livery_checks"
+  ENABLE ROW LEVEL SECURITY;
+
+REVOKE ALL ON TABLE "public"."livery_checks" FROM "anon", "service_role";
+
 CREATE TABLE "public"."scored_forecasts" (
   "expected_at"  timestamp with time zone NOT NULL,
   "registration" text                     NOT NULL,
@@ -264,6 +277,11 @@ ALTER TABLE "public"."liveries"
 
 ALTER TABLE "public"."liveries"
   ADD COLUMN "listed_on" text;
+
+ALTER TABLE "public"."liveries"
+  ADD COLUMN "worn_from" date GENERATED ALWAYS AS
+    (COALESCE(starts_on, (LEAST(ends_on, ((created_at AT TIME ZONE 'UTC'::text))::date, make_date(("left"(listed_on, 4))::integer, (substr(listed_on, 6, 2))::integer, 1)) - 365)))
+    STORED NOT NULL;
 
 ALTER TABLE "public"."moderation_cases"
   ADD COLUMN "fingerprint" text;
@@ -786,6 +804,25 @@ begin
   );
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.latest_livery_check (
+  checked_id uuid
+)
+  RETURNS TABLE (
+    confirms boolean,
+    day      date
+  )
+  LANGUAGE sql
+  STABLE
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+  select avg(confirms::integer) > 0.5, taken_at::date
+  from public.livery_checks join public.posts on posts.id = post_id
+    join public.liveries on liveries.id = livery_id and liveries.registration_key = posts.registration_key
+  where livery_id = checked_id and listed and daterange(worn_from, ends_on, '[]') @> taken_at::date
+  group by posts.id order by taken_at desc limit 1
+$function$;
+
 CREATE OR REPLACE FUNCTION private.limit_storage()
   RETURNS TRIGGER
   LANGUAGE plpgsql
@@ -840,6 +877,17 @@ begin
   return changes > 0;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.livery_of_post (
+  post_id uuid
+)
+  RETURNS uuid
+  LANGUAGE sql
+  STABLE
+  SET search_path TO ''
+  AS $function$
+  select (private.livery_on(registration_key, taken_at::date)).id from public.posts where id = post_id and listed
+$function$;
+
 CREATE OR REPLACE FUNCTION private.livery_on (
   aircraft_key text,
   day          date
@@ -852,7 +900,7 @@ CREATE OR REPLACE FUNCTION private.livery_on (
   AS $function$
   select * from public.liveries l
   where l.registration_key = aircraft_key and l.state = 'verified'
-    and (l.starts_on is null or l.starts_on <= day) and (l.ends_on is null or l.ends_on >= day)
+    and l.worn_from <= day and (l.ends_on is null or l.ends_on >= day)
   order by l.starts_on desc nulls last, l.ends_on nulls last
   limit 1
 $function$;
@@ -1608,6 +1656,17 @@ begin
   );
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.withdraw_livery_question()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  perform private.withdraw_notice('livery-question:' || old.post_id || ':' || old.member_id);
+  return null;
+end $function$;
+
 CREATE OR REPLACE PROCEDURE private.purge_member (
   IN member_id uuid,
   IN steps text[]
@@ -1657,6 +1716,12 @@ ALTER TABLE "public"."liveries"
 
 ALTER TABLE "public"."liveries"
   ADD CONSTRAINT "liveries_registration_check" CHECK ((registration ~ '^[A-Z0-9.+-]{2,12}$'::text));
+
+ALTER TABLE "public"."livery_checks"
+  ADD CONSTRAINT "livery_checks_livery_id_fkey" FOREIGN KEY (livery_id) REFERENCES public.liveries(id) ON DELETE CASCADE;
+
+ALTER TABLE "public"."livery_checks"
+  ADD CONSTRAINT "livery_checks_post_id_fkey" FOREIGN KEY (post_id) REFERENCES public.posts(id) ON DELETE CASCADE;
 
 ALTER TABLE "public"."log_entries"
   ADD CONSTRAINT "log_entries_airport_check" CHECK ((airport ~ '^[A-Z]{3,4}$'::text));
@@ -1717,6 +1782,8 @@ CREATE INDEX airports_code_idx ON public.airports USING btree (code)
 CREATE INDEX attachments_arriving ON public.attachments USING btree (folder)
   WHERE ((status = 'uploading'::text) AND (upload_session IS NOT NULL));
 
+CREATE INDEX livery_checks_livery_id_idx ON public.livery_checks USING btree (livery_id);
+
 CREATE TRIGGER sign_out_device
   AFTER DELETE ON auth.sessions
   FOR EACH ROW
@@ -1744,6 +1811,18 @@ CREATE TRIGGER follow_liveries
   AFTER INSERT OR DELETE OR UPDATE ON public.liveries
   FOR EACH STATEMENT
   EXECUTE FUNCTION private.follow_liveries();
+
+CREATE TRIGGER refuse_inactive_writers
+  BEFORE INSERT OR DELETE OR UPDATE ON public.livery_checks
+  FOR EACH STATEMENT
+  WHEN ((CURRENT_USER = 'authenticated'::name))
+  EXECUTE FUNCTION private.refuse_inactive_writers();
+
+CREATE TRIGGER withdraw_question
+  AFTER DELETE ON public.livery_checks
+  FOR EACH ROW
+  WHEN ((NOT old.confirms))
+  EXECUTE FUNCTION private.withdraw_livery_question();
 
 CREATE TRIGGER forget_place
   AFTER DELETE ON public.post_locations
@@ -1874,6 +1953,30 @@ REVOKE ALL ON TABLE "public"."legs" FROM "authenticated";
 
 GRANT SELECT ON TABLE "public"."legs" TO "authenticated";
 
+REVOKE ALL ("extent") ON TABLE "public"."liveries" FROM "authenticated";
+
+GRANT INSERT ("extent"), UPDATE ("extent") ON TABLE "public"."liveries" TO "authenticated";
+
+REVOKE ALL ("listed_on") ON TABLE "public"."liveries" FROM "authenticated";
+
+GRANT UPDATE ("listed_on") ON TABLE "public"."liveries" TO "authenticated";
+
+REVOKE ALL ON TABLE "public"."livery_checks" FROM "authenticated";
+
+REVOKE ALL ("confirms") ON TABLE "public"."livery_checks" FROM "authenticated";
+
+GRANT INSERT ("confirms") ON TABLE "public"."livery_checks" TO "authenticated";
+
+REVOKE ALL ("livery_id") ON TABLE "public"."livery_checks" FROM "authenticated";
+
+GRANT INSERT ("livery_id") ON TABLE "public"."livery_checks" TO "authenticated";
+
+REVOKE ALL ("post_id") ON TABLE "public"."livery_checks" FROM "authenticated";
+
+GRANT INSERT ("post_id") ON TABLE "public"."livery_checks" TO "authenticated";
+
+GRANT DELETE, SELECT ON TABLE "public"."livery_checks" TO "authenticated";
+
 REVOKE ALL ON TABLE "public"."scored_forecasts" FROM "authenticated";
 
 GRANT SELECT ON TABLE "public"."scored_forecasts" TO "authenticated";
@@ -1937,6 +2040,26 @@ CREATE INDEX legs_first_at_idx ON public.legs USING btree (first_at);
 CREATE INDEX legs_from_airport_take_off_idx ON public.legs USING btree (from_airport, take_off);
 
 CREATE INDEX legs_to_airport_landing_idx ON public.legs USING btree (to_airport, landing);
+
+ALTER TABLE "public"."livery_checks"
+  ADD CONSTRAINT "livery_checks_member_id_fkey" FOREIGN KEY (member_id) REFERENCES public.profiles(id) ON DELETE CASCADE;
+
+CREATE INDEX livery_checks_member_id_idx ON public.livery_checks USING btree (member_id);
+
+CREATE POLICY "add" ON "public"."livery_checks"
+  FOR INSERT
+  TO "authenticated"
+  WITH CHECK (((member_id = ( SELECT auth.uid() AS uid)) AND (livery_id = private.livery_of_post(post_id))));
+
+CREATE POLICY "read" ON "public"."livery_checks"
+  FOR SELECT
+  TO "authenticated"
+  USING (((member_id = ( SELECT auth.uid() AS uid)) OR ( SELECT private.is_moderator() AS is_moderator)));
+
+CREATE POLICY "remove" ON "public"."livery_checks"
+  FOR DELETE
+  TO "authenticated"
+  USING (((member_id = ( SELECT auth.uid() AS uid)) OR ( SELECT private.is_moderator() AS is_moderator)));
 
 ALTER TABLE "public"."sightings"
   ADD COLUMN "prefix_keys" text[] GENERATED ALWAYS AS (private.prefix_keys(registration)) STORED;
@@ -2062,7 +2185,7 @@ CREATE INDEX alert_rules_match_key_idx ON public.alert_rules USING btree (match_
 
 CREATE INDEX legs_registration_key_landing_idx ON public.legs USING btree (registration_key, landing);
 
-delete from private.data_catalogue where table_name not in ('private.alert_deliveries', 'private.backups', 'private.data_catalogue', 'private.erasures', 'private.expo_calls', 'private.held_alerts', 'private.job_requests', 'private.made_changes', 'private.push_devices', 'private.rate_counters', 'private.reportables', 'private.schedules', 'private.shipped_rows', 'private.told_flights', 'public.aircraft', 'public.aircraft_types', 'public.airlines', 'public.airport_outlooks', 'public.airport_weather', 'public.airports', 'public.alert_rules', 'public.attachments', 'public.blocks', 'public.check_ins', 'public.comments', 'public.conversation_members', 'public.conversations', 'public.crashes', 'public.data_exports', 'public.default_storage_quota', 'public.entitlements', 'public.events', 'public.flight_source_health', 'public.forum_categories', 'public.friendships', 'public.highlights', 'public.house_ads', 'public.legs', 'public.live_locations', 'public.liveries', 'public.log_cells', 'public.log_entries', 'public.log_imports', 'public.log_totals', 'public.logged_aircraft', 'public.lounge_items', 'public.lounge_shows', 'public.messages', 'public.moderation_cases', 'public.notification_settings', 'public.notifications', 'public.onboarding_marks', 'public.place_imports', 'public.place_prices', 'public.places', 'public.poll_votes', 'public.polls', 'public.post_likes', 'public.post_locations', 'public.posts', 'public.profiles', 'public.replies', 'public.reports', 'public.routes', 'public.rsvps', 'public.runway_habits', 'public.runways', 'public.scan_state', 'public.scored_forecasts', 'public.sightings', 'public.spot_ratings', 'public.spots', 'public.spotter_questions', 'public.staff_actions', 'public.storage_quotas', 'public.stream_reminders', 'public.streams', 'public.thread_upvotes', 'public.threads', 'public.trip_movements', 'public.trips');
+delete from private.data_catalogue where table_name not in ('private.alert_deliveries', 'private.backups', 'private.data_catalogue', 'private.erasures', 'private.expo_calls', 'private.held_alerts', 'private.job_requests', 'private.made_changes', 'private.push_devices', 'private.rate_counters', 'private.reportables', 'private.schedules', 'private.shipped_rows', 'private.told_flights', 'public.aircraft', 'public.aircraft_types', 'public.airlines', 'public.airport_outlooks', 'public.airport_weather', 'public.airports', 'public.alert_rules', 'public.attachments', 'public.blocks', 'public.check_ins', 'public.comments', 'public.conversation_members', 'public.conversations', 'public.crashes', 'public.data_exports', 'public.default_storage_quota', 'public.entitlements', 'public.events', 'public.flight_source_health', 'public.forum_categories', 'public.friendships', 'public.highlights', 'public.house_ads', 'public.legs', 'public.live_locations', 'public.liveries', 'public.livery_checks', 'public.log_cells', 'public.log_entries', 'public.log_imports', 'public.log_totals', 'public.logged_aircraft', 'public.lounge_items', 'public.lounge_shows', 'public.messages', 'public.moderation_cases', 'public.notification_settings', 'public.notifications', 'public.onboarding_marks', 'public.place_imports', 'public.place_prices', 'public.places', 'public.poll_votes', 'public.polls', 'public.post_likes', 'public.post_locations', 'public.posts', 'public.profiles', 'public.replies', 'public.reports', 'public.routes', 'public.rsvps', 'public.runway_habits', 'public.runways', 'public.scan_state', 'public.scored_forecasts', 'public.sightings', 'public.spot_ratings', 'public.spots', 'public.spotter_questions', 'public.staff_actions', 'public.storage_quotas', 'public.stream_reminders', 'public.streams', 'public.thread_upvotes', 'public.threads', 'public.trip_movements', 'public.trips');
 
 insert into private.data_catalogue (table_name, member_rows) values
   ('private.alert_deliveries', 'user_id = $1'),
@@ -2105,6 +2228,7 @@ insert into private.data_catalogue (table_name, member_rows) values
   ('public.legs', null),
   ('public.live_locations', 'user_id = $1'),
   ('public.liveries', 'proposed_by = $1'),
+  ('public.livery_checks', 'member_id = $1'),
   ('public.log_cells', 'member_id = $1'),
   ('public.log_entries', 'member_id = $1'),
   ('public.log_imports', 'member_id = $1'),

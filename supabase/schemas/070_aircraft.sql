@@ -131,7 +131,7 @@ create table public.liveries (
   kind public.livery_kind not null default 'other',
   -- A whole scheme or only stickers. Null where that is not known.
   extent text check (extent in ('full', 'sticker')),
-  -- For a shipped livery: the day or month of the public list that named it, which is no sighting.
+  -- For a shipped livery that no moderator has checked: the day or month of the public list that named it, which is no sighting.
   listed_on text check (listed_on ~ '^\d{4}-\d\d(-\d\d)?$'),
   airline text check (airline ~ '^[A-Z]{3}$'),
   type text check (type ~ '^[A-Z0-9]{2,4}$'),
@@ -147,6 +147,10 @@ create table public.liveries (
     private.search_words(name || ' ' || coalesce(airline, '') || ' ' || coalesce(type, ''))
   ) stored,
   created_at timestamptz not null default private.now(),
+  -- With no first day, it counts from a year before it was first listed, and not for every sighting that ever was.
+  worn_from date not null generated always as (coalesce(starts_on, least(
+    ends_on, (created_at at time zone 'UTC')::date, make_date(left(listed_on, 4)::integer, substr(listed_on, 6, 2)::integer, 1)
+  ) - 365)) stored,
   -- Once verified, a livery belongs to the community and outlives its proposer's account.
   check (state = 'proposed' or (proposed_by is null and ends_livery_id is null and evidence = '')),
   check (ends_livery_id is null or ends_on is not null)
@@ -159,8 +163,8 @@ create index on public.liveries (ends_livery_id) where ends_livery_id is not nul
 call private.declare_member_data('public.liveries', 'proposed_by = $1');
 
 grant select, delete,
-  insert (id, registration, name, kind, airline, type, starts_on, ends_on, state, ends_livery_id, evidence, proposed_by),
-  update (registration, name, kind, airline, type, starts_on, ends_on, state, evidence, proposed_by)
+  insert (id, registration, name, kind, extent, airline, type, starts_on, ends_on, state, ends_livery_id, evidence, proposed_by),
+  update (registration, name, kind, extent, listed_on, airline, type, starts_on, ends_on, state, evidence, proposed_by)
   on public.liveries to authenticated;
 create policy read on public.liveries for select to authenticated
   using (state = 'verified' or proposed_by = (select auth.uid()) or (select private.is_moderator()));
@@ -176,7 +180,7 @@ create function private.livery_on(aircraft_key text, day date) returns setof pub
 language sql stable parallel safe set search_path = '' as $$
   select * from public.liveries l
   where l.registration_key = aircraft_key and l.state = 'verified'
-    and (l.starts_on is null or l.starts_on <= day) and (l.ends_on is null or l.ends_on >= day)
+    and l.worn_from <= day and (l.ends_on is null or l.ends_on >= day)
   order by l.starts_on desc nulls last, l.ends_on nulls last
   limit 1
 $$;

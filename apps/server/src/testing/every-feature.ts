@@ -60,8 +60,9 @@ const alerts: Use = async ({ server, member }) => {
 const posts: Use = async ({ server, member, friend, write, secret }) => {
   const location = { lat: secret(48.765431), lng: 9.1, source: 'exif' as const, shared: false };
   await uploadPost(member, { caption: write('caption'), registration: 'D-ABYT', location });
-  const postId = await uploadPost(friend);
+  const postId = await uploadPost(friend, { registration: 'SX-DVQ' });
   await server.runJobs();
+  await member.api('PUT /posts/:id/livery-check', { params: { id: postId }, body: { confirms: true } });
   await member.api('PUT /posts/:id/like', { params: { id: postId } });
   await member.api('PUT /comments/:id', { params: fresh(), body: { postId, body: write('comment') } });
   return async () =>

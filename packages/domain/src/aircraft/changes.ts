@@ -2,6 +2,7 @@ import type { Changes } from '../api/change.ts';
 import type { liveryEndpoints } from './endpoints.ts';
 
 const proposals = { outdates: ['GET /livery-proposals'] } as const;
+const checks = { outdates: ['GET /posts/:id/livery-check', 'GET /liveries'] } as const;
 const list = {
   outdates: [
     'GET /liveries',
@@ -18,6 +19,8 @@ export const liveryChanges = {
   'PATCH /liveries/:id': list,
   'DELETE /liveries/:id': list,
   'POST /liveries/import': list,
+  'PUT /posts/:id/livery-check': checks,
+  'DELETE /posts/:id/livery-check': checks,
   'PUT /livery-proposals/:id': proposals,
   'DELETE /livery-proposals/:id': proposals,
   'POST /livery-proposals/:id/decision': list,

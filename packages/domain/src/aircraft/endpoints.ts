@@ -11,7 +11,7 @@ import {
   queryNumber,
 } from '../api/schemas.ts';
 import {
-  livery,
+  listedLivery,
   liveryInput,
   liveryKind,
   MAX_LIVERY_IMPORT_ROWS,
@@ -96,15 +96,15 @@ export const aircraftEndpoints = {
 
 export const liveryEndpoints = {
   'GET /liveries': {
-    summary: 'The verified special liveries, by registration',
+    summary: 'The special liveries and how far each is checked, by registration',
     access: 'member',
     query: pageQuery.extend({
       q: words,
       kind: liveryKind.optional(),
-      show: z.enum(['current', 'ended', 'all']).default('current'),
+      show: z.enum(['current', 'ended', 'questioned', 'all']).default('current'),
       registration: registration.optional(),
     }),
-    response: pageOf(livery).extend({ total: z.number() }),
+    response: pageOf(listedLivery).extend({ total: z.number() }),
   },
   'PUT /liveries/:id': {
     summary: 'Add or correct a livery',
@@ -131,6 +131,20 @@ export const liveryEndpoints = {
     response: z.object({ outcomes: z.array(z.enum(['added', 'repainted', 'changed', 'unchanged'])) }),
     maxBodyBytes: 2 * 1024 * 1024,
   },
+  'GET /posts/:id/livery-check': {
+    summary: "The listed livery that a post's aircraft wore then, and whether the caller has confirmed it",
+    access: 'member',
+    params: byId,
+    response: z.object({ livery: z.string().nullable(), confirms: z.boolean().nullable() }),
+  },
+  'PUT /posts/:id/livery-check': {
+    summary: 'Say whether the post shows that livery',
+    access: 'member',
+    params: byId,
+    body: z.object({ confirms: z.boolean() }),
+    limit: { count: 120, seconds: 3600 },
+  },
+  'DELETE /posts/:id/livery-check': { summary: 'Take that back', access: 'member', params: byId },
   'GET /livery-proposals': {
     summary: 'Own open proposals; for moderators, all',
     access: 'member',

@@ -17,11 +17,15 @@ export const MAX_LIVERY_IMPORT_ROWS = 5000;
 
 export const liveryKind = z.enum(LIVERY_KINDS);
 
+/** A whole scheme, or only stickers. */
+export const liveryExtent = z.enum(['full', 'sticker']);
+
 export const liveryInput = z
   .object({
     registration,
     name: requiredText(MAX_LIVERY_NAME),
     kind: liveryKind.default('other'),
+    extent: liveryExtent.nullable().optional(),
     airline: airlineCode.nullable().default(null),
     type: typeCode.nullable().default(null),
     startsOn: day.nullable().default(null),
@@ -50,10 +54,18 @@ export const livery = z.object({
   registration: z.string(),
   name: z.string(),
   kind: liveryKind,
+  extent: liveryExtent.nullable(),
   airline: z.string().nullable(),
   type: z.string().nullable(),
   startsOn: day.nullable(),
   endsOn: day.nullable(),
+});
+
+export const listedLivery = livery.extend({
+  /** Shipped rows are model-compiled and `unchecked`, until a moderator saves one or a member's photo speaks to it. */
+  standing: z.enum(['unchecked', 'moderated', 'seen', 'questioned']),
+  /** The day of that photo, or the day or month of the public list that named it. */
+  standingOn: z.string().nullable(),
 });
 
 export const proposal = livery.extend({
@@ -65,6 +77,7 @@ export const proposal = livery.extend({
 });
 
 export type Livery = z.infer<typeof livery>;
+export type ListedLivery = z.infer<typeof listedLivery>;
 export type LiveryInput = z.infer<typeof liveryInput>;
 export type LiveryKind = z.infer<typeof liveryKind>;
 export type Proposal = z.infer<typeof proposal>;

@@ -25,7 +25,7 @@ const PEOPLE: HubLink[] = [
 // prettier-ignore
 const AIRCRAFT: HubLink[] = [
   { href: '/collection', icon: Images, de: ['Flugzeuge', 'Die Sammlung der Community'], en: ['Aircraft', "The community's collection"] },
-  { href: '/liveries', icon: Sparkles, de: ['Sonderlackierungen', 'Die geprüfte Liste'], en: ['Special liveries', 'The verified list'] },
+  { href: '/liveries', icon: Sparkles, de: ['Sonderlackierungen', 'Die Liste für deine Alarme'], en: ['Special liveries', 'The list behind your alerts'] },
   { href: '/logbook', icon: NotebookPen, de: ['Logbuch', 'Deine Sichtungen, Import und Export'], en: ['Logbook', 'Your sightings, import and export'] },
   { href: '/trips', icon: Luggage, de: ['Community-Flüge', 'Wer wann wohin fliegt'], en: ['Community flights', 'Who flies where, and when'] },
 ];

@@ -22,6 +22,7 @@ import { space } from '@/ui/theme/tokens';
 import { CommentField } from './comment-field';
 import { CommentRow, UnsentCommentRow } from './comment-row';
 import { useUnsentComments, type UnsentComment } from './comments';
+import { LiveryCheck } from './livery-check';
 import { PostCard, PostSkeleton } from './post-card';
 import { PostFacts } from './post-facts';
 import { sharePost } from './post-menu';
@@ -68,7 +69,16 @@ function PostPage({ post, detail, refetch }: { post: Post; detail?: PostDetail; 
       )}
       <PostCard
         post={post}
-        opened={{ facts: (page) => detail && <PostFacts post={detail} page={page} />, onComment: focusField }}
+        opened={{
+          facts: (page) =>
+            detail && (
+              <>
+                <PostFacts post={detail} page={page} />
+                {detail.registration && <LiveryCheck postId={post.id} />}
+              </>
+            ),
+          onComment: focusField,
+        }}
       />
       <View style={styles.gutter}>
         <Section title={t('comments')} />

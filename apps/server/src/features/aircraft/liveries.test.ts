@@ -111,3 +111,33 @@ test('the export reads back with no change', async () => {
   expect(problems).toEqual([]);
   expect(new Set(outcomes)).toEqual(new Set(['unchanged']));
 });
+
+test('a proposal of an earlier livery joins the history, and one of the present livery changes nothing', async () => {
+  await decide(await propose({ registration: 'D-AXRU', name: 'Heute', startsOn: '2026-03-01' }));
+  await decide(await propose({ registration: 'D-AXRU', name: 'Damals', startsOn: '2019-01-01' }));
+  const duplicate = await propose({ registration: 'D-AXRU', name: 'heute' });
+  expect(
+    (await moderator.api('GET /livery-proposals')).items.find(({ id }) => id === duplicate.id).replaces,
+  ).toBeNull();
+  await decide(duplicate);
+  expect(await history('D-AXRU')).toEqual(['Damals 2019-01-01 2026-02-28', 'Heute 2026-03-01 null']);
+
+  await decide(await propose({ registration: 'SX-DVQ', name: 'Akropolis', startsOn: '2010-01-01' }));
+  expect((await list({ registration: 'SX-DVQ' })).items).toMatchObject([{ name: 'Star Alliance' }]);
+});
+
+test('an undated livery is credited to recent sightings only', async () => {
+  const veteran = await server.member();
+  const log = (day) =>
+    veteran.api('POST /logbook/entries', {
+      body: { entries: [{ id: randomUUID(), registration: 'EI-DVM', day }] },
+    });
+  await log('2008-06-01');
+  expect(await veteran.api('GET /collection/summary')).toMatchObject({ liveriesSeen: 0 });
+  await log('2026-06-01');
+  expect((await veteran.api('GET /logbook/entries')).items.map(({ livery }) => livery)).toEqual([
+    '1960s retro',
+    null,
+  ]);
+  expect(await veteran.api('GET /collection/summary')).toMatchObject({ liveriesSeen: 1 });
+});

@@ -1,8 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { identifyType } from '@spotter/domain/aircraft/aircraft-types';
 import type { liveryEndpoints } from '@spotter/domain/aircraft/endpoints';
-import type { LiveryInput } from '@spotter/domain/aircraft/livery';
-import { importedChange, type LiveryChange } from '@spotter/domain/aircraft/livery-changes';
+import {
+  liveryInput,
+  type ListedLivery,
+  type Livery,
+  type LiveryInput,
+} from '@spotter/domain/aircraft/livery';
+import { importedChange, type History, type LiveryChange } from '@spotter/domain/aircraft/livery-changes';
 import { registrationKey } from '@spotter/domain/aircraft/registration';
 import type { InputOf } from '@spotter/domain/api/endpoint';
 import { sql } from 'kysely';
@@ -15,6 +20,7 @@ export const LIVERY_COLUMNS = [
   'liveries.registration',
   'liveries.name',
   'liveries.kind',
+  sql<Livery['extent']>`liveries.extent`.as('extent'),
   'liveries.airline',
   'liveries.type',
   'liveries.startsOn',
@@ -23,14 +29,21 @@ export const LIVERY_COLUMNS = [
 
 export const verifiedLiveries = (db: Db) => db.selectFrom('liveries').where('state', '=', 'verified');
 
+const CHECK = sql<{ confirms: boolean; day: string }>`private.latest_livery_check(liveries.id)`;
+const STANDING = sql<ListedLivery['standing']>`case
+  when checked.confirms then 'seen' when not checked.confirms then 'questioned'
+  when listed_on is null then 'moderated' else 'unchecked'
+end`;
+
 type ListQuery = InputOf<(typeof liveryEndpoints)['GET /liveries']>['query'];
 
 export async function listLiveries(db: Db, { q, kind, show, registration, ...page }: ListQuery) {
   const { icao, family } = identifyType(q);
   const hasEnded = sql<boolean>`coalesce(ends_on < (private.now() at time zone 'Europe/Berlin')::date, false)`;
-  let matching = verifiedLiveries(db);
+  let matching = verifiedLiveries(db).leftJoinLateral(CHECK.as('checked'), (join) => join.onTrue());
   if (kind) matching = matching.where('kind', '=', kind);
   if (registration) matching = matching.where('registrationKey', '=', registrationKey(registration));
+  if (show === 'questioned') matching = matching.where('checked.confirms', '=', false);
   if (show !== 'all') matching = matching.where(hasEnded, '=', show === 'ended');
   if (q) {
     matching = matching.where(sql<boolean>`(
@@ -47,24 +60,40 @@ export async function listLiveries(db: Db, { q, kind, show, registration, ...pag
     .select((eb) => eb.fn.countAll<number>().as('total'))
     .executeTakeFirstOrThrow();
   const order = ['liveries.registration', 'liveries.id'] as const;
-  return { ...(await paginate(matching.select(LIVERY_COLUMNS), page, [...order], 'asc')), total };
+  const listed = matching
+    .select(LIVERY_COLUMNS)
+    .select([
+      STANDING.as('standing'),
+      sql<string | null>`coalesce(checked.day::text, listed_on)`.as('standingOn'),
+    ]);
+  return { ...(await paginate(listed, page, [...order], 'asc')), total };
 }
 
-/** Holds back other changes to the list until the transaction ends, so that what is read stays true. */
-export async function historiesOf(db: Db, registrations: string[]) {
-  await sql`select pg_advisory_xact_lock(hashtext('liveries'))`.execute(db);
+export async function historiesOf(db: Db, registrations: string[]): Promise<Map<string, History>> {
   const rows = await verifiedLiveries(db)
-    .select(LIVERY_COLUMNS)
+    .select([...LIVERY_COLUMNS, 'wornFrom'])
     .where(sql<boolean>`registration_key = any(${registrations.map(registrationKey)})`)
     .execute();
   return Map.groupBy(rows, ({ registration }) => registrationKey(registration));
 }
 
+/** Holds back other changes to the list until the transaction ends, so that what is read stays true. */
+export const lockList = (db: Db) => sql`select pg_advisory_xact_lock(hashtext('liveries'))`.execute(db);
+
+/** What a moderator saves counts as checked, and settles the questions about it. Says whether the livery exists. */
+export async function correctLivery(db: Db, id: string, fields: Partial<LiveryInput>) {
+  await db.deleteFrom('liveryChecks').where('liveryId', '=', id).where('confirms', '=', false).execute();
+  const { numUpdatedRows } = await db
+    .updateTable('liveries')
+    .set({ ...fields, listedOn: null })
+    .where('id', '=', id)
+    .where('state', '=', 'verified')
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+}
+
 export async function applyChange(db: Db, { update, add }: LiveryChange, newId: string) {
-  if (update) {
-    const { id, ...fields } = update;
-    await db.updateTable('liveries').set(fields).where('id', '=', id).execute();
-  }
+  if (update) await correctLivery(db, update.id, liveryInput.parse(update));
   if (add)
     await db
       .insertInto('liveries')
@@ -78,6 +107,7 @@ export async function importLiveries(
   rows: LiveryInput[],
   { preview, today }: { preview: boolean; today: string },
 ) {
+  await lockList(db);
   const histories = await historiesOf(
     db,
     rows.map(({ registration }) => registration),
@@ -85,11 +115,11 @@ export async function importLiveries(
   const outcomes: LiveryChange['outcome'][] = [];
   for (const row of rows) {
     const key = registrationKey(row.registration);
-    const history = histories.get(key) ?? [];
+    const history: History = histories.get(key) ?? [];
     const change = importedChange(history, row, today);
     const id = randomUUID();
     const kept = history.map((livery) => (livery.id === change.update?.id ? change.update : livery));
-    histories.set(key, change.add ? [...kept, { ...change.add, id }] : kept);
+    histories.set(key, change.add ? [...kept, { extent: null, ...change.add, id }] : kept);
     if (!preview) await applyChange(db, change, id);
     outcomes.push(change.outcome);
   }

@@ -3,31 +3,43 @@ import { repaint } from '@spotter/domain/aircraft/livery-changes';
 import { registrationKey } from '@spotter/domain/aircraft/registration';
 import { ApiError } from '@spotter/domain/api/errors';
 import { berlinDayOf } from '@spotter/domain/time/berlin';
-import { sql } from 'kysely';
 import { paginate } from '../../core/database/paging.ts';
 import type { Scope } from '../../core/http/implement.ts';
 import { tellStaff } from '../moderation/index.ts';
 import { notify } from '../notifications/index.ts';
-import { applyChange, historiesOf, LIVERY_COLUMNS, verifiedLiveries } from './liveries.ts';
+import {
+  applyChange,
+  correctLivery,
+  historiesOf,
+  LIVERY_COLUMNS,
+  lockList,
+  verifiedLiveries,
+} from './liveries.ts';
 
-const replaces = sql<string | null>`(
-  select name from liveries worn
-  where worn.registration_key = liveries.registration_key and worn.state = 'verified' and worn.ends_on is null
-    and liveries.ends_on is null
-)`;
-
-export const listProposals = ({ db }: Scope, page: { cursor?: string; limit: number }) =>
-  paginate(
-    db
-      .selectFrom('liveries')
-      .leftJoin('profiles', 'profiles.id', 'liveries.proposedBy')
-      .select([...LIVERY_COLUMNS, 'endsLiveryId', 'evidence', 'liveries.createdAt'])
-      .select(['profiles.displayName as proposer', replaces.as('replaces')])
-      .where('state', '=', 'proposed'),
-    page,
-    ['liveries.createdAt', 'liveries.id'],
-    'asc',
+export async function listProposals({ db, now }: Scope, page: { cursor?: string; limit: number }) {
+  const proposals = db
+    .selectFrom('liveries')
+    .leftJoin('profiles', 'profiles.id', 'liveries.proposedBy')
+    .select([
+      ...LIVERY_COLUMNS,
+      'endsLiveryId',
+      'evidence',
+      'liveries.createdAt',
+      'profiles.displayName as proposer',
+    ])
+    .where('state', '=', 'proposed');
+  const { items, nextCursor } = await paginate(proposals, page, ['liveries.createdAt', 'liveries.id'], 'asc');
+  const histories = await historiesOf(
+    db,
+    items.map(({ registration }) => registration),
   );
+  const withReplaced = items.map((proposal) => {
+    const history = histories.get(registrationKey(proposal.registration)) ?? [];
+    const { outcome, update } = repaint(history, proposal, berlinDayOf(now));
+    return { ...proposal, replaces: (outcome === 'repainted' && update?.name) || null };
+  });
+  return { items: withReplaced, nextCursor };
+}
 
 export async function propose({ db, member }: Scope, id: string, { endsLiveryId, ...given }: ProposalInput) {
   // The moderator must see the livery that would end, whatever else the request says.
@@ -58,15 +70,11 @@ export async function propose({ db, member }: Scope, id: string, { endsLiveryId,
 }
 
 export async function saveLivery({ db, now }: Scope, id: string, livery: LiveryInput) {
+  await lockList(db);
+  if (await correctLivery(db, id, livery)) return;
   const history =
     (await historiesOf(db, [livery.registration])).get(registrationKey(livery.registration)) ?? [];
-  const { numUpdatedRows } = await db
-    .updateTable('liveries')
-    .set(livery)
-    .where('id', '=', id)
-    .where('state', '=', 'verified')
-    .executeTakeFirstOrThrow();
-  if (!numUpdatedRows) await applyChange(db, repaint(history, livery, berlinDayOf(now)), id);
+  await applyChange(db, repaint(history, livery, berlinDayOf(now)), id);
 }
 
 export async function decide(scope: Scope, proposalId: string, verified: boolean) {

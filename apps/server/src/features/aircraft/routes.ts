@@ -5,6 +5,7 @@ import { editing, type Saving } from '../../core/http/editing.ts';
 import { implement } from '../../core/http/implement.ts';
 import { nearestAirport, searchAirports, selectAirports } from './airports.ts';
 import { importLiveries, listLiveries } from './liveries.ts';
+import { readCheck, removeCheck, saveCheck } from './livery-checks.ts';
 import { exportLiveries } from './livery-export.ts';
 import { decide, listProposals, propose, saveLivery } from './proposals.ts';
 import { describeAircraft, searchAircraft, searchAirlines, searchTypes } from './search.ts';
@@ -31,6 +32,9 @@ const liveryRoutes = implement(liveryEndpoints, {
   'POST /liveries/import': async ({ db, now, body: { rows, preview } }) => ({
     outcomes: await importLiveries(db, rows, { preview, today: berlinDayOf(now) }),
   }),
+  'GET /posts/:id/livery-check': (scope) => readCheck(scope, scope.params.id),
+  'PUT /posts/:id/livery-check': (scope) => saveCheck(scope, scope.params.id, scope.body.confirms),
+  'DELETE /posts/:id/livery-check': (scope) => removeCheck(scope, scope.params.id),
   'GET /livery-proposals': (scope) => listProposals(scope, scope.query),
   'PUT /livery-proposals/:id': (scope) => propose(scope, scope.params.id, scope.body),
   'DELETE /livery-proposals/:id': ({ db, member, params }) =>

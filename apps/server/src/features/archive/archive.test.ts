@@ -103,6 +103,11 @@ test('a location added by hand moves lines and posts alike, stays private, and l
 });
 
 test('the collection counts seen and photographed aircraft, and stays right when a post is deleted', async () => {
+  await server.db
+    .updateTable('liveries')
+    .set({ startsOn: '2018-10-01' })
+    .where('registration', '=', 'OE-LBO')
+    .execute();
   const member = await server.member();
   const a320 = { type: 'A320', airport: 'VIE' };
   await log(

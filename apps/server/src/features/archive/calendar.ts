@@ -12,7 +12,7 @@ export async function daysOf(scope: Scope, month: string) {
       sql<string | null>`(array_agg(photo_id) filter (where photo_id is not null))[1]`.as('photoId'),
       sql<boolean>`exists (
         select from unnest(array_agg(log_entries.registration_key)) as seen (key) join liveries on liveries.registration_key = seen.key
-        where state = 'verified' and daterange(starts_on, ends_on, '[]') @> day
+        where state = 'verified' and daterange(worn_from, ends_on, '[]') @> day
       )`.as('livery'),
     ])
     .where('seenAt', '>=', `${month}-01`)

@@ -14,12 +14,12 @@ const presentLiveries = (db: Db) =>
   db
     .selectFrom('liveries')
     .where('state', '=', 'verified')
-    .where(sql<boolean>`daterange(starts_on, ends_on, '[]') @> (select private.now())::date`);
+    .where(sql<boolean>`daterange(worn_from, ends_on, '[]') @> (select private.now())::date`);
 
 /** Seeing the aircraft before it was painted does not count. */
 const liverySeen = sql<boolean>`exists (
   select from logged_aircraft logged
-  where logged.registration_key = liveries.registration_key and last_day >= coalesce(starts_on, first_day)
+  where logged.registration_key = liveries.registration_key and last_day >= worn_from
 )`;
 
 export async function summaryOf(db: Db) {

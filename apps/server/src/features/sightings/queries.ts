@@ -21,7 +21,7 @@ const LIVERY = sql<{ name: string }>`
 const PHOTO = sql<{ postId: string; authorId: string; file: StoredAttachment }>`(
   select id as post_id, author_id, media -> 0 as file from public.posts
   where posts.registration_key = sightings.registration_key and listed and media -> 0 ->> 'kind' = 'image'
-    and taken_at >= coalesce(livery.starts_on, '-infinity')
+    and taken_at >= coalesce(livery.worn_from, '-infinity')
   order by published_at desc, posts.id desc limit 1
 )`;
 

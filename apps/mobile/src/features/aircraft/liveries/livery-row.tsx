@@ -1,4 +1,4 @@
-import type { Livery } from '@spotter/domain/aircraft/livery';
+import type { LiveryInput } from '@spotter/domain/aircraft/livery';
 import { dotted } from '@spotter/domain/text/dotted';
 import type { ComponentProps } from 'react';
 import { useFormat } from '@/platform/language/format';
@@ -8,10 +8,12 @@ import { aircraftLine } from '../names';
 import { useTexts } from './texts';
 
 interface LiveryRowProps extends Pick<ComponentProps<typeof Row>, 'href' | 'badge' | 'action'> {
-  livery: Omit<Livery, 'id'>;
+  livery: LiveryInput;
+  /** Says what the badge rests on. */
+  evidence?: string;
 }
 
-export function LiveryRow({ livery, ...row }: LiveryRowProps) {
+export function LiveryRow({ livery, evidence, ...row }: LiveryRowProps) {
   const t = useTexts();
   const format = useFormat();
   const { registration, name, type, airline, startsOn, endsOn } = livery;
@@ -26,7 +28,7 @@ export function LiveryRow({ livery, ...row }: LiveryRowProps) {
       mono
       picture={<AircraftThumbnail type={type} airline={airline} livery={name} />}
       title={registration}
-      subtitle={[dotted(name, ...period), aircraftLine(livery)].filter(Boolean).join('\n')}
+      subtitle={[dotted(name, ...period), aircraftLine(livery), evidence].filter(Boolean).join('\n')}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { LIVERY_KINDS, proposalInput, type Livery } from '@spotter/domain/aircraft/livery';
+import { LIVERY_KINDS, liveryExtent, proposalInput, type Livery } from '@spotter/domain/aircraft/livery';
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { newId } from '@/platform/data/new-id';
@@ -21,18 +21,24 @@ type Task =
 
 const BLANK = { registration: '', name: '', kind: 'other' } as const;
 
-function KindField<Values extends FieldValues>(bound: Bound<Values>) {
+type Choices = typeof LIVERY_KINDS | typeof liveryExtent.options;
+
+function ChoiceField<Values extends FieldValues>({
+  label,
+  choices,
+  ...bound
+}: Bound<Values> & { label: string; choices: Choices }) {
   const t = useTexts();
   const { field } = useController(bound);
   return (
-    <Labelled label={t('kind')}>
+    <Labelled label={label}>
       <ChipRow wrap>
-        {LIVERY_KINDS.map((kind) => (
+        {choices.map((choice) => (
           <Chip
-            key={kind}
-            label={t(kind)}
-            selected={kind === field.value}
-            onPress={() => field.onChange(kind)}
+            key={choice}
+            label={t(choice)}
+            selected={choice === field.value}
+            onPress={() => field.onChange(choice)}
           />
         ))}
       </ChipRow>
@@ -77,7 +83,8 @@ function LiverySheet({ action, livery, onClose }: Task & { onClose: () => void }
         <>
           <AircraftFields control={control} />
           <TextField control={control} name="name" label={t('name')} />
-          <KindField control={control} name="kind" />
+          <ChoiceField control={control} name="kind" label={t('kind')} choices={LIVERY_KINDS} />
+          <ChoiceField control={control} name="extent" label={t('extent')} choices={liveryExtent.options} />
           <OptionalDateField control={control} name="startsOn" label={t('startsOn')} />
           <OptionalDateField control={control} name="endsOn" label={t('endsOn')} />
         </>

@@ -3,9 +3,10 @@ import { CERTAINTY_WORDS, reasonText } from '@spotter/domain/sightings/reason-te
 import { StyleSheet } from 'react-native';
 import { useLanguage } from '@/platform/language/texts';
 import { Text } from '@/ui/text/text';
+import { useLayout } from '@/ui/theme/theme';
 import { space } from '@/ui/theme/tokens';
 
-/** Goes below a flight's row, where a reason has the whole width. Nothing for what is confirmed. */
+/** Goes below a flight's row, on the whole width. The flight's page has what is cut off. */
 export function DoubtLine({
   certainty = 'confirmed',
   reason,
@@ -14,9 +15,10 @@ export function DoubtLine({
   reason?: Reason | null;
 }) {
   const language = useLanguage();
+  const { largeText } = useLayout();
   if (certainty === 'confirmed') return null;
   return (
-    <Text variant="label" color="muted" testID="doubt" style={styles.line}>
+    <Text variant="label" color="muted" testID="doubt" numberOfLines={largeText ? 3 : 1} style={styles.line}>
       <Text strong color="accent">
         {CERTAINTY_WORDS[certainty][language]}
       </Text>

@@ -53,7 +53,7 @@ function Subtitle({ sighting, route }: SightingRowProps) {
       )}
       {!!newMark && !!lead && BOUND_DOT}
       {lead}
-      {!!(newMark || lead) && !!detail && '\n'}
+      {!!(newMark || lead) && !!detail && ' · '}
       {detail}
       {!!before && ' '}
       {!!before && (

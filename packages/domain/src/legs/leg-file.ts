@@ -28,6 +28,9 @@ const LONGEST_FLIGHT_MS = DAY_MS;
 
 const codeOf = (text: string) => given(text)?.toUpperCase() ?? null;
 
+/** A leg is worth keeping without its number. */
+const flightOf = (text: string) => normalizeFlightNumber(given(text))?.match(/^[A-Z0-9]{2,8}$/)?.[0] ?? null;
+
 function airportOf(text: string) {
   const code = codeOf(text);
   if (code && !/^[A-Z0-9]{3,4}$/.test(code)) throw new Error(`"${text}" is not an airport's code.`);
@@ -70,8 +73,8 @@ export async function readLegFile(bytes: Uint8Array, thisYear: number, options: 
       legs.push({
         registration,
         typeIcao: codeOf(values.type),
-        callsign: normalizeFlightNumber(given(values.callsign)),
-        flightNo: normalizeFlightNumber(given(values.flightNo)),
+        callsign: flightOf(values.callsign),
+        flightNo: flightOf(values.flightNo),
         from: airportOf(values.from),
         to: airportOf(values.to),
         ...timesOf(values, readInstant),

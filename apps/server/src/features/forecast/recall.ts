@@ -1,8 +1,9 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { networksOf } from '@spotter/domain/forecast/bases';
 import { flownReader } from '@spotter/domain/forecast/flown';
 import { LegMemory, MEMORY_DAYS } from '@spotter/domain/forecast/memory';
 import { daysAfter } from '@spotter/domain/time/days-after';
-import { paced, slicesOf } from '@spotter/domain/time/paced';
+import { slicesOf } from '@spotter/domain/time/paced';
 import { sql } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
 
@@ -38,9 +39,11 @@ async function legsOfDay(db: Db, now: Date, daysAgo: number) {
 export async function recallLegs(db: Db, now: Date) {
   const [memory, toFlown] = [new LegMemory(), flownReader()];
   async function file(legs: Row[]) {
-    for await (const slice of paced(slicesOf(legs, LEGS_PER_SLICE)))
+    for (const slice of slicesOf(legs, LEGS_PER_SLICE)) {
       for (const [registration, flight, type, from, to, takeOff, landing] of slice)
         memory.add(toFlown({ registration, flight, type, from, to, takeOff, landing }));
+      await nextTurn();
+    }
   }
   let legs = await legsOfDay(db, now, MEMORY_DAYS);
   for (let daysAgo = MEMORY_DAYS - 1; daysAgo >= 0; daysAgo--)

@@ -1,7 +1,7 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { forecast, type Forecast } from '@spotter/domain/forecast/forecast';
 import { FORECAST_REASONS, forecastRecords, type Standing } from '@spotter/domain/forecast/records';
 import { FORECAST_EVERY_MS, thresholdsFrom } from '@spotter/domain/forecast/threshold';
-import { paced } from '@spotter/domain/time/paced';
 import { HOUR_MS } from '@spotter/domain/time/units';
 import { subMinutes } from 'date-fns/subMinutes';
 import { sql } from 'kysely';
@@ -47,8 +47,11 @@ export async function foresee(db: Db, airports: string[], now: Date) {
   const outlook = { now: +now, blindMs: BLIND_MS, networks: await recallNetworks(db, memory) };
   const wanted = new Set(airports);
   const forecasts: Forecast[] = [];
-  for await (const found of paced(forecast(memory, outlook, (code) => wanted.has(code))))
+  // `paced` waits for timers, which over thousands of aircraft adds seconds.
+  for (const found of forecast(memory, outlook, (code) => wanted.has(code))) {
     forecasts.push(...found);
+    await nextTurn();
+  }
   await noteForecasts(db, forecasts, isTold, now);
   return { memory, forecasts, isTold };
 }

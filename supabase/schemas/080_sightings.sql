@@ -62,7 +62,6 @@ create table public.scan_state (
   only_row boolean primary key default true check (only_row),
   scanned_at timestamptz,
   highlights_chosen_at timestamptz,
-  routes_due_at timestamptz,
   -- The worker's sources as `{name, kind}`, since the API may run with other settings.
   sources jsonb not null default '[]',
   -- And its SCAN_AIRPORTS.

@@ -121,7 +121,7 @@ begin
         case when s.certainty = 'confirmed' then s.registration end as registration,
         case when s.certainty = 'confirmed' then s.registration_key end as registration_key, s.type_icao
       from near
-      cross join unnest(array[near.flight_no, near.callsign]) as wanted (number)
+      cross join unnest(array[near.flight_no, private.flown_callsign(near.flight_no, near.callsign, from_airport, to_airport)]) as wanted (number)
       join (
         select sightings.*, number from public.sightings, unnest(codeshares || flight_no || callsign) as number
         where expected_at > moment - interval '2 days' and (certainty = 'confirmed' or not inferred)

@@ -11,9 +11,9 @@ import { loungeJobs } from './features/lounge/jobs.ts';
 import { moderationJobs } from './features/moderation/jobs.ts';
 import { notificationJobs } from './features/notifications/jobs.ts';
 import { placeJobs } from './features/places/jobs.ts';
+import { positionJobs } from './features/positions/jobs.ts';
 import { postJobs } from './features/posts/jobs.ts';
 import { quotaJobs } from './features/quota/jobs.ts';
-import { sightingJobs } from './features/sightings/jobs.ts';
 import { spotJobs } from './features/spots/jobs.ts';
 import { streamJobs } from './features/streams/jobs.ts';
 import { postponedRemoval } from './services/storage/removal.ts';
@@ -34,8 +34,8 @@ export const jobs = [
   ...moderationJobs,
   ...notificationJobs,
   ...placeJobs,
+  ...positionJobs,
   ...postJobs,
   ...quotaJobs,
-  ...sightingJobs,
   ...spotJobs,
 ];

@@ -15,6 +15,7 @@ import { forumRoutes } from './features/forum/routes.ts';
 import { locationRoutes } from './features/friends/locations/routes.ts';
 import { friendRoutes } from './features/friends/routes.ts';
 import { healthRoutes } from './features/health/routes.ts';
+import { legRoutes } from './features/legs/routes.ts';
 import { logbookRoutes } from './features/logbook/routes.ts';
 import { loungeRoutes } from './features/lounge/routes.ts';
 import { moderationRoutes } from './features/moderation/routes.ts';
@@ -24,6 +25,7 @@ import { placeRoutes } from './features/places/routes.ts';
 import { pollRoutes } from './features/polls/routes.ts';
 import { postRoutes } from './features/posts/routes.ts';
 import { quotaRoutes } from './features/quota/routes.ts';
+import { receiverRoutes } from './features/receivers/routes.ts';
 import { sightingRoutes } from './features/sightings/routes.ts';
 import { spotRoutes } from './features/spots/routes.ts';
 import { streamRoutes } from './features/streams/routes.ts';
@@ -48,6 +50,7 @@ export const routes = [
   ...legalRoutes,
   ...streamRoutes,
   ...locationRoutes,
+  ...legRoutes,
   ...logbookRoutes,
   ...loungeRoutes,
   ...moderationRoutes,
@@ -57,6 +60,7 @@ export const routes = [
   ...pollRoutes,
   ...postRoutes,
   ...quotaRoutes,
+  ...receiverRoutes,
   ...sightingRoutes,
   ...spotRoutes,
   ...tripRoutes,

@@ -179,6 +179,12 @@ const billing: Use = async ({ server, member }) => {
   await member.api('PUT /admin/members/:id/premium', { params: member, body: { until } });
 };
 
+const receivers: Use = async ({ member, write, secret }) => {
+  const params = fresh();
+  await member.api('PUT /receivers/:id', { params, body: { name: secret(write('receiver')), airport: 'FRA' } });
+  await member.api('POST /receivers/:id/token', { params });
+};
+
 const trips: Use = async ({ server, member }) => {
   const { items } = await member.api('GET /sightings', { query: { airport: 'FRA', direction: 'dep' } });
   const { flightNo, farAirport, scheduledAt = server.clock.now() } = items[0] ?? {};
@@ -248,6 +254,7 @@ const USES = [
   lounge,
   billing,
   trips,
+  receivers,
   moderation,
 ];
 

@@ -15,6 +15,7 @@ import { forumEndpoints } from '../forum/endpoints.ts';
 import { friendEndpoints } from '../friends/endpoints.ts';
 import { liveLocationEndpoints } from '../friends/live-location.ts';
 import { healthEndpoints } from '../health/endpoints.ts';
+import { legEndpoints } from '../legs/endpoints.ts';
 import { logbookEndpoints } from '../logbook/endpoints.ts';
 import { loungeEndpoints } from '../lounge/endpoints.ts';
 import { moderationEndpoints } from '../moderation/endpoints.ts';
@@ -24,6 +25,7 @@ import { placeEndpoints } from '../places/endpoints.ts';
 import { pollEndpoints } from '../polls/endpoints.ts';
 import { postEndpoints } from '../posts/endpoints.ts';
 import { quotaEndpoints } from '../quota/endpoints.ts';
+import { receiverEndpoints } from '../receivers/endpoints.ts';
 import { sightingEndpoints } from '../sightings/endpoints.ts';
 import { spotEndpoints } from '../spots/endpoints.ts';
 import { streamEndpoints } from '../streams/endpoints.ts';
@@ -49,6 +51,7 @@ export const endpoints = {
   ...streamEndpoints,
   ...liveLocationEndpoints,
   ...liveryEndpoints,
+  ...legEndpoints,
   ...logbookEndpoints,
   ...loungeEndpoints,
   ...moderationEndpoints,
@@ -58,6 +61,7 @@ export const endpoints = {
   ...pollEndpoints,
   ...postEndpoints,
   ...quotaEndpoints,
+  ...receiverEndpoints,
   ...sightingEndpoints,
   ...spotEndpoints,
   ...tripEndpoints,

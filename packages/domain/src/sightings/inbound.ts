@@ -1,5 +1,6 @@
 import type { Point } from '../api/schemas.ts';
-import { angleBetween, bearing, distanceMetres } from '../geo/sphere.ts';
+import { angleBetween, bearing } from '../geo/sphere.ts';
+import { km, KM_PER_NAUTICAL_MILE, LEVEL_FEET_PER_MINUTE } from '../positions/report.ts';
 import { MINUTE_MS } from '../time/units.ts';
 import type { Position } from './flight-record.ts';
 
@@ -9,26 +10,19 @@ export interface Flying extends Position {
   feetPerMinute: number;
 }
 
-export type OnGround = Pick<Position, 'lat' | 'lng' | 'at'>;
-
-const KM_PER_NAUTICAL_MILE = 1.852;
 /** Within this distance an arrival is vectored, and may point anywhere. */
 const TERMINAL_AREA_KM = 80;
 /** This close to its destination, no arrival still climbs. */
 const DESCENT_KM = 250;
 const MAX_COURSE_ERROR = 45;
-const LEVEL_FEET_PER_MINUTE = 300;
 /** Half as steep again as the usual descent of three degrees. */
 const MAX_DESCENT_FEET_PER_KM = 260;
 const APPROACH_FEET = 8000;
 /** Above every holding pattern. */
 const CRUISE_FEET = 28_000;
-/** An aircraft that stands this far from an airport's centre is at another one. */
-const AIRFIELD_KM = 15;
 const JET_CRUISE_KNOTS = 430;
 const APPROACH_MINUTES = 10;
 
-const km = (from: Point, to: Point) => distanceMetres(from, to) / 1000;
 const maxDetour = (length: number) => TERMINAL_AREA_KM * 1.5 + length * 0.15;
 const descends = ({ feetPerMinute }: Flying) => feetPerMinute < -LEVEL_FEET_PER_MINUTE;
 const isTooHigh = ({ altitudeFeet }: Flying, left: number) =>
@@ -83,10 +77,8 @@ export function inferLanding<Stop extends Point>(aircraft: Flying, route: (Stop 
  * Whether an aircraft that seemed bound for the airport at `last` plainly is not. This asks more than that a leg no
  * longer fits, which a holding pattern or a way round a storm also brings about.
  */
-export function goesElsewhere(aircraft: Flying | OnGround, last: Point, airport: Point) {
+export function goesElsewhere(aircraft: Flying, last: Point, airport: Point) {
   const left = km(aircraft, airport);
-  if (!('knots' in aircraft)) return left > AIRFIELD_KM;
-
   const before = km(last, airport);
   const hasStrayed =
     left > TERMINAL_AREA_KM * 1.5 &&

@@ -8,6 +8,7 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Moon from 'lucide-react-native/icons/moon';
 import Radar from 'lucide-react-native/icons/radar';
 import Radio from 'lucide-react-native/icons/radio';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -25,6 +26,7 @@ const FOR_MODERATORS: HubLink[] = [
   { href: '/admin/reports', icon: Flag, de: ['Meldungen', 'Prüfen, entfernen, freigeben'], en: ['Reports', 'Review, remove, keep'] },
   { href: '/admin/liveries', icon: Sparkles, de: ['Sonderlackierungen', 'Vorschläge prüfen, Import und Export'], en: ['Special liveries', 'Verify proposals, import and export'] },
   { href: '/admin/spots', icon: MapPinned, de: ['Spots', 'Setzen und importieren'], en: ['Spots', 'Place and import'] },
+  { href: '/admin/receivers', icon: RadioTower, de: ['Empfänger', 'Freigeben und sperren'], en: ['Receivers', 'Approve and revoke'] },
   { href: '/admin/members', icon: Users, de: ['Mitglieder', 'Rollen und Sperren'], en: ['Members', 'Roles and suspensions'] },
   { href: '/admin/forum', icon: MessagesSquare, de: ['Forum', 'Kategorien verwalten'], en: ['Forum', 'Manage categories'] },
   { href: '/admin/log', icon: ScrollText, de: ['Protokoll', 'Wer was geändert hat'], en: ['Log', 'Who changed what'] },

@@ -7,6 +7,7 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Moon from 'lucide-react-native/icons/moon';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Radio from 'lucide-react-native/icons/radio';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
@@ -28,6 +29,7 @@ const AIRCRAFT: HubLink[] = [
   { href: '/liveries', icon: Sparkles, de: ['Sonderlackierungen', 'Die Liste für deine Alarme'], en: ['Special liveries', 'The list behind your alerts'] },
   { href: '/logbook', icon: NotebookPen, de: ['Logbuch', 'Deine Sichtungen, Import und Export'], en: ['Logbook', 'Your sightings, import and export'] },
   { href: '/trips', icon: Luggage, de: ['Community-Flüge', 'Wer wann wohin fliegt'], en: ['Community flights', 'Who flies where, and when'] },
+  { href: '/receivers', icon: RadioTower, de: ['Empfänger', 'Abdeckung, eigenen ADS-B-Empfänger teilen'], en: ['Receivers', 'Coverage, share your ADS-B receiver'] },
 ];
 
 // prettier-ignore

@@ -30,6 +30,7 @@ function SourceCard({ source }: { source: SourceHealth }) {
   const titles: Record<string, string> = {
     demo: t('demo'),
     'demo-positions': t('demoPositions'),
+    'demo-receiver': t('demoReceiver'),
     file: t('file'),
     receiver: t('receiver'),
     aerodatabox: 'AeroDataBox',

@@ -44,6 +44,7 @@ test('only these operations are public', () => {
     'GET /legal/{page}',
     'GET /originals/{token}',
     'POST /crashes',
+    'POST /receivers/push',
     'POST /webhooks/nami',
   ]);
 });

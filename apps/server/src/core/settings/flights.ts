@@ -54,5 +54,9 @@ export const flightSettings = {
     .min(100)
     .optional()
     .describe('That quota. Without it, 500, or 1,000 with a key.'),
+  AIRFRAMES_URL: address.optional().describe("Replaces GitHub's zip file of `vradarserver/standing-data`."),
+  STATE_AIRCRAFT_URL: address
+    .optional()
+    .describe('Replaces the folder with `plane-alert-gov.csv` and `plane-alert-mil.csv`.'),
   ROUTES_URL: address.optional().describe('Replaces `https://vrs-standing-data.adsb.lol/routes.csv`.'),
 };

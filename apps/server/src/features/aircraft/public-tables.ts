@@ -159,13 +159,14 @@ const types = define({
     on conflict do nothing`,
 });
 
-const aircraft = define({
+export const AIRFRAMES = define({
   name: 'aircraft',
   columns: {
     registration: ['Registration'],
     icao24: ['icao24', 'ICAO'],
     type: ['ModelICAO', 'type'],
     airline: ['AirlineCode', 'airline_icao'],
+    isPrivate: ['IsPrivateOperator'],
   },
   required: ['registration', 'icao24', 'type'],
   read(row) {
@@ -177,13 +178,21 @@ const aircraft = define({
       icao24: orNull(row.icao24.toLowerCase(), /^[0-9a-f]{6}$/),
       type: orNull(row.type, TYPE_CODE),
       airline: orNull(row.airline, THREE_LETTERS),
+      owner: row.isPrivate === '1' ? 'private' : null,
     };
   },
+  // A private person's aircraft is never added. One that is listed already is marked, so that it is not followed.
   save: (rows) => sql`
+    with given as (select * from jsonb_populate_recordset(null::aircraft, ${rows})), marked as (
+      update aircraft set owner = 'private' where key in (select key from given where owner = 'private')
+    ), forgotten as (
+      delete from legs where registration_key in (select key from given where owner = 'private')
+    )
     insert into aircraft as known (registration, type, airline, icao24)
-    select registration, type, airline, icao24 from jsonb_populate_recordset(null::aircraft, ${rows})
+    select registration, type, airline, icao24 from given where owner is null
     on conflict (key) do update set type = coalesce(excluded.type, known.type),
-      airline = coalesce(excluded.airline, known.airline), icao24 = coalesce(excluded.icao24, known.icao24)`,
+      airline = coalesce(excluded.airline, known.airline), icao24 = coalesce(excluded.icao24, known.icao24),
+      owner = nullif(known.owner, 'private')`,
 });
 
 const routes = define({
@@ -201,4 +210,4 @@ const routes = define({
 });
 
 /** Airports come first, since runways need them. */
-export const PUBLIC_TABLES = [airports, runways, airlines, types, aircraft, routes];
+export const PUBLIC_TABLES = [airports, runways, airlines, types, AIRFRAMES, routes];

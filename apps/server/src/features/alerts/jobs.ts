@@ -1,6 +1,7 @@
 import type { Context } from '../../core/context.ts';
 import { handle, schedule } from '../../core/queue/job.ts';
 import { forecastFlights } from '../forecast/jobs.ts';
+import { followAircraft } from '../positions/jobs.ts';
 import { scanJob } from '../sightings/index.ts';
 import { scanAdsbFlights, scanFlights } from '../sightings/jobs.ts';
 import { forgetPastAlerts, queueAllDue, queueUrgent } from './engine.ts';
@@ -21,7 +22,13 @@ export async function checkBetweenScans(context: Context) {
   await queueUrgent(context.db);
 }
 
+/** A descent gives only minutes of warning, so news from the air does not wait for the next check. */
+export async function followBetweenChecks(context: Context) {
+  if (context.settings.ADSB && (await followAircraft(context)).hasNews) await checkBetweenScans(context);
+}
+
 export const alertJobs = [
+  schedule('alerts.follow', '* * * * *', followBetweenChecks, { retries: 0 }),
   schedule(scanJob.name, '0 * * * *', hourlyScan),
   schedule('alerts.check', '5-55/5 * * * *', checkBetweenScans),
   handle(memberCheckJob, ({ db }, { memberId }) => queueAllDue(db, memberId)),

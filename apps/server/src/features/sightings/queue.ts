@@ -2,4 +2,3 @@ import { defineJob } from '../../core/queue/job.ts';
 
 /** Handled by the alerts, which scan and then match. */
 export const scanJob = defineJob('sightings.scan');
-export const routeTableJob = defineJob('sightings.route-table');

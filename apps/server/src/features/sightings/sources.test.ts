@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { createContext } from '../../core/context.ts';
 import { readSettings } from '../../core/settings/index.ts';
 import { flightSources } from './sources.ts';
 
@@ -13,9 +14,9 @@ test.each([
   [{ OFFLINE: '1' }, []],
   [{ AERODATABOX_KEY: 'key', FLIGHTS_FILE: 'flights.csv' }, ['aerodatabox', 'file', 'adsb.lol']],
   [{ ADSB_RECEIVER_URL: 'http://127.0.0.1/aircraft.json' }, ['receiver']],
-  [{ DEMO: '1' }, ['demo', 'demo-positions']],
+  [{ DEMO: '1' }, ['demo', 'demo-positions', 'demo-receiver']],
   [{ DEMO: '1', FLIGHTS_FILE: 'flights.csv' }, ['file']],
 ])('the settings %o choose %o', (environment, names) => {
-  const sources = flightSources.create({ settings: readSettings({ ...REQUIRED, ...environment }) });
+  const sources = createContext(readSettings({ ...REQUIRED, ...environment })).use(flightSources);
   expect(sources.map(({ name }) => name)).toEqual(names);
 });

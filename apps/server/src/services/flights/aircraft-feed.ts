@@ -1,21 +1,16 @@
-import type { TrackedAircraft } from './aircraft-json.ts';
-
-/** What members wait for, the most wanted first. */
-export interface Watchlist {
-  registrations: string[];
-  types: string[];
-  airlines: string[];
-  callsigns: string[];
-}
+import type { Report } from '@spotter/domain/positions/report';
 
 export interface Sweep {
-  aircraft: TrackedAircraft[];
+  /** An aircraft can be in it several times, at different times. */
+  reports: Report[];
   problems: string[];
-  /** How long the feed must now be left alone, to stay within its quota. */
-  pauseSeconds: number;
 }
 
+/** The operator's source of positions. */
 export interface AircraftFeed {
   name: string;
-  sweep(watchlist: Watchlist): Promise<Sweep>;
+  /** A receiver lists all that it hears. A service answers only what it is asked. */
+  listsAll: boolean;
+  /** Called every minute or more often. Throws when nothing could be read. */
+  sweep(now: Date): Promise<Sweep>;
 }

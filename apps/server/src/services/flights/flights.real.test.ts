@@ -5,6 +5,8 @@ import { toBoardRows } from '@spotter/domain/sightings/board-row';
 import { scanWindow } from '@spotter/domain/sightings/day';
 import { readFlightFile } from '@spotter/domain/sightings/flight-file';
 import { foldBoard } from '@spotter/domain/sightings/fold-board';
+import { flyingOf } from '@spotter/domain/positions/bound';
+import { normalizeFlightNumber } from '@spotter/domain/sightings/flight-number';
 import { inferLanding } from '@spotter/domain/sightings/inbound';
 import { expect, test } from 'vitest';
 import { startFlightVendor } from '../../testing/flights.ts';
@@ -93,14 +95,15 @@ test.each(['api-specs/adsblol-point.response.json', 'data/traffic/dump1090-aircr
   (path) => {
     const answer = read(path);
     const listed = answer.ac ?? answer.aircraft;
-    const aircraft = readAircraftJson(answer);
+    const aircraft = readAircraftJson(answer).reports;
+    const located = listed.filter((each) => (each.lat ?? each.lastPosition) && !each.hex.startsWith('~'));
     expect(aircraft.map(({ hex, callsign }) => [hex, callsign])).toEqual(
-      listed.map(({ hex, flight }) => [hex, flight?.trim() || undefined]),
+      located.map(({ hex, flight }) => [hex, normalizeFlightNumber(flight)]),
     );
-    const inTheAir = listed.filter((each) => each.lat && each.track && each.alt_baro > 0 && each.gs >= 60);
+    const inTheAir = located.filter((each) => each.lat && each.track && each.alt_baro > 0 && each.gs >= 60);
     expect(inTheAir.length).toBeGreaterThan(0);
     for (const { hex, lat, lon, alt_baro } of inTheAir) {
-      expect(aircraft.find((each) => each.hex === hex).flying).toMatchObject({
+      expect(aircraft.find((each) => each.hex === hex).fix).toMatchObject({
         lat,
         lng: lon,
         altitudeFeet: alt_baro,
@@ -124,7 +127,7 @@ test('no point of a real climb out of Zurich passes for an arrival, even on a ro
       track: point.track,
       baro_rate: point.vertical_rate,
     }));
-  const climbing = readAircraftJson({ ac, now: 0 }).flatMap(({ flying }) => flying ?? []);
+  const climbing = readAircraftJson({ ac, now: 0 }).reports.flatMap(({ fix }) => flyingOf(fix) ?? []);
   const route = ['LSZH', 'LGAV', 'LSZH'].map((code) => airportByCode(code));
   expect(climbing.length).toBeGreaterThan(100);
   expect(climbing.filter((flying) => inferLanding(flying, route)?.to.code === 'ZRH')).toEqual([]);

@@ -6,9 +6,9 @@ import { readAircraftJson } from './aircraft-json.ts';
 /** An own readsb or dump1090, which lists all that it hears. */
 export const receiver = (url: string): AircraftFeed => ({
   name: 'receiver',
-  sweep: async () => ({
-    aircraft: readAircraftJson(await fetchJson(url, z.unknown())),
-    problems: [],
-    pauseSeconds: 0,
-  }),
+  listsAll: true,
+  async sweep() {
+    const { reports } = readAircraftJson(await fetchJson(url, z.unknown()));
+    return { reports, problems: reports.length > 0 ? [] : ['The receiver hears no aircraft.'] };
+  },
 });

@@ -9,6 +9,7 @@ export const runwayChoice = z.object({
   /** The main runway first. Empty if it cannot be told, and then `basis` says why. */
   names: z.array(z.string()),
   basis: z.enum([
+    'observed',
     'preference',
     'timetable',
     'wind',

@@ -5,6 +5,7 @@ import type { RunwayHabit } from './habits.ts';
 import { sunAt } from './light.ts';
 import { rankSpots } from './ranking.ts';
 import { likelyRunways, type Direction, type RunwayCourse } from './runway.ts';
+import { runwaysInUse, type RunwayUse } from './runway-in-use.ts';
 import { conditionsAt, type AirportWeather } from './weather.ts';
 
 const SPOTS_SUGGESTED = 5;
@@ -14,6 +15,8 @@ export interface Airfield extends Point {
   runways: RunwayCourse[];
   habits: RunwayHabit[];
   weather: (AirportWeather & { simulated: boolean }) | null;
+  /** The latest first. */
+  used: RunwayUse[];
   spots: SpotSummary[];
 }
 
@@ -21,7 +24,8 @@ export interface Airfield extends Point {
 export function advise(airfield: Airfield, direction: Direction, at: Date): Advice {
   const { weather } = airfield;
   const conditions = weather && conditionsAt(weather, at);
-  const choice = likelyRunways({ ...airfield, wind: conditions?.wind ?? null, direction, at });
+  const question = { ...airfield, wind: conditions?.wind ?? null, direction, at };
+  const choice = runwaysInUse(airfield.used, question) ?? likelyRunways(question);
   const runways = choice.names.flatMap((name) => airfield.runways.filter((runway) => runway.name === name));
   const sun = sunAt(at, airfield);
   const spots = rankSpots(airfield.spots, {

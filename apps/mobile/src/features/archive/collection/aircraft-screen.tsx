@@ -5,6 +5,7 @@ import { useLocalSearchParams } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import { StyleSheet } from 'react-native';
 import { aircraftLine } from '@/features/aircraft';
+import { AircraftHistory } from '@/features/legs';
 import { PhotoGrid } from '@/features/posts';
 import { useApiQuery } from '@/platform/data/queries';
 import { Button } from '@/ui/controls/button';
@@ -77,6 +78,7 @@ function Aircraft({ aircraft }: { aircraft: AircraftSummary }) {
         />
       </Section>
       <Movements registration={registration} />
+      <AircraftHistory registration={registration} />
       <OwnSightings registration={registration} />
       <LiveryHistory registration={registration} />
     </VStack>

@@ -85,7 +85,7 @@ function Forecast({ advice, sighting }: { advice: Advice; sighting: Sighting }) 
   const remark = basis === 'wind' || basis === 'preference' ? undefined : t(basis);
   const remarks = [
     remark,
-    uncertain && names.length > 0 && t('uncertain'),
+    uncertain && names.length > 0 && t(basis === 'observed' ? 'observedEarlier' : 'uncertain'),
     names.length > 0 && spots.length === 0 && t('noSpot'),
   ].filter(Boolean);
   return (

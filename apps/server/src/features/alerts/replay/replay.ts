@@ -1,5 +1,5 @@
 import type { Alert } from '@spotter/domain/alerts/alert';
-import { MINUTE_MS } from '@spotter/domain/time/units';
+import { HOUR_MS, MINUTE_MS } from '@spotter/domain/time/units';
 import { movableClock } from '../../../core/clock.ts';
 import { createContext, provide } from '../../../core/context.ts';
 import { runDueJobs } from '../../../core/queue/requests.ts';
@@ -8,10 +8,12 @@ import { withinWindow, type FlightSource } from '../../../services/flights/sourc
 import { pushSender } from '../../../services/push/index.ts';
 import type { PushSender } from '../../../services/push/sender.ts';
 import { notificationJobs } from '../../notifications/jobs.ts';
+import { aircraftFeed, positionSource } from '../../positions/jobs.ts';
 import { flightSources } from '../../sightings/jobs.ts';
-import { checkBetweenScans, hourlyScan } from '../jobs.ts';
+import { checkBetweenScans, followBetweenChecks, hourlyScan } from '../jobs.ts';
 import { addUser, replaceLiveries } from './cast.ts';
 import type { Recording } from './recording.ts';
+import { addRoutes, recordedReceiver } from './sky.ts';
 
 export interface ReplayedPush {
   at: Date;
@@ -19,7 +21,7 @@ export interface ReplayedPush {
   alerts: Alert[];
 }
 
-const STEP_MS = 5 * MINUTE_MS;
+const CHECK_MS = 5 * MINUTE_MS;
 
 /** Runs a recording through the jobs of production, on a freshly migrated database that it may change. */
 export async function replay(
@@ -61,18 +63,24 @@ export async function replay(
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
     OFFLINE: '1',
   });
+  const receiver = recordedReceiver(recording.positions, () => failDuringOutage('flights'));
+  const sources = [source];
   const context = createContext(settings, {
     clock,
-    services: [provide(flightSources, [source]), provide(pushSender, sender)],
+    services: [provide(flightSources, sources), provide(aircraftFeed, receiver.feed), provide(pushSender, sender)],
   });
+  if (recording.positions.length > 0) sources.push(positionSource(context));
 
   try {
     await replaceLiveries(context.db, recording.liveries);
+    await addRoutes(context.db, recording.routes);
     for (const user of recording.users) names.set(await addUser(context.db, user), user.name);
 
-    for (let time = Math.ceil(start / STEP_MS) * STEP_MS; time <= end; time += STEP_MS) {
+    for (let time = Math.ceil(start / MINUTE_MS) * MINUTE_MS; time <= end; time += MINUTE_MS) {
+      const isCheck = time % CHECK_MS === 0;
+      if (!isCheck && !receiver.isBusyAt(time)) continue;
       clock.set(new Date(time));
-      await (clock.now().getUTCMinutes() === 0 ? hourlyScan : checkBetweenScans)(context);
+      await (time % HOUR_MS === 0 ? hourlyScan : isCheck ? checkBetweenScans : followBetweenChecks)(context);
       await runDueJobs(context, notificationJobs);
     }
   } finally {

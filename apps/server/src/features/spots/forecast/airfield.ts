@@ -2,6 +2,7 @@ import type { Airfield } from '@spotter/domain/spots/forecast/advise';
 import type { AirportWeather } from '@spotter/domain/spots/forecast/weather';
 import type { Scope } from '../../../core/http/implement.ts';
 import { simulatedWeather } from '../../../services/weather/simulated.ts';
+import { runwaysUsed } from '../../legs/index.ts';
 import { airportLayout } from '../layout.ts';
 import { spotsAt } from '../read.ts';
 import { readHabits } from './habits.ts';
@@ -24,5 +25,6 @@ export const loadAirfield = async (reader: Reader, airport: string): Promise<Air
   ...(await airportLayout(reader.db, airport)),
   habits: await readHabits(reader.db, airport),
   weather: await weatherAt(reader, airport),
+  used: await runwaysUsed(reader.db, airport, reader.now),
   spots: await spotsAt(reader.db, airport),
 });

@@ -1,9 +1,8 @@
+import type { Watchlist } from '@spotter/domain/positions/wants';
 import { RARE_TYPES } from '@spotter/domain/sightings/rarity';
 import { sql } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
-import type { Watchlist } from '../../services/flights/aircraft-feed.ts';
 
-/** What the livery list, members' rules and members' trips ask for. Within each list, the most wanted come first. */
 export async function readWatchlist(db: Db): Promise<Watchlist> {
   const { rows } = await sql<{ kind: string; value: string }>`
     with rules as (select kind, value, count(*) as watchers from public.alert_rules where active group by kind, value)
@@ -16,7 +15,15 @@ export async function readWatchlist(db: Db): Promise<Watchlist> {
       select kind, coalesce(icao, value), watchers from rules left join public.aircraft_types on family = value
       where kind = 'type'
       union all
-      select 'callsign', callsign, 1 from public.trips join public.airports on code = to_airport and watched
+      select 'registration', registration, 0 from rules join public.aircraft on key ^@ private.registration_key(rtrim(value, '*'))
+      where kind = 'registration' and value like '%*'
+      union all
+      select 'takeOff', value, 1 from public.alert_rules where active and kind = 'registration' and take_off
+      union all
+      select 'state', hex, 1 from private.state_aircraft where not is_military
+      union all
+      select 'callsign', private.flown_callsign(flight_no, callsign, from_airport, to_airport), 1
+      from public.trips join public.airports on code = to_airport and watched
       where callsign is not null and day between private.now()::date - 1 and private.now()::date + 1
     ) as wanted
     group by kind, value order by sum(watchers) desc, value
@@ -24,8 +31,10 @@ export async function readWatchlist(db: Db): Promise<Watchlist> {
   const valuesOf = (kind: string) => rows.filter((row) => row.kind === kind).map(({ value }) => value);
   return {
     registrations: valuesOf('registration'),
+    takeOffs: valuesOf('takeOff'),
     types: [...new Set([...valuesOf('type'), ...RARE_TYPES])],
     airlines: valuesOf('airline'),
     callsigns: valuesOf('callsign'),
+    stateAddresses: valuesOf('state'),
   };
 }

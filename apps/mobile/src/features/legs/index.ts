@@ -1,0 +1,1 @@
+export { AircraftHistory } from './aircraft-history';

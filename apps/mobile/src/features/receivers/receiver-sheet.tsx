@@ -1,0 +1,42 @@
+import { receiverInput, type Receiver } from '@spotter/domain/receivers/receiver';
+import { useController } from 'react-hook-form';
+import { AirportPicker } from '@/features/aircraft';
+import { write } from '@/platform/data/queries';
+import { TextField } from '@/ui/forms/field';
+import { useForm } from '@/ui/forms/form';
+import { FormSheet } from '@/ui/forms/form-sheet';
+import { useTexts } from './texts';
+
+export type ReceiverDraft = Pick<Receiver, 'id' | 'name' | 'airport'> & { isNew?: boolean };
+
+interface ReceiverSheetProps {
+  draft: ReceiverDraft;
+  /** A new receiver's token comes with it. */
+  onSaved: (token?: string) => void;
+  onClose: () => void;
+}
+
+export function ReceiverSheet({ draft: { id, name, airport, isNew }, onSaved, onClose }: ReceiverSheetProps) {
+  const t = useTexts();
+  const params = { id };
+  const form = useForm(receiverInput, {
+    defaultValues: { name, airport },
+    async onSubmit(body) {
+      await write('PUT /receivers/:id', { params, body });
+      onSaved(isNew ? (await write('POST /receivers/:id/token', { params })).token : undefined);
+    },
+  });
+  const { field, fieldState } = useController({ control: form.control, name: 'airport' });
+  return (
+    <FormSheet form={form} title={t(isNew ? 'add' : 'edit')} onClose={onClose}>
+      <TextField control={form.control} name="name" label={t('name')} />
+      <AirportPicker
+        label={t('airport')}
+        hint={t('airportHint')}
+        value={field.value || null}
+        error={fieldState.error && t('chooseAirport')}
+        onChange={field.onChange}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,1 @@
+export { importAirframes } from './public-import.ts';

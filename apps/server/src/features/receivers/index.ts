@@ -1,0 +1,1 @@
+export { hearMembers, noteReception } from './hearing.ts';

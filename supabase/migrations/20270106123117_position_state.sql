@@ -1,0 +1,1 @@
+insert into private.position_state default values;

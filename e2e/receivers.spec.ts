@@ -1,7 +1,10 @@
 import { flying } from '../apps/server/src/testing/sky.ts';
 import { expect, test } from './support/test.ts';
 
-test('a member adds a receiver, a moderator approves it, and the coverage shows what it hears', async ({ member, server }) => {
+test('a member adds a receiver, a moderator approves it, and the coverage shows what it hears', async ({
+  member,
+  server,
+}) => {
   const [lena, katrin] = await Promise.all([member({ homeAirport: 'FRA' }), member({ role: 'mod' })]);
 
   await lena.page.goto('/receivers');

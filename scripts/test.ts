@@ -33,7 +33,10 @@ const SUITES: Record<string, Step[]> = {
   ],
   real: [
     { name: 'alert scenarios', command: ['node', '../shared/scenarios/check.mjs'] },
-    { name: 'more alert scenarios', command: ['node', '../shared/scenarios/check.mjs', '../shared/scenarios/more'] },
+    {
+      name: 'more alert scenarios',
+      command: ['node', '../shared/scenarios/check.mjs', '../shared/scenarios/more'],
+    },
     { name: 'logbooks', command: ['node', '../shared/logbooks/check.mjs'] },
     { name: 'odd logbooks', command: ['node', '../shared/logbooks/check.mjs', '../shared/logbooks/more'] },
     { name: 'forecasts', command: ['node', '../shared/forecast/check.mjs'] },

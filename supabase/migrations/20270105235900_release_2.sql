@@ -79,6 +79,15 @@ CREATE UNLOGGED TABLE "private"."expo_calls" (
 ALTER TABLE "private"."expo_calls"
   ENABLE ROW LEVEL SECURITY;
 
+CREATE TABLE "private"."hidden_aircraft" (
+  "hex"        text                     NOT NULL,
+  "flagged_at" timestamp with time zone NOT NULL,
+  CONSTRAINT "hidden_aircraft_pkey" PRIMARY KEY (hex)
+);
+
+ALTER TABLE "private"."hidden_aircraft"
+  ENABLE ROW LEVEL SECURITY;
+
 CREATE TABLE "private"."made_changes" (
   "member_id"  uuid                     NOT NULL,
   "id"         text                     NOT NULL,
@@ -88,6 +97,41 @@ CREATE TABLE "private"."made_changes" (
 );
 
 ALTER TABLE "private"."made_changes"
+  ENABLE ROW LEVEL SECURITY;
+
+CREATE TABLE "private"."position_state" (
+  "only_row"       boolean                  NOT NULL DEFAULT true,
+  "heard_until"    timestamp with time zone,
+  "ledger"         json,
+  "problems"       text[]                   NOT NULL DEFAULT '{}'::text[],
+  "refused_key"    text,
+  "key_refused_at" timestamp with time zone,
+  CONSTRAINT "position_state_only_row_check" CHECK (only_row),
+  CONSTRAINT "position_state_pkey" PRIMARY KEY (only_row)
+);
+
+ALTER TABLE "private"."position_state"
+  ENABLE ROW LEVEL SECURITY;
+
+CREATE UNLOGGED TABLE "private"."receiver_pushes" (
+  "receiver_id" uuid                     NOT NULL,
+  "slot"        smallint                 NOT NULL,
+  "received_at" timestamp with time zone NOT NULL,
+  "reports"     json                     NOT NULL,
+  CONSTRAINT "receiver_pushes_pkey" PRIMARY KEY (receiver_id, slot)
+);
+
+ALTER TABLE "private"."receiver_pushes"
+  ENABLE ROW LEVEL SECURITY;
+
+CREATE TABLE "private"."receiver_tokens" (
+  "receiver_id" uuid NOT NULL,
+  "digest"      text NOT NULL,
+  CONSTRAINT "receiver_tokens_digest_key" UNIQUE (digest),
+  CONSTRAINT "receiver_tokens_pkey" PRIMARY KEY (receiver_id)
+);
+
+ALTER TABLE "private"."receiver_tokens"
   ENABLE ROW LEVEL SECURITY;
 
 CREATE TABLE "private"."schedules" (
@@ -111,6 +155,26 @@ CREATE TABLE "private"."shipped_rows" (
 ALTER TABLE "private"."shipped_rows"
   ENABLE ROW LEVEL SECURITY;
 
+CREATE TABLE "private"."state_aircraft" (
+  "hex"          text    NOT NULL,
+  "registration" text,
+  "type"         text,
+  "is_military"  boolean NOT NULL,
+  CONSTRAINT "state_aircraft_pkey" PRIMARY KEY (hex)
+);
+
+ALTER TABLE "private"."state_aircraft"
+  ENABLE ROW LEVEL SECURITY;
+
+CREATE TABLE "private"."table_downloads" (
+  "job"    text                     NOT NULL,
+  "due_at" timestamp with time zone NOT NULL,
+  CONSTRAINT "table_downloads_pkey" PRIMARY KEY (job)
+);
+
+ALTER TABLE "private"."table_downloads"
+  ENABLE ROW LEVEL SECURITY;
+
 CREATE TABLE "private"."told_flights" (
   "sighting_id"  uuid   NOT NULL,
   "aircraft"     text   NOT NULL,
@@ -122,6 +186,23 @@ CREATE TABLE "private"."told_flights" (
 
 ALTER TABLE "private"."told_flights"
   ENABLE ROW LEVEL SECURITY;
+
+CREATE TABLE "private"."tracks" (
+  "hex"         text                     NOT NULL,
+  "seen_at"     timestamp with time zone NOT NULL,
+  "lat"         double precision         NOT NULL,
+  "lng"         double precision         NOT NULL,
+  "is_wanted"   boolean                  NOT NULL,
+  "is_on_final" boolean                  NOT NULL,
+  "followed"    json                     NOT NULL,
+  CONSTRAINT "tracks_pkey" PRIMARY KEY (hex)
+);
+
+ALTER TABLE "private"."tracks"
+  ENABLE ROW LEVEL SECURITY;
+
+ALTER TABLE "private"."tracks"
+  SET (fillfactor=50);
 
 CREATE TABLE "public"."airport_outlooks" (
   "airport"       text                     NOT NULL,
@@ -200,6 +281,39 @@ ALTER TABLE "public"."livery_checks"
   ENABLE ROW LEVEL SECURITY;
 
 REVOKE ALL ON TABLE "public"."livery_checks" FROM "anon", "service_role";
+
+CREATE TABLE "public"."receivers" (
+  "id"         uuid                     NOT NULL,
+  "name"       text                     NOT NULL,
+  "airport"    text                     NOT NULL,
+  "state"      text                     NOT NULL DEFAULT 'pending'::text,
+  "heard_at"   timestamp with time zone,
+  "aircraft"   integer                  NOT NULL DEFAULT 0,
+  "doubted"    real                     NOT NULL DEFAULT 0,
+  CONSTRAINT "receivers_name_check" CHECK (((length(name) >= 1) AND (length(name) <= 60))),
+  CONSTRAINT "receivers_pkey" PRIMARY KEY (id),
+  CONSTRAINT "receivers_state_check" CHECK ((state = ANY (ARRAY['pending'::text, 'approved'::text, 'revoked'::text]))),
+  "owner_id"   uuid                     NOT NULL DEFAULT auth.uid(),
+  "created_at" timestamp with time zone NOT NULL DEFAULT private.now()
+);
+
+ALTER TABLE "public"."receivers"
+  ENABLE ROW LEVEL SECURITY;
+
+REVOKE ALL ON TABLE "public"."receivers" FROM "anon", "service_role";
+
+CREATE TABLE "public"."reception" (
+  "airport"  text                     NOT NULL,
+  "level"    text                     NOT NULL,
+  "heard_at" timestamp with time zone NOT NULL,
+  CONSTRAINT "reception_level_check" CHECK ((level = ANY (ARRAY['ground'::text, 'approach'::text, 'overhead'::text]))),
+  CONSTRAINT "reception_pkey" PRIMARY KEY (airport, level)
+);
+
+ALTER TABLE "public"."reception"
+  ENABLE ROW LEVEL SECURITY;
+
+REVOKE ALL ON TABLE "public"."reception" FROM "anon", "service_role";
 
 CREATE TABLE "public"."scored_forecasts" (
   "expected_at"  timestamp with time zone NOT NULL,
@@ -433,6 +547,25 @@ begin
   returning call.id, call.pushes, null into id, pushes, wait_ms;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.check_receiver()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  -- Parallel requests of one member count in turn.
+  perform from public.profiles where id = new.owner_id for no key update;
+  if (select count(*) from public.receivers where owner_id = new.owner_id and id <> new.id) >= 3 then
+    perform private.refuse('receiver_limit', 'A member can have 3 receivers.');
+  end if;
+  -- An approval holds for one place.
+  if new.airport <> old.airport and old.state = 'approved' then
+    new.state := 'pending';
+  end if;
+  return new;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.claim_pushes (
   members   integer,
   only_chat boolean
@@ -619,7 +752,7 @@ begin
         case when s.certainty = 'confirmed' then s.registration end as registration,
         case when s.certainty = 'confirmed' then s.registration_key end as registration_key, s.type_icao
       from near
-      cross join unnest(array[near.flight_no, near.callsign]) as wanted (number)
+      cross join unnest(array[near.flight_no, private.flown_callsign(near.flight_no, near.callsign, from_airport, to_airport)]) as wanted (number)
       join (
         select sightings.*, number from public.sightings, unnest(codeshares || flight_no || callsign) as number
         where expected_at > moment - interval '2 days' and (certainty = 'confirmed' or not inferred)
@@ -654,6 +787,41 @@ begin
     );
   end loop;
 end $function$;
+
+CREATE OR REPLACE FUNCTION private.flown_callsign (
+  number text,
+  plain  text,
+  origin text,
+  goal   text
+)
+  RETURNS text
+  LANGUAGE sql
+  STABLE
+  SET search_path TO ''
+  AS $function$
+  with flown as (
+    select callsign, flight_no, first_at, extract(epoch from (take_off at time zone 'Europe/Berlin')::time) as daytime
+    from public.legs
+    where from_airport = origin and to_airport = goal and take_off > private.now() - interval '30 days'
+  ), of_airline as (
+    select * from flown where callsign ^@ left(plain, 3)
+  )
+  select coalesce(
+    (select callsign from flown where flight_no = number and callsign is not null order by first_at desc limit 1),
+    (select plain from of_airline where callsign = plain limit 1),
+    -- Imported legs name the number, observed ones the callsign, and the time of day ties them together.
+    (select seen.callsign from of_airline seen join flown named on named.flight_no = number
+      where seen.flight_no is null and abs(seen.daytime - named.daytime) <= 20 * 60
+      group by seen.callsign order by count(*) desc, max(seen.first_at) desc limit 1),
+    -- The airline's only flight on this route, as far as the route table knows too.
+    (select min(callsign) from of_airline having count(distinct callsign) = 1 and count(*) >= 3 and not exists (
+      select from public.routes
+      where routes.callsign between left(plain, 3) and left(plain, 3) || 'Z' and routes.callsign <> min(of_airline.callsign)
+        and airports = array[(select icao from public.airports where code = origin), (select icao from public.airports where code = goal)]
+    )),
+    plain
+  )
+$function$;
 
 CREATE OR REPLACE FUNCTION private.follow_home_airport()
   RETURNS TRIGGER
@@ -1735,6 +1903,18 @@ ALTER TABLE "public"."posts"
 ALTER TABLE "public"."profiles"
   ADD CONSTRAINT "profiles_home_airport_check" CHECK ((home_airport ~ '^[A-Z]{3,4}$'::text));
 
+ALTER TABLE "public"."receivers"
+  ADD CONSTRAINT "receivers_airport_fkey" FOREIGN KEY (airport) REFERENCES public.airports(code);
+
+ALTER TABLE "private"."receiver_pushes"
+  ADD CONSTRAINT "receiver_pushes_receiver_id_fkey" FOREIGN KEY (receiver_id) REFERENCES public.receivers(id) ON DELETE CASCADE;
+
+ALTER TABLE "private"."receiver_tokens"
+  ADD CONSTRAINT "receiver_tokens_receiver_id_fkey" FOREIGN KEY (receiver_id) REFERENCES public.receivers(id) ON DELETE CASCADE;
+
+ALTER TABLE "public"."reception"
+  ADD CONSTRAINT "reception_airport_fkey" FOREIGN KEY (airport) REFERENCES public.airports(code) ON DELETE CASCADE;
+
 ALTER TABLE "public"."runway_habits"
   ADD CONSTRAINT "runway_habits_airport_check" CHECK ((airport ~ '^[A-Z]{3,4}$'::text));
 
@@ -1783,6 +1963,8 @@ CREATE INDEX attachments_arriving ON public.attachments USING btree (folder)
   WHERE ((status = 'uploading'::text) AND (upload_session IS NOT NULL));
 
 CREATE INDEX livery_checks_livery_id_idx ON public.livery_checks USING btree (livery_id);
+
+CREATE INDEX receivers_airport_idx ON public.receivers USING btree (airport);
 
 CREATE TRIGGER sign_out_device
   AFTER DELETE ON auth.sessions
@@ -1835,6 +2017,17 @@ CREATE TRIGGER forget_place
   WHEN ((new.status = 'published'::text))
   EXECUTE FUNCTION private.forget_place('id');
 
+CREATE TRIGGER check_receiver
+  BEFORE INSERT OR UPDATE OF airport ON public.receivers
+  FOR EACH ROW
+  EXECUTE FUNCTION private.check_receiver();
+
+CREATE TRIGGER refuse_inactive_writers
+  BEFORE INSERT OR DELETE OR UPDATE ON public.receivers
+  FOR EACH STATEMENT
+  WHEN ((CURRENT_USER = 'authenticated'::name))
+  EXECUTE FUNCTION private.refuse_inactive_writers();
+
 CREATE TRIGGER hide
   AFTER INSERT OR UPDATE OF created_at ON public.reports
   FOR EACH ROW
@@ -1878,6 +2071,11 @@ CREATE POLICY "request" ON "public"."friendships"
   WITH CHECK (((requester_id = ( SELECT auth.uid() AS uid)) AND (addressee_id <> ALL (( SELECT private.unreachable_members() AS unreachable_members)::uuid[]))));
 
 CREATE POLICY "read" ON "public"."legs"
+  FOR SELECT
+  TO "authenticated"
+  USING (true);
+
+CREATE POLICY "read" ON "public"."reception"
   FOR SELECT
   TO "authenticated"
   USING (true);
@@ -1977,6 +2175,26 @@ GRANT INSERT ("post_id") ON TABLE "public"."livery_checks" TO "authenticated";
 
 GRANT DELETE, SELECT ON TABLE "public"."livery_checks" TO "authenticated";
 
+REVOKE ALL ON TABLE "public"."receivers" FROM "authenticated";
+
+REVOKE ALL ("airport") ON TABLE "public"."receivers" FROM "authenticated";
+
+GRANT INSERT ("airport"), UPDATE ("airport") ON TABLE "public"."receivers" TO "authenticated";
+
+REVOKE ALL ("id") ON TABLE "public"."receivers" FROM "authenticated";
+
+GRANT INSERT ("id") ON TABLE "public"."receivers" TO "authenticated";
+
+REVOKE ALL ("name") ON TABLE "public"."receivers" FROM "authenticated";
+
+GRANT INSERT ("name"), UPDATE ("name") ON TABLE "public"."receivers" TO "authenticated";
+
+GRANT DELETE, SELECT ON TABLE "public"."receivers" TO "authenticated";
+
+REVOKE ALL ON TABLE "public"."reception" FROM "authenticated";
+
+GRANT SELECT ON TABLE "public"."reception" TO "authenticated";
+
 REVOKE ALL ON TABLE "public"."scored_forecasts" FROM "authenticated";
 
 GRANT SELECT ON TABLE "public"."scored_forecasts" TO "authenticated";
@@ -2060,6 +2278,31 @@ CREATE POLICY "remove" ON "public"."livery_checks"
   FOR DELETE
   TO "authenticated"
   USING (((member_id = ( SELECT auth.uid() AS uid)) OR ( SELECT private.is_moderator() AS is_moderator)));
+
+ALTER TABLE "public"."receivers"
+  ADD CONSTRAINT "receivers_owner_id_fkey" FOREIGN KEY (owner_id) REFERENCES public.profiles(id) ON DELETE CASCADE;
+
+CREATE INDEX receivers_owner_id_idx ON public.receivers USING btree (owner_id);
+
+CREATE POLICY "add" ON "public"."receivers"
+  FOR INSERT
+  TO "authenticated"
+  WITH CHECK ((owner_id = ( SELECT auth.uid() AS uid)));
+
+CREATE POLICY "change" ON "public"."receivers"
+  FOR UPDATE
+  TO "authenticated"
+  USING ((owner_id = ( SELECT auth.uid() AS uid)));
+
+CREATE POLICY "read" ON "public"."receivers"
+  FOR SELECT
+  TO "authenticated"
+  USING (((owner_id = ( SELECT auth.uid() AS uid)) OR ( SELECT private.is_moderator() AS is_moderator)));
+
+CREATE POLICY "remove" ON "public"."receivers"
+  FOR DELETE
+  TO "authenticated"
+  USING ((owner_id = ( SELECT auth.uid() AS uid)));
 
 ALTER TABLE "public"."sightings"
   ADD COLUMN "prefix_keys" text[] GENERATED ALWAYS AS (private.prefix_keys(registration)) STORED;
@@ -2185,7 +2428,7 @@ CREATE INDEX alert_rules_match_key_idx ON public.alert_rules USING btree (match_
 
 CREATE INDEX legs_registration_key_landing_idx ON public.legs USING btree (registration_key, landing);
 
-delete from private.data_catalogue where table_name not in ('private.alert_deliveries', 'private.backups', 'private.data_catalogue', 'private.erasures', 'private.expo_calls', 'private.held_alerts', 'private.job_requests', 'private.made_changes', 'private.push_devices', 'private.rate_counters', 'private.reportables', 'private.schedules', 'private.shipped_rows', 'private.told_flights', 'public.aircraft', 'public.aircraft_types', 'public.airlines', 'public.airport_outlooks', 'public.airport_weather', 'public.airports', 'public.alert_rules', 'public.attachments', 'public.blocks', 'public.check_ins', 'public.comments', 'public.conversation_members', 'public.conversations', 'public.crashes', 'public.data_exports', 'public.default_storage_quota', 'public.entitlements', 'public.events', 'public.flight_source_health', 'public.forum_categories', 'public.friendships', 'public.highlights', 'public.house_ads', 'public.legs', 'public.live_locations', 'public.liveries', 'public.livery_checks', 'public.log_cells', 'public.log_entries', 'public.log_imports', 'public.log_totals', 'public.logged_aircraft', 'public.lounge_items', 'public.lounge_shows', 'public.messages', 'public.moderation_cases', 'public.notification_settings', 'public.notifications', 'public.onboarding_marks', 'public.place_imports', 'public.place_prices', 'public.places', 'public.poll_votes', 'public.polls', 'public.post_likes', 'public.post_locations', 'public.posts', 'public.profiles', 'public.replies', 'public.reports', 'public.routes', 'public.rsvps', 'public.runway_habits', 'public.runways', 'public.scan_state', 'public.scored_forecasts', 'public.sightings', 'public.spot_ratings', 'public.spots', 'public.spotter_questions', 'public.staff_actions', 'public.storage_quotas', 'public.stream_reminders', 'public.streams', 'public.thread_upvotes', 'public.threads', 'public.trip_movements', 'public.trips');
+delete from private.data_catalogue where table_name not in ('private.alert_deliveries', 'private.backups', 'private.data_catalogue', 'private.erasures', 'private.expo_calls', 'private.held_alerts', 'private.hidden_aircraft', 'private.job_requests', 'private.made_changes', 'private.position_state', 'private.push_devices', 'private.rate_counters', 'private.receiver_pushes', 'private.receiver_tokens', 'private.reportables', 'private.schedules', 'private.shipped_rows', 'private.state_aircraft', 'private.table_downloads', 'private.told_flights', 'private.tracks', 'public.aircraft', 'public.aircraft_types', 'public.airlines', 'public.airport_outlooks', 'public.airport_weather', 'public.airports', 'public.alert_rules', 'public.attachments', 'public.blocks', 'public.check_ins', 'public.comments', 'public.conversation_members', 'public.conversations', 'public.crashes', 'public.data_exports', 'public.default_storage_quota', 'public.entitlements', 'public.events', 'public.flight_source_health', 'public.forum_categories', 'public.friendships', 'public.highlights', 'public.house_ads', 'public.legs', 'public.live_locations', 'public.liveries', 'public.livery_checks', 'public.log_cells', 'public.log_entries', 'public.log_imports', 'public.log_totals', 'public.logged_aircraft', 'public.lounge_items', 'public.lounge_shows', 'public.messages', 'public.moderation_cases', 'public.notification_settings', 'public.notifications', 'public.onboarding_marks', 'public.place_imports', 'public.place_prices', 'public.places', 'public.poll_votes', 'public.polls', 'public.post_likes', 'public.post_locations', 'public.posts', 'public.profiles', 'public.receivers', 'public.reception', 'public.replies', 'public.reports', 'public.routes', 'public.rsvps', 'public.runway_habits', 'public.runways', 'public.scan_state', 'public.scored_forecasts', 'public.sightings', 'public.spot_ratings', 'public.spots', 'public.spotter_questions', 'public.staff_actions', 'public.storage_quotas', 'public.stream_reminders', 'public.streams', 'public.thread_upvotes', 'public.threads', 'public.trip_movements', 'public.trips');
 
 insert into private.data_catalogue (table_name, member_rows) values
   ('private.alert_deliveries', 'user_id = $1'),
@@ -2194,14 +2437,21 @@ insert into private.data_catalogue (table_name, member_rows) values
   ('private.erasures', null),
   ('private.expo_calls', null),
   ('private.held_alerts', 'user_id = $1'),
+  ('private.hidden_aircraft', null),
   ('private.job_requests', null),
   ('private.made_changes', 'member_id = $1'),
+  ('private.position_state', null),
   ('private.push_devices', 'user_id = $1'),
   ('private.rate_counters', 'caller = $1::text'),
+  ('private.receiver_pushes', null),
+  ('private.receiver_tokens', null),
   ('private.reportables', null),
   ('private.schedules', null),
   ('private.shipped_rows', null),
+  ('private.state_aircraft', null),
+  ('private.table_downloads', null),
   ('private.told_flights', null),
+  ('private.tracks', null),
   ('public.aircraft', null),
   ('public.aircraft_types', null),
   ('public.airlines', null),
@@ -2250,6 +2500,8 @@ insert into private.data_catalogue (table_name, member_rows) values
   ('public.post_locations', 'author_id = $1'),
   ('public.posts', 'author_id = $1'),
   ('public.profiles', 'id = $1'),
+  ('public.receivers', 'owner_id = $1'),
+  ('public.reception', null),
   ('public.replies', 'author_id = $1'),
   ('public.reports', 'reporter_id = $1'),
   ('public.routes', null),

@@ -26,10 +26,18 @@ test('the demo opens with flights at every focus airport, delays, swaps and airc
 });
 
 test('it shows an arrival with no route, and a diversion at both its airports', async () => {
-  const flights = await server.db.selectFrom('sightings').selectAll().where('source', '=', 'demo-receiver').execute();
-  expect(flights).toContainEqual(expect.objectContaining({ status: 'airborne', reason: { kind: 'descending' } }));
+  const flights = await server.db
+    .selectFrom('sightings')
+    .selectAll()
+    .where('source', '=', 'demo-receiver')
+    .execute();
+  expect(flights).toContainEqual(
+    expect.objectContaining({ status: 'airborne', reason: { kind: 'descending' } }),
+  );
   const { registration, divertedFrom } = flights.find((each) => each.divertedFrom);
-  expect(flights).toContainEqual(expect.objectContaining({ registration, airport: divertedFrom, status: 'diverted' }));
+  expect(flights).toContainEqual(
+    expect.objectContaining({ registration, airport: divertedFrom, status: 'diverted' }),
+  );
 });
 
 test('some liveries are announced and then swapped away, so that an alert can be taken back', async () => {

@@ -181,7 +181,10 @@ const billing: Use = async ({ server, member }) => {
 
 const receivers: Use = async ({ member, write, secret }) => {
   const params = fresh();
-  await member.api('PUT /receivers/:id', { params, body: { name: secret(write('receiver')), airport: 'FRA' } });
+  await member.api('PUT /receivers/:id', {
+    params,
+    body: { name: secret(write('receiver')), airport: 'FRA' },
+  });
   await member.api('POST /receivers/:id/token', { params });
 };
 

@@ -28,7 +28,10 @@ function comeToRest(track: Track, fix: Fix): Track {
     bound: null,
   };
   if (last.onGround) return rested;
-  if (last.altitudeFeet !== null && !canClimb(last.altitudeFeet, field?.elevationFeet ?? 0, minutesBetween(last, fix)))
+  if (
+    last.altitudeFeet !== null &&
+    !canClimb(last.altitudeFeet, field?.elevationFeet ?? 0, minutesBetween(last, fix))
+  )
     return track;
   const expected = field ? last.time + Math.max(flyingTime(field, last), MINUTE_MS / 4) : -Infinity;
   const isSeen = field && fix.time - expected <= LATEST_LANDING_MS;
@@ -73,14 +76,22 @@ function isAnotherFlight({ last, flight }: Track, fix: Fix, callsign: string | n
 function move(known: Track | null, reported: Fix, callsign: string | null): Track | null {
   const fix = known ? cleanFix(reported, known.last) : reported;
   if (!fix) return known;
-  const before = known ?? { last: { ...fix, onGround: true }, stood: null, linedUp: null, flight: null, bound: null };
+  const before = known ?? {
+    last: { ...fix, onGround: true },
+    stood: null,
+    linedUp: null,
+    flight: null,
+    bound: null,
+  };
   const wasOnGround = before.last.onGround;
   // A first fix on the ground can carry the course and speed of another place.
   const track = known || !fix.onGround ? withRunway(before, fix) : before;
   if (isAtRest(fix, known)) return comeToRest(track, fix);
   if (fix.onGround || fix.altitudeFeet === null) return known;
   if (wasOnGround) return leaveGround(track, fix);
-  return isAnotherFlight(track, fix, callsign) ? startFlight({ ...track, last: fix }) : { ...track, last: fix };
+  return isAnotherFlight(track, fix, callsign)
+    ? startFlight({ ...track, last: fix })
+    : { ...track, last: fix };
 }
 
 /** Moves a track on by one fix. Its `flight` is another object whenever a take-off or a landing has come of it. */

@@ -9,7 +9,11 @@ const report = (fix = {}, more = {}) => ({
   fix: { lat: 50.1, lng: 8.6, time: 0, onGround: false, altitudeFeet: 9000, ...fix },
   ...more,
 });
-const [TRUE, MOVED, LOWER] = [report(), report({ lat: 50.4 }), report({ altitudeFeet: 3000 }, { hex: '123456' })];
+const [TRUE, MOVED, LOWER] = [
+  report(),
+  report({ lat: 50.4 }),
+  report({ altitudeFeet: 3000 }, { hex: '123456' }),
+];
 
 // prettier-ignore
 test.each([

@@ -25,10 +25,12 @@ const DENIABLE_MARGIN_FEET = 1000;
 
 const clash = (a: string | null, b: string | null) => a !== null && b !== null && a !== b;
 const feetOf = ({ altitudeFeet, onGround }: Fix) => (onGround ? 0 : altitudeFeet);
-const cellOf = ({ lat, lng }: Fix) => Math.floor(lat * CELLS_PER_DEGREE) * 1000 + Math.floor(lng * CELLS_PER_DEGREE);
+const cellOf = ({ lat, lng }: Fix) =>
+  Math.floor(lat * CELLS_PER_DEGREE) * 1000 + Math.floor(lng * CELLS_PER_DEGREE);
 
 function agree(a: Report, b: Report) {
-  const climbed = a.fix.altitudeFeet !== null && b.fix.altitudeFeet !== null ? a.fix.altitudeFeet - b.fix.altitudeFeet : 0;
+  const climbed =
+    a.fix.altitudeFeet !== null && b.fix.altitudeFeet !== null ? a.fix.altitudeFeet - b.fix.altitudeFeet : 0;
   const isAloft = ({ fix }: Report) => (fix.altitudeFeet ?? 0) > ALOFT_FEET;
   return (
     isWithinReach(a.fix, b.fix) &&
@@ -64,14 +66,22 @@ function majorityOf(claims: Claim[]) {
   if (first.length === claims.length) return first;
   const [best = []] = claims.map(backersOf).sort((a, b) => voicesIn(b) - voicesIn(a));
   const others = claims.filter((claim) => !best.includes(claim));
-  return others.some((claim) => voicesIn(backersOf(claim).filter((each) => !best.includes(each))) >= voicesIn(best)) ? [] : best;
+  return others.some(
+    (claim) => voicesIn(backersOf(claim).filter((each) => !best.includes(each))) >= voicesIn(best),
+  )
+    ? []
+    : best;
 }
 
 /** The claim in the middle, so that nobody can drag an aircraft by a little each time. */
 function middleOf(backers: Claim[]) {
   const spread = ({ report: { fix } }: Claim) =>
-    backers.reduce((sum, { report }) => sum + Math.abs(report.fix.lat - fix.lat) + Math.abs(report.fix.lng - fix.lng), 0);
-  return backers.map((claim) => ({ claim, spread: spread(claim) })).sort((a, b) => a.spread - b.spread)[0]?.claim;
+    backers.reduce(
+      (sum, { report }) => sum + Math.abs(report.fix.lat - fix.lat) + Math.abs(report.fix.lng - fix.lng),
+      0,
+    );
+  return backers.map((claim) => ({ claim, spread: spread(claim) })).sort((a, b) => a.spread - b.spread)[0]
+    ?.claim;
 }
 
 /**

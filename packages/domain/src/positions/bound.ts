@@ -14,9 +14,27 @@ const FINAL_KNOTS = 140;
 /** An aircraft that climbs above this is not just going around. */
 const GO_AROUND_FEET = 6000;
 
-export function flyingOf({ onGround, altitudeFeet, knots, track, feetPerMinute, lat, lng, time }: Fix): Flying | null {
-  if (onGround || altitudeFeet === null || track === null || knots === null || knots < SLOWEST_KNOTS) return null;
-  return { lat, lng, at: new Date(time).toISOString(), altitudeFeet, knots, track, feetPerMinute: feetPerMinute ?? 0 };
+export function flyingOf({
+  onGround,
+  altitudeFeet,
+  knots,
+  track,
+  feetPerMinute,
+  lat,
+  lng,
+  time,
+}: Fix): Flying | null {
+  if (onGround || altitudeFeet === null || track === null || knots === null || knots < SLOWEST_KNOTS)
+    return null;
+  return {
+    lat,
+    lng,
+    at: new Date(time).toISOString(),
+    altitudeFeet,
+    knots,
+    track,
+    feetPerMinute: feetPerMinute ?? 0,
+  };
 }
 
 const positionOf = ({ lat, lng, track, altitudeFeet, at }: Flying) => ({ lat, lng, track, altitudeFeet, at });
@@ -24,7 +42,9 @@ const positionOf = ({ lat, lng, track, altitudeFeet, at }: Flying) => ({ lat, ln
 function landingTime(aircraft: Flying, field: Airport) {
   const way = Math.max(km(aircraft, field), kmToGo(aircraft, field));
   const kmPerMinute = (((aircraft.knots + FINAL_KNOTS) / 2) * KM_PER_NAUTICAL_MILE) / 60;
-  return new Date(Math.ceil(Date.parse(aircraft.at) / MINUTE_MS + way / kmPerMinute) * MINUTE_MS).toISOString();
+  return new Date(
+    Math.ceil(Date.parse(aircraft.at) / MINUTE_MS + way / kmPerMinute) * MINUTE_MS,
+  ).toISOString();
 }
 
 /** The field that the aircraft is coming down to, going by its descent alone. */
@@ -38,15 +58,22 @@ function descendsTo(aircraft: Flying, airframe: Airframe, named: string | undefi
   const kept = chances.find(({ field }) => field.code === named);
   if (!kept) return undefined;
   const climbsAway =
-    aircraft.feetPerMinute > LEVEL_FEET_PER_MINUTE && aircraft.altitudeFeet - kept.field.elevationFeet > GO_AROUND_FEET;
+    aircraft.feetPerMinute > LEVEL_FEET_PER_MINUTE &&
+    aircraft.altitudeFeet - kept.field.elevationFeet > GO_AROUND_FEET;
   const isInCircuit = km(aircraft, kept.field) < 30;
   return !climbsAway && (kept.chance >= CHANCE.toKeep || isInCircuit) ? kept.field : undefined;
 }
 
 /** No vector, hold or early descent leaves an aircraft this low so far out. */
-const isTooLowFor = (aircraft: Flying, field: Airport) => km(aircraft, field) > 30 + 3 * kmToGo(aircraft, field);
+const isTooLowFor = (aircraft: Flying, field: Airport) =>
+  km(aircraft, field) > 30 + 3 * kmToGo(aircraft, field);
 
-function whereTo(aircraft: Flying, track: Track, airframe: Airframe, onRoute: { at: string } | null): Bound | null {
+function whereTo(
+  aircraft: Flying,
+  track: Track,
+  airframe: Airframe,
+  onRoute: { at: string } | null,
+): Bound | null {
   const { bound, flight } = track;
   const position = positionOf(aircraft);
   const planned = airportByCode(flight?.planned?.to ?? '');
@@ -74,7 +101,10 @@ export function aim(track: Track, airframe: Airframe, route: (Airport | undefine
     const { from, to } = onRoute;
     const estimated = new Date(track.last.time - flyingTime(from, track.last)).toISOString();
     // On a route with stops, another leg is another flight.
-    const start = flight.takeOff && flight.planned?.to !== from.code ? {} : { takeOff: estimated, takeOffRunway: null, from: from.code };
+    const start =
+      flight.takeOff && flight.planned?.to !== from.code
+        ? {}
+        : { takeOff: estimated, takeOffRunway: null, from: from.code };
     flight = { ...flight, ...start, to: to.code, planned: { from: from.code, to: to.code } };
   }
   return { ...track, flight, bound: whereTo(aircraft, { ...track, flight }, airframe, onRoute) };

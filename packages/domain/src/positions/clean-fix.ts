@@ -28,7 +28,8 @@ export function cleanFix(fix: Fix, last: Fix): Fix | null {
   const [knots, track] = [((way / minutes) * 60) / KM_PER_NAUTICAL_MILE, bearing(last, fix)];
   const isShort = minutes <= SHORT_STEP_MINUTES;
   const isRepeated = way > 0 && knots < (fix.knots ?? 0) / 2;
-  const climbed = fix.altitudeFeet !== null && last.altitudeFeet !== null ? fix.altitudeFeet - last.altitudeFeet : null;
+  const climbed =
+    fix.altitudeFeet !== null && last.altitudeFeet !== null ? fix.altitudeFeet - last.altitudeFeet : null;
   if (climbed !== null && !canClimb(0, climbed, minutes)) return null;
   return {
     ...fix,

@@ -29,7 +29,9 @@ const fit = (error: number) => 1 / (1 + error ** 2) ** 2;
 /** How well height and course fit a way to the threshold by way of the gate, where the final approach starts. */
 function fitOfApproach(aircraft: Flying, toGo: number, threshold: Point, gate: Point) {
   const way = km(aircraft, gate) + km(gate, threshold);
-  const offCourse = Math.min(...[gate, threshold].map((goal) => angleBetween(aircraft.track, bearing(aircraft, goal))));
+  const offCourse = Math.min(
+    ...[gate, threshold].map((goal) => angleBetween(aircraft.track, bearing(aircraft, goal))),
+  );
   const usualOffCourse = 12 + 70 * Math.exp(-km(aircraft, threshold) / 20);
   return fit((way - toGo) / (5 + 0.2 * toGo)) * fit(offCourse / usualOffCourse);
 }
@@ -43,7 +45,9 @@ function runwayNeeded({ type }: Airframe) {
 function fitOfField(aircraft: Flying, field: Field, metres: number) {
   const toGo = kmToGo(aircraft, field);
   if (field.thresholds.length === 0)
-    return (USUAL_RUNWAY[field.size] ?? 0) >= metres ? fitOfApproach(aircraft, toGo * 0.9, field, field) / 2 : 0;
+    return (USUAL_RUNWAY[field.size] ?? 0) >= metres
+      ? fitOfApproach(aircraft, toGo * 0.9, field, field) / 2
+      : 0;
   const fits = field.thresholds
     .filter(({ lengthMetres }) => lengthMetres >= metres)
     .map((threshold) => {
@@ -72,5 +76,7 @@ export function landingChances(aircraft: Flying, airframe: Airframe) {
     weight: appealOf(field, airframe) * fitOfField(aircraft, field, metres),
   }));
   const total = weighed.reduce((sum, { weight }) => sum + weight, ELSEWHERE);
-  return weighed.map(({ field, weight }) => ({ field, chance: weight / total })).sort((a, b) => b.chance - a.chance);
+  return weighed
+    .map(({ field, weight }) => ({ field, chance: weight / total }))
+    .sort((a, b) => b.chance - a.chance);
 }

@@ -35,7 +35,9 @@ const cellOf = (lat: number, lng: number) => Math.floor(lat) * 1000 + ((Math.flo
 let grid: Map<number, Field[]> | undefined;
 
 export function fieldsNear(point: Point, reachKm: number) {
-  grid ??= Map.groupBy(airports.filter(({ closed }) => !closed).map(fieldOf), ({ lat, lng }) => cellOf(lat, lng));
+  grid ??= Map.groupBy(airports.filter(({ closed }) => !closed).map(fieldOf), ({ lat, lng }) =>
+    cellOf(lat, lng),
+  );
   const north = reachKm / KM_PER_DEGREE;
   const east = Math.min(10, north / Math.cos(toRadians(point.lat)));
   const found: Field[] = [];
@@ -54,8 +56,10 @@ export function fieldAt(point: Point, marginKm = 0): Field | undefined {
     .sort((a, b) => shareOfReach(a) - shareOfReach(b))[0];
 }
 
-export const heightAbove = (field: Pick<Airport, 'elevationFeet'>, { altitudeFeet }: Pick<Fix, 'altitudeFeet'>) =>
-  altitudeFeet === null ? 0 : altitudeFeet - field.elevationFeet;
+export const heightAbove = (
+  field: Pick<Airport, 'elevationFeet'>,
+  { altitudeFeet }: Pick<Fix, 'altitudeFeet'>,
+) => (altitudeFeet === null ? 0 : altitudeFeet - field.elevationFeet);
 
 export interface LinedUp {
   airport: string;
@@ -73,12 +77,25 @@ export function linedUpWith(fix: Fix): LinedUp | undefined {
   const candidates = fieldsNear(fix, FINAL_KM + 3).flatMap((field) =>
     field.thresholds.flatMap((threshold) => {
       const heightFeet = heightAbove(field, fix);
-      if (heightFeet > MAX_LINED_UP_FEET || angleBetween(track, threshold.heading) > MAX_LINED_UP_DEGREES) return [];
+      if (heightFeet > MAX_LINED_UP_FEET || angleBetween(track, threshold.heading) > MAX_LINED_UP_DEGREES)
+        return [];
       const off = toRadians(bearing(threshold, fix) - threshold.heading);
-      const [along, across] = [Math.cos(off) * km(threshold, fix), Math.abs(Math.sin(off)) * km(threshold, fix)];
+      const [along, across] = [
+        Math.cos(off) * km(threshold, fix),
+        Math.abs(Math.sin(off)) * km(threshold, fix),
+      ];
       const beyondEnd = along - threshold.lengthMetres / 1000;
-      const isOnLine = along > -FINAL_KM && beyondEnd < CLIMB_OUT_KM && across < 0.15 + 0.04 * Math.max(0, -along, beyondEnd);
-      const linedUp = { airport: field.code, runway: threshold.ident, pastThresholdKm: along, heightFeet, time };
+      const isOnLine =
+        along > -FINAL_KM &&
+        beyondEnd < CLIMB_OUT_KM &&
+        across < 0.15 + 0.04 * Math.max(0, -along, beyondEnd);
+      const linedUp = {
+        airport: field.code,
+        runway: threshold.ident,
+        pastThresholdKm: along,
+        heightFeet,
+        time,
+      };
       return isOnLine ? [{ across, linedUp }] : [];
     }),
   );

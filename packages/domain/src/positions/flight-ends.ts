@@ -37,7 +37,12 @@ function takeOffFrom(field: Airport, { last, stood, linedUp }: Track): Flight {
   const climbing = (heightAbove(field, last) / CLIMB_FEET_PER_MINUTE) * MINUTE_MS;
   const sinceLiftOff = km(field, last) < CLIMB_OUT.km ? climbing : flyingTime(field, last);
   const time = Math.max(last.time - Math.max(0, sinceLiftOff), stood?.time ?? 0);
-  return { ...UNKNOWN_FLIGHT, from: field.code, takeOff: iso(time), takeOffRunway: runwayAt(field.code, time, linedUp) };
+  return {
+    ...UNKNOWN_FLIGHT,
+    from: field.code,
+    takeOff: iso(time),
+    takeOffRunway: runwayAt(field.code, time, linedUp),
+  };
 }
 
 /** The field that an aircraft is climbing out of, for one that was not heard on the ground. */
@@ -51,7 +56,8 @@ export function startFlight(track: Track): Track {
   const { last, stood } = track;
   const stoodAt = airportByCode(stood?.airport ?? '');
   // After a long silence it may have flown other legs.
-  const isFromThere = stood && stoodAt && last.time - stood.time < flyingTime(stoodAt, last) + LATEST_LANDING_MS;
+  const isFromThere =
+    stood && stoodAt && last.time - stood.time < flyingTime(stoodAt, last) + LATEST_LANDING_MS;
   const from = isFromThere ? stoodAt : fieldLeft(last);
   return { ...track, flight: from ? takeOffFrom(from, track) : UNKNOWN_FLIGHT, stood: null, bound: null };
 }
@@ -60,4 +66,3 @@ export function land(track: Track, airport: string, time: number): Flight {
   const landingRunway = runwayAt(airport, time, track.linedUp);
   return { ...(track.flight ?? UNKNOWN_FLIGHT), to: airport, landing: iso(time), landingRunway };
 }
-

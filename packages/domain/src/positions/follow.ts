@@ -24,7 +24,8 @@ export function follow(
 
   for (const report of reports) {
     // The operator's feed overrules a track that members' receivers have led astray.
-    const isAstray = track && heardBy === 'member' && report.heardBy === 'feed' && !isWithinReach(track.last, report.fix);
+    const isAstray =
+      track && heardBy === 'member' && report.heardBy === 'feed' && !isWithinReach(track.last, report.fix);
     const next = advance(isAstray ? null : track, report.fix, report.callsign);
     if (next !== track) heardBy = report.heardBy;
     if (next?.flight?.landing && next.flight !== track?.flight) flights.push(next.flight);
@@ -35,9 +36,10 @@ export function follow(
   track = aim(track, airframe, route);
   if (awaitsTakeOff && track.flight && !track.flight.takeOff && !track.last.onGround)
     track = { ...track, flight: { ...track.flight, takeOff: new Date(track.last.time).toISOString() } };
-  if (track.flight?.takeOff && !track.flight.landing && track.flight !== known?.track.flight) flights.push(track.flight);
+  if (track.flight?.takeOff && !track.flight.landing && track.flight !== known?.track.flight)
+    flights.push(track.flight);
   return { track, heardBy, flights };
 }
 
 export const legsOf = ({ registration, type }: Airframe, flights: Flight[]): Leg[] =>
-  registration ? flights.map(({ planned: _, ...flight }) => ({ ...flight, registration, typeIcao: type, flightNo: null })) : [];
+  registration ? flights.map((flight) => ({ ...flight, registration, typeIcao: type, flightNo: null })) : [];

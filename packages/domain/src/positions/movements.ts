@@ -28,12 +28,22 @@ const positionOf = ({ last: { lat, lng, track, altitudeFeet, time } }: Track): P
 });
 
 /** An aircraft's arrival and departure as rows of a board. Off a known route, only those that somebody may care for. */
-export function movementsOf({ track, isWanted, registration, type, airline }: Followed, now: number): FlightRecord[] {
+export function movementsOf(
+  { track, isWanted, registration, type, airline }: Followed,
+  now: number,
+): FlightRecord[] {
   const { flight, bound } = track;
   if (!flight || !(registration ?? flight.callsign)) return [];
-  const isRecent = (time: string | null): time is string => time !== null && now - Date.parse(time) <= RECENT_MS;
+  const isRecent = (time: string | null): time is string =>
+    time !== null && now - Date.parse(time) <= RECENT_MS;
   const timed = (time: string) => ({ scheduledAt: time, estimatedAt: time });
-  const aircraft = { registration, type, airlineIcao: airline, callsign: flight.callsign, position: positionOf(track) };
+  const aircraft = {
+    registration,
+    type,
+    airlineIcao: airline,
+    callsign: flight.callsign,
+    position: positionOf(track),
+  };
   const arrival = {
     ...aircraft,
     direction: 'arr',
@@ -44,7 +54,14 @@ export function movementsOf({ track, isWanted, registration, type, airline }: Fo
 
   if (isWanted && flight.from && flight.takeOffRunway && isRecent(flight.takeOff)) {
     const farAirport = flight.planned?.to;
-    records.push({ ...aircraft, ...timed(flight.takeOff), airport: flight.from, direction: 'dep', status: 'departed', farAirport });
+    records.push({
+      ...aircraft,
+      ...timed(flight.takeOff),
+      airport: flight.from,
+      direction: 'dep',
+      status: 'departed',
+      farAirport,
+    });
   }
   if (!isWanted && !flight.planned) return records;
 

@@ -5,7 +5,14 @@ import { newLedger, planCalls, withAnswered, type Want } from './planner.ts';
 import { wantsOf } from './wants.ts';
 
 const START = Date.parse('2027-03-27T06:00:00Z');
-const NOBODY = { registrations: [], takeOffs: [], types: [], airlines: [], callsigns: [], stateAddresses: [] };
+const NOBODY = {
+  registrations: [],
+  takeOffs: [],
+  types: [],
+  airlines: [],
+  callsigns: [],
+  stateAddresses: [],
+};
 const registrations = (count: number) => Array.from({ length: count }, (_, index) => `D-A${index}`);
 
 function run(wants: Want[], quota: number, minutes: number, stepMinutes = 1) {
@@ -33,16 +40,29 @@ test('no 24 hours exceed the quota and no minute the burst, however much is want
 });
 
 test('types, trips and airlines get their turn behind a list that the quota cannot cover', () => {
-  const watchlist = { ...NOBODY, registrations: registrations(2000), types: ['A124'], airlines: ['CFG'], callsigns: ['DLH400'] };
-  const calls = run(wantsOf(watchlist, [], START), 500, 240).filter(({ time }) => time > START + 120 * MINUTE_MS);
-  expect(new Set(calls.map(({ call }) => call[0].by))).toEqual(new Set(['mil', 'type', 'callsign', 'point', 'reg']));
+  const watchlist = {
+    ...NOBODY,
+    registrations: registrations(2000),
+    types: ['A124'],
+    airlines: ['CFG'],
+    callsigns: ['DLH400'],
+  };
+  const calls = run(wantsOf(watchlist, [], START), 500, 240).filter(
+    ({ time }) => time > START + 120 * MINUTE_MS,
+  );
+  expect(new Set(calls.map(({ call }) => call[0].by))).toEqual(
+    new Set(['mil', 'type', 'callsign', 'point', 'reg']),
+  );
   expect(new Set(calls.flatMap(({ call }) => call.map(({ value }) => value))).size).toBeGreaterThan(2000);
 });
 
 const seenAt = (lat: number, lng: number, time: number) => ({
   hex: '3ea12c',
   registration: 'D-A0',
-  track: { last: { lat, lng, time, onGround: false, altitudeFeet: 14_000, track: 90, feetPerMinute: -1500 }, bound: null },
+  track: {
+    last: { lat, lng, time, onGround: false, altitudeFeet: 14_000, track: 90, feetPerMinute: -1500 },
+    bound: null,
+  },
 });
 const dueFor = (aircraft: object) => {
   const wants = wantsOf({ ...NOBODY, registrations: registrations(1) }, [aircraft], START);

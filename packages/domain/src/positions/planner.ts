@@ -36,7 +36,12 @@ const NIGHT_HOURS = 24 - NIGHT.from + NIGHT.to;
 /** What has never been asked for counts as this many intervals overdue. */
 const NEW_ITEM_INTERVALS = 2;
 
-export const newLedger = (now: number): Ledger => ({ credit: MOST_CREDIT, creditAt: now, restsUntil: 0, askedAt: {} });
+export const newLedger = (now: number): Ledger => ({
+  credit: MOST_CREDIT,
+  creditAt: now,
+  restsUntil: 0,
+  askedAt: {},
+});
 
 /** 1 by day, and less while most airports are closed. */
 function paceAt(time: number) {
@@ -66,7 +71,8 @@ export function planCalls(wants: Want[], ledger: Ledger, callsPerDay: number, no
   let waiting = wants
     .map((want) => {
       const interval = (want.everyMinutes * MINUTE_MS) / (want.by === 'hex' ? 1 : pace);
-      const last = (askedAt[keyOf(want)] = ledger.askedAt[keyOf(want)] ?? now - NEW_ITEM_INTERVALS * interval);
+      const last = (askedAt[keyOf(want)] =
+        ledger.askedAt[keyOf(want)] ?? now - NEW_ITEM_INTERVALS * interval);
       return { want, overdue: (now - Math.max(last, want.seenAt ?? 0)) / interval };
     })
     .sort((a, b) => b.overdue - a.overdue);
@@ -85,7 +91,10 @@ export function planCalls(wants: Want[], ledger: Ledger, callsPerDay: number, no
     credit -= 1;
     waiting = waiting.filter(({ want }) => !call.includes(want));
   }
-  return { calls, ledger: { credit, creditAt: now, restsUntil: calls.length > 0 ? now + REST_MS : 0, askedAt } };
+  return {
+    calls,
+    ledger: { credit, creditAt: now, restsUntil: calls.length > 0 ? now + REST_MS : 0, askedAt },
+  };
 }
 
 /** What a call did not bring stays due, and is the first in the next round. */

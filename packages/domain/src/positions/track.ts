@@ -30,7 +30,6 @@ export interface Track {
   bound: Bound | null;
 }
 
-
 export interface Airframe {
   hex: string;
   registration: string | null;

@@ -25,13 +25,16 @@ export interface Watchlist {
 export function wantedBy(watchlist: Watchlist) {
   const registrations = new Set(watchlist.registrations.map(registrationKey));
   const beginnings = [...registrations].filter((key) => key.endsWith('*')).map((key) => key.slice(0, -1));
-  const isListed = (key: string) => registrations.has(key) || beginnings.some((start) => key.startsWith(start));
+  const isListed = (key: string) =>
+    registrations.has(key) || beginnings.some((start) => key.startsWith(start));
   return ({ registration, type, airline, isState }: Airframe, callsign: string | null) =>
     isState ||
     isListed(registrationKey(registration ?? '')) ||
     watchlist.types.includes(type ?? '') ||
     watchlist.callsigns.includes(callsign ?? '') ||
-    watchlist.airlines.some((code) => code === airline || parseFlightNumber(callsign ?? '')?.airline === code);
+    watchlist.airlines.some(
+      (code) => code === airline || parseFlightNumber(callsign ?? '')?.airline === code,
+    );
 }
 
 const LIST_MINUTES = 25;
@@ -48,7 +51,8 @@ const JET_KM_PER_MINUTE = 14;
 const LOST_MS = 20 * MINUTE_MS;
 /** Airlines cannot be looked up, so they are found in two circles that cover the region and its approaches. */
 const CIRCLES = ['51.6/9.2/250', '47.6/12.0/250'];
-const EUROPEAN = /^([DFGI]|OE|HB|EI|EC|CS|PH|OO|LX|OY|SE|LN|OH|SP|OK|OM|HA|9H|9A|YL|LY|ES|YR|LZ|SX|TC|YU|S5|TF|5B)-/;
+const EUROPEAN =
+  /^([DFGI]|OE|HB|EI|EC|CS|PH|OO|LX|OY|SE|LN|OH|SP|OK|OM|HA|9H|9A|YL|LY|ES|YR|LZ|SX|TC|YU|S5|TF|5B)-/;
 /** The service refuses a whole list for one odd character, such as the plus in a military serial. */
 const PLAIN = /^[A-Za-z0-9-]+$/;
 
@@ -88,7 +92,8 @@ function minutesToNextListing(registration: string, aircraft: Followed | undefin
 /** All that is worth a call, given the wanted aircraft as they were last seen. */
 export function wantsOf(watchlist: Watchlist, wanted: Followed[], now: number): Want[] {
   const byKey = new Map(wanted.map((aircraft) => [registrationKey(aircraft.registration ?? ''), aircraft]));
-  const listed = (by: Want['by'], values: string[]) => values.map((value) => ({ by, value, everyMinutes: LIST_MINUTES }));
+  const listed = (by: Want['by'], values: string[]) =>
+    values.map((value) => ({ by, value, everyMinutes: LIST_MINUTES }));
 
   const followed = wanted.flatMap((aircraft): Want[] => {
     const { last } = aircraft.track;

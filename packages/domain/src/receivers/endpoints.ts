@@ -6,7 +6,6 @@ import { receiver, receiverInput, receptionLevel } from './receiver.ts';
 /** The busiest receivers hear 500 aircraft, which take half a megabyte. */
 export const PUSH_LIMITS = { bytes: 2 * 2 ** 20, aircraft: 1500, rate: { count: 90, seconds: 60 } };
 
-
 export const receiverEndpoints = {
   'GET /receivers': { summary: 'Own receivers', access: 'member', response: z.array(receiver) },
   'PUT /receivers/:id': {

@@ -17,7 +17,9 @@ export const receptionOf = (fixes: Fix[]): { airport: string; level: ReceptionLe
     const best = REACH.find((reach) =>
       near.some(
         (fix) =>
-          km(fix, airport) <= reach.km && (fix.onGround || fix.altitudeFeet !== null) && heightAbove(airport, fix) <= reach.feet,
+          km(fix, airport) <= reach.km &&
+          (fix.onGround || fix.altitudeFeet !== null) &&
+          heightAbove(airport, fix) <= reach.feet,
       ),
     );
     return best ? { airport: airport.code, level: best.level } : [];

@@ -57,7 +57,6 @@ test.each([
   expect(inferLanding(aircraft, [MAD, FRA])).toBeNull();
 });
 
-const { lat, lng } = flying(300);
 test.each([
   ['has turned back', flying(520, { track: 225 }), true],
   ['passes overhead at cruise height', flying(40), true],

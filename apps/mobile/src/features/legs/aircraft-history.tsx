@@ -19,7 +19,9 @@ function Airports({ airports }: Pick<History, 'airports'>) {
   const format = useFormat();
   const { homeAirport } = useMe();
   const [showsAll, setShowsAll] = useState(false);
-  const homeFirst = [...airports].sort((a, b) => Number(b.airport === homeAirport) - Number(a.airport === homeAirport));
+  const homeFirst = [...airports].sort(
+    (a, b) => Number(b.airport === homeAirport) - Number(a.airport === homeAirport),
+  );
   return (
     <Section title={t('airports')}>
       <Card list>
@@ -33,7 +35,12 @@ function Airports({ airports }: Pick<History, 'airports'>) {
         ))}
       </Card>
       {!showsAll && airports.length > SHOWN && (
-        <Button compact variant="text" label={t('showAll', { count: airports.length })} onPress={() => setShowsAll(true)} />
+        <Button
+          compact
+          variant="text"
+          label={t('showAll', { count: airports.length })}
+          onPress={() => setShowsAll(true)}
+        />
       )}
     </Section>
   );
@@ -49,8 +56,15 @@ function LegRow({ leg }: { leg: History['legs'][number] }) {
     <Row
       mono
       title={`${from ?? '?'} → ${to ?? '?'}`}
-      subtitle={dotted(t(landing ? 'landed' : runway ? 'left' : 'leftAbout', { time }), runway && t('runway', { name: runway }))}
-      trailing={<Text mono color="muted">{flightNo ?? callsign}</Text>}
+      subtitle={dotted(
+        t(landing ? 'landed' : runway ? 'left' : 'leftAbout', { time }),
+        runway && t('runway', { name: runway }),
+      )}
+      trailing={
+        <Text mono color="muted">
+          {flightNo ?? callsign}
+        </Text>
+      }
     />
   );
 }

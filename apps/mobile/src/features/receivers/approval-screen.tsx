@@ -21,18 +21,40 @@ function ReceiverCard({ receiver }: { receiver: Receiver & { ownerName: string }
   const revoke = useApiMutation('DELETE /admin/receivers/:id/approval');
 
   async function askToRevoke() {
-    const question = { title: t('revokeQuestion', { name }), message: t('revokeEffect'), action: t('revoke'), danger: true };
+    const question = {
+      title: t('revokeQuestion', { name }),
+      message: t('revokeEffect'),
+      action: t('revoke'),
+      danger: true,
+    };
     if (await confirm(question)) revoke.mutate({ params: { id } });
   }
 
   return (
     <Card>
       <ReceiverRow receiver={receiver} owner={ownerName} />
-      {doubted >= SUSPECT_SHARE && <Notice compact tone="danger" text={t('doubted', { percent: Math.round(doubted * 100) })} />}
+      {doubted >= SUSPECT_SHARE && (
+        <Notice compact tone="danger" text={t('doubted', { percent: Math.round(doubted * 100) })} />
+      )}
       <HStack wrap>
-        {state !== 'revoked' && <Button grow compact variant="secondary" label={t('revoke')} loading={revoke.isPending} onPress={askToRevoke} />}
+        {state !== 'revoked' && (
+          <Button
+            grow
+            compact
+            variant="secondary"
+            label={t('revoke')}
+            loading={revoke.isPending}
+            onPress={askToRevoke}
+          />
+        )}
         {state !== 'approved' && (
-          <Button grow compact label={t('approve')} loading={approve.isPending} onPress={() => approve.mutate({ params: { id } })} />
+          <Button
+            grow
+            compact
+            label={t('approve')}
+            loading={approve.isPending}
+            onPress={() => approve.mutate({ params: { id } })}
+          />
         )}
       </HStack>
     </Card>
@@ -44,7 +66,14 @@ export function ApprovalScreen() {
   const receivers = useApiQuery('GET /admin/receivers', {}, { persist: false });
   return (
     <Screen title={t('title')} onRefresh={receivers.refetch}>
-      <StateView query={receivers} empty={{ icon: RadioTower, text: t('noReceivers'), action: { label: t('toCoverage'), href: '/receivers' } }}>
+      <StateView
+        query={receivers}
+        empty={{
+          icon: RadioTower,
+          text: t('noReceivers'),
+          action: { label: t('toCoverage'), href: '/receivers' },
+        }}
+      >
         {(all) => (
           <VStack>
             {all.map((receiver) => (

@@ -22,8 +22,14 @@ function Reception({ heard }: { heard: { airport: string; level: ReceptionLevel 
     return place ? { ...place, id: airport, level } : [];
   });
   const groups = [
-    ...receptionLevel.options.map((level) => ({ level, airports: places.filter((place) => place.level === level) })),
-    { level: 'none' as const, airports: regionalAirports.filter(({ focus, code }) => focus && !places.some(({ id }) => id === code)) },
+    ...receptionLevel.options.map((level) => ({
+      level,
+      airports: places.filter((place) => place.level === level),
+    })),
+    {
+      level: 'none' as const,
+      airports: regionalAirports.filter(({ focus, code }) => focus && !places.some(({ id }) => id === code)),
+    },
   ];
   return (
     <VStack>
@@ -35,7 +41,11 @@ function Reception({ heard }: { heard: { airport: string; level: ReceptionLevel 
         pins={places.filter(({ level }) => level !== 'overhead')}
         pinLabel={({ code, level }) => `${code}: ${t(level)}`}
         renderPin={({ code, level }) =>
-          level === 'ground' ? <MapPin mono label={code} tone="accent" icon={PlaneLanding} /> : <MapPin mono label={code} />
+          level === 'ground' ? (
+            <MapPin mono label={code} tone="accent" icon={PlaneLanding} />
+          ) : (
+            <MapPin mono label={code} />
+          )
         }
       />
       <Card>
@@ -43,8 +53,12 @@ function Reception({ heard }: { heard: { airport: string; level: ReceptionLevel 
           .filter(({ airports }) => airports.length > 0)
           .map(({ level, airports }) => (
             <VStack key={level} gap="xs">
-              <Text strong color={level === 'ground' ? 'accent' : undefined}>{t(level)}</Text>
-              <Text color="muted">{airports.map(({ city, code }) => `${format.city(city)} (${code})`).join(', ')}</Text>
+              <Text strong color={level === 'ground' ? 'accent' : undefined}>
+                {t(level)}
+              </Text>
+              <Text color="muted">
+                {airports.map(({ city, code }) => `${format.city(city)} (${code})`).join(', ')}
+              </Text>
             </VStack>
           ))}
       </Card>

@@ -12,14 +12,19 @@ import { makeStyles } from '@/ui/theme/theme';
 import { radius, space } from '@/ui/theme/tokens';
 import { useTexts } from './texts';
 
-export const lineFor = async (token: string) => pushLine((await getServerConfig()).supabaseUrl + API_PATH, token);
+export const lineFor = async (token: string) =>
+  pushLine((await getServerConfig()).supabaseUrl + API_PATH, token);
 
 export function LineSheet({ line, onClose }: { line: string; onClose: () => void }) {
   const t = useTexts();
   const styles = useStyles();
   const copy = () => setStringAsync(line).then(() => toast.success(t('copied')), toast.error);
   return (
-    <Sheet title={t('lineTitle')} onClose={onClose} footer={<Button icon={Copy} label={t('copy')} onPress={copy} />}>
+    <Sheet
+      title={t('lineTitle')}
+      onClose={onClose}
+      footer={<Button icon={Copy} label={t('copy')} onPress={copy} />}
+    >
       <Text>{t('lineHelp')}</Text>
       <Text variant="caption" mono selectable style={styles.line}>
         {line}

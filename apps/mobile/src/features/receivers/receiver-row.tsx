@@ -10,7 +10,15 @@ import { useTexts } from './texts';
 
 const TONES = { pending: undefined, approved: 'accent', revoked: 'danger' } as const;
 
-export function ReceiverRow({ receiver, owner, action }: { receiver: Receiver; owner?: string; action?: ReactNode }) {
+export function ReceiverRow({
+  receiver,
+  owner,
+  action,
+}: {
+  receiver: Receiver;
+  owner?: string;
+  action?: ReactNode;
+}) {
   const t = useTexts();
   const format = useFormat();
   const now = useNow();

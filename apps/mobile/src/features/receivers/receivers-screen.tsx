@@ -40,8 +40,15 @@ export function ReceiversScreen() {
     showMenu(
       [
         editItem(() => setDraft(receiver)),
-        { label: t('newLine'), icon: KeyRound, onPress: async () => (await confirm(question)) && renew.mutate({ params: { id } }) },
-        deleteItem(() => remove.mutate({ params: { id } }), { title: t('deleteQuestion', { name }), message: t('deleteEffect') }),
+        {
+          label: t('newLine'),
+          icon: KeyRound,
+          onPress: async () => (await confirm(question)) && renew.mutate({ params: { id } }),
+        },
+        deleteItem(() => remove.mutate({ params: { id } }), {
+          title: t('deleteQuestion', { name }),
+          message: t('deleteEffect'),
+        }),
       ],
       name,
     );
@@ -61,7 +68,12 @@ export function ReceiversScreen() {
                     <ReceiverRow
                       key={receiver.id}
                       receiver={receiver}
-                      action={<MoreButton label={t('menu', { name: receiver.name })} onPress={() => offerActions(receiver)} />}
+                      action={
+                        <MoreButton
+                          label={t('menu', { name: receiver.name })}
+                          onPress={() => offerActions(receiver)}
+                        />
+                      }
                     />
                   ))}
                 </Card>

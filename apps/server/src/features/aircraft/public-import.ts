@@ -43,10 +43,14 @@ export async function importPublicTable(db: Db, table: PublicTable, bytes: Uint8
 /** For standing-data's own `aircraft/` files, whose columns are fixed. Says how many rows were of use. */
 export function importAirframes(transaction: Db, files: string[]) {
   const usable = files
-    .flatMap((csv) => Papa.parse<Partial<Record<string, string>>>(csv, { header: true, skipEmptyLines: true }).data)
+    .flatMap(
+      (csv) => Papa.parse<Partial<Record<string, string>>>(csv, { header: true, skipEmptyLines: true }).data,
+    )
     .flatMap((row) => {
       const cellOf = (names: string[]) => names.map((name) => row[name]).find(Boolean) ?? '';
-      const values = Object.entries(AIRFRAMES.columns).map(([field, names]) => [field, cellOf(names)] as const);
+      const values = Object.entries(AIRFRAMES.columns).map(
+        ([field, names]) => [field, cellOf(names)] as const,
+      );
       return AIRFRAMES.read(Object.fromEntries(values)) ?? [];
     });
   return save(transaction, AIRFRAMES, usable);

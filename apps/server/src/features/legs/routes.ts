@@ -28,7 +28,11 @@ async function visitsOf(db: Db, key: string) {
 export const legRoutes = implement(legEndpoints, {
   async 'GET /aircraft/:registration/history'({ db, params }) {
     const key = registrationKey(params.registration);
-    const legs = await selectLegs(db).where('registrationKey', '=', key).orderBy('firstAt', 'desc').limit(LAST_LEGS).execute();
+    const legs = await selectLegs(db)
+      .where('registrationKey', '=', key)
+      .orderBy('firstAt', 'desc')
+      .limit(LAST_LEGS)
+      .execute();
     return { airports: await visitsOf(db, key), legs };
   },
 });

@@ -83,7 +83,10 @@ const write = (db: Db, legs: Leg[]) =>
  */
 export async function storeLegs(db: Db, legs: (Leg & { owner?: Owner })[]) {
   const owners = await ownersOf(db, legs);
-  const kept = legs.filter((leg) => !isPrivatelyOwned(leg, owners.get(registrationKey(leg.registration)) ?? leg.owner));
-  for (let start = 0; start < kept.length; start += BATCH_LEGS) await write(db, kept.slice(start, start + BATCH_LEGS));
+  const kept = legs.filter(
+    (leg) => !isPrivatelyOwned(leg, owners.get(registrationKey(leg.registration)) ?? leg.owner),
+  );
+  for (let start = 0; start < kept.length; start += BATCH_LEGS)
+    await write(db, kept.slice(start, start + BATCH_LEGS));
   return kept.length;
 }

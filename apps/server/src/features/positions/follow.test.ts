@@ -14,7 +14,9 @@ const { db, clock } = server;
 beforeEach(async () => {
   aircraft.length = 0;
   clock.set('2027-02-06T11:00:00Z');
-  await sql`truncate sightings, legs, routes, alert_rules, flight_source_health, private.tracks, private.hidden_aircraft cascade`.execute(db);
+  await sql`truncate sightings, legs, routes, alert_rules, flight_source_health, private.tracks, private.hidden_aircraft cascade`.execute(
+    db,
+  );
 });
 
 const GOVERNMENT = { hex: '3ea12c', flight: 'GAF901', r: '10+01', t: 'A359', dbFlags: 1 };
@@ -31,7 +33,8 @@ async function watcher(rule: object) {
   await save(member, { value: '10+01', ...rule });
   return member;
 }
-const changesFor = async (member) => (await historyOf(member)).map(({ change, airport }) => `${change} ${airport}`).reverse();
+const changesFor = async (member) =>
+  (await historyOf(member)).map(({ change, airport }) => `${change} ${airport}`).reverse();
 const legs = () => selectLegs(db).orderBy('firstAt').execute();
 
 test('a descent with no route is told by the job of each minute, and its landing is kept with its runway', async () => {
@@ -46,7 +49,9 @@ test('a descent with no route is told by the job of each minute, and its landing
   expect(await db.selectFrom('sightings').selectAll().where('airport', '=', 'ETNN').execute()).toMatchObject([
     { status: 'landed', certainty: 'confirmed' },
   ]);
-  expect(await member.api('GET /aircraft/:registration/history', { params: { registration: '10+01' } })).toMatchObject({
+  expect(
+    await member.api('GET /aircraft/:registration/history', { params: { registration: '10+01' } }),
+  ).toMatchObject({
     airports: [{ airport: 'ETNN', visits: 1 }],
     legs: [{ to: 'ETNN', landingRunway: '06', landing: expect.stringMatching(/T11:(19|20)/) }],
   });
@@ -68,8 +73,17 @@ test('an ordinary aircraft with no route is no arrival, but its landing tells th
   await pass(8, 1);
   expect((await member.api('GET /sightings')).items).toEqual([]);
   const runwayAt = async (at: string, direction = 'arr') =>
-    (await member.api('GET /airports/:airport/advice', { params: { airport: 'FRA' }, query: { direction, at: `2027-02-06T${at}:00Z` } })).runway;
-  expect(await runwayAt('11:20')).toMatchObject({ names: [expect.stringMatching(/^07/)], basis: 'observed', uncertain: false });
+    (
+      await member.api('GET /airports/:airport/advice', {
+        params: { airport: 'FRA' },
+        query: { direction, at: `2027-02-06T${at}:00Z` },
+      })
+    ).runway;
+  expect(await runwayAt('11:20')).toMatchObject({
+    names: [expect.stringMatching(/^07/)],
+    basis: 'observed',
+    uncertain: false,
+  });
   expect(await runwayAt('11:20', 'dep')).toMatchObject({ names: ['07C', '18'], basis: 'observed' });
   expect(await runwayAt('12:20')).toMatchObject({ basis: 'observed', uncertain: true });
   expect(await runwayAt('15:00')).toMatchObject({ basis: 'no_weather' });
@@ -89,10 +103,15 @@ test('a take-off is told to whoever asked for it, and a gap in reception is no l
 });
 
 test('one look at a flight on its route gives a leg with an estimated take-off', async () => {
-  await db.insertInto('routes').values({ callsign: 'DLH4AB', airports: ['EDDF', 'LEMD'] }).execute();
+  await db
+    .insertInto('routes')
+    .values({ callsign: 'DLH4AB', airports: ['EDDF', 'LEMD'] })
+    .execute();
   aircraft.push(flying(AIRLINER, 'FRA', 'MAD', '12:00'));
   await pass(4);
-  expect(await legs()).toMatchObject([{ from: 'FRA', to: 'MAD', takeOff: expect.stringMatching(/T(09:5|10:0)/), landing: null }]);
+  expect(await legs()).toMatchObject([
+    { from: 'FRA', to: 'MAD', takeOff: expect.stringMatching(/T(09:5|10:0)/), landing: null },
+  ]);
 });
 
 test('an aircraft that was once flagged for privacy leaves no leg, even where a plain receiver hears it', async () => {
@@ -107,13 +126,24 @@ test('an aircraft that was once flagged for privacy leaves no leg, even where a 
 
 test('a trip is found under the callsign that its number really flies', async () => {
   const traveller = await server.member();
-  const past = { registration: 'D-AIZA', typeIcao: 'A320', from: 'MAD', to: 'FRA', landing: null, takeOffRunway: null, landingRunway: null };
+  const past = {
+    registration: 'D-AIZA',
+    typeIcao: 'A320',
+    from: 'MAD',
+    to: 'FRA',
+    landing: null,
+    takeOffRunway: null,
+    landingRunway: null,
+  };
   await storeLegs(db, [
     { ...past, flightNo: 'LH1111', callsign: null, takeOff: '2027-01-30T10:00:00Z' },
     { ...past, flightNo: null, callsign: 'DLH4AB', takeOff: '2027-02-04T10:08:00Z' },
     { ...past, flightNo: null, callsign: 'DLH7XY', takeOff: '2027-02-05T16:00:00Z' },
   ]);
-  await db.insertInto('routes').values({ callsign: 'DLH4AB', airports: ['LEMD', 'EDDF'] }).execute();
+  await db
+    .insertInto('routes')
+    .values({ callsign: 'DLH4AB', airports: ['LEMD', 'EDDF'] })
+    .execute();
   const body = { flightNo: 'LH1111', day: '2027-02-06', fromAirport: 'MAD', toAirport: 'FRA' };
   await traveller.api('PUT /trips/:id', { params: { id: randomUUID() }, body });
   aircraft.push(flying(AIRLINER, 'MAD', 'FRA', '12:00'));

@@ -30,7 +30,11 @@ const OLDEST_PUSH_MS = 10 * MINUTE_MS;
 /** What the feed says, and what the members' receivers have agreed on since the last round. */
 async function gather(tx: Db, fed: Report[], listsAll: boolean, now: Date): Promise<Heard[]> {
   // The row's lock makes two workers take turns.
-  const { heardUntil } = await tx.selectFrom('private.positionState').select('heardUntil').forUpdate().executeTakeFirstOrThrow();
+  const { heardUntil } = await tx
+    .selectFrom('private.positionState')
+    .select('heardUntil')
+    .forUpdate()
+    .executeTakeFirstOrThrow();
   await tx.updateTable('private.positionState').set({ heardUntil: now.toISOString() }).execute();
   await learnFrom(tx, fed, now);
   const from = Math.max(heardUntil ? Date.parse(heardUntil) : 0, +now - OLDEST_PUSH_MS);
@@ -48,10 +52,16 @@ async function stepHeard(tx: Db, heard: Heard[], now: Date): Promise<Step[]> {
   const byHex = Map.groupBy(heard, ({ hex }) => hex);
   const tracks = await readTracks(tx, sql`hex = any (${[...byHex.keys()]})`);
   const known = new Map(tracks.map((aircraft) => [aircraft.hex, aircraft]));
-  const newest = [...byHex.values()].flatMap((reports) => reports.findLast(({ heardBy }) => heardBy === 'feed') ?? reports.slice(-1));
+  const newest = [...byHex.values()].flatMap(
+    (reports) => reports.findLast(({ heardBy }) => heardBy === 'feed') ?? reports.slice(-1),
+  );
   const airframes = await identify(tx, newest, known);
   const callsignOf = (hex: string) => byHex.get(hex)?.findLast(({ callsign }) => callsign)?.callsign ?? null;
-  const routes = await routesOf(tx, newest.flatMap(({ hex }) => callsignOf(hex) ?? []), now);
+  const routes = await routesOf(
+    tx,
+    newest.flatMap(({ hex }) => callsignOf(hex) ?? []),
+    now,
+  );
   const watchlist = await readWatchlist(tx);
   const isWanted = wantedBy(watchlist);
 
@@ -62,15 +72,24 @@ async function stepHeard(tx: Db, heard: Heard[], now: Date): Promise<Step[]> {
     const step = follow(before, byHex.get(hex) ?? [], { airframe, route, awaitsTakeOff });
     if (!step) return [];
     const { track, heardBy, flights } = step;
-    return { before, after: { ...airframe, isWanted: isWanted(airframe, callsign), heardBy, track }, flights };
+    return {
+      before,
+      after: { ...airframe, isWanted: isWanted(airframe, callsign), heardBy, track },
+      flights,
+    };
   });
 }
 
 async function stepSilent(tx: Db, heard: Heard[], now: Date): Promise<Step[]> {
-  const silent = await readTracks(tx, sql`is_on_final and hex <> all (${[...new Set(heard.map(({ hex }) => hex))]})`);
+  const silent = await readTracks(
+    tx,
+    sql`is_on_final and hex <> all (${[...new Set(heard.map(({ hex }) => hex))]})`,
+  );
   return silent.flatMap((before) => {
     const track = settle(before.track, +now);
-    return track.flight && track !== before.track ? { before, after: { ...before, track }, flights: [track.flight] } : [];
+    return track.flight && track !== before.track
+      ? { before, after: { ...before, track }, flights: [track.flight] }
+      : [];
   });
 }
 
@@ -85,7 +104,10 @@ async function keepLegs(tx: Db, steps: Step[]) {
   );
   if (legs.length === 0) return;
   await storeLegs(tx, legs);
-  await nameFlights(tx, legs.map(({ registration }) => registrationKey(registration)));
+  await nameFlights(
+    tx,
+    legs.map(({ registration }) => registrationKey(registration)),
+  );
 }
 
 /** One round: reads the feed and the members' receivers, moves the tracks on and keeps the legs that come of it. */
@@ -93,14 +115,20 @@ export async function followAircraft({ db, clock, use }: Context) {
   const feed = use(aircraftFeed);
   const nothing: Sweep = { reports: [], problems: [] };
   const { reports, problems } =
-    (await feed?.sweep(clock.now()).catch((error: unknown) => ({ ...nothing, problems: [describeFailure(error)] }))) ?? nothing;
+    (await feed
+      ?.sweep(clock.now())
+      .catch((error: unknown) => ({ ...nothing, problems: [describeFailure(error)] }))) ?? nothing;
   const now = clock.now();
   // A position from the future would shut out all true ones until then.
   const fed = reports.filter(({ fix }) => fix.time <= +now + MINUTE_MS);
   return db.transaction().execute(async (tx) => {
     const heard = await gather(tx, fed, feed?.listsAll ?? false, now);
     const steps = [...(await stepHeard(tx, heard, now)), ...(await stepSilent(tx, heard, now))];
-    if (steps.length > 0) await saveTracks(tx, steps.map(({ after }) => after));
+    if (steps.length > 0)
+      await saveTracks(
+        tx,
+        steps.map(({ after }) => after),
+      );
     await keepLegs(tx, steps);
     return { problems, hasNews: steps.some(isNews) };
   });

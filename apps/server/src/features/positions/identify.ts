@@ -20,7 +20,8 @@ interface Listed {
   isDisputed: boolean;
 }
 
-const keyOf = ({ registration }: Pick<Report, 'registration'>) => registration && registrationKey(registration);
+const keyOf = ({ registration }: Pick<Report, 'registration'>) =>
+  registration && registrationKey(registration);
 
 async function lookUp(db: Db, reports: Heard[]) {
   const { rows } = await sql<Listed>`
@@ -47,11 +48,19 @@ export async function identify(db: Db, reports: Heard[], known: Map<string, Foll
       const [row, before] = [listed.get(hex), known.get(hex)];
       if (!row || row.isPrivate) return [];
       const claimed = heardBy === 'member' && row.isDisputed ? undefined : report;
-      const accounts = heardBy === 'feed' ? [report, before, row] : [row.registration ? row : undefined, before, claimed, row];
-      const first = (field: 'registration' | 'type') => accounts.find((each) => each?.[field])?.[field] ?? null;
+      const accounts =
+        heardBy === 'feed'
+          ? [report, before, row]
+          : [row.registration ? row : undefined, before, claimed, row];
+      const first = (field: 'registration' | 'type') =>
+        accounts.find((each) => each?.[field])?.[field] ?? null;
       const [registration, type] = [parseRegistration(first('registration') ?? ''), first('type')];
       const isState = Boolean(
-        row.isState || isMilitary || before?.isState || registration?.includes('+') || typeByIcao(type)?.category === 'military',
+        row.isState ||
+        isMilitary ||
+        before?.isState ||
+        registration?.includes('+') ||
+        typeByIcao(type)?.category === 'military',
       );
       return [[hex, { hex, registration, type, airline: row.airline, isState }]];
     }),
@@ -60,9 +69,18 @@ export async function identify(db: Db, reports: Heard[], known: Map<string, Foll
 
 /** Keeps what the operator's feed knows and a plain receiver does not: who asked for privacy, who is military, and whose address is which. */
 export async function learnFrom(db: Db, reports: Report[], now: Date) {
-  const named = [...new Map(reports.map((each) => [each.hex, each])).values()].filter((each) => each.isPrivate || each.registration);
+  const named = [...new Map(reports.map((each) => [each.hex, each])).values()].filter(
+    (each) => each.isPrivate || each.registration,
+  );
   if (named.length === 0) return;
-  const rows = named.map((each) => ({ hex: each.hex, key: keyOf(each), hidden: each.isPrivate, military: each.isMilitary, type: each.type, registration: parseRegistration(each.registration ?? '') }));
+  const rows = named.map((each) => ({
+    hex: each.hex,
+    key: keyOf(each),
+    hidden: each.isPrivate,
+    military: each.isMilitary,
+    type: each.type,
+    registration: parseRegistration(each.registration ?? ''),
+  }));
   await sql`
     with given as (
       select * from json_to_recordset(${JSON.stringify(rows)}::json) as given (

@@ -1,5 +1,11 @@
 import { createHash } from 'node:crypto';
-import { newLedger, planCalls, withAnswered, type Ledger, type Want } from '@spotter/domain/positions/planner';
+import {
+  newLedger,
+  planCalls,
+  withAnswered,
+  type Ledger,
+  type Want,
+} from '@spotter/domain/positions/planner';
 import type { Report } from '@spotter/domain/positions/report';
 import { wantsOf } from '@spotter/domain/positions/wants';
 import { DAY_MS, MINUTE_MS } from '@spotter/domain/time/units';
@@ -18,7 +24,8 @@ const CALLS_PER_DAY = { keyless: 500, withKey: 1000 };
 /** After a failure that names no time. */
 const REST_MS = { refused: 15 * MINUTE_MS, failed: 3 * MINUTE_MS };
 const EMPTY_PROBLEM = 'adsb.lol lists no aircraft at all.';
-const KEY_PROBLEM = 'adsb.lol refuses ADSB_LOL_KEY, which may have expired. The smaller quota without a key applies.';
+const KEY_PROBLEM =
+  'adsb.lol refuses ADSB_LOL_KEY, which may have expired. The smaller quota without a key applies.';
 
 const fingerprintOf = (key: string) => createHash('sha256').update(key).digest('hex').slice(0, 16);
 
@@ -40,13 +47,19 @@ async function plan(tx: Db, { ADSB_LOL_KEY, ADSB_LOL_CALLS_PER_DAY }: Context['s
 
   const wants = wantsOf(await readWatchlist(tx), await readTracks(tx, sql`is_wanted`), +now);
   const { calls, ledger } = planCalls(wants, state.ledger ?? newLedger(+now), quota, +now);
-  await tx.updateTable('private.positionState').set({ ledger: JSON.stringify(ledger) }).execute();
+  await tx
+    .updateTable('private.positionState')
+    .set({ ledger: JSON.stringify(ledger) })
+    .execute();
   return { calls, key, problems: state.problems, isRefused };
 }
 
 async function giveUpKey(db: Db, key: string, now: Date) {
   const refusedKey = fingerprintOf(key);
-  await db.updateTable('private.positionState').set({ refusedKey, keyRefusedAt: now.toISOString() }).execute();
+  await db
+    .updateTable('private.positionState')
+    .set({ refusedKey, keyRefusedAt: now.toISOString() })
+    .execute();
   const admins = await db.selectFrom('profiles').select('id').where('role', '=', 'admin').execute();
   await notify(db, {
     to: admins.map(({ id }) => id),
@@ -54,8 +67,14 @@ async function giveUpKey(db: Db, key: string, now: Date) {
     link: '/admin/flights',
     key: `adsb-key:${refusedKey}`,
     text: {
-      de: { title: 'adsb.lol lehnt den Schlüssel ab', body: 'Bis ADSB_LOL_KEY erneuert ist, gilt das kleinere Kontingent.' },
-      en: { title: 'adsb.lol refuses the key', body: 'The smaller quota applies until ADSB_LOL_KEY is renewed.' },
+      de: {
+        title: 'adsb.lol lehnt den Schlüssel ab',
+        body: 'Bis ADSB_LOL_KEY erneuert ist, gilt das kleinere Kontingent.',
+      },
+      en: {
+        title: 'adsb.lol refuses the key',
+        body: 'The smaller quota applies until ADSB_LOL_KEY is renewed.',
+      },
     },
   });
 }
@@ -91,7 +110,8 @@ export const plannedAdsbLol = ({ db, settings }: Context): AircraftFeed => ({
         }
         problems.push(describeFailure(error).replaceAll('\0', ''));
         // A list that the service cannot take must not stand before all others for ever.
-        if (!(error instanceof VendorRefusal) || ![401, 403, 429].includes(error.status)) answered.push(...call);
+        if (!(error instanceof VendorRefusal) || ![401, 403, 429].includes(error.status))
+          answered.push(...call);
         rest = restAfter(error);
         break;
       }
@@ -105,7 +125,11 @@ export const plannedAdsbLol = ({ db, settings }: Context): AircraftFeed => ({
       const restsUntil = Math.max(ledger.restsUntil, +now + rest);
       await tx
         .updateTable('private.positionState')
-        .set({ ledger: JSON.stringify({ ...ledger, restsUntil }), problems, refusedKey: isRefused ? undefined : null })
+        .set({
+          ledger: JSON.stringify({ ...ledger, restsUntil }),
+          problems,
+          refusedKey: isRefused ? undefined : null,
+        })
         .execute();
     });
     return { reports: reports.flat(), problems };

@@ -15,5 +15,7 @@ export async function routesOf(db: Db, callsigns: string[], now: Date) {
         and not exists (select from public.routes where callsign = sightings.callsign and cardinality(airports) > 2)
     ) known order by callsign, rank
   `.execute(db);
-  return new Map(rows.map(({ callsign, airports }) => [callsign, airports.map((code) => airportByCode(code))]));
+  return new Map(
+    rows.map(({ callsign, airports }) => [callsign, airports.map((code) => airportByCode(code))]),
+  );
 }

@@ -106,7 +106,10 @@ test('an inbound livery gives one sighting, marked as an estimate, and one alert
 
 test.each([
   ['turns back', retroJet(1250, { track: 230 })],
-  ['stands at another airport under no callsign', retroJet(800, { alt_baro: 'ground', gs: 0, flight: undefined })],
+  [
+    'stands at another airport under no callsign',
+    retroJet(800, { alt_baro: 'ground', gs: 0, flight: undefined }),
+  ],
 ])('whoever was told of an arrival hears that it is off when the aircraft %s', async (_, elsewhere) => {
   await using live = await start();
   for (const aircraft of [[retroJet(1000)], [elsewhere], [elsewhere]]) {
@@ -177,7 +180,11 @@ test('watched registrations, families and airlines are looked up', async () => {
 });
 
 test('an expired key falls back to the keyless quota, and the admin is told once', async () => {
-  await using live = await start((url) => ({ ADSB_LOL_URL: url, ADSB_LOL_KEY: 'old', CONTACT: 'club@example.org' }));
+  await using live = await start((url) => ({
+    ADSB_LOL_URL: url,
+    ADSB_LOL_KEY: 'old',
+    CONTACT: 'club@example.org',
+  }));
   live.sky.refusal = () => new Response('Invalid key', { status: 401 });
   await live.check();
   live.sky.refusal = undefined;
@@ -200,7 +207,10 @@ test('a refusal ends the sweep, and Retry-After is kept', async () => {
   await live.check(115);
   expect(live.lookups()).toHaveLength(1);
   expect(await live.member.api('GET /admin/flight-sources')).toContainEqual(
-    expect.objectContaining({ name: 'adsb.lol', problems: [expect.stringContaining('answered 429. Over quota')] }),
+    expect.objectContaining({
+      name: 'adsb.lol',
+      problems: [expect.stringContaining('answered 429. Over quota')],
+    }),
   );
   await live.check(5);
   expect(live.lookups()).toHaveLength(2);

@@ -19,19 +19,32 @@ const OVERDUE_MINUTES = 20;
 async function retractions(db: Db, aircraft: Followed[], now: Date): Promise<FlightRecord[]> {
   const awaited = await db
     .selectFrom('sightings')
-    .select(['airport', 'scheduledAt', 'estimatedAt', 'callsign', 'registration', 'farAirport', 'position', 'certainty'])
+    .select([
+      'airport',
+      'scheduledAt',
+      'estimatedAt',
+      'callsign',
+      'registration',
+      'farAirport',
+      'position',
+      'certainty',
+    ])
     .where('direction', '=', 'arr')
     .where('status', '=', 'airborne')
     .where('position', 'is not', null)
     .where('expectedAt', '>=', subMinutes(now, OVERDUE_MINUTES).toISOString())
     .$narrowType<{ position: Position; certainty: 'confirmed' | 'likely' }>()
     .execute();
-  const byKey = new Map(aircraft.map(({ registration, track }) => [registration && registrationKey(registration), track]));
+  const byKey = new Map(
+    aircraft.map(({ registration, track }) => [registration && registrationKey(registration), track]),
+  );
   const byCallsign = new Map(aircraft.map(({ track }) => [track.flight?.callsign, track]));
 
   return awaited.flatMap((arrival) => {
     const { registration, callsign } = arrival;
-    const track = registration ? byKey.get(registrationKey(registration)) : callsign && byCallsign.get(callsign);
+    const track = registration
+      ? byKey.get(registrationKey(registration))
+      : callsign && byCallsign.get(callsign);
     return track && isOff(arrival, track) ? { ...arrival, direction: 'arr', status: 'diverted' } : [];
   });
 }
@@ -46,7 +59,10 @@ export const positionSource = (context: Context): FlightSource => ({
     const { problems } = await followAircraft({ ...context, clock: { now: () => now } });
     const aircraft = await readTracks(db, sql`seen_at >= ${new Date(+now - RECENT_MS)}`);
     const flights = aircraft.flatMap((each) => movementsOf(each, +now));
-    return { flights: [...flights, ...(await retractions(db, aircraft, now))], problems: [...problems, ...missing] };
+    return {
+      flights: [...flights, ...(await retractions(db, aircraft, now))],
+      problems: [...problems, ...missing],
+    };
   },
 });
 
@@ -55,6 +71,11 @@ export async function receiversAlone(context: Context) {
   const { db, settings, clock, use } = context;
   if (!settings.ADSB || use(aircraftFeed)) return [];
   const since = new Date(+clock.now() - RECENT_MS).toISOString();
-  const push = await db.selectFrom('private.receiverPushes').select('slot').where('receivedAt', '>=', since).limit(1).executeTakeFirst();
+  const push = await db
+    .selectFrom('private.receiverPushes')
+    .select('slot')
+    .where('receivedAt', '>=', since)
+    .limit(1)
+    .executeTakeFirst();
   return push ? [positionSource(context)] : [];
 }

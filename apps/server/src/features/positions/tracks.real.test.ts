@@ -8,28 +8,30 @@ import { readAircraftJson } from '../../services/flights/aircraft-json.ts';
 
 const airframe = { hex: '', registration: 'D-TEST', type: 'A320', airline: null, isState: false };
 
-/** Each flight's points as a receiver would list them, at most one in so many seconds. */
+/** Each flight's points as a receiver would list them, the latest in each stretch of so many seconds. */
 function flightsIn(name: string, { everySeconds = 1, flagsGround = true } = {}) {
   const points = JSON.parse(String(gunzipSync(readFileSync(`../shared/data/traffic/adsb-${name}.json.gz`))));
-  return [...Map.groupBy(points, ({ icao24, callsign }) => `${callsign} ${icao24}`).values()].map((flight) => {
-    const steps = Map.groupBy(flight, ({ timestamp }) => Math.floor(timestamp / 1000 / everySeconds));
-    return [...steps.values()]
-      .map(([point]) => point)
-      .sort((a, b) => a.timestamp - b.timestamp)
-      .flatMap((point) => {
-        const row = {
-          hex: point.icao24,
-          flight: point.callsign,
-          lat: point.latitude,
-          lon: point.longitude,
-          alt_baro: flagsGround && point.onground ? 'ground' : point.altitude,
-          gs: point.groundspeed,
-          track: point.track,
-          baro_rate: point.vertical_rate,
-        };
-        return readAircraftJson({ now: point.timestamp, ac: [row] }).reports;
-      });
-  });
+  return [...Map.groupBy(points, ({ icao24, callsign }) => `${callsign} ${icao24}`).values()].map(
+    (flight) => {
+      const steps = Map.groupBy(flight, ({ timestamp }) => Math.floor(timestamp / 1000 / everySeconds));
+      return [...steps.values()]
+        .map((step) => step.at(-1))
+        .sort((a, b) => a.timestamp - b.timestamp)
+        .flatMap((point) => {
+          const row = {
+            hex: point.icao24,
+            flight: point.callsign,
+            lat: point.latitude,
+            lon: point.longitude,
+            alt_baro: flagsGround && point.onground ? 'ground' : point.altitude,
+            gs: point.groundspeed,
+            track: point.track,
+            baro_rate: point.vertical_rate,
+          };
+          return readAircraftJson({ now: point.timestamp, ac: [row] }).reports;
+        });
+    },
+  );
 }
 
 /** Follows an aircraft that somebody waits for and that has no known route, until long after it has fallen silent. */
@@ -37,7 +39,11 @@ function fly(reports) {
   let known;
   const [flights, arrivals] = [[], []];
   for (const report of reports) {
-    const step = follow(known, [{ ...report, heardBy: 'feed' }], { airframe, route: [], awaitsTakeOff: false });
+    const step = follow(known, [{ ...report, heardBy: 'feed' }], {
+      airframe,
+      route: [],
+      awaitsTakeOff: false,
+    });
     if (!step) continue;
     known = { ...airframe, ...step, isWanted: true };
     flights.push(...step.flights);
@@ -48,7 +54,9 @@ function fly(reports) {
   if (settled !== known?.track) flights.push(settled.flight);
   return {
     arrivals,
-    takeOffs: [...new Map(flights.filter((each) => each.takeOff).map((each) => [each.takeOff, each])).values()],
+    takeOffs: [
+      ...new Map(flights.filter((each) => each.takeOff).map((each) => [each.takeOff, each])).values(),
+    ],
     landings: flights.filter((each) => each.landing),
   };
 }
@@ -84,22 +92,35 @@ const ZURICH = {
   DLH4TR: ['landing 14 18:10:05'],
 };
 
-test.each([{}, { everySeconds: 5 }, { flagsGround: false }])('the Zurich flights get their runway and minute: %o', (options) => {
-  const flights = [...flightsIn('zurich-airport', options), ...flightsIn('noisy-landing', options)];
-  expect(flights).toHaveLength(11);
-  for (const reports of flights) {
-    const { callsign } = reports[0];
-    const { takeOffs, landings } = fly(reports);
-    const seen = [
-      ...takeOffs.map((leg) => ['takeOff', leg.from, leg.takeOffRunway, leg.takeOff]),
-      ...landings.map((leg) => ['landing', leg.to, leg.landingRunway, leg.landing]),
-    ];
-    const expected = (ZURICH[callsign] ?? []).map((line) => line.split(' '));
-    expect.soft(seen.map((each) => each.slice(0, 3)), callsign).toEqual(expected.map(([kind, runway]) => [kind, 'ZRH', runway]));
-    for (const [index, [, , , at]] of seen.entries())
-      expect.soft(Math.abs(Date.parse(at) - Date.parse(`${at.slice(0, 11)}${expected[index]?.[2]}Z`)), `${callsign} ${at}`).toBeLessThan(45_000);
-  }
-});
+test.each([{}, { everySeconds: 5 }, { flagsGround: false }])(
+  'the Zurich flights get their runway and minute: %o',
+  (options) => {
+    const flights = [...flightsIn('zurich-airport', options), ...flightsIn('noisy-landing', options)];
+    expect(flights).toHaveLength(11);
+    for (const reports of flights) {
+      const { callsign } = reports[0];
+      const { takeOffs, landings } = fly(reports);
+      const seen = [
+        ...takeOffs.map((leg) => ['takeOff', leg.from, leg.takeOffRunway, leg.takeOff]),
+        ...landings.map((leg) => ['landing', leg.to, leg.landingRunway, leg.landing]),
+      ];
+      const expected = (ZURICH[callsign] ?? []).map((line) => line.split(' '));
+      expect
+        .soft(
+          seen.map((each) => each.slice(0, 3)),
+          callsign,
+        )
+        .toEqual(expected.map(([kind, runway]) => [kind, 'ZRH', runway]));
+      for (const [index, [, , , at]] of seen.entries())
+        expect
+          .soft(
+            Math.abs(Date.parse(at) - Date.parse(`${at.slice(0, 11)}${expected[index]?.[2]}Z`)),
+            `${callsign} ${at}`,
+          )
+          .toBeLessThan(45_000);
+    }
+  },
+);
 
 test('the noisy approach names Zurich, and no other field, five minutes ahead', () => {
   const { arrivals, landings } = fly(flightsIn('noisy-landing')[0]);

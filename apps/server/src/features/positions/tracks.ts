@@ -8,7 +8,11 @@ const KEPT_DAYS = { wanted: 7, other: 1, hidden: 90 };
 
 /** By the columns of `private.tracks`. */
 export async function readTracks(db: Db, condition: Expression<SqlBool>) {
-  const rows = await db.selectFrom('private.tracks').select(sql<Followed>`followed`.as('followed')).where(condition).execute();
+  const rows = await db
+    .selectFrom('private.tracks')
+    .select(sql<Followed>`followed`.as('followed'))
+    .where(condition)
+    .execute();
   return rows.map(({ followed }) => followed);
 }
 

@@ -34,7 +34,10 @@ async function pushesBetween(db: Db, from: number, to: number): Promise<Push[]> 
 async function noteDoubts(db: Db, pushes: Push[], doubted: Set<Report>) {
   const shares = pushes
     .filter(({ reports }) => reports.length > 0)
-    .map(({ receiverId, reports }) => ({ id: receiverId, share: reports.filter((each) => doubted.has(each)).length / reports.length }));
+    .map(({ receiverId, reports }) => ({
+      id: receiverId,
+      share: reports.filter((each) => doubted.has(each)).length / reports.length,
+    }));
   await sql`
     update public.receivers set doubted = doubted + (share - doubted) * ${ROUND_WEIGHT}
     from json_to_recordset(${JSON.stringify(shares)}::json) as round (id uuid, share real) where round.id = receivers.id

@@ -36,7 +36,8 @@ const keep = prepared(
 );
 
 async function readPush({ body, headers }: Request) {
-  const sent = headers.get('content-encoding') === 'gzip' ? body?.pipeThrough(new DecompressionStream('gzip')) : body;
+  const sent =
+    headers.get('content-encoding') === 'gzip' ? body?.pipeThrough(new DecompressionStream('gzip')) : body;
   const tooLarge = () => new ApiError('too_large', `The body is larger than ${PUSH_LIMITS.bytes} bytes.`);
   try {
     const list = (sent ? await json(upTo(PUSH_LIMITS.bytes, sent, tooLarge)) : {}) as Record<string, unknown>;
@@ -45,7 +46,10 @@ async function readPush({ body, headers }: Request) {
     return readAircraftJson({ now: list.now, aircraft: list.aircraft });
   } catch (error) {
     if (error instanceof ApiError) throw error;
-    throw new ApiError('invalid_input', 'The body is not readsb\'s aircraft.json, with "now" and "aircraft".');
+    throw new ApiError(
+      'invalid_input',
+      'The body is not readsb\'s aircraft.json, with "now" and "aircraft".',
+    );
   }
 }
 
@@ -61,7 +65,10 @@ export async function takePush({ db, clock }: Context, request: Request) {
   const now = clock.now();
   const ahead = time - +now;
   if (Math.abs(ahead) > CLOCK_TOLERANCE_MS)
-    throw new ApiError('invalid_input', "This list is not of now. Has readsb stopped, or is the receiver's clock wrong?");
+    throw new ApiError(
+      'invalid_input',
+      "This list is not of now. Has readsb stopped, or is the receiver's clock wrong?",
+    );
   // Its own clock only says how old each position is.
   const heard = reports
     .filter(({ fix }) => km(fix, receiver) <= RANGE_KM)

@@ -13,7 +13,9 @@ const [moderator, stranger] = await Promise.all([server.member({ role: 'mod' }),
 
 beforeEach(async () => {
   clock.set('2027-02-06T11:00:00Z');
-  await sql`truncate receivers, reception, sightings, legs, flight_source_health, private.tracks cascade`.execute(db);
+  await sql`truncate receivers, reception, sightings, legs, flight_source_health, private.tracks cascade`.execute(
+    db,
+  );
   await db.updateTable('private.positionState').set({ heardUntil: null }).execute();
 });
 
@@ -21,7 +23,11 @@ const GOVERNMENT = flying({ hex: '3ea12c', flight: 'GAF901', r: '10+01', t: 'A35
 const LOW = { hex: '3c0001', flight: 'DLH1', alt_baro: 'ground', gs: 5 };
 
 const post = (token: string, body: string | Uint8Array, headers = {}) =>
-  fetch(`${server.url}${API_PATH}/receivers/push`, { method: 'POST', body, headers: { authorization: `Bearer ${token}`, ...headers } });
+  fetch(`${server.url}${API_PATH}/receivers/push`, {
+    method: 'POST',
+    body,
+    headers: { authorization: `Bearer ${token}`, ...headers },
+  });
 
 async function addReceiver({ approved = true, airport = 'FRA' } = {}) {
   const owner = await server.member();
@@ -30,13 +36,17 @@ async function addReceiver({ approved = true, airport = 'FRA' } = {}) {
   const { token } = await owner.api('POST /receivers/:id/token', { params });
   if (approved) await moderator.api('PUT /admin/receivers/:id/approval', { params });
   const push = (...aircraft: object[]) =>
-    post(token, gzipSync(JSON.stringify({ now: +clock.now() / 1000, aircraft })), { 'content-encoding': 'gzip' });
+    post(token, gzipSync(JSON.stringify({ now: +clock.now() / 1000, aircraft })), {
+      'content-encoding': 'gzip',
+    });
   return { owner, params, token, push };
 }
 const heard = () => GOVERNMENT(+clock.now());
 async function arrivals() {
   await server.runScheduled('alerts.check');
-  return (await stranger.api('GET /sightings')).items.map(({ registration, airport }) => `${registration} ${airport}`);
+  return (await stranger.api('GET /sightings')).items.map(
+    ({ registration, airport }) => `${registration} ${airport}`,
+  );
 }
 
 test('a receiver counts from its approval until it is revoked', async () => {
@@ -52,7 +62,10 @@ test('a receiver counts from its approval until it is revoked', async () => {
 
   await moderator.api('DELETE /admin/receivers/:id/approval', { params });
   expect((await push(heard())).status).toBe(403);
-  expect((await owner.api('GET /notifications')).items.map(({ title }) => title).sort()).toEqual(['Empfänger freigegeben', 'Empfänger gesperrt']);
+  expect((await owner.api('GET /notifications')).items.map(({ title }) => title).sort()).toEqual([
+    'Empfänger freigegeben',
+    'Empfänger gesperrt',
+  ]);
 });
 
 test('its pushes give a landing, and a coverage that names no receiver', async () => {
@@ -62,14 +75,21 @@ test('its pushes give a landing, and a coverage that names no receiver', async (
     await push(heard());
     if (step % 2 === 0) await server.runScheduled('alerts.follow');
   }
-  expect(await db.selectFrom('legs').selectAll().execute()).toMatchObject([{ toAirport: 'FRA', landingRunway: expect.stringMatching(/^25/) }]);
+  expect(await db.selectFrom('legs').selectAll().execute()).toMatchObject([
+    { toAirport: 'FRA', landingRunway: expect.stringMatching(/^25/) },
+  ]);
   expect(await stranger.api('GET /reception')).toContainEqual({ airport: 'FRA', level: 'ground' });
   clock.advance({ hours: 25 });
   expect(await stranger.api('GET /reception')).toEqual([]);
 });
 
 test('one receiver cannot invent an aircraft where two others listen, nor beyond its range', async () => {
-  const [liar, far, ...honest] = await Promise.all([addReceiver(), addReceiver({ airport: 'VIE' }), addReceiver(), addReceiver()]);
+  const [liar, far, ...honest] = await Promise.all([
+    addReceiver(),
+    addReceiver({ airport: 'VIE' }),
+    addReceiver(),
+    addReceiver(),
+  ]);
   const { lat, lon } = heard();
   for (const { push } of honest) await push({ ...LOW, lat, lon });
   await liar.push(heard());
@@ -94,11 +114,17 @@ test('only its owner and moderators know of it, and only they can act on it', as
   expect(await stranger.direct((db) => db.selectFrom('receivers').selectAll().execute())).toEqual([]);
   for (const { api } of [stranger, moderator]) {
     await expect(api('POST /receivers/:id/token', { params })).rejects.toMatchObject({ code: 'not_found' });
-    await expect(api('PUT /receivers/:id', { params, body: { name: 'Meiner', airport: 'MUC' } })).rejects.toThrow();
+    await expect(
+      api('PUT /receivers/:id', { params, body: { name: 'Meiner', airport: 'MUC' } }),
+    ).rejects.toThrow();
     await api('DELETE /receivers/:id', { params });
   }
-  await expect(owner.api('PUT /admin/receivers/:id/approval', { params })).rejects.toMatchObject({ code: 'forbidden' });
-  await expect(owner.direct((db) => db.updateTable('receivers').set({ state: 'approved' }).execute())).rejects.toThrow('permission denied');
+  await expect(owner.api('PUT /admin/receivers/:id/approval', { params })).rejects.toMatchObject({
+    code: 'forbidden',
+  });
+  await expect(
+    owner.direct((db) => db.updateTable('receivers').set({ state: 'approved' }).execute()),
+  ).rejects.toThrow('permission denied');
 
   await owner.api('PUT /receivers/:id', { params, body: { name: 'Dach', airport: 'MUC' } });
   expect(await owner.api('GET /receivers')).toMatchObject([{ state: 'pending' }]);

@@ -14,7 +14,9 @@ export const selectReceivers = (db: Db) =>
 
 export async function saveReceiver({ db, member }: Scope, id: string, input: z.infer<typeof receiverInput>) {
   if (!(await db.selectFrom('airports').select('code').where('code', '=', input.airport).executeTakeFirst()))
-    throw new ApiError('invalid_input', `There is no airport ${input.airport}.`, { airport: 'unknown_airport' });
+    throw new ApiError('invalid_input', `There is no airport ${input.airport}.`, {
+      airport: 'unknown_airport',
+    });
   const { state } = await db
     .insertInto('receivers')
     .values({ id, ...input })
@@ -26,7 +28,12 @@ export async function saveReceiver({ db, member }: Scope, id: string, input: z.i
     de: { title: 'Neuer Empfänger', body: 'Ein Empfänger wartet auf die Freigabe.' },
     en: { title: 'New receiver', body: 'A receiver awaits approval.' },
   };
-  const notice = { link: '/admin/receivers', text, actorId: member.id, key: `receiver:${id}:${input.airport}` };
+  const notice = {
+    link: '/admin/receivers',
+    text,
+    actorId: member.id,
+    key: `receiver:${id}:${input.airport}`,
+  };
   return afterCommit((context) => tellStaff(context.db, notice, member.id));
 }
 
@@ -45,9 +52,19 @@ const DECISIONS = {
 export const decideOn = (id: string, state: keyof typeof DECISIONS) =>
   afterCommit(({ db }) =>
     db.transaction().execute(async (tx) => {
-      const before = await tx.selectFrom('receivers').select(['ownerId', 'state']).where('id', '=', id).forUpdate().executeTakeFirstOrThrow();
+      const before = await tx
+        .selectFrom('receivers')
+        .select(['ownerId', 'state'])
+        .where('id', '=', id)
+        .forUpdate()
+        .executeTakeFirstOrThrow();
       if (before.state === state) return;
       await tx.updateTable('receivers').set({ state }).where('id', '=', id).execute();
-      await notify(tx, { to: before.ownerId, category: 'account', link: '/receivers', text: DECISIONS[state] });
+      await notify(tx, {
+        to: before.ownerId,
+        category: 'account',
+        link: '/receivers',
+        text: DECISIONS[state],
+      });
     }),
   );

@@ -8,11 +8,16 @@ import { decideOn, saveReceiver, selectReceivers } from './receivers.ts';
 import { renewToken } from './tokens.ts';
 
 export const receiverRoutes = implement(receiverEndpoints, {
-  'GET /receivers': ({ db, member }) => selectReceivers(db).where('ownerId', '=', member.id).orderBy('createdAt').execute(),
+  'GET /receivers': ({ db, member }) =>
+    selectReceivers(db).where('ownerId', '=', member.id).orderBy('createdAt').execute(),
   'PUT /receivers/:id': (scope) => saveReceiver(scope, scope.params.id, scope.body),
-  'DELETE /receivers/:id': ({ db, params }) => db.deleteFrom('receivers').where('id', '=', params.id).execute(),
+  'DELETE /receivers/:id': ({ db, params }) =>
+    db.deleteFrom('receivers').where('id', '=', params.id).execute(),
   async 'POST /receivers/:id/token'({ db, member, params }) {
-    await selectReceivers(db).where('id', '=', params.id).where('ownerId', '=', member.id).executeTakeFirstOrThrow();
+    await selectReceivers(db)
+      .where('id', '=', params.id)
+      .where('ownerId', '=', member.id)
+      .executeTakeFirstOrThrow();
     return afterCommit((context) => renewToken(context.db, params.id));
   },
   'POST /receivers/push': ({ context, request }) => takePush(context, request),

@@ -12,9 +12,9 @@ import type { Db } from '../../core/database/connect.ts';
 import { enqueue } from '../../core/queue/job.ts';
 import { describeFailure } from '../../services/flights/failure.ts';
 import type { BoardRequest, FlightSource } from '../../services/flights/source.ts';
+import { receiversAlone } from '../positions/jobs.ts';
 import { claimTurn, readScanState, recordHealth, wasHeard, type Reading } from './health.ts';
 import { refreshHighlights } from './highlights.ts';
-import { receiversAlone } from '../positions/jobs.ts';
 import { scanJob } from './queue.ts';
 import { reportSilence } from './silence.ts';
 import { flightSources } from './sources.ts';
@@ -37,7 +37,12 @@ async function scannedAirports({ db, settings }: Context) {
 
 /** No timetable lists works fields and air bases, so they cost nothing and `SCAN_AIRPORTS` leaves them in. */
 async function fieldsWithoutTimetable({ db }: Context) {
-  const fields = await db.selectFrom('airports').select('code').where('watched', '=', true).where('scanned', '=', false).execute();
+  const fields = await db
+    .selectFrom('airports')
+    .select('code')
+    .where('watched', '=', true)
+    .where('scanned', '=', false)
+    .execute();
   return fields.map(({ code }) => code);
 }
 
@@ -90,13 +95,21 @@ async function store(tx: Db, readings: Reading[], sources: FlightSource[], now: 
 async function scan(context: Context, sources: FlightSource[]) {
   const now = context.clock.now();
   const request = { airports: await scannedAirports(context), now, ...scanWindow(now) };
-  const withFields = { ...request, airports: [...request.airports, ...(await fieldsWithoutTimetable(context))] };
-  const readings = await Promise.all(sources.map((source) => read(context, source, source.kind === 'timetable' ? request : withFields)));
+  const withFields = {
+    ...request,
+    airports: [...request.airports, ...(await fieldsWithoutTimetable(context))],
+  };
+  const readings = await Promise.all(
+    sources.map((source) => read(context, source, source.kind === 'timetable' ? request : withFields)),
+  );
   await context.db.transaction().execute((tx) => store(tx, readings, context.use(flightSources), now));
 }
 
 async function adsbSourcesDue(context: Context) {
-  const live = [...context.use(flightSources).filter(({ kind }) => kind === 'live'), ...(await receiversAlone(context))];
+  const live = [
+    ...context.use(flightSources).filter(({ kind }) => kind === 'live'),
+    ...(await receiversAlone(context)),
+  ];
   const turns = await Promise.all(live.map(({ name }) => claimTurn(context.db, name, context.clock.now())));
   return live.filter((_, index) => turns[index]);
 }

@@ -8,7 +8,12 @@ const MILITARY_FLAG = 1;
 const MAX_POSITION_AGE_SECONDS = 300;
 
 const between = (least: number, most: number) => z.number().min(least).max(most).optional().catch(undefined);
-const text = z.string().trim().regex(/^[\w +-]{0,20}$/).optional().catch(undefined);
+const text = z
+  .string()
+  .trim()
+  .regex(/^[\w +-]{0,20}$/)
+  .optional()
+  .catch(undefined);
 const fix = z.object({ lat: between(-90, 90), lon: between(-180, 180), seen_pos: between(0, Infinity) });
 
 const row = fix.extend({
@@ -41,7 +46,11 @@ const answer = z.union([
 ]);
 
 function fixOf(aircraft: z.infer<typeof row>, nowMs: number): Fix | null {
-  const { lat, lon, seen_pos: age = 0 } = aircraft.lat === undefined ? (aircraft.lastPosition ?? {}) : aircraft;
+  const {
+    lat,
+    lon,
+    seen_pos: age = 0,
+  } = aircraft.lat === undefined ? (aircraft.lastPosition ?? {}) : aircraft;
   if (lat === undefined || lon === undefined || age > MAX_POSITION_AGE_SECONDS) return null;
   const { gs: knots = null, track = null, alt_baro: altitude = aircraft.alt_geom ?? null } = aircraft;
   return {

@@ -1,12 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { airportByCode } from '@spotter/domain/aircraft/airports';
+import { flyingOf } from '@spotter/domain/positions/bound';
 import { toBoardRows } from '@spotter/domain/sightings/board-row';
 import { scanWindow } from '@spotter/domain/sightings/day';
 import { readFlightFile } from '@spotter/domain/sightings/flight-file';
-import { foldBoard } from '@spotter/domain/sightings/fold-board';
-import { flyingOf } from '@spotter/domain/positions/bound';
 import { normalizeFlightNumber } from '@spotter/domain/sightings/flight-number';
+import { foldBoard } from '@spotter/domain/sightings/fold-board';
 import { inferLanding } from '@spotter/domain/sightings/inbound';
 import { expect, test } from 'vitest';
 import { startFlightVendor } from '../../testing/flights.ts';

@@ -23,7 +23,8 @@ const passwords: Move = (contents) =>
   contents['auth.users']?.forEach((user) => delete user.encrypted_password);
 
 /** Each public table now has a row of its own for this. */
-const routesDue: Move = (contents) => change(contents, 'public.scan_state', ({ routes_due_at: _, ...state }) => state);
+const routesDue: Move = (contents) =>
+  contents['public.scan_state']?.forEach((state) => delete state.routes_due_at);
 
 /** What the migrations after each release do to its rows on purpose. Any other difference is a loss. */
 export const MOVES_AFTER: Record<number, Move[]> = {

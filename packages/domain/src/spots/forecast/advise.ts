@@ -4,8 +4,8 @@ import type { Advice } from './advice.ts';
 import type { RunwayHabit } from './habits.ts';
 import { sunAt } from './light.ts';
 import { rankSpots } from './ranking.ts';
-import { likelyRunways, type Direction, type RunwayCourse } from './runway.ts';
 import { runwaysInUse, type RunwayUse } from './runway-in-use.ts';
+import { likelyRunways, type Direction, type RunwayCourse } from './runway.ts';
 import { conditionsAt, type AirportWeather } from './weather.ts';
 
 const SPOTS_SUGGESTED = 5;

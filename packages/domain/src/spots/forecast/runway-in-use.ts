@@ -26,21 +26,28 @@ export function runwaysInUse(
   });
   const [newest] = recent;
   if (!newest) return undefined;
-  const choice = (names: string[], age: number) => ({ names, basis: 'observed', uncertain: age > CERTAIN_MS }) as const;
+  const choice = (names: string[], age: number) =>
+    ({ names, basis: 'observed', uncertain: age > CERTAIN_MS }) as const;
 
   // What came before the airport last turned round no longer counts.
-  const turn = recent.findIndex(({ heading }) => angleBetween(heading, newest.heading) > 180 - SAME_FLOW_DEGREES);
+  const turn = recent.findIndex(
+    ({ heading }) => angleBetween(heading, newest.heading) > 180 - SAME_FLOW_DEGREES,
+  );
   const own = recent.slice(0, turn < 0 ? undefined : turn).filter((use) => use.direction === direction);
   const [latest] = own;
   if (latest) {
     const alongside = own.filter(
-      ({ heading, age }) => age - latest.age <= CERTAIN_MS && angleBetween(heading, latest.heading) <= SAME_FLOW_DEGREES,
+      ({ heading, age }) =>
+        age - latest.age <= CERTAIN_MS && angleBetween(heading, latest.heading) <= SAME_FLOW_DEGREES,
     );
     return choice([...new Set(alongside.map(({ runway }) => runway))], latest.age);
   }
   // Landings tell the take-offs' runways too, and the reverse, by the habit that they belong to.
-  const [seen, asked] = direction === 'arr' ? (['departures', 'arrivals'] as const) : (['arrivals', 'departures'] as const);
-  const fitting = habits.filter((habit) => habit[seen].some((name) => parseInt(name) === parseInt(newest.runway)));
+  const [seen, asked] =
+    direction === 'arr' ? (['departures', 'arrivals'] as const) : (['arrivals', 'departures'] as const);
+  const fitting = habits.filter((habit) =>
+    habit[seen].some((name) => parseInt(name) === parseInt(newest.runway)),
+  );
   const names = new Set(fitting.map((habit) => habit[asked][0]));
   return fitting[0] && names.size === 1 ? choice(fitting[0][asked], newest.age) : undefined;
 }

@@ -24,7 +24,9 @@ export const recording = z
     /** Rows of readsb's `aircraft.json`, read as an own receiver's. */
     positions: z.array(z.object({ at: time, aircraft: z.array(z.unknown()) })).default([]),
     /** By ICAO code. */
-    routes: z.array(z.object({ callsign: z.string().min(1).max(20), airports: z.array(z.string().max(4)).min(2) })).default([]),
+    routes: z
+      .array(z.object({ callsign: z.string().min(1).max(20), airports: z.array(z.string().max(4)).min(2) }))
+      .default([]),
     outages: z.array(z.object({ service: z.enum(['push', 'flights']), from: time, to: time })).default([]),
   })
   .refine(({ start, end }) => end >= start && end - start <= MAX_DAYS * DAY_MS, {

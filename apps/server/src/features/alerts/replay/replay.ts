@@ -67,7 +67,11 @@ export async function replay(
   const sources = [source];
   const context = createContext(settings, {
     clock,
-    services: [provide(flightSources, sources), provide(aircraftFeed, receiver.feed), provide(pushSender, sender)],
+    services: [
+      provide(flightSources, sources),
+      provide(aircraftFeed, receiver.feed),
+      provide(pushSender, sender),
+    ],
   });
   if (recording.positions.length > 0) sources.push(positionSource(context));
 

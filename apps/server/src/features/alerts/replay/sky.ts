@@ -12,7 +12,11 @@ const AFTERMATH_MS = 15 * MINUTE_MS;
 export const addRoutes = (db: Db, routes: Recording['routes']) =>
   replaceRoutes(
     db,
-    routes.map(({ callsign, airports }) => ({ callsign: normalizeFlightNumber(callsign) ?? callsign, airline: null, airports })),
+    routes.map(({ callsign, airports }) => ({
+      callsign: normalizeFlightNumber(callsign) ?? callsign,
+      airline: null,
+      airports,
+    })),
   );
 
 /** An own receiver that hears what the recording says. `fail` throws while it is out of order. */
@@ -26,10 +30,14 @@ export function recordedReceiver(positions: Recording['positions'], fail: () => 
       const due = coming.splice(coming.findLastIndex(({ at }) => at > +now) + 1).reverse();
       lastHeard = due[0] ? +now : lastHeard;
       fail();
-      return { reports: due.flatMap(({ at, aircraft }) => readAircraftJson({ now: at, ac: aircraft }).reports), problems: [] };
+      return {
+        reports: due.flatMap(({ at, aircraft }) => readAircraftJson({ now: at, ac: aircraft }).reports),
+        problems: [],
+      };
     },
   };
   /** Quiet minutes are skipped, since a recording can span months. */
-  const isBusyAt = (time: number) => (coming.at(-1)?.at ?? Infinity) <= time || time - lastHeard <= AFTERMATH_MS;
+  const isBusyAt = (time: number) =>
+    (coming.at(-1)?.at ?? Infinity) <= time || time - lastHeard <= AFTERMATH_MS;
   return { feed, isBusyAt };
 }

@@ -5,13 +5,18 @@ import { startTestServer } from '../../../testing/server.ts';
 import { fakeReceiver, flying } from '../../../testing/sky.ts';
 
 const LIST = '$ICAO,$Registration,$Operator,$Type,$ICAO Type,#CMPG,$Tag 1,$#Tag 2,$#Tag 3,Category,$#Link\n';
-const AIRFRAMES = '\ufeffICAO,Registration,ModelICAO,Manufacturer,Model,ManufacturerAndModel,IsPrivateOperator,Operator,AirlineCode\n';
+const AIRFRAMES =
+  '\ufeffICAO,Registration,ModelICAO,Manufacturer,Model,ManufacturerAndModel,IsPrivateOperator,Operator,AirlineCode\n';
 const FILES = {
   '/plane-alert-gov.csv': `${LIST}AAAAA1,9K-GBB,Gov of Kuwait,Airbus,A345\nAAAAA2,P4-XYZ,Jane Roe,Boeing,B763`,
   '/plane-alert-mil.csv': `${LIST}AAAAA3,1001,Polish Air Force,Casa,C295\nAAAAA4,1001,USAF,Lockheed,C130`,
   '/data.zip': zipSync({
-    'standing-data-main/aircraft/schema-01/3/3C/3C0.csv': strToU8(`${AIRFRAMES}3C0001,D-AIZZ,A320,,,,0,Lufthansa,DLH`),
-    'standing-data-main/aircraft/schema-01/3/3D/3D0.csv': strToU8(`${AIRFRAMES}3D0001,D-EXYZ,C172,,,,1,Private,`),
+    'standing-data-main/aircraft/schema-01/3/3C/3C0.csv': strToU8(
+      `${AIRFRAMES}3C0001,D-AIZZ,A320,,,,0,Lufthansa,DLH`,
+    ),
+    'standing-data-main/aircraft/schema-01/3/3D/3D0.csv': strToU8(
+      `${AIRFRAMES}3D0001,D-EXYZ,C172,,,,1,Private,`,
+    ),
     'standing-data-main/airlines/schema-01/airlines.csv': strToU8('Code,Name'),
   }),
 };

@@ -84,7 +84,11 @@ export const tableJobs = TABLES.map((table) =>
       await db.transaction().execute(async (tx) => {
         await save(tx);
         const dueAt = daysAfter(clock.now(), FRESH_DAYS).toISOString();
-        await tx.updateTable('private.tableDownloads').set({ dueAt }).where('job', '=', table.job.name).execute();
+        await tx
+          .updateTable('private.tableDownloads')
+          .set({ dueAt })
+          .where('job', '=', table.job.name)
+          .execute();
       });
     },
     { retries: 0 },

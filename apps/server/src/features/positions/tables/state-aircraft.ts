@@ -14,7 +14,12 @@ function rowsOf(csv: string, isMilitary: boolean) {
   });
   const rows = data.flatMap(({ ICAO: hex = '', Registration = '', Operator = '', 'ICAO Type': type = '' }) =>
     /^[0-9a-f]{6}$/i.test(hex) && STATE_OPERATOR.test(Operator)
-      ? { hex: hex.toLowerCase(), registration: parseRegistration(Registration), type: /^[A-Z0-9]{2,4}$/.test(type) ? type : null, is_military: isMilitary }
+      ? {
+          hex: hex.toLowerCase(),
+          registration: parseRegistration(Registration),
+          type: /^[A-Z0-9]{2,4}$/.test(type) ? type : null,
+          is_military: isMilitary,
+        }
       : [],
   );
   if (rows.length === 0) throw new Error('The answer is not a list of state aircraft. The old one stays.');
@@ -23,7 +28,9 @@ function rowsOf(csv: string, isMilitary: boolean) {
 
 /** From plane-alert-db's two lists. */
 export async function saveStateAircraft(tx: Db, government: string, military: string) {
-  const rows = new Map([...rowsOf(government, false), ...rowsOf(military, true)].map((row) => [row.hex, row]));
+  const rows = new Map(
+    [...rowsOf(government, false), ...rowsOf(military, true)].map((row) => [row.hex, row]),
+  );
   await tx.deleteFrom('private.stateAircraft').execute();
   await sql`
     insert into private.state_aircraft

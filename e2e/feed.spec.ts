@@ -135,7 +135,7 @@ test('a comment is written, edited and deleted, and the feed counts it', async (
     .getByRole('button', { name: 'Löschen' })
     .click();
   await expect(page.getByText('Noch keine Kommentare')).toBeVisible();
-  expect((await postOf(ben, id)).commentCount).toBe(0);
+  await expect.poll(async () => (await postOf(ben, id)).commentCount).toBe(0);
 });
 
 test('the location chip filters on a tap and opens the route on a long press', async ({ member, server }) => {

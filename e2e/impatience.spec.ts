@@ -79,7 +79,7 @@ async function closeWhileSaving(anna: Member) {
   await page.getByLabel('Titel').fill('Spätschicht');
   const held = new Promise<Route>((resolve) =>
     page.route(`**/api/events/${id}`, (route) =>
-      route.request().method() === 'PUT' ? resolve(route) : route.continue(),
+      route.request().method() === 'PATCH' ? resolve(route) : route.continue(),
     ),
   );
   await button(page, 'Speichern').click();

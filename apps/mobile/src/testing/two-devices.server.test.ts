@@ -56,7 +56,7 @@ async function startMember() {
       read: (shown) => shown.entries?.filter(({ id }) => id === entry.id).length === shown.totals?.entries,
     },
     nightEnd: {
-      valueOf: (step) => `05:${String(step).padStart(2, '0')}`,
+      valueOf: (step) => `05:${String(step % 60).padStart(2, '0')}`,
       write: (nightEnd) => ['PATCH /notifications/settings', { body: { nightEnd } }],
       read: (shown) => shown.settings?.nightEnd,
     },
@@ -118,18 +118,26 @@ async function startMember() {
 const field = fc.constantFrom(
   ...'note flightNo location logged nightEnd chat forum name accessNotes stars checkIn comment'.split(' '),
 );
+const link = fc.constantFrom('good', 'cut', 'loses answers', 'slow');
 const step = fc.record({
   on: fc.constantFrom(0, 1),
   does: fc.oneof(
-    { weight: 12, arbitrary: fc.record({ edit: field }) },
-    { weight: 6, arbitrary: fc.record({ link: fc.constantFrom('good', 'cut', 'loses answers', 'slow') }) },
+    { weight: 16, arbitrary: fc.record({ edit: fc.constantFrom(0, 1) }) },
+    { weight: 6, arbitrary: fc.record({ link }) },
     { weight: 1, arbitrary: fc.constant({ restart: true }) },
   ),
-  pauseMs: fc.constantFrom(0, 0, 5, 30),
+  pauseMs: fc.constantFrom(0, 10, 30),
+});
+/** Few steps on two fields, so that the devices often meet, and no later edit covers up a loss. */
+const round = fc.record({
+  names: fc.tuple(field, field),
+  links: fc.tuple(link, link),
+  steps: fc.array(step, { minLength: 4, maxLength: 9 }),
 });
 
-async function play(steps) {
-  const { fields, made, newDevice, onServer } = await startMember();
+async function play(rounds) {
+  const world = await startMember();
+  const { fields, newDevice, onServer } = world;
   const expected = Object.entries(fields).map(async ([name, { read }]) => [name, read(await onServer())]);
   const values = Object.fromEntries(await Promise.all(expected));
   const devices = [newDevice(), newDevice()];
@@ -139,17 +147,27 @@ async function play(steps) {
   );
 
   const edits = new Map();
-  for (const [index, { on, does, pauseMs }] of steps.entries()) {
+  for (const each of rounds) {
+    await act(each, { ...world, devices, edits });
+    await settle(values, { ...world, devices, edits });
+  }
+  for (const device of devices) device.kill();
+}
+
+async function act({ names, links, steps }, { fields, made, devices, edits }) {
+  devices.forEach((device, index) => device.setLink(links[index]));
+  for (const { on, does, pauseMs } of steps) {
     const device = devices[on];
     if (does.link) device.setLink(does.link);
     if (does.restart) {
       device.kill();
       await device.launch();
     }
-    if (does.edit) {
-      const value = fields[does.edit].valueOf(index);
-      await device.app.queueWrite(...fields[does.edit].write(value), {});
-      edits.set([...device.changeIds].at(-1), { device, name: does.edit, value });
+    if ('edit' in does) {
+      const name = names[does.edit];
+      const value = fields[name].valueOf(edits.size);
+      await device.app.queueWrite(...fields[name].write(value), {});
+      edits.set([...device.changeIds].at(-1), { device, name, value });
     }
     // Whatever the link does, a device shows each of its changes that is still on its way.
     await until(() => {
@@ -159,7 +177,10 @@ async function play(steps) {
     });
     await new Promise((resolve) => setTimeout(resolve, pauseMs));
   }
+}
 
+/** With a good signal, the server and both devices end on the last change that reached each field. */
+async function settle(values, { fields, made, onServer, devices, edits }) {
   for (const device of devices) device.setLink('good');
   await until(() => {
     expect([...made].sort()).toEqual([...edits.keys()].sort());
@@ -180,12 +201,11 @@ async function play(steps) {
   for (const device of devices) {
     await device.app.invalidate('*');
     await until(() => expect(valuesIn(device.shown)).toEqual(values));
-    device.kill();
   }
 }
 
 test('no changed field is lost, unless a change of the same field reached the server later', () =>
-  fc.assert(fc.asyncProperty(fc.array(step, { minLength: 60, maxLength: 60 }), play), {
+  fc.assert(fc.asyncProperty(fc.array(round, { minLength: 8, maxLength: 8 }), play), {
     seed: Number(process.env.SEED ?? 17),
     numRuns: 5,
     endOnFailure: true,

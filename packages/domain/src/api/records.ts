@@ -55,13 +55,15 @@ export const inArray = <Item extends Identified, Request>(
 ): Place<Item, Item[], Request> => ({
   map: mapItems,
   put(answer, items, request) {
-    const byId = new Map(answer?.map((item) => [item.id, item]));
+    const listed = [...(answer ?? [])];
     for (const item of items) {
-      if (listing?.takes(item, request) ?? byId.has(item.id)) byId.set(item.id, item);
-      else byId.delete(item.id);
+      const was = listed.findIndex(({ id }) => id === item.id);
+      const [old] = was < 0 ? [] : listed.splice(was, 1);
+      if (!(listing?.takes(item, request) ?? old)) continue;
+      const order = listing?.order ?? (() => 0);
+      const place = old && order(old, item) === 0 ? was : listed.findIndex((each) => order(item, each) < 0);
+      listed.splice(place < 0 ? listed.length : place, 0, item);
     }
-    const listed = [...byId.values()];
-    if (listing?.order) listed.sort(listing.order);
     return answer || listed.length > 0 ? listed : undefined;
   },
 });

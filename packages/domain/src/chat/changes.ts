@@ -46,7 +46,7 @@ export const chatChanges = {
     lane: ({ params }) => chatLane(params.id),
     outdates: [...LISTS, 'GET /events/*'],
     // An event's chat has the event's id, and whoever leaves it does not come.
-    shows: ({ params }) => [conversations.remove(params.id), withAnswer(params.id, 'no')],
+    shows: ({ params }, { me }) => [conversations.remove(params.id), ...withAnswer(params.id, me, 'no')],
   },
   'POST /conversations/:id/typing': NOTHING,
   'PUT /messages/:id': {

@@ -1,6 +1,15 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { withMessage } from './timeline.ts';
+import { withPatches } from '../api/records.ts';
+import { messages } from './changes.ts';
+
+const withMessage = (items, message) =>
+  withPatches(
+    [messages.put({ ...message, conversationId: 'c' })],
+    'GET /conversations/:id/messages',
+    { params: { id: 'c' } },
+    { items },
+  ).items;
 
 test('any order and any repeats give the same timeline', async () => {
   const property = fc.property(fc.array(fc.integer({ min: 1, max: 20 })), (arrivals) => {

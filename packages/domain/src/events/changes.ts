@@ -1,5 +1,6 @@
+import type { MemberSummary } from '../account/member.ts';
 import type { Changes } from '../api/change.ts';
-import { defineRecords, inPages, itself, recount } from '../api/records.ts';
+import { defineRecords, inPages, itself, patchOf, recount } from '../api/records.ts';
 import type { CommunityEvent, eventEndpoints, RsvpAnswer } from './endpoints.ts';
 
 export const events = defineRecords<CommunityEvent>('events', {
@@ -7,11 +8,19 @@ export const events = defineRecords<CommunityEvent>('events', {
   'GET /events/:id': itself(),
 });
 
-export const withAnswer = (id: string, answer: RsvpAnswer) =>
+/** The event and its attendees once the member has answered. */
+export const withAnswer = (id: string, me: MemberSummary, answer: RsvpAnswer) => [
   events.change(id, ({ goingCount, ownAnswer }) => ({
     ownAnswer: answer,
     goingCount: recount(goingCount, ownAnswer === 'going', answer === 'going'),
-  }));
+  })),
+  patchOf('GET /events/:id/attendees', (page, { params }) => {
+    if (params.id !== id) return page;
+    const all = [...page.items.filter((member) => member.id !== me.id), { ...me, answer }];
+    const items = ['going', 'maybe'].flatMap((given) => all.filter((member) => member.answer === given));
+    return { ...page, items };
+  }),
+];
 
 const outdates = ['GET /events/*', 'GET /conversations'] as const;
 
@@ -24,6 +33,6 @@ export const eventChanges = {
     // The answer opens and closes the event's chat.
     lane: ({ params }) => `chat:${params.id}`,
     outdates: [...outdates, 'GET /conversations/:id'],
-    shows: ({ params, body }) => [withAnswer(params.id, body.answer)],
+    shows: ({ params, body }, { me }) => withAnswer(params.id, me, body.answer),
   },
 } satisfies Changes<typeof eventEndpoints>;

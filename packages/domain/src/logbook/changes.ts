@@ -7,8 +7,8 @@ import type { Entry } from './entry.ts';
 
 export type NewEntry = ApiRequest<'PUT /logbook/entries'>['body']['entries'][number];
 
-const seenAt = ({ day, time }: Entry) => `${day} ${time ?? ''}`;
-const latestFirst = (a: Entry, b: Entry) => seenAt(b).localeCompare(seenAt(a));
+const compare = (a: string, b: string) => Number(a > b) - Number(a < b);
+const latestFirst = (a: Entry, b: Entry) => compare(b.day, a.day) || compare(b.time ?? '', a.time ?? '');
 
 function isInLogbook(entry: Entry, { query = {} }: ApiRequest<'GET /logbook/entries'>) {
   const { q, from = entry.day, to = entry.day, registration, kind } = query;
@@ -50,7 +50,7 @@ function recounted(gone: Entry[], come: Entry[]) {
     }
     for (const entry of gone) add(entry, -1);
     for (const entry of come) add(entry, 1);
-    return [...byDay.values()].filter(({ count }) => count > 0).sort((a, b) => a.day.localeCompare(b.day));
+    return [...byDay.values()].filter(({ count }) => count > 0).sort((a, b) => compare(a.day, b.day));
   });
   const totals = patchOf('GET /logbook/totals', (before) => ({
     ...before,

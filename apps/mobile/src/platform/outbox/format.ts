@@ -18,4 +18,16 @@ export const outboxFormat = defineFormat<StoredItem>('outbox', [
     ...item,
     ...(call && { call: { ...call, changeId: `${item.id}:${item.createdAt}` } }),
   }),
+  // The edit of a comment was a PUT, which would bring the comment back if it has been deleted since.
+  (item: StoredItem) => {
+    const { call, meta } = item;
+    if (call?.key !== 'PUT /comments/:id' || (meta as { isNew?: boolean } | undefined)?.isNew !== false)
+      return item;
+    const { postId, body } = call.request.body;
+    return {
+      ...item,
+      meta: postId,
+      call: { ...call, key: 'PATCH /comments/:id', request: { ...call.request, body: { body } } },
+    };
+  },
 ]);

@@ -161,6 +161,19 @@ test('a member who moves on to another spot has left the first', async () => {
   ]);
 });
 
+test('of check-ins that arrive out of order, or at once, only the last tap stands', async () => {
+  const [lena] = await server.members(1);
+  const spots = [await create(lena), await create(lena), await create(lena)];
+  const tapped = (index) => {
+    const query = { at: new Date(+server.clock.now() - index * 60_000).toISOString() };
+    return lena.api('PUT /spots/:id/check-in', { ...at(spots[index]), query });
+  };
+  await Promise.all([tapped(0), tapped(1)]);
+  await tapped(2);
+  const listed = await Promise.all(spots.map((spot) => listedFor(lena, spot)));
+  expect(listed.map(({ present }) => present)).toEqual([1, 0, 0]);
+});
+
 test('an import previews, adds what is new, and can be sent again', async () => {
   const [lena, moderator] = await Promise.all([server.member(), server.member({ role: 'mod' })]);
   const file =

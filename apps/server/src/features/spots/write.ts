@@ -61,7 +61,11 @@ export async function checkIn(scope: Scope, spotId: string, tappedAt?: string) {
   const { closedReason } = await findSpot(scope, spotId).executeTakeFirstOrThrow();
   if (closedReason) throw new ApiError('spot_closed', 'This spot is closed.');
   const at = sql<string>`least(${tappedAt ?? null}::timestamptz, private.now())`;
-  await scope.db.deleteFrom('checkIns').where('userId', '=', scope.member.id).where('at', '<=', at).execute();
+  // Check-ins from two devices arrive in any order, and the later tap holds.
+  await sql`select pg_advisory_xact_lock(hashtext(${`check-in ${scope.member.id}`}))`.execute(scope.db);
+  const own = scope.db.selectFrom('checkIns').select('spotId').where('userId', '=', scope.member.id);
+  if (await own.where('at', '>', at).executeTakeFirst()) return;
+  await scope.db.deleteFrom('checkIns').where('userId', '=', scope.member.id).execute();
   await scope.db
     .insertInto('checkIns')
     .values({ spotId, at })

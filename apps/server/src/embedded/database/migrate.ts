@@ -11,6 +11,9 @@ const HISTORY = `
     version text primary key, statements text[], name text
   )`;
 
+/** The CLI stores a statement without its semicolon. */
+const bare = (statement = '') => statement.trim().replace(/;$/, '');
+
 async function pendingMigrations(client: pg.Client, migrations: SqlFile[]) {
   const { rows: applied } = await client.query<{ version: string; name: string; statements: string[] }>(
     'select * from supabase_migrations.schema_migrations order by version',
@@ -18,7 +21,7 @@ async function pendingMigrations(client: pg.Client, migrations: SqlFile[]) {
   const changed = applied.find(({ version, statements }, index) => {
     const migration = migrations[index];
     // The CLI stores a file split into statements, which cannot be compared with its text.
-    return migration?.version !== version || (statements.length === 1 && statements[0] !== migration.source);
+    return migration?.version !== version || (statements.length === 1 && bare(statements[0]) !== bare(migration.source));
   });
   if (changed) {
     throw new UserError(

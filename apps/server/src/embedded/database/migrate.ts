@@ -21,7 +21,10 @@ async function pendingMigrations(client: pg.Client, migrations: SqlFile[]) {
   const changed = applied.find(({ version, statements }, index) => {
     const migration = migrations[index];
     // The CLI stores a file split into statements, which cannot be compared with its text.
-    return migration?.version !== version || (statements.length === 1 && bare(statements[0]) !== bare(migration.source));
+    return (
+      migration?.version !== version ||
+      (statements.length === 1 && bare(statements[0]) !== bare(migration.source))
+    );
   });
   if (changed) {
     throw new UserError(

@@ -183,9 +183,9 @@ const receivers: Use = async ({ member, write, secret }) => {
   const params = fresh();
   await member.api('PUT /receivers/:id', {
     params,
-    body: { name: secret(write('receiver')), airport: 'FRA' },
+    body: { name: write('receiver'), airport: 'FRA' },
   });
-  await member.api('POST /receivers/:id/token', { params });
+  secret((await member.api('POST /receivers/:id/token', { params })).token);
 };
 
 const trips: Use = async ({ server, member }) => {

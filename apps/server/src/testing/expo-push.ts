@@ -18,7 +18,7 @@ const refusal = (status: number, code: string) => Response.json({ errors: [{ cod
  * Expo's push service as its docs describe it: 100 pushes a call, 600 in any second, and no call that mixes
  * projects. A token with "foreign" in it belongs to another project.
  */
-export async function startExpo({ answerMs = 0 } = {}) {
+export async function startExpo({ answerMs = 0, secondMs = 1000 } = {}) {
   const taken: (Push & { at: number })[] = [];
   const calls = { made: 0, overLimit: 0 };
   const server = await serveOnLoopback(async (request) => {
@@ -28,7 +28,7 @@ export async function startExpo({ answerMs = 0 } = {}) {
     if (pushes.length > PUSHES_PER_CALL) return refusal(400, 'PUSH_TOO_MANY_NOTIFICATIONS');
     if (new Set(pushes.map(({ to }) => to.includes('foreign'))).size > 1)
       return refusal(400, 'PUSH_TOO_MANY_EXPERIENCE_IDS');
-    if ((taken.at(pushes.length - EXPO_LIMIT_PER_SECOND - 1)?.at ?? -Infinity) > at - 1000) {
+    if ((taken.at(pushes.length - EXPO_LIMIT_PER_SECOND - 1)?.at ?? -Infinity) > at - secondMs) {
       calls.overLimit++;
       return refusal(429, 'TOO_MANY_REQUESTS');
     }

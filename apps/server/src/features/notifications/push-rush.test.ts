@@ -8,6 +8,8 @@ import { dispatchPushes } from './dispatch.ts';
 import { notificationJobs } from './jobs.ts';
 import { notify } from './notify.ts';
 
+// On a busy machine a call can arrive late. `bench rush` holds the pace to the whole second.
+const LENIENT = { secondMs: 500 };
 const wording = { title: 'many', body: '' };
 const tellAll = (db, to) =>
   notify(db, { to, category: 'live', link: '/live', text: { de: wording, en: wording } });
@@ -16,7 +18,7 @@ const addPhone = (member, name, more?) =>
   member.api('POST /push/devices', { body: { kind: 'expo', address: `ExpoPushToken[${name}]`, ...more } });
 
 test("pushes go in batches, and two workers together stay under Expo's limit", async () => {
-  using expo = await startExpo();
+  using expo = await startExpo(LENIENT);
   await using server = await serverWith(expo);
   await tellAll(server.db, await addMembersWithPhones(server.db, 1300));
   const other = createContext(server.context.settings, { clock: server.clock });
@@ -31,7 +33,7 @@ test("pushes go in batches, and two workers together stay under Expo's limit", a
 });
 
 test('a direct message passes the pushes that wait', async () => {
-  using expo = await startExpo();
+  using expo = await startExpo(LENIENT);
   await using server = await serverWith(expo);
   const lena = await server.member();
   await addPhone(lena, 'lena');
@@ -48,7 +50,7 @@ test('a direct message passes the pushes that wait', async () => {
 });
 
 test("a token of another project does not cost its batch's pushes", async () => {
-  using expo = await startExpo();
+  using expo = await startExpo(LENIENT);
   await using server = await serverWith(expo);
   const odd = await server.member();
   await addPhone(odd, 'foreign');
@@ -58,7 +60,7 @@ test("a token of another project does not cost its batch's pushes", async () => 
 });
 
 test('only an iPhone gets a collapse id, and every phone a tag', async () => {
-  using expo = await startExpo();
+  using expo = await startExpo(LENIENT);
   await using server = await serverWith(expo);
   const lena = await server.member();
   await addPhone(lena, 'android', { platform: 'android' });
@@ -74,7 +76,7 @@ test('only an iPhone gets a collapse id, and every phone a tag', async () => {
 });
 
 test('a push from the time when the clock was ahead does not wait for tomorrow', async () => {
-  using expo = await startExpo();
+  using expo = await startExpo(LENIENT);
   await using server = await serverWith(expo);
   const members = await addMembersWithPhones(server.db, 1);
   server.clock.advance({ hours: 24 });

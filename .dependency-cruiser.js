@@ -53,7 +53,10 @@ export default {
     forbid(
       'the-api-loads-in-deno',
       { path: `${SERVER}/routes\\.ts$` },
-      { path: ['node_modules/(sharp|pg-boss|libheif-js)/', '^child_process$'], reachable: true },
+      {
+        path: ['node_modules/(sharp|pg-boss|libheif-js|onnxruntime-node)/', '^child_process$'],
+        reachable: true,
+      },
     ),
   ],
   options: {

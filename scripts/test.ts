@@ -40,6 +40,7 @@ const SUITES: Record<string, Step[]> = {
     { name: 'logbooks', command: ['node', '../shared/logbooks/check.mjs'] },
     { name: 'odd logbooks', command: ['node', '../shared/logbooks/check.mjs', '../shared/logbooks/more'] },
     { name: 'forecasts', command: ['node', '../shared/forecast/check.mjs'] },
+    { name: 'photos', command: ['node', '../shared/photos/check.mjs'], cores: 2 },
     vitest('real files and API descriptions', 'real'),
     journeys('journeys with real files', '--pass-with-no-tests', '.real.spec.ts'),
   ],

@@ -18,6 +18,8 @@ DROP TRIGGER "hide" ON "public"."reports";
 
 DROP INDEX "public"."airports_iata_idx";
 
+DROP VIEW "private"."listed_posts";
+
 DROP VIEW "private"."listed_trips";
 
 ALTER TABLE "public"."aircraft"
@@ -31,6 +33,12 @@ ALTER TABLE "public"."liveries"
 
 ALTER TABLE "public"."log_entries"
   DROP CONSTRAINT "log_entries_airport_check";
+
+ALTER TABLE "public"."log_entries"
+  DROP CONSTRAINT "log_entries_check1";
+
+ALTER TABLE "public"."log_entries"
+  DROP CONSTRAINT "log_entries_check";
 
 ALTER TABLE "public"."log_entries"
   DROP CONSTRAINT "log_entries_registration_check";
@@ -282,6 +290,21 @@ ALTER TABLE "public"."livery_checks"
 
 REVOKE ALL ON TABLE "public"."livery_checks" FROM "anon", "service_role";
 
+CREATE UNLOGGED TABLE "public"."readings" (
+  "id"           uuid                     NOT NULL,
+  "frame"        bytea,
+  "inscriptions" jsonb,
+  CONSTRAINT "readings_frame_check" CHECK ((octet_length(frame) <= 3145728)),
+  "member_id"    uuid                     NOT NULL DEFAULT auth.uid(),
+  CONSTRAINT "readings_pkey" PRIMARY KEY (member_id, id),
+  "created_at"   timestamp with time zone NOT NULL DEFAULT private.now()
+);
+
+ALTER TABLE "public"."readings"
+  ENABLE ROW LEVEL SECURITY;
+
+REVOKE ALL ON TABLE "public"."readings" FROM "anon", "service_role";
+
 CREATE TABLE "public"."receivers" (
   "id"         uuid                     NOT NULL,
   "name"       text                     NOT NULL,
@@ -397,8 +420,14 @@ ALTER TABLE "public"."liveries"
     (COALESCE(starts_on, (LEAST(ends_on, ((created_at AT TIME ZONE 'UTC'::text))::date, make_date(("left"(listed_on, 4))::integer, (substr(listed_on, 6, 2))::integer, 1)) - 365)))
     STORED NOT NULL;
 
+ALTER TABLE "public"."log_entries"
+  ADD COLUMN "line" jsonb;
+
 ALTER TABLE "public"."moderation_cases"
   ADD COLUMN "fingerprint" text;
+
+ALTER TABLE "public"."posts"
+  ADD COLUMN "line_id" uuid;
 
 ALTER TABLE "public"."reports"
   ADD COLUMN "outdated" boolean NOT NULL DEFAULT false;
@@ -1073,6 +1102,39 @@ CREATE OR REPLACE FUNCTION private.livery_on (
   limit 1
 $function$;
 
+CREATE OR REPLACE FUNCTION private.log_posts (
+  post_ids uuid[]
+)
+  RETURNS void
+  LANGUAGE sql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+  update public.log_entries entry
+  set post_id = post.id, line = jsonb_build_object('registration', entry.registration, 'note', note, 'lat', lat, 'lng', lng)
+  from public.posts post
+  -- The first release gave a day's draft the id of its line.
+  where post.id = any(post_ids) and status = 'published' and member_id = post.author_id
+    and entry.id = coalesce(post.line_id, post.id) and entry.post_id is null
+    and not exists (select from public.log_entries where post_id = post.id);
+
+  insert into public.log_entries (member_id, id, post_id, photo_id, registration, day, time, airport, type, airline, note, lat, lng)
+  select post.author_id, coalesce(entry.id, post.id), post.id, case when listed then (media -> 0 ->> 'id')::uuid end,
+    coalesce(post.registration, entry.line ->> 'registration'), taken_at::date, taken_at::time, post.airport, aircraft_type,
+    post.airline, coalesce(nullif(entry.line ->> 'note', ''), caption), place.lat, place.lng
+  from public.posts post
+  left join public.post_locations place on place.post_id = post.id
+  left join public.log_entries entry on entry.post_id = post.id
+  where post.id = any(post_ids) and status = 'published'
+    and exists (select from public.profiles where profiles.id = post.author_id)
+  on conflict (member_id, id) do update set
+    (photo_id, registration, day, time, airport, type, airline, note, lat, lng) = (
+      excluded.photo_id, excluded.registration, excluded.day, excluded.time, excluded.airport,
+      excluded.type, excluded.airline, excluded.note, excluded.lat, excluded.lng
+    )
+  where log_entries.post_id = excluded.post_id
+$function$;
+
 CREATE OR REPLACE FUNCTION private.mailbox (
   email text
 )
@@ -1530,6 +1592,22 @@ begin
   return queued;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.queue_reading()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  if new.frame is null then perform private.refuse('invalid_input', 'A reading needs a frame.'); end if;
+  perform pg_advisory_xact_lock(hashtextextended('readings ' || new.member_id, 0));
+  if (select count(*) from public.readings where member_id = new.member_id and frame is not null) > 8 then
+    perform private.refuse('rate_limited', 'Eight of your frames are waiting to be read.');
+  end if;
+  perform private.enqueue('reading.frame', jsonb_build_object('memberId', new.member_id, 'id', new.id));
+  return null;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.queue_take_offs (
   member uuid
 )
@@ -1642,6 +1720,19 @@ CREATE OR REPLACE FUNCTION private.registration_keys (
   PARALLEL SAFE
   SET search_path TO ''
 RETURN array_remove((private.prefix_keys(registration) || private.match_key('registration'::text, registration)), NULL::text);
+
+CREATE OR REPLACE FUNCTION private.release_line()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  update public.log_entries set post_id = null, photo_id = null, line = null, note = line ->> 'note',
+    lat = coalesce(lat, (line ->> 'lat')::float8), lng = coalesce(lng, (line ->> 'lng')::float8)
+  where post_id = old.id and line is not null and exists (select from public.profiles where id = old.author_id);
+  return old;
+end $function$;
 
 CREATE OR REPLACE FUNCTION private.remove_attachment_files()
   RETURNS TRIGGER
@@ -1895,6 +1986,15 @@ ALTER TABLE "public"."log_entries"
   ADD CONSTRAINT "log_entries_airport_check" CHECK ((airport ~ '^[A-Z]{3,4}$'::text));
 
 ALTER TABLE "public"."log_entries"
+  ADD CONSTRAINT "log_entries_check1" CHECK (((registration IS NOT NULL) OR (post_id IS NOT NULL)));
+
+ALTER TABLE "public"."log_entries"
+  ADD CONSTRAINT "log_entries_check2" CHECK (((lat IS NULL) = (lng IS NULL)));
+
+ALTER TABLE "public"."log_entries"
+  ADD CONSTRAINT "log_entries_check" CHECK (((line IS NULL) OR (post_id IS NOT NULL)));
+
+ALTER TABLE "public"."log_entries"
   ADD CONSTRAINT "log_entries_registration_check" CHECK ((registration ~ '^[A-Z0-9.+-]{2,12}$'::text));
 
 ALTER TABLE "public"."posts"
@@ -1932,6 +2032,32 @@ CREATE VIEW "private"."counted_files" WITH (security_invoker=true) AS  SELECT at
     attachments.bytes
    FROM public.attachments
   WHERE (attachments.purpose <> ALL (ARRAY['lounge'::text, 'ad'::text]));
+
+CREATE VIEW "private"."listed_posts" AS  SELECT posts.id,
+    posts.author_id,
+    posts.caption,
+    posts.airport,
+    posts.registration,
+    posts.registration_key,
+    posts.aircraft_type,
+    posts.airline,
+    posts.line_id,
+    posts.taken_at,
+    posts.taken_offset_minutes,
+    posts.spot_id,
+    posts.shared_lat,
+    posts.shared_lng,
+    posts.status,
+    posts.published_at,
+    posts.media,
+    posts.like_count,
+    posts.comment_count,
+    posts.moderation,
+    posts.listed,
+    posts.words,
+    posts.created_at
+   FROM public.posts
+  WHERE (posts.listed AND (posts.author_id <> ALL (( SELECT private.unseen_members() AS unseen_members)::uuid[])));
 
 CREATE VIEW "private"."listed_trips" AS  SELECT trips.id,
     trips.flight_no,
@@ -2016,6 +2142,22 @@ CREATE TRIGGER forget_place
   FOR EACH ROW
   WHEN ((new.status = 'published'::text))
   EXECUTE FUNCTION private.forget_place('id');
+
+CREATE TRIGGER release_line
+  BEFORE DELETE ON public.posts
+  FOR EACH ROW
+  EXECUTE FUNCTION private.release_line();
+
+CREATE TRIGGER queue
+  AFTER INSERT ON public.readings
+  FOR EACH ROW
+  EXECUTE FUNCTION private.queue_reading();
+
+CREATE TRIGGER refuse_inactive_writers
+  BEFORE INSERT OR DELETE OR UPDATE ON public.readings
+  FOR EACH STATEMENT
+  WHEN ((CURRENT_USER = 'authenticated'::name))
+  EXECUTE FUNCTION private.refuse_inactive_writers();
 
 CREATE TRIGGER check_receiver
   BEFORE INSERT OR UPDATE OF airport ON public.receivers
@@ -2175,6 +2317,22 @@ GRANT INSERT ("post_id") ON TABLE "public"."livery_checks" TO "authenticated";
 
 GRANT DELETE, SELECT ON TABLE "public"."livery_checks" TO "authenticated";
 
+REVOKE ALL ("line_id") ON TABLE "public"."posts" FROM "authenticated";
+
+GRANT INSERT ("line_id") ON TABLE "public"."posts" TO "authenticated";
+
+REVOKE ALL ON TABLE "public"."readings" FROM "authenticated";
+
+REVOKE ALL ("frame") ON TABLE "public"."readings" FROM "authenticated";
+
+GRANT INSERT ("frame") ON TABLE "public"."readings" TO "authenticated";
+
+REVOKE ALL ("id") ON TABLE "public"."readings" FROM "authenticated";
+
+GRANT INSERT ("id") ON TABLE "public"."readings" TO "authenticated";
+
+GRANT SELECT ON TABLE "public"."readings" TO "authenticated";
+
 REVOKE ALL ON TABLE "public"."receivers" FROM "authenticated";
 
 REVOKE ALL ("airport") ON TABLE "public"."receivers" FROM "authenticated";
@@ -2212,6 +2370,8 @@ GRANT INSERT ("member_id") ON TABLE "public"."storage_quotas" TO "authenticated"
 GRANT DELETE, SELECT ON TABLE "public"."storage_quotas" TO "authenticated";
 
 GRANT SELECT ON TABLE "private"."counted_files" TO "authenticated";
+
+GRANT SELECT ON TABLE "private"."listed_posts" TO "authenticated";
 
 GRANT SELECT ON TABLE "private"."listed_trips" TO "authenticated";
 
@@ -2278,6 +2438,14 @@ CREATE POLICY "remove" ON "public"."livery_checks"
   FOR DELETE
   TO "authenticated"
   USING (((member_id = ( SELECT auth.uid() AS uid)) OR ( SELECT private.is_moderator() AS is_moderator)));
+
+ALTER TABLE "public"."readings"
+  ADD CONSTRAINT "readings_member_id_fkey" FOREIGN KEY (member_id) REFERENCES public.profiles(id) ON DELETE CASCADE;
+
+CREATE POLICY "own" ON "public"."readings"
+  FOR ALL
+  TO "authenticated"
+  USING ((member_id = ( SELECT auth.uid() AS uid)));
 
 ALTER TABLE "public"."receivers"
   ADD CONSTRAINT "receivers_owner_id_fkey" FOREIGN KEY (owner_id) REFERENCES public.profiles(id) ON DELETE CASCADE;
@@ -2428,7 +2596,7 @@ CREATE INDEX alert_rules_match_key_idx ON public.alert_rules USING btree (match_
 
 CREATE INDEX legs_registration_key_landing_idx ON public.legs USING btree (registration_key, landing);
 
-delete from private.data_catalogue where table_name not in ('private.alert_deliveries', 'private.backups', 'private.data_catalogue', 'private.erasures', 'private.expo_calls', 'private.held_alerts', 'private.hidden_aircraft', 'private.job_requests', 'private.made_changes', 'private.position_state', 'private.push_devices', 'private.rate_counters', 'private.receiver_pushes', 'private.receiver_tokens', 'private.reportables', 'private.schedules', 'private.shipped_rows', 'private.state_aircraft', 'private.table_downloads', 'private.told_flights', 'private.tracks', 'public.aircraft', 'public.aircraft_types', 'public.airlines', 'public.airport_outlooks', 'public.airport_weather', 'public.airports', 'public.alert_rules', 'public.attachments', 'public.blocks', 'public.check_ins', 'public.comments', 'public.conversation_members', 'public.conversations', 'public.crashes', 'public.data_exports', 'public.default_storage_quota', 'public.entitlements', 'public.events', 'public.flight_source_health', 'public.forum_categories', 'public.friendships', 'public.highlights', 'public.house_ads', 'public.legs', 'public.live_locations', 'public.liveries', 'public.livery_checks', 'public.log_cells', 'public.log_entries', 'public.log_imports', 'public.log_totals', 'public.logged_aircraft', 'public.lounge_items', 'public.lounge_shows', 'public.messages', 'public.moderation_cases', 'public.notification_settings', 'public.notifications', 'public.onboarding_marks', 'public.place_imports', 'public.place_prices', 'public.places', 'public.poll_votes', 'public.polls', 'public.post_likes', 'public.post_locations', 'public.posts', 'public.profiles', 'public.receivers', 'public.reception', 'public.replies', 'public.reports', 'public.routes', 'public.rsvps', 'public.runway_habits', 'public.runways', 'public.scan_state', 'public.scored_forecasts', 'public.sightings', 'public.spot_ratings', 'public.spots', 'public.spotter_questions', 'public.staff_actions', 'public.storage_quotas', 'public.stream_reminders', 'public.streams', 'public.thread_upvotes', 'public.threads', 'public.trip_movements', 'public.trips');
+delete from private.data_catalogue where table_name not in ('private.alert_deliveries', 'private.backups', 'private.data_catalogue', 'private.erasures', 'private.expo_calls', 'private.held_alerts', 'private.hidden_aircraft', 'private.job_requests', 'private.made_changes', 'private.position_state', 'private.push_devices', 'private.rate_counters', 'private.receiver_pushes', 'private.receiver_tokens', 'private.reportables', 'private.schedules', 'private.shipped_rows', 'private.state_aircraft', 'private.table_downloads', 'private.told_flights', 'private.tracks', 'public.aircraft', 'public.aircraft_types', 'public.airlines', 'public.airport_outlooks', 'public.airport_weather', 'public.airports', 'public.alert_rules', 'public.attachments', 'public.blocks', 'public.check_ins', 'public.comments', 'public.conversation_members', 'public.conversations', 'public.crashes', 'public.data_exports', 'public.default_storage_quota', 'public.entitlements', 'public.events', 'public.flight_source_health', 'public.forum_categories', 'public.friendships', 'public.highlights', 'public.house_ads', 'public.legs', 'public.live_locations', 'public.liveries', 'public.livery_checks', 'public.log_cells', 'public.log_entries', 'public.log_imports', 'public.log_totals', 'public.logged_aircraft', 'public.lounge_items', 'public.lounge_shows', 'public.messages', 'public.moderation_cases', 'public.notification_settings', 'public.notifications', 'public.onboarding_marks', 'public.place_imports', 'public.place_prices', 'public.places', 'public.poll_votes', 'public.polls', 'public.post_likes', 'public.post_locations', 'public.posts', 'public.profiles', 'public.readings', 'public.receivers', 'public.reception', 'public.replies', 'public.reports', 'public.routes', 'public.rsvps', 'public.runway_habits', 'public.runways', 'public.scan_state', 'public.scored_forecasts', 'public.sightings', 'public.spot_ratings', 'public.spots', 'public.spotter_questions', 'public.staff_actions', 'public.storage_quotas', 'public.stream_reminders', 'public.streams', 'public.thread_upvotes', 'public.threads', 'public.trip_movements', 'public.trips');
 
 insert into private.data_catalogue (table_name, member_rows) values
   ('private.alert_deliveries', 'user_id = $1'),
@@ -2500,6 +2668,7 @@ insert into private.data_catalogue (table_name, member_rows) values
   ('public.post_locations', 'author_id = $1'),
   ('public.posts', 'author_id = $1'),
   ('public.profiles', 'id = $1'),
+  ('public.readings', 'member_id = $1'),
   ('public.receivers', 'owner_id = $1'),
   ('public.reception', null),
   ('public.replies', 'author_id = $1'),

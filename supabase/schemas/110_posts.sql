@@ -7,6 +7,8 @@ create table public.posts (
   registration_key text generated always as (private.registration_key(registration)) stored,
   aircraft_type text check (aircraft_type ~ '^[A-Z0-9]{2,4}$'),
   airline text check (airline ~ '^[A-Z]{3}$'),
+  -- The author's log line that it joins on publishing.
+  line_id uuid,
   -- The camera's clock. Many cameras store no offset.
   taken_at timestamp(0) not null check (taken_at between '1900-01-01' and '9999-12-31'),
   taken_offset_minutes smallint check (taken_offset_minutes between -840 and 840),
@@ -43,7 +45,7 @@ call private.declare_reportable(
 );
 
 grant select, delete,
-  insert (id, caption, airport, registration, aircraft_type, airline, taken_at, taken_offset_minutes),
+  insert (id, line_id, caption, airport, registration, aircraft_type, airline, taken_at, taken_offset_minutes),
   update (caption, airport, registration, aircraft_type, airline, taken_at, taken_offset_minutes)
   on public.posts to authenticated;
 create policy read on public.posts for select to authenticated using (

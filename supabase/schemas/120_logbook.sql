@@ -2,9 +2,11 @@
 -- triggers keep in step. Nobody else reads any of it.
 create table public.log_entries (
   member_id uuid not null default auth.uid() references public.profiles on delete cascade,
-  -- Unique for each member only, so that "Seen it" can use the flight's id. A post's entry has the post's id.
+  -- Unique for each member only, so that "Seen it" can use the flight's id. A post with no line has its own id here.
   id uuid not null,
   post_id uuid references public.posts on delete cascade,
+  -- Set while a post has joined a line: the line's own registration, note and point.
+  line jsonb check (line is null or post_id is not null),
   -- The post's cover, for `pictureLink`.
   photo_id uuid,
   registration text check (registration ~ '^[A-Z0-9.+-]{2,12}$'),
@@ -180,21 +182,46 @@ create trigger sum_removed after delete on public.log_entries referencing old ta
 
 -- Posts as entries
 
+-- A post joins the line that it names, or else makes an entry of its own.
 create function private.log_posts(post_ids uuid[]) returns void
 language sql security definer set search_path = '' as $$
+  update public.log_entries entry
+  set post_id = post.id, line = jsonb_build_object('registration', entry.registration, 'note', note, 'lat', lat, 'lng', lng)
+  from public.posts post
+  -- The first release gave a day's draft the id of its line.
+  where post.id = any(post_ids) and status = 'published' and member_id = post.author_id
+    and entry.id = coalesce(post.line_id, post.id) and entry.post_id is null
+    and not exists (select from public.log_entries where post_id = post.id);
+
   insert into public.log_entries (member_id, id, post_id, photo_id, registration, day, time, airport, type, airline, note, lat, lng)
-  select post.author_id, post.id, post.id, case when listed then (media -> 0 ->> 'id')::uuid end,
-    registration, taken_at::date, taken_at::time, airport, aircraft_type, airline, caption, lat, lng
-  from public.posts post left join public.post_locations on post_id = post.id
+  select post.author_id, coalesce(entry.id, post.id), post.id, case when listed then (media -> 0 ->> 'id')::uuid end,
+    coalesce(post.registration, entry.line ->> 'registration'), taken_at::date, taken_at::time, post.airport, aircraft_type,
+    post.airline, coalesce(nullif(entry.line ->> 'note', ''), caption), place.lat, place.lng
+  from public.posts post
+  left join public.post_locations place on place.post_id = post.id
+  left join public.log_entries entry on entry.post_id = post.id
   where post.id = any(post_ids) and status = 'published'
     and exists (select from public.profiles where profiles.id = post.author_id)
   on conflict (member_id, id) do update set
-    (post_id, photo_id, registration, day, time, airport, type, airline, note, lat, lng) = (
-      excluded.post_id, excluded.photo_id, excluded.registration, excluded.day, excluded.time, excluded.airport,
+    (photo_id, registration, day, time, airport, type, airline, note, lat, lng) = (
+      excluded.photo_id, excluded.registration, excluded.day, excluded.time, excluded.airport,
       excluded.type, excluded.airline, excluded.note, excluded.lat, excluded.lng
     )
+  where log_entries.post_id = excluded.post_id
 $$;
 revoke execute on function private.log_posts from public;
+
+-- The sighting outlives its post. What was corrected on the post stays.
+create function private.release_line() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  update public.log_entries set post_id = null, photo_id = null, line = null, note = line ->> 'note',
+    lat = coalesce(lat, (line ->> 'lat')::float8), lng = coalesce(lng, (line ->> 'lng')::float8)
+  where post_id = old.id and line is not null and exists (select from public.profiles where id = old.author_id);
+  return old;
+end $$;
+
+create trigger release_line before delete on public.posts for each row execute function private.release_line();
 
 create function private.log_changed_posts() returns trigger
 language plpgsql security definer set search_path = '' as $$

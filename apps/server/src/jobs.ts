@@ -14,6 +14,7 @@ import { placeJobs } from './features/places/jobs.ts';
 import { positionJobs } from './features/positions/jobs.ts';
 import { postJobs } from './features/posts/jobs.ts';
 import { quotaJobs } from './features/quota/jobs.ts';
+import { readingJobs } from './features/reading/jobs.ts';
 import { spotJobs } from './features/spots/jobs.ts';
 import { streamJobs } from './features/streams/jobs.ts';
 import { postponedRemoval } from './services/storage/removal.ts';
@@ -37,5 +38,6 @@ export const jobs = [
   ...positionJobs,
   ...postJobs,
   ...quotaJobs,
+  ...readingJobs,
   ...spotJobs,
 ];

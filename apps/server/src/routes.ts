@@ -25,6 +25,7 @@ import { placeRoutes } from './features/places/routes.ts';
 import { pollRoutes } from './features/polls/routes.ts';
 import { postRoutes } from './features/posts/routes.ts';
 import { quotaRoutes } from './features/quota/routes.ts';
+import { readingRoutes } from './features/reading/routes.ts';
 import { receiverRoutes } from './features/receivers/routes.ts';
 import { sightingRoutes } from './features/sightings/routes.ts';
 import { spotRoutes } from './features/spots/routes.ts';
@@ -61,6 +62,7 @@ export const routes = [
   ...postRoutes,
   ...quotaRoutes,
   ...receiverRoutes,
+  ...readingRoutes,
   ...sightingRoutes,
   ...spotRoutes,
   ...tripRoutes,

@@ -47,7 +47,8 @@ async function write(context: Context, draft: string) {
   // The database first: every file that it names is stored by then.
   await runPostgresClient(
     'pg_dump',
-    ['--format=custom', '--no-owner', `--file=${join(draft, DUMP)}`],
+    // Frames that wait to be read are never kept.
+    ['--format=custom', '--no-owner', '--exclude-table-data=public.readings', `--file=${join(draft, DUMP)}`],
     settings.DATABASE_URL,
   );
   const { copied, ...media } = await copyMedia(context, draft);

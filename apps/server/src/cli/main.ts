@@ -23,6 +23,7 @@ const commands: [name: string, summary: string, load: Load][] = [
   ['forecast', 'Show what would have been forecast from a file of legs', () => import('./forecast.ts')],
   ['liveries', 'Import or export the livery list', () => import('./liveries.ts')],
   ['logbook', 'Check a logbook file', () => import('./logbook.ts')],
+  ['photos', 'Read registrations, airports and dates from photos', () => import('./photos.ts')],
   ['import', 'Load the public tables of airports, airlines, types, aircraft and routes', () => import('./import.ts')],
   ['doctor', 'Show which provider serves each capability, and try it', () => import('./doctor.ts')],
   ['backup', 'Copy the database, media and secrets to a folder', () => import('./backup.ts')],

@@ -1,10 +1,11 @@
 import { execFile } from 'node:child_process';
-import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
 import { projectRoot } from '../embedded/project.ts';
+import { letteredPhoto } from '../testing/lettered-photo.ts';
 import { runCli, startServerProcess } from '../testing/server-process.ts';
 
 const npm = (cwd, ...args) => promisify(execFile)('npm', args, { cwd });
@@ -33,6 +34,10 @@ test('the tarball, installed in an empty folder, serves the demo', { timeout: 90
   ).json();
   const headers = { authorization: `Bearer ${session.access_token}` };
   expect((await fetch(`${server.url}/functions/v1/api/me`, { headers })).status).toBe(200);
+
+  await mkdir(join(folder, 'photos'));
+  await letteredPhoto('HB-JNA').toFile(join(folder, 'photos/a.jpg'));
+  expect((await runCli(['photos', 'preview', 'photos'], {}, installed)).stdout).toContain('HB-JNA');
 
   expect(await runCli(['backup', 'saved'], {}, installed)).toMatchObject({ code: 0 });
   expect(await server.stop()).toBe(0);

@@ -25,6 +25,7 @@ import { placeEndpoints } from '../places/endpoints.ts';
 import { pollEndpoints } from '../polls/endpoints.ts';
 import { postEndpoints } from '../posts/endpoints.ts';
 import { quotaEndpoints } from '../quota/endpoints.ts';
+import { readingEndpoints } from '../reading/endpoints.ts';
 import { receiverEndpoints } from '../receivers/endpoints.ts';
 import { sightingEndpoints } from '../sightings/endpoints.ts';
 import { spotEndpoints } from '../spots/endpoints.ts';
@@ -62,6 +63,7 @@ export const endpoints = {
   ...postEndpoints,
   ...quotaEndpoints,
   ...receiverEndpoints,
+  ...readingEndpoints,
   ...sightingEndpoints,
   ...spotEndpoints,
   ...tripEndpoints,

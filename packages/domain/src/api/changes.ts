@@ -19,6 +19,7 @@ import { placeChanges } from '../places/changes.ts';
 import { pollChanges, polls } from '../polls/changes.ts';
 import { postChanges, posts } from '../posts/changes.ts';
 import { quotaChanges } from '../quota/changes.ts';
+import { readingChanges } from '../reading/changes.ts';
 import { receiverChanges } from '../receivers/changes.ts';
 import { sightingChanges, sightings } from '../sightings/changes.ts';
 import { spotChanges, spots } from '../spots/changes.ts';
@@ -51,6 +52,7 @@ export const changes = {
   ...postChanges,
   ...quotaChanges,
   ...receiverChanges,
+  ...readingChanges,
   ...sightingChanges,
   ...spotChanges,
   ...streamChanges,

@@ -31,6 +31,8 @@ const postFile = fileToUpload.safeExtend({
 
 /** Left out, the time is now on the member's clock, the airport follows the location, and type and airline the aircraft. */
 export const newPost = postChange.extend({
+  /** An own log line of this sighting. The post joins it, and leaves it as it was when the post is deleted. */
+  entryId: id.optional(),
   files: z
     .array(postFile)
     .min(1)

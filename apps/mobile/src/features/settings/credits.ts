@@ -33,6 +33,7 @@ export const LIBRARY_CREDITS: Credit[] = [
   { name: 'hls.js', terms: 'Apache 2.0', url: 'https://github.com/video-dev/hls.js' },
   { name: 'ExifReader', terms: 'MPL 2.0', url: 'https://github.com/mattiasw/ExifReader' },
   { name: 'libheif', terms: 'LGPL 3.0', url: 'https://github.com/strukturag/libheif' },
+  { name: 'PaddleOCR, ONNX Runtime', terms: 'Apache 2.0, MIT', url: 'https://github.com/PaddlePaddle/PaddleOCR' },
   { name: 'Lucide', terms: 'ISC', url: 'https://lucide.dev' },
   { name: 'Geist Mono', terms: 'SIL OFL 1.1', url: 'https://github.com/vercel/geist-font' },
 ];

@@ -1,4 +1,4 @@
-import { decodeHeic, paintOn } from './pixels.web';
+import { photoBitmap, shrunk } from './pixels.web';
 import type { makePreview as phonePreview } from './preview';
 
 const VIDEO_TIMEOUT_MS = 15_000;
@@ -23,17 +23,10 @@ async function frameOf(clip: Blob, timeMs: number) {
   }
 }
 
-const heicBitmap = (file: Blob) =>
-  createImageBitmap(file).catch(async () => createImageBitmap(await decodeHeic(file)));
-
 /** A small copy, since a browser would keep each 45 MP picture on screen fully decoded. */
 export const makePreview: typeof phonePreview = async ({ file, kind, type }, { edge, timeMs }) => {
   const blob = file as Blob;
-  const decodePhoto = type === 'image/heic' ? heicBitmap : (photo: Blob) => createImageBitmap(photo);
-  const bitmap = await (kind === 'video' ? frameOf(blob, timeMs) : decodePhoto(blob));
-  const scale = Math.min(1, edge / Math.max(bitmap.width, bitmap.height));
-  const { canvas } = paintOn(bitmap, Math.ceil(bitmap.width * scale), Math.ceil(bitmap.height * scale));
-  bitmap.close();
+  const canvas = shrunk(await (kind === 'video' ? frameOf(blob, timeMs) : photoBitmap(blob, type)), edge);
   // Chromium encodes JPEG only when idle, which can take a second to come. Safari answers with a PNG.
   const uri = URL.createObjectURL(await canvas.convertToBlob({ type: 'image/webp', quality: 0.85 }));
   return { source: { uri }, release: () => URL.revokeObjectURL(uri) };

@@ -25,15 +25,16 @@ export async function locate(db: Db, ids: string[], point: Point) {
   await db.updateTable('logEntries').set(point).where('id', 'in', ids).execute();
   const posts = await db
     .selectFrom('logEntries')
-    .select('id')
+    .select('postId')
     .where('id', 'in', ids)
     .where('postId', 'is not', null)
+    .$narrowType<{ postId: string }>()
     .execute();
   if (posts.length === 0) return;
   const location = { ...point, source: 'manual', shared: false };
   await db
     .insertInto('postLocations')
-    .values(posts.map(({ id }) => ({ postId: id, ...location })))
+    .values(posts.map(({ postId }) => ({ postId, ...location })))
     .onConflict((known) => known.column('postId').doUpdateSet(location))
     .execute();
 }

@@ -23,6 +23,9 @@ import {
 export { ffmpeg, input, WITHOUT_METADATA } from './processing/ffmpeg.ts';
 export { renderFirst };
 
+/** For heavy work that should wait until members' files are done. */
+export const RENDERING_JOBS = [pictureJob, audioJob, videoJob, largeSizesJob, higherRungsJob];
+
 const ABANDONED_AFTER_MS = 7 * DAY_MS;
 const HOUR_SECONDS = 3600;
 

@@ -63,10 +63,14 @@ async function withSuggestions(db: Db, details: PostChange): Promise<PostChange>
   };
 }
 
-export async function startPost(scope: Scope, id: string, { files, ...details }: NewPost) {
+export async function startPost(scope: Scope, id: string, { files, entryId, ...details }: NewPost) {
   await scope.db
     .insertInto('posts')
-    .values({ id, takenAt: sql`(select timezone(time_zone, private.now()) from private.own_profile())` })
+    .values({
+      id,
+      lineId: entryId,
+      takenAt: sql`(select timezone(time_zone, private.now()) from private.own_profile())`,
+    })
     .onConflict((known) => known.column('id').doNothing())
     .execute();
   const { status } = await lockOwnPost(scope, id);

@@ -1,108 +1,155 @@
-import { MINUTE_MS } from '../../time/units.ts';
-import { sumPairings, weighPairings, type Candidates } from './alignment.ts';
-import { median, type Frame } from './bursts.ts';
+import { registrationKey } from '../../aircraft/registration.ts';
+import type { Evidence } from '../../reading/picture/evidence.ts';
+import { evenly, identify, isLikely, isSure, type Candidate } from '../../reading/picture/identify.ts';
+import { remembering } from '../../text/remembering.ts';
+import type { Frame } from './bursts.ts';
+import { checkClock } from './clock.ts';
+import { minutesLate, timingOf, type TimedMovement, type Timing } from './timing.ts';
 
-export interface TimedMovement {
-  id: string;
-  direction: 'arr' | 'dep';
-  /** The best known time of landing or take-off, in milliseconds. */
-  at: number;
+/** What is known of a burst besides its time. */
+export interface Clues extends Frame {
+  /** By the member. */
+  confirmed?: string;
+  /** By the files' names or tags. */
+  named?: string;
+  /** From the pictures. */
+  evidence?: Evidence;
 }
 
-/** The movement that the member has confirmed for a burst, by the burst's index. */
-export type Confirmations<Movement> = ReadonlyMap<number, Movement>;
-
-/** How a source's times relate to what happens on the runway. All in minutes. */
-interface Timing {
-  /** The density of a photo that is taken `late` after the listed time, which `ahead` other flights share. */
-  density(late: number, ahead: number): number;
-  latest: number;
-  /** How late a confirmed photo may have been, which is what remains open of the camera's clock. */
-  trials: number[];
+export interface Suggestion<Movement> {
+  /** Null where the board names none. */
+  registration: string | null;
+  /** Missing for an aircraft that stood about, or that no board lists. */
+  movement?: Movement;
+  source: 'name' | 'picture' | 'time';
 }
 
-const SPREAD = 0.5;
-const EARLIEST = -4 * SPREAD;
-const MEAN_WAIT = 4;
-/** Photos a minute of aircraft that no board lists. */
-const STRAYS = 0.01;
-const SUGGESTION_WINDOW_MS = 20 * MINUTE_MS;
+interface DayToMatch<Movement> {
+  /** In order of capture. */
+  bursts: Clues[];
+  movements: Movement[];
+  now: number;
+  /** A correction of the camera's clock that the member has agreed to. */
+  agreedMs?: number;
+}
+
 const MAX_SUGGESTIONS = 5;
+const MAX_CANDIDATES = 60;
+/** Before a picture is read: it shows what the time suggests, another flight of that hour, or any one aircraft of the day. */
+const SHARES = { byTime: 0.7, near: 0.17, parked: 0.001 };
 
-const steps = (from: number, to: number, step: number) =>
-  Array.from({ length: 1 + (to - from) / step }, (_, index) => from + index * step);
-const bell = (minutes: number) => Math.exp(-((minutes / SPREAD) ** 2) / 2);
-const BELL_AREA = SPREAD * Math.sqrt(2 * Math.PI);
+const rememberedKey = remembering(registrationKey);
+const keyOf = (registration: string | null | undefined) => rememberedKey(registration ?? '');
+const belongsTo = ({ belongs: [earliest, latest] }: Timing, at: number, movement: TimedMovement) =>
+  minutesLate(at, movement) >= earliest && minutesLate(at, movement) <= latest;
 
-const REPORTED: Timing = {
-  density: (late) => bell(late) / BELL_AREA,
-  latest: -EARLIEST,
-  trials: steps(-1, 1, 1 / 8),
-};
-/** Flights that share a time leave one by one, never early and often late. */
-const TIMETABLE: Timing = {
-  density(late, ahead) {
-    const waited = late - ahead;
-    return (waited < 0 ? bell(waited) : Math.exp(-waited / MEAN_WAIT)) / (MEAN_WAIT + BELL_AREA / 2);
-  },
-  latest: 30,
-  trials: steps(0, 20, 1),
-};
+function candidatesOf(ranked: { movement: TimedMovement; odds: number }[], parked: string[]): Candidate[] {
+  const total = ranked.reduce((sum, { odds }) => sum + odds, 0) || Infinity;
+  const byKey = new Map<string, Candidate>(
+    parked.map((registration) => [keyOf(registration), { registration, share: SHARES.parked }]),
+  );
+  for (const { movement, odds } of ranked) {
+    const { registration, airlineIcao: airline } = movement;
+    const before = byKey.get(keyOf(registration))?.share ?? 0;
+    const share = before + (SHARES.byTime * odds) / total + SHARES.near / ranked.length;
+    if (registration) byKey.set(keyOf(registration), { registration, airline, share });
+  }
+  return [...byKey.values()];
+}
 
-/** The likeliest kind of times and error of the camera's clock, judged by all bursts together. */
-function bestFit(bursts: Frame[], times: number[], confirmed: Confirmations<TimedMovement>) {
-  const ahead = times.map((at, index) => index - times.indexOf(at));
+/** The camera's clock, and for each burst its likeliest aircraft. Only a name or a reading makes one sure. */
+export function matchDay<Movement extends TimedMovement>({
+  bursts,
+  now,
+  agreedMs = 0,
+  ...day
+}: DayToMatch<Movement>) {
+  const movements = [...day.movements].sort((a, b) => a.at - b.at);
+  const timing = timingOf(movements);
+  const byAircraft = new Map<string, Movement[]>();
+  for (const movement of movements.filter(({ registration }) => registration))
+    byAircraft.set(keyOf(movement.registration), [
+      ...(byAircraft.get(keyOf(movement.registration)) ?? []),
+      movement,
+    ]);
+  const flightsOf = (registration?: string) => byAircraft.get(keyOf(registration)) ?? [];
+  const listedIn = (evidence: Evidence) =>
+    evidence.spelled.map(({ registration }) => registration).filter((each) => flightsOf(each).length > 0);
 
-  function fit(timing: Timing, correctionMs: number) {
-    let [from, to] = [0, 0];
-    const candidates = bursts.map((burst, index): Candidates => {
-      const lateFor = (at = Infinity) => (burst.at + correctionMs - at) / MINUTE_MS;
-      while (lateFor(times[from]) > timing.latest) from++;
-      while (lateFor(times[to]) > EARLIEST) to++;
-      const known = confirmed.get(index);
-      const oddsOf = (at: number, step: number) =>
-        known && known.at !== at ? 0 : timing.density(lateFor(at), ahead[from + step] ?? 0) / STRAYS;
-      return { from, odds: times.slice(from, to).map(oddsOf) };
-    });
-    return { correctionMs, candidates, logOdds: sumPairings(candidates).logOdds };
+  const known = bursts.map(({ confirmed, named, evidence }) => {
+    const [guess] = evidence ? identify(evidence, evenly(listedIn(evidence))) : [];
+    return confirmed ?? named ?? (isSure(guess) ? guess?.registration : undefined);
+  });
+  const witnesses = bursts.map(({ at }, index) => ({ at, flights: flightsOf(known[index]) }));
+  const clock = checkClock({ witnesses, movements, timing, now }, agreedMs);
+
+  /** The flight that an aircraft was on at a burst's time. */
+  function movementOf(registration: string | undefined, { at }: Frame) {
+    const late = (movement: Movement) => Math.abs(minutesLate(at + clock.correctionMs, movement));
+    const flights = flightsOf(registration).filter((flight) =>
+      belongsTo(timing, at + clock.correctionMs, flight),
+    );
+    return flights.sort((a, b) => late(a) - late(b))[0];
   }
 
-  const rough = median([...confirmed].map(([index, { at }]) => at - (bursts[index]?.at ?? at)));
-  return [REPORTED, TIMETABLE]
-    .flatMap((timing) =>
-      (confirmed.size > 0 ? timing.trials : [0]).map((late) => fit(timing, rough + late * MINUTE_MS)),
-    )
-    .reduce((best, each) => (each.logOdds > best.logOdds ? each : best));
-}
-
-/** Ranked suggestions for each burst, which are in order of capture. A confirmed burst gets none. */
-export function matchBursts<Movement extends TimedMovement>(
-  bursts: Frame[],
-  movements: Movement[],
-  confirmed: Confirmations<Movement>,
-) {
-  const times = movements.map(({ at }) => at).sort((a, b) => a - b);
-  const { correctionMs, candidates } = bestFit(bursts, times, confirmed);
-  const known = [...confirmed.values()];
-  const taken = new Set(known.map(({ id }) => id));
-  const free = movements.filter(({ id }) => !taken.has(id));
+  const moments = bursts.map((burst, index) => ({
+    at: burst.at + clock.correctionMs,
+    movement: movementOf(known[index], burst),
+  }));
+  const taken = new Set(moments.map(({ movement }) => movement));
   // From one spot, a spotter mostly sees either landings or take-offs.
-  const landings = known.filter(({ direction }) => direction === 'arr').length;
-  const habit = { arr: 1 + landings, dep: 1 + known.length - landings };
+  const habit = (direction: string) =>
+    1 + [...taken].filter((movement) => movement?.direction === direction).length;
+  const habits = { arr: habit('arr'), dep: habit('dep') };
 
-  const suggestions = weighPairings(candidates).map(({ from, odds }, index) => {
-    if (confirmed.has(index)) return [];
-    const distance = ({ at }: Movement) => Math.abs((bursts[index]?.at ?? 0) + correctionMs - at);
-    const near = free.filter((movement) => distance(movement) <= SUGGESTION_WINDOW_MS);
-    // Nothing tells which of the flights with one time went first, so they share its odds.
-    const oddsOf = ({ at, direction }: Movement) =>
-      (habit[direction] * odds.reduce((sum, each, step) => sum + (times[from + step] === at ? each : 0), 0)) /
-      near.filter((other) => other.at === at).length;
-    return near
-      .map((movement) => ({ movement, odds: oddsOf(movement) }))
-      .sort((a, b) => b.odds - a.odds || distance(a.movement) - distance(b.movement))
-      .slice(0, MAX_SUGGESTIONS)
-      .map(({ movement }) => movement);
+  const matches = timing.weigh(moments, movements).map((oddsOf, index) => {
+    const [burst, { at, movement: own }] = [bursts[index], moments[index]] as [
+      Clues,
+      (typeof moments)[number],
+    ];
+    const ranked = movements
+      .filter((movement) => belongsTo(timing, at, movement))
+      .map((movement) => {
+        const isFree = movement === own || !taken.has(movement);
+        return { movement, isFree, odds: isFree ? habits[movement.direction] * oddsOf(movement) : 0 };
+      })
+      .sort((a, b) => b.odds - a.odds || Math.abs(a.movement.at - at) - Math.abs(b.movement.at - at))
+      .slice(0, MAX_CANDIDATES);
+    const guesses = burst.evidence
+      ? identify(burst.evidence, candidatesOf(ranked, listedIn(burst.evidence)))
+      : [];
+    const from = (source: 'name' | 'picture', registration: string): Suggestion<Movement> => ({
+      registration,
+      movement: movementOf(registration, burst),
+      source,
+    });
+
+    const read = guesses
+      .filter((guess) => guess.isRead && guess.probability > 0.1)
+      .map(({ registration }) => from('picture', registration));
+    const claimed = [...(burst.named ? [from('name', burst.named)] : []), ...read];
+    // A title or a door's letters are too little to name an aircraft, but they reorder the flights.
+    const hinted = new Map(guesses.map(({ registration, gain }) => [keyOf(registration), gain]));
+    const hintedOdds = ({ movement, odds }: (typeof ranked)[number]) =>
+      odds * (hinted.get(keyOf(movement.registration)) ?? 1);
+    const timed = ranked
+      .filter(({ isFree }) => isFree)
+      .sort((a, b) => hintedOdds(b) - hintedOdds(a))
+      .map(({ movement }): Suggestion<Movement> => ({
+        registration: movement.registration,
+        movement,
+        source: 'time',
+      }));
+    const suggestions = [...claimed, ...timed]
+      .filter(
+        ({ registration }, rank, all) =>
+          !registration || all.findIndex((each) => each.registration === registration) === rank,
+      )
+      .slice(0, MAX_SUGGESTIONS);
+
+    const [best] = guesses;
+    const isDisputed = isLikely(best) && keyOf(best?.registration) !== keyOf(burst.named);
+    return { suggestions, isSure: burst.named ? !isDisputed : isSure(best) };
   });
-  return { correctionMs, suggestions };
+  return { clock, matches, movementOf, flightsOf };
 }

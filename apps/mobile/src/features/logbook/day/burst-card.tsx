@@ -18,16 +18,14 @@ import { Badge } from '@/ui/status/badge';
 import { Text } from '@/ui/text/text';
 import { space } from '@/ui/theme/tokens';
 import { FrameStrip } from './frame-strip';
-import { MovementRow, useMovementText } from './movement-row';
+import { useMovementText } from './movement-row';
 import { useTexts } from './texts';
-import type { Choice, DayBurst, Movement, Shot } from './types';
+import type { Choice, DaySuggestion, Shot } from './types';
+import type { DayRow } from './use-day';
 
-interface BurstCardProps {
-  burst: DayBurst;
+interface BurstCardProps extends DayRow {
   correctionMs: number;
-  suggestions: Movement[];
-  choice?: Choice;
-  onConfirm: (movement: Movement) => void;
+  onConfirm: (suggestion: DaySuggestion) => void;
   onChange: (choice: Choice | undefined) => void;
   onOpen: () => void;
 }
@@ -37,8 +35,9 @@ const SHOWN_SUGGESTIONS = 3;
 function Confirmed({
   burst,
   choice,
+  movement,
   onChange,
-}: Pick<BurstCardProps, 'burst' | 'onChange'> & { choice: Choice }) {
+}: Pick<BurstCardProps, 'burst' | 'movement' | 'onChange'> & { choice: Choice }) {
   const t = useTexts();
   const describe = useMovementText();
 
@@ -53,7 +52,7 @@ function Confirmed({
       <Row
         mono
         title={choice.registration}
-        subtitle={choice.movement && describe(choice.movement)}
+        subtitle={movement && describe(movement)}
         leading={<Icon icon={CircleCheck} color="accent" />}
         action={
           <IconButton icon={Undo} color="muted" label={t('undo')} onPress={() => onChange(undefined)} />
@@ -71,16 +70,25 @@ export function BurstCard({
   burst,
   correctionMs,
   suggestions,
+  isSure,
   choice,
+  movement,
   onConfirm,
   onChange,
   onOpen,
 }: BurstCardProps) {
   const t = useTexts();
+  const describe = useMovementText();
   const time = useFormat().time(burst.at + correctionMs, AIRPORT_ZONE);
   // A timetable gives several flights one time, and none of them is likelier than another.
-  const tied = suggestions.filter(({ at }) => at === suggestions[0]?.at).length;
+  const tied = suggestions.filter((each) => each.movement?.at === suggestions[0]?.movement?.at).length;
   const middle = burst.frames.find(({ at }) => at === burst.at);
+
+  function badgeOf({ source }: DaySuggestion, rank: number) {
+    if (source === 'time') return rank === 0 && tied === 1 && <Badge tone="accent" label={t('best')} />;
+    const label = t(source === 'name' ? 'fromName' : isSure ? 'readSure' : 'readMaybe');
+    return <Badge tone={rank === 0 ? 'accent' : 'neutral'} label={label} />;
+  }
 
   return (
     <Card testID="burst" style={styles.card}>
@@ -97,16 +105,18 @@ export function BurstCard({
         </Touchable>
       )}
       {choice ? (
-        <Confirmed burst={burst} choice={choice} onChange={onChange} />
+        <Confirmed burst={burst} choice={choice} movement={movement} onChange={onChange} />
       ) : (
         <View>
-          {suggestions.slice(0, Math.max(SHOWN_SUGGESTIONS, tied)).map((movement, rank) => (
-            <MovementRow
-              key={movement.id}
-              movement={movement}
+          {suggestions.slice(0, isSure ? 1 : Math.max(SHOWN_SUGGESTIONS, tied)).map((suggestion, rank) => (
+            <Row
+              key={suggestion.registration ?? suggestion.movement?.id}
+              mono={suggestion.registration !== null}
+              title={suggestion.registration ?? t('unknown')}
+              subtitle={suggestion.movement && describe(suggestion.movement)}
               leading={<Icon icon={Circle} color="outline" />}
-              badge={rank === 0 && tied === 1 && <Badge tone="accent" label={t('best')} />}
-              onPress={() => onConfirm(movement)}
+              badge={badgeOf(suggestion, rank)}
+              onPress={() => onConfirm(suggestion)}
             />
           ))}
           <Button

@@ -18,7 +18,7 @@ interface BurstSheetProps {
   movements: Movement[];
   /** A movement that the member has chosen, but whose registration no board names. */
   unnamed?: Movement;
-  onConfirm: (registration: string, movement?: Movement) => void;
+  onConfirm: (registration: string, unnamed?: Movement) => void;
   onClose: () => void;
 }
 
@@ -50,7 +50,7 @@ export function BurstSheet({
   function take() {
     const registration = parseRegistration(typed);
     setRefused(!registration);
-    if (registration) onConfirm(registration, unnamed ?? nearest.find((movement) => keyOf(movement) === key));
+    if (registration) onConfirm(registration, unnamed);
   }
 
   return (
@@ -88,7 +88,7 @@ export function BurstSheet({
             movement={movement}
             onPress={() =>
               movement.registration
-                ? onConfirm(movement.registration, movement)
+                ? onConfirm(movement.registration)
                 : setUnnamed(unnamed ? undefined : movement)
             }
           />

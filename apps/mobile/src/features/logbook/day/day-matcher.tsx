@@ -1,10 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { matchBursts } from '@spotter/domain/logbook/day/matching';
 import { router, usePreventRemove } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AirportPicker } from '@/features/aircraft';
-import { newId } from '@/platform/data/new-id';
 import { toast } from '@/platform/device/toast';
 import { Button } from '@/ui/controls/button';
 import { goBack } from '@/ui/layout/go-back';
@@ -17,10 +15,11 @@ import { space } from '@/ui/theme/tokens';
 import { BurstCard } from './burst-card';
 import { BurstSheet } from './burst-sheet';
 import { DayNotice } from './day-notice';
+import { ReadingCard } from './reading-card';
 import { saveDay } from './save-day';
 import { useTexts } from './texts';
-import type { Choice, DayBurst, Movement } from './types';
-import { useMovements } from './use-movements';
+import type { DayBurst, DaySuggestion, Movement } from './types';
+import { useDay } from './use-day';
 
 export interface Day {
   bursts: DayBurst[];
@@ -31,44 +30,37 @@ export interface Day {
 
 const NAMED_FILES = 3;
 
-export function DayMatcher({ bursts, skipped, ...day }: Day) {
+export function DayMatcher({ bursts, skipped, ...picked }: Day) {
   const t = useTexts();
-  const [airport, setAirport] = useState(day.airport);
-  const [choices, setChoices] = useState<(Choice | undefined)[]>(() => bursts.map(() => undefined));
+  const [airport, setAirport] = useState(picked.airport);
   const [opened, open] = useState<{ burst: DayBurst; unnamed?: Movement }>();
   const [state, setState] = useState<'matching' | 'saving' | 'saved'>('matching');
-  const movements = useMovements(airport, bursts);
+  const day = useDay(bursts, airport);
+  const { rows, seen, lines, reading, clock } = day;
 
-  const known = new Map(
-    choices.flatMap((choice, index) => (choice?.movement ? [[index, choice.movement] as const] : [])),
-  );
-  const { correctionMs, suggestions } = matchBursts(bursts, movements.data ?? [], known);
-  const confirmed = bursts.flatMap(({ at }, index) => {
-    const choice = choices[index];
-    return choice ? [{ ...choice, at: at + correctionMs }] : [];
-  });
-  const draftCount = confirmed.filter(({ frames }) => frames.length > 0).length;
+  const sure = rows.filter(({ choice, isSure }) => !choice && isSure);
+  const doubtful = rows.filter(({ choice, isSure }) => !choice && !isSure).map(({ burst }) => burst);
+  const unread = doubtful.filter((burst) => !reading.evidence.has(burst));
+  // Only what the one tap has confirmed is put away, so that no card vanishes under the member's finger.
+  const [putAway, setPutAway] = useState<DayBurst[]>([]);
+  const draftCount = seen.filter(({ frames }) => frames.length > 0).length;
+  const entryCount = new Set(lines.entryIds).size;
 
-  usePreventRemove(confirmed.length > 0 && state !== 'saved', async ({ repeat }) => {
+  usePreventRemove(seen.length > 0 && state !== 'saved', async ({ repeat }) => {
     if (await confirmDiscard()) repeat();
   });
   useEffect(() => {
     if (state === 'saved') goBack('/logbook');
   }, [state]);
 
-  const choose = (burst: DayBurst, choice?: Choice) =>
-    setChoices((before) => before.map((each, index) => (bursts[index] === burst ? choice : each)));
-
-  function confirm(burst: DayBurst, registration: string, movement?: Movement) {
-    const frames = choices[bursts.indexOf(burst)]?.frames ?? [];
-    choose(burst, { entryId: newId(), registration, movement, frames });
-    open(undefined);
+  function confirm(burst: DayBurst, { registration, movement }: DaySuggestion) {
+    if (registration) day.confirm(burst, registration);
+    else open({ burst, unnamed: movement });
   }
 
-  function changeAirport(next: string | null) {
-    setAirport(next);
-    // The registrations were read from the photos and stay; the movements were the other airport's.
-    if (next !== airport) setChoices(choices.map((choice) => choice && { ...choice, movement: undefined }));
+  function confirmSure() {
+    for (const { burst, suggestions } of sure) if (suggestions[0]) confirm(burst, suggestions[0]);
+    setPutAway([...putAway, ...sure.map(({ burst }) => burst)]);
   }
 
   async function save() {
@@ -76,8 +68,8 @@ export function DayMatcher({ bursts, skipped, ...day }: Day) {
     const toDrafts =
       draftCount > 0 ? { label: t('toDrafts'), onPress: () => router.navigate('/compose') } : undefined;
     try {
-      await saveDay(airport, confirmed);
-      toast.success(t('saved', { count: confirmed.length }), toDrafts);
+      await saveDay(airport, day);
+      toast.success(t('saved', { count: lines.added.length }), toDrafts);
       setState('saved');
     } catch (error) {
       toast.error(error);
@@ -96,14 +88,19 @@ export function DayMatcher({ bursts, skipped, ...day }: Day) {
       scroll={false}
       footer={
         <>
+          {entryCount > lines.added.length && (
+            <Text variant="caption" color="muted" center>
+              {t('alreadyLogged', { count: entryCount - lines.added.length })}
+            </Text>
+          )}
           {draftCount > 0 && (
             <Text variant="caption" color="muted" center>
               {t('drafts', { count: draftCount })}
             </Text>
           )}
           <Button
-            label={t('save', { count: confirmed.length })}
-            disabled={confirmed.length === 0}
+            label={t('save', { count: entryCount })}
+            disabled={entryCount === 0}
             loading={state !== 'matching'}
             onPress={save}
           />
@@ -111,38 +108,52 @@ export function DayMatcher({ bursts, skipped, ...day }: Day) {
       }
     >
       <FlashList
-        data={bursts}
-        extraData={suggestions}
+        data={rows.filter(({ burst }) => !putAway.includes(burst))}
+        keyExtractor={({ burst }) => String(burst.at)}
+        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <VStack style={styles.header}>
-            <AirportPicker label={t('airport')} value={airport} onChange={changeAirport} />
-            <DayNotice movements={movements} correctionMs={known.size > 0 ? correctionMs : null} />
+            <AirportPicker label={t('airport')} value={airport} onChange={setAirport} />
+            <ReadingCard
+              state={reading.state}
+              unread={unread.length}
+              sure={sure.length}
+              doubtful={doubtful.length}
+              onStart={() => reading.start(unread)}
+              onStop={reading.stop}
+              onConfirmSure={confirmSure}
+            />
+            <DayNotice day={day} />
             {skipped.length > 0 && <Notice text={t('skipped', { count: skipped.length, names })} />}
+            {putAway.length > 0 && (
+              <Button
+                variant="text"
+                label={t('showConfirmed', { count: putAway.length })}
+                onPress={() => setPutAway([])}
+              />
+            )}
           </VStack>
         }
-        renderItem={({ item: burst, index }) => (
+        renderItem={({ item: row }) => (
           <BurstCard
-            burst={burst}
-            correctionMs={correctionMs}
-            suggestions={suggestions[index] ?? []}
-            choice={choices[index]}
-            onConfirm={(movement) =>
-              movement.registration
-                ? confirm(burst, movement.registration, movement)
-                : open({ burst, unnamed: movement })
-            }
-            onChange={(choice) => choose(burst, choice)}
-            onOpen={() => open({ burst })}
+            {...row}
+            correctionMs={clock.correctionMs}
+            onConfirm={(suggestion) => confirm(row.burst, suggestion)}
+            onChange={(choice) => day.choose(row.burst, choice)}
+            onOpen={() => open({ burst: row.burst })}
           />
         )}
       />
       {opened && (
         <BurstSheet
           {...opened}
-          correctionMs={correctionMs}
-          movements={movements.data ?? []}
-          onConfirm={(registration, movement) => confirm(opened.burst, registration, movement)}
+          correctionMs={clock.correctionMs}
+          movements={day.movements}
+          onConfirm={(registration, unnamed) => {
+            day.confirm(opened.burst, registration, unnamed);
+            open(undefined);
+          }}
           onClose={() => open(undefined)}
         />
       )}

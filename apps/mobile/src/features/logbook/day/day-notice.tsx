@@ -3,35 +3,52 @@ import Clock from 'lucide-react-native/icons/clock';
 import { errorText } from '@/platform/language/error-text';
 import { useFormat } from '@/platform/language/format';
 import { Button } from '@/ui/controls/button';
+import { VStack } from '@/ui/layout/stack';
 import { Notice } from '@/ui/status/notice';
 import { useCommonTexts } from '@/ui/texts';
 import { useTexts } from './texts';
-import type { useMovements } from './use-movements';
-
-interface DayNoticeProps {
-  movements: ReturnType<typeof useMovements>;
-  /** Null until a movement is confirmed. */
-  correctionMs: number | null;
-}
+import type { MatchedDay } from './use-day';
 
 const NOTICEABLE_MS = MINUTE_MS;
 
 /** What to do next, or what has become of the camera's clock. */
-export function DayNotice({ movements, correctionMs }: DayNoticeProps) {
+export function DayNotice({ day }: { day: MatchedDay }) {
   const t = useTexts();
   const common = useCommonTexts();
   const format = useFormat();
+  const { board, clock, doubted } = day;
 
-  if (!movements.isEnabled) return <Notice text={t('chooseAirport')} />;
-  if (!movements.data) {
-    const retry = <Button variant="text" label={common('retry')} onPress={() => movements.refetch()} />;
-    if (movements.isPaused) return <Notice text={t('offlineMovements')} />;
-    if (movements.error) return <Notice tone="danger" text={errorText(movements.error)} action={retry} />;
+  if (!board.isEnabled) return <Notice text={t('chooseAirport')} />;
+  if (!board.data) {
+    const retry = <Button variant="text" label={common('retry')} onPress={() => board.refetch()} />;
+    if (board.isPaused) return <Notice text={t('offlineMovements')} />;
+    if (board.error) return <Notice tone="danger" text={errorText(board.error)} action={retry} />;
     return <Notice text={t('loadingMovements')} />;
   }
-  if (movements.data.length === 0) return <Notice text={t('noMovements')} />;
-  if (correctionMs === null) return <Notice icon={Clock} text={t('confirmFirst')} />;
-  const verdict =
-    Math.abs(correctionMs) < NOTICEABLE_MS ? 'clockRight' : correctionMs < 0 ? 'clockFast' : 'clockSlow';
-  return <Notice icon={Clock} text={t(verdict, { span: format.duration(Math.abs(correctionMs)) })} />;
+  if (board.data.movements.length === 0) return <Notice text={t('noMovements')} />;
+  const { correctionMs, doubt } = clock;
+  if (doubt && doubted) {
+    const errorMs = doubt.correctionMs;
+    return (
+      <VStack gap="xs">
+        <Notice icon={Clock} text={t('parked', { registration: doubted })} />
+        {errorMs !== null && (
+          <Button
+            variant="text"
+            label={t(errorMs < 0 ? 'agreeFast' : 'agreeSlow', { span: format.duration(Math.abs(errorMs)) })}
+            onPress={() => day.agreeToClock(errorMs)}
+          />
+        )}
+      </VStack>
+    );
+  }
+  if (Math.abs(correctionMs) < NOTICEABLE_MS)
+    return <Notice icon={Clock} text={t(clock.isChecked ? 'clockRight' : 'confirmFirst')} />;
+  const span = format.duration(Math.abs(correctionMs));
+  return (
+    <VStack gap="xs">
+      <Notice icon={Clock} text={t(correctionMs < 0 ? 'clockFast' : 'clockSlow', { span })} />
+      {day.hasAgreed && <Button variant="text" label={t('disagree')} onPress={() => day.agreeToClock(0)} />}
+    </VStack>
+  );
 }

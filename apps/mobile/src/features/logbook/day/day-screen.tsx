@@ -22,7 +22,7 @@ const KINDS = ['image'] as const;
 async function airportOf(photos: PickedMedia[]) {
   const point = photos.find(({ capture }) => capture.point)?.capture.point;
   const place = point && (await write('POST /posts/place', { body: point }).catch(() => null));
-  return place?.airport;
+  return place?.airport ?? photos.find(({ subject }) => subject?.airport)?.subject?.airport;
 }
 
 function PhotoChooser({ onRead }: { onRead: (day: Day) => void }) {
@@ -36,8 +36,13 @@ function PhotoChooser({ onRead }: { onRead: (day: Day) => void }) {
     if (files.length > MAX_DAY_PHOTOS) return setProblem(t('tooMany', { limit: MAX_DAY_PHOTOS }));
     const onProgress = (done: number) => setProgress({ done, total: files.length });
     onProgress(0);
-    const { picked, refused } = await inspectFiles(files, { kinds: KINDS, onProgress });
-    // A camera that is set to another zone is a wrong clock, which a confirmation corrects.
+    const { picked, refused } = await inspectFiles(files, {
+      kinds: KINDS,
+      withPlace: true,
+      withSubject: true,
+      onProgress,
+    });
+    // A camera that is set to another zone is a wrong clock, which the aircraft give away.
     const shots = picked.flatMap((photo) =>
       photo.capture.takenAt ? [{ ...photo, at: berlinInstantOf(photo.capture.takenAt) }] : [],
     );

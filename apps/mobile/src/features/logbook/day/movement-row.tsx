@@ -1,6 +1,5 @@
 import { dotted } from '@spotter/domain/text/dotted';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
-import type { ComponentProps } from 'react';
 import { useFormat } from '@/platform/language/format';
 import { Row } from '@/ui/lists/row';
 import { useTexts } from './texts';
@@ -13,10 +12,7 @@ export function useMovementText() {
     dotted(`${t(direction)} ${format.time(at, AIRPORT_ZONE)}`, airlineName, typeIcao ?? typeName);
 }
 
-export function MovementRow({
-  movement,
-  ...row
-}: { movement: Movement } & Partial<ComponentProps<typeof Row>>) {
+export function MovementRow({ movement, onPress }: { movement: Movement; onPress: () => void }) {
   const t = useTexts();
   const describe = useMovementText();
   const { registration } = movement;
@@ -25,7 +21,7 @@ export function MovementRow({
       mono={registration !== null}
       title={registration ?? t('unknown')}
       subtitle={describe(movement)}
-      {...row}
+      onPress={onPress}
     />
   );
 }

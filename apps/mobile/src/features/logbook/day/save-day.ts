@@ -1,36 +1,25 @@
 import { MAX_ENTRIES_AT_ONCE } from '@spotter/domain/logbook/entry';
 import { berlinClockOf } from '@spotter/domain/time/berlin';
 import { createDraft } from '@/features/posts';
-import { saveEntries } from '../queries';
-import type { Choice } from './types';
+import { editEntry, saveEntries } from '../queries';
+import type { MatchedDay } from './use-day';
 
-/** Safe to repeat after a failure: entries and drafts take their ids from the choices. */
-export async function saveDay(airport: string | null, confirmed: (Choice & { at: number })[]) {
-  const entries = confirmed.map(({ entryId, registration, movement, at }) => {
-    const takenAt = berlinClockOf(at);
-    return {
-      id: entryId,
-      registration,
-      day: takenAt.slice(0, 10),
-      time: takenAt.slice(11, 16),
-      airport,
-      type: movement?.typeIcao,
-      airline: movement?.airlineIcao,
-      flightNo: movement?.flightNo,
-    };
-  });
-  for (let start = 0; start < entries.length; start += MAX_ENTRIES_AT_ONCE) {
-    await saveEntries(entries.slice(start, start + MAX_ENTRIES_AT_ONCE));
+/** Safe to repeat after a failure: lines and drafts keep their ids. */
+export async function saveDay(airport: string | null, { seen, lines }: MatchedDay) {
+  for (let start = 0; start < lines.added.length; start += MAX_ENTRIES_AT_ONCE) {
+    await saveEntries(lines.added.slice(start, start + MAX_ENTRIES_AT_ONCE));
   }
+  for (const { id, location } of lines.located) await editEntry(id, { location });
 
-  for (const { entryId, registration, movement, frames, at } of confirmed) {
+  for (const [index, { id, registration, type, airline, frames, at }] of seen.entries()) {
     if (frames.length === 0) continue;
     await createDraft(frames, {
-      id: entryId,
+      id,
+      entryId: lines.entryIds[index],
       registration,
       airport: airport ?? undefined,
-      aircraftType: movement?.typeIcao ?? undefined,
-      airline: movement?.airlineIcao ?? undefined,
+      aircraftType: type,
+      airline,
       takenAt: berlinClockOf(at),
     });
   }

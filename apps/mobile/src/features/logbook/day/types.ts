@@ -1,17 +1,20 @@
 import type { Burst } from '@spotter/domain/logbook/day/bursts';
+import type { Suggestion } from '@spotter/domain/logbook/day/matching';
 import type { Sighting } from '@spotter/domain/sightings/sighting';
 import type { PickedMedia } from '@/platform/media/types';
 
 export type Shot = PickedMedia & { at: number };
 export type DayBurst = Burst<Shot>;
 export type Movement = Sighting & { at: number };
+export type DaySuggestion = Suggestion<Movement>;
 
 /** What the member has confirmed for a burst. */
 export interface Choice {
-  /** Also the draft's id, so that the post takes the log line's place and the aircraft is not counted twice. */
-  entryId: string;
+  /** Of its draft and, where it has no flight, its line. */
+  id: string;
   registration: string;
-  movement?: Movement;
+  /** A movement that no board gives a registration, and that the member has named. */
+  unnamed?: Movement;
   /** For a post draft. */
   frames: Shot[];
 }

@@ -1,21 +1,35 @@
+import { berlinDayOf } from '@spotter/domain/time/berlin';
 import { HOUR_MS } from '@spotter/domain/time/units';
 import { useQuery } from '@tanstack/react-query';
+import type { Page } from '@/platform/data/answers';
 import { api } from '@/platform/server/api';
 import type { DayBurst, Movement } from './types';
 
 /** Room for a camera that is set to another zone, or to winter time. */
 const MARGIN_MS = 12 * HOUR_MS;
 
-async function loadMovements(airport: string, from: string, to: string) {
-  const movements: Movement[] = [];
+async function allOf<Item>(load: (cursor?: string) => Promise<Page<Item>>) {
+  const items: Item[] = [];
   let cursor: string | undefined;
   do {
-    const page = await api('GET /sightings', { query: { airport, from, to, cursor, limit: 500 } });
-    const flown = page.items.filter(({ status }) => status !== 'cancelled' && status !== 'diverted');
-    movements.push(...flown.map((sighting) => ({ ...sighting, at: Date.parse(sighting.expectedAt) })));
+    const page = await load(cursor);
+    items.push(...page.items);
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
-  return movements;
+  return items;
+}
+
+/** Together, so that a flight is never logged without a look at what the logbook has of it. */
+async function loadDay(airport: string, from: string, to: string) {
+  const days = { from: berlinDayOf(from), to: berlinDayOf(to) };
+  const [flights, logged] = await Promise.all([
+    allOf((cursor) => api('GET /sightings', { query: { airport, from, to, cursor, limit: 500 } })),
+    allOf((cursor) => api('GET /logbook/entries', { query: { ...days, cursor, limit: 100 } })),
+  ]);
+  const movements = flights
+    .filter(({ status }) => status !== 'cancelled' && status !== 'diverted')
+    .map((sighting): Movement => ({ ...sighting, at: Date.parse(sighting.expectedAt) }));
+  return { movements, logged };
 }
 
 export function useMovements(airport: string | null, bursts: DayBurst[]) {
@@ -23,7 +37,7 @@ export function useMovements(airport: string | null, bursts: DayBurst[]) {
   const to = new Date((bursts.at(-1)?.at ?? 0) + MARGIN_MS).toISOString();
   return useQuery({
     queryKey: ['movements of a day', airport, from, to],
-    queryFn: () => loadMovements(airport ?? '', from, to),
+    queryFn: () => loadDay(airport ?? '', from, to),
     enabled: airport !== null,
     // Suggestions must not change under the member's finger.
     staleTime: Infinity,

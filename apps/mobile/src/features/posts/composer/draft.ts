@@ -25,6 +25,8 @@ export interface Details {
 
 export interface Draft extends Details {
   id: string;
+  /** The log line that the post will join. */
+  entryId?: string;
   savedAt: number;
   files: DraftFile[];
 }
@@ -119,8 +121,9 @@ export const fileIdsOf = (files: DraftFile[]) =>
   files.flatMap(({ id, edited }) => (edited ? [id, edited.id] : [id]));
 
 export function toNewPost(draft: Draft, now: Date): NewPost {
-  const { caption, registration, airport, aircraftType, airline } = draft;
+  const { caption, registration, airport, aircraftType, airline, entryId } = draft;
   return {
+    entryId,
     caption,
     registration: registration.trim() || null,
     airport,

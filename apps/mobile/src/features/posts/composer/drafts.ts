@@ -49,6 +49,9 @@ export async function keepMedia(picked: PickedMedia[]): Promise<DraftFile[]> {
   return picked.map(({ file: _, ...facts }) => facts);
 }
 
-export async function createDraft(picked: PickedMedia[], details: Partial<Details> & { id: string }) {
+export async function createDraft(
+  picked: PickedMedia[],
+  details: Partial<Details> & Pick<Draft, 'id' | 'entryId'>,
+) {
   await saveDraft({ ...emptyDraft(details.id), ...details, files: await keepMedia(picked) });
 }

@@ -1,0 +1,1 @@
+export { readFrame } from './read-frame';

@@ -77,3 +77,8 @@ test('an aircraft that comes down in the region is asked for, unless a receiver 
 test('one in mid-ocean needs no call', () => {
   expect(dueFor(seenAt(50, -45, START - 60 * MINUTE_MS))).toEqual(['mil']);
 });
+
+test('the beginning of a registration is never asked for', () => {
+  const wants = wantsOf({ ...NOBODY, registrations: ['10+*', 'D-ABYT'] }, [], START);
+  expect(wants.filter(({ by }) => by === 'reg').map(({ value }) => value)).toEqual(['D-ABYT']);
+});

@@ -101,7 +101,8 @@ export function wantsOf(watchlist: Watchlist, wanted: Followed[], now: number): 
     if (minutes === null || now - last.time > minutes * MINUTE_MS + LOST_MS) return [];
     return [{ by: 'hex', value: aircraft.hex, everyMinutes: minutes, seenAt: last.time }];
   });
-  const registrations = watchlist.registrations.map((value): Want => {
+  const whole = watchlist.registrations.filter((value) => !value.endsWith('*'));
+  const registrations = whole.map((value): Want => {
     const aircraft = byKey.get(registrationKey(value));
     const awaitsTakeOff = watchlist.takeOffs.includes(value) && aircraft?.track.last.onGround !== false;
     const everyMinutes = awaitsTakeOff ? TAKE_OFF_MINUTES : minutesToNextListing(value, aircraft, now);

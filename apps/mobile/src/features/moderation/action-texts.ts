@@ -10,6 +10,8 @@ export const ACTION_TEXTS: Partial<Record<string, Record<Language, string>>> = {
   'POST /admin/failed-jobs/:id/retry': { de: 'Job wiederholt', en: 'Retried a job' },
   'PUT /admin/storage': { de: 'Speicher für alle geändert', en: "Changed everyone's storage" },
   'PUT /admin/storage/members/:id': { de: 'Speicher eines Mitglieds geändert', en: "Changed a member's storage" },
+  'PUT /admin/receivers/:id/approval': { de: 'Empfänger freigegeben', en: 'Approved a receiver' },
+  'DELETE /admin/receivers/:id/approval': { de: 'Empfänger gesperrt', en: 'Revoked a receiver' },
   'POST /admin/scan': { de: 'Flüge gescannt', en: 'Scanned the flights' },
   'POST /spots/import': { de: 'Spots importiert', en: 'Imported spots' },
   'PUT /spots/:id/closure': { de: 'Spot geschlossen', en: 'Closed a spot' },

@@ -32,6 +32,7 @@ export async function examplesFor({ db, demoMembers, clock }: Server): Promise<R
     '/alerts/[id]': [`/alerts/${ids.rule}`],
     '/board/[airport]': ['/board/FRA'],
     '/chat/[id]': [`/chat/${ids.chat}`],
+    '/chat/with/[id]': [`/chat/with/${demoMembers!.moritz.id}`],
     '/event/[id]': [`/event/${ids.event}`],
     '/flight/[id]': [`/flight/${ids.flight}`],
     '/legal/[page]': ['/legal/privacy'],

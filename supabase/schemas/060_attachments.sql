@@ -2,7 +2,7 @@
 create table public.attachments (
   id uuid primary key,
   owner_id uuid not null default auth.uid() references public.profiles on delete cascade,
-  purpose text not null check (purpose in ('post', 'avatar', 'spot', 'forum', 'chat', 'lounge', 'ad')),
+  purpose text not null check (purpose in ('post', 'archive', 'avatar', 'spot', 'forum', 'chat', 'lounge', 'ad')),
   kind text not null check (kind in ('image', 'gif', 'video', 'audio')),
   post_id uuid check ((post_id is not null) = (purpose = 'post')),
   -- Holds the original and its renditions.

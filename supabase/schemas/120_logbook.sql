@@ -7,7 +7,7 @@ create table public.log_entries (
   post_id uuid references public.posts on delete cascade,
   -- Set while a post has joined a line: the line's own registration, note and point.
   line jsonb check (line is null or post_id is not null),
-  -- The post's cover, for `pictureLink`.
+  -- The post's cover or else the first archived photo, for `pictureLink`.
   photo_id uuid,
   registration text check (registration ~ '^[A-Z0-9.+-]{2,12}$'),
   registration_key text generated always as (replace(registration, '-', '')) stored,
@@ -42,7 +42,7 @@ create index on public.log_entries (import_id) where import_id is not null;
 call private.declare_member_data('public.log_entries', 'member_id = $1');
 grant select, delete,
   insert (id, registration, day, time, airport, type, airline, place, model, operator, flight_no, note, lat, lng, import_id),
-  update (registration, day, time, airport, type, airline, place, model, operator, flight_no, note, lat, lng)
+  update (registration, day, time, airport, type, airline, place, model, operator, flight_no, note, lat, lng, import_id)
   on public.log_entries to authenticated;
 create policy read on public.log_entries for select to authenticated using (member_id = (select auth.uid()));
 create policy add on public.log_entries for insert to authenticated with check (member_id = (select auth.uid()));

@@ -16,6 +16,7 @@ import { locationRoutes } from './features/friends/locations/routes.ts';
 import { friendRoutes } from './features/friends/routes.ts';
 import { healthRoutes } from './features/health/routes.ts';
 import { legRoutes } from './features/legs/routes.ts';
+import { logPhotoRoutes } from './features/logbook/photos/routes.ts';
 import { logbookRoutes } from './features/logbook/routes.ts';
 import { loungeRoutes } from './features/lounge/routes.ts';
 import { moderationRoutes } from './features/moderation/routes.ts';
@@ -53,6 +54,7 @@ export const routes = [
   ...locationRoutes,
   ...legRoutes,
   ...logbookRoutes,
+  ...logPhotoRoutes,
   ...loungeRoutes,
   ...moderationRoutes,
   ...notificationRoutes,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { berlinDayOf } from '@spotter/domain/time/berlin';
 import { daysAfter } from '@spotter/domain/time/days-after';
 import { expect } from 'vitest';
+import { archivePhotos } from './archive.ts';
 import { makeFriends } from './friends.ts';
 import { plainImage, recording, uploadAttachment } from './media.ts';
 import { uploadPost } from './posts.ts';
@@ -238,6 +239,9 @@ const logbook: Use = async ({ member, write, secret }) => {
     params: fresh(),
     body: { fileName: secret(write('file name')), entries },
   });
+  await archivePhotos(member, [
+    { registrations: ['HB-JMJ'], day: '2020-01-01', fileName: secret(write('photo')) },
+  ]);
 };
 
 // prettier-ignore

@@ -17,6 +17,7 @@ import { liveLocationEndpoints } from '../friends/live-location.ts';
 import { healthEndpoints } from '../health/endpoints.ts';
 import { legEndpoints } from '../legs/endpoints.ts';
 import { logbookEndpoints } from '../logbook/endpoints.ts';
+import { logPhotoEndpoints } from '../logbook/photos/endpoints.ts';
 import { loungeEndpoints } from '../lounge/endpoints.ts';
 import { moderationEndpoints } from '../moderation/endpoints.ts';
 import { notificationEndpoints } from '../notifications/endpoints.ts';
@@ -54,6 +55,7 @@ export const endpoints = {
   ...liveryEndpoints,
   ...legEndpoints,
   ...logbookEndpoints,
+  ...logPhotoEndpoints,
   ...loungeEndpoints,
   ...moderationEndpoints,
   ...notificationEndpoints,

@@ -11,6 +11,7 @@ import { eventChanges, events } from '../events/changes.ts';
 import { forumChanges, threads } from '../forum/changes.ts';
 import { friendChanges, relatedMembers } from '../friends/changes.ts';
 import { entries, logbookChanges } from '../logbook/changes.ts';
+import { logPhotoChanges } from '../logbook/photos/changes.ts';
 import { loungeChanges } from '../lounge/changes.ts';
 import { moderationChanges } from '../moderation/changes.ts';
 import { notificationChanges } from '../notifications/changes.ts';
@@ -43,6 +44,7 @@ export const changes = {
   ...forumChanges,
   ...friendChanges,
   ...logbookChanges,
+  ...logPhotoChanges,
   ...loungeChanges,
   ...moderationChanges,
   ...notificationChanges,

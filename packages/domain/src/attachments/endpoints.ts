@@ -5,7 +5,7 @@ import { attachmentUpload, fileToUpload, uploadRest } from './attachment.ts';
 import { ATTACHMENT_PURPOSES, KINDS_BY_PURPOSE } from './limits.ts';
 
 const newAttachment = fileToUpload
-  .safeExtend({ purpose: z.enum(ATTACHMENT_PURPOSES).exclude(['post']) })
+  .safeExtend({ purpose: z.enum(ATTACHMENT_PURPOSES).exclude(['post', 'archive']) })
   .refine(({ purpose, kind }) => KINDS_BY_PURPOSE[purpose].includes(kind), {
     path: ['kind'],
     error: 'This kind of file cannot be used here.',

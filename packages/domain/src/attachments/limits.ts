@@ -18,11 +18,21 @@ export const MAX_VIDEO_MS = 3 * MINUTE_MS;
 export const MAX_VOICE_MS = 10 * MINUTE_MS;
 const MAX_LOUNGE_MS = HOUR_MS;
 
-export const ATTACHMENT_PURPOSES = ['post', 'avatar', 'spot', 'forum', 'chat', 'lounge', 'ad'] as const;
+export const ATTACHMENT_PURPOSES = [
+  'post',
+  'archive',
+  'avatar',
+  'spot',
+  'forum',
+  'chat',
+  'lounge',
+  'ad',
+] as const;
 export type AttachmentPurpose = (typeof ATTACHMENT_PURPOSES)[number];
 
 export const KINDS_BY_PURPOSE: Record<AttachmentPurpose, readonly AttachmentKind[]> = {
   post: ['image', 'video'],
+  archive: ['image'],
   avatar: ['image'],
   spot: ['image'],
   forum: ['image', 'gif'],

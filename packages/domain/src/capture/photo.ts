@@ -72,3 +72,7 @@ export const factsOf = (tags: ExifReader.ExpandedTags): PhotoFacts => ({
 export async function readPhoto(file: ByteSource, type: MediaType) {
   return factsOf(tagsOf(await file.read(0, type === 'image/jpeg' ? JPEG_HEAD_BYTES : file.size)) ?? {});
 }
+
+/** The words in an XMP file. */
+export const readSidecar = async (file: ByteSource) =>
+  wordsOf(tagsOf(await file.read(0, JPEG_HEAD_BYTES)) ?? {});

@@ -133,5 +133,5 @@ export const logbookChanges = {
     },
   },
   'POST /logbook/imports/:id/entries': { outdates: LOGBOOK.outdates },
-  'DELETE /logbook/imports/:id': { outdates: LOGBOOK.outdates },
+  'DELETE /logbook/imports/:id': { outdates: [...LOGBOOK.outdates, 'GET /me/storage'] },
 } satisfies Changes<typeof logbookEndpoints>;

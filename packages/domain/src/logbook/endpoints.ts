@@ -83,7 +83,9 @@ export const logbookEndpoints = {
     summary: 'The latest imports that can be undone',
     access: 'member',
     query: pageQuery,
-    response: pageOf(z.object({ id, fileName: z.string(), createdAt: instant, entries: z.number() })),
+    response: pageOf(
+      z.object({ id, fileName: z.string(), createdAt: instant, entries: z.number(), photos: z.number() }),
+    ),
   },
   'POST /logbook/imports/:id/entries': {
     summary: 'Add one batch of an import; entries that the logbook has are left out',
@@ -93,5 +95,9 @@ export const logbookEndpoints = {
     response: z.object({ added: z.number() }),
     maxBodyBytes: MAX_BATCH_BYTES,
   },
-  'DELETE /logbook/imports/:id': { summary: 'Undo an import', access: 'member', params: byId },
+  'DELETE /logbook/imports/:id': {
+    summary: 'Undo an import, apart from what a later one holds too',
+    access: 'member',
+    params: byId,
+  },
 } satisfies Endpoints;

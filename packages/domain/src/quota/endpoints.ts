@@ -10,7 +10,7 @@ const ownStorage = z.object({
   /** Largest first. */
   byPurpose: z.array(
     z.object({
-      purpose: z.enum(['post', 'avatar', 'spot', 'forum', 'chat']),
+      purpose: z.enum(['post', 'archive', 'avatar', 'spot', 'forum', 'chat']),
       bytes: z.number(),
       files: z.number(),
     }),

@@ -9,7 +9,7 @@ import { bytesOf } from '@/platform/storage/device-file';
 import { fileStore } from '@/platform/storage/file-store';
 import type { DeviceFile } from '@/platform/storage/types';
 
-export type Purpose = Exclude<AttachmentPurpose, 'post'>;
+export type Purpose = Exclude<AttachmentPurpose, 'post' | 'archive'>;
 
 /** `id` becomes the attachment's id. A recording is a `file://` address on phones and a Blob on the web. */
 export interface Attachable {

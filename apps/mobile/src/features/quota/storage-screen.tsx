@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import Images from 'lucide-react-native/icons/images';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -14,7 +15,14 @@ import { Text } from '@/ui/text/text';
 import { useTexts } from './texts';
 import { UsageCard } from './usage-card';
 
-const ICONS = { post: Images, avatar: CircleUser, spot: MapPin, forum: MessagesSquare, chat: MessageCircle };
+const ICONS = {
+  post: Images,
+  archive: Archive,
+  avatar: CircleUser,
+  spot: MapPin,
+  forum: MessagesSquare,
+  chat: MessageCircle,
+};
 const NEARLY_FULL = 0.9;
 
 export function StorageScreen() {

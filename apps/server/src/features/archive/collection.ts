@@ -48,8 +48,10 @@ export async function summaryOf(db: Db) {
   };
 }
 
+const isPhotographed = sql<boolean>`(posts > 0 or photo_id is not null)`;
+
 const ownAircraft = (db: Db, photographed: boolean) =>
-  db.selectFrom('loggedAircraft').where('posts', '>=', Number(photographed));
+  db.selectFrom('loggedAircraft').$if(photographed, (all) => all.where(isPhotographed));
 
 export async function listGroups(
   scope: Scope,
@@ -59,7 +61,7 @@ export async function listGroups(
     .select([
       sql<string>`coalesce(${sql.ref(by)}, '')`.as('code'),
       sql<number>`count(*)`.as('aircraft'),
-      sql<number>`count(*) filter (where posts > 0)`.as('photographed'),
+      sql<number>`count(*) filter (where ${isPhotographed})`.as('photographed'),
       sql<string>`min(first_day)`.as('firstDay'),
       sql<string | null>`(array_agg(photo_id) filter (where photo_id is not null))[1]`.as('photoId'),
     ])

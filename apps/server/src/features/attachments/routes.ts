@@ -2,6 +2,7 @@ import { ApiError } from '@spotter/domain/api/errors';
 import { attachmentEndpoints } from '@spotter/domain/attachments/endpoints';
 import type { Db } from '../../core/database/connect.ts';
 import { afterCommit, implement } from '../../core/http/implement.ts';
+import { announceFile } from './announce.ts';
 import { linkToOriginal, serveOriginal } from './original.ts';
 import { resumeUpload } from './resume.ts';
 import { selectAttachments } from './rows.ts';
@@ -11,18 +12,7 @@ import { refuseUnlessStored, startProcessing, toUpload } from './uploads.ts';
 const readOwn = (db: Db, id: string) => selectAttachments(db).where('id', '=', id).executeTakeFirstOrThrow();
 
 export const attachmentRoutes = implement(attachmentEndpoints, {
-  'PUT /attachments/:id': async ({ db, params, body }) => {
-    await db
-      .insertInto('attachments')
-      .values({ id: params.id, ...body })
-      .onConflict((known) => known.column('id').doNothing())
-      .execute();
-    const row = await readOwn(db, params.id);
-    if (row.purpose !== body.purpose || row.kind !== body.kind || row.bytes !== body.bytes) {
-      throw new ApiError('conflict', 'This id belongs to another file.');
-    }
-    return afterCommit((context) => toUpload(context, row));
-  },
+  'PUT /attachments/:id': ({ db, params, body }) => announceFile(db, params.id, body),
   'POST /attachments/:id/resume': async ({ db, params }) => {
     const row = await readOwn(db, params.id);
     return afterCommit(async (context) => ({ rest: await resumeUpload(context, row) }));

@@ -129,6 +129,27 @@ test('importing twice adds nothing, also after an edit, and undo takes back only
   expect((await lena.api('GET /logbook/imports')).items).toEqual([]);
 });
 
+test.each([
+  ['overlaps', 'D-AIMA HB-JMJ'],
+  ['lies within', 'D-AIMA'],
+  ['contains', 'D-ABYT D-AIMA HB-JMJ'],
+])('a newer import that %s an older one keeps its rows when that is undone', async (_, newer) => {
+  const lena = await server.member();
+  const fileOf = (marks) => ['reg,date', ...marks.split(' ').map((mark) => `${mark},2020-01-01`)].join('\n');
+  const logged = async () => (await collection(lena)).map(({ registration }) => registration).join(' ');
+  const [first, second] = [
+    await importFile(lena, fileOf('D-ABYT D-AIMA')),
+    await importFile(lena, fileOf(newer)),
+  ];
+  await lena.api('DELETE /logbook/imports/:id', first);
+  expect(await logged()).toBe(newer);
+  expect((await lena.api('GET /logbook/imports')).items).toMatchObject([
+    { ...second.params, entries: newer.split(' ').length },
+  ]);
+  await lena.api('DELETE /logbook/imports/:id', second);
+  expect(await logged()).toBe('');
+});
+
 test.each([',', ';'])('an export with "%s" reads back the same', async (separator) => {
   const [lena, jonas] = await Promise.all([server.member(), server.member()]);
   await write(

@@ -1,14 +1,11 @@
 import { logbookEndpoints } from '@spotter/domain/logbook/endpoints';
 import { entryInput } from '@spotter/domain/logbook/entry';
-import { sql } from 'kysely';
-import { paginate } from '../../core/database/paging.ts';
 import { editing } from '../../core/http/editing.ts';
 import { implement } from '../../core/http/implement.ts';
 import { listEntries, readEntry, totalsOf } from './entries.ts';
 import { exportLogbook } from './export.ts';
-import { addEntries, entryToEdit, importEntries, saveEntries, undoImport } from './writing.ts';
-
-const entriesLeft = sql<number>`(select count(*) from log_entries where import_id = log_imports.id)`;
+import { listImports, undoImport } from './imports.ts';
+import { addEntries, entryToEdit, importEntries, saveEntries } from './writing.ts';
 
 export const logbookRoutes = implement(logbookEndpoints, {
   'GET /logbook/entries': (scope) => listEntries(scope, scope.query),
@@ -25,12 +22,7 @@ export const logbookRoutes = implement(logbookEndpoints, {
     db.deleteFrom('logEntries').where('id', '=', params.id).execute(),
   'GET /logbook/totals': ({ db }) => totalsOf(db),
   'GET /logbook/export': ({ query }) => exportLogbook(query.separator),
-  'GET /logbook/imports': ({ db, query }) =>
-    paginate(
-      db.selectFrom('logImports').select(['id', 'fileName', 'createdAt', entriesLeft.as('entries')]),
-      query,
-      ['createdAt', 'id'],
-    ),
+  'GET /logbook/imports': ({ db, query }) => listImports(db, query),
   'POST /logbook/imports/:id/entries': async ({ db, params, body }) => ({
     added: await importEntries(db, params.id, body),
   }),

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
 import type { Scope } from '../../core/http/implement.ts';
 import { readEntry } from './entries.ts';
+import { noteImport } from './imports.ts';
 
 const FIELDS = 'registration day time airport type airline place model operator flight_no note lat lng'.split(
   ' ',
@@ -34,9 +35,9 @@ function rowsOf(entries: (EntryInput & { id?: string; occurrence?: number })[]) 
 
 type NewEntry = EntryInput & { id: string };
 
-export const addEntries = (db: Db, entries: NewEntry[]) =>
+export const addEntries = (db: Db, entries: NewEntry[], importId: string | null = null) =>
   sql`
-    insert into log_entries (id, ${columns}) select id, ${columns} from ${rowsOf(entries)} line on conflict do nothing
+    insert into log_entries (id, import_id, ${columns}) select id, ${importId}, ${columns} from ${rowsOf(entries)} line on conflict do nothing
   `.execute(db);
 
 export function saveEntries(db: Db, entries: NewEntry[]) {
@@ -61,38 +62,46 @@ export async function entryToEdit(scope: Scope & { body: Partial<EntryInput> }, 
   return { ...entry, type: ownWord('type'), airline: ownWord('airline') };
 }
 
-/**
- * A row is left out if the logbook has its content often enough, however it got there. Its id follows from the
- * content too, so that a row which the member has edited since the last import does not come back.
- */
+/** A row's id follows from its content, so that one which the member has edited since is still found. */
+const importedRows = (entries: ImportBatch['entries']) => sql`(
+  select *, day + coalesce(time, '00:00') as seen_at, overlay(overlay(
+      md5(json_build_array(registration_key, day, time, coalesce(airport, place), note, occurrence)::text)
+      placing '8' from 13) placing '8' from 17)::uuid as content_id
+  -- Row security lets only plain values into an index condition, so the offset has them computed first.
+  from ${rowsOf(entries)} given offset 0
+) line`;
+
+const sameContent = sql`
+  log_entries known
+  where known.registration_key = line.registration_key and known.seen_at = line.seen_at
+    and coalesce(known.airport, known.place) = coalesce(line.airport, line.place) and known.note = line.note
+`;
+
+/** Notes the rows that were left out because another import has brought them. */
+const claimKnown = (db: Db, importId: string, entries: ImportBatch['entries']) =>
+  sql`
+    insert into log_claims (item_id, import_id)
+    select found.id, ${importId} from ${importedRows(entries)}, lateral (
+      select id, import_id from log_entries where id = line.content_id
+      union all (
+        select id, import_id from ${sameContent} order by import_id is not null, id offset line.occurrence - 1 limit 1
+      )
+      limit 1
+    ) found
+    where found.import_id <> ${importId}
+    on conflict do nothing
+  `.execute(db);
+
+/** A row is left out if the logbook has its content often enough, however it got there. */
 export async function importEntries(db: Db, importId: string, { fileName, entries }: ImportBatch) {
   const { numAffectedRows } = await sql`
     insert into log_entries (id, import_id, ${columns})
-    select overlay(overlay(
-        md5(json_build_array(registration_key, day, time, coalesce(airport, place), note, occurrence)::text)
-        placing '8' from 13) placing '8' from 17)::uuid,
-      ${importId}, ${columns}
-    -- Row security lets only plain values into an index condition, so the offset has them computed first.
-    from (select *, day + coalesce(time, '00:00') as seen_at from ${rowsOf(entries)} given offset 0) line
-    where occurrence > (
-      select count(*) from log_entries known
-      where known.registration_key = line.registration_key and known.seen_at = line.seen_at
-        and coalesce(known.airport, known.place) = coalesce(line.airport, line.place) and known.note = line.note
-    )
+    select content_id, ${importId}, ${columns} from ${importedRows(entries)}
+    where occurrence > (select count(*) from ${sameContent})
     on conflict do nothing
   `.execute(db);
   const added = Number(numAffectedRows);
-  if (added) {
-    await db
-      .insertInto('logImports')
-      .values({ id: importId, fileName })
-      .onConflict((known) => known.doNothing())
-      .execute();
-  }
+  if (added < entries.length) await claimKnown(db, importId, entries);
+  await noteImport(db, importId, fileName);
   return added;
-}
-
-export async function undoImport(db: Db, importId: string) {
-  await db.deleteFrom('logEntries').where('importId', '=', importId).execute();
-  await db.deleteFrom('logImports').where('id', '=', importId).execute();
 }

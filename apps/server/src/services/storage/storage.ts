@@ -32,7 +32,17 @@ export interface Storage {
 }
 
 /** The first segment of every key. */
-export const STORAGE_AREAS = ['posts', 'avatar', 'spot', 'forum', 'chat', 'lounge', 'ad', 'exports'];
+export const STORAGE_AREAS = [
+  'posts',
+  'archive',
+  'avatar',
+  'spot',
+  'forum',
+  'chat',
+  'lounge',
+  'ad',
+  'exports',
+];
 
 export const UPLOAD_URL_SECONDS = 3600;
 export const savedAs = (name: string) => `attachment; filename="${name}"`;

@@ -1,9 +1,8 @@
-import { registrationKey } from '../../aircraft/registration.ts';
 import type { Evidence } from '../../reading/picture/evidence.ts';
-import { evenly, identify, isLikely, isSure, type Candidate } from '../../reading/picture/identify.ts';
-import { remembering } from '../../text/remembering.ts';
+import { evenly, identify, isSure } from '../../reading/picture/identify.ts';
 import type { Frame } from './bursts.ts';
 import { checkClock } from './clock.ts';
+import { keyOf, suggest } from './suggestions.ts';
 import { minutesLate, timingOf, type TimedMovement, type Timing } from './timing.ts';
 
 /** What is known of a burst besides its time. */
@@ -16,14 +15,6 @@ export interface Clues extends Frame {
   evidence?: Evidence;
 }
 
-export interface Suggestion<Movement> {
-  /** Null where the board names none. */
-  registration: string | null;
-  /** Missing for an aircraft that stood about, or that no board lists. */
-  movement?: Movement;
-  source: 'name' | 'picture' | 'time';
-}
-
 interface DayToMatch<Movement> {
   /** In order of capture. */
   bursts: Clues[];
@@ -33,31 +24,12 @@ interface DayToMatch<Movement> {
   agreedMs?: number;
 }
 
-const MAX_SUGGESTIONS = 5;
 const MAX_CANDIDATES = 60;
-/** Before a picture is read: it shows what the time suggests, another flight of that hour, or any one aircraft of the day. */
-const SHARES = { byTime: 0.7, near: 0.17, parked: 0.001 };
 
-const rememberedKey = remembering(registrationKey);
-const keyOf = (registration: string | null | undefined) => rememberedKey(registration ?? '');
 const belongsTo = ({ belongs: [earliest, latest] }: Timing, at: number, movement: TimedMovement) =>
   minutesLate(at, movement) >= earliest && minutesLate(at, movement) <= latest;
 
-function candidatesOf(ranked: { movement: TimedMovement; odds: number }[], parked: string[]): Candidate[] {
-  const total = ranked.reduce((sum, { odds }) => sum + odds, 0) || Infinity;
-  const byKey = new Map<string, Candidate>(
-    parked.map((registration) => [keyOf(registration), { registration, share: SHARES.parked }]),
-  );
-  for (const { movement, odds } of ranked) {
-    const { registration, airlineIcao: airline } = movement;
-    const before = byKey.get(keyOf(registration))?.share ?? 0;
-    const share = before + (SHARES.byTime * odds) / total + SHARES.near / ranked.length;
-    if (registration) byKey.set(keyOf(registration), { registration, airline, share });
-  }
-  return [...byKey.values()];
-}
-
-/** The camera's clock, and for each burst its likeliest aircraft. Only a name or a reading makes one sure. */
+/** The camera's clock, and for each burst its likeliest aircraft. */
 export function matchDay<Movement extends TimedMovement>({
   bursts,
   now,
@@ -103,11 +75,10 @@ export function matchDay<Movement extends TimedMovement>({
   const habits = { arr: habit('arr'), dep: habit('dep') };
 
   const matches = timing.weigh(moments, movements).map((oddsOf, index) => {
-    const [burst, { at, movement: own }] = [bursts[index], moments[index]] as [
-      Clues,
-      (typeof moments)[number],
-    ];
-    const ranked = movements
+    const burst = bursts[index] as Clues;
+    const at = burst.at + clock.correctionMs;
+    const own = moments[index]?.movement;
+    const near = movements
       .filter((movement) => belongsTo(timing, at, movement))
       .map((movement) => {
         const isFree = movement === own || !taken.has(movement);
@@ -115,41 +86,8 @@ export function matchDay<Movement extends TimedMovement>({
       })
       .sort((a, b) => b.odds - a.odds || Math.abs(a.movement.at - at) - Math.abs(b.movement.at - at))
       .slice(0, MAX_CANDIDATES);
-    const guesses = burst.evidence
-      ? identify(burst.evidence, candidatesOf(ranked, listedIn(burst.evidence)))
-      : [];
-    const from = (source: 'name' | 'picture', registration: string): Suggestion<Movement> => ({
-      registration,
-      movement: movementOf(registration, burst),
-      source,
-    });
-
-    const read = guesses
-      .filter((guess) => guess.isRead && guess.probability > 0.1)
-      .map(({ registration }) => from('picture', registration));
-    const claimed = [...(burst.named ? [from('name', burst.named)] : []), ...read];
-    // A title or a door's letters are too little to name an aircraft, but they reorder the flights.
-    const hinted = new Map(guesses.map(({ registration, gain }) => [keyOf(registration), gain]));
-    const hintedOdds = ({ movement, odds }: (typeof ranked)[number]) =>
-      odds * (hinted.get(keyOf(movement.registration)) ?? 1);
-    const timed = ranked
-      .filter(({ isFree }) => isFree)
-      .sort((a, b) => hintedOdds(b) - hintedOdds(a))
-      .map(({ movement }): Suggestion<Movement> => ({
-        registration: movement.registration,
-        movement,
-        source: 'time',
-      }));
-    const suggestions = [...claimed, ...timed]
-      .filter(
-        ({ registration }, rank, all) =>
-          !registration || all.findIndex((each) => each.registration === registration) === rank,
-      )
-      .slice(0, MAX_SUGGESTIONS);
-
-    const [best] = guesses;
-    const isDisputed = isLikely(best) && keyOf(best?.registration) !== keyOf(burst.named);
-    return { suggestions, isSure: burst.named ? !isDisputed : isSure(best) };
+    const listed = burst.evidence ? listedIn(burst.evidence) : [];
+    return suggest({ ...burst, near, listed, movementOf: (registration) => movementOf(registration, burst) });
   });
   return { clock, matches, movementOf, flightsOf };
 }

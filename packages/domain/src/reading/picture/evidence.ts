@@ -22,6 +22,8 @@ const DASHED_MARK = /(^| )[A-Z\d]{1,2}-[A-Z\d]{3,5}($| )/;
 /** In log odds. Two or three letters fit one of thirty aircraft by chance now and then. */
 const DOOR = { doubt: 4.5, most: 4 };
 const PROMISING = 7;
+/** In pixels. Narrower letters get misread in the same way in every look, a Q as an O above all. */
+const SHARP_LETTER = 5.5;
 const MOST_SPELLED = 24;
 
 /** Photographers sign along the edges. Their names have made most of the wrong readings. */
@@ -78,6 +80,12 @@ export function evidenceOf(inscriptions: Inscription[]) {
     spelled,
     /** Whether a line comes near enough to one for another look to help. */
     isPromising: spelled.some(({ best }) => best > PROMISING),
+    /** Whether it was read from letters that are large enough to trust with no flight to bear them out. */
+    isSharp: (registration: string) =>
+      marks.some(
+        ({ width, spellings }) =>
+          width >= SHARP_LETTER * registration.length && spellings[0] === registration,
+      ),
     /** The ICAO codes of the airlines whose titles were read. */
     airlines: new Set(painted.flatMap((each) => each.airlines)),
     /** For the whole registration, as on the rear fuselage or under the wing. */

@@ -28,6 +28,15 @@ test('a zero that may be an O, a D or a Q is only a suggestion', () => {
   expect(isLikely(best(['D-AB0K']))).toBe(false);
 });
 
+test('tiny letters are sure only where a flight bears them out', () => {
+  const tiny = evidenceOf(lettering('D-ABYT').map((inscription) => ({ ...inscription, width: 24 })));
+  expect([best(['D-ABYT']), identify(tiny)[0], identify(tiny, evenly(['D-ABYT']))[0]].map(isSure)).toEqual([
+    true,
+    false,
+    true,
+  ]);
+});
+
 test("a photographer's mark along the edge is not read", () => {
   const signed = lettering('D-ABYT').map((inscription) => ({ ...inscription, y: 0.97 }));
   expect(identify(evidenceOf(signed))).toEqual([]);

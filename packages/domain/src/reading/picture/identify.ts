@@ -14,6 +14,8 @@ export interface Guess {
   probability: number;
   /** Whether the picture itself spells it. If not, it is only the likeliest of the candidates. */
   isRead: boolean;
+  /** It is one of the candidates, or its letters are large. */
+  isBacked: boolean;
   /** How many times likelier the picture has made it. */
   gain: number;
 }
@@ -51,7 +53,7 @@ function othersOf(evidence: Evidence, candidates: Candidate[], unlisted: number)
 export function identify(evidence: Evidence, candidates: Candidate[] = []): Guess[] {
   const unlisted = 1 - sum(candidates.map(({ share }) => share));
   const weighed = [...candidates, ...othersOf(evidence, candidates, unlisted)].map(
-    ({ registration, airline, share }) => {
+    ({ registration, airline, share }, index) => {
       const { best, all } = evidence.forMark(registration);
       const door = evidence.forDoor(registration);
       const before = share * Math.exp(door) * (airline && evidence.airlines.has(airline) ? TITLE_GAIN : 1);
@@ -59,6 +61,7 @@ export function identify(evidence: Evidence, candidates: Candidate[] = []): Gues
       return {
         registration,
         isRead: best - CHANCE + door >= READ,
+        isBacked: index < candidates.length || evidence.isSharp(registration),
         gain: oddsBy(best) / share,
         once: oddsBy(best),
         odds: oddsBy(all),
@@ -82,5 +85,7 @@ const isAtLeast = (least: number) => (guess: Guess | undefined) =>
 
 /** Good enough to give as the answer, for someone to check. */
 export const isLikely = isAtLeast(0.85);
+/** Looking further is not worth its cost. */
+export const isSettled = isAtLeast(0.97);
 /** Good enough to confirm together with all others. */
-export const isSure = isAtLeast(0.97);
+export const isSure = (guess: Guess | undefined) => isSettled(guess) && guess?.isBacked === true;

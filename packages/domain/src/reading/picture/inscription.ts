@@ -8,6 +8,8 @@ export const inscription = z.object({
   spellings: z.array(z.string()),
   /** Where it stands, from 0 at the picture's top to 1 at its bottom. */
   y: z.number(),
+  /** Its length in pixels. */
+  width: z.number(),
 });
 
 export type Inscription = z.infer<typeof inscription>;

@@ -6,7 +6,7 @@ export const lettering = (...lines: string[]) =>
     Array.from({ length: 8 }, () =>
       inscriptionOf(
         [...line].map((letter) => ({ [letter]: 1 })),
-        0.5,
+        { y: 0.5, width: 10 * line.length },
       ),
     ),
   );

@@ -36,8 +36,8 @@ function spellingsOf({ places, before, after }: Line) {
     .flatMap(([key]) => parseRegistration(key) ?? []);
 }
 
-export const inscriptionOf = (letters: Letter[], y: number): Inscription => ({
+export const inscriptionOf = (letters: Letter[], where: Pick<Inscription, 'y' | 'width'>): Inscription => ({
   letters,
-  y,
   spellings: spellingsOf(lineOf(letters)),
+  ...where,
 });

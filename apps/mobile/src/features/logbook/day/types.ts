@@ -1,5 +1,5 @@
 import type { Burst } from '@spotter/domain/logbook/day/bursts';
-import type { Suggestion } from '@spotter/domain/logbook/day/matching';
+import type { Suggestion } from '@spotter/domain/logbook/day/suggestions';
 import type { Sighting } from '@spotter/domain/sightings/sighting';
 import type { PickedMedia } from '@/platform/media/types';
 

@@ -1,7 +1,7 @@
 import { MAX_PIXELS } from '@spotter/domain/attachments/limits';
 import { FRAME_EDGE } from '@spotter/domain/reading/limits';
 import { evidenceOf } from '@spotter/domain/reading/picture/evidence';
-import { identify, isSure, type Guess } from '@spotter/domain/reading/picture/identify';
+import { identify, isSettled, type Guess } from '@spotter/domain/reading/picture/identify';
 import type { Inscription } from '@spotter/domain/reading/picture/inscription';
 import { inscriptionOf } from '@spotter/domain/reading/picture/spellings';
 import sharp from 'sharp';
@@ -22,8 +22,8 @@ const isRead = (best: Guess) => best.isRead && best.probability > 0.3;
 
 /** Spotters put the fuselage near the middle, and finding text costs by the pixel. */
 const PASSES: Pass[] = [
-  { edge: 1600, top: 0.3, bottom: 0.8, unless: isSure },
-  { edge: 2560, top: 0.3, bottom: 0.8, unless: isSure },
+  { edge: 1600, top: 0.3, bottom: 0.8, unless: isSettled },
+  { edge: 2560, top: 0.3, bottom: 0.8, unless: isSettled },
   { edge: 1600, top: 0.05, bottom: 0.34, unless: isRead },
   { edge: 1600, top: 0.76, bottom: 0.95, unless: isRead },
 ];
@@ -96,7 +96,10 @@ async function findBoxes(models: Models, raster: Raster, pass: Pass) {
 /** A line that may be a registration is worth further looks. */
 async function readBox(models: Models, raster: Raster, box: Box) {
   const look = async (cut: Cut) =>
-    inscriptionOf(await models.recognise(cutStrip(raster, box, cut)), box.y / raster.height);
+    inscriptionOf(await models.recognise(cutStrip(raster, box, cut)), {
+      y: box.y / raster.height,
+      width: Math.round(box.width),
+    });
   const looks = [await look(FIRST_CUT)];
   if (evidenceOf(looks).isPromising) for (const cut of FURTHER_CUTS) looks.push(await look(cut));
   return looks.filter(({ letters }) => letters.length > 1);

@@ -19,9 +19,9 @@ import { startServerProcess } from '../testing/server-process.ts';
 
 const pushedTo = [];
 async function takePush(request) {
-  const [{ to, data }] = await request.json();
-  if (data.type === 'alert_bundle') pushedTo.push(to);
-  return Response.json({ data: [{ status: 'ok' }] });
+  const pushes = await request.json();
+  for (const { to, data } of pushes) if (data.type === 'alert_bundle') pushedTo.push(to);
+  return Response.json({ data: pushes.map(() => ({ status: 'ok' })) });
 }
 const expo = await serveOnLoopback(takePush);
 

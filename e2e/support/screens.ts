@@ -23,6 +23,7 @@ export async function examplesFor({ db, demoMembers, clock }: Server): Promise<R
       and registration is not null order by expected_at limit 1) as flight,
     (select id from spots where airport = 'FRA' order by name limit 1) as spot,
     (select thread_id from replies limit 1) as thread,
+    (select id from tips limit 1) as tip,
     (select id from trips limit 1) as trip
   `.execute(db);
   const ids = rows[0]!;
@@ -46,6 +47,8 @@ export async function examplesFor({ db, demoMembers, clock }: Server): Promise<R
     '/spot/[id]': [`/spot/${ids.spot}`],
     '/spot/edit': [`/spot/edit?id=${ids.spot}`],
     '/thread/[id]': [`/thread/${ids.thread}`],
+    '/channel/[airport]': ['/channel/FRA'],
+    '/tip/[id]': [`/tip/${ids.tip}`],
     '/trip/[id]': [`/trip/${ids.trip}`],
   };
 }

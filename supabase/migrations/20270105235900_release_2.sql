@@ -10,6 +10,8 @@ DROP POLICY "request" ON "public"."friendships";
 
 DROP POLICY "read" ON "public"."rsvps";
 
+DROP POLICY "read" ON "public"."sightings";
+
 DROP POLICY "change" ON "public"."threads";
 
 DROP POLICY "read" ON "public"."trips";
@@ -145,6 +147,19 @@ CREATE TABLE "private"."receiver_tokens" (
 ALTER TABLE "private"."receiver_tokens"
   ENABLE ROW LEVEL SECURITY;
 
+CREATE TABLE "private"."relay_messages" (
+  "relay_id"    uuid                     NOT NULL,
+  "subject_id"  uuid                     NOT NULL,
+  "is_tip"      boolean                  NOT NULL,
+  "expected_at" timestamp with time zone NOT NULL,
+  "message_id"  text,
+  "digest"      text                     NOT NULL,
+  CONSTRAINT "relay_messages_pkey" PRIMARY KEY (relay_id, subject_id)
+);
+
+ALTER TABLE "private"."relay_messages"
+  ENABLE ROW LEVEL SECURITY;
+
 CREATE TABLE "private"."schedules" (
   "name"      text                     NOT NULL,
   "cron"      text                     NOT NULL,
@@ -228,6 +243,17 @@ ALTER TABLE "public"."airport_outlooks"
   ENABLE ROW LEVEL SECURITY;
 
 REVOKE ALL ON TABLE "public"."airport_outlooks" FROM "anon", "service_role";
+
+CREATE TABLE "public"."channel_follows" (
+  "airport"   text NOT NULL,
+  "member_id" uuid NOT NULL DEFAULT auth.uid(),
+  CONSTRAINT "channel_follows_pkey" PRIMARY KEY (member_id, airport)
+);
+
+ALTER TABLE "public"."channel_follows"
+  ENABLE ROW LEVEL SECURITY;
+
+REVOKE ALL ON TABLE "public"."channel_follows" FROM "anon", "service_role";
 
 CREATE TABLE "public"."crashes" (
   "id"       text                     NOT NULL,
@@ -384,6 +410,30 @@ ALTER TABLE "public"."reception"
 
 REVOKE ALL ON TABLE "public"."reception" FROM "anon", "service_role";
 
+CREATE TABLE "public"."relays" (
+  "id"       uuid                     NOT NULL,
+  "airport"  text                     NOT NULL,
+  "language" text                     NOT NULL,
+  "vendor"   text                     NOT NULL,
+  "target"   text                     NOT NULL,
+  "token"    text                     NOT NULL,
+  "sent_at"  timestamp with time zone,
+  "problem"  text,
+  CONSTRAINT "one_relay_per_target" UNIQUE (airport, vendor, target),
+  CONSTRAINT "relays_language_check" CHECK ((language = ANY (ARRAY['de'::text, 'en'::text]))),
+  CONSTRAINT "relays_pkey" PRIMARY KEY (id),
+  CONSTRAINT "relays_problem_check" CHECK ((problem = ANY (ARRAY['refused'::text, 'unreachable'::text]))),
+  CONSTRAINT "relays_target_check" CHECK ((target ~ '^(@\w{4,32}|-?\d{1,20})$'::text)),
+  CONSTRAINT "relays_token_check" CHECK ((token ~ '^[\w:-]{20,200}$'::text)),
+  CONSTRAINT "relays_vendor_check" CHECK ((vendor = ANY (ARRAY['telegram'::text, 'discord'::text]))),
+  "due_at"   timestamp with time zone NOT NULL DEFAULT private.now()
+);
+
+ALTER TABLE "public"."relays"
+  ENABLE ROW LEVEL SECURITY;
+
+REVOKE ALL ON TABLE "public"."relays" FROM "anon", "service_role";
+
 CREATE TABLE "public"."scored_forecasts" (
   "expected_at"  timestamp with time zone NOT NULL,
   "registration" text                     NOT NULL,
@@ -412,6 +462,52 @@ ALTER TABLE "public"."storage_quotas"
   ENABLE ROW LEVEL SECURITY;
 
 REVOKE ALL ON TABLE "public"."storage_quotas" FROM "anon", "service_role";
+
+CREATE TABLE "public"."tip_votes" (
+  "tip_id"    uuid    NOT NULL,
+  "confirms"  boolean NOT NULL,
+  "member_id" uuid    NOT NULL DEFAULT auth.uid(),
+  CONSTRAINT "tip_votes_pkey" PRIMARY KEY (tip_id, member_id)
+);
+
+ALTER TABLE "public"."tip_votes"
+  ENABLE ROW LEVEL SECURITY;
+
+REVOKE ALL ON TABLE "public"."tip_votes" FROM "anon", "service_role";
+
+CREATE TABLE "public"."tips" (
+  "id"            uuid                     NOT NULL,
+  "airport"       text                     NOT NULL,
+  "direction"     public.flight_direction  NOT NULL,
+  "expected_at"   timestamp with time zone NOT NULL,
+  "registration"  text,
+  "type"          text,
+  "airline"       text,
+  "body"          text                     NOT NULL DEFAULT ''::text,
+  "body_public"   boolean                  NOT NULL DEFAULT false,
+  "sighting_id"   uuid,
+  "confirmations" integer                  NOT NULL DEFAULT 0,
+  "disputes"      integer                  NOT NULL DEFAULT 0,
+  "held"          boolean                  NOT NULL DEFAULT true,
+  "announced"     boolean                  NOT NULL DEFAULT false,
+  "moderation"    public.moderation_state  NOT NULL DEFAULT 'visible'::public.moderation_state,
+  "stands"        boolean                  GENERATED ALWAYS AS
+    (((moderation = ANY (ARRAY['visible'::public.moderation_state, 'cleared'::public.moderation_state])) AND ((disputes < 2) OR (disputes <= confirmations)))) STORED NOT NULL,
+  "edited_at"     timestamp with time zone,
+  CONSTRAINT "names_aircraft" CHECK (((registration IS NOT NULL) OR (type IS NOT NULL))),
+  CONSTRAINT "tips_airline_check" CHECK ((airline ~ '^[A-Z]{3}$'::text)),
+  CONSTRAINT "tips_body_check" CHECK ((length(body) <= 140)),
+  CONSTRAINT "tips_pkey" PRIMARY KEY (id),
+  CONSTRAINT "tips_registration_check" CHECK ((registration ~ '^[A-Z0-9.+-]{2,12}$'::text)),
+  CONSTRAINT "tips_type_check" CHECK ((type ~ '^[A-Z0-9]{2,4}$'::text)),
+  "author_id"     uuid                     NOT NULL DEFAULT auth.uid(),
+  "created_at"    timestamp with time zone NOT NULL DEFAULT private.now()
+);
+
+ALTER TABLE "public"."tips"
+  ENABLE ROW LEVEL SECURITY;
+
+REVOKE ALL ON TABLE "public"."tips" FROM "anon", "service_role";
 
 ALTER TABLE "private"."job_requests"
   ADD COLUMN "member_id" uuid;
@@ -622,6 +718,23 @@ begin
   returning call.id, call.pushes, null into id, pushes, wait_ms;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.channel_counts (
+  code text,
+  OUT  followers integer,
+  OUT  out_now integer
+)
+  RETURNS record
+  LANGUAGE sql
+  STABLE
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+  select (select count(*) from public.channel_follows where airport = code), (
+    select count(distinct user_id) from public.check_ins join public.spots on spots.id = spot_id
+    where airport = code and at >= (select private.check_ins_count_from())
+  )
+$function$;
+
 CREATE OR REPLACE FUNCTION private.check_receiver()
   RETURNS TRIGGER
   LANGUAGE plpgsql
@@ -637,6 +750,28 @@ begin
   -- An approval holds for one place.
   if new.airport <> old.airport and old.state = 'approved' then
     new.state := 'pending';
+  end if;
+  return new;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.check_tip()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  if new.expected_at not between private.now() - interval '1 hour' and private.now() + interval '30 days' then
+    perform private.refuse('tip_time', 'A tip is for a time from an hour ago to 30 days ahead.');
+  elsif not exists (select from public.airports where code = new.airport and watched) then
+    perform private.refuse('tip_airport', 'Tips are for the airports of the region.');
+  elsif exists (select from public.aircraft where key = private.registration_key(new.registration) and owner = 'private') then
+    perform private.refuse('private_aircraft', 'Private aircraft are not followed.');
+  end if;
+  if tg_op = 'INSERT' then
+    new.held := private.is_new_account(new.author_id);
+  elsif abs(extract(epoch from new.expected_at - old.expected_at)) >= 30 * 60 then
+    new.announced := false;
   end if;
   return new;
 end $function$;
@@ -691,6 +826,27 @@ begin
         and (leased.passes_night or not asleep)
     ))
   returning notifications.*;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.count_tip()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+declare
+  allowed integer := case when private.is_new_account(new.author_id) then 3 else 20 end;
+  given integer;
+begin
+  delete from private.rate_counters where (caller, bucket) = (new.author_id::text, 'tips') and resets_at <= private.now();
+  insert into private.rate_counters as counter (caller, bucket, used, resets_at)
+  values (new.author_id::text, 'tips', 1, private.now() + interval '24 hours')
+  on conflict (caller, bucket) do update set used = counter.used + 1
+  returning used into given;
+  if given > allowed then
+    perform private.refuse('tip_limit', format('At most %s tips and changes of their time in 24 hours.', allowed));
+  end if;
+  return null;
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.cover_linked_entries()
@@ -1076,6 +1232,18 @@ begin
   return null;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.is_new_account (
+  member_id uuid
+)
+  RETURNS boolean
+  LANGUAGE sql
+  STABLE
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+  select created_at > private.now() - interval '24 hours' and role = 'user' from public.profiles where id = member_id
+$function$;
+
 CREATE OR REPLACE FUNCTION private.is_new_for (
   member   uuid,
   aircraft text
@@ -1283,6 +1451,17 @@ CREATE OR REPLACE FUNCTION private.mailbox (
     else name || '@' || domain end
   from split_part(split_part(lower(email), '@', 1), '+', 1) as name, split_part(lower(email), '@', 2) as domain
 $function$;
+
+CREATE OR REPLACE FUNCTION private.move_merged_tips()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  update public.tips set sighting_id = new.merged_into where sighting_id = new.id;
+  return null;
+end $function$;
 
 CREATE OR REPLACE FUNCTION private.note_change (
   change_id text
@@ -1631,6 +1810,7 @@ begin
       bool_or(due and (hits.wakes or not asleep)) as audible, bool_or(urgent and (hits.wakes or not asleep)) as urgent
     from hits join members using (user_id)
     where not exists (select from awaited where (awaited.user_id, awaited.sighting_id) = (hits.user_id, hits.sighting_id))
+      and not exists (select from private.unheard_tips as deaf where (deaf.user_id, deaf.sighting_id) = (hits.user_id, hits.sighting_id))
     group by user_id, sighting_id
   ),
 
@@ -1775,6 +1955,28 @@ begin
   on conflict do nothing;
   get diagnostics queued = row_count;
   return queued;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.queue_tip()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+declare
+  tip public.tips := coalesce(new, old);
+  told uuid[];
+begin
+  if old.announced and (new.announced and new.stands) is not true then
+    told := array(
+      select user_id from public.notifications where key = 'tip:' || tip.id and (push_at is null or push_attempts > 0)
+    );
+    perform private.withdraw_notice('tip:' || tip.id);
+  end if;
+  perform private.enqueue('tips.settle', jsonb_strip_nulls(jsonb_build_object(
+    'tipId', tip.id, 'sightingId', tip.sighting_id, 'moved', new.expected_at <> old.expected_at, 'told', told
+  )));
+  return null;
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.recall_alerts (
@@ -2024,6 +2226,41 @@ begin
   return null;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.tally_tip_vote()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+declare tip public.tips;
+begin
+  select * into tip from public.tips where id = coalesce(new.tip_id, old.tip_id) for no key update;
+  if tip.author_id = new.member_id then
+    perform private.refuse('own_tip', 'Others confirm or dispute your tip.');
+  elsif private.is_new_account(new.member_id) then
+    perform private.refuse('account_too_new', 'An account can confirm or dispute tips once it is a day old.');
+  end if;
+  update public.tips set confirmations = tally.confirmations, disputes = tally.disputes, held = held and tally.confirmations = 0
+  from (
+    select count(distinct mailbox) filter (where confirms) as confirmations,
+      count(distinct mailbox) filter (where not confirms) as disputes
+    from public.tip_votes join auth.users on users.id = member_id, private.mailbox(email) as mailbox
+    where tip_id = tip.id and mailbox is distinct from (select private.mailbox(email) from auth.users where id = tip.author_id)
+  ) as tally
+  where id = tip.id;
+  return null;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.tipped_sightings()
+  RETURNS uuid[]
+  LANGUAGE plpgsql
+  STABLE
+  SET search_path TO ''
+  AS $function$
+begin
+  return array(select sighting_id from public.tips where stands and sighting_id is not null);
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.unreachable_members()
   RETURNS uuid[]
   LANGUAGE plpgsql
@@ -2107,6 +2344,9 @@ ALTER TABLE "public"."attachments"
   ADD CONSTRAINT "attachments_purpose_check"
     CHECK ((purpose = ANY (ARRAY['post'::text, 'archive'::text, 'avatar'::text, 'spot'::text, 'forum'::text, 'chat'::text, 'lounge'::text, 'ad'::text])));
 
+ALTER TABLE "public"."channel_follows"
+  ADD CONSTRAINT "channel_follows_airport_fkey" FOREIGN KEY (airport) REFERENCES public.airports(code) ON DELETE CASCADE;
+
 ALTER TABLE "public"."liveries"
   ADD CONSTRAINT "liveries_extent_check" CHECK ((extent = ANY (ARRAY['full'::text, 'sticker'::text])));
 
@@ -2158,6 +2398,12 @@ ALTER TABLE "private"."receiver_tokens"
 ALTER TABLE "public"."reception"
   ADD CONSTRAINT "reception_airport_fkey" FOREIGN KEY (airport) REFERENCES public.airports(code) ON DELETE CASCADE;
 
+ALTER TABLE "public"."relays"
+  ADD CONSTRAINT "relays_airport_fkey" FOREIGN KEY (airport) REFERENCES public.airports(code) ON DELETE CASCADE;
+
+ALTER TABLE "private"."relay_messages"
+  ADD CONSTRAINT "relay_messages_relay_id_fkey" FOREIGN KEY (relay_id) REFERENCES public.relays(id) ON DELETE CASCADE;
+
 ALTER TABLE "public"."runway_habits"
   ADD CONSTRAINT "runway_habits_airport_check" CHECK ((airport ~ '^[A-Z]{3,4}$'::text));
 
@@ -2169,6 +2415,12 @@ ALTER TABLE "public"."sightings"
 
 ALTER TABLE "public"."storage_quotas"
   ADD CONSTRAINT "storage_quotas_member_id_fkey" FOREIGN KEY (member_id) REFERENCES public.profiles(id) ON DELETE CASCADE;
+
+ALTER TABLE "public"."tip_votes"
+  ADD CONSTRAINT "tip_votes_tip_id_fkey" FOREIGN KEY (tip_id) REFERENCES public.tips(id) ON DELETE CASCADE;
+
+ALTER TABLE "public"."tips"
+  ADD CONSTRAINT "tips_sighting_id_fkey" FOREIGN KEY (sighting_id) REFERENCES public.sightings(id) ON DELETE CASCADE;
 
 CREATE VIEW "private"."counted_files" WITH (security_invoker=true) AS  SELECT attachments.owner_id,
     attachments.purpose,
@@ -2231,6 +2483,8 @@ CREATE INDEX airports_code_idx ON public.airports USING btree (code)
 CREATE INDEX attachments_arriving ON public.attachments USING btree (folder)
   WHERE ((status = 'uploading'::text) AND (upload_session IS NOT NULL));
 
+CREATE INDEX channel_follows_airport_idx ON public.channel_follows USING btree (airport);
+
 CREATE INDEX livery_checks_livery_id_idx ON public.livery_checks USING btree (livery_id);
 
 CREATE INDEX log_claims_import_id_idx ON public.log_claims USING btree (import_id);
@@ -2241,6 +2495,10 @@ CREATE INDEX log_photos_attachment_id_idx ON public.log_photos USING btree (atta
 CREATE INDEX log_photos_import_id_idx ON public.log_photos USING btree (import_id);
 
 CREATE INDEX receivers_airport_idx ON public.receivers USING btree (airport);
+
+CREATE INDEX tips_airport_expected_at_id_idx ON public.tips USING btree (airport, expected_at, id);
+
+CREATE INDEX tips_sighting_id_idx ON public.tips USING btree (sighting_id);
 
 CREATE TRIGGER sign_out_device
   AFTER DELETE ON auth.sessions
@@ -2270,6 +2528,12 @@ CREATE TRIGGER limit_storage
   FOR EACH ROW
   WHEN (((CURRENT_USER = 'authenticated'::name) AND (new.purpose <> ALL (ARRAY['lounge'::text, 'ad'::text]))))
   EXECUTE FUNCTION private.limit_storage();
+
+CREATE TRIGGER refuse_inactive_writers
+  BEFORE INSERT OR DELETE OR UPDATE ON public.channel_follows
+  FOR EACH STATEMENT
+  WHEN ((CURRENT_USER = 'authenticated'::name))
+  EXECUTE FUNCTION private.refuse_inactive_writers();
 
 CREATE TRIGGER follow_liveries
   AFTER INSERT OR DELETE OR UPDATE ON public.liveries
@@ -2390,11 +2654,84 @@ CREATE TRIGGER hide
   FOR EACH ROW
   EXECUTE FUNCTION private.hide_at_third_report();
 
+CREATE TRIGGER move_tips
+  AFTER UPDATE OF merged_into ON public.sightings
+  FOR EACH ROW
+  WHEN ((new.merged_into IS NOT NULL))
+  EXECUTE FUNCTION private.move_merged_tips();
+
 CREATE TRIGGER refuse_inactive_writers
   BEFORE INSERT OR DELETE OR UPDATE ON public.storage_quotas
   FOR EACH STATEMENT
   WHEN ((CURRENT_USER = 'authenticated'::name))
   EXECUTE FUNCTION private.refuse_inactive_writers();
+
+CREATE TRIGGER refuse_inactive_writers
+  BEFORE INSERT OR DELETE OR UPDATE ON public.tip_votes
+  FOR EACH STATEMENT
+  WHEN ((CURRENT_USER = 'authenticated'::name))
+  EXECUTE FUNCTION private.refuse_inactive_writers();
+
+CREATE TRIGGER tally
+  AFTER INSERT OR DELETE OR UPDATE ON public.tip_votes
+  FOR EACH ROW
+  EXECUTE FUNCTION private.tally_tip_vote();
+
+CREATE TRIGGER check_new
+  BEFORE INSERT ON public.tips
+  FOR EACH ROW
+  EXECUTE FUNCTION private.check_tip();
+
+CREATE TRIGGER check_time
+  BEFORE UPDATE OF expected_at ON public.tips
+  FOR EACH ROW
+  WHEN ((new.expected_at <> old.expected_at))
+  EXECUTE FUNCTION private.check_tip();
+
+CREATE TRIGGER count_new
+  AFTER INSERT ON public.tips
+  FOR EACH ROW
+  EXECUTE FUNCTION private.count_tip();
+
+CREATE TRIGGER count_time
+  AFTER UPDATE OF expected_at ON public.tips
+  FOR EACH ROW
+  WHEN ((new.expected_at <> old.expected_at))
+  EXECUTE FUNCTION private.count_tip();
+
+CREATE TRIGGER keep_withheld
+  BEFORE INSERT ON public.tips
+  FOR EACH ROW
+  WHEN ((CURRENT_USER = 'authenticated'::name))
+  EXECUTE FUNCTION private.keep_withheld('tip');
+
+CREATE TRIGGER mark_edited
+  BEFORE UPDATE OF expected_at, body ON public.tips
+  FOR EACH ROW
+  WHEN (((new.expected_at <> old.expected_at) OR (new.body <> old.body)))
+  EXECUTE FUNCTION private.mark_edited();
+
+CREATE TRIGGER queue
+  AFTER INSERT OR DELETE OR UPDATE OF expected_at, body, confirmations, moderation ON public.tips
+  FOR EACH ROW
+  EXECUTE FUNCTION private.queue_tip();
+
+CREATE TRIGGER refuse_inactive_writers
+  BEFORE INSERT OR DELETE OR UPDATE ON public.tips
+  FOR EACH STATEMENT
+  WHEN ((CURRENT_USER = 'authenticated'::name))
+  EXECUTE FUNCTION private.refuse_inactive_writers();
+
+CREATE TRIGGER requote_notices
+  AFTER UPDATE OF body ON public.tips
+  FOR EACH ROW
+  WHEN ((new.body <> old.body))
+  EXECUTE FUNCTION private.requote_notices('tip');
+
+CREATE TRIGGER withdraw_notices
+  AFTER DELETE OR UPDATE OF moderation ON public.tips
+  FOR EACH ROW
+  EXECUTE FUNCTION private.withdraw_notices('tip');
 
 CREATE POLICY "read" ON "public"."airport_outlooks"
   FOR SELECT
@@ -2437,6 +2774,11 @@ CREATE POLICY "read" ON "public"."reception"
   TO "authenticated"
   USING (true);
 
+CREATE POLICY "admins" ON "public"."relays"
+  FOR ALL
+  TO "authenticated"
+  USING (( SELECT private.is_admin() AS is_admin));
+
 CREATE POLICY "read" ON "public"."rsvps"
   FOR SELECT
   TO "authenticated"
@@ -2450,6 +2792,13 @@ CREATE POLICY "read" ON "public"."scored_forecasts"
   FOR SELECT
   TO "authenticated"
   USING (( SELECT private.is_admin() AS is_admin));
+
+CREATE POLICY "read" ON "public"."sightings"
+  FOR SELECT
+  TO "authenticated"
+  USING
+    (((certainty <> 'tip'::text) OR (NOT inferred) OR (status = 'cancelled'::public.flight_status) OR (id = ANY (( SELECT private.tipped_sightings() AS
+    tipped_sightings)::uuid[]))));
 
 CREATE POLICY "manage" ON "public"."storage_quotas"
   FOR ALL
@@ -2491,6 +2840,14 @@ GRANT INSERT ("specials"), UPDATE ("specials") ON TABLE "public"."alert_rules" T
 REVOKE ALL ("take_off") ON TABLE "public"."alert_rules" FROM "authenticated";
 
 GRANT INSERT ("take_off"), UPDATE ("take_off") ON TABLE "public"."alert_rules" TO "authenticated";
+
+REVOKE ALL ON TABLE "public"."channel_follows" FROM "authenticated";
+
+REVOKE ALL ("airport") ON TABLE "public"."channel_follows" FROM "authenticated";
+
+GRANT INSERT ("airport") ON TABLE "public"."channel_follows" TO "authenticated";
+
+GRANT DELETE, SELECT ON TABLE "public"."channel_follows" TO "authenticated";
 
 REVOKE ALL ON TABLE "public"."crashes" FROM "authenticated";
 
@@ -2628,6 +2985,42 @@ REVOKE ALL ON TABLE "public"."reception" FROM "authenticated";
 
 GRANT SELECT ON TABLE "public"."reception" TO "authenticated";
 
+REVOKE ALL ON TABLE "public"."relays" FROM "authenticated";
+
+REVOKE ALL ("airport") ON TABLE "public"."relays" FROM "authenticated";
+
+GRANT INSERT ("airport"), SELECT ("airport") ON TABLE "public"."relays" TO "authenticated";
+
+REVOKE ALL ("id") ON TABLE "public"."relays" FROM "authenticated";
+
+GRANT INSERT ("id"), SELECT ("id") ON TABLE "public"."relays" TO "authenticated";
+
+REVOKE ALL ("language") ON TABLE "public"."relays" FROM "authenticated";
+
+GRANT INSERT ("language"), SELECT ("language") ON TABLE "public"."relays" TO "authenticated";
+
+REVOKE ALL ("problem") ON TABLE "public"."relays" FROM "authenticated";
+
+GRANT SELECT ("problem") ON TABLE "public"."relays" TO "authenticated";
+
+REVOKE ALL ("sent_at") ON TABLE "public"."relays" FROM "authenticated";
+
+GRANT SELECT ("sent_at") ON TABLE "public"."relays" TO "authenticated";
+
+REVOKE ALL ("target") ON TABLE "public"."relays" FROM "authenticated";
+
+GRANT INSERT ("target"), SELECT ("target") ON TABLE "public"."relays" TO "authenticated";
+
+REVOKE ALL ("token") ON TABLE "public"."relays" FROM "authenticated";
+
+GRANT INSERT ("token") ON TABLE "public"."relays" TO "authenticated";
+
+REVOKE ALL ("vendor") ON TABLE "public"."relays" FROM "authenticated";
+
+GRANT INSERT ("vendor"), SELECT ("vendor") ON TABLE "public"."relays" TO "authenticated";
+
+GRANT DELETE ON TABLE "public"."relays" TO "authenticated";
+
 REVOKE ALL ON TABLE "public"."scored_forecasts" FROM "authenticated";
 
 GRANT SELECT ON TABLE "public"."scored_forecasts" TO "authenticated";
@@ -2644,6 +3037,58 @@ GRANT INSERT ("member_id") ON TABLE "public"."storage_quotas" TO "authenticated"
 
 GRANT DELETE, SELECT ON TABLE "public"."storage_quotas" TO "authenticated";
 
+REVOKE ALL ON TABLE "public"."tip_votes" FROM "authenticated";
+
+REVOKE ALL ("confirms") ON TABLE "public"."tip_votes" FROM "authenticated";
+
+GRANT INSERT ("confirms"), UPDATE ("confirms") ON TABLE "public"."tip_votes" TO "authenticated";
+
+REVOKE ALL ("tip_id") ON TABLE "public"."tip_votes" FROM "authenticated";
+
+GRANT INSERT ("tip_id") ON TABLE "public"."tip_votes" TO "authenticated";
+
+GRANT DELETE, SELECT ON TABLE "public"."tip_votes" TO "authenticated";
+
+REVOKE ALL ON TABLE "public"."tips" FROM "authenticated";
+
+REVOKE ALL ("airline") ON TABLE "public"."tips" FROM "authenticated";
+
+GRANT INSERT ("airline") ON TABLE "public"."tips" TO "authenticated";
+
+REVOKE ALL ("airport") ON TABLE "public"."tips" FROM "authenticated";
+
+GRANT INSERT ("airport") ON TABLE "public"."tips" TO "authenticated";
+
+REVOKE ALL ("body_public") ON TABLE "public"."tips" FROM "authenticated";
+
+GRANT INSERT ("body_public"), UPDATE ("body_public") ON TABLE "public"."tips" TO "authenticated";
+
+REVOKE ALL ("body") ON TABLE "public"."tips" FROM "authenticated";
+
+GRANT INSERT ("body"), UPDATE ("body") ON TABLE "public"."tips" TO "authenticated";
+
+REVOKE ALL ("direction") ON TABLE "public"."tips" FROM "authenticated";
+
+GRANT INSERT ("direction") ON TABLE "public"."tips" TO "authenticated";
+
+REVOKE ALL ("expected_at") ON TABLE "public"."tips" FROM "authenticated";
+
+GRANT INSERT ("expected_at"), UPDATE ("expected_at") ON TABLE "public"."tips" TO "authenticated";
+
+REVOKE ALL ("id") ON TABLE "public"."tips" FROM "authenticated";
+
+GRANT INSERT ("id") ON TABLE "public"."tips" TO "authenticated";
+
+REVOKE ALL ("registration") ON TABLE "public"."tips" FROM "authenticated";
+
+GRANT INSERT ("registration") ON TABLE "public"."tips" TO "authenticated";
+
+REVOKE ALL ("type") ON TABLE "public"."tips" FROM "authenticated";
+
+GRANT INSERT ("type") ON TABLE "public"."tips" TO "authenticated";
+
+GRANT DELETE, SELECT ON TABLE "public"."tips" TO "authenticated";
+
 GRANT SELECT ON TABLE "private"."counted_files" TO "authenticated";
 
 GRANT SELECT ON TABLE "private"."listed_posts" TO "authenticated";
@@ -2657,6 +3102,17 @@ CREATE INDEX made_changes_member_id_created_at_idx ON private.made_changes USING
 
 ALTER TABLE "public"."alert_rules"
   ADD COLUMN "doubt" text GENERATED ALWAYS AS (private.doubt_of(kind, new_only)) STORED NOT NULL;
+
+ALTER TABLE "public"."channel_follows"
+  ADD CONSTRAINT "channel_follows_member_id_fkey" FOREIGN KEY (member_id) REFERENCES public.profiles(id) ON DELETE CASCADE;
+
+CREATE POLICY "own" ON "public"."channel_follows"
+  FOR ALL
+  TO "authenticated"
+  USING ((member_id = ( SELECT auth.uid() AS uid)))
+  WITH CHECK (((member_id = ( SELECT auth.uid() AS uid)) AND (EXISTS ( SELECT
+   FROM public.airports
+  WHERE ((airports.code = channel_follows.airport) AND airports.watched)))));
 
 CREATE VIEW "private"."past_movements" AS  SELECT sightings.airport,
     sightings.direction,
@@ -2798,11 +3254,14 @@ CREATE VIEW "private"."alert_flights" AS  SELECT sightings.id,
             ELSE NULL::text
         END AS withdrawal,
     ((sightings.expected_at < ( SELECT private.now() AS now)) OR (sightings.status = ANY (ARRAY['landed'::public.flight_status, 'departed'::public.flight_status]))) AS passed,
-    ((sightings.match_keys || sightings.prefix_keys) ||
         CASE
-            WHEN ((livery.name IS NOT NULL) OR (sightings.traits <> '{}'::text[]) OR (sightings.diverted_from IS NOT NULL)) THEN ARRAY[private.match_key('livery'::text, ''::text)]
-            ELSE NULL::text[]
-        END) AS keys,
+            WHEN (sightings.reason ? 'held'::text) THEN '{}'::text[]
+            ELSE ((sightings.match_keys || sightings.prefix_keys) ||
+            CASE
+                WHEN ((livery.name IS NOT NULL) OR (sightings.traits <> '{}'::text[]) OR (sightings.diverted_from IS NOT NULL)) THEN ARRAY[private.match_key('livery'::text, ''::text)]
+                ELSE NULL::text[]
+            END)
+        END AS keys,
     (sightings.traits || array_remove(ARRAY[
         CASE
             WHEN (livery.name IS NOT NULL) THEN COALESCE(livery.extent, 'full'::text)
@@ -2889,12 +3348,76 @@ RETURN
   'lastHereOn',
   CASE WHEN (RULE IS NOT NULL) THEN (flight).last_here_on ELSE NULL::date END, 'divertedFrom', CASE WHEN (RULE IS NOT NULL) THEN (flight).diverted_from ELSE NULL::text END));
 
+ALTER TABLE "public"."tip_votes"
+  ADD CONSTRAINT "tip_votes_member_id_fkey" FOREIGN KEY (member_id) REFERENCES public.profiles(id) ON DELETE CASCADE;
+
+CREATE INDEX tip_votes_member_id_idx ON public.tip_votes USING btree (member_id);
+
+ALTER TABLE "public"."tips"
+  ADD CONSTRAINT "tips_author_id_fkey" FOREIGN KEY (author_id) REFERENCES public.profiles(id) ON DELETE CASCADE;
+
+CREATE VIEW "private"."unheard_tips" AS  WITH standing AS (
+         SELECT tips.id,
+            tips.author_id,
+            tips.sighting_id,
+            count(*) OVER (PARTITION BY tips.sighting_id) AS tips
+           FROM (public.tips
+             JOIN public.sightings ON ((sightings.id = tips.sighting_id)))
+          WHERE (tips.stands AND (NOT tips.held) AND (sightings.certainty = 'tip'::text) AND sightings.inferred)
+        )
+ SELECT deaf.user_id,
+    standing.sighting_id
+   FROM standing,
+    LATERAL ( SELECT standing.author_id
+        UNION
+         SELECT blocks.blocker_id
+           FROM public.blocks
+          WHERE (blocks.blocked_id = standing.author_id)
+        UNION
+         SELECT blocks.blocked_id
+           FROM public.blocks
+          WHERE (blocks.blocker_id = standing.author_id)) deaf(user_id)
+  GROUP BY deaf.user_id, standing.sighting_id, standing.tips
+ HAVING (count(*) = standing.tips);
+
+CREATE INDEX tips_author_id_idx ON public.tips USING btree (author_id);
+
+CREATE POLICY "own" ON "public"."tip_votes"
+  FOR ALL
+  TO "authenticated"
+  USING ((member_id = ( SELECT auth.uid() AS uid)))
+  WITH CHECK (((member_id = ( SELECT auth.uid() AS uid)) AND (EXISTS ( SELECT
+   FROM public.tips
+  WHERE ((tips.id = tip_votes.tip_id) AND (tips.author_id <> ALL (( SELECT private.unreachable_members() AS unreachable_members)::uuid[])))))));
+
+CREATE POLICY "add" ON "public"."tips"
+  FOR INSERT
+  TO "authenticated"
+  WITH CHECK ((author_id = ( SELECT auth.uid() AS uid)));
+
+CREATE POLICY "change" ON "public"."tips"
+  FOR UPDATE
+  TO "authenticated"
+  USING ((author_id = ( SELECT auth.uid() AS uid)));
+
+CREATE POLICY "read" ON "public"."tips"
+  FOR SELECT
+  TO "authenticated"
+  USING
+    (((author_id = ( SELECT auth.uid() AS uid)) OR (((moderation = ANY (ARRAY['visible'::public.moderation_state, 'cleared'::public.moderation_state])) OR ( SELECT
+    private.is_moderator() AS is_moderator)) AND (author_id <> ALL (( SELECT private.unseen_members() AS unseen_members)::uuid[])))));
+
+CREATE POLICY "remove" ON "public"."tips"
+  FOR DELETE
+  TO "authenticated"
+  USING ((author_id = ( SELECT auth.uid() AS uid)));
+
 CREATE INDEX alert_rules_match_key_idx ON public.alert_rules USING btree (match_key)
   WHERE take_off;
 
 CREATE INDEX legs_registration_key_landing_idx ON public.legs USING btree (registration_key, landing);
 
-delete from private.data_catalogue where table_name not in ('private.alert_deliveries', 'private.backups', 'private.data_catalogue', 'private.erasures', 'private.expo_calls', 'private.held_alerts', 'private.hidden_aircraft', 'private.job_requests', 'private.made_changes', 'private.position_state', 'private.push_devices', 'private.rate_counters', 'private.receiver_pushes', 'private.receiver_tokens', 'private.reportables', 'private.schedules', 'private.shipped_rows', 'private.state_aircraft', 'private.table_downloads', 'private.told_flights', 'private.tracks', 'public.aircraft', 'public.aircraft_types', 'public.airlines', 'public.airport_outlooks', 'public.airport_weather', 'public.airports', 'public.alert_rules', 'public.attachments', 'public.blocks', 'public.check_ins', 'public.comments', 'public.conversation_members', 'public.conversations', 'public.crashes', 'public.data_exports', 'public.default_storage_quota', 'public.entitlements', 'public.events', 'public.flight_source_health', 'public.forum_categories', 'public.friendships', 'public.highlights', 'public.house_ads', 'public.legs', 'public.live_locations', 'public.liveries', 'public.livery_checks', 'public.log_cells', 'public.log_claims', 'public.log_entries', 'public.log_imports', 'public.log_photo_entries', 'public.log_photos', 'public.log_totals', 'public.logged_aircraft', 'public.lounge_items', 'public.lounge_shows', 'public.messages', 'public.moderation_cases', 'public.notification_settings', 'public.notifications', 'public.onboarding_marks', 'public.place_imports', 'public.place_prices', 'public.places', 'public.poll_votes', 'public.polls', 'public.post_likes', 'public.post_locations', 'public.posts', 'public.profiles', 'public.readings', 'public.receivers', 'public.reception', 'public.replies', 'public.reports', 'public.routes', 'public.rsvps', 'public.runway_habits', 'public.runways', 'public.scan_state', 'public.scored_forecasts', 'public.sightings', 'public.spot_ratings', 'public.spots', 'public.spotter_questions', 'public.staff_actions', 'public.storage_quotas', 'public.stream_reminders', 'public.streams', 'public.thread_upvotes', 'public.threads', 'public.trip_movements', 'public.trips');
+delete from private.data_catalogue where table_name not in ('private.alert_deliveries', 'private.backups', 'private.data_catalogue', 'private.erasures', 'private.expo_calls', 'private.held_alerts', 'private.hidden_aircraft', 'private.job_requests', 'private.made_changes', 'private.position_state', 'private.push_devices', 'private.rate_counters', 'private.receiver_pushes', 'private.receiver_tokens', 'private.relay_messages', 'private.reportables', 'private.schedules', 'private.shipped_rows', 'private.state_aircraft', 'private.table_downloads', 'private.told_flights', 'private.tracks', 'public.aircraft', 'public.aircraft_types', 'public.airlines', 'public.airport_outlooks', 'public.airport_weather', 'public.airports', 'public.alert_rules', 'public.attachments', 'public.blocks', 'public.channel_follows', 'public.check_ins', 'public.comments', 'public.conversation_members', 'public.conversations', 'public.crashes', 'public.data_exports', 'public.default_storage_quota', 'public.entitlements', 'public.events', 'public.flight_source_health', 'public.forum_categories', 'public.friendships', 'public.highlights', 'public.house_ads', 'public.legs', 'public.live_locations', 'public.liveries', 'public.livery_checks', 'public.log_cells', 'public.log_claims', 'public.log_entries', 'public.log_imports', 'public.log_photo_entries', 'public.log_photos', 'public.log_totals', 'public.logged_aircraft', 'public.lounge_items', 'public.lounge_shows', 'public.messages', 'public.moderation_cases', 'public.notification_settings', 'public.notifications', 'public.onboarding_marks', 'public.place_imports', 'public.place_prices', 'public.places', 'public.poll_votes', 'public.polls', 'public.post_likes', 'public.post_locations', 'public.posts', 'public.profiles', 'public.readings', 'public.receivers', 'public.reception', 'public.relays', 'public.replies', 'public.reports', 'public.routes', 'public.rsvps', 'public.runway_habits', 'public.runways', 'public.scan_state', 'public.scored_forecasts', 'public.sightings', 'public.spot_ratings', 'public.spots', 'public.spotter_questions', 'public.staff_actions', 'public.storage_quotas', 'public.stream_reminders', 'public.streams', 'public.thread_upvotes', 'public.threads', 'public.tip_votes', 'public.tips', 'public.trip_movements', 'public.trips');
 
 insert into private.data_catalogue (table_name, member_rows) values
   ('private.alert_deliveries', 'user_id = $1'),
@@ -2911,6 +3434,7 @@ insert into private.data_catalogue (table_name, member_rows) values
   ('private.rate_counters', 'caller = $1::text'),
   ('private.receiver_pushes', null),
   ('private.receiver_tokens', null),
+  ('private.relay_messages', null),
   ('private.reportables', null),
   ('private.schedules', null),
   ('private.shipped_rows', null),
@@ -2927,6 +3451,7 @@ insert into private.data_catalogue (table_name, member_rows) values
   ('public.alert_rules', 'user_id = $1'),
   ('public.attachments', 'owner_id = $1'),
   ('public.blocks', 'blocker_id = $1'),
+  ('public.channel_follows', 'member_id = $1'),
   ('public.check_ins', 'user_id = $1'),
   ('public.comments', 'author_id = $1'),
   ('public.conversation_members', 'member_id = $1'),
@@ -2972,6 +3497,7 @@ insert into private.data_catalogue (table_name, member_rows) values
   ('public.readings', 'member_id = $1'),
   ('public.receivers', 'owner_id = $1'),
   ('public.reception', null),
+  ('public.relays', null),
   ('public.replies', 'author_id = $1'),
   ('public.reports', 'reporter_id = $1'),
   ('public.routes', null),
@@ -2990,6 +3516,25 @@ insert into private.data_catalogue (table_name, member_rows) values
   ('public.streams', null),
   ('public.thread_upvotes', 'member_id = $1'),
   ('public.threads', 'author_id = $1'),
+  ('public.tip_votes', 'member_id = $1'),
+  ('public.tips', 'author_id = $1'),
   ('public.trip_movements', 'trip_id in (select id from public.trips where traveller_id = $1)'),
   ('public.trips', 'traveller_id = $1')
 on conflict (table_name) do update set table_name = excluded.table_name, member_rows = excluded.member_rows;
+
+delete from private.reportables where target_type not in ('comment', 'event', 'message', 'place_price', 'poll', 'post', 'profile', 'reply', 'spot', 'thread', 'tip', 'trip');
+
+insert into private.reportables (target_type, table_name, author, excerpt, link, attachment_ids) values
+  ('comment', 'public.comments', 'author_id', 'body', '''/post/'' || post_id', null),
+  ('event', 'public.events', 'author_id',  E'concat_ws(E''\\n'', title, location, description)', '''/event/'' || id', null),
+  ('message', 'public.messages', 'author_id', 'concat_ws('' '', body, ''https://giphy.com/gifs/'' || gif_id)', '''/chat/'' || conversation_id', 'array[attachment_id]'),
+  ('place_price', 'public.place_prices', 'author_id', 'label', '''/map?layer=places''', null),
+  ('poll', 'public.polls', 'author_id',  E'question || E''\\n'' || array_to_string(options, '' / '')', '''/poll/'' || id', null),
+  ('post', 'public.posts', 'author_id', 'caption', '''/post/'' || id', 'array(select (file ->> ''id'')::uuid from jsonb_array_elements(media) as file)'),
+  ('profile', 'public.profiles', 'id',  E'concat_ws(E''\\n'', coalesce(withheld_name, display_name), nullif(coalesce(withheld_bio, bio), ''''))', '''/member/'' || id', 'array[avatar_id]'),
+  ('reply', 'public.replies', 'author_id', 'body', '''/thread/'' || thread_id', 'array[image_id]'),
+  ('spot', 'public.spots', 'creator_id',  E'concat_ws(E''\\n'', name, description, access_notes)', '''/spot/'' || id', 'array[photo_id]'),
+  ('thread', 'public.threads', 'author_id',  E'title || E''\\n'' || body', '''/thread/'' || id', 'array[image_id]'),
+  ('tip', 'public.tips', 'author_id', 'concat_ws('' '', registration, type, airport, body)', '''/tip/'' || id', null),
+  ('trip', 'public.trips', 'traveller_id', 'concat_ws('' '', flight_no, from_airport, to_airport, day)', '''/trip/'' || id', null)
+on conflict (target_type) do update set target_type = excluded.target_type, table_name = excluded.table_name, author = excluded.author, excerpt = excluded.excerpt, link = excluded.link, attachment_ids = excluded.attachment_ids;

@@ -85,8 +85,17 @@ call private.declare_shared_data('public.highlights');
 call private.declare_shared_data('public.scan_state');
 call private.declare_shared_data('public.flight_source_health');
 
+-- With the reader's rights, so that a block hides a movement for which only that member speaks.
+create function private.tipped_sightings() returns uuid[]
+language plpgsql stable set search_path = '' as $$
+begin
+  return array(select sighting_id from public.tips where stands and sighting_id is not null);
+end $$;
+
 grant select on public.sightings, public.highlights, public.scan_state, public.flight_source_health to authenticated;
-create policy read on public.sightings for select to authenticated using (true);
+create policy read on public.sightings for select to authenticated using (
+  certainty <> 'tip' or not inferred or status = 'cancelled' or id = any ((select private.tipped_sightings())::uuid[])
+);
 create policy read on public.highlights for select to authenticated using (true);
 create policy read on public.scan_state for select to authenticated using (true);
 create policy read on public.flight_source_health for select to authenticated using ((select private.is_admin()));

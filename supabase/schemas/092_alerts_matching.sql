@@ -32,9 +32,9 @@ select
     case when inferred and certainty <> 'confirmed' then 'unlikely' else status::text end
   end as withdrawal,
   expected_at < (select private.now()) or status in ('landed', 'departed') as passed,
-  match_keys || prefix_keys || case
+  case when reason ? 'held' then '{}' else match_keys || prefix_keys || case
     when livery.name is not null or traits <> '{}' or diverted_from is not null then array[private.match_key('livery', '')]
-  end as keys,
+  end end as keys,
   traits || array_remove(array[
     case when livery.name is not null then coalesce(livery.extent, 'full') end,
     case when diverted_from is not null then 'diversion' end,

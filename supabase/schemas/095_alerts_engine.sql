@@ -163,6 +163,7 @@ begin
       bool_or(due and (hits.wakes or not asleep)) as audible, bool_or(urgent and (hits.wakes or not asleep)) as urgent
     from hits join members using (user_id)
     where not exists (select from awaited where (awaited.user_id, awaited.sighting_id) = (hits.user_id, hits.sighting_id))
+      and not exists (select from private.unheard_tips as deaf where (deaf.user_id, deaf.sighting_id) = (hits.user_id, hits.sighting_id))
     group by user_id, sighting_id
   ),
 

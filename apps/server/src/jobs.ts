@@ -15,8 +15,10 @@ import { positionJobs } from './features/positions/jobs.ts';
 import { postJobs } from './features/posts/jobs.ts';
 import { quotaJobs } from './features/quota/jobs.ts';
 import { readingJobs } from './features/reading/jobs.ts';
+import { relayJobs } from './features/relays/jobs.ts';
 import { spotJobs } from './features/spots/jobs.ts';
 import { streamJobs } from './features/streams/jobs.ts';
+import { tipJobs } from './features/tips/jobs.ts';
 import { postponedRemoval } from './services/storage/removal.ts';
 
 export const jobs = [
@@ -39,5 +41,7 @@ export const jobs = [
   ...postJobs,
   ...quotaJobs,
   ...readingJobs,
+  ...relayJobs,
   ...spotJobs,
+  ...tipJobs,
 ];

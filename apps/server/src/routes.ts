@@ -28,9 +28,11 @@ import { postRoutes } from './features/posts/routes.ts';
 import { quotaRoutes } from './features/quota/routes.ts';
 import { readingRoutes } from './features/reading/routes.ts';
 import { receiverRoutes } from './features/receivers/routes.ts';
+import { relayRoutes } from './features/relays/routes.ts';
 import { sightingRoutes } from './features/sightings/routes.ts';
 import { spotRoutes } from './features/spots/routes.ts';
 import { streamRoutes } from './features/streams/routes.ts';
+import { tipRoutes } from './features/tips/routes.ts';
 import { tripRoutes } from './features/trips/routes.ts';
 
 export const routes = [
@@ -65,7 +67,9 @@ export const routes = [
   ...quotaRoutes,
   ...receiverRoutes,
   ...readingRoutes,
+  ...relayRoutes,
   ...sightingRoutes,
   ...spotRoutes,
+  ...tipRoutes,
   ...tripRoutes,
 ];

@@ -203,6 +203,18 @@ const trips: Use = async ({ server, member }) => {
   });
 };
 
+const tips: Use = async ({ server, member, friend, write }) => {
+  const expectedAt = daysAfter(server.clock.now(), 20).toISOString();
+  const tip = { airport: 'FRA', direction: 'arr' as const, expectedAt };
+  const params = fresh();
+  await member.api('PUT /channels/:airport/follow', { params: { airport: 'FRA' } });
+  await member.api('PUT /tips/:id', { params: fresh(), body: { ...tip, type: 'C17', body: write('tip') } });
+  await friend.api('PUT /tips/:id', { params, body: { ...tip, registration: '10+01' } });
+  await member.api('PUT /tips/:id/vote', { params, body: { confirms: true } });
+  return async () =>
+    expect(await friend.api('GET /tips/:id', { params })).toMatchObject({ confirmations: 0 });
+};
+
 const lounge: Use = async ({ server, member, write, secret }) => {
   const content = await recording('wav', '-f lavfi -i sine=d=0.5');
   const attachmentId = await uploadAttachment(member, 'lounge', { kind: 'audio', content });
@@ -261,6 +273,7 @@ const USES = [
   lounge,
   billing,
   trips,
+  tips,
   receivers,
   moderation,
 ];

@@ -28,9 +28,11 @@ import { postEndpoints } from '../posts/endpoints.ts';
 import { quotaEndpoints } from '../quota/endpoints.ts';
 import { readingEndpoints } from '../reading/endpoints.ts';
 import { receiverEndpoints } from '../receivers/endpoints.ts';
+import { relayEndpoints } from '../relays/endpoints.ts';
 import { sightingEndpoints } from '../sightings/endpoints.ts';
 import { spotEndpoints } from '../spots/endpoints.ts';
 import { streamEndpoints } from '../streams/endpoints.ts';
+import { tipEndpoints } from '../tips/endpoints.ts';
 import { tripEndpoints } from '../trips/endpoints.ts';
 
 export const endpoints = {
@@ -66,7 +68,9 @@ export const endpoints = {
   ...quotaEndpoints,
   ...receiverEndpoints,
   ...readingEndpoints,
+  ...relayEndpoints,
   ...sightingEndpoints,
   ...spotEndpoints,
+  ...tipEndpoints,
   ...tripEndpoints,
 };

@@ -22,9 +22,11 @@ import { postChanges, posts } from '../posts/changes.ts';
 import { quotaChanges } from '../quota/changes.ts';
 import { readingChanges } from '../reading/changes.ts';
 import { receiverChanges } from '../receivers/changes.ts';
+import { relayChanges } from '../relays/changes.ts';
 import { sightingChanges, sightings } from '../sightings/changes.ts';
 import { spotChanges, spots } from '../spots/changes.ts';
 import { streamChanges } from '../streams/changes.ts';
+import { tipChanges, tips } from '../tips/changes.ts';
 import { tripChanges, trips } from '../trips/changes.ts';
 import type { Change, WriteKey } from './change.ts';
 import type { Identified, Records } from './records.ts';
@@ -55,9 +57,11 @@ export const changes = {
   ...quotaChanges,
   ...receiverChanges,
   ...readingChanges,
+  ...relayChanges,
   ...sightingChanges,
   ...spotChanges,
   ...streamChanges,
+  ...tipChanges,
   ...tripChanges,
 } satisfies { [Key in WriteKey]: Change<Key> };
 
@@ -77,5 +81,6 @@ export const sharedRecords: Records<Identified>[] = [
   sightings,
   spots,
   threads,
+  tips,
   trips,
 ];

@@ -12,6 +12,7 @@ export const targetType = z.enum([
   'spot',
   'event',
   'trip',
+  'tip',
   'profile',
 ]);
 export const reportReason = z.enum(['spam', 'abuse', 'privacy', 'copyright', 'illegal', 'other']);

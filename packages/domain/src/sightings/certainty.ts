@@ -14,7 +14,14 @@ export const reason = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('underway'), from: z.string(), leftAt: instant }),
   /** This movement usually follows the leg that it was last seen on. */
   z.object({ kind: z.literal('rotation'), from: z.string(), leftFor: z.string(), leftAt: instant }),
-  z.object({ kind: z.literal('tip'), confirmations: z.number().int() }),
+  z.object({
+    kind: z.literal('tip'),
+    confirmations: z.number().int(),
+    /** It is a new account's, and meets no rule until someone confirms it. */
+    held: z.literal(true).optional(),
+    /** Its author's name, which is looked up for each reader and never stored. */
+    by: z.string().optional(),
+  }),
 ]);
 
 export type Certainty = z.infer<typeof certainty>;

@@ -57,6 +57,10 @@ export const isWithdrawn = (status: FlightStatus | null) => status === 'cancelle
 export const isGuess = ({ certainty, position, inferred }: Movement | BoardRow) =>
   certainty !== 'confirmed' && (position === null || !inferred);
 
+/** Only a member's word speaks for it. */
+export const isOnlyTip = ({ certainty, inferred }: Pick<Movement, 'certainty' | 'inferred'>) =>
+  certainty === 'tip' && inferred;
+
 export const isTakenBack = ({ certainty, status }: Movement | BoardRow) =>
   certainty !== 'confirmed' && isWithdrawn(status);
 

@@ -21,10 +21,13 @@ const WORDINGS: { [Kind in Reason['kind']]: Wording<Kind> } = {
     de: `flog zuletzt ${from}–${leftFor}, danach geht es meist so weiter`,
     en: `last flew ${from}–${leftFor}, and this is what usually follows`,
   }),
-  tip: ({ confirmations }) =>
-    confirmations > 0
-      ? { de: `${confirmations}-mal bestätigt`, en: `confirmed by ${confirmations}` }
-      : { de: 'noch unbestätigt', en: 'not confirmed yet' },
+  tip: ({ confirmations, by }) => ({
+    de:
+      (by ? `von ${by}, ` : '') + (confirmations > 0 ? `${confirmations}-mal bestätigt` : 'noch unbestätigt'),
+    en:
+      (by ? `from ${by}, ` : '') +
+      (confirmations > 0 ? `confirmed by ${confirmations}` : 'not confirmed yet'),
+  }),
 };
 
 export const CERTAINTY_WORDS: Record<Certainty, Record<Language, string>> = {

@@ -1,5 +1,12 @@
 import { foldBoard } from './fold-board.ts';
-import { isTakenBack, numbersOf, type BoardRow, type KnownMovement, type Movement } from './movement.ts';
+import {
+  isOnlyTip,
+  isTakenBack,
+  numbersOf,
+  type BoardRow,
+  type KnownMovement,
+  type Movement,
+} from './movement.ts';
 import { costOfPairing, shareNumber, wasGuessAt } from './same-movement.ts';
 import { newMovement, updateMovement } from './update-movement.ts';
 
@@ -11,11 +18,12 @@ export interface Reconciliation {
 }
 
 /** Only movements that share one of these keys can be the same, which keeps the pairing linear. */
-function keysOf(movement: Movement | BoardRow, byLeg: boolean) {
+function keysOf(movement: Movement | BoardRow, byLeg: boolean, byType: boolean) {
   const side = `${movement.airport} ${movement.direction}`;
   const { scheduledAt, registrationKey, callsign, farAirport, airlineIcao } = movement;
   const leg = byLeg && farAirport && airlineIcao && `${airlineIcao} ${farAirport}`;
-  return [scheduledAt, registrationKey, callsign, leg, ...numbersOf(movement)]
+  const types = byType ? [movement.typeIcao, movement.typeFamily] : [];
+  return [scheduledAt, registrationKey, callsign, leg, ...types, ...numbersOf(movement)]
     .filter(Boolean)
     .map((key) => `${side} ${key}`);
 }
@@ -26,7 +34,7 @@ function candidatesFor(rows: BoardRow[], known: KnownMovement[]) {
   const isInferred = rows.some(({ inferred }) => inferred);
   const index = new Map<string, KnownMovement[]>();
   for (const movement of known) {
-    for (const key of keysOf(movement, isInferred || movement.inferred)) {
+    for (const key of keysOf(movement, isInferred || movement.inferred, isOnlyTip(movement))) {
       const holders = index.get(key);
       if (holders) holders.push(movement);
       else index.set(key, [movement]);
@@ -35,7 +43,8 @@ function candidatesFor(rows: BoardRow[], known: KnownMovement[]) {
   const byRow = new Map<BoardRow, KnownMovement[]>();
   for (const row of rows) {
     const candidates = new Set<KnownMovement>();
-    for (const key of keysOf(row, true)) index.get(key)?.forEach((movement) => candidates.add(movement));
+    for (const key of keysOf(row, true, true))
+      index.get(key)?.forEach((movement) => candidates.add(movement));
     byRow.set(row, [...candidates]);
   }
   return (row: BoardRow) => byRow.get(row) ?? [];

@@ -1,6 +1,7 @@
 import { HOUR_MS } from '../time/units.ts';
 import {
   isGuess,
+  isOnlyTip,
   isOver,
   isTakenBack,
   isWithdrawn,
@@ -45,7 +46,20 @@ const isForecast = (each: Movement | BoardRow) =>
   each.inferred && isGuess(each) && each.certainty === 'likely';
 const namedAircraft = (each: Movement | BoardRow) => (isGuess(each) ? null : each.registrationKey);
 
+/** A tip often knows only the type, such as "a C-17 at noon". */
+function fitsTipByType(a: Movement | BoardRow, b: Movement | BoardRow) {
+  const isUnnamed = [a, b].some((each) => isOnlyTip(each) && !each.registrationKey);
+  const sameType = a.typeIcao && b.typeIcao ? a.typeIcao === b.typeIcao : agree(a.typeFamily, b.typeFamily);
+  return (
+    isUnnamed &&
+    sameType &&
+    !clash(a.airlineIcao, b.airlineIcao) &&
+    gap(timeOf(a), timeOf(b)) <= FORECAST_REACH_MS
+  );
+}
+
 function reachOf(known: Movement, row: BoardRow) {
+  if (isOnlyTip(known) && isOnlyTip(row)) return FORECAST_REACH_MS;
   const sameFlight = agree(known.callsign, row.callsign) || shareNumber(known, row);
   if ((isForecast(known) || isForecast(row)) && !sameFlight) return FORECAST_REACH_MS;
   return known.inferred && row.inferred ? 2 * INFERENCE_REACH_MS : INFERENCE_REACH_MS;
@@ -68,6 +82,7 @@ function inferredEvidence(known: Movement, row: BoardRow, shift: number): Eviden
     return isNextVisit && !agree(known.callsign, row.callsign) ? null : 'sameAircraft';
   }
   if (agree(known.callsign, row.callsign) || shareNumber(known, row)) return 'sameCallsign';
+  if (fitsTipByType(known, row)) return 'nothingAgainst';
   const sameLeg = agree(known.farAirport, row.farAirport) && agree(known.airlineIcao, row.airlineIcao);
   const undisputed =
     !clash(known.inferred ? known.registrationKey : namedAircraft(known), row.registrationKey) &&
@@ -125,7 +140,7 @@ export const wasGuessAt = (leftover: Movement, movement: Movement) =>
   leftover.inferred &&
   isGuess(leftover) &&
   !isGuess(movement) &&
-  agree(leftover.registrationKey, movement.registrationKey) &&
+  (agree(leftover.registrationKey, movement.registrationKey) || fitsTipByType(leftover, movement)) &&
   gap(timeOf(leftover), timeOf(movement)) <= FORECAST_REACH_MS;
 
 const costOf = (evidence: Evidence | null, shift: number) =>

@@ -10,6 +10,7 @@ const formatsOf = (language: Language) => {
     // With a time, German writes the weekday's dot.
     weekday: format({ weekday: 'short', hour: '2-digit', minute: '2-digit' }),
     day: format({ day: 'numeric', month: 'short' }),
+    whole: format({ weekday: 'short', day: 'numeric', month: 'short', hour: '2-digit', minute: '2-digit' }),
     year: format({ day: 'numeric', month: 'short', year: 'numeric' }),
   };
 };
@@ -26,3 +27,7 @@ export function airportTimeText(time: string, now: Date, language: Language) {
     return formats.weekday.format(date).replace(',', '');
   return `${(day.slice(0, 4) === today.slice(0, 4) ? formats.day : formats.year).format(date)} ${clock}`;
 }
+
+/** With weekday and date, for a text that stays as it was written. */
+export const airportDayAndTimeText = (time: string, language: Language) =>
+  FORMATS[language].whole.format(new Date(time));

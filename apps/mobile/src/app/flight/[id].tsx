@@ -1,6 +1,7 @@
 import { SeenItButton } from '@/features/logbook/seen-it';
 import { FlightScreen } from '@/features/sightings/flight-screen';
 import { RouteToBestSpot, WhereToStand } from '@/features/spots/forecast/where-to-stand';
+import { FlightTips } from '@/features/tips/flight-tips';
 import { OnBoard } from '@/features/trips/on-board';
 
 export default function FlightRoute() {
@@ -8,6 +9,7 @@ export default function FlightRoute() {
     <FlightScreen
       cards={(sighting) => (
         <>
+          <FlightTips sighting={sighting} />
           <WhereToStand sighting={sighting} />
           <SeenItButton sighting={sighting} />
           <OnBoard sighting={sighting} />

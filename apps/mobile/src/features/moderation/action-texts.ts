@@ -12,6 +12,8 @@ export const ACTION_TEXTS: Partial<Record<string, Record<Language, string>>> = {
   'PUT /admin/storage/members/:id': { de: 'Speicher eines Mitglieds geändert', en: "Changed a member's storage" },
   'PUT /admin/receivers/:id/approval': { de: 'Empfänger freigegeben', en: 'Approved a receiver' },
   'DELETE /admin/receivers/:id/approval': { de: 'Empfänger gesperrt', en: 'Revoked a receiver' },
+  'PUT /admin/relays/:id': { de: 'Telegram oder Discord verbunden', en: 'Connected Telegram or Discord' },
+  'DELETE /admin/relays/:id': { de: 'Telegram oder Discord getrennt', en: 'Disconnected Telegram or Discord' },
   'POST /admin/scan': { de: 'Flüge gescannt', en: 'Scanned the flights' },
   'POST /spots/import': { de: 'Spots importiert', en: 'Imported spots' },
   'PUT /spots/:id/closure': { de: 'Spot geschlossen', en: 'Closed a spot' },

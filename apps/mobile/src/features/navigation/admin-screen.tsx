@@ -10,6 +10,7 @@ import Radar from 'lucide-react-native/icons/radar';
 import Radio from 'lucide-react-native/icons/radio';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Send from 'lucide-react-native/icons/send';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
@@ -36,6 +37,7 @@ const FOR_MODERATORS: HubLink[] = [
 const FOR_ADMINS: HubLink[] = [
   { href: '/admin/ads', icon: Megaphone, de: ['Eigene Anzeigen', 'Was zwischen den Beiträgen steht'], en: ['House ads', 'What stands between the posts'] },
   { href: '/admin/flights', icon: Radar, de: ['Flugdaten', 'Zustand der Quellen, jetzt scannen'], en: ['Flight data', 'Health of the sources, scan now'] },
+  { href: '/admin/relays', icon: Send, de: ['Telegram und Discord', 'Highlights und Tipps weitergeben'], en: ['Telegram and Discord', 'Pass on highlights and tips'] },
   { href: '/admin/streams', icon: Radio, de: ['Streams', 'Sendeplan und Live-Status'], en: ['Streams', 'Schedule and live state'] },
   { href: '/admin/runways', icon: Wind, de: ['Pistennutzung', 'Grundlage für „Wo stehen?“'], en: ['Runway use', 'The basis of "Where to stand"'] },
   { href: '/admin/lounge', icon: Moon, de: ['Lounge', 'Video und Musik'], en: ['Lounge', 'Video and music'] },

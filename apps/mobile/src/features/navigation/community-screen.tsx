@@ -2,6 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
 import Images from 'lucide-react-native/icons/images';
 import Luggage from 'lucide-react-native/icons/luggage';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Moon from 'lucide-react-native/icons/moon';
@@ -18,6 +19,7 @@ import { useTexts } from './texts';
 // prettier-ignore
 const PEOPLE: HubLink[] = [
   { href: '/chat', icon: MessageCircle, de: ['Chat', 'Nachrichten und Gruppen'], en: ['Chat', 'Messages and groups'] },
+  { href: '/channels', icon: Megaphone, de: ['Flughafen-Kanäle', 'Tipps, Fotos von heute, was gerade los ist'], en: ['Airport channels', "Tips, today's photos, what is going on"] },
   { href: '/forum', icon: MessagesSquare, de: ['Forum', 'Fragen, Tipps und Fachsimpeln'], en: ['Forum', 'Questions, tips and shop talk'] },
   { href: '/polls', icon: ChartBar, de: ['Umfragen', 'Abstimmen und selbst fragen'], en: ['Polls', 'Vote, or ask your own'] },
   { href: '/friends', icon: UserPlus, de: ['Freunde', 'Spotter finden, Anfragen beantworten'], en: ['Friends', 'Find spotters, answer requests'] },

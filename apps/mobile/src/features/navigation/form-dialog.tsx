@@ -21,6 +21,7 @@ const FORM_ROUTES = [
   'spot/edit',
   'spot/new',
   'thread/edit',
+  'tip/edit',
   'trip/edit',
 ];
 

@@ -80,7 +80,9 @@ export function FlightScreen({ cards, routeButton }: FlightScreenProps) {
     );
   }
 
-  const doubt = doubtText(sighting, language) ?? (sighting.inferred && t('inferred'));
+  // A tip has a card of its own.
+  const doubt =
+    sighting.certainty !== 'tip' && (doubtText(sighting, language) ?? (sighting.inferred && t('inferred')));
   const title = dotted(nameOf(sighting), sighting.airport);
   return (
     <Screen

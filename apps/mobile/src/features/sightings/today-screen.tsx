@@ -6,6 +6,7 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Clock from 'lucide-react-native/icons/clock';
 import List from 'lucide-react-native/icons/list';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Sun from 'lucide-react-native/icons/sun';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -36,13 +37,17 @@ const STALE_MS = 12 * HOUR_MS;
 const MAP_PANEL_SHARE = 0.4;
 const LIST_PANEL = { height: 580, mostShare: 0.7 };
 
+/** On a narrower phone, "Updated" would cut off the title. */
+const ROOM_FOR_WORD = 390;
+
 function UpdatedAt({ time, now }: { time: string; now: number }) {
   const t = useTexts();
   const format = useFormat();
   const { largeText } = useLayout();
+  const isTight = useWindowDimensions().width < ROOM_FOR_WORD || largeText;
   const when =
     now - Date.parse(time) > STALE_MS ? format.relative(time, now) : format.time(time, AIRPORT_ZONE);
-  return <Chip icon={Clock} label={largeText ? when : `${t('updatedAt')} ${when}`} />;
+  return <Chip icon={Clock} label={isTight ? when : `${t('updatedAt')} ${when}`} />;
 }
 
 /** They lie on the map, just above its credit, because the panel has no line to spare. */
@@ -82,6 +87,12 @@ export function TodayScreen() {
   const actions = (
     <>
       {today.data?.updatedAt && <UpdatedAt time={today.data.updatedAt} now={now} />}
+      <IconButton
+        variant="map"
+        icon={Megaphone}
+        label={t('tipsAndChannel')}
+        href={linked ? `/channel/${linked}` : '/channels'}
+      />
       <IconButton variant="map" icon={Bell} label={t('alerts')} href="/alerts" />
     </>
   );

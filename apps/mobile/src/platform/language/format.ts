@@ -91,6 +91,8 @@ function createFormats(language: Language) {
     day: dateFormat({ weekday: 'long', day: 'numeric', month: 'long' }),
     /** Sa */
     weekday: dateFormat({ weekday: 'short' }),
+    /** Sa., 22.5. */
+    shortDay: dateFormat({ weekday: 'short', day: 'numeric', month: 'numeric' }),
     /** Mai 2027 */
     month: dateFormat({ month: 'long', year: 'numeric' }),
     /** Sa., 22. Mai, 14:05 */

@@ -36,6 +36,7 @@ const RECORDS = {
   '/replies/:id': ['replies', { threadId: thread.id, body: 'B' }, { body: 'Neu' }],
   '/spots/:id': ['spots', { name: 'N', description: 'D', runways: ['25L'], focalMin: 70, focalMax: 200, ladder: true, accessNotes: 'A', position: point }, { name: 'Neu' }],
   '/threads/:id': ['threads', { categoryId, title: 'T', body: 'B' }, { title: 'Neu' }],
+  '/tips/:id': ['tips', { airport: 'FRA', direction: 'dep', expectedAt: TOMORROW, registration: '10+01', type: 'A359', airline: 'GAF', body: 'B', bodyPublic: true }, { body: 'Neu' }],
   '/trips/:id': ['trips', { flightNo: 'LH400', day: '2027-02-08', fromAirport: 'FRA', toAirport: 'JFK', nameShownTo: 'nobody' }, { toAirport: 'BOS' }],
 };
 

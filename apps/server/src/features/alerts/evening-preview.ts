@@ -36,6 +36,7 @@ export async function sendEveningPreviews({ db, clock }: Context) {
         and (not wake_me or doubt = any (marks))
         and private.rule_matches(rule, airport, flight.direction, keys, marks, flight.registration)
     ) and not exists (select from private.alert_deliveries where user_id = readers.id and sighting_id = flight.id)
+      and not exists (select from private.unheard_tips where user_id = readers.id and sighting_id = flight.id)
     group by readers.id, day
   `.execute(db);
 

@@ -8,6 +8,8 @@ import { forgetPastAlerts, queueAllDue, queueUrgent } from './engine.ts';
 import { sendEveningPreviews } from './evening-preview.ts';
 import { memberCheckJob } from './queue.ts';
 
+export { queueUrgent };
+
 export async function hourlyScan(context: Context) {
   await scanFlights(context);
   await forecastFlights(context);

@@ -30,8 +30,15 @@ const isListed = sql<boolean>`(sightings.id in (select sighting_id from public.h
 
 export const isAlerted = sql<boolean>`(sightings.id in (select unnest(private.own_alerted_sightings()))) is true`;
 
-/** What the reader was alerted to is a highlight to them. */
-export const isHighlight = sql<boolean>`(${isListed} or ${isAlerted})`;
+const isTipped = sql<boolean>`(sightings.id in (select unnest(private.tipped_sightings()))) is true`;
+
+/** What the reader was alerted to is a highlight to them, and so is each tip that they can see. */
+export const isHighlight = sql<boolean>`(${isListed} or ${isAlerted} or ${isTipped})`;
+
+const REASON = sql<Reason | null>`sightings.reason || case when certainty = 'tip' then jsonb_strip_nulls(jsonb_build_object('by', (
+  select display_name from public.tips join public.profiles on profiles.id = tips.author_id
+  where sighting_id = sightings.id and stands order by held, confirmations desc, tips.created_at limit 1
+))) else '{}' end`;
 
 export const sightingsWithLivery = (db: Db) =>
   db.selectFrom('sightings').leftJoinLateral(LIVERY.as('livery'), (join) => join.onTrue());
@@ -58,7 +65,7 @@ export const selectSightings = (db: Db) =>
       'airlineName',
       'inferred',
       sql<Certainty>`certainty`.as('certainty'),
-      sql<Reason | null>`sightings.reason`.as('reason'),
+      REASON.as('reason'),
       'divertedFrom',
       sql<Trait[]>`traits`.as('traits'),
       'regular',

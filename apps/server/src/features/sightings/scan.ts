@@ -18,7 +18,7 @@ import { refreshHighlights } from './highlights.ts';
 import { scanJob } from './queue.ts';
 import { reportSilence } from './silence.ts';
 import { flightSources } from './sources.ts';
-import { storeBoard } from './store.ts';
+import { lockMovements, storeBoard } from './store.ts';
 
 /** The providers' terms allow no longer. */
 const KEPT_DAYS = 7;
@@ -69,8 +69,7 @@ async function read({ log }: Context, source: FlightSource, request: BoardReques
 }
 
 async function store(tx: Db, readings: Reading[], sources: FlightSource[], now: Date) {
-  // The row's lock makes two workers take turns, so that neither adds what the other just has.
-  await tx.selectFrom('scanState').select('onlyRow').forUpdate().executeTakeFirstOrThrow();
+  await lockMovements(tx);
   for (const reading of readings) {
     await storeBoard(tx, reading.rows, now);
     await recordHealth(tx, reading, now);

@@ -16,7 +16,14 @@ const COLUMN_TYPES = {
 
 const COLUMNS = Object.keys(COLUMN_TYPES) as (keyof KnownMovement)[];
 
-function knownAround(db: Db, rows: BoardRow[]) {
+export const movementById = (db: Db, id: string) =>
+  db.selectFrom('sightings').select(COLUMNS).where('id', '=', id).$castTo<KnownMovement>().executeTakeFirst();
+
+/** Makes writers of movements take turns, so that neither adds what the other just has. */
+export const lockMovements = (tx: Db) =>
+  tx.selectFrom('scanState').select('onlyRow').forUpdate().executeTakeFirstOrThrow();
+
+export function knownAround(db: Db, rows: BoardRow[]) {
   const times = rows.flatMap((row) => [row.scheduledAt, timeOf(row)]).sort();
   const from = new Date(Date.parse(times[0] as string) - RETIMING_REACH_MS).toISOString();
   const to = new Date(Date.parse(times.at(-1) as string) + RETIMING_REACH_MS).toISOString();
@@ -32,7 +39,7 @@ function knownAround(db: Db, rows: BoardRow[]) {
     .execute();
 }
 
-async function write(db: Db, movements: KnownMovement[]) {
+export async function writeMovements(db: Db, movements: KnownMovement[]) {
   const fields = Object.entries(COLUMN_TYPES).map(([name, type]) => `"${name}" ${type}`);
   const columns = COLUMNS.map((column) => sql.ref(column));
   await sql`
@@ -46,7 +53,7 @@ async function write(db: Db, movements: KnownMovement[]) {
 async function storeSide(db: Db, rows: BoardRow[], now: Date) {
   const { added, changed, merged } = reconcile(await knownAround(db, rows), rows, now);
   const movements = [...changed, ...added.map((movement) => ({ ...movement, id: randomUUID() }))];
-  if (movements.length > 0) await write(db, movements);
+  if (movements.length > 0) await writeMovements(db, movements);
   for (const { id, into } of merged) {
     await db.updateTable('sightings').set({ mergedInto: into }).where('id', '=', id).execute();
     await db.deleteFrom('sightings').where('id', '=', id).execute();

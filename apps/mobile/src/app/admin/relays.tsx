@@ -1,0 +1,1 @@
+export { RelaysScreen as default } from '@/features/relays/relays-screen';

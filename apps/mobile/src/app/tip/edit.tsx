@@ -1,0 +1,1 @@
+export { TipFormScreen as default } from '@/features/tips/tip-form-screen';

@@ -1,0 +1,22 @@
+import { day } from '@spotter/domain/api/schemas';
+import { berlinClockOf, berlinInstantOf } from '@spotter/domain/time/berlin';
+import { tipFields, tipInput, type TipInput } from '@spotter/domain/tips/tip';
+import { z } from 'zod';
+
+/** The time is typed on the airport's clock, wherever the member is. */
+export const tipForm = tipFields
+  .extend({
+    registration: z.string().transform((text) => text.trim() || null),
+    expectedAt: z
+      .object({ day, time: z.iso.time({ precision: -1 }) })
+      .transform((parts) => new Date(berlinInstantOf(`${parts.day}T${parts.time}:00`)).toISOString()),
+  })
+  .transform((values): z.input<typeof tipInput> => values)
+  .pipe(tipInput) satisfies z.ZodType<TipInput>;
+
+export type TipFormValues = z.input<typeof tipForm>;
+
+export function onAirportClock(time: string | number) {
+  const clock = berlinClockOf(time);
+  return { day: clock.slice(0, 10), time: clock.slice(11, 16) };
+}

@@ -1,0 +1,1 @@
+export { publishableMovements } from './publishable.ts';

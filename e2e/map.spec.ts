@@ -1,10 +1,12 @@
+import { provide } from '../apps/server/src/core/context.ts';
+import { viewpointSource } from '../apps/server/src/services/places/index.ts';
 import { expect, test } from './support/test.ts';
 
 const TILE_SERVER = 'https://tiles.openfreemap.org';
 
 const isOutside = ({ protocol }: URL) => protocol === 'https:';
 
-test.use({ community: { settings: { OFFLINE: '0' } } });
+test.use({ community: { settings: { OFFLINE: '0' }, services: [provide(viewpointSource, null)] } });
 
 test('the map draws on the tile server, and on what it kept once that is out of reach', async ({
   member,

@@ -1,18 +1,7 @@
-import type { Page } from '@playwright/test';
 import { photo, pick, pressPublish } from './support/composer.ts';
 import { button } from './support/locators.ts';
+import { signUp } from './support/sign-up.ts';
 import { expect, test } from './support/test.ts';
-
-async function signUp(page: Page) {
-  await page.goto('/');
-  await page.getByRole('tab', { name: 'Registrieren' }).click();
-  await page.getByLabel('Name').fill('Lena Brandt');
-  await page.getByLabel('E-Mail').fill('lena@members.example');
-  await page.getByLabel('Passwort').fill('ein gutes Passwort');
-  await page.getByRole('switch', { name: /mindestens 16/ }).click();
-  await button(page, 'Konto anlegen').click();
-  await expect(page.getByText('0/5 geschafft')).toBeVisible();
-}
 
 test('acceptance 1: completing the profile ticks pin 1 of 5, and Skip opens the feed', async ({ page }) => {
   await signUp(page);

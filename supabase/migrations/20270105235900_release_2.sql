@@ -8,15 +8,23 @@ DROP POLICY "accept" ON "public"."friendships";
 
 DROP POLICY "request" ON "public"."friendships";
 
+DROP POLICY "read" ON "public"."live_locations";
+
 DROP POLICY "read" ON "public"."rsvps";
 
 DROP POLICY "read" ON "public"."sightings";
+
+DROP POLICY "add" ON "public"."spots";
+
+DROP POLICY "read" ON "public"."spots";
 
 DROP POLICY "change" ON "public"."threads";
 
 DROP POLICY "read" ON "public"."trips";
 
 DROP TRIGGER "hide" ON "public"."reports";
+
+DROP TRIGGER "guard_change" ON "public"."spots";
 
 DROP INDEX "public"."airports_iata_idx";
 
@@ -110,6 +118,26 @@ CREATE TABLE "private"."made_changes" (
 );
 
 ALTER TABLE "private"."made_changes"
+  ENABLE ROW LEVEL SECURITY;
+
+CREATE TABLE "private"."offered_viewpoints" (
+  "osm_id" text NOT NULL,
+  CONSTRAINT "offered_viewpoints_pkey" PRIMARY KEY (osm_id)
+);
+
+ALTER TABLE "private"."offered_viewpoints"
+  ENABLE ROW LEVEL SECURITY;
+
+CREATE TABLE "private"."photo_searches" (
+  "registration_key" text                     NOT NULL,
+  "registration"     text                     NOT NULL,
+  "wanted_at"        timestamp with time zone,
+  "searched_at"      timestamp with time zone,
+  "rests_until"      timestamp with time zone,
+  CONSTRAINT "photo_searches_pkey" PRIMARY KEY (registration_key)
+);
+
+ALTER TABLE "private"."photo_searches"
   ENABLE ROW LEVEL SECURITY;
 
 CREATE TABLE "private"."position_state" (
@@ -254,6 +282,22 @@ ALTER TABLE "public"."channel_follows"
   ENABLE ROW LEVEL SECURITY;
 
 REVOKE ALL ON TABLE "public"."channel_follows" FROM "anon", "service_role";
+
+CREATE TABLE "public"."commons_photos" (
+  "id"               uuid NOT NULL,
+  "registration_key" text NOT NULL,
+  "page_url"         text NOT NULL,
+  "author"           text NOT NULL,
+  "licence"          text NOT NULL,
+  "taken_on"         date NOT NULL,
+  CONSTRAINT "commons_photos_pkey" PRIMARY KEY (id),
+  CONSTRAINT "commons_photos_registration_key_page_url_key" UNIQUE (registration_key, page_url)
+);
+
+ALTER TABLE "public"."commons_photos"
+  ENABLE ROW LEVEL SECURITY;
+
+REVOKE ALL ON TABLE "public"."commons_photos" FROM "anon", "service_role";
 
 CREATE TABLE "public"."crashes" (
   "id"       text                     NOT NULL,
@@ -568,6 +612,12 @@ ALTER TABLE "public"."log_entries"
 ALTER TABLE "public"."moderation_cases"
   ADD COLUMN "fingerprint" text;
 
+ALTER TABLE "public"."places"
+  ADD COLUMN "fee_rules" text;
+
+ALTER TABLE "public"."places"
+  ADD COLUMN "customers_only" boolean NOT NULL DEFAULT false;
+
 ALTER TABLE "public"."posts"
   ADD COLUMN "line_id" uuid;
 
@@ -594,6 +644,12 @@ ALTER TABLE "public"."sightings"
 
 ALTER TABLE "public"."sightings"
   ADD COLUMN "last_here_on" date;
+
+ALTER TABLE "public"."spots"
+  ADD COLUMN "unconfirmed" boolean NOT NULL DEFAULT false;
+
+ALTER TABLE "public"."spots"
+  ADD COLUMN "from_osm" boolean NOT NULL DEFAULT false;
 
 REVOKE ALL ON SEQUENCE "public"."legs_id_seq" FROM "anon";
 
@@ -826,6 +882,19 @@ begin
         and (leased.passes_night or not asleep)
     ))
   returning notifications.*;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.confirm_spot (
+  spot uuid
+)
+  RETURNS void
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  update public.spots set unconfirmed = false
+  where id = spot and unconfirmed and exists (select from public.check_ins where spot_id = spot and user_id = auth.uid());
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.count_tip()
@@ -1213,6 +1282,18 @@ begin
     ends_at = case when until is null then excluded.ends_at else greatest(known.ends_at, until) end;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.guard_spot_change()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SET search_path TO ''
+  AS $function$
+begin
+  if not private.is_moderator() then
+    perform private.refuse('forbidden', 'Only moderators close or reopen a spot.');
+  end if;
+  return new;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.hide_at_third_report()
   RETURNS TRIGGER
   LANGUAGE plpgsql
@@ -1290,6 +1371,26 @@ begin
     select from public.profiles
     where id = member_id and role <> 'user' and suspended_at is null and deletion_requested_at is null
   );
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.judge_spot_position()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SET search_path TO ''
+  AS $function$
+begin
+  if (new.lat, new.lng) = (old.lat, old.lng) then return new; end if;
+  if tg_op = 'UPDATE' then new.fix_metres := null; end if;
+  new.unconfirmed := new.fix_metres is null and not private.is_moderator();
+  if new.unconfirmed and new.airport <> old.airport then
+    perform private.refuse('other_airport', 'A spot stays at its airport.');
+  end if;
+  if new.unconfirmed and (
+    select count(*) from public.spots where creator_id = auth.uid() and unconfirmed and id <> new.id
+  ) >= 10 then
+    perform private.refuse('pin_limit', 'A member can have 10 spots that nobody has confirmed.');
+  end if;
+  return new;
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.keep_photographed_entries()
@@ -1635,6 +1736,17 @@ CREATE OR REPLACE FUNCTION private.prefix_keys (
 RETURN
   ARRAY(SELECT private.match_key('registration'::text, ("left"(private.registration_key(prefix_keys.registration), letters.letters) || '*'::text)) AS match_key FROM
   generate_series(2, LEAST(5, length(private.registration_key(prefix_keys.registration)))) letters(letters));
+
+CREATE OR REPLACE FUNCTION private.prepare_home_airport()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  perform private.enqueue('launch.prepare-airport', jsonb_build_object('airport', new.home_airport));
+  return null;
+end $function$;
 
 CREATE OR REPLACE FUNCTION private.preview_rule (
   draft    jsonb,
@@ -2143,6 +2255,24 @@ CREATE OR REPLACE FUNCTION private.session_id()
   SET search_path TO ''
   AS $function$ select (auth.jwt() ->> 'session_id')::uuid $function$;
 
+CREATE OR REPLACE FUNCTION private.shows_paint_of (
+  aircraft_key text,
+  taken_on     date,
+  day          date
+)
+  RETURNS boolean
+  LANGUAGE sql
+  STABLE
+  PARALLEL SAFE
+  SET search_path TO ''
+  AS $function$
+  select coalesce(shown = worn, shown is null and worn is null and abs(day - taken_on) <= 6 * 365)
+  from (
+    select (select id from private.livery_on(aircraft_key, taken_on)) as shown,
+      (select id from private.livery_on(aircraft_key, day)) as worn
+  ) as liveries
+$function$;
+
 CREATE OR REPLACE FUNCTION private.sign_out_device()
   RETURNS TRIGGER
   LANGUAGE plpgsql
@@ -2285,6 +2415,35 @@ begin
     select blocked_id from public.blocks where blocker_id = caller
     union all select blocker_id from public.blocks where blocked_id = caller and not private.is_staff(blocked_id)
     union all select id from public.profiles where deletion_requested_at is not null and id <> caller
+  );
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.want_photos (
+  aircraft_keys text[]
+)
+  RETURNS text[]
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  insert into private.photo_searches (registration_key, registration, wanted_at)
+  select distinct on (key) key, registration, private.now() from (
+    select key, registration from public.aircraft where key = any (aircraft_keys)
+    union all
+    select registration_key, registration from public.sightings where registration_key = any (aircraft_keys)
+  ) as known
+  where not exists (select from public.aircraft where aircraft.key = known.key and owner = 'private')
+    and not exists (
+      select from private.photo_searches
+      where registration_key = known.key and (wanted_at is not null or searched_at >= private.now() - interval '7 days')
+    )
+  order by key
+  on conflict (registration_key) do update set wanted_at = excluded.wanted_at;
+  if found then perform private.enqueue('pictures.fetch', '{}'); end if;
+  return array(
+    select registration_key from private.photo_searches
+    where registration_key = any (aircraft_keys) and wanted_at > private.now() - interval '2 minutes'
   );
 end $function$;
 
@@ -2475,6 +2634,12 @@ CREATE VIEW "private"."listed_trips" AS  SELECT trips.id,
      CROSS JOIN LATERAL ( SELECT (trips.traveller_id = ( SELECT auth.uid() AS uid)) AS mine) own)
   WHERE (own.mine OR ((trips.moderation = ANY (ARRAY['visible'::public.moderation_state, 'cleared'::public.moderation_state])) AND ((trips.name_shown_to <> 'members'::public.trip_audience) OR (trips.traveller_id <> ALL (( SELECT private.unreachable_members() AS unreachable_members)::uuid[])))));
 
+CREATE INDEX photo_searches_rests_until_idx ON private.photo_searches USING btree (rests_until)
+  WHERE (rests_until IS NOT NULL);
+
+CREATE INDEX photo_searches_wanted_at_idx ON private.photo_searches USING btree (wanted_at)
+  WHERE (wanted_at IS NOT NULL);
+
 CREATE INDEX aircraft_icao24_idx ON public.aircraft USING btree (icao24);
 
 CREATE INDEX airports_code_idx ON public.airports USING btree (code)
@@ -2627,6 +2792,12 @@ CREATE TRIGGER release_line
   FOR EACH ROW
   EXECUTE FUNCTION private.release_line();
 
+CREATE TRIGGER prepare_home_airport
+  AFTER UPDATE OF home_airport ON public.profiles
+  FOR EACH ROW
+  WHEN (((CURRENT_USER = 'authenticated'::name) AND (new.home_airport IS NOT NULL) AND (new.home_airport IS DISTINCT FROM old.home_airport)))
+  EXECUTE FUNCTION private.prepare_home_airport();
+
 CREATE TRIGGER queue
   AFTER INSERT ON public.readings
   FOR EACH ROW
@@ -2659,6 +2830,18 @@ CREATE TRIGGER move_tips
   FOR EACH ROW
   WHEN ((new.merged_into IS NOT NULL))
   EXECUTE FUNCTION private.move_merged_tips();
+
+CREATE TRIGGER guard_change
+  BEFORE UPDATE ON public.spots
+  FOR EACH ROW
+  WHEN (((CURRENT_USER = 'authenticated'::name) AND (new.closed_reason IS DISTINCT FROM old.closed_reason)))
+  EXECUTE FUNCTION private.guard_spot_change();
+
+CREATE TRIGGER judge_position
+  BEFORE INSERT OR UPDATE OF lat, lng ON public.spots
+  FOR EACH ROW
+  WHEN ((CURRENT_USER = 'authenticated'::name))
+  EXECUTE FUNCTION private.judge_spot_position();
 
 CREATE TRIGGER refuse_inactive_writers
   BEFORE INSERT OR DELETE OR UPDATE ON public.storage_quotas
@@ -2743,6 +2926,11 @@ CREATE POLICY "take_back" ON "public"."attachments"
   TO "authenticated"
   USING (((owner_id = ( SELECT auth.uid() AS uid)) AND (uses = 0) AND ((post_id IS NULL) OR private.is_own_draft(post_id))));
 
+CREATE POLICY "read" ON "public"."commons_photos"
+  FOR SELECT
+  TO "authenticated"
+  USING (true);
+
 CREATE POLICY "read" ON "public"."crashes"
   FOR SELECT
   TO "authenticated"
@@ -2768,6 +2956,13 @@ CREATE POLICY "read" ON "public"."legs"
   FOR SELECT
   TO "authenticated"
   USING (true);
+
+CREATE POLICY "read" ON "public"."live_locations"
+  FOR SELECT
+  TO "authenticated"
+  USING
+    (((user_id = ( SELECT auth.uid() AS uid)) OR ((user_id = ANY (( SELECT private.friend_ids() AS friend_ids)::uuid[])) AND (sharing_until > ( SELECT private.now() AS now)) AND
+    (updated_at > (( SELECT private.now() AS now) - '00:10:00'::interval)))));
 
 CREATE POLICY "read" ON "public"."reception"
   FOR SELECT
@@ -2799,6 +2994,18 @@ CREATE POLICY "read" ON "public"."sightings"
   USING
     (((certainty <> 'tip'::text) OR (NOT inferred) OR (status = 'cancelled'::public.flight_status) OR (id = ANY (( SELECT private.tipped_sightings() AS
     tipped_sightings)::uuid[]))));
+
+CREATE POLICY "add" ON "public"."spots"
+  FOR INSERT
+  TO "authenticated"
+  WITH CHECK ((creator_id = ( SELECT auth.uid() AS uid)));
+
+CREATE POLICY "read" ON "public"."spots"
+  FOR SELECT
+  TO "authenticated"
+  USING
+    (((creator_id = ( SELECT auth.uid() AS uid)) OR ( SELECT private.is_moderator() AS is_moderator) OR (moderation = ANY (ARRAY['visible'::public.moderation_state,
+    'cleared'::public.moderation_state]))));
 
 CREATE POLICY "manage" ON "public"."storage_quotas"
   FOR ALL
@@ -2848,6 +3055,10 @@ REVOKE ALL ("airport") ON TABLE "public"."channel_follows" FROM "authenticated";
 GRANT INSERT ("airport") ON TABLE "public"."channel_follows" TO "authenticated";
 
 GRANT DELETE, SELECT ON TABLE "public"."channel_follows" TO "authenticated";
+
+REVOKE ALL ON TABLE "public"."commons_photos" FROM "authenticated";
+
+GRANT SELECT ON TABLE "public"."commons_photos" TO "authenticated";
 
 REVOKE ALL ON TABLE "public"."crashes" FROM "authenticated";
 
@@ -3417,7 +3628,7 @@ CREATE INDEX alert_rules_match_key_idx ON public.alert_rules USING btree (match_
 
 CREATE INDEX legs_registration_key_landing_idx ON public.legs USING btree (registration_key, landing);
 
-delete from private.data_catalogue where table_name not in ('private.alert_deliveries', 'private.backups', 'private.data_catalogue', 'private.erasures', 'private.expo_calls', 'private.held_alerts', 'private.hidden_aircraft', 'private.job_requests', 'private.made_changes', 'private.position_state', 'private.push_devices', 'private.rate_counters', 'private.receiver_pushes', 'private.receiver_tokens', 'private.relay_messages', 'private.reportables', 'private.schedules', 'private.shipped_rows', 'private.state_aircraft', 'private.table_downloads', 'private.told_flights', 'private.tracks', 'public.aircraft', 'public.aircraft_types', 'public.airlines', 'public.airport_outlooks', 'public.airport_weather', 'public.airports', 'public.alert_rules', 'public.attachments', 'public.blocks', 'public.channel_follows', 'public.check_ins', 'public.comments', 'public.conversation_members', 'public.conversations', 'public.crashes', 'public.data_exports', 'public.default_storage_quota', 'public.entitlements', 'public.events', 'public.flight_source_health', 'public.forum_categories', 'public.friendships', 'public.highlights', 'public.house_ads', 'public.legs', 'public.live_locations', 'public.liveries', 'public.livery_checks', 'public.log_cells', 'public.log_claims', 'public.log_entries', 'public.log_imports', 'public.log_photo_entries', 'public.log_photos', 'public.log_totals', 'public.logged_aircraft', 'public.lounge_items', 'public.lounge_shows', 'public.messages', 'public.moderation_cases', 'public.notification_settings', 'public.notifications', 'public.onboarding_marks', 'public.place_imports', 'public.place_prices', 'public.places', 'public.poll_votes', 'public.polls', 'public.post_likes', 'public.post_locations', 'public.posts', 'public.profiles', 'public.readings', 'public.receivers', 'public.reception', 'public.relays', 'public.replies', 'public.reports', 'public.routes', 'public.rsvps', 'public.runway_habits', 'public.runways', 'public.scan_state', 'public.scored_forecasts', 'public.sightings', 'public.spot_ratings', 'public.spots', 'public.spotter_questions', 'public.staff_actions', 'public.storage_quotas', 'public.stream_reminders', 'public.streams', 'public.thread_upvotes', 'public.threads', 'public.tip_votes', 'public.tips', 'public.trip_movements', 'public.trips');
+delete from private.data_catalogue where table_name not in ('private.alert_deliveries', 'private.backups', 'private.data_catalogue', 'private.erasures', 'private.expo_calls', 'private.held_alerts', 'private.hidden_aircraft', 'private.job_requests', 'private.made_changes', 'private.offered_viewpoints', 'private.photo_searches', 'private.position_state', 'private.push_devices', 'private.rate_counters', 'private.receiver_pushes', 'private.receiver_tokens', 'private.relay_messages', 'private.reportables', 'private.schedules', 'private.shipped_rows', 'private.state_aircraft', 'private.table_downloads', 'private.told_flights', 'private.tracks', 'public.aircraft', 'public.aircraft_types', 'public.airlines', 'public.airport_outlooks', 'public.airport_weather', 'public.airports', 'public.alert_rules', 'public.attachments', 'public.blocks', 'public.channel_follows', 'public.check_ins', 'public.comments', 'public.commons_photos', 'public.conversation_members', 'public.conversations', 'public.crashes', 'public.data_exports', 'public.default_storage_quota', 'public.entitlements', 'public.events', 'public.flight_source_health', 'public.forum_categories', 'public.friendships', 'public.highlights', 'public.house_ads', 'public.legs', 'public.live_locations', 'public.liveries', 'public.livery_checks', 'public.log_cells', 'public.log_claims', 'public.log_entries', 'public.log_imports', 'public.log_photo_entries', 'public.log_photos', 'public.log_totals', 'public.logged_aircraft', 'public.lounge_items', 'public.lounge_shows', 'public.messages', 'public.moderation_cases', 'public.notification_settings', 'public.notifications', 'public.onboarding_marks', 'public.place_imports', 'public.place_prices', 'public.places', 'public.poll_votes', 'public.polls', 'public.post_likes', 'public.post_locations', 'public.posts', 'public.profiles', 'public.readings', 'public.receivers', 'public.reception', 'public.relays', 'public.replies', 'public.reports', 'public.routes', 'public.rsvps', 'public.runway_habits', 'public.runways', 'public.scan_state', 'public.scored_forecasts', 'public.sightings', 'public.spot_ratings', 'public.spots', 'public.spotter_questions', 'public.staff_actions', 'public.storage_quotas', 'public.stream_reminders', 'public.streams', 'public.thread_upvotes', 'public.threads', 'public.tip_votes', 'public.tips', 'public.trip_movements', 'public.trips');
 
 insert into private.data_catalogue (table_name, member_rows) values
   ('private.alert_deliveries', 'user_id = $1'),
@@ -3429,6 +3640,8 @@ insert into private.data_catalogue (table_name, member_rows) values
   ('private.hidden_aircraft', null),
   ('private.job_requests', null),
   ('private.made_changes', 'member_id = $1'),
+  ('private.offered_viewpoints', null),
+  ('private.photo_searches', null),
   ('private.position_state', null),
   ('private.push_devices', 'user_id = $1'),
   ('private.rate_counters', 'caller = $1::text'),
@@ -3454,6 +3667,7 @@ insert into private.data_catalogue (table_name, member_rows) values
   ('public.channel_follows', 'member_id = $1'),
   ('public.check_ins', 'user_id = $1'),
   ('public.comments', 'author_id = $1'),
+  ('public.commons_photos', null),
   ('public.conversation_members', 'member_id = $1'),
   ('public.conversations', 'id in (select conversation_id from public.conversation_members where member_id = $1)'),
   ('public.crashes', null),

@@ -5,8 +5,11 @@ create table public.spots (
   airport text not null default '',
   lat double precision not null check (lat between -90 and 90),
   lng double precision not null check (lng between -180 and 180),
-  -- The accuracy of the GPS fix. Null if a moderator placed the spot.
+  -- The accuracy of the GPS fix. Null if the spot was placed on the map.
   fix_metres real check (fix_metres between 0 and 50),
+  -- No member has been seen to stand at this point, and no moderator has placed it.
+  unconfirmed boolean not null default false,
+  from_osm boolean not null default false,
   name text not null check (length(name) between 1 and 80),
   description text not null default '' check (length(description) <= 1000),
   runways text[] not null default '{}' check (array_to_string(runways, ' ', '?') ~ '^(\d\d[LCR]?( |$)){0,16}$'),
@@ -36,16 +39,11 @@ grant select, delete,
   insert (id, lat, lng, fix_metres, name, description, runways, focal_min, focal_max, ladder, access_notes, photo_id),
   update (lat, lng, name, description, runways, focal_min, focal_max, ladder, access_notes, photo_id, closed_reason)
   on public.spots to authenticated;
+-- A spot is a place and names no person, so a block does not hide it.
 create policy read on public.spots for select to authenticated using (
-  creator_id = (select auth.uid())
-  or (select private.is_moderator())
-  or (
-    moderation in ('visible', 'cleared')
-    and (creator_id is null or creator_id <> all ((select private.unseen_members())::uuid[]))
-  )
+  creator_id = (select auth.uid()) or (select private.is_moderator()) or moderation in ('visible', 'cleared')
 );
-create policy add on public.spots for insert to authenticated
-  with check (creator_id = (select auth.uid()) and (fix_metres is not null or (select private.is_moderator())));
+create policy add on public.spots for insert to authenticated with check (creator_id = (select auth.uid()));
 create policy change on public.spots for update to authenticated
   using (creator_id = (select auth.uid()) or (select private.is_moderator()));
 create policy remove on public.spots for delete to authenticated
@@ -96,17 +94,39 @@ create function private.guard_spot_change() returns trigger
 language plpgsql set search_path = '' as $$
 begin
   if not private.is_moderator() then
-    perform private.refuse('forbidden', 'Only moderators move, close or reopen a spot.');
+    perform private.refuse('forbidden', 'Only moderators close or reopen a spot.');
   end if;
   return new;
 end $$;
 
 create trigger guard_change before update on public.spots for each row
-  when (
-    current_user = 'authenticated'
-    and (new.lat, new.lng, new.closed_reason) is distinct from (old.lat, old.lng, old.closed_reason)
-  )
+  when (current_user = 'authenticated' and new.closed_reason is distinct from old.closed_reason)
   execute function private.guard_spot_change();
+
+-- Triggers fire in the order of their names, so the airport has been assigned.
+create function private.judge_spot_position() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  if (new.lat, new.lng) = (old.lat, old.lng) then return new; end if;
+  if tg_op = 'UPDATE' then new.fix_metres := null; end if;
+  new.unconfirmed := new.fix_metres is null and not private.is_moderator();
+  if new.unconfirmed and new.airport <> old.airport then
+    perform private.refuse('other_airport', 'A spot stays at its airport.');
+  end if;
+  if new.unconfirmed and (
+    select count(*) from public.spots where creator_id = auth.uid() and unconfirmed and id <> new.id
+  ) >= 10 then
+    perform private.refuse('pin_limit', 'A member can have 10 spots that nobody has confirmed.');
+  end if;
+  return new;
+end $$;
+
+create trigger judge_position before insert or update of lat, lng on public.spots for each row
+  when (current_user = 'authenticated') execute function private.judge_spot_position();
+
+-- Each is offered once, so that one that a moderator has deleted stays away.
+create table private.offered_viewpoints (osm_id text primary key);
+call private.declare_shared_data('private.offered_viewpoints');
 
 
 create table public.spot_ratings (
@@ -165,6 +185,13 @@ create policy add on public.check_ins for insert to authenticated with check (
 create policy renew on public.check_ins for update to authenticated
   using (user_id = (select auth.uid())) with check (user_id = (select auth.uid()) and at <= (select private.now()));
 create policy remove on public.check_ins for delete to authenticated using (user_id = (select auth.uid()));
+
+create function private.confirm_spot(spot uuid) returns void
+language plpgsql security definer set search_path = '' as $$
+begin
+  update public.spots set unconfirmed = false
+  where id = spot and unconfirmed and exists (select from public.check_ins where spot_id = spot and user_id = auth.uid());
+end $$;
 
 -- Everyone may know how many are there; only friends may know who.
 create function private.members_at_spot(spot uuid) returns integer

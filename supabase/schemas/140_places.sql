@@ -15,6 +15,8 @@ create table public.places (
   schedule jsonb,
   fee boolean,
   charge text,
+  fee_rules text,
+  customers_only boolean not null default false,
   fuel jsonb,
   updated_at timestamptz not null,
   unique (airport, source, source_id)

@@ -11,9 +11,13 @@ create table public.live_locations (
 call private.declare_member_data('public.live_locations', 'user_id = $1');
 grant select, delete, insert (lat, lng, sharing_until), update (lat, lng, updated_at, sharing_until)
   on public.live_locations to authenticated;
+-- A closed app sends nothing more, and its last position does not stay up for the rest of the share.
 create policy read on public.live_locations for select to authenticated using (
   user_id = (select auth.uid())
-  or (user_id = any ((select private.friend_ids())::uuid[]) and sharing_until > (select private.now()))
+  or (
+    user_id = any ((select private.friend_ids())::uuid[]) and sharing_until > (select private.now())
+    and updated_at > (select private.now()) - interval '10 minutes'
+  )
 );
 create policy add on public.live_locations for insert to authenticated with check (user_id = (select auth.uid()));
 create policy change on public.live_locations for update to authenticated

@@ -7,9 +7,11 @@ import { crashJobs } from './features/crashes/jobs.ts';
 import { dataRightsJobs } from './features/data-rights/jobs.ts';
 import { eventJobs } from './features/events/jobs.ts';
 import { locationJobs } from './features/friends/locations/jobs.ts';
+import { launchJobs } from './features/launch/jobs.ts';
 import { loungeJobs } from './features/lounge/jobs.ts';
 import { moderationJobs } from './features/moderation/jobs.ts';
 import { notificationJobs } from './features/notifications/jobs.ts';
+import { pictureJobs } from './features/pictures/jobs.ts';
 import { placeJobs } from './features/places/jobs.ts';
 import { positionJobs } from './features/positions/jobs.ts';
 import { postJobs } from './features/posts/jobs.ts';
@@ -32,10 +34,12 @@ export const jobs = [
   ...dataRightsJobs,
   ...eventJobs,
   ...streamJobs,
+  ...launchJobs,
   ...locationJobs,
   ...loungeJobs,
   ...moderationJobs,
   ...notificationJobs,
+  ...pictureJobs,
   ...placeJobs,
   ...positionJobs,
   ...postJobs,

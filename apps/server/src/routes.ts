@@ -15,6 +15,7 @@ import { forumRoutes } from './features/forum/routes.ts';
 import { locationRoutes } from './features/friends/locations/routes.ts';
 import { friendRoutes } from './features/friends/routes.ts';
 import { healthRoutes } from './features/health/routes.ts';
+import { launchRoutes } from './features/launch/routes.ts';
 import { legRoutes } from './features/legs/routes.ts';
 import { logPhotoRoutes } from './features/logbook/photos/routes.ts';
 import { logbookRoutes } from './features/logbook/routes.ts';
@@ -22,6 +23,7 @@ import { loungeRoutes } from './features/lounge/routes.ts';
 import { moderationRoutes } from './features/moderation/routes.ts';
 import { notificationRoutes } from './features/notifications/routes.ts';
 import { onboardingRoutes } from './features/onboarding/routes.ts';
+import { pictureRoutes } from './features/pictures/routes.ts';
 import { placeRoutes } from './features/places/routes.ts';
 import { pollRoutes } from './features/polls/routes.ts';
 import { postRoutes } from './features/posts/routes.ts';
@@ -51,6 +53,7 @@ export const routes = [
   ...forumRoutes,
   ...friendRoutes,
   ...healthRoutes,
+  ...launchRoutes,
   ...legalRoutes,
   ...streamRoutes,
   ...locationRoutes,
@@ -61,6 +64,7 @@ export const routes = [
   ...moderationRoutes,
   ...notificationRoutes,
   ...onboardingRoutes,
+  ...pictureRoutes,
   ...placeRoutes,
   ...pollRoutes,
   ...postRoutes,

@@ -8,6 +8,7 @@ import { flightSources } from '../features/sightings/jobs.ts';
 import { chatCarrier } from '../services/chat/index.ts';
 import { fetchJson } from '../services/fetch-json.ts';
 import type { FlightSource } from '../services/flights/source.ts';
+import { photoSource } from '../services/pictures/index.ts';
 import { googleSearch, placeProviders } from '../services/places/index.ts';
 import { streamPlatform } from '../services/streams/index.ts';
 import { outlookSource, weatherSource } from '../services/weather/index.ts';
@@ -40,7 +41,7 @@ export function capabilities(context: Context): Record<string, Providers> {
   const { settings, use, clock } = context;
   const { SUPABASE_URL, SMTP_URL, GIPHY_KEY } = settings;
   const [weather, outlook, google] = [use(weatherSource), use(outlookSource), use(googleSearch)];
-  const [twilio, youTube] = [use(chatCarrier), use(streamPlatform)];
+  const [twilio, youTube, commons] = [use(chatCarrier), use(streamPlatform), use(photoSource)];
 
   async function hostedAuth() {
     const headers = { apikey: String(settings.SUPABASE_PUBLISHABLE_KEY) };
@@ -78,6 +79,7 @@ export function capabilities(context: Context): Record<string, Providers> {
       weather && ['aviationweather.gov', async () => `${(await weather.read(['EDDF'])).size} report`],
       outlook && ['MET Norway', async () => `${(await outlook.read(FRANKFURT, null)).periods?.length} periods`],
     ],
+    'Aircraft photos': [['members'], commons && ['Wikimedia Commons', async () => `${(await commons.search('D-ABYT')).length} photos of D-ABYT`]],
     Places: [
       ...use(placeProviders).map(({ name, country, read }): Provider => [
         name,

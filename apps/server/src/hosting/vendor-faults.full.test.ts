@@ -60,6 +60,7 @@ const keyless = (url) => ({
   OUTLOOK_URL: url,
   OVERPASS_URL: url,
   E_CONTROL_URL: url,
+  COMMONS_URL: url,
   ADSB: '0',
 });
 

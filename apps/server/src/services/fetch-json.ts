@@ -1,4 +1,4 @@
-import { text as textOf } from 'node:stream/consumers';
+import { buffer, text as textOf } from 'node:stream/consumers';
 import type { z } from 'zod';
 import type { Settings } from '../core/settings/index.ts';
 import { upTo } from './up-to.ts';
@@ -37,25 +37,28 @@ export class VendorRefusal extends Error {
 }
 
 /** The largest usual answers, a hub's board or all aircraft over the region, have a few megabytes. */
-export async function readText({ body, url }: Response, megabytes = 32) {
+async function* chunksOf({ body, url }: Response, megabytes = 32) {
   const tooLarge = () => new Error(`${new URL(url).host} sent more than ${megabytes} MB.`);
-  return body ? textOf(upTo(megabytes * 2 ** 20, body, tooLarge)) : '';
+  if (body) yield* upTo(megabytes * 2 ** 20, body, tooLarge);
 }
 
-export async function fetchText(
-  url: string,
-  { seconds = 15, megabytes, onHeaders, ...init }: CallOptions = {},
-) {
+export const readText = (response: Response, megabytes?: number) => textOf(chunksOf(response, megabytes));
+
+async function fetchChunks(url: string, { seconds = 15, megabytes, onHeaders, ...init }: CallOptions = {}) {
   const response = await fetch(url, {
     ...init,
     headers: { 'user-agent': PRODUCT, ...init.headers },
     signal: AbortSignal.timeout(seconds * 1000),
   });
   onHeaders?.(response.headers);
-  const text = await readText(response, megabytes);
-  if (!response.ok) throw new VendorRefusal(url, response, text);
-  return text;
+  if (!response.ok) throw new VendorRefusal(url, response, await readText(response, megabytes));
+  return chunksOf(response, megabytes);
 }
+
+export const fetchText = async (url: string, options?: CallOptions) =>
+  textOf(await fetchChunks(url, options));
+export const fetchBytes = async (url: string, options?: CallOptions) =>
+  buffer(await fetchChunks(url, options));
 
 /** An empty answer is checked as `undefined`. */
 export async function fetchJson<Answer>(url: string, schema: z.ZodType<Answer>, options: CallOptions = {}) {

@@ -5,6 +5,7 @@ const proposals = { outdates: ['GET /livery-proposals'] } as const;
 const checks = { outdates: ['GET /posts/:id/livery-check', 'GET /liveries'] } as const;
 const list = {
   outdates: [
+    'GET /aircraft-pictures',
     'GET /liveries',
     'GET /livery-proposals',
     'GET /aircraft/*',

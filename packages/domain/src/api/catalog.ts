@@ -15,6 +15,7 @@ import { forumEndpoints } from '../forum/endpoints.ts';
 import { friendEndpoints } from '../friends/endpoints.ts';
 import { liveLocationEndpoints } from '../friends/live-location.ts';
 import { healthEndpoints } from '../health/endpoints.ts';
+import { launchEndpoints } from '../launch/endpoints.ts';
 import { legEndpoints } from '../legs/endpoints.ts';
 import { logbookEndpoints } from '../logbook/endpoints.ts';
 import { logPhotoEndpoints } from '../logbook/photos/endpoints.ts';
@@ -22,6 +23,7 @@ import { loungeEndpoints } from '../lounge/endpoints.ts';
 import { moderationEndpoints } from '../moderation/endpoints.ts';
 import { notificationEndpoints } from '../notifications/endpoints.ts';
 import { onboardingEndpoints } from '../onboarding/endpoints.ts';
+import { pictureEndpoints } from '../pictures/endpoints.ts';
 import { placeEndpoints } from '../places/endpoints.ts';
 import { pollEndpoints } from '../polls/endpoints.ts';
 import { postEndpoints } from '../posts/endpoints.ts';
@@ -51,6 +53,7 @@ export const endpoints = {
   ...forumEndpoints,
   ...friendEndpoints,
   ...healthEndpoints,
+  ...launchEndpoints,
   ...legalEndpoints,
   ...streamEndpoints,
   ...liveLocationEndpoints,
@@ -62,6 +65,7 @@ export const endpoints = {
   ...moderationEndpoints,
   ...notificationEndpoints,
   ...onboardingEndpoints,
+  ...pictureEndpoints,
   ...placeEndpoints,
   ...pollEndpoints,
   ...postEndpoints,

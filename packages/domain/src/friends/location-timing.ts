@@ -10,6 +10,11 @@ const STALE_AFTER_MS = 2 * MINUTE_MS;
 
 export const isStale = (updatedAt: string, now: number) => now - Date.parse(updatedAt) > STALE_AFTER_MS;
 
+/** The policy on `live_locations` has the same span. */
+const GONE_AFTER_MS = 10 * MINUTE_MS;
+
+export const isGone = (updatedAt: string, now: number) => now - Date.parse(updatedAt) >= GONE_AFTER_MS;
+
 export function isDueToSend(last: (Point & { at: number }) | null, position: Point, now: number) {
   if (!last) return true;
   return (

@@ -40,6 +40,9 @@ export const place = point.extend({
   opening: z.object({ open: z.boolean(), until: instant.nullable() }).nullable(),
   fee: z.boolean().nullable(),
   charge: z.string().nullable(),
+  /** When another fee applies, in OpenStreetMap's notation: `yes @ (stay > 2 hours)`. */
+  feeRules: z.string().nullable(),
+  customersOnly: z.boolean(),
   fuel: fuelPrices.nullable(),
 });
 

@@ -41,7 +41,7 @@ function asSpot(
   const { lat, lng } = position;
   const distance = (airport: Point) => distanceMetres(airport, position);
   const { code } = regionalAirports.reduce((a, b) => (distance(a) <= distance(b) ? a : b));
-  const rest = { closed: false, closedReason: null, photo: null, goodLight: [] };
+  const rest = { closed: false, closedReason: null, photo: null, goodLight: [], fromOsm: false };
   return {
     ...BLANK,
     ...UNVISITED,
@@ -52,6 +52,7 @@ function asSpot(
     lat,
     lng,
     airport: code,
+    unconfirmed: position.accuracy === undefined,
   } satisfies Spot;
 }
 

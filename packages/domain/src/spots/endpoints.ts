@@ -29,7 +29,7 @@ export const spotEndpoints = {
   },
   'GET /spots/:id': { summary: 'One spot', access: 'member', params: byId, response: spot },
   'PUT /spots/:id': {
-    summary: 'Create a spot at a GPS fix of at most 50 m, or change one',
+    summary: 'Create a spot at a GPS fix of at most 50 m, propose one without a fix, or change one',
     access: 'member',
     params: byId,
     body: spotInput,
@@ -37,7 +37,7 @@ export const spotEndpoints = {
     limit: { count: 60, seconds: 3600 },
   },
   'PATCH /spots/:id': {
-    summary: 'Change some fields of a spot. Moderators may move it.',
+    summary: 'Change some fields of a spot, or move it',
     access: 'member',
     params: byId,
     body: editOf(spotInput),
@@ -79,10 +79,11 @@ export const spotEndpoints = {
     response: spot,
   },
   'PUT /spots/:id/check-in': {
-    summary: 'Check in here, and out elsewhere. It counts for 60 minutes from now or from an earlier `at`.',
+    summary:
+      'Check in here, and out elsewhere. It counts for 60 minutes from now or from an earlier `at`. `metres` from the spot, with their `accuracy`, refuse it from afar and confirm the spot on site.',
     access: 'member',
     params: byId,
-    query: z.object({ at: instant.optional() }),
+    query: z.object({ at: instant, metres: queryNumber.min(0), accuracy: queryNumber.min(0) }).partial(),
     response: spot,
     limit: { count: 30, seconds: 3600 },
   },

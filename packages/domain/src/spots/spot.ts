@@ -5,6 +5,7 @@ import { attachment } from '../attachments/attachment.ts';
 
 export const MAX_FIX_METRES = 50;
 export const NEARBY_SPOT_METRES = 150;
+export const MAX_SPOTS_PER_AIRPORT = 300;
 export const MAX_IMPORTED_SPOTS = 2000;
 
 export const runwayName = z.string().regex(/^(0[1-9]|[12]\d|3[0-6])[LCR]?$/);
@@ -28,7 +29,7 @@ export const spotDetails = z
   });
 
 export const spotInput = spotDetails.safeExtend({
-  /** Members give the GPS fix's accuracy in metres. Moderators may place and move a spot without one. */
+  /** On site, with the GPS fix's accuracy in metres. Without one, a member's spot is unconfirmed. */
   position: point.extend({ accuracy: z.number().min(0).optional() }).optional(),
 });
 
@@ -53,6 +54,10 @@ export const spotSummary = point.extend({
   focalMax: z.number().nullable(),
   ladder: z.boolean(),
   closed: z.boolean(),
+  /** Placed from afar, and no member has checked in on site since. */
+  unconfirmed: z.boolean(),
+  /** A viewpoint that was taken from OpenStreetMap, which is owed its credit. */
+  fromOsm: z.boolean(),
   ratingAvg: z.number().nullable(),
   ratingCount: z.number(),
   /** Members who checked in within the last 60 minutes. The spot is active if there are any. */

@@ -12,7 +12,7 @@ const reminder = (reminded: boolean) =>
     shows: ({ params }) => [streams.change(params.id, () => ({ reminded }))],
   }) satisfies Change<'PUT /streams/:id/reminder'>;
 
-const schedule = { outdates: ['GET /streams'] } as const;
+const schedule = { outdates: ['GET /streams', 'GET /offers'] } as const;
 
 export const streamChanges = {
   'PUT /streams/:id/reminder': reminder(true),

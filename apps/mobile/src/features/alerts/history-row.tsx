@@ -2,10 +2,12 @@ import { aircraftNameOf, type Alert } from '@spotter/domain/alerts/alert';
 import { alertSentence, alertWhy } from '@spotter/domain/alerts/alert-text';
 import { skyAt } from '@spotter/domain/illustration/sky';
 import { dotted } from '@spotter/domain/text/dotted';
+import { berlinDayOf } from '@spotter/domain/time/berlin';
 import { DAY_MS } from '@spotter/domain/time/units';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { View } from 'react-native';
+import { AircraftPhoto } from '@/features/pictures';
 import { DoubtLine } from '@/features/sightings';
 import { useNow } from '@/platform/hooks/use-now';
 import { useFormat } from '@/platform/language/format';
@@ -14,7 +16,6 @@ import { Divider } from '@/ui/layout/card';
 import { Row } from '@/ui/lists/row';
 import { AircraftIllustration } from '@/ui/pictures/aircraft-illustration';
 import { Icon } from '@/ui/pictures/icon';
-import { Photo } from '@/ui/pictures/photo';
 import { Text } from '@/ui/text/text';
 import { makeStyles } from '@/ui/theme/theme';
 import { radius, space } from '@/ui/theme/tokens';
@@ -58,7 +59,15 @@ export function HistoryRow({ alert, toldAt, first, last }: HistoryRowProps) {
         mono
         testID="alert"
         href={recent && sightingId ? `/flight/${sightingId}` : olderPage}
-        picture={<Photo fallback={drawing} width={66} height={44} radius="thumbnail" />}
+        picture={
+          <AircraftPhoto
+            of={{ registration, livery, day: berlinDayOf(expectedAt) }}
+            fallback={drawing}
+            width={66}
+            height={44}
+            radius="thumbnail"
+          />
+        }
         title={aircraftNameOf(alert)}
         badge={livery && <Icon icon={Sparkles} color="livery" size={16} />}
         subtitle={dotted(alertSentence(alert, language, new Date(now)), alertWhy(alert, language))}

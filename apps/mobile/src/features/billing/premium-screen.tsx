@@ -4,6 +4,7 @@ import Bot from 'lucide-react-native/icons/bot';
 import Check from 'lucide-react-native/icons/check';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
+import { useOffers } from '@/features/launch';
 import { invalidate, useApiMutation, useApiQuery } from '@/platform/data/queries';
 import { useFormat } from '@/platform/language/format';
 import { useBroadcast } from '@/platform/server/broadcasts';
@@ -63,6 +64,7 @@ export function PremiumScreen() {
   const t = useTexts();
   const format = useFormat();
   const { premium, premiumUntil } = useMe();
+  const { ai } = useOffers();
   const standing = useApiQuery('GET /premium', {}, { staleTime: 0 });
   useBroadcast(standingChanged, () => invalidate('GET /premium'));
   const drawing = (
@@ -82,7 +84,7 @@ export function PremiumScreen() {
         )}
       </VStack>
       <Card list>
-        {BENEFITS.map(([name, icon]) => (
+        {BENEFITS.filter(([name]) => ai || name !== 'ai').map(([name, icon]) => (
           <Row
             key={name}
             icon={icon}

@@ -7,7 +7,7 @@ import { createContext, useEffect, useEffectEvent, useRef, useState } from 'reac
 import { useApiQuery } from '@/platform/data/queries';
 import { useLocation } from '@/platform/location';
 import { useMe } from '@/platform/session/me';
-import { AIRPORT_ZOOM, type MapHandle, type MapRegion, type MapView } from '@/ui/map';
+import { AIRPORT_ZOOM, type MapBounds, type MapHandle, type MapRegion, type MapView } from '@/ui/map';
 
 const FALLBACK_AIRPORT = 'FRA';
 /** Most spots lie within this of a runway's end. */
@@ -25,6 +25,9 @@ function airportAround(point: Point, airports: Located[]) {
   return byDistance.find(({ metres }) => metres <= AIRPORT_REACH_METRES)?.airport.code;
 }
 
+const isWithin = ({ lat, lng }: Point, { west, south, east, north }: MapBounds) =>
+  south <= lat && lat <= north && west <= lng && lng <= east;
+
 function wholeAirport({ code, lat, lng }: Located): MapView {
   const approaches = regionalRunways
     .filter(({ airport }) => airport === code)
@@ -37,14 +40,16 @@ function wholeAirport({ code, lat, lng }: Located): MapView {
 export function useFocusState(linkedAirport: string | undefined) {
   const { homeAirport } = useMe();
   const map = useRef<MapHandle>(null);
-  const [wanted, setWanted] = useState({ code: linkedAirport ?? homeAirport ?? FALLBACK_AIRPORT });
+  const [wanted, setWanted] = useState<{ code: string; point?: Point }>({
+    code: linkedAirport ?? homeAirport ?? FALLBACK_AIRPORT,
+  });
   const [airport, setAirport] = useState(wanted.code);
   const [region, setRegion] = useState<MapRegion>();
   const { fix } = useLocation(useIsFocused());
 
   const foreign = useApiQuery(
     'GET /airports/:code',
-    { params: wanted },
+    { params: { code: wanted.code } },
     { enabled: !regionalAirport(wanted.code) },
   ).data;
   const target: Located | undefined = regionalAirport(wanted.code) ?? foreign;
@@ -71,15 +76,26 @@ export function useFocusState(linkedAirport: string | undefined) {
   if (fix && !hadFix) {
     setHadFix(true);
     const here = airportAround(fix, known);
-    if (here && here !== airport && !linkedAirport && airport === (homeAirport ?? FALLBACK_AIRPORT))
+    if (
+      here &&
+      here !== airport &&
+      !linkedAirport &&
+      !wanted.point &&
+      airport === (homeAirport ?? FALLBACK_AIRPORT)
+    )
       showAirport(here);
   }
 
-  const airportView = target && wholeAirport(target);
-  const flyToAirport = useEffectEvent(() => airportView && map.current?.moveTo(airportView));
+  /** Centres a point, from close enough to see what is around it. */
+  const closeTo = ({ lat, lng }: Point) => ({
+    center: { lat, lng },
+    zoom: Math.max(region?.zoom ?? 0, AIRPORT_ZOOM),
+  });
+  const wantedView = wanted.point ? closeTo(wanted.point) : target && wholeAirport(target);
+  const flyToWanted = useEffectEvent(() => wantedView && map.current?.moveTo(wantedView));
   const located = target !== undefined;
   useEffect(() => {
-    flyToAirport();
+    flyToWanted();
   }, [wanted, located]);
 
   return {
@@ -87,19 +103,21 @@ export function useFocusState(linkedAirport: string | undefined) {
     airport,
     spotAirports,
     fix,
-    view: region ?? airportView,
+    view: region ?? wantedView,
     overview: region !== undefined && region.zoom < OVERVIEW_ZOOM,
     showAirport,
     moveTo: (view: MapView) => map.current?.moveTo(view),
-    /** Centres a point, from close enough to see what is around it. */
-    showPoint: (center: Point) =>
-      map.current?.moveTo({
-        center: { lat: center.lat, lng: center.lng },
-        zoom: Math.max(region?.zoom ?? 0, AIRPORT_ZOOM),
-      }),
+    showPoint: (point: Point) => map.current?.moveTo(closeTo(point)),
+    /** For what belongs to an airport. That airport stays while the point is in view, also where another is nearer. */
+    showAtAirport(code: string, point: Point) {
+      setWanted({ code, point });
+      setAirport(code);
+    },
     followRegion(next: MapRegion) {
       setRegion(next);
-      if (next.zoom >= OVERVIEW_ZOOM) setAirport((current) => airportAround(next.center, known) ?? current);
+      if (next.zoom < OVERVIEW_ZOOM) return;
+      const held = wanted.point && isWithin(wanted.point, next.bounds) ? wanted.code : undefined;
+      setAirport((current) => held ?? airportAround(next.center, known) ?? current);
     },
   };
 }

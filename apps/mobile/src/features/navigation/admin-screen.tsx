@@ -2,6 +2,7 @@ import { canModerate } from '@spotter/domain/account/member';
 import Bug from 'lucide-react-native/icons/bug';
 import Flag from 'lucide-react-native/icons/flag';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
@@ -21,6 +22,11 @@ import { Screen } from '@/ui/layout/screen';
 import { LinkList, type HubLink } from '@/ui/lists/link-list';
 import { NotFound } from '@/ui/status/state-view';
 import { useTexts } from './texts';
+
+// prettier-ignore
+const LAUNCH: HubLink[] = [
+  { href: '/admin/launch', icon: ListChecks, de: ['Startcheck', 'Was Mitgliedern noch fehlt'], en: ['Launch checklist', 'What members are still missing'] },
+];
 
 // prettier-ignore
 const FOR_MODERATORS: HubLink[] = [
@@ -51,6 +57,7 @@ export function AdminScreen({ badges }: { badges: Record<string, ReactNode> }) {
   const { role } = useMe();
   return (
     <Screen title={t('admin')}>
+      {role === 'admin' && <LinkList links={LAUNCH} badges={badges} />}
       {!canModerate(role) ? (
         <NotFound text={t('staffOnly')} />
       ) : (

@@ -12,6 +12,7 @@ import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
+import { useOffers } from '@/features/launch';
 import { Screen } from '@/ui/layout/screen';
 import { LinkList, type HubLink } from '@/ui/lists/link-list';
 import { useTexts } from './texts';
@@ -38,16 +39,17 @@ const AIRCRAFT: HubLink[] = [
 const PROGRAMME: HubLink[] = [
   { href: '/events', icon: CalendarDays, de: ['Events', 'Treffen planen und zusagen'], en: ['Events', 'Plan and join meet-ups'] },
   { href: '/live', icon: Radio, de: ['Live', 'Streams und Sendeplan'], en: ['Live', 'Streams and schedule'] },
-  { href: '/lounge', icon: Moon, de: ['Lounge', 'Ab 19 Uhr: Musik, Chat, KI-Spotter'], en: ['Lounge', 'From 19:00: music, chat, AI spotter'] },
+  { href: '/lounge', icon: Moon, de: ['Lounge', 'Ab 19 Uhr: Musik und Chat'], en: ['Lounge', 'From 19:00: music and chat'] },
 ];
 
 export function CommunityScreen({ badges }: { badges: Record<string, ReactNode> }) {
   const t = useTexts();
+  const { streams } = useOffers();
   return (
     <Screen tab title={t('community')}>
       <LinkList links={PEOPLE} badges={badges} />
       <LinkList links={AIRCRAFT} />
-      <LinkList links={PROGRAMME} />
+      <LinkList links={PROGRAMME.filter(({ href }) => streams || href !== '/live')} />
     </Screen>
   );
 }

@@ -24,12 +24,23 @@ function Origin({ source, updatedAt }: { source: PlaceSource; updatedAt: string 
   );
 }
 
+function Fact({ label, text }: { label: string; text: string }) {
+  return (
+    <VStack gap="none">
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+      <Text>{text}</Text>
+    </VStack>
+  );
+}
+
 export function PlaceDetails({ place, onClose }: { place: Place; onClose: () => void }) {
   const t = useTexts();
   const common = useCommonTexts();
   const words = usePlaceWords();
   const { fuel } = place;
-  const [opening, cost] = [words.opening(place), words.cost(place)];
+  const [opening, cost, tariff] = [words.opening(place), words.cost(place), words.tariff(place)];
   return (
     <PanelContent>
       <HStack align="flex-start">
@@ -59,12 +70,8 @@ export function PlaceDetails({ place, onClose }: { place: Place; onClose: () => 
         </HStack>
       )}
       {fuel && fuel.source !== place.source && <Origin {...fuel} />}
-      <VStack gap="none">
-        <Text variant="caption" color="muted">
-          {t('hours')}
-        </Text>
-        <Text>{words.hours(place)}</Text>
-      </VStack>
+      {!!tariff && <Fact label={t('tariff')} text={tariff} />}
+      <Fact label={t('hours')} text={words.hours(place)} />
       <Origin {...place} />
       <Button icon={Navigation} label={t('route')} onPress={() => openDirections(place)} />
       {place.source !== 'google' && <MemberPrices placeId={place.id} />}

@@ -23,6 +23,10 @@ const HALF_A_DAY = 12 * HOUR_MS;
 /** In OpenStreetMap's notation. 1 January 2024 was a Monday. */
 const WEEKDAYS = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
 const NOTATION = /"[^"]*"|24\/7|\b[A-Za-z]+\b|[;,] *|-/g;
+/** Such as `yes @ (Mo-Fr 08:00-18:00)` or `2 EUR @ Sa`. */
+const FEE_RULE = /([^;@\s][^;@]*?) *@ *(?:\(([^)]*)\)|([^;]*))/g;
+/** What a badge holds on a phone. */
+const SHORT_CHARGE = 20;
 
 export function usePlaceWords() {
   const t = useTexts();
@@ -34,6 +38,10 @@ export function usePlaceWords() {
     PH: t('holiday'),
     off: t('off'),
     closed: t('off'),
+    stay: t('stay'),
+    hour: t('hourUnit'),
+    hours: t('hourUnit'),
+    minutes: t('minuteUnit'),
     ';': '\n',
     ',': ', ',
     '-': '–',
@@ -48,7 +56,24 @@ export function usePlaceWords() {
     name: ({ name, category }: Place) => name || t(`${category}Name`),
     money: (amount: number, currency: string, digits = 2) =>
       `${format.number(amount, digits)} ${currency === 'EUR' ? '€' : currency}`,
-    cost: ({ charge, fee }: Place) => charge ?? (fee === null ? null : t(fee ? 'paid' : 'free')),
+    /** In a few words, and "free" only where it is so for everyone at all times. */
+    cost({ charge, fee, feeRules, customersOnly }: Place) {
+      if (customersOnly) return t('customersOnly');
+      if (feeRules) return t('conditional');
+      if (charge) return charge.length <= SHORT_CHARGE ? charge : t('paid');
+      return fee === null ? null : t(fee ? 'paid' : 'free');
+    },
+    /** Whole, one line for each part, where `cost` has left something out. */
+    tariff({ charge, fee, feeRules, customersOnly }: Place) {
+      if (!feeRules && (!charge || (charge.length <= SHORT_CHARGE && !customersOnly))) return null;
+      const usual = charge ?? (fee !== null && t(fee ? 'paid' : 'free'));
+      const rules = feeRules?.replace(FEE_RULE, (_, value: string, bracketed?: string, bare?: string) => {
+        const cost = value === 'yes' ? t('paid') : value === 'no' ? t('free') : value;
+        const condition = (bracketed ?? bare ?? '').replace(/\b[A-Za-z]+\b/g, (word) => plain[word] ?? word);
+        return `${cost}: ${condition.replaceAll(';', ',')}`;
+      });
+      return [usual, rules].filter(Boolean).join(';').replace(/; */g, '\n');
+    },
     /** Nothing once the stated change has passed, as it can in an answer that was kept offline. */
     opening({ opening }: Place) {
       if (!opening) return null;

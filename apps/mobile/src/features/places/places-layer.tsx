@@ -38,7 +38,7 @@ export function PlacesLayer() {
   const format = useFormat();
   const words = usePlaceWords();
   const { sidePanel } = useLayout();
-  const { airport, fix, showPoint } = useMapFocus();
+  const { airport, fix, showAtAirport } = useMapFocus();
   const [categories, setCategories] = useState<PlaceCategory[]>([]);
   const [selectedId, setSelectedId] = useState<string>();
   const { stored, places } = usePlaces(airport, categories);
@@ -57,7 +57,7 @@ export function PlacesLayer() {
 
   function open(place: Place) {
     setSelectedId(place.id);
-    showPoint(place);
+    showAtAirport(airport, place);
   }
 
   function summary(place: Place) {

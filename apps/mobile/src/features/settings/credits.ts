@@ -14,6 +14,7 @@ export const DATA_CREDITS: Credit[] = [
   { name: 'Virtual Radar Server standing-data', terms: 'CC0', url: 'https://github.com/vradarserver/standing-data' },
   { name: 'plane-alert-db', terms: 'ODbL', url: 'https://github.com/sdr-enthusiasts/plane-alert-db' },
   { name: 'adsb.lol', terms: 'ODbL', url: 'https://www.adsb.lol' },
+  { name: 'Wikimedia Commons', terms: 'CC BY, CC BY-SA, CC0, Public Domain', url: 'https://commons.wikimedia.org' },
   { name: 'MET Norway', terms: 'CC BY 4.0', url: 'https://api.met.no' },
   { name: 'AeroDataBox', terms: '© AeroDataBox', url: 'https://aerodatabox.com' },
   { name: 'Lufthansa Open API', terms: '© Deutsche Lufthansa AG', url: 'https://developer.lufthansa.com' },

@@ -1,18 +1,25 @@
 import { pictureUrl } from '@spotter/domain/attachments/files';
 import { skyAt } from '@spotter/domain/illustration/sky';
 import type { ListedSighting } from '@spotter/domain/sightings/sighting';
+import { berlinDayOf } from '@spotter/domain/time/berlin';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import type { ComponentProps } from 'react';
+import { AircraftPhoto } from '@/features/pictures';
 import { formats } from '@/platform/language/format';
 import { AircraftIllustration } from '@/ui/pictures/aircraft-illustration';
 import { Photo } from '@/ui/pictures/photo';
 
 interface FlightPictureProps extends ComponentProps<typeof Photo> {
   sighting: ListedSighting;
+  /** Then the caller finds and credits a photo from outside, and passes its `uri`. */
   large?: boolean;
 }
 
-/** The community's photo of the aircraft, or else a drawing in its airline's colours and the hour's light. */
+/** Empty where the flight has brought its photo along. */
+export const pictureSubjectOf = ({ photo, registration, livery, expectedAt }: ListedSighting) =>
+  photo ? {} : { registration, livery, day: berlinDayOf(expectedAt) };
+
+/** A photo of the aircraft, or else a drawing in its airline's colours and the hour's light. */
 export function FlightPicture({ sighting, large, ...frame }: FlightPictureProps) {
   const { photo, typeIcao, airlineIcao, livery, direction, expectedAt, airport } = sighting;
   const drawing = (
@@ -27,12 +34,11 @@ export function FlightPicture({ sighting, large, ...frame }: FlightPictureProps)
       height={large ? 800 : 240}
     />
   );
-  return (
-    <Photo
-      uri={photo && pictureUrl(photo, large ? 'feed' : 'thumb')}
-      thumbhash={photo?.thumbhash}
-      fallback={drawing}
-      {...frame}
-    />
-  );
+  const props = {
+    ...frame,
+    uri: photo ? pictureUrl(photo, large ? 'feed' : 'thumb') : frame.uri,
+    thumbhash: photo?.thumbhash,
+    fallback: drawing,
+  };
+  return large ? <Photo {...props} /> : <AircraftPhoto of={pictureSubjectOf(sighting)} {...props} />;
 }

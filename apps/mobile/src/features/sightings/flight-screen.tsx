@@ -9,6 +9,7 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { shareWithChats } from '@/features/chat';
+import { PictureCredit, useAircraftPicture } from '@/features/pictures';
 import { useNow } from '@/platform/hooks/use-now';
 import { isNotFound } from '@/platform/language/error-text';
 import { useLanguage } from '@/platform/language/texts';
@@ -24,7 +25,7 @@ import { size, space } from '@/ui/theme/tokens';
 import { offerAlerts } from './alert-menu';
 import { FlightAircraft } from './flight-aircraft';
 import { FlightFacts } from './flight-facts';
-import { FlightPicture } from './flight-picture';
+import { FlightPicture, pictureSubjectOf } from './flight-picture';
 import { FlightSummary } from './flight-summary';
 import { isSimulated, nameOf } from './flight-words';
 import { useSighting } from './queries';
@@ -40,9 +41,11 @@ interface FlightScreenProps {
 function Hero({ sighting }: { sighting: Sighting }) {
   const t = useTexts();
   const { photoCredit } = sighting;
+  const picture = useAircraftPicture(pictureSubjectOf(sighting));
   return (
     <FlightPicture
       large
+      uri={picture?.url}
       sighting={sighting}
       aspectRatio={1.5}
       alt={dotted(sighting.airlineName, sighting.typeName)}
@@ -53,6 +56,8 @@ function Hero({ sighting }: { sighting: Sighting }) {
           <Touchable href={`/post/${photoCredit.postId}`} style={styles.credit}>
             <Badge tone="photo" label={t('photoBy', { name: photoCredit.authorName })} />
           </Touchable>
+        ) : picture ? (
+          <PictureCredit picture={picture} />
         ) : (
           <Badge tone="photo" label={t('illustration')} />
         )}

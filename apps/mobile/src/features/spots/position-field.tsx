@@ -19,11 +19,13 @@ interface PositionFieldProps {
   position: (Point & { accuracy?: number }) | null;
   initialView?: MapView;
   neighbours: SpotSummary[];
-  /** Given for moderators, who may place a spot by hand. */
+  /** Given where the spot is placed by hand. */
   onPlace?: (point: Point) => void;
+  /** Says what a tap on the map does then. */
+  hint: string;
 }
 
-export function PositionField({ position, initialView, neighbours, onPlace }: PositionFieldProps) {
+export function PositionField({ position, initialView, neighbours, onPlace, hint }: PositionFieldProps) {
   const t = useTexts();
   const format = useFormat();
   const { permission } = useLocation(false);
@@ -69,7 +71,7 @@ export function PositionField({ position, initialView, neighbours, onPlace }: Po
       />
       {onPlace ? (
         <Text variant="caption" color="muted">
-          {t('tapToPlace')}
+          {hint}
         </Text>
       ) : (
         <LocationNotice reason={t('needsLocation')} />

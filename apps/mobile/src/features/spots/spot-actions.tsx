@@ -1,10 +1,15 @@
+import { distanceMetres } from '@spotter/domain/geo/sphere';
+import { isTooFar } from '@spotter/domain/spots/presence';
 import type { Spot } from '@spotter/domain/spots/spot';
+import { useIsFocused } from 'expo-router';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { openDirections } from '@/platform/device/open-external';
 import { toast } from '@/platform/device/toast';
+import { useFormat } from '@/platform/language/format';
+import { useLocation } from '@/platform/location';
 import { useOnline } from '@/platform/server/online';
 import { Button } from '@/ui/controls/button';
 import { IconButton } from '@/ui/controls/icon-button';
@@ -17,9 +22,16 @@ export function SpotActions({ spot, children }: { spot: Spot; children?: ReactNo
   const t = useTexts();
   const { checkedIn } = spot;
   const online = useOnline();
+  const format = useFormat();
+  const { fix } = useLocation(useIsFocused());
   function toggle() {
-    void setCheckedIn(spot, !checkedIn);
-    if (!checkedIn) toast.success(t(online ? 'checkedIn' : 'checkInWaits'));
+    if (checkedIn) return void setCheckedIn(spot, false);
+    const where = fix
+      ? { metres: Math.round(distanceMetres(fix, spot)), accuracy: Math.round(fix.accuracy) }
+      : undefined;
+    if (where && isTooFar(where)) return toast.info(t('tooFar', { distance: format.distance(where.metres) }));
+    void setCheckedIn(spot, true, where);
+    toast.success(t(online ? 'checkedIn' : 'checkInWaits'));
   }
   return (
     <HStack wrap={useLayout().largeText}>

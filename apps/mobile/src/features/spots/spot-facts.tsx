@@ -6,6 +6,7 @@ import { dotted } from '@spotter/domain/text/dotted';
 import Aperture from 'lucide-react-native/icons/aperture';
 import Ban from 'lucide-react-native/icons/ban';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import PlaneLanding from 'lucide-react-native/icons/plane-landing';
 import Star from 'lucide-react-native/icons/star';
 import Sun from 'lucide-react-native/icons/sun';
@@ -39,7 +40,8 @@ export function Rating({ spot: { ratingAvg } }: { spot: SpotSummary }) {
 export function StatusBadge({ spot, short }: { spot: SpotSummary; short?: boolean }) {
   const t = useTexts();
   if (spot.closed) return <Badge tone="danger" icon={Ban} label={t('closed')} />;
-  if (spot.present === 0) return null;
+  if (spot.present === 0)
+    return spot.unconfirmed ? <Badge icon={CircleDashed} label={t('unconfirmed')} /> : null;
   return (
     <Badge tone="accent" icon={Users} label={short ? t('active') : t('activeNow', { count: spot.present })} />
   );
@@ -53,7 +55,8 @@ export function SpotByline({ spot, from }: { spot: SpotSummary; from: Point | nu
     <HStack gap="xs" wrap>
       <Rating spot={spot} />
       <Text color="muted">
-        {spot.ratingCount > 0 && `(${spot.ratingCount}) `}· {dotted(spot.airport, away)}
+        {spot.ratingCount > 0 && `(${spot.ratingCount}) `}·{' '}
+        {dotted(spot.airport, away, spot.fromOsm && '© OpenStreetMap')}
       </Text>
     </HStack>
   );

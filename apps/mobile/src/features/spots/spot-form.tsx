@@ -11,6 +11,7 @@ import { useApiQuery, useApiQueryToEdit } from '@/platform/data/queries';
 import { useLocation } from '@/platform/location';
 import { queueWrite, submitWrite } from '@/platform/outbox';
 import { useMe } from '@/platform/session/me';
+import { optionsOf, Segmented } from '@/ui/controls/segmented';
 import { SwitchField, TextField } from '@/ui/forms/field';
 import { SubmitButton, useDiscardGuard, useForm } from '@/ui/forms/form';
 import { PendingForm } from '@/ui/forms/pending-form';
@@ -33,6 +34,8 @@ const BLANK = {
   ladder: false,
   accessNotes: '',
 };
+
+const WAYS = ['onSite', 'propose'] as const;
 
 /** The runways and the other spots of the airport at a position. */
 function useSurroundings(position: Point | null) {
@@ -59,7 +62,10 @@ function SpotForm({ spot, start }: { spot?: Spot; start?: Point }) {
   const moderator = canModerate(useMe().role);
   const [id] = useState(() => spot?.id ?? newId());
   const [placed, setPlaced] = useState<Point>();
-  const { fix } = useLocation(!spot);
+  const [way, setWay] = useState<(typeof WAYS)[number]>('onSite');
+  const location = useLocation(!spot && way === 'onSite');
+  const fix = way === 'onSite' ? location.fix : null;
+  const canPlace = moderator || !!spot || way === 'propose';
   const position = placed ?? spot ?? fix;
   const surroundings = useSurroundings(position);
   const located = Boolean(placed ?? spot) || (fix !== null && fix.accuracy <= MAX_FIX_METRES);
@@ -104,14 +110,25 @@ function SpotForm({ spot, start }: { spot?: Spot; start?: Point }) {
       width="form"
       footer={<SubmitButton form={form} label={spot ? common('save') : t('add')} disabled={!located} />}
     >
-      {(moderator || !spot) && (
-        <PositionField
-          position={position}
-          initialView={center && { center: { lat: center.lat, lng: center.lng }, zoom: AIRPORT_ZOOM }}
-          neighbours={surroundings?.spots.filter((other) => other.id !== id) ?? []}
-          onPlace={moderator ? setPlaced : undefined}
+      {!moderator && !spot && (
+        <Segmented
+          aria-label={t('position')}
+          options={optionsOf(WAYS, t)}
+          value={way}
+          onChange={(next) => {
+            setWay(next);
+            setPlaced(undefined);
+          }}
         />
       )}
+      <PositionField
+        key={way}
+        hint={t(moderator ? 'tapToPlace' : spot ? 'tapToMove' : 'tapToPropose')}
+        position={position}
+        initialView={center && { center: { lat: center.lat, lng: center.lng }, zoom: AIRPORT_ZOOM }}
+        neighbours={surroundings?.spots.filter((other) => other.id !== id) ?? []}
+        onPlace={canPlace ? setPlaced : undefined}
+      />
       <TextField control={control} name="name" label={t('name')} />
       <TextField control={control} name="description" label={t('description')} multiline />
       {photo.field}

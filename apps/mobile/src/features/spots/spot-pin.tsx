@@ -2,6 +2,7 @@ import type { SpotSummary } from '@spotter/domain/spots/spot';
 import { dotted } from '@spotter/domain/text/dotted';
 import Ban from 'lucide-react-native/icons/ban';
 import Camera from 'lucide-react-native/icons/camera';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Star from 'lucide-react-native/icons/star';
 import Users from 'lucide-react-native/icons/users';
 import { useFormat } from '@/platform/language/format';
@@ -20,8 +21,8 @@ export function SpotPin({ spot, selected, others }: SpotPinProps) {
   const format = useFormat();
   const { closed, ratingAvg } = spot;
   const active = !closed && spot.present > 0;
-  const rated = !closed && ratingAvg !== null;
-  const icon = closed ? Ban : active ? Users : rated ? Star : Camera;
+  const rated = !closed && !spot.unconfirmed && ratingAvg !== null;
+  const icon = closed ? Ban : active ? Users : spot.unconfirmed ? CircleDashed : rated ? Star : Camera;
   const label = [rated && format.number(ratingAvg, 1), active && t('active'), others && `+${others}`];
   return (
     <MapPin

@@ -59,6 +59,9 @@ function SpotDetails({ spot }: { spot: Spot }) {
       {spot.closedReason && (
         <Notice tone="danger" icon={Ban} text={t('closedBecause', { reason: spot.closedReason })} />
       )}
+      {spot.unconfirmed && (
+        <Notice text={`${t(spot.fromOsm ? 'fromOsm' : 'fromAfar')} ${t('howToConfirm')}`} />
+      )}
       <ChipRow wrap>
         <FactChips spot={spot} />
       </ChipRow>

@@ -1,8 +1,10 @@
 import type { SpotSummary } from '@spotter/domain/spots/spot';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import { useEffect, useEffectEvent } from 'react';
 import { LayerMap, useMapFocus } from '@/features/map';
+import { useApiQuery } from '@/platform/data/queries';
 import { IconButton } from '@/ui/controls/icon-button';
 import type { MapPoint } from '@/ui/map';
 import { MapPin } from '@/ui/map/map-pin';
@@ -20,12 +22,25 @@ const select = (id: string | undefined) => router.setParams({ spot: id });
 const byProminence = (spots: SpotSummary[], selected?: SpotSummary) =>
   [...spots].sort((a, b) => Number(b === selected) - Number(a === selected) || b.present - a.present);
 
+/** Frames the spot that the address names, whichever airport the map was at, and again on coming back to the map. */
+function useFraming(id: string | undefined, listed: SpotSummary | undefined) {
+  const { showAtAirport } = useMapFocus();
+  const read = useApiQuery('GET /spots/:id', { params: { id: id ?? '' } }, { enabled: !!id && !listed }).data;
+  const spot = listed ?? read;
+  const frame = useEffectEvent(() => spot && showAtAirport(spot.airport, spot));
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (focused) frame();
+  }, [spot?.id, focused]);
+}
+
 export function SpotsLayer() {
   const t = useTexts();
-  const { airport, overview, spotAirports, showAirport, showPoint } = useMapFocus();
+  const { airport, overview, spotAirports, showAirport, showAtAirport } = useMapFocus();
   const spots = useSpots(airport);
   const link = useLocalSearchParams<{ spot?: string }>();
   const selected = spots.data?.find(({ id }) => id === link.spot);
+  useFraming(link.spot, selected);
   const pins: Pin[] = overview
     ? spotAirports.map((place) => ({ ...place, id: place.airport, count: place.spots }))
     : byProminence(spots.data ?? [], selected);
@@ -33,7 +48,7 @@ export function SpotsLayer() {
   function open(pin: Pin) {
     if ('spots' in pin) return showAirport(pin.airport);
     select(pin.id);
-    showPoint(pin);
+    showAtAirport(pin.airport, pin);
   }
 
   return (
@@ -44,7 +59,9 @@ export function SpotsLayer() {
       pinLabel={(pin) =>
         'spots' in pin
           ? `${pin.airport}, ${t('spots', { count: pin.spots })}`
-          : [pin.name, pin.present > 0 && t('active')].filter(Boolean).join(', ')
+          : [pin.name, pin.present > 0 && t('active'), pin.unconfirmed && t('unconfirmed')]
+              .filter(Boolean)
+              .join(', ')
       }
       renderPin={(pin) =>
         'spots' in pin ? (

@@ -7,7 +7,7 @@ export const useTexts = defineTexts('spots', {
     spot: 'Spot',
     spots_one: '{{count}} Spot',
     spots_other: '{{count}} Spots',
-    empty: 'Hier gibt es noch keine Spots. Leg den ersten an, wenn du vor Ort bist.',
+    empty: 'Hier gibt es noch keine Spots. Leg vor Ort den ersten an, oder schlag einen auf der Karte vor.',
     add: 'Spot anlegen',
     editTitle: 'Spot bearbeiten',
     plan: 'Tagesplan',
@@ -64,13 +64,24 @@ export const useTexts = defineTexts('spots', {
     tapToPlace: 'Als Moderator kannst du den Spot mit einem Tipp auf die Karte setzen.',
     nearby: '„{{name}}“ liegt nur {{distance}} entfernt. Meinst du diesen Spot?',
     view: 'Ansehen',
+    onSite: 'Ich bin vor Ort',
+    propose: 'Pin vorschlagen',
+    tapToPropose: 'Tippe auf die Karte. Der Spot gilt als unbestätigt, bis dort jemand eincheckt.',
+    tapToMove:
+      'Ein Tipp auf die Karte verschiebt den Spot. Er gilt dann als unbestätigt, bis dort jemand eincheckt.',
+    unconfirmed: 'Unbestätigt',
+    fromOsm: 'Ein Aussichtspunkt aus OpenStreetMap.',
+    fromAfar: 'Ein Mitglied hat diesen Punkt auf der Karte gesetzt.',
+    howToConfirm:
+      'Sicht und Zugang hat noch niemand geprüft. Checke vor Ort mit Standort ein, um ihn zu bestätigen.',
+    tooFar: 'Du bist {{distance}} entfernt. Einchecken geht nur vor Ort.',
   },
   en: {
     map: 'Spot map',
     spot: 'Spot',
     spots_one: '{{count}} spot',
     spots_other: '{{count}} spots',
-    empty: 'No spots here yet. Add the first one when you are there.',
+    empty: 'No spots here yet. Add the first one on site, or propose one on the map.',
     add: 'Add spot',
     editTitle: 'Edit spot',
     plan: 'Day plan',
@@ -127,6 +138,17 @@ export const useTexts = defineTexts('spots', {
     tapToPlace: 'As a moderator you can place the spot by tapping the map.',
     nearby: '"{{name}}" is only {{distance}} away. Is that the spot you mean?',
     view: 'View',
+    onSite: 'I am on site',
+    propose: 'Propose a pin',
+    tapToPropose: 'Tap the map. The spot counts as unconfirmed until someone checks in there.',
+    tapToMove:
+      'A tap on the map moves the spot. It then counts as unconfirmed until someone checks in there.',
+    unconfirmed: 'Unconfirmed',
+    fromOsm: 'A viewpoint from OpenStreetMap.',
+    fromAfar: 'A member has placed this point on the map.',
+    howToConfirm:
+      'Nobody has checked its view or access yet. Check in on site, with location on, to confirm it.',
+    tooFar: 'You are {{distance}} away. You can only check in on site.',
   },
 });
 
@@ -136,6 +158,9 @@ defineErrorTexts({
     no_airport: 'Im Umkreis von 25 km liegt kein Flughafen.',
     spot_limit: 'Dieser Flughafen hat schon 300 Spots.',
     spot_closed: 'Dieser Spot ist geschlossen.',
+    too_far: 'Einchecken geht nur vor Ort.',
+    pin_limit: 'Du hast schon 10 Spots, die noch niemand bestätigt hat.',
+    other_airport: 'Dieser Punkt gehört zu einem anderen Flughafen. Leg dort einen neuen Spot an.',
     focal_order: 'Muss mindestens so groß sein wie der erste Wert.',
   },
   en: {
@@ -143,6 +168,9 @@ defineErrorTexts({
     no_airport: 'There is no airport within 25 km.',
     spot_limit: 'This airport has 300 spots already.',
     spot_closed: 'This spot is closed.',
+    too_far: 'You can only check in on site.',
+    pin_limit: 'You already have 10 spots that nobody has confirmed.',
+    other_airport: 'This point belongs to another airport. Add a new spot there.',
     focal_order: 'Must be at least the first value.',
   },
 });

@@ -1,3 +1,4 @@
+import type { Whereabouts } from '@spotter/domain/spots/presence';
 import type { Spot } from '@spotter/domain/spots/spot';
 import { toast } from '@/platform/device/toast';
 import { queueWrite } from '@/platform/outbox';
@@ -6,11 +7,15 @@ import { useTexts } from './texts';
 const t = useTexts.translate;
 
 /** A check-in counts from the tap, however long it waits for a signal. */
-export function setCheckedIn({ id, name }: Spot, checkedIn: boolean) {
+export function setCheckedIn({ id, name }: Spot, checkedIn: boolean, where?: Whereabouts) {
   const params = { id };
   const named = { label: `${t(checkedIn ? 'checkIn' : 'checkOut')}: ${name}` };
   const stored = checkedIn
-    ? queueWrite('PUT /spots/:id/check-in', { params, query: { at: new Date().toISOString() } }, named)
+    ? queueWrite(
+        'PUT /spots/:id/check-in',
+        { params, query: { at: new Date().toISOString(), ...where } },
+        named,
+      )
     : queueWrite('DELETE /spots/:id/check-in', { params }, named);
   return stored.catch(toast.error);
 }

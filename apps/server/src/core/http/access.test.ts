@@ -39,6 +39,7 @@ test('only these operations are public', () => {
       .map(({ name }) => name)
       .sort(),
   ).toEqual([
+    'GET /commons-photos/{id}/{size}',
     'GET /files/{token}/{name}',
     'GET /health',
     'GET /legal/{page}',

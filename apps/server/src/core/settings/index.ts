@@ -9,6 +9,7 @@ import { hostingSettings } from './hosting.ts';
 import { legalSettings } from './legal.ts';
 import { loungeSettings } from './lounge.ts';
 import { phoneSettings } from './phones.ts';
+import { pictureSettings } from './pictures.ts';
 import { placeSettings } from './places.ts';
 import { pushSettings } from './push.ts';
 import { serverSettings } from './server.ts';
@@ -26,6 +27,7 @@ export const settingsSchema = z.object({
   ...hostingSettings,
   ...weatherSettings,
   ...placeSettings,
+  ...pictureSettings,
   ...legalSettings,
   ...phoneSettings,
   ...chatSettings,

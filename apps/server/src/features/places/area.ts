@@ -1,20 +1,31 @@
 import type { Context } from '../../core/context.ts';
+import type { Db } from '../../core/database/connect.ts';
 import { placeProviders } from '../../services/places/index.ts';
 
 const REGION = ['DE', 'AT', 'CH'];
 
-/** An airport and the providers for it. Only the region has any, which bounds the calls to free services. */
-export async function placeArea({ db, use }: Pick<Context, 'db' | 'use'>, code: string) {
-  const { scanned, ...airport } = await db
+const selectAirport = (db: Db, code: string) =>
+  db
     .selectFrom('airports')
     .select(['code', 'lat', 'lng', 'country', 'timeZone', 'scanned'])
-    .where('code', '=', code)
-    .executeTakeFirstOrThrow();
-  const covered = scanned || REGION.includes(airport.country);
+    .where('code', '=', code);
+
+/** Only the region has places, which bounds the calls to free services. */
+const isCovered = ({ scanned, country }: { scanned: boolean; country: string }) =>
+  scanned || REGION.includes(country);
+
+export async function coveredAirport(db: Db, code: string) {
+  const airport = await selectAirport(db, code).executeTakeFirst();
+  return airport && isCovered(airport) ? airport : undefined;
+}
+
+/** An airport and the providers for it. */
+export async function placeArea({ db, use }: Pick<Context, 'db' | 'use'>, code: string) {
+  const airport = await selectAirport(db, code).executeTakeFirstOrThrow();
   const providers = use(placeProviders).filter(
-    ({ country }) => covered && (country ?? airport.country) === airport.country,
+    ({ country }) => isCovered(airport) && (country ?? airport.country) === airport.country,
   );
   return { airport, providers };
 }
 
-export type PlaceAirport = Awaited<ReturnType<typeof placeArea>>['airport'];
+export type PlaceAirport = Omit<Awaited<ReturnType<typeof placeArea>>['airport'], 'scanned'>;

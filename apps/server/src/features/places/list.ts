@@ -33,6 +33,8 @@ export async function listPlaces(scope: Scope, airport: string) {
       'schedule',
       'fee',
       'charge',
+      'feeRules',
+      'customersOnly',
       'fuel',
     ])
     .where('airport', '=', airport)

@@ -181,3 +181,22 @@ test("Google's places are passed on and never stored", async () => {
   google.answer(403, {});
   await expect(search()).rejects.toMatchObject({ code: 'unavailable' });
 });
+
+test('what is free only for some, or only at times, says so', async () => {
+  const lot = (id, name, tags) => node(id, { amenity: 'parking', name, ...tags });
+  overpass.answer(200, {
+    elements: [
+      lot(1, 'Markt', { fee: 'no', access: 'customers' }),
+      lot(2, 'Bahnhof', { fee: 'no', 'fee:conditional': 'yes @ (stay > 2 hours)' }),
+      lot(3, 'Rathaus', { fee: 'Mo-Fr 08:00-18:00', charge: '1 EUR', 'charge:conditional': '2 EUR @ Sa' }),
+      node(4, { amenity: 'toilets', name: 'Café', fee: 'no', 'toilets:access': 'customers' }),
+    ],
+  });
+  const places = await refreshed('ZRH');
+  expect(['Markt', 'Bahnhof', 'Rathaus', 'Café'].map((name) => named(places, name))).toMatchObject([
+    { customersOnly: true, feeRules: null },
+    { customersOnly: false, fee: false, feeRules: 'yes @ (stay > 2 hours)' },
+    { fee: null, charge: '1 EUR', feeRules: 'yes @ (Mo-Fr 08:00-18:00); 2 EUR @ Sa' },
+    { customersOnly: true },
+  ]);
+});

@@ -1,32 +1,14 @@
 import { setImmediate } from 'node:timers/promises';
-import { placesRefreshed } from '@spotter/domain/places/endpoints';
 import type { OpeningSchedule } from '@spotter/domain/places/opening';
 import { addMinutes } from 'date-fns/addMinutes';
 import { sql } from 'kysely';
-import { publish } from '../../core/broadcast.ts';
 import type { Context } from '../../core/context.ts';
-import type { FoundPlace, PlaceProvider } from '../../services/places/source.ts';
+import type { FoundPlace } from '../../services/places/source.ts';
 import { placeArea, type PlaceAirport } from './area.ts';
 import { hoursReader } from './hours.ts';
+import { importIfDue } from './imports.ts';
 
-const RETRY_MINUTES = 10;
 const OPEN_NOW_HOLDS_MINUTES = 30;
-
-/** Succeeds for one of several workers, and holds the others off until a retry is due. */
-const claim = ({ db }: Context, airport: string, source: string, now: Date) => {
-  const dueAt = addMinutes(now, RETRY_MINUTES).toISOString();
-  return db
-    .insertInto('placeImports')
-    .values({ airport, source, dueAt })
-    .onConflict((known) =>
-      known
-        .columns(['airport', 'source'])
-        .doUpdateSet({ dueAt })
-        .where('placeImports.dueAt', '<=', now.toISOString()),
-    )
-    .returning('source')
-    .executeTakeFirst();
-};
 
 async function schedulesOf(texts: (string | null | undefined)[], airport: PlaceAirport, now: Date) {
   const schedules = new Map<string, OpeningSchedule | null>();
@@ -53,22 +35,28 @@ async function store({ db }: Context, airport: PlaceAirport, source: string, fou
     airport,
     now,
   );
-  const rows = found.map(({ sourceId, openNow, fuel, ...place }) => ({
+  const rows = found.map(({ sourceId, openNow, fuel, feeRules, customersOnly = false, ...place }) => ({
     ...place,
     source_id: sourceId,
+    fee_rules: feeRules,
+    customers_only: customersOnly,
     schedule: openNow === undefined ? schedules.get(place.hours ?? '') : momentary(openNow, now),
     fuel: fuel?.prices.length ? { ...fuel, source, updatedAt } : null,
   }));
   await sql`
     with kept as (
-      insert into places (airport, source, source_id, category, name, lat, lng, hours, schedule, fee, charge, fuel, updated_at)
+      insert into places (
+        airport, source, source_id, category, name, lat, lng, hours, schedule,
+        fee, charge, fee_rules, customers_only, fuel, updated_at
+      )
       select distinct on (source_id)
-        ${airport.code}, ${source}, source_id, category, name, lat, lng, hours, schedule, fee, charge, fuel, ${updatedAt}
+        ${airport.code}, ${source}, source_id, category, name, lat, lng, hours, schedule,
+        fee, charge, fee_rules, customers_only, fuel, ${updatedAt}
       from jsonb_populate_recordset(null::places, ${JSON.stringify(rows)})
       on conflict (airport, source, source_id) do update
-      set (category, name, lat, lng, hours, schedule, fee, charge, fuel, updated_at) = (
+      set (category, name, lat, lng, hours, schedule, fee, charge, fee_rules, customers_only, fuel, updated_at) = (
         excluded.category, excluded.name, excluded.lat, excluded.lng, excluded.hours, excluded.schedule,
-        excluded.fee, excluded.charge, excluded.fuel, excluded.updated_at
+        excluded.fee, excluded.charge, excluded.fee_rules, excluded.customers_only, excluded.fuel, excluded.updated_at
       )
       returning id
     )
@@ -79,29 +67,15 @@ async function store({ db }: Context, airport: PlaceAirport, source: string, fou
   `.execute(db);
 }
 
-async function importFrom(context: Context, airport: PlaceAirport, provider: PlaceProvider) {
-  const now = context.clock.now();
-  if (!(await claim(context, airport.code, provider.name, now))) return;
-  const record = (outcome: { failed: boolean; dueAt?: string }) =>
-    context.db
-      .updateTable('placeImports')
-      .set(outcome)
-      .where('airport', '=', airport.code)
-      .where('source', '=', provider.name)
-      .execute();
-  try {
-    await store(context, airport, provider.name, await provider.read(airport), now);
-    await record({ failed: false, dueAt: addMinutes(now, provider.freshMinutes).toISOString() });
-  } catch (err) {
-    context.log.warn({ err, airport: airport.code, source: provider.name }, 'A source of places failed');
-    await record({ failed: true });
-  }
-  await publish(context.db, 'community', placesRefreshed, { airport: airport.code });
-}
-
 export async function refreshPlaces(context: Context, code: string) {
   const { airport, providers } = await placeArea(context, code);
-  await Promise.all(providers.map((provider) => importFrom(context, airport, provider)));
+  await Promise.all(
+    providers.map((provider) =>
+      importIfDue(context, code, provider, async (now) =>
+        store(context, airport, provider.name, await provider.read(airport), now),
+      ),
+    ),
+  );
 }
 
 /** Keeps the stored opening times ahead of the clock, whether or not their source answers. */

@@ -1,10 +1,25 @@
 import { sql } from 'kysely';
-import { schedule } from '../../core/queue/job.ts';
+import type { Context } from '../../core/context.ts';
+import { defineJob, enqueue, handle, schedule } from '../../core/queue/job.ts';
 import { refreshOutlooks } from './forecast/outlooks.ts';
 import { refreshWeather } from './forecast/refresh-weather.ts';
+import { askForViewpoints, offerViewpoints, viewpointsJob } from './viewpoints.ts';
+
+const weatherJob = defineJob('spots.refresh-weather');
+
+/** Asks for what "Where to stand" needs at an airport. On a new server, the wind has not been read yet either. */
+export async function prepareSpots(context: Context, airport: string) {
+  await askForViewpoints(context, airport);
+  const report = await context.db.selectFrom('airportWeather').select('airport').limit(1).executeTakeFirst();
+  if (!report) await enqueue(context.db, weatherJob, {});
+}
 
 export const spotJobs = [
-  schedule('spots.refresh-weather', '*/10 * * * *', refreshWeather),
+  handle(viewpointsJob, (context, { airport }) => offerViewpoints(context, airport), {
+    concurrency: 1,
+    timeoutSeconds: 180,
+  }),
+  schedule(weatherJob.name, '*/10 * * * *', refreshWeather),
   schedule('spots.refresh-outlooks', '3-59/10 * * * *', refreshOutlooks),
   schedule('spots.sweep-check-ins', '7 * * * *', ({ db }) =>
     db

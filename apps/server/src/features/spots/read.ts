@@ -25,6 +25,8 @@ const summaries = (db: Db) =>
       'focalMin',
       'focalMax',
       'ladder',
+      'unconfirmed',
+      'fromOsm',
       'ratingCount',
     ])
     .select([
@@ -38,6 +40,7 @@ export const spotsAt = (db: Db, airport: string): Promise<SpotSummary[]> =>
     .where('airport', '=', airport)
     .where('moderation', 'in', SHOWN_STATES)
     .orderBy('closed')
+    .orderBy('unconfirmed')
     .orderBy('ratingAvg', (order) => order.desc().nullsLast())
     .orderBy('name')
     .execute();

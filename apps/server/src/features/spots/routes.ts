@@ -10,6 +10,7 @@ import { planWeek } from './forecast/week.ts';
 import { importSpots } from './import.ts';
 import { runwayNames } from './layout.ts';
 import { airportsWithSpots, readSpot, spotsAt, surroundingsOf } from './read.ts';
+import { askForViewpoints } from './viewpoints.ts';
 import { checkIn, deleteSpot, detailsOf, rateSpot, saveSpot, setClosure } from './write.ts';
 
 /** Answers a write with the spot as it is afterwards. */
@@ -30,7 +31,10 @@ const putSpot = thenRead((scope: Saving<typeof spotInput>) => saveSpot(scope, sc
 export const spotRoutes = implement(spotEndpoints, {
   'GET /spot-airports': ({ db }) => airportsWithSpots(db),
   'GET /spot-surroundings': ({ db, query }) => surroundingsOf(db, query),
-  'GET /spots': ({ db, query }) => spotsAt(db, query.airport),
+  'GET /spots': async (scope) => {
+    await askForViewpoints(scope, scope.query.airport);
+    return spotsAt(scope.db, scope.query.airport);
+  },
   'GET /spots/:id': (scope) => readSpot(scope, scope.params.id),
   'PUT /spots/:id': putSpot,
   'PATCH /spots/:id': editing('spots', spotInput, putSpot, detailsOf),
@@ -40,7 +44,7 @@ export const spotRoutes = implement(spotEndpoints, {
   'DELETE /spots/:id/closure': thenRead((scope) => setClosure(scope, scope.params.id, null)),
   'PUT /spots/:id/rating': thenRead((scope) => rateSpot(scope, scope.params.id, scope.body.stars)),
   'DELETE /spots/:id/rating': deleteOwn('spotRatings'),
-  'PUT /spots/:id/check-in': thenRead((scope) => checkIn(scope, scope.params.id, scope.query.at)),
+  'PUT /spots/:id/check-in': thenRead((scope) => checkIn(scope, scope.params.id, scope.query)),
   'DELETE /spots/:id/check-in': deleteOwn('checkIns'),
 
   'GET /airports/:airport/advice': async (scope) =>

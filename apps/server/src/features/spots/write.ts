@@ -1,5 +1,5 @@
-import { canModerate } from '@spotter/domain/account/member';
 import { ApiError } from '@spotter/domain/api/errors';
+import { isOnSite, isTooFar, type Whereabouts } from '@spotter/domain/spots/presence';
 import { MAX_FIX_METRES, spotDetails, type SpotInput } from '@spotter/domain/spots/spot';
 import { sql } from 'kysely';
 import type { Scope } from '../../core/http/implement.ts';
@@ -9,11 +9,11 @@ const notYours = () => new ApiError('forbidden', 'Only its creator and moderator
 const findSpot = ({ db }: Scope, id: string) =>
   db.selectFrom('spots').select('closedReason').where('id', '=', id);
 
-async function createSpot({ db, member }: Scope, id: string, { position, ...details }: SpotInput) {
+async function createSpot({ db }: Scope, id: string, { position, ...details }: SpotInput) {
   if (!position)
     throw new ApiError('invalid_input', 'A new spot needs a position.', { position: 'Required' });
   const { accuracy, ...point } = position;
-  if (accuracy === undefined ? !canModerate(member.role) : accuracy > MAX_FIX_METRES) {
+  if (accuracy !== undefined && accuracy > MAX_FIX_METRES) {
     throw new ApiError('fix_too_rough', `A spot needs a GPS fix within ${MAX_FIX_METRES} m.`);
   }
   await db
@@ -57,9 +57,14 @@ export async function rateSpot(scope: Scope, spotId: string, stars: number) {
 }
 
 /** One that waited for a signal counts from its tap, so nobody shows at a spot that they have long left. */
-export async function checkIn(scope: Scope, spotId: string, tappedAt?: string) {
+export async function checkIn(
+  scope: Scope,
+  spotId: string,
+  { at: tappedAt, ...where }: Whereabouts & { at?: string },
+) {
   const { closedReason } = await findSpot(scope, spotId).executeTakeFirstOrThrow();
   if (closedReason) throw new ApiError('spot_closed', 'This spot is closed.');
+  if (isTooFar(where)) throw new ApiError('too_far', 'A check-in is made within 2 km of the spot.');
   const at = sql<string>`least(${tappedAt ?? null}::timestamptz, private.now())`;
   // Check-ins from two devices arrive in any order, and the later tap holds.
   await sql`select pg_advisory_xact_lock(hashtext(${`check-in ${scope.member.id}`}))`.execute(scope.db);
@@ -71,4 +76,5 @@ export async function checkIn(scope: Scope, spotId: string, tappedAt?: string) {
     .values({ spotId, at })
     .onConflict((known) => known.columns(['spotId', 'userId']).doUpdateSet({ at }))
     .execute();
+  if (isOnSite(where)) await sql`select private.confirm_spot(${spotId})`.execute(scope.db);
 }

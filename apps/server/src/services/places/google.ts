@@ -88,6 +88,8 @@ export const googlePlaces = (baseUrl: string, key: string) => ({
           : { open: hours.openNow, until: hours.nextCloseTime ?? hours.nextOpenTime ?? null },
       fee: null,
       charge: null,
+      feeRules: null,
+      customersOnly: false,
       fuel: toFuel(fuelOptions?.fuelPrices),
     }));
   },

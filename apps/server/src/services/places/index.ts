@@ -1,7 +1,7 @@
 import { defineService } from '../../core/context.ts';
 import { eControl } from './e-control.ts';
 import { googlePlaces } from './google.ts';
-import { overpass } from './overpass.ts';
+import { overpass, overpassViewpoints } from './overpass.ts';
 import { simulatedPlaces } from './simulated.ts';
 import type { PlaceProvider } from './source.ts';
 import { tankerkoenig } from './tankerkoenig.ts';
@@ -15,6 +15,10 @@ export const placeProviders = defineService(({ settings }): PlaceProvider[] => {
       : []),
   ];
 });
+
+export const viewpointSource = defineService(({ settings }) =>
+  settings.DEMO || settings.OFFLINE ? null : overpassViewpoints(settings.OVERPASS_URL),
+);
 
 /** Apart from the providers, because its answers may not be stored. */
 export const googleSearch = defineService(({ settings }) =>

@@ -1,7 +1,8 @@
+import type { Point } from '@spotter/domain/api/schemas';
 import type { PlaceCategory } from '@spotter/domain/places/place';
 import { z } from 'zod';
 import { fetchJson } from '../fetch-json.ts';
-import { RADIUS_METRES, type FoundPlace, type PlaceProvider } from './source.ts';
+import { RADIUS_METRES, type FoundPlace, type PlaceProvider, type Viewpoint } from './source.ts';
 
 const CATEGORY_BY_TAG = new Map<string, PlaceCategory>([
   ['amenity=parking', 'parking'],
@@ -24,39 +25,60 @@ const element = position.partial().extend({
 });
 const answer = z.object({ remark: z.string().optional(), elements: z.array(element) });
 
-function toPlace({ type, id, tags, center, ...own }: z.infer<typeof element>): FoundPlace[] {
-  const { lat, lon } = center ?? own;
-  const category = CATEGORY_BY_TAG.get(`amenity=${tags.amenity}`) ?? CATEGORY_BY_TAG.get(`shop=${tags.shop}`);
-  if (!category || lat === undefined || lon === undefined) return [];
-  if (NOT_FOR_VISITORS.includes(tags.access ?? '') || KERBSIDE.includes(tags.parking ?? '')) return [];
-  const fee = tags.fee === 'yes' || tags.fee === 'no' ? tags.fee === 'yes' : undefined;
-  const name = tags.name ?? tags.brand ?? '';
-  return [
-    {
-      sourceId: `${type}/${id}`,
-      category,
-      name,
-      lat,
-      lng: lon,
-      hours: tags.opening_hours,
-      fee,
-      charge: tags.charge,
-    },
-  ];
+type Tags = Partial<Record<string, string>>;
+
+/** What has one of the tags around a point, and is open to visitors. */
+async function around(url: string, { lat, lng }: Point, wanted: string[]) {
+  const filters = wanted.map((tag) => `nwr[${tag}](around:${RADIUS_METRES},${lat},${lng});`);
+  const body = new URLSearchParams({ data: `[out:json][timeout:60];(${filters.join('')});out center;` });
+  const { remark, elements } = await fetchJson(url, answer, { method: 'POST', body, seconds: 90 });
+  // A query that ran out of time or memory still answers 200, with what it had so far.
+  if (remark) throw new Error(`Overpass gave up: ${remark}`);
+  return elements.flatMap(({ type, id, tags, center, ...own }) => {
+    const { lat, lon } = center ?? own;
+    if (lat === undefined || lon === undefined || NOT_FOR_VISITORS.includes(tags.access ?? '')) return [];
+    return { sourceId: `${type}/${id}`, lat, lng: lon, tags: tags as Tags };
+  });
+}
+
+function costOf(tags: Tags) {
+  const isPlain = tags.fee === 'yes' || tags.fee === 'no';
+  // In place of yes or no, `fee` can name the hours in which it is due.
+  const timed = /\d|\b(Mo|Tu|We|Th|Fr|Sa|Su)\b/.test(tags.fee ?? '') && `yes @ (${tags.fee})`;
+  const rules = [timed, tags['fee:conditional'], tags['charge:conditional']].filter(Boolean);
+  const access = [tags.access, tags['toilets:access'], tags['parking:condition']];
+  return {
+    fee: isPlain ? tags.fee === 'yes' : undefined,
+    charge: tags.charge,
+    feeRules: rules.join('; ') || undefined,
+    customersOnly: access.some((who) => who?.includes('customer')),
+  };
 }
 
 export const overpass = (url: string): PlaceProvider => ({
   name: 'osm',
   country: null,
   freshMinutes: 7 * 24 * 60,
-  async read({ lat, lng }) {
-    const filters = [...CATEGORY_BY_TAG.keys()].map(
-      (tag) => `nwr[${tag}](around:${RADIUS_METRES},${lat},${lng});`,
-    );
-    const body = new URLSearchParams({ data: `[out:json][timeout:60];(${filters.join('')});out center;` });
-    const { remark, elements } = await fetchJson(url, answer, { method: 'POST', body, seconds: 90 });
-    // A query that ran out of time or memory still answers 200, with what it had so far.
-    if (remark) throw new Error(`Overpass gave up: ${remark}`);
-    return elements.flatMap(toPlace);
-  },
+  read: async (airport) =>
+    (await around(url, airport, [...CATEGORY_BY_TAG.keys()])).flatMap(({ tags, ...place }): FoundPlace[] => {
+      const category =
+        CATEGORY_BY_TAG.get(`amenity=${tags.amenity}`) ?? CATEGORY_BY_TAG.get(`shop=${tags.shop}`);
+      if (!category || KERBSIDE.includes(tags.parking ?? '')) return [];
+      return [
+        {
+          ...place,
+          category,
+          name: tags.name ?? tags.brand ?? '',
+          hours: tags.opening_hours,
+          ...costOf(tags),
+        },
+      ];
+    }),
+});
+
+export const overpassViewpoints = (url: string) => ({
+  read: async (airport: Point): Promise<Viewpoint[]> =>
+    (await around(url, airport, ['tourism=viewpoint']))
+      .filter(({ tags }) => tags.tourism === 'viewpoint')
+      .map(({ tags, ...place }) => ({ ...place, name: tags.name?.trim() ?? '' })),
 });

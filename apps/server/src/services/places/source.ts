@@ -14,7 +14,14 @@ export interface FoundPlace extends Point {
   openNow?: boolean;
   fee?: boolean;
   charge?: string;
+  feeRules?: string;
+  customersOnly?: boolean;
   fuel?: Pick<FuelPrices, 'currency' | 'prices'>;
+}
+
+export interface Viewpoint extends Point {
+  sourceId: string;
+  name: string;
 }
 
 export interface AirportArea extends Point {

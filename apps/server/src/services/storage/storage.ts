@@ -1,7 +1,7 @@
 import type { UploadRest, UploadTarget } from '@spotter/domain/attachments/attachment';
 import { getMimeType, mimes } from 'hono/utils/mime';
 
-/** Keys look like `<area>/<member id>/…`. A key's extension gives the type that it is served with. */
+/** A member's keys look like `<area>/<member id>/…`. A key's extension gives the type that it is served with. */
 export interface Storage {
   /** For one PUT. A second one is answered 412, so that a checked file cannot be swapped. */
   uploadTarget(key: string, file: { contentType: string; maxBytes: number }): Promise<UploadTarget>;
@@ -42,6 +42,7 @@ export const STORAGE_AREAS = [
   'lounge',
   'ad',
   'exports',
+  'commons',
 ];
 
 export const UPLOAD_URL_SECONDS = 3600;

@@ -5,6 +5,9 @@ import { wind } from './weather.ts';
 const sun = z.object({ azimuth: z.number(), altitude: z.number() });
 const light = z.enum(['behind', 'side', 'against', 'overcast', 'twilight', 'night']);
 
+/** The side of the runway from which the sun is behind a photographer, or `along` where it shines down the runway. */
+const litSide = z.enum(['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW', 'along']);
+
 export const runwayChoice = z.object({
   /** The main runway first. Empty if it cannot be told, and then `basis` says why. */
   names: z.array(z.string()),
@@ -45,10 +48,13 @@ export const advice = z.object({
     })
     .nullable(),
   sun,
+  /** Null while the sun is down, and where the runways are not known. */
+  litSide: litSide.nullable(),
   spots: z.array(rankedSpot),
 });
 
 export type Sun = z.infer<typeof sun>;
+export type LitSide = z.infer<typeof litSide>;
 export type Light = z.infer<typeof light>;
 export type RunwayChoice = z.infer<typeof runwayChoice>;
 export type RankedSpot = z.infer<typeof rankedSpot>;

@@ -2,7 +2,7 @@ import type { Point } from '../../api/schemas.ts';
 import type { SpotSummary } from '../spot.ts';
 import type { Advice } from './advice.ts';
 import type { RunwayHabit } from './habits.ts';
-import { sunAt } from './light.ts';
+import { litSideOf, sunAt } from './light.ts';
 import { rankSpots } from './ranking.ts';
 import { runwaysInUse, type RunwayUse } from './runway-in-use.ts';
 import { likelyRunways, type Direction, type RunwayCourse } from './runway.ts';
@@ -34,10 +34,12 @@ export function advise(airfield: Airfield, direction: Direction, at: Date): Advi
     sun,
     overcast: conditions?.overcast ?? false,
   });
+  const [main] = runways.length > 0 ? runways : [...airfield.runways].sort((a, b) => b.metres - a.metres);
   return {
     runway: { ...choice, heading: runways[0]?.heading ?? null },
     weather: conditions && { ...conditions, simulated: weather.simulated },
     sun,
+    litSide: main ? litSideOf(main.heading, sun) : null,
     spots: spots.slice(0, SPOTS_SUGGESTED),
   };
 }

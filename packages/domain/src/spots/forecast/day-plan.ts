@@ -16,6 +16,8 @@ const stint = z.object({
   basis: runwayChoice.shape.basis,
   weather: advice.shape.weather,
   best: rankedSpot.nullable(),
+  /** What can still be said with no spot. Then `runways` is empty unless they are likely. */
+  litSide: advice.shape.litSide,
 });
 
 export const dayPlan = z.object({

@@ -1,8 +1,8 @@
 import { getPosition, getTimes } from 'suncalc';
 import type { Point } from '../../api/schemas.ts';
-import { angleBetween } from '../../geo/sphere.ts';
+import { angleBetween, compassDegrees } from '../../geo/sphere.ts';
 import { DAY_MS, MINUTE_MS } from '../../time/units.ts';
-import type { Light, Sun } from './advice.ts';
+import type { Light, LitSide, Sun } from './advice.ts';
 
 const CIVIL_TWILIGHT_DEGREES = -6;
 const STEP_MS = 15 * MINUTE_MS;
@@ -25,6 +25,18 @@ export function lightFor(facing: number, sun: Sun, overcast: boolean): Light {
   const angle = angleBetween(facing, sun.azimuth);
   // With the sun less than 90° off the lens's axis, the side that the camera sees is in shade.
   return angle >= 120 ? 'behind' : angle >= 90 ? 'side' : 'against';
+}
+
+const COMPASS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
+/** Closer to the runway's line than this, the sun only grazes the fuselage. */
+const GRAZING_DEGREES = 15;
+
+/** The same for both directions of a runway, so it needs no wind. */
+export function litSideOf(heading: number, sun: Sun): LitSide | null {
+  if (sun.altitude < 0) return null;
+  const side = angleBetween(heading + 90, sun.azimuth) <= 90 ? heading + 90 : heading - 90;
+  if (angleBetween(side, sun.azimuth) > 90 - GRAZING_DEGREES) return 'along';
+  return COMPASS[Math.round(compassDegrees(side) / 45)] ?? 'N';
 }
 
 /** The spans, within 24 hours from `dayStart`, in which the sun stands behind the photographer. */

@@ -38,7 +38,7 @@ export function lineOfSight(place: Point, runway: RunwayCourse, direction: Direc
 
 function score({ spot, view, light, metres }: RankedSpot, onMainRunway: boolean) {
   const closeness = Math.min(1, (TOO_FAR_METRES - metres) / (TOO_FAR_METRES - EASY_METRES));
-  const sight = closeness * (view === 'listed' ? 1 : 0.6) * (onMainRunway ? 1 : 0.7);
+  const sight = closeness * (view === 'listed' && !spot.unconfirmed ? 1 : 0.6) * (onMainRunway ? 1 : 0.7);
   const stars =
     ((spot.ratingAvg ?? 0) * spot.ratingCount + ASSUMED.stars * ASSUMED.count) /
     (spot.ratingCount + ASSUMED.count);

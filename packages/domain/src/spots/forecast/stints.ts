@@ -10,10 +10,11 @@ type Choice = Omit<Stint, 'from' | 'to'>;
 
 /** The likely runways with their best spot or, where they cannot be told, each possible direction that has a spot. */
 function choicesAt(airfield: Airfield, at: Date): Choice[] {
-  const { runway, weather, spots } = advise(airfield, 'arr', at);
-  const known = { basis: runway.basis, weather };
+  const { runway, weather, spots, litSide } = advise(airfield, 'arr', at);
+  const known = { basis: runway.basis, weather, litSide: null };
+  const spotless = { ...known, best: null, litSide };
   if (runway.names.length > 0)
-    return [{ ...known, runways: runway.names, likely: true, best: spots[0] ?? null }];
+    return [{ ...(spots[0] ? { ...known, best: spots[0] } : spotless), runways: runway.names, likely: true }];
 
   const byMainRunway = new Map<string | undefined, Choice[]>();
   for (const wind of USUAL_WINDS) {
@@ -24,11 +25,12 @@ function choicesAt(airfield: Airfield, at: Date): Choice[] {
     const [best] = advise(supposed, 'arr', at).spots;
     byMainRunway.set(names[0], best ? [{ ...known, runways: names, likely: false, best }] : []);
   }
-  return [...byMainRunway.values()].flat();
+  const choices = [...byMainRunway.values()].flat();
+  return choices.length > 0 || !litSide ? choices : [{ ...spotless, runways: [], likely: false }];
 }
 
-const keyOf = ({ runways, likely, weather, best }: Choice) =>
-  JSON.stringify([runways, likely && weather?.wind, best?.spot.id, best?.light]);
+const keyOf = ({ runways, likely, weather, best, litSide }: Choice) =>
+  JSON.stringify([runways, likely && weather?.wind, best?.spot.id, best?.light, litSide]);
 
 /** Judges each clock hour between two times by its middle, and joins those that come out the same. */
 export function stintsBetween(airfield: Airfield, start: number, end: number) {

@@ -26,7 +26,15 @@ export function LiveryRow({ livery, evidence, ...row }: LiveryRowProps) {
       {...row}
       tall
       mono
-      picture={<AircraftThumbnail type={type} airline={airline} livery={name} />}
+      picture={
+        <AircraftThumbnail
+          type={type}
+          airline={airline}
+          livery={name}
+          registration={registration}
+          day={endsOn}
+        />
+      }
       title={registration}
       subtitle={[dotted(name, ...period), aircraftLine(livery), evidence].filter(Boolean).join('\n')}
     />

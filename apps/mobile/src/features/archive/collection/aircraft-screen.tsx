@@ -3,9 +3,10 @@ import { pictureUrl } from '@spotter/domain/attachments/files';
 import type { Post } from '@spotter/domain/posts/post';
 import { useLocalSearchParams } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { aircraftLine } from '@/features/aircraft';
 import { AircraftHistory } from '@/features/legs';
+import { PictureCredit, useAircraftPicture } from '@/features/pictures';
 import { PhotoGrid } from '@/features/posts';
 import { useApiQuery } from '@/platform/data/queries';
 import { Button } from '@/ui/controls/button';
@@ -22,23 +23,33 @@ import { space } from '@/ui/theme/tokens';
 import { LiveryHistory, Movements, OwnSightings } from './aircraft-sections';
 import { useTexts } from './texts';
 
-/** The community's newest photo, or else a drawing. */
-function Picture({ aircraft: { type, airline, livery }, post }: { aircraft: AircraftSummary; post?: Post }) {
+/** The community's newest photo, one from outside, or else a drawing. */
+function Picture({ aircraft, post }: { aircraft: AircraftSummary; post?: Post }) {
   const t = useTexts();
-  const [cover] = post?.media ?? [];
+  const { type, airline, livery } = aircraft;
+  const picture = useAircraftPicture(aircraft);
+  // Above a livery's name, only a photo that is known to show it will do.
+  const shown = livery ? undefined : post;
+  const [cover] = shown?.media ?? [];
   return (
     <Photo
-      uri={cover && pictureUrl(cover, 'feed')}
+      uri={cover ? pictureUrl(cover, 'feed') : picture?.url}
       thumbhash={cover?.thumbhash}
       aspectRatio={3 / 2}
       radius="card"
       fallback={<AircraftIllustration typeIcao={type} airlineIcao={airline} livery={livery} />}
     >
-      <Badge
-        tone="photo"
-        label={post ? t('photoBy', { name: post.author.displayName }) : t('illustration')}
-        style={styles.mark}
-      />
+      {picture && !shown ? (
+        <View style={[styles.mark, styles.credit]}>
+          <PictureCredit picture={picture} />
+        </View>
+      ) : (
+        <Badge
+          tone="photo"
+          label={shown ? t('photoBy', { name: shown.author.displayName }) : t('illustration')}
+          style={styles.mark}
+        />
+      )}
     </Photo>
   );
 }
@@ -111,4 +122,5 @@ export function AircraftScreen() {
 
 const styles = StyleSheet.create({
   mark: { position: 'absolute', right: space.sm, bottom: space.sm, maxWidth: '90%' },
+  credit: { bottom: 0 },
 });

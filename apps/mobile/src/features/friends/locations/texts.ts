@@ -4,7 +4,8 @@ export const useTexts = defineTexts('locations', {
   de: {
     map: 'Karte deiner Freunde',
     share: 'Standort teilen',
-    shareHint: 'Nur Freunde sehen ihn, und nur solange die App offen ist. Es wird kein Verlauf gespeichert.',
+    shareHint:
+      'Nur Freunde sehen ihn. Schließt du die App, verschwindet er nach 10 Minuten von ihrer Karte. Es wird kein Verlauf gespeichert.',
     howLong: 'Wie lange?',
     sharing: 'Standort wird geteilt',
     sharingUntil: 'Du teilst bis {{time}}',
@@ -24,7 +25,8 @@ export const useTexts = defineTexts('locations', {
   en: {
     map: 'Map of your friends',
     share: 'Share location',
-    shareHint: 'Only friends see it, and only while the app is open. No trail is stored.',
+    shareHint:
+      'Only friends see it. If you close the app, it leaves their map after 10 minutes. No trail is stored.',
     howLong: 'For how long?',
     sharing: 'Sharing your location',
     sharingUntil: 'Sharing until {{time}}',

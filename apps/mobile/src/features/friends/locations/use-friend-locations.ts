@@ -1,6 +1,6 @@
 import { patchOf } from '@spotter/domain/api/records';
 import { locationGone, locationMoved } from '@spotter/domain/friends/live-location';
-import { isStale, SEND_EVERY_MS } from '@spotter/domain/friends/location-timing';
+import { isGone, isStale, SEND_EVERY_MS } from '@spotter/domain/friends/location-timing';
 import { useIsFocused } from 'expo-router';
 import { invalidate, learn, useApiQuery } from '@/platform/data/queries';
 import { useNow } from '@/platform/hooks/use-now';
@@ -42,7 +42,7 @@ export function useFriendLocations() {
   const now = data ? Date.parse(data.now) + elapsed : 0;
   const isRunning = (until: string) => Date.parse(until) > now;
   const friends = (data?.friends ?? [])
-    .filter(({ sharingUntil }) => isRunning(sharingUntil))
+    .filter(({ sharingUntil, updatedAt }) => isRunning(sharingUntil) && !isGone(updatedAt, now))
     .map((friend) => ({ ...friend, id: friend.member.id, stale: isStale(friend.updatedAt, now) }));
   // A live position says more than a check-in.
   const checkedIn = (data?.checkIns ?? [])

@@ -27,7 +27,14 @@ function UsualRow({ registration, livery, typeIcao, airlineIcao, from, time, day
       tall
       mono={!!registration}
       href={registration ? `/aircraft/${encodeURIComponent(registration)}` : undefined}
-      picture={<AircraftThumbnail type={typeIcao} airline={airlineIcao} livery={livery} />}
+      picture={
+        <AircraftThumbnail
+          type={typeIcao}
+          airline={airlineIcao}
+          livery={livery}
+          registration={registration}
+        />
+      }
       title={registration ?? typeName(typeIcao ?? '')}
       badge={!!livery && <Icon icon={Sparkles} color="livery" size={16} />}
       subtitle={[what, often].filter(Boolean).join('\n')}

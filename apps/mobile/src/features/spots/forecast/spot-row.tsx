@@ -14,7 +14,7 @@ export function SpotRow({ spot, reason }: { spot: SpotSummary; reason: string })
       icon={Camera}
       href={`/spot/${spot.id}`}
       title={spot.name}
-      subtitle={[reason, focalRange(spot)].filter(Boolean).join('\n')}
+      subtitle={[reason, spot.unconfirmed ? t('unconfirmed') : focalRange(spot)].filter(Boolean).join('\n')}
       action={
         <IconButton
           icon={Navigation}

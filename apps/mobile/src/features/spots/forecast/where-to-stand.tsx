@@ -2,6 +2,7 @@ import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import type { Sighting } from '@spotter/domain/sightings/sighting';
 import { isComing } from '@spotter/domain/sightings/timing';
 import type { Advice, RankedSpot } from '@spotter/domain/spots/forecast/advice';
+import { dotted } from '@spotter/domain/text/dotted';
 import { berlinDayOf } from '@spotter/domain/time/berlin';
 import Camera from 'lucide-react-native/icons/camera';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -23,15 +24,17 @@ import { StateView } from '@/ui/status/state-view';
 import { Text } from '@/ui/text/text';
 import { makeStyles } from '@/ui/theme/theme';
 import { radius } from '@/ui/theme/tokens';
+import { useViewpointsArriving } from '../queries';
 import { focalRange, Rating } from '../spot-facts';
 import { AdviceFigures } from './advice-figures';
 import { Dial } from './dial';
+import { useLitSideText } from './lit-side';
 import { useTexts } from './texts';
 
 const useIsAhead = (sighting: Sighting) => isComing(sighting, useNow());
 
-const useAdvice = (sighting: Sighting) =>
-  useApiQuery(
+function useAdvice(sighting: Sighting) {
+  const advice = useApiQuery(
     'GET /airports/:airport/advice',
     {
       params: { airport: sighting.airport },
@@ -39,6 +42,9 @@ const useAdvice = (sighting: Sighting) =>
     },
     { enabled: useIsAhead(sighting) },
   );
+  useViewpointsArriving(sighting.airport, advice);
+  return advice;
+}
 
 function Suggestion({ ranked, sighting, best }: { ranked: RankedSpot; sighting: Sighting; best: boolean }) {
   const t = useTexts();
@@ -59,9 +65,9 @@ function Suggestion({ ranked, sighting, best }: { ranked: RankedSpot; sighting: 
             <Icon icon={Camera} size={20} color={best ? 'onAccent' : 'text'} />
           </View>
           <VStack grow gap="none">
-            {best && (
+            {(best || spot.unconfirmed) && (
               <Text variant="caption" color="muted">
-                {t('bestSpot')}
+                {dotted(best && t('bestSpot'), spot.unconfirmed && t('unconfirmed'))}
               </Text>
             )}
             <Text variant="headline">{spot.name}</Text>
@@ -77,6 +83,7 @@ function Suggestion({ ranked, sighting, best }: { ranked: RankedSpot; sighting: 
 
 function Forecast({ advice, sighting }: { advice: Advice; sighting: Sighting }) {
   const t = useTexts();
+  const litSideText = useLitSideText();
   const [showsAll, setShowsAll] = useState(false);
   const {
     runway: { basis, uncertain, names },
@@ -87,6 +94,7 @@ function Forecast({ advice, sighting }: { advice: Advice; sighting: Sighting }) 
     remark,
     uncertain && names.length > 0 && t(basis === 'observed' ? 'observedEarlier' : 'uncertain'),
     names.length > 0 && spots.length === 0 && t('noSpot'),
+    spots.length === 0 && litSideText(advice.litSide),
   ].filter(Boolean);
   return (
     <VStack>

@@ -129,3 +129,13 @@ test('a check-in shows to friends alone, for as long as it counts', async () => 
   server.clock.advance({ minutes: 61 });
   expect(await checkInsFor(jonas)).toEqual([]);
 });
+
+test('a pin goes ten minutes after the app last sent it, and comes back with the app', async () => {
+  const { lena, jonas } = await sharingPair();
+  server.clock.advance({ minutes: 9 });
+  expect(await seenBy(jonas)).toHaveLength(1);
+  server.clock.advance({ minutes: 1 });
+  expect([await seenBy(jonas), await readDirectly(jonas)]).toEqual([[], []]);
+  await lena.api('PUT /me/location', { body: FENCE });
+  expect(await seenBy(jonas)).toMatchObject([FENCE]);
+});

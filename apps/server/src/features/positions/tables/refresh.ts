@@ -1,12 +1,10 @@
-import { buffer } from 'node:stream/consumers';
 import { daysAfter } from '@spotter/domain/time/days-after';
 import { addHours } from 'date-fns/addHours';
 import { sql } from 'kysely';
 import type { Context } from '../../../core/context.ts';
 import type { Db } from '../../../core/database/connect.ts';
 import { defineJob, enqueue, handle } from '../../../core/queue/job.ts';
-import { fetchText, userAgent, VendorRefusal } from '../../../services/fetch-json.ts';
-import { upTo } from '../../../services/up-to.ts';
+import { fetchBytes, fetchText, userAgent } from '../../../services/fetch-json.ts';
 import { saveAirframes } from './airframes.ts';
 import { saveRouteTable } from './route-table.ts';
 import { saveStateAircraft } from './state-aircraft.ts';
@@ -15,13 +13,6 @@ const FRESH_DAYS = 7;
 const LIMITS = { seconds: 300, megabytes: 100 };
 
 type Headers = Record<string, string>;
-
-async function fetchBytes(url: string, headers: Headers) {
-  const response = await fetch(url, { headers, signal: AbortSignal.timeout(LIMITS.seconds * 1000) });
-  if (!response.ok || !response.body) throw new VendorRefusal(url, response, '');
-  const tooLarge = () => new Error(`${new URL(url).host} sent more than ${LIMITS.megabytes} MB.`);
-  return buffer(upTo(LIMITS.megabytes * 2 ** 20, response.body, tooLarge));
-}
 
 /** The public tables that positions need. `download` gives the function that saves what came. */
 const TABLES = [
@@ -39,7 +30,7 @@ const TABLES = [
     setting: 'AIRFRAMES_URL',
     url: 'https://codeload.github.com/vradarserver/standing-data/zip/refs/heads/main',
     async download(url: string, headers: Headers) {
-      const zip = await fetchBytes(url, headers);
+      const zip = await fetchBytes(url, { ...LIMITS, headers });
       return (tx: Db) => saveAirframes(tx, zip);
     },
   },

@@ -211,12 +211,14 @@ test("the day plan lists an airport's coming highlights in order, each with its 
 
 test('the plan names the runway as far as the forecast reaches, and each direction with a spot beyond it', async () => {
   const lines = async (day) =>
-    (await planOf(day)).stints.map(({ from, to, runways, likely, best }) =>
-      `${from.slice(11, 16)}-${to.slice(11, 16)} ${likely ? '' : 'if '}${runways[0]} ${best ? `${best.spot.name} ${best.light}` : ''}`.trim(),
+    (await planOf(day)).stints.map(
+      ({ from, to, runways, likely, best, litSide }) =>
+        `${from.slice(11, 16)}-${to.slice(11, 16)} ${likely ? '' : 'if '}${runways[0]} ${best ? `${best.spot.name} ${best.light}` : litSide}`,
     );
   // In UTC. The easterly TAF ends at noon, and no spot sees 07R.
   expect(await lines('2027-05-22')).toEqual([
-    '03:31-12:00 07R',
+    '03:31-06:00 07R along',
+    '06:00-12:00 07R S',
     '12:00-13:00 if 25L FRA south behind',
     '13:00-14:00 if 25L FRA south side',
     '14:00-17:00 if 25L FRA north side',

@@ -1,0 +1,2 @@
+export { coveredAirport } from './area.ts';
+export { importIfDue, isImportDue } from './imports.ts';

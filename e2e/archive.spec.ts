@@ -92,3 +92,54 @@ test('many entries get one location at once, and the collection leads to the air
   await expect(anna.page.getByText('aktuell')).toBeVisible();
   await expect(anna.page.getByRole('link', { name: 'Alarm setzen' })).toHaveAttribute('href', /value=OE-LBO/);
 });
+
+test('"Add location" opens on the airport of the entry, wherever that is', async ({ member }) => {
+  const { page, api } = await member();
+  const entries = [{ id: randomUUID(), registration: 'G-XLEA', day: '2026-09-01', airport: 'LHR' }];
+  await api('PUT /logbook/entries', { body: { entries } });
+  await page.goto('/archive/locate');
+  await page.getByRole('button', { name: /^Alle vom/ }).click();
+  await page.getByRole('button', { name: /^Ort für/ }).click();
+  await page.getByRole('button', { name: 'Ort übernehmen' }).click();
+  await expect
+    .poll(async () => (await api('GET /logbook/entries')).items[0].location)
+    .toEqual({ lat: expect.closeTo(51.47, 1), lng: expect.closeTo(-0.46, 1) });
+});
+
+test('in Edit, the airport goes with the location, and type and airline with the registration', async ({
+  member,
+  server,
+}) => {
+  const anna = await member();
+  const id = await uploadPost(anna, { registration: 'D-ABYN', airport: 'FRA', location: at(50.04, 8.6) });
+  await server.jobsDone();
+  await anna.page.goto(`/compose?edit=${id}`);
+  await anna.page.getByRole('button', { name: 'Ort entfernen' }).click();
+  await anna.page.getByLabel('Kennung', { exact: true }).fill('D-EZZZ');
+  await anna.page.getByRole('button', { name: 'Speichern' }).click();
+  await expect
+    .poll(() => anna.api('GET /posts/:id', { params: { id } }))
+    .toMatchObject({ registration: 'D-EZZZ', airport: null, aircraftType: null, airline: null });
+});
+
+test('a fleet shows what is missing, and sets an alert for it', async ({ member, server }) => {
+  const { page, api } = await member({ homeAirport: 'FRA' });
+  const fleet = [...'ABC'].map((letter) => ({
+    registration: `D-AZZ${letter}`,
+    type: 'A359',
+    airline: 'GMI',
+  }));
+  await server.db.insertInto('aircraft').values(fleet).execute();
+  await api('PUT /logbook/entries', {
+    body: { entries: [{ id: randomUUID(), registration: 'D-AZZA', day: '2026-09-01' }] },
+  });
+  await page.goto('/profile?view=collection');
+  await page.getByRole('link', { name: /Flotten/ }).click();
+  await page.getByRole('link', { name: /Germania.*A350.*1 von 3/ }).click();
+  await expect(page.getByRole('link', { name: /D-AZZ/ })).toHaveText([/D-AZZB/, /D-AZZC/]);
+  await page.getByRole('link', { name: 'Alarm für fehlende' }).click();
+  await page.getByRole('button', { name: 'Alarm anlegen' }).click();
+  await expect
+    .poll(async () => (await api('GET /alerts/rules')).rules.at(-1))
+    .toMatchObject({ value: 'Airbus A350', airline: 'GMI', newOnly: true });
+});

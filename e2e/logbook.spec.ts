@@ -148,5 +148,32 @@ test('"Seen it" logs a flight with one tap while offline', async ({ member, serv
     ]);
 
   await button(page, 'D-ABYN doch nicht gesehen').click();
+  await button(page, 'Abbrechen').click();
+  await page.goto(`/flight/${(await api('GET /logbook/entries')).items[0].id}`);
+  await page.getByRole('link', { name: 'Im Logbuch' }).click();
+  await expect(page.getByLabel('Flugnummer')).toHaveValue('LH401');
+
+  await page.goto('/board/FRA');
+  await button(page, 'D-ABYN doch nicht gesehen').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Löschen' }).click();
   await expect.poll(async () => (await api('GET /logbook/totals')).entries).toBe(0);
+});
+
+test("a wide screen shows a sortable table, and a file's other columns can be edited", async ({ member }) => {
+  const { page, api } = await member({}, { viewport: { width: 1400, height: 900 } });
+  await page.goto('/logbook/import');
+  await choose(page, 'Kennung;Datum;c/n;Einheit\n54+01;13.5.2019;18;LTG 62\n46+23;14.5.2019;4323;TLG 51');
+  await button(page, '2 Einträge importieren').click();
+  await button(page, 'Zum Logbuch').click();
+  const rows = page.getByTestId('entry').filter({ visible: true });
+  await expect(rows).toHaveText([/46\+23.*4323.*TLG 51/, /54\+01/]);
+  await page.getByRole('button', { name: /c\/n/ }).click();
+  await expect(rows).toHaveText([/54\+01/, /46\+23/]);
+
+  await rows.first().click();
+  await page.getByLabel('Einheit').fill('LTG 63');
+  await button(page, 'Speichern').click();
+  await expect
+    .poll(async () => (await api('GET /logbook/entries')).items[1])
+    .toMatchObject({ msn: '18', extras: [{ title: 'Einheit', value: 'LTG 63' }] });
 });

@@ -70,6 +70,7 @@ create table public.aircraft_types (
   family text,
   body public.aircraft_body not null,
   category public.aircraft_category not null default 'other',
+  first_flown smallint,
   search text not null generated always as (private.search_words(name)) stored
 );
 
@@ -80,10 +81,14 @@ create table public.aircraft (
   airline text,
   -- The transponder's 24-bit address, in lower-case hex.
   icao24 text,
+  -- The construction number and the year, from the airframe table.
+  msn text,
+  built smallint,
   -- A state's aircraft are watched for. Private ones, and those flagged PIA or LADD, are never followed.
   owner text check (owner in ('state', 'private'))
 );
 create index on public.aircraft (icao24);
+create index on public.aircraft (airline, type) where airline is not null;
 create index on public.aircraft (key text_pattern_ops);
 -- Spotters often type only the last letters.
 create index on public.aircraft (reverse(key) text_pattern_ops);
@@ -110,6 +115,18 @@ create policy read on public.airlines for select to authenticated using (true);
 create policy read on public.aircraft_types for select to authenticated using (true);
 create policy read on public.aircraft for select to authenticated using (true);
 create policy read on public.routes for select to authenticated using (true);
+
+-- What the spellings of one construction number share, such as "MSN 0123" and "123/7" with its line number.
+create function private.msn_key(msn text) returns text
+language sql immutable parallel safe set search_path = ''
+return nullif(ltrim(regexp_replace(upper(msn), '^(MSN|C/?N)|[/(].*|[^A-Z0-9]', '', 'g'), '0'), '');
+
+-- Registrations are reused. Whether a sighting was of another airframe than one that has flown since a year.
+create function private.is_other_airframe(known_msn text, since integer, msn text, day date) returns boolean
+language sql immutable parallel safe set search_path = ''
+return coalesce(
+  case when msn <> '' then private.msn_key(known_msn) <> private.msn_key(msn) end, extract(year from day) < since, false
+);
 
 -- Each shipped row as `migrate` last loaded it, so that only a release's own changes are applied.
 create table private.shipped_rows (

@@ -20,6 +20,8 @@ create table public.alert_rules (
   -- What a livery rule counts as special. `full` and `sticker` are the liveries themselves.
   specials text[] not null default '{full,sticker}'
     check (specials <@ '{full,sticker,state,rare,firstVisit,diversion}' and cardinality(specials) <= 6),
+  -- Narrows a type rule to one airline's fleet.
+  airline text check (airline ~ '^[A-Z]{3}$'),
   label text not null default '' check (length(label) <= 200),
   airports text[] not null default '{}' check (cardinality(airports) <= 60 and pg_column_size(airports) <= 1000),
   lead_hours integer not null default 4 check (lead_hours between 1 and 12),
@@ -49,11 +51,11 @@ create unique index one_automatic_rule on public.alert_rules (user_id) where aut
 call private.declare_member_data('public.alert_rules', 'user_id = $1');
 grant select, delete,
   insert (
-    id, kind, value, label, specials, airports, lead_hours, direction, exclude, wake_me, new_only, skip_regulars,
+    id, kind, value, airline, label, specials, airports, lead_hours, direction, exclude, wake_me, new_only, skip_regulars,
     confirmed_only, take_off
   ),
   update (
-    kind, value, label, specials, airports, lead_hours, direction, exclude, wake_me, new_only, skip_regulars,
+    kind, value, airline, label, specials, airports, lead_hours, direction, exclude, wake_me, new_only, skip_regulars,
     confirmed_only, take_off, active
   )
   on public.alert_rules to authenticated;

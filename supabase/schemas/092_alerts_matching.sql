@@ -58,7 +58,7 @@ create function private.is_new_for(member uuid, aircraft text) returns boolean
 language plpgsql stable parallel safe set search_path = '' as $$
 begin
   return aircraft is not null and not exists (
-    select from public.logged_aircraft where member_id = member and registration_key = private.registration_key(aircraft)
+    select from private.logged_current where member_id = member and registration_key = private.registration_key(aircraft)
   );
 end $$;
 
@@ -68,6 +68,7 @@ create function private.rule_matches(
 ) returns boolean
 language sql stable parallel safe set search_path = '' as $$
   select rule.match_key = any (keys) and not rule.excluded_keys && keys
+    and (rule.airline is null or 'airline:' || rule.airline = any (keys))
     and (rule.kind <> 'livery' or rule.specials && marks)
     and (rule.airports = '{}' or airport = any (rule.airports)) and (rule.direction is null or rule.direction = direction)
     and not (rule.skip_regulars and 'regular' = any (marks)) and not (rule.confirmed_only and rule.doubt = any (marks))

@@ -136,7 +136,7 @@ begin
   -- Rules meet the near flights, and the held ones whatever the lead. This is `rule_matches`, spelled as one hash join.
   wanted as materialized (
     select user_id, match_key || '@' || place as key, kind, specials, direction, excluded_keys, wake_me, new_only,
-      skip_regulars, confirmed_only, doubt, lead_hours * 3600 as lead_seconds
+      'airline:' || airline as airline_key, skip_regulars, confirmed_only, doubt, lead_hours * 3600 as lead_seconds
     from public.alert_rules, unnest(coalesce(nullif(airports, '{}'), '{*}')) as place
     where active and (member is null or user_id = member)
   ), relevant as materialized (
@@ -155,7 +155,7 @@ begin
     where (seconds_left <= lead_seconds or wake_me or revisited)
       and (wanted.direction is null or wanted.direction = offered.direction)
       and (kind <> 'livery' or specials && marks)
-      and (excluded_keys = '{}' or not excluded_keys && keys)
+      and (excluded_keys = '{}' or not excluded_keys && keys) and (airline_key is null or airline_key = any (keys))
       and not (skip_regulars and 'regular' = any (marks)) and not (confirmed_only and doubt = any (marks))
       and (not new_only or private.is_new_for(user_id, registration))
   ), untold as materialized (
@@ -208,7 +208,7 @@ begin
   ), items as materialized (
     select user_id, sighting_id, change, state, wakes, expected_at, passed, registration, type, aircraft,
       case when loggers.user_id is not null and copy_if_unlogged is not null and (
-        select count(*) = 0 from public.logged_aircraft where member_id = sending.user_id and registration_key = aircraft_key
+        select count(*) = 0 from private.logged_current where member_id = sending.user_id and registration_key = aircraft_key
       ) then copy_if_unlogged else copy end as copy
     from sending join news using (sighting_id, change, rule, told_registration, told_type) left join loggers using (user_id)
   ), bundles as (

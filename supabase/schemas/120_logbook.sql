@@ -24,6 +24,10 @@ create table public.log_entries (
   operator text not null default '' check (length(operator) <= 120),
   flight_no text not null default '' check (length(flight_no) <= 20),
   note text not null default '' check (length(note) <= 2000),
+  -- The construction number (c/n).
+  msn text not null default '' check (length(msn) <= 30),
+  -- An imported file's other columns, in their order: [{title, value}].
+  extras jsonb not null default '[]' check (jsonb_array_length(extras) <= 40 and pg_column_size(extras) <= 100000),
   search text not null generated always as (lower(note || ' ' || place || ' ' || model || ' ' || operator || ' ' || flight_no)) stored,
   lat double precision check (lat between -90 and 90),
   lng double precision check (lng between -180 and 180),
@@ -36,13 +40,14 @@ create index on public.log_entries (member_id, seen_at, id) include (photo_id);
 create index on public.log_entries (member_id, registration_key, seen_at);
 create index on public.log_entries (member_id, airport, seen_at);
 create index on public.log_entries (member_id, lat, lng) where lat is not null;
+create index log_entries_with_extras on public.log_entries (member_id) where extras <> '[]';
 create index on public.log_entries (post_id) where post_id is not null;
 create index on public.log_entries (import_id) where import_id is not null;
 
 call private.declare_member_data('public.log_entries', 'member_id = $1');
 grant select, delete,
-  insert (id, registration, day, time, airport, type, airline, place, model, operator, flight_no, note, lat, lng, import_id),
-  update (registration, day, time, airport, type, airline, place, model, operator, flight_no, note, lat, lng, import_id)
+  insert (id, registration, day, time, airport, type, airline, place, model, operator, flight_no, note, msn, extras, lat, lng, import_id),
+  update (registration, day, time, airport, type, airline, place, model, operator, flight_no, note, msn, extras, lat, lng, import_id)
   on public.log_entries to authenticated;
 create policy read on public.log_entries for select to authenticated using (member_id = (select auth.uid()));
 create policy add on public.log_entries for insert to authenticated with check (member_id = (select auth.uid()));
@@ -69,16 +74,21 @@ create policy own on public.log_imports to authenticated using (member_id = (sel
 create table public.logged_aircraft (
   member_id uuid not null references public.profiles on delete cascade,
   registration_key text not null,
+  -- The key of its construction number, which parts two bearers of one registration. Empty where none is known.
+  airframe text not null default '',
   -- From the latest entry that has one.
   registration text not null,
+  msn text not null default '',
   type text,
   airline text,
+  model text not null default '',
+  operator text not null default '',
   photo_id uuid,
   first_day date not null,
   last_day date not null,
   entries integer not null,
   posts integer not null,
-  primary key (member_id, registration_key)
+  primary key (member_id, registration_key, airframe)
 );
 
 -- Rows stay when their counts reach zero.
@@ -99,6 +109,15 @@ call private.declare_member_data('public.log_totals', 'member_id = $1');
 grant select on public.logged_aircraft, public.log_totals to authenticated;
 create policy own on public.logged_aircraft for select to authenticated using (member_id = (select auth.uid()));
 create policy own on public.log_totals for select to authenticated using (member_id = (select auth.uid()));
+
+-- Without the earlier bearers of a registration, so that seeing one of those leaves today's aircraft new.
+create view private.logged_current with (security_invoker) as
+  select member_id, registration_key, logged.type, logged.airline, last_day
+  from public.logged_aircraft logged
+  left join public.aircraft known on known.key = registration_key
+  left join public.aircraft_types on icao = known.type
+  where not private.is_other_airframe(known.msn, greatest(built, first_flown), logged.msn, last_day);
+grant select on private.logged_current to authenticated;
 
 -- `changed` holds the rows that came (argument 1) or went (-1). An update fires it once for each.
 create function private.sum_up_log() returns trigger
@@ -125,48 +144,70 @@ begin
   end if;
 
   -- An import's rows are added on, so that it never reads the earlier ones. Anything else is counted afresh,
-  -- since one statement can both insert and update.
-  if tg_op = 'INSERT' and not exists (select from changed where import_id is null) then
-    insert into public.logged_aircraft as known
+  -- since one statement can both insert and update, and a construction number can move other entries.
+  if tg_op = 'INSERT' and not exists (select from changed where import_id is null or msn <> '') and not exists (
+    select from public.logged_aircraft
+    where member_id = any(members) and airframe <> '' and registration_key in (select registration_key from changed)
+  ) then
+    insert into public.logged_aircraft as known (
+      member_id, registration_key, registration, type, airline, model, operator, first_day, last_day, entries, posts
+    )
     select member_id, registration_key, min(registration),
       (array_agg(type order by seen_at desc) filter (where type is not null))[1],
       (array_agg(airline order by seen_at desc) filter (where airline is not null))[1],
-      null, min(day), max(day), count(*), 0
+      coalesce((array_agg(model order by seen_at desc) filter (where model <> ''))[1], ''),
+      coalesce((array_agg(operator order by seen_at desc) filter (where operator <> ''))[1], ''),
+      min(day), max(day), count(*), 0
     from changed where registration_key is not null group by 1, 2
-    on conflict (member_id, registration_key) do update set
+    on conflict (member_id, registration_key, airframe) do update set
       type = coalesce(case when excluded.last_day >= known.last_day then excluded.type end, known.type, excluded.type),
       airline = coalesce(case when excluded.last_day >= known.last_day then excluded.airline end, known.airline, excluded.airline),
+      model = case when known.model = '' or excluded.model <> '' and excluded.last_day >= known.last_day
+        then excluded.model else known.model end,
+      operator = case when known.operator = '' or excluded.operator <> '' and excluded.last_day >= known.last_day
+        then excluded.operator else known.operator end,
       first_day = least(known.first_day, excluded.first_day), last_day = greatest(known.last_day, excluded.last_day),
       entries = known.entries + excluded.entries;
     return null;
   end if;
 
-  with summed as (
-    select touched.*, sums.*
-    from (select distinct member_id, registration_key from changed where member_id = any(members)) touched,
-    lateral (
-      select
-        (array_agg(registration))[1] as registration,
-        (array_agg(type) filter (where type is not null))[1] as type,
-        (array_agg(airline) filter (where airline is not null))[1] as airline,
-        (array_agg(photo_id) filter (where photo_id is not null))[1] as photo_id,
-        min(day) as first_day, max(day) as last_day, count(*) as entries, count(post_id) as posts
-      from (
-        select * from public.log_entries entry
-        where entry.member_id = touched.member_id and entry.registration_key = touched.registration_key
-        order by seen_at desc
-      ) latest_first
-    ) sums
-  ), gone as (
-    delete from public.logged_aircraft logged using summed
-    where summed.entries = 0 and logged.member_id = summed.member_id and logged.registration_key = summed.registration_key
+  delete from public.logged_aircraft where (member_id, registration_key) in (select member_id, registration_key from changed);
+  insert into public.logged_aircraft (
+    member_id, registration_key, airframe, registration, msn, type, airline, model, operator, photo_id,
+    first_day, last_day, entries, posts
   )
-  insert into public.logged_aircraft select * from summed where entries > 0
-  on conflict (member_id, registration_key) do update set
-    (registration, type, airline, photo_id, first_day, last_day, entries, posts) = (
-      excluded.registration, excluded.type, excluded.airline, excluded.photo_id,
-      excluded.first_day, excluded.last_day, excluded.entries, excluded.posts
-    );
+  select touched.*, sums.*
+  from (select distinct member_id, registration_key from changed where member_id = any(members)) touched,
+  lateral (
+    with seen as (
+      select registration, msn, type, airline, model, operator, photo_id, post_id, day, seen_at,
+        case when msn <> '' then private.msn_key(msn) end as msn_key
+      from public.log_entries entry
+      where entry.member_id = touched.member_id and entry.registration_key = touched.registration_key
+    ), numbered as materialized (
+      select msn_key, max(type) as type, min(day) as first_day, max(day) as last_day
+      from seen where msn_key is not null group by 1
+    )
+    select airframe, (array_agg(registration))[1],
+      coalesce((array_agg(msn) filter (where msn <> ''))[1], ''),
+      (array_agg(type) filter (where type is not null))[1],
+      (array_agg(airline) filter (where airline is not null))[1],
+      coalesce((array_agg(model) filter (where model <> ''))[1], ''),
+      coalesce((array_agg(operator) filter (where operator <> ''))[1], ''),
+      (array_agg(photo_id) filter (where photo_id is not null))[1],
+      min(day), max(day), count(*), count(post_id)
+    from (
+      -- An entry with no number joins the airframe that was seen nearest in time, unless the type rules that out.
+      select *, coalesce(msn_key, (
+        select numbered.msn_key from numbered
+        left join public.aircraft_types on icao = coalesce(seen.type, numbered.type)
+        where (seen.type <> numbered.type or extract(year from least(seen.day, first_day)) < first_flown) is not true
+        order by greatest(first_day - seen.day, seen.day - last_day), 1 limit 1
+      ), '') as airframe
+      from seen order by airframe, seen_at desc
+    ) latest_first
+    group by airframe
+  ) sums;
   return null;
 end $$;
 

@@ -2,6 +2,7 @@ import type { EntryInput } from '@spotter/domain/logbook/entry';
 import { LOGBOOK_PROBLEMS } from '@spotter/domain/logbook/problems';
 import { openLogbook, readLogbook } from '@spotter/domain/logbook/read-logbook';
 import { describeProblem } from '@spotter/domain/table/problem';
+import { latestDay } from '@spotter/domain/time/future-day';
 import type { Command } from 'commander';
 import { dateOrderOption, printLines, withTableFile, type DateOptions } from './table-file.ts';
 
@@ -20,7 +21,7 @@ export default (command: Command) =>
     .addOption(dateOrderOption())
     .action(async (path: string, { json, dateOrder }: DateOptions & { json?: boolean }) => {
       const { entries, problems } = await withTableFile(path, async (bytes, year) =>
-        readLogbook(await openLogbook(bytes, year), year, dateOrder),
+        readLogbook(await openLogbook(bytes, year), year, dateOrder, latestDay(Date.now())),
       );
       printLines(process.stdout, entries.map(json ? asJson : asText));
       const skipped = problems.filter((problem) => problem.skipped).length;

@@ -45,10 +45,14 @@ const TYPED_SERIAL = /^[A-Z0-9.]+-\d+$/;
 const DUTCH_NH90 = /^N-\d{3}$/;
 const SEPARATORS = /[\s\u00ad\u200b\u2010-\u2015\u2212-]+/g;
 
+/** In an address, the `+` of 54+01 stands for a space. */
+const LOST_PLUS = /^(\d\d) (\d\d)$/;
+
 export const MAX_REGISTRATION_INPUT = 24;
 
 /** What two spellings of one registration share. A `+` or a dot counts, since 54+01 is not 5401. */
-export const registrationKey = (text: string) => text.replace(SEPARATORS, '').toUpperCase();
+export const registrationKey = (text: string) =>
+  text.replace(LOST_PLUS, '$1+$2').replace(SEPARATORS, '').toUpperCase();
 
 /** The proper spelling, such as D-ABYT for "dabyt", or null if the text cannot be a registration. */
 export function parseRegistration(text: string): string | null {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { airlineCode } from '../aircraft/codes.ts';
 import { airportCode, id, optionalText, requiredText } from '../api/schemas.ts';
 import { direction } from '../sightings/flight-record.ts';
 
@@ -18,6 +19,8 @@ const ruleFields = z.object({
   kind: ruleKind,
   /** A code, a name, a family such as "Boeing 747" or a beginning such as "10+*". A livery rule has none. */
   value: optionalText(80).default(''),
+  /** Narrows a type rule to one airline's fleet. */
+  airline: airlineCode.nullable().default(null),
   specials: z.array(special).max(special.options.length).default(['full', 'sticker']),
   /** None means all. */
   airports: z.array(airportCode).max(60).default([]),

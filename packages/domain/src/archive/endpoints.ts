@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { airlineCode } from '../aircraft/codes.ts';
 import type { Endpoints } from '../api/endpoint.ts';
 import { airportCode, day, id, pageOf, pageQuery, point, queryFlag, queryNumber } from '../api/schemas.ts';
-import { entry, MAX_ENTRIES_AT_ONCE } from '../logbook/entry.ts';
+import { entry, MAX_ENTRIES_AT_ONCE, MAX_WORDS } from '../logbook/entry.ts';
 
 const latitude = queryNumber.min(-90).max(90);
 const longitude = queryNumber.min(-720).max(720);
@@ -46,13 +47,29 @@ const aircraftQuery = pageQuery.extend({
   ...collectionFilter.shape,
   type: code.optional(),
   airline: code.optional(),
+  /** With an empty code: the `words` of a group. */
+  words: z.string().max(MAX_WORDS).optional(),
 });
+const fleetName = z.object({
+  airline: airlineCode,
+  /** Such as "Airbus A350", or the code of a type that has no family. */
+  family: z.string().min(1).max(80),
+});
+const fleet = fleetName.extend({
+  seen: z.number(),
+  total: z.number(),
+  /** Own aircraft of that airline and family that the server's list lacks. */
+  unlisted: z.number(),
+});
+
 const mapQuery = bounds.extend({ zoom: queryNumber.min(-5).max(30) });
 
 export type ArchiveDay = z.infer<typeof archiveDay>;
 export type ArchivePin = z.infer<typeof pin>;
 export type ArchiveEntriesQuery = z.infer<typeof entriesQuery>;
 export type CollectedAircraftQuery = z.infer<typeof aircraftQuery>;
+export type Fleet = z.infer<typeof fleet>;
+export type FleetName = z.infer<typeof fleetName>;
 export type MapQuery = z.infer<typeof mapQuery>;
 
 export const archiveEndpoints = {
@@ -95,20 +112,48 @@ export const archiveEndpoints = {
     access: 'member',
     query: collectionFilter.extend({ by: z.enum(['type', 'airline']) }),
     response: z.array(
-      z.object({ code: z.string(), aircraft: z.number(), photographed: z.number(), ...collected }),
+      z.object({
+        code: z.string(),
+        /** For a group with no code: what the member's file calls it, if anything. */
+        words: z.string(),
+        aircraft: z.number(),
+        photographed: z.number(),
+        ...collected,
+      }),
     ),
   },
   'GET /collection/aircraft': {
     summary: 'Own aircraft by registration',
     access: 'member',
     query: aircraftQuery,
-    response: pageOf(aircraft.extend({ entries: z.number(), posts: z.number(), firstDay: day })),
+    response: pageOf(
+      aircraft.extend({
+        msn: z.string(),
+        model: z.string(),
+        operator: z.string(),
+        entries: z.number(),
+        posts: z.number(),
+        firstDay: day,
+      }),
+    ),
   },
   'GET /collection/liveries': {
     summary: 'The present liveries that the member has seen, or has not',
     access: 'member',
     query: pageQuery.extend({ seen: queryFlag }),
     response: pageOf(aircraft.omit({ photoUrl: true }).extend({ id, name: z.string() })),
+  },
+  'GET /collection/fleets': {
+    summary:
+      'The fleets that the member has begun, the most seen first; without `hasTable`, the totals are far too low',
+    access: 'member',
+    response: z.object({ fleets: z.array(fleet), hasTable: z.boolean() }),
+  },
+  'GET /collection/fleet-aircraft': {
+    summary: "The aircraft of an airline's fleet that the member has seen, or has not",
+    access: 'member',
+    query: pageQuery.extend({ ...fleetName.shape, seen: queryFlag }),
+    response: pageOf(aircraft.omit({ photoUrl: true }).extend({ msn: z.string().nullable() })),
   },
   'GET /collection/community': {
     summary: 'Aircraft that members have photographed, the latest first',

@@ -11,13 +11,13 @@ const compare = (a: string, b: string) => Number(a > b) - Number(a < b);
 const latestFirst = (a: Entry, b: Entry) => compare(b.day, a.day) || compare(b.time ?? '', a.time ?? '');
 
 function isInLogbook(entry: Entry, { query = {} }: ApiRequest<'GET /logbook/entries'>) {
-  const { q, from = entry.day, to = entry.day, registration, kind } = query;
+  const { q, from = entry.day, to = entry.day, registration, kind, sort, order } = query;
   const passes =
     from <= entry.day &&
     entry.day <= to &&
     (!kind || (kind === 'post') === !!entry.postId) &&
     (['airport', 'type', 'airline'] as const).every((code) => !query[code] || query[code] === entry[code]);
-  const isSure = !q && (!registration || registration === entry.registration);
+  const isSure = !q && !sort && !order && (!registration || registration === entry.registration);
   return passes && (isSure || undefined);
 }
 
@@ -78,13 +78,22 @@ const NO_WORDS = { place: '', model: '', operator: '', note: '' };
 
 type Given = Omit<NewEntry, 'registration'> & Pick<Entry, 'registration'>;
 
-const asEntry = ({ type = null, airline = null, flightNo, ...given }: Given): Entry => ({
+const asEntry = ({
+  type = null,
+  airline = null,
+  flightNo,
+  msn = '',
+  extras = [],
+  ...given
+}: Given): Entry => ({
   ...BLANK,
   ...NO_WORDS,
   ...given,
   type,
   airline,
   flightNo: flightNo ?? '',
+  msn,
+  extras,
 });
 
 export const LOGBOOK = {

@@ -26,12 +26,17 @@ export const LOGBOOK_COLUMNS = {
       'Anmerkung, Anmerkungen, Beschreibung, description, Besonderheit, Besonderheiten, Hinweis, Hinweise, Sonstiges, ' +
       'Bem, rmk, rmks, memo, info, caption',
   ),
+  msn: titles(
+    'c/n, MSN, construction number, construction no, con no, Werknummer, Werksnummer, Werknr, WNr, Baunummer, ' +
+      'Seriennummer, manufacturer serial number, msn ln, cn ln',
+  ),
   lat: titles('latitude, lat, Breitengrad'),
   lng: titles('longitude, lng, lon, Längengrad'),
 };
 
 export type LogbookField = keyof typeof LOGBOOK_COLUMNS;
-export type LogbookTable = Table<LogbookField>;
+/** A column that is neither mapped nor `dropped` is kept under its own title. */
+export type LogbookTable = Table<LogbookField> & { dropped?: number[] };
 
 const SAMPLE_ROWS = 200;
 const SAMPLE_COLUMNS = 40;

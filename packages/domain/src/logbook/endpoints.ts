@@ -17,6 +17,8 @@ import {
 import { entry, entryInput, MAX_ENTRIES_AT_ONCE } from './entry.ts';
 import { MAX_BATCH_BYTES, MAX_BATCH_ROWS } from './import-batches.ts';
 
+const entriesSort = z.enum(['date', 'registration', 'type', 'airline', 'airport', 'msn']);
+
 const entriesQuery = pageQuery.extend({
   q: optionalText(80).optional(),
   from: day.optional(),
@@ -26,6 +28,8 @@ const entriesQuery = pageQuery.extend({
   type: typeCode.optional(),
   airline: airlineCode.optional(),
   kind: z.enum(['post', 'line']).optional(),
+  sort: entriesSort.optional(),
+  order: z.enum(['asc', 'desc']).optional(),
 });
 
 const importBatch = z.object({
@@ -40,12 +44,14 @@ const newEntries = {
   limit: { count: 600, seconds: 60 },
 } as const;
 
+export type EntriesSort = z.infer<typeof entriesSort>;
 export type EntriesQuery = z.infer<typeof entriesQuery>;
 export type ImportBatch = z.infer<typeof importBatch>;
 
 export const logbookEndpoints = {
   'GET /logbook/entries': {
-    summary: 'Own log lines and posts, latest sighting first; `from` and `to` both count',
+    summary:
+      'Own log lines and posts, latest sighting first unless `sort` and `order` say otherwise; `from` and `to` both count',
     access: 'member',
     query: entriesQuery,
     response: pageOf(entry),

@@ -1,14 +1,20 @@
 import { z } from 'zod';
 import { airlineCode, typeCode } from '../aircraft/codes.ts';
-import { parseRegistration, registration } from '../aircraft/registration.ts';
-import { airportCode, day, id, optionalText, point } from '../api/schemas.ts';
+import { registration } from '../aircraft/registration.ts';
+import { airportCode, day, id, optionalText, point, requiredText } from '../api/schemas.ts';
 
 export const MAX_NOTE = 2000;
 export const MAX_WORDS = 120;
 export const MAX_FLIGHT_NO = 20;
+export const MAX_MSN = 30;
+export const MAX_EXTRAS = 40;
+export const MAX_EXTRA_TITLE = 60;
+export const MAX_EXTRA_VALUE = 500;
 export const MAX_ENTRIES_AT_ONCE = 500;
 
 const words = optionalText(MAX_WORDS).default('');
+
+const extra = z.object({ title: requiredText(MAX_EXTRA_TITLE), value: optionalText(MAX_EXTRA_VALUE) });
 
 export const entryInput = z.object({
   registration,
@@ -25,6 +31,10 @@ export const entryInput = z.object({
   operator: words,
   flightNo: optionalText(MAX_FLIGHT_NO).nullable().default(''),
   note: optionalText(MAX_NOTE).default(''),
+  /** The construction number (c/n), which tells apart two airframes with one registration. */
+  msn: optionalText(MAX_MSN).optional(),
+  /** An imported file's other columns, such as unit or livery. */
+  extras: z.array(extra).max(MAX_EXTRAS).optional(),
   location: point.nullable().default(null),
 });
 
@@ -44,6 +54,8 @@ export const entry = z.object({
   operator: z.string(),
   flightNo: z.string(),
   note: z.string(),
+  msn: z.string(),
+  extras: z.array(extra),
   location: point.nullable(),
   /** The special livery that the aircraft wore that day. */
   livery: z.string().nullable(),
@@ -51,23 +63,3 @@ export const entry = z.object({
 
 export type Entry = z.infer<typeof entry>;
 export type EntryInput = z.infer<typeof entryInput>;
-
-/** Reads a typed list. Spaces separate too, except within a registration such as "HB JMJ" or "54 + 01". */
-export function splitRegistrations(text: string) {
-  const registrations = new Set<string>();
-  const refused: string[] = [];
-  for (const part of text.split(/[,;/\n]/)) {
-    const tokens = part
-      .replace(/ ?([+-]) ?/g, '$1')
-      .split(/\s+/)
-      .filter(Boolean);
-    while (tokens.length) {
-      const startsWithMark = /^(\w\w?|A4O|A9C)$/i.test(tokens[0] ?? '') && /^\w+$/.test(tokens[1] ?? '');
-      const typed = tokens.splice(0, startsWithMark ? 2 : 1).join(' ');
-      const proper = parseRegistration(typed);
-      if (proper) registrations.add(proper);
-      else refused.push(typed);
-    }
-  }
-  return { registrations: [...registrations], refused };
-}

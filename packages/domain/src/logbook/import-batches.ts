@@ -5,8 +5,10 @@ export const MAX_BATCH_ROWS = 5000;
 export const MAX_BATCH_BYTES = 4 * 1024 * 1024;
 
 /** An upper bound: JSON writes a character in at most six bytes. */
-const sizeOf = ({ note, place, model, operator }: EntryInput) =>
-  400 + 6 * (note.length + place.length + model.length + operator.length);
+const sizeOf = ({ note, place, model, operator, msn = '', extras = [] }: EntryInput) =>
+  400 +
+  6 * (note.length + place.length + model.length + operator.length + msn.length) +
+  extras.reduce((sum, { title, value }) => sum + 30 + 6 * (title.length + value.length), 0);
 
 /**
  * Splits a file's entries into requests. Equal rows, such as a landing and a takeoff with no time, are numbered:

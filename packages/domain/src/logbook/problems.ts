@@ -13,6 +13,7 @@ export const LOGBOOK_PROBLEMS = {
     '"{{value}}" can mean several airports. It is kept as the name of the place; a code would be clear.',
   location: '"{{value}}" is not a position and was left out.',
   shortened: '"{{value}}…" is too long and was shortened.',
+  columns: 'An entry keeps 40 other columns. Those from "{{value}}" on were left out.',
   overflow: 'The row has more cells than the header. Check that it was read right.',
   sheet: 'This sheet has no columns for registration and date.',
 };

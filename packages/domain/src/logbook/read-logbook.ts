@@ -2,6 +2,7 @@ import { dateReader, type DateOrder } from '../table/dates.ts';
 import { problemAt } from '../table/problem.ts';
 import { readTables, recordsOf, tablesWith } from '../table/read-table.ts';
 import { LOGBOOK_COLUMNS, mappingByContent, type LogbookTable } from './columns.ts';
+import { extraColumns } from './extra-columns.ts';
 import type { LogbookProblem } from './problems.ts';
 import { rowReader } from './read-row.ts';
 
@@ -11,8 +12,21 @@ export async function openLogbook(bytes: Uint8Array, thisYear: number): Promise<
   return tables.map((table) => ({ ...table, mapping: mappingByContent(table, thisYear) }));
 }
 
+/** For each row, its filled cells that no field takes. */
+function extrasOf(table: LogbookTable) {
+  const columns = extraColumns(table);
+  return table.rows.map(({ cells }) =>
+    columns.map(({ title, column }) => ({ title, value: cells[column] ?? '' })).filter(({ value }) => value),
+  );
+}
+
 /** The entries in file order. Throws a `TableError` if columns are missing or the order of the dates is open. */
-export function readLogbook(tables: LogbookTable[], thisYear: number, dateOrder?: DateOrder) {
+export function readLogbook(
+  tables: LogbookTable[],
+  thisYear: number,
+  dateOrder?: DateOrder,
+  lastDay = `${thisYear}-12-31`,
+) {
   const usable = tablesWith(tables, LOGBOOK_COLUMNS, ['registration', 'date']);
   const problems: LogbookProblem[] = tables
     .filter((table) => !usable.includes(table))
@@ -23,5 +37,7 @@ export function readLogbook(tables: LogbookTable[], thisYear: number, dateOrder?
     thisYear,
     dateOrder,
   );
-  return { entries: records.flatMap(rowReader(dateOf, thisYear, problems)), problems };
+  const extras = usable.flatMap(extrasOf);
+  const read = rowReader(dateOf, lastDay, problems);
+  return { entries: records.flatMap((record, index) => read(record, extras[index] ?? [])), problems };
 }

@@ -4,10 +4,20 @@ import { findAirports } from '../aircraft/airports.ts';
 import { readTime, type CellDate } from '../table/dates.ts';
 import { problemAt } from '../table/problem.ts';
 import type { TableRecord } from '../table/read-table.ts';
+import { cutTo } from '../text/cut-to.ts';
 import { dotted } from '../text/dotted.ts';
 import { remembering } from '../text/remembering.ts';
 import type { LogbookField } from './columns.ts';
-import { MAX_FLIGHT_NO, MAX_NOTE, MAX_WORDS, type EntryInput } from './entry.ts';
+import {
+  MAX_EXTRA_VALUE,
+  MAX_EXTRAS,
+  MAX_FLIGHT_NO,
+  MAX_MSN,
+  MAX_NOTE,
+  MAX_WORDS,
+  type Entry,
+  type EntryInput,
+} from './entry.ts';
 import type { LogbookProblem } from './problems.ts';
 import { readRegistrationCell } from './registration-cell.ts';
 
@@ -26,7 +36,7 @@ function pointOf(latText: string, lngText: string) {
 /** Gives a function that turns one row into an entry, or into nothing, and adds what is wrong to `problems`. */
 export function rowReader(
   dateOf: (text: string) => CellDate | null,
-  thisYear: number,
+  lastDay: string,
   problems: LogbookProblem[],
 ) {
   const typeOf = remembering(resolveType);
@@ -36,7 +46,7 @@ export function rowReader(
   const airportsOf = (text: string, day: string) =>
     airportsToday(text)[0]?.code === 'BER' ? findAirports(text, day) : airportsToday(text);
 
-  return (record: TableRecord<LogbookField>): EntryInput[] => {
+  return (record: TableRecord<LogbookField>, extras: Entry['extras']): EntryInput[] => {
     const { values } = record;
     const warn = (cause: LogbookProblem['cause'], value = '') =>
       problems.push(problemAt(record, cause, value, false));
@@ -47,10 +57,7 @@ export function rowReader(
     const within = (max: number, text: string) => {
       if (text.length <= max) return text;
       warn('shortened', text);
-      return text
-        .slice(0, max)
-        .replace(/[\ud800-\udbff]$/, '')
-        .trim();
+      return cutTo(max, text);
     };
 
     if (!given(values.registration)) return skip('registrationMissing');
@@ -59,7 +66,7 @@ export function rowReader(
     if (!values.date) return skip('dateMissing');
     const date = dateOf(values.date);
     if (!date) return skip('date', values.date);
-    if (Number(date.day.slice(0, 4)) > thisYear) return skip('dateFar', values.date);
+    if (date.day > lastDay) return skip('dateFar', values.date);
 
     if (aircraft.namesAnother) warn('registrations', values.registration);
     if (record.overflows) warn('overflow');
@@ -73,6 +80,7 @@ export function rowReader(
     if (!location && given(values.lat + values.lng)) warn('location', `${values.lat} ${values.lng}`);
     const [model, operator] = [given(values.type), given(values.airline)];
     const [type, airline] = [typeOf(model), airlineOf(operator)];
+    if (extras.length > MAX_EXTRAS) warn('columns', extras[MAX_EXTRAS]?.title);
 
     return [
       {
@@ -87,6 +95,13 @@ export function rowReader(
         operator: airline ? '' : within(MAX_WORDS, operator),
         flightNo: within(MAX_FLIGHT_NO, given(values.flightNo)),
         note: within(MAX_NOTE, dotted(aircraft.rest, values.note)),
+        msn: within(MAX_MSN, given(values.msn)) || undefined,
+        extras:
+          extras.length > 0
+            ? extras
+                .slice(0, MAX_EXTRAS)
+                .map(({ title, value }) => ({ title, value: within(MAX_EXTRA_VALUE, value) }))
+            : undefined,
         location,
       },
     ];

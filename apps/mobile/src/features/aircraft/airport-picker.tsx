@@ -1,8 +1,9 @@
 import type { AirportSummary } from '@spotter/domain/aircraft/endpoints';
-import { regionalAirport, regionalAirports } from '@spotter/domain/aircraft/regional-airports';
+import { regionalAirports } from '@spotter/domain/aircraft/regional-airports';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useApiQuery } from '@/platform/data/queries';
+import { useAirport } from '@/platform/data/use-airport';
 import { useFormat } from '@/platform/language/format';
 import { useMe } from '@/platform/session/me';
 import { Chip, ChipRow } from '@/ui/controls/chip';
@@ -65,13 +66,7 @@ export function AirportSheet({ watched, ...sheet }: SheetProps & Reach) {
 
 export function AirportPicker({ watched, ...props }: PickerProps & Reach) {
   const code = props.value ?? '';
-  const regional = regionalAirport(code);
-  const far = useApiQuery(
-    'GET /airports/:code',
-    { params: { code } },
-    { enabled: !!code && !regional, staleTime: Infinity },
-  );
-  const city = useFormat().city((regional ?? far.data)?.city);
+  const city = useFormat().city(useAirport(code)?.city);
   return (
     <PickerField
       {...props}

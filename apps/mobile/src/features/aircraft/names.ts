@@ -6,6 +6,13 @@ import { dotted } from '@spotter/domain/text/dotted';
 export const typeName = (icao: string) => typeByIcao(icao)?.name ?? icao;
 export const airlineName = (icao: string) => airlineByIcao(icao)?.name ?? icao;
 
-/** Such as "Lufthansa · Boeing 747-8". */
-export const aircraftLine = ({ airline, type }: { airline?: string | null; type?: string | null }) =>
-  dotted(airline && airlineName(airline), type && typeName(type));
+interface Named {
+  airline?: string | null;
+  type?: string | null;
+  operator?: string;
+  model?: string;
+}
+
+/** Such as "Lufthansa · Boeing 747-8". A file's own words stand in for a missing code. */
+export const aircraftLine = ({ airline, type, operator, model }: Named) =>
+  dotted(airline ? airlineName(airline) : operator, type ? typeName(type) : model);

@@ -1,7 +1,7 @@
 import { ruleInput, type RuleInput, type RuleKind } from '@spotter/domain/alerts/rule';
 import Trash from 'lucide-react-native/icons/trash';
 import { useController, useWatch } from 'react-hook-form';
-import { AirportsPicker } from '@/features/aircraft';
+import { AirlinePicker, AirportsPicker } from '@/features/aircraft';
 import { askForPush } from '@/features/notifications';
 import { ForesightNote } from '@/features/sightings';
 import { saveRecord, useApiMutation } from '@/platform/data/queries';
@@ -67,6 +67,7 @@ export function RuleForm({ id, initial, stored }: RuleFormProps) {
   function chooseKind(chosen: RuleKind) {
     form.setValue('kind', chosen, edited);
     form.setValue('value', '', edited);
+    form.setValue('airline', null, edited);
     form.clearErrors();
   }
 
@@ -107,6 +108,14 @@ export function RuleForm({ id, initial, stored }: RuleFormProps) {
             chooseKind('livery');
             specials.field.onChange(['state']);
           }}
+        />
+      )}
+      {kind === 'type' && (
+        <AirlinePicker
+          clearable
+          label={t('onlyAirline')}
+          value={rule.airline}
+          onChange={(airline) => form.setValue('airline', airline, edited)}
         />
       )}
       <AirportsPicker

@@ -2,6 +2,7 @@ import { countedRules, FREE_ACTIVE_RULES, special, type Rule } from '@spotter/do
 import { dotted } from '@spotter/domain/text/dotted';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import { airlineName } from '@/features/aircraft';
 import { useApiMutation } from '@/platform/data/queries';
 import { toast } from '@/platform/device/toast';
 import { errorCode } from '@/platform/language/error-text';
@@ -16,9 +17,9 @@ import { KIND_ICONS } from './kinds';
 import { offerPremium } from './premium-prompt';
 import { useTexts } from './texts';
 
-function useRuleName({ label, specials }: Rule) {
+function useRuleName({ label, airline, specials }: Rule) {
   const t = useTexts();
-  if (label) return label;
+  if (label) return dotted(airline && airlineName(airline), label);
   if (special.options.every((each) => specials.includes(each))) return t('everything');
   const hasAllLiveries = specials.includes('full') && specials.includes('sticker');
   const names = specials.map((each) =>

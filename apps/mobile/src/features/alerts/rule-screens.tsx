@@ -1,3 +1,4 @@
+import { airlineCode } from '@spotter/domain/aircraft/codes';
 import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import { ruleInput, ruleKind } from '@spotter/domain/alerts/rule';
 import { useLocalSearchParams } from 'expo-router';
@@ -12,12 +13,20 @@ import { useTexts } from './texts';
 
 export function NewRuleScreen() {
   const { homeAirport } = useMe();
-  const { kind, value = '', airport = homeAirport ?? '' } = useLocalSearchParams<Record<string, string>>();
+  const {
+    kind,
+    value = '',
+    airline,
+    newOnly,
+    airport = homeAirport ?? '',
+  } = useLocalSearchParams<Record<string, string>>();
   const [id] = useState(newId);
   const initial = {
     ...ruleInput.parse({ kind: 'livery' }),
     kind: ruleKind.catch('registration').parse(kind),
     value,
+    airline: airlineCode.nullable().catch(null).parse(airline),
+    newOnly: !!newOnly,
     airports: regionalAirport(airport)?.watched ? [airport] : [],
   };
   return <RuleForm id={id} initial={initial} />;

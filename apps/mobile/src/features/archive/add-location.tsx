@@ -1,4 +1,3 @@
-import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import type { Point } from '@spotter/domain/api/schemas';
 import type { Entry } from '@spotter/domain/logbook/entry';
 import { toast } from '@/platform/device/toast';
@@ -10,7 +9,7 @@ import { useTexts } from './texts';
 export async function addLocation(entries: Entry[], homeAirport: string | null, onSaved?: () => void) {
   const t = useTexts.translate;
   const { LocationPicker } = await import('@/ui/map/location-picker');
-  const near = regionalAirport(entries[0]?.airport ?? homeAirport ?? '');
+  const airport = entries.find((entry) => entry.airport)?.airport ?? homeAirport;
   const ids = entries.map(({ id }) => id);
 
   const save = (location: Point) =>
@@ -19,5 +18,5 @@ export async function addLocation(entries: Entry[], homeAirport: string | null, 
       onSaved?.();
     }, toast.error);
 
-  present((close) => <LocationPicker near={near} onPick={save} onClose={close} />);
+  present((close) => <LocationPicker airport={airport} onPick={save} onClose={close} />);
 }

@@ -1,4 +1,3 @@
-import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import { eventDetails, isEventSpan, type CommunityEvent } from '@spotter/domain/events/endpoints';
 import { daysAfter } from '@spotter/domain/time/days-after';
 import { useLocalSearchParams } from 'expo-router';
@@ -105,7 +104,7 @@ function EventForm({ event }: { event?: CommunityEvent }) {
       {picking && (
         <LocationPicker
           value={point.value}
-          near={regionalAirport(homeAirport ?? '')}
+          airport={homeAirport}
           onPick={point.onChange}
           onClose={() => setPicking(false)}
         />

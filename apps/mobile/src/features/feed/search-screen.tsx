@@ -1,3 +1,4 @@
+import { parseRegistration } from '@spotter/domain/aircraft/registration';
 import type { PostFilter } from '@spotter/domain/posts/input';
 import { router, useLocalSearchParams } from 'expo-router';
 import Building from 'lucide-react-native/icons/building';
@@ -44,6 +45,7 @@ function Results({ filter }: { filter: PostFilter }) {
   const sample = posts.data?.[0];
   const labels = {
     ...filter,
+    registration: parseRegistration(filter.registration ?? '') ?? filter.registration,
     aircraftType: filter.aircraftType && typeName(filter.aircraftType),
     airline: filter.airline && airlineName(filter.airline),
     author: sample?.author.displayName,

@@ -1,4 +1,4 @@
-import { parseRegistration, registrationKey } from '@spotter/domain/aircraft/registration';
+import { hasNationalMark, parseRegistration, registrationKey } from '@spotter/domain/aircraft/registration';
 import type { PostFilter } from '@spotter/domain/posts/input';
 import { aircraftLine } from '@/features/aircraft';
 import { useApiQuery } from '@/platform/data/queries';
@@ -14,8 +14,9 @@ export interface Suggestion {
   detail?: string;
 }
 
-/** Any short word would pass as a registration, so an unlisted one must have a dash, a plus or a digit. */
-const unlistedRegistration = (text: string) => (/[\d+-]/.test(text) ? parseRegistration(text) : null);
+/** Any short word would pass as a registration, so an unlisted one must have a dash, a plus, a digit or a country's mark. */
+const unlistedRegistration = (text: string) =>
+  /[\d+-]/.test(text) || hasNationalMark(text) ? parseRegistration(text) : null;
 
 /** The filters that the text may mean. Those that it spells exactly come first, then the search in captions. */
 export function useSuggestions(text: string) {
@@ -46,7 +47,10 @@ export function useSuggestions(text: string) {
     ...aircraft.map((one) => suggest('registration', one.registration, one.registration, aircraftLine(one))),
     ...(typed && !isListed ? [suggest('registration', typed, typed)] : []),
   ];
-  const isExact = ({ value, title }: Suggestion) =>
+  // "Fotos" would do for F-OTOS, so a plain word that names no known aircraft is a word first.
+  const isGuess = !isListed && !/[\d+-]/.test(text);
+  const isExact = ({ kind, value, title }: Suggestion) =>
+    !(kind === 'registration' && isGuess) &&
     [value, title].map(registrationKey).includes(registrationKey(text));
   const filters = [
     ...all.filter(isExact),

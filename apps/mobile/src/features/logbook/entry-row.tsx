@@ -2,7 +2,7 @@ import type { Entry } from '@spotter/domain/logbook/entry';
 import { dotted } from '@spotter/domain/text/dotted';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
-import { AircraftThumbnail, airlineName, typeName } from '@/features/aircraft';
+import { aircraftLine, AircraftThumbnail } from '@/features/aircraft';
 import { VStack } from '@/ui/layout/stack';
 import { Row } from '@/ui/lists/row';
 import { Icon } from '@/ui/pictures/icon';
@@ -21,11 +21,14 @@ interface EntryRowProps {
 
 export const entryLink = ({ id, postId }: Entry) => (postId ? `/post/${postId}` : `/logbook/${id}`);
 
+/** The note and a file's other columns, on one line. */
+export const notesOf = ({ note, extras = [] }: EntryRowProps['entry']) =>
+  dotted(note, ...extras.map(({ title, value }) => value && `${title}: ${value}`)).replace(/\s+/g, ' ');
+
 export function EntryRow({ entry, href, onPress, badge, when = entry.time?.slice(0, 5) }: EntryRowProps) {
   const t = useTexts();
-  const { registration, airline, operator, type, model, livery, place, note, airport } = entry;
-  const aircraft = [airline ? airlineName(airline) : operator, type ? typeName(type) : model];
-  const lines = [aircraft, [place, note?.replace(/\s+/g, ' ')]].map((parts) => dotted(...parts));
+  const { registration, livery, place, airport } = entry;
+  const lines = [aircraftLine(entry), dotted(place, entry.msn && `c/n ${entry.msn}`, notesOf(entry))];
   return (
     <Row
       tall

@@ -1,5 +1,4 @@
 import { entries, type NewEntry } from '@spotter/domain/logbook/changes';
-import { entryInput } from '@spotter/domain/logbook/entry';
 import { dotted } from '@spotter/domain/text/dotted';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import Plane from 'lucide-react-native/icons/plane';
@@ -16,6 +15,7 @@ import { Screen } from '@/ui/layout/screen';
 import { confirmDelete } from '@/ui/overlays/dialogs';
 import { Notice } from '@/ui/status/notice';
 import { useCommonTexts } from '@/ui/texts';
+import { entryForm } from './entry-form';
 import { entryLink } from './entry-row';
 import { LocationField } from './location-field';
 import { deleteEntry, editEntry } from './queries';
@@ -25,8 +25,8 @@ import { useTexts } from './texts';
 function EntryForm({ entry }: { entry: NewEntry }) {
   const t = useTexts();
   const common = useCommonTexts();
-  const { id, registration, place, model, operator } = entry;
-  const form = useForm(entryInput, {
+  const { id, registration, place, model, operator, extras = [] } = entry;
+  const form = useForm(entryForm, {
     defaultValues: entry,
     async onSubmit(_, changed) {
       // A code takes the place of the file's words.
@@ -73,7 +73,11 @@ function EntryForm({ entry }: { entry: NewEntry }) {
         autoCapitalize="characters"
         label={t('flightNo')}
       />
+      <TextField control={form.control} name="msn" mono label={t('msn')} hint={t('msnHint')} />
       <SightingFields control={form.control} />
+      {extras.map(({ title }, index) => (
+        <TextField key={index} control={form.control} name={`extras.${index}.value`} label={title} />
+      ))}
       <LocationField control={form.control} />
     </Screen>
   );

@@ -1,5 +1,3 @@
-import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
-import type { entryInput } from '@spotter/domain/logbook/entry';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { useController, useWatch } from 'react-hook-form';
@@ -10,16 +8,17 @@ import type { Bound } from '@/ui/forms/field';
 import { Labelled } from '@/ui/forms/input';
 import { LocationPicker } from '@/ui/map/location-picker';
 import { present } from '@/ui/overlays/dialogs';
+import type { entryForm } from './entry-form';
 import { useTexts } from './texts';
 
 /** A log line's pin on the archive map. */
-export function LocationField({ control }: Pick<Bound<z.input<typeof entryInput>>, 'control'>) {
+export function LocationField({ control }: Pick<Bound<z.input<typeof entryForm>>, 'control'>) {
   const t = useTexts();
   const { homeAirport } = useMe();
   const { value, onChange } = useController({ control, name: 'location' }).field;
-  const near = regionalAirport(useWatch({ control, name: 'airport' }) ?? homeAirport);
+  const airport = useWatch({ control, name: 'airport' }) ?? homeAirport;
   const pick = () =>
-    present((close) => <LocationPicker value={value} near={near} onPick={onChange} onClose={close} />);
+    present((close) => <LocationPicker value={value} airport={airport} onPick={onChange} onClose={close} />);
 
   return (
     <Labelled label={t('location')}>

@@ -20,8 +20,10 @@ import { VStack } from '@/ui/layout/stack';
 import { PagedList } from '@/ui/lists/paged-list';
 import { Badge } from '@/ui/status/badge';
 import { Text } from '@/ui/text/text';
+import { useLayout } from '@/ui/theme/theme';
 import { space } from '@/ui/theme/tokens';
 import { entryLink, EntryRow } from './entry-row';
+import { LATEST_FIRST, TableHead, TableRow } from './entry-table';
 import { useUnsentEntries } from './queries';
 import { useTexts } from './texts';
 
@@ -60,10 +62,15 @@ export function LogbookScreen() {
   const statusText = useStatusText();
   const [text, setText] = useState(useLocalSearchParams<{ q?: string }>().q ?? '');
   const q = useDebounced(text.trim());
+  const { sidePanel, largeText } = useLayout();
+  const isTable = sidePanel && !largeText;
+  const [sorting, setSorting] = useState(LATEST_FIRST);
+  // The usual order stays unsaid, so that the device can place what waits for a signal.
+  const isSorted = isTable && (sorting.sort !== LATEST_FIRST.sort || sorting.order !== LATEST_FIRST.order);
   const query = useApiPages(
     'GET /logbook/entries',
-    { query: { q, limit: 50 } },
-    { keepPrevious: true, persist: !q },
+    { query: { q, limit: 50, ...(isSorted && sorting) } },
+    { keepPrevious: true, persist: !q && !isSorted },
   );
   const entries = query.data;
   const unsent = useUnsentEntries();
@@ -80,6 +87,7 @@ export function LogbookScreen() {
       title={t('title')}
       subtitle={useTotalsText()}
       scroll={false}
+      width={isTable ? 'full' : 'column'}
       actions={<IconButton icon={Plus} {...add} />}
     >
       <PagedList
@@ -98,6 +106,7 @@ export function LogbookScreen() {
                 ))}
               </VStack>
             )}
+            {isTable && !isEmpty && <TableHead sorting={sorting} onSort={setSorting} />}
           </>
         }
         {...(refused.length > 0 && { ListEmptyComponent: null })}
@@ -106,16 +115,20 @@ export function LogbookScreen() {
             ? { text: t('nothingFound'), action: { label: t('showAll'), onPress: () => setText('') } }
             : { text: t('empty'), action: add }
         }
-        renderItem={(entry, index) => (
-          <>
-            {entry.day !== entries?.[index - 1]?.day && (
-              <Text variant="caption" strong color="muted" role="heading" aria-level={2} style={styles.day}>
-                {`${format.weekday(entry.day)}, ${format.date(entry.day)}`}
-              </Text>
-            )}
-            <EntryRow entry={entry} href={entryLink(entry)} badge={badgeOf(entry.id)} />
-          </>
-        )}
+        renderItem={(entry, index) =>
+          isTable ? (
+            <TableRow entry={entry} badge={badgeOf(entry.id)} />
+          ) : (
+            <>
+              {entry.day !== entries?.[index - 1]?.day && (
+                <Text variant="caption" strong color="muted" role="heading" aria-level={2} style={styles.day}>
+                  {`${format.weekday(entry.day)}, ${format.date(entry.day)}`}
+                </Text>
+              )}
+              <EntryRow entry={entry} href={entryLink(entry)} badge={badgeOf(entry.id)} />
+            </>
+          )
+        }
       />
     </Screen>
   );

@@ -1,4 +1,6 @@
-import { entryInput, MAX_ENTRIES_AT_ONCE, splitRegistrations } from '@spotter/domain/logbook/entry';
+import { MAX_ENTRIES_AT_ONCE } from '@spotter/domain/logbook/entry';
+import { readTypedList } from '@spotter/domain/logbook/typed-list';
+import { dotted } from '@spotter/domain/text/dotted';
 import { lightFormat } from 'date-fns/lightFormat';
 import { useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
@@ -14,20 +16,21 @@ import { Screen } from '@/ui/layout/screen';
 import { HStack } from '@/ui/layout/stack';
 import { Badge } from '@/ui/status/badge';
 import { Text } from '@/ui/text/text';
+import { entryForm } from './entry-form';
 import { saveEntries } from './queries';
 import { SightingFields } from './sighting-fields';
 import { useTexts } from './texts';
 
-const quickEntry = entryInput.pick({ day: true, time: true, airport: true, note: true }).extend({
+const quickEntry = entryForm.pick({ day: true, time: true, airport: true, note: true }).extend({
   typed: z
     .string()
     .trim()
     .min(1)
-    .transform(splitRegistrations)
-    .refine(({ registrations, refused }) => registrations.length > 0 && !refused.length, {
+    .transform(readTypedList)
+    .refine(({ aircraft, refused }) => aircraft.length > 0 && !refused.length, {
       params: { code: 'invalid_registration' },
     })
-    .refine(({ registrations }) => registrations.length <= MAX_ENTRIES_AT_ONCE, {
+    .refine(({ aircraft }) => aircraft.length <= MAX_ENTRIES_AT_ONCE, {
       params: { code: 'too_many_registrations' },
     }),
 });
@@ -46,22 +49,22 @@ export function QuickEntryScreen() {
       airport: homeAirport,
       note: '',
     },
-    async onSubmit({ typed: { registrations }, ...shared }) {
-      await saveEntries(registrations.map((registration) => ({ ...shared, id: newId(), registration })));
-      toast.success(t('logged', { count: registrations.length, registration: registrations[0] }));
+    async onSubmit({ typed: { aircraft }, ...shared }) {
+      await saveEntries(aircraft.map((one) => ({ ...shared, ...one, id: newId() })));
+      toast.success(t('logged', { count: aircraft.length, registration: aircraft[0]?.registration }));
       goBack('/logbook');
     },
   });
   useDiscardGuard(form);
   const { control } = form;
-  const { registrations, refused } = splitRegistrations(useWatch({ control, name: 'typed' }));
+  const { aircraft, refused } = readTypedList(useWatch({ control, name: 'typed' }));
 
   return (
     <Screen
       title={t('add')}
       back="close"
       width="form"
-      footer={<SubmitButton form={form} label={t('saveEntries', { count: registrations.length })} />}
+      footer={<SubmitButton form={form} label={t('saveEntries', { count: aircraft.length })} />}
     >
       <TextField
         control={control}
@@ -75,10 +78,15 @@ export function QuickEntryScreen() {
         label={t('registrations')}
         hint={t('registrationsHint')}
       />
-      {registrations.length > 0 && (
+      {aircraft.length > 0 && (
         <HStack wrap>
-          {registrations.slice(0, MAX_ENTRIES_AT_ONCE).map((registration) => (
-            <Badge key={registration} mono tone="accent" label={registration} />
+          {aircraft.slice(0, MAX_ENTRIES_AT_ONCE).map(({ registration, type, model, flightNo }) => (
+            <Badge
+              key={registration}
+              mono
+              tone="accent"
+              label={dotted(registration, type, model, flightNo)}
+            />
           ))}
         </HStack>
       )}

@@ -1,14 +1,17 @@
 import type { ListedSighting } from '@spotter/domain/sightings/sighting';
 import { berlinDayOf } from '@spotter/domain/time/berlin';
+import { isFutureDay } from '@spotter/domain/time/future-day';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import Check from 'lucide-react-native/icons/check';
 import Eye from 'lucide-react-native/icons/eye';
+import { useState } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { toast } from '@/platform/device/toast';
 import { formats } from '@/platform/language/format';
 import { Button } from '@/ui/controls/button';
 import { Touchable } from '@/ui/controls/touchable';
 import { HStack } from '@/ui/layout/stack';
+import { confirmDelete } from '@/ui/overlays/dialogs';
 import { Icon } from '@/ui/pictures/icon';
 import { Badge } from '@/ui/status/badge';
 import { makeStyles } from '@/ui/theme/theme';
@@ -18,6 +21,7 @@ import { useTexts } from './texts';
 
 function useSeenIt(sighting: ListedSighting) {
   const t = useTexts();
+  const [now] = useState(Date.now);
   const { id, registration, airport, expectedAt, flightNo, logged: seen } = sighting;
 
   async function log(registration: string) {
@@ -29,15 +33,22 @@ function useSeenIt(sighting: ListedSighting) {
     toast.success(t('logged', { count: 1, registration }));
   }
 
-  const toggle = () => registration && (seen ? deleteEntry(id) : log(registration)).catch(toast.error);
-  return { seen, toggle, label: t(seen ? 'unmarkSeen' : 'markSeen', { registration }) };
+  /** The entry may have gained a note or photos since. */
+  async function remove() {
+    if (await confirmDelete({ title: t('deleteTitle'), message: t('deleteSeen', { registration }) }))
+      await deleteEntry(id);
+  }
+
+  const toggle = () => registration && (seen ? remove() : log(registration)).catch(toast.error);
+  const isOffered = !!registration && (seen || !isFutureDay(berlinDayOf(expectedAt), now));
+  return { isOffered, seen, toggle, label: t(seen ? 'unmarkSeen' : 'markSeen', { registration }) };
 }
 
 /** Lies over a corner of the flight's picture. */
 export function SeenMark({ sighting, style }: { sighting: ListedSighting } & Pick<ViewProps, 'style'>) {
   const styles = useStyles();
-  const { seen, toggle, label } = useSeenIt(sighting);
-  if (!sighting.registration) return null;
+  const { isOffered, seen, toggle, label } = useSeenIt(sighting);
+  if (!isOffered) return null;
   return (
     <Touchable aria-label={label} onPress={toggle} style={[styles.target, style]}>
       <View style={[styles.disc, seen && styles.seen]}>
@@ -55,8 +66,8 @@ export function useNewMark(sighting: ListedSighting) {
 
 export function SeenItButton({ sighting }: { sighting: ListedSighting }) {
   const t = useTexts();
-  const { seen, toggle } = useSeenIt(sighting);
-  if (!sighting.registration) return null;
+  const { isOffered, seen, toggle } = useSeenIt(sighting);
+  if (!isOffered) return null;
   return (
     <HStack wrap gap="md">
       <Button
@@ -64,7 +75,7 @@ export function SeenItButton({ sighting }: { sighting: ListedSighting }) {
         variant="secondary"
         icon={seen ? Check : Eye}
         label={t(seen ? 'inLogbook' : 'seenIt')}
-        onPress={toggle}
+        {...(seen ? { href: `/logbook/${sighting.id}` } : { onPress: toggle })}
       />
       {sighting.newForMe && <Badge tone="accent" label={t('newForMe')} />}
     </HStack>

@@ -23,3 +23,6 @@ test.each([
   ['24:00', undefined],
   ['14:0', undefined],
 ])('the time "%s" is %s', (text, time) => expect(readTyped('time', text, 2026)).toBe(time));
+
+test('two digits far ahead are a year of the last century', () =>
+  expect(['3.8.72', '3.8.29'].map((text) => readTyped('date', text, 2027))).toEqual(['1972-08-03', '2029-08-03']));

@@ -2,6 +2,7 @@ import type { Point } from '@spotter/domain/api/schemas';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAirport } from '@/platform/data/use-airport';
 import { defineTexts } from '@/platform/language/texts';
 import { Map } from '.';
 import { Button } from '../controls/button';
@@ -26,20 +27,25 @@ const useTexts = defineTexts('locationPicker', {
   },
 });
 
+/** The middle of a view from farther away is nobody's choice. */
+const LEAST_ZOOM = 9;
+
 interface LocationPickerProps {
   value?: Point | null;
-  /** Where the map opens without a value, such as the entry's airport. */
-  near?: Point | null;
+  /** The code of the airport on which the map opens without a value. */
+  airport?: string | null;
   onPick: (point: Point) => void;
   onClose: () => void;
 }
 
 /** The pin stays in the middle, so that the arrow keys can choose a point too. */
-export function LocationPicker({ value, near, onPick, onClose }: LocationPickerProps) {
+export function LocationPicker({ value, airport, onPick, onClose }: LocationPickerProps) {
   const t = useTexts();
   const map = useRef<MapHandle>(null);
-  const start = value ?? near ?? undefined;
-  const [point, setPoint] = useState(start);
+  const near = useAirport(airport);
+  const start = value ?? near;
+  const [chosen, setChosen] = useState<Point>();
+  const point = chosen ?? start;
 
   function take() {
     if (point) onPick({ lat: point.lat, lng: point.lng });
@@ -47,7 +53,7 @@ export function LocationPicker({ value, near, onPick, onClose }: LocationPickerP
   }
 
   function moveTo(center: Point) {
-    setPoint(center);
+    setChosen(center);
     map.current?.moveTo({ center });
   }
 
@@ -61,11 +67,13 @@ export function LocationPicker({ value, near, onPick, onClose }: LocationPickerP
       <Text color="muted">{t('hint')}</Text>
       <View style={styles.map}>
         <Map
+          // It opens anew once a far airport's place has come.
+          key={start ? 'placed' : 'open'}
           ref={map}
           label={t('map')}
           initialView={start && { center: start, zoom: value ? 15 : 12 }}
           onPress={moveTo}
-          onRegionChange={({ center }) => setPoint(center)}
+          onRegionChange={({ center, zoom }) => (point || zoom >= LEAST_ZOOM) && setChosen(center)}
         />
         <View aria-hidden style={styles.middle}>
           <MapPin tone="accent" icon={MapPinIcon} />

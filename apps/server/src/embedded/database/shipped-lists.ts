@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { aircraftTypes } from '@spotter/domain/aircraft/aircraft-types';
 import { airlines } from '@spotter/domain/aircraft/airlines';
 import { airports } from '@spotter/domain/aircraft/airports';
+import { firstFlown } from '@spotter/domain/aircraft/first-flown';
 import { regionalRunways, type RunwayEnd } from '@spotter/domain/aircraft/runways';
 import Papa from 'papaparse';
 import { projectRoot } from '../project.ts';
@@ -57,6 +58,13 @@ const airlineList = () =>
     'airlines',
     'icao',
     airlines.map((airline) => ({ ...airline, aliases: airline.aliases.join('/'), common: true })),
+  );
+
+const typeList = () =>
+  upserted(
+    'aircraft_types',
+    'icao',
+    aircraftTypes.map((type) => ({ ...type, first_flown: firstFlown(type.icao) })),
   );
 
 const endColumns = (side: string, end: RunwayEnd) =>
@@ -124,6 +132,6 @@ export const shippedLists = async () => [
   airportList(),
   runwayList(),
   airlineList(),
-  upserted('aircraft_types', 'icao', aircraftTypes),
+  typeList(),
   await liveryList(),
 ];

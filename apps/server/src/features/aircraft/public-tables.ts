@@ -167,6 +167,8 @@ export const AIRFRAMES = define({
     type: ['ModelICAO', 'type'],
     airline: ['AirlineCode', 'airline_icao'],
     isPrivate: ['IsPrivateOperator'],
+    msn: ['SerialNumber'],
+    built: ['YearBuilt'],
   },
   required: ['registration', 'icao24', 'type'],
   read(row) {
@@ -178,6 +180,8 @@ export const AIRFRAMES = define({
       icao24: orNull(row.icao24.toLowerCase(), /^[0-9a-f]{6}$/),
       type: orNull(row.type, TYPE_CODE),
       airline: orNull(row.airline, THREE_LETTERS),
+      msn: orNull(row.msn, /^.{1,30}$/),
+      built: orNull(row.built, /^(19|20)\d\d$/),
       owner: row.isPrivate === '1' ? 'private' : null,
     };
   },
@@ -188,10 +192,12 @@ export const AIRFRAMES = define({
     ), forgotten as (
       delete from legs where registration_key in (select key from given where owner = 'private')
     )
-    insert into aircraft as known (registration, type, airline, icao24)
-    select registration, type, airline, icao24 from given where owner is null
+    insert into aircraft as known (registration, type, airline, icao24, msn, built)
+    select registration, type, airline, icao24, msn, built from given where owner is null
     on conflict (key) do update set type = coalesce(excluded.type, known.type),
       airline = coalesce(excluded.airline, known.airline), icao24 = coalesce(excluded.icao24, known.icao24),
+      msn = coalesce(excluded.msn, case when (excluded.type <> known.type) is not true then known.msn end),
+      built = coalesce(excluded.built, case when (excluded.type <> known.type) is not true then known.built end),
       owner = nullif(known.owner, 'private')`,
 });
 

@@ -65,17 +65,47 @@ const lastSighted = (db: Db, key: string) =>
     .limit(1)
     .$narrowType<{ registration: string }>();
 
+const reversed = (key: string) => [...key].reverse().join('');
+
+/** One row for each registration whose `spelling` starts so. In an index's order, so that it stops early. */
+const namedIn = (source: string, spelling: string, start: string) => sql`(
+  select distinct on (${sql.raw(spelling)}) registration, type, airline, null as livery from ${sql.raw(source)} named
+  where ${startsWith(spelling, start)} order by ${sql.raw(spelling)} using ~<~ limit ${SEARCH_RESULTS}
+)`;
+
+const POSTED =
+  '(select registration, registration_key, aircraft_type as type, airline from private.listed_posts)';
+const SIGHTED =
+  '(select registration, registration_key, type_icao as type, airline_icao as airline from sightings)';
+
+/** Aircraft that the table may lack. */
+async function searchAmong(db: Db, sources: string[], key: string) {
+  const parts = sources.flatMap((source) => [
+    namedIn(source, 'registration_key', key),
+    namedIn(source, 'reverse(registration_key)', reversed(key)),
+  ]);
+  return (await sql<AircraftSummary>`${sql.join(parts, sql` union all `)}`.execute(db)).rows;
+}
+
 export async function searchAircraft(db: Db, q: string): Promise<AircraftSummary[]> {
   const key = registrationKey(q);
   if (key.length < 2) return [];
   const atStart = startsWith('key', key);
-  const found = await selectAircraft(db)
-    .where((eb) => eb.or([atStart, startsWith('reverse(key)', [...key].reverse().join(''))]))
+  const found: AircraftSummary[] = await selectAircraft(db)
+    .where((eb) => eb.or([atStart, startsWith('reverse(key)', reversed(key))]))
     .orderBy(first(atStart))
     .orderBy('key')
     .limit(SEARCH_RESULTS)
     .execute();
-  return found.length > 0 ? found : lastSighted(db, key).execute();
+  if (found.length === 0) found.push(...(await lastSighted(db, key).execute()));
+  if (found.length < SEARCH_RESULTS) found.push(...(await searchAmong(db, [POSTED], key)));
+  // These have no index for it, so they are the last resort.
+  if (found.length === 0) found.push(...(await searchAmong(db, [SIGHTED, 'logged_aircraft'], key)));
+  return found
+    .filter(
+      (one, index) => found.findIndex(({ registration }) => registration === one.registration) === index,
+    )
+    .slice(0, SEARCH_RESULTS);
 }
 
 export async function describeAircraft(db: Db, registration: string): Promise<AircraftSummary> {

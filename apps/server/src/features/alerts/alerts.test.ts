@@ -237,3 +237,19 @@ test('a rule for new aircraft skips those in the logbook, and waits for a regist
   const { items } = await lena.api('GET /sightings', { query: { airport: 'FRA' } });
   expect(items.map(({ newForMe }) => newForMe)).toEqual([false, true, false]);
 });
+
+test("a rule for a fleet's missing aircraft tells neither other airlines' nor other types", async () => {
+  const lena = await server.member();
+  const entries = [{ id: randomUUID(), registration: 'dabcd', day: '2020-01-01' }];
+  await lena.api('PUT /logbook/entries', { body: { entries } });
+  const fleet = { kind: 'type', value: 'Airbus A350', newOnly: true };
+  await save(lena, { ...fleet, airline: 'DLH' });
+  await save(lena, { ...fleet, airline: 'SIA' });
+  await scan([
+    visit('06T13:00', { type: 'A359' }),
+    visit('06T13:10', { type: 'A359', registration: 'D-AZZA' }),
+    visit('06T13:20', { type: 'A359', registration: 'OH-LWA', airlineIcao: 'FIN' }),
+    visit('06T13:30', { registration: 'D-AZZB' }),
+  ]);
+  expect(await historyOf(lena)).toMatchObject([{ registration: 'D-AZZA' }]);
+});

@@ -35,9 +35,9 @@ const twinOf = (db: Db, id: string) =>
     .where('one.id', '=', id)
     .where(
       sql<boolean>`twin.id <> one.id and twin.user_id = one.user_id and one.active and twin.active
-        and (one.match_key, one.direction, one.wake_me, one.new_only, one.skip_regulars, one.confirmed_only, one.take_off)
+        and (one.match_key, one.airline, one.direction, one.wake_me, one.new_only, one.skip_regulars, one.confirmed_only, one.take_off)
           is not distinct from
-          (twin.match_key, twin.direction, twin.wake_me, twin.new_only, twin.skip_regulars, twin.confirmed_only, twin.take_off)
+          (twin.match_key, twin.airline, twin.direction, twin.wake_me, twin.new_only, twin.skip_regulars, twin.confirmed_only, twin.take_off)
         and ${sameSet('airports')} and ${sameSet('excluded_keys')} and (one.kind <> 'livery' or ${sameSet('specials')})`,
     )
     .executeTakeFirst();
@@ -47,7 +47,9 @@ export async function refuseUseless(scope: Scope, rule: Rule) {
   const [unscanned] = await unscannedAmong(scope, rule.airports);
   if (unscanned)
     throw new ApiError('airport_not_scanned', `${unscanned} is not scanned.`, { airports: 'not scanned' });
-  if (rule.exclude.some((exclusion) => leavesNothing(exclusion, rule)))
+  const isOwnAirline = ({ kind, value }: Rule['exclude'][number]) =>
+    kind === 'airline' && value === rule.airline;
+  if (rule.exclude.some((exclusion) => leavesNothing(exclusion, rule) || isOwnAirline(exclusion)))
     throw new ApiError('excludes_itself', 'The rule excludes all that it asks for.');
   if (await twinOf(scope.db, rule.id))
     throw new ApiError('duplicate_rule', 'The same rule is active already.');

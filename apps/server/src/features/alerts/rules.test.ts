@@ -92,6 +92,7 @@ test('the engine tells exactly what `rule_matches` matches', async () => {
     airports: fc.subarray(['FRA', 'MUC']),
     direction: some(null, null, 'arr', 'dep'),
     exclude: fc.array(subject, { maxLength: 1 }),
+    airline: some(null, 'AUA'),
     newOnly: fc.boolean(),
     skipRegulars: fc.boolean(),
     confirmedOnly: fc.boolean(),

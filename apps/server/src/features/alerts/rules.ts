@@ -13,6 +13,7 @@ const columns = [
   'id',
   'kind',
   'value',
+  'airline',
   'label',
   'specials',
   'airports',
@@ -41,6 +42,7 @@ export function ruleRow(input: RuleInput) {
   return {
     ...input,
     ...subjectOf(input, 'value'),
+    airline: input.kind === 'type' ? input.airline : null,
     takeOff: input.kind === 'registration' && input.takeOff,
     airports: [...new Set(input.airports)],
     exclude: JSON.stringify(exclude),
@@ -94,9 +96,9 @@ export async function setActive(scope: Scope, id: string, active: boolean) {
 }
 
 export function previewRule(db: Db, input: RuleInput) {
-  const { kind, value, specials, airports, direction, exclude, ...flags } = ruleRow(input);
+  const { kind, value, airline, specials, airports, direction, exclude, ...flags } = ruleRow(input);
   const draft = JSON.stringify({
-    ...{ kind, value, specials, airports, direction },
+    ...{ kind, value, airline, specials, airports, direction },
     exclude: JSON.parse(exclude),
     new_only: flags.newOnly,
     skip_regulars: flags.skipRegulars,

@@ -1,4 +1,3 @@
-import type { CollectedAircraftQuery } from '@spotter/domain/archive/endpoints';
 import { sql } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
 import { paginate, type PageRequest } from '../../core/database/paging.ts';
@@ -7,7 +6,7 @@ import { pictureLink } from '../attachments/index.ts';
 
 const CHARTED_AIRPORTS = 8;
 
-const withPhoto = <Row extends { photoId: string | null }>(scope: Scope, rows: Row[]) =>
+export const withPhoto = <Row extends { photoId: string | null }>(scope: Scope, rows: Row[]) =>
   rows.map(({ photoId, ...row }) => ({ ...row, photoUrl: pictureLink(scope, photoId, 'thumb') }));
 
 const presentLiveries = (db: Db) =>
@@ -46,50 +45,6 @@ export async function summaryOf(db: Db) {
       .limit(CHARTED_AIRPORTS)
       .execute(),
   };
-}
-
-const isPhotographed = sql<boolean>`(posts > 0 or photo_id is not null)`;
-
-const ownAircraft = (db: Db, photographed: boolean) =>
-  db.selectFrom('loggedAircraft').$if(photographed, (all) => all.where(isPhotographed));
-
-export async function listGroups(
-  scope: Scope,
-  { by, photographed }: { by: 'type' | 'airline'; photographed: boolean },
-) {
-  const groups = await ownAircraft(scope.db, photographed)
-    .select([
-      sql<string>`coalesce(${sql.ref(by)}, '')`.as('code'),
-      sql<number>`count(*)`.as('aircraft'),
-      sql<number>`count(*) filter (where ${isPhotographed})`.as('photographed'),
-      sql<string>`min(first_day)`.as('firstDay'),
-      sql<string | null>`(array_agg(photo_id) filter (where photo_id is not null))[1]`.as('photoId'),
-    ])
-    .groupBy(by)
-    .orderBy('aircraft', 'desc')
-    .orderBy('code')
-    .execute();
-  return withPhoto(scope, groups);
-}
-
-export async function listAircraft(
-  scope: Scope,
-  { photographed, type, airline, ...page }: CollectedAircraftQuery,
-) {
-  let aircraft = ownAircraft(scope.db, photographed).select([
-    'registrationKey',
-    'registration',
-    'type',
-    'airline',
-    'photoId',
-    'firstDay',
-    'entries',
-    'posts',
-  ]);
-  if (type !== undefined) aircraft = aircraft.where(sql`coalesce(type, '')`, '=', type);
-  if (airline !== undefined) aircraft = aircraft.where(sql`coalesce(airline, '')`, '=', airline);
-  const { items, nextCursor } = await paginate(aircraft, page, ['registrationKey'], 'asc');
-  return { items: withPhoto(scope, items), nextCursor };
 }
 
 export function listLiveries(db: Db, { seen, ...page }: PageRequest & { seen: boolean }) {

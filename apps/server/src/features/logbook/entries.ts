@@ -3,9 +3,9 @@ import { findAirline } from '@spotter/domain/aircraft/airlines';
 import { findAirports } from '@spotter/domain/aircraft/airports';
 import { registrationKey } from '@spotter/domain/aircraft/registration';
 import type { Point } from '@spotter/domain/api/schemas';
-import type { EntriesQuery } from '@spotter/domain/logbook/endpoints';
-import type { Entry } from '@spotter/domain/logbook/entry';
-import { sql, type InferResult } from 'kysely';
+import type { EntriesQuery, EntriesSort } from '@spotter/domain/logbook/endpoints';
+import { MAX_MSN, type Entry } from '@spotter/domain/logbook/entry';
+import { sql, type InferResult, type RawBuilder } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
 import { paginate } from '../../core/database/paging.ts';
 import type { Scope } from '../../core/http/implement.ts';
@@ -27,8 +27,9 @@ export const selectEntries = (db: Db) =>
       'type',
       'airline',
     ])
-    .select(['place', 'model', 'operator', 'flightNo', 'note'])
+    .select(['place', 'model', 'operator', 'flightNo', 'note', 'msn'])
     .select([
+      sql<Entry['extras']>`extras`.as('extras'),
       sql<Point | null>`case when lat is not null then json_build_object('lat', lat, 'lng', lng) end`.as(
         'location',
       ),
@@ -55,7 +56,37 @@ function matching(q: string) {
     or type = any(${types})
     or airline = ${findAirline(q)?.icao ?? null}
     or strpos(search, lower(${q})) > 0
+    or msn <> '' and strpos(lower(msn), lower(${q})) > 0
+    or extras <> '[]' and strpos(lower(jsonb_path_query_array(extras, '$[*].value')::text), lower(${q})) > 0
   )`;
+}
+
+/** What a column shows, or null where it is blank. */
+const SORT_KEYS: Record<Exclude<EntriesSort, 'date'>, RawBuilder<string | null>> = {
+  registration: sql`registration_key`,
+  type: sql`coalesce((select name from aircraft_types where icao = type), type, nullif(model, ''))`,
+  airline: sql`coalesce((select name from airlines where icao = airline), airline, nullif(operator, ''))`,
+  airport: sql`coalesce(airport, nullif(place, ''))`,
+  msn: sql`case when msn <> '' then lpad(private.msn_key(msn), ${sql.lit(MAX_MSN)}, '0') end`,
+};
+
+function sortedPage(
+  db: Db,
+  entries: ReturnType<typeof selectEntries>,
+  { sort = 'date', order = 'desc', ...page }: EntriesQuery,
+) {
+  if (sort === 'date') return paginate(entries, page, ['seenAt', 'id'], order);
+  // Blanks come last either way.
+  const keyed = entries.select([
+    sql<boolean>`(${SORT_KEYS[sort]} is null) = ${order === 'asc'}`.as('blankRank'),
+    sql<string>`lower(coalesce(${SORT_KEYS[sort]}, ''))`.as('sortKey'),
+  ]);
+  return paginate(
+    db.selectFrom(keyed.as('keyed')).selectAll(),
+    page,
+    ['blankRank', 'sortKey', 'seenAt', 'id'],
+    order,
+  );
 }
 
 export async function listEntries(scope: Scope, query: EntriesQuery) {
@@ -69,7 +100,7 @@ export async function listEntries(scope: Scope, query: EntriesQuery) {
   for (const column of ['airport', 'type', 'airline'] as const) {
     if (query[column]) entries = entries.where(column, '=', query[column]);
   }
-  const page = await paginate(entries, query, ['seenAt', 'id']);
+  const page = await sortedPage(scope.db, entries, query);
   return { ...page, items: page.items.map((row) => toEntry(scope, row)) };
 }
 

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { importBatches } from '@spotter/domain/logbook/import-batches';
-import { openLogbook, readLogbook } from '@spotter/domain/logbook/read-logbook';
 import { afterAll, expect, test } from 'vitest';
+import { importFile } from '../../testing/logbook.ts';
 import { uploadPost } from '../../testing/posts.ts';
 import { startTestServer } from '../../testing/server.ts';
 
@@ -13,21 +12,6 @@ const write = (member, ...entries) => member.api('PUT /logbook/entries', { body:
 const list = async (member, query = {}) => (await member.api('GET /logbook/entries', { query })).items;
 const collection = (member) =>
   member.direct((db) => db.selectFrom('loggedAircraft').selectAll().orderBy('registrationKey').execute());
-
-async function importFile(member, file) {
-  const { entries } = readLogbook(await openLogbook(Buffer.from(file), 2027), 2027);
-  const params = { id: randomUUID() };
-  let added = 0;
-  for (const batch of importBatches(entries)) {
-    added += (
-      await member.api('POST /logbook/imports/:id/entries', {
-        params,
-        body: { fileName: 'log.csv', entries: batch },
-      })
-    ).added;
-  }
-  return { params, added };
-}
 
 test('lines are written once, filled in from the aircraft, edited, found and deleted', async () => {
   const lena = await server.member();

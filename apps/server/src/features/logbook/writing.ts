@@ -1,18 +1,39 @@
 import { registrationKey } from '@spotter/domain/aircraft/registration';
 import type { ImportBatch } from '@spotter/domain/logbook/endpoints';
-import type { EntryInput } from '@spotter/domain/logbook/entry';
+import { MAX_WORDS, type Entry, type EntryInput } from '@spotter/domain/logbook/entry';
 import { sql } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
+import { refuseFutureDays } from '../../core/http/future-days.ts';
 import type { Scope } from '../../core/http/implement.ts';
 import { readEntry } from './entries.ts';
 import { noteImport } from './imports.ts';
 
-const FIELDS = 'registration day time airport type airline place model operator flight_no note lat lng'.split(
-  ' ',
-);
+const FIELDS =
+  'registration day time airport type airline place model operator flight_no note msn extras lat lng'.split(
+    ' ',
+  );
 const columns = sql.raw(FIELDS.join(', '));
 
-/** The entries as rows with the table's columns. A type or airline that is left out comes from the aircraft. */
+/** What the aircraft table, or else the latest flight, says of those who bear these registrations today. */
+const knownAircraft = (registrations: string[]) => sql`(
+  select wanted.key, listed.msn, greatest(listed.built, first_flown) as since,
+    coalesce(listed.type, type_icao) as type, coalesce(listed.airline, airline_icao) as airline,
+    case when coalesce(listed.type, type_icao) is null then left(coalesce(type_name, type_family), ${MAX_WORDS}) end as model,
+    case when coalesce(listed.airline, airline_icao) is null then left(airline_name, ${MAX_WORDS}) end as operator
+  from unnest(${[...new Set(registrations.map(registrationKey))]}::text[]) as wanted (key)
+  left join aircraft listed on listed.key = wanted.key
+  left join lateral (
+    select type_icao, type_name, type_family, airline_icao, airline_name from sightings
+    where registration_key = wanted.key
+    order by type_icao is null, expected_at desc limit 1
+  ) flight on true
+  left join aircraft_types on icao = coalesce(listed.type, type_icao)
+)`;
+
+/**
+ * The entries as rows with the table's columns. A type or airline that is left out comes from the aircraft that has
+ * the registration today, unless the day or the construction number shows that it was another.
+ */
 function rowsOf(entries: (EntryInput & { id?: string; occurrence?: number })[]) {
   const flat = entries.map(({ location, type = '?', airline = '?', ...rest }) => ({
     ...rest,
@@ -20,16 +41,20 @@ function rowsOf(entries: (EntryInput & { id?: string; occurrence?: number })[]) 
     type,
     airline,
   }));
+  const open = flat.filter(({ type, airline }) => type === '?' || airline === '?');
   return sql`(
     select id, occurrence, replace(given.registration, '-', '') as registration_key, given.registration, day, time, airport,
-      case given.type when '?' then aircraft.type else given.type end as type,
-      case given.airline when '?' then aircraft.airline else given.airline end as airline,
-      place, model, operator, coalesce("flightNo", '') as flight_no, note, lat, lng
+      case given.type when '?' then known.type else given.type end as type,
+      case given.airline when '?' then known.airline else given.airline end as airline,
+      coalesce(case when given.type = '?' and given.model = '' then known.model end, given.model) as model,
+      coalesce(case when given.airline = '?' and given.operator = '' then known.operator end, given.operator) as operator,
+      place, coalesce("flightNo", '') as flight_no, note, coalesce(given.msn, '') as msn, coalesce(extras, '[]') as extras, lat, lng
     from jsonb_to_recordset(${JSON.stringify(flat)}::jsonb) as given (
       id uuid, occurrence integer, registration text, day date, time time(0), airport text, type text, airline text,
-      place text, model text, operator text, "flightNo" text, note text, lat float8, lng float8
+      place text, model text, operator text, "flightNo" text, note text, msn text, extras jsonb, lat float8, lng float8
     )
-    left join aircraft on aircraft.key = replace(given.registration, '-', '')
+    left join ${knownAircraft(open.map(({ registration }) => registration))} known
+      on known.key = replace(given.registration, '-', '') and not private.is_other_airframe(known.msn, since, given.msn, day)
   )`;
 }
 
@@ -50,16 +75,19 @@ export function saveEntries(db: Db, entries: NewEntry[]) {
 
 /** With another registration, the type and airline that came from the old aircraft come from the new one. */
 export async function entryToEdit(scope: Scope & { body: Partial<EntryInput> }, id: string) {
+  refuseFutureDays([scope.body.day], scope.now);
   const entry = await readEntry(scope, id);
   if ((scope.body.registration ?? entry.registration) === entry.registration) return entry;
-  const aircraft = await scope.db
-    .selectFrom('aircraft')
-    .select(['type', 'airline'])
-    .where('key', '=', registrationKey(entry.registration ?? ''))
-    .executeTakeFirst();
-  const ownWord = (field: 'type' | 'airline') =>
-    entry[field] === (aircraft?.[field] ?? null) ? undefined : entry[field];
-  return { ...entry, type: ownWord('type'), airline: ownWord('airline') };
+  const { rows } = await sql<
+    Partial<Entry>
+  >`select * from ${knownAircraft([entry.registration ?? ''])} known`.execute(scope.db);
+  const isOwn = (field: 'type' | 'airline' | 'model' | 'operator') =>
+    (entry[field] || null) !== (rows[0]?.[field] ?? null);
+  return {
+    ...entry,
+    ...(!isOwn('type') && !isOwn('model') && { type: undefined, model: '' }),
+    ...(!isOwn('airline') && !isOwn('operator') && { airline: undefined, operator: '' }),
+  };
 }
 
 /** A row's id follows from its content, so that one which the member has edited since is still found. */

@@ -1,15 +1,17 @@
+import { registrationKey } from '@spotter/domain/aircraft/registration';
 import { ApiError } from '@spotter/domain/api/errors';
 import type { Point } from '@spotter/domain/api/schemas';
 import type { PostChange } from '@spotter/domain/posts/input';
 import { sql } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
 import type { Scope } from '../../core/http/implement.ts';
+import { describeAircraft } from '../aircraft/index.ts';
 
 /** Holds the row, so that repeated requests for one post take turns. */
 export const lockOwnPost = ({ db, member }: Scope, id: string) =>
   db
     .selectFrom('posts')
-    .select('status')
+    .select(['status', 'registration'])
     .where('id', '=', id)
     .where('authorId', '=', member.id)
     .forNoKeyUpdate()
@@ -18,6 +20,18 @@ export const lockOwnPost = ({ db, member }: Scope, id: string) =>
 async function refuseUnknownAirport(db: Db, code: string) {
   if (await db.selectFrom('airports').select('code').where('code', '=', code).executeTakeFirst()) return;
   throw new ApiError('invalid_input', `There is no airport ${code}.`, { airport: 'unknown_airport' });
+}
+
+/** The type and airline of one aircraft do not stay with another. */
+export async function withNewAircraft(
+  db: Db,
+  before: string | null,
+  change: PostChange,
+): Promise<PostChange> {
+  if (!before || !change.registration || registrationKey(before) === registrationKey(change.registration))
+    return change;
+  const { type, airline } = await describeAircraft(db, change.registration);
+  return { aircraftType: type, airline, ...change };
 }
 
 export async function changePost(db: Db, id: string, { location, ...details }: PostChange) {

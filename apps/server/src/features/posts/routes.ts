@@ -1,7 +1,8 @@
 import { commentInput, postEndpoints } from '@spotter/domain/posts/endpoints';
 import { editing, type Saving } from '../../core/http/editing.ts';
+import { refuseFutureDays } from '../../core/http/future-days.ts';
 import { implement } from '../../core/http/implement.ts';
-import { changePost, lockOwnPost, publicPlaceOf } from './edit.ts';
+import { changePost, lockOwnPost, publicPlaceOf, withNewAircraft } from './edit.ts';
 import { listPosts } from './list.ts';
 import { listComments, saveComment, setLike } from './reactions.ts';
 import { readPost } from './read.ts';
@@ -17,8 +18,9 @@ export const postRoutes = implement(postEndpoints, {
   'GET /posts': (scope) => listPosts(scope, scope.query),
   'GET /posts/:id': (scope) => readPost(scope, scope.params.id),
   'PATCH /posts/:id': async (scope) => {
-    await lockOwnPost(scope, scope.params.id);
-    await changePost(scope.db, scope.params.id, scope.body);
+    refuseFutureDays([scope.body.takenAt], scope.now);
+    const { registration } = await lockOwnPost(scope, scope.params.id);
+    await changePost(scope.db, scope.params.id, await withNewAircraft(scope.db, registration, scope.body));
     return readPost(scope, scope.params.id);
   },
   'DELETE /posts/:id': ({ db, params }) => db.deleteFrom('posts').where('id', '=', params.id).execute(),

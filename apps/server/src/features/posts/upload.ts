@@ -5,6 +5,7 @@ import type { PostUpload } from '@spotter/domain/posts/post';
 import { sql } from 'kysely';
 import type { Context } from '../../core/context.ts';
 import type { Db } from '../../core/database/connect.ts';
+import { refuseFutureDays } from '../../core/http/future-days.ts';
 import { afterCommit, type Scope } from '../../core/http/implement.ts';
 import { describeAircraft } from '../aircraft/index.ts';
 import { refuseUnlessStored, selectAttachments, startProcessing, toUpload } from '../attachments/index.ts';
@@ -64,6 +65,7 @@ async function withSuggestions(db: Db, details: PostChange): Promise<PostChange>
 }
 
 export async function startPost(scope: Scope, id: string, { files, entryId, ...details }: NewPost) {
+  refuseFutureDays([details.takenAt], scope.now);
   await scope.db
     .insertInto('posts')
     .values({

@@ -73,7 +73,7 @@ export const selectSightings = (db: Db) =>
       isAlerted.as('alerted'),
       sql<Position | null>`position`.as('position'),
       sql<boolean>`sightings.registration_key is not null and (
-        select count(*) = 0 from logged_aircraft logged
+        select count(*) = 0 from private.logged_current logged
         where member_id = (select auth.uid()) and logged.registration_key = sightings.registration_key
       )`.as('newForMe'),
       sql<boolean>`(

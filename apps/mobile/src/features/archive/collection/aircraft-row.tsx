@@ -1,3 +1,4 @@
+import { dotted } from '@spotter/domain/text/dotted';
 import { aircraftLine, AircraftThumbnail } from '@/features/aircraft';
 import { Row } from '@/ui/lists/row';
 
@@ -6,6 +7,9 @@ interface AircraftRowProps {
     registration: string;
     type: string | null;
     airline: string | null;
+    msn?: string | null;
+    model?: string;
+    operator?: string;
     livery?: string | null;
     photoUrl?: string | null;
   };
@@ -20,7 +24,12 @@ export function AircraftRow({ aircraft, detail }: AircraftRowProps) {
       href={`/aircraft/${encodeURIComponent(aircraft.registration)}`}
       leading={<AircraftThumbnail {...aircraft} />}
       title={aircraft.registration}
-      subtitle={[aircraftLine(aircraft), detail ?? aircraft.livery].filter(Boolean).join('\n')}
+      subtitle={[
+        aircraftLine(aircraft),
+        dotted(aircraft.msn && `c/n ${aircraft.msn}`, detail ?? aircraft.livery),
+      ]
+        .filter(Boolean)
+        .join('\n')}
     />
   );
 }

@@ -44,7 +44,7 @@ export function ChartsScreen() {
   const types = useApiQuery('GET /collection/groups', { query: { by: 'type' } }).data ?? [];
   const byType = types
     .slice(0, CHARTED_TYPES)
-    .map(({ code, aircraft }) => ({ label: groupName('type', code), count: aircraft }));
+    .map(({ code, words, aircraft }) => ({ label: groupName('type', code, words), count: aircraft }));
   return (
     <Screen title={t('charts')}>
       <StateView

@@ -1,3 +1,4 @@
+import Plane from 'lucide-react-native/icons/plane';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { useApiQuery } from '@/platform/data/queries';
@@ -6,6 +7,7 @@ import { Chip, ChipRow } from '@/ui/controls/chip';
 import { Card } from '@/ui/layout/card';
 import { Section } from '@/ui/layout/section';
 import { HStack, VStack } from '@/ui/layout/stack';
+import { Row } from '@/ui/lists/row';
 import { Icon } from '@/ui/pictures/icon';
 import { Text } from '@/ui/text/text';
 import { Bar } from './bar';
@@ -40,6 +42,9 @@ export function CollectionView() {
   const header = (
     <>
       <LiveryProgress />
+      <Card list>
+        <Row icon={Plane} title={t('fleets')} subtitle={t('fleetsHint')} href="/collection/fleets" />
+      </Card>
       <Section
         title={t('own')}
         aside={<Button compact variant="text" label={t('charts')} href="/collection/charts" />}

@@ -6,12 +6,13 @@ export function GroupScreen() {
   const {
     by: given,
     code = '',
+    words = '',
     photographed,
-  } = useLocalSearchParams<{ by?: string; code?: string; photographed?: string }>();
+  } = useLocalSearchParams<{ by?: string; code?: string; words?: string; photographed?: string }>();
   const by = given === 'airline' ? given : 'type';
   return (
-    <Screen title={groupName(by, code)} scroll={false}>
-      <AircraftList {...{ [by]: code }} photographed={!!photographed} />
+    <Screen title={groupName(by, code, words)} scroll={false}>
+      <AircraftList {...{ [by]: code }} words={words} photographed={!!photographed} />
     </Screen>
   );
 }

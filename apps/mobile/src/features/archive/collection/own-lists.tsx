@@ -9,8 +9,8 @@ import { useTexts } from './texts';
 
 export type Grouping = 'type' | 'airline';
 
-export const groupName = (by: Grouping, code: string) =>
-  code ? (by === 'type' ? typeName(code) : airlineName(code)) : useTexts.translate('unknown');
+export const groupName = (by: Grouping, code: string, words?: string) =>
+  code ? (by === 'type' ? typeName(code) : airlineName(code)) : words || useTexts.translate('unknown');
 
 function useEmpty() {
   const t = useTexts();
@@ -30,12 +30,12 @@ export function GroupList({ by, photographed, header }: ListProps & { by: Groupi
       query={groups}
       header={header}
       empty={useEmpty()}
-      renderItem={({ code, aircraft, photographed: shot, photoUrl }) => (
+      renderItem={({ code, words, aircraft, photographed: shot, photoUrl }) => (
         <Row
           tall
-          href={`/collection/group?by=${by}&code=${code}${photographed ? '&photographed=1' : ''}`}
+          href={`/collection/group?by=${by}&code=${code}${words && `&words=${encodeURIComponent(words)}`}${photographed ? '&photographed=1' : ''}`}
           leading={<AircraftThumbnail {...{ [by]: code }} photoUrl={photoUrl} />}
-          title={groupName(by, code)}
+          title={groupName(by, code, words)}
           subtitle={`${t('aircraft', { count: aircraft })} · ${t('photographed', { count: shot })}`}
         />
       )}
@@ -43,7 +43,7 @@ export function GroupList({ by, photographed, header }: ListProps & { by: Groupi
   );
 }
 
-export function AircraftList({ header, ...filter }: ListProps & Partial<Record<Grouping, string>>) {
+export function AircraftList({ header, ...filter }: ListProps & Partial<Record<Grouping | 'words', string>>) {
   const t = useTexts();
   const format = useFormat();
   const list = useApiPages('GET /collection/aircraft', { query: { ...filter, limit: 40 } });

@@ -8,6 +8,7 @@ import { Text } from '@/ui/text/text';
 import { useTexts } from './texts';
 
 const FIELDS = Object.keys(LOGBOOK_COLUMNS) as LogbookField[];
+const USES = [...FIELDS, 'extra', 'unused'] as const;
 const SAMPLE_ROWS = 200;
 const MAX_COLUMNS = 40;
 
@@ -19,7 +20,7 @@ interface ColumnMappingProps {
 /** A row for each column of the file, with what it is read as. */
 export function ColumnMapping({ table, onChange }: ColumnMappingProps) {
   const t = useTexts();
-  const { titles, mapping } = table;
+  const { titles, mapping, dropped = [] } = table;
   const sample = table.rows.slice(0, SAMPLE_ROWS);
   const width = Math.min(MAX_COLUMNS, Math.max(titles.length, ...sample.map(({ cells }) => cells.length)));
   const columns = Array.from({ length: width }, (_, column) => ({
@@ -29,20 +30,23 @@ export function ColumnMapping({ table, onChange }: ColumnMappingProps) {
       .slice(0, 2)
       .join(' · ')
       .slice(0, 60),
-    field: FIELDS.find((field) => mapping[field] === column),
+    field:
+      FIELDS.find((field) => mapping[field] === column) ??
+      (dropped.includes(column) ? ('unused' as const) : ('extra' as const)),
   }));
 
-  function assign(column: number, field?: LogbookField) {
+  function assign(column: number, use: (typeof USES)[number]) {
     const others = Object.fromEntries(Object.entries(mapping).filter(([, at]) => at !== column));
-    onChange({ ...table, mapping: field ? { ...others, [field]: column } : others });
+    onChange({
+      ...table,
+      mapping: use === 'extra' || use === 'unused' ? others : { ...others, [use]: column },
+      dropped: use === 'unused' ? [...dropped, column] : dropped.filter((at) => at !== column),
+    });
   }
 
   const offer = (column: number, title: string) =>
     showMenu(
-      [
-        ...FIELDS.map((field) => ({ label: t(field), onPress: () => assign(column, field) })),
-        { label: t('unused'), onPress: () => assign(column) },
-      ],
+      USES.map((use) => ({ label: t(use), onPress: () => assign(column, use) })),
       title,
     );
 
@@ -58,8 +62,8 @@ export function ColumnMapping({ table, onChange }: ColumnMappingProps) {
             onPress={() => offer(column, title)}
             trailing={
               <>
-                <Text color={field ? 'accent' : 'muted'} strong={!!field}>
-                  {t(field ?? 'unused')}
+                <Text color={field === 'unused' ? 'muted' : 'accent'} strong={field !== 'unused'}>
+                  {t(field)}
                 </Text>
                 <Icon icon={ChevronDown} color="muted" size={18} />
               </>

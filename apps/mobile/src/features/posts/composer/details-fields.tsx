@@ -2,6 +2,7 @@ import { parseRegistration } from '@spotter/domain/aircraft/registration';
 import { parseWallClock } from '@spotter/domain/capture/capture';
 import { MAX_CAPTION_LENGTH } from '@spotter/domain/posts/limits';
 import type { PostLocation } from '@spotter/domain/posts/post';
+import { isFutureDay } from '@spotter/domain/time/future-day';
 import { AirlinePicker, AirportPicker, RegistrationField, TypePicker } from '@/features/aircraft';
 import { DateInput } from '@/ui/dates/date-input';
 import { Input } from '@/ui/forms/input';
@@ -25,7 +26,9 @@ const COUNTDOWN_FROM = 200;
 /** The key of a text, for the first field that cannot be sent. */
 export function faultOf({ registration, takenAt }: Details) {
   if (registration.trim() && !parseRegistration(registration)) return 'badRegistration';
-  return takenAt !== undefined && !parseWallClock(takenAt) ? 'badTime' : null;
+  if (takenAt === undefined) return null;
+  if (!parseWallClock(takenAt)) return 'badTime';
+  return isFutureDay(takenAt, Date.now()) ? 'futureTime' : null;
 }
 
 export function DetailsFields({
@@ -41,7 +44,7 @@ export function DetailsFields({
   const [day = '', time = ''] = takenAt.split('T');
   const left = MAX_CAPTION_LENGTH - details.caption.length;
   const errorIf = (fault: ReturnType<typeof faultOf>) =>
-    showsErrors && fault && faultOf(details) === fault ? t(fault) : undefined;
+    showsErrors && fault && faultOf({ ...details, takenAt }) === fault ? t(fault) : undefined;
 
   return (
     <>
@@ -88,7 +91,7 @@ export function DetailsFields({
           mode="date"
           label={t('day')}
           value={day}
-          error={errorIf('badTime')}
+          error={errorIf('badTime') ?? errorIf('futureTime')}
           onChange={(next) => onChange({ takenAt: `${next}T${time}` })}
         />
 

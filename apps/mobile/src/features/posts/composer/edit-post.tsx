@@ -16,15 +16,17 @@ import type { Details } from './draft';
 import { useSuggested } from './suggestions';
 import { useTexts } from './texts';
 
-/** What the post says stays, until another registration or a first location suggests something else. */
+const isSameAircraft = (post: PostDetail, { registration }: Partial<Details>) =>
+  !registration || parseRegistration(registration) === post.registration;
+
+/** What the post says stays, until another registration or a first location suggests something else, or the location goes. */
 function detailsOf(post: PostDetail, changes: Partial<Details>): Details {
-  const isSameAircraft =
-    !changes.registration || parseRegistration(changes.registration) === post.registration;
+  const isCleared = !!post.location && changes.location === null;
   return {
     caption: post.caption,
     registration: post.registration ?? '',
-    airport: post.airport ?? (changes.location ? undefined : null),
-    ...(isSameAircraft && { aircraftType: post.aircraftType, airline: post.airline }),
+    airport: isCleared ? null : (post.airport ?? (changes.location ? undefined : null)),
+    ...(isSameAircraft(post, changes) && { aircraftType: post.aircraftType, airline: post.airline }),
     ...changes,
   };
 }
@@ -37,7 +39,10 @@ function EditForm({ post }: { post: PostDetail }) {
   const details = detailsOf(post, changes);
   const location = changes.location === undefined ? post.location : changes.location;
   const { seen, filled } = useSuggested(details, location);
-  const { airport = null, aircraftType = post.aircraftType, airline = post.airline } = filled;
+  // Type and airline leave with the old registration. Without one, they were the member's own choice.
+  const isReplaced = !!post.registration && !isSameAircraft(post, changes);
+  const kept = isReplaced ? undefined : post;
+  const { airport = null, aircraftType = kept?.aircraftType, airline = kept?.airline } = filled;
   const suggested = { seen, filled: { airport, aircraftType, airline } };
   const save = useApiMutation('PATCH /posts/:id');
 
@@ -57,7 +62,7 @@ function EditForm({ post }: { post: PostDetail }) {
       ...suggested.filled,
       registration: details.registration.trim() || null,
     });
-    save.mutate({ params: { id: post.id }, body });
+    save.mutate({ params: { id: post.id }, body: isReplaced ? { ...body, aircraftType, airline } : body });
   }
 
   return (

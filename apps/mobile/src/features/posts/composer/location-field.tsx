@@ -1,4 +1,3 @@
-import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import type { PostLocation } from '@spotter/domain/posts/post';
 import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -73,7 +72,7 @@ export function LocationField({ value, suggested, onChange }: LocationFieldProps
       {picking && (
         <LocationPicker
           value={value}
-          near={regionalAirport(suggested.filled.airport ?? homeAirport)}
+          airport={suggested.filled.airport ?? homeAirport}
           onPick={({ lat, lng }) => onChange({ lat, lng, source: 'manual', shared: false })}
           onClose={() => setPicking(false)}
         />

@@ -29,6 +29,7 @@ export function NewPost({ initial, otherDrafts, onOpen }: NewPostProps) {
   const editor = useDraft(initial);
   const { draft } = editor;
   const location = locationOf(draft);
+  const takenAt = timeOf(draft, openedAt).takenAt ?? '';
   const suggested = useSuggested(draft, location);
   const [openedAt] = useState(() => new Date());
   const [state, setState] = useState<'editing' | 'refused' | 'publishing'>('editing');
@@ -40,7 +41,7 @@ export function NewPost({ initial, otherDrafts, onOpen }: NewPostProps) {
   }, [isStored, draft.id]);
 
   async function submit() {
-    const fault = draft.files.length === 0 ? 'needsMedia' : faultOf(draft);
+    const fault = draft.files.length === 0 ? 'needsMedia' : faultOf({ ...draft, takenAt });
     setState(fault ? 'refused' : 'publishing');
     if (fault) return toast.error(t(fault));
     try {
@@ -86,7 +87,7 @@ export function NewPost({ initial, otherDrafts, onOpen }: NewPostProps) {
       <DetailsFields
         details={draft}
         location={location}
-        takenAt={timeOf(draft, openedAt).takenAt ?? ''}
+        takenAt={takenAt}
         suggested={suggested}
         showsErrors={state === 'refused'}
         onChange={editor.change}

@@ -1,12 +1,14 @@
 import { dateReader, readTime } from '@spotter/domain/table/dates';
 
+const YEARS_AHEAD = 10;
+
 /** `2027-05-22` for a day as people type it, day first, with this year if it has none. */
 function readDay(text: string, thisYear: number) {
   const withYear = text.replace(/^(\d{1,2})([./])(\d{1,2})\2?$/, `$1$2$3$2${thisYear}`);
-  // A file's "27" may be 1927 and its "46000" a serial number. A form is about this century.
+  // A file's "27" may be 1927 and its "46000" a serial number. A form may plan some years ahead.
   const inFull = withYear.replace(
     /^(\d{1,2}[./]\d{1,2}[./])(\d{2})$/,
-    (_, start, year) => `${start}20${year}`,
+    (_, start, year) => `${start}${2000 + Number(year) > thisYear + YEARS_AHEAD ? 19 : 20}${year}`,
   );
   return /^\d+$/.test(inFull) ? undefined : dateReader([], thisYear, 'dmy')(inFull)?.day;
 }

@@ -29,9 +29,9 @@ export function NewPost({ initial, otherDrafts, onOpen }: NewPostProps) {
   const editor = useDraft(initial);
   const { draft } = editor;
   const location = locationOf(draft);
-  const takenAt = timeOf(draft, openedAt).takenAt ?? '';
   const suggested = useSuggested(draft, location);
   const [openedAt] = useState(() => new Date());
+  const takenAt = timeOf(draft, openedAt).takenAt ?? '';
   const [state, setState] = useState<'editing' | 'refused' | 'publishing'>('editing');
   const isStored = draft !== initial && !isEmpty(draft);
 

@@ -20,7 +20,7 @@ const SHEETS = [
   ['/event/edit', 'Kalender öffnen'],
   ['/alerts/new', 'Ausnahme hinzufügen'],
   ['/liveries', 'Lackierung eintragen'],
-  ['/profile', 'Oktober 2026'],
+  ['/profile?view=calendar', 'Oktober 2026'],
   ['/chat', 'Neuer Chat'],
   ['/logbook/[id]', 'Löschen'],
   ['/admin/ads', 'Anzeige anlegen'],

@@ -13,6 +13,7 @@ test('acceptance 4: a post on the 3rd shows as a photo circle on the 3rd, in any
   await uploadPost(anna, { takenAt: '2026-10-03T23:30:00', registration: 'D-AIXA' });
   await server.jobsDone();
   await anna.page.goto('/profile');
+  await anna.page.getByRole('tab', { name: 'Kalender' }).click();
   const circle = anna.page.getByRole('button', { name: 'Samstag, 3. Oktober, 1 Eintrag' });
   await expect(circle.locator('img[src*="/thumb"]')).toBeVisible();
   await circle.click();
@@ -40,7 +41,7 @@ test('acceptance 6: an old entry is given a location and appears on the map', as
   const anna = await member({ homeAirport: 'MUC' });
   await uploadPost(anna, { takenAt: '2014-06-07T10:00:00' });
   await server.jobsDone();
-  await anna.page.goto('/profile');
+  await anna.page.goto('/profile?view=calendar');
   await anna.page.getByRole('button', { name: 'Oktober 2026' }).click();
   await anna.page.getByRole('button', { name: '2014', exact: true }).click();
   await anna.page.getByRole('button', { name: 'Juni 2014' }).click();

@@ -19,7 +19,7 @@ async function openEntry({ api, page }: Member) {
   await api('PUT /logbook/entries', {
     body: { entries: [{ ...params, registration: 'D-ABYT', day: '2026-10-09', airport: 'FRA' }] },
   });
-  await page.goto('/profile');
+  await page.goto('/profile?view=calendar');
   await button(page, /9\. Oktober, 1 Eintrag/).click();
   await page.getByRole('link', { name: /D-ABYT/ }).click();
   return () => api('GET /logbook/entries/:id', { params });

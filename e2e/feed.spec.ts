@@ -38,10 +38,12 @@ test('the feed is endless, can be narrowed to friends, and is there offline', as
   await expect(card(page, 'Von weit her').first()).toBeVisible();
   await scrollDownTo(card(page, 'Das älteste Bild'));
 
+  await button(page, 'Alle').click();
   await button(page, 'Freunde').click();
   await expect(shown(page, 'post')).toHaveText([/Das älteste Bild/]);
   await page.context().setOffline(true);
   await button(page, 'Freunde').click();
+  await button(page, 'Alle').click();
   await expect(page.getByText(/^Offline/)).toBeVisible();
   await expect(card(page, 'Von weit her').first()).toBeVisible();
 });

@@ -180,11 +180,11 @@ test('a wide form is a dialog above its screen, holds the focus, and asks before
 test('tabs and radio buttons are one stop each, and arrows choose among them', async ({ member }) => {
   const { page } = await member({}, WIDE);
   await page.goto('/profile');
-  await tabTo(page.getByRole('tab', { name: 'Kalender' }));
+  await tabTo(page.getByRole('tab', { name: 'Fotos' }));
   for (const [key, name] of [
     ['ArrowLeft', 'Sammlung'],
+    ['ArrowRight', 'Fotos'],
     ['ArrowRight', 'Kalender'],
-    ['ArrowRight', 'Karte'],
   ]) {
     await page.keyboard.press(key);
     await expect(page.getByRole('tab', { name, selected: true })).toBeFocused();

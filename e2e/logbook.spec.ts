@@ -90,7 +90,7 @@ test('an import asks about its dates, takes a new mapping, adds nothing twice an
     { registration: 'D-ABYT', day: '2011-08-03', airport: 'MUC', note: 'schön' },
   ]);
 
-  await page.goto('/profile');
+  await page.goto('/profile?view=calendar');
   await button(page, 'Zum letzten Eintrag').click();
   await expect(page.getByText('HB-JMJ')).toBeVisible();
 

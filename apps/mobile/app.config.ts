@@ -18,6 +18,8 @@ const SHARED_ROUTES = [
   'post',
   'flight',
   'aircraft',
+  'airport',
+  'album',
   'member',
   'spot',
   'plan',

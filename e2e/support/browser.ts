@@ -1,4 +1,5 @@
 import type { BrowserContext, Page } from '@playwright/test';
+import { MEMBER_COOKIE } from '@spotter/domain/account/browser-session';
 
 export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true };
 export const WIDE = { viewport: { width: 1280, height: 844 }, hasTouch: false };
@@ -29,7 +30,9 @@ export async function signInWithPassword(
 /** The browser storage of someone who has signed in. It never looks expired, whatever the browser's clock says. */
 export function storageWith(url: string, session: object) {
   const value = JSON.stringify({ ...session, expires_at: Date.parse('2100-01-01') / 1000 });
-  return { cookies: [], origins: [{ origin: url, localStorage: [{ name: 'session', value }] }] };
+  const cookie = { name: MEMBER_COOKIE, value: '1', domain: new URL(url).hostname, path: '/', expires: -1 };
+  const cookies = [{ ...cookie, httpOnly: false, secure: false, sameSite: 'Lax' as const }];
+  return { cookies, origins: [{ origin: url, localStorage: [{ name: 'session', value }] }] };
 }
 
 /** Runs in the page. Only `Date` moves, so timers and animations stay real. */

@@ -17,6 +17,7 @@ export async function examplesFor({ db, demoMembers, clock }: Server): Promise<R
       where member_id = ${own} limit 1) as chat,
     (select id from events order by starts_at limit 1) as event,
     (select id from log_entries where member_id = ${own} and post_id is null limit 1) as entry,
+    (select id from albums limit 1) as album,
     (select id from polls limit 1) as poll,
     (select id from posts order by comment_count desc limit 1) as post,
     (select id from sightings where airport = 'FRA' and expected_at > ${clock.now()}::timestamptz + interval '1 hour'
@@ -30,6 +31,9 @@ export async function examplesFor({ db, demoMembers, clock }: Server): Promise<R
   expect(Object.values(ids)).not.toContain(null);
   return {
     '/aircraft/[registration]': ['/aircraft/OE-LBO'],
+    '/airport/[airport]': ['/airport/FRA'],
+    '/album/[id]': [`/album/${ids.album}`],
+    '/album/for/[id]': [`/album/for/${ids.post}`],
     '/alerts/[id]': [`/alerts/${ids.rule}`],
     '/board/[airport]': ['/board/FRA'],
     '/chat/[id]': [`/chat/${ids.chat}`],
@@ -43,7 +47,7 @@ export async function examplesFor({ db, demoMembers, clock }: Server): Promise<R
     '/plan/[airport]': ['/plan/FRA'],
     '/poll/[id]': [`/poll/${ids.poll}`],
     '/post/[id]': [`/post/${ids.post}`],
-    '/profile': ['/profile', '/profile?view=map', '/profile?view=collection'],
+    '/profile': ['/profile', '/profile?view=calendar', '/profile?view=map', '/profile?view=collection'],
     '/spot/[id]': [`/spot/${ids.spot}`],
     '/spot/edit': [`/spot/edit?id=${ids.spot}`],
     '/thread/[id]': [`/thread/${ids.thread}`],

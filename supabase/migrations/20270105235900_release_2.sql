@@ -275,6 +275,34 @@ ALTER TABLE "public"."airport_outlooks"
 
 REVOKE ALL ON TABLE "public"."airport_outlooks" FROM "anon", "service_role";
 
+CREATE TABLE "public"."album_posts" (
+  "album_id" uuid NOT NULL,
+  "post_id"  uuid NOT NULL,
+  CONSTRAINT "album_posts_pkey" PRIMARY KEY (album_id, post_id)
+);
+
+ALTER TABLE "public"."album_posts"
+  ENABLE ROW LEVEL SECURITY;
+
+REVOKE ALL ON TABLE "public"."album_posts" FROM "anon", "service_role";
+
+CREATE TABLE "public"."albums" (
+  "id"          uuid                     NOT NULL,
+  "title"       text                     NOT NULL,
+  "description" text                     NOT NULL DEFAULT ''::text,
+  "moderation"  public.moderation_state  NOT NULL DEFAULT 'visible'::public.moderation_state,
+  CONSTRAINT "albums_description_check" CHECK ((length(description) <= 500)),
+  CONSTRAINT "albums_pkey" PRIMARY KEY (id),
+  CONSTRAINT "albums_title_check" CHECK (((length(title) >= 1) AND (length(title) <= 80))),
+  "author_id"   uuid                     NOT NULL DEFAULT auth.uid(),
+  "created_at"  timestamp with time zone NOT NULL DEFAULT private.now()
+);
+
+ALTER TABLE "public"."albums"
+  ENABLE ROW LEVEL SECURITY;
+
+REVOKE ALL ON TABLE "public"."albums" FROM "anon", "service_role";
+
 CREATE TABLE "public"."channel_follows" (
   "airport"   text NOT NULL,
   "member_id" uuid NOT NULL DEFAULT auth.uid(),
@@ -328,6 +356,19 @@ ALTER TABLE "public"."default_storage_quota"
   ENABLE ROW LEVEL SECURITY;
 
 REVOKE ALL ON TABLE "public"."default_storage_quota" FROM "anon", "service_role";
+
+CREATE TABLE "public"."follows" (
+  "followed_id" uuid                     NOT NULL,
+  "follower_id" uuid                     NOT NULL DEFAULT auth.uid(),
+  CONSTRAINT "follows_pkey" PRIMARY KEY (follower_id, followed_id),
+  CONSTRAINT "not_oneself" CHECK ((follower_id <> followed_id)),
+  "created_at"  timestamp with time zone NOT NULL DEFAULT private.now()
+);
+
+ALTER TABLE "public"."follows"
+  ENABLE ROW LEVEL SECURITY;
+
+REVOKE ALL ON TABLE "public"."follows" FROM "anon", "service_role";
 
 CREATE TABLE "public"."legs" (
   "id"               bigint                   GENERATED ALWAYS AS IDENTITY NOT NULL,
@@ -653,6 +694,9 @@ ALTER TABLE "public"."places"
 
 ALTER TABLE "public"."posts"
   ADD COLUMN "line_id" uuid;
+
+ALTER TABLE "public"."profiles"
+  ADD COLUMN "is_public" boolean NOT NULL DEFAULT false;
 
 ALTER TABLE "public"."reports"
   ADD COLUMN "outdated" boolean NOT NULL DEFAULT false;
@@ -1068,6 +1112,18 @@ CREATE OR REPLACE FUNCTION private.doubt_of (
   SET search_path TO ''
 RETURN CASE WHEN ((kind = ANY (ARRAY['type'::text, 'airline'::text])) AND (NOT new_only)) THEN 'guessedFlight'::text ELSE 'guessedAircraft'::text END;
 
+CREATE OR REPLACE FUNCTION private.end_blocked_follows()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  delete from public.follows
+  where (follower_id, followed_id) in ((new.blocker_id, new.blocked_id), (new.blocked_id, new.blocker_id));
+  return null;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.end_session (
   session_id uuid
 )
@@ -1259,6 +1315,19 @@ begin
   on conflict do nothing;
   return null;
 end $function$;
+
+CREATE OR REPLACE FUNCTION private.follower_count (
+  member_id uuid
+)
+  RETURNS integer
+  LANGUAGE sql
+  STABLE
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+  select count(*)::integer from public.follows
+  where followed_id = member_id and follower_id <> all ((select private.unseen_members())::uuid[])
+$function$;
 
 CREATE OR REPLACE FUNCTION private.forget_logged()
   RETURNS TRIGGER
@@ -1457,6 +1526,30 @@ CREATE OR REPLACE FUNCTION private.latest_livery_check (
   where livery_id = checked_id and listed and daterange(worn_from, ends_on, '[]') @> taken_at::date
   group by posts.id order by taken_at desc limit 1
 $function$;
+
+CREATE OR REPLACE FUNCTION private.limit_albums()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SET search_path TO ''
+  AS $function$
+begin
+  if (select count(*) from public.albums where author_id = new.author_id) > 200 then
+    perform private.refuse('album_limit', 'A member can have 200 albums.');
+  end if;
+  return null;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.limit_follows()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SET search_path TO ''
+  AS $function$
+begin
+  if (select count(*) from public.follows where follower_id = new.follower_id) > 2000 then
+    perform private.refuse('follow_limit', 'A member can follow 2,000 others.');
+  end if;
+  return null;
+end $function$;
 
 CREATE OR REPLACE FUNCTION private.limit_storage()
   RETURNS TRIGGER
@@ -2650,6 +2743,12 @@ ALTER TABLE "public"."aircraft"
 ALTER TABLE "public"."airports"
   ADD CONSTRAINT "airports_code_check" CHECK ((code ~ '^[A-Z]{3,4}$'::text));
 
+ALTER TABLE "public"."album_posts"
+  ADD CONSTRAINT "album_posts_post_id_fkey" FOREIGN KEY (post_id) REFERENCES public.posts(id) ON DELETE CASCADE;
+
+ALTER TABLE "public"."album_posts"
+  ADD CONSTRAINT "album_posts_album_id_fkey" FOREIGN KEY (album_id) REFERENCES public.albums(id) ON DELETE CASCADE;
+
 ALTER TABLE "public"."alert_rules"
   ADD CONSTRAINT "alert_rules_airline_check" CHECK ((airline ~ '^[A-Z]{3}$'::text));
 
@@ -2662,6 +2761,9 @@ ALTER TABLE "public"."attachments"
 
 ALTER TABLE "public"."channel_follows"
   ADD CONSTRAINT "channel_follows_airport_fkey" FOREIGN KEY (airport) REFERENCES public.airports(code) ON DELETE CASCADE;
+
+ALTER TABLE "public"."follows"
+  ADD CONSTRAINT "follows_followed_id_fkey" FOREIGN KEY (followed_id) REFERENCES public.profiles(id) ON DELETE CASCADE;
 
 ALTER TABLE "public"."liveries"
   ADD CONSTRAINT "liveries_extent_check" CHECK ((extent = ANY (ARRAY['full'::text, 'sticker'::text])));
@@ -2810,6 +2912,42 @@ CREATE VIEW "private"."logged_current" WITH (security_invoker=true) AS  SELECT l
      LEFT JOIN public.aircraft_types ON ((aircraft_types.icao = known.type)))
   WHERE (NOT private.is_other_airframe(known.msn, (GREATEST(known.built, aircraft_types.first_flown))::integer, logged.msn, logged.last_day));
 
+CREATE VIEW "private"."public_members" AS  SELECT profiles.id,
+    profiles.display_name,
+    profiles.bio,
+    profiles.avatar_id
+   FROM public.profiles
+  WHERE (profiles.is_public AND (profiles.moderation = ANY (ARRAY['visible'::public.moderation_state, 'cleared'::public.moderation_state])) AND (profiles.suspended_at IS NULL) AND (profiles.deletion_requested_at IS NULL));
+
+CREATE VIEW "private"."public_posts" AS  SELECT posts.id,
+    posts.author_id,
+    public_members.display_name AS author_name,
+    public_members.avatar_id,
+    posts.caption,
+    posts.airport,
+    posts.registration,
+    posts.registration_key,
+    posts.aircraft_type,
+    posts.airline,
+    (posts.taken_at)::date AS taken_on,
+    posts.published_at,
+    posts.media,
+    posts.like_count
+   FROM (public.posts
+     JOIN private.public_members ON ((public_members.id = posts.author_id)))
+  WHERE posts.listed;
+
+CREATE VIEW "private"."public_pictures" AS  SELECT attachments.id,
+    attachments.folder,
+    attachments.kind,
+    attachments.complete
+   FROM public.attachments
+  WHERE ((attachments.status = 'ready'::text) AND (NOT attachments.withheld) AND ((EXISTS ( SELECT
+           FROM private.public_posts
+          WHERE (public_posts.id = attachments.post_id))) OR (EXISTS ( SELECT
+           FROM private.public_members
+          WHERE ((public_members.id = attachments.owner_id) AND (public_members.avatar_id = attachments.id))))));
+
 CREATE INDEX photo_searches_rests_until_idx ON private.photo_searches USING btree (rests_until)
   WHERE (rests_until IS NOT NULL);
 
@@ -2823,6 +2961,8 @@ CREATE INDEX aircraft_icao24_idx ON public.aircraft USING btree (icao24);
 
 CREATE INDEX airports_code_idx ON public.airports USING btree (code)
   WHERE scanned;
+
+CREATE INDEX album_posts_post_id_idx ON public.album_posts USING btree (post_id);
 
 CREATE INDEX attachments_arriving ON public.attachments USING btree (folder)
   WHERE ((status = 'uploading'::text) AND (upload_session IS NOT NULL));
@@ -2840,6 +2980,9 @@ CREATE INDEX log_photos_attachment_id_idx ON public.log_photos USING btree (atta
   WHERE (attachment_id IS NOT NULL);
 
 CREATE INDEX log_photos_import_id_idx ON public.log_photos USING btree (import_id);
+
+CREATE INDEX profiles_public ON public.profiles USING btree (id)
+  WHERE is_public;
 
 CREATE INDEX receivers_airport_idx ON public.receivers USING btree (airport);
 
@@ -2864,6 +3007,34 @@ CREATE TRIGGER refuse_inactive_writers
   WHEN ((CURRENT_USER = 'authenticated'::name))
   EXECUTE FUNCTION private.refuse_inactive_writers();
 
+CREATE TRIGGER refuse_inactive_writers
+  BEFORE INSERT OR DELETE OR UPDATE ON public.album_posts
+  FOR EACH STATEMENT
+  WHEN ((CURRENT_USER = 'authenticated'::name))
+  EXECUTE FUNCTION private.refuse_inactive_writers();
+
+CREATE TRIGGER keep_withheld
+  BEFORE INSERT ON public.albums
+  FOR EACH ROW
+  WHEN ((CURRENT_USER = 'authenticated'::name))
+  EXECUTE FUNCTION private.keep_withheld('album');
+
+CREATE TRIGGER limit_albums
+  AFTER INSERT ON public.albums
+  FOR EACH ROW
+  EXECUTE FUNCTION private.limit_albums();
+
+CREATE TRIGGER refuse_inactive_writers
+  BEFORE INSERT OR DELETE OR UPDATE ON public.albums
+  FOR EACH STATEMENT
+  WHEN ((CURRENT_USER = 'authenticated'::name))
+  EXECUTE FUNCTION private.refuse_inactive_writers();
+
+CREATE TRIGGER withdraw_notices
+  AFTER DELETE OR UPDATE OF moderation ON public.albums
+  FOR EACH ROW
+  EXECUTE FUNCTION private.withdraw_notices('album');
+
 CREATE TRIGGER cover_entries
   AFTER UPDATE OF status, uses ON public.attachments
   FOR EACH ROW
@@ -2876,8 +3047,24 @@ CREATE TRIGGER limit_storage
   WHEN (((CURRENT_USER = 'authenticated'::name) AND (new.purpose <> ALL (ARRAY['lounge'::text, 'ad'::text]))))
   EXECUTE FUNCTION private.limit_storage();
 
+CREATE TRIGGER end_follows
+  AFTER INSERT ON public.blocks
+  FOR EACH ROW
+  EXECUTE FUNCTION private.end_blocked_follows();
+
 CREATE TRIGGER refuse_inactive_writers
   BEFORE INSERT OR DELETE OR UPDATE ON public.channel_follows
+  FOR EACH STATEMENT
+  WHEN ((CURRENT_USER = 'authenticated'::name))
+  EXECUTE FUNCTION private.refuse_inactive_writers();
+
+CREATE TRIGGER limit_follows
+  AFTER INSERT ON public.follows
+  FOR EACH ROW
+  EXECUTE FUNCTION private.limit_follows();
+
+CREATE TRIGGER refuse_inactive_writers
+  BEFORE INSERT OR DELETE OR UPDATE ON public.follows
   FOR EACH STATEMENT
   WHEN ((CURRENT_USER = 'authenticated'::name))
   EXECUTE FUNCTION private.refuse_inactive_writers();
@@ -3103,6 +3290,15 @@ CREATE POLICY "read" ON "public"."airport_outlooks"
   TO "authenticated"
   USING (true);
 
+CREATE POLICY "read" ON "public"."album_posts"
+  FOR SELECT
+  TO "authenticated"
+  USING ((( SELECT true
+   FROM public.albums
+  WHERE (albums.id = album_posts.album_id)) AND ( SELECT true
+   FROM public.posts
+  WHERE (posts.id = album_posts.post_id))));
+
 CREATE POLICY "take_back" ON "public"."attachments"
   FOR DELETE
   TO "authenticated"
@@ -3214,6 +3410,34 @@ REVOKE ALL ON TABLE "public"."airport_outlooks" FROM "authenticated";
 
 GRANT SELECT ON TABLE "public"."airport_outlooks" TO "authenticated";
 
+REVOKE ALL ON TABLE "public"."album_posts" FROM "authenticated";
+
+REVOKE ALL ("album_id") ON TABLE "public"."album_posts" FROM "authenticated";
+
+GRANT INSERT ("album_id") ON TABLE "public"."album_posts" TO "authenticated";
+
+REVOKE ALL ("post_id") ON TABLE "public"."album_posts" FROM "authenticated";
+
+GRANT INSERT ("post_id") ON TABLE "public"."album_posts" TO "authenticated";
+
+GRANT DELETE, SELECT ON TABLE "public"."album_posts" TO "authenticated";
+
+REVOKE ALL ON TABLE "public"."albums" FROM "authenticated";
+
+REVOKE ALL ("description") ON TABLE "public"."albums" FROM "authenticated";
+
+GRANT INSERT ("description"), UPDATE ("description") ON TABLE "public"."albums" TO "authenticated";
+
+REVOKE ALL ("id") ON TABLE "public"."albums" FROM "authenticated";
+
+GRANT INSERT ("id") ON TABLE "public"."albums" TO "authenticated";
+
+REVOKE ALL ("title") ON TABLE "public"."albums" FROM "authenticated";
+
+GRANT INSERT ("title"), UPDATE ("title") ON TABLE "public"."albums" TO "authenticated";
+
+GRANT DELETE, SELECT ON TABLE "public"."albums" TO "authenticated";
+
 REVOKE ALL ("airline") ON TABLE "public"."alert_rules" FROM "authenticated";
 
 GRANT INSERT ("airline"), UPDATE ("airline") ON TABLE "public"."alert_rules" TO "authenticated";
@@ -3257,6 +3481,14 @@ REVOKE ALL ("bytes") ON TABLE "public"."default_storage_quota" FROM "authenticat
 GRANT INSERT ("bytes"), UPDATE ("bytes") ON TABLE "public"."default_storage_quota" TO "authenticated";
 
 GRANT SELECT ON TABLE "public"."default_storage_quota" TO "authenticated";
+
+REVOKE ALL ON TABLE "public"."follows" FROM "authenticated";
+
+REVOKE ALL ("followed_id") ON TABLE "public"."follows" FROM "authenticated";
+
+GRANT INSERT ("followed_id") ON TABLE "public"."follows" TO "authenticated";
+
+GRANT DELETE, SELECT ON TABLE "public"."follows" TO "authenticated";
 
 REVOKE ALL ON TABLE "public"."legs" FROM "authenticated";
 
@@ -3357,6 +3589,10 @@ GRANT DELETE, SELECT ON TABLE "public"."log_photos" TO "authenticated";
 REVOKE ALL ("line_id") ON TABLE "public"."posts" FROM "authenticated";
 
 GRANT INSERT ("line_id") ON TABLE "public"."posts" TO "authenticated";
+
+REVOKE ALL ("is_public") ON TABLE "public"."profiles" FROM "authenticated";
+
+GRANT UPDATE ("is_public") ON TABLE "public"."profiles" TO "authenticated";
 
 REVOKE ALL ON TABLE "public"."readings" FROM "authenticated";
 
@@ -3507,6 +3743,49 @@ ALTER TABLE "private"."job_requests"
 
 CREATE INDEX made_changes_member_id_created_at_idx ON private.made_changes USING btree (member_id, created_at);
 
+ALTER TABLE "public"."albums"
+  ADD CONSTRAINT "albums_author_id_fkey" FOREIGN KEY (author_id) REFERENCES public.profiles(id) ON DELETE CASCADE;
+
+CREATE POLICY "add" ON "public"."album_posts"
+  FOR INSERT
+  TO "authenticated"
+  WITH CHECK (((( SELECT albums.author_id
+   FROM public.albums
+  WHERE (albums.id = album_posts.album_id)) = ( SELECT auth.uid() AS uid)) AND (( SELECT posts.author_id
+   FROM public.posts
+  WHERE (posts.id = album_posts.post_id)) = ( SELECT auth.uid() AS uid))));
+
+CREATE POLICY "remove" ON "public"."album_posts"
+  FOR DELETE
+  TO "authenticated"
+  USING ((( SELECT albums.author_id
+   FROM public.albums
+  WHERE (albums.id = album_posts.album_id)) = ( SELECT auth.uid() AS uid)));
+
+CREATE POLICY "add" ON "public"."albums"
+  FOR INSERT
+  TO "authenticated"
+  WITH CHECK ((author_id = ( SELECT auth.uid() AS uid)));
+
+CREATE POLICY "change" ON "public"."albums"
+  FOR UPDATE
+  TO "authenticated"
+  USING ((author_id = ( SELECT auth.uid() AS uid)));
+
+CREATE POLICY "read" ON "public"."albums"
+  FOR SELECT
+  TO "authenticated"
+  USING
+    (((author_id = ( SELECT auth.uid() AS uid)) OR (((moderation = ANY (ARRAY['visible'::public.moderation_state, 'cleared'::public.moderation_state])) OR ( SELECT
+    private.is_moderator() AS is_moderator)) AND (author_id <> ALL (( SELECT private.unseen_members() AS unseen_members)::uuid[])))));
+
+CREATE POLICY "remove" ON "public"."albums"
+  FOR DELETE
+  TO "authenticated"
+  USING ((author_id = ( SELECT auth.uid() AS uid)));
+
+CREATE INDEX albums_author_id_created_at_idx ON public.albums USING btree (author_id, created_at);
+
 ALTER TABLE "public"."alert_rules"
   ADD COLUMN "doubt" text GENERATED ALWAYS AS (private.doubt_of(kind, new_only)) STORED NOT NULL;
 
@@ -3520,6 +3799,26 @@ CREATE POLICY "own" ON "public"."channel_follows"
   WITH CHECK (((member_id = ( SELECT auth.uid() AS uid)) AND (EXISTS ( SELECT
    FROM public.airports
   WHERE ((airports.code = channel_follows.airport) AND airports.watched)))));
+
+ALTER TABLE "public"."follows"
+  ADD CONSTRAINT "follows_follower_id_fkey" FOREIGN KEY (follower_id) REFERENCES public.profiles(id) ON DELETE CASCADE;
+
+CREATE POLICY "follow" ON "public"."follows"
+  FOR INSERT
+  TO "authenticated"
+  WITH CHECK (((follower_id = ( SELECT auth.uid() AS uid)) AND (followed_id <> ALL (( SELECT private.unreachable_members() AS unreachable_members)::uuid[]))));
+
+CREATE POLICY "read" ON "public"."follows"
+  FOR SELECT
+  TO "authenticated"
+  USING (((follower_id = ( SELECT auth.uid() AS uid)) OR (followed_id = ( SELECT auth.uid() AS uid))));
+
+CREATE POLICY "unfollow" ON "public"."follows"
+  FOR DELETE
+  TO "authenticated"
+  USING ((follower_id = ( SELECT auth.uid() AS uid)));
+
+CREATE INDEX follows_followed_id_created_at_idx ON public.follows USING btree (followed_id, created_at);
 
 CREATE VIEW "private"."past_movements" AS  SELECT sightings.airport,
     sightings.direction,
@@ -3830,7 +4129,7 @@ CREATE INDEX posts_by_first_letters ON public.posts USING btree (registration_ke
 CREATE INDEX posts_by_last_letters ON public.posts USING btree (reverse(registration_key) text_pattern_ops)
   WHERE listed;
 
-delete from private.data_catalogue where table_name not in ('private.alert_deliveries', 'private.backups', 'private.data_catalogue', 'private.erasures', 'private.expo_calls', 'private.held_alerts', 'private.hidden_aircraft', 'private.job_requests', 'private.made_changes', 'private.offered_viewpoints', 'private.photo_searches', 'private.position_state', 'private.push_devices', 'private.rate_counters', 'private.receiver_pushes', 'private.receiver_tokens', 'private.relay_messages', 'private.reportables', 'private.schedules', 'private.shipped_rows', 'private.state_aircraft', 'private.table_downloads', 'private.told_flights', 'private.tracks', 'public.aircraft', 'public.aircraft_types', 'public.airlines', 'public.airport_outlooks', 'public.airport_weather', 'public.airports', 'public.alert_rules', 'public.attachments', 'public.blocks', 'public.channel_follows', 'public.check_ins', 'public.comments', 'public.commons_photos', 'public.conversation_members', 'public.conversations', 'public.crashes', 'public.data_exports', 'public.default_storage_quota', 'public.entitlements', 'public.events', 'public.flight_source_health', 'public.forum_categories', 'public.friendships', 'public.highlights', 'public.house_ads', 'public.legs', 'public.live_locations', 'public.liveries', 'public.livery_checks', 'public.log_cells', 'public.log_claims', 'public.log_entries', 'public.log_imports', 'public.log_photo_entries', 'public.log_photos', 'public.log_totals', 'public.logged_aircraft', 'public.lounge_items', 'public.lounge_shows', 'public.messages', 'public.moderation_cases', 'public.notification_settings', 'public.notifications', 'public.onboarding_marks', 'public.place_imports', 'public.place_prices', 'public.places', 'public.poll_votes', 'public.polls', 'public.post_likes', 'public.post_locations', 'public.posts', 'public.profiles', 'public.readings', 'public.receivers', 'public.reception', 'public.relays', 'public.replies', 'public.reports', 'public.routes', 'public.rsvps', 'public.runway_habits', 'public.runways', 'public.scan_state', 'public.scored_forecasts', 'public.sightings', 'public.spot_ratings', 'public.spots', 'public.spotter_questions', 'public.staff_actions', 'public.storage_quotas', 'public.stream_reminders', 'public.streams', 'public.thread_upvotes', 'public.threads', 'public.tip_votes', 'public.tips', 'public.trip_movements', 'public.trips');
+delete from private.data_catalogue where table_name not in ('private.alert_deliveries', 'private.backups', 'private.data_catalogue', 'private.erasures', 'private.expo_calls', 'private.held_alerts', 'private.hidden_aircraft', 'private.job_requests', 'private.made_changes', 'private.offered_viewpoints', 'private.photo_searches', 'private.position_state', 'private.push_devices', 'private.rate_counters', 'private.receiver_pushes', 'private.receiver_tokens', 'private.relay_messages', 'private.reportables', 'private.schedules', 'private.shipped_rows', 'private.state_aircraft', 'private.table_downloads', 'private.told_flights', 'private.tracks', 'public.aircraft', 'public.aircraft_types', 'public.airlines', 'public.airport_outlooks', 'public.airport_weather', 'public.airports', 'public.album_posts', 'public.albums', 'public.alert_rules', 'public.attachments', 'public.blocks', 'public.channel_follows', 'public.check_ins', 'public.comments', 'public.commons_photos', 'public.conversation_members', 'public.conversations', 'public.crashes', 'public.data_exports', 'public.default_storage_quota', 'public.entitlements', 'public.events', 'public.flight_source_health', 'public.follows', 'public.forum_categories', 'public.friendships', 'public.highlights', 'public.house_ads', 'public.legs', 'public.live_locations', 'public.liveries', 'public.livery_checks', 'public.log_cells', 'public.log_claims', 'public.log_entries', 'public.log_imports', 'public.log_photo_entries', 'public.log_photos', 'public.log_totals', 'public.logged_aircraft', 'public.lounge_items', 'public.lounge_shows', 'public.messages', 'public.moderation_cases', 'public.notification_settings', 'public.notifications', 'public.onboarding_marks', 'public.place_imports', 'public.place_prices', 'public.places', 'public.poll_votes', 'public.polls', 'public.post_likes', 'public.post_locations', 'public.posts', 'public.profiles', 'public.readings', 'public.receivers', 'public.reception', 'public.relays', 'public.replies', 'public.reports', 'public.routes', 'public.rsvps', 'public.runway_habits', 'public.runways', 'public.scan_state', 'public.scored_forecasts', 'public.sightings', 'public.spot_ratings', 'public.spots', 'public.spotter_questions', 'public.staff_actions', 'public.storage_quotas', 'public.stream_reminders', 'public.streams', 'public.thread_upvotes', 'public.threads', 'public.tip_votes', 'public.tips', 'public.trip_movements', 'public.trips');
 
 insert into private.data_catalogue (table_name, member_rows) values
   ('private.alert_deliveries', 'user_id = $1'),
@@ -3863,6 +4162,8 @@ insert into private.data_catalogue (table_name, member_rows) values
   ('public.airport_outlooks', null),
   ('public.airport_weather', null),
   ('public.airports', null),
+  ('public.album_posts', 'album_id in (select id from public.albums where author_id = $1)'),
+  ('public.albums', 'author_id = $1'),
   ('public.alert_rules', 'user_id = $1'),
   ('public.attachments', 'owner_id = $1'),
   ('public.blocks', 'blocker_id = $1'),
@@ -3878,6 +4179,7 @@ insert into private.data_catalogue (table_name, member_rows) values
   ('public.entitlements', 'user_id = $1'),
   ('public.events', 'author_id = $1'),
   ('public.flight_source_health', null),
+  ('public.follows', 'follower_id = $1'),
   ('public.forum_categories', null),
   ('public.friendships', '$1 in (requester_id, addressee_id)'),
   ('public.highlights', null),
@@ -3938,9 +4240,10 @@ insert into private.data_catalogue (table_name, member_rows) values
   ('public.trips', 'traveller_id = $1')
 on conflict (table_name) do update set table_name = excluded.table_name, member_rows = excluded.member_rows;
 
-delete from private.reportables where target_type not in ('comment', 'event', 'message', 'place_price', 'poll', 'post', 'profile', 'reply', 'spot', 'thread', 'tip', 'trip');
+delete from private.reportables where target_type not in ('album', 'comment', 'event', 'message', 'place_price', 'poll', 'post', 'profile', 'reply', 'spot', 'thread', 'tip', 'trip');
 
 insert into private.reportables (target_type, table_name, author, excerpt, link, attachment_ids) values
+  ('album', 'public.albums', 'author_id',  E'concat_ws(E''\\n'', title, nullif(description, ''''))', '''/album/'' || id', null),
   ('comment', 'public.comments', 'author_id', 'body', '''/post/'' || post_id', null),
   ('event', 'public.events', 'author_id',  E'concat_ws(E''\\n'', title, location, description)', '''/event/'' || id', null),
   ('message', 'public.messages', 'author_id', 'concat_ws('' '', body, ''https://giphy.com/gifs/'' || gif_id)', '''/chat/'' || conversation_id', 'array[attachment_id]'),

@@ -14,6 +14,8 @@ create table public.profiles (
   home_airport text check (home_airport ~ '^[A-Z]{3,4}$'),
   language public.language not null default 'de',
   time_zone text not null default 'Europe/Berlin' check (private.is_time_zone(time_zone)),
+  -- The member's consent to show their name and photos outside the community.
+  is_public boolean not null default false,
   role public.member_role not null default 'user',
   premium_until timestamptz,
   terms_accepted_at timestamptz,
@@ -39,7 +41,7 @@ call private.declare_reportable(
 
 -- The other columns are the member's own to read, through own_profile(), and the server's to write.
 grant select (id, display_name, bio, home_airport, role, moderation, created_at),
-  update (display_name, bio, home_airport, language, time_zone)
+  update (display_name, bio, home_airport, language, time_zone, is_public)
   on public.profiles to authenticated;
 -- Who may read a profile depends on blocks, so that policy comes with them.
 create policy change on public.profiles for update to authenticated using (id = (select auth.uid()));

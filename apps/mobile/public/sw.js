@@ -4,7 +4,7 @@ self.importScripts('/build.js', '/push-worker.js');
 const CACHE = `app-${self.build.version}`;
 const PAGE = '/';
 const HASHED = /^\/(_expo|assets)\//;
-const SERVER = /^\/(auth|functions|realtime|storage|media)\/|^\/build\.json$/;
+const SERVER = /^\/(auth|functions|realtime|storage|media|public)\/|^\/build\.json$/;
 const NETWORK_PATIENCE_MS = 3000;
 
 self.addEventListener('install', (event) => {

@@ -1,6 +1,7 @@
 import { legalRoutes } from './features/account/legal-routes.ts';
 import { accountRoutes } from './features/account/routes.ts';
 import { aircraftRoutes } from './features/aircraft/routes.ts';
+import { albumRoutes } from './features/albums/routes.ts';
 import { alertRoutes } from './features/alerts/routes.ts';
 import { archiveRoutes } from './features/archive/routes.ts';
 import { attachmentRoutes } from './features/attachments/routes.ts';
@@ -10,6 +11,7 @@ import { crashRoutes } from './features/crashes/routes.ts';
 import { dataRightsRoutes } from './features/data-rights/routes.ts';
 import { eventRoutes } from './features/events/routes.ts';
 import { feedRoutes } from './features/feed/routes.ts';
+import { followingRoutes } from './features/following/routes.ts';
 import { forecastRoutes } from './features/forecast/routes.ts';
 import { forumRoutes } from './features/forum/routes.ts';
 import { locationRoutes } from './features/friends/locations/routes.ts';
@@ -40,6 +42,7 @@ import { tripRoutes } from './features/trips/routes.ts';
 export const routes = [
   ...accountRoutes,
   ...aircraftRoutes,
+  ...albumRoutes,
   ...alertRoutes,
   ...archiveRoutes,
   ...attachmentRoutes,
@@ -49,6 +52,7 @@ export const routes = [
   ...dataRightsRoutes,
   ...eventRoutes,
   ...feedRoutes,
+  ...followingRoutes,
   ...forecastRoutes,
   ...forumRoutes,
   ...friendRoutes,

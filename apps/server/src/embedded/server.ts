@@ -2,6 +2,7 @@ import { getRequestListener } from '@hono/node-server';
 import { Hono } from 'hono';
 import type { Context } from '../core/context.ts';
 import { createApi } from '../core/http/api.ts';
+import { publicSite } from '../features/public/site.ts';
 import { routes } from '../routes.ts';
 import { diskStorageServer } from '../services/storage/disk-server.ts';
 import { createAuthServer } from './auth/server.ts';
@@ -23,6 +24,7 @@ export async function serveOn(port: Port, context: Context) {
     createApi(context, routes),
     diskStorageServer(context),
     auth?.app,
+    publicSite(context),
     webServer(context.settings, webFolder),
   ];
   const app = new Hono();

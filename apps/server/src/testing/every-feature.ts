@@ -73,6 +73,14 @@ const posts: Use = async ({ server, member, friend, write, secret }) => {
     });
 };
 
+const portfolio: Use = async ({ server, member, friend, write }) => {
+  const [album, postId] = [fresh(), await uploadPost(member)];
+  await server.runJobs();
+  await member.api('PUT /albums/:id', { params: album, body: { title: write('album') } });
+  await member.api('PUT /albums/:id/posts/:postId', { params: { ...album, postId } });
+  await member.api('PUT /members/:id/follow', { params: friend });
+};
+
 const spots: Use = async ({ server, member, write }) => {
   const params = fresh();
   const photoId = await uploadAttachment(member, 'spot');
@@ -262,6 +270,7 @@ const USES = [
   notifications,
   alerts,
   posts,
+  portfolio,
   spots,
   liveries,
   logbook,

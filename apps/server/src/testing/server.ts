@@ -14,6 +14,7 @@ import { createApi } from '../core/http/api.ts';
 import { defineJob, enqueue } from '../core/queue/job.ts';
 import { runDueJobs } from '../core/queue/requests.ts';
 import { readSettings, type Environment } from '../core/settings/index.ts';
+import { publicSite } from '../features/public/site.ts';
 import { routes } from '../routes.ts';
 import { diskStorageServer } from '../services/storage/disk-server.ts';
 import { apiInDeno } from './api-in-deno.ts';
@@ -68,6 +69,7 @@ export async function startTestServer({ now = '2027-02-06T11:00:00Z', settings, 
   // Faked services live in this process, so a test that has some keeps the API here too.
   const deno = process.env.API_IN_DENO && !services ? await apiInDeno(environment, clock) : undefined;
   app.route('/', deno?.api ?? createApi(context, routes)).route('/', diskStorageServer(context));
+  app.route('/', publicSite(context));
   const broadcasts = await recordBroadcasts(context);
 
   /** Queries the tables as Supabase's REST layer would, with only the policies in the way. */

@@ -11,6 +11,7 @@ export const profileChange = z
     avatarId: id.nullable(),
     language,
     timeZone: z.string().max(64),
+    isPublic: z.boolean(),
   })
   .partial();
 
@@ -24,6 +25,8 @@ export const profile = memberSummary.extend({
 export const me = profile.extend({
   language,
   timeZone: z.string(),
+  /** Anyone can see the member's name, bio and photos, without signing in. */
+  isPublic: z.boolean(),
   premium: z.boolean(),
   premiumUntil: instant.nullable(),
   termsAcceptedAt: instant.nullable(),

@@ -1,6 +1,7 @@
 import { accountEndpoints } from '../account/endpoints.ts';
 import { legalEndpoints } from '../account/legal.ts';
 import { aircraftEndpoints, liveryEndpoints } from '../aircraft/endpoints.ts';
+import { albumEndpoints } from '../albums/endpoints.ts';
 import { alertEndpoints } from '../alerts/endpoints.ts';
 import { archiveEndpoints } from '../archive/endpoints.ts';
 import { attachmentEndpoints } from '../attachments/endpoints.ts';
@@ -10,6 +11,7 @@ import { crashEndpoints } from '../crashes/endpoints.ts';
 import { dataRightsEndpoints } from '../data-rights/endpoints.ts';
 import { eventEndpoints } from '../events/endpoints.ts';
 import { feedEndpoints } from '../feed/endpoints.ts';
+import { followingEndpoints } from '../following/endpoints.ts';
 import { forecastEndpoints } from '../forecast/endpoints.ts';
 import { forumEndpoints } from '../forum/endpoints.ts';
 import { friendEndpoints } from '../friends/endpoints.ts';
@@ -40,6 +42,7 @@ import { tripEndpoints } from '../trips/endpoints.ts';
 export const endpoints = {
   ...accountEndpoints,
   ...aircraftEndpoints,
+  ...albumEndpoints,
   ...alertEndpoints,
   ...archiveEndpoints,
   ...attachmentEndpoints,
@@ -49,6 +52,7 @@ export const endpoints = {
   ...dataRightsEndpoints,
   ...eventEndpoints,
   ...feedEndpoints,
+  ...followingEndpoints,
   ...forecastEndpoints,
   ...forumEndpoints,
   ...friendEndpoints,

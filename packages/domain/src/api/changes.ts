@@ -1,5 +1,6 @@
 import { accountChanges } from '../account/changes.ts';
 import { liveryChanges } from '../aircraft/changes.ts';
+import { albumChanges } from '../albums/changes.ts';
 import { alertChanges } from '../alerts/changes.ts';
 import { archiveChanges } from '../archive/changes.ts';
 import { attachmentChanges } from '../attachments/changes.ts';
@@ -8,6 +9,7 @@ import { chatChanges, conversations } from '../chat/changes.ts';
 import { crashChanges } from '../crashes/changes.ts';
 import { dataRightsChanges } from '../data-rights/changes.ts';
 import { eventChanges, events } from '../events/changes.ts';
+import { followingChanges } from '../following/changes.ts';
 import { forumChanges, threads } from '../forum/changes.ts';
 import { friendChanges, relatedMembers } from '../friends/changes.ts';
 import { entries, logbookChanges } from '../logbook/changes.ts';
@@ -35,6 +37,7 @@ import type { Identified, Records } from './records.ts';
 export const changes = {
   ...accountChanges,
   ...liveryChanges,
+  ...albumChanges,
   ...alertChanges,
   ...archiveChanges,
   ...attachmentChanges,
@@ -43,6 +46,7 @@ export const changes = {
   ...crashChanges,
   ...dataRightsChanges,
   ...eventChanges,
+  ...followingChanges,
   ...forumChanges,
   ...friendChanges,
   ...logbookChanges,

@@ -3,7 +3,7 @@ import type { Endpoints } from '../api/endpoint.ts';
 import { id, pageOf, pageQuery } from '../api/schemas.ts';
 import { post } from '../posts/post.ts';
 
-const audience = z.enum(['everyone', 'friends']);
+const audience = z.enum(['everyone', 'following', 'friends']);
 
 /** Stands for an item of another feature, whose card loads it. */
 const feedCard = z.object({ type: z.enum(['poll', 'thread']), id });

@@ -3,6 +3,7 @@ import { id, optionalText } from '../api/schemas.ts';
 
 export const targetType = z.enum([
   'post',
+  'album',
   'comment',
   'message',
   'thread',

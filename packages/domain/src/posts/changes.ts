@@ -1,11 +1,12 @@
 import { NOTHING, type Change, type Changes } from '../api/change.ts';
-import { defineRecords, inPages, itself, mapItems, recount } from '../api/records.ts';
+import { defineRecords, inArray, inPages, itself, mapItems, recount } from '../api/records.ts';
 import type { postEndpoints } from './endpoints.ts';
 import type { Comment, Post } from './post.ts';
 
 export const posts = defineRecords<Post>('posts', {
   'GET /posts': inPages(),
   'GET /posts/:id': itself(),
+  'GET /airports/:airport/best-photos': inArray(),
   'GET /feed': {
     map: (feed, change) => ({
       ...feed,

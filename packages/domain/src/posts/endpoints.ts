@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoints } from '../api/endpoint.ts';
-import { byId, id, pageOf, pageQuery, point, requiredText } from '../api/schemas.ts';
+import { airportCode, byId, id, pageOf, pageQuery, point, requiredText } from '../api/schemas.ts';
 import { newPost, postChange, postFilter } from './input.ts';
 import { MAX_COMMENT_LENGTH } from './limits.ts';
 import { comment, post, postDetail, postPlace, postUpload } from './post.ts';
@@ -39,8 +39,14 @@ export const postEndpoints = {
   'GET /posts': {
     summary: 'Published posts that match all filters, newest first',
     access: 'member',
-    query: pageQuery.extend(postFilter.shape),
+    query: pageQuery.extend({ ...postFilter.shape, album: id.optional() }),
     response: pageOf(post),
+  },
+  'GET /airports/:airport/best-photos': {
+    summary: "An airport's most liked photos of the last seven days",
+    access: 'member',
+    params: z.object({ airport: airportCode }),
+    response: z.array(post),
   },
   'GET /posts/:id': { summary: 'A published post', access: 'member', params: byId, response: postDetail },
   'PATCH /posts/:id': {

@@ -28,9 +28,10 @@ const HERO = { typeIcao: 'B744', sky: 'evening', phase: 'takeoff' } as const;
 
 export function SignInScreen() {
   const t = useTexts();
-  const next = safePath(useLocalSearchParams().next);
+  const params = useLocalSearchParams();
+  const next = safePath(params.next);
   const signedIn = useSession((session) => session.status === 'signedIn');
-  const [mode, setMode] = useState<(typeof MODES)[number]>('signIn');
+  const [mode, setMode] = useState(MODES.find((each) => each === params.mode) ?? 'signIn');
   const { step: mail, goTo, enterCode, isConfirming, detour } = useMailStep();
   const Form = mode === 'signIn' ? SignInForm : SignUpForm;
   const { desktop } = useLayout();

@@ -8,11 +8,12 @@ import { Text } from '@/ui/text/text';
 import { space } from '@/ui/theme/tokens';
 import { CalendarView } from './calendar/calendar-view';
 import { CollectionView } from './collection/collection-view';
+import { OwnPhotos } from './own-photos';
 import { useTexts } from './texts';
 
 const ArchiveMap = lazy(() => import('./map/archive-map'));
 
-const VIEWS = { calendar: CalendarView, map: ArchiveMap, collection: CollectionView };
+const VIEWS = { photos: OwnPhotos, calendar: CalendarView, map: ArchiveMap, collection: CollectionView };
 type ViewName = keyof typeof VIEWS;
 const NAMES = Object.keys(VIEWS) as ViewName[];
 
@@ -35,7 +36,7 @@ export function ArchiveFigures() {
 export function ProfileArchive() {
   const t = useTexts();
   const params = useLocalSearchParams<{ view?: string }>();
-  const view = NAMES.find((name) => name === params.view) ?? 'calendar';
+  const view = NAMES.find((name) => name === params.view) ?? 'photos';
   const Shown = VIEWS[view];
   return (
     <>

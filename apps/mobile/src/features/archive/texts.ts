@@ -3,6 +3,10 @@ import { defineTexts } from '@/platform/language/texts';
 export const useTexts = defineTexts('archive', {
   de: {
     unnamed: 'Beitrag',
+    photos: 'Fotos',
+    noOwnPhotos: 'Hier sammeln sich deine Fotos.',
+    sharePhoto: 'Foto teilen',
+    bringLogbook: 'Logbuch importieren',
     calendar: 'Kalender',
     map: 'Karte',
     collection: 'Sammlung',
@@ -37,6 +41,10 @@ export const useTexts = defineTexts('archive', {
   },
   en: {
     unnamed: 'Post',
+    photos: 'Photos',
+    noOwnPhotos: 'Your photos will gather here.',
+    sharePhoto: 'Share a photo',
+    bringLogbook: 'Import a logbook',
     calendar: 'Calendar',
     map: 'Map',
     collection: 'Collection',

@@ -10,12 +10,13 @@ import { PostCard, PostSkeleton, usePendingPostCount } from '@/features/posts';
 import { useApiPages } from '@/platform/data/queries';
 import { queryClient } from '@/platform/data/query-client';
 import { isOnline } from '@/platform/server/online';
-import { Chip } from '@/ui/controls/chip';
 import { IconButton } from '@/ui/controls/icon-button';
 import { Screen } from '@/ui/layout/screen';
 import { VStack } from '@/ui/layout/stack';
 import { PagedList } from '@/ui/lists/paged-list';
 import { space } from '@/ui/theme/tokens';
+import { AudienceChip } from './audience-chip';
+import { NewPostsOffer } from './new-posts-offer';
 import { useTexts } from './texts';
 
 export interface FeedSlots {
@@ -32,7 +33,7 @@ export interface FeedSlots {
 /** A refetch goes through every loaded page in turn, although whoever pulls is at the top. */
 const keepFirstPage = () =>
   queryClient.setQueriesData<InfiniteData<unknown>>(
-    { queryKey: ['GET /feed'], type: 'active' },
+    { queryKey: ['GET /feed', 'pages'], type: 'active' },
     (feed) => feed && { pages: feed.pages.slice(0, 1), pageParams: feed.pageParams.slice(0, 1) },
   );
 
@@ -45,7 +46,6 @@ export function FeedScreen({ actions, top, cards, between: Between }: FeedSlots)
   const list = useRef<FlashListRef<FeedItem>>(null);
   const pending = usePendingPostCount();
   const pendingShown = useRef(pending);
-  const ofFriends = audience === 'friends';
   useScrollToTop(list);
 
   // A post that was just published shows its progress at the top.
@@ -59,10 +59,27 @@ export function FeedScreen({ actions, top, cards, between: Between }: FeedSlots)
     return feed.refetch();
   }
 
-  function toggleAudience() {
-    setAudience(ofFriends ? 'everyone' : 'friends');
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+  const toTop = () => list.current?.scrollToOffset({ offset: 0, animated: false });
+
+  function chooseAudience(chosen: Audience) {
+    setAudience(chosen);
+    toTop();
   }
+
+  function showNewPosts() {
+    toTop();
+    return refresh();
+  }
+
+  const empty = {
+    everyone: { text: t('empty'), action: { label: t('post'), href: '/compose' } },
+    following: {
+      icon: Users,
+      text: t('emptyFollowing'),
+      action: { label: t('findPhotographers'), href: '/search' },
+    },
+    friends: { icon: Users, text: t('emptyFriends'), action: { label: t('findFriends'), href: '/friends' } },
+  };
 
   function renderItem(item: FeedItem, index: number) {
     const Card = item.type === 'post' ? undefined : cards?.[item.type];
@@ -88,34 +105,36 @@ export function FeedScreen({ actions, top, cards, between: Between }: FeedSlots)
       scroll={false}
       actions={
         <>
-          <Chip icon={Users} label={t('friends')} selected={ofFriends} onPress={toggleAudience} />
+          <AudienceChip value={audience} onChange={chooseAudience} />
           <IconButton icon={Search} label={t('search')} href="/search" style={styles.search} />
           {actions}
         </>
       }
     >
-      <PagedList
-        ref={list}
-        testID="feed"
-        query={{ ...feed, refetch: refresh }}
-        header={<VStack style={styles.top}>{top}</VStack>}
-        skeleton={<PostSkeleton />}
-        empty={
-          ofFriends
-            ? { icon: Users, text: t('emptyFriends'), action: { label: t('findFriends'), href: '/friends' } }
-            : { text: t('empty'), action: { label: t('post'), href: '/compose' } }
-        }
-        {...(pending > 0 && feed.data && !ofFriends && { ListEmptyComponent: null })}
-        padded={false}
-        separator="none"
-        getItemType={typeOf}
-        renderItem={renderItem}
-      />
+      <View style={styles.list}>
+        <PagedList
+          ref={list}
+          testID="feed"
+          query={{ ...feed, refetch: refresh }}
+          header={<VStack style={styles.top}>{top}</VStack>}
+          skeleton={<PostSkeleton />}
+          empty={empty[audience]}
+          {...(pending > 0 && feed.data && audience === 'everyone' && { ListEmptyComponent: null })}
+          padded={false}
+          separator="none"
+          getItemType={typeOf}
+          renderItem={renderItem}
+        />
+        {feed.data && !feed.isRefetching && (
+          <NewPostsOffer key={audience} audience={audience} shown={feed.data} onTake={showNewPosts} />
+        )}
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
   search: { marginLeft: space.xs },
   top: { paddingHorizontal: space.gutter },
   card: { paddingHorizontal: space.gutter, paddingBottom: space.lg },

@@ -4,6 +4,8 @@ import { useLocalSearchParams } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import type { ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
+import { AlbumStrip } from '@/features/albums';
+import { FollowButton, useFollowerCount } from '@/features/following';
 import { blockItem, FriendButton } from '@/features/friends';
 import { reportItem } from '@/features/moderation';
 import { EndlessPhotoGrid, searchLink } from '@/features/posts';
@@ -38,6 +40,7 @@ function MemberHeader({
 }: MemberScreenProps & { member: Profile; isOwn: boolean }) {
   const t = useTexts();
   const format = useFormat();
+  const followers = useFollowerCount(member.id);
   return (
     <VStack style={styles.header}>
       <HStack gap="lg">
@@ -51,6 +54,11 @@ function MemberHeader({
               {member.homeAirport}
             </Text>
           </Text>
+          {!!followers && (
+            <Text variant="caption" color="muted">
+              {followers}
+            </Text>
+          )}
           {canModerate(member.role) && <Badge tone="accent" label={t(member.role)} />}
         </VStack>
       </HStack>
@@ -61,6 +69,7 @@ function MemberHeader({
         ) : (
           <FriendButton member={member} />
         )}
+        {!isOwn && <FollowButton member={member} />}
         {!isOwn && Contact && <Contact member={member} />}
       </HStack>
     </VStack>
@@ -95,7 +104,12 @@ export function MemberScreen({ contact }: MemberScreenProps) {
         {(member) => (
           <EndlessPhotoGrid
             filter={{ author: id }}
-            header={<MemberHeader member={member} isOwn={isOwn} contact={contact} />}
+            header={
+              <>
+                <MemberHeader member={member} isOwn={isOwn} contact={contact} />
+                <AlbumStrip memberId={id} />
+              </>
+            }
             empty={isOwn ? undefined : { text: t('nothingPosted', { name: member.displayName }) }}
           />
         )}

@@ -3,7 +3,13 @@ import { defineTexts } from '@/platform/language/texts';
 export const useTexts = defineTexts('feed', {
   de: {
     feed: 'Feed',
+    audience: 'Beiträge von',
+    everyone: 'Alle',
+    following: 'Gefolgt',
     friends: 'Freunde',
+    newPosts: 'Neue Beiträge',
+    emptyFollowing: 'Folge Fotografen in ihrem Profil, dann stehen ihre Beiträge hier.',
+    findPhotographers: 'Fotografen entdecken',
     empty: 'Noch keine Einträge. Teile deinen ersten Spot.',
     post: 'Foto teilen',
     emptyFriends: 'Von deinen Freunden gibt es noch nichts zu sehen.',
@@ -30,7 +36,13 @@ export const useTexts = defineTexts('feed', {
   },
   en: {
     feed: 'Feed',
+    audience: 'Posts from',
+    everyone: 'All',
+    following: 'Following',
     friends: 'Friends',
+    newPosts: 'New posts',
+    emptyFollowing: 'Follow photographers on their profiles, and their posts will be here.',
+    findPhotographers: 'Discover photographers',
     empty: 'No entries yet. Post your first spot.',
     post: 'Share a photo',
     emptyFriends: 'Nothing from your friends yet.',

@@ -10,6 +10,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Radio from 'lucide-react-native/icons/radio';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useOffers } from '@/features/launch';
@@ -24,6 +25,7 @@ const PEOPLE: HubLink[] = [
   { href: '/forum', icon: MessagesSquare, de: ['Forum', 'Fragen, Tipps und Fachsimpeln'], en: ['Forum', 'Questions, tips and shop talk'] },
   { href: '/polls', icon: ChartBar, de: ['Umfragen', 'Abstimmen und selbst fragen'], en: ['Polls', 'Vote, or ask your own'] },
   { href: '/friends', icon: UserPlus, de: ['Freunde', 'Spotter finden, Anfragen beantworten'], en: ['Friends', 'Find spotters, answer requests'] },
+  { href: '/following', icon: UserCheck, de: ['Folgen', 'Wem du folgst und wer dir folgt'], en: ['Following', 'Whom you follow, and who follows you'] },
 ];
 
 // prettier-ignore

@@ -53,6 +53,14 @@ const Cells = ({ children }: { children: ReactNode[] }) => (
   </View>
 );
 
+export const PhotoTiles = ({ posts }: { posts: Post[] }) => (
+  <Cells>
+    {posts.map((post) => (
+      <Tile key={post.id} post={post} />
+    ))}
+  </Cells>
+);
+
 const skeleton = (
   <Cells>
     {Array.from({ length: COLUMNS }, (_, index) => (
@@ -62,7 +70,7 @@ const skeleton = (
 );
 
 interface GridProps {
-  filter: PostFilter;
+  filter: PostFilter & { album?: string };
   empty?: EmptyProps;
 }
 
@@ -79,11 +87,7 @@ export function PhotoGrid({ filter, empty, rows = 3 }: GridProps & { rows?: numb
     <StateView query={posts} empty={useEmpty(empty)} skeleton={skeleton}>
       {(shown) => (
         <View>
-          <Cells>
-            {shown.map((post) => (
-              <Tile key={post.id} post={post} />
-            ))}
-          </Cells>
+          <PhotoTiles posts={shown} />
           {posts.hasNextPage && <Button variant="text" label={t('morePhotos')} href={searchLink(filter)} />}
         </View>
       )}

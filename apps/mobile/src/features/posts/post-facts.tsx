@@ -1,3 +1,4 @@
+import { cameraName, cameraSettings } from '@spotter/domain/attachments/camera-text';
 import type { PostDetail } from '@spotter/domain/posts/post';
 import { dotted } from '@spotter/domain/text/dotted';
 import Aperture from 'lucide-react-native/icons/aperture';
@@ -11,7 +12,6 @@ import { IconButton } from '@/ui/controls/icon-button';
 import { Card } from '@/ui/layout/card';
 import { Row } from '@/ui/lists/row';
 import { space } from '@/ui/theme/tokens';
-import { cameraName, cameraSettings } from './camera-text';
 import { hasPlace, openRouteTo } from './route';
 import { searchLink } from './search-link';
 import { useTexts } from './texts';

@@ -1,6 +1,7 @@
 import type { Post } from '@spotter/domain/posts/post';
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
+import Images from 'lucide-react-native/icons/images';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { blockItem } from '@/features/friends';
 import { reportItem } from '@/features/moderation';
@@ -45,6 +46,7 @@ export function showPostMenu(post: Post, { isOwn, page, onGone }: MenuOptions) {
       ...(isOwn
         ? [
             editItem(() => router.navigate(`/compose?edit=${post.id}`)),
+            { label: t('albums'), icon: Images, onPress: () => router.navigate(`/album/for/${post.id}`) },
             file && { label: t('original'), icon: Download, onPress: () => downloadOriginal(file.id) },
             deleteItem(() => deletePost(post, onGone).catch(toast.error), {
               title: t('deleteTitle'),

@@ -4,6 +4,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Database from 'lucide-react-native/icons/database';
 import Gem from 'lucide-react-native/icons/gem';
+import Globe from 'lucide-react-native/icons/globe';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Heart from 'lucide-react-native/icons/heart';
 import Info from 'lucide-react-native/icons/info';
@@ -30,6 +31,7 @@ export const APP_LINKS: HubLink[] = [
 export const ACCOUNT_LINKS: HubLink[] = [
   { href: '/premium', icon: Gem, de: ['Premium', 'Abo und Käufe'], en: ['Premium', 'Subscription and purchases'] },
   { href: '/settings/ads', icon: Megaphone, de: ['Anzeigen und Einwilligung'], en: ['Ads and consent'] },
+  { href: '/settings/public', icon: Globe, de: ['Öffentliches Portfolio', 'Wer deine Fotos ohne Konto sieht'], en: ['Public portfolio', 'Who sees your photos without an account'] },
   { href: '/settings/email', icon: Mail, de: ['E-Mail ändern'], en: ['Change email'] },
   { href: '/settings/password', icon: KeyRound, de: ['Passwort ändern'], en: ['Change password'] },
   { href: '/settings/devices', icon: MonitorSmartphone, de: ['Angemeldete Geräte'], en: ['Signed-in devices'] },

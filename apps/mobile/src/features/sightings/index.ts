@@ -1,5 +1,5 @@
 export { DoubtLine } from './doubt-line';
 export { SilenceNote } from './silence-note';
 export { ForesightNote } from './foresight-note';
-export { useRefreshAfterScan } from './queries';
+export { useRefreshAfterScan, useToday } from './queries';
 export { SightingRow } from './sighting-row';

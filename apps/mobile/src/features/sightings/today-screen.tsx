@@ -4,6 +4,7 @@ import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Clock from 'lucide-react-native/icons/clock';
+import Images from 'lucide-react-native/icons/images';
 import List from 'lucide-react-native/icons/list';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import Megaphone from 'lucide-react-native/icons/megaphone';
@@ -56,6 +57,9 @@ function AirportLinks({ airport, panelShare }: { airport: string; panelShare: nu
   const { bottom } = usePanelPadding(panelShare);
   return (
     <HStack wrap justify="flex-end" style={[styles.links, { bottom: bottom + space.sm }]}>
+      <Touchable href={`/airport/${airport}`} aria-label={t('photosOfWeek')}>
+        <MapPin icon={Images} />
+      </Touchable>
       <Touchable href={`/plan/${airport}`}>
         <MapPin icon={Sun} label={t('dayPlanOf', { airport })} />
       </Touchable>

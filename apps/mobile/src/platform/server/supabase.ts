@@ -1,10 +1,9 @@
+import { SESSION_KEY } from '@spotter/domain/account/browser-session';
 import { createClient, type SupabaseClient } from '@supabase/supabase-js';
 import { sessionStorage } from '../session/session-storage';
 import { fetchInTime } from './deadline';
 import { reportUnreachable, whenOnline } from './online';
 import { getServerConfig } from './server-config';
-
-export const SESSION_KEY = 'session';
 
 let client: SupabaseClient | undefined;
 

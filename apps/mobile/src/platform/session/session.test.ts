@@ -13,7 +13,6 @@ jest.mock('expo-secure-store', () => ({
   deleteItemAsync: async (key) => void mockKeychain.delete(key),
 }));
 jest.mock('../server/supabase', () => ({
-  SESSION_KEY: 'session',
   getSupabase: async () => ({ auth: mockAuth }),
 }));
 jest.mock('../data/cache-storage', () => ({

@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { SESSION_KEY } from '@spotter/domain/account/browser-session';
 import type { Session } from '@supabase/supabase-js';
 import { Image } from 'expo-image';
 import { create } from 'zustand';
 import { clearCache, openCache } from '../data/query-client';
 import { isOnline, reportUnreachable, unlessOffline, whenOnline } from '../server/online';
-import { getSupabase, SESSION_KEY } from '../server/supabase';
+import { getSupabase } from '../server/supabase';
+import { markBrowser } from './member-cookie';
 import { sessionStorage } from './session-storage';
 
 interface SessionState {
@@ -53,12 +55,14 @@ async function enter({ user }: Session) {
     await AsyncStorage.setItem(OWNER_KEY, user.id);
     await openCache(user.id);
   }
+  markBrowser(true);
   useSession.setState({ status: 'signedIn', userId: user.id, email: user.email }, true);
 }
 
 // Unsent work survives a session that the server ended, since the same member usually signs in again.
 async function leave() {
   const wasSignedIn = useSession.getState().status === 'signedIn';
+  markBrowser(false);
   useSession.setState({ status: 'signedOut', userId: undefined, email: undefined });
   if (wasSignedIn) await clearCache();
 }

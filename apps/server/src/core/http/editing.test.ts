@@ -26,6 +26,7 @@ const RECORDS = {
   '/admin/ads/:id': ['houseAds', { advertiser: 'A', title: 'T', body: 'B', link: '/map', imageId: null, active: false }, { title: 'Neu' }],
   '/admin/forum/categories/:id': ['forumCategories', { nameDe: 'Technik', nameEn: 'Gear' }, { nameEn: 'Kit' }],
   '/admin/streams/:id': ['streams', { title: 'T', startsAt: TOMORROW, videoId: 'abcdefghijk', state: 'ended' }, { title: 'Neu' }],
+  '/albums/:id': ['albums', { title: 'T', description: 'D' }, { title: 'Neu' }],
   '/alerts/rules/:id': ['alertRules', { kind: 'airline', value: 'DLH', airports: ['FRA'], leadHours: 9, direction: 'arr', exclude: [{ kind: 'type', value: 'A320' }], newOnly: true }, { wakeMe: true }],
   '/comments/:id': ['comments', { postId, body: 'Schön' }, { body: 'Neu' }],
   '/events/:id': ['events', { title: 'T', description: 'D', location: 'L', point, startsAt: TOMORROW, endsAt: LATER }, { title: 'Neu' }],

@@ -2,7 +2,7 @@ import { Hono } from 'hono';
 import type { Settings } from '../../core/settings/index.ts';
 
 /** Downloads and the links in mails must reach the server, not the app. */
-const NOT_FOR_THE_APP = ['/auth/*', '/functions/*', '/storage/*'];
+const NOT_FOR_THE_APP = ['/auth/*', '/functions/*', '/public/*', '/storage/*'];
 
 /** The files by which iOS and Android verify that this address belongs to the app. */
 export function appLinks({ APP_ID, APPLE_TEAM_ID, ANDROID_CERT_SHA256 }: Settings) {

@@ -1,4 +1,5 @@
-import { chmod, mkdir, readdir, readFile, stat, writeFile } from 'node:fs/promises';
+import { chmod, cp, mkdir, readdir, readFile, stat, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import { join, relative } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
@@ -43,6 +44,12 @@ async function drawIcons(folder: string) {
   );
 }
 
+/** The public pages load none of the app, so they need its typeface under a name that does not change. */
+function copyTypeface(file: string) {
+  const { resolve } = createRequire(join(projectRoot, 'apps/mobile/package.json'));
+  return cp(resolve('@fontsource/geist-mono/files/geist-mono-latin-600-normal.woff2'), file);
+}
+
 /** Turns Expo's export into an installable app that opens offline, with its files compressed ahead of time. */
 export async function finishBuild(folder: string, version: string) {
   const page = (await readFile(join(folder, 'index.html'), 'utf8')).replace(
@@ -52,6 +59,7 @@ export async function finishBuild(folder: string, version: string) {
   await writeFile(join(folder, 'index.html'), page);
 
   await drawIcons(join(folder, 'icons'));
+  await copyTypeface(join(folder, 'fonts/mono.woff2'));
 
   const entries = await readdir(folder, { recursive: true, withFileTypes: true });
   const files = await Promise.all(

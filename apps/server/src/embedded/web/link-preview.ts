@@ -4,7 +4,7 @@ const NAME = 'Plane Spotting Community';
 const DESCRIPTION =
   'Sonderlackierungen, Spots, Fotos und Freunde für Planespotter in Deutschland, Österreich und der Schweiz.';
 
-/** What members write is for members, so a preview tells only what kind of thing the link leads to. */
+/** For links that have no public page. What they lead to is for members, so the preview tells only its kind. */
 const SUBJECTS = new Map([
   ['post', 'Ein Beitrag'],
   ['flight', 'Ein Flug'],

@@ -22,7 +22,7 @@ export async function readMe(scope: Scope): Promise<Me> {
     .selectFrom(sql<Selectable<Profiles>>`private.own_profile()`.as('profiles'))
     .select(publicColumns)
     .select(['language', 'timeZone', 'premiumUntil', 'termsAcceptedAt', 'suspendedAt', 'deletionRequestedAt'])
-    .select(['withheldName', 'withheldBio'])
+    .select(['isPublic', 'withheldName', 'withheldBio'])
     .executeTakeFirstOrThrow();
   const own = { ...row, displayName: withheldName ?? row.displayName, bio: withheldBio ?? row.bio };
   return { ...own, ...toMemberSummary(scope, own), premium: scope.member.premium };

@@ -1,9 +1,7 @@
 import type { CommunityEvent } from '@spotter/domain/events/endpoints';
+import { withoutControls } from '@spotter/domain/text/without-controls';
 import ical, { ICalEventStatus } from 'ical-generator';
 import type { Scope } from '../../core/http/implement.ts';
-
-/** A lone carriage return or another control character would end a line in some calendars. */
-const asText = (words: string) => words.replace(/\r\n?/g, '\n').replace(/(?![\n\t])\p{Cc}/gu, ' ');
 
 /** Times are in UTC, which no clock change can shift. */
 export function calendarFile({ settings, now }: Scope, event: CommunityEvent) {
@@ -14,9 +12,9 @@ export function calendarFile({ settings, now }: Scope, event: CommunityEvent) {
     stamp: now,
     start: new Date(event.startsAt),
     end: new Date(event.endsAt),
-    summary: asText(event.title),
-    description: asText(event.description),
-    location: asText(event.location),
+    summary: withoutControls(event.title),
+    description: withoutControls(event.description),
+    location: withoutControls(event.location),
     url: `${settings.PUBLIC_URL}/event/${event.id}`,
     status: event.cancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
   });

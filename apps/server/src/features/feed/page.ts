@@ -12,7 +12,10 @@ type Entry = { type: 'post' | FeedCardType } & PostRow;
 
 const TOP = ['infinity', '00000000-0000-0000-0000-000000000000'];
 
-const circle = sql`(select private.friend_ids() || auth.uid())::uuid[]`;
+const CIRCLES = {
+  friends: sql`(select private.friend_ids() || auth.uid())::uuid[]`,
+  following: sql`array(select followed_id from public.follows where follower_id = (select auth.uid()))`,
+};
 
 /** The cursor is `$1` and `$2`. */
 const newest = (type: string, time: string, rows: RawBuilder<unknown>, limit: RawBuilder<unknown>) => sql`(
@@ -25,16 +28,27 @@ const newest = (type: string, time: string, rows: RawBuilder<unknown>, limit: Ra
 const wanted = sql`(select $3::integer)`;
 const most = sql.lit(MAX_PAGE_SIZE + 1);
 
+const postsOfMember = (limit: RawBuilder<unknown>) =>
+  newest('post', 'published_at', sql`private.listed_posts where author_id = member`, limit);
+
+// Each member's newest come from the index, so a quiet circle costs no walk through everyone's posts. Only those who
+// posted last can be on the page, so a large circle costs one look for each of the others.
+const postsOf = (circle: RawBuilder<unknown>) => sql`
+  select theirs.* from (
+    select member from unnest(${circle}) as member, lateral ${postsOfMember(sql.lit(1))} as latest
+    order by entry_at desc, entry_id desc limit ${wanted}
+  ) as active, lateral ${postsOfMember(wanted)} as theirs
+`;
+
 const POSTS = {
   everyone: newest('post', 'published_at', sql`private.listed_posts where true`, most),
-  // The newest of each friend come from the index, so a quiet circle costs no walk through everyone's posts.
-  friends: sql`select theirs.* from unnest(${circle}) as friend,
-    lateral ${newest('post', 'published_at', sql`private.listed_posts where author_id = friend`, wanted)} as theirs`,
+  following: postsOf(CIRCLES.following),
+  friends: postsOf(CIRCLES.friends),
 };
 
 const cards = (audience: Audience) =>
   Object.entries(CARD_TABLES).map(([type, table]) => {
-    const byCircle = audience === 'friends' ? sql`and author_id = any (${circle})` : sql``;
+    const byCircle = audience === 'everyone' ? sql`` : sql`and author_id = any (${CIRCLES[audience]})`;
     return newest(
       type,
       'created_at',
@@ -62,7 +76,11 @@ const entriesFor = (audience: Audience) =>
     `,
   );
 
-const ENTRIES = { everyone: entriesFor('everyone'), friends: entriesFor('friends') };
+const ENTRIES = {
+  everyone: entriesFor('everyone'),
+  following: entriesFor('following'),
+  friends: entriesFor('friends'),
+};
 
 interface FeedRequest {
   query: PageRequest & { audience: Audience };

@@ -1,1 +1,2 @@
+export { bestOfWeek } from './best.ts';
 export { selectPosts, toPost, type PostRow } from './read.ts';

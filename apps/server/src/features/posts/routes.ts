@@ -3,7 +3,7 @@ import { editing, type Saving } from '../../core/http/editing.ts';
 import { refuseFutureDays } from '../../core/http/future-days.ts';
 import { implement } from '../../core/http/implement.ts';
 import { changePost, lockOwnPost, publicPlaceOf, withNewAircraft } from './edit.ts';
-import { listPosts } from './list.ts';
+import { listBestPhotos, listPosts } from './list.ts';
 import { listComments, saveComment, setLike } from './reactions.ts';
 import { readPost } from './read.ts';
 import { finishPost, readUpload, startPost } from './upload.ts';
@@ -16,6 +16,7 @@ export const postRoutes = implement(postEndpoints, {
   'GET /posts/:id/upload': (scope) => readUpload(scope, scope.params.id),
   'POST /posts/place': ({ db, body }) => publicPlaceOf(db, body),
   'GET /posts': (scope) => listPosts(scope, scope.query),
+  'GET /airports/:airport/best-photos': (scope) => listBestPhotos(scope, scope.params.airport),
   'GET /posts/:id': (scope) => readPost(scope, scope.params.id),
   'PATCH /posts/:id': async (scope) => {
     refuseFutureDays([scope.body.takenAt], scope.now);

@@ -10,6 +10,7 @@ import { PictureCredit, useAircraftPicture } from '@/features/pictures';
 import { PhotoGrid } from '@/features/posts';
 import { useApiQuery } from '@/platform/data/queries';
 import { Button } from '@/ui/controls/button';
+import { ShareButton } from '@/ui/controls/share-button';
 import { Screen } from '@/ui/layout/screen';
 import { Section } from '@/ui/layout/section';
 import { HStack, VStack } from '@/ui/layout/stack';
@@ -113,6 +114,14 @@ export function AircraftScreen() {
   return (
     <Screen
       title={query.data?.registration ?? registration}
+      actions={
+        query.data && (
+          <ShareButton
+            path={`/aircraft/${encodeURIComponent(query.data.registration)}`}
+            title={query.data.registration}
+          />
+        )
+      }
       footer={query.data && <Actions registration={query.data.registration} />}
     >
       <StateView query={query}>{(aircraft) => <Aircraft aircraft={aircraft} />}</StateView>

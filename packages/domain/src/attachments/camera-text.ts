@@ -1,5 +1,5 @@
-import type { Camera } from '@spotter/domain/attachments/attachment';
-import { dotted } from '@spotter/domain/text/dotted';
+import { dotted } from '../text/dotted.ts';
+import type { Camera } from './attachment.ts';
 
 /** "Canon EOS R5", although the camera says Canon twice and Nikon calls itself NIKON CORPORATION. */
 export function cameraName({ make = '', model = '' }: Camera) {

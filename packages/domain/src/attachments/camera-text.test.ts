@@ -1,4 +1,5 @@
-import { cameraName, cameraSettings } from './camera-text';
+import { expect, test } from 'vitest';
+import { cameraName, cameraSettings } from './camera-text.ts';
 
 test.each([
   [{ make: 'Canon', model: 'Canon EOS R5' }, 'Canon EOS R5'],

@@ -1,0 +1,1 @@
+export { AirportScreen as default } from '@/features/airport/airport-screen';

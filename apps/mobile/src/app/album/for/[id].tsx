@@ -1,0 +1,1 @@
+export { ChooseAlbumsScreen as default } from '@/features/albums/choose-albums-screen';

@@ -1,0 +1,1 @@
+export { PublicScreen as default } from '@/features/public/public-screen';

@@ -1,0 +1,1 @@
+export { AlbumStrip } from './album-strip';

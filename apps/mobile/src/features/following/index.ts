@@ -1,0 +1,1 @@
+export { FollowButton, useFollowerCount } from './follow-button';

@@ -13,19 +13,21 @@ const picture = z.object({
   origin: z.union([z.object({ postId: id }), z.object({ licence: z.string(), pageUrl: z.string() })]),
 });
 
-const subjects = z.array(z.tuple([z.string().min(1).max(24), day.refine((text) => text >= '1900')]));
+const subjects = z.array(
+  z.tuple([z.string().min(1).max(24), day.refine((text) => text >= '1900').optional()]),
+);
 
 export type AircraftPicture = z.infer<typeof picture>;
 
 export const pictureEndpoints = {
   'GET /aircraft-pictures': {
     summary:
-      "Photos of aircraft in the paint of a day, such as `of=D-ABYT@2027-02-06,HB-JNA@2027-02-06`: the community's, or else one from Wikimedia Commons",
+      "Photos of aircraft in the paint of today or another day, such as `of=D-ABYT,HB-JNA@2019-05-04`: the community's, or else one from Wikimedia Commons",
     access: 'member',
     query: z.object({
       of: z
         .string()
-        .transform((list) => list.split(',').map((subject) => subject.split('@')))
+        .transform((list): unknown => list.split(',').map((subject) => subject.split('@')))
         .pipe(subjects.max(MAX_PICTURES_AT_ONCE)),
     }),
     /** In the order asked for. While `searching`, one may still come. */

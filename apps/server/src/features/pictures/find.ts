@@ -1,8 +1,10 @@
 import { registrationKey } from '@spotter/domain/aircraft/registration';
 import { API_PATH } from '@spotter/domain/api/endpoint';
 import type { AircraftPicture } from '@spotter/domain/pictures/endpoints';
+import { berlinDayOf } from '@spotter/domain/time/berlin';
 import { sql } from 'kysely';
 import type { Context } from '../../core/context.ts';
+import type { Scope } from '../../core/http/implement.ts';
 import { fetchesPhotos } from '../../services/pictures/source.ts';
 import { pictureLink } from '../attachments/index.ts';
 
@@ -24,11 +26,12 @@ export async function wantPhotos({ db, settings }: Reader, keys: string[]) {
   return searching;
 }
 
-export async function findPictures(reader: Reader, subjects: [registration: string, day: string][]) {
+export async function findPictures(reader: Scope, subjects: [registration: string, day?: string][]) {
+  const days = subjects.map(([, day]) => day ?? berlinDayOf(reader.now));
   const keys = subjects.map(([registration]) => registrationKey(registration));
   const { rows } = await sql<Found>`
     select key, file_id, author, taken_on, origin, (select name from private.livery_on(key, day)) as livery
-    from unnest(${keys}::text[], ${subjects.map(([, day]) => day)}::date[]) with ordinality as asked (key, day, position)
+    from unnest(${keys}::text[], ${days}::date[]) with ordinality as asked (key, day, position)
     left join lateral (
       (
         select (media -> 0 ->> 'id')::uuid as file_id, display_name as author, taken_at::date as taken_on,

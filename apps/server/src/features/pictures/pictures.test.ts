@@ -15,8 +15,12 @@ beforeEach(() => {
   Object.assign(commons, { refusal: undefined, searched: [], downloaded: [] });
 });
 
-const ask = async (registration, day = '2027-02-06', member = lena) =>
-  (await member.api('GET /aircraft-pictures', { query: { of: `${registration}@${day}` } }))[0];
+const ask = async (registration, day?, member = lena) =>
+  (
+    await member.api('GET /aircraft-pictures', {
+      query: { of: day ? `${registration}@${day}` : registration },
+    })
+  )[0];
 async function found(registration, day?) {
   await ask(registration, day);
   await server.runJobs();

@@ -26,7 +26,11 @@ const passwords: Move = (contents) =>
 const routesDue: Move = (contents) =>
   contents['public.scan_state']?.forEach((state) => delete state.routes_due_at);
 
+/** They are read again, for the conditions of their fees. */
+const placesDue: Move = (contents) =>
+  contents['public.place_imports']?.forEach((state) => delete state.due_at);
+
 /** What the migrations after each release do to its rows on purpose. Any other difference is a loss. */
 export const MOVES_AFTER: Record<number, Move[]> = {
-  1: [declarations, shippedLists, passwords, routesDue],
+  1: [declarations, shippedLists, passwords, routesDue, placesDue],
 };

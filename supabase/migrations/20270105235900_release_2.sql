@@ -10,6 +10,12 @@ DROP POLICY "request" ON "public"."friendships";
 
 DROP POLICY "read" ON "public"."live_locations";
 
+DROP POLICY "change" ON "public"."messages";
+
+DROP POLICY "read" ON "public"."messages";
+
+DROP POLICY "remove" ON "public"."messages";
+
 DROP POLICY "read" ON "public"."rsvps";
 
 DROP POLICY "read" ON "public"."sightings";
@@ -21,6 +27,8 @@ DROP POLICY "read" ON "public"."spots";
 DROP POLICY "change" ON "public"."threads";
 
 DROP POLICY "read" ON "public"."trips";
+
+DROP TRIGGER "revise" ON "public"."events";
 
 DROP TRIGGER "hide" ON "public"."reports";
 
@@ -642,6 +650,9 @@ ALTER TABLE "public"."alert_rules"
 ALTER TABLE "public"."attachments"
   ADD COLUMN "upload_session" text;
 
+ALTER TABLE "public"."conversations"
+  ADD COLUMN "host_id" uuid;
+
 ALTER TABLE "public"."flight_source_health"
   ADD COLUMN "heard_at" timestamp WITH time zone;
 
@@ -682,6 +693,9 @@ ALTER TABLE "public"."logged_aircraft"
 
 ALTER TABLE "public"."logged_aircraft"
   ADD COLUMN "operator" text NOT NULL DEFAULT ''::text;
+
+ALTER TABLE "public"."messages"
+  ADD COLUMN "note" text;
 
 ALTER TABLE "public"."moderation_cases"
   ADD COLUMN "fingerprint" text;
@@ -756,6 +770,45 @@ CREATE OR REPLACE FUNCTION private.add_push_device (
   );
 $function$;
 
+CREATE OR REPLACE FUNCTION private.add_to_group (
+  conversation uuid,
+  new_title    text,
+  invited      uuid[]
+)
+  RETURNS void
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+declare
+  is_new boolean;
+  newcomers uuid[];
+begin
+  insert into public.conversations (id, kind, title) values (conversation, 'group', new_title) on conflict do nothing;
+  is_new := found;
+  if is_new then
+    insert into public.conversation_members (conversation_id, member_id) values (conversation, auth.uid());
+  end if;
+  update public.conversations set title = new_title
+  where id = conversation and kind = 'group' and id = any (private.own_conversations());
+  if not found then
+    perform private.refuse('not_found', 'There is no such group.');
+  elsif not invited <@ private.friend_ids() then
+    perform private.refuse('friends_only', 'Only your friends can be added to a group.');
+  end if;
+  with added as (
+    insert into public.conversation_members (conversation_id, member_id, read_seq, cleared_seq)
+    select conversation, unnest(invited), last_seq, last_seq from public.conversations where id = conversation
+    on conflict do nothing
+    returning member_id
+  )
+  select array_agg(member_id) into newcomers from added;
+  if (select count(*) from public.conversation_members where conversation_id = conversation) > 250 then
+    perform private.refuse('group_full', 'A group holds 250 members.');
+  end if;
+  if not is_new then perform private.note_in_group(conversation, newcomers, 'joined'); end if;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.airport_near (
   at_lat double precision,
   at_lng double precision
@@ -813,6 +866,23 @@ begin
   return null;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.appoint_host (
+  conversation uuid
+)
+  RETURNS void
+  LANGUAGE sql
+  SET search_path TO ''
+  AS $function$
+  update public.conversations set host_id = (
+    select member_id from public.conversation_members where conversation_id = conversation
+    order by cleared_seq,
+      (select min(seq) from public.messages where (conversation_id, author_id) = (conversation, member_id)), member_id
+    limit 1
+  )
+  where id = conversation and kind = 'group'
+    and not exists (select from public.conversation_members where (conversation_id, member_id) = (conversation, host_id))
+$function$;
+
 CREATE OR REPLACE FUNCTION private.asks_for_aircraft (
   kind     text,
   specials text[],
@@ -824,6 +894,25 @@ CREATE OR REPLACE FUNCTION private.asks_for_aircraft (
   PARALLEL SAFE
   SET search_path TO ''
 RETURN ((kind = 'registration'::text) OR ((kind = 'livery'::text) AND (array_remove(array_remove(specials, 'rare'::text), 'diversion'::text) && marks)));
+
+CREATE OR REPLACE FUNCTION private.attendees_to_tell (
+  event uuid
+)
+  RETURNS TABLE (
+    member_id uuid,
+    apart     boolean
+  )
+  LANGUAGE sql
+  STABLE
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+  select member_id, exists (
+    select from public.blocks where (blocker_id, blocked_id) in ((member_id, author_id), (author_id, member_id))
+  )
+  from public.rsvps join public.events on events.id = event_id
+  where event_id = event and answer <> 'no' and member_id <> author_id and author_id = coalesce(auth.uid(), author_id)
+$function$;
 
 CREATE OR REPLACE FUNCTION private.book_expo_call (
   wanted     integer,
@@ -961,6 +1050,23 @@ begin
   returning notifications.*;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.comments_by (
+  authors uuid[],
+  post    uuid
+)
+  RETURNS integer
+  LANGUAGE plpgsql
+  STABLE
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  return (
+    select count(*) from public.comments
+    where post_id = post and author_id = any (authors) and moderation in ('visible', 'cleared')
+  );
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.confirm_spot (
   spot uuid
 )
@@ -1078,13 +1184,12 @@ begin
     perform private.refuse('not_found', 'There is no such member.');
   end if;
   perform pg_advisory_xact_lock(hashtext(least(caller, peer)::text || greatest(caller, peer)::text));
-  update public.conversation_members set state = 'active' where (member_id, peer_id) = (caller, peer)
-  returning conversation_id into conversation;
+  select conversation_id into conversation from public.conversation_members where (member_id, peer_id) = (caller, peer);
   if not found then
     insert into public.conversations (kind) values ('direct') returning id into conversation;
     -- The other member learns of it with the first message.
     insert into public.conversation_members (conversation_id, member_id, peer_id, state)
-    values (conversation, caller, peer, 'active'), (conversation, peer, caller, 'left');
+    values (conversation, caller, peer, 'left'), (conversation, peer, caller, 'left');
   end if;
   return conversation;
 end $function$;
@@ -1295,6 +1400,24 @@ begin
   return null;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.follow_membership()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+declare changed public.conversation_members := coalesce(new, old);
+begin
+  perform private.publish('user:' || changed.member_id, 'conversations-changed', '{}');
+  delete from public.conversations where id = changed.conversation_id and kind in ('direct', 'group')
+    and not exists (select from public.conversation_members where conversation_id = id);
+  if tg_op <> 'INSERT' and (tg_op = 'DELETE' or new.state in ('left', 'declined')) then
+    perform private.withdraw_notices_to('/chat/' || changed.conversation_id, changed.member_id);
+  end if;
+  perform private.enqueue('chat.sync-members', jsonb_build_object('conversationId', changed.conversation_id));
+  return null;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.follow_merged_sighting()
   RETURNS TRIGGER
   LANGUAGE plpgsql
@@ -1493,6 +1616,28 @@ begin
     perform private.refuse('pin_limit', 'A member can have 10 spots that nobody has confirmed.');
   end if;
   return new;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.keep_cancellation()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  update public.notifications set link = '/events' where key = 'event:' || old.id || ':cancelled';
+  return old;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.keep_group_hosted()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  perform private.appoint_host(coalesce(new.conversation_id, old.conversation_id));
+  return null;
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.keep_photographed_entries()
@@ -1727,6 +1872,24 @@ begin
   return found;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.note_in_group (
+  conversation uuid,
+  members      uuid[],
+  happened     text
+)
+  RETURNS void
+  LANGUAGE plpgsql
+  SET search_path TO ''
+  AS $function$
+begin
+  insert into public.messages (id, conversation_id, author_id, note)
+  select gen_random_uuid(), conversation, unnest(members), happened;
+  if found then
+    perform private.publish('user:' || member_id, 'conversations-changed', '{}')
+    from public.conversation_members where conversation_id = conversation;
+  end if;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.notify (
   member_ids uuid[],
   category   public.notification_category,
@@ -1749,7 +1912,10 @@ begin
   with added as (
     insert into public.notifications (user_id, category, link, text, actor_id, key, push_at)
     select id, notify.category, notify.link, notify.text, notify.actor_id, notify.key,
-      private.now() + case when waits then interval '2 minutes' else interval '0' end
+      case when not exists (
+        select from private.rate_counters
+        where (caller, bucket) = (md5(notify.key || id), 'notice') and resets_at > private.now()
+      ) then private.now() + case when waits then interval '2 minutes' else interval '0' end end
     from private.recipients
     where id = any (member_ids) and id is distinct from notify.actor_id and not leaving
       and not (notify.category = 'preview' and 'preview' = any (muted))
@@ -1770,6 +1936,38 @@ begin
   if told is not null and not waits then
     perform private.enqueue(case notify.category when 'chat' then 'notifications.push-direct' else 'notifications.push' end);
   end if;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.number_message()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+declare peer public.conversation_members;
+begin
+  perform from public.conversations where id = new.conversation_id for no key update;
+  if exists (select from public.messages where id = new.id) then return null; end if;
+
+  select * into peer from public.conversation_members where (conversation_id, peer_id) = (new.conversation_id, new.author_id);
+  if peer.state <> 'active' then
+    if peer.member_id = any (private.friends_of(new.author_id)) then
+      peer.state := 'active';
+    elsif peer.state = 'left' then
+      peer.state := 'request';
+    else
+      perform private.refuse('request_pending', 'You can write again once your request is accepted.');
+    end if;
+    update public.conversation_members set state = peer.state
+    where (conversation_id, member_id) = (peer.conversation_id, peer.member_id);
+  end if;
+
+  update public.conversations set last_seq = last_seq + 1, active_at = new.created_at where id = new.conversation_id
+  returning last_seq into new.seq;
+  update public.conversation_members set read_seq = new.seq where (conversation_id, member_id) = (new.conversation_id, new.author_id);
+  update public.conversation_members set state = 'active'
+  where (conversation_id, member_id) = (new.conversation_id, new.author_id) and state <> 'active';
+  return new;
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.open_case()
@@ -1839,7 +2037,8 @@ begin
   if not private.is_active() then return '{}'; end if;
   return array(
     select conversation_id from public.conversation_members
-    where member_id = auth.uid() and state in ('active', 'request') and (peer_id is null or peer_id <> all (unseen))
+    where member_id = auth.uid()
+      and case when peer_id is null then state in ('active', 'request') else peer_id <> all (unseen) end
     union all
     select '00000000-0000-4000-8000-000000000001'
     where (private.lounge_hours()).opens_at <= private.now() or private.is_admin()
@@ -2333,6 +2532,26 @@ begin
   return old;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.removable_from (
+  conversation uuid
+)
+  RETURNS TABLE (
+    id           uuid,
+    display_name text
+  )
+  LANGUAGE sql
+  STABLE
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+  select profiles.id, display_name
+  from public.conversations
+  join public.conversation_members on conversation_id = conversations.id
+  join public.profiles on profiles.id = member_id
+  where conversations.id = conversation and host_id = auth.uid() and member_id <> host_id and deletion_requested_at is null
+  order by display_name
+$function$;
+
 CREATE OR REPLACE FUNCTION private.remove_attachment_files()
   RETURNS TRIGGER
   LANGUAGE plpgsql
@@ -2348,6 +2567,42 @@ begin
   )
   from unnest('{0,2 hours}'::interval[]) as pause;
   return null;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.remove_from_group (
+  conversation uuid,
+  member       uuid
+)
+  RETURNS void
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  perform from public.conversations
+  where id = conversation and host_id = auth.uid() and host_id <> member and private.is_active() for no key update;
+  if not found then
+    perform private.refuse('forbidden', 'Only the host of a group removes its other members.');
+  end if;
+  delete from public.conversation_members where (conversation_id, member_id) = (conversation, member);
+  if found then perform private.note_in_group(conversation, array[member], 'removed'); end if;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.replies_by (
+  authors uuid[],
+  thread  uuid
+)
+  RETURNS integer
+  LANGUAGE plpgsql
+  STABLE
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  return (
+    select count(*) from public.replies
+    where thread_id = thread and author_id = any (authors) and moderation in ('visible', 'cleared')
+  );
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.request_deletion()
@@ -2573,6 +2828,54 @@ begin
   return null;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.take_back_friendship_notices()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+declare pair public.friendships := coalesce(new, old);
+begin
+  perform private.take_back_notice('friendship:sent:' || pair.requester_id, pair.addressee_id);
+  perform private.take_back_notice('friendship:friends:' || pair.addressee_id, pair.requester_id);
+  return null;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.take_back_notice (
+  notice_key  text,
+  only_reader uuid DEFAULT NULL::uuid
+)
+  RETURNS void
+  LANGUAGE plpgsql
+  SET search_path TO ''
+  AS $function$
+declare gone public.notifications;
+begin
+  for gone in
+    delete from public.notifications where key = notice_key and user_id = coalesce(only_reader, user_id) returning *
+  loop
+    insert into private.rate_counters (caller, bucket, used, resets_at)
+    select md5(notice_key || gone.user_id), 'notice', 1, gone.created_at + interval '1 hour'
+    where gone.push_at is null or gone.pushing
+    on conflict (caller, bucket) do update set resets_at = excluded.resets_at
+    where rate_counters.resets_at <= gone.created_at;
+    perform private.publish('user:' || gone.user_id, 'notification-changed', '{}');
+  end loop;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.take_back_notices()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  perform private.take_back_notice(tg_argv[0] || ':' || array_to_string(array(
+    select to_jsonb(old) ->> name from unnest(tg_argv[1:]) as name
+  ), ':'));
+  return null;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.tally_cells()
   RETURNS TRIGGER
   LANGUAGE plpgsql
@@ -2694,6 +2997,19 @@ begin
   );
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.withdraw_event()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  perform private.enqueue('events.withdrawn', jsonb_build_object('id', id)) from public.events
+  where ((tg_table_name = 'events' and id = new.id) or (tg_table_name = 'profiles' and author_id = new.id))
+    and ends_at > private.now() and not cancelled;
+  return null;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.withdraw_livery_question()
   RETURNS TRIGGER
   LANGUAGE plpgsql
@@ -2703,6 +3019,44 @@ CREATE OR REPLACE FUNCTION private.withdraw_livery_question()
 begin
   perform private.withdraw_notice('livery-question:' || old.post_id || ':' || old.member_id);
   return null;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.withdraw_notices()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  if tg_op = 'DELETE' or new.moderation in ('hidden', 'removed') then
+    perform private.withdraw_notice(tg_argv[0] || ':' || old.id);
+  end if;
+  -- Likes, reminders and all else that leads to the item's own page. What is only hidden may come back.
+  if tg_op = 'DELETE' or new.moderation = 'removed' then
+    perform private.withdraw_notices_to('/' || tg_argv[0] || '/' || old.id);
+  end if;
+  return null;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.withdraw_notices_to (
+  page        text,
+  only_reader uuid DEFAULT NULL::uuid
+)
+  RETURNS void
+  LANGUAGE plpgsql
+  SET search_path TO ''
+  AS $function$
+declare reader uuid;
+begin
+  for reader in
+    with gone as (
+      delete from public.notifications
+      where link = page and text is not null and user_id = coalesce(only_reader, user_id) returning user_id
+    )
+    select distinct user_id from gone
+  loop
+    perform private.publish('user:' || reader, 'notification-changed', '{}');
+  end loop;
 end $function$;
 
 CREATE OR REPLACE PROCEDURE private.purge_member (
@@ -2762,6 +3116,9 @@ ALTER TABLE "public"."attachments"
 ALTER TABLE "public"."channel_follows"
   ADD CONSTRAINT "channel_follows_airport_fkey" FOREIGN KEY (airport) REFERENCES public.airports(code) ON DELETE CASCADE;
 
+ALTER TABLE "public"."conversations"
+  ADD CONSTRAINT "conversations_host_id_fkey" FOREIGN KEY (host_id) REFERENCES public.profiles(id) ON DELETE SET NULL;
+
 ALTER TABLE "public"."follows"
   ADD CONSTRAINT "follows_followed_id_fkey" FOREIGN KEY (followed_id) REFERENCES public.profiles(id) ON DELETE CASCADE;
 
@@ -2806,6 +3163,9 @@ ALTER TABLE "public"."log_photos"
 
 ALTER TABLE "public"."logged_aircraft"
   ADD CONSTRAINT "logged_aircraft_pkey" PRIMARY KEY (member_id, registration_key, airframe);
+
+ALTER TABLE "public"."messages"
+  ADD CONSTRAINT "messages_note_check" CHECK ((note = ANY (ARRAY['joined'::text, 'removed'::text])));
 
 ALTER TABLE "public"."posts"
   ADD CONSTRAINT "posts_registration_check" CHECK ((registration ~ '^[A-Z0-9.+-]{2,12}$'::text));
@@ -2969,6 +3329,8 @@ CREATE INDEX attachments_arriving ON public.attachments USING btree (folder)
 
 CREATE INDEX channel_follows_airport_idx ON public.channel_follows USING btree (airport);
 
+CREATE INDEX conversations_host_id_idx ON public.conversations USING btree (host_id);
+
 CREATE INDEX livery_checks_livery_id_idx ON public.livery_checks USING btree (livery_id);
 
 CREATE INDEX log_claims_import_id_idx ON public.log_claims USING btree (import_id);
@@ -2980,6 +3342,9 @@ CREATE INDEX log_photos_attachment_id_idx ON public.log_photos USING btree (atta
   WHERE (attachment_id IS NOT NULL);
 
 CREATE INDEX log_photos_import_id_idx ON public.log_photos USING btree (import_id);
+
+CREATE INDEX notifications_link_idx ON public.notifications USING btree (link)
+  WHERE (text IS NOT NULL);
 
 CREATE INDEX profiles_public ON public.profiles USING btree (id)
   WHERE is_public;
@@ -3058,6 +3423,23 @@ CREATE TRIGGER refuse_inactive_writers
   WHEN ((CURRENT_USER = 'authenticated'::name))
   EXECUTE FUNCTION private.refuse_inactive_writers();
 
+CREATE TRIGGER keep_hosted
+  AFTER INSERT OR DELETE ON public.conversation_members
+  FOR EACH ROW
+  EXECUTE FUNCTION private.keep_group_hosted();
+
+CREATE TRIGGER keep_cancellation
+  BEFORE DELETE ON public.events
+  FOR EACH ROW
+  WHEN (old.cancelled)
+  EXECUTE FUNCTION private.keep_cancellation();
+
+CREATE TRIGGER revise
+  BEFORE UPDATE ON public.events
+  FOR EACH ROW
+  WHEN (((to_jsonb(new.*) - 'moderation'::text) <> (to_jsonb(old.*) - 'moderation'::text)))
+  EXECUTE FUNCTION private.revise_event();
+
 CREATE TRIGGER limit_follows
   AFTER INSERT ON public.follows
   FOR EACH ROW
@@ -3069,10 +3451,21 @@ CREATE TRIGGER refuse_inactive_writers
   WHEN ((CURRENT_USER = 'authenticated'::name))
   EXECUTE FUNCTION private.refuse_inactive_writers();
 
+CREATE TRIGGER take_back_notices
+  AFTER INSERT OR DELETE ON public.friendships
+  FOR EACH ROW
+  EXECUTE FUNCTION private.take_back_friendship_notices();
+
 CREATE TRIGGER follow_liveries
   AFTER INSERT OR DELETE OR UPDATE ON public.liveries
   FOR EACH STATEMENT
   EXECUTE FUNCTION private.follow_liveries();
+
+CREATE TRIGGER take_back_notices
+  AFTER DELETE ON public.liveries
+  FOR EACH ROW
+  WHEN ((old.state = 'proposed'::public.livery_state))
+  EXECUTE FUNCTION private.take_back_notices('livery-proposal', 'id');
 
 CREATE TRIGGER refuse_inactive_writers
   BEFORE INSERT OR DELETE OR UPDATE ON public.livery_checks
@@ -3145,6 +3538,11 @@ CREATE CONSTRAINT TRIGGER release_attachment_id
   FOR EACH ROW
   EXECUTE FUNCTION private.release_attachment('attachment_id');
 
+CREATE TRIGGER take_back_notices
+  AFTER DELETE ON public.post_likes
+  FOR EACH ROW
+  EXECUTE FUNCTION private.take_back_notices('like', 'post_id', 'user_id');
+
 CREATE TRIGGER forget_place
   AFTER DELETE ON public.post_locations
   FOR EACH ROW
@@ -3189,6 +3587,11 @@ CREATE TRIGGER refuse_inactive_writers
   WHEN ((CURRENT_USER = 'authenticated'::name))
   EXECUTE FUNCTION private.refuse_inactive_writers();
 
+CREATE TRIGGER take_back_notices
+  AFTER DELETE ON public.receivers
+  FOR EACH ROW
+  EXECUTE FUNCTION private.take_back_notices('receiver', 'id', 'airport');
+
 CREATE TRIGGER hide
   AFTER INSERT OR UPDATE OF created_at ON public.reports
   FOR EACH ROW
@@ -3217,6 +3620,11 @@ CREATE TRIGGER refuse_inactive_writers
   FOR EACH STATEMENT
   WHEN ((CURRENT_USER = 'authenticated'::name))
   EXECUTE FUNCTION private.refuse_inactive_writers();
+
+CREATE TRIGGER take_back_notices
+  AFTER DELETE ON public.streams
+  FOR EACH ROW
+  EXECUTE FUNCTION private.take_back_notices('stream', 'id');
 
 CREATE TRIGGER refuse_inactive_writers
   BEFORE INSERT OR DELETE OR UPDATE ON public.tip_votes
@@ -3341,6 +3749,26 @@ CREATE POLICY "read" ON "public"."live_locations"
   USING
     (((user_id = ( SELECT auth.uid() AS uid)) OR ((user_id = ANY (( SELECT private.friend_ids() AS friend_ids)::uuid[])) AND (sharing_until > ( SELECT private.now() AS now)) AND
     (updated_at > (( SELECT private.now() AS now) - '00:10:00'::interval)))));
+
+CREATE POLICY "change" ON "public"."messages"
+  FOR UPDATE
+  TO "authenticated"
+  USING (((author_id = ( SELECT auth.uid() AS uid)) AND (note IS NULL)));
+
+CREATE POLICY "read" ON "public"."messages"
+  FOR SELECT
+  TO "authenticated"
+  USING
+    (((author_id = ( SELECT auth.uid() AS uid)) OR ((conversation_id = ANY (( SELECT private.own_conversations() AS own_conversations)::uuid[])) AND (moderation = ANY
+    (ARRAY['visible'::public.moderation_state, 'cleared'::public.moderation_state])) AND (author_id <> ALL (( SELECT private.unseen_members() AS unseen_members)::uuid[])) AND
+    (seq > COALESCE(( SELECT own.cleared_seq
+   FROM public.conversation_members own
+  WHERE ((own.conversation_id = messages.conversation_id) AND (own.member_id = ( SELECT auth.uid() AS uid)))), 0)))));
+
+CREATE POLICY "remove" ON "public"."messages"
+  FOR DELETE
+  TO "authenticated"
+  USING (((author_id = ( SELECT auth.uid() AS uid)) AND (note IS NULL)));
 
 CREATE POLICY "read" ON "public"."reception"
   FOR SELECT

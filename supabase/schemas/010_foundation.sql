@@ -115,6 +115,10 @@ begin
   if tg_op = 'DELETE' or new.moderation in ('hidden', 'removed') then
     perform private.withdraw_notice(tg_argv[0] || ':' || old.id);
   end if;
+  -- Likes, reminders and all else that leads to the item's own page. What is only hidden may come back.
+  if tg_op = 'DELETE' or new.moderation = 'removed' then
+    perform private.withdraw_notices_to('/' || tg_argv[0] || '/' || old.id);
+  end if;
   return null;
 end $$;
 

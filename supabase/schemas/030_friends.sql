@@ -115,3 +115,16 @@ end $$;
 
 create trigger announce after insert or update or delete on public.friendships
   for each row execute function private.announce_friendship();
+
+-- Also at a new request, which a notice left from an earlier friendship would keep silent.
+create function private.take_back_friendship_notices() returns trigger
+language plpgsql security definer set search_path = '' as $$
+declare pair public.friendships := coalesce(new, old);
+begin
+  perform private.take_back_notice('friendship:sent:' || pair.requester_id, pair.addressee_id);
+  perform private.take_back_notice('friendship:friends:' || pair.addressee_id, pair.requester_id);
+  return null;
+end $$;
+
+create trigger take_back_notices after insert or delete on public.friendships
+  for each row execute function private.take_back_friendship_notices();

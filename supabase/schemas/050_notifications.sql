@@ -68,6 +68,7 @@ create index on public.notifications (user_id, created_at desc, id desc);
 create index on public.notifications (push_at) where push_at is not null;
 create index on public.notifications (actor_id) where actor_id is not null;
 create unique index on public.notifications (key, user_id) where key is not null;
+create index on public.notifications (link) where text is not null;
 
 call private.declare_member_data('public.notifications', 'user_id = $1');
 grant select (id, user_id, category, link, text, alerts, created_at, read_at) on public.notifications to authenticated;
@@ -98,6 +99,48 @@ begin
   end loop;
 end $$;
 
+create function private.withdraw_notices_to(page text, only_reader uuid default null) returns void
+language plpgsql set search_path = '' as $$
+declare reader uuid;
+begin
+  for reader in
+    with gone as (
+      delete from public.notifications
+      where link = page and text is not null and user_id = coalesce(only_reader, user_id) returning user_id
+    )
+    select distinct user_id from gone
+  loop
+    perform private.publish('user:' || reader, 'notification-changed', '{}');
+  end loop;
+end $$;
+
+-- For what a member can take back and do again. If the notice has rung, its repeats within the hour are silent.
+create function private.take_back_notice(notice_key text, only_reader uuid default null) returns void
+language plpgsql set search_path = '' as $$
+declare gone public.notifications;
+begin
+  for gone in
+    delete from public.notifications where key = notice_key and user_id = coalesce(only_reader, user_id) returning *
+  loop
+    insert into private.rate_counters (caller, bucket, used, resets_at)
+    select md5(notice_key || gone.user_id), 'notice', 1, gone.created_at + interval '1 hour'
+    where gone.push_at is null or gone.pushing
+    on conflict (caller, bucket) do update set resets_at = excluded.resets_at
+    where rate_counters.resets_at <= gone.created_at;
+    perform private.publish('user:' || gone.user_id, 'notification-changed', '{}');
+  end loop;
+end $$;
+
+-- For a table whose notices have the key '<type>:<column>:…'. The trigger's arguments are the type and those columns.
+create function private.take_back_notices() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  perform private.take_back_notice(tg_argv[0] || ':' || array_to_string(array(
+    select to_jsonb(old) ->> name from unnest(tg_argv[1:]) as name
+  ), ':'));
+  return null;
+end $$;
+
 -- For a table whose notices have the key '<type>:<id>' and quote its `body`. An edit rings nobody again.
 create function private.requote_notices() returns trigger
 language plpgsql security definer set search_path = '' as $$
@@ -126,7 +169,10 @@ begin
   with added as (
     insert into public.notifications (user_id, category, link, text, actor_id, key, push_at)
     select id, notify.category, notify.link, notify.text, notify.actor_id, notify.key,
-      private.now() + case when waits then interval '2 minutes' else interval '0' end
+      case when not exists (
+        select from private.rate_counters
+        where (caller, bucket) = (md5(notify.key || id), 'notice') and resets_at > private.now()
+      ) then private.now() + case when waits then interval '2 minutes' else interval '0' end end
     from private.recipients
     where id = any (member_ids) and id is distinct from notify.actor_id and not leaving
       and not (notify.category = 'preview' and 'preview' = any (muted))

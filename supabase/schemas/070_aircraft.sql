@@ -222,3 +222,6 @@ begin
 end $$;
 create trigger limit_proposals after insert on public.liveries
   for each row when (new.state = 'proposed') execute function private.limit_livery_proposals();
+
+create trigger take_back_notices after delete on public.liveries
+  for each row when (old.state = 'proposed') execute function private.take_back_notices('livery-proposal', 'id');

@@ -69,3 +69,6 @@ call private.declare_shared_data('private.receiver_pushes');
 call private.declare_shared_data('public.reception');
 grant select on public.reception to authenticated;
 create policy read on public.reception for select to authenticated using (true);
+
+create trigger take_back_notices after delete on public.receivers
+  for each row execute function private.take_back_notices('receiver', 'id', 'airport');

@@ -220,6 +220,8 @@ end $$;
 
 create trigger count_like after insert or delete on public.post_likes
   for each row execute function private.count_post_like();
+create trigger take_back_notices after delete on public.post_likes
+  for each row execute function private.take_back_notices('like', 'post_id', 'user_id');
 
 create table public.comments (
   id uuid primary key,
@@ -269,3 +271,13 @@ end $$;
 
 create trigger count_comment after insert or delete or update of moderation on public.comments
   for each row execute function private.count_comment();
+
+-- What `comment_count` holds and the reader's blocks hide.
+create function private.comments_by(authors uuid[], post uuid) returns integer
+language plpgsql stable security definer set search_path = '' as $$
+begin
+  return (
+    select count(*) from public.comments
+    where post_id = post and author_id = any (authors) and moderation in ('visible', 'cleared')
+  );
+end $$;

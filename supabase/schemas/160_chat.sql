@@ -1,5 +1,6 @@
 create type public.conversation_kind as enum ('direct', 'group', 'event', 'lounge');
 -- A stranger's first message is a request. Whoever has left can be asked again; whoever declined cannot.
+-- Only accepting or writing makes a member of a direct conversation active, never opening it.
 create type public.membership_state as enum ('active', 'request', 'left', 'declined');
 
 create table public.conversations (
@@ -7,8 +8,11 @@ create table public.conversations (
   kind public.conversation_kind not null,
   title text check (length(title) between 1 and 120),
   last_seq integer not null default 0,
-  active_at timestamptz not null default private.now()
+  active_at timestamptz not null default private.now(),
+  -- In a group, the one who may remove members.
+  host_id uuid references public.profiles on delete set null
 );
+create index on public.conversations (host_id);
 
 create table public.conversation_members (
   conversation_id uuid not null references public.conversations on delete cascade,
@@ -18,7 +22,7 @@ create table public.conversation_members (
   state public.membership_state not null default 'active',
   muted boolean not null default false,
   read_seq integer not null default 0,
-  -- Messages up to this one were put away by leaving a direct conversation.
+  -- Messages up to this one were put away by leaving a direct conversation, or came before joining a group.
   cleared_seq integer not null default 0,
   primary key (conversation_id, member_id)
 );
@@ -36,6 +40,8 @@ create table public.messages (
   gif_id text check (gif_id ~ '^[A-Za-z0-9]{1,64}$'),
   -- A flight, spot or event. The body then holds its title.
   link text check (link ~ '^/(flight|spot|event)/[0-9a-f-]{36}$'),
+  -- In place of content: what happened to its author in the group.
+  note text check (note in ('joined', 'removed')),
   moderation public.moderation_state not null default 'visible',
   created_at timestamptz not null default private.now(),
   edited_at timestamptz,
@@ -72,7 +78,8 @@ begin
   if not private.is_active() then return '{}'; end if;
   return array(
     select conversation_id from public.conversation_members
-    where member_id = auth.uid() and state in ('active', 'request') and (peer_id is null or peer_id <> all (unseen))
+    where member_id = auth.uid()
+      and case when peer_id is null then state in ('active', 'request') else peer_id <> all (unseen) end
     union all
     select '00000000-0000-4000-8000-000000000001'
     where (private.lounge_hours()).opens_at <= private.now() or private.is_admin()
@@ -96,12 +103,16 @@ create policy read on public.messages for select to authenticated using (
   or (
     conversation_id = any ((select private.own_conversations())::uuid[]) and moderation in ('visible', 'cleared')
     and author_id <> all ((select private.unseen_members())::uuid[])
+    and seq > coalesce((
+      select cleared_seq from public.conversation_members as own
+      where (own.conversation_id, own.member_id) = (messages.conversation_id, (select auth.uid()))
+    ), 0)
   )
 );
 create policy add on public.messages for insert to authenticated
   with check (author_id = (select auth.uid()) and conversation_id = any ((select private.own_conversations())::uuid[]));
-create policy change on public.messages for update to authenticated using (author_id = (select auth.uid()));
-create policy remove on public.messages for delete to authenticated using (author_id = (select auth.uid()));
+create policy change on public.messages for update to authenticated using (author_id = (select auth.uid()) and note is null);
+create policy remove on public.messages for delete to authenticated using (author_id = (select auth.uid()) and note is null);
 
 create trigger mark_edited before update of body on public.messages
   for each row when (new.body <> old.body) execute function private.mark_edited();
@@ -128,38 +139,14 @@ begin
     perform private.refuse('not_found', 'There is no such member.');
   end if;
   perform pg_advisory_xact_lock(hashtext(least(caller, peer)::text || greatest(caller, peer)::text));
-  update public.conversation_members set state = 'active' where (member_id, peer_id) = (caller, peer)
-  returning conversation_id into conversation;
+  select conversation_id into conversation from public.conversation_members where (member_id, peer_id) = (caller, peer);
   if not found then
     insert into public.conversations (kind) values ('direct') returning id into conversation;
     -- The other member learns of it with the first message.
     insert into public.conversation_members (conversation_id, member_id, peer_id, state)
-    values (conversation, caller, peer, 'active'), (conversation, peer, caller, 'left');
+    values (conversation, caller, peer, 'left'), (conversation, peer, caller, 'left');
   end if;
   return conversation;
-end $$;
-
--- Makes the group if it is new. Only friends can be added, so nobody is pulled in by a stranger.
-create function private.add_to_group(conversation uuid, new_title text, invited uuid[]) returns void
-language plpgsql security definer set search_path = '' as $$
-begin
-  insert into public.conversations (id, kind, title) values (conversation, 'group', new_title) on conflict do nothing;
-  if found then
-    insert into public.conversation_members (conversation_id, member_id) values (conversation, auth.uid());
-  end if;
-  update public.conversations set title = new_title
-  where id = conversation and kind = 'group' and id = any (private.own_conversations());
-  if not found then
-    perform private.refuse('not_found', 'There is no such group.');
-  elsif not invited <@ private.friend_ids() then
-    perform private.refuse('friends_only', 'Only your friends can be added to a group.');
-  end if;
-  insert into public.conversation_members (conversation_id, member_id, read_seq)
-  select conversation, unnest(invited), last_seq from public.conversations where id = conversation
-  on conflict do nothing;
-  if (select count(*) from public.conversation_members where conversation_id = conversation) > 250 then
-    perform private.refuse('group_full', 'A group holds 250 members.');
-  end if;
 end $$;
 
 create function private.accept_conversation(conversation uuid) returns void
@@ -185,6 +172,9 @@ begin
   perform private.publish('user:' || changed.member_id, 'conversations-changed', '{}');
   delete from public.conversations where id = changed.conversation_id and kind in ('direct', 'group')
     and not exists (select from public.conversation_members where conversation_id = id);
+  if tg_op <> 'INSERT' and (tg_op = 'DELETE' or new.state in ('left', 'declined')) then
+    perform private.withdraw_notices_to('/chat/' || changed.conversation_id, changed.member_id);
+  end if;
   perform private.enqueue('chat.sync-members', jsonb_build_object('conversationId', changed.conversation_id));
   return null;
 end $$;
@@ -217,7 +207,8 @@ begin
   update public.conversations set last_seq = last_seq + 1, active_at = new.created_at where id = new.conversation_id
   returning last_seq into new.seq;
   update public.conversation_members set read_seq = new.seq where (conversation_id, member_id) = (new.conversation_id, new.author_id);
-  perform private.accept_conversation(new.conversation_id);
+  update public.conversation_members set state = 'active'
+  where (conversation_id, member_id) = (new.conversation_id, new.author_id) and state <> 'active';
   return new;
 end $$;
 

@@ -9,7 +9,7 @@ create table public.events (
   lat double precision check (lat between -90 and 90),
   lng double precision check (lng between -180 and 180),
   cancelled boolean not null default false,
-  -- Counts the changes that attendees must hear of. Calendars replace an entry by it.
+  -- Counts the changes. Calendars replace an entry by it.
   revision integer not null default 0,
   moderation public.moderation_state not null default 'visible',
   created_at timestamptz not null default private.now(),
@@ -47,10 +47,8 @@ begin
   return new;
 end $$;
 
-create trigger revise before update on public.events for each row when (
-  (new.starts_at, new.ends_at, new.location, new.lat, new.lng, new.cancelled)
-  is distinct from (old.starts_at, old.ends_at, old.location, old.lat, old.lng, old.cancelled)
-) execute function private.revise_event();
+create trigger revise before update on public.events for each row
+  when (to_jsonb(new) - 'moderation' <> to_jsonb(old) - 'moderation') execute function private.revise_event();
 
 -- An event vanishes when a moderator removes it or its organiser leaves. Its attendees must still hear of that.
 create function private.withdraw_event() returns trigger
@@ -59,11 +57,6 @@ begin
   perform private.enqueue('events.withdrawn', jsonb_build_object('id', id)) from public.events
   where ((tg_table_name = 'events' and id = new.id) or (tg_table_name = 'profiles' and author_id = new.id))
     and ends_at > private.now() and not cancelled;
-  -- Earlier notices hold its words.
-  perform private.withdraw_notice(key) from (
-    select distinct key from public.notifications join public.rsvps on user_id = member_id
-    where tg_table_name = 'events' and event_id = new.id and link = '/event/' || new.id
-  ) as earlier;
   return null;
 end $$;
 
@@ -73,6 +66,18 @@ create trigger withdraw after update of moderation on public.events for each row
 create trigger withdraw_events after update of deletion_requested_at on public.profiles for each row
   when (new.deletion_requested_at is not null and old.deletion_requested_at is null)
   execute function private.withdraw_event();
+
+
+-- An event's notices go with it, but whoever has not read of its cancellation would still travel to it.
+create function private.keep_cancellation() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  update public.notifications set link = '/events' where key = 'event:' || old.id || ':cancelled';
+  return old;
+end $$;
+
+create trigger keep_cancellation before delete on public.events
+  for each row when (old.cancelled) execute function private.keep_cancellation();
 
 
 create type public.rsvp_answer as enum ('going', 'maybe', 'no');
@@ -98,6 +103,16 @@ create policy add on public.rsvps for insert to authenticated
   with check (member_id = (select auth.uid()) and exists (select from public.events where id = event_id));
 create policy change on public.rsvps for update to authenticated using (member_id = (select auth.uid()))
   with check (answer = 'no' or exists (select from public.events where id = event_id));
+
+-- For the organiser's notices and the server's. Those `apart` have a block with the organiser, and cannot see the event.
+create function private.attendees_to_tell(event uuid) returns table (member_id uuid, apart boolean)
+language sql stable security definer set search_path = '' as $$
+  select member_id, exists (
+    select from public.blocks where (blocker_id, blocked_id) in ((member_id, author_id), (author_id, member_id))
+  )
+  from public.rsvps join public.events on events.id = event_id
+  where event_id = event and answer <> 'no' and member_id <> author_id and author_id = coalesce(auth.uid(), author_id)
+$$;
 
 
 -- The planning chat has the event's id and title. Whoever is going, or may be, is in it.

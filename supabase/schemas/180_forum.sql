@@ -135,6 +135,16 @@ end $$;
 create trigger count_reply after insert or delete or update of moderation on public.replies
   for each row execute function private.count_reply();
 
+-- What `reply_count` holds and the reader's blocks hide.
+create function private.replies_by(authors uuid[], thread uuid) returns integer
+language plpgsql stable security definer set search_path = '' as $$
+begin
+  return (
+    select count(*) from public.replies
+    where thread_id = thread and author_id = any (authors) and moderation in ('visible', 'cleared')
+  );
+end $$;
+
 -- Deleting a topic, or purging its author, must not take what others wrote under it.
 create function private.keep_others_replies() returns trigger
 language plpgsql security definer set search_path = '' as $$

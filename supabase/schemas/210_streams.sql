@@ -45,3 +45,6 @@ create index on public.stream_reminders (member_id);
 call private.declare_member_data('public.stream_reminders', 'member_id = $1');
 grant select, delete, insert (stream_id) on public.stream_reminders to authenticated;
 create policy own on public.stream_reminders to authenticated using (member_id = (select auth.uid()));
+
+create trigger take_back_notices after delete on public.streams
+  for each row execute function private.take_back_notices('stream', 'id');

@@ -26,6 +26,7 @@ import { startSession } from '@/platform/session/session';
 import { Appearance } from '@/ui/theme/appearance';
 import { useLayout } from '@/ui/theme/theme';
 
+const StaffGate = lazy(() => import('@/features/navigation/admin-screen'));
 const TodayAside = lazy(() => import('@/features/sightings/today-aside'));
 
 void SplashScreen.preventAutoHideAsync();
@@ -78,7 +79,13 @@ function App() {
                   <CrashBoundary>
                     <LoadingRoute>
                       <Gate route={route.name}>
-                        <SingleParams>{children}</SingleParams>
+                        <SingleParams>
+                          {route.name.startsWith('admin/') ? (
+                            <StaffGate route={route.name}>{children}</StaffGate>
+                          ) : (
+                            children
+                          )}
+                        </SingleParams>
                       </Gate>
                     </LoadingRoute>
                   </CrashBoundary>

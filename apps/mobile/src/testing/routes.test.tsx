@@ -19,7 +19,9 @@ jest.mock('@/platform/server/server-config', () => ({ getServerConfig: async () 
 const APP = join(__dirname, '../app');
 const PARAMS = { registration: 'D-ABYT', airport: 'FRA', page: 'terms' };
 const SIGNED_OUT = ['/sign-in', '/mail-link'];
-const ADMIN = { role: 'admin', suspendedAt: null, deletionRequestedAt: null };
+const ACTIVE = { suspendedAt: null, deletionRequestedAt: null };
+let role;
+beforeEach(() => void (role = 'admin'));
 
 const paths = readdirSync(APP, { recursive: true, encoding: 'utf8' })
   .filter((file) => file.endsWith('.tsx') && !/_layout|\+native|\.web\./.test(file))
@@ -33,7 +35,9 @@ const paths = readdirSync(APP, { recursive: true, encoding: 'utf8' })
 
 jest.mocked(api).mockImplementation(async (key) => {
   const { response } = endpoints[key];
-  return key === 'GET /me' ? { ...sampleAnswer(response), ...ADMIN } : response && sampleAnswer(response);
+  return key === 'GET /me'
+    ? { ...sampleAnswer(response), ...ACTIVE, role }
+    : response && sampleAnswer(response);
 });
 
 afterEach(() => queryClient.clear());
@@ -53,4 +57,16 @@ test.each(paths)('%s renders with the answers of its endpoints', async (path) =>
   expect(screen.getAllByTestId('screen').length).toBeGreaterThan(0);
   // The gate shows a screen of this name while it waits, and so does a crash.
   expect(screen.queryByRole('heading', { name: 'Spotter' })).toBeNull();
+});
+
+test.each([
+  ['user', '/admin/spots'],
+  ['user', '/admin/livery-import'],
+  ['mod', '/admin/streams'],
+])('a %s is kept out of %s', async (given, path) => {
+  role = given;
+  useSession.setState({ status: 'signedIn', userId: SAMPLE_ID }, true);
+  await renderRouter(APP, { initialUrl: path });
+  for (let round = 0; round < 5; round++) await act(() => jest.advanceTimersByTimeAsync(100));
+  expect(screen.getByText(/^Dieser Bereich ist für/)).toBeOnTheScreen();
 });

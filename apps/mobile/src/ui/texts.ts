@@ -38,6 +38,9 @@ export const useCommonTexts = defineTexts('common', {
     tooSmall: 'Mindestens {{limit}}.',
     tooBig: 'Höchstens {{limit}}.',
     notEmail: 'Das ist keine gültige E-Mail-Adresse.',
+    notDate: 'Das ist kein Datum.',
+    notTime: 'Das ist keine Uhrzeit. Beispiel: 14:05',
+    notUrl: 'Das ist keine Webadresse. Sie beginnt mit https://',
   },
   en: {
     back: 'Back',
@@ -76,5 +79,8 @@ export const useCommonTexts = defineTexts('common', {
     tooSmall: 'At least {{limit}}.',
     tooBig: 'At most {{limit}}.',
     notEmail: 'That is not a valid email address.',
+    notDate: 'That is not a date.',
+    notTime: 'That is not a time. Example: 14:05',
+    notUrl: 'That is not a web address. It starts with https://',
   },
 });

@@ -43,7 +43,8 @@ async function refusalOf(response: Response) {
   const body = (await response.json().catch(() => null)) as Partial<ErrorBody> | null;
   // Without our error body, the answer came from a proxy or gateway in front of the API.
   if (!body?.error?.code) return new ApiError('unavailable', `The server answered ${response.status}.`);
-  return new ApiError(body.error.code, body.error.message, body.error.fields);
+  const { code, message, fields, retryAfterSeconds } = body.error;
+  return Object.assign(new ApiError(code, message, fields), { retryAfterSeconds });
 }
 
 /** Only the catalog's types are imported, so a client carries no schema code. */

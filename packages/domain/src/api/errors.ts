@@ -21,7 +21,7 @@ export type CommonErrorCode = keyof typeof STATUS_BY_CODE;
 const REFUSED = 422;
 
 export interface ErrorBody {
-  error: { code: string; message: string; fields?: Record<string, string> };
+  error: { code: string; message: string; fields?: Record<string, string>; retryAfterSeconds?: number };
 }
 
 /** Screens branch on `code` and translate it. `message` is English, for developers and logs. */
@@ -29,6 +29,8 @@ export class ApiError extends Error {
   readonly code: CommonErrorCode | (string & {});
   /** What is wrong with each input field, by its dotted path. */
   readonly fields?: Record<string, string>;
+  /** For how long a limit still holds. */
+  retryAfterSeconds?: number;
 
   constructor(code: ApiError['code'], message: string, fields?: Record<string, string>) {
     super(message);
@@ -42,6 +44,7 @@ export class ApiError extends Error {
   }
 
   toBody(): ErrorBody {
-    return { error: { code: this.code, message: this.message, fields: this.fields } };
+    const { code, message, fields, retryAfterSeconds } = this;
+    return { error: { code, message, fields, retryAfterSeconds } };
   }
 }

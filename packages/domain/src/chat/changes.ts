@@ -34,7 +34,8 @@ const mute = (muted: boolean) =>
 export const chatChanges = {
   'PUT /members/:id/conversation': NOTHING,
   'PUT /groups/:id': { outdates: ['GET /conversations', 'GET /conversations/:id'] },
-  'PATCH /groups/:id': { outdates: ['GET /conversations', 'GET /conversations/:id'] },
+  'PATCH /groups/:id': { outdates: ['GET /conversations/*'] },
+  'DELETE /groups/:id/members/:memberId': { outdates: ['GET /conversations/*'] },
   'PUT /conversations/:id/read': { outdates: LISTS },
   'PUT /conversations/:id/mute': mute(true),
   'DELETE /conversations/:id/mute': mute(false),

@@ -35,6 +35,10 @@ const message = z.object({
   attachment: attachment.nullable(),
   gifId: z.string().nullable(),
   link: z.string().nullable(),
+  note: z
+    .enum(['joined', 'removed'])
+    .nullable()
+    .describe('In place of content: what happened to its author in the group.'),
   createdAt: instant,
   editedAt: instant.nullable(),
 });
@@ -74,7 +78,12 @@ export const chatEndpoints = {
     summary: 'A conversation and its members',
     access: 'member',
     params: byId,
-    response: conversation.extend({ members: z.array(memberSummary) }),
+    response: conversation.extend({
+      members: z.array(memberSummary),
+      removable: z
+        .array(z.object({ id, displayName: z.string() }))
+        .describe("Empty unless the caller is the group's host."),
+    }),
   },
   'PUT /members/:id/conversation': {
     summary: 'The direct conversation with a member, made if need be',
@@ -96,6 +105,11 @@ export const chatEndpoints = {
     params: byId,
     body: editOf(groupInput),
     limit: { count: 60, seconds: 3600 },
+  },
+  'DELETE /groups/:id/members/:memberId': {
+    summary: 'As the host of a group, remove a member',
+    access: 'member',
+    params: byId.extend({ memberId: id }),
   },
   'PUT /conversations/:id/read': {
     summary: 'Mark a conversation read up to a message',

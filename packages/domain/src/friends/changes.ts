@@ -12,7 +12,13 @@ export const relatedMembers = defineRecords<RelatedMember>('related members', {
 const related = (member: RelatedMember | undefined, friendship: Friendship | undefined) =>
   member && friendship ? [relatedMembers.put({ ...member, friendship })] : [];
 
-const outdates = ['GET /friends', 'GET /locations', 'GET /trips/*', 'GET /onboarding'] as const;
+const outdates = [
+  'GET /friends',
+  'GET /locations',
+  'GET /trips/*',
+  'GET /conversations/*',
+  'GET /onboarding',
+] as const;
 
 export const friendChanges = {
   'PUT /friends/:id': {

@@ -19,7 +19,7 @@ const extra = z.object({ title: requiredText(MAX_EXTRA_TITLE), value: optionalTe
 export const entryInput = z.object({
   registration,
   /** Day and time are the wall clock where the aircraft was seen. */
-  day: day.refine((text) => text >= '1900'),
+  day: day.refine((text) => text >= '1900', { params: { code: 'before_1900' } }),
   time: z.iso.time().nullable().default(null),
   airport: airportCode.nullable().default(null),
   /** Left out, type and airline are filled in from what is known of the aircraft. */

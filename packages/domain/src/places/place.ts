@@ -24,7 +24,7 @@ export const priceInput = z.object({
 export const typedCents = z
   .string()
   .trim()
-  .regex(/^\d{1,3}([.,]\d{0,2})?$/)
+  .refine((text) => /^\d{1,3}([.,]\d{0,2})?$/.test(text), { params: { code: 'invalid_price' } })
   .transform((text) => Math.round(Number(text.replace(',', '.')) * 100));
 export const memberPrice = priceInput.extend({ id, authorId: id, updatedAt: instant });
 

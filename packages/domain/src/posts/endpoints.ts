@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoints } from '../api/endpoint.ts';
-import { airportCode, byId, id, pageOf, pageQuery, point, requiredText } from '../api/schemas.ts';
+import { airportCode, byId, id, pageOf, pageQuery, point, queryFlag, requiredText } from '../api/schemas.ts';
 import { newPost, postChange, postFilter } from './input.ts';
 import { MAX_COMMENT_LENGTH } from './limits.ts';
 import { comment, post, postDetail, postPlace, postUpload } from './post.ts';
@@ -65,10 +65,10 @@ export const postEndpoints = {
     response: likeState,
   },
   'GET /posts/:id/comments': {
-    summary: "A post's comments, oldest first",
+    summary: "A post's comments, oldest first unless the newest are asked for",
     access: 'member',
     params: byId,
-    query: pageQuery,
+    query: pageQuery.extend({ newestFirst: queryFlag.default(false) }),
     response: pageOf(comment),
   },
   'PUT /comments/:id': {

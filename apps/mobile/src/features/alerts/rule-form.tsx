@@ -72,7 +72,7 @@ export function RuleForm({ id, initial, stored }: RuleFormProps) {
   }
 
   async function askToDelete() {
-    if (!(await confirmDelete({ title: t('deleteQuestion') }))) return;
+    if (!(await confirmDelete({ title: t('deleteQuestion'), message: t('deleteEffect') }))) return;
     form.reset();
     remove.mutate({ params: { id } });
   }

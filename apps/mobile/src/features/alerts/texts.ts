@@ -93,6 +93,7 @@ export const useTexts = defineTexts('alerts', {
     limitMessage:
       'Ohne Premium können {{limit}} eigene Regeln aktiv sein. Pausiere eine, oder hol dir unbegrenzt viele.',
     seePremium: 'Premium ansehen',
+    deleteEffect: 'Auch zu schon gemeldeten Flügen kommen dann keine Änderungen mehr. Der Verlauf bleibt.',
   },
   en: {
     title: 'Alerts',
@@ -184,6 +185,7 @@ export const useTexts = defineTexts('alerts', {
     limitMessage:
       'Without Premium, {{limit}} rules of your own can be active. Pause one, or get as many as you like.',
     seePremium: 'See Premium',
+    deleteEffect: 'Changes to flights that it has told of stop too. The history stays.',
   },
 });
 

@@ -5,17 +5,22 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import User from 'lucide-react-native/icons/user';
+import UserMinus from 'lucide-react-native/icons/user-minus';
 import Users from 'lucide-react-native/icons/users';
 import { blockItem } from '@/features/friends';
+import { useApiMutation } from '@/platform/data/queries';
 import { toast } from '@/platform/device/toast';
 import { queueWrite } from '@/platform/outbox';
 import { setSwitch } from '@/platform/outbox/switch';
 import { MoreButton } from '@/ui/controls/more-button';
 import { useExit } from '@/ui/layout/go-back';
 import { confirm, present, showMenu } from '@/ui/overlays/dialogs';
+import { useCommonTexts } from '@/ui/texts';
 import { nameOf } from './conversation-row';
 import { GroupSheet } from './group-sheet';
 import { useTexts } from './texts';
+
+const LOST_BY_LEAVING = { direct: 'leaveDirect', group: 'leaveGroup', event: 'leaveEvent' } as const;
 
 export function useLeave({ id }: { id: string }) {
   const exit = useExit();
@@ -29,7 +34,9 @@ export function useLeave({ id }: { id: string }) {
 
 export function ConversationMenu({ conversation }: { conversation: ApiResponse<'GET /conversations/:id'> }) {
   const t = useTexts();
-  const { id, kind, peer, members, muted } = conversation;
+  const { id, kind, peer, members, removable, muted } = conversation;
+  const common = useCommonTexts();
+  const remove = useApiMutation('DELETE /groups/:id/members/:memberId');
 
   const leave = useLeave(conversation);
   const exit = useExit();
@@ -39,8 +46,17 @@ export function ConversationMenu({ conversation }: { conversation: ApiResponse<'
     icon: User,
     onPress: () => router.push(`/member/${member.id}`),
   }));
+  const removalItems = removable.map(({ id: memberId, displayName: name }) => ({
+    label: name,
+    icon: UserMinus,
+    async onPress() {
+      const question = { title: t('removeQuestion', { name }), message: t('removeEffect', { name }) };
+      if (await confirm({ ...question, action: common('remove'), danger: true }))
+        remove.mutate({ params: { id, memberId } });
+    },
+  }));
   async function askToLeave() {
-    const message = kind === 'event' ? t('leaveEvent') : undefined;
+    const message = kind === 'lounge' ? undefined : t(LOST_BY_LEAVING[kind]);
     if (await confirm({ title: `${t('leave')}?`, message, action: t('leave'), danger: true })) await leave();
   }
 
@@ -57,6 +73,11 @@ export function ConversationMenu({ conversation }: { conversation: ApiResponse<'
           label: t('editGroup'),
           icon: Pencil,
           onPress: () => present((close) => <GroupSheet group={conversation} onClose={close} />),
+        },
+        removalItems.length > 0 && {
+          label: t('removeMember'),
+          icon: UserMinus,
+          onPress: () => showMenu(removalItems, t('removeMember')),
         },
         kind === 'event'
           ? { label: t('showEvent'), icon: CalendarDays, onPress: () => router.navigate(`/event/${id}`) }

@@ -22,7 +22,7 @@ function RequestAnswer({ conversation }: { conversation: Conversation }) {
   const decline = useLeave(conversation);
   return (
     <VStack gap="sm">
-      <Notice text={t('requestNotice', { name: nameOf(conversation) })} />
+      <Notice text={`${t('requestNotice', { name: nameOf(conversation) })} ${t('declineHint')}`} />
       <HStack>
         <Button grow variant="secondary" label={t('decline')} onPress={decline} />
         <Button
@@ -50,7 +50,7 @@ export function ConversationScreen() {
   const typistId = useTypists((typists) => typists[id]?.memberId);
   const listed = useKnown(conversations, id);
   const isCutOff = useCutOff(query);
-  const conversation = query.data ?? (listed && { ...listed, members: [] });
+  const conversation = query.data ?? (listed && { ...listed, members: [], removable: [] });
   if (isGone(query.error) || (!conversation && !isCutOff)) {
     return (
       <Screen title={t('chat')}>

@@ -45,7 +45,10 @@ export function GroupSheet({ group, onClose }: GroupSheetProps) {
       onClose={onClose}
     >
       <TextField control={form.control} name="title" label={t('groupTitle')} />
-      <Labelled label={t('addFriends')} hint={candidates.length === 0 ? t('noFriendsLeft') : undefined}>
+      <Labelled
+        label={t('addFriends')}
+        hint={candidates.length === 0 ? t('noFriendsLeft') : group && t('newcomersHint')}
+      >
         {candidates.map((friend) => {
           const checked = added.value.includes(friend.id);
           return (

@@ -68,6 +68,16 @@ export const useTexts = defineTexts('chat', {
     shareLink: 'Link teilen',
     shared: 'Gesendet',
     open: 'Öffnen',
+    leaveDirect: 'Der Verlauf wird für dich endgültig gelöscht. Die andere Person behält ihn.',
+    leaveGroup:
+      'Den Verlauf kannst du dann nicht mehr lesen, auch nicht, wenn dich jemand zurückholt. Deine Nachrichten bleiben für die anderen stehen.',
+    declineHint: 'Ablehnen löscht die Anfrage, und es kann keine neue kommen.',
+    newcomersHint: 'Wer neu dazukommt, liest nur, was ab dann geschrieben wird.',
+    joined: '{{name}} ist dazugekommen',
+    removed: '{{name}} wurde aus der Gruppe entfernt',
+    removeMember: 'Mitglied entfernen',
+    removeQuestion: '{{name}} aus der Gruppe entfernen?',
+    removeEffect: 'Die Gruppe erfährt es. Die Nachrichten von {{name}} bleiben stehen.',
   },
   en: {
     writeAhead: 'Go ahead and write. Your message leaves once you have a signal.',
@@ -134,6 +144,16 @@ export const useTexts = defineTexts('chat', {
     shareLink: 'Share link',
     shared: 'Sent',
     open: 'Open',
+    leaveDirect: 'Its history is deleted for you, for good. The other person keeps it.',
+    leaveGroup:
+      'You can then no longer read its history, even if someone adds you again. Your messages stay for the others.',
+    declineHint: 'Declining deletes the request, and no new one can come.',
+    newcomersHint: 'A newcomer reads only what is written from then on.',
+    joined: '{{name}} has joined',
+    removed: '{{name}} was removed from the group',
+    removeMember: 'Remove a member',
+    removeQuestion: 'Remove {{name}} from the group?',
+    removeEffect: 'The group is told. What {{name}} wrote stays.',
   },
 });
 

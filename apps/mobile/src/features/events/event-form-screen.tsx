@@ -3,7 +3,7 @@ import { daysAfter } from '@spotter/domain/time/days-after';
 import { useLocalSearchParams } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { sendMessage } from '@/features/chat';
 import { newId } from '@/platform/data/new-id';
@@ -21,6 +21,7 @@ import { HStack } from '@/ui/layout/stack';
 import { LocationPicker } from '@/ui/map/location-picker';
 import { useCommonTexts } from '@/ui/texts';
 import { useTexts } from './texts';
+import { useEndFollowsStart } from './use-end-follows-start';
 
 const fields = eventDetails
   .extend({ startsAt: dayAndTime, endsAt: dayAndTime })
@@ -61,23 +62,10 @@ function EventForm({ event }: { event?: CommunityEvent }) {
     },
   });
   useDiscardGuard(form);
-  const { control, subscribe, setValue } = form;
+  const { control, setValue } = form;
   const { field: point } = useController({ control, name: 'point' });
 
-  // Most events last a few hours, so the end follows the start's day until it is set itself.
-  useEffect(
-    () =>
-      subscribe({
-        name: 'startsAt.day',
-        formState: { values: true, dirtyFields: true },
-        callback({ values, dirtyFields }) {
-          if (!event && !dirtyFields?.endsAt?.day && values.endsAt.day !== values.startsAt.day) {
-            setValue('endsAt.day', values.startsAt.day);
-          }
-        },
-      }),
-    [event, subscribe, setValue],
-  );
+  useEndFollowsStart(form, (end) => setValue('endsAt', end));
 
   return (
     <Screen

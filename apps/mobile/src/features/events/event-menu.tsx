@@ -35,7 +35,12 @@ export function EventMenu({ event: { id, title, author }, isOn }: { event: Commu
       shareItem(() => shareWithChats(`/event/${id}`, title)),
       isOwn && isOn && editItem(() => router.push(`/event/edit?id=${id}`)),
       isOwn && isOn && { label: t('cancel'), icon: CalendarX, danger: true, onPress: askToCancel },
-      isOwn && !isOn && deleteItem(() => remove.mutate({ params: { id } }), { title: t('deleteQuestion') }),
+      isOwn &&
+        !isOn &&
+        deleteItem(() => remove.mutate({ params: { id } }), {
+          title: t('deleteQuestion'),
+          message: t('deleteEffect'),
+        }),
       !isOwn && reportItem('event', id),
     ]);
 

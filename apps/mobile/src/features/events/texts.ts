@@ -39,6 +39,8 @@ export const useTexts = defineTexts('events', {
     cancel: 'Event absagen',
     cancelHint: 'Alle, die dabei sind oder vielleicht kommen, erfahren es.',
     deleteQuestion: 'Event löschen?',
+    deleteEffect:
+      'Die Zusagen und der Planungs-Chat mit allen Nachrichten und Fotos werden für alle gelöscht.',
   },
   en: {
     events: 'Events',
@@ -76,6 +78,8 @@ export const useTexts = defineTexts('events', {
     cancel: 'Cancel event',
     cancelHint: 'Everyone who is going or may come will be told.',
     deleteQuestion: 'Delete this event?',
+    deleteEffect:
+      'The answers and the planning chat, with all its messages and photos, are deleted for everyone.',
   },
 });
 

@@ -126,9 +126,11 @@ defineErrorTexts({
   de: {
     logbook_full: 'Dein Logbuch ist voll: Es fasst 500.000 Einträge.',
     too_many_registrations: 'Höchstens 500 auf einmal. Längere Listen kannst du importieren.',
+    before_1900: 'Gib ein Datum ab 1900 an.',
   },
   en: {
     logbook_full: 'Your logbook is full: it holds 500,000 entries.',
     too_many_registrations: 'At most 500 at once. You can import longer lists.',
+    before_1900: 'Give a date from 1900 on.',
   },
 });

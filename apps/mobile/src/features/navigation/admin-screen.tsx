@@ -58,12 +58,21 @@ export function AdminScreen({ badges }: { badges: Record<string, ReactNode> }) {
   return (
     <Screen title={t('admin')}>
       {role === 'admin' && <LinkList links={LAUNCH} badges={badges} />}
-      {!canModerate(role) ? (
-        <NotFound text={t('staffOnly')} />
-      ) : (
-        <LinkList links={FOR_MODERATORS} badges={badges} />
-      )}
+      <LinkList links={FOR_MODERATORS} badges={badges} />
       {role === 'admin' && <LinkList links={FOR_ADMINS} />}
+    </Screen>
+  );
+}
+
+/** Stands before every route under `admin/`, so that none opens by its address for a role that the hub hides it from. */
+export default function StaffGate({ route, children }: { route: string; children: ReactNode }) {
+  const t = useTexts();
+  const { role } = useMe();
+  const needsAdmin = [...LAUNCH, ...FOR_ADMINS].some(({ href }) => href === `/${route}`);
+  if (needsAdmin ? role === 'admin' : canModerate(role)) return children;
+  return (
+    <Screen title={t('admin')}>
+      <NotFound text={t(needsAdmin ? 'adminsOnly' : 'staffOnly')} />
     </Screen>
   );
 }

@@ -16,6 +16,7 @@ export const useTexts = defineTexts('navigation', {
     outdated: 'Diese App ist zu alt für den Server. Ungesendetes bleibt erhalten.',
     update: 'Aktualisieren',
     crashed: 'Diese Seite ließ sich nicht öffnen.',
+    adminsOnly: 'Dieser Bereich ist für die Verwaltung.',
   },
   en: {
     unreadChats: 'Unread messages',
@@ -32,5 +33,6 @@ export const useTexts = defineTexts('navigation', {
     outdated: 'This app is too old for the server. What is unsent is kept.',
     update: 'Update',
     crashed: 'This page could not be opened.',
+    adminsOnly: 'This section is for admins.',
   },
 });

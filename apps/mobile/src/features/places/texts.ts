@@ -1,3 +1,4 @@
+import { defineErrorTexts } from '@/platform/language/error-text';
 import { defineTexts } from '@/platform/language/texts';
 
 export const useTexts = defineTexts('places', {
@@ -105,4 +106,9 @@ export const useTexts = defineTexts('places', {
     priceExample: 'Such as coffee or a day ticket',
     amount: 'Price in {{currency}}',
   },
+});
+
+defineErrorTexts({
+  de: { invalid_price: 'Gib einen Preis unter 1000 mit höchstens zwei Nachkommastellen an, etwa 1,79.' },
+  en: { invalid_price: 'Give a price below 1000 with at most two decimals, such as 1.79.' },
 });

@@ -45,14 +45,14 @@ function Byline({ post: { author, place, publishedAt } }: { post: Post }) {
 
 interface PostCardProps {
   post: Post;
-  /** On the post's own page: what follows the caption, for the file in view, and where the comment field is. */
-  opened?: { facts: (page: number) => ReactNode; onComment: () => void };
+  /** On the post's own page: the file to start on, what follows the caption for the one in view, and the comment field. */
+  opened?: { firstPage: number; facts: (page: number) => ReactNode; onComment: () => void };
 }
 
 export const PostCard = memo(function PostCard({ post, opened }: PostCardProps) {
   const t = useTexts();
   const isOwn = useMe().id === post.author.id;
-  const [page, setPage] = useRecyclingState(0, [post.id]);
+  const [page, setPage] = useRecyclingState(opened?.firstPage ?? 0, [post.id]);
   const href = `/post/${post.id}`;
 
   return (
@@ -67,8 +67,13 @@ export const PostCard = memo(function PostCard({ post, opened }: PostCardProps) 
       <Carousel
         key={post.id}
         media={post.media}
+        firstPage={opened?.firstPage}
         subject={subjectOf(post)}
-        onOpen={(index) => (opened ? openViewer(post.media, index) : router.navigate(href))}
+        onOpen={(index) =>
+          opened
+            ? openViewer(post.media, index)
+            : router.navigate(index > 0 ? `${href}?photo=${index + 1}` : href)
+        }
         onPage={(index) => setPage(index, true)}
       />
       <HStack gap="none" align="flex-start" style={styles.line}>

@@ -30,6 +30,9 @@ import { useTexts } from './texts';
 
 type Entry = Comment | UnsentComment;
 
+const asWritten = (newestFirst: Comment[]) =>
+  [...newestFirst].reverse().sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
+
 /** A comment that is on its way says so. One that was refused follows at the end, so that its words are not lost. */
 function withUnsent(comments: Comment[] | undefined, unsent: UnsentComment[]): Entry[] | undefined {
   if (unsent.length === 0) return comments;
@@ -42,8 +45,13 @@ function PostPage({ post, detail, refetch }: { post: Post; detail?: PostDetail; 
   const t = useTexts();
   const common = useCommonTexts();
   const isOwn = useMe().id === post.author.id;
-  const comments = useApiPages('GET /posts/:id/comments', { params: { id: post.id } });
-  const entries = withUnsent(comments.data, useUnsentComments(post.id));
+  const { photo } = useLocalSearchParams<{ photo?: string }>();
+  // The latest are loaded first, so that a new comment always has its place at the end.
+  const comments = useApiPages('GET /posts/:id/comments', {
+    params: { id: post.id },
+    query: { newestFirst: true },
+  });
+  const entries = withUnsent(comments.data && asWritten(comments.data), useUnsentComments(post.id));
   const [editing, setEditing] = useState<Comment>();
   const list = useRef<FlashListRef<Entry>>(null);
   const field = useRef<TextInputInstance>(null);
@@ -70,6 +78,7 @@ function PostPage({ post, detail, refetch }: { post: Post; detail?: PostDetail; 
       <PostCard
         post={post}
         opened={{
+          firstPage: post.media[Number(photo) - 1] ? Number(photo) - 1 : 0,
           facts: (page) =>
             detail && (
               <>
@@ -82,6 +91,14 @@ function PostPage({ post, detail, refetch }: { post: Post; detail?: PostDetail; 
       />
       <View style={styles.gutter}>
         <Section title={t('comments')} />
+        {comments.hasNextPage && (
+          <Button
+            variant="text"
+            label={t('earlierComments')}
+            loading={comments.isFetchingNextPage}
+            onPress={() => comments.fetchNextPage()}
+          />
+        )}
       </View>
     </View>
   );
@@ -99,7 +116,12 @@ function PostPage({ post, detail, refetch }: { post: Post; detail?: PostDetail; 
     >
       <PagedList
         ref={list}
-        query={{ ...comments, data: entries, refetch: () => Promise.all([refetch(), comments.refetch()]) }}
+        query={{
+          ...comments,
+          data: entries,
+          hasNextPage: false,
+          refetch: () => Promise.all([refetch(), comments.refetch()]),
+        }}
         header={header}
         padded={false}
         separator="none"

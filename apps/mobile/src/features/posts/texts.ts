@@ -12,7 +12,8 @@ export const useTexts = defineTexts('posts', {
     albums: 'In Alben einordnen',
     original: 'Original herunterladen',
     deleteTitle: 'Beitrag löschen?',
-    deleteMessage: 'Fotos, Likes und Kommentare werden endgültig gelöscht.',
+    deleteMessage:
+      'Fotos, Likes und Kommentare werden endgültig gelöscht, ebenso der Logbuch-Eintrag, der mit dem Beitrag entstanden ist.',
     deleted: 'Beitrag gelöscht',
     hidden: 'Dieser Beitrag ist ausgeblendet. Andere Mitglieder sehen ihn nicht.',
     why: 'Warum?',
@@ -35,6 +36,7 @@ export const useTexts = defineTexts('posts', {
     firstPhoto: 'Foto teilen',
     morePhotos: 'Alle Beiträge ansehen',
     video: 'Video',
+    earlierComments: 'Frühere Kommentare',
   },
   en: {
     pictures: '{{count}} pictures',
@@ -47,7 +49,8 @@ export const useTexts = defineTexts('posts', {
     albums: 'Sort into albums',
     original: 'Download original',
     deleteTitle: 'Delete this post?',
-    deleteMessage: 'Its photos, likes and comments are deleted for good.',
+    deleteMessage:
+      'Its photos, likes and comments are deleted for good, and so is the log entry that it made.',
     deleted: 'Post deleted',
     hidden: 'This post is hidden. Other members cannot see it.',
     why: 'Why?',
@@ -70,5 +73,6 @@ export const useTexts = defineTexts('posts', {
     firstPhoto: 'Share a photo',
     morePhotos: 'See all posts',
     video: 'Video',
+    earlierComments: 'Earlier comments',
   },
 });

@@ -43,7 +43,7 @@ function SourceCard({ source }: { source: SourceHealth }) {
     kind === 'live' &&
       pausedUntil &&
       Date.parse(pausedUntil) > now &&
-      t('paused', { time: format.time(pausedUntil) }),
+      t('paused', { time: format.when(pausedUntil) }),
   ];
   return (
     <Card>

@@ -39,7 +39,8 @@ function StreamSheet({ stream, onClose }: { stream?: Stream; onClose: () => void
   const { control } = form;
 
   async function askToDelete() {
-    if (await confirmDelete({ title: t('deleteQuestion') })) remove.mutate({ params });
+    if (await confirmDelete({ title: t('deleteQuestion'), message: t('deleteEffect') }))
+      remove.mutate({ params });
   }
 
   return (

@@ -27,6 +27,7 @@ export const useTexts = defineTexts('live', {
     starts: 'Beginn',
     state: 'Status',
     deleteQuestion: 'Stream aus dem Sendeplan löschen?',
+    deleteEffect: 'Wer eine Erinnerung gesetzt hat, bekommt keine mehr.',
   },
   en: {
     title: 'Live',
@@ -53,6 +54,7 @@ export const useTexts = defineTexts('live', {
     starts: 'Starts',
     state: 'State',
     deleteQuestion: 'Delete this stream from the schedule?',
+    deleteEffect: 'Whoever set a reminder no longer gets it.',
   },
 });
 

@@ -41,6 +41,9 @@ export const useTexts = defineTexts('trips', {
     openPhoto: 'Foto öffnen',
     deleteTitle: 'Flug löschen?',
     deleted: 'Flug gelöscht',
+    deleteEffect: 'Hinweise zu diesem Flug verschwinden mit ihm. Fotos davon bleiben erhalten.',
+    depOn: 'Start {{weekday}}',
+    arrOn: 'Landung {{weekday}}',
   },
   en: {
     title: 'Community flights',
@@ -82,6 +85,9 @@ export const useTexts = defineTexts('trips', {
     openPhoto: 'Open photo',
     deleteTitle: 'Delete flight?',
     deleted: 'Flight deleted',
+    deleteEffect: 'Notices about this flight go with it. Photos of it stay.',
+    depOn: 'leaves {{weekday}}',
+    arrOn: 'lands {{weekday}}',
   },
 });
 

@@ -1,8 +1,10 @@
 import { dotted } from '@spotter/domain/text/dotted';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
+import { dayOfMovement, type TripOnDay } from '@spotter/domain/trips/days';
 import type { Trip } from '@spotter/domain/trips/trip';
 import type { ComponentProps } from 'react';
 import { useFormat } from '@/platform/language/format';
+import { VStack } from '@/ui/layout/stack';
 import { Row } from '@/ui/lists/row';
 import { AircraftIllustration } from '@/ui/pictures/aircraft-illustration';
 import { Photo } from '@/ui/pictures/photo';
@@ -26,10 +28,10 @@ export function TripPicture({ trip, ...frame }: { trip: Trip } & ComponentProps<
   return <Photo fallback={drawing} {...frame} />;
 }
 
-export function TripRow({ trip }: { trip: Trip }) {
+export function TripRow({ trip, day, movement }: TripOnDay) {
+  const t = useTexts();
   const format = useFormat();
   const travellerName = useTravellerName();
-  const [movement] = trip.movements;
   return (
     <Row
       tall
@@ -40,9 +42,16 @@ export function TripRow({ trip }: { trip: Trip }) {
       subtitle={dotted(trip.flightNo, movement?.registration, travellerName(trip))}
       trailing={
         movement && (
-          <Text variant="headline" mono>
-            {format.time(movement.expectedAt, AIRPORT_ZONE)}
-          </Text>
+          <VStack gap="none" align="flex-end">
+            <Text variant="headline" mono>
+              {format.time(movement.expectedAt, AIRPORT_ZONE)}
+            </Text>
+            {dayOfMovement(movement) !== day && (
+              <Text variant="label" color="muted">
+                {t(`${movement.direction}On`, { weekday: format.weekday(movement.expectedAt, AIRPORT_ZONE) })}
+              </Text>
+            )}
+          </VStack>
         )
       }
     />

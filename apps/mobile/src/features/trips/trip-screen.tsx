@@ -47,7 +47,11 @@ function TripMenu({ trip: { id, mine, flightNo } }: { trip: Trip }) {
     showMenu([
       shareItem(() => shareLink(`/trip/${id}`, flightNo)),
       mine && editItem(() => router.navigate(`/trip/edit?id=${id}`)),
-      mine && deleteItem(() => remove.mutate({ params: { id } }), { title: t('deleteTitle') }),
+      mine &&
+        deleteItem(() => remove.mutate({ params: { id } }), {
+          title: t('deleteTitle'),
+          message: t('deleteEffect'),
+        }),
       !mine && reportItem('trip', id),
     ]);
   return <MoreButton onPress={open} />;

@@ -1,8 +1,10 @@
-import type { Trip } from '@spotter/domain/trips/trip';
+import { berlinDayOf } from '@spotter/domain/time/berlin';
+import { tripsByDay } from '@spotter/domain/trips/days';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useApiPages } from '@/platform/data/queries';
+import { useNow } from '@/platform/hooks/use-now';
 import { useFormat } from '@/platform/language/format';
 import { Button } from '@/ui/controls/button';
 import { optionsOf, Segmented } from '@/ui/controls/segmented';
@@ -15,9 +17,6 @@ import { useTexts } from './texts';
 import { TripCalendar } from './trip-calendar';
 import { TripRow } from './trip-row';
 
-/** Within a day, those with a time come first. */
-const orderOf = ({ day, movements }: Trip) => `${day} ${movements[0]?.expectedAt ?? 'unknown'}`;
-
 export function TripsScreen() {
   const t = useTexts();
   const format = useFormat();
@@ -25,7 +24,8 @@ export function TripsScreen() {
   const [whose, setWhose] = useState<'everyone' | 'mine'>('everyone');
   const mine = whose === 'mine';
   const trips = useApiPages('GET /trips', { query: { from, mine } }, { keepPrevious: true });
-  const inOrder = trips.data && [...trips.data].sort((a, b) => orderOf(a).localeCompare(orderOf(b)));
+  const today = berlinDayOf(new Date(useNow()));
+  const inOrder = trips.data && tripsByDay(trips.data, from ?? today);
   const options = optionsOf(['everyone', 'mine'], t);
 
   return (
@@ -44,16 +44,16 @@ export function TripsScreen() {
             <TripCalendar mine={mine} selected={from} onSelect={setFrom} />
           </>
         }
-        renderItem={(trip, index) => (
+        renderItem={(entry, index) => (
           <>
-            {inOrder?.[index - 1]?.day === trip.day ? (
+            {inOrder?.[index - 1]?.day === entry.day ? (
               <Divider />
             ) : (
               <Text variant="headline" role="heading" aria-level={2} style={styles.day}>
-                {format.day(trip.day)}
+                {format.day(entry.day)}
               </Text>
             )}
-            <TripRow trip={trip} />
+            <TripRow {...entry} />
           </>
         )}
       />

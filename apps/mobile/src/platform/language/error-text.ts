@@ -1,3 +1,6 @@
+import { ApiError } from '@spotter/domain/api/errors';
+import { MINUTE_MS } from '@spotter/domain/time/units';
+import { formats } from './format';
 import { addTexts, currentLanguage, i18n, type Catalog } from './texts';
 
 /** Adds the texts for a feature's own error codes. */
@@ -20,7 +23,17 @@ export function textOfCode(code: string | undefined, fallback = 'internal') {
   return i18n.t(code && i18n.exists(code, options) ? code : fallback, options);
 }
 
-export const errorText = (error: unknown) => textOfCode(errorCode(error));
+export function errorText(error: unknown) {
+  const seconds = error instanceof ApiError && error.retryAfterSeconds;
+  if (!seconds) return textOfCode(errorCode(error));
+  if (seconds <= 60) return textOfCode('limit_for_a_moment');
+  const lng = currentLanguage();
+  return i18n.t('limit_for', {
+    ns: 'errors',
+    lng,
+    wait: formats[lng].duration(Math.ceil(seconds / 60) * MINUTE_MS),
+  });
+}
 
 defineErrorTexts({
   de: {
@@ -33,7 +46,9 @@ defineErrorTexts({
     conflict: 'Das gibt es schon oder es wurde inzwischen geändert.',
     future_day: 'Dieser Tag liegt in der Zukunft.',
     too_large: 'Das ist zu groß.',
-    rate_limited: 'Das war zu viel auf einmal. Warte kurz und versuch es dann noch mal.',
+    rate_limited: 'Das Limit dafür ist erreicht. Versuch es später noch mal.',
+    limit_for: 'Das Limit dafür ist erreicht. Du kannst es in {{wait}} wieder versuchen.',
+    limit_for_a_moment: 'Das war zu viel auf einmal. Warte kurz und versuch es dann noch mal.',
     internal: 'Das hat nicht geklappt.',
     unavailable: 'Der Dienst ist gerade nicht erreichbar. Versuch es gleich noch mal.',
     storage_full: 'Auf dem Server ist kein Platz mehr. Versuch es später noch mal.',
@@ -50,7 +65,9 @@ defineErrorTexts({
     conflict: 'This exists already or was changed in the meantime.',
     future_day: 'This day lies in the future.',
     too_large: 'That is too large.',
-    rate_limited: 'That was too much at once. Wait a moment and try again.',
+    rate_limited: 'You have reached the limit for this. Try again later.',
+    limit_for: 'You have reached the limit for this. Try again in {{wait}}.',
+    limit_for_a_moment: 'That was too much at once. Wait a moment and try again.',
     internal: 'That did not work.',
     unavailable: 'The service cannot be reached right now. Try again in a moment.',
     storage_full: 'The server has run out of space. Try again later.',

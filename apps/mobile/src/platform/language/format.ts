@@ -50,6 +50,16 @@ function createFormats(language: Language) {
 
   const clock = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
   const date = dateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
+  const time = dateFormat(clock);
+  const year = dateFormat({ year: 'numeric' });
+
+  function namingOtherYears(options: Intl.DateTimeFormatOptions) {
+    const [short, long] = [dateFormat(options), dateFormat({ ...options, year: 'numeric' })];
+    return (moment: Moment, timeZone?: string) =>
+      (year(moment, timeZone) === year(Date.now(), timeZone) ? short : long)(moment, timeZone);
+  }
+
+  const dateTime = namingOtherYears({ weekday: 'short', day: 'numeric', month: 'short', ...clock });
   const numberFormats: Intl.NumberFormat[] = [];
 
   function number(value: number, digits = 0) {
@@ -82,21 +92,24 @@ function createFormats(language: Language) {
   return {
     locale,
     /** 14:05 */
-    time: dateFormat(clock),
+    time,
+    /** For a time with no day beside it: 14:05 if that is today, or else as `dateTime`. */
+    when: (moment: Moment, timeZone?: string) =>
+      (date(moment, timeZone) === date(Date.now(), timeZone) ? time : dateTime)(moment, timeZone),
     /** 22. Mai 2027 */
     date,
     /** 22.05.2027 */
     numericDate: dateFormat({ day: '2-digit', month: '2-digit', year: 'numeric' }),
-    /** Samstag, 22. Mai */
-    day: dateFormat({ weekday: 'long', day: 'numeric', month: 'long' }),
+    /** Samstag, 22. Mai, with the year unless it is this one */
+    day: namingOtherYears({ weekday: 'long', day: 'numeric', month: 'long' }),
     /** Sa */
     weekday: dateFormat({ weekday: 'short' }),
     /** Sa., 22.5. */
     shortDay: dateFormat({ weekday: 'short', day: 'numeric', month: 'numeric' }),
     /** Mai 2027 */
     month: dateFormat({ month: 'long', year: 'numeric' }),
-    /** Sa., 22. Mai, 14:05 */
-    dateTime: dateFormat({ weekday: 'short', day: 'numeric', month: 'short', ...clock }),
+    /** Sa., 22. Mai, 14:05, with the year unless it is this one */
+    dateTime,
     /** vor 2 Std. */
     relative,
     /** 1 Std. 41 Min. */

@@ -9,7 +9,7 @@ import { Input } from '../forms/input';
 import { space } from '../theme/tokens';
 import type { DateInputProps } from './date-input';
 import { DaySheet } from './day-sheet';
-import { readTyped } from './typed-date';
+import { mayGoOn, readTyped } from './typed-date';
 
 const useTexts = defineTexts('date-input', {
   de: { date: 'TT.MM.JJJJ', time: 'hh:mm', unreadable: 'Bitte als {{form}}.', calendar: 'Kalender öffnen' },
@@ -30,7 +30,13 @@ export function DateInput({ mode, value, onChange, ...label }: DateInputProps) {
   // What cannot be read is passed on as it is, so that the form refuses it and does not take it for empty.
   function type(text: string) {
     setTyped(text);
-    onChange(readTyped(mode, text, thisYear) ?? text.trim());
+    onChange((!mayGoOn(mode, text) && readTyped(mode, text, thisYear)) || text.trim());
+  }
+
+  function finish() {
+    const meant = typed && mayGoOn(mode, typed) && readTyped(mode, typed, thisYear);
+    if (meant) onChange(meant);
+    setTyped(undefined);
   }
 
   return (
@@ -45,7 +51,7 @@ export function DateInput({ mode, value, onChange, ...label }: DateInputProps) {
         selectTextOnFocus
         value={typed ?? shown}
         onChangeText={type}
-        onBlur={() => setTyped(undefined)}
+        onBlur={finish}
         style={styles.text}
         trailing={
           mode === 'date' && (

@@ -16,3 +16,7 @@ function readDay(text: string, thisYear: number) {
 /** Undefined if the text is no date or time. */
 export const readTyped = (mode: 'date' | 'time', text: string, thisYear: number) =>
   mode === 'date' ? readDay(text.trim(), thisYear) : readTime(text.trim())?.slice(0, 5);
+
+/** "253" may be 02:53 or the way to 2530, and "1.2.20" the way to 1.2.2027. */
+export const mayGoOn = (mode: 'date' | 'time', text: string) =>
+  mode === 'date' ? !/\d{4}/.test(text) : /^\d{1,3}$/.test(text.trim());

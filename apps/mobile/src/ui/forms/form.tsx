@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { ApiError } from '@spotter/domain/api/errors';
 import { usePreventRemove } from 'expo-router';
 import { useEffect, useRef } from 'react';
@@ -13,29 +12,13 @@ import {
 import type { z } from 'zod';
 import { changedFields } from '@/platform/data/changed-fields';
 import { toast } from '@/platform/device/toast';
-import { errorText, textOfCode } from '@/platform/language/error-text';
+import { errorText } from '@/platform/language/error-text';
 import { Button, type ButtonProps } from '../controls/button';
 import { VStack } from '../layout/stack';
 import { confirmDiscard } from '../overlays/dialogs';
 import { Notice } from '../status/notice';
 import { useCommonTexts } from '../texts';
-
-/** A `refine` names its text by an error code: `{ params: { code: 'ends_before_start' } }`. */
-function issueText(issue: z.core.$ZodRawIssue) {
-  const t = useCommonTexts.translate;
-  if (issue.code === 'custom') return textOfCode(issue.params?.code, 'invalid_input');
-  if (issue.input === undefined || issue.input === null || String(issue.input).trim() === '')
-    return t('required');
-  if (issue.code === 'too_small') {
-    return t(issue.origin === 'string' ? 'tooShort' : 'tooSmall', { limit: Number(issue.minimum) });
-  }
-  if (issue.code === 'too_big') {
-    return t(issue.origin === 'string' ? 'tooLong' : 'tooBig', { limit: Number(issue.maximum) });
-  }
-  return issue.code === 'invalid_format' && issue.format === 'email'
-    ? t('notEmail')
-    : textOfCode('invalid_input');
-}
+import { resolverOf } from './resolver';
 
 interface FormOptions<Input, Output> {
   defaultValues: DefaultValues<Input>;
@@ -55,7 +38,7 @@ export function useForm<Input extends FieldValues, Output extends FieldValues>(
 ) {
   const form = useHookForm<Input, unknown, FieldValues>({
     defaultValues,
-    resolver: zodResolver(schema, { error: issueText } as never),
+    resolver: resolverOf(schema) as never,
   });
 
   const closed = useRef(false);

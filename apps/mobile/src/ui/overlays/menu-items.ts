@@ -12,10 +12,10 @@ export const shareItem = (onPress: Action): MenuItem => ({ label: t('share'), ic
 
 export const editItem = (onPress: Action): MenuItem => ({ label: t('edit'), icon: Pencil, onPress });
 
-/** Asks the question first, where one is given. */
-export const deleteItem = (remove: Action, question?: Wording): MenuItem => ({
+/** Always asks first. The question's message says what goes with the item. */
+export const deleteItem = (remove: Action, question: Wording = { title: `${t('delete')}?` }): MenuItem => ({
   label: t('delete'),
   icon: Trash,
   danger: true,
-  onPress: async () => (!question || (await confirmDelete(question))) && remove(),
+  onPress: async () => (await confirmDelete(question)) && remove(),
 });

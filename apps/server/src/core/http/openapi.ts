@@ -9,6 +9,7 @@ const errorBody = z
       code: z.string(),
       message: z.string(),
       fields: z.record(z.string(), z.string()).optional(),
+      retryAfterSeconds: z.number().optional(),
     }),
   })
   .meta({ id: 'Error' });

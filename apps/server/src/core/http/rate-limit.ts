@@ -6,8 +6,6 @@ import { prepared } from '../database/prepared.ts';
 import { schedule } from '../queue/job.ts';
 
 export class RateLimited extends ApiError {
-  readonly retryAfterSeconds: number;
-
   constructor({ count, seconds }: RateLimit, retryAfterSeconds: number) {
     super(
       'rate_limited',

@@ -25,14 +25,16 @@ const latest = sql<Conversation['latest']>`(
     'kind', case when gif_id is null then private.attachment(attachment_id) ->> 'kind' else 'gif' end
   )
   from messages join profiles on profiles.id = author_id
-  where conversation_id = conversations.id and seq > cleared_seq and messages.moderation in ('visible', 'cleared')
+  where conversation_id = conversations.id and seq > cleared_seq and note is null and messages.moderation in ('visible', 'cleared')
   order by seq desc limit 1
 )`;
+
+const isRequest = sql<boolean>`state = 'request' and not coalesce(peer_id = any ((select private.friend_ids())::uuid[]), false)`;
 
 const conversations = (db: Db) =>
   own(db)
     .select(['id', 'kind', 'title', 'peerId', 'muted', 'activeAt'])
-    .select([sql<boolean>`state = 'request'`.as('isRequest'), unread.as('unread'), latest.as('latest')]);
+    .select([isRequest.as('isRequest'), unread.as('unread'), latest.as('latest')]);
 
 async function present(scope: Scope, rows: InferResult<ReturnType<typeof conversations>>) {
   const summaryOf = await memberSummaries(
@@ -54,9 +56,14 @@ export async function readConversation(scope: Scope, id: string) {
   ]);
   const memberIds = (await recipientsIn(scope.db, id)).map(({ memberId }) => memberId);
   const summaryOf = await memberSummaries(scope, memberIds);
+  const removable = await sql<{
+    id: string;
+    displayName: string;
+  }>`select * from private.removable_from(${id})`.execute(scope.db);
   return {
     ...(conversation as Conversation),
     members: memberIds.flatMap((memberId) => summaryOf(memberId) ?? []),
+    removable: removable.rows,
   };
 }
 

@@ -12,6 +12,7 @@ const messages = (db: Db) =>
   db
     .selectFrom('messages')
     .select(['id', 'conversationId', 'seq', 'authorId', 'body', 'gifId', 'link', 'createdAt', 'editedAt'])
+    .select(sql<Message['note']>`note`.as('note'))
     .select(attachmentOf('attachmentId').as('attachment'))
     .where(isWithheld, '=', false);
 

@@ -24,6 +24,8 @@ export const chatRoutes = implement(chatEndpoints, {
     const { title, id } = await readConversation(scope, scope.params.id);
     await saveGroup(scope.db, id, scope.body.title ?? title ?? '', scope.body.add ?? []);
   },
+  'DELETE /groups/:id/members/:memberId': ({ db, params }) =>
+    sql`select private.remove_from_group(${params.id}, ${params.memberId})`.execute(db),
   'PUT /conversations/:id/read': ({ db, params, body }) => markRead(db, params.id, body.seq),
   'PUT /conversations/:id/mute': ({ db, params }) => setMuted(db, params.id, true),
   'DELETE /conversations/:id/mute': ({ db, params }) => setMuted(db, params.id, false),

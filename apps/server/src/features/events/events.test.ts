@@ -135,3 +135,55 @@ test.each([
   expect(inbox).toContain('Ein Event wurde zurückgezogen');
   expect(inbox).not.toMatch(/Treffen|Zeppelinheim/);
 });
+
+const AUTUMN = { startsAt: '2027-10-02T08:00:00Z', endsAt: '2027-10-02T12:00:00Z' };
+const inbox = async (member) => (await member.api('GET /notifications')).items;
+
+test('a new title replaces the calendar entry, and rings nobody', async () => {
+  const [author, guest] = await server.members(2);
+  const params = await save(author, AUTUMN);
+  await rsvp(guest, params, 'going');
+  await author.api('PATCH /events/:id', { params, body: { title: 'Herbsttreffen' } });
+  expect(await (await guest.api('GET /events/:id/calendar.ics', { params })).text()).toContain('SEQUENCE:1');
+  expect(await inbox(guest)).toEqual([]);
+});
+
+test.each(['organiser', 'attendee'])(
+  'after a block by the %s, an attendee hears of a move and a cancellation, without any words or place',
+  async (blocker) => {
+    const [author, guest] = await server.members(2);
+    const params = await save(author, AUTUMN);
+    await rsvp(guest, params, 'going');
+    const [one, other] = blocker === 'organiser' ? [author, guest] : [guest, author];
+    await one.api('PUT /blocks/:id', { params: { id: other.id } });
+    await save(author, { ...AUTUMN, location: 'Kelsterbach' }, params);
+    server.clock.advance({ minutes: 1 });
+    await author.api('POST /events/:id/cancel', { params });
+    expect(await inbox(guest)).toMatchObject([
+      { title: 'Ein Event wurde abgesagt', link: '/events' },
+      { title: 'Ein Event findet nicht wie geplant statt', link: '/events' },
+    ]);
+    expect(JSON.stringify(await inbox(guest))).not.toMatch(/Treffen|Kelsterbach/);
+  },
+);
+
+test('of a deleted event only the cancellation stays, and it names another year', async () => {
+  const [author, guest] = await server.members(2);
+  const nextYear = { startsAt: '2028-03-04T08:00:00Z', endsAt: '2028-03-04T12:00:00Z' };
+  const params = await save(author, AUTUMN);
+  await rsvp(guest, params, 'going');
+  await save(author, nextYear, params);
+  await author.api('POST /events/:id/cancel', { params });
+  await author.api('DELETE /events/:id', { params });
+  expect(await inbox(guest)).toMatchObject([
+    { title: 'Abgesagt: Treffen', link: '/events', body: expect.stringContaining('2028') },
+  ]);
+});
+
+test('the organiser is reminded too', async () => {
+  const [author] = await server.members(1);
+  await save(author, AUTUMN);
+  server.clock.set('2027-10-01T09:00:00Z');
+  await server.runScheduled('events.remind');
+  expect(await notices(author)).toEqual(['Bald']);
+});

@@ -7,8 +7,10 @@ import { paginate, type PageRequest } from '../../core/database/paging.ts';
 import type { Scope } from '../../core/http/implement.ts';
 import { withAuthors } from '../account/index.ts';
 import { isWithheld } from '../moderation/index.ts';
-import { tellAttendees } from './notices.ts';
+import { tellOfChange } from './notices.ts';
 import { answer } from './rsvps.ts';
+
+const WHEN_AND_WHERE = ['startsAt', 'endsAt', 'location', 'lat', 'lng'] as const;
 
 const events = (db: Db, memberId: string) =>
   db
@@ -55,7 +57,7 @@ export async function readEvent(scope: Scope, id: string) {
 export async function saveEvent({ db, now }: Scope, id: string, { point, ...details }: EventInput) {
   if (new Date(details.endsAt) <= now) throw new ApiError('event_over', 'The event must end in the future.');
   const values = { ...details, lat: point?.lat ?? null, lng: point?.lng ?? null };
-  const before = await db.selectFrom('events').select('revision').where('id', '=', id).executeTakeFirst();
+  const before = await db.selectFrom('events').selectAll().where('id', '=', id).executeTakeFirst();
   const event = await db
     .insertInto('events')
     .values({ id, ...values })
@@ -63,18 +65,18 @@ export async function saveEvent({ db, now }: Scope, id: string, { point, ...deta
     .returningAll()
     .executeTakeFirstOrThrow();
   if (!before) await answer(db, id, 'going');
-  else if (before.revision !== event.revision)
-    await tellAttendees(db, event, event.cancelled ? 'cancelled' : 'changed');
+  else if (WHEN_AND_WHERE.some((field) => before[field] !== event[field]))
+    await tellOfChange({ db, now }, event, before);
 }
 
-export async function cancelEvent({ db }: Scope, id: string) {
+export async function cancelEvent({ db, now }: Scope, id: string) {
   const event = await db
     .updateTable('events')
     .set({ cancelled: true })
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
-  await tellAttendees(db, event, 'cancelled');
+  await tellOfChange({ db, now }, event);
 }
 
 export async function deleteEvent({ db, member }: Scope, id: string) {

@@ -1,60 +1,92 @@
+import type { Language } from '@spotter/domain/account/member';
+import { berlinDayOf } from '@spotter/domain/time/berlin';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
 import type { Events } from '../../core/database/tables.generated.ts';
 import { notify } from '../notifications/index.ts';
-import { attendeesOf } from './rsvps.ts';
+
+type Event = Selectable<Events>;
+
+interface Sender {
+  db: Db;
+  now: Date;
+}
 
 const PREFIXES = {
   reminder: { de: 'Bald', en: 'Coming up' },
   changed: { de: 'Geändert', en: 'Changed' },
   cancelled: { de: 'Abgesagt', en: 'Cancelled' },
 };
-const WHEN = {
-  weekday: 'short',
-  day: 'numeric',
-  month: 'short',
-  hour: '2-digit',
-  minute: '2-digit',
-  timeZone: AIRPORT_ZONE,
-} as const;
-const FORMATS = { de: new Intl.DateTimeFormat('de-DE', WHEN), en: new Intl.DateTimeFormat('en-GB', WHEN) };
+const UNSEEN_TITLES = {
+  changed: { de: 'Ein Event findet nicht wie geplant statt', en: 'An event will not take place as planned' },
+  cancelled: { de: 'Ein Event wurde abgesagt', en: 'An event was cancelled' },
+  withdrawn: { de: 'Ein Event wurde zurückgezogen', en: 'An event was withdrawn' },
+};
+const LOCALES = { de: 'de-DE', en: 'en-GB' };
 
-type Language = keyof typeof FORMATS;
+const yearOf = (moment: Date) => berlinDayOf(moment).slice(0, 4);
 
-const when = (event: Selectable<Events>, language: Language) =>
-  FORMATS[language].format(new Date(event.startsAt));
-
-async function attendeeIds(db: Db, { id, authorId }: Selectable<Events>) {
-  const attendees = await attendeesOf(db, id).select('memberId').where('memberId', '!=', authorId).execute();
-  return attendees.map(({ memberId }) => memberId);
-}
-
-/** For an event that nobody may see any more, so it gives only the time. */
-export async function tellOfWithdrawal(db: Db, event: Selectable<Events>) {
-  await notify(db, {
-    to: await attendeeIds(db, event),
-    category: 'events',
-    link: '/events',
-    key: `event:${event.id}:withdrawn`,
-    text: {
-      de: { title: 'Ein Event wurde zurückgezogen', body: `Es war für ${when(event, 'de')} geplant.` },
-      en: { title: 'An event was withdrawn', body: `It was planned for ${when(event, 'en')}.` },
-    },
+function when({ startsAt }: Event, now: Date, language: Language) {
+  const start = new Date(startsAt);
+  return start.toLocaleString(LOCALES[language], {
+    weekday: 'short',
+    day: 'numeric',
+    month: 'short',
+    year: yearOf(start) === yearOf(now) ? undefined : 'numeric',
+    hour: '2-digit',
+    minute: '2-digit',
+    timeZone: AIRPORT_ZONE,
   });
 }
 
-export async function tellAttendees(db: Db, event: Selectable<Events>, kind: keyof typeof PREFIXES) {
+async function attendees(db: Db, { id }: Event) {
+  const { rows } = await sql<{ memberId: string; apart: boolean }>`
+    select * from private.attendees_to_tell(${id})
+  `.execute(db);
+  const those = (apart: boolean) => rows.filter((row) => row.apart === apart).map(({ memberId }) => memberId);
+  return { seeing: those(false), apart: those(true) };
+}
+
+/** For those who cannot see the event any more, so it gives only the time that they know. */
+const unseenNotice = (known: Event, now: Date, kind: keyof typeof UNSEEN_TITLES) => ({
+  category: 'events' as const,
+  link: '/events',
+  key: `event:${known.id}:${kind}`,
+  text: {
+    de: { title: UNSEEN_TITLES[kind].de, body: `Es war für ${when(known, now, 'de')} geplant.` },
+    en: { title: UNSEEN_TITLES[kind].en, body: `It was planned for ${when(known, now, 'en')}.` },
+  },
+});
+
+function fullNotice(event: Event, now: Date, kind: keyof typeof PREFIXES) {
   const wording = (language: Language) => ({
     title: `${PREFIXES[kind][language]}: ${event.title}`,
-    body: `${when(event, language)} · ${event.location}`,
+    body: `${when(event, now, language)} · ${event.location}`,
   });
-  await notify(db, {
-    to: await attendeeIds(db, event),
-    category: 'events',
+  const occasion = { reminder: event.startsAt, changed: event.revision, cancelled: 'cancelled' }[kind];
+  return {
+    category: 'events' as const,
     link: `/event/${event.id}`,
-    actorId: event.authorId,
-    key: `event:${event.id}:${kind === 'reminder' ? event.startsAt : event.revision}`,
+    key: `event:${event.id}:${occasion}`,
     text: { de: wording('de'), en: wording('en') },
-  });
+  };
+}
+
+export async function tellOfWithdrawal({ db, now }: Sender, event: Event) {
+  const { seeing, apart } = await attendees(db, event);
+  await notify(db, { ...unseenNotice(event, now, 'withdrawn'), to: [...seeing, ...apart] });
+}
+
+export async function tellOfChange({ db, now }: Sender, event: Event, before = event) {
+  const kind = event.cancelled ? 'cancelled' : 'changed';
+  const { seeing, apart } = await attendees(db, event);
+  await notify(db, { ...fullNotice(event, now, kind), to: seeing, actorId: event.authorId });
+  await notify(db, { ...unseenNotice(before, now, kind), to: apart });
+}
+
+export async function remind({ db, now }: Sender, event: Event) {
+  const notice = fullNotice(event, now, 'reminder');
+  await notify(db, { ...notice, to: (await attendees(db, event)).seeing, actorId: event.authorId });
+  await notify(db, { ...notice, to: event.authorId });
 }

@@ -11,7 +11,7 @@ export const answer = (db: Db, eventId: string, given: RsvpAnswer) =>
     .onConflict((known) => known.columns(['eventId', 'memberId']).doUpdateSet({ answer: given }))
     .execute();
 
-export const attendeesOf = (db: Db, eventId: string) =>
+const attendeesOf = (db: Db, eventId: string) =>
   db.selectFrom('rsvps').where('eventId', '=', eventId).where('answer', '!=', 'no');
 
 export async function listAttendees(scope: Scope, eventId: string, page: PageRequest) {

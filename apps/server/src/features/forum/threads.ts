@@ -2,6 +2,7 @@ import type { Thread, ThreadQuery } from '@spotter/domain/forum/endpoints';
 import { sql } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
 import { paginate } from '../../core/database/paging.ts';
+import { seenCount } from '../../core/database/seen-count.ts';
 import type { Scope } from '../../core/http/implement.ts';
 import { isWithheld } from '../moderation/index.ts';
 import { present, writtenColumns } from './present.ts';
@@ -15,7 +16,10 @@ const ORDER = {
 const threads = (db: Db) =>
   db
     .selectFrom('threads')
-    .select([...writtenColumns, 'categoryId', 'title', 'pinned', 'locked', 'upvoteCount', 'replyCount'])
+    .select([...writtenColumns, 'categoryId', 'title', 'pinned', 'locked', 'upvoteCount'])
+    .select(
+      seenCount('replyCount', (authors) => sql`private.replies_by(${authors}, threads.id)`).as('replyCount'),
+    )
     .select(sql<boolean>`exists (select from thread_upvotes where thread_id = threads.id)`.as('upvoted'));
 
 function hasWords(words: string) {

@@ -7,7 +7,7 @@ const NOTICES = {
   friends: { de: 'hat deine Anfrage angenommen.', en: 'accepted your request.' },
 };
 
-/** The key keeps someone who asks and withdraws again and again to one notice. */
+/** By its key, the notice goes with the request or the friendship. */
 export async function tellOfFriendship(scope: Scope, to: string, step: keyof typeof NOTICES) {
   const { db, member } = scope;
   const title = await ownName(scope);

@@ -15,6 +15,8 @@ const TITLES = {
   },
 };
 
+const APPEAL_REJECTED = { de: 'Dein Widerspruch wurde abgelehnt', en: 'Your appeal was rejected' };
+
 const AWAITING_REVIEW = {
   de: 'Drei Mitglieder haben ihn gemeldet. Die Moderation sieht ihn sich an.',
   en: 'Three members reported it. A moderator will take a look.',
@@ -35,7 +37,11 @@ export async function tellAuthor({ db }: Context, { caseId }: { caseId: string }
     .where('id', '=', caseId)
     .executeTakeFirst();
   if (!known?.authorId || known.state === 'visible') return;
-  const title = TITLES[known.targetType === 'account' ? 'account' : 'item'][known.state];
+  // Only a decision that upholds a removal keeps the appeal.
+  const isUpheld = known.state === 'removed' && known.appeal !== null && !known.waitingSince;
+  const title = isUpheld
+    ? APPEAL_REJECTED
+    : TITLES[known.targetType === 'account' ? 'account' : 'item'][known.state];
   if (!title) return;
   await notify(db, {
     to: known.authorId,

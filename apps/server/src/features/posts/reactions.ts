@@ -56,12 +56,21 @@ function toComment(scope: Scope, { authorId, displayName, avatarId, ...comment }
   return { ...comment, author: toMemberSummary(scope, { id: authorId, displayName, avatarId }) };
 }
 
-export async function listComments(scope: Scope, postId: string, page: PageRequest) {
+export async function listComments(
+  scope: Scope,
+  postId: string,
+  { newestFirst, ...page }: PageRequest & { newestFirst: boolean },
+) {
   await scope.db.selectFrom('posts').select('id').where('id', '=', postId).executeTakeFirstOrThrow();
   const visible = selectComments(scope)
     .where('postId', '=', postId)
     .where('comments.moderation', 'in', SHOWN_STATES);
-  const { items, nextCursor } = await paginate(visible, page, ['comments.createdAt', 'comments.id'], 'asc');
+  const { items, nextCursor } = await paginate(
+    visible,
+    page,
+    ['comments.createdAt', 'comments.id'],
+    newestFirst ? 'desc' : 'asc',
+  );
   return { items: items.map((row) => toComment(scope, row)), nextCursor };
 }
 

@@ -2,6 +2,7 @@ import type { Camera } from '@spotter/domain/attachments/attachment';
 import type { Post, PostDetail, PostLocation, PostPlace } from '@spotter/domain/posts/post';
 import { sql, type InferResult } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
+import { seenCount } from '../../core/database/seen-count.ts';
 import type { DB } from '../../core/database/tables.generated.ts';
 import type { Scope } from '../../core/http/implement.ts';
 import { toMemberSummary } from '../account/index.ts';
@@ -16,6 +17,8 @@ const spotOfPost = sql<PostPlace | null>`case when posts.spot_id is not null the
 const liked = sql<true | null>`(
   select true from public.post_likes where post_id = posts.id and user_id = (select auth.uid())
 )`;
+
+const commentCount = seenCount('commentCount', (authors) => sql`private.comments_by(${authors}, posts.id)`);
 
 /** The view's own columns. Postgres calls them all nullable, so their types come from the table. */
 type ListedPost = Pick<DB['posts'], keyof DB['private.listedPosts']>;
@@ -47,7 +50,7 @@ export const selectPosts = ({ db }: Pick<Scope, 'db'>, source: 'posts' | 'privat
         atSpot: spotOfPost,
         media: sql<StoredAttachment[]>`media`,
         likeCount: ref('likeCount'),
-        commentCount: ref('commentCount'),
+        commentCount,
         liked,
         listed: ref('listed'),
       }).as('card'),

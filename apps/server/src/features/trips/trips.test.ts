@@ -141,3 +141,15 @@ test('three reports take a flight off the calendar and out of Today', async () =
   expect(await today()).toEqual([]);
   expect(await seenBy(traveller)).toHaveLength(1);
 });
+
+test('an overnight flight is also listed and counted on the day it lands', async () => {
+  const { id } = await enter({ flightNo: 'LH401', day: '2027-02-20', fromAirport: 'JFK', toAirport: 'FRA' });
+  const landing = { tripId: id, direction: 'arr', airport: 'FRA', expectedAt: '2027-02-21T04:30:00Z' };
+  await server.db.insertInto('tripMovements').values(landing).execute();
+  const listedFrom = async (from) => (await stranger.api('GET /trips', { query: { from } })).items;
+  expect([await listedFrom('2027-02-21'), await listedFrom('2027-02-22')]).toMatchObject([[{ id }], []]);
+  expect(await stranger.api('GET /trip-days', { query: { month: '2027-02' } })).toEqual([
+    { day: '2027-02-20', count: 1 },
+    { day: '2027-02-21', count: 1 },
+  ]);
+});

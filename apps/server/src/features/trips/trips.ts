@@ -2,6 +2,7 @@ import { airlineOfFlight } from '@spotter/domain/aircraft/airlines';
 import { ApiError } from '@spotter/domain/api/errors';
 import { parseFlightNumber } from '@spotter/domain/sightings/flight-number';
 import { berlinDayOf } from '@spotter/domain/time/berlin';
+import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import type { TripsQuery } from '@spotter/domain/trips/endpoints';
 import type { Trip, TripInput } from '@spotter/domain/trips/trip';
 import { sql } from 'kysely';
@@ -18,6 +19,15 @@ type ListedTrip = Omit<Trip, 'traveller' | 'movements' | 'airlineIcao' | 'airlin
 const MAX_PHOTOS = 24;
 
 const listedTrips = (db: Db) => db.selectFrom(sql<ListedTrip>`private.listed_trips`.as('listed'));
+
+/** A flight belongs to the day of its departure, and to the day on which it lands here. */
+const tripDays = (from: string) =>
+  sql<{ tripId: string; onDay: string }>`(
+  select id as trip_id, day as on_day from public.trips where day >= ${from}
+  union
+  select trip_id, (expected_at at time zone ${AIRPORT_ZONE})::date from public.trip_movements
+  where direction = 'arr' and expected_at >= ${from}::date::timestamp at time zone ${AIRPORT_ZONE}
+)`.as('days');
 
 async function toTrips(scope: Scope, rows: ListedTrip[]): Promise<Trip[]> {
   if (rows.length === 0) return [];
@@ -56,7 +66,7 @@ export async function listTrips(scope: Scope, query: TripsQuery) {
         'in',
         scope.db.selectFrom('tripMovements').select('tripId').where('sightingId', '=', sighting),
       )
-    : trips.where('day', '>=', from);
+    : trips.where('id', 'in', scope.db.selectFrom(tripDays(from)).select('tripId'));
   if (mine) trips = trips.where('mine', '=', true);
   const page = await paginate(trips, query, ['listed.day', 'listed.id'], 'asc');
   return { ...page, items: await toTrips(scope, page.items) };
@@ -69,12 +79,12 @@ export async function tripById(scope: Scope, id: string) {
 
 export const countTripsByDay = (db: Db, { month, mine = false }: { month: string; mine?: boolean }) =>
   listedTrips(db)
-    .select(['day', (eb) => eb.fn.countAll<number>().as('count')])
-    .where('day', '>=', `${month}-01`)
-    .where('day', '<', sql<string>`(${`${month}-01`}::date + interval '1 month')::date`)
+    .innerJoin(tripDays(`${month}-01`), 'days.tripId', 'listed.id')
+    .select(['onDay as day', (eb) => eb.fn.countAll<number>().as('count')])
+    .where('onDay', '<', sql<string>`(${`${month}-01`}::date + interval '1 month')::date`)
     .$if(mine, (trips) => trips.where('mine', '=', true))
-    .groupBy('day')
-    .orderBy('day')
+    .groupBy('onDay')
+    .orderBy('onDay')
     .execute();
 
 export async function photosOfTrip(scope: Scope, id: string) {

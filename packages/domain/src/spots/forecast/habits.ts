@@ -7,7 +7,11 @@ const runwayList = z.array(runwayName).min(1).max(6);
 
 const habitHours = z
   .object({ days: z.enum(['daily', 'weekdays', 'weekend']), from: clockTime, to: clockTime })
-  .refine(({ from, to }) => from !== to, { path: ['to'], message: 'The span is empty.' });
+  .refine(({ from, to }) => from !== to, {
+    path: ['to'],
+    message: 'The span is empty.',
+    params: { code: 'empty_span' },
+  });
 
 /** One way in which an airport uses its runways. The first runway of each list is the main one. */
 const runwayHabit = z.object({

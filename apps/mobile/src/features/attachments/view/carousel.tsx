@@ -19,17 +19,18 @@ interface CarouselProps {
   media: Attachment[];
   /** What the photos show. */
   subject: string;
+  firstPage?: number;
   onOpen: (index: number) => void;
   onPage?: (index: number) => void;
 }
 
 /** The first photo gives the frame its shape. None is cropped, since a spotter wants the whole aircraft. */
-export function Carousel({ media, subject, onOpen, onPage }: CarouselProps) {
+export function Carousel({ media, subject, firstPage = 0, onOpen, onPage }: CarouselProps) {
   const t = useTexts();
   const { wide } = useLayout();
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const [width, setWidth] = useState(0);
-  const [page, setPage] = useState(0);
+  const [page, setPage] = useState(firstPage);
   const [first] = media;
   if (!first) return null;
   if (first.kind === 'video') return <VideoView video={first} />;
@@ -65,13 +66,14 @@ export function Carousel({ media, subject, onOpen, onPage }: CarouselProps) {
       style={{ aspectRatio }}
       onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
     >
-      {width === 0 && slide(first, 0)}
+      {width === 0 && slide(media[page] ?? first, page)}
       <ScrollView
         ref={scroller}
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={50}
+        onContentSizeChange={() => scroller.current?.scrollTo({ x: page * width, animated: false })}
         onScroll={({ nativeEvent }) => scrolledTo(nativeEvent.contentOffset.x)}
       >
         {width > 0 && media.map(slide)}

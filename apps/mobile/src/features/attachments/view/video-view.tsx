@@ -13,6 +13,7 @@ import { usePlayback } from './playback';
 import { frameAspectOf, playingTime } from './shape';
 import { useTexts } from './texts';
 import { VideoPlayer } from './video-player';
+import { WhileInView } from './while-in-view';
 
 /** The cover until it is pressed, so that scrolling past costs no data. */
 export function VideoView({ video }: { video: Attachment }) {
@@ -33,7 +34,9 @@ export function VideoView({ video }: { video: Attachment }) {
       fit="contain"
     >
       {active ? (
-        <VideoPlayer url={streamUrl(video)} onError={fail} />
+        <WhileInView onLeft={stop}>
+          <VideoPlayer url={streamUrl(video)} onError={fail} />
+        </WhileInView>
       ) : (
         <Touchable
           aria-label={t('playVideo')}

@@ -23,11 +23,11 @@ interface MessageRowProps {
 export function MessageRow({ message, previous, showsAuthor }: MessageRowProps) {
   const t = useTexts();
   const format = useFormat();
-  const { author, createdAt, attachment, gifId, link } = message;
+  const { author, createdAt, attachment, gifId, link, note } = message;
   const own = useMe().id === author?.id;
   const named = showsAuthor && !own && author;
   const startsDay = !previous || format.date(previous.createdAt) !== format.date(createdAt);
-  const continues = !startsDay && previous.author?.id === author?.id;
+  const continues = !startsDay && !previous.note && previous.author?.id === author?.id;
   const wide = !!(attachment || gifId || link);
   const onMenu = () => showMessageMenu(message, own);
   return (
@@ -37,33 +37,40 @@ export function MessageRow({ message, previous, showsAuthor }: MessageRowProps) 
           {format.day(createdAt)}
         </Text>
       )}
-      <Bubble own={own} wide={wide} leading={named && <Avatar member={named} size={28} />}>
-        {named && !continues && (
-          <Text variant="caption" strong color="accent">
-            {named.displayName}
-          </Text>
-        )}
-        <View style={wide ? styles.stacked : styles.inline}>
-          <MessageContent message={message} onMenu={onMenu} />
-          <Touchable
-            accessibilityHint={t('messageOptions')}
-            aria-haspopup="menu"
-            onPress={onMenu}
-            style={styles.time}
-          >
-            <Text variant="label" color="muted">
-              {dotted(message.editedAt && t('edited'), format.time(createdAt))}
+      {note ? (
+        <Text center variant="caption" color="muted" style={styles.note}>
+          {dotted(t(note, { name: author?.displayName ?? t('formerMember') }), format.time(createdAt))}
+        </Text>
+      ) : (
+        <Bubble own={own} wide={wide} leading={named && <Avatar member={named} size={28} />}>
+          {named && !continues && (
+            <Text variant="caption" strong color="accent">
+              {named.displayName}
             </Text>
-            <Icon icon={ChevronDown} color="muted" size={14} />
-          </Touchable>
-        </View>
-      </Bubble>
+          )}
+          <View style={wide ? styles.stacked : styles.inline}>
+            <MessageContent message={message} onMenu={onMenu} />
+            <Touchable
+              accessibilityHint={t('messageOptions')}
+              aria-haspopup="menu"
+              onPress={onMenu}
+              style={styles.time}
+            >
+              <Text variant="label" color="muted">
+                {dotted(message.editedAt && t('edited'), format.time(createdAt))}
+              </Text>
+              <Icon icon={ChevronDown} color="muted" size={14} />
+            </Touchable>
+          </View>
+        </Bubble>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   day: { paddingVertical: space.md },
+  note: { paddingVertical: space.sm },
   stacked: { gap: space.xs },
   // The time stands beside short words, and below long ones.
   inline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },

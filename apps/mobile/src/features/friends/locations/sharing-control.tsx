@@ -35,7 +35,7 @@ export function SharingControl({ confirmed }: { confirmed: string | null }) {
     return (
       <Row
         icon={Radio}
-        title={until ? t('sharingUntil', { time: format.time(until) }) : t('sharing')}
+        title={until ? t('sharingUntil', { time: format.when(until) }) : t('sharing')}
         subtitle={stopping ? statusText(stopping) : t(fromHere ? 'sharingHint' : 'sharingElsewhere')}
         action={
           <Button

@@ -1,3 +1,4 @@
+import { defineErrorTexts } from '@/platform/language/error-text';
 import { defineTexts } from '@/platform/language/texts';
 
 export const useTexts = defineTexts('spots-admin', {
@@ -94,4 +95,9 @@ export const useTexts = defineTexts('spots-admin', {
     removeHabit: 'Remove plan',
     moveUp: 'Move up',
   },
+});
+
+defineErrorTexts({
+  de: { empty_span: 'Beginn und Ende müssen sich unterscheiden.' },
+  en: { empty_span: 'Start and end must differ.' },
 });

@@ -8,6 +8,7 @@ export interface JsonSchema {
   oneOf?: JsonSchema[];
   format?: string;
   pattern?: string;
+  examples?: string[];
   minLength?: number;
   maxLength?: number;
   minimum?: number;
@@ -65,7 +66,7 @@ const WRONG: unknown[] = [
 ];
 
 function text(
-  { format, pattern, minLength = 0, maxLength = 200 }: JsonSchema,
+  { format, pattern, examples = [], minLength = 0, maxLength = 200 }: JsonSchema,
   known: Known,
 ): fc.Arbitrary<unknown> {
   const day = fc.constantFrom(...EDGE_DAYS);
@@ -73,6 +74,7 @@ function text(
   if (format === 'date') return day;
   if (format === 'date-time') return day.map((each) => `${each}T23:30:00Z`);
   const candidates = [
+    ...examples,
     ...known.words,
     ...AWKWARD_TEXT,
     ...EDGE_DAYS.flatMap((each) => [each, each.slice(0, 7), `${each}T23:30:00`]),

@@ -5,21 +5,28 @@ import { airportCode, id, instant } from '../api/schemas.ts';
 const DISCORD_WEBHOOK =
   /^https:\/\/(?:(?:canary|ptb)\.)?discord(?:app)?\.com\/api(?:\/v\d+)?\/webhooks\/(\d{1,20})\/([\w-]{20,200})\/?$/;
 const TELEGRAM_TOKEN = /^\d{1,20}:[\w-]{20,100}$/;
-const TELEGRAM_CHAT = /^(?:(-?\d{1,20})|(?:@|(?:https:\/\/)?t\.me\/)?([a-z]\w{3,31}))$/i;
+const TELEGRAM_CHAT = /^(?:(-?\d{1,20})|(?:@|(?:https:\/\/)?t\.me\/)?([A-Za-z]\w{3,31}))$/;
 
 const vendor = z.enum(['telegram', 'discord']);
-const text = z.string().trim().max(300).default('');
+/** Only the chosen vendor's fields are held to their pattern. */
+const textLike = ({ source: pattern }: RegExp, example: string) =>
+  z
+    .string()
+    .trim()
+    .max(300)
+    .meta({ pattern, examples: [example] })
+    .default('');
 
 const relayFields = z.object({
   airport: airportCode,
   language: language.default('de'),
   vendor,
   /** For Discord: the webhook's URL, as it is copied there. */
-  webhook: text,
+  webhook: textLike(DISCORD_WEBHOOK, 'https://discord.com/api/webhooks/1/the-token-of-the-webhook'),
   /** For Telegram: the token of a bot that may post in the channel. */
-  botToken: text,
+  botToken: textLike(TELEGRAM_TOKEN, '1:the-token-from-BotFather'),
   /** For Telegram: `@name`, a `t.me` link, or the number of a private channel. */
-  chat: text,
+  chat: textLike(TELEGRAM_CHAT, '@channel'),
 });
 
 type Fields = z.infer<typeof relayFields>;

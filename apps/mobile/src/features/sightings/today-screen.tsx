@@ -38,17 +38,18 @@ const STALE_MS = 12 * HOUR_MS;
 const MAP_PANEL_SHARE = 0.4;
 const LIST_PANEL = { height: 580, mostShare: 0.7 };
 
-/** On a narrower phone, "Updated" would cut off the title. */
+/** On a narrower phone, "Updated" would cut off the title, and with large text the time alone would. */
 const ROOM_FOR_WORD = 390;
 
 function UpdatedAt({ time, now }: { time: string; now: number }) {
   const t = useTexts();
   const format = useFormat();
   const { largeText } = useLayout();
-  const isTight = useWindowDimensions().width < ROOM_FOR_WORD || largeText;
+  const isNarrow = useWindowDimensions().width < ROOM_FOR_WORD;
+  if (largeText && isNarrow) return null;
   const when =
     now - Date.parse(time) > STALE_MS ? format.relative(time, now) : format.time(time, AIRPORT_ZONE);
-  return <Chip icon={Clock} label={isTight ? when : `${t('updatedAt')} ${when}`} />;
+  return <Chip icon={Clock} label={largeText || isNarrow ? when : `${t('updatedAt')} ${when}`} />;
 }
 
 /** They lie on the map, just above its credit, because the panel has no line to spare. */

@@ -8,13 +8,14 @@ import { useFormat } from '@/platform/language/format';
 import { queueWrite } from '@/platform/outbox';
 import { Button } from '@/ui/controls/button';
 import { Card } from '@/ui/layout/card';
+import { Columns } from '@/ui/layout/columns';
 import { HStack, VStack } from '@/ui/layout/stack';
 import { Text } from '@/ui/text/text';
 import { useTexts } from './texts';
 
 function Figure({ count, label }: { count: number; label: string }) {
   return (
-    <VStack grow gap="none">
+    <VStack gap="none">
       <Text variant="section" mono>
         {useFormat().number(count)}
       </Text>
@@ -51,11 +52,11 @@ export function ChannelHead({ channel }: { channel: Channel }) {
           onPress={() => toggle().catch(toast.error)}
         />
       </HStack>
-      <HStack align="flex-start" testID="channel-figures">
+      <Columns>
         <Figure count={outNow} label={t('outNow')} />
         <Figure count={comingTips} label={t('comingTips', { count: comingTips })} />
         <Figure count={followers} label={t('followers', { count: followers })} />
-      </HStack>
+      </Columns>
       {!following && (
         <Text variant="caption" color="muted">
           {t('followHint')}

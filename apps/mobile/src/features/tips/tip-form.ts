@@ -1,3 +1,4 @@
+import { parseRegistration } from '@spotter/domain/aircraft/registration';
 import { day } from '@spotter/domain/api/schemas';
 import { berlinClockOf, berlinInstantOf } from '@spotter/domain/time/berlin';
 import { tipFields, tipInput, type TipInput } from '@spotter/domain/tips/tip';
@@ -6,7 +7,10 @@ import { z } from 'zod';
 /** The time is typed on the airport's clock, wherever the member is. */
 export const tipForm = tipFields
   .extend({
-    registration: z.string().transform((text) => text.trim() || null),
+    registration: z
+      .string()
+      .transform((text) => text.trim() || null)
+      .refine((text) => !text || parseRegistration(text), { params: { code: 'invalid_registration' } }),
     expectedAt: z
       .object({ day, time: z.iso.time({ precision: -1 }) })
       .transform((parts) => new Date(berlinInstantOf(`${parts.day}T${parts.time}:00`)).toISOString()),

@@ -155,9 +155,9 @@ describe('whoever was told hears once that it is off', () => {
 });
 
 test('what is withdrawn during the night is never pushed, and leaves no flight behind', async () => {
-  await follow(ben);
+  await Promise.all([follow(ben), save(ben, { leadHours: 4 })]);
   server.clock.set('2027-02-06T23:00:00Z');
-  await withdraw(await give(lena, { expectedAt: '2027-02-07T13:00:00Z' }));
+  await withdraw(await give(lena, { expectedAt: '2027-02-07T09:00:00Z' }));
   await scanAt('07T07:00');
   await server.runScheduled('notifications.push');
   expect(pushes.take()).toEqual([]);

@@ -2431,6 +2431,10 @@ begin
     told := array(
       select user_id from public.notifications where key = 'tip:' || tip.id and (push_at is null or push_attempts > 0)
     );
+    -- A notice that counted as an alert, and never went out.
+    delete from private.alert_deliveries as alerted using public.notifications as notice
+    where key = 'tip:' || tip.id and notice.user_id <> all (told)
+      and (alerted.user_id, sighting_id, notification_id) = (notice.user_id, tip.sighting_id, notice.id);
     perform private.withdraw_notice('tip:' || tip.id);
   end if;
   perform private.enqueue('tips.settle', jsonb_strip_nulls(jsonb_build_object(

@@ -23,7 +23,9 @@ export function TipFlight({ tip }: { tip: Tip }) {
       tall
       mono
       href={sightingId ? `/flight/${sightingId}` : undefined}
-      picture={<AircraftThumbnail type={type} airline={airline} livery={livery} />}
+      picture={
+        <AircraftThumbnail registration={registration} type={type} airline={airline} livery={livery} />
+      }
       title={registration ?? type}
       subtitle={dotted(livery, aircraftLine(tip))}
       trailing={

@@ -4,6 +4,7 @@ import type { Call, StoredItem } from './item';
 /** The calls that always make something new, each with the call that takes it away again. */
 const UNDONE_BY: Partial<Record<ApiKey, ApiKey>> = {
   'PUT /posts/:id': 'DELETE /posts/:id',
+  'PUT /comments/:id': 'DELETE /comments/:id',
   'PUT /messages/:id': 'DELETE /messages/:id',
   'PUT /direct-messages/:id': 'DELETE /messages/:id',
   'PUT /attachments/:id': 'DELETE /attachments/:id',

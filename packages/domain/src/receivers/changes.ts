@@ -5,6 +5,7 @@ const outdates = ['GET /receivers', 'GET /admin/receivers'] as const;
 
 export const receiverChanges = {
   'PUT /receivers/:id': { outdates },
+  'PATCH /receivers/:id': { outdates },
   'DELETE /receivers/:id': { outdates },
   'POST /receivers/:id/token': NOTHING,
   'POST /receivers/push': NOTHING,

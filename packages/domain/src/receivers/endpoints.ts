@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoints } from '../api/endpoint.ts';
-import { airportCode, byId, id } from '../api/schemas.ts';
+import { airportCode, byId, editOf, id } from '../api/schemas.ts';
 import { receiver, receiverInput, receptionLevel } from './receiver.ts';
 
 /** The busiest receivers hear 500 aircraft, which take half a megabyte. */
@@ -13,6 +13,13 @@ export const receiverEndpoints = {
     access: 'member',
     params: byId,
     body: receiverInput,
+    limit: { count: 20, seconds: 3600 },
+  },
+  'PATCH /receivers/:id': {
+    summary: 'Change some fields of an own receiver',
+    access: 'member',
+    params: byId,
+    body: editOf(receiverInput),
     limit: { count: 20, seconds: 3600 },
   },
   'DELETE /receivers/:id': { summary: 'Delete an own receiver', access: 'member', params: byId },

@@ -1,7 +1,7 @@
 import { receiverInput, type Receiver } from '@spotter/domain/receivers/receiver';
 import { useController } from 'react-hook-form';
 import { AirportPicker } from '@/features/aircraft';
-import { write } from '@/platform/data/queries';
+import { saveRecord, write } from '@/platform/data/queries';
 import { TextField } from '@/ui/forms/field';
 import { useForm } from '@/ui/forms/form';
 import { FormSheet } from '@/ui/forms/form-sheet';
@@ -21,8 +21,8 @@ export function ReceiverSheet({ draft: { id, name, airport, isNew }, onSaved, on
   const params = { id };
   const form = useForm(receiverInput, {
     defaultValues: { name, airport },
-    async onSubmit(body) {
-      await write('PUT /receivers/:id', { params, body });
+    async onSubmit(values, changed) {
+      await saveRecord('/receivers/:id', id, !isNew)(values, changed);
       onSaved(isNew ? (await write('POST /receivers/:id/token', { params })).token : undefined);
     },
   });

@@ -34,6 +34,7 @@ const RECORDS = {
   '/logbook/entries/:id': ['logEntries', { registration: 'D-ABYT', day: '2026-10-09', time: '12:30', airport: 'FRA', type: 'A388', airline: null, place: 'P', note: 'N', location: point }, { flightNo: 'LH400' }],
   '/place-prices/:id': ['placePrices', { placeId: await addPlace(), label: 'Kaffee', cents: 250, currency: 'CHF' }, { cents: 300 }],
   '/polls/:id': ['polls', { question: 'Q', options: ['A', 'B'], closesAt: TOMORROW }, { question: 'Neu' }],
+  '/receivers/:id': ['receivers', { name: 'Dach', airport: 'MUC' }, { name: 'Neu' }],
   '/replies/:id': ['replies', { threadId: thread.id, body: 'B' }, { body: 'Neu' }],
   '/spots/:id': ['spots', { name: 'N', description: 'D', runways: ['25L'], focalMin: 70, focalMax: 200, ladder: true, accessNotes: 'A', position: point }, { name: 'Neu' }],
   '/threads/:id': ['threads', { categoryId, title: 'T', body: 'B' }, { title: 'Neu' }],

@@ -1,8 +1,8 @@
 import { ApiError } from '@spotter/domain/api/errors';
 import type { Receiver, receiverInput } from '@spotter/domain/receivers/receiver';
-import type { z } from 'zod';
 import type { Db } from '../../core/database/connect.ts';
-import { afterCommit, type Scope } from '../../core/http/implement.ts';
+import type { Saving } from '../../core/http/editing.ts';
+import { afterCommit } from '../../core/http/implement.ts';
 import { tellStaff } from '../moderation/index.ts';
 import { notify } from '../notifications/index.ts';
 
@@ -12,7 +12,12 @@ export const selectReceivers = (db: Db) =>
     .select(['receivers.id', 'name', 'airport', 'state', 'heardAt', 'aircraft', 'doubted'])
     .$narrowType<{ state: Receiver['state'] }>();
 
-export async function saveReceiver({ db, member }: Scope, id: string, input: z.infer<typeof receiverInput>) {
+export async function saveReceiver({
+  db,
+  member,
+  params: { id },
+  body: input,
+}: Saving<typeof receiverInput>) {
   if (!(await db.selectFrom('airports').select('code').where('code', '=', input.airport).executeTakeFirst()))
     throw new ApiError('invalid_input', `There is no airport ${input.airport}.`, {
       airport: 'unknown_airport',

@@ -1,7 +1,8 @@
 import { receiverEndpoints } from '@spotter/domain/receivers/endpoints';
-import { receptionLevel, type ReceptionLevel } from '@spotter/domain/receivers/receiver';
+import { receiverInput, receptionLevel, type ReceptionLevel } from '@spotter/domain/receivers/receiver';
 import { daysAfter } from '@spotter/domain/time/days-after';
 import { sql } from 'kysely';
+import { editing } from '../../core/http/editing.ts';
 import { afterCommit, implement } from '../../core/http/implement.ts';
 import { takePush } from './push.ts';
 import { decideOn, saveReceiver, selectReceivers } from './receivers.ts';
@@ -10,7 +11,8 @@ import { renewToken } from './tokens.ts';
 export const receiverRoutes = implement(receiverEndpoints, {
   'GET /receivers': ({ db, member }) =>
     selectReceivers(db).where('ownerId', '=', member.id).orderBy('createdAt').execute(),
-  'PUT /receivers/:id': (scope) => saveReceiver(scope, scope.params.id, scope.body),
+  'PUT /receivers/:id': saveReceiver,
+  'PATCH /receivers/:id': editing('receivers', receiverInput, saveReceiver),
   'DELETE /receivers/:id': ({ db, params }) =>
     db.deleteFrom('receivers').where('id', '=', params.id).execute(),
   async 'POST /receivers/:id/token'({ db, member, params }) {

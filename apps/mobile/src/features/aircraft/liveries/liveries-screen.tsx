@@ -64,7 +64,7 @@ function OwnProposals() {
 function LiveryMenu({ livery, isStaff }: { livery: ListedLivery; isStaff: boolean }) {
   const t = useTexts();
   const remove = useApiMutation('DELETE /liveries/:id');
-  const save = useApiMutation('PUT /liveries/:id');
+  const save = useApiMutation('PATCH /liveries/:id');
   const { id, registration, endsOn, standing } = livery;
 
   const open = () =>
@@ -86,7 +86,7 @@ function LiveryMenu({ livery, isStaff }: { livery: ListedLivery; isStaff: boolea
           ['unchecked', 'questioned'].includes(standing) && {
             label: t('markChecked'),
             icon: Check,
-            onPress: () => save.mutate({ params: { id }, body: livery }),
+            onPress: () => save.mutate({ params: { id }, body: {} }),
           },
         isStaff && editItem(() => openLiverySheet({ action: 'edit', livery })),
         isStaff &&

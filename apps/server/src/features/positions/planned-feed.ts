@@ -16,7 +16,7 @@ import { VendorRefusal } from '../../services/fetch-json.ts';
 import { askAdsbLol } from '../../services/flights/adsb-lol.ts';
 import type { AircraftFeed } from '../../services/flights/aircraft-feed.ts';
 import { describeFailure } from '../../services/flights/failure.ts';
-import { notify } from '../notifications/index.ts';
+import { tellAdmins } from '../moderation/index.ts';
 import { readTracks } from './tracks.ts';
 import { readWatchlist } from './watchlist.ts';
 
@@ -60,10 +60,7 @@ async function giveUpKey(db: Db, key: string, now: Date) {
     .updateTable('private.positionState')
     .set({ refusedKey, keyRefusedAt: now.toISOString() })
     .execute();
-  const admins = await db.selectFrom('profiles').select('id').where('role', '=', 'admin').execute();
-  await notify(db, {
-    to: admins.map(({ id }) => id),
-    category: 'moderation',
+  await tellAdmins(db, {
     link: '/admin/flights',
     key: `adsb-key:${refusedKey}`,
     text: {

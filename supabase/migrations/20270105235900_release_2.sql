@@ -1856,7 +1856,9 @@ CREATE OR REPLACE FUNCTION private.is_other_airframe (
   IMMUTABLE
   PARALLEL SAFE
   SET search_path TO ''
-RETURN COALESCE(CASE WHEN (msn <> ''::text) THEN (private.msn_key(known_msn) <> private.msn_key(msn)) ELSE NULL::boolean END, (EXTRACT(year FROM day) < (since)::numeric), false);
+RETURN
+  COALESCE(CASE WHEN ((msn <> ''::text) AND (known_msn <> ''::text)) THEN (private.msn_key(known_msn) <> private.msn_key(msn)) ELSE NULL::boolean END, (EXTRACT(year FROM day) <
+  (since)::numeric), false);
 
 CREATE OR REPLACE FUNCTION private.note_change (
   change_id text
@@ -3274,7 +3276,7 @@ CREATE VIEW "private"."logged_current" WITH (security_invoker=true) AS  SELECT l
    FROM ((public.logged_aircraft logged
      LEFT JOIN public.aircraft known ON ((known.key = logged.registration_key)))
      LEFT JOIN public.aircraft_types ON ((aircraft_types.icao = known.type)))
-  WHERE (NOT private.is_other_airframe(known.msn, (GREATEST(known.built, aircraft_types.first_flown))::integer, logged.msn, logged.last_day));
+  WHERE ((known.key IS NULL) OR (NOT private.is_other_airframe(known.msn, (GREATEST(known.built, aircraft_types.first_flown))::integer, logged.msn, logged.last_day)));
 
 CREATE VIEW "private"."public_members" AS  SELECT profiles.id,
     profiles.display_name,

@@ -125,7 +125,7 @@ return nullif(ltrim(regexp_replace(upper(msn), '^(MSN|C/?N)|[/(].*|[^A-Z0-9]', '
 create function private.is_other_airframe(known_msn text, since integer, msn text, day date) returns boolean
 language sql immutable parallel safe set search_path = ''
 return coalesce(
-  case when msn <> '' then private.msn_key(known_msn) <> private.msn_key(msn) end, extract(year from day) < since, false
+  case when msn <> '' and known_msn <> '' then private.msn_key(known_msn) <> private.msn_key(msn) end, extract(year from day) < since, false
 );
 
 -- Each shipped row as `migrate` last loaded it, so that only a release's own changes are applied.

@@ -116,7 +116,7 @@ create view private.logged_current with (security_invoker) as
   from public.logged_aircraft logged
   left join public.aircraft known on known.key = registration_key
   left join public.aircraft_types on icao = known.type
-  where not private.is_other_airframe(known.msn, greatest(built, first_flown), logged.msn, last_day);
+  where known.key is null or not private.is_other_airframe(known.msn, greatest(built, first_flown), logged.msn, last_day);
 grant select on private.logged_current to authenticated;
 
 -- `changed` holds the rows that came (argument 1) or went (-1). An update fires it once for each.

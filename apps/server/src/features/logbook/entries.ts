@@ -76,11 +76,13 @@ function sortedPage(
   { sort = 'date', order = 'desc', ...page }: EntriesQuery,
 ) {
   if (sort === 'date') return paginate(entries, page, ['seenAt', 'id'], order);
-  // Blanks come last either way.
-  const keyed = entries.select([
-    sql<boolean>`(${SORT_KEYS[sort]} is null) = ${order === 'asc'}`.as('blankRank'),
-    sql<string>`lower(coalesce(${SORT_KEYS[sort]}, ''))`.as('sortKey'),
-  ]);
+  // The offset has the key worked out once. Blanks come last either way.
+  const keyed = entries
+    .crossJoinLateral(sql`(select ${SORT_KEYS[sort]} as shown offset 0)`.as('cell'))
+    .select([
+      sql<boolean>`(shown is null) = ${order === 'asc'}`.as('blankRank'),
+      sql<string>`lower(coalesce(shown, ''))`.as('sortKey'),
+    ]);
   return paginate(
     db.selectFrom(keyed.as('keyed')).selectAll(),
     page,

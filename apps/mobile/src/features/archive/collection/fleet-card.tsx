@@ -8,8 +8,12 @@ import { Bar } from './bar';
 import { useTexts } from './texts';
 
 /** Spotters say "Lufthansa A350". */
-export const fleetName = ({ airline, family }: FleetName) =>
-  `${airlineName(airline)} ${typeName(family).replace(/^(Airbus|Boeing) | family$/g, '')}`;
+export function fleetName({ airline, family }: FleetName) {
+  const model = typeName(family)
+    .replace(/^(Airbus|Boeing) /, '')
+    .replace(/ family$/, useTexts.translate('familySuffix'));
+  return `${airlineName(airline)} ${model}`;
+}
 
 export const fleetLink = ({ airline, family }: FleetName) =>
   `/collection/fleet?airline=${airline}&family=${encodeURIComponent(family)}`;

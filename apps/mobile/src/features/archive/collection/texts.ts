@@ -19,6 +19,7 @@ export const useTexts = defineTexts('collection', {
     liveries: 'Sonderlackierungen',
     progress: '{{seen}} von {{total}}',
     fleets: 'Flotten',
+    familySuffix: '-Familie',
     fleetsHint: 'Was dir von jeder Airline noch fehlt',
     fleetsSource:
       'Gezählt nach der offenen Flugzeugtabelle „standing-data“. Freiwillige pflegen sie: Neue Flugzeuge können fehlen, ausgemusterte noch darin stehen.',
@@ -79,6 +80,7 @@ export const useTexts = defineTexts('collection', {
     liveries: 'Special liveries',
     progress: '{{seen}} of {{total}}',
     fleets: 'Fleets',
+    familySuffix: ' family',
     fleetsHint: 'What you still lack of each airline',
     fleetsSource:
       'Counted by the open airframe table “standing-data”. Volunteers keep it: new aircraft may be missing, and retired ones still listed.',

@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -12,7 +12,10 @@ import { flying } from '../../testing/sky.ts';
 const server = await startTestServer();
 afterAll(server.stop);
 
-test('the line that a member pastes sends the file from a shell', async () => {
+// A receiver has curl, but nothing else in the project needs it.
+const hasCurl = spawnSync('curl', ['--version']).status === 0;
+
+test.runIf(hasCurl)('the line that a member pastes sends the file from a shell', async () => {
   server.clock.set('2027-02-06T11:00:00Z');
   const owner = await server.member();
   const params = { id: randomUUID() };

@@ -46,7 +46,7 @@ function row(visit: Visit, movement: PublicMovement, coverOf: CoverOf) {
   </a></li>`;
 }
 
-export const creditsOf = (movements: PublicMovement[]) =>
+const creditsOf = (movements: PublicMovement[]) =>
   [...new Set(movements.flatMap(({ credit }) => credit ?? []))].join(', ');
 
 export function creditLine({ t }: Visit, movements: PublicMovement[]) {

@@ -39,6 +39,7 @@ export async function examplesFor({ db, demoMembers, clock }: Server): Promise<R
     '/chat/[id]': [`/chat/${ids.chat}`],
     '/chat/with/[id]': [`/chat/with/${demoMembers!.moritz.id}`],
     '/event/[id]': [`/event/${ids.event}`],
+    '/fence/[airport]': ['/fence/FRA'],
     '/flight/[id]': [`/flight/${ids.flight}`],
     '/legal/[page]': ['/legal/privacy'],
     '/logbook/[id]': [`/logbook/${ids.entry}`],

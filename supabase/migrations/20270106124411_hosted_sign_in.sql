@@ -6,7 +6,10 @@ begin
   drop policy if exists receive on realtime.messages;
   create policy receive on realtime.messages for select to authenticated using (
     extension = 'broadcast'
-    and (select realtime.topic()) in ('user:' || (select auth.uid()), 'community', 'lounge')
+    and (
+      (select realtime.topic()) in ('user:' || (select auth.uid()), 'community', 'lounge')
+      or (select realtime.topic()) like 'fence:%'
+    )
     and exists (select from private.own_sessions() where current)
   );
 

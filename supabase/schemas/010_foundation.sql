@@ -177,13 +177,14 @@ create table private.schedules (
 
 -- Broadcasts. Members only receive; the server alone sends.
 
--- Hosted Realtime stores each payload for days and can replay it. So only `community`, which is for public facts, gets
--- whole payloads there. Any other that holds more than ids and a status goes as a hint, and the app reads the rest.
+-- Hosted Realtime stores each payload for days and can replay it. So only `community` and the fences, which are for
+-- public facts, get whole payloads there.
+-- Any other that holds more than ids and a status goes as a hint, and the app reads the rest.
 create function private.publish(topic text, event text, payload jsonb) returns void
 language plpgsql security definer set search_path = '' as $$
 declare ids jsonb;
 begin
-  if topic <> 'community' and to_regclass('realtime.messages') is not null then
+  if topic <> 'community' and topic not like 'fence:%' and to_regclass('realtime.messages') is not null then
     select coalesce(jsonb_object_agg(key, value), '{}') into ids from jsonb_each(payload)
     where key = 'status' or (key ~ '^id$|Id$' and value #>> '{}' ~ '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$');
     if ids <> payload then

@@ -12,6 +12,7 @@ import { dataRightsRoutes } from './features/data-rights/routes.ts';
 import { eventRoutes } from './features/events/routes.ts';
 import { feedRoutes } from './features/feed/routes.ts';
 import { followingRoutes } from './features/following/routes.ts';
+import { fenceRoutes } from './features/fence/routes.ts';
 import { forecastRoutes } from './features/forecast/routes.ts';
 import { forumRoutes } from './features/forum/routes.ts';
 import { locationRoutes } from './features/friends/locations/routes.ts';
@@ -53,6 +54,7 @@ export const routes = [
   ...eventRoutes,
   ...feedRoutes,
   ...followingRoutes,
+  ...fenceRoutes,
   ...forecastRoutes,
   ...forumRoutes,
   ...friendRoutes,

@@ -18,6 +18,6 @@ export const defineBroadcast = <Payload extends object>(
 export const hintOf = (name: string) => `${name}:hint`;
 
 /** Rights are checked only on joining, so anything private goes to each recipient's own topic. */
-export type Topic = `user:${string}` | 'community' | 'lounge';
+export type Topic = `user:${string}` | 'community' | 'lounge' | `fence:${string}`;
 
 export const userTopic = (userId: string): Topic => `user:${userId}`;

@@ -12,6 +12,7 @@ import { dataRightsEndpoints } from '../data-rights/endpoints.ts';
 import { eventEndpoints } from '../events/endpoints.ts';
 import { feedEndpoints } from '../feed/endpoints.ts';
 import { followingEndpoints } from '../following/endpoints.ts';
+import { fenceEndpoints } from '../fence/endpoints.ts';
 import { forecastEndpoints } from '../forecast/endpoints.ts';
 import { forumEndpoints } from '../forum/endpoints.ts';
 import { friendEndpoints } from '../friends/endpoints.ts';
@@ -53,6 +54,7 @@ export const endpoints = {
   ...eventEndpoints,
   ...feedEndpoints,
   ...followingEndpoints,
+  ...fenceEndpoints,
   ...forecastEndpoints,
   ...forumEndpoints,
   ...friendEndpoints,

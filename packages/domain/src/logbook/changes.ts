@@ -105,6 +105,7 @@ export const LOGBOOK = {
     'GET /today/*',
     'GET /sightings/*',
     'GET /airports/:airport/plan',
+    'GET /airports/:airport/fence',
     'GET /onboarding',
   ],
 } as const satisfies Change<'PUT /logbook/entries'>;

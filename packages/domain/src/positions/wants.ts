@@ -2,11 +2,12 @@ import { airportByCode } from '../aircraft/airports.ts';
 import { regionalAirports } from '../aircraft/regional-airports.ts';
 import { registrationKey } from '../aircraft/registration.ts';
 import type { Point } from '../api/schemas.ts';
+import { SKY } from '../fence/sky.ts';
 import { angleBetween, bearing } from '../geo/sphere.ts';
 import { parseFlightNumber } from '../sightings/flight-number.ts';
 import { MINUTE_MS } from '../time/units.ts';
 import type { Want } from './planner.ts';
-import { km, LEVEL_FEET_PER_MINUTE } from './report.ts';
+import { km, KM_PER_NAUTICAL_MILE, LEVEL_FEET_PER_MINUTE } from './report.ts';
 import type { Airframe, Followed } from './track.ts';
 
 /** What the livery list, members' rules and members' trips ask for. Within each list, the most wanted come first. */
@@ -40,6 +41,7 @@ export function wantedBy(watchlist: Watchlist) {
 const LIST_MINUTES = 25;
 const TAKE_OFF_MINUTES = 10;
 const DESCENT_MINUTES = 4;
+const FENCE_MINUTES = 5;
 const SELDOM_MINUTES = 120;
 const CENTRE = { lat: 50, lng: 10.5 };
 /** From the centre to beyond the furthest of the region's airports. */
@@ -121,3 +123,11 @@ export function wantsOf(watchlist: Watchlist, wanted: Followed[], now: number): 
     ...listed('hex', states).map((want) => ({ ...want, rides: true })),
   ].filter(({ by, value }) => by === 'point' || by === 'mil' || PLAIN.test(value));
 }
+
+/** A circle round each airport where somebody stands. They take turns, so that any number leaves the alerts their calls. */
+export const fenceWants = (airports: Point[]): Want[] =>
+  airports.map(({ lat, lng }) => ({
+    by: 'point',
+    value: `${lat.toFixed(2)}/${lng.toFixed(2)}/${Math.ceil(SKY.km / KM_PER_NAUTICAL_MILE)}`,
+    everyMinutes: FENCE_MINUTES * airports.length,
+  }));

@@ -8,6 +8,7 @@ export const sightings = defineRecords<ListedSighting>('sightings', {
   'GET /today/preview': inField('highlights'),
   'GET /sightings': inField('items'),
   'GET /sightings/:id': itself(),
+  'GET /airports/:airport/fence': inField('flights'),
   'GET /airports/:airport/plan': {
     map: (plan, change) => ({
       ...plan,

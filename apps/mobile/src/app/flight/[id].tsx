@@ -1,3 +1,4 @@
+import { TrackerLinks } from '@/features/fence/tracker-links';
 import { SeenItButton } from '@/features/logbook/seen-it';
 import { FlightScreen } from '@/features/sightings/flight-screen';
 import { RouteToBestSpot, WhereToStand } from '@/features/spots/forecast/where-to-stand';
@@ -12,6 +13,7 @@ export default function FlightRoute() {
           <FlightTips sighting={sighting} />
           <WhereToStand sighting={sighting} />
           <SeenItButton sighting={sighting} />
+          <TrackerLinks names={sighting} />
           <OnBoard sighting={sighting} />
         </>
       )}

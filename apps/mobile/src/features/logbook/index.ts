@@ -1,2 +1,3 @@
 export { entryLink, EntryRow } from './entry-row';
 export { SeenMark, useNewMark } from './seen-it';
+export { deleteEntry, saveEntries } from './queries';

@@ -3,3 +3,6 @@ export { SilenceNote } from './silence-note';
 export { ForesightNote } from './foresight-note';
 export { useRefreshAfterScan, useToday } from './queries';
 export { SightingRow } from './sighting-row';
+export { DirectionChips } from './direction-chips';
+export { isSimulated } from './flight-words';
+export { SourceCredit } from './source-credit';

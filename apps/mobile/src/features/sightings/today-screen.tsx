@@ -2,6 +2,7 @@ import { hasPassed } from '@spotter/domain/sightings/timing';
 import { HOUR_MS } from '@spotter/domain/time/units';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import Bell from 'lucide-react-native/icons/bell';
+import Binoculars from 'lucide-react-native/icons/binoculars';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Clock from 'lucide-react-native/icons/clock';
 import Images from 'lucide-react-native/icons/images';
@@ -58,6 +59,9 @@ function AirportLinks({ airport, panelShare }: { airport: string; panelShare: nu
   const { bottom } = usePanelPadding(panelShare);
   return (
     <HStack wrap justify="flex-end" style={[styles.links, { bottom: bottom + space.sm }]}>
+      <Touchable href={`/fence/${airport}`}>
+        <MapPin icon={Binoculars} tone="accent" label={t('atFence')} />
+      </Touchable>
       <Touchable href={`/airport/${airport}`} aria-label={t('photosOfWeek')}>
         <MapPin icon={Images} />
       </Touchable>

@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Star from 'lucide-react-native/icons/star';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
+import { FenceButton } from '@/features/fence';
 import { PanelContent, useMapFocus } from '@/features/map';
 import { useApiPages } from '@/platform/data/queries';
 import { Button } from '@/ui/controls/button';
@@ -111,7 +112,7 @@ export function SpotPreview({ summary, onClose }: { summary: SpotSummary; onClos
         </Touchable>
         <IconButton icon={X} label={common('close')} onPress={onClose} />
       </HStack>
-      <Thumbnails spot={spot} />
+      {spot.checkedIn ? <FenceButton spot={spot} /> : <Thumbnails spot={spot} />}
       <VStack gap="xs">
         <SpotActions spot={spot}>
           <IconButton

@@ -3,6 +3,7 @@ import type { Spot } from '@spotter/domain/spots/spot';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Camera from 'lucide-react-native/icons/camera';
+import { FenceButton, SkyMap } from '@/features/fence';
 import { PhotoGrid } from '@/features/posts';
 import { useLocation } from '@/platform/location';
 import { ChipRow } from '@/ui/controls/chip';
@@ -11,7 +12,6 @@ import { Screen } from '@/ui/layout/screen';
 import { Section } from '@/ui/layout/section';
 import { HStack, VStack } from '@/ui/layout/stack';
 import { Row } from '@/ui/lists/row';
-import { InsetMap } from '@/ui/map';
 import { Avatar } from '@/ui/pictures/avatar';
 import { Photo } from '@/ui/pictures/photo';
 import { Notice } from '@/ui/status/notice';
@@ -38,7 +38,8 @@ function SpotDetails({ spot }: { spot: Spot }) {
           thumbhash={spot.photo.thumbhash}
         />
       )}
-      <InsetMap
+      <SkyMap
+        spot={spot}
         key={`${spot.lat} ${spot.lng}`}
         height={190}
         label={t('map')}
@@ -115,7 +116,14 @@ export function SpotScreen() {
       title={t('spot')}
       onRefresh={query.refetch}
       actions={data && <SpotMenu spot={data} />}
-      footer={data && <SpotActions spot={data} />}
+      footer={
+        data && (
+          <>
+            {data.checkedIn && <FenceButton spot={data} />}
+            <SpotActions spot={data} />
+          </>
+        )
+      }
     >
       <StateView query={query}>{(spot) => <SpotDetails spot={spot} />}</StateView>
     </Screen>

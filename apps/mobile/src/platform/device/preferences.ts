@@ -7,6 +7,8 @@ export interface Preferences {
   theme: 'system' | 'dark' | 'light';
   language: 'system' | Language;
   wifiOnly: boolean;
+  /** No buzz before something special. */
+  quietFence?: boolean;
   /** Today's last filter, and whose it was. */
   today?: { owner: string; filter: { airport?: string; direction?: 'arr' | 'dep' } };
 }

@@ -1,4 +1,6 @@
+import { regionalAirports } from '@spotter/domain/aircraft/regional-airports';
 import { userTopic } from '@spotter/domain/api/broadcast';
+import { fenceTopic } from '@spotter/domain/fence/broadcasts';
 import type { WebSocket } from 'ws';
 import { recent } from '../../core/recent.ts';
 import { broadcastFrame, channelOf, closeFrame, parseFrame, replyFrame, type Frame } from './frames.ts';
@@ -9,7 +11,7 @@ export interface Listener {
   expiresAt: number;
 }
 
-const SHARED_TOPICS = ['community', 'lounge'];
+const SHARED_TOPICS = ['community', 'lounge', ...regionalAirports.map(({ code }) => fenceTopic(code))];
 const MAX_UNSENT_BYTES = 1024 * 1024;
 const MAX_WAITING_FRAMES = 100;
 const PROTOCOL_ERROR = 1002;

@@ -7,7 +7,7 @@ import {
   type Want,
 } from '@spotter/domain/positions/planner';
 import type { Report } from '@spotter/domain/positions/report';
-import { wantsOf } from '@spotter/domain/positions/wants';
+import { fenceWants, wantsOf } from '@spotter/domain/positions/wants';
 import { DAY_MS, MINUTE_MS } from '@spotter/domain/time/units';
 import { sql } from 'kysely';
 import type { Context } from '../../core/context.ts';
@@ -18,7 +18,7 @@ import type { AircraftFeed } from '../../services/flights/aircraft-feed.ts';
 import { describeFailure } from '../../services/flights/failure.ts';
 import { tellAdmins } from '../moderation/index.ts';
 import { readTracks } from './tracks.ts';
-import { readWatchlist } from './watchlist.ts';
+import { readWatchlist, unheardFences } from './watchlist.ts';
 
 const CALLS_PER_DAY = { keyless: 500, withKey: 1000 };
 /** After a failure that names no time. */
@@ -45,7 +45,10 @@ async function plan(tx: Db, { ADSB_LOL_KEY, ADSB_LOL_CALLS_PER_DAY }: Context['s
   const given = ADSB_LOL_CALLS_PER_DAY ?? CALLS_PER_DAY[ADSB_LOL_KEY ? 'withKey' : 'keyless'];
   const quota = isRefused ? Math.min(given, CALLS_PER_DAY.keyless) : given;
 
-  const wants = wantsOf(await readWatchlist(tx), await readTracks(tx, sql`is_wanted`), +now);
+  const wants = [
+    ...wantsOf(await readWatchlist(tx), await readTracks(tx, sql`is_wanted`), +now),
+    ...fenceWants(await unheardFences(tx, now)),
+  ];
   const { calls, ledger } = planCalls(wants, state.ledger ?? newLedger(+now), quota, +now);
   await tx
     .updateTable('private.positionState')

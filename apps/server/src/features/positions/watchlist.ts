@@ -1,3 +1,4 @@
+import type { Point } from '@spotter/domain/api/schemas';
 import type { Watchlist } from '@spotter/domain/positions/wants';
 import { RARE_TYPES } from '@spotter/domain/sightings/rarity';
 import { sql } from 'kysely';
@@ -37,4 +38,16 @@ export async function readWatchlist(db: Db): Promise<Watchlist> {
     callsigns: valuesOf('callsign'),
     stateAddresses: valuesOf('state'),
   };
+}
+
+/** The airports where somebody stands at the fence, and no receiver hears the approach. */
+export async function unheardFences(db: Db, now: Date) {
+  const { rows } = await sql<Point>`
+    select lat, lng from private.fences join public.airports on code = airport
+    where attended_until > ${now} and not exists (
+      select from public.reception
+      where airport = code and level <> 'overhead' and heard_at > ${now}::timestamptz - interval '10 minutes'
+    )
+  `.execute(db);
+  return rows;
 }

@@ -64,6 +64,19 @@ export async function hearMembers(db: Db, from: number, to: number, feed: Hearin
   return reports.flat();
 }
 
+/** Each receiver's last push, the newest first, while it still has its say. */
+export async function latestHearings(db: Db, now: number): Promise<Hearing[]> {
+  const { rows } = await sql<Hearing>`
+    select owner_id as voice, true as lists_all, reports from public.receivers, lateral (
+      select reports, received_at from private.receiver_pushes
+      where receiver_id = receivers.id and received_at between ${new Date(now - WITNESS_MS)} and ${new Date(now + SLOT_MS)}
+      order by received_at desc limit 1
+    ) push
+    where state = 'approved' order by received_at desc
+  `.execute(db);
+  return rows;
+}
+
 export async function noteReception(db: Db, fixes: Fix[], now: Date) {
   const rows = receptionOf(fixes).map((row) => ({ ...row, heardAt: now.toISOString() }));
   if (rows.length === 0) return;

@@ -1,1 +1,1 @@
-export { hearMembers, noteReception } from './hearing.ts';
+export { hearMembers, latestHearings, noteReception } from './hearing.ts';

@@ -1,1 +1,2 @@
 export { importSpots } from './import.ts';
+export { runwaysNow } from './forecast/airfield.ts';

@@ -1,4 +1,4 @@
-import type { Airfield } from '@spotter/domain/spots/forecast/advise';
+import { advise, type Airfield } from '@spotter/domain/spots/forecast/advise';
 import type { AirportWeather } from '@spotter/domain/spots/forecast/weather';
 import type { Scope } from '../../../core/http/implement.ts';
 import { simulatedWeather } from '../../../services/weather/simulated.ts';
@@ -28,3 +28,8 @@ export const loadAirfield = async (reader: Reader, airport: string): Promise<Air
   used: await runwaysUsed(reader.db, airport, reader.now),
   spots: await spotsAt(reader.db, airport),
 });
+
+export async function runwaysNow(reader: Reader, airport: string) {
+  const airfield = await loadAirfield(reader, airport);
+  return { arr: advise(airfield, 'arr', reader.now).runway, dep: advise(airfield, 'dep', reader.now).runway };
+}

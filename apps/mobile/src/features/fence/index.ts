@@ -1,0 +1,2 @@
+export { FenceButton } from './fence-button';
+export { SkyMap } from './sky-map';

@@ -1,0 +1,31 @@
+import { fenceTopic, skyChanged } from '@spotter/domain/fence/broadcasts';
+import { isCurrent, RENEW_MS, type Sky } from '@spotter/domain/fence/sky';
+import { useState } from 'react';
+import { useApiQuery } from '@/platform/data/queries';
+import { useInSight } from '@/platform/hooks/use-in-sight';
+import { useNow } from '@/platform/hooks/use-now';
+import { useBroadcast } from '@/platform/server/broadcasts';
+
+const useRenewing = () => ({ enabled: useInSight(), staleTime: 0, refetchInterval: RENEW_MS });
+
+export const useFence = (airport: string) =>
+  useApiQuery('GET /airports/:airport/fence', { params: { airport } }, useRenewing());
+
+/** The aircraft around an airport, and the time by the second. A screen that is out of sight gets no broadcasts. */
+export function useSky(airport: string) {
+  const now = useNow(1000);
+  const options = useRenewing();
+  const read = useApiQuery(
+    'GET /airports/:airport/sky',
+    { params: { airport } },
+    { ...options, persist: false },
+  );
+  const [told, setTold] = useState<Sky & { airport: string }>();
+  useBroadcast(
+    skyChanged,
+    (sky) => setTold({ ...sky, airport }),
+    options.enabled ? fenceTopic(airport) : undefined,
+  );
+  const sky = told?.airport === airport && told.at >= (read.data?.at ?? '') ? told : read.data;
+  return { now, nearby: sky?.aircraft.filter((aircraft) => isCurrent(aircraft, now)) ?? [] };
+}

@@ -82,7 +82,7 @@ test.describe('in the demo', () => {
       .where('closedReason', 'is', null)
       .executeTakeFirstOrThrow();
     await page.goto(`/spot/${spot.id}`);
-    await page.getByRole('button', { name: /einchecken|Ich bin hier/i }).click();
+    await page.getByRole('button', { name: 'Einchecken' }).click();
     await page.getByRole('link', { name: /Am Zaun/ }).click();
     await expect(page.getByTestId('next-pass')).toContainText('Demo');
   });

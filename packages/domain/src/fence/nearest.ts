@@ -1,6 +1,6 @@
 import type { Point } from '../api/schemas.ts';
 import { bearing, distanceMetres } from '../geo/sphere.ts';
-import { ageOf, reckon, RECKONED_MS, type NearbyAircraft } from './sky.ts';
+import { hasLandedUnheard, reckon, type NearbyAircraft } from './sky.ts';
 
 const METRES_PER_FOOT = 0.3048;
 const TAXI_KNOTS = 3;
@@ -15,12 +15,8 @@ export function lineOfSight(aircraft: NearbyAircraft, from: Point, now: number) 
 }
 
 /** Nobody asks about a parked aircraft, or about one that has landed since it was last heard. */
-function isUnderWay(aircraft: NearbyAircraft, now: number) {
-  const { heightFeet, knots, movement } = aircraft;
-  if (heightFeet === null) return (knots ?? 0) >= TAXI_KNOTS;
-  const hasLanded = movement?.direction === 'arr' && Date.parse(movement.at) + RECKONED_MS < now;
-  return !hasLanded || ageOf(aircraft, now) <= RECKONED_MS;
-}
+const isUnderWay = (aircraft: NearbyAircraft, now: number) =>
+  !hasLandedUnheard(aircraft, now) && (aircraft.heightFeet !== null || (aircraft.knots ?? 0) >= TAXI_KNOTS);
 
 export function nearestTo(from: Point, nearby: NearbyAircraft[], now: number): NearbyAircraft | undefined {
   const metresTo = (aircraft: NearbyAircraft) => lineOfSight(aircraft, from, now).metres;

@@ -5,7 +5,7 @@ import type { Sighting } from '../sightings/sighting.ts';
 import { GRACE_MS } from '../sightings/timing.ts';
 import { MINUTE_MS } from '../time/units.ts';
 import type { Fence } from './endpoints.ts';
-import type { NearbyAircraft } from './sky.ts';
+import { LINGER_MS, type NearbyAircraft } from './sky.ts';
 
 /** A listed flight, an aircraft that is heard, or both as one. */
 export interface Subject {
@@ -25,8 +25,6 @@ export interface Pass extends Subject {
 
 /** Less than any round trip, and more than a timetable is usually off. */
 const SAME_FLIGHT_MS = 75 * MINUTE_MS;
-/** Time enough to put the camera down and log it. */
-const LINGER_MS = 5 * MINUTE_MS;
 /** An estimate to the second is still a little off. */
 const TOUCHDOWN_MS = 20_000;
 export const WARNING_MS = 3 * MINUTE_MS;

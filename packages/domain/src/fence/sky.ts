@@ -46,6 +46,8 @@ export const RENEW_MS = MINUTE_MS;
 const LIFE_MS = { receiver: 1.5 * MINUTE_MS, demo: 1.5 * MINUTE_MS, 'adsb.lol': 10 * MINUTE_MS };
 /** Any longer, and an aircraft may have turned. */
 export const RECKONED_MS = 30_000;
+/** After a pass: time enough to put the camera down and log it. */
+export const LINGER_MS = 5 * MINUTE_MS;
 const METRES_PER_NAUTICAL_MILE = 1852;
 /** Several receivers each bring a slightly newer fix, which is not worth a broadcast. */
 const NEWS_MS = 2000;
@@ -53,8 +55,17 @@ const NEWS_MS = 2000;
 export const ageOf = ({ seenAt }: Pick<NearbyAircraft, 'seenAt'>, now: number) =>
   Math.max(0, now - Date.parse(seenAt));
 
+const sinceLanding = ({ movement }: NearbyAircraft, now: number) =>
+  movement?.direction === 'arr' ? now - Date.parse(movement.at) : null;
+
+/** Few receivers hear the ground, so one that fell silent on final is kept as the landing that it was. */
 export const isCurrent = (aircraft: NearbyAircraft, now: number) =>
-  ageOf(aircraft, now) <= LIFE_MS[aircraft.source];
+  ageOf(aircraft, now) <= LIFE_MS[aircraft.source] ||
+  (!!aircraft.movement?.runway && (sinceLanding(aircraft, now) ?? Infinity) <= LINGER_MS);
+
+/** Then it is no longer where it was last heard. */
+export const hasLandedUnheard = (aircraft: NearbyAircraft, now: number) =>
+  Math.min(ageOf(aircraft, now), sinceLanding(aircraft, now) ?? 0) > RECKONED_MS;
 
 /** The freshest of those that the best source hears. */
 export function bestOf(nearby: NearbyAircraft[]): NearbyAircraft | undefined {

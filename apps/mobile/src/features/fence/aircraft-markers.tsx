@@ -1,5 +1,6 @@
-import { ageOf, reckon, RECKONED_MS, type NearbyAircraft } from '@spotter/domain/fence/sky';
+import { ageOf, hasLandedUnheard, reckon, RECKONED_MS, type NearbyAircraft } from '@spotter/domain/fence/sky';
 import { dotted } from '@spotter/domain/text/dotted';
+import { MINUTE_MS } from '@spotter/domain/time/units';
 import Plane from 'lucide-react-native/icons/plane';
 import { View } from 'react-native';
 import type { MapMarker } from '@/ui/map';
@@ -17,7 +18,7 @@ function AircraftPin({ aircraft, age }: { aircraft: NearbyAircraft; age: number 
   const t = useTexts();
   const styles = useStyles();
   const isFresh = age <= RECKONED_MS;
-  const oldness = !isFresh && `${Math.ceil(age / 60_000)} ${t('minutes')}`;
+  const oldness = !isFresh && `${Math.ceil(age / MINUTE_MS)} ${t('minutes')}`;
   return (
     <View style={styles.pin}>
       <View style={{ transform: [{ rotate: `${(aircraft.track ?? 0) - ICON_HEADING}deg` }] }}>
@@ -37,13 +38,15 @@ export const aircraftMarkers = (
   now: number,
   onPress: (aircraft: NearbyAircraft) => void,
 ) =>
-  nearby.map((aircraft): MapMarker => ({
-    ...reckon(aircraft, now),
-    id: aircraft.hex,
-    label: dotted(nameOf(aircraft), aircraft.type),
-    onPress: () => onPress(aircraft),
-    content: <AircraftPin aircraft={aircraft} age={ageOf(aircraft, now)} />,
-  }));
+  nearby
+    .filter((aircraft) => !hasLandedUnheard(aircraft, now))
+    .map((aircraft): MapMarker => ({
+      ...reckon(aircraft, now),
+      id: aircraft.hex,
+      label: dotted(nameOf(aircraft), aircraft.type),
+      onPress: () => onPress(aircraft),
+      content: <AircraftPin aircraft={aircraft} age={ageOf(aircraft, now)} />,
+    }));
 
 const useStyles = makeStyles((colors) => ({
   // The name hangs below, and the same room above keeps the aircraft on its place.

@@ -58,6 +58,16 @@ test('an aircraft goes when its receiver falls silent, and broadcasts end when n
   expect(await told()).toEqual([]);
 });
 
+test('one that falls silent on final stays until it can have been logged', async () => {
+  await first.push(onFinal());
+  await server.runScheduled('alerts.follow');
+  const shownAfter = async (minutes) => {
+    clock.advance({ minutes });
+    return (await member.api('GET /airports/:airport/sky', { params })).aircraft.length;
+  };
+  expect([await shownAfter(4), await shownAfter(4)]).toEqual([1, 0]);
+});
+
 test("an aircraft that is flagged, or may be somebody's own, is never shown", async () => {
   await db
     .insertInto('private.hiddenAircraft')

@@ -46,7 +46,7 @@ test('at the fence a receiver overrules the timetable, the phone buzzes, and one
     const place = await pin.locator('..').getAttribute('style');
     await expect(pin.locator('..')).not.toHaveAttribute('style', place ?? '');
 
-    await page.getByRole('button', { name: 'Gesehen' }).click();
+    await page.getByRole('button', { name: 'Gesehen', exact: true }).click();
     await expect(next).not.toContainText('Neu für dich');
     await expect
       .poll(async () => (await api('GET /logbook/entries')).items)

@@ -3,7 +3,7 @@ import { destination, distanceMetres } from '../geo/sphere.ts';
 import { entryFor } from './logged.ts';
 import { movementAt } from './movement.ts';
 import { lineOfSight, nearestTo } from './nearest.ts';
-import { identityOf, passesOf } from './passes.ts';
+import { flightOf, identityOf, passesOf } from './passes.ts';
 import { bestOf, reckon } from './sky.ts';
 import { trackerLinks } from './trackers.ts';
 
@@ -46,6 +46,12 @@ test("what is heard overrules the timetable's time, and the same aircraft's take
     ['other', null],
     ['out', null],
   ]);
+});
+
+test('one that was first heard after its take-off still finds its flight', () => {
+  const flights = [listed('in', -60), listed('out', -3, { direction: 'dep' })];
+  expect(flightOf(heard({ movement: null }), flights)?.id).toBe('out');
+  expect(flightOf(heard({ movement: null }), flights.slice(0, 1))).toBeUndefined();
 });
 
 test('a landed flight stays five minutes to be logged, and a cancelled one is not listed', () => {

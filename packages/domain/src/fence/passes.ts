@@ -25,6 +25,7 @@ export interface Pass extends Subject {
 
 /** Less than any round trip, and more than a timetable is usually off. */
 const SAME_FLIGHT_MS = 75 * MINUTE_MS;
+const NEARBY_MS = 20 * MINUTE_MS;
 /** An estimate to the second is still a little off. */
 const TOUCHDOWN_MS = 20_000;
 export const WARNING_MS = 3 * MINUTE_MS;
@@ -32,12 +33,15 @@ export const WARNING_MS = 3 * MINUTE_MS;
 const isSameAirframe = (a: string | null, b: string | null) =>
   !!a && !!b && registrationKey(a) === registrationKey(b);
 
-function flightOf({ registration, callsign, movement }: NearbyAircraft, flights: Sighting[]) {
-  if (!movement) return undefined;
-  const offset = ({ expectedAt }: Sighting) => Math.abs(Date.parse(expectedAt) - Date.parse(movement.at));
-  const near = flights
-    .filter((flight) => flight.direction === movement.direction && offset(flight) <= SAME_FLIGHT_MS)
-    .sort((a, b) => offset(a) - offset(b));
+/** Its listed flight. One that is not seen to land or leave here can only be that of about now. */
+export function flightOf({ registration, callsign, movement, seenAt }: NearbyAircraft, flights: Sighting[]) {
+  const offset = ({ expectedAt }: Sighting) =>
+    Math.abs(Date.parse(expectedAt) - Date.parse(movement?.at ?? seenAt));
+  const fits = (flight: Sighting) =>
+    movement
+      ? flight.direction === movement.direction && offset(flight) <= SAME_FLIGHT_MS
+      : offset(flight) <= NEARBY_MS;
+  const near = flights.filter(fits).sort((a, b) => offset(a) - offset(b));
   return (
     near.find((flight) => callsign && flight.callsign === callsign) ??
     near.find((flight) => isSameAirframe(flight.registration, registration))

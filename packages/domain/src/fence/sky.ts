@@ -31,7 +31,7 @@ const nearbyAircraft = z.object({
   movement: z.object({ direction, at: instant, runway: text, farAirport: text }).nullable(),
 });
 
-export const sky = z.object({ at: instant, aircraft: z.array(nearbyAircraft) });
+export const sky = z.object({ aircraft: z.array(nearbyAircraft) });
 
 export type PositionSource = z.infer<typeof positionSource>;
 export type NearbyAircraft = z.infer<typeof nearbyAircraft>;

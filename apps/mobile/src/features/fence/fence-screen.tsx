@@ -62,7 +62,7 @@ export function FenceScreen() {
   const airport = regionalAirport(code);
   return (
     <Screen title={t('title', { airport: code })} width="full" scroll={false} actions={<Switches />}>
-      {airport ? <AtTheFence airport={airport} spotId={params.spot} /> : <NotFound />}
+      {airport ? <AtTheFence key={code} airport={airport} spotId={params.spot} /> : <NotFound />}
     </Screen>
   );
 }

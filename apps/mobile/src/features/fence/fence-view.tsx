@@ -1,6 +1,6 @@
 import type { Point } from '@spotter/domain/api/schemas';
 import { nearestTo } from '@spotter/domain/fence/nearest';
-import { passesOf, type Subject } from '@spotter/domain/fence/passes';
+import { flightOf, passesOf, type Subject } from '@spotter/domain/fence/passes';
 import { bestOf, type NearbyAircraft } from '@spotter/domain/fence/sky';
 import { distanceMetres } from '@spotter/domain/geo/sphere';
 import type { Direction } from '@spotter/domain/sightings/flight-record';
@@ -55,15 +55,14 @@ export function FenceView({ scene, nearby, spot }: { scene: Scene; nearby: Nearb
 
   /** As it is now. An open sheet keeps its aircraft, also once that is out of hearing. */
   function current({ aircraft, flight }: Subject): Subject {
-    const pass = passes.find((each) =>
-      aircraft ? each.aircraft?.hex === aircraft.hex : each.key === flight?.id,
-    );
-    return (
-      pass ?? {
-        aircraft: nearby.find(({ hex }) => hex === aircraft?.hex) ?? aircraft,
-        flight: fence.flights.find(({ id }) => id === flight?.id),
-      }
-    );
+    if (!aircraft)
+      return (
+        passes.find(({ key }) => key === flight?.id) ?? {
+          flight: fence.flights.find(({ id }) => id === flight?.id),
+        }
+      );
+    const heard = nearby.find(({ hex }) => hex === aircraft.hex) ?? aircraft;
+    return { aircraft: heard, flight: flightOf(heard, fence.flights) };
   }
   function answer() {
     const aircraft = nearestTo(from.point, nearby, now);
@@ -93,7 +92,7 @@ export function FenceView({ scene, nearby, spot }: { scene: Scene; nearby: Nearb
           <View>
             <HStack testID="source">
               <Icon icon={Radar} color={aircraft ? 'accent' : 'muted'} size={18} />
-              <Text strong style={styles.fill}>
+              <Text strong maxFontSizeMultiplier={1.3} style={styles.fill}>
                 {aircraft || flight || fence.timetableAt ? words.source({ aircraft, flight }) : t('noSource')}
               </Text>
             </HStack>

@@ -15,7 +15,7 @@ import type { Scene } from './scene';
 import { useTexts } from './texts';
 
 /** For a thumb in a glove. */
-const TARGET = 56;
+const TARGET = 52;
 
 /** One tap logs it, also with no signal, and another takes that back. */
 export function LogButton({

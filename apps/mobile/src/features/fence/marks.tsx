@@ -11,15 +11,20 @@ import { useTexts } from './texts';
 import { useWords } from './words';
 
 /** Why to raise the camera. Larger and stronger than a badge, which the sun washes out. */
-export function Marks({ scene, subject }: { scene: Scene; subject: Subject }) {
+export function Marks({ scene, subject, lead }: { scene: Scene; subject: Subject; lead?: string }) {
   const t = useTexts();
   const styles = useStyles();
   const why = useWords(scene).why(subject);
   const { livery, registration, isNew } = identityOf(subject, scene.fence);
   const isStillNew = isNew && scene.entries.every((entry) => entry.registration !== registration);
-  if (!livery && !isStillNew && why.length === 0) return null;
+  if (!lead && !livery && !isStillNew && why.length === 0) return null;
   return (
     <HStack wrap gap="xs">
+      {!!lead && (
+        <Text strong style={styles.lead}>
+          {lead}
+        </Text>
+      )}
       {!!livery && (
         <View style={[styles.mark, styles.livery]}>
           <Icon icon={Sparkles} color="onLivery" size={16} />
@@ -56,6 +61,7 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: 3,
     borderRadius: radius.badge,
   },
+  lead: { flexShrink: 1, marginRight: space.xs },
   livery: { backgroundColor: colors.liveryFill },
   reason: { backgroundColor: colors.text },
   isNew: { backgroundColor: colors.accentSoft },

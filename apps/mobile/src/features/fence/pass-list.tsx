@@ -25,7 +25,7 @@ export function PassList({ scene, passes, onOpen }: PassListProps) {
   const rows = (shown: Pass[]) => (
     <Card list>
       {shown.map((pass) => (
-        <PassRow key={pass.key} scene={scene} pass={pass} onOpen={() => onOpen(pass)} />
+        <PassRow key={pass.key} brief={pass === last} scene={scene} pass={pass} onOpen={() => onOpen(pass)} />
       ))}
     </Card>
   );

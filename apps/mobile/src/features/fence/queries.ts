@@ -20,12 +20,13 @@ export function useSky(airport: string) {
     { params: { airport } },
     { ...options, persist: false },
   );
-  const [told, setTold] = useState<Sky & { airport: string }>();
+  const [told, setTold] = useState<{ sky: Sky; after: number }>();
   useBroadcast(
     skyChanged,
-    (sky) => setTold({ ...sky, airport }),
+    (sky) => setTold({ sky, after: read.dataUpdatedAt }),
     options.enabled ? fenceTopic(airport) : undefined,
   );
-  const sky = told?.airport === airport && told.at >= (read.data?.at ?? '') ? told : read.data;
+  // Whichever came last.
+  const sky = told?.after === read.dataUpdatedAt ? told.sky : read.data;
   return { now, nearby: sky?.aircraft.filter((aircraft) => isCurrent(aircraft, now)) ?? [] };
 }

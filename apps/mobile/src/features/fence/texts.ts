@@ -65,7 +65,7 @@ export const useTexts = defineTexts('fence', {
     toFlight: 'Flug öffnen',
   },
   en: {
-    title: 'At the fence in {{airport}}',
+    title: 'Fence at {{airport}}',
     open: 'At the fence: what is next?',
     arr: 'Landing',
     dep: 'Take-off',

@@ -68,8 +68,8 @@ function AirportLinks({ airport, panelShare }: { airport: string; panelShare: nu
       <Touchable href={`/plan/${airport}`}>
         <MapPin icon={Sun} label={t('dayPlanOf', { airport })} />
       </Touchable>
-      <Touchable href={`/board/${airport}`}>
-        <MapPin icon={List} label={t('allFlights')} />
+      <Touchable href={`/board/${airport}`} aria-label={t('allFlights')}>
+        <MapPin icon={List} />
       </Touchable>
     </HStack>
   );

@@ -54,7 +54,7 @@ export async function showSkies(context: Context, own: Report[] = []) {
     const airport = regionalAirport(fence.airport);
     const aircraft = airport ? await aircraftAround(context, airport, heard) : [];
     if (fence.sky && !isNews(fence.sky.aircraft, aircraft)) continue;
-    const sky = { at: context.clock.now().toISOString(), aircraft };
+    const sky = { aircraft };
     await context.db.transaction().execute(async (tx) => {
       await tx
         .updateTable('private.fences')

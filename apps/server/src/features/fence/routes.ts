@@ -35,7 +35,7 @@ async function openSky(context: Context, airport: Airport, isAttended: boolean):
       sky = case when fence.open_until > ${now} then fence.sky end
     returning sky
   `.execute(context.db);
-  return rows[0]?.sky ?? { at: now.toISOString(), aircraft: await aircraftAround(context, airport, []) };
+  return rows[0]?.sky ?? { aircraft: await aircraftAround(context, airport, []) };
 }
 
 async function neverLogged(db: Db, memberId: string, registrations: string[]) {

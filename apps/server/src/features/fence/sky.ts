@@ -1,3 +1,4 @@
+import { resolveAirline } from '@spotter/domain/aircraft/airlines';
 import type { Airport } from '@spotter/domain/aircraft/airport';
 import { registrationKey } from '@spotter/domain/aircraft/registration';
 import { movementAt } from '@spotter/domain/fence/movement';
@@ -102,6 +103,7 @@ export async function aircraftAround(context: Context, airport: Airport, heard: 
       {
         ...airframe,
         callsign,
+        airline: airframe.airline ?? resolveAirline({ icao: null, name: null, flightNo: callsign }),
         livery: liveries.get(airframe.registration ?? '') ?? null,
         lat: Number(fix.lat.toFixed(5)),
         lng: Number(fix.lng.toFixed(5)),

@@ -61,7 +61,7 @@ export function AircraftSheet({ scene, subject = {}, from, isAnswer, onClose }: 
   const words = useWords(scene);
   const { flight, aircraft } = subject;
   const identity = identityOf(subject, scene.fence);
-  const { type, airline, livery, flightNo, callsign } = identity;
+  const { registration, type, airline, livery, flightNo, callsign } = identity;
   function openFlight() {
     onClose();
     router.navigate(`/flight/${flight?.id}`);
@@ -73,7 +73,7 @@ export function AircraftSheet({ scene, subject = {}, from, isAnswer, onClose }: 
           {isAnswer && !aircraft && <Notice text={t('guess')} />}
           <VStack gap="sm">
             <HStack wrap gap="md">
-              <AircraftThumbnail type={type} airline={airline} livery={livery} />
+              <AircraftThumbnail registration={registration} type={type} airline={airline} livery={livery} />
               <Text variant="board">{words.name(subject)}</Text>
             </HStack>
             <Text variant="section">{aircraftLine(identity)}</Text>

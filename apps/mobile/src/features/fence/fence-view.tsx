@@ -32,7 +32,7 @@ import { useWords } from './words';
 
 /** Further off, the member is not at this airport. */
 const AT_AIRPORT_METRES = 25_000;
-const FINAL_APPROACH_ZOOM = 9.4;
+const FINAL_APPROACH_ZOOM = 8.6;
 
 function useViewpoint(airport: Point, spot?: Point): Viewpoint {
   const { fix } = useLocation(useIsFocused());

@@ -111,6 +111,17 @@ CREATE UNLOGGED TABLE "private"."expo_calls" (
 ALTER TABLE "private"."expo_calls"
   ENABLE ROW LEVEL SECURITY;
 
+CREATE UNLOGGED TABLE "private"."fences" (
+  "airport"        text                     NOT NULL,
+  "open_until"     timestamp with time zone NOT NULL,
+  "attended_until" timestamp with time zone,
+  "sky"            json,
+  CONSTRAINT "fences_pkey" PRIMARY KEY (airport)
+);
+
+ALTER TABLE "private"."fences"
+  ENABLE ROW LEVEL SECURITY;
+
 CREATE TABLE "private"."hidden_aircraft" (
   "hex"        text                     NOT NULL,
   "flagged_at" timestamp with time zone NOT NULL,
@@ -2143,7 +2154,7 @@ CREATE OR REPLACE FUNCTION private.publish (
   AS $function$
 declare ids jsonb;
 begin
-  if topic <> 'community' and to_regclass('realtime.messages') is not null then
+  if topic <> 'community' and topic not like 'fence:%' and to_regclass('realtime.messages') is not null then
     select coalesce(jsonb_object_agg(key, value), '{}') into ids from jsonb_each(payload)
     where key = 'status' or (key ~ '^id$|Id$' and value #>> '{}' ~ '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$');
     if ids <> payload then
@@ -3087,6 +3098,9 @@ begin
   end loop;
   insert into private.erasures values (member_id, steps);
 end $procedure$;
+
+ALTER TABLE "private"."fences"
+  ADD CONSTRAINT "fences_airport_fkey" FOREIGN KEY (airport) REFERENCES public.airports(code) ON DELETE CASCADE;
 
 ALTER TABLE "private"."made_changes"
   ADD CONSTRAINT "made_changes_member_id_fkey" FOREIGN KEY (member_id) REFERENCES public.profiles(id) ON DELETE CASCADE;
@@ -4563,7 +4577,7 @@ CREATE INDEX posts_by_first_letters ON public.posts USING btree (registration_ke
 CREATE INDEX posts_by_last_letters ON public.posts USING btree (reverse(registration_key) text_pattern_ops)
   WHERE listed;
 
-delete from private.data_catalogue where table_name not in ('private.alert_deliveries', 'private.backups', 'private.data_catalogue', 'private.erasures', 'private.expo_calls', 'private.held_alerts', 'private.hidden_aircraft', 'private.job_requests', 'private.made_changes', 'private.offered_viewpoints', 'private.photo_searches', 'private.position_state', 'private.push_devices', 'private.rate_counters', 'private.receiver_pushes', 'private.receiver_tokens', 'private.relay_messages', 'private.reportables', 'private.schedules', 'private.shipped_rows', 'private.state_aircraft', 'private.table_downloads', 'private.told_flights', 'private.tracks', 'public.aircraft', 'public.aircraft_types', 'public.airlines', 'public.airport_outlooks', 'public.airport_weather', 'public.airports', 'public.album_posts', 'public.albums', 'public.alert_rules', 'public.attachments', 'public.blocks', 'public.channel_follows', 'public.check_ins', 'public.comments', 'public.commons_photos', 'public.conversation_members', 'public.conversations', 'public.crashes', 'public.data_exports', 'public.default_storage_quota', 'public.entitlements', 'public.events', 'public.flight_source_health', 'public.follows', 'public.forum_categories', 'public.friendships', 'public.highlights', 'public.house_ads', 'public.legs', 'public.live_locations', 'public.liveries', 'public.livery_checks', 'public.log_cells', 'public.log_claims', 'public.log_entries', 'public.log_imports', 'public.log_photo_entries', 'public.log_photos', 'public.log_totals', 'public.logged_aircraft', 'public.lounge_items', 'public.lounge_shows', 'public.messages', 'public.moderation_cases', 'public.notification_settings', 'public.notifications', 'public.onboarding_marks', 'public.place_imports', 'public.place_prices', 'public.places', 'public.poll_votes', 'public.polls', 'public.post_likes', 'public.post_locations', 'public.posts', 'public.profiles', 'public.readings', 'public.receivers', 'public.reception', 'public.relays', 'public.replies', 'public.reports', 'public.routes', 'public.rsvps', 'public.runway_habits', 'public.runways', 'public.scan_state', 'public.scored_forecasts', 'public.sightings', 'public.spot_ratings', 'public.spots', 'public.spotter_questions', 'public.staff_actions', 'public.storage_quotas', 'public.stream_reminders', 'public.streams', 'public.thread_upvotes', 'public.threads', 'public.tip_votes', 'public.tips', 'public.trip_movements', 'public.trips');
+delete from private.data_catalogue where table_name not in ('private.alert_deliveries', 'private.backups', 'private.data_catalogue', 'private.erasures', 'private.expo_calls', 'private.fences', 'private.held_alerts', 'private.hidden_aircraft', 'private.job_requests', 'private.made_changes', 'private.offered_viewpoints', 'private.photo_searches', 'private.position_state', 'private.push_devices', 'private.rate_counters', 'private.receiver_pushes', 'private.receiver_tokens', 'private.relay_messages', 'private.reportables', 'private.schedules', 'private.shipped_rows', 'private.state_aircraft', 'private.table_downloads', 'private.told_flights', 'private.tracks', 'public.aircraft', 'public.aircraft_types', 'public.airlines', 'public.airport_outlooks', 'public.airport_weather', 'public.airports', 'public.album_posts', 'public.albums', 'public.alert_rules', 'public.attachments', 'public.blocks', 'public.channel_follows', 'public.check_ins', 'public.comments', 'public.commons_photos', 'public.conversation_members', 'public.conversations', 'public.crashes', 'public.data_exports', 'public.default_storage_quota', 'public.entitlements', 'public.events', 'public.flight_source_health', 'public.follows', 'public.forum_categories', 'public.friendships', 'public.highlights', 'public.house_ads', 'public.legs', 'public.live_locations', 'public.liveries', 'public.livery_checks', 'public.log_cells', 'public.log_claims', 'public.log_entries', 'public.log_imports', 'public.log_photo_entries', 'public.log_photos', 'public.log_totals', 'public.logged_aircraft', 'public.lounge_items', 'public.lounge_shows', 'public.messages', 'public.moderation_cases', 'public.notification_settings', 'public.notifications', 'public.onboarding_marks', 'public.place_imports', 'public.place_prices', 'public.places', 'public.poll_votes', 'public.polls', 'public.post_likes', 'public.post_locations', 'public.posts', 'public.profiles', 'public.readings', 'public.receivers', 'public.reception', 'public.relays', 'public.replies', 'public.reports', 'public.routes', 'public.rsvps', 'public.runway_habits', 'public.runways', 'public.scan_state', 'public.scored_forecasts', 'public.sightings', 'public.spot_ratings', 'public.spots', 'public.spotter_questions', 'public.staff_actions', 'public.storage_quotas', 'public.stream_reminders', 'public.streams', 'public.thread_upvotes', 'public.threads', 'public.tip_votes', 'public.tips', 'public.trip_movements', 'public.trips');
 
 insert into private.data_catalogue (table_name, member_rows) values
   ('private.alert_deliveries', 'user_id = $1'),
@@ -4571,6 +4585,7 @@ insert into private.data_catalogue (table_name, member_rows) values
   ('private.data_catalogue', null),
   ('private.erasures', null),
   ('private.expo_calls', null),
+  ('private.fences', null),
   ('private.held_alerts', 'user_id = $1'),
   ('private.hidden_aircraft', null),
   ('private.job_requests', null),

@@ -33,6 +33,7 @@ export const useTexts = defineTexts('sightings', {
     flightsAt: 'Flüge in {{airport}}',
     week: 'Woche',
     dayPlanOf: 'Tagesplan {{airport}}',
+    planOf: 'Plan {{airport}}',
     nothingToday:
       'Für heute ist nichts Besonderes bekannt. Mit einem Alarm erfährst du es, sobald sich das ändert.',
     nothingHere: 'Dazu ist heute nichts Besonderes bekannt.',
@@ -128,6 +129,7 @@ export const useTexts = defineTexts('sightings', {
     flightsAt: 'Flights at {{airport}}',
     week: 'Week',
     dayPlanOf: 'Day plan {{airport}}',
+    planOf: 'Plan {{airport}}',
     nothingToday: 'Nothing special is known for today. With an alert, you hear as soon as that changes.',
     nothingHere: 'Nothing special is known for this today.',
     noFlights: 'No flights are known here for the next hours.',

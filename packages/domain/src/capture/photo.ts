@@ -73,6 +73,8 @@ export async function readPhoto(file: ByteSource, type: MediaType) {
   return factsOf(tagsOf(await file.read(0, type === 'image/jpeg' ? JPEG_HEAD_BYTES : file.size)) ?? {});
 }
 
-/** The words in an XMP file. */
-export const readSidecar = async (file: ByteSource) =>
-  wordsOf(tagsOf(await file.read(0, JPEG_HEAD_BYTES)) ?? {});
+/** The words in an XMP file. Editors leave out the packet's header, by which the library tells the format. */
+export async function readSidecar(file: ByteSource) {
+  const xmp = new TextDecoder().decode(await file.read(0, file.size)).replace(/<\?x(ml|packet) [^>]*>/g, '');
+  return wordsOf(tagsOf(new TextEncoder().encode(`<?xpacket begin=""?>${xmp}<?xpacket end="w"?>`)) ?? {});
+}

@@ -1,4 +1,5 @@
 import { entries, type NewEntry } from '@spotter/domain/logbook/changes';
+import type { Entry } from '@spotter/domain/logbook/entry';
 import { dotted } from '@spotter/domain/text/dotted';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import Plane from 'lucide-react-native/icons/plane';
@@ -15,6 +16,7 @@ import { Screen } from '@/ui/layout/screen';
 import { confirmDelete } from '@/ui/overlays/dialogs';
 import { Notice } from '@/ui/status/notice';
 import { useCommonTexts } from '@/ui/texts';
+import { ArchivedPhotos } from './archived-photos';
 import { entryForm } from './entry-form';
 import { entryLink } from './entry-row';
 import { LocationField } from './location-field';
@@ -22,7 +24,7 @@ import { deleteEntry, editEntry } from './queries';
 import { SightingFields } from './sighting-fields';
 import { useTexts } from './texts';
 
-function EntryForm({ entry }: { entry: NewEntry }) {
+function EntryForm({ entry }: { entry: NewEntry & Pick<Entry, 'photoUrl'> }) {
   const t = useTexts();
   const common = useCommonTexts();
   const { id, registration, place, model, operator, extras = [] } = entry;
@@ -43,7 +45,13 @@ function EntryForm({ entry }: { entry: NewEntry }) {
   const words = dotted(place, model, operator);
 
   async function remove() {
-    if (!(await confirmDelete({ title: t('deleteTitle') }))) return;
+    if (
+      !(await confirmDelete({
+        title: t('deleteTitle'),
+        message: entry.photoUrl ? t('deleteMessage') : undefined,
+      }))
+    )
+      return;
     form.reset();
     await deleteEntry(id).then(() => goBack('/logbook'), toast.error);
   }
@@ -65,6 +73,7 @@ function EntryForm({ entry }: { entry: NewEntry }) {
       footer={<SubmitButton form={form} label={common('save')} />}
     >
       {!!words && <Notice text={t('asImported', { words })} />}
+      <ArchivedPhotos entryId={id} />
       <AircraftFields control={form.control} />
       <TextField
         control={form.control}

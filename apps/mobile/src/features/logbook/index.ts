@@ -1,3 +1,4 @@
+export { ArchivedPhotos } from './archived-photos';
 export { entryLink, EntryRow } from './entry-row';
 export { SeenMark, useNewMark } from './seen-it';
 export { deleteEntry, saveEntries } from './queries';

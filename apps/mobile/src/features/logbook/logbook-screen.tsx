@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Images from 'lucide-react-native/icons/images';
 import Plus from 'lucide-react-native/icons/plus';
 import Upload from 'lucide-react-native/icons/upload';
@@ -44,6 +45,7 @@ function Tools({ isEmpty }: { isEmpty: boolean }) {
   return (
     <ChipRow wrap>
       <Chip icon={Images} label={t('dayOfPhotos')} href="/logbook/day" />
+      <Chip icon={FolderOpen} label={t('photoFolder')} href="/logbook/folder" />
       <Chip icon={Upload} label={t('import')} href="/logbook/import" />
       {!isEmpty && (
         <Chip

@@ -3,6 +3,11 @@ import { defineTexts } from '@/platform/language/texts';
 
 export const useTexts = defineTexts('logbook', {
   de: {
+    photoFolder: 'Fotoordner',
+    archivedPhotos: 'Deine privaten Fotos',
+    deletePhoto: '„{{name}}“ löschen',
+    deletePhotoMessage: 'Das Foto verschwindet aus deinem Archiv. Seine Einträge bleiben im Logbuch.',
+    deleteMessage: 'Archivierte Fotos, die nur zu diesem Eintrag gehören, werden mit gelöscht.',
     title: 'Logbuch',
     entries_one: '{{number}} Eintrag',
     entries_other: '{{number}} Einträge',
@@ -62,6 +67,11 @@ export const useTexts = defineTexts('logbook', {
     isNew: 'Neu',
   },
   en: {
+    photoFolder: 'Photo folder',
+    archivedPhotos: 'Your private photos',
+    deletePhoto: 'Delete “{{name}}”',
+    deletePhotoMessage: 'The photo leaves your archive. Its entries stay in your logbook.',
+    deleteMessage: 'Archived photos that belong to this entry alone are deleted with it.',
     title: 'Logbook',
     entries_one: '{{number}} entry',
     entries_other: '{{number}} entries',

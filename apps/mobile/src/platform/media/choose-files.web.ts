@@ -1,3 +1,4 @@
+import { askForFiles } from './file-input.web';
 import type { ChooseOptions, ChosenFile } from './types';
 
 const ACCEPTED = {
@@ -7,18 +8,10 @@ const ACCEPTED = {
 };
 
 /** Expo's web picker decodes every file before it answers, which a day's photos cannot afford. */
-export const chooseFiles = ({ kinds, limit }: ChooseOptions) =>
-  new Promise<ChosenFile[]>((resolve) => {
-    const input = document.createElement('input');
-    input.type = 'file';
-    input.hidden = true;
-    input.multiple = limit > 1;
-    input.accept = kinds.map((kind) => ACCEPTED[kind]).join();
-    input.onchange = input.oncancel = () => {
-      resolve(Array.from(input.files ?? [], (file) => ({ name: file.name, file })));
-      input.remove();
-    };
-    // Safari forgets an input that is not in the document while its dialog is open.
-    document.body.append(input);
-    input.click();
+export async function chooseFiles({ kinds, limit }: ChooseOptions): Promise<ChosenFile[]> {
+  const files = await askForFiles({
+    multiple: limit > 1,
+    accept: kinds.map((kind) => ACCEPTED[kind]).join(),
   });
+  return files.map((file) => ({ name: file.name, file }));
+}

@@ -8,11 +8,9 @@ export interface CopyOptions {
   quality: number;
 }
 
-/** An upright JPEG in Base64. It is encoded afresh, so it holds none of the photo's tags. */
-export async function frameCopy(
-  { file }: Pick<PickedMedia, 'file' | 'type'>,
-  { edge, quality }: CopyOptions,
-) {
+type Photo = Pick<PickedMedia, 'file' | 'type'>;
+
+async function saveCopy({ file }: Photo, { edge, quality }: CopyOptions, base64: boolean) {
   const context = ImageManipulator.manipulate(file as string);
   let image = await context.renderAsync();
   try {
@@ -22,15 +20,20 @@ export async function frameCopy(
       image = await context.renderAsync();
       whole.release();
     }
-    const { uri, base64 = '' } = await image.saveAsync({
-      format: SaveFormat.JPEG,
-      compress: quality,
-      base64: true,
-    });
-    new File(uri).delete();
-    return base64;
+    return await image.saveAsync({ format: SaveFormat.JPEG, compress: quality, base64 });
   } finally {
     image.release();
     context.release();
   }
+}
+
+/** An upright JPEG. It is encoded afresh, so it holds none of the photo's tags. */
+export const photoCopy = async (photo: Photo, options: CopyOptions): Promise<PickedMedia['file']> =>
+  (await saveCopy(photo, options, false)).uri;
+
+/** The same in Base64. */
+export async function frameCopy(photo: Photo, options: CopyOptions) {
+  const { uri, base64 = '' } = await saveCopy(photo, options, true);
+  new File(uri).delete();
+  return base64;
 }

@@ -18,7 +18,12 @@ export interface InspectOptions {
   onProgress?: (done: number) => void;
 }
 
-async function subjectOf({ name, path = name }: ChosenFile, words: string[], { takenAt }: Capture) {
+async function wordsIn(sidecar: ChosenFile['sidecar']) {
+  return sidecar ? (await import('@spotter/domain/capture/photo')).readSidecar(bytesOf(sidecar)) : [];
+}
+
+async function subjectOf({ name, path = name, sidecar }: ChosenFile, own: string[], { takenAt }: Capture) {
+  const words = [...own, ...(await wordsIn(sidecar))];
   const { readWords } = await import('@spotter/domain/reading/words/read-words');
   return readWords({ path, words, takenAt }, onDeviceClock(new Date()).takenAt?.slice(0, 10) ?? '');
 }

@@ -21,3 +21,8 @@ export async function encodeJpeg({ rgba, width, height }: Pixels, quality: numbe
   if (!image) throw new Error('There is not enough memory for this picture.');
   return new Uint8Array(image.encodeToBytes(ImageFormat.JPEG, quality));
 }
+
+/** For a file that the app has made for a moment. Thousands of them would fill the phone. */
+export function dropJpegFile(file: ChosenFile['file']) {
+  new File(file as string).delete();
+}

@@ -8,3 +8,6 @@ export const encodeJpeg: typeof phone.encodeJpeg = async ({ rgba, width, height 
   const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: quality / 100 });
   return new Uint8Array(await jpeg.arrayBuffer());
 };
+
+/** A blob goes with its last reference. */
+export const dropJpegFile: typeof phone.dropJpegFile = () => {};

@@ -11,6 +11,8 @@ export interface ChosenFile {
   /** The folders that it was picked in and its name, with `/` between them. */
   path?: string;
   file: DeviceFile;
+  /** The XMP file beside it, where an editor keeps a raw file's keywords. */
+  sidecar?: DeviceFile;
   /** Android's id in the media store, where the picker gives it. */
   libraryId?: string | null;
 }

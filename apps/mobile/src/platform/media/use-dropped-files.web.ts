@@ -1,14 +1,15 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { filesBelow } from './dropped-folder.web';
 import type { ChosenFile } from './types';
 
-export function useDroppedFiles(onFiles: (files: ChosenFile[]) => void) {
+function useDrop(onDrop: (data: DataTransfer) => void) {
   const [isHovering, setHovering] = useState(false);
 
   const take = useEffectEvent((event: Event, data: DataTransfer | null) => {
     setHovering(false);
     if (!data?.files.length) return;
     event.preventDefault();
-    onFiles(Array.from(data.files, (file) => ({ name: file.name, file })));
+    onDrop(data);
   });
 
   useEffect(() => {
@@ -28,3 +29,9 @@ export function useDroppedFiles(onFiles: (files: ChosenFile[]) => void) {
 
   return isHovering;
 }
+
+export const useDroppedFiles = (onFiles: (files: ChosenFile[]) => void) =>
+  useDrop((data) => onFiles(Array.from(data.files, (file) => ({ name: file.name, file }))));
+
+export const useDroppedFolder = (onFolder: (listing: Promise<ChosenFile[]>) => void) =>
+  useDrop((data) => onFolder(filesBelow(data)));

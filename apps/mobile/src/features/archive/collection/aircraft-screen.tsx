@@ -6,6 +6,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import { StyleSheet, View } from 'react-native';
 import { aircraftLine } from '@/features/aircraft';
 import { AircraftHistory } from '@/features/legs';
+import { ArchivedPhotos } from '@/features/logbook';
 import { PictureCredit, useAircraftPicture } from '@/features/pictures';
 import { PhotoGrid } from '@/features/posts';
 import { useApiQuery } from '@/platform/data/queries';
@@ -89,6 +90,7 @@ function Aircraft({ aircraft }: { aircraft: AircraftSummary }) {
           }}
         />
       </Section>
+      <ArchivedPhotos registration={registration} />
       <Movements registration={registration} />
       <AircraftHistory registration={registration} />
       <OwnSightings registration={registration} />

@@ -1,4 +1,6 @@
-import { useApiMutation, useApiPages } from '@/platform/data/queries';
+import { dotted } from '@spotter/domain/text/dotted';
+import { useMutation } from '@tanstack/react-query';
+import { useApiPages, write } from '@/platform/data/queries';
 import { toast } from '@/platform/device/toast';
 import { useFormat } from '@/platform/language/format';
 import { Button, type ButtonProps } from '@/ui/controls/button';
@@ -12,12 +14,23 @@ import { useTexts } from './texts';
 interface UndoButtonProps extends Pick<ButtonProps, 'variant'> {
   id: string;
   name: string;
+  hasPhotos?: boolean;
   onUndone?: () => void;
 }
 
-export function UndoButton({ id, name, onUndone, variant }: UndoButtonProps) {
+/** A folder's photos go in steps, since one request for thousands would outlast its deadline. */
+async function undoImport(id: string, hasPhotos: boolean) {
+  const request = { params: { id } };
+  for (let isLeft = hasPhotos; isLeft;)
+    isLeft = (await write('DELETE /logbook/imports/:id/photos', request)).left > 0;
+  await write('DELETE /logbook/imports/:id', request);
+}
+
+export function UndoButton({ id, name, hasPhotos = false, onUndone, variant }: UndoButtonProps) {
   const t = useTexts();
-  const undo = useApiMutation('DELETE /logbook/imports/:id', {
+  const undo = useMutation({
+    mutationFn: () => undoImport(id, hasPhotos),
+    onError: (error) => toast.error(error),
     onSuccess() {
       toast.success(t('undone'));
       onUndone?.();
@@ -26,11 +39,11 @@ export function UndoButton({ id, name, onUndone, variant }: UndoButtonProps) {
   async function ask() {
     const question = {
       title: t('undoTitle'),
-      message: t('undoMessage', { name }),
+      message: t(hasPhotos ? 'undoPhotosMessage' : 'undoMessage', { name }),
       action: t('undoAction'),
       danger: true,
     };
-    if (await confirm(question)) undo.mutate({ params: { id } });
+    if (await confirm(question)) undo.mutate();
   }
   return <Button variant={variant} label={t('undo')} loading={undo.isPending} onPress={ask} />;
 }
@@ -40,16 +53,22 @@ export function EarlierImports() {
   const common = useCommonTexts();
   const format = useFormat();
   const imports = useApiPages('GET /logbook/imports');
+  const counted = (name: 'entries' | 'photos', count: number) =>
+    t(name, { count, number: format.number(count) });
   if (!imports.data?.length) return null;
   return (
     <Section title={t('earlier')}>
       <Card list>
-        {imports.data.map(({ id, fileName, createdAt, entries }) => (
+        {imports.data.map(({ id, fileName, createdAt, entries, photos }) => (
           <Row
             key={id}
             title={fileName}
-            subtitle={`${format.date(createdAt)} · ${t('entries', { count: entries, number: format.number(entries) })}`}
-            action={<UndoButton id={id} name={fileName} variant="text" />}
+            subtitle={dotted(
+              format.date(createdAt),
+              counted('entries', entries),
+              photos > 0 && counted('photos', photos),
+            )}
+            action={<UndoButton id={id} name={fileName} hasPhotos={photos > 0} variant="text" />}
           />
         ))}
       </Card>

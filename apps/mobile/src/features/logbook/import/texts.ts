@@ -38,9 +38,14 @@ export const useTexts = defineTexts('logbook-import', {
     earlier: 'Bisherige Importe',
     entries_one: '{{number}} Eintrag',
     entries_other: '{{number}} Einträge',
+    photos_one: '{{number}} Foto',
+    photos_other: '{{number}} Fotos',
     undo: 'Rückgängig',
     undoTitle: 'Import rückgängig machen?',
-    undoMessage: 'Alle Einträge aus „{{name}}“ werden gelöscht, auch die, die du seitdem bearbeitet hast.',
+    undoMessage:
+      'Alle Einträge aus „{{name}}“ werden gelöscht, auch die, die du seitdem bearbeitet hast. Was ein anderer Import auch enthält, bleibt.',
+    undoPhotosMessage:
+      'Alle Fotos und Einträge aus „{{name}}“ werden gelöscht, auch bearbeitete. Was vorher im Logbuch stand oder auch in einem anderen Import ist, bleibt.',
     undoAction: 'Einträge löschen',
     undone: 'Import rückgängig gemacht',
   },
@@ -80,9 +85,14 @@ export const useTexts = defineTexts('logbook-import', {
     earlier: 'Earlier imports',
     entries_one: '{{number}} entry',
     entries_other: '{{number}} entries',
+    photos_one: '{{number}} photo',
+    photos_other: '{{number}} photos',
     undo: 'Undo',
     undoTitle: 'Undo this import?',
-    undoMessage: 'All entries from “{{name}}” are deleted, including those that you have edited since.',
+    undoMessage:
+      'All entries from “{{name}}” are deleted, including those that you have edited since. What another import has too stays.',
+    undoPhotosMessage:
+      'All photos and entries from “{{name}}” are deleted, including edited ones. What was in your logbook before, or is in another import too, stays.',
     undoAction: 'Delete entries',
     undone: 'Import undone',
   },

@@ -1,11 +1,10 @@
 import type { EntryInput } from '@spotter/domain/logbook/entry';
 import { importBatches } from '@spotter/domain/logbook/import-batches';
+import { MAX_FILE_NAME } from '@spotter/domain/logbook/photos/limits';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { newId } from '@/platform/data/new-id';
 import { write } from '@/platform/data/queries';
-
-const MAX_FILE_NAME = 200;
 
 /** Sends the entries batch by batch. After a failure, `start` goes on with the batch that failed. */
 export function useImport(name: string) {

@@ -4,6 +4,7 @@ import type { PhotoInput } from '@spotter/domain/logbook/photos/endpoints';
 import { joinLines, type Sighted } from '@spotter/domain/logbook/photos/join-lines';
 import { sql } from 'kysely';
 import type { Db } from '../../../core/database/connect.ts';
+import { refuseFutureDays } from '../../../core/http/future-days.ts';
 import type { Scope } from '../../../core/http/implement.ts';
 import { selectEntries } from '../entries.ts';
 import { noteImport } from '../imports.ts';
@@ -95,11 +96,15 @@ const claimShared = (db: Db, importId: string, photoIds: string[]) =>
   `.execute(db);
 
 export async function importPhotos(
-  { db, member }: Scope,
+  { db, member, now }: Scope,
   importId: string,
   folderName: string,
   given: PhotoInput[],
 ) {
+  refuseFutureDays(
+    given.map(({ day }) => day),
+    now,
+  );
   // Two tabs with the same folder take turns, so that the second finds the first's lines.
   await sql`select pg_advisory_xact_lock(hashtext('photo import'), hashtext(${member.id}))`.execute(db);
   await noteImport(db, importId, folderName);

@@ -113,6 +113,12 @@ test('a deleted cover gives way to the next photo, and a photo goes with its las
   expect(await files(lena)).toBe(0);
 });
 
+test('a photo from the future is refused', async () => {
+  await expect(archive(await server.member(), [{ day: '2072-01-01' }])).rejects.toMatchObject({
+    code: 'future_day',
+  });
+});
+
 test('a photo that has joined a post outlives it', async () => {
   const lena = await server.member();
   const id = await uploadPost(lena, { registration: 'D-ABYT', takenAt: `${DAY}T09:00:00` });

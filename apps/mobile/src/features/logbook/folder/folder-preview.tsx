@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { Button } from '@/ui/controls/button';
+import { useAskBeforeUnload } from '@/ui/layout/leave-page';
+import { Screen } from '@/ui/layout/screen';
+import { Section } from '@/ui/layout/section';
+import { Text } from '@/ui/text/text';
+import { FolderProgress } from './folder-progress';
+import { FolderSummary } from './folder-summary';
+import { LeftOutFiles } from './left-out';
+import { NameSheet } from './name-sheet';
+import { PhotoRow } from './photo-row';
+import type { Folder, FolderPhoto } from './scan-folder';
+import { ShortList } from './short-list';
+import { useCounted, useTexts } from './texts';
+import { UnnamedPhotos } from './unnamed-photos';
+import { useFolderImport } from './use-folder-import';
+import { useNaming } from './use-naming';
+
+/** A photo that the archive has needs no name: it was given one before. */
+const isTaken = ({ registrations, stored }: FolderPhoto) => registrations.length > 0 || !!stored;
+
+export function FolderPreview({ folder, onLeave }: { folder: Folder; onLeave: () => void }) {
+  const t = useTexts();
+  const counted = useCounted();
+  const naming = useNaming();
+  const run = useFolderImport(folder.name);
+  const [opened, setOpened] = useState<FolderPhoto>();
+  useAskBeforeUnload(run.status === 'running' || (run.status === 'idle' && naming.isTouched));
+
+  const taken = folder.photos.map(naming.named).filter(isTaken);
+  const recognised = folder.photos.filter(({ registrations }) => registrations.length > 0).map(naming.named);
+  const frame = { title: t('title'), subtitle: folder.name, width: 'form' } as const;
+  function start() {
+    naming.reading.stop();
+    run.start(taken);
+  }
+
+  if (run.status !== 'idle') {
+    return (
+      <Screen {...frame}>
+        <FolderProgress run={run} name={folder.name} onResume={start} onLeave={onLeave} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      {...frame}
+      footer={taken.length > 0 && <Button label={t('start', counted(taken.length))} onPress={start} />}
+    >
+      <FolderSummary photos={taken} />
+      {recognised.length > 0 && (
+        <Section title={t('recognised')} aside={counted(recognised.length).number}>
+          <ShortList
+            items={recognised}
+            rowOf={(photo) => <PhotoRow key={photo.id} photo={photo} onPress={() => setOpened(photo)} />}
+          />
+        </Section>
+      )}
+      <UnnamedPhotos
+        photos={folder.photos.filter((photo) => !isTaken(photo))}
+        naming={naming}
+        onOpen={setOpened}
+      />
+      <LeftOutFiles title={t('leftOut')} files={folder.leftOut} />
+      {folder.others > 0 && <Text color="muted">{t('others', counted(folder.others))}</Text>}
+      <Button variant="secondary" label={t('otherFolder')} onPress={onLeave} />
+      {opened && (
+        <NameSheet
+          photo={opened}
+          suggestion={naming.suggestionFor(opened)}
+          onNamed={(registrations) => naming.name(opened, registrations)}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

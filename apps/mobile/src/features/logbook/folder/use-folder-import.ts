@@ -1,0 +1,42 @@
+import { LOGBOOK } from '@spotter/domain/logbook/changes';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { useState } from 'react';
+import { newId } from '@/platform/data/new-id';
+import { invalidate } from '@/platform/data/queries';
+import { useMe } from '@/platform/session/me';
+import type { FolderPhoto } from './scan-folder';
+import { NOTHING_SENT, sendFolder, type Sent } from './send-folder';
+import { unfinishedImports } from './unfinished';
+import { useStoppable } from './use-stoppable';
+
+/** A phone that locks itself would suspend the import. A browser may refuse to stay awake, which is no failure. */
+function awake(tag: string, work: Promise<void>) {
+  activateKeepAwakeAsync(tag).catch(() => {});
+  return work.finally(() => void deactivateKeepAwake(tag).catch(() => {}));
+}
+
+export function useFolderImport(folderName: string) {
+  const unfinished = unfinishedImports(useMe().id);
+  const [id, setId] = useState(newId);
+  const [sent, setSent] = useState(NOTHING_SENT);
+  const task = useStoppable();
+  const report = (change: (sent: Sent) => Partial<Sent>) => setSent((old) => ({ ...old, ...change(old) }));
+
+  async function send(photos: FolderPhoto[], signal: AbortSignal) {
+    const begun = (await unfinished.all()).find((each) => each.folderName === folderName) ?? {
+      id,
+      folderName,
+    };
+    setId(begun.id);
+    await unfinished.put(begun);
+    await sendFolder({ ...begun, signal, report }, photos).finally(() => {
+      for (const answers of [...LOGBOOK.outdates, 'GET /me/storage'] as const) void invalidate(answers);
+    });
+    if (!signal.aborted) await unfinished.remove(begun.id);
+  }
+
+  const start = (photos: FolderPhoto[]) => task.start((signal) => awake(id, send(photos, signal)));
+  return { ...task, id, sent, start, forget: () => unfinished.remove(id) };
+}
+
+export type FolderImport = ReturnType<typeof useFolderImport>;

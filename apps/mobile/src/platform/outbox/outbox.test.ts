@@ -281,17 +281,23 @@ test('a post discarded during processing is deleted on the server, also offline 
   ]);
 });
 
-test('a comment that is discarded after its answer was lost is deleted on the server', async () => {
-  const device = world();
-  device.hangs = ({ key }) => key === 'PUT /comments/:id';
-  const outbox = device.launch();
-  const comment = call('PUT /comments/:id', { params: { id: 'c' }, body: { postId: 'post', body: 'Schön' } });
-  await outbox.enqueue({ id: 'c', lane: 'comments', call: comment });
-  await tenSeconds();
-  await outbox.discard('c');
-  await tenSeconds();
-  expect(device.calls).toEqual(['PUT /comments/:id', 'DELETE /comments/:id']);
-});
+test.each(['comments', 'spots', 'tips'])(
+  'one of %s that is discarded after its answer was lost is deleted on the server',
+  async (kind) => {
+    const device = world();
+    device.hangs = ({ key }) => key === `PUT /${kind}/:id`;
+    const outbox = device.launch();
+    await outbox.enqueue({
+      id: 'c',
+      lane: kind,
+      call: call(`PUT /${kind}/:id`, { params: { id: 'c' }, body: {} }),
+    });
+    await tenSeconds();
+    await outbox.discard('c');
+    await tenSeconds();
+    expect(device.calls).toEqual([`PUT /${kind}/:id`, `DELETE /${kind}/:id`]);
+  },
+);
 
 test('a stopped post that is sent again is not deleted by its own stop', async () => {
   const device = world();

@@ -5,6 +5,8 @@ import type { Call, StoredItem } from './item';
 const UNDONE_BY: Partial<Record<ApiKey, ApiKey>> = {
   'PUT /posts/:id': 'DELETE /posts/:id',
   'PUT /comments/:id': 'DELETE /comments/:id',
+  'PUT /spots/:id': 'DELETE /spots/:id',
+  'PUT /tips/:id': 'DELETE /tips/:id',
   'PUT /messages/:id': 'DELETE /messages/:id',
   'PUT /direct-messages/:id': 'DELETE /messages/:id',
   'PUT /attachments/:id': 'DELETE /attachments/:id',

@@ -7,10 +7,9 @@ import { listSessions } from './sessions.ts';
 export const accountRoutes = implement(accountEndpoints, {
   'GET /me': readMe,
   'PATCH /me': async (scope) => {
-    const change = scope.body;
-    if (Object.keys(change).length > 0) {
-      await scope.db.updateTable('profiles').set(change).where('id', '=', scope.member.id).execute();
-    }
+    // A profile that is saved as it is still counts as the first step.
+    const change = Object.keys(scope.body).length > 0 ? scope.body : { bio: sql.ref<string>('bio') };
+    await scope.db.updateTable('profiles').set(change).where('id', '=', scope.member.id).execute();
     return readMe(scope);
   },
   'PUT /me/terms': async (scope) => {

@@ -13,7 +13,7 @@ test("saving the profile ticks it, and the device's language and zone do not", a
   await lena.api('PATCH /me', { body: { language: 'en', timeZone: 'Europe/Vienna' } });
   expect(await stepsOf(lena)).toEqual([]);
 
-  await lena.api('PATCH /me', { body: { displayName: (await lena.api('GET /me')).displayName } });
+  await lena.api('PATCH /me', { body: {} });
   expect(await stepsOf(lena)).toEqual(['profile']);
 });
 

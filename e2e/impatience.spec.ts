@@ -101,7 +101,7 @@ test('a save that fails after its form was closed says so', async ({ member }) =
   const anna = await member();
   const { save } = await closeWhileSaving(anna);
   await save.fulfill({ status: 429, json: { error: { code: 'rate_limited', message: 'Too many.' } } });
-  await expect(anna.page.getByRole('alert')).toContainText('zu viel auf einmal');
+  await expect(anna.page.getByRole('alert')).toContainText('Das Limit dafür ist erreicht');
 });
 
 test('runway habits are guarded again after a save that changed nothing', async ({ member }) => {

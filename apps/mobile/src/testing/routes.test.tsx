@@ -60,6 +60,7 @@ test.each(paths)('%s renders with the answers of its endpoints', async (path) =>
 });
 
 test.each([
+  ['user', '/admin'],
   ['user', '/admin/spots'],
   ['user', '/admin/livery-import'],
   ['mod', '/admin/streams'],

@@ -264,6 +264,9 @@ const logbook: Use = async ({ member, write, secret }) => {
   ]);
 };
 
+const reading: Use = ({ member, photo }) =>
+  member.api('PUT /readings/:id', { params: fresh(), body: { frame: photo.toString('base64') } });
+
 // prettier-ignore
 const USES = [
   account,
@@ -274,6 +277,7 @@ const USES = [
   spots,
   liveries,
   logbook,
+  reading,
   forum,
   polls,
   chat,

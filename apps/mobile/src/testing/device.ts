@@ -24,6 +24,7 @@ function mockPhone({ url, token, storage }) {
     'expo-image': { Image: {} },
     'expo-localization': { getLocales: () => [] },
     'expo-router': { router: {} },
+    'expo-updates': { updateId: null },
     'react-native': { AppState: { addEventListener() {} }, Platform: { OS: 'android' } },
     '../platform/data/cache-storage': {
       cacheStorage: {

@@ -7,7 +7,7 @@ import { createDevice } from './device';
 import { releasedItems } from './released-records';
 
 // A check-in counts from its tap or from the server's time, whichever is earlier.
-const server = await startTestServer({ now: '2026-01-10T10:00:00Z' });
+const server = await startTestServer({ now: '2026-10-10T10:00:00Z' });
 afterAll(server.stop);
 const author = await server.member();
 const post = { id: await uploadPost(author) };

@@ -42,7 +42,7 @@ async function neverLogged(db: Db, memberId: string, registrations: string[]) {
   const { rows } = await sql<{ registration: string }>`
     select registration
     from unnest(${registrations}::text[], ${registrations.map(registrationKey)}::text[]) as heard (registration, key)
-    where not exists (select from public.logged_aircraft where member_id = ${memberId} and registration_key = heard.key)
+    where not exists (select from private.logged_current where member_id = ${memberId} and registration_key = heard.key)
   `.execute(db);
   return rows.map(({ registration }) => registration);
 }

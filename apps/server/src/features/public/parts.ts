@@ -64,8 +64,8 @@ export function facts(rows: [name: string, value: Html | string | null | undefin
 
 // prettier-ignore
 export const photoGrid = (visit: Visit, photos: Photo[]) =>
-  html`<ul class="grid">${photos.map((photo) => html`<li><a href="${visit.link(`/post/${photo.id}`)}">
-    <img src="${picturePath(photo.media[0]?.id ?? '', 'thumb')}" alt="${photoTitle(visit, photo)}" loading="lazy">
+  html`<ul class="grid">${photos.map((photo, index) => html`<li><a href="${visit.link(`/post/${photo.id}`)}">
+    <img src="${picturePath(photo.media[0]?.id ?? '', 'thumb')}" alt="${photoTitle(visit, photo)}" ${index === 0 ? html`fetchpriority="high"` : html`loading="lazy"`}>
     ${photo.registration && html`<span class="badge mono" aria-hidden="true">${photo.registration}</span>`}
   </a></li>`)}</ul>`;
 

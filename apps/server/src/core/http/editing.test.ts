@@ -79,7 +79,7 @@ test('each PATCH is tried here, apart from those that merge in their own way', (
 describe.each(Object.entries(RECORDS))('PATCH %s', (path, [table, whole, edit]) => {
   async function rowOf({ id }) {
     const row = await server.db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
-    const FOLLOWS_FROM_AN_EDIT = ['editedAt', 'search', 'foldedText'];
+    const FOLLOWS_FROM_AN_EDIT = ['editedAt', 'revision', 'search', 'foldedText'];
     return (
       row && Object.fromEntries(Object.entries(row).filter(([name]) => !FOLLOWS_FROM_AN_EDIT.includes(name)))
     );

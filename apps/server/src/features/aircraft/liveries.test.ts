@@ -117,7 +117,9 @@ test('a proposal of an earlier livery joins the history, and one of the present 
   await decide(await propose({ registration: 'D-AXRU', name: 'Damals', startsOn: '2019-01-01' }));
   const duplicate = await propose({ registration: 'D-AXRU', name: 'heute' });
   expect(
-    (await moderator.api('GET /livery-proposals')).items.find(({ id }) => id === duplicate.id).replaces,
+    (await moderator.api('GET /livery-proposals', { query: { limit: 100 } })).items.find(
+      ({ id }) => id === duplicate.id,
+    ).replaces,
   ).toBeNull();
   await decide(duplicate);
   expect(await history('D-AXRU')).toEqual(['Damals 2019-01-01 2026-02-28', 'Heute 2026-03-01 null']);

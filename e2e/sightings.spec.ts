@@ -77,7 +77,7 @@ test("Today leads to the home airport's plan, and a row names its type and a day
   await page.goto('/board/FRA');
   await expect(page.getByTestId('sighting')).toHaveText([/A320.*statt\s15:0015:35/, /A320So\.?00:00/]);
   await page.getByRole('link', { name: 'Heute', exact: true }).click();
-  await page.getByRole('link', { name: 'Tagesplan FRA' }).click();
+  await page.getByRole('link', { name: 'Plan FRA' }).click();
   await expect(page).toHaveURL('/plan/FRA');
 });
 

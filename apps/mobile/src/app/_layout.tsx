@@ -81,7 +81,9 @@ function App() {
                       <Gate route={route.name}>
                         <SingleParams>
                           {route.name.startsWith('admin/') ? (
-                            <StaffGate route={route.name}>{children}</StaffGate>
+                            <Suspense>
+                              <StaffGate route={route.name}>{children}</StaffGate>
+                            </Suspense>
                           ) : (
                             children
                           )}

@@ -69,7 +69,7 @@ export const useTexts = defineTexts('archive', {
     addLocationTo_zero: 'Choose a location',
     addLocationTo_one: 'Choose a location for {{count}} entry',
     addLocationTo_other: 'Choose a location for {{count}} entries',
-    unlocated: 'Entries without a location',
+    unlocated: 'Entries with no place',
     locateHint:
       'Tick entries from the same place. Until they have a point of their own, the map shows them at their airport.',
     allLocated: 'All your entries have a location.',

@@ -80,7 +80,7 @@ export function LaunchScreen() {
   const query = useChecklist();
   const isAdmin = useMe().role === 'admin';
   return (
-    <Screen title={t('title')} onRefresh={isAdmin ? query.refetch : undefined}>
+    <Screen onlyText title={t('title')} onRefresh={isAdmin ? query.refetch : undefined}>
       {isAdmin ? (
         <StateView query={query}>{(items) => <Checklist items={items} />}</StateView>
       ) : (

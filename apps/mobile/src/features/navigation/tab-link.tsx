@@ -43,7 +43,8 @@ export function TabLink({ tab, active, shape, onOpen }: TabLinkProps) {
       </View>
       <Text
         variant={inLine ? 'headline' : 'label'}
-        strong={active}
+        // In bold, the longest name would not fit a small phone's bar.
+        strong={active && inLine}
         color={ink}
         numberOfLines={1}
         maxFontSizeMultiplier={inLine ? 1.4 : 1.05}

@@ -77,6 +77,7 @@ export function SourcesScreen({ children }: { children?: ReactNode }) {
   );
   return (
     <Screen
+      onlyText
       title={t('title')}
       onRefresh={sources.refetch}
       footer={

@@ -32,7 +32,6 @@ export const useTexts = defineTexts('sightings', {
     tipsAndChannel: 'Tipps und Kanal',
     flightsAt: 'Flüge in {{airport}}',
     week: 'Woche',
-    dayPlanOf: 'Tagesplan {{airport}}',
     planOf: 'Plan {{airport}}',
     nothingToday:
       'Für heute ist nichts Besonderes bekannt. Mit einem Alarm erfährst du es, sobald sich das ändert.',
@@ -128,7 +127,6 @@ export const useTexts = defineTexts('sightings', {
     tipsAndChannel: 'Tips and channel',
     flightsAt: 'Flights at {{airport}}',
     week: 'Week',
-    dayPlanOf: 'Day plan {{airport}}',
     planOf: 'Plan {{airport}}',
     nothingToday: 'Nothing special is known for today. With an alert, you hear as soon as that changes.',
     nothingHere: 'Nothing special is known for this today.',

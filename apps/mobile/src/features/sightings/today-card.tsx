@@ -1,9 +1,7 @@
-import { doubtText } from '@spotter/domain/sightings/reason-text';
 import { dotted } from '@spotter/domain/text/dotted';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormat } from '@/platform/language/format';
-import { useLanguage } from '@/platform/language/texts';
 import { Touchable } from '@/ui/controls/touchable';
 import { Card } from '@/ui/layout/card';
 import { HStack, VStack } from '@/ui/layout/stack';
@@ -25,7 +23,6 @@ const ROOMY_WIDTH = 390;
 export function TodayCard() {
   const t = useTexts();
   const format = useFormat();
-  const language = useLanguage();
   const { query, sightings } = useNextHighlights(PLACES.length);
   const { data, isLoading } = query;
   const liveryCount = data?.liveryCount ?? 0;
@@ -43,18 +40,10 @@ export function TodayCard() {
     }
     const time = format.time(sighting.expectedAt, AIRPORT_ZONE);
     return (
-      <Touchable
-        key={sighting.id}
-        href={`/flight/${sighting.id}`}
-        aria-label={dotted(
-          nameOf(sighting),
-          sighting.livery,
-          `${time} ${sighting.airport}`,
-          doubtText(sighting, language),
-        )}
-        style={styles.place}
-      >
-        <FlightPicture sighting={sighting} aspectRatio={PICTURE_SHAPE} radius="thumbnail" />
+      <Touchable key={sighting.id} href={`/flight/${sighting.id}`} style={styles.place}>
+        <View role="img" aria-label={dotted(nameOf(sighting), sighting.livery)}>
+          <FlightPicture sighting={sighting} aspectRatio={PICTURE_SHAPE} radius="thumbnail" />
+        </View>
         <Text variant="caption" mono strong>
           {time}{' '}
           <Text mono color="muted">

@@ -65,7 +65,7 @@ function AirportLinks({ airport, panelShare }: { airport: string; panelShare: nu
       <Touchable href={`/airport/${airport}`} aria-label={t('photosOfWeek')}>
         <MapPin icon={Images} />
       </Touchable>
-      <Touchable href={`/plan/${airport}`} aria-label={t('dayPlanOf', { airport })}>
+      <Touchable href={`/plan/${airport}`}>
         <MapPin icon={Sun} label={t('planOf', { airport })} />
       </Touchable>
       <Touchable href={`/board/${airport}`} aria-label={t('allFlights')}>

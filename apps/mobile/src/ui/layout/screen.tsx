@@ -32,6 +32,8 @@ interface ScreenProps extends HeaderProps {
   scroll?: boolean;
   /** False lets scrolling content run from edge to edge. */
   padded?: boolean;
+  /** For content with no link or button, which a keyboard could otherwise not scroll. */
+  onlyText?: boolean;
   width?: 'column' | 'form' | 'full';
   onRefresh?: () => unknown;
   children?: ReactNode;
@@ -45,6 +47,7 @@ export function Screen(props: ScreenProps) {
     footer,
     scroll = true,
     padded = true,
+    onlyText,
     width = 'column',
     onRefresh,
     children,
@@ -107,6 +110,7 @@ export function Screen(props: ScreenProps) {
             <ScrollView
               // A wide form's button follows its last field.
               style={wide && width === 'form' && !!footer && styles.hug}
+              tabIndex={onlyText ? 0 : undefined}
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
               onScroll={over && (({ nativeEvent }) => setSolid(nativeEvent.contentOffset.y > PAST_PHOTO))}

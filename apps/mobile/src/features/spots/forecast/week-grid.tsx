@@ -46,20 +46,25 @@ function Cell({ day, isBest, weather, ...rest }: AirportDay & { day: string; isB
   return (
     <Touchable
       href={`/plan/${rest.airport}?day=${day}`}
-      aria-label={[rest.airport, format.day(day), ...words, ...usualWordsOf(rest)].join(', ')}
       style={[styles.cell, weather?.sky === 'sunny' && styles.sunny, isBest && styles.best]}
     >
-      {weather ? <SkyLine {...weather} /> : <Text color="muted">–</Text>}
-      <HStack justify="space-between" align="flex-start" gap="none">
-        <VStack gap="none">
-          {weather && <WindLine {...weather} />}
-          {weather && <RunwayLine {...weather} />}
-        </VStack>
-        <VStack gap="none" align="flex-end" style={styles.counts}>
-          <Count icon={Sparkles} color="livery" count={rest.usualLiveries} />
-          <Count icon={Plane} color="muted" count={rest.usualRare} />
-        </VStack>
-      </HStack>
+      <View
+        role="img"
+        aria-label={[rest.airport, format.day(day), ...words, ...usualWordsOf(rest)].join(', ')}
+        style={styles.signs}
+      >
+        {weather ? <SkyLine {...weather} /> : <Text color="muted">–</Text>}
+        <HStack justify="space-between" align="flex-start" gap="none">
+          <VStack gap="none">
+            {weather && <WindLine {...weather} />}
+            {weather && <RunwayLine {...weather} />}
+          </VStack>
+          <VStack gap="none" align="flex-end" style={styles.counts}>
+            <Count icon={Sparkles} color="livery" count={rest.usualLiveries} />
+            <Count icon={Plane} color="muted" count={rest.usualRare} />
+          </VStack>
+        </HStack>
+      </View>
     </Touchable>
   );
 }
@@ -125,13 +130,13 @@ const useStyles = makeStyles((colors) => ({
   cell: {
     flex: 1,
     minHeight: 56,
-    gap: 2,
     padding: space.sm - 2,
     borderWidth: 2,
     borderColor: 'transparent',
     borderRadius: radius.thumbnail,
     backgroundColor: colors.surface,
   },
+  signs: { gap: 2 },
   sunny: { backgroundColor: colors.accentSoft },
   best: { borderColor: colors.accent },
   counts: { paddingTop: 1, gap: 2 },

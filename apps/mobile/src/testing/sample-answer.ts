@@ -15,6 +15,7 @@ const BY_NAME: [RegExp, string][] = [
   [/[uU]rl$/, 'https://community.example/file/'],
   [/[aA]irport|^(iata|code)$|^from$|^to$/, 'FRA'],
   [/[rR]egistration/, 'D-ABYT'],
+  [/^airline$/, 'DLH'],
   [/At$/, '2026-10-10T12:00:00'],
   [/^month$/, '2026-10'],
   [/^night|^time$/, '22:00'],

@@ -2,7 +2,6 @@ import { existsSync, readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
 import type { Context } from '../core/context.ts';
 import type { Environment } from '../core/settings/index.ts';
-import { UserError } from '../core/user-error.ts';
 import { folderOf, openCommunity, previewSettings, type Kind } from '../embedded/community.ts';
 
 /** `.env` belongs to the real community, so that the demo never reaches its database or services. */

@@ -121,9 +121,9 @@ test.each([
   expect(told([leg('D-AIZA', 'DLH00', route, at(time), null)], at(time), { routes })).toEqual(expected);
 });
 
-test('nothing that lies ahead changes a forecast', () => {
+test('nothing that lies ahead changes a forecast', async () => {
   const legs = history(9);
-  fc.assert(
+  await fc.assert(
     fc.property(fc.integer({ min: 14, max: 30 }), (halfHours) => {
       const now = at('00:00', 2) + halfHours * 30 * MINUTE_MS;
       const known = legs

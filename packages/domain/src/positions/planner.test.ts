@@ -26,9 +26,9 @@ function run(wants: Want[], quota: number, minutes: number, stepMinutes = 1) {
   return made;
 }
 
-test('no 24 hours exceed the quota and no minute the burst, however much is wanted', () => {
+test('no 24 hours exceed the quota and no minute the burst, however much is wanted', async () => {
   const eager: Want[] = [{ by: 'hex', value: 'abcdef', everyMinutes: 0.1 }, ...wantsOf(NOBODY, [], START)];
-  fc.assert(
+  await fc.assert(
     fc.property(fc.integer({ min: 100, max: 1000 }), fc.constantFrom(0.5, 1, 5), (quota, step) => {
       const times = run(eager, quota, 2 * 24 * 60, step).map(({ time }) => time);
       expect(times.length).toBeGreaterThan(Math.min(quota, 500));

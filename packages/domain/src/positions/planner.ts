@@ -1,4 +1,3 @@
-import { berlinClockOf } from '../time/berlin.ts';
 import { MINUTE_MS } from '../time/units.ts';
 
 /** One thing to ask a rationed feed for. */
@@ -31,7 +30,8 @@ const MOST_CREDIT = 14;
 /** Lists leave these to the aircraft that are coming down. */
 const RESERVE = 2;
 const QUOTA_SHARE = 0.98;
-const NIGHT = { from: 23, to: 5, pace: 0.2 };
+/** In UTC, since the day on which the clocks go forward would otherwise earn more than the quota. */
+const NIGHT = { from: 22, to: 4, pace: 0.2 };
 const NIGHT_HOURS = 24 - NIGHT.from + NIGHT.to;
 /** What has never been asked for counts as this many intervals overdue. */
 const NEW_ITEM_INTERVALS = 2;
@@ -45,7 +45,7 @@ export const newLedger = (now: number): Ledger => ({
 
 /** 1 by day, and less while most airports are closed. */
 function paceAt(time: number) {
-  const hour = Number(berlinClockOf(time).slice(11, 13));
+  const hour = new Date(time).getUTCHours();
   return hour >= NIGHT.from || hour < NIGHT.to ? NIGHT.pace : 1;
 }
 

@@ -3,9 +3,9 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { berlinClockOf, berlinHour, berlinInstantOf } from './berlin.ts';
 
-test('the clock agrees with a time-zone library, and reads back as it was written', () => {
+test('the clock agrees with a time-zone library, and reads back as it was written', async () => {
   const seconds = fc.integer({ min: Date.UTC(1990, 0) / 1000, max: Date.UTC(2037, 0) / 1000 });
-  fc.assert(
+  await fc.assert(
     fc.property(seconds, (second) => {
       const shown = berlinClockOf(second * 1000);
       expect(shown).toBe(new TZDate(second * 1000, 'Europe/Berlin').toISOString().slice(0, 19));

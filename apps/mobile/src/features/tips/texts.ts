@@ -40,7 +40,7 @@ export const useTexts = defineTexts('flight-tips', {
     withdraw: 'Zurückziehen',
     withdrawTitle: 'Tipp zurückziehen?',
     withdrawText: 'Der Tipp und seine Bestätigungen verschwinden. Wer einen Push bekommen hat, erfährt es.',
-    gone: 'Dieser Tipp wurde zurückgezogen oder ist vorbei.',
+    gone: 'Diesen Tipp gibt es nicht mehr. Er wurde zurückgezogen oder ist vorbei.',
     toFlight: 'Zum Flug',
     channel: 'Kanal {{airport}}',
     channels: 'Flughafen-Kanäle',

@@ -18,12 +18,10 @@ const settle = () => act(() => jest.advanceTimersByTimeAsync(500));
 afterAll(() => queryClient.clear());
 
 test("marking a livery as checked sends none of its fields, which may be another moderator's by now", async () => {
-  jest
-    .mocked(api)
-    .mockImplementation(async (key) => ({
-      items: key === 'GET /liveries' ? [livery] : [],
-      nextCursor: null,
-    }));
+  jest.mocked(api).mockImplementation(async (key) => ({
+    items: key === 'GET /liveries' ? [livery] : [],
+    nextCursor: null,
+  }));
   await renderRouter({
     index: () => (
       <QueryClientProvider client={queryClient}>

@@ -27,7 +27,7 @@ test('from the feed through Today and its filters to a flight and its alert', as
   await expect(page.getByText(/Stand 12:0\d/)).toBeVisible();
   await page.getByRole('button', { name: 'Abflug' }).click();
   await expect(rows).toHaveText([/A6-EUA/]);
-  await page.getByRole('button', { name: /^Alle/ }).click();
+  await page.getByRole('button', { name: /^Alle/ }).and(page.locator('[aria-pressed]')).click();
   await page.getByRole('button', { name: 'FRA: 1 Highlight' }).click();
   await expect(rows).toHaveText([/OE-LBO/]);
 

@@ -22,9 +22,9 @@ test('the app is installable, and opens offline on a screen that was never visit
 test('scripts are hashed, compressed ahead of time and kept; the page is asked for again', async ({
   request,
 }) => {
-  const page = await request.get('/aircraft/D-ABYT');
+  const page = await request.get('/today');
   expect(page.headers()['cache-control']).toBe('no-cache');
-  const unchanged = await request.get('/aircraft/D-ABYT', {
+  const unchanged = await request.get('/today', {
     headers: { 'if-none-match': page.headers().etag },
   });
   expect(unchanged.status()).toBe(304);

@@ -35,7 +35,7 @@ test('in a new community with a file of flights, an alert is planned for and tak
   await server.moveClock({ hours: 1 });
   await server.runScheduled('sightings.scan');
   await page.goto('/inbox');
-  await page.getByRole('link', { name: /D-ABYN.*fliegt stattdessen D-ABYA/ }).click();
+  await page.getByRole('link', { name: /D-ABYN.*Stattdessen fliegt D-ABYA/ }).click();
   await expect(page.getByRole('heading', { name: 'D-ABYA' })).toBeVisible();
 
   const { id: targetId } = await member();

@@ -43,13 +43,7 @@ export function ToolBar({ value, onChange }: { value: Tool; onChange: (tool: Too
             <View style={[styles.pill, tool === value && styles.selected]}>
               <Icon icon={ICONS[tool]} color={color} />
             </View>
-            <Text
-              variant="label"
-              color={color}
-              strong={tool === value}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.1}
-            >
+            <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
               {t(tool)}
             </Text>
           </Touchable>

@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
-import { constants } from 'node:os';
+import module from 'node:module';
+import { constants, tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { providePackages, provideProgram, SetupError } from './install.js';
@@ -32,7 +33,10 @@ export async function launch(name, args) {
   const entry = join(root, task.entry);
   const node = setUp(task.needs(args));
   Object.assign(process.env, { DO_NOT_TRACK: '1', EXPO_NO_TELEMETRY: '1' });
+  // From the first TypeScript file on, also in children: Node then never loads its compiler, which takes 30 MB.
+  process.env.NODE_COMPILE_CACHE ??= join(tmpdir(), 'node-compile-cache');
   if (node !== process.execPath) return runInChild(node, [entry, ...args]);
+  module.enableCompileCache();
   process.argv = [node, entry, ...args];
   await import(pathToFileURL(entry).href);
 }

@@ -1,9 +1,6 @@
-import { enableCompileCache } from 'node:module';
 import { Command } from 'commander';
 import project from '../../../../package.json' with { type: 'json' };
 import { UserError } from '../core/user-error.ts';
-
-enableCompileCache();
 
 type Load = () => Promise<{ default: (command: Command) => unknown }>;
 

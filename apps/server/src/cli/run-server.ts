@@ -10,7 +10,7 @@ import { openPort } from '../embedded/port.ts';
 import { isCheckout } from '../embedded/project.ts';
 import { ensureWebBuild } from '../embedded/web/build.ts';
 import { isPlaceGiven } from './community.ts';
-import { boundHeap, holdYoungGeneration } from './heap.ts';
+import { boundHeap, holdHeap } from './heap.ts';
 
 interface Parts {
   http?: boolean;
@@ -84,7 +84,7 @@ export async function runServer(kind: Kind, given: Environment, { http, worker, 
   }
 
   try {
-    holdYoungGeneration();
+    holdHeap();
     await start();
     boundHeap();
     await stopRequested;

@@ -1,6 +1,4 @@
-import { isValid } from 'date-fns/isValid';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parse } from 'date-fns/parse';
+import { spelledDays } from '@spotter/domain/table/dates';
 import { DomUtils, parseDocument } from 'htmlparser2';
 import { z } from 'zod';
 import type { Settings } from '../../core/settings/index.ts';
@@ -45,11 +43,8 @@ const textOf = (html = '') =>
 /** Only a whole date counts, and an upload's says nothing of the paint. */
 function dayOf(written: string) {
   if (/upload|before|circa/i.test(written)) return undefined;
-  const date = [
-    parse(written.match(/\d{4}-\d\d-\d\d/)?.[0] ?? '', 'yyyy-MM-dd', 0),
-    parse(written.match(/\d{1,2} [a-z]+ \d{4}/i)?.[0] ?? '', 'd MMMM yyyy', 0),
-  ].find(isValid);
-  return date && lightFormat(date, 'yyyy-MM-dd');
+  const date = written.match(/\d{4}-\d\d-\d\d/) ?? written.match(/\d{1,2} [a-z]+ \d{4}/i);
+  return date && spelledDays(date[0], new Date().getUTCFullYear())[0];
 }
 
 function toPhoto(page: unknown): FoundPhoto | [] {

@@ -1,4 +1,3 @@
-import * as webPush from 'web-push';
 import type { Settings } from '../../core/settings/index.ts';
 import { dataOf, TIMEOUT_SECONDS, type PushSender } from './sender.ts';
 import { vapidKeys } from './vapid.ts';
@@ -13,6 +12,8 @@ export function webPushSender(settings: Settings): PushSender {
   return {
     async send({ address, keys }, message) {
       if (!keys) return { state: 'gone' };
+      // Loaded on first use, since it takes 6 MB and many servers have no browser to push to.
+      const webPush = await import('web-push');
       const { headers, body } = webPush.generateRequestDetails(
         { endpoint: address, keys },
         JSON.stringify({ title: message.title, body: message.body, data: dataOf(message) }),

@@ -49,7 +49,7 @@ test('one member gives a tip, a follower hears of it and confirms it, and it is 
   await expect(anna.page.getByText('Tipp zurückziehen?')).toBeVisible();
   await anna.page.getByRole('button', { name: 'Zurückziehen' }).click();
   await expect(anna.page.getByText('Gerade kein Tipp.')).toBeVisible();
-  await expect(ben.page.getByText('Dieser Tipp wurde zurückgezogen')).toBeVisible();
+  await expect(ben.page.getByText('Diesen Tipp gibt es nicht mehr.')).toBeVisible();
 });
 
 test('an admin connects an airport to Discord, and disconnects it', async ({ member }) => {

@@ -1,5 +1,4 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import isutf8 from 'isutf8';
+import { legacyHookDecode, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import Papa from 'papaparse';
 import { findHeader, type Columns } from './header.ts';
 import { TableError, tooLarge, type TableLimits } from './table-error.ts';
@@ -8,8 +7,14 @@ const SEPARATORS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 32 * 1024;
 const EMPTY_ROW: string[] = [];
 
-// The package's types describe an ES module, but Node loads it as CommonJS.
-const isUtf8 = isutf8 as unknown as (bytes: Uint8Array) => boolean;
+/** Excel saves CSV in Windows-1252 and does not say so. Detectors guess wrong on files of a few lines. */
+function decode(bytes: Uint8Array) {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    return legacyHookDecode(bytes, 'windows-1252');
+  }
+}
 
 /** Also takes off the apostrophe that `writeCsv` puts before what a spreadsheet would run as a formula. */
 export const cleanCell = (cell: string) => cell.trim().replace(/^'(?='*[=+\-@\t])/, '');
@@ -51,7 +56,7 @@ function split(whole: string, delimiter: string, limits: TableLimits) {
 }
 
 export function readDelimited(bytes: Uint8Array, columns: Columns<string>, limits: TableLimits) {
-  const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252')
+  const text = decode(bytes)
     .replace(/\0/g, '')
     .replace(/\r+\n?/g, '\n');
   if (isBinary(text.slice(0, SAMPLE_LENGTH))) {

@@ -232,7 +232,7 @@ test('the post page shows camera data, and its viewer pages and zooms to the ful
   await button(page, /Foto 1 von 2$/).click();
   await expect(page.getByRole('dialog', { name: 'Foto 1 von 2' })).toBeVisible();
   const width = async () => (await page.getByTestId('viewer-photo').boundingBox())?.width ?? 0;
-  await page.mouse.move(900, 400);
+  await page.getByTestId('viewer-stage').hover({ position: { x: 900, y: 400 } });
   await page.mouse.down();
   await page.mouse.move(500, 410, { steps: 4 });
   await page.mouse.up();

@@ -8,14 +8,21 @@ async function frameOf(clip: Blob, timeMs: number) {
   video.muted = video.playsInline = true;
   video.preload = 'auto';
   video.src = URL.createObjectURL(clip);
+  const failed = new Promise<never>((_, reject) => {
+    video.onerror = reject;
+    setTimeout(reject, VIDEO_TIMEOUT_MS);
+  });
+  const until = (happened: Promise<unknown>) => Promise.race([happened, failed]);
   try {
-    await new Promise((resolve, reject) => {
-      video.onloadedmetadata = () => (video.currentTime = Math.min(timeMs / 1000, video.duration));
-      video.onseeked = resolve;
-      video.onerror = reject;
-      setTimeout(reject, VIDEO_TIMEOUT_MS);
+    await until(new Promise((resolve) => (video.onloadedmetadata = resolve)));
+    video.currentTime = Math.min(timeMs / 1000, video.duration);
+    const presented = new Promise((resolve) => video.requestVideoFrameCallback(resolve));
+    await until(new Promise((resolve) => (video.onseeked = resolve)));
+    // A busy Chromium reports the seek before it has the frame. Only then is that awaited, as a hidden tab presents none.
+    return await createImageBitmap(video).catch(async () => {
+      await until(presented);
+      return createImageBitmap(video);
     });
-    return await createImageBitmap(video);
   } finally {
     URL.revokeObjectURL(video.src);
     video.removeAttribute('src');

@@ -661,6 +661,9 @@ ALTER TABLE "public"."alert_rules"
 ALTER TABLE "public"."attachments"
   ADD COLUMN "upload_session" text;
 
+ALTER TABLE "public"."attachments"
+  ADD COLUMN "may_hold_place" boolean NOT NULL DEFAULT true;
+
 ALTER TABLE "public"."conversations"
   ADD COLUMN "host_id" uuid;
 
@@ -1496,7 +1499,7 @@ CREATE OR REPLACE FUNCTION private.forget_place()
 declare post uuid := to_jsonb(old) ->> tg_argv[0];
 begin
   perform private.enqueue('attachments.forget-place', jsonb_build_object('id', id), member_id => owner_id)
-  from public.attachments where post_id = post and status = 'ready'
+  from public.attachments where post_id = post and status = 'ready' and may_hold_place
     and not exists (select from public.post_locations where post_id = post and source = 'exif');
   return null;
 end $function$;

@@ -29,6 +29,8 @@ create table public.attachments (
   duration_ms integer,
   waveform smallint[],
   rungs jsonb not null default '[]',
+  -- False once the original is known to hold no coordinates.
+  may_hold_place boolean not null default true,
   -- How many rows refer to it, apart from its post.
   uses integer not null default 0,
   -- What it belongs to is hidden or removed, so the links that were handed out before no longer work.

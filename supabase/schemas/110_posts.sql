@@ -183,7 +183,7 @@ language plpgsql security definer set search_path = '' as $$
 declare post uuid := to_jsonb(old) ->> tg_argv[0];
 begin
   perform private.enqueue('attachments.forget-place', jsonb_build_object('id', id), member_id => owner_id)
-  from public.attachments where post_id = post and status = 'ready'
+  from public.attachments where post_id = post and status = 'ready' and may_hold_place
     and not exists (select from public.post_locations where post_id = post and source = 'exif');
   return null;
 end $$;

@@ -6,14 +6,13 @@ import { storage } from '../../services/storage/index.ts';
 import { postponedForBackup } from '../../services/storage/removal.ts';
 import { MAX_ATTEMPTS, renderFirst } from './processing/first-rendition.ts';
 import { forgetPlace } from './processing/forget-place.ts';
-import { addHigherRungs, addLargeSizes, addLowestRung } from './processing/later-renditions.ts';
+import { addHigherRungs, addLargeSizes } from './processing/later-renditions.ts';
 import { removeLeftWorkspaces } from './processing/workspace.ts';
 import {
   audioJob,
   forgetPlaceJob,
   higherRungsJob,
   largeSizesJob,
-  lowestRungJob,
   pictureJob,
   removeJob,
   videoJob,
@@ -59,13 +58,12 @@ const retries = MAX_ATTEMPTS + 2;
 export const attachmentJobs = [
   handle(pictureJob, renderFirst, { retries, concurrency: 2 }),
   handle(audioJob, renderFirst, { retries, concurrency: 2 }),
-  handle(videoJob, renderFirst, { retries, timeoutSeconds: HOUR_SECONDS }),
+  handle(videoJob, renderFirst, { retries: 12, timeoutSeconds: HOUR_SECONDS }),
   handle(largeSizesJob, addLargeSizes, { retries: 12, concurrency: 2, yieldsTo: [pictureJob] }),
-  handle(lowestRungJob, addLowestRung, { retries: 12, timeoutSeconds: HOUR_SECONDS }),
   handle(higherRungsJob, addHigherRungs, {
     retries: 12,
     timeoutSeconds: 2 * HOUR_SECONDS,
-    yieldsTo: [pictureJob, videoJob, lowestRungJob],
+    yieldsTo: [pictureJob, videoJob],
   }),
   handle(forgetPlaceJob, forgetPlace, { retries: 12, yieldsTo: [pictureJob] }),
   handle(removeJob, removeFiles, { retries: 20 }),

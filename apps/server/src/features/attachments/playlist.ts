@@ -4,45 +4,44 @@ export interface Rung {
   width: number;
   height: number;
   bitsPerSecond: number;
+  /** The seconds of each segment, where each is a file. Otherwise there is one file, and a stored playlist of its ranges. */
+  segments?: number[];
+  /** More segments will follow. */
+  growing?: boolean;
 }
 
 export const SEGMENT_SECONDS = 4;
-/** The first seconds of the lowest rung, which stand in for it until it is made. */
-export const OPENING = 'opening';
-
-export const wholeRungs = (rungs: Rung[]) => rungs.filter(({ name }) => name !== OPENING);
-
 /** Players read BANDWIDTH as the peak, which the encoder's buffer keeps near this multiple of the average. */
 const PEAK_FACTOR = 1.5;
+
+export const playlistFile = (name: string) => `${name}.m3u8`;
+export const segmentFile = (name: string, index: number | string) => `${name}-${index}.ts`;
+
+export const streamFilesOf = ({ name, segments }: Pick<Rung, 'name' | 'segments'>) =>
+  segments?.map((_, index) => segmentFile(name, index)) ?? [`${name}.ts`];
 
 /** Written per request, so that it lists each rung from the moment it is stored. */
 export const masterPlaylist = (rungs: Rung[]) =>
   [
     '#EXTM3U',
-    ...(rungs.length > 1 ? wholeRungs(rungs) : rungs).flatMap(({ name, width, height, bitsPerSecond }) => [
+    ...rungs.flatMap(({ name, width, height, bitsPerSecond }) => [
       `#EXT-X-STREAM-INF:BANDWIDTH=${Math.round(bitsPerSecond * PEAK_FACTOR)},AVERAGE-BANDWIDTH=${bitsPerSecond},RESOLUTION=${width}x${height}`,
-      `${name}.m3u8`,
+      playlistFile(name),
     ]),
     '',
   ].join('\n');
 
-const segmentsOf = (playlist: string) => playlist.match(/^#EXTINF:.*\n(#.*\n)*.+/gm) ?? [];
-
-/** A player reloads such a playlist until it ends, and finds the lowest rung's later segments added. */
-export function openingPlaylist(opening: string, lowest: string | undefined) {
-  const first = segmentsOf(opening);
-  const later = lowest
-    ? ['#EXT-X-DISCONTINUITY', ...segmentsOf(lowest).slice(first.length), '#EXT-X-ENDLIST']
-    : [];
-  return [
+/** A player reloads such a playlist until it ends, and finds more segments added. */
+export const segmentPlaylist = ({ name, segments = [], growing }: Rung) =>
+  [
     '#EXTM3U',
     '#EXT-X-VERSION:6',
     '#EXT-X-PLAYLIST-TYPE:EVENT',
-    `#EXT-X-TARGETDURATION:${SEGMENT_SECONDS}`,
+    `#EXT-X-TARGETDURATION:${Math.round(Math.max(SEGMENT_SECONDS, ...segments))}`,
+    '#EXT-X-INDEPENDENT-SEGMENTS',
     // Without it, a player would join at the end.
     '#EXT-X-START:TIME-OFFSET=0',
-    ...first,
-    ...later,
+    ...segments.flatMap((seconds, index) => [`#EXTINF:${seconds.toFixed(6)},`, segmentFile(name, index)]),
+    ...(growing ? [] : ['#EXT-X-ENDLIST']),
     '',
   ].join('\n');
-}

@@ -9,9 +9,8 @@ export const pictureJob = defineJob<ById>('attachments.picture');
 export const videoJob = defineJob<ById>('attachments.video');
 export const audioJob = defineJob<ById>('attachments.audio');
 export const largeSizesJob = defineJob<ById>('attachments.large-sizes');
-export const lowestRungJob = defineJob<ById>('attachments.lowest-rung');
 export const higherRungsJob = defineJob<ById>('attachments.higher-rungs');
-/** Queued in SQL, for a post's files once it has no location. */
+/** Queued in SQL, for those of a post's files that may hold a place, once it has no location. */
 export const forgetPlaceJob = defineJob<ById>('attachments.forget-place');
 export const removeJob = defineJob<Removal>('attachments.remove');
 

@@ -1,6 +1,6 @@
 import type { AttachmentFailure } from '@spotter/domain/attachments/attachment';
 import type { AttachmentKind, AttachmentPurpose } from '@spotter/domain/attachments/limits';
-import type { Selectable } from 'kysely';
+import type { Selectable, Updateable } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
 import type { Attachments } from '../../core/database/tables.generated.ts';
 import type { Rung } from './playlist.ts';
@@ -15,6 +15,9 @@ interface Narrowed {
 }
 
 export type AttachmentRow = Omit<Selectable<Attachments>, keyof Narrowed> & Narrowed;
+
+/** What a job has found out about a file. */
+export type Findings = Updateable<Attachments>;
 
 export const selectAttachments = (db: Db) =>
   db.selectFrom('attachments').selectAll().$castTo<AttachmentRow>();

@@ -5,7 +5,7 @@ import { COMMUNITY_PURPOSES } from '@spotter/domain/attachments/limits';
 import type { Context } from '../../core/context.ts';
 import { storage } from '../../services/storage/index.ts';
 import { fileLinks } from './links.ts';
-import { masterPlaylist, OPENING, openingPlaylist, wholeRungs } from './playlist.ts';
+import { masterPlaylist, playlistFile, segmentPlaylist, streamFilesOf } from './playlist.ts';
 import { rungsOf, type AttachmentRow } from './rows.ts';
 
 type Served = Pick<AttachmentRow, 'kind' | 'folder' | 'complete' | 'rungs'>;
@@ -22,7 +22,7 @@ function renditionsOf(row: Served): Record<string, string> {
   if (row.kind === 'audio') return { [AUDIO_FILE]: AUDIO_FILE };
   const feed = row.kind === 'gif' ? 'animation.webp' : 'feed.jpg';
   const large = row.kind === 'image' && row.complete;
-  const streams = rungsOf(row).flatMap(({ name }) => [`${name}.m3u8`, `${name}.ts`]);
+  const streams = rungsOf(row).flatMap(streamFilesOf);
   return {
     thumb: 'thumb.jpg',
     feed,
@@ -48,17 +48,13 @@ export async function serveFile(context: Context, request: Request, token: strin
     .executeTakeFirst();
   if (!row) throw missing();
   if (row.kind === 'video' && name === STREAM_FILE) return playlist(masterPlaylist(rungsOf(row)));
+  const rung = rungsOf(row).find((rung) => playlistFile(rung.name) === name);
+  if (rung?.segments) return playlist(segmentPlaylist(rung));
+  // A redirect to the bucket would make the playlist's relative segment names point there, unsigned.
+  if (rung) return playlist(await text(await context.use(storage).read(row.folder + name)));
 
   const file = new Map(Object.entries(renditionsOf(row))).get(name);
   if (!file) throw missing();
-  // A redirect to the bucket would make the playlist's relative segment names point there, unsigned.
-  const stored = async (file: string) => text(await context.use(storage).read(row.folder + file));
-  if (file === `${OPENING}.m3u8`) {
-    const [lowest] = wholeRungs(rungsOf(row));
-    return playlist(openingPlaylist(await stored(file), lowest && (await stored(`${lowest.name}.m3u8`))));
-  }
-  if (file.endsWith('.m3u8')) return playlist(await stored(file));
-
   const response = await context.use(storage).serve(row.folder + file, request);
   const isStandIn = !row.complete && (name === 'screen' || name === 'full');
   if (isStandIn) response.headers.set('cache-control', 'no-store');

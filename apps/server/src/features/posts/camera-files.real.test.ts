@@ -53,7 +53,7 @@ test.each(files.filter((file) => !isVideo(file)))(
 test.each(files.filter(isVideo))('%s streams upright, with no place', async (name, expected) => {
   expect(read(name).toString('latin1')).toMatch(/ISO6709|\xA9xyz|loci/);
   const [video] = (await asOthersSeeIt(name, 'video')).media;
-  const report = probe(await download(`${video.baseUrl}/360.ts`));
+  const report = probe(await download(`${video.baseUrl}/360-0.ts`));
   expect(report).not.toMatch(/TAG:.*(location|make|model)|codec_type=data|rotation/i);
   const [width, height] = ['width', 'height'].map((side) => Number(report.match(`\n${side}=(\\d+)`)[1]));
   const shape =

@@ -33,7 +33,7 @@ const A_CLIP = {
   kind: 'video',
   count: 1,
   content: clip,
-  renditions: ['360.ts', '360.m3u8', '720.ts', '720.m3u8'],
+  renditions: ['360-0.ts', '720.ts', '720.m3u8'],
 } as const;
 type Media = typeof TWO_PHOTOS | typeof A_CLIP;
 

@@ -58,7 +58,7 @@ test.each([
 
 test('a clip whose first sound is spatial plays with its ordinary sound', async () => {
   const { streams } = await probe(
-    await saved(await processed('video', await sample('apac-first.mov')), '360.ts'),
+    await saved(await processed('video', await sample('apac-first.mov')), '360-0.ts'),
   );
   expect(streams.map(({ codec_name }) => codec_name)).toEqual(['h264', 'aac']);
 });

@@ -1,4 +1,4 @@
-import { execFile, type ExecFileException } from 'node:child_process';
+import { execFile, type ExecFileException, type ExecFileOptions } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { FileRefusal } from './refusal.ts';
@@ -17,7 +17,12 @@ async function peakMegabytes(pid: number | undefined) {
 }
 
 /** Runs a program on a member's file and gives its output. Past a cap it is killed, and the file is refused. */
-export async function runCapped(program: string, args: string[], { seconds, megabytes }: Caps, env = {}) {
+export async function runCapped(
+  program: string,
+  args: string[],
+  { seconds, megabytes }: Caps,
+  { env, signal }: Pick<ExecFileOptions, 'env' | 'signal'> = {},
+) {
   const running = promisify(execFile)(program, args, {
     timeout: seconds * 1000,
     killSignal: 'SIGKILL',
@@ -25,8 +30,11 @@ export async function runCapped(program: string, args: string[], { seconds, mega
     env: { ...process.env, ...env },
     maxBuffer: 64 * 2 ** 20,
   });
+  const kill = () => running.child.kill('SIGKILL');
+  // execFile's own `signal` would not wait for the program's end.
+  signal?.addEventListener('abort', kill);
   const watch = setInterval(async () => {
-    if ((await peakMegabytes(running.child.pid)) > megabytes) running.child.kill('SIGKILL');
+    if ((await peakMegabytes(running.child.pid)) > megabytes) kill();
   }, WATCH_MS);
   try {
     return (await running).stdout;

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { afterAll, expect, test } from 'vitest';
 import { plainImage } from '../../../testing/media.ts';
 import { runCapped } from './capped.ts';
-import { renderPicture } from './picture.ts';
+import { renderPicture } from './picture/picture.ts';
 
 const folder = await mkdtemp(join(tmpdir(), 'spotter-caps-'));
 afterAll(() => rm(folder, { recursive: true }));

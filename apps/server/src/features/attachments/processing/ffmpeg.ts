@@ -45,9 +45,9 @@ export const WITHOUT_METADATA = ['-map_metadata', '-1', '-map_chapters', '-1'];
 /** A container that is not allowed, or one on which no `[reader]` began, as newer releases treat playlists. */
 const UNKNOWN_CONTAINER = /not on whitelist|^[^[]*Invalid data found when processing input/;
 
-async function run(program: keyof typeof CAPS, args: string[]) {
+async function run(program: keyof typeof CAPS, args: string[], signal?: AbortSignal) {
   try {
-    return await runCapped(program, ['-v', 'error', ...args], CAPS[program]);
+    return await runCapped(program, ['-v', 'error', ...args], CAPS[program], { signal });
   } catch (error) {
     const { code, stderr } = error as ExecFileException;
     // A program that is missing, was stopped or ran out of space says nothing about the file.
@@ -59,14 +59,20 @@ async function run(program: keyof typeof CAPS, args: string[]) {
   }
 }
 
-/** Its output belongs in the temporary folder. */
-export async function ffmpeg(...args: string[]) {
-  const output = await run('ffmpeg', ['-nostdin', '-y', ...args]);
-  // On a full disk the HLS muxer cuts its files short and reports success.
+/** On a full disk the HLS muxer cuts its files short and reports success. */
+export async function checkScratchRoom() {
   const { bavail, bsize } = await statfs(tmpdir());
   if (bavail * bsize < FULL_BELOW_BYTES) throw new Error(`No space left in ${tmpdir()}.`);
+}
+
+/** Its output belongs in the temporary folder. */
+export async function ffmpegUntil(stopped: AbortSignal | undefined, ...args: string[]) {
+  const output = await run('ffmpeg', ['-nostdin', '-y', ...args], stopped);
+  await checkScratchRoom();
   return output;
 }
+
+export const ffmpeg = (...args: string[]) => ffmpegUntil(undefined, ...args);
 
 export async function probe(path: string) {
   const type = await fileTypeFromFile(path);

@@ -1,26 +1,18 @@
-import { userTopic } from '@spotter/domain/api/broadcast';
-import { attachmentProcessed } from '@spotter/domain/attachments/broadcasts';
 import { AUDIO_FILE } from '@spotter/domain/attachments/files';
 import { maxDurationMs } from '@spotter/domain/attachments/limits';
-import type { Updateable } from 'kysely';
-import { publish } from '../../../core/broadcast.ts';
 import type { Context } from '../../../core/context.ts';
-import type { Attachments } from '../../../core/database/tables.generated.ts';
 import { isDiskFull } from '../../../core/disk-full.ts';
-import { enqueue } from '../../../core/queue/job.ts';
-import { largeSizesJob, lowestRungJob } from '../queue.ts';
-import type { AttachmentRow } from '../rows.ts';
+import { higherRungsJob, largeSizesJob } from '../queue.ts';
+import type { AttachmentRow, Findings } from '../rows.ts';
 import { renderAudio } from './audio.ts';
-import { extractFrame, openClip } from './clip.ts';
-import { renderPicture, thumbhashIn } from './picture.ts';
+import { holdsPlace } from './holds-place.ts';
+import { isGrowing, saveOutcome, type Outcome } from './outcome.ts';
+import { renderPicture, thumbhashIn } from './picture/picture.ts';
 import { FileRefusal } from './refusal.ts';
-import { renderPlayable } from './rungs.ts';
+import { renderVideo } from './video/video.ts';
 import { inWorkspace, type Workspace } from './workspace.ts';
 
 export const MAX_ATTEMPTS = 5;
-
-type Findings = Updateable<Attachments>;
-type Outcome = Findings & { status: 'ready' | 'failed' };
 
 async function picture(row: AttachmentRow, { original, folder, store }: Workspace): Promise<Findings> {
   const sizes = row.kind === 'gif' ? 'animation' : 'preview';
@@ -29,30 +21,34 @@ async function picture(row: AttachmentRow, { original, folder, store }: Workspac
   return { ...size, thumbhash, camera: row.camera ?? camera, complete: row.kind === 'gif' };
 }
 
-async function video(row: AttachmentRow, { original, folder, store }: Workspace): Promise<Findings> {
-  const clip = await openClip(original, maxDurationMs(row.purpose, 'video'));
-  const { rungs, durationMs, files } = await renderPlayable(clip, folder);
-  const coverTimeMs = Math.max(0, Math.min(row.coverTimeMs ?? 0, durationMs - 100));
-  const cover = await renderPicture('preview', await extractFrame(clip, coverTimeMs, folder), folder);
-  const [thumbhash] = await Promise.all([thumbhashIn(folder), store([...files, ...cover.files])]);
-  const { width, height } = clip;
-  return { width, height, durationMs, thumbhash, rungs: JSON.stringify(rungs) };
-}
-
 async function audio(row: AttachmentRow, { original, folder, store }: Workspace): Promise<Findings> {
   const found = await renderAudio(original, maxDurationMs(row.purpose, 'audio'), folder);
   await store([AUDIO_FILE]);
   return { ...found, complete: true };
 }
 
+const RENDERERS = { image: picture, gif: picture, video: renderVideo, audio };
+
+async function render(context: Context, row: AttachmentRow, workspace: Workspace) {
+  // Only a post's original is ever cleared of its place. Where this look fails, that job looks again.
+  const mayHoldPlace = !row.postId || holdsPlace(workspace.original).catch(() => true);
+  const ready = async (findings: Findings): Promise<Outcome> => ({
+    ...findings,
+    mayHoldPlace: await mayHoldPlace,
+    status: 'ready',
+  });
+  const show = async (findings: Findings) => saveOutcome(context.db, row, await ready(findings));
+  return ready(await RENDERERS[row.kind](row, workspace, show));
+}
+
 async function outcomeOf(context: Context, row: AttachmentRow): Promise<Outcome> {
-  if (row.attempts > MAX_ATTEMPTS) return { status: 'failed', failure: 'processing_failed' };
-  const render = { image: picture, gif: picture, video, audio }[row.kind];
+  // A clip that others can play already is not given up for a passing fault.
+  const attempts = row.status === 'ready' ? 0 : row.attempts;
+  if (attempts > MAX_ATTEMPTS) return { status: 'failed', failure: 'processing_failed' };
   try {
-    return { ...(await inWorkspace(context, row, (workspace) => render(row, workspace))), status: 'ready' };
+    return await inWorkspace(context, row, (workspace) => render(context, row, workspace));
   } catch (err) {
-    if (isDiskFull(err) && row.attempts === MAX_ATTEMPTS)
-      return { status: 'failed', failure: 'storage_full' };
+    if (isDiskFull(err) && attempts === MAX_ATTEMPTS) return { status: 'failed', failure: 'storage_full' };
     if (!(err instanceof FileRefusal)) throw err;
     context.log.info({ err, attachment: row.id }, 'A file was refused');
     return { status: 'failed', failure: err.failure };
@@ -65,31 +61,18 @@ export async function renderFirst(context: Context, { id }: { id: string }) {
     .updateTable('attachments')
     .set((column) => ({ attempts: column('attempts', '+', 1) }))
     .where('id', '=', id)
-    .where('status', '=', 'processing')
+    .where((file) => file('status', '=', 'processing').or(isGrowing))
     .returningAll()
     .$castTo<AttachmentRow>()
     .executeTakeFirst();
   if (!row) return;
 
   const outcome = await outcomeOf(context, row);
-  await context.db.transaction().execute(async (tx) => {
-    const { numUpdatedRows } = await tx
-      .updateTable('attachments')
-      .set(outcome)
-      .where('id', '=', id)
-      .where('status', '=', 'processing')
-      .executeTakeFirst();
-    if (!numUpdatedRows) return;
-    if (outcome.status === 'ready' && !outcome.complete) {
-      await enqueue(
-        tx,
-        row.kind === 'video' ? lowestRungJob : largeSizesJob,
-        { id },
-        { memberId: row.ownerId },
-      );
-    }
-    // A post announces itself, once all its files are done.
-    if (!row.postId)
-      await publish(tx, userTopic(row.ownerId), attachmentProcessed, { id, status: outcome.status });
-  });
+  const rest = row.kind === 'video' ? higherRungsJob : largeSizesJob;
+  await saveOutcome(
+    context.db,
+    row,
+    outcome,
+    outcome.status === 'ready' && !outcome.complete ? rest : undefined,
+  );
 }

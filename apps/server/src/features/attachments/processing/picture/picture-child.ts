@@ -1,8 +1,8 @@
 import { join } from 'node:path';
 import sharp from 'sharp';
+import { UNREADABLE_EXIT_CODE } from '../refusal.ts';
 import { convertInBands, needsBands, turnInBands, unpacked } from './bands.ts';
 import { DECODING, SIZES, streams, type Sizes } from './picture-sizes.ts';
-import { UNREADABLE_EXIT_CODE } from './refusal.ts';
 
 const [sizes, original, folder] = process.argv.slice(2) as [Sizes, string, string];
 

@@ -4,11 +4,11 @@ import { MAX_PIXELS } from '@spotter/domain/attachments/limits';
 import pLimit from 'p-limit';
 import sharp, { type Metadata } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
-import { isDiskFull } from '../../../core/disk-full.ts';
+import { isDiskFull } from '../../../../core/disk-full.ts';
+import { runCapped, type Caps } from '../capped.ts';
+import { FileRefusal, UNREADABLE_EXIT_CODE } from '../refusal.ts';
 import { cameraOf } from './camera.ts';
-import { runCapped, type Caps } from './capped.ts';
 import { SIZES, streams, within, type Sizes } from './picture-sizes.ts';
-import { FileRefusal, UNREADABLE_EXIT_CODE } from './refusal.ts';
 import { hasTooManyScans } from './scans.ts';
 
 const CHILD = fileURLToPath(new URL('./picture-child.ts', import.meta.url));
@@ -54,7 +54,7 @@ const oneAtATime = pLimit(1);
 export async function renderPicture(sizes: Sizes, path: string, folder: string, caps = CAPS) {
   const metadata = await inspect(path, sizes);
   const inChild = () =>
-    runCapped(process.execPath, [CHILD, sizes, path, folder], caps, CHILD_ENV).catch(
+    runCapped(process.execPath, [CHILD, sizes, path, folder], caps, { env: CHILD_ENV }).catch(
       (error: { code?: unknown }) => {
         if (error.code === UNREADABLE_EXIT_CODE) broken(error);
         throw error;

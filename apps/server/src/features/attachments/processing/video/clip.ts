@@ -9,8 +9,8 @@ import {
   statedDurationMs,
   stopAfter,
   type ProbedStream,
-} from './ffmpeg.ts';
-import { FileRefusal } from './refusal.ts';
+} from '../ffmpeg.ts';
+import { FileRefusal } from '../refusal.ts';
 
 /** The feed's size of the cover is no larger. */
 const COVER_SHORT_EDGE = 1080;

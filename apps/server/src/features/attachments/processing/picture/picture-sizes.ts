@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { MAX_PIXELS } from '@spotter/domain/attachments/limits';
 import sharp, { type Metadata, type Sharp } from 'sharp';
+import { hasSrgbProfile } from './profile.ts';
 
 // Each file is read once, so the cache would only hold memory.
 sharp.cache(false);
@@ -25,12 +26,16 @@ export const streams = ({ format, isProgressive }: Metadata) =>
 export const within = (image: Sharp, box: { width: number; height: number }) =>
   image.resize({ ...box, fit: 'inside', withoutEnlargement: true });
 
-const upright = (path: string) =>
-  sharp(path, { ...DECODING, autoOrient: true }).flatten({ background: 'white' });
+async function upright(path: string) {
+  const ignoreIcc = await hasSrgbProfile(await sharp(path, DECODING).metadata());
+  return sharp(path, { ...DECODING, autoOrient: true, ignoreIcc }).flatten({ background: 'white' });
+}
 
 /** What the feed needs, from one decode. A JPEG is decoded at up to an eighth of its size, which is the saving. */
 async function preview(path: string, folder: string) {
-  const { data, info } = await within(upright(path), BOXES.feed).raw().toBuffer({ resolveWithObject: true });
+  const { data, info } = await within(await upright(path), BOXES.feed)
+    .raw()
+    .toBuffer({ resolveWithObject: true });
   const pixels = () => sharp(data, { raw: info });
   await Promise.all([
     pixels().jpeg({ quality: 84 }).toFile(join(folder, 'feed.jpg')),
@@ -40,8 +45,8 @@ async function preview(path: string, folder: string) {
 
 async function large(path: string, folder: string) {
   // Optimised coding would hold every coefficient in memory: 270 MB for 45 megapixels.
-  const render = (size: 'screen' | 'full', quality: number) =>
-    within(upright(path), BOXES[size])
+  const render = async (size: 'screen' | 'full', quality: number) =>
+    within(await upright(path), BOXES[size])
       .jpeg({ quality, chromaSubsampling: '4:4:4', optimiseCoding: size === 'screen' })
       .toFile(join(folder, `${size}.jpg`));
   await render('screen', 86);

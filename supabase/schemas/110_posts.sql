@@ -220,6 +220,13 @@ end $$;
 
 create trigger count_like after insert or delete on public.post_likes
   for each row execute function private.count_post_like();
+-- What `like_count` holds and the reader's blocks hide.
+create function private.likes_by(members uuid[], post uuid) returns integer
+language plpgsql stable security definer set search_path = '' as $$
+begin
+  return (select count(*) from public.post_likes where post_id = post and user_id = any (members));
+end $$;
+
 create trigger take_back_notices after delete on public.post_likes
   for each row execute function private.take_back_notices('like', 'post_id', 'user_id');
 

@@ -195,6 +195,13 @@ create trigger count_upvote after insert or delete on public.thread_upvotes
   for each row execute function private.count_upvote();
 
 
+-- What `upvote_count` holds and the reader's blocks hide.
+create function private.upvotes_by(members uuid[], thread uuid) returns integer
+language plpgsql stable security definer set search_path = '' as $$
+begin
+  return (select count(*) from public.thread_upvotes where thread_id = thread and member_id = any (members));
+end $$;
+
 -- Each word's stem, longest first, to look for inside words: "Lackierungen" finds "Sonderlackierung".
 create function private.forum_patterns(words text) returns text[]
 language sql immutable set search_path = '' as $$

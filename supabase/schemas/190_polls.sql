@@ -8,7 +8,7 @@ create table public.polls (
   author_id uuid not null default auth.uid() references public.profiles on delete cascade,
   question text not null check (length(question) between 1 and 200),
   options text[] not null check (private.are_poll_options(options) is true),
-  -- Votes by option. Kept here because each vote is its voter's secret.
+  -- Votes by option. Each is its voter's secret, so a block takes none out: that would show how they voted.
   counts integer[] not null default '{0,0,0,0,0,0}',
   closes_at timestamptz not null check (private.is_plausible(closes_at)),
   moderation public.moderation_state not null default 'visible',

@@ -8,19 +8,26 @@ import { isWithheld } from '../moderation/index.ts';
 import { present, writtenColumns } from './present.ts';
 
 const EXCERPT_LENGTH = 240;
+/** By all upvotes, so that an index serves every reader. */
 const ORDER = {
   new: ['pinned', 'createdAt', 'id'],
   top: ['pinned', 'upvoteCount', 'createdAt', 'id'],
 } as const;
 
+const replyCount = seenCount('replyCount', (authors) => sql`private.replies_by(${authors}, threads.id)`);
+const seenUpvotes = seenCount('upvoteCount', (members) => sql`private.upvotes_by(${members}, threads.id)`);
+
 const threads = (db: Db) =>
   db
     .selectFrom('threads')
     .select([...writtenColumns, 'categoryId', 'title', 'pinned', 'locked', 'upvoteCount'])
-    .select(
-      seenCount('replyCount', (authors) => sql`private.replies_by(${authors}, threads.id)`).as('replyCount'),
-    )
+    .select([replyCount.as('replyCount'), seenUpvotes.as('seenUpvotes')])
     .select(sql<boolean>`exists (select from thread_upvotes where thread_id = threads.id)`.as('upvoted'));
+
+const asSeen = <Row extends { seenUpvotes: number }>({ seenUpvotes: upvoteCount, ...row }: Row) => ({
+  ...row,
+  upvoteCount,
+});
 
 function hasWords(words: string) {
   const patterns = sql`(private.forum_patterns(${words}))`;
@@ -36,12 +43,12 @@ export async function listThreads(scope: Scope, { categoryId, sort, q, ...page }
   if (categoryId) listed = listed.where('categoryId', '=', categoryId);
   if (q) listed = listed.where(hasWords(q));
   const { items, nextCursor } = await paginate(listed, page, [...ORDER[sort]]);
-  return { items: await present(scope, items), nextCursor };
+  return { items: await present(scope, items.map(asSeen)), nextCursor };
 }
 
 export async function readThread(scope: Scope, id: string) {
   const row = await threads(scope.db).select('body').where('id', '=', id).executeTakeFirstOrThrow();
-  const [thread] = await present(scope, [row]);
+  const [thread] = await present(scope, [asSeen(row)]);
   return thread as Thread;
 }
 

@@ -18,6 +18,7 @@ const liked = sql<true | null>`(
   select true from public.post_likes where post_id = posts.id and user_id = (select auth.uid())
 )`;
 
+const likeCount = seenCount('likeCount', (members) => sql`private.likes_by(${members}, posts.id)`);
 const commentCount = seenCount('commentCount', (authors) => sql`private.comments_by(${authors}, posts.id)`);
 
 /** The view's own columns. Postgres calls them all nullable, so their types come from the table. */
@@ -49,7 +50,7 @@ export const selectPosts = ({ db }: Pick<Scope, 'db'>, source: 'posts' | 'privat
         lng: ref('sharedLng'),
         atSpot: spotOfPost,
         media: sql<StoredAttachment[]>`media`,
-        likeCount: ref('likeCount'),
+        likeCount,
         commentCount,
         liked,
         listed: ref('listed'),
@@ -109,7 +110,7 @@ export async function readPost(scope: Scope, id: string): Promise<PostDetail> {
 export const listedPost = ({ db }: Scope, id: string) =>
   db
     .selectFrom('posts')
-    .select(['id', 'authorId', 'registration', 'likeCount'])
+    .select(['id', 'authorId', 'registration', likeCount.as('likeCount')])
     .where('id', '=', id)
     .where(sql<boolean>`listed`)
     .executeTakeFirstOrThrow();

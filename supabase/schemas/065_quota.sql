@@ -27,9 +27,13 @@ language sql stable security definer set search_path = '' as $$
   select coalesce((select bytes from public.storage_quotas where member_id = auth.uid()), private.default_quota())
 $$;
 
--- A file counts with its announced size, from before its first byte. The lounge's and the ads' are the community's.
+-- The original and all its renditions, measured once the file is complete.
+alter table public.attachments add stored_bytes bigint;
+create index attachments_unmeasured on public.attachments (created_at) where complete and stored_bytes is null;
+
+-- Until then a file counts with its announced size, from before its first byte. The lounge's and the ads' are the community's.
 create view private.counted_files with (security_invoker = true) as
-  select owner_id, purpose, bytes from public.attachments where purpose not in ('lounge', 'ad');
+  select owner_id, purpose, coalesce(stored_bytes, bytes) as bytes from public.attachments where purpose not in ('lounge', 'ad');
 grant select on private.counted_files to authenticated;
 
 create function private.limit_storage() returns trigger

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { storage } from '../../services/storage/index.ts';
+import { archivePhotos } from '../../testing/archive.ts';
 import { putFile } from '../../testing/media.ts';
 import { startTestServer } from '../../testing/server.ts';
 
@@ -33,6 +34,22 @@ test('unfinished uploads count, so that one member cannot fill the disk day afte
     files: 10,
     byPurpose: [{ purpose: 'chat', bytes: 20_000 * MB, files: 10 }],
   });
+});
+
+test('a finished file counts with all that is stored of it', async () => {
+  const lena = await server.member();
+  await archivePhotos(lena, [{}]);
+  const announced = (await lena.api('GET /me/storage')).usedBytes;
+  await server.runJobs();
+  await server.runScheduled('quota.measure-files');
+
+  const media = server.context.use(storage);
+  const sizes = await Promise.all((await media.list(`archive/${lena.id}/`)).map(media.size));
+  const usedBytes = sizes.reduce((sum, size) => sum + size);
+  expect(usedBytes).toBeGreaterThan(announced);
+  expect(await lena.api('GET /me/storage')).toMatchObject({ usedBytes, files: 1 });
+  await setQuota(lena, usedBytes);
+  await expect(announce(lena, 1)).rejects.toMatchObject({ code: 'storage_quota' });
 });
 
 test('requests at the same time cannot pass the quota together, and a repeat is no new file', async () => {

@@ -127,6 +127,18 @@ create trigger queue after insert or delete or update of expected_at, body, conf
 create trigger requote_notices after update of body on public.tips
   for each row when (new.body <> old.body) execute function private.requote_notices('tip');
 
+-- They would go on ringing phones, with nobody to answer for them.
+create function private.withdraw_tips() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  delete from public.tips where author_id = new.id and expected_at > private.now();
+  return null;
+end $$;
+
+create trigger withdraw_tips after update of suspended_at, deletion_requested_at on public.profiles
+  for each row when (new.suspended_at is not null or new.deletion_requested_at is not null)
+  execute function private.withdraw_tips();
+
 create function private.move_merged_tips() returns trigger
 language plpgsql security definer set search_path = '' as $$
 begin

@@ -185,10 +185,13 @@ export const AIRFRAMES = define({
       owner: row.isPrivate === '1' ? 'private' : null,
     };
   },
-  // A private person's aircraft is never added. One that is listed already is marked, so that it is not followed.
+  // Of a private person's aircraft, only what it takes to leave it alone is kept.
   save: (rows) => sql`
     with given as (select * from jsonb_populate_recordset(null::aircraft, ${rows})), marked as (
-      update aircraft set owner = 'private' where key in (select key from given where owner = 'private')
+      insert into aircraft as known (registration, icao24, owner) select registration, icao24, owner from given where owner = 'private'
+      on conflict (key) do update set owner = 'private', icao24 = coalesce(excluded.icao24, known.icao24)
+    ), untracked as (
+      delete from private.tracks where hex in (select icao24 from given where owner = 'private')
     ), forgotten as (
       delete from legs where registration_key in (select key from given where owner = 'private')
     )

@@ -93,6 +93,7 @@ export async function searchAircraft(db: Db, q: string): Promise<AircraftSummary
   const atStart = startsWith('key', key);
   const found: AircraftSummary[] = await selectAircraft(db)
     .where((eb) => eb.or([atStart, startsWith('reverse(key)', reversed(key))]))
+    .where('owner', 'is distinct from', 'private')
     .orderBy(first(atStart))
     .orderBy('key')
     .limit(SEARCH_RESULTS)

@@ -4,6 +4,7 @@ import { afterAll, beforeEach, expect, test } from 'vitest';
 import { startTestServer } from '../../testing/server.ts';
 import { fakeReceiver, flying } from '../../testing/sky.ts';
 import { historyOf, save } from '../../testing/watching.ts';
+import { importAirframes } from '../aircraft/jobs.ts';
 import { selectLegs, storeLegs } from '../legs/index.ts';
 
 const { aircraft, service } = fakeReceiver();
@@ -149,4 +150,33 @@ test('a trip is found under the callsign that its number really flies', async ()
   aircraft.push(flying(AIRLINER, 'MAD', 'FRA', '12:00'));
   await pass(2);
   expect((await traveller.api('GET /notifications')).items).toMatchObject([{ body: 'Geplant ist D-AIZZ.' }]);
+});
+
+test('an aircraft that the airframe table gives to a private owner is not followed, tipped or suggested', async () => {
+  const table = (isPrivate) =>
+    `ICAO,Registration,ModelICAO,IsPrivateOperator\n3C0777,D-APRV,B737,${isPrivate}`;
+  await importAirframes(db, [table(1)]);
+  const member = await watcher({ value: 'D-APRV' });
+  aircraft.push(
+    flying({ hex: '3c0777', flight: 'DAPRV', r: 'D-APRV', t: 'B737' }, 'MAD', 'ETNN', '11:20', 70),
+  );
+  await pass(16);
+  expect.soft(await changesFor(member)).toEqual([]);
+  expect.soft(await db.selectFrom('private.tracks').select('hex').execute()).toEqual([]);
+  const tip = {
+    airport: 'FRA',
+    direction: 'arr',
+    registration: 'D-APRV',
+    expectedAt: '2027-02-06T13:00:00Z',
+  };
+  await expect(
+    member.api('PUT /tips/:id', { params: { id: randomUUID() }, body: tip }),
+  ).rejects.toMatchObject({
+    code: 'private_aircraft',
+  });
+  const suggested = () => member.api('GET /aircraft', { query: { q: 'D-APRV' } });
+  expect(await suggested()).toEqual([]);
+
+  await importAirframes(db, [table(0)]);
+  expect(await suggested()).toMatchObject([{ registration: 'D-APRV', type: 'B737' }]);
 });

@@ -275,3 +275,24 @@ test('the calendar and the Atom feed hold highlights and tips, and follow a chan
   expect(sequenceOf(after)).toBeGreaterThan(sequenceOf(before));
   expect(await statusesOf(['/public/airports/XXX.ics', '/public/airports/FRA.pdf'])).toEqual([404, 404]);
 });
+
+test("a business jet's movements are not public, unless it is a state's", async () => {
+  const tipster = await server.member();
+  const statuses = [];
+  for (const registration of ['D-AJET', '14+05']) {
+    const params = fresh();
+    const body = {
+      airport: 'MUC',
+      direction: 'arr',
+      expectedAt: '2027-02-06T17:00:00Z',
+      registration,
+      type: 'GLEX',
+    };
+    await tipster.api('PUT /tips/:id', { params, body });
+    await server.runJobs();
+    const { sightingId } = await tipster.api('GET /tips/:id', { params });
+    statuses.push((await get(`/flight/${sightingId}`)).status);
+  }
+  expect(statuses).toEqual([404, 200]);
+  expect(await textOf('/public/airports/MUC.atom')).not.toContain('D-AJET');
+});

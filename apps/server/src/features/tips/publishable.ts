@@ -17,6 +17,13 @@ function conditionOf(wanted: Wanted) {
     : sql`sightings.registration_key = private.registration_key(${wanted.registration})`;
 }
 
+/** Where no table names the owner, a business jet or a light aircraft counts as somebody's own, as for the legs. */
+const isPrivate = sql`(
+  exists (select from aircraft where key = private.registration_key(movements.registration) and owner = 'private')
+  or movements.type in (select icao from aircraft_types where category in ('business', 'light'))
+    and (select 'state' <> all (traits) from chosen where id = movements.sighting_id)
+)`;
+
 /** The first tip of each movement that may be passed on. */
 const publicTips = sql`
   select distinct on (sighting_id) tips.*, case when body_public then nullif(body, '') end as note,
@@ -55,7 +62,7 @@ export async function publishableMovements(db: Db, wanted: Wanted) {
       (select name from private.livery_on(private.registration_key(registration), (expected_at at time zone 'Europe/Berlin')::date)) as livery
     from movements
     where ${'from' in wanted ? sql`expected_at >= ${wanted.from} and expected_at < ${wanted.to}` : sql`true`}
-      and not exists (select from aircraft where key = private.registration_key(movements.registration) and owner = 'private')
+      and ${isPrivate} is not true
     order by expected_at, id limit ${MAX_MOVEMENTS}
   `.execute(db);
   return rows.map(({ source, ...row }): PublicMovement => ({ ...row, credit: OPEN_SOURCES[source] ?? null }));

@@ -230,6 +230,23 @@ test('across a block, a tip is neither seen, voted on nor pushed', async () => {
   expect(await refusal(vote(ben, tip))).toBe('not_found');
 });
 
+test.each(['suspendedAt', 'deletionRequestedAt'])(
+  "a member's coming tips ring nobody once their profile has %s",
+  async (column) => {
+    await save(ben, { leadHours: 4 });
+    await give(lena, { expectedAt: '2027-02-06T18:00:00Z' });
+    await server.db
+      .updateTable('profiles')
+      .set({ [column]: '2027-02-06T11:00:00Z' })
+      .where('id', '=', lena.id)
+      .execute();
+    await server.runJobs();
+    await scanAt('06T15:00');
+    expect(pushes.take()).toEqual([]);
+    expect(await todayOf(ben)).toEqual([]);
+  },
+);
+
 test('only its author changes it, and nobody its counts', async () => {
   const tip = await give(lena);
   await act(ben, 'DELETE /tips/:id', { params: tip });

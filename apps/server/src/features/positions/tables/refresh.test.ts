@@ -21,7 +21,7 @@ const FILES = {
   }),
 };
 
-test('the airframe and state tables load by themselves, without private owners, and name what a receiver hears', async () => {
+test('the airframe and state tables load by themselves, and name what a receiver hears', async () => {
   using vendor = await startFlightVendor(({ pathname }) => new Response(FILES[pathname]));
   const { aircraft, service } = fakeReceiver();
   const settings = { AIRFRAMES_URL: `${vendor.url}/data.zip`, STATE_AIRCRAFT_URL: vendor.url };
@@ -35,6 +35,7 @@ test('the airframe and state tables load by themselves, without private owners, 
     .execute();
   expect(listed).toEqual([
     { registration: 'D-AIZZ', icao24: '3c0001', owner: null },
+    { registration: 'D-EXYZ', icao24: '3d0001', owner: 'private' },
     { registration: '9K-GBB', icao24: 'aaaaa1', owner: 'state' },
   ]);
 

@@ -75,3 +75,11 @@ test('a club of 100 joins from one Wi-Fi', async () => {
   });
   expect((await Promise.all(joins)).filter(Boolean)).toEqual([]);
 }, 120_000);
+
+test('one network gets 300 mails an hour, to however many addresses', async () => {
+  const auth = device();
+  const asks = Array.from({ length: 301 }, () => auth.resetPasswordForEmail(newAddress()));
+  const refusals = (await Promise.all(asks)).flatMap(({ error }) => error?.status ?? []);
+  expect(refusals).toEqual([429]);
+  expect((await askForMail(device(), newAddress())).error).toBeNull();
+}, 60_000);

@@ -1,3 +1,4 @@
+import { ApiError } from '@spotter/domain/api/errors';
 import type { Point } from '@spotter/domain/api/schemas';
 import { distanceMetres } from '@spotter/domain/geo/sphere';
 import { sql } from 'kysely';
@@ -61,4 +62,17 @@ export async function nearestAirport(db: Db, point: Point) {
     .filter(({ metres }) => metres <= NEAR_METRES)
     .sort((a, b) => a.metres / a.size - b.metres / b.size);
   return nearest?.airport ?? null;
+}
+
+/** For the codes in a request, by the name of their field. */
+export async function refuseUnknownAirports(db: Db, codes: Record<string, string>) {
+  const known = await db
+    .selectFrom('airports')
+    .select('code')
+    .where('code', 'in', Object.values(codes))
+    .execute();
+  for (const [field, code] of Object.entries(codes)) {
+    if (!known.some((airport) => airport.code === code))
+      throw new ApiError('invalid_input', `There is no airport ${code}.`, { [field]: 'unknown_airport' });
+  }
 }

@@ -1,6 +1,5 @@
 import type { Airport } from '@spotter/domain/aircraft/airport';
 import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
-import { registrationKey } from '@spotter/domain/aircraft/registration';
 import { ApiError } from '@spotter/domain/api/errors';
 import { fenceEndpoints } from '@spotter/domain/fence/endpoints';
 import { RENEW_MS, type Sky } from '@spotter/domain/fence/sky';
@@ -40,9 +39,7 @@ async function openSky(context: Context, airport: Airport, isAttended: boolean):
 
 async function neverLogged(db: Db, memberId: string, registrations: string[]) {
   const { rows } = await sql<{ registration: string }>`
-    select registration
-    from unnest(${registrations}::text[], ${registrations.map(registrationKey)}::text[]) as heard (registration, key)
-    where not exists (select from private.logged_current where member_id = ${memberId} and registration_key = heard.key)
+    select registration from unnest(${registrations}::text[]) as registration where private.is_new_for(${memberId}, registration)
   `.execute(db);
   return rows.map(({ registration }) => registration);
 }

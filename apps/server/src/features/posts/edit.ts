@@ -1,11 +1,10 @@
 import { registrationKey } from '@spotter/domain/aircraft/registration';
-import { ApiError } from '@spotter/domain/api/errors';
 import type { Point } from '@spotter/domain/api/schemas';
 import type { PostChange } from '@spotter/domain/posts/input';
 import { sql } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
 import type { Scope } from '../../core/http/implement.ts';
-import { describeAircraft } from '../aircraft/index.ts';
+import { describeAircraft, refuseUnknownAirports } from '../aircraft/index.ts';
 
 /** Holds the row, so that repeated requests for one post take turns. */
 export const lockOwnPost = ({ db, member }: Scope, id: string) =>
@@ -16,11 +15,6 @@ export const lockOwnPost = ({ db, member }: Scope, id: string) =>
     .where('authorId', '=', member.id)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
-
-async function refuseUnknownAirport(db: Db, code: string) {
-  if (await db.selectFrom('airports').select('code').where('code', '=', code).executeTakeFirst()) return;
-  throw new ApiError('invalid_input', `There is no airport ${code}.`, { airport: 'unknown_airport' });
-}
 
 /** The type and airline of one aircraft do not stay with another. */
 export async function withNewAircraft(
@@ -35,7 +29,7 @@ export async function withNewAircraft(
 }
 
 export async function changePost(db: Db, id: string, { location, ...details }: PostChange) {
-  if (details.airport) await refuseUnknownAirport(db, details.airport);
+  if (details.airport) await refuseUnknownAirports(db, { airport: details.airport });
   if (Object.keys(details).length > 0)
     await db.updateTable('posts').set(details).where('id', '=', id).execute();
   if (location === null) await db.deleteFrom('postLocations').where('postId', '=', id).execute();

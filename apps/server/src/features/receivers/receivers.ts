@@ -1,8 +1,8 @@
-import { ApiError } from '@spotter/domain/api/errors';
 import type { Receiver, receiverInput } from '@spotter/domain/receivers/receiver';
 import type { Db } from '../../core/database/connect.ts';
 import type { Saving } from '../../core/http/editing.ts';
 import { afterCommit } from '../../core/http/implement.ts';
+import { refuseUnknownAirports } from '../aircraft/index.ts';
 import { tellStaff } from '../moderation/index.ts';
 import { notify } from '../notifications/index.ts';
 
@@ -18,10 +18,7 @@ export async function saveReceiver({
   params: { id },
   body: input,
 }: Saving<typeof receiverInput>) {
-  if (!(await db.selectFrom('airports').select('code').where('code', '=', input.airport).executeTakeFirst()))
-    throw new ApiError('invalid_input', `There is no airport ${input.airport}.`, {
-      airport: 'unknown_airport',
-    });
+  await refuseUnknownAirports(db, { airport: input.airport });
   const { state } = await db
     .insertInto('receivers')
     .values({ id, ...input })

@@ -1,5 +1,4 @@
 import { airlineOfFlight } from '@spotter/domain/aircraft/airlines';
-import { ApiError } from '@spotter/domain/api/errors';
 import { parseFlightNumber } from '@spotter/domain/sightings/flight-number';
 import { berlinDayOf } from '@spotter/domain/time/berlin';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
@@ -10,6 +9,7 @@ import type { Db } from '../../core/database/connect.ts';
 import { paginate } from '../../core/database/paging.ts';
 import type { Scope } from '../../core/http/implement.ts';
 import { memberSummaries } from '../account/index.ts';
+import { refuseUnknownAirports } from '../aircraft/index.ts';
 import { toAttachment, type StoredAttachment } from '../attachments/index.ts';
 
 type ListedTrip = Omit<Trip, 'traveller' | 'movements' | 'airlineIcao' | 'airlineName'> & {
@@ -96,15 +96,7 @@ export async function photosOfTrip(scope: Scope, id: string) {
 }
 
 export async function saveTrip(db: Db, id: string, input: TripInput) {
-  const ends = await db
-    .selectFrom('airports')
-    .select('code')
-    .where('code', 'in', [input.fromAirport, input.toAirport])
-    .execute();
-  for (const field of ['fromAirport', 'toAirport'] as const) {
-    if (ends.some(({ code }) => code === input[field])) continue;
-    throw new ApiError('invalid_input', `No airport has the code ${input[field]}.`, { [field]: 'unknown' });
-  }
+  await refuseUnknownAirports(db, { fromAirport: input.fromAirport, toAirport: input.toAirport });
   const airline = airlineOfFlight(input.flightNo);
   const trip = {
     ...input,

@@ -664,6 +664,9 @@ ALTER TABLE "public"."attachments"
 ALTER TABLE "public"."attachments"
   ADD COLUMN "may_hold_place" boolean NOT NULL DEFAULT true;
 
+ALTER TABLE "public"."attachments"
+  ADD COLUMN "stored_bytes" bigint;
+
 ALTER TABLE "public"."conversations"
   ADD COLUMN "host_id" uuid;
 
@@ -1685,6 +1688,20 @@ CREATE OR REPLACE FUNCTION private.latest_livery_check (
   where livery_id = checked_id and listed and daterange(worn_from, ends_on, '[]') @> taken_at::date
   group by posts.id order by taken_at desc limit 1
 $function$;
+
+CREATE OR REPLACE FUNCTION private.likes_by (
+  members uuid[],
+  post    uuid
+)
+  RETURNS integer
+  LANGUAGE plpgsql
+  STABLE
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  return (select count(*) from public.post_likes where post_id = post and user_id = any (members));
+end $function$;
 
 CREATE OR REPLACE FUNCTION private.limit_albums()
   RETURNS TRIGGER
@@ -2988,6 +3005,20 @@ begin
   );
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.upvotes_by (
+  members uuid[],
+  thread  uuid
+)
+  RETURNS integer
+  LANGUAGE plpgsql
+  STABLE
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  return (select count(*) from public.thread_upvotes where thread_id = thread and member_id = any (members));
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.want_photos (
   aircraft_keys text[]
 )
@@ -3077,6 +3108,17 @@ begin
   loop
     perform private.publish('user:' || reader, 'notification-changed', '{}');
   end loop;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.withdraw_tips()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  AS $function$
+begin
+  delete from public.tips where author_id = new.id and expected_at > private.now();
+  return null;
 end $function$;
 
 CREATE OR REPLACE PROCEDURE private.purge_member (
@@ -3234,7 +3276,7 @@ ALTER TABLE "public"."tips"
 
 CREATE VIEW "private"."counted_files" WITH (security_invoker=true) AS  SELECT attachments.owner_id,
     attachments.purpose,
-    attachments.bytes
+    COALESCE(attachments.stored_bytes, attachments.bytes) AS bytes
    FROM public.attachments
   WHERE (attachments.purpose <> ALL (ARRAY['lounge'::text, 'ad'::text]));
 
@@ -3349,6 +3391,9 @@ CREATE INDEX album_posts_post_id_idx ON public.album_posts USING btree (post_id)
 
 CREATE INDEX attachments_arriving ON public.attachments USING btree (folder)
   WHERE ((status = 'uploading'::text) AND (upload_session IS NOT NULL));
+
+CREATE INDEX attachments_unmeasured ON public.attachments USING btree (created_at)
+  WHERE (complete AND (stored_bytes IS NULL));
 
 CREATE INDEX channel_follows_airport_idx ON public.channel_follows USING btree (airport);
 
@@ -3587,6 +3632,12 @@ CREATE TRIGGER prepare_home_airport
   FOR EACH ROW
   WHEN (((CURRENT_USER = 'authenticated'::name) AND (new.home_airport IS NOT NULL) AND (new.home_airport IS DISTINCT FROM old.home_airport)))
   EXECUTE FUNCTION private.prepare_home_airport();
+
+CREATE TRIGGER withdraw_tips
+  AFTER UPDATE OF suspended_at, deletion_requested_at ON public.profiles
+  FOR EACH ROW
+  WHEN (((new.suspended_at IS NOT NULL) OR (new.deletion_requested_at IS NOT NULL)))
+  EXECUTE FUNCTION private.withdraw_tips();
 
 CREATE TRIGGER queue
   AFTER INSERT ON public.readings

@@ -58,3 +58,27 @@ test("a map's panel follows a drag of its handle, and stays at the nearest stop"
   await handle.click();
   await expect.poll(top).toBeCloseTo(atRest, -1);
 });
+
+test("the whole screen follows the system's theme, also while the window is being resized", async ({
+  member,
+}) => {
+  const { page } = await member();
+  await page.goto('/settings');
+  await expect(page.getByText('Heimatflughafen')).toBeVisible();
+  const hasInk = (ink: string) =>
+    page.$$eval(
+      '[dir=auto]',
+      (texts, ink) => texts.some((text) => getComputedStyle(text).color === ink),
+      ink,
+    );
+  await page.evaluate(() => {
+    const { port1, port2 } = new MessageChannel();
+    port1.onmessage = () => port2.postMessage(visualViewport?.dispatchEvent(new Event('resize')));
+    port2.postMessage(null);
+  });
+  const inks = { dark: 'rgb(242, 245, 249)', light: 'rgb(14, 23, 34)' };
+  for (const colorScheme of ['light', 'dark', 'light', 'dark'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await expect.poll(() => hasInk(inks[colorScheme === 'dark' ? 'light' : 'dark'])).toBe(false);
+  }
+});

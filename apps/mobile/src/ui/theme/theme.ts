@@ -1,6 +1,5 @@
 import {
   StyleSheet,
-  useColorScheme,
   useWindowDimensions,
   type ImageStyle,
   type TextStyle,
@@ -9,13 +8,14 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePreferences } from '@/platform/device/preferences';
 import { useFontScale } from './font-scale';
+import { useSystemScheme } from './system-scheme';
 import { LARGE_TEXT, palettes, type Colors } from './tokens';
 
 type Scheme = keyof typeof palettes;
 
 export function useScheme(): Scheme {
   const chosen = usePreferences((preferences) => preferences.theme);
-  const system = useColorScheme();
+  const system = useSystemScheme();
   if (chosen !== 'system') return chosen;
   return system === 'light' ? 'light' : 'dark';
 }

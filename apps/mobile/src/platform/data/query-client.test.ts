@@ -63,3 +63,12 @@ test("of another build's answers, only those in today's shape are kept", async (
   await restartAs('lena');
   expect(queryClient.getQueriesData({})).toEqual(kept);
 });
+
+test('a long list of pictures does not push the other answers off the device', async () => {
+  queryClient.setQueryData(['GET /today'], 'Highlights');
+  await jest.advanceTimersByTimeAsync(1000);
+  for (let row = 0; row < 500; row++) queryClient.setQueryData(['GET /aircraft-pictures', row], []);
+  await restartAs('lena');
+  expect(queryClient.getQueryData(['GET /today'])).toBe('Highlights');
+  expect(queryClient.getQueriesData({}).length).toBeLessThan(500);
+});

@@ -45,6 +45,21 @@ const firstPages = (data: unknown) =>
 
 const stampOf = (ownerId: string) => `${ownerId} ${build}`;
 
+/** Each endpoint's latest answer, then each one's second latest, so that one long list cannot push all others out. */
+function worthKeeping(queries: DehydratedState['queries']) {
+  const counts = new Map<unknown, number>();
+  return queries
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .map((query) => {
+      const rank = counts.get(query.queryKey[0]) ?? 0;
+      counts.set(query.queryKey[0], rank + 1);
+      return { query, rank };
+    })
+    .sort((a, b) => a.rank - b.rank)
+    .slice(0, KEPT_QUERIES)
+    .map(({ query }) => query);
+}
+
 function save(ownerId: string) {
   const { queries } = dehydrate(queryClient, {
     shouldDehydrateQuery: ({ state, meta }) =>
@@ -53,11 +68,7 @@ function save(ownerId: string) {
   });
   // A refresh that failed leaves the answer before it, which is all there is at the next start without a network.
   for (const { state } of queries) Object.assign(state, { status: 'success', error: null });
-  const isMe = (query: (typeof queries)[number]) => Number(query.queryKey[0] === 'GET /me');
-  queries.sort((a, b) => isMe(b) - isMe(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt);
-  return cacheStorage.write(
-    JSON.stringify({ stamp: stampOf(ownerId), queries: queries.slice(0, KEPT_QUERIES) }),
-  );
+  return cacheStorage.write(JSON.stringify({ stamp: stampOf(ownerId), queries: worthKeeping(queries) }));
 }
 
 async function restore(ownerId: string) {

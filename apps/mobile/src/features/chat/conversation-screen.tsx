@@ -13,6 +13,7 @@ import { nameOf } from './conversation-row';
 import { useTypists } from './incoming';
 import { MessageInput } from './input/message-input';
 import { MessageList } from './room/message-list';
+import { useUnsentMessages } from './send';
 import { useTexts } from './texts';
 
 function RequestAnswer({ conversation }: { conversation: Conversation }) {
@@ -38,9 +39,14 @@ function RequestAnswer({ conversation }: { conversation: Conversation }) {
 
 function Footer({ id, conversation }: { id: string; conversation?: Conversation }) {
   const t = useTexts();
-  if (conversation?.kind === 'direct' && !conversation.peer) return <Notice text={t('peerGone')} />;
+  const peer = conversation?.peer;
+  const unsent = useUnsentMessages(id, peer?.id);
+  if (conversation?.kind === 'direct' && !peer) return <Notice text={t('peerGone')} />;
   if (conversation?.isRequest) return <RequestAnswer conversation={conversation} />;
-  return <MessageInput to={{ conversationId: id }} />;
+  // While a first message waits, the next ones go the same way, so that none overtakes it.
+  const followsFirst =
+    peer && unsent.some(({ call, failed }) => call?.key === 'PUT /direct-messages/:id' && !failed);
+  return <MessageInput chatId={id} to={followsFirst ? { recipientId: peer.id } : { conversationId: id }} />;
 }
 
 export function ConversationScreen() {
@@ -70,7 +76,7 @@ export function ConversationScreen() {
       actions={conversation && <ConversationMenu conversation={conversation} />}
       footer={<Footer id={id} conversation={conversation} />}
     >
-      <MessageList conversationId={id} showsAuthors={kind !== 'direct'} />
+      <MessageList conversationId={id} peerId={peer?.id} showsAuthors={kind !== 'direct'} />
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { isGone } from '@/platform/language/error-text';
 import { useOutbox } from '@/platform/outbox';
 import { Screen } from '@/ui/layout/screen';
 import { EmptyState, NotFound } from '@/ui/status/state-view';
-import { MessageInput, useDrafts } from './input/message-input';
+import { MessageInput, useTypedTexts } from './input/message-input';
 import { PendingRow } from './room/pending-row';
 import { useTexts } from './texts';
 
@@ -20,7 +20,7 @@ export function FirstMessageScreen() {
   const related = useKnown(relatedMembers, id);
   const member = useApiQuery('GET /members/:id', { params }).data ?? related;
   const unsent = useOutbox<string>(chatLane(id));
-  const isTyping = useDrafts((drafts) => !!drafts[id]);
+  const isTyping = useTypedTexts((texts) => !!texts[id]);
   if (opened.data && unsent.length === 0 && !isTyping) return <Redirect href={`/chat/${opened.data.id}`} />;
 
   const gone = isGone(opened.error);

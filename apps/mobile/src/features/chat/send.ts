@@ -1,6 +1,7 @@
+import { chatLane } from '@spotter/domain/chat/changes';
 import type { MessageInput } from '@spotter/domain/chat/endpoints';
 import { newId } from '@/platform/data/new-id';
-import { queueWrite, type Upload } from '@/platform/outbox';
+import { queueWrite, useOutbox, type Upload } from '@/platform/outbox';
 import { useTexts } from './texts';
 
 export type Draft = Partial<Omit<MessageInput, 'conversationId'>>;
@@ -18,3 +19,11 @@ export function sendMessage(to: Addressee, draft: Draft, preview: string, upload
     ? queueWrite('PUT /messages/:id', { params: { id }, body: { ...to, ...draft } }, options)
     : queueWrite('PUT /direct-messages/:id', { params: { id }, body: { ...to, ...draft } }, options);
 }
+
+/** Oldest first. `peerId` adds what was written to that member before this device knew their conversation. */
+export const useUnsentMessages = (conversationId: string, peerId?: string) =>
+  useOutbox<string>(chatLane('')).filter(
+    ({ call }) =>
+      (call?.key === 'PUT /messages/:id' && call.request.body.conversationId === conversationId) ||
+      (call?.key === 'PUT /direct-messages/:id' && call.request.body.recipientId === peerId),
+  );

@@ -24,14 +24,14 @@ import { useVoice } from './use-voice';
 import { MicrophoneButton, RecordingStatus } from './voice-controls';
 
 /** By conversation, so that typed text is still there after a look at another screen. */
-export const useDrafts = create<Record<string, string>>(() => ({}));
-onSignOut({ cleanUp: () => useDrafts.setState({}, true) });
+export const useTypedTexts = create<Record<string, string>>(() => ({}));
+onSignOut({ cleanUp: () => useTypedTexts.setState({}, true) });
 
-export function MessageInput({ to }: { to: Addressee }) {
+export function MessageInput({ to, chatId = idOf(to) }: { to: Addressee; chatId?: string }) {
   const t = useTexts();
   const giphy = useGiphy();
-  const text = useDrafts((drafts) => drafts[idOf(to)] ?? '');
-  const setText = (next: string) => useDrafts.setState({ [idOf(to)]: next });
+  const text = useTypedTexts((texts) => texts[chatId] ?? '');
+  const setText = (next: string) => useTypedTexts.setState({ [chatId]: next });
   const [choosingGif, setChoosingGif] = useState(false);
   const signalledAt = useRef(0);
 

@@ -1,15 +1,14 @@
 import { messageAdded, messageRemoved } from '@spotter/domain/chat/broadcasts';
-import { chatLane } from '@spotter/domain/chat/changes';
 import { LOUNGE_ID } from '@spotter/domain/chat/limits';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApiPages, write } from '@/platform/data/queries';
 import { useInSight } from '@/platform/hooks/use-in-sight';
-import { useOutbox } from '@/platform/outbox';
 import { useBroadcast } from '@/platform/server/broadcasts';
 import { StateView } from '@/ui/status/state-view';
 import { dropMessage, receiveMessage } from '../incoming';
+import { useUnsentMessages } from '../send';
 import { useTexts } from '../texts';
 import { MessageRow } from './message-row';
 import { PendingRow } from './pending-row';
@@ -31,9 +30,11 @@ function FollowLounge() {
 
 export function MessageList({
   conversationId: id,
+  peerId,
   showsAuthors = true,
 }: {
   conversationId: string;
+  peerId?: string;
   showsAuthors?: boolean;
 }) {
   const t = useTexts();
@@ -43,8 +44,8 @@ export function MessageList({
     { staleTime: 0, persist: id !== LOUNGE_ID },
   );
   const messages = query.data ?? [];
-  const pending = useOutbox<string>(chatLane(id)).filter(
-    (item) => item.call?.key === 'PUT /messages/:id' && !messages.some((message) => message.id === item.id),
+  const pending = useUnsentMessages(id, peerId).filter(
+    (item) => !messages.some((message) => message.id === item.id),
   );
   useMarkRead(id, messages[0]?.seq);
 

@@ -242,3 +242,28 @@ test("a flight shows where to stand by the admin's habits, and its day plan open
   await page.close();
   expect(browserErrors.splice(0).filter((error) => !error.includes('ERR_FAILED'))).toEqual([]);
 });
+
+test('an admin is asked before replacing runway habits that another has changed meanwhile', async ({
+  member,
+  browserErrors,
+}) => {
+  const { page, api } = await member({ role: 'admin', homeAirport: 'MUC' });
+  const params = { airport: 'MUC' };
+  const stored = async () => (await api('GET /airports/:airport/habits', { params })).habits;
+  const shipped = await stored();
+  await page.goto('/admin/runways');
+  await page.getByLabel('Bis Rückenwind').first().fill('15');
+  const habits = shipped.map((habit) => ({ ...habit, name: 'Sanierung' }));
+  await api('PUT /airports/:airport/habits', { params, body: { habits } });
+
+  await page.getByRole('button', { name: 'Speichern' }).click();
+  await page.getByRole('button', { name: 'Abbrechen' }).last().click();
+  await expect(page.getByText(/inzwischen geändert/)).toBeVisible();
+  expect(await stored()).toEqual(habits);
+
+  await page.getByRole('button', { name: 'Speichern' }).click();
+  await page.getByRole('button', { name: 'Ersetzen' }).click();
+  await expect.poll(async () => (await stored())[0]).toEqual({ ...shipped[0], maxTailwind: 15 });
+  await api('PUT /airports/:airport/habits', { params, body: { habits: shipped } });
+  expect(browserErrors.splice(0).filter((error) => !error.includes('409'))).toEqual([]);
+});

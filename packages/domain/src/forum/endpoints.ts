@@ -68,7 +68,7 @@ export const forumEndpoints = {
     body: editOf(categoryInput),
   },
   'PUT /admin/forum/category-order': {
-    summary: 'Put the categories in this order',
+    summary: 'Put these categories in this order. The others keep their places.',
     access: 'moderator',
     body: z.object({ ids: z.array(id).max(100) }),
   },

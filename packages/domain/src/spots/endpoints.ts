@@ -121,6 +121,11 @@ export const spotEndpoints = {
     summary: "Replace an airport's runway habits",
     access: 'admin',
     params: byAirport,
-    body: z.object({ habits: runwayHabits }),
+    body: z.object({
+      habits: runwayHabits,
+      seen: runwayHabits
+        .optional()
+        .describe('The habits that were edited. If they have changed since, the answer is `conflict`.'),
+    }),
   },
 } satisfies Endpoints;

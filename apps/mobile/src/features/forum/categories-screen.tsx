@@ -55,14 +55,16 @@ export function CategoriesScreen() {
   function manage(category: ForumCategory, index: number) {
     const { id } = category;
     const [name] = namesOf(category);
-    const others = categories.data?.map((each) => each.id).filter((each) => each !== id) ?? [];
-    const moveTo = (place: number) => () =>
-      reorder.mutate({ body: { ids: [...others.slice(0, place), id, ...others.slice(place)] } });
+    const [above, below] = [categories.data?.[index - 1], categories.data?.[index + 1]];
+    const order =
+      (...ids: string[]) =>
+      () =>
+        reorder.mutate({ body: { ids } });
     showMenu(
       [
         editItem(() => setEditing(category)),
-        index > 0 && { label: t('moveUp'), icon: ArrowUp, onPress: moveTo(index - 1) },
-        index < others.length && { label: t('moveDown'), icon: ArrowDown, onPress: moveTo(index + 1) },
+        above && { label: t('moveUp'), icon: ArrowUp, onPress: order(id, above.id) },
+        below && { label: t('moveDown'), icon: ArrowDown, onPress: order(below.id, id) },
         deleteItem(() => remove.mutate({ params: { id } }), { title: t('deleteCategory', { name }) }),
       ],
       name,

@@ -53,6 +53,14 @@ test('a new community has at least seven categories, which only moderators manag
   await expect(removal).rejects.toEqual(refusal('category_in_use'));
 });
 
+test('two moderators who each swap a pair of categories do not undo each other', async () => {
+  const order = async () => (await moderator.api('GET /forum/categories')).map(({ id }) => id);
+  const [a, b, c, d, e, ...rest] = await order();
+  await moderator.api('PUT /admin/forum/category-order', { body: { ids: [b, a] } });
+  await moderator.api('PUT /admin/forum/category-order', { body: { ids: [e, d] } });
+  expect(await order()).toEqual([b, a, c, e, d, ...rest]);
+});
+
 test('topics sort by new and by top, pinned first, and a member has one upvote', async () => {
   const [author, voter] = await server.members(2);
   const categoryId = await newCategory();

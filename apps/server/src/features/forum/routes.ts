@@ -2,6 +2,7 @@ import { categoryInput, forumEndpoints, replyInput, threadInput } from '@spotter
 import { sql } from 'kysely';
 import { editing, type Saving } from '../../core/http/editing.ts';
 import { implement } from '../../core/http/implement.ts';
+import { reorderCategories } from './category-order.ts';
 import { listReplies, saveReply } from './replies.ts';
 import { listThreads, manageThread, readThread } from './threads.ts';
 
@@ -35,11 +36,7 @@ export const forumRoutes = implement(forumEndpoints, {
       .execute(),
   'PUT /admin/forum/categories/:id': putCategory,
   'PATCH /admin/forum/categories/:id': editing('forumCategories', categoryInput, putCategory),
-  'PUT /admin/forum/category-order': ({ db, body }) =>
-    db
-      .updateTable('forumCategories')
-      .set({ position: sql`coalesce(array_position(${body.ids}::uuid[], id), position)` })
-      .execute(),
+  'PUT /admin/forum/category-order': ({ db, body }) => reorderCategories(db, body.ids),
   'DELETE /admin/forum/categories/:id': ({ db, params }) =>
     db.deleteFrom('forumCategories').where('id', '=', params.id).execute(),
 

@@ -55,5 +55,5 @@ export const spotRoutes = implement(spotEndpoints, {
     runways: await runwayNames(db, params.airport),
     habits: await readHabits(db, params.airport),
   }),
-  'PUT /airports/:airport/habits': ({ db, params, body }) => saveHabits(db, params.airport, body.habits),
+  'PUT /airports/:airport/habits': ({ db, params, body }) => saveHabits(db, params.airport, body),
 });

@@ -1,34 +1,54 @@
-import type { ApiResponse } from '@spotter/domain/api/client';
+import type { ApiRequest, ApiResponse } from '@spotter/domain/api/client';
 import { spotEndpoints } from '@spotter/domain/spots/endpoints';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
 import { AirportPicker } from '@/features/aircraft';
-import { useApiQuery, write } from '@/platform/data/queries';
+import { useApiQueryToEdit, write } from '@/platform/data/queries';
 import { toast } from '@/platform/device/toast';
+import { errorCode } from '@/platform/language/error-text';
 import { useMe } from '@/platform/session/me';
 import { Button } from '@/ui/controls/button';
 import { SubmitButton, useDiscardGuard, useForm } from '@/ui/forms/form';
 import { PendingForm } from '@/ui/forms/pending-form';
 import { Screen } from '@/ui/layout/screen';
-import { confirmDiscard } from '@/ui/overlays/dialogs';
+import { confirm, confirmDiscard } from '@/ui/overlays/dialogs';
 import { Text } from '@/ui/text/text';
 import { useCommonTexts } from '@/ui/texts';
 import { HabitCard } from './habit-card';
 import { useTexts } from './texts';
 
-interface HabitsFormProps extends ApiResponse<'GET /airports/:airport/habits'> {
+const SAVE = 'PUT /airports/:airport/habits';
+
+interface AirportChoice {
   airport: string;
   onAirportChange: (airport: string) => void;
 }
 
-function HabitsForm({ airport, runways, habits, onAirportChange }: HabitsFormProps) {
+function HabitsForm({
+  airport,
+  runways,
+  habits,
+  onAirportChange,
+}: AirportChoice & ApiResponse<'GET /airports/:airport/habits'>) {
   const t = useTexts();
   const common = useCommonTexts();
-  const form = useForm(spotEndpoints['PUT /airports/:airport/habits'].body, {
+  const [seen, setSeen] = useState(habits);
+  const save = (body: ApiRequest<typeof SAVE>['body']) => write(SAVE, { params: { airport }, body });
+  const form = useForm(spotEndpoints[SAVE].body, {
     defaultValues: { habits },
-    async onSubmit(body) {
-      await write('PUT /airports/:airport/habits', { params: { airport }, body });
+    async onSubmit(edit) {
+      await save({ ...edit, seen }).catch(async (error: unknown) => {
+        const question = {
+          title: t('replaceQuestion'),
+          message: t('replaceEffect'),
+          action: t('replace'),
+          danger: true,
+        };
+        if (errorCode(error) !== 'conflict' || !(await confirm(question))) throw error;
+        await save(edit);
+      });
+      setSeen(edit.habits);
       toast.success(common('saved'));
     },
   });
@@ -73,19 +93,15 @@ function HabitsForm({ airport, runways, habits, onAirportChange }: HabitsFormPro
   );
 }
 
-export function HabitsScreen() {
+function AirportHabits(choice: AirportChoice) {
   const t = useTexts();
-  const [airport, setAirport] = useState(useMe().homeAirport ?? 'FRA');
-  const query = useApiQuery('GET /airports/:airport/habits', { params: { airport } }, { persist: false });
-  if (query.data) {
-    return (
-      <HabitsForm
-        key={airport + JSON.stringify(query.data)}
-        {...query.data}
-        airport={airport}
-        onAirportChange={setAirport}
-      />
-    );
-  }
+  const params = { airport: choice.airport };
+  const query = useApiQueryToEdit('GET /airports/:airport/habits', { params }, { persist: false });
+  if (query.data) return <HabitsForm {...query.data} {...choice} />;
   return <PendingForm title={t('habitsTitle')} query={query} />;
+}
+
+export function HabitsScreen() {
+  const [airport, setAirport] = useState(useMe().homeAirport ?? 'FRA');
+  return <AirportHabits key={airport} airport={airport} onAirportChange={setAirport} />;
 }

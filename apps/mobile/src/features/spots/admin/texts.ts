@@ -47,6 +47,10 @@ export const useTexts = defineTexts('spots-admin', {
     removeHours: 'Zeitfenster entfernen',
     addHabit: 'Konzept hinzufügen',
     removeHabit: 'Konzept entfernen',
+    replaceQuestion: 'Neuere Konzepte ersetzen?',
+    replaceEffect:
+      'Jemand hat sie geändert, seit du diese Seite geöffnet hast. Diese Änderung geht dann verloren.',
+    replace: 'Ersetzen',
     moveUp: 'Nach oben',
   },
   en: {
@@ -93,6 +97,9 @@ export const useTexts = defineTexts('spots-admin', {
     removeHours: 'Remove hours',
     addHabit: 'Add a plan',
     removeHabit: 'Remove plan',
+    replaceQuestion: 'Replace newer plans?',
+    replaceEffect: 'Someone has changed them since you opened this page. That change would be lost.',
+    replace: 'Replace',
     moveUp: 'Move up',
   },
 });

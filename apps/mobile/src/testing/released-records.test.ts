@@ -1,12 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { endpoints } from '@spotter/domain/api/catalog';
 import { newPost } from '@spotter/domain/posts/input';
+import { dayPlan } from '@spotter/domain/spots/forecast/day-plan';
 import { toNewPost } from '@/features/posts/composer/draft';
 import { draftFormat } from '@/features/posts/composer/draft-format';
+import { planFormat } from '@/features/spots/forecast/plan-format';
 import { outboxFormat } from '@/platform/outbox/format';
 import { undoCallsOf } from '@/platform/outbox/undo';
 import { recordStore } from '@/platform/storage/record-store';
-import { releasedDraft, releasedItems } from './released-records';
+import { releasedDraft, releasedItems, releasedPlan } from './released-records';
 
 async function opened(format, records) {
   for (const record of records)
@@ -67,4 +69,11 @@ test("the release's drafts make the same post as then, also one that comes back 
     expect(newPost.parse(toNewPost(each, new Date()))).toEqual(asReleased);
     expect(each.files[0].edited.edit.layers).toMatchObject([{ text: 'FRA', x: 0.5, y: 0.8 }]);
   }
+});
+
+test("the release's saved plan opens in today's shape, and its rare aircraft is still rare", async () => {
+  const [plan] = await opened(planFormat, [releasedPlan]);
+  expect(dayPlan.safeParse(plan).error?.message).toBeUndefined();
+  expect(plan).toMatchObject(releasedPlan);
+  expect(plan.entries[0].sighting.traits).toEqual(['rare']);
 });

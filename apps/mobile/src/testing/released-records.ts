@@ -1,4 +1,4 @@
-// Drafts and outbox items as release 1.0.0 stored them. Never change these: devices still hold their like.
+// Drafts, outbox items and saved plans as release 1.0.0 stored them. Never change these: devices still hold their like.
 const id = (number: number) => `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
 const params = (number: number) => ({ id: id(number) });
 const point = { lat: 50.04, lng: 8.56 };
@@ -138,3 +138,27 @@ export const releasedItems = [post, voiceMessage, ...calls].map((item, index) =>
   error: null,
   failed: false,
 }));
+
+const noon = '2026-09-21T10:00:00.000Z';
+// prettier-ignore
+const best = {
+  runway: '25L', view: 'listed', light: 'behind', facing: 340, metres: 300,
+  spot: {
+    ...point, id: id(60), airport: 'FRA', name: 'Ost', runways: ['25L'], focalMin: null, focalMax: null, ladder: false,
+    closed: false, ratingAvg: null, ratingCount: 0, present: 0,
+  },
+};
+// prettier-ignore
+const sighting = {
+  id: id(70), airport: 'FRA', direction: 'arr', scheduledAt: noon, expectedAt: noon, status: 'scheduled', flightNo: 'EK45',
+  callsign: null, registration: 'A6-EEA', previousRegistration: null, typeIcao: 'A388', typeName: null, airlineIcao: 'UAE',
+  airlineName: null, inferred: false, position: null, livery: null, reasons: ['rare'], photo: null, newForMe: true, logged: false,
+};
+const runway = { names: ['25L'], basis: 'wind', uncertain: false, heading: 250 };
+
+// prettier-ignore
+export const releasedPlan = {
+  id: 'FRA-2026-09-21', airport: 'FRA', day: '2026-09-21', timeZone: 'Europe/Berlin', madeAt: noon, daylight: null, flightsKnownUntil: null,
+  stints: [{ from: noon, to: noon, runways: ['25L'], likely: true, basis: 'wind', weather: null, best }],
+  entries: [{ sighting, advice: { runway, weather: null, sun: { azimuth: 160, altitude: 39 }, spots: [best] } }],
+};

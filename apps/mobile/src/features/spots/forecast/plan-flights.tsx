@@ -19,7 +19,7 @@ function Standpoint({ runway: { basis, names }, spots: [best] }: Advice) {
     return (
       <SpotRow spot={best.spot} reason={dotted(t('runwayShort', { name: best.runway }), t(best.light))} />
     );
-  const known = basis === 'wind' || basis === 'preference' || basis === 'timetable';
+  const known = basis === 'observed' || basis === 'wind' || basis === 'preference' || basis === 'timetable';
   return (
     <Row
       icon={Wind}

@@ -54,8 +54,7 @@ function UsualRow({ registration, livery, typeIcao, airlineIcao, from, time, day
   );
 }
 
-// A plan that an earlier version saved on the device has no such list.
-export function PlanUsual({ plan: { usual = [] } }: { plan: DayPlan }) {
+export function PlanUsual({ plan: { usual } }: { plan: DayPlan }) {
   const t = useWeekTexts();
   const [showsAll, setShowsAll] = useState(false);
   if (usual.length === 0) return null;

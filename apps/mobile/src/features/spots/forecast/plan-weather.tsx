@@ -44,8 +44,7 @@ function SpellColumn({ spell, timeZone }: { spell: Spell; timeZone: string }) {
   );
 }
 
-// A plan that an earlier version saved on the device has no spells.
-export function PlanWeather({ plan: { daylight, timeZone, spells = [] } }: { plan: DayPlan }) {
+export function PlanWeather({ plan: { daylight, timeZone, spells } }: { plan: DayPlan }) {
   const t = useTexts();
   const format = useFormat();
   if (!daylight) return null;

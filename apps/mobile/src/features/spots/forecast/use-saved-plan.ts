@@ -4,9 +4,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { toast } from '@/platform/device/toast';
 import { useMe } from '@/platform/session/me';
-import { defineFormat, recordStore } from '@/platform/storage/record-store';
-
-const planFormat = defineFormat<DayPlan & { id: string }>('plans', []);
+import { recordStore } from '@/platform/storage/record-store';
+import { planFormat } from './plan-format';
 
 /** A copy of a plan that stays until its day is over, unlike the cache. It follows each newer plan. */
 export function useSavedPlan(airport: string, day: string, fresh: DayPlan | undefined) {

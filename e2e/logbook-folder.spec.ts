@@ -56,6 +56,10 @@ test('a folder is previewed, imported, found again on a second run, and undone',
   await button(page, /IMG_2/).click();
   await page.getByLabel('Kennungen').fill('daixa');
   await button(page, 'Übernehmen').click();
+  for (const leave of ['Zurück', 'Anderen Ordner wählen']) {
+    await button(page, leave).click();
+    await button(page, 'Abbrechen').last().click();
+  }
   expect(await linesOf(anna)).toEqual([]);
   await button(page, '4 Fotos importieren').click();
   await expect(page.getByText('4 Fotos archiviert. 4 Einträge sind neu im Logbuch.')).toBeVisible();
@@ -94,6 +98,8 @@ test('an import goes on after its tab was closed, and logs every photo where the
   await choose(page, folder);
   await button(page, '2 Fotos importieren').click();
   await expect(page.getByText(/versucht es von selbst wieder/)).toBeVisible();
+  await button(page, 'Zurück').click();
+  await expect(page.getByText('Import anhalten?')).toBeVisible();
   const tab = await page.context().newPage();
   await page.close();
 

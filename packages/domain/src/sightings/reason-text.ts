@@ -1,10 +1,10 @@
 import type { Language } from '../account/member.ts';
-import { berlinClockOf } from '../time/berlin.ts';
+import { berlinDayAndTimeOf } from '../time/berlin.ts';
 import type { Certainty, Reason } from './certainty.ts';
 
 type Wording<Kind> = (reason: Extract<Reason, { kind: Kind }>) => Record<Language, string>;
 
-const clock = (time: string) => berlinClockOf(time).slice(11, 16);
+const clock = (time: string) => berlinDayAndTimeOf(time).time;
 
 /** Each is a clause about the aircraft, to follow "Likely:". */
 const WORDINGS: { [Kind in Reason['kind']]: Wording<Kind> } = {

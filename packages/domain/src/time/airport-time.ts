@@ -1,5 +1,5 @@
 import type { Language } from '../account/member.ts';
-import { berlinClockOf, berlinDayOf } from './berlin.ts';
+import { berlinDayAndTimeOf, berlinDayOf } from './berlin.ts';
 import { DAY_MS } from './units.ts';
 import { AIRPORT_ZONE } from './zone.ts';
 
@@ -20,7 +20,7 @@ const FORMATS = { de: formatsOf('de'), en: formatsOf('en') };
 /** A time on the airport's clock, as on every board wherever the reader is, with its day unless that is today. */
 export function airportTimeText(time: string, now: Date, language: Language) {
   const [date, today] = [new Date(time), berlinDayOf(now)];
-  const [day, clock] = [berlinDayOf(date), berlinClockOf(date).slice(11, 16)];
+  const { day, time: clock } = berlinDayAndTimeOf(date);
   if (day === today) return clock;
   const formats = FORMATS[language];
   if (Math.abs(Date.parse(day) - Date.parse(today)) <= 3 * DAY_MS)

@@ -22,6 +22,12 @@ export function berlinClockOf(time: Date | string | number) {
 
 export const berlinDayOf = (time: Date | string) => berlinClockOf(time).slice(0, 10);
 
+/** As a log line and a form have them: `2027-05-22` and `14:05`. */
+export function berlinDayAndTimeOf(time: Date | string | number) {
+  const shown = berlinClockOf(time);
+  return { day: shown.slice(0, 10), time: shown.slice(11, 16) };
+}
+
 const offsetAt = (time: number) => Date.parse(`${berlinClockOf(time)}Z`) - time;
 
 /** The second step corrects a first guess from the other side of a clock change. */

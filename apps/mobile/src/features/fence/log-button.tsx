@@ -1,10 +1,10 @@
 import { entryFor } from '@spotter/domain/fence/logged';
 import { identityOf, type Subject } from '@spotter/domain/fence/passes';
-import { berlinClockOf } from '@spotter/domain/time/berlin';
+import { berlinDayAndTimeOf } from '@spotter/domain/time/berlin';
 import Check from 'lucide-react-native/icons/check';
 import Eye from 'lucide-react-native/icons/eye';
 import { StyleSheet } from 'react-native';
-import { deleteEntry, saveEntries } from '@/features/logbook';
+import { saveEntries, unlog } from '@/features/logbook';
 import { newId } from '@/platform/data/new-id';
 import { haptics } from '@/platform/device/haptics';
 import { toast } from '@/platform/device/toast';
@@ -35,14 +35,12 @@ export function LogButton({
   const entryId = flight?.logged ? flight.id : entryFor(scene.entries, registration, at)?.id;
 
   function log(registration: string) {
-    const clock = berlinClockOf(at);
     return saveEntries([
       {
         // The flight's own id, so that its other screens show it as seen.
         id: flight?.id ?? newId(),
         registration,
-        day: clock.slice(0, 10),
-        time: clock.slice(11, 16),
+        ...berlinDayAndTimeOf(at),
         airport: scene.airport.code,
         flightNo: flightNo ?? callsign,
         type: type ?? undefined,
@@ -55,7 +53,8 @@ export function LogButton({
     variant: entryId ? 'secondary' : 'primary',
     onPress() {
       haptics.tap();
-      (entryId ? deleteEntry(entryId) : log(registration)).catch(toast.error);
+      const entry = scene.entries.find(({ id }) => id === entryId);
+      (entryId ? unlog(entryId, registration, entry) : log(registration)).catch(toast.error);
     },
   } as const;
 

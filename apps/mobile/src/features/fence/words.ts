@@ -63,7 +63,8 @@ export function useWords({ fence, now }: Scene) {
       if (pass.isOver) return { figure: t('over') };
       if (minutes < 1) return { figure: t(isOverdue(pass, now) ? 'due' : 'now') };
       if (minutes <= MOST_MINUTES) return { figure: String(minutes), unit: t('minutes') };
-      return { figure: format.time(pass.time, AIRPORT_ZONE), unit: t('oClock') };
+      const unit = format.otherDay(pass.time, now, AIRPORT_ZONE) ?? t('oClock');
+      return { figure: format.time(pass.time, AIRPORT_ZONE), unit };
     },
   };
 }

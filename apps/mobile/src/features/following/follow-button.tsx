@@ -14,7 +14,7 @@ export function useFollowerCount(id: string) {
   const t = useTexts();
   const format = useFormat();
   const count = useFollow(id)?.followerCount;
-  return count ? t('count', { count, number: format.number(count) }) : undefined;
+  return count ? t('count', format.counted(count)) : undefined;
 }
 
 export function FollowButton({ member: { id, displayName: name } }: { member: MemberSummary }) {

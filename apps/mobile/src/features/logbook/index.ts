@@ -1,4 +1,5 @@
 export { ArchivedPhotos } from './archived-photos';
 export { entryLink, EntryRow } from './entry-row';
 export { SeenMark, useNewMark } from './seen-it';
-export { deleteEntry, saveEntries } from './queries';
+export { saveEntries } from './queries';
+export { unlog } from './unlog';

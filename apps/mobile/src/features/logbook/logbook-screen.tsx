@@ -1,3 +1,4 @@
+import { dotted } from '@spotter/domain/text/dotted';
 import { router, useLocalSearchParams } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
@@ -34,9 +35,9 @@ function useTotalsText() {
   const t = useTexts();
   const format = useFormat();
   const { data } = useApiQuery('GET /logbook/totals');
-  const counted = (name: 'entries' | 'aircraft', count: number) =>
-    t(name, { count, number: format.number(count) });
-  return data && `${counted('entries', data.entries)} · ${counted('aircraft', data.aircraft)}`;
+  return (
+    data && dotted(t('entries', format.counted(data.entries)), t('aircraft', format.counted(data.aircraft)))
+  );
 }
 
 function Tools({ isEmpty }: { isEmpty: boolean }) {

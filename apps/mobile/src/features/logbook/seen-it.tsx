@@ -1,23 +1,21 @@
 import type { ListedSighting } from '@spotter/domain/sightings/sighting';
-import { berlinDayOf } from '@spotter/domain/time/berlin';
+import { berlinDayAndTimeOf, berlinDayOf } from '@spotter/domain/time/berlin';
 import { isFutureDay } from '@spotter/domain/time/future-day';
-import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import Check from 'lucide-react-native/icons/check';
 import Eye from 'lucide-react-native/icons/eye';
 import { useState } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { toast } from '@/platform/device/toast';
-import { formats } from '@/platform/language/format';
 import { Button } from '@/ui/controls/button';
 import { Touchable } from '@/ui/controls/touchable';
 import { HStack } from '@/ui/layout/stack';
-import { confirmDelete } from '@/ui/overlays/dialogs';
 import { Icon } from '@/ui/pictures/icon';
 import { Badge } from '@/ui/status/badge';
 import { makeStyles } from '@/ui/theme/theme';
 import { size } from '@/ui/theme/tokens';
-import { deleteEntry, saveEntries } from './queries';
+import { saveEntries } from './queries';
 import { useTexts } from './texts';
+import { unlog } from './unlog';
 
 function useSeenIt(sighting: ListedSighting) {
   const t = useTexts();
@@ -26,20 +24,15 @@ function useSeenIt(sighting: ListedSighting) {
 
   async function log(registration: string) {
     // Every scanned airport keeps this time.
-    const [day, time] = [berlinDayOf(expectedAt), formats.de.time(expectedAt, AIRPORT_ZONE)];
+    const { day, time } = berlinDayAndTimeOf(expectedAt);
     const [type, airline] = [sighting.typeIcao ?? undefined, sighting.airlineIcao ?? undefined];
     // The flight's own id, so that a second tap or a second device adds nothing.
     await saveEntries([{ id, registration, day, time, airport, flightNo, type, airline }]);
     toast.success(t('logged', { count: 1, registration }));
   }
 
-  /** The entry may have gained a note or photos since. */
-  async function remove() {
-    if (await confirmDelete({ title: t('deleteTitle'), message: t('deleteSeen', { registration }) }))
-      await deleteEntry(id);
-  }
-
-  const toggle = () => registration && (seen ? remove() : log(registration)).catch(toast.error);
+  const toggle = () =>
+    registration && (seen ? unlog(id, registration) : log(registration)).catch(toast.error);
   const isOffered = !!registration && (seen || !isFutureDay(berlinDayOf(expectedAt), now));
   return { isOffered, seen, toggle, label: t(seen ? 'unmarkSeen' : 'markSeen', { registration }) };
 }

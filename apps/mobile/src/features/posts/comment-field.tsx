@@ -1,6 +1,5 @@
 import { MAX_COMMENT_LENGTH } from '@spotter/domain/posts/limits';
 import type { Comment } from '@spotter/domain/posts/post';
-import { usePreventRemove } from 'expo-router';
 import Send from 'lucide-react-native/icons/send-horizontal';
 import X from 'lucide-react-native/icons/x';
 import { useState, type Ref } from 'react';
@@ -9,7 +8,7 @@ import { toast } from '@/platform/device/toast';
 import { IconButton } from '@/ui/controls/icon-button';
 import { Input } from '@/ui/forms/input';
 import { HStack, VStack } from '@/ui/layout/stack';
-import { confirmDiscard } from '@/ui/overlays/dialogs';
+import { useAskBeforeLeaving } from '@/ui/layout/use-ask-before-leaving';
 import { useCommonTexts } from '@/ui/texts';
 import { sendComment } from './comments';
 import { useTexts } from './texts';
@@ -38,12 +37,7 @@ export function CommentField({ ref, postId, editing, onDone }: CommentFieldProps
   const setText = (next?: string) => setTexts((all) => ({ ...all, [slot]: next }));
   const label = t(editing ? 'editComment' : 'writeComment');
 
-  usePreventRemove(
-    Object.values(texts).some((typed) => typed?.trim()),
-    async ({ repeat }) => {
-      if (await confirmDiscard()) repeat();
-    },
-  );
+  useAskBeforeLeaving(Object.values(texts).some((typed) => typed?.trim()));
 
   function finish() {
     setText(undefined);

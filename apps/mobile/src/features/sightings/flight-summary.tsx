@@ -27,7 +27,6 @@ export function FlightSummary({ sighting, now }: { sighting: Sighting; now: numb
   const delay = delayMinutes(sighting);
   const { largeText } = useLayout();
   const isNamedApart = !!livery && (largeText || livery.length > BADGE_LETTERS);
-  const isToday = format.date(expectedAt, AIRPORT_ZONE) === format.date(now, AIRPORT_ZONE);
 
   function punctuality() {
     if (delay) return `${t('insteadOf')} ${format.time(scheduledAt, AIRPORT_ZONE)}`;
@@ -70,11 +69,7 @@ export function FlightSummary({ sighting, now }: { sighting: Sighting; now: numb
             {dotted(airlineName, typeName)}
           </Text>
           <Text color="muted">
-            {dotted(
-              !isToday && format.weekday(expectedAt, AIRPORT_ZONE),
-              timeLabelOf(sighting),
-              punctuality(),
-            )}
+            {dotted(format.otherDay(expectedAt, now, AIRPORT_ZONE), timeLabelOf(sighting), punctuality())}
           </Text>
         </HStack>
       </VStack>

@@ -3,7 +3,6 @@ import type { ListedSighting } from '@spotter/domain/sightings/sighting';
 import { delayMinutes } from '@spotter/domain/sightings/timing';
 import { whyTexts } from '@spotter/domain/sightings/why-text';
 import { dotted } from '@spotter/domain/text/dotted';
-import { berlinDayOf } from '@spotter/domain/time/berlin';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import { StyleSheet, View } from 'react-native';
 import { SeenMark, useNewMark } from '@/features/logbook';
@@ -69,7 +68,7 @@ export function SightingRow({ sighting, route, caption }: SightingRowProps) {
   const t = useTexts();
   const format = useFormat();
   const { id, expectedAt, airport, status } = sighting;
-  const isToday = berlinDayOf(expectedAt) === berlinDayOf(new Date(useNow()));
+  const otherDay = format.otherDay(expectedAt, useNow(), AIRPORT_ZONE);
   const hasPicture = !useLayout().largeText;
   return (
     <View>
@@ -85,9 +84,9 @@ export function SightingRow({ sighting, route, caption }: SightingRowProps) {
           subtitle={<Subtitle sighting={sighting} route={route} />}
           trailing={
             <VStack gap="none" align="flex-end">
-              {!isToday && (
+              {!!otherDay && (
                 <Text variant="label" color="muted">
-                  {format.weekday(expectedAt, AIRPORT_ZONE)}
+                  {otherDay}
                 </Text>
               )}
               <Text

@@ -1,6 +1,7 @@
 import { dotted } from '@spotter/domain/text/dotted';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useNow } from '@/platform/hooks/use-now';
 import { useFormat } from '@/platform/language/format';
 import { Touchable } from '@/ui/controls/touchable';
 import { Card } from '@/ui/layout/card';
@@ -23,6 +24,7 @@ const ROOMY_WIDTH = 390;
 export function TodayCard() {
   const t = useTexts();
   const format = useFormat();
+  const now = useNow();
   const { query, sightings } = useNextHighlights(PLACES.length);
   const { data, isLoading } = query;
   const liveryCount = data?.liveryCount ?? 0;
@@ -38,6 +40,7 @@ export function TodayCard() {
         </VStack>
       );
     }
+    const otherDay = format.otherDay(sighting.expectedAt, now, AIRPORT_ZONE);
     const time = format.time(sighting.expectedAt, AIRPORT_ZONE);
     return (
       <Touchable key={sighting.id} href={`/flight/${sighting.id}`} style={styles.place}>
@@ -45,6 +48,7 @@ export function TodayCard() {
           <FlightPicture sighting={sighting} aspectRatio={PICTURE_SHAPE} radius="thumbnail" />
         </View>
         <Text variant="caption" mono strong>
+          {otherDay && `${otherDay} `}
           {time}{' '}
           <Text mono color="muted">
             {sighting.airport}

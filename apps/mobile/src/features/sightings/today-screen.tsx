@@ -1,5 +1,4 @@
 import { hasPassed } from '@spotter/domain/sightings/timing';
-import { HOUR_MS } from '@spotter/domain/time/units';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import Bell from 'lucide-react-native/icons/bell';
 import Binoculars from 'lucide-react-native/icons/binoculars';
@@ -34,7 +33,6 @@ import { applyFilter, useTodayFilter } from './today-filter';
 import { TodayList } from './today-list';
 import { TodayMap } from './today-map';
 
-const STALE_MS = 12 * HOUR_MS;
 /** For all airports the map leads. For one the list does, with room for five flights. */
 const MAP_PANEL_SHARE = 0.4;
 const LIST_PANEL = { height: 580, mostShare: 0.7 };
@@ -48,8 +46,9 @@ function UpdatedAt({ time, now }: { time: string; now: number }) {
   const { largeText } = useLayout();
   const isNarrow = useWindowDimensions().width < ROOM_FOR_WORD;
   if (largeText && isNarrow) return null;
-  const when =
-    now - Date.parse(time) > STALE_MS ? format.relative(time, now) : format.time(time, AIRPORT_ZONE);
+  const when = format.otherDay(time, now, AIRPORT_ZONE)
+    ? format.relative(time, now)
+    : format.time(time, AIRPORT_ZONE);
   return <Chip icon={Clock} label={largeText || isNarrow ? when : `${t('updatedAt')} ${when}`} />;
 }
 

@@ -1,4 +1,4 @@
-import { berlinDayOf, berlinHour } from '@spotter/domain/time/berlin';
+import { berlinDayAndTimeOf, berlinDayOf, berlinHour } from '@spotter/domain/time/berlin';
 import { MINUTE_MS } from '@spotter/domain/time/units';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -11,7 +11,7 @@ import { DateField, SegmentedField, type Bound } from '@/ui/forms/field';
 import { Columns } from '@/ui/layout/columns';
 import { HStack, VStack } from '@/ui/layout/stack';
 import { useTexts } from './texts';
-import { onAirportClock, type TipFormValues } from './tip-form';
+import type { TipFormValues } from './tip-form';
 
 type Fields = Pick<Bound<TipFormValues>, 'control'>;
 
@@ -90,7 +90,7 @@ export function TimeFields({ control }: Fields) {
   const tomorrow = berlinDayOf(berlinHour(new Date(now), 12, 1));
 
   function setIn(minutes: number) {
-    const soon = onAirportClock(now + minutes * MINUTE_MS);
+    const soon = berlinDayAndTimeOf(now + minutes * MINUTE_MS);
     day.onChange(soon.day);
     time.onChange(soon.time);
   }

@@ -1,4 +1,5 @@
 import { dotted } from '@spotter/domain/text/dotted';
+import { berlinDayAndTimeOf } from '@spotter/domain/time/berlin';
 import { MAX_TIP_NOTE, type Tip } from '@spotter/domain/tips/tip';
 import { useLocalSearchParams } from 'expo-router';
 import Send from 'lucide-react-native/icons/send';
@@ -18,7 +19,7 @@ import { Text } from '@/ui/text/text';
 import { useCommonTexts } from '@/ui/texts';
 import { useTexts } from './texts';
 import { SubjectFields, TimeFields } from './tip-fields';
-import { onAirportClock, tipForm } from './tip-form';
+import { tipForm } from './tip-form';
 
 function TipForm({ tip, airport }: { tip?: Tip; airport?: string }) {
   const t = useTexts();
@@ -34,7 +35,7 @@ function TipForm({ tip, airport }: { tip?: Tip; airport?: string }) {
       airline: tip?.airline ?? null,
       airport: tip?.airport ?? airport ?? homeAirport ?? '',
       direction: tip?.direction ?? 'arr',
-      expectedAt: tip ? onAirportClock(tip.expectedAt) : { ...onAirportClock(now), time: '' },
+      expectedAt: tip ? berlinDayAndTimeOf(tip.expectedAt) : { ...berlinDayAndTimeOf(now), time: '' },
       body: tip?.body ?? '',
       bodyPublic: tip?.bodyPublic ?? false,
     },

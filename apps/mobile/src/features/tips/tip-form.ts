@@ -1,6 +1,6 @@
 import { parseRegistration } from '@spotter/domain/aircraft/registration';
 import { day } from '@spotter/domain/api/schemas';
-import { berlinClockOf, berlinInstantOf } from '@spotter/domain/time/berlin';
+import { berlinInstantOf } from '@spotter/domain/time/berlin';
 import { tipFields, tipInput, type TipInput } from '@spotter/domain/tips/tip';
 import { z } from 'zod';
 
@@ -19,8 +19,3 @@ export const tipForm = tipFields
   .pipe(tipInput) satisfies z.ZodType<TipInput>;
 
 export type TipFormValues = z.input<typeof tipForm>;
-
-export function onAirportClock(time: string | number) {
-  const clock = berlinClockOf(time);
-  return { day: clock.slice(0, 10), time: clock.slice(11, 16) };
-}

@@ -52,6 +52,7 @@ function createFormats(language: Language) {
   const date = dateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
   const time = dateFormat(clock);
   const year = dateFormat({ year: 'numeric' });
+  const weekday = dateFormat({ weekday: 'short' });
 
   function namingOtherYears(options: Intl.DateTimeFormatOptions) {
     const [short, long] = [dateFormat(options), dateFormat({ ...options, year: 'numeric' })];
@@ -103,7 +104,10 @@ function createFormats(language: Language) {
     /** Samstag, 22. Mai, with the year unless it is this one */
     day: namingOtherYears({ weekday: 'long', day: 'numeric', month: 'long' }),
     /** Sa */
-    weekday: dateFormat({ weekday: 'short' }),
+    weekday,
+    /** To go beside a bare time: Sa, or nothing on the day of `now` */
+    otherDay: (moment: Moment, now: number, timeZone?: string) =>
+      date(moment, timeZone) === date(now, timeZone) ? undefined : weekday(moment, timeZone),
     /** Sa., 22.5. */
     shortDay: dateFormat({ weekday: 'short', day: 'numeric', month: 'numeric' }),
     /** Mai 2027 */
@@ -115,6 +119,8 @@ function createFormats(language: Language) {
     /** 1 Std. 41 Min. */
     duration,
     number,
+    /** The values for a text that has a plural by `count` and shows `{{number}}` */
+    counted: (count: number) => ({ count, number: number(count) }),
     city: (name: string | null | undefined) => cityName(name ?? '', language),
     /** 1,5 GB */
     bytes(count: number) {

@@ -1,5 +1,4 @@
 import { ApiError } from '@spotter/domain/api/errors';
-import { usePreventRemove } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import {
   useFormState,
@@ -15,7 +14,7 @@ import { toast } from '@/platform/device/toast';
 import { errorText } from '@/platform/language/error-text';
 import { Button, type ButtonProps } from '../controls/button';
 import { VStack } from '../layout/stack';
-import { confirmDiscard } from '../overlays/dialogs';
+import { useAskBeforeLeaving } from '../layout/use-ask-before-leaving';
 import { Notice } from '../status/notice';
 import { useCommonTexts } from '../texts';
 import { resolverOf } from './resolver';
@@ -85,7 +84,5 @@ export function SubmitButton<Values extends FieldValues>({
 /** Asks before the screen is left with unsaved input. Leaving from within `onSubmit` passes. */
 export function useDiscardGuard<Values extends FieldValues>(form: Form<Values>) {
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
-  usePreventRemove(isDirty && !isSubmitting && !isSubmitSuccessful, async ({ repeat }) => {
-    if (await confirmDiscard()) repeat();
-  });
+  useAskBeforeLeaving(isDirty && !isSubmitting && !isSubmitSuccessful);
 }

@@ -13,19 +13,16 @@ function lastAnswerAt() {
   return queries.reduce((latest, { state }) => Math.max(latest, state.dataUpdatedAt), 0);
 }
 
-const isToday = (time: number) => new Date(time).toDateString() === new Date().toDateString();
-
 export function OfflineBanner() {
   const styles = useStyles();
   const t = useCommonTexts();
   const format = useFormat();
   const asOf = lastAnswerAt();
-  const time = isToday(asOf) ? format.time(asOf) : format.dateTime(asOf);
   return (
     <View role="status" style={styles.banner}>
       <Icon icon={WifiOff} size={15} />
       <Text variant="caption" strong style={styles.text}>
-        {asOf ? t('offlineSince', { time }) : t('offline')}
+        {asOf ? t('offlineSince', { time: format.when(asOf) }) : t('offline')}
       </Text>
     </View>
   );

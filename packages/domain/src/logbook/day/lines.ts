@@ -1,9 +1,9 @@
 import { registrationKey } from '../../aircraft/registration.ts';
 import type { Point } from '../../api/schemas.ts';
-import { berlinClockOf, berlinInstantOf } from '../../time/berlin.ts';
-import { MINUTE_MS } from '../../time/units.ts';
+import { berlinClockOf, berlinDayAndTimeOf, berlinInstantOf } from '../../time/berlin.ts';
 import type { NewEntry } from '../changes.ts';
 import type { Entry } from '../entry.ts';
+import { ONE_SIGHTING_MS } from '../one-sighting.ts';
 
 /** A burst whose aircraft the member has confirmed. */
 export interface Seen {
@@ -19,9 +19,6 @@ export interface Seen {
 }
 
 type Line = NewEntry & Partial<Pick<Entry, 'postId'>>;
-
-/** From the gate to the runway. */
-const ONE_SIGHTING_MS = 30 * MINUTE_MS;
 
 function shows(line: Line, { registration, flight, at }: Seen, airport: string | null) {
   if (registrationKey(line.registration) !== registrationKey(registration)) return false;
@@ -45,14 +42,12 @@ export function linesOf(seen: Seen[], logged: Entry[], airport: string | null) {
   const located: { id: string; location: Point }[] = [];
 
   function add({ id, registration, at, flight, type, airline }: Seen) {
-    const [day = '', time = ''] = berlinClockOf(at).split('T');
     // The flight's own id, as with "Seen it", so that neither can log it a second time.
     const ownId = flight && !logged.some((entry) => entry.id === flight.id) ? flight.id : id;
     const line: Line = {
       id: ownId,
       registration,
-      day,
-      time: time.slice(0, 5),
+      ...berlinDayAndTimeOf(at),
       airport,
       type,
       airline,

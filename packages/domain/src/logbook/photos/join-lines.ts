@@ -1,6 +1,6 @@
 import { registrationKey } from '../../aircraft/registration.ts';
 import type { Point } from '../../api/schemas.ts';
-import { MINUTE_MS } from '../../time/units.ts';
+import { ONE_SIGHTING_MS } from '../one-sighting.ts';
 
 /** One aircraft at one time and place: a log line, or an aircraft in a photo. */
 export interface Sighted {
@@ -12,9 +12,6 @@ export interface Sighted {
 }
 
 type Line = Sighted & { id: string };
-
-/** From the gate to the runway. */
-const ONE_SIGHTING_MS = 30 * MINUTE_MS;
 
 const clockOf = (time: string) => Date.parse(`1970-01-01T${time}Z`);
 

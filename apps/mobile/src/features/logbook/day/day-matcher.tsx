@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { router, usePreventRemove } from 'expo-router';
+import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AirportPicker } from '@/features/aircraft';
@@ -8,7 +8,7 @@ import { Button } from '@/ui/controls/button';
 import { goBack } from '@/ui/layout/go-back';
 import { Screen } from '@/ui/layout/screen';
 import { VStack } from '@/ui/layout/stack';
-import { confirmDiscard } from '@/ui/overlays/dialogs';
+import { useAskBeforeLeaving } from '@/ui/layout/use-ask-before-leaving';
 import { Notice } from '@/ui/status/notice';
 import { Text } from '@/ui/text/text';
 import { space } from '@/ui/theme/tokens';
@@ -46,9 +46,7 @@ export function DayMatcher({ bursts, skipped, ...picked }: Day) {
   const draftCount = seen.filter(({ frames }) => frames.length > 0).length;
   const entryCount = new Set(lines.entryIds).size;
 
-  usePreventRemove(seen.length > 0 && state !== 'saved', async ({ repeat }) => {
-    if (await confirmDiscard()) repeat();
-  });
+  useAskBeforeLeaving(seen.length > 0 && state !== 'saved');
   useEffect(() => {
     if (state === 'saved') goBack('/logbook');
   }, [state]);

@@ -1,8 +1,11 @@
 import { useState } from 'react';
+import { useAwake } from '@/platform/hooks/use-awake';
+import { useFormat } from '@/platform/language/format';
 import { Button } from '@/ui/controls/button';
-import { useAskBeforeUnload } from '@/ui/layout/leave-page';
 import { Screen } from '@/ui/layout/screen';
 import { Section } from '@/ui/layout/section';
+import { useAskBeforeLeaving } from '@/ui/layout/use-ask-before-leaving';
+import { confirm, confirmDiscard } from '@/ui/overlays/dialogs';
 import { Text } from '@/ui/text/text';
 import { FolderProgress } from './folder-progress';
 import { FolderSummary } from './folder-summary';
@@ -11,7 +14,7 @@ import { NameSheet } from './name-sheet';
 import { PhotoRow } from './photo-row';
 import type { Folder, FolderPhoto } from './scan-folder';
 import { ShortList } from './short-list';
-import { useCounted, useTexts } from './texts';
+import { useTexts } from './texts';
 import { UnnamedPhotos } from './unnamed-photos';
 import { useFolderImport } from './use-folder-import';
 import { useNaming } from './use-naming';
@@ -21,11 +24,16 @@ const isTaken = ({ registrations, stored }: FolderPhoto) => registrations.length
 
 export function FolderPreview({ folder, onLeave }: { folder: Folder; onLeave: () => void }) {
   const t = useTexts();
-  const counted = useCounted();
+  const { counted } = useFormat();
   const naming = useNaming();
   const run = useFolderImport(folder.name);
   const [opened, setOpened] = useState<FolderPhoto>();
-  useAskBeforeUnload(run.status === 'running' || (run.status === 'idle' && naming.isTouched));
+  const isRunning = run.status === 'running';
+  const askToStop = () => confirm({ title: t('stopQuestion'), message: t('keepOpen'), action: t('stop') });
+  useAskBeforeLeaving(isRunning, askToStop);
+  useAskBeforeLeaving(run.status === 'idle' && naming.isTouched);
+  useAwake(isRunning);
+  const chooseAnother = async () => (!naming.isTouched || (await confirmDiscard())) && onLeave();
 
   const taken = folder.photos.map(naming.named).filter(isTaken);
   const recognised = folder.photos.filter(({ registrations }) => registrations.length > 0).map(naming.named);
@@ -63,7 +71,7 @@ export function FolderPreview({ folder, onLeave }: { folder: Folder; onLeave: ()
       />
       <LeftOutFiles title={t('leftOut')} files={folder.leftOut} />
       {folder.others > 0 && <Text color="muted">{t('others', counted(folder.others))}</Text>}
-      <Button variant="secondary" label={t('otherFolder')} onPress={onLeave} />
+      <Button variant="secondary" label={t('otherFolder')} onPress={chooseAnother} />
       {opened && (
         <NameSheet
           photo={opened}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { errorText } from '@/platform/language/error-text';
+import { useFormat } from '@/platform/language/format';
 import { Button } from '@/ui/controls/button';
 import { Notice } from '@/ui/status/notice';
 import { EmptyState } from '@/ui/status/state-view';
@@ -8,7 +9,7 @@ import { Text } from '@/ui/text/text';
 import { UndoButton } from '../import/earlier-imports';
 import { LeftOutFiles } from './left-out';
 import { ProgressCard } from './progress-card';
-import { useCounted, useTexts } from './texts';
+import { useTexts } from './texts';
 import type { FolderImport } from './use-folder-import';
 
 interface FolderProgressProps {
@@ -21,7 +22,7 @@ interface FolderProgressProps {
 /** The running import, and then its result with the undo. */
 export function FolderProgress({ run, name, onResume, onLeave }: FolderProgressProps) {
   const t = useTexts();
-  const counted = useCounted();
+  const { counted } = useFormat();
   const { step, done, total, lines, copies, unreadable, trouble, noRoom } = run.sent;
   const undo = lines + copies > 0 && (
     <UndoButton

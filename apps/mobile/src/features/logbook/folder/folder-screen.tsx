@@ -2,6 +2,7 @@ import { MAX_FOLDER_FILES } from '@spotter/domain/logbook/photos/limits';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useEffect, useState } from 'react';
 import { errorText } from '@/platform/language/error-text';
+import { useFormat } from '@/platform/language/format';
 import { chooseFolder } from '@/platform/media/choose-folder';
 import type { ChosenFile } from '@/platform/media/types';
 import { useDroppedFolder } from '@/platform/media/use-dropped-files';
@@ -16,7 +17,7 @@ import { EarlierImports } from '../import/earlier-imports';
 import { FolderPreview } from './folder-preview';
 import { ProgressCard } from './progress-card';
 import { scanFolder, type Folder } from './scan-folder';
-import { useCounted, useTexts } from './texts';
+import { useTexts } from './texts';
 import { unfinishedImports } from './unfinished';
 import { useStoppable } from './use-stoppable';
 
@@ -44,7 +45,7 @@ function Unfinished() {
 function FolderChooser({ onScanned }: { onScanned: (folder: Folder) => void }) {
   const t = useTexts();
   const common = useCommonTexts();
-  const counted = useCounted();
+  const { counted } = useFormat();
   const scan = useStoppable();
   const [progress, setProgress] = useState({ done: 0, total: 0 });
   const [problem, setProblem] = useState<string>();

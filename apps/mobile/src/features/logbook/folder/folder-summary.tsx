@@ -6,7 +6,7 @@ import { Card } from '@/ui/layout/card';
 import { Notice } from '@/ui/status/notice';
 import { Text } from '@/ui/text/text';
 import type { FolderPhoto } from './scan-folder';
-import { useCounted, useTexts } from './texts';
+import { useTexts } from './texts';
 
 /** An aircraft against the sky takes less, one before a forest more. */
 const USUAL_COPY_BYTES = 900_000;
@@ -14,7 +14,6 @@ const USUAL_COPY_BYTES = 900_000;
 /** `photos` are those that the import takes, in order of time. */
 export function FolderSummary({ photos }: { photos: FolderPhoto[] }) {
   const t = useTexts();
-  const counted = useCounted();
   const format = useFormat();
   const { data: storage } = useApiQuery('GET /me/storage', {}, { staleTime: 0 });
   const [first, last] = [photos[0], photos.at(-1)];
@@ -30,12 +29,12 @@ export function FolderSummary({ photos }: { photos: FolderPhoto[] }) {
     <>
       <Card>
         <Text variant="section">
-          {dotted(t('photos', counted(photos.length)), t('aircraft', counted(aircraft)))}
+          {dotted(t('photos', format.counted(photos.length)), t('aircraft', format.counted(aircraft)))}
         </Text>
         <Text color="muted">
           {[...new Set([first.day, last.day])].map((day) => format.date(day)).join(' – ')}
         </Text>
-        {stored > 0 && <Text>{t('stored', counted(stored))}</Text>}
+        {stored > 0 && <Text>{t('stored', format.counted(stored))}</Text>}
         {needed > 0 && free !== undefined && <Text>{t('room', sizes)}</Text>}
       </Card>
       {free !== undefined && needed > free && <Notice tone="danger" text={t('tooLittleRoom')} />}

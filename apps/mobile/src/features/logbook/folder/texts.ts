@@ -1,11 +1,4 @@
-import { useFormat } from '@/platform/language/format';
 import { defineTexts } from '@/platform/language/texts';
-
-/** The values for a text with a plural and a number in it. */
-export function useCounted() {
-  const format = useFormat();
-  return (count: number) => ({ count, number: format.number(count) });
-}
 
 export const useTexts = defineTexts('logbook-folder', {
   de: {
@@ -61,6 +54,7 @@ export const useTexts = defineTexts('logbook-folder', {
       'Lass diese Seite offen. Wenn du sie schließt, wähl den Ordner später noch einmal, dann geht es weiter.',
     waiting: '{{reason}} Der Import versucht es von selbst wieder.',
     stop: 'Anhalten',
+    stopQuestion: 'Import anhalten?',
     resume: 'Weiter importieren',
     copied_one: '{{number}} Foto archiviert.',
     copied_other: '{{number}} Fotos archiviert.',
@@ -124,6 +118,7 @@ export const useTexts = defineTexts('logbook-folder', {
     keepOpen: 'Keep this page open. If you close it, choose the folder again later to go on.',
     waiting: '{{reason}} The import tries again by itself.',
     stop: 'Pause',
+    stopQuestion: 'Pause the import?',
     resume: 'Continue importing',
     copied_one: '{{number}} photo archived.',
     copied_other: '{{number}} photos archived.',

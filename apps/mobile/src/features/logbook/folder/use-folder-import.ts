@@ -1,5 +1,4 @@
-import { LOGBOOK } from '@spotter/domain/logbook/changes';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { PHOTO_ARCHIVE } from '@spotter/domain/logbook/photos/changes';
 import { useState } from 'react';
 import { newId } from '@/platform/data/new-id';
 import { invalidate } from '@/platform/data/queries';
@@ -8,12 +7,6 @@ import type { FolderPhoto } from './scan-folder';
 import { NOTHING_SENT, sendFolder, type Sent } from './send-folder';
 import { unfinishedImports } from './unfinished';
 import { useStoppable } from './use-stoppable';
-
-/** A phone that locks itself would suspend the import. A browser may refuse to stay awake, which is no failure. */
-function awake(tag: string, work: Promise<void>) {
-  activateKeepAwakeAsync(tag).catch(() => {});
-  return work.finally(() => void deactivateKeepAwake(tag).catch(() => {}));
-}
 
 export function useFolderImport(folderName: string) {
   const unfinished = unfinishedImports(useMe().id);
@@ -29,13 +22,13 @@ export function useFolderImport(folderName: string) {
     };
     setId(begun.id);
     await unfinished.put(begun);
-    await sendFolder({ ...begun, signal, report }, photos).finally(() => {
-      for (const answers of [...LOGBOOK.outdates, 'GET /me/storage'] as const) void invalidate(answers);
-    });
+    await sendFolder({ ...begun, signal, report }, photos).finally(
+      () => void invalidate(...PHOTO_ARCHIVE.outdates),
+    );
     if (!signal.aborted) await unfinished.remove(begun.id);
   }
 
-  const start = (photos: FolderPhoto[]) => task.start((signal) => awake(id, send(photos, signal)));
+  const start = (photos: FolderPhoto[]) => task.start((signal) => send(photos, signal));
   return { ...task, id, sent, start, forget: () => unfinished.remove(id) };
 }
 

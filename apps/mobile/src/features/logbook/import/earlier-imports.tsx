@@ -53,8 +53,6 @@ export function EarlierImports() {
   const common = useCommonTexts();
   const format = useFormat();
   const imports = useApiPages('GET /logbook/imports');
-  const counted = (name: 'entries' | 'photos', count: number) =>
-    t(name, { count, number: format.number(count) });
   if (!imports.data?.length) return null;
   return (
     <Section title={t('earlier')}>
@@ -65,8 +63,8 @@ export function EarlierImports() {
             title={fileName}
             subtitle={dotted(
               format.date(createdAt),
-              counted('entries', entries),
-              photos > 0 && counted('photos', photos),
+              t('entries', format.counted(entries)),
+              photos > 0 && t('photos', format.counted(photos)),
             )}
             action={<UndoButton id={id} name={fileName} hasPhotos={photos > 0} variant="text" />}
           />

@@ -42,7 +42,7 @@ export function ImportSteps({ file, onLeave }: { file: OpenedFile; onLeave: () =
   const preview = useMemo(() => previewOf(tables, order), [tables, order]);
   const { entries = [], problems = [], question, lacksColumns } = preview;
   const { id, status, error, sent, added, start } = useImport(file.name);
-  const counted = (count: number) => ({ count, number: format.number(count) });
+  const { counted } = format;
   const frame = { title: t('title'), subtitle: file.name, width: 'form' } as const;
   const problemList = <ProblemList problems={problems} textOf={problemText} />;
   const undo = added > 0 && <UndoButton id={id} name={file.name} variant="secondary" onUndone={onLeave} />;

@@ -1,6 +1,5 @@
 import { parseRegistration } from '@spotter/domain/aircraft/registration';
 import type { PostDetail } from '@spotter/domain/posts/post';
-import { usePreventRemove } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { changedFields } from '@/platform/data/changed-fields';
 import { useApiMutation, useApiQueryToEdit } from '@/platform/data/queries';
@@ -9,7 +8,7 @@ import { Button } from '@/ui/controls/button';
 import { PendingForm } from '@/ui/forms/pending-form';
 import { goBack } from '@/ui/layout/go-back';
 import { Screen } from '@/ui/layout/screen';
-import { confirmDiscard } from '@/ui/overlays/dialogs';
+import { useAskBeforeLeaving } from '@/ui/layout/use-ask-before-leaving';
 import { useCommonTexts } from '@/ui/texts';
 import { DetailsFields, faultOf } from './details-fields';
 import type { Details } from './draft';
@@ -46,9 +45,7 @@ function EditForm({ post }: { post: PostDetail }) {
   const suggested = { seen, filled: { airport, aircraftType, airline } };
   const save = useApiMutation('PATCH /posts/:id');
 
-  usePreventRemove(Object.keys(changes).length > 0 && !save.isSuccess, async ({ repeat }) => {
-    if (await confirmDiscard()) repeat();
-  });
+  useAskBeforeLeaving(Object.keys(changes).length > 0 && !save.isSuccess);
   useEffect(() => {
     if (save.isSuccess) goBack(`/post/${post.id}`);
   }, [save.isSuccess, post.id]);

@@ -1,12 +1,11 @@
 import { KM_PER_NAUTICAL_MILE, LEVEL_FEET_PER_MINUTE } from '../positions/report.ts';
 import type { Track } from '../positions/track.ts';
+import { iso } from '../time/iso.ts';
 import { HOUR_MS, MINUTE_MS } from '../time/units.ts';
 import type { NearbyAircraft } from './sky.ts';
 
 const RECENT_MS = 15 * MINUTE_MS;
 const APPROACH_KNOTS = 140;
-
-const iso = (time: number) => new Date(Math.round(time)).toISOString();
 
 /** What an aircraft is doing at this airport, to the second once it is on a runway's centre line. */
 export function movementAt(airport: string, track: Track): NearbyAircraft['movement'] {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { instant, type Point } from '../api/schemas.ts';
 import { destination } from '../geo/sphere.ts';
+import { KM_PER_NAUTICAL_MILE } from '../positions/report.ts';
 import { direction } from '../sightings/flight-record.ts';
 import { HOUR_MS, MINUTE_MS } from '../time/units.ts';
 
@@ -48,7 +49,6 @@ const LIFE_MS = { receiver: 1.5 * MINUTE_MS, demo: 1.5 * MINUTE_MS, 'adsb.lol': 
 export const RECKONED_MS = 30_000;
 /** After a pass: time enough to put the camera down and log it. */
 export const LINGER_MS = 5 * MINUTE_MS;
-const METRES_PER_NAUTICAL_MILE = 1852;
 /** Several receivers each bring a slightly newer fix, which is not worth a broadcast. */
 const NEWS_MS = 2000;
 
@@ -78,7 +78,7 @@ export function reckon(aircraft: NearbyAircraft, now: number): Point {
   const { lat, lng, knots, track, heightFeet } = aircraft;
   if (heightFeet === null || knots === null || track === null) return { lat, lng };
   const hours = Math.min(ageOf(aircraft, now), RECKONED_MS) / HOUR_MS;
-  return destination(aircraft, track, knots * hours * METRES_PER_NAUTICAL_MILE);
+  return destination(aircraft, track, knots * hours * KM_PER_NAUTICAL_MILE * 1000);
 }
 
 export function isNews(shown: NearbyAircraft[], next: NearbyAircraft[]) {

@@ -1,9 +1,10 @@
 import type { Reason } from '../sightings/certainty.ts';
 import type { FlightRecord } from '../sightings/flight-record.ts';
 import { berlinDayOf } from '../time/berlin.ts';
+import { iso } from '../time/iso.ts';
 import { HOUR_MS, MINUTE_MS } from '../time/units.ts';
 import type { Forecast } from './forecast.ts';
-import { entryOf, type LegMemory } from './memory.ts';
+import type { LegMemory } from './memory.ts';
 import { cameTrue, withLandings, type Foretold } from './outcome.ts';
 
 export const FORECAST_REASONS = ['returns', 'underway', 'rotation'] as const;
@@ -26,7 +27,6 @@ export interface Named extends Foretold {
 const REACH_MS = { visit: HOUR_MS, flight: 2 * HOUR_MS };
 const SAME_FLIGHT_MS = 30 * MINUTE_MS;
 
-const iso = (time: number) => new Date(time).toISOString();
 const sideOf = ({ airport, direction }: Foretold) => `${airport} ${direction}`;
 
 function reasonFor({ after, airport, direction, time, legsAhead }: Forecast): Reason {
@@ -60,8 +60,7 @@ function recordOf(forecast: Forecast): FlightRecord {
 }
 
 function groupBy<Item>(items: Item[], keyOf: (item: Item) => string) {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) entryOf(groups, keyOf(item), () => []).push(item);
+  const groups = Map.groupBy(items, keyOf);
   return (key: string) => groups.get(key) ?? [];
 }
 

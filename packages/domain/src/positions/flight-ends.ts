@@ -1,5 +1,6 @@
 import type { Airport } from '../aircraft/airport.ts';
 import { airportByCode } from '../aircraft/airports.ts';
+import { iso } from '../time/iso.ts';
 import { HOUR_MS, MINUTE_MS } from '../time/units.ts';
 import { fieldAt, heightAbove, type LinedUp } from './fields.ts';
 import { km, LEVEL_FEET_PER_MINUTE, type Fix } from './report.ts';
@@ -10,8 +11,6 @@ export const CLIMB_OUT = { km: 8, feet: 4000 };
 const RUNWAY_MEMORY_MS = 8 * MINUTE_MS;
 /** An aircraft that turns up on the ground any later than expected may have been elsewhere in between. */
 export const LATEST_LANDING_MS = 1.5 * HOUR_MS;
-
-const iso = (time: number) => new Date(Math.round(time)).toISOString();
 
 const UNKNOWN_FLIGHT: Flight = {
   callsign: null,

@@ -1,6 +1,8 @@
+import type { ComponentProps } from 'react';
 import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
 import type { Bound } from '@/ui/forms/field';
 import { AirlinePicker } from './airline-picker';
+import { AirportPicker } from './airport-picker';
 import { RegistrationField } from './registration-field';
 import { usePickerTexts } from './texts';
 import { TypePicker } from './type-picker';
@@ -32,5 +34,23 @@ export function AircraftFields<Values extends AircraftValues>({ control }: Pick<
       <AirlinePicker clearable label={t('airline')} value={airline.value} onChange={airline.onChange} />
       <TypePicker clearable label={t('type')} value={type.value} onChange={type.onChange} />
     </>
+  );
+}
+
+type AirportFieldProps = Omit<ComponentProps<typeof AirportPicker>, 'value' | 'onChange'>;
+
+export function AirportField<Values extends FieldValues>({
+  control,
+  name,
+  ...picker
+}: Bound<Values> & AirportFieldProps) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <AirportPicker
+      {...picker}
+      value={field.value || null}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
   );
 }

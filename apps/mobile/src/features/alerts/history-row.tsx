@@ -1,20 +1,17 @@
 import { aircraftNameOf, type Alert } from '@spotter/domain/alerts/alert';
 import { alertSentence, alertWhy } from '@spotter/domain/alerts/alert-text';
-import { skyAt } from '@spotter/domain/illustration/sky';
 import { dotted } from '@spotter/domain/text/dotted';
 import { berlinDayOf } from '@spotter/domain/time/berlin';
 import { DAY_MS } from '@spotter/domain/time/units';
-import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { View } from 'react-native';
 import { AircraftPhoto } from '@/features/pictures';
-import { DoubtLine } from '@/features/sightings';
+import { DoubtLine, MovementDrawing } from '@/features/sightings';
 import { useNow } from '@/platform/hooks/use-now';
 import { useFormat } from '@/platform/language/format';
 import { useLanguage } from '@/platform/language/texts';
 import { Divider } from '@/ui/layout/card';
 import { Row } from '@/ui/lists/row';
-import { AircraftIllustration } from '@/ui/pictures/aircraft-illustration';
 import { Icon } from '@/ui/pictures/icon';
 import { Text } from '@/ui/text/text';
 import { makeStyles } from '@/ui/theme/theme';
@@ -36,18 +33,16 @@ export function HistoryRow({ alert, toldAt, first, last }: HistoryRowProps) {
   const format = useFormat();
   const language = useLanguage();
   const now = useNow();
-  const { sightingId, registration, type, airline, livery, direction, airport, expectedAt } = alert;
+  const { sightingId, registration, type, airline, livery, expectedAt } = alert;
   const recent = now - Date.parse(expectedAt) < WEEK_MS;
   const olderPage = registration ? `/aircraft/${encodeURIComponent(registration)}` : undefined;
   const earlier = recent ? format.weekday(toldAt) : format.date(toldAt);
   const drawing = (
-    <AircraftIllustration
+    <MovementDrawing
+      movement={alert}
       typeIcao={type}
       airlineIcao={airline}
       livery={livery}
-      sky={skyAt(parseInt(format.time(expectedAt, AIRPORT_ZONE), 10))}
-      phase={direction === 'arr' ? 'landing' : 'takeoff'}
-      seed={airport}
       width={360}
       height={240}
     />

@@ -45,7 +45,7 @@ export function ExportSection() {
               <>
                 <Text>
                   {t('ready', {
-                    megabytes: format.number(Math.max(state.bytes / 1e6, 0.1), 1),
+                    size: format.bytes(state.bytes),
                     date: format.date(state.keptUntil),
                   })}
                 </Text>

@@ -11,7 +11,7 @@ export const useTexts = defineTexts('data-rights', {
     requestAgain: 'Neuen Export anfordern',
     preparing: 'Dein Export wird gepackt. Wir melden uns, sobald er fertig ist.',
     failed: 'Der Export hat nicht geklappt.',
-    ready: '{{megabytes}} MB, verfügbar bis {{date}}',
+    ready: '{{size}}, verfügbar bis {{date}}',
     download: 'Herunterladen',
     deletion: 'Konto löschen',
     deletionAbout:
@@ -32,7 +32,7 @@ export const useTexts = defineTexts('data-rights', {
     requestAgain: 'Request a new export',
     preparing: 'Your export is being packed. We will tell you when it is ready.',
     failed: 'The export did not work.',
-    ready: '{{megabytes}} MB, available until {{date}}',
+    ready: '{{size}}, available until {{date}}',
     download: 'Download',
     deletion: 'Delete account',
     deletionAbout:

@@ -1,14 +1,12 @@
 import { threadInput, type Thread } from '@spotter/domain/forum/endpoints';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
 import { useImageField } from '@/features/attachments';
 import { newId } from '@/platform/data/new-id';
 import { saveRecord, useApiQueryToEdit } from '@/platform/data/queries';
-import { Chip, ChipRow } from '@/ui/controls/chip';
+import { ChipField } from '@/ui/forms/chip-field';
 import { TextField } from '@/ui/forms/field';
 import { SubmitButton, useDiscardGuard, useForm } from '@/ui/forms/form';
-import { Labelled } from '@/ui/forms/input';
 import { PendingForm } from '@/ui/forms/pending-form';
 import { useExit } from '@/ui/layout/go-back';
 import { Screen } from '@/ui/layout/screen';
@@ -38,7 +36,6 @@ function ThreadForm({ thread, categoryId }: { thread?: Thread; categoryId?: stri
   });
   useDiscardGuard(form);
   const { control } = form;
-  const category = useController({ control, name: 'categoryId' });
   const image = useImageField({
     control,
     name: 'imageId',
@@ -56,18 +53,7 @@ function ThreadForm({ thread, categoryId }: { thread?: Thread; categoryId?: stri
         <SubmitButton form={form} label={thread ? common('save') : t('start')} disabled={image.uploading} />
       }
     >
-      <Labelled label={t('category')} error={category.fieldState.error?.message}>
-        <ChipRow wrap>
-          {categories.map(({ value, label }) => (
-            <Chip
-              key={value}
-              label={label}
-              selected={value === category.field.value}
-              onPress={() => category.field.onChange(value)}
-            />
-          ))}
-        </ChipRow>
-      </Labelled>
+      <ChipField control={control} name="categoryId" label={t('category')} options={categories} />
       <TextField control={control} name="title" label={t('title')} />
       <TextField control={control} name="body" label={t('text')} multiline />
       {image.field}

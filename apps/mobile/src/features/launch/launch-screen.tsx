@@ -15,7 +15,7 @@ import { Section } from '@/ui/layout/section';
 import { Row } from '@/ui/lists/row';
 import { Icon, type IconType } from '@/ui/pictures/icon';
 import { Badge } from '@/ui/status/badge';
-import { NotFound, StateView } from '@/ui/status/state-view';
+import { StateView } from '@/ui/status/state-view';
 import { Text } from '@/ui/text/text';
 import { useTexts } from './texts';
 
@@ -78,14 +78,9 @@ function Checklist({ items }: { items: LaunchItem[] }) {
 export function LaunchScreen() {
   const t = useTexts();
   const query = useChecklist();
-  const isAdmin = useMe().role === 'admin';
   return (
-    <Screen onlyText title={t('title')} onRefresh={isAdmin ? query.refetch : undefined}>
-      {isAdmin ? (
-        <StateView query={query}>{(items) => <Checklist items={items} />}</StateView>
-      ) : (
-        <NotFound text={t('adminsOnly')} />
-      )}
+    <Screen onlyText title={t('title')} onRefresh={query.refetch}>
+      <StateView query={query}>{(items) => <Checklist items={items} />}</StateView>
     </Screen>
   );
 }

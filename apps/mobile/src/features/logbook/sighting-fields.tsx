@@ -1,5 +1,5 @@
-import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
-import { AirportPicker } from '@/features/aircraft';
+import type { FieldPath, FieldValues } from 'react-hook-form';
+import { AirportField } from '@/features/aircraft';
 import { DateField, OptionalDateField, TextField, type Bound } from '@/ui/forms/field';
 import { useTexts } from './texts';
 
@@ -7,10 +7,9 @@ import { useTexts } from './texts';
 export function SightingFields<Values extends FieldValues>({ control }: Pick<Bound<Values>, 'control'>) {
   const t = useTexts();
   const bind = (name: string) => ({ control, name: name as FieldPath<Values> });
-  const airport = useController(bind('airport')).field;
   return (
     <>
-      <AirportPicker clearable label={t('airport')} value={airport.value} onChange={airport.onChange} />
+      <AirportField {...bind('airport')} clearable label={t('airport')} />
       <DateField {...bind('day')} label={t('day')} />
       <OptionalDateField {...bind('time')} mode="time" label={t('time')} />
       <TextField {...bind('note')} multiline label={t('note')} />

@@ -1,10 +1,11 @@
-import { regionalAirport, regionalAirports } from '@spotter/domain/aircraft/regional-airports';
+import { regionalAirports } from '@spotter/domain/aircraft/regional-airports';
 import { regionalRunways } from '@spotter/domain/aircraft/runways';
 import type { Point } from '@spotter/domain/api/schemas';
 import { destination, distanceMetres } from '@spotter/domain/geo/sphere';
 import { useIsFocused } from 'expo-router';
 import { createContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useApiQuery } from '@/platform/data/queries';
+import { useAirport } from '@/platform/data/use-airport';
 import { useLocation } from '@/platform/location';
 import { useMe } from '@/platform/session/me';
 import { AIRPORT_ZOOM, type MapBounds, type MapHandle, type MapRegion, type MapView } from '@/ui/map';
@@ -47,12 +48,7 @@ export function useFocusState(linkedAirport: string | undefined) {
   const [region, setRegion] = useState<MapRegion>();
   const { fix } = useLocation(useIsFocused());
 
-  const foreign = useApiQuery(
-    'GET /airports/:code',
-    { params: { code: wanted.code } },
-    { enabled: !regionalAirport(wanted.code) },
-  ).data;
-  const target: Located | undefined = regionalAirport(wanted.code) ?? foreign;
+  const target: Located | undefined = useAirport(wanted.code);
   const spotAirports = useApiQuery('GET /spot-airports').data ?? [];
   const known = [
     ...regionalAirports.filter(({ watched }) => watched),

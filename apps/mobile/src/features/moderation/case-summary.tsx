@@ -2,20 +2,9 @@ import type { OwnCase } from '@spotter/domain/moderation/endpoints';
 import { useFormat } from '@/platform/language/format';
 import { HStack, VStack } from '@/ui/layout/stack';
 import { Badge } from '@/ui/status/badge';
+import { Fact } from '@/ui/text/fact';
 import { Text } from '@/ui/text/text';
 import { useCaseTexts } from './case-texts';
-
-function Statement({ label, text }: { label: string; text: string | null }) {
-  if (!text) return null;
-  return (
-    <VStack gap="none">
-      <Text variant="caption" color="muted">
-        {label}
-      </Text>
-      <Text>{text}</Text>
-    </VStack>
-  );
-}
 
 /** What both the moderator and the author see of a case. */
 export function CaseSummary({ item, authorName }: { item: OwnCase; authorName?: string | null }) {
@@ -39,8 +28,8 @@ export function CaseSummary({ item, authorName }: { item: OwnCase; authorName?: 
         />
       </HStack>
       {item.targetType !== 'account' && !!item.excerpt && <Text numberOfLines={12}>{item.excerpt}</Text>}
-      <Statement label={t('reason')} text={item.reason} />
-      <Statement label={t('appeal')} text={item.appeal} />
+      <Fact label={t('reason')} text={item.reason} />
+      <Fact label={t('appeal')} text={item.appeal} />
     </VStack>
   );
 }

@@ -1,7 +1,7 @@
 import { appealInput, type OwnCase } from '@spotter/domain/moderation/endpoints';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
-import { useApiMutation, useApiPages } from '@/platform/data/queries';
+import { useApiPages, write } from '@/platform/data/queries';
 import { Button } from '@/ui/controls/button';
 import { TextField } from '@/ui/forms/field';
 import { useForm } from '@/ui/forms/form';
@@ -16,13 +16,9 @@ import { useCaseTexts } from './case-texts';
 
 function AppealSheet({ id, onClose }: { id: string; onClose: () => void }) {
   const t = useCaseTexts();
-  const appeal = useApiMutation('PUT /me/cases/:id/appeal', {
-    onSuccess: onClose,
-    onError: false,
-  });
   const form = useForm(appealInput, {
     defaultValues: { appeal: '' },
-    onSubmit: (body) => appeal.mutateAsync({ params: { id }, body }),
+    onSubmit: (body) => write('PUT /me/cases/:id/appeal', { params: { id }, body }).then(onClose),
   });
   return (
     <FormSheet form={form} title={t('appeal')} submit={{ label: t('sendAppeal') }} onClose={onClose}>

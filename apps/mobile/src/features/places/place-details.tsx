@@ -8,6 +8,7 @@ import { Button } from '@/ui/controls/button';
 import { IconButton } from '@/ui/controls/icon-button';
 import { HStack, VStack } from '@/ui/layout/stack';
 import { Badge } from '@/ui/status/badge';
+import { Fact } from '@/ui/text/fact';
 import { Text } from '@/ui/text/text';
 import { useCommonTexts } from '@/ui/texts';
 import { MemberPrices } from './member-prices';
@@ -24,23 +25,12 @@ function Origin({ source, updatedAt }: { source: PlaceSource; updatedAt: string 
   );
 }
 
-function Fact({ label, text }: { label: string; text: string }) {
-  return (
-    <VStack gap="none">
-      <Text variant="caption" color="muted">
-        {label}
-      </Text>
-      <Text>{text}</Text>
-    </VStack>
-  );
-}
-
 export function PlaceDetails({ place, onClose }: { place: Place; onClose: () => void }) {
   const t = useTexts();
   const common = useCommonTexts();
   const words = usePlaceWords();
   const { fuel } = place;
-  const [opening, cost, tariff] = [words.opening(place), words.cost(place), words.tariff(place)];
+  const [opening, cost] = [words.opening(place), words.cost(place)];
   return (
     <PanelContent>
       <HStack align="flex-start">
@@ -70,7 +60,7 @@ export function PlaceDetails({ place, onClose }: { place: Place; onClose: () => 
         </HStack>
       )}
       {fuel && fuel.source !== place.source && <Origin {...fuel} />}
-      {!!tariff && <Fact label={t('tariff')} text={tariff} />}
+      <Fact label={t('tariff')} text={words.tariff(place)} />
       <Fact label={t('hours')} text={words.hours(place)} />
       <Origin {...place} />
       <Button icon={Navigation} label={t('route')} onPress={() => openDirections(place)} />

@@ -45,9 +45,7 @@ export function CommunityStorageView({ disk, quotaBytes, lastBackupAt, backupOve
         <Row
           icon={DatabaseBackup}
           title={t('lastBackup')}
-          subtitle={
-            lastBackupAt ? `${format.date(lastBackupAt)}, ${format.time(lastBackupAt)}` : t('noBackup')
-          }
+          subtitle={lastBackupAt ? format.dateTime(lastBackupAt) : t('noBackup')}
           badge={backupOverdue && <Badge tone="danger" label={t('overdue')} />}
         />
       </Card>

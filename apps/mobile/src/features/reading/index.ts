@@ -1,1 +1,1 @@
-export { readFrame } from './read-frame';
+export { READ_LANES, readFrame } from './read-frame';

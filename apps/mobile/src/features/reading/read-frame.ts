@@ -5,6 +5,8 @@ import { frameCopy } from '@/platform/media/frame-copy';
 import type { PickedMedia } from '@/platform/media/types';
 import { api } from '@/platform/server/api';
 
+/** One is being sent while the server reads the other. */
+export const READ_LANES = 2;
 const POLL_MS = 1000;
 /** The second is for grainy pictures, which come out too large with the first. */
 const QUALITIES = [0.9, 0.6];

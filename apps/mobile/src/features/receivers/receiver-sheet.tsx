@@ -1,6 +1,5 @@
 import { receiverInput, type Receiver } from '@spotter/domain/receivers/receiver';
-import { useController } from 'react-hook-form';
-import { AirportPicker } from '@/features/aircraft';
+import { AirportField } from '@/features/aircraft';
 import { saveRecord, write } from '@/platform/data/queries';
 import { TextField } from '@/ui/forms/field';
 import { useForm } from '@/ui/forms/form';
@@ -26,17 +25,10 @@ export function ReceiverSheet({ draft: { id, name, airport, isNew }, onSaved, on
       onSaved(isNew ? (await write('POST /receivers/:id/token', { params })).token : undefined);
     },
   });
-  const { field, fieldState } = useController({ control: form.control, name: 'airport' });
   return (
     <FormSheet form={form} title={t(isNew ? 'add' : 'edit')} onClose={onClose}>
       <TextField control={form.control} name="name" label={t('name')} />
-      <AirportPicker
-        label={t('airport')}
-        hint={t('airportHint')}
-        value={field.value || null}
-        error={fieldState.error && t('chooseAirport')}
-        onChange={field.onChange}
-      />
+      <AirportField control={form.control} name="airport" label={t('airport')} hint={t('airportHint')} />
     </FormSheet>
   );
 }

@@ -1,7 +1,7 @@
 import { relayInput } from '@spotter/domain/relays/relay';
 import { useState } from 'react';
-import { useController, useWatch } from 'react-hook-form';
-import { AirportPicker } from '@/features/aircraft';
+import { useWatch } from 'react-hook-form';
+import { AirportField } from '@/features/aircraft';
 import { newId } from '@/platform/data/new-id';
 import { write } from '@/platform/data/queries';
 import { useMe } from '@/platform/session/me';
@@ -30,16 +30,9 @@ export function ConnectSheet({ onClose }: { onClose: () => void }) {
   });
   const { control } = form;
   const vendor = useWatch({ control, name: 'vendor' });
-  const { field, fieldState } = useController({ control, name: 'airport' });
   return (
     <FormSheet form={form} title={t('add')} submit={{ label: t('connect') }} onClose={onClose}>
-      <AirportPicker
-        watched
-        label={t('airport')}
-        value={field.value || null}
-        onChange={field.onChange}
-        error={fieldState.error?.message}
-      />
+      <AirportField control={control} name="airport" label={t('airport')} watched />
       <SegmentedField
         control={control}
         name="vendor"

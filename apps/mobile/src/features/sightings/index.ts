@@ -6,3 +6,4 @@ export { SightingRow } from './sighting-row';
 export { DirectionChips } from './direction-chips';
 export { isSimulated } from './flight-words';
 export { SourceCredit } from './source-credit';
+export { MovementDrawing } from './movement-drawing';

@@ -2,7 +2,7 @@ import { berlinDayAndTimeOf, berlinDayOf, berlinHour } from '@spotter/domain/tim
 import { MINUTE_MS } from '@spotter/domain/time/units';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { AirlinePicker, AirportPicker, RegistrationField, TypePicker } from '@/features/aircraft';
+import { AirlinePicker, AirportField, RegistrationField, TypePicker } from '@/features/aircraft';
 import { useNow } from '@/platform/hooks/use-now';
 import { Button } from '@/ui/controls/button';
 import { Chip, ChipRow } from '@/ui/controls/chip';
@@ -58,18 +58,11 @@ function AircraftChoice({ control }: Fields) {
 /** What cannot change once others have heard of it. */
 export function SubjectFields({ control }: Fields) {
   const t = useTexts();
-  const { field, fieldState } = useController({ control, name: 'airport' });
   return (
     <VStack gap="none">
       <AircraftChoice control={control} />
       <VStack>
-        <AirportPicker
-          watched
-          label={t('airport')}
-          value={field.value || null}
-          onChange={field.onChange}
-          error={fieldState.error?.message}
-        />
+        <AirportField control={control} name="airport" label={t('airport')} watched />
         <SegmentedField
           hideLabel
           control={control}

@@ -1,8 +1,7 @@
 import { tripInput, type Trip } from '@spotter/domain/trips/trip';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { Controller } from 'react-hook-form';
-import { AirportPicker } from '@/features/aircraft';
+import { AirportField } from '@/features/aircraft';
 import { newId } from '@/platform/data/new-id';
 import { saveRecord, useApiQueryToEdit } from '@/platform/data/queries';
 import { toast } from '@/platform/device/toast';
@@ -59,21 +58,8 @@ function TripForm({ trip, day = '' }: { trip?: Trip; day?: string }) {
         maxLength={20}
       />
       <DateField control={control} name="day" label={t('day')} hint={t('dayHint')} />
-      {(['fromAirport', 'toAirport'] as const).map((name) => (
-        <Controller
-          key={name}
-          control={control}
-          name={name}
-          render={({ field, fieldState }) => (
-            <AirportPicker
-              label={t(name)}
-              value={field.value || null}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
-      ))}
+      <AirportField control={control} name="fromAirport" label={t('fromAirport')} />
+      <AirportField control={control} name="toAirport" label={t('toAirport')} />
       <RadioField
         control={control}
         name="nameShownTo"

@@ -1,14 +1,13 @@
 import { LIVERY_KINDS, liveryExtent, proposalInput, type Livery } from '@spotter/domain/aircraft/livery';
 import { useState } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
 import { newId } from '@/platform/data/new-id';
 import { saveRecord, write } from '@/platform/data/queries';
 import { toast } from '@/platform/device/toast';
-import { Chip, ChipRow } from '@/ui/controls/chip';
-import { OptionalDateField, TextField, type Bound } from '@/ui/forms/field';
+import { optionsOf } from '@/ui/controls/segmented';
+import { ChipField } from '@/ui/forms/chip-field';
+import { OptionalDateField, TextField } from '@/ui/forms/field';
 import { useForm } from '@/ui/forms/form';
 import { FormSheet } from '@/ui/forms/form-sheet';
-import { Labelled } from '@/ui/forms/input';
 import { present } from '@/ui/overlays/dialogs';
 import { Text } from '@/ui/text/text';
 import { useCommonTexts } from '@/ui/texts';
@@ -20,31 +19,6 @@ type Task =
   { action: 'propose' | 'add'; livery?: undefined } | { action: 'reportEnded' | 'edit'; livery: Livery };
 
 const BLANK = { registration: '', name: '', kind: 'other' } as const;
-
-type Choices = typeof LIVERY_KINDS | typeof liveryExtent.options;
-
-function ChoiceField<Values extends FieldValues>({
-  label,
-  choices,
-  ...bound
-}: Bound<Values> & { label: string; choices: Choices }) {
-  const t = useTexts();
-  const { field } = useController(bound);
-  return (
-    <Labelled label={label}>
-      <ChipRow wrap>
-        {choices.map((choice) => (
-          <Chip
-            key={choice}
-            label={t(choice)}
-            selected={choice === field.value}
-            onPress={() => field.onChange(choice)}
-          />
-        ))}
-      </ChipRow>
-    </Labelled>
-  );
-}
 
 function LiverySheet({ action, livery, onClose }: Task & { onClose: () => void }) {
   const t = useTexts();
@@ -83,8 +57,13 @@ function LiverySheet({ action, livery, onClose }: Task & { onClose: () => void }
         <>
           <AircraftFields control={control} />
           <TextField control={control} name="name" label={t('name')} />
-          <ChoiceField control={control} name="kind" label={t('kind')} choices={LIVERY_KINDS} />
-          <ChoiceField control={control} name="extent" label={t('extent')} choices={liveryExtent.options} />
+          <ChipField control={control} name="kind" label={t('kind')} options={optionsOf(LIVERY_KINDS, t)} />
+          <ChipField
+            control={control}
+            name="extent"
+            label={t('extent')}
+            options={optionsOf(liveryExtent.options, t)}
+          />
           <OptionalDateField control={control} name="startsOn" label={t('startsOn')} />
           <OptionalDateField control={control} name="endsOn" label={t('endsOn')} />
         </>

@@ -2,7 +2,8 @@ import { evidenceOf, type Evidence } from '@spotter/domain/reading/picture/evide
 import { identify, isSure } from '@spotter/domain/reading/picture/identify';
 import type { Inscription } from '@spotter/domain/reading/picture/inscription';
 import { useEffect, useRef, useState } from 'react';
-import { readFrame } from '@/features/reading';
+import { READ_LANES, readFrame } from '@/features/reading';
+import { inLanes } from '../in-lanes';
 import type { DayBurst } from './types';
 
 export type ReadingState =
@@ -10,8 +11,6 @@ export type ReadingState =
   | { step: 'reading'; done: number; total: number }
   | { step: 'failed'; error: unknown };
 
-/** One is being sent while the server reads the other. */
-const AT_ONCE = 2;
 /** The middle frame is mostly side-on. Where that is not enough, the others show the aircraft from other angles. */
 const SHARES_OF_BURST = [0.5, 0.8, 0.2];
 
@@ -38,24 +37,19 @@ export function useReading() {
   }
 
   async function start(bursts: DayBurst[]) {
-    const controller = (running.current = new AbortController());
-    const { signal } = controller;
-    const waiting = [...bursts];
+    const { signal } = (running.current = new AbortController());
     let done = 0;
-    async function work() {
-      for (let burst = waiting.shift(); burst && !signal.aborted; burst = waiting.shift()) {
-        await readBurst(burst, signal);
-        done += 1;
-        if (!signal.aborted) setState({ step: 'reading', done, total: bursts.length });
-      }
+    async function work(burst: DayBurst) {
+      await readBurst(burst, signal);
+      done += 1;
+      if (!signal.aborted) setState({ step: 'reading', done, total: bursts.length });
     }
     setState({ step: 'reading', done, total: bursts.length });
-    const outcome = await Promise.all(Array.from({ length: AT_ONCE }, work)).then(
+    const outcome = await inLanes(bursts, READ_LANES, signal, work).then(
       (): ReadingState => ({ step: 'done' }),
       (error: unknown): ReadingState => ({ step: 'failed', error }),
     );
     if (!signal.aborted) setState(outcome);
-    controller.abort();
   }
 
   function stop() {

@@ -8,7 +8,7 @@ import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { write } from '@/platform/data/queries';
 import type { ChosenFile, PickedMedia } from '@/platform/media/types';
 import { bytesOf } from '@/platform/storage/device-file';
-import { inLanes } from './in-lanes';
+import { inLanes } from '../in-lanes';
 import { withPhoto } from './open-photo';
 import { isSmallToRead, pathOf, photoFiles } from './photo-files';
 

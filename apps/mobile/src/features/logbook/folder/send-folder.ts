@@ -7,9 +7,10 @@ import { write } from '@/platform/data/queries';
 import { photoCopy } from '@/platform/media/frame-copy';
 import { dropJpegFile } from '@/platform/media/jpeg-file';
 import { backOffMs, codeOf, givesUp, pause } from '@/platform/outbox/retries';
+import { withDeadline } from '@/platform/server/deadline';
 import { bytesOf, putFile } from '@/platform/storage/device-file';
 import type { DeviceFile } from '@/platform/storage/types';
-import { inLanes } from './in-lanes';
+import { inLanes } from '../in-lanes';
 import { withPhoto } from './open-photo';
 import { pathOf } from './photo-files';
 import type { FolderPhoto, LeftOut } from './scan-folder';
@@ -83,10 +84,9 @@ async function upload(photoId: string, copyId: string, file: DeviceFile) {
   const announced = { params: { id: copyId }, body: { bytes: bytesOf(file).size } };
   const { upload: target } = await write('PUT /logbook/copies/:id', announced);
   if (target) {
-    const deadline = new AbortController();
-    const timer = setTimeout(() => deadline.abort(), TRANSFER_MS);
-    const options = { ...target, method: 'PUT', signal: deadline.signal, onProgress() {} } as const;
-    const status = await putFile(file, options).finally(() => clearTimeout(timer));
+    const status = await withDeadline(TRANSFER_MS, null, (signal) =>
+      putFile(file, { ...target, method: 'PUT', signal, onProgress() {} }),
+    );
     if (status >= 300 && status !== ALREADY_THERE)
       throw new ApiError(
         status === 507 ? 'storage_full' : 'upload_failed',

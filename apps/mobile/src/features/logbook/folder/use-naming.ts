@@ -1,14 +1,11 @@
 import { evidenceOf } from '@spotter/domain/reading/picture/evidence';
 import { identify, isSure } from '@spotter/domain/reading/picture/identify';
 import { useState } from 'react';
-import { readFrame } from '@/features/reading';
-import { inLanes } from './in-lanes';
+import { READ_LANES, readFrame } from '@/features/reading';
+import { inLanes } from '../in-lanes';
 import { withPhoto } from './open-photo';
 import type { FolderPhoto } from './scan-folder';
 import { useStoppable } from './use-stoppable';
-
-/** One is being sent while the server reads the other. */
-const READ_LANES = 2;
 
 /** What the member, or the picture, says that photos show. By the photo's id. */
 export function useNaming() {

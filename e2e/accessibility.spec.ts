@@ -13,6 +13,7 @@ const SMALL_PHONE = { width: 360, height: 740 };
 const SHEETS = [
   ['/post/[id]', 'Mehr', 'Melden'],
   ['/post/[id]', 'Foto 1 von'],
+  ['/today', 'Mehr'],
   ['/flight/[id]', 'Teilen'],
   ['/flight/[id]', 'Alarm setzen'],
   ['/compose', 'Ort hinzufügen'],

@@ -38,7 +38,10 @@ test('Today shows a livery that is likely to be back, and why', async ({ member,
   await expect(page.getByText(/nach VIE gestartet, kommt meist direkt zurück/).first()).toBeVisible();
 });
 
-test('a member compares airports for the week, and opens a day', async ({ member, server }) => {
+test('a member compares airports for the week, finds them again, and opens a day', async ({
+  member,
+  server,
+}) => {
   const now = server.clock.now();
   await storeLegs(server.db, shuttle(now));
   const outlooks = ['FRA', 'MUC'].map((airport) => ({
@@ -54,6 +57,13 @@ test('a member compares airports for the week, and opens a day', async ({ member
   await page.getByRole('button', { name: 'Flughafen', exact: true }).click();
   await page.getByText('München', { exact: true }).first().click();
   await expect(page.getByRole('link', { name: /^MUC, Sonntag.*Wind aus/ })).toBeVisible();
+  await page.getByRole('button', { name: 'Entfernen: MUC' }).click();
+  await expect(page).toHaveURL(/airports=FRA(?!.*MUC)/);
+  await page.goto('/week?airports=VIE,ZRH');
+  await expect(page.getByRole('button', { name: 'Entfernen: ZRH' })).toBeVisible();
+  await page.goto('/week');
+  await expect(page.getByRole('button', { name: 'Entfernen: FRA' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Entfernen: (MUC|ZRH)/ })).toHaveCount(0);
 
   await page
     .getByRole('link', { name: /^FRA, Sonntag.*Landungen wohl auf.*meist 1 Sonderlackierung/ })

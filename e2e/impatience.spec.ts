@@ -138,8 +138,9 @@ test('a double tap does not decide the proposal that moves up', async ({ member 
 
 test('the browser’s Back closes a sheet first, and typed text is asked about', async ({ member }) => {
   const { page } = await member();
-  await page.goto('/community');
-  await page.getByRole('link', { name: /^Sonderlackierungen/ }).click();
+  await page.goto('/today');
+  await button(page, 'Mehr').click();
+  await button(page, /^Sonderlackierungen/).click();
   await button(page, /^Lackierung vorschlagen/)
     .first()
     .click();

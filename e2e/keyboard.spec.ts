@@ -64,13 +64,13 @@ test('the focus follows to a screen and back, stays in a sheet, and returns from
   const { page } = await member({}, WIDE);
   const dialog = page.getByRole('dialog');
   await page.goto('/community');
-  const liveries = page.getByRole('link', { name: /Sonderlackierungen/ }).first();
-  await press(liveries);
-  await expect(page.locator(':focus').getByRole('heading')).toHaveText('Sonderlackierungen');
+  const polls = page.getByRole('link', { name: /^Umfragen/ });
+  await press(polls);
+  await expect(page.locator(':focus').getByRole('heading')).toHaveText('Umfragen');
   await page.keyboard.press('Tab');
   await expect(page.getByRole('button', { name: 'Zurück' })).toBeFocused();
   await page.keyboard.press('Enter');
-  await expect(liveries).toBeFocused();
+  await expect(polls).toBeFocused();
 
   await page.goto('/');
   const more = page.getByRole('main').getByRole('button', { name: 'Mehr' }).first();

@@ -20,8 +20,8 @@ test('one member gives a tip, a follower hears of it and confirms it, and it is 
     .poll(async () => (await ben.api('GET /channels')).some(({ following }) => following))
     .toBe(true);
 
-  await anna.page.goto('/today');
-  await anna.page.getByRole('link', { name: 'Tipps und Kanal' }).click();
+  await anna.page.goto('/community');
+  await anna.page.getByRole('link', { name: /^FRA/ }).click();
   await anna.page.getByRole('link', { name: 'Tipp geben' }).click();
   await anna.page.getByRole('button', { name: 'In 30 Min.' }).click();
   await anna.page.getByRole('button', { name: 'Tipp senden' }).click();

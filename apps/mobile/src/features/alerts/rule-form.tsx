@@ -1,5 +1,6 @@
 import { ruleInput, type RuleInput, type RuleKind } from '@spotter/domain/alerts/rule';
 import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { AirlinePicker, AirportsPicker } from '@/features/aircraft';
 import { askForPush } from '@/features/notifications';
@@ -62,9 +63,12 @@ export function RuleForm({ id, initial, stored }: RuleFormProps) {
   const specials = useController({ control, name: 'specials' });
   const subject = useController({ control, name: 'value' });
   const places = useController({ control, name: 'airports' });
+  // Once the member chooses among the kinds, the focus stays with that choice.
+  const [startsTyping, setStartsTyping] = useState(!initial.value);
   const edited = { shouldDirty: true };
 
   function chooseKind(chosen: RuleKind) {
+    setStartsTyping(false);
     form.setValue('kind', chosen, edited);
     form.setValue('value', '', edited);
     form.setValue('airline', null, edited);
@@ -103,6 +107,7 @@ export function RuleForm({ id, initial, stored }: RuleFormProps) {
           kind={kind}
           value={value}
           error={subject.fieldState.error?.message}
+          autoFocus={startsTyping}
           onChange={subject.field.onChange}
           onState={() => {
             chooseKind('livery');

@@ -29,6 +29,7 @@ interface SubjectFieldProps {
   kind: NamedKind;
   value: string | undefined;
   error?: string;
+  autoFocus?: boolean;
   onChange: (value: string) => void;
   /** For a member who looks for the military among the types. */
   onState?: () => void;
@@ -39,11 +40,11 @@ const STATE = {
   words: /^(mili|staat|state|regierung|govern|luftwaffe|air ?force|bundeswehr|armee|army)/,
 };
 
-export function SubjectField({ kind, value, error, onChange, onState }: SubjectFieldProps) {
+export function SubjectField({ kind, value, error, autoFocus, onChange, onState }: SubjectFieldProps) {
   const t = useTexts();
   const field = { label: t(kind), value, error, onChange: (chosen: string | null) => onChange(chosen ?? '') };
   const fields: Record<NamedKind, ReactNode> = {
-    registration: <RegistrationField {...field} hint={t('beginningHint')} />,
+    registration: <RegistrationField {...field} autoFocus={autoFocus} hint={t('beginningHint')} />,
     type: (
       <TypePicker
         {...field}

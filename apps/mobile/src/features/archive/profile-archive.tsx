@@ -1,9 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Search from 'lucide-react-native/icons/search';
 import { lazy, Suspense } from 'react';
 import { StyleSheet } from 'react-native';
 import { useApiQuery } from '@/platform/data/queries';
 import { useFormat } from '@/platform/language/format';
+import { Button } from '@/ui/controls/button';
 import { optionsOf, Segmented } from '@/ui/controls/segmented';
+import { HStack } from '@/ui/layout/stack';
 import { Text } from '@/ui/text/text';
 import { space } from '@/ui/theme/tokens';
 import { CalendarView } from './calendar/calendar-view';
@@ -40,11 +44,15 @@ export function ProfileArchive() {
   const Shown = VIEWS[view];
   return (
     <>
+      <HStack wrap style={styles.line}>
+        <Button compact grow variant="secondary" icon={NotebookPen} label={t('logbook')} href="/logbook" />
+        <Button compact grow variant="secondary" icon={Search} label={t('allAircraft')} href="/collection" />
+      </HStack>
       <Segmented
         options={optionsOf(NAMES, t)}
         value={view}
         onChange={(next) => router.setParams({ view: next })}
-        style={styles.views}
+        style={styles.line}
       />
       <Suspense>
         <Shown />
@@ -53,4 +61,4 @@ export function ProfileArchive() {
   );
 }
 
-const styles = StyleSheet.create({ views: { marginHorizontal: space.gutter, marginBottom: space.sm } });
+const styles = StyleSheet.create({ line: { marginHorizontal: space.gutter, marginBottom: space.sm } });

@@ -1,5 +1,6 @@
 import type { RelatedMember } from '@spotter/domain/friends/endpoints';
 import Share from 'lucide-react-native/icons/share';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import { useApiQuery } from '@/platform/data/queries';
 import { shareLink } from '@/platform/device/share';
 import { useMe } from '@/platform/session/me';
@@ -71,6 +72,9 @@ export function FriendsScreen() {
         </StateView>
       ) : (
         <>
+          <Card list>
+            <Row href="/following" icon={UserCheck} title={t('following')} subtitle={t('followingHint')} />
+          </Card>
           <StateView
             query={friends}
             empty={{ text: t('nobody'), action: invite, compact: suggested.length > 0 }}

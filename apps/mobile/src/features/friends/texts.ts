@@ -3,6 +3,8 @@ import { defineTexts } from '@/platform/language/texts';
 export const useTexts = defineTexts('friendship', {
   de: {
     title: 'Freunde',
+    following: 'Folgen',
+    followingHint: 'Wem du folgst und wer dir folgt',
     search: 'Spotter nach Namen suchen',
     invite: 'Einladungslink teilen',
     inviteTitle: '{{name}} bei Spotter',
@@ -33,6 +35,8 @@ export const useTexts = defineTexts('friendship', {
   },
   en: {
     title: 'Friends',
+    following: 'Following',
+    followingHint: 'Whom you follow, and who follows you',
     search: 'Find spotters by name',
     invite: 'Share invite link',
     inviteTitle: '{{name}} on Spotter',

@@ -20,7 +20,7 @@ export function useMapFocus() {
 }
 
 interface LayerMapProps<Pin extends MapPoint> extends MapProps<Pin> {
-  /** A further round button over the map. */
+  /** Further round buttons over the map. */
   action?: ReactNode;
   /** The panel's content. */
   children: ReactNode;

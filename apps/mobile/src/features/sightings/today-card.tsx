@@ -1,8 +1,11 @@
 import { dotted } from '@spotter/domain/text/dotted';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
+import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useNow } from '@/platform/hooks/use-now';
 import { useFormat } from '@/platform/language/format';
+import { useMe } from '@/platform/session/me';
+import { Chip, ChipRow } from '@/ui/controls/chip';
 import { Touchable } from '@/ui/controls/touchable';
 import { Card } from '@/ui/layout/card';
 import { HStack, VStack } from '@/ui/layout/stack';
@@ -20,6 +23,19 @@ const PLACES = [0, 1, 2];
 const PICTURE_SHAPE = 1.9;
 /** Below this, the long word would push its badge into a line of its own. */
 const ROOMY_WIDTH = 390;
+
+/** What is done at the airport with one hand, and so cannot wait behind a tab. */
+function Shortcuts() {
+  const t = useTexts();
+  const { homeAirport } = useMe();
+  return (
+    <ChipRow wrap>
+      {!!homeAirport && <Chip label={t('atFence')} href={`/fence/${homeAirport}`} />}
+      <Chip icon={Plus} label={t('log')} href="/logbook/new" />
+      <Chip icon={Plus} label={t('giveTip')} href="/tip/edit" />
+    </ChipRow>
+  );
+}
 
 export function TodayCard() {
   const t = useTexts();
@@ -73,12 +89,13 @@ export function TodayCard() {
       </Touchable>
       {(isLoading || sightings.length > 0) && <HStack align="flex-start">{PLACES.map(place)}</HStack>}
       {data && sightings.length === 0 && <Text color="muted">{t('nothingToday')}</Text>}
+      <Shortcuts />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: space.md, paddingTop: space.xs },
+  card: { gap: 0, padding: space.md, paddingTop: space.xs, paddingBottom: space.xs },
   heading: {
     minHeight: size.target,
     flexDirection: 'row',

@@ -1,14 +1,8 @@
 import { hasPassed } from '@spotter/domain/sightings/timing';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import Bell from 'lucide-react-native/icons/bell';
-import Binoculars from 'lucide-react-native/icons/binoculars';
-import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Clock from 'lucide-react-native/icons/clock';
-import Images from 'lucide-react-native/icons/images';
-import List from 'lucide-react-native/icons/list';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
-import Megaphone from 'lucide-react-native/icons/megaphone';
-import Sun from 'lucide-react-native/icons/sun';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useNow } from '@/platform/hooks/use-now';
@@ -16,12 +10,8 @@ import { useFormat } from '@/platform/language/format';
 import { useMe } from '@/platform/session/me';
 import { Chip, ChipRow } from '@/ui/controls/chip';
 import { IconButton } from '@/ui/controls/icon-button';
-import { Touchable } from '@/ui/controls/touchable';
 import { Screen } from '@/ui/layout/screen';
-import { HStack } from '@/ui/layout/stack';
-import { usePanelPadding } from '@/ui/map';
 import { MapPanel } from '@/ui/map/map-panel';
-import { MapPin } from '@/ui/map/map-pin';
 import { useLayout } from '@/ui/theme/theme';
 import { space } from '@/ui/theme/tokens';
 import { AirportSheet } from './airport-sheet';
@@ -32,10 +22,11 @@ import { useTexts } from './texts';
 import { applyFilter, useTodayFilter } from './today-filter';
 import { TodayList } from './today-list';
 import { TodayMap } from './today-map';
+import { TodayTools } from './today-tools';
 
 /** For all airports the map leads. For one the list does, with room for five flights. */
-const MAP_PANEL_SHARE = 0.4;
-const LIST_PANEL = { height: 580, mostShare: 0.7 };
+const MAP_PANEL_SHARE = 0.45;
+const LIST_PANEL = { height: 608, mostShare: 0.72 };
 
 /** On a narrower phone, "Updated" would cut off the title, and with large text the time alone would. */
 const ROOM_FOR_WORD = 390;
@@ -52,28 +43,6 @@ function UpdatedAt({ time, now }: { time: string; now: number }) {
   return <Chip icon={Clock} label={largeText || isNarrow ? when : `${t('updatedAt')} ${when}`} />;
 }
 
-/** They lie on the map, just above its credit, because the panel has no line to spare. */
-function AirportLinks({ airport, panelShare }: { airport: string; panelShare: number }) {
-  const t = useTexts();
-  const { bottom } = usePanelPadding(panelShare);
-  return (
-    <HStack wrap justify="flex-end" style={[styles.links, { bottom: bottom + space.sm }]}>
-      <Touchable href={`/fence/${airport}`}>
-        <MapPin icon={Binoculars} tone="accent" label={t('atFence')} />
-      </Touchable>
-      <Touchable href={`/airport/${airport}`} aria-label={t('photosOfWeek')}>
-        <MapPin icon={Images} />
-      </Touchable>
-      <Touchable href={`/plan/${airport}`}>
-        <MapPin icon={Sun} label={t('planOf', { airport })} />
-      </Touchable>
-      <Touchable href={`/board/${airport}`} aria-label={t('allFlights')}>
-        <MapPin icon={List} />
-      </Touchable>
-    </HStack>
-  );
-}
-
 export function TodayScreen() {
   const t = useTexts();
   const now = useNow();
@@ -83,7 +52,6 @@ export function TodayScreen() {
   const highlights = today.data?.highlights ?? [];
   const upcoming = highlights.filter((sighting) => !hasPassed(sighting, now));
   const { homeAirport } = useMe();
-  const linked = airport ?? homeAirport;
   const elsewhere = upcoming.filter(
     (each) => each.alerted && airport === homeAirport && each.airport !== airport,
   );
@@ -95,12 +63,6 @@ export function TodayScreen() {
   const actions = (
     <>
       {today.data?.updatedAt && <UpdatedAt time={today.data.updatedAt} now={now} />}
-      <IconButton
-        variant="map"
-        icon={Megaphone}
-        label={t('tipsAndChannel')}
-        href={linked ? `/channel/${linked}` : '/channels'}
-      />
       <IconButton variant="map" icon={Bell} label={t('alerts')} href="/alerts" />
     </>
   );
@@ -118,9 +80,9 @@ export function TodayScreen() {
         panelShare={panelShare}
         now={now}
       />
-      {!!linked && <AirportLinks airport={linked} panelShare={panelShare} />}
       <MapPanel height={panelShare}>
         <View style={styles.filters}>
+          <TodayTools airport={airport ?? homeAirport} />
           <ChipRow>
             <Chip
               icon={airport ? undefined : MapPinIcon}
@@ -134,7 +96,6 @@ export function TodayScreen() {
               onChange={(chosen) => setFilter({ direction: chosen })}
               total={today.data && applyFilter(upcoming, { airport }).length}
             />
-            <Chip icon={CalendarRange} label={t('week')} href="/week" />
           </ChipRow>
           <SilenceNote />
         </View>
@@ -154,7 +115,4 @@ export function TodayScreen() {
   );
 }
 
-const styles = StyleSheet.create({
-  filters: { paddingHorizontal: space.gutter },
-  links: { position: 'absolute', right: space.gutter, maxWidth: '90%', rowGap: 0, pointerEvents: 'box-none' },
-});
+const styles = StyleSheet.create({ filters: { paddingHorizontal: space.gutter } });

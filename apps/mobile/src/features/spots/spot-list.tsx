@@ -1,7 +1,7 @@
 import { distanceMetres } from '@spotter/domain/geo/sphere';
 import type { SpotSummary } from '@spotter/domain/spots/spot';
 import { dotted } from '@spotter/domain/text/dotted';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Binoculars from 'lucide-react-native/icons/binoculars';
 import Camera from 'lucide-react-native/icons/camera';
 import { AirportHeading, PanelList, PanelSkeleton, useMapFocus } from '@/features/map';
 import { useFormat } from '@/platform/language/format';
@@ -31,9 +31,9 @@ export function SpotList({ query, onOpen }: SpotListProps) {
         <Button
           compact
           variant="secondary"
-          icon={CalendarClock}
-          label={t('plan')}
-          href={`/plan/${airport}`}
+          icon={Binoculars}
+          label={t('atFence')}
+          href={`/fence/${airport}`}
         />
       </AirportHeading>
       <StateView

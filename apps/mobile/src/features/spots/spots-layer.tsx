@@ -2,6 +2,7 @@ import type { SpotSummary } from '@spotter/domain/spots/spot';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import Sun from 'lucide-react-native/icons/sun';
 import { useEffect, useEffectEvent } from 'react';
 import { LayerMap, useMapFocus } from '@/features/map';
 import { useApiQuery } from '@/platform/data/queries';
@@ -80,7 +81,15 @@ export function SpotsLayer() {
       onPinPress={open}
       onPress={() => select(undefined)}
       action={
-        <IconButton variant="map" icon={MapPinPlus} label={t('add')} href={`/spot/new?airport=${airport}`} />
+        <>
+          <IconButton variant="map" icon={Sun} label={t('plan')} href={`/plan/${airport}`} />
+          <IconButton
+            variant="map"
+            icon={MapPinPlus}
+            label={t('add')}
+            href={`/spot/new?airport=${airport}`}
+          />
+        </>
       }
     >
       {selected ? (

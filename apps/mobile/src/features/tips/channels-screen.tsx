@@ -1,44 +1,24 @@
-import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
-import { dotted } from '@spotter/domain/text/dotted';
 import type { Channel } from '@spotter/domain/tips/endpoints';
 import { router } from 'expo-router';
 import { AirportPicker } from '@/features/aircraft';
 import { useRefreshAfterScan } from '@/features/sightings';
 import { useApiQuery } from '@/platform/data/queries';
-import { useFormat } from '@/platform/language/format';
 import { Card } from '@/ui/layout/card';
 import { Screen } from '@/ui/layout/screen';
 import { Section } from '@/ui/layout/section';
 import { VStack } from '@/ui/layout/stack';
-import { Row } from '@/ui/lists/row';
-import { Badge } from '@/ui/status/badge';
 import { StateView } from '@/ui/status/state-view';
 import { Text } from '@/ui/text/text';
+import { ChannelRow } from './channel-row';
 import { useTexts } from './texts';
 
 function Channels({ title, channels }: { title: string; channels: Channel[] }) {
-  const t = useTexts();
-  const format = useFormat();
   if (channels.length === 0) return null;
   return (
     <Section title={title}>
       <Card list>
-        {channels.map(({ airport, comingTips: count, outNow, followers }) => (
-          <Row
-            key={airport}
-            href={`/channel/${airport}`}
-            leading={
-              <Text variant="section" mono>
-                {airport}
-              </Text>
-            }
-            title={format.city(regionalAirport(airport)?.city)}
-            badge={count > 0 && <Badge tone="accent" label={`${count} ${t('comingTips', { count })}`} />}
-            subtitle={dotted(
-              outNow > 0 && `${outNow} ${t('outNow')}`,
-              followers > 0 && `${format.number(followers)} ${t('followers', { count: followers })}`,
-            )}
-          />
+        {channels.map((channel) => (
+          <ChannelRow key={channel.airport} channel={channel} />
         ))}
       </Card>
     </Section>

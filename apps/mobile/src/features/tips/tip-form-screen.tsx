@@ -47,7 +47,9 @@ function TipForm({ tip, airport }: { tip?: Tip; airport?: string }) {
           { params, body },
           { label: dotted(t('tip'), body.registration ?? body.type) },
         );
-      exit.back(`/channel/${body.airport}`);
+      // One that was begun in the feed leads on to its channel, where it shows.
+      const leave = tip || airport ? exit.back : exit.to;
+      leave(`/channel/${body.airport}`);
     },
   });
   useDiscardGuard(form);

@@ -11,6 +11,8 @@ export interface Preferences {
   quietFence?: boolean;
   /** Today's last filter, and whose it was. */
   today?: { owner: string; filter: { airport?: string; direction?: 'arr' | 'dep' } };
+  /** The airports that the week last compared, and whose they were. */
+  week?: { owner: string; airports: string };
 }
 
 /** Choices that belong to the device, not to a member, so they outlast a sign-out. */

@@ -97,6 +97,7 @@ export function confirmDiscard() {
 
 export interface MenuItem {
   label: string;
+  subtitle?: string;
   icon?: IconType;
   danger?: boolean;
   onPress: () => unknown;

@@ -1,9 +1,7 @@
 import type { ArchiveDay } from '@spotter/domain/archive/endpoints';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '@/platform/language/format';
-import { IconButton } from '@/ui/controls/icon-button';
 import { Touchable } from '@/ui/controls/touchable';
 import { MonthGrid } from '@/ui/dates/month-grid';
 import { present } from '@/ui/overlays/dialogs';
@@ -27,15 +25,12 @@ export function PhotoMonth({ month, days, selected, onMonth, onDay }: PhotoMonth
   const format = useFormat();
   const jump = () => present((close) => <MonthSheet month={month} onChoose={onMonth} onClose={close} />);
   const heading = (
-    <>
-      <Touchable accessibilityHint={t('jump')} onPress={jump} style={styles.title}>
-        <Text variant="section" style={styles.month}>
-          {format.month(`${month}-01`)}
-        </Text>
-        <Icon icon={ChevronDown} color="muted" size={18} />
-      </Touchable>
-      <IconButton icon={NotebookPen} label={t('logbook')} href="/logbook" />
-    </>
+    <Touchable accessibilityHint={t('jump')} onPress={jump} style={styles.title}>
+      <Text variant="section" style={styles.month}>
+        {format.month(`${month}-01`)}
+      </Text>
+      <Icon icon={ChevronDown} color="muted" size={18} />
+    </Touchable>
   );
   return (
     <MonthGrid

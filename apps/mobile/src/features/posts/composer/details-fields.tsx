@@ -48,6 +48,12 @@ export function DetailsFields({
 
   return (
     <>
+      <RegistrationField
+        label={t('registration')}
+        value={details.registration}
+        error={errorIf('badRegistration')}
+        onChange={(registration) => onChange({ registration })}
+      />
       <Input
         multiline
         label={t('caption')}
@@ -61,12 +67,6 @@ export function DetailsFields({
         value={location}
         suggested={suggested}
         onChange={(next) => onChange({ location: next })}
-      />
-      <RegistrationField
-        label={t('registration')}
-        value={details.registration}
-        error={errorIf('badRegistration')}
-        onChange={(registration) => onChange({ registration })}
       />
       <AirportPicker
         clearable

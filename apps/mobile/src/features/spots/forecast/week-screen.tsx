@@ -1,7 +1,6 @@
 import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
-import { bestOfWeekend, WEEK_AIRPORTS, weekQuery, type Week } from '@spotter/domain/spots/forecast/week';
+import { bestOfWeekend, WEEK_AIRPORTS, type Week } from '@spotter/domain/spots/forecast/week';
 import { dotted } from '@spotter/domain/text/dotted';
-import { router, useLocalSearchParams } from 'expo-router';
 import Cloud from 'lucide-react-native/icons/cloud';
 import Plane from 'lucide-react-native/icons/plane';
 import PlaneLanding from 'lucide-react-native/icons/plane-landing';
@@ -20,6 +19,7 @@ import { Notice } from '@/ui/status/notice';
 import { StateView } from '@/ui/status/state-view';
 import { Text } from '@/ui/text/text';
 import { OutlookCredit, SkyIcon, useSpellWords } from './spell-parts';
+import { useWeekAirports } from './use-week-airports';
 import { useUsualWords, WeekGrid } from './week-grid';
 import { useWeekTexts } from './week-texts';
 
@@ -55,7 +55,7 @@ function BestDay({ day, weather, ...rest }: NonNullable<ReturnType<typeof bestOf
 function AirportChips({ airports }: { airports: string[] }) {
   const t = useWeekTexts();
   const [isChoosing, setChoosing] = useState(false);
-  const show = (codes: string[]) => router.setParams({ airports: [...new Set(codes)].join() });
+  const [, show] = useWeekAirports();
   return (
     <ChipRow wrap>
       {airports.map((code) => (
@@ -113,9 +113,8 @@ function WeekPlan({ week }: { week: Week }) {
 
 export function WeekScreen() {
   const t = useWeekTexts();
-  const { airports } = useLocalSearchParams();
-  const query = weekQuery.safeParse({ airports: airports && String(airports).toUpperCase() }).data ?? {};
-  const week = useApiQuery('GET /week', { query });
+  const [airports] = useWeekAirports();
+  const week = useApiQuery('GET /week', { query: { airports } });
   return (
     <Screen title={t('title')} onRefresh={week.refetch}>
       <StateView query={week}>{(data) => <WeekPlan week={data} />}</StateView>

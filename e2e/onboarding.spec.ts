@@ -62,7 +62,7 @@ test("an area's tip shows once, also across devices", async ({ page, browser, wa
   await page.goto('/community');
   await expect(page.getByRole('note')).toContainText('Hier triffst du andere Spotter.');
   await remembered;
-  await button(page, 'Tipp ausblenden').click();
+  await button(page, 'Hinweis ausblenden').click();
   await expect(page.getByRole('note')).toBeHidden();
 
   await using device = await watch(

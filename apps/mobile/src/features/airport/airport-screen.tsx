@@ -4,6 +4,7 @@ import { hasPassed } from '@spotter/domain/sightings/timing';
 import { dotted } from '@spotter/domain/text/dotted';
 import { useLocalSearchParams } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Rss from 'lucide-react-native/icons/rss';
 import { View } from 'react-native';
 import { PhotoTiles } from '@/features/posts';
@@ -118,6 +119,9 @@ export function AirportScreen() {
   return (
     <Screen title={title} actions={<ShareButton path={`/airport/${code}`} title={title} />}>
       <Highlights airport={code} />
+      <Card list>
+        <Row href={`/channel/${code}`} icon={Megaphone} title={t('channel')} subtitle={t('channelHint')} />
+      </Card>
       <BestPhotos airport={code} />
       <Subscriptions airport={code} />
     </Screen>

@@ -2,6 +2,8 @@ import { defineTexts } from '@/platform/language/texts';
 
 export const useTexts = defineTexts('airport', {
   de: {
+    channel: 'Kanal',
+    channelHint: 'Tipps und Fotos von heute',
     airport: 'Flughafen',
     highlights: 'Highlights heute',
     onMap: 'Auf der Karte',
@@ -17,6 +19,8 @@ export const useTexts = defineTexts('airport', {
     atomHint: 'Die Adresse für deinen Feedreader',
   },
   en: {
+    channel: 'Channel',
+    channelHint: "Tips and today's photos",
     airport: 'Airport',
     highlights: "Today's highlights",
     onMap: 'On the map',

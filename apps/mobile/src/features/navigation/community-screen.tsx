@@ -14,7 +14,7 @@ import { useTexts } from './texts';
 // prettier-ignore
 const PEOPLE: HubLink[] = [
   { href: '/chat', icon: MessageCircle, de: ['Chat', 'Nachrichten und Gruppen'], en: ['Chat', 'Messages and groups'] },
-  { href: '/forum', icon: MessagesSquare, de: ['Forum', 'Fragen, Tipps und Fachsimpeln'], en: ['Forum', 'Questions, tips and shop talk'] },
+  { href: '/forum', icon: MessagesSquare, de: ['Forum', 'Fragen und Fachsimpeln'], en: ['Forum', 'Questions and shop talk'] },
   { href: '/polls', icon: ChartBar, de: ['Umfragen', 'Abstimmen und selbst fragen'], en: ['Polls', 'Vote, or ask your own'] },
   { href: '/friends', icon: UserPlus, de: ['Freunde', 'Suche, Anfragen, wem du folgst'], en: ['Friends', 'Search, requests, whom you follow'] },
 ];

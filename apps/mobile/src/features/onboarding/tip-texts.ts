@@ -2,8 +2,8 @@ import { defineTexts } from '@/platform/language/texts';
 
 export const useTipTexts = defineTexts('tips', {
   de: {
-    dismiss: 'Tipp ausblenden',
-    feed: 'Tippe auf einen Ort, um den Feed danach zu filtern. Halte ihn gedrückt für die Route.',
+    dismiss: 'Hinweis ausblenden',
+    feed: 'Hier stehen alle Fotos. Tippe auf einen Ort, um zu filtern, oder halte ihn für die Route.',
     today: 'Hier planst du. Gelb heißt Sonderlackierung, und jeder Flug zeigt, wo du stehst.',
     map: 'Check am Spot ein, dann gilt er als aktiv. „Am Zaun“ zeigt, was gleich landet.',
     community: 'Hier triffst du andere Spotter. Folge einem Kanal, dann bekommst du seine Tipps.',
@@ -19,8 +19,8 @@ export const useTipTexts = defineTexts('tips', {
     lounge: 'Die Lounge hat jeden Abend von 19 bis 2 Uhr geöffnet.',
   },
   en: {
-    dismiss: 'Dismiss tip',
-    feed: 'Tap a place to filter the feed by it. Press and hold it for directions.',
+    dismiss: 'Dismiss hint',
+    feed: "Everyone's photos are here. Tap a place to filter, or hold it for directions.",
     today: 'Plan your day here. Amber means a special livery, and each flight shows where to stand.',
     map: 'Check in to mark a spot as active. “At the fence” shows what lands next.',
     community: 'Meet other spotters here. Follow a channel to get its tips.',

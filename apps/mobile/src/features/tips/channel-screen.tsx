@@ -88,6 +88,7 @@ export function ChannelScreen() {
               </StateView>
             </Section>
             <TodaysPhotos photos={shown.photos} />
+            <Button variant="secondary" label={t('bestOfWeek')} href={`/airport/${airport}`} />
           </VStack>
         )}
       </StateView>

@@ -4,13 +4,11 @@ import { aircraftSvg, type Illustration } from '@spotter/domain/illustration/air
 import { Hono } from 'hono';
 import { compress } from 'hono/compress';
 import type { Context } from '../../core/context.ts';
-import { clientAddress } from '../../core/http/client-address.ts';
-import { spend } from '../../core/http/rate-limit.ts';
 import { storage } from '../../services/storage/index.ts';
+import { rationed } from './rationed.ts';
 
 /** The full size stays with members. */
 const SIZES = ['thumb', 'feed', 'screen'] as const;
-const DRAWING_LIMIT = { count: 60, seconds: 60 };
 const FOR_A_DAY = { 'cache-control': 'public, max-age=86400' };
 
 export const PREVIEW_SIZE = { width: 1200, height: 630 };
@@ -59,13 +57,7 @@ export const publicPictures = (context: Context) =>
         'content-type': 'image/svg+xml',
       }),
     )
-    .get('/drawing.jpg', async (http) => {
-      await spend(
-        context.db,
-        'drawing',
-        clientAddress(http, context.settings.TRUSTED_PROXIES),
-        DRAWING_LIMIT,
-      );
+    .get('/drawing.jpg', rationed(context, 'drawing'), async (http) => {
       const { default: sharp } = await import('sharp');
       const svg = aircraftSvg({ ...drawnBy(http.req.query()), ...PREVIEW_SIZE });
       const jpeg = await sharp(Buffer.from(svg)).jpeg({ quality: 85 }).toBuffer();

@@ -296,3 +296,10 @@ test("a business jet's movements are not public, unless it is a state's", async 
   expect(statuses).toEqual([404, 200]);
   expect(await textOf('/public/airports/MUC.atom')).not.toContain('D-AJET');
 });
+
+test('a stranger cannot keep the server busy with sitemaps', async () => {
+  server.clock.advance({ minutes: 2 });
+  const statuses = await statusesOf(Array(61).fill('/sitemap-photos.xml'));
+  expect(statuses.filter((status) => status !== 200)).toEqual([429]);
+  expect(await statusesOf(['/robots.txt', '/airport/FRA'])).toEqual([200, 200]);
+});

@@ -5,6 +5,7 @@ import { html } from 'hono/html';
 import type { Context } from '../../core/context.ts';
 import type { Db } from '../../core/database/connect.ts';
 import { aircraftPath } from './parts.ts';
+import { rationed } from './rationed.ts';
 
 /** The protocol's limit for one file. */
 const MOST_URLS = 50_000;
@@ -43,7 +44,11 @@ async function laterPhotoFiles(db: Db, from = FIRST_ID): Promise<string[]> {
 }
 
 /** The files lie at the root, because a sitemap speaks only for what is below it. */
-export function sitemap({ db, settings: { PUBLIC_URL } }: Context) {
+export function sitemap(context: Context) {
+  const { db } = context;
+  const { PUBLIC_URL } = context.settings;
+  const ration = rationed(context, 'sitemap');
+
   async function answer(http: HonoContext, root: string, entry: string, paths: string[]) {
     const entries = paths.map((path) => html`<${entry}><loc>${PUBLIC_URL + path}</loc></${entry}>`);
     // prettier-ignore
@@ -57,12 +62,12 @@ export function sitemap({ db, settings: { PUBLIC_URL } }: Context) {
         `User-agent: *\nDisallow: /functions/\nDisallow: /sign-in\nSitemap: ${PUBLIC_URL}/sitemap.xml\n`,
       ),
     )
-    .get('/sitemap.xml', async (http) => {
+    .get('/sitemap.xml', ration, async (http) => {
       const files = Object.keys(LISTS).map((name) => `/sitemap-${name}.xml`);
       return answer(http, 'sitemapindex', 'sitemap', [...files, ...(await laterPhotoFiles(db))]);
     });
   for (const [name, list] of Object.entries(LISTS)) {
-    app.get(`/sitemap-${name}.xml`, async (http) =>
+    app.get(`/sitemap-${name}.xml`, ration, async (http) =>
       answer(http, 'urlset', 'url', await list(db, id.safeParse(http.req.query('from')).data ?? FIRST_ID)),
     );
   }

@@ -1,5 +1,6 @@
 import { link, mkdir, open, rm } from 'node:fs/promises';
 import { dirname, posix } from 'node:path';
+import { syncName } from './sync-name.ts';
 
 /** Beside the file that it becomes, so that it goes with their folder. The dot keeps it out of lists and backups. */
 export const partOf = (file: string, bytes: number) =>
@@ -21,8 +22,7 @@ export async function settlePart(file: string, bytes: number) {
       if (error.code !== 'EEXIST' && error.code !== 'ENOENT') throw error;
     });
     await rm(path, { force: true });
-    const folder = await open(dirname(file));
-    await folder.sync().finally(() => folder.close());
+    await syncName(file);
     return size;
   } finally {
     await part.close();

@@ -9,6 +9,7 @@ import { fileResponse } from './disk-file.ts';
 import { settlePart } from './disk-resumable.ts';
 import { checkRoom, withinReserve } from './reserve.ts';
 import { UPLOAD_URL_SECONDS, type Storage } from './storage.ts';
+import { syncName } from './sync-name.ts';
 
 export const DISK_PATH = '/storage';
 export const TUS_PATH = `${DISK_PATH}/tus`;
@@ -57,9 +58,7 @@ export async function store(
     });
     await mkdir(dirname(file), { recursive: true });
     await (replace ? rename : link)(partial, file);
-    // The name must outlast a power cut too.
-    const folder = await open(dirname(file));
-    await folder.sync().finally(() => folder.close());
+    await syncName(file);
   } finally {
     await rm(partial, { force: true });
   }

@@ -151,3 +151,24 @@ test('a parked aircraft leaves the clock alone, a flight is logged once, and the
       { registration: 'HB-JJM', note: 'Mit Jan', location },
     ]);
 });
+
+test('with no timetable, and a month later, the observed take-off names the aircraft', async ({
+  member,
+  server,
+}) => {
+  const anna = await member({ homeAirport: 'ZRH' });
+  const { page } = anna;
+  const leg = { registration: 'HB-JJM', typeIcao: 'A320', fromAirport: 'ZRH', flightNo: 'WK370' };
+  await server.db
+    .insertInto('legs')
+    .values({ ...leg, takeOff: '2026-09-05T09:07:10+02:00' })
+    .execute();
+
+  await page.goto('/logbook/day');
+  await pick(page, [await photo('IMG_1', { takenAt: '2026:09:05 09:07:00' })], 'Fotos wählen');
+  await page.getByRole('button', { name: /HB-JJM.*Vorschlag.*Start 09:07/ }).click();
+  await page.getByRole('button', { name: '1 Eintrag speichern' }).click();
+  await expect
+    .poll(async () => (await anna.api('GET /logbook/entries')).items)
+    .toMatchObject([{ registration: 'HB-JJM', day: '2026-09-05', flightNo: 'WK370' }]);
+});

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { registration } from '../aircraft/registration.ts';
 import type { Endpoints } from '../api/endpoint.ts';
-import { instant } from '../api/schemas.ts';
+import { airportCode, instant, pageOf, pageQuery, queryNumber } from '../api/schemas.ts';
+import { direction } from '../sightings/flight-record.ts';
 
 const text = z.string().nullable();
 
@@ -23,7 +24,26 @@ const history = z.object({
   ),
 });
 
+const observedQuery = pageQuery.extend({
+  from: instant,
+  to: instant,
+  limit: queryNumber.int().min(1).max(500).default(50),
+});
+
+const observedMovement = z.object({
+  id: z.string(),
+  direction,
+  at: instant,
+  runway: text,
+  registration: z.string(),
+  typeIcao: text,
+  airlineIcao: text,
+  flightNo: text,
+});
+
 export type AircraftHistory = z.infer<typeof history>;
+export type ObservedQuery = z.infer<typeof observedQuery>;
+export type ObservedMovement = z.infer<typeof observedMovement>;
 
 export const legEndpoints = {
   'GET /aircraft/:registration/history': {
@@ -31,5 +51,12 @@ export const legEndpoints = {
     access: 'member',
     params: z.object({ registration }),
     response: history,
+  },
+  'GET /airports/:airport/observed': {
+    summary: 'The landings and take-offs that were observed or imported, by time',
+    access: 'member',
+    params: z.object({ airport: airportCode }),
+    query: observedQuery,
+    response: pageOf(observedMovement),
   },
 } satisfies Endpoints;

@@ -3,6 +3,7 @@ import { legEndpoints, type AircraftHistory } from '@spotter/domain/legs/endpoin
 import { sql } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
 import { implement } from '../../core/http/implement.ts';
+import { listObserved } from './observed.ts';
 import { selectLegs } from './store.ts';
 
 const LAST_LEGS = 5;
@@ -35,4 +36,5 @@ export const legRoutes = implement(legEndpoints, {
       .execute();
     return { airports: await visitsOf(db, key), legs };
   },
+  'GET /airports/:airport/observed': ({ db, params, query }) => listObserved(db, params.airport, query),
 });

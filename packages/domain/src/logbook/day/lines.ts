@@ -7,12 +7,12 @@ import { ONE_SIGHTING_MS } from '../one-sighting.ts';
 
 /** A burst whose aircraft the member has confirmed. */
 export interface Seen {
-  /** For its line, unless it has a flight. */
+  /** For its line, unless its flight has an id. */
   id: string;
   registration: string;
   /** By the corrected clock. */
   at: number;
-  flight?: { id: string; flightNo: string | null };
+  flight?: { id?: string; flightNo: string | null };
   type?: string;
   airline?: string;
   location: Point | null;
@@ -43,7 +43,7 @@ export function linesOf(seen: Seen[], logged: Entry[], airport: string | null) {
 
   function add({ id, registration, at, flight, type, airline }: Seen) {
     // The flight's own id, as with "Seen it", so that neither can log it a second time.
-    const ownId = flight && !logged.some((entry) => entry.id === flight.id) ? flight.id : id;
+    const ownId = flight?.id && !logged.some((entry) => entry.id === flight.id) ? flight.id : id;
     const line: Line = {
       id: ownId,
       registration,

@@ -1,3 +1,4 @@
+import { airlineByIcao } from '@spotter/domain/aircraft/airlines';
 import { dotted } from '@spotter/domain/text/dotted';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import { useFormat } from '@/platform/language/format';
@@ -8,8 +9,12 @@ import type { Movement } from './types';
 export function useMovementText() {
   const t = useTexts();
   const format = useFormat();
-  return ({ direction, at, airlineName, typeName, typeIcao }: Movement) =>
-    dotted(`${t(direction)} ${format.time(at, AIRPORT_ZONE)}`, airlineName, typeIcao ?? typeName);
+  return ({ direction, at, airlineIcao, airlineName, typeName, typeIcao }: Movement) =>
+    dotted(
+      `${t(direction)} ${format.time(at, AIRPORT_ZONE)}`,
+      airlineName ?? airlineByIcao(airlineIcao)?.name,
+      typeIcao ?? typeName,
+    );
 }
 
 export function MovementRow({ movement, onPress }: { movement: Movement; onPress: () => void }) {

@@ -21,8 +21,7 @@ export const useTexts = defineTexts('logbookDay', {
     chooseAirport: 'Wähle den Flughafen, um Vorschläge zu sehen.',
     loadingMovements: 'Flugbewegungen werden geladen.',
     offlineMovements: 'Ohne Netz gibt es keine Vorschläge. Kennungen kannst du selbst eintragen.',
-    noMovements:
-      'Zu dieser Zeit kennen wir hier keine Flugbewegungen; sie reichen 7 Tage zurück. Kennungen kannst du selbst eintragen.',
+    noMovements: 'Zu dieser Zeit kennen wir hier keine Flugbewegungen. Kennungen kannst du selbst eintragen.',
     confirmFirst:
       'Bestätige ein Flugzeug, das du sicher erkennst. Geht deine Kamerauhr falsch, korrigieren wir sie damit für alle anderen.',
     clockRight: 'Deine Kamerauhr passt zu den Flugzeiten.',
@@ -94,8 +93,7 @@ export const useTexts = defineTexts('logbookDay', {
     chooseAirport: 'Choose the airport to see suggestions.',
     loadingMovements: 'Loading movements.',
     offlineMovements: 'There are no suggestions without a network. You can enter registrations yourself.',
-    noMovements:
-      'We know no movements here at that time; they reach 7 days back. You can enter registrations yourself.',
+    noMovements: 'We know no movements here at that time. You can enter registrations yourself.',
     confirmFirst:
       "Confirm one aircraft that you are sure of. If your camera's clock is wrong, that corrects it for all the others.",
     clockRight: "Your camera's clock agrees with the flight times.",

@@ -1,11 +1,11 @@
 import type { Burst } from '@spotter/domain/logbook/day/bursts';
+import type { DayMovement } from '@spotter/domain/logbook/day/observed';
 import type { Suggestion } from '@spotter/domain/logbook/day/suggestions';
-import type { Sighting } from '@spotter/domain/sightings/sighting';
 import type { PickedMedia } from '@/platform/media/types';
 
 export type Shot = PickedMedia & { at: number };
 export type DayBurst = Burst<Shot>;
-export type Movement = Sighting & { at: number };
+export type Movement = DayMovement;
 export type DaySuggestion = Suggestion<Movement>;
 
 /** What the member has confirmed for a burst. */

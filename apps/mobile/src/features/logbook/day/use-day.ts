@@ -43,7 +43,7 @@ export function useDay(bursts: DayBurst[], airport: string | null) {
     return {
       ...choice,
       at: burst.at + clock.correctionMs,
-      flight: movement,
+      flight: movement && { id: movement.sightingId, flightNo: movement.flightNo },
       type: aircraft?.typeIcao ?? undefined,
       airline: aircraft?.airlineIcao ?? undefined,
       location: burst.frames.find(({ capture }) => capture.point)?.capture.point ?? null,

@@ -1,9 +1,10 @@
+import { movementsOfDay } from '@spotter/domain/logbook/day/observed';
 import { berlinDayOf } from '@spotter/domain/time/berlin';
 import { HOUR_MS } from '@spotter/domain/time/units';
 import { useQuery } from '@tanstack/react-query';
 import type { Page } from '@/platform/data/answers';
 import { api } from '@/platform/server/api';
-import type { DayBurst, Movement } from './types';
+import type { DayBurst } from './types';
 
 /** Room for a camera that is set to another zone, or to winter time. */
 const MARGIN_MS = 12 * HOUR_MS;
@@ -22,14 +23,15 @@ async function allOf<Item>(load: (cursor?: string) => Promise<Page<Item>>) {
 /** Together, so that a flight is never logged without a look at what the logbook has of it. */
 async function loadDay(airport: string, from: string, to: string) {
   const days = { from: berlinDayOf(from), to: berlinDayOf(to) };
-  const [flights, logged] = await Promise.all([
-    allOf((cursor) => api('GET /sightings', { query: { airport, from, to, cursor, limit: 500 } })),
+  const query = { from, to, limit: 500 };
+  const [flights, observed, logged] = await Promise.all([
+    allOf((cursor) => api('GET /sightings', { query: { ...query, airport, cursor } })),
+    allOf((cursor) =>
+      api('GET /airports/:airport/observed', { params: { airport }, query: { ...query, cursor } }),
+    ),
     allOf((cursor) => api('GET /logbook/entries', { query: { ...days, cursor, limit: 100 } })),
   ]);
-  const movements = flights
-    .filter(({ status }) => status !== 'cancelled' && status !== 'diverted')
-    .map((sighting): Movement => ({ ...sighting, at: Date.parse(sighting.expectedAt) }));
-  return { movements, logged };
+  return { movements: movementsOfDay(flights, observed), logged };
 }
 
 export function useMovements(airport: string | null, bursts: DayBurst[]) {

@@ -77,6 +77,9 @@ test('a folder is previewed, imported, found again on a second run, and undone',
 
   await choose(page, folder);
   await expect(page.getByText('3 sind schon in deinem Archiv.')).toBeVisible();
+  await expect(button(page, '3 Fotos importieren')).toBeVisible();
+  await page.getByRole('switch', { name: 'Gelöschte wieder aufnehmen' }).click();
+  await expect(button(page, '4 Fotos importieren')).toBeVisible();
   await button(page, 'Anderen Ordner wählen').click();
   await button(page, 'Rückgängig').click();
   await button(page, 'Einträge löschen').click();

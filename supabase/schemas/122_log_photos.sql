@@ -34,6 +34,19 @@ call private.declare_member_data('public.log_photo_entries', 'member_id = $1');
 grant select, insert (photo_id, registration_key, entry_id, lent_lat, lent_lng) on public.log_photo_entries to authenticated;
 create policy own on public.log_photo_entries to authenticated using (member_id = (select auth.uid()));
 
+-- An aircraft in a photo whose line, or photo, the member has deleted. It is forgotten when its import is undone.
+create table public.log_deleted_shots (
+  member_id uuid not null default auth.uid() references public.profiles on delete cascade,
+  photo_id uuid not null,
+  registration_key text not null check (length(registration_key) <= 12),
+  import_id uuid not null,
+  primary key (member_id, photo_id, registration_key)
+);
+
+call private.declare_member_data('public.log_deleted_shots', 'member_id = $1');
+grant select, delete, insert (photo_id, registration_key, import_id) on public.log_deleted_shots to authenticated;
+create policy own on public.log_deleted_shots to authenticated using (member_id = (select auth.uid()));
+
 -- A line or photo that an import holds too, though another has brought it. Undoing that one hands it over.
 create table public.log_claims (
   member_id uuid not null default auth.uid(),

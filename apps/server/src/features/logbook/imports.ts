@@ -94,5 +94,6 @@ export async function undoImport(db: Db, importId: string) {
   await handOver(db, 'log_entries', importId);
   await db.deleteFrom('logEntries').where('importId', '=', importId).execute();
   await db.deleteFrom('logClaims').where('importId', '=', importId).execute();
+  await db.deleteFrom('logDeletedShots').where('importId', '=', importId).execute();
   await db.deleteFrom('logImports').where('id', '=', importId).execute();
 }

@@ -6,6 +6,7 @@ import { implement } from '../../core/http/implement.ts';
 import { listEntries, readEntry, totalsOf } from './entries.ts';
 import { exportLogbook } from './export.ts';
 import { listImports, undoImport } from './imports.ts';
+import { noteDeletion } from './photos/deleted.ts';
 import { addEntries, entryToEdit, importEntries, saveEntries } from './writing.ts';
 
 function past<Body extends { entries: { day: string }[] }>(body: Body, now: Date) {
@@ -27,8 +28,10 @@ export const logbookRoutes = implement(logbookEndpoints, {
     ({ db, params, body }) => saveEntries(db, [{ ...body, ...params }]),
     entryToEdit,
   ),
-  'DELETE /logbook/entries/:id': ({ db, params }) =>
-    db.deleteFrom('logEntries').where('id', '=', params.id).execute(),
+  async 'DELETE /logbook/entries/:id'({ db, params }) {
+    await noteDeletion(db, 'entry_id', params.id);
+    await db.deleteFrom('logEntries').where('id', '=', params.id).execute();
+  },
   'GET /logbook/totals': ({ db }) => totalsOf(db),
   'GET /logbook/export': ({ query }) => exportLogbook(query.separator),
   'GET /logbook/imports': ({ db, query }) => listImports(db, query),

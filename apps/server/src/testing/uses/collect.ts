@@ -32,9 +32,12 @@ export const logbook: Use = async ({ member, write, secret }) => {
     params: fresh(),
     body: { fileName: secret(write('file name')), entries },
   });
-  await archivePhotos(member, [
+  const { photos } = await archivePhotos(member, [
+    { registrations: ['HB-JMJ'], day: '2020-01-01' },
     { registrations: ['HB-JMJ'], day: '2020-01-01', fileName: secret(write('photo')) },
   ]);
+  for (const blurred of photos.slice(0, 1))
+    await member.api('DELETE /logbook/photos/:id', { params: blurred });
 };
 
 export const reading: Use = ({ member, photo }) =>

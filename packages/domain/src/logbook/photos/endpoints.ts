@@ -24,12 +24,16 @@ const photoInput = z.object({
   time,
   airport,
   location,
+  again: z.boolean().optional().describe('Also brings back what the member has deleted of it'),
 });
+
+const stored = z.enum(['line', 'copy', 'deleted']);
 
 const photosQuery = pageQuery.extend({ entryId: id.optional(), registration: registration.optional() });
 const archivedPhoto = z.object({ id, fileName: z.string(), copy: attachment });
 
 export type PhotoInput = z.infer<typeof photoInput>;
+export type Stored = z.infer<typeof stored>;
 export type PhotosQuery = z.infer<typeof photosQuery>;
 export type ArchivedPhoto = z.infer<typeof archivedPhoto>;
 
@@ -38,10 +42,10 @@ const limit = { count: 600, seconds: 60 };
 
 export const logPhotoEndpoints = {
   'POST /logbook/photos/known': {
-    summary: 'Which of these photos the own archive has, and whether with a copy',
+    summary: 'Which of these photos the own archive has as a line or with a copy, and which were deleted',
     access: 'member',
     body: z.object({ ids: z.array(id).max(MAX_IDS_AT_ONCE) }),
-    response: z.array(z.object({ id, hasCopy: z.boolean() })),
+    response: z.array(z.object({ id, stored })),
     limit,
   },
   'POST /logbook/imports/:id/photos': {

@@ -1,5 +1,5 @@
 import type { MediaType } from '@spotter/domain/capture/media-type';
-import type { PhotoInput } from '@spotter/domain/logbook/photos/endpoints';
+import type { PhotoInput, Stored } from '@spotter/domain/logbook/photos/endpoints';
 import { byCapture } from '@spotter/domain/logbook/photos/join-lines';
 import { MAX_AIRCRAFT_IN_PHOTO, MAX_FILE_NAME, MAX_IDS_AT_ONCE } from '@spotter/domain/logbook/photos/limits';
 import { isFutureDay } from '@spotter/domain/time/future-day';
@@ -13,12 +13,12 @@ import { withPhoto } from './open-photo';
 import { isSmallToRead, pathOf, photoFiles } from './photo-files';
 
 /** It holds no picture, so that memory stays flat for a whole archive. */
-export interface FolderPhoto extends Omit<PhotoInput, 'fileName'> {
+export interface FolderPhoto extends Omit<PhotoInput, 'fileName' | 'again'> {
   source: ChosenFile;
   type: MediaType;
   bytes: number;
   /** What the archive has of it already. */
-  stored?: 'line' | 'copy';
+  stored?: Stored;
 }
 
 export interface LeftOut {
@@ -72,8 +72,8 @@ function keep(photos: Map<string, FolderPhoto>, photo: FolderPhoto) {
 
 async function markStored(photos: Map<string, FolderPhoto>) {
   for (const ids of slicesOf([...photos.keys()], MAX_IDS_AT_ONCE)) {
-    for (const { id, hasCopy } of await write('POST /logbook/photos/known', { body: { ids } }))
-      Object.assign(photos.get(id) ?? {}, { stored: hasCopy ? 'copy' : 'line' });
+    for (const { id, stored } of await write('POST /logbook/photos/known', { body: { ids } }))
+      Object.assign(photos.get(id) ?? {}, { stored });
   }
 }
 

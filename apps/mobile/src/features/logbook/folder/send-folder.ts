@@ -66,9 +66,10 @@ async function sendLines(run: Run, photos: FolderPhoto[]) {
   run.report(() => ({ step: 'lines', done: 0, total: photos.length, unreadable: [] }));
   for (const batch of slicesOf(photos, MAX_PHOTOS_AT_ONCE)) {
     if (run.signal.aborted) break;
-    const inputs = batch.map(({ id, source, registrations, day, time, airport, location }) => ({
+    const inputs = batch.map(({ id, source, registrations, day, time, airport, location, stored }) => ({
       ...{ id, registrations, day, time, airport, location },
       fileName: source.name.slice(0, MAX_FILE_NAME),
+      again: stored === 'deleted',
     }));
     const request = { params: { id: run.id }, body: { folderName: run.folderName, photos: inputs } };
     const { addedLines, lackingCopy } = await patiently(run, () =>

@@ -20,6 +20,9 @@ export const useTexts = defineTexts('logbook-folder', {
     aircraft_other: '{{number}} Flugzeuge',
     stored_one: '{{number}} ist schon in deinem Archiv.',
     stored_other: '{{number}} sind schon in deinem Archiv.',
+    takeDeleted: 'Gelöschte wieder aufnehmen',
+    deleted_one: 'Ein Foto dieses Ordners hast du aus dem Archiv gelöscht.',
+    deleted_other: '{{number}} Fotos dieses Ordners hast du aus dem Archiv gelöscht.',
     room: 'Die Kopien brauchen etwa {{needed}}. Frei sind {{free}}.',
     tooLittleRoom:
       'Dein Speicher reicht wohl nicht für alle. Die neuesten Fotos kommen zuerst, und ins Logbuch kommen trotzdem alle.',
@@ -85,6 +88,9 @@ export const useTexts = defineTexts('logbook-folder', {
     aircraft_other: '{{number}} aircraft',
     stored_one: '{{number}} is in your archive already.',
     stored_other: '{{number}} are in your archive already.',
+    takeDeleted: 'Bring back deleted ones',
+    deleted_one: 'You have deleted one photo of this folder from your archive.',
+    deleted_other: 'You have deleted {{number}} photos of this folder from your archive.',
     room: 'The copies take about {{needed}}. You have {{free}} left.',
     tooLittleRoom:
       'Your storage is probably too small for all of them. The latest photos go first, and all are logged anyway.',

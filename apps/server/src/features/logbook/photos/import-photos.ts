@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { registrationKey } from '@spotter/domain/aircraft/registration';
-import type { PhotoInput } from '@spotter/domain/logbook/photos/endpoints';
+import type { PhotoInput, Stored } from '@spotter/domain/logbook/photos/endpoints';
 import { joinLines, type Sighted } from '@spotter/domain/logbook/photos/join-lines';
 import { sql } from 'kysely';
 import type { Db } from '../../../core/database/connect.ts';
@@ -9,19 +9,27 @@ import type { Scope } from '../../../core/http/implement.ts';
 import { selectEntries } from '../entries.ts';
 import { noteImport } from '../imports.ts';
 import { addEntries } from '../writing.ts';
+import { deletedShots, withoutDeleted } from './deleted.ts';
 
 type Shot = Sighted & { photoId: string };
 
 const NO_WORDS = { place: '', model: '', operator: '', flightNo: '', note: '' };
 
 /** A copy that processing has refused counts as none, so that the next import makes it again. */
-export const knownPhotos = (db: Db, ids: string[]) =>
+const keptPhotos = (db: Db, ids: string[]) =>
   db
     .selectFrom('logPhotos')
     .leftJoin('attachments', 'attachments.id', 'attachmentId')
     .select(['logPhotos.id', sql<boolean>`coalesce(status <> 'failed', false)`.as('hasCopy')])
     .where(sql<boolean>`log_photos.id = any(${ids})`)
     .execute();
+
+export async function knownPhotos(db: Db, ids: string[]) {
+  const known = new Map<string, Stored>();
+  for (const { photoId } of await deletedShots(db, ids)) known.set(photoId, 'deleted');
+  for (const { id, hasCopy } of await keptPhotos(db, ids)) known.set(id, hasCopy ? 'copy' : 'line');
+  return [...known].map(([id, stored]) => ({ id, stored }));
+}
 
 async function withAirports(db: Db, photos: PhotoInput[]) {
   const points = photos.map(({ airport, location }) => (airport ? null : location));
@@ -108,7 +116,10 @@ export async function importPhotos(
   // Two tabs with the same folder take turns, so that the second finds the first's lines.
   await sql`select pg_advisory_xact_lock(hashtext('photo import'), hashtext(${member.id}))`.execute(db);
   await noteImport(db, importId, folderName);
-  const photos = given.map((photo) => ({ ...photo, id: photo.id.toLowerCase() }));
+  const photos = await withoutDeleted(
+    db,
+    given.map((photo) => ({ ...photo, id: photo.id.toLowerCase() })),
+  );
   const ids = photos.map(({ id }) => id);
   const named = photos.filter(({ registrations }) => registrations.length > 0);
   if (named.length > 0) {
@@ -120,6 +131,6 @@ export async function importPhotos(
   }
   const addedLines = await logShots(db, importId, await newShots(db, named));
   await claimShared(db, importId, ids);
-  const lackingCopy = (await knownPhotos(db, ids)).filter(({ hasCopy }) => !hasCopy).map(({ id }) => id);
+  const lackingCopy = (await keptPhotos(db, ids)).filter(({ hasCopy }) => !hasCopy).map(({ id }) => id);
   return { addedLines, lackingCopy };
 }

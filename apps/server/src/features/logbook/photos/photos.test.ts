@@ -72,6 +72,45 @@ test('a second run adds nothing, also after a correction, and goes with the firs
   expect([await lines(lena), await files(lena)]).toEqual([[], 0]);
 });
 
+test('a second run leaves out the lines and photos that the member has deleted, until they ask for them', async () => {
+  const lena = await server.member();
+  const registrations = async () => (await lines(lena)).map(({ registration }) => registration).sort();
+  const first = await archive(lena, [
+    { registrations: ['D-ABYT'] },
+    { registrations: ['HB-JMJ', 'OE-LBO'] },
+    { registrations: ['D-AIMA'] },
+  ]);
+  const [single, pair, blurred] = first.photos.map(({ id }) => id);
+  for (const line of await lines(lena)) {
+    if (['D-ABYT', 'OE-LBO'].includes(line.registration))
+      await lena.api('DELETE /logbook/entries/:id', { params: line });
+  }
+  await lena.api('DELETE /logbook/photos/:id', { params: { id: blurred } });
+
+  expect(await archive(lena, first.photos)).toMatchObject({ addedLines: 0, lackingCopy: [] });
+  expect([await registrations(), await files(lena)]).toEqual([['D-AIMA', 'HB-JMJ'], 1]);
+  const known = await lena.api('POST /logbook/photos/known', { body: { ids: [single, pair, blurred] } });
+  expect(Object.fromEntries(known.map(({ id, stored }) => [id, stored]))).toEqual({
+    [single]: 'deleted',
+    [pair]: 'copy',
+    [blurred]: 'deleted',
+  });
+
+  await archive(
+    lena,
+    first.photos.map((photo) => ({ ...photo, again: true })),
+  );
+  expect([await registrations(), await files(lena)]).toEqual([['D-ABYT', 'D-AIMA', 'HB-JMJ', 'OE-LBO'], 3]);
+});
+
+test('an undone import leaves no memory of what was deleted from it', async () => {
+  const lena = await server.member();
+  const first = await archive(lena, [{}]);
+  await lena.api('DELETE /logbook/photos/:id', { params: first.photos[0] });
+  await undo(lena, first);
+  expect(await archive(lena, first.photos)).toMatchObject({ addedLines: 1 });
+});
+
 test('what a newer folder holds too stays when an older list or folder is undone', async () => {
   const lena = await server.member();
   const list = { params: { id: randomUUID() } };

@@ -13,6 +13,7 @@ import {
   type StoredAttachment,
 } from '../../attachments/index.ts';
 import { undoSomePhotos } from '../imports.ts';
+import { noteDeletion } from './deleted.ts';
 import { importPhotos, knownPhotos } from './import-photos.ts';
 
 async function listPhotos(scope: Scope, { entryId, registration, ...page }: PhotosQuery) {
@@ -59,6 +60,8 @@ export const logPhotoRoutes = implement(logPhotoEndpoints, {
     announceFile(db, params.id, { ...body, purpose: 'archive', kind: 'image' }),
   'PUT /logbook/photos/:id/copy': (scope) => attachCopy(scope, scope.params.id, scope.body.copyId),
   'GET /logbook/photos': (scope) => listPhotos(scope, scope.query),
-  'DELETE /logbook/photos/:id': ({ db, params }) =>
-    db.deleteFrom('logPhotos').where('id', '=', params.id).execute(),
+  async 'DELETE /logbook/photos/:id'({ db, params }) {
+    await noteDeletion(db, 'photo_id', params.id);
+    await db.deleteFrom('logPhotos').where('id', '=', params.id).execute();
+  },
 });

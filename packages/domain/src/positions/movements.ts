@@ -27,10 +27,14 @@ const positionOf = ({ last: { lat, lng, track, altitudeFeet, time } }: Track): P
   at: new Date(time).toISOString(),
 });
 
-/** An aircraft's arrival and departure as rows of a board. Off a known route, only those that somebody may care for. */
+/**
+ * An aircraft's arrival and departure as rows of a board. Off a known route, only those that somebody may care for.
+ * A take-off that `wasGuessed` is always passed on, or the guess would count down for an aircraft that is gone.
+ */
 export function movementsOf(
   { track, isWanted, registration, type, airline }: Followed,
   now: number,
+  wasGuessed: (airport: string, takeOff: string) => boolean = () => false,
 ): FlightRecord[] {
   const { flight, bound } = track;
   if (!flight || !(registration ?? flight.callsign)) return [];
@@ -52,7 +56,11 @@ export function movementsOf(
   } as const;
   const records: FlightRecord[] = [];
 
-  if (isWanted && flight.from && flight.takeOffRunway && isRecent(flight.takeOff)) {
+  if (
+    flight.from &&
+    isRecent(flight.takeOff) &&
+    ((isWanted && flight.takeOffRunway) || wasGuessed(flight.from, flight.takeOff))
+  ) {
     const farAirport = flight.planned?.to;
     records.push({
       ...aircraft,

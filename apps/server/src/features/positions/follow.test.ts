@@ -180,3 +180,40 @@ test('an aircraft that the airframe table gives to a private owner is not follow
   await importAirframes(db, [table(0)]);
   expect(await suggested()).toMatchObject([{ registration: 'D-APRV', type: 'B737' }]);
 });
+
+test('a forecast departure is over once its aircraft is heard on the way, and the next one stays', async () => {
+  await db
+    .insertInto('routes')
+    .values({ callsign: 'DLH4AB', airline: 'DLH', airports: ['EDDF', 'LEMD'] })
+    .execute();
+  const forecast = {
+    airport: 'FRA',
+    direction: 'dep',
+    registration: 'D-AIZZ',
+    registrationKey: 'DAIZZ',
+    source: 'forecast',
+  } as const;
+  const reason = JSON.stringify({
+    kind: 'rotation',
+    from: 'FRA',
+    leftFor: 'MAD',
+    leftAt: '2027-02-06T10:45Z',
+  });
+  const guess = { ...forecast, inferred: true, certainty: 'likely', reason } as const;
+  await db
+    .insertInto('sightings')
+    .values(
+      ['11:20', '17:00'].map((time) => ({ ...guess, id: randomUUID(), scheduledAt: `2027-02-06T${time}Z` })),
+    )
+    .execute();
+  aircraft.push(flying(AIRLINER, 'FRA', 'MAD', '12:45'));
+  await pass(6);
+  const departures = db
+    .selectFrom('sightings')
+    .select(['status', 'certainty'])
+    .where('direction', '=', 'dep');
+  expect(await departures.orderBy('expectedAt').execute()).toEqual([
+    { status: 'departed', certainty: 'confirmed' },
+    { status: 'scheduled', certainty: 'likely' },
+  ]);
+});

@@ -6,7 +6,7 @@ import type { Tip } from './tip.ts';
 export const tips = defineRecords<Tip>('tips', { 'GET /tips': inPages(), 'GET /tips/:id': itself() });
 
 // Today follows by broadcast, once the worker has placed the tip.
-const outdates = ['GET /tips', 'GET /channels/*'] as const;
+const outdates = ['GET /tips', 'GET /channels/*', 'GET /week'] as const;
 
 const follow = (following: boolean) =>
   ({

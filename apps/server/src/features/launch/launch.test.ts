@@ -5,7 +5,8 @@ import { fakeTimetable, flight } from '../../testing/flights.ts';
 import { startLoopbackVendor } from '../../testing/loopback-vendor.ts';
 import { startTestServer } from '../../testing/server.ts';
 
-const [overpass, weather, commons] = await Promise.all([
+const [overpass, weather, outlook, commons] = await Promise.all([
+  startLoopbackVendor(),
   startLoopbackVendor(),
   startLoopbackVendor(),
   startCommons(),
@@ -17,12 +18,15 @@ const server = await startTestServer({
     ADSB: '0',
     OVERPASS_URL: overpass.url,
     WEATHER_URL: weather.url,
+    OUTLOOK_URL: outlook.url,
     COMMONS_URL: commons.url,
     LEGAL_IMPRINT: 'Spotterverein e. V.',
   },
 });
 const [admin, lena] = await Promise.all([server.member({ role: 'admin' }), server.member()]);
-afterAll(() => [overpass.stop, weather.stop, commons[Symbol.dispose]].forEach((stop) => stop()));
+afterAll(() =>
+  [overpass.stop, weather.stop, outlook.stop, commons[Symbol.dispose]].forEach((stop) => stop()),
+);
 afterAll(server.stop);
 
 const viewpoint = (id, lat, lon, tags = {}) => ({
@@ -66,7 +70,7 @@ test('the checklist is for admins, and names all that an empty community lacks',
   });
 });
 
-test('choosing a home airport brings its viewpoints, the wind and the photos of its highlights', async () => {
+test('choosing a home airport brings its viewpoints, the wind, the week and its photos', async () => {
   weather.answer(200, []);
   overpass.answer(200, {
     elements: [
@@ -85,6 +89,7 @@ test('choosing a home airport brings its viewpoints, the wind and the photos of 
     'nwr[tourism=viewpoint](around:',
   );
   expect([commons.searched, weather.last()?.path]).toEqual([['OE-LBO'], expect.stringContaining('EDDF')]);
+  expect(outlook.last()?.path).toContain('locationforecast');
   expect(await spots()).toMatchObject([
     { name: 'Aussichtspunkt 07L', lat: 50.041, lng: 8.495, unconfirmed: true, fromOsm: true },
     { name: 'Luftbrückenblick', unconfirmed: true },

@@ -51,6 +51,8 @@ const airportDay = z.object({
   weather: spell.nullable(),
   usualLiveries: z.number(),
   usualRare: z.number(),
+  /** The flights that members have tipped. */
+  tips: z.number(),
 });
 
 export const week = z.object({
@@ -73,7 +75,7 @@ export function bestOfWeekend({ days }: Week) {
     .flatMap((each) =>
       each.airports.flatMap(({ weather, ...rest }) => {
         if (!weather || weather.sky === 'rain' || weather.sky === 'cloudy') return [];
-        const score = 0.03 * Math.min(10, rest.usualLiveries + rest.usualRare) - weather.cloud;
+        const score = 0.03 * Math.min(10, rest.usualLiveries + rest.usualRare + rest.tips) - weather.cloud;
         return { ...rest, day: each.day, weather, score };
       }),
     );

@@ -1,5 +1,6 @@
 import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import { isWeekend, type AirportDay, type Week } from '@spotter/domain/spots/forecast/week';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Plane from 'lucide-react-native/icons/plane';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { ScrollView, View } from 'react-native';
@@ -31,7 +32,8 @@ function Count({ icon, color, count }: { icon: IconType; color: ColorName; count
 /** What comes besides the weather, in words. */
 export function useUsualWords() {
   const t = useWeekTexts();
-  return ({ usualLiveries, usualRare }: Omit<AirportDay, 'weather'>) => [
+  return ({ usualLiveries, usualRare, tips }: Omit<AirportDay, 'weather'>) => [
+    ...(tips > 0 ? [t('tips', { count: tips })] : []),
     ...(usualLiveries > 0 ? [t('liveries', { count: usualLiveries })] : []),
     ...(usualRare > 0 ? [t('rare', { count: usualRare })] : []),
   ];
@@ -60,6 +62,7 @@ function Cell({ day, isBest, weather, ...rest }: AirportDay & { day: string; isB
             {weather && <RunwayLine {...weather} />}
           </VStack>
           <VStack gap="none" align="flex-end" style={styles.counts}>
+            <Count icon={Megaphone} color="accent" count={rest.tips} />
             <Count icon={Sparkles} color="livery" count={rest.usualLiveries} />
             <Count icon={Plane} color="muted" count={rest.usualRare} />
           </VStack>

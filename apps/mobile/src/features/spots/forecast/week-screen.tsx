@@ -2,6 +2,7 @@ import { regionalAirport } from '@spotter/domain/aircraft/regional-airports';
 import { bestOfWeekend, WEEK_AIRPORTS, type Week } from '@spotter/domain/spots/forecast/week';
 import { dotted } from '@spotter/domain/text/dotted';
 import Cloud from 'lucide-react-native/icons/cloud';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Plane from 'lucide-react-native/icons/plane';
 import PlaneLanding from 'lucide-react-native/icons/plane-landing';
 import Plus from 'lucide-react-native/icons/plus';
@@ -25,6 +26,7 @@ import { useWeekTexts } from './week-texts';
 
 const LEGEND = [
   [PlaneLanding, 'muted', 'legendRunway'],
+  [Megaphone, 'accent', 'legendTips'],
   [Sparkles, 'livery', 'legendLiveries'],
   [Plane, 'muted', 'legendRare'],
 ] as const;

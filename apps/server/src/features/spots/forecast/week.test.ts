@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { startFlightVendor } from '../../../testing/flights.ts';
 import { startTestServer } from '../../../testing/server.ts';
@@ -118,6 +119,21 @@ test('what came on most Saturdays is what usually comes', async () => {
   ]);
   expect((await planOf(SUNDAY)).usual).toEqual([]);
   expect(await weekAt('FRA', SATURDAY)).toMatchObject([{ usualLiveries: 1, usualRare: 1 }]);
+});
+
+test('tips count on their day by the airport’s clock, and two of one flight are one', async () => {
+  const tips = [
+    ['10+01', `${SATURDAY}T09:00:00Z`],
+    ['10+01', `${SATURDAY}T09:20:00Z`],
+    ['10+02', `${SATURDAY}T22:30:00Z`],
+  ];
+  for (const [registration, expectedAt] of tips) {
+    const body = { airport: 'FRA', direction: 'arr', registration, expectedAt };
+    await (await server.member()).api('PUT /tips/:id', { params: { id: randomUUID() }, body });
+    await server.runJobs();
+  }
+  expect(await weekAt('FRA,MUC', SATURDAY)).toMatchObject([{ tips: 1 }, { tips: 0 }]);
+  expect(await weekAt('FRA', SUNDAY)).toMatchObject([{ tips: 1 }]);
 });
 
 test("my airports are my home, my rules' and a neighbour, and after sunset the week begins tomorrow", async () => {

@@ -31,9 +31,20 @@ async function ownAirports({ db }: Scope) {
   return [...own, ...neighbours].slice(0, Math.max(own.length, SHOWN_AIRPORTS));
 }
 
+async function tippedDays({ db, now }: Scope, airport: string) {
+  const tips = await db
+    .selectFrom('tips')
+    .select('expectedAt')
+    .distinctOn('sightingId')
+    .where((eb) => eb.and({ airport, stands: true }).and('expectedAt', '>=', now.toISOString()))
+    .execute();
+  return tips.map(({ expectedAt }) => berlinDayOf(expectedAt));
+}
+
 async function daysAt(scope: Scope, airport: string, noons: Date[]) {
   const airfield = await loadAirfield(scope, airport);
   const usualOn = await usualArrivals(scope, airport, airfield.timeZone);
+  const tipped = await tippedDays(scope, airport);
   return noons.map((noon): AirportDay => {
     const daylight = daylightAround(noon, airfield);
     const usual = usualOn(berlinDayOf(noon));
@@ -45,6 +56,7 @@ async function daysAt(scope: Scope, airport: string, noons: Date[]) {
         spellBetween(airfield, Math.max(+scope.now, Date.parse(daylight.from)), Date.parse(daylight.to)),
       usualLiveries,
       usualRare: usual.length - usualLiveries,
+      tips: tipped.filter((day) => day === berlinDayOf(noon)).length,
     };
   });
 }

@@ -52,12 +52,12 @@ const WORDS = {
 
 /** Plain text, without the note. */
 export function movementText(movement: PublicMovement, language: Language) {
-  const { certainty, off, livery, credit } = movement;
+  const { certainty, off, credit } = movement;
   const words = WORDS[language];
   const standing = off ? words.off : certainty !== 'confirmed' && CERTAINTY_WORDS[certainty][language];
   const lines = [
     visitText(movement, language),
-    dotted(livery, ...whyTexts(movement, language)),
+    dotted(...whyTexts(movement, language)),
     credit ? `${words.data}: ${credit}` : '',
   ];
   return { title: (standing ? `${standing}: ` : '') + aircraftText(movement), lines: lines.filter(Boolean) };

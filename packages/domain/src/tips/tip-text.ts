@@ -12,8 +12,8 @@ const VERBS = {
   en: { arr: 'Landing', dep: 'Departure', at: 'at' },
 };
 
-export const aircraftText = ({ registration, type, airline }: Visit) =>
-  dotted(registration, airlineByIcao(airline)?.name, typeByIcao(type)?.name ?? type);
+export const aircraftText = ({ registration, livery, type, airline }: Visit & { livery?: string | null }) =>
+  dotted(registration, livery, airlineByIcao(airline)?.name, typeByIcao(type)?.name ?? type);
 
 /** It always names the day, since it may be read days later. */
 export function visitText({ direction, airport, expectedAt }: Visit, language: Language) {

@@ -254,7 +254,7 @@ test('the calendar and the Atom feed hold highlights and tips, and follow a chan
   await server.runJobs();
   const atom = await textOf('/public/airports/FRA.atom?lang=en');
   expect(atom).toContain(`<id>urn:uuid:${open}</id>`);
-  expect(atom).toMatch(/<title>Tip: A7-BEG.*&lt;\/summary&gt;\nEND:VEVENT <\/summary>/s);
+  expect(atom).toMatch(/<title>Tip: A7-BEG · Formula 1.*&lt;\/summary&gt;\nEND:VEVENT <\/summary>/s);
 
   const eventOf = async () =>
     (await textOf('/public/airports/FRA.ics'))

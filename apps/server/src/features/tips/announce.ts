@@ -5,6 +5,7 @@ import { aircraftText, visitText, type Visit } from '@spotter/domain/tips/tip-te
 import { sql } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
 import { notify } from '../notifications/index.ts';
+import { sightingsWithLivery } from '../sightings/index.ts';
 import { movementById } from '../sightings/jobs.ts';
 import type { StoredTip } from './place.ts';
 
@@ -15,10 +16,10 @@ const HEADINGS = {
 };
 
 /** The title has all the facts, because the author's note takes the body's place. */
-function noticeText(heading: keyof typeof HEADINGS, visit: Visit) {
+function noticeText(heading: keyof typeof HEADINGS, visit: Visit, livery?: string | null) {
   const wording = (language: Language) => ({
     title: `${HEADINGS[heading][language]}: ${visit.registration ?? visit.type} · ${visitText(visit, language)}`,
-    body: aircraftText(visit),
+    body: aircraftText({ ...visit, livery }),
   });
   return { de: wording('de'), en: wording('en') };
 }
@@ -67,12 +68,16 @@ export async function announce(
     .where('airport', '=', airport)
     .where('memberId', 'not in', alertedTo(sightingId))
     .execute();
+  const flight = await sightingsWithLivery(db)
+    .select('livery.name')
+    .where('sightings.id', '=', sightingId)
+    .executeTakeFirst();
   const key = `tip:${id}`;
   await notify(db, {
     to: followers.map(({ memberId }) => memberId),
     category: 'alerts',
     link: `/tip/${id}`,
-    text: noticeText(retimed ? 'retimed' : 'given', tip),
+    text: noticeText(retimed ? 'retimed' : 'given', tip, flight?.name),
     quote: tip.body,
     actorId: tip.authorId,
     key,

@@ -80,6 +80,12 @@ describe("a tip reaches another member's phone exactly once", () => {
     ]);
   });
 
+  test('with the livery, which is why it matters', async () => {
+    await follow(ben);
+    await give(lena, { registration: 'D-ABYT' });
+    expect(pushes.take()).toMatchObject([{ body: 'D-ABYT · 1970s retro · Lufthansa · Boeing 747-8' }]);
+  });
+
   test('days ahead, with its day and its note', async () => {
     await follow(ben);
     const tip = await give(lena, {

@@ -17,7 +17,10 @@ test('with scripts off, a stranger sees a shared photo, its preview and the high
     body: { airport: 'FRA', direction: 'arr', expectedAt: '2026-10-10T14:05:00Z', registration: 'A6-EUV' },
   });
   await server.jobsDone();
-  await anna.page.goto('/settings/public');
+  await anna.page.goto(`/post/${id}`);
+  await button(anna.page, 'Teilen').click();
+  await expect(anna.page.getByText('Nur Mitglieder können den Link öffnen.')).toBeVisible();
+  await button(anna.page, 'Ändern').click();
   const consent = anna.page.getByRole('switch', { name: 'Meine Fotos öffentlich zeigen' });
   await consent.click();
   await expect(button(anna.page, 'Portfolio teilen')).toBeVisible();

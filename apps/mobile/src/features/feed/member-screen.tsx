@@ -9,6 +9,7 @@ import { FollowButton, useFollowerCount } from '@/features/following';
 import { blockItem, FriendButton } from '@/features/friends';
 import { reportItem } from '@/features/moderation';
 import { EndlessPhotoGrid, searchLink } from '@/features/posts';
+import { useShareHint } from '@/features/public';
 import { useApiQuery } from '@/platform/data/queries';
 import { shareLink } from '@/platform/device/share';
 import { useFormat } from '@/platform/language/format';
@@ -81,11 +82,12 @@ export function MemberScreen({ contact }: MemberScreenProps) {
   const { id } = useLocalSearchParams<{ id: string }>();
   const profile = useApiQuery('GET /members/:id', { params: { id } });
   const isOwn = useMe().id === id;
+  const shareHint = useShareHint(id);
 
   const openMenu = (member: Profile) =>
     showMenu(
       [
-        shareItem(() => shareLink(`/member/${id}`, member.displayName)),
+        shareItem(() => shareLink(`/member/${id}`, member.displayName, shareHint)),
         !isOwn && reportItem('profile', id),
         !isOwn && blockItem(member, goBack),
       ],

@@ -6,6 +6,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Carousel, openViewer } from '@/features/attachments';
+import { useShareHint } from '@/features/public';
 import { useNow } from '@/platform/hooks/use-now';
 import { useFormat } from '@/platform/language/format';
 import { useMe } from '@/platform/session/me';
@@ -52,6 +53,7 @@ interface PostCardProps {
 export const PostCard = memo(function PostCard({ post, opened }: PostCardProps) {
   const t = useTexts();
   const isOwn = useMe().id === post.author.id;
+  const shareHint = useShareHint(post.author.id);
   const [page, setPage] = useRecyclingState(opened?.firstPage ?? 0, [post.id]);
   const href = `/post/${post.id}`;
 
@@ -61,7 +63,7 @@ export const PostCard = memo(function PostCard({ post, opened }: PostCardProps) 
         <Byline post={post} />
         <MoreButton
           color="muted"
-          onPress={() => showPostMenu(post, { isOwn, page, onGone: opened && goBack })}
+          onPress={() => showPostMenu(post, { isOwn, page, shareHint, onGone: opened && goBack })}
         />
       </HStack>
       <Carousel

@@ -8,7 +8,7 @@ import { reportItem } from '@/features/moderation';
 import { write } from '@/platform/data/queries';
 import { openExternal } from '@/platform/device/open-external';
 import { shareLink } from '@/platform/device/share';
-import { toast } from '@/platform/device/toast';
+import { toast, type ToastHint } from '@/platform/device/toast';
 import { api } from '@/platform/server/api';
 import { showMenu } from '@/ui/overlays/dialogs';
 import { deleteItem, editItem, shareItem } from '@/ui/overlays/menu-items';
@@ -18,7 +18,8 @@ import { useTexts } from './texts';
 const t = useTexts.translate;
 
 export const subjectOf = (post: Post) => post.registration ?? t('postBy', { name: post.author.displayName });
-export const sharePost = (post: Post) => shareLink(`/post/${post.id}`, subjectOf(post));
+export const sharePost = (post: Post, hint?: ToastHint) =>
+  shareLink(`/post/${post.id}`, subjectOf(post), hint);
 
 async function deletePost({ id }: Post, onGone?: () => void) {
   await write('DELETE /posts/:id', { params: { id } });
@@ -34,14 +35,15 @@ interface MenuOptions {
   isOwn: boolean;
   /** Which of its files is in view. */
   page: number;
+  shareHint?: ToastHint;
   onGone?: () => void;
 }
 
-export function showPostMenu(post: Post, { isOwn, page, onGone }: MenuOptions) {
+export function showPostMenu(post: Post, { isOwn, page, shareHint, onGone }: MenuOptions) {
   const file = post.media[page];
   showMenu(
     [
-      shareItem(() => sharePost(post)),
+      shareItem(() => sharePost(post, shareHint)),
       hasPlace(post) && { label: t('route'), icon: Navigation, onPress: () => openRouteTo(post) },
       ...(isOwn
         ? [

@@ -6,6 +6,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Share from 'lucide-react-native/icons/share';
 import { useRef, useState } from 'react';
 import { StyleSheet, View, type TextInputInstance } from 'react-native';
+import { useShareHint } from '@/features/public';
 import { useApiPages, useApiQuery, useKnown } from '@/platform/data/queries';
 import { errorCode } from '@/platform/language/error-text';
 import { useMe } from '@/platform/session/me';
@@ -45,6 +46,7 @@ function PostPage({ post, detail, refetch }: { post: Post; detail?: PostDetail; 
   const t = useTexts();
   const common = useCommonTexts();
   const isOwn = useMe().id === post.author.id;
+  const shareHint = useShareHint(post.author.id);
   const { photo } = useLocalSearchParams<{ photo?: string }>();
   // The latest are loaded first, so that a new comment always has its place at the end.
   const comments = useApiPages('GET /posts/:id/comments', {
@@ -107,7 +109,7 @@ function PostPage({ post, detail, refetch }: { post: Post; detail?: PostDetail; 
     <Screen
       title={t('post')}
       scroll={false}
-      actions={<IconButton icon={Share} label={common('share')} onPress={() => sharePost(post)} />}
+      actions={<IconButton icon={Share} label={common('share')} onPress={() => sharePost(post, shareHint)} />}
       footer={
         !detail?.hidden && (
           <CommentField ref={field} postId={post.id} editing={editing} onDone={finishWriting} />

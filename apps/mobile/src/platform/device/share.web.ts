@@ -1,14 +1,18 @@
 import { setStringAsync } from 'expo-clipboard';
 import { defineTexts } from '../language/texts';
 import { serverAddress } from '../server/server-address';
-import { toast } from './toast';
+import { toast, type ToastHint } from './toast';
 
 const useTexts = defineTexts('share', { de: { copied: 'Link kopiert' }, en: { copied: 'Link copied' } });
 
-export async function shareLink(path: string, title?: string) {
+export async function shareLink(path: string, title?: string, hint?: ToastHint) {
   const url = `${serverAddress}${path}`;
-  // Closing the share sheet rejects.
-  if (navigator.share) return navigator.share({ url, title }).catch(() => {});
-  if (await setStringAsync(url)) toast.success(useTexts.translate('copied'));
-  else toast.info(url);
+  if (navigator.share) {
+    // Closing the share sheet rejects.
+    await navigator.share({ url, title }).catch(() => {});
+    if (hint) toast.info(hint.text, hint.action);
+  } else if (await setStringAsync(url)) {
+    const copied = useTexts.translate('copied');
+    toast.success(hint ? `${copied}. ${hint.text}` : copied, hint?.action);
+  } else toast.info(url);
 }

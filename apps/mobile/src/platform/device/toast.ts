@@ -7,6 +7,11 @@ export interface ToastAction {
   onPress: () => void;
 }
 
+export interface ToastHint {
+  text: string;
+  action?: ToastAction;
+}
+
 let current: ToastShowParams | undefined;
 
 function show(type: 'success' | 'info' | 'error', text: string, action?: ToastAction) {

@@ -1,0 +1,1 @@
+export { useShareHint } from './use-share-hint';

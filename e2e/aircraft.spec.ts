@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { uploadPost } from '../apps/server/src/testing/posts.ts';
 import { onlyPost } from './support/composer.ts';
 import { button } from './support/locators.ts';
@@ -53,4 +54,36 @@ test('one tap under a post confirms a livery of the list', async ({ member }) =>
   await saved;
   await anna.page.goto('/liveries?q=SX-DVQ');
   await expect(anna.page.getByText('Gesehen', { exact: true })).toBeVisible();
+});
+
+test("an aircraft's past shows each flight once, and no forecast that nothing bore out", async ({
+  member,
+  server,
+}) => {
+  const { page } = await member();
+  const arrival = (farAirport: string, time: string, certainty: 'confirmed' | 'likely') => ({
+    id: randomUUID(),
+    registration: 'D-AIZZ',
+    registrationKey: 'DAIZZ',
+    airport: 'FRA',
+    direction: 'arr' as const,
+    scheduledAt: `2026-10-09T${time}Z`,
+    source: 'file',
+    farAirport,
+    certainty,
+  });
+  await server.db
+    .insertInto('sightings')
+    .values([
+      arrival('LHR', '08:00', 'confirmed'),
+      arrival('PMI', '12:00', 'confirmed'),
+      arrival('OSL', '18:00', 'likely'),
+    ])
+    .execute();
+  await server.db
+    .insertInto('legs')
+    .values({ registration: 'D-AIZZ', fromAirport: 'PMI', toAirport: 'FRA', landing: '2026-10-09T12:04Z' })
+    .execute();
+  await page.goto('/aircraft/D-AIZZ');
+  await expect(page.getByText(/→ FRA/)).toHaveText(['LHR → FRA', 'PMI → FRA']);
 });

@@ -1,3 +1,4 @@
+import { addsToLegs } from '@spotter/domain/legs/unobserved';
 import { dotted } from '@spotter/domain/text/dotted';
 import { daysAfter } from '@spotter/domain/time/days-after';
 import { HOUR_MS } from '@spotter/domain/time/units';
@@ -30,10 +31,12 @@ export function Movements({ registration }: Of) {
   // On the hour, so that the answer is found again offline.
   const from = daysAfter(now - (now % HOUR_MS), -7).toISOString();
   const query = useApiQuery('GET /sightings', { query: { registration, from, limit: 100 } });
+  const legs =
+    useApiQuery('GET /aircraft/:registration/history', { params: { registration } }).data?.legs ?? [];
   const all = query.data?.items ?? [];
   const coming = all.filter(({ expectedAt }) => Date.parse(expectedAt) >= now);
   const past = all
-    .filter((sighting) => !coming.includes(sighting) && sighting.status !== 'cancelled')
+    .filter((sighting) => !coming.includes(sighting) && addsToLegs(sighting, legs))
     .slice(-SHOWN)
     .reverse();
   return (

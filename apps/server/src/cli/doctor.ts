@@ -5,6 +5,8 @@ import { Warning } from '../doctor/warning.ts';
 import { checkReadyToServe } from '../embedded/exposure.ts';
 import { environmentOf, withCommunity } from './community.ts';
 
+const COLUMNS = ['capability', 'provider', 'state', 'detail'] as const;
+
 async function examine(capability: string, [provider, probe]: Provider) {
   try {
     return { capability, provider, state: probe ? 'ok' : '-', detail: (await probe?.()) ?? '' };
@@ -40,8 +42,12 @@ function examineAll(context: Context) {
 export default (command: Command) =>
   command.option('--json', 'print JSON').action(async ({ json }: { json?: boolean }) => {
     const findings = await withCommunity(examineAll);
-    const lines = findings.map(({ capability, provider, state, detail }) =>
-      `${capability.padEnd(14)}${provider.padEnd(26)}${state.padEnd(8)}${detail}`.trimEnd(),
+    const widthOf = (column: (typeof COLUMNS)[number]) =>
+      Math.max(...findings.map((each) => each[column].length));
+    const lines = findings.map((each) =>
+      COLUMNS.map((column) => each[column].padEnd(widthOf(column)))
+        .join('  ')
+        .trimEnd(),
     );
     console.log(json ? JSON.stringify(findings) : lines.join('\n'));
     if (findings.some(({ state }) => state === 'FAILED')) process.exitCode = 1;

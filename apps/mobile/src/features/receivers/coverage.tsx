@@ -13,6 +13,8 @@ import { Text } from '@/ui/text/text';
 import { useTexts } from './texts';
 
 const MAP_HEIGHT = 320;
+/** The best reception comes last, and so lies on top of its neighbours. */
+const PINNED: ReceptionLevel[] = ['approach', 'ground'];
 
 function Reception({ heard }: { heard: { airport: string; level: ReceptionLevel }[] }) {
   const t = useTexts();
@@ -38,7 +40,7 @@ function Reception({ heard }: { heard: { airport: string; level: ReceptionLevel 
         label={t('coverage')}
         initialView={WHOLE_REGION}
         interactive={false}
-        pins={places.filter(({ level }) => level !== 'overhead')}
+        pins={PINNED.flatMap((pinned) => places.filter(({ level }) => level === pinned))}
         pinLabel={({ code, level }) => `${code}: ${t(level)}`}
         renderPin={({ code, level }) =>
           level === 'ground' ? (

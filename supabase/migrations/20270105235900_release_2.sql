@@ -438,6 +438,20 @@ ALTER TABLE "public"."log_claims"
 
 REVOKE ALL ON TABLE "public"."log_claims" FROM "anon", "service_role";
 
+CREATE TABLE "public"."log_deleted_shots" (
+  "photo_id"         uuid NOT NULL,
+  "registration_key" text NOT NULL,
+  "import_id"        uuid NOT NULL,
+  CONSTRAINT "log_deleted_shots_registration_key_check" CHECK ((length(registration_key) <= 12)),
+  "member_id"        uuid NOT NULL DEFAULT auth.uid(),
+  CONSTRAINT "log_deleted_shots_pkey" PRIMARY KEY (member_id, photo_id, registration_key)
+);
+
+ALTER TABLE "public"."log_deleted_shots"
+  ENABLE ROW LEVEL SECURITY;
+
+REVOKE ALL ON TABLE "public"."log_deleted_shots" FROM "anon", "service_role";
+
 CREATE TABLE "public"."log_photo_entries" (
   "photo_id"         uuid             NOT NULL,
   "registration_key" text             NOT NULL,
@@ -3553,6 +3567,12 @@ CREATE TRIGGER refuse_inactive_writers
   WHEN ((CURRENT_USER = 'authenticated'::name))
   EXECUTE FUNCTION private.refuse_inactive_writers();
 
+CREATE TRIGGER refuse_inactive_writers
+  BEFORE INSERT OR DELETE OR UPDATE ON public.log_deleted_shots
+  FOR EACH STATEMENT
+  WHEN ((CURRENT_USER = 'authenticated'::name))
+  EXECUTE FUNCTION private.refuse_inactive_writers();
+
 CREATE TRIGGER choose_cover
   BEFORE UPDATE OF photo_id ON public.log_entries
   FOR EACH ROW
@@ -4032,6 +4052,22 @@ GRANT INSERT ("item_id") ON TABLE "public"."log_claims" TO "authenticated";
 
 GRANT DELETE, SELECT ON TABLE "public"."log_claims" TO "authenticated";
 
+REVOKE ALL ON TABLE "public"."log_deleted_shots" FROM "authenticated";
+
+REVOKE ALL ("import_id") ON TABLE "public"."log_deleted_shots" FROM "authenticated";
+
+GRANT INSERT ("import_id") ON TABLE "public"."log_deleted_shots" TO "authenticated";
+
+REVOKE ALL ("photo_id") ON TABLE "public"."log_deleted_shots" FROM "authenticated";
+
+GRANT INSERT ("photo_id") ON TABLE "public"."log_deleted_shots" TO "authenticated";
+
+REVOKE ALL ("registration_key") ON TABLE "public"."log_deleted_shots" FROM "authenticated";
+
+GRANT INSERT ("registration_key") ON TABLE "public"."log_deleted_shots" TO "authenticated";
+
+GRANT DELETE, SELECT ON TABLE "public"."log_deleted_shots" TO "authenticated";
+
 REVOKE ALL ("extras") ON TABLE "public"."log_entries" FROM "authenticated";
 
 GRANT INSERT ("extras"), UPDATE ("extras") ON TABLE "public"."log_entries" TO "authenticated";
@@ -4383,6 +4419,14 @@ CREATE POLICY "own" ON "public"."log_claims"
   TO "authenticated"
   USING ((member_id = ( SELECT auth.uid() AS uid)));
 
+ALTER TABLE "public"."log_deleted_shots"
+  ADD CONSTRAINT "log_deleted_shots_member_id_fkey" FOREIGN KEY (member_id) REFERENCES public.profiles(id) ON DELETE CASCADE;
+
+CREATE POLICY "own" ON "public"."log_deleted_shots"
+  FOR ALL
+  TO "authenticated"
+  USING ((member_id = ( SELECT auth.uid() AS uid)));
+
 CREATE INDEX log_photo_entries_member_id_entry_id_idx ON public.log_photo_entries USING btree (member_id, entry_id);
 
 CREATE POLICY "own" ON "public"."log_photo_entries"
@@ -4631,7 +4675,7 @@ CREATE INDEX posts_by_first_letters ON public.posts USING btree (registration_ke
 CREATE INDEX posts_by_last_letters ON public.posts USING btree (reverse(registration_key) text_pattern_ops)
   WHERE listed;
 
-delete from private.data_catalogue where table_name not in ('private.alert_deliveries', 'private.backups', 'private.data_catalogue', 'private.erasures', 'private.expo_calls', 'private.fences', 'private.held_alerts', 'private.hidden_aircraft', 'private.job_requests', 'private.made_changes', 'private.offered_viewpoints', 'private.photo_searches', 'private.position_state', 'private.push_devices', 'private.rate_counters', 'private.receiver_pushes', 'private.receiver_tokens', 'private.relay_messages', 'private.reportables', 'private.schedules', 'private.shipped_rows', 'private.state_aircraft', 'private.table_downloads', 'private.told_flights', 'private.tracks', 'public.aircraft', 'public.aircraft_types', 'public.airlines', 'public.airport_outlooks', 'public.airport_weather', 'public.airports', 'public.album_posts', 'public.albums', 'public.alert_rules', 'public.attachments', 'public.blocks', 'public.channel_follows', 'public.check_ins', 'public.comments', 'public.commons_photos', 'public.conversation_members', 'public.conversations', 'public.crashes', 'public.data_exports', 'public.default_storage_quota', 'public.entitlements', 'public.events', 'public.flight_source_health', 'public.follows', 'public.forum_categories', 'public.friendships', 'public.highlights', 'public.house_ads', 'public.legs', 'public.live_locations', 'public.liveries', 'public.livery_checks', 'public.log_cells', 'public.log_claims', 'public.log_entries', 'public.log_imports', 'public.log_photo_entries', 'public.log_photos', 'public.log_totals', 'public.logged_aircraft', 'public.lounge_items', 'public.lounge_shows', 'public.messages', 'public.moderation_cases', 'public.notification_settings', 'public.notifications', 'public.onboarding_marks', 'public.place_imports', 'public.place_prices', 'public.places', 'public.poll_votes', 'public.polls', 'public.post_likes', 'public.post_locations', 'public.posts', 'public.profiles', 'public.readings', 'public.receivers', 'public.reception', 'public.relays', 'public.replies', 'public.reports', 'public.routes', 'public.rsvps', 'public.runway_habits', 'public.runways', 'public.scan_state', 'public.scored_forecasts', 'public.sightings', 'public.spot_ratings', 'public.spots', 'public.spotter_questions', 'public.staff_actions', 'public.storage_quotas', 'public.stream_reminders', 'public.streams', 'public.thread_upvotes', 'public.threads', 'public.tip_votes', 'public.tips', 'public.trip_movements', 'public.trips');
+delete from private.data_catalogue where table_name not in ('private.alert_deliveries', 'private.backups', 'private.data_catalogue', 'private.erasures', 'private.expo_calls', 'private.fences', 'private.held_alerts', 'private.hidden_aircraft', 'private.job_requests', 'private.made_changes', 'private.offered_viewpoints', 'private.photo_searches', 'private.position_state', 'private.push_devices', 'private.rate_counters', 'private.receiver_pushes', 'private.receiver_tokens', 'private.relay_messages', 'private.reportables', 'private.schedules', 'private.shipped_rows', 'private.state_aircraft', 'private.table_downloads', 'private.told_flights', 'private.tracks', 'public.aircraft', 'public.aircraft_types', 'public.airlines', 'public.airport_outlooks', 'public.airport_weather', 'public.airports', 'public.album_posts', 'public.albums', 'public.alert_rules', 'public.attachments', 'public.blocks', 'public.channel_follows', 'public.check_ins', 'public.comments', 'public.commons_photos', 'public.conversation_members', 'public.conversations', 'public.crashes', 'public.data_exports', 'public.default_storage_quota', 'public.entitlements', 'public.events', 'public.flight_source_health', 'public.follows', 'public.forum_categories', 'public.friendships', 'public.highlights', 'public.house_ads', 'public.legs', 'public.live_locations', 'public.liveries', 'public.livery_checks', 'public.log_cells', 'public.log_claims', 'public.log_deleted_shots', 'public.log_entries', 'public.log_imports', 'public.log_photo_entries', 'public.log_photos', 'public.log_totals', 'public.logged_aircraft', 'public.lounge_items', 'public.lounge_shows', 'public.messages', 'public.moderation_cases', 'public.notification_settings', 'public.notifications', 'public.onboarding_marks', 'public.place_imports', 'public.place_prices', 'public.places', 'public.poll_votes', 'public.polls', 'public.post_likes', 'public.post_locations', 'public.posts', 'public.profiles', 'public.readings', 'public.receivers', 'public.reception', 'public.relays', 'public.replies', 'public.reports', 'public.routes', 'public.rsvps', 'public.runway_habits', 'public.runways', 'public.scan_state', 'public.scored_forecasts', 'public.sightings', 'public.spot_ratings', 'public.spots', 'public.spotter_questions', 'public.staff_actions', 'public.storage_quotas', 'public.stream_reminders', 'public.streams', 'public.thread_upvotes', 'public.threads', 'public.tip_votes', 'public.tips', 'public.trip_movements', 'public.trips');
 
 insert into private.data_catalogue (table_name, member_rows) values
   ('private.alert_deliveries', 'user_id = $1'),
@@ -4693,6 +4737,7 @@ insert into private.data_catalogue (table_name, member_rows) values
   ('public.livery_checks', 'member_id = $1'),
   ('public.log_cells', 'member_id = $1'),
   ('public.log_claims', 'member_id = $1'),
+  ('public.log_deleted_shots', 'member_id = $1'),
   ('public.log_entries', 'member_id = $1'),
   ('public.log_imports', 'member_id = $1'),
   ('public.log_photo_entries', 'member_id = $1'),

@@ -4,7 +4,7 @@ export const useTipTexts = defineTexts('tips', {
   de: {
     dismiss: 'Hinweis ausblenden',
     feed: 'Hier stehen alle Fotos. Tippe auf einen Ort, um zu filtern, oder halte ihn für die Route.',
-    today: 'Hier planst du. Gelb heißt Sonderlackierung, und jeder Flug zeigt, wo du stehst.',
+    today: 'Gelb heißt Sonderlackierung. Jeder Flug zeigt dir, wo du am besten stehst.',
     map: 'Check am Spot ein, dann gilt er als aktiv. „Am Zaun“ zeigt, was gleich landet.',
     community: 'Hier triffst du andere Spotter. Folge einem Kanal, dann bekommst du seine Tipps.',
     profile: 'Deine Beiträge und dein Logbuch ordnen sich von selbst nach Tag, Ort und Flugzeug.',
@@ -21,7 +21,7 @@ export const useTipTexts = defineTexts('tips', {
   en: {
     dismiss: 'Dismiss hint',
     feed: "Everyone's photos are here. Tap a place to filter, or hold it for directions.",
-    today: 'Plan your day here. Amber means a special livery, and each flight shows where to stand.',
+    today: 'Amber means a special livery. Each flight shows where best to stand.',
     map: 'Check in to mark a spot as active. “At the fence” shows what lands next.',
     community: 'Meet other spotters here. Follow a channel to get its tips.',
     profile: 'Your posts and your logbook sort themselves by day, place and aircraft.',

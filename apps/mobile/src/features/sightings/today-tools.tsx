@@ -8,8 +8,8 @@ import Luggage from 'lucide-react-native/icons/luggage';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sun from 'lucide-react-native/icons/sun';
-import { ScrollView } from 'react-native';
 import { Touchable, type PressProps } from '@/ui/controls/touchable';
+import { HStack } from '@/ui/layout/stack';
 import { showMenu } from '@/ui/overlays/dialogs';
 import { Icon, type IconType } from '@/ui/pictures/icon';
 import { Text } from '@/ui/text/text';
@@ -48,12 +48,12 @@ function showMore(airport?: string | null) {
   );
 }
 
-/** All that helps to plan a day, beyond its highlights. The row scrolls only with large text. */
+/** All that helps to plan a day, beyond its highlights. */
 export function TodayTools({ airport }: { airport?: string | null }) {
   const t = useTexts();
   const styles = useStyles();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.tools}>
+    <HStack wrap gap="xs" style={styles.tools}>
       {!!airport && (
         <>
           <Tool icon={Binoculars} label={t('atFence')} href={`/fence/${airport}`} />
@@ -63,12 +63,12 @@ export function TodayTools({ airport }: { airport?: string | null }) {
       )}
       <Tool icon={CalendarRange} label={t('week')} href="/week" />
       <Tool icon={Ellipsis} label={t('more')} onPress={() => showMore(airport)} />
-    </ScrollView>
+    </HStack>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  tools: { flexGrow: 1, gap: space.xs, paddingBottom: space.xs },
+  tools: { paddingBottom: space.xs },
   tool: {
     flexGrow: 1,
     minWidth: size.target,
@@ -79,6 +79,5 @@ const useStyles = makeStyles((colors) => ({
     padding: space.xs,
     borderRadius: radius.button,
     backgroundColor: colors.raised,
-    outlineOffset: -2,
   },
 }));

@@ -144,6 +144,13 @@ test('the board is one tap from Today, and opens on what is next', async ({ memb
   ]);
 });
 
+test('with nothing special anywhere, Today offers an alert and no filter to clear', async ({ member }) => {
+  const { page } = await member({ homeAirport: 'FRA' });
+  await page.goto('/today');
+  await page.getByRole('link', { name: 'Alarm anlegen' }).click();
+  await expect(page).toHaveURL('/alerts/new');
+});
+
 test('a silent source shows on Today and beside the rules', async ({ member, server }) => {
   await server.runScheduled('sightings.scan');
   await server.db

@@ -66,8 +66,9 @@ export function TodayScreen() {
       <IconButton variant="map" icon={Bell} label={t('alerts')} href="/alerts" />
     </>
   );
+  // Clearing the filter is offered only where that would show something.
   const empty =
-    airport || direction
+    highlights.length > 0
       ? { text: t('nothingHere'), action: { label: t('clearFilter'), onPress: clearFilter } }
       : { text: t('nothingToday'), action: { label: t('createAlert'), href: '/alerts/new' } };
 

@@ -27,15 +27,19 @@ create index on private.photo_searches (rests_until) where rests_until is not nu
 
 call private.declare_shared_data('private.photo_searches');
 
--- Whether a photo shows the paint of another day. A registration may pass to another airframe, and an airline changes
--- its usual colours, so without a special livery the two days must also be near each other.
-create function private.shows_paint_of(aircraft_key text, taken_on date, day date) returns boolean
+-- The days on which an aircraft wore the paint of this day. A registration may pass to another airframe, and an airline
+-- changes its usual colours, so without a special livery the two days must also be near each other.
+create function private.days_in_paint_of(aircraft_key text, day date) returns datemultirange
 language sql stable parallel safe set search_path = '' as $$
-  select coalesce(shown = worn, shown is null and worn is null and abs(day - taken_on) <= 6 * 365)
-  from (
-    select (select id from private.livery_on(aircraft_key, taken_on)) as shown,
-      (select id from private.livery_on(aircraft_key, day)) as worn
-  ) as liveries
+  with changes as (
+    select '-infinity'::date as since
+    union select unnest(array[worn_from, ends_on + 1]) from public.liveries where registration_key = aircraft_key and state = 'verified'
+  ), spans as (
+    select daterange(since, lead(since) over (order by since)) as span, (select id from private.livery_on(aircraft_key, since)) as paint
+    from changes where since is not null
+  )
+  select range_agg(case when paint is null then span * daterange(day - 6 * 365, day + 6 * 365, '[]') else span end)
+  from spans where paint is not distinct from (select paint from spans where span @> day)
 $$;
 
 -- Asks the worker to search for these aircraft, each at most weekly, and gives the keys that are worth waiting for.

@@ -18,7 +18,7 @@ create table public.legs (
 create index on public.legs (registration_key, landing);
 create index on public.legs (first_at);
 create index on public.legs (from_airport, take_off);
-create index on public.legs (to_airport, landing);
+create index on public.legs (to_airport, landing) include (id, registration_key, type_icao);
 
 call private.declare_shared_data('public.legs');
 grant select on public.legs to authenticated;

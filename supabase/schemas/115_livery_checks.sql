@@ -35,6 +35,15 @@ language sql stable security definer set search_path = '' as $$
   group by posts.id order by taken_at desc limit 1
 $$;
 
+create function private.questioned_liveries() returns uuid[]
+language sql stable security definer set search_path = '' as $$
+  select array(
+    select livery_id from (select distinct livery_id from public.livery_checks where not confirms) as doubted,
+      private.latest_livery_check(livery_id) as latest
+    where not latest.confirms
+  )
+$$;
+
 create function private.withdraw_livery_question() returns trigger
 language plpgsql security definer set search_path = '' as $$
 begin

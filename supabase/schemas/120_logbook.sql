@@ -112,11 +112,13 @@ create policy own on public.log_totals for select to authenticated using (member
 
 -- Without the earlier bearers of a registration, so that seeing one of those leaves today's aircraft new.
 create view private.logged_current with (security_invoker) as
-  select member_id, registration_key, logged.type, logged.airline, last_day
+  select member_id, registration_key, logged.type, logged.airline, last_day, known.type as known_type, known.airline as known_airline
   from public.logged_aircraft logged
   left join public.aircraft known on known.key = registration_key
   left join public.aircraft_types on icao = known.type
-  where known.key is null or not private.is_other_airframe(known.msn, greatest(built, first_flown), logged.msn, last_day);
+  -- A call costs more than these joins do, so it is made only where something speaks for another airframe.
+  where case when logged.msn not in ('', known.msn) or date_part('year', last_day) < greatest(built, first_flown)
+    then not private.is_other_airframe(known.msn, greatest(built, first_flown), logged.msn, last_day) else true end;
 grant select on private.logged_current to authenticated;
 
 -- `changed` holds the rows that came (argument 1) or went (-1). An update fires it once for each.

@@ -8,6 +8,7 @@ create table public.log_photos (
   import_id uuid not null,
   primary key (member_id, id)
 );
+create index on public.log_photos (member_id, file_name, id);
 create index on public.log_photos (import_id);
 
 call private.declare_member_data('public.log_photos', 'member_id = $1');

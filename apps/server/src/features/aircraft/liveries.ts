@@ -29,21 +29,30 @@ export const LIVERY_COLUMNS = [
 
 export const verifiedLiveries = (db: Db) => db.selectFrom('liveries').where('state', '=', 'verified');
 
-const CHECK = sql<{ confirms: boolean; day: string }>`private.latest_livery_check(liveries.id)`;
-const STANDING = sql<ListedLivery['standing']>`case
-  when checked.confirms then 'seen' when not checked.confirms then 'questioned'
-  when listed_on is null then 'moderated' else 'unchecked'
+// As subqueries, which Postgres works out only for the rows of the page.
+const latestCheck = (column: 'confirms' | 'day') =>
+  sql`(select ${sql.ref(column)} from private.latest_livery_check(liveries.id))`;
+const STANDING = sql<ListedLivery['standing']>`case ${latestCheck('confirms')}
+  when true then 'seen' when false then 'questioned'
+  else case when listed_on is null then 'moderated' else 'unchecked' end
 end`;
+
+async function isQuestioned(db: Db) {
+  const { ids } = await db
+    .selectNoFrom(sql<string[]>`private.questioned_liveries()`.as('ids'))
+    .executeTakeFirstOrThrow();
+  return sql<boolean>`liveries.id = any (${ids})`;
+}
 
 type ListQuery = InputOf<(typeof liveryEndpoints)['GET /liveries']>['query'];
 
 export async function listLiveries(db: Db, { q, kind, show, registration, ...page }: ListQuery) {
   const { icao, family } = identifyType(q);
   const hasEnded = sql<boolean>`coalesce(ends_on < (private.now() at time zone 'Europe/Berlin')::date, false)`;
-  let matching = verifiedLiveries(db).leftJoinLateral(CHECK.as('checked'), (join) => join.onTrue());
+  let matching = verifiedLiveries(db);
   if (kind) matching = matching.where('kind', '=', kind);
   if (registration) matching = matching.where('registrationKey', '=', registrationKey(registration));
-  if (show === 'questioned') matching = matching.where('checked.confirms', '=', false);
+  if (show === 'questioned') matching = matching.where(await isQuestioned(db));
   if (show !== 'all') matching = matching.where(hasEnded, '=', show === 'ended');
   if (q) {
     matching = matching.where(sql<boolean>`(
@@ -64,7 +73,7 @@ export async function listLiveries(db: Db, { q, kind, show, registration, ...pag
     .select(LIVERY_COLUMNS)
     .select([
       STANDING.as('standing'),
-      sql<string | null>`coalesce(checked.day::text, listed_on)`.as('standingOn'),
+      sql<string | null>`coalesce(${latestCheck('day')}::text, listed_on)`.as('standingOn'),
     ]);
   return { ...(await paginate(listed, page, [...order], 'asc')), total };
 }

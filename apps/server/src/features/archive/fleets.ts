@@ -8,16 +8,18 @@ const MOST_FLEETS = 500;
 /** An aircraft counts for the fleet that it flies in today, whoever flew it when it was seen. */
 export async function listFleets(db: Db) {
   const { rows: fleets } = await sql<Fleet>`
-    with own as (
-      select coalesce(listed.airline, logged.airline) as airline, coalesce(listed.type, logged.type) as type,
-        count(distinct listed.key) as seen, count(distinct registration_key) filter (where listed.key is null) as unlisted
-      from private.logged_current logged
-      left join aircraft listed on listed.key = registration_key and listed.airline is not null and listed.type is not null
-      group by 1, 2
+    with logged as (
+      select distinct registration_key, is_listed,
+        case when is_listed then known_airline else airline end as airline,
+        case when is_listed then known_type else type end as type
+      from private.logged_current, lateral (select known_airline is not null and known_type is not null) as known (is_listed)
+    ), own as (
+      select airline, type, count(*) filter (where is_listed) as seen, count(*) filter (where not is_listed) as unlisted
+      from logged group by 1, 2
     ), counted as (
       select airline, type, seen, unlisted, 0 as total from own
       union all
-      select airline, type, 0, 0, count(*) from aircraft where airline in (select airline from own) group by 1, 2
+      select airline, type, 0, 0, count(*) from aircraft where airline = any (array(select distinct airline from own)) group by 1, 2
     )
     select airline, coalesce(family, type) as family,
       sum(seen)::integer as seen, sum(total)::integer as total, sum(unlisted)::integer as unlisted
@@ -36,16 +38,21 @@ export async function listFleets(db: Db) {
   return { fleets, hasTable: !!numbered };
 }
 
+/** A type with no family, or one that the list lacks, stands for itself. */
+const typesOf = (family: string) => sql`
+  select icao from aircraft_types where family = ${family}
+  union all select ${family} where not exists (select from aircraft_types where icao = ${family} and family is not null)
+`;
+
 export function listFleetAircraft(
   db: Db,
   { airline, family, seen, ...page }: FleetName & PageRequest & { seen: boolean },
 ) {
   const aircraft = db
     .selectFrom('aircraft')
-    .leftJoin('aircraftTypes', 'icao', 'type')
     .select(['key', 'registration', 'type', 'airline', 'msn'])
     .where('airline', '=', airline)
-    .where(sql`coalesce(family, type)`, '=', family)
+    .where('type', '=', sql<string>`any (array(${typesOf(family)}))`)
     .where(
       sql`(select count(*) > 0 from private.logged_current where registration_key = aircraft.key)`,
       '=',

@@ -1,5 +1,6 @@
 import type { LaunchItem } from '@spotter/domain/launch/endpoints';
 import { SHOWN_STATES } from '@spotter/domain/moderation/states';
+import { sql } from 'kysely';
 import type { Db } from '../../core/database/connect.ts';
 import type { Scope } from '../../core/http/implement.ts';
 import { readScanState, silentSources } from '../sightings/index.ts';
@@ -18,16 +19,16 @@ async function spotsItem(db: Db) {
     .where('closedReason', 'is', null)
     .where('moderation', 'in', SHOWN_STATES)
     .execute();
+  const served = confirmed.map(({ airport }) => airport);
   const homes = await db
     .selectFrom('profiles')
     .innerJoin('airports', 'code', 'homeAirport')
     .select('code')
+    .where('homeAirport', '!=', sql<string>`all (${served})`)
     .groupBy('code')
     .orderBy(({ fn }) => fn.countAll(), 'desc')
     .execute();
-  const missing = homes
-    .map(({ code }) => code)
-    .filter((code) => !confirmed.some(({ airport }) => airport === code));
+  const missing = homes.map(({ code }) => code);
   return { done: confirmed.length > 0 && missing.length === 0, missing };
 }
 

@@ -64,31 +64,36 @@ function matching(q: string) {
 /** What a column shows, or null where it is blank. */
 const SORT_KEYS: Record<Exclude<EntriesSort, 'date'>, RawBuilder<string | null>> = {
   registration: sql`registration_key`,
-  type: sql`coalesce((select name from aircraft_types where icao = type), type, nullif(model, ''))`,
-  airline: sql`coalesce((select name from airlines where icao = airline), airline, nullif(operator, ''))`,
-  airport: sql`coalesce(airport, nullif(place, ''))`,
+  type: sql`lower(coalesce((select name from aircraft_types where icao = type), type, nullif(model, '')))`,
+  airline: sql`lower(coalesce((select name from airlines where icao = airline), airline, nullif(operator, '')))`,
+  airport: sql`lower(coalesce(airport, nullif(place, '')))`,
   msn: sql`case when msn <> '' then lpad(private.msn_key(msn), ${sql.lit(MAX_MSN)}, '0') end`,
 };
 
-function sortedPage(
+async function sortedPage(
   db: Db,
   entries: ReturnType<typeof selectEntries>,
   { sort = 'date', order = 'desc', ...page }: EntriesQuery,
 ) {
   if (sort === 'date') return paginate(entries, page, ['seenAt', 'id'], order);
-  // The offset has the key worked out once. Blanks come last either way.
-  const keyed = entries
+  // No index holds this order, so only the keys are sorted. The offset has each worked out once. Blanks come last either way.
+  const keys = entries
+    .clearSelect()
     .crossJoinLateral(sql`(select ${SORT_KEYS[sort]} as shown offset 0)`.as('cell'))
     .select([
       sql<boolean>`(shown is null) = ${order === 'asc'}`.as('blankRank'),
-      sql<string>`lower(coalesce(shown, ''))`.as('sortKey'),
+      sql<string>`coalesce(shown, '')`.as('sortKey'),
+      'seenAt',
+      'id',
     ]);
-  return paginate(
-    db.selectFrom(keyed.as('keyed')).selectAll(),
-    page,
-    ['blankRank', 'sortKey', 'seenAt', 'id'],
-    order,
-  );
+  const by = ['blankRank', 'sortKey', 'seenAt', 'id'] as const;
+  const { items, nextCursor } = await paginate(db.selectFrom(keys.as('keys')).selectAll(), page, [...by], order);
+  const ids = sql`${items.map(({ id }) => id)}::uuid[]`;
+  const rows = await selectEntries(db)
+    .where('id', '=', sql<string>`any (${ids})`)
+    .orderBy(sql`array_position(${ids}, id)`)
+    .execute();
+  return { items: rows, nextCursor };
 }
 
 export async function listEntries(scope: Scope, query: EntriesQuery) {

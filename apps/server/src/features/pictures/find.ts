@@ -32,18 +32,21 @@ export async function findPictures(reader: Scope, subjects: [registration: strin
   const { rows } = await sql<Found>`
     select key, file_id, author, taken_on, origin, (select name from private.livery_on(key, day)) as livery
     from unnest(${keys}::text[], ${days}::date[]) with ordinality as asked (key, day, position)
+    cross join private.days_in_paint_of(key, day) as days
     left join lateral (
       (
         select (media -> 0 ->> 'id')::uuid as file_id, display_name as author, taken_at::date as taken_on,
-          jsonb_build_object('postId', posts.id) as origin, 1 as rank
-        from public.posts join public.profiles on profiles.id = author_id
-        where registration_key = key and listed and media -> 0 ->> 'kind' = 'image'
-          and private.shows_paint_of(key, taken_at::date, day)
-        order by published_at desc, posts.id desc limit 1
+          jsonb_build_object('postId', post.id) as origin, 1 as rank
+        from unnest(days) as span, lateral (
+          select * from public.posts
+          where registration_key = key and listed and media -> 0 ->> 'kind' = 'image'
+            and taken_at >= lower(span)::timestamp and taken_at < coalesce(upper(span), 'infinity')::timestamp
+          order by taken_at desc, published_at desc limit 1
+        ) as post join public.profiles on profiles.id = author_id
       )
       union all
       select id, author, taken_on, jsonb_build_object('licence', licence, 'pageUrl', page_url), 2
-      from public.commons_photos where registration_key = key and private.shows_paint_of(key, taken_on, day)
+      from public.commons_photos where registration_key = key and days @> taken_on
       order by rank, taken_on desc limit 1
     ) as photo on true
     order by position

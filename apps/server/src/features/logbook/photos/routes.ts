@@ -1,6 +1,7 @@
 import { registrationKey } from '@spotter/domain/aircraft/registration';
 import { ApiError } from '@spotter/domain/api/errors';
 import { logPhotoEndpoints, type PhotosQuery } from '@spotter/domain/logbook/photos/endpoints';
+import { sql } from 'kysely';
 import { paginate } from '../../../core/database/paging.ts';
 import { afterCommit, implement, type Scope } from '../../../core/http/implement.ts';
 import {
@@ -16,6 +17,9 @@ import { undoSomePhotos } from '../imports.ts';
 import { noteDeletion } from './deleted.ts';
 import { importPhotos, knownPhotos } from './import-photos.ts';
 
+// As a join, it would go through all the member's files for one page.
+const isReady = sql<boolean>`(select status = 'ready' from public.attachments where attachments.id = attachment_id)`;
+
 async function listPhotos(scope: Scope, { entryId, registration, ...page }: PhotosQuery) {
   let links = scope.db
     .selectFrom('logPhotoEntries')
@@ -23,11 +27,10 @@ async function listPhotos(scope: Scope, { entryId, registration, ...page }: Phot
     .select('logPhotoEntries.photoId');
   if (entryId) links = links.where('entryId', '=', entryId);
   if (registration) links = links.where('logEntries.registrationKey', '=', registrationKey(registration));
-  const ready = scope.db.selectFrom('attachments').select('attachments.id').where('status', '=', 'ready');
   const photos = scope.db
     .selectFrom('logPhotos')
     .select(['id', 'fileName', attachmentOf('attachmentId').$castTo<StoredAttachment>().as('copy')])
-    .where('attachmentId', 'in', ready)
+    .where(isReady)
     .$if(!!(entryId ?? registration), (all) => all.where('id', 'in', links));
   const { items, nextCursor } = await paginate(photos, page, ['fileName', 'id'], 'asc');
   return { items: items.map((photo) => ({ ...photo, copy: toAttachment(scope, photo.copy) })), nextCursor };

@@ -13,23 +13,31 @@ export async function usualArrivals(
 ) {
   const today = sql`(${now}::timestamptz at time zone ${timeZone})::date`;
   const { rows: days } = await sql<{ day: string; landings: PastLanding[] }>`
-    with landed as (
-      select legs.*, landing at time zone ${timeZone} as clock from public.legs
-      where to_airport = ${airport}
-        and landing >= (${today} - ${7 * USUAL_WEEKS}::int)::timestamp at time zone ${timeZone}
-        and landing < ${today}::timestamp at time zone ${timeZone}
-    ), worn as (
+    with worn as (
       select distinct on (registration_key) registration_key, name from public.liveries
       where state = 'verified' and (starts_on > ${today}) is not true and (ends_on < ${today}) is not true
       order by registration_key, starts_on desc nulls last
+    ), days as (
+      select ${today} - ago as day, (${today} - ago)::timestamp at time zone ${timeZone} as begins,
+        (${today} - ago + 1)::timestamp at time zone ${timeZone} as ends
+      from generate_series(1, ${7 * USUAL_WEEKS}::int) as ago
+    ), special as (
+      select landing at time zone ${timeZone} as clock, * from public.legs left join worn using (registration_key)
+      where id = any (array(
+        select id from public.legs
+        where to_airport = ${airport} and landing >= (select min(begins) from days) and landing < (select max(ends) from days)
+          and (type_icao = any (${RARE_TYPES}) or registration_key in (select registration_key from worn))
+      ))
     )
-    select clock::date::text as day, coalesce(
+    select day::text, coalesce(
       json_agg(json_build_object(
-        'day', clock::date, 'minute', (extract(epoch from clock::time) / 60)::int, 'registration', registration, 'livery', name,
+        'day', day, 'minute', (extract(epoch from clock::time) / 60)::int, 'registration', registration, 'livery', name,
         'typeIcao', type_icao, 'flight', coalesce(callsign, flight_no), 'from', from_airport
-      ) order by landing) filter (where name is not null or type_icao = any (${RARE_TYPES})), '[]'
+      ) order by landing) filter (where clock is not null), '[]'
     ) as landings
-    from landed left join worn using (registration_key) group by clock::date
+    from days left join special on clock::date = day
+    where (select true from public.legs where to_airport = ${airport} and landing >= begins and landing < ends limit 1)
+    group by day
   `.execute(db);
 
   return (day: string) => {

@@ -31,7 +31,7 @@ create table public.posts (
 create index on public.posts (published_at desc, id desc) where listed;
 create index on public.posts (author_id, published_at desc, id desc) include (listed);
 create index on public.posts (registration_key, published_at desc, id desc) where listed;
-create index on public.posts (registration_key, taken_at) where listed;
+create index on public.posts (registration_key, taken_at, published_at) where listed;
 -- For a search by a registration's first or last letters.
 create index posts_by_first_letters on public.posts (registration_key text_pattern_ops) where listed;
 create index posts_by_last_letters on public.posts (reverse(registration_key) text_pattern_ops) where listed;

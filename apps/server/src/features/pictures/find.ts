@@ -29,6 +29,7 @@ export async function wantPhotos({ db, settings }: Reader, keys: string[]) {
 export async function findPictures(reader: Scope, subjects: [registration: string, day?: string][]) {
   const days = subjects.map(([, day]) => day ?? berlinDayOf(reader.now));
   const keys = subjects.map(([registration]) => registrationKey(registration));
+  // Under row security only plain values bound an index scan, so the offset keeps the spans apart.
   const { rows } = await sql<Found>`
     select key, file_id, author, taken_on, origin, (select name from private.livery_on(key, day)) as livery
     from unnest(${keys}::text[], ${days}::date[]) with ordinality as asked (key, day, position)
@@ -37,10 +38,12 @@ export async function findPictures(reader: Scope, subjects: [registration: strin
       (
         select (media -> 0 ->> 'id')::uuid as file_id, display_name as author, taken_at::date as taken_on,
           jsonb_build_object('postId', post.id) as origin, 1 as rank
-        from unnest(days) as span, lateral (
+        from (
+          select lower(span)::timestamp as begins, coalesce(upper(span), 'infinity')::timestamp as ends from unnest(days) as span offset 0
+        ) as spans, lateral (
           select * from public.posts
           where registration_key = key and listed and media -> 0 ->> 'kind' = 'image'
-            and taken_at >= lower(span)::timestamp and taken_at < coalesce(upper(span), 'infinity')::timestamp
+            and taken_at >= begins and taken_at < ends
           order by taken_at desc, published_at desc limit 1
         ) as post join public.profiles on profiles.id = author_id
       )

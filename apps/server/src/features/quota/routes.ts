@@ -2,7 +2,7 @@ import { quotaEndpoints, type MemberStorage, type OwnStorage } from '@spotter/do
 import { sql } from 'kysely';
 import { backupState } from '../../backup/state.ts';
 import type { Db } from '../../core/database/connect.ts';
-import { paginate } from '../../core/database/paging.ts';
+import { paginate, readCursor } from '../../core/database/paging.ts';
 import { afterCommit, implement, type Scope } from '../../core/http/implement.ts';
 import { measureDisk } from '../../services/storage/reserve.ts';
 
@@ -44,7 +44,8 @@ export const quotaRoutes = implement(quotaEndpoints, {
       .onConflict((known) => known.column('id').doUpdateSet({ bytes }))
       .execute(),
   'GET /admin/storage/members': ({ db, query }) => {
-    const members = sql<MemberStorage>`private.storage_by_member(${query.q})`.as('members');
+    const [bytes = null, id = null] = query.cursor ? readCursor(query.cursor, 2) : [];
+    const members = sql<MemberStorage>`private.storage_by_member(${query.q}, ${bytes}, ${id}, ${query.limit + 1})`.as('members');
     return paginate(db.selectFrom(members).selectAll(), query, ['usedBytes', 'id']);
   },
   'PUT /admin/storage/members/:id': ({ db, params, body: { quotaBytes: bytes } }) =>

@@ -72,7 +72,7 @@ export async function planDay(scope: Scope, airport: string, wantedDay?: string)
     madeAt: now.toISOString(),
     daylight,
     spells: daylight ? spellsOfDay(airfield, daylight, +now) : [],
-    usual: (await usualArrivals(scope, airport, airfield.timeZone))(day),
+    usual: (await usualArrivals(scope, airport, airfield.timeZone, [day])).flat(),
     stints: daylight
       ? stintsBetween(airfield, Math.max(+now, Date.parse(daylight.from)), Date.parse(daylight.to))
       : [],

@@ -5,28 +5,30 @@ import type { Scope } from '../../../core/http/implement.ts';
 
 const weekdayOf = (day: string) => new Date(day).getUTCDay();
 
-/** Reads the last weeks' whole days at an airport, and says for any day what its weekday has usually brought. */
+/** Says for each of the `wanted` days what its weekday has usually brought to an airport, by the last weeks' whole days. */
 export async function usualArrivals(
   { db, now }: Pick<Scope, 'db' | 'now'>,
   airport: string,
   timeZone: string,
+  wanted: string[],
 ) {
   const today = sql`(${now}::timestamptz at time zone ${timeZone})::date`;
+  const landed = sql`public.legs where to_airport = ${airport} and landing >= begins and landing < ends`;
   const { rows: days } = await sql<{ day: string; landings: PastLanding[] }>`
     with worn as (
       select distinct on (registration_key) registration_key, name from public.liveries
       where state = 'verified' and (starts_on > ${today}) is not true and (ends_on < ${today}) is not true
       order by registration_key, starts_on desc nulls last
     ), days as (
-      select ${today} - ago as day, (${today} - ago)::timestamp at time zone ${timeZone} as begins,
-        (${today} - ago + 1)::timestamp at time zone ${timeZone} as ends
-      from generate_series(1, ${7 * USUAL_WEEKS}::int) as ago
+      select day, day::timestamp at time zone ${timeZone} as begins, (day + 1)::timestamp at time zone ${timeZone} as ends
+      from (select ${today} - generate_series(1, ${7 * USUAL_WEEKS}::int) as day) as past
+      where extract(dow from day) = any (${wanted.map(weekdayOf)})
     ), special as (
+      -- Most legs are passed over in the index.
       select landing at time zone ${timeZone} as clock, * from public.legs left join worn using (registration_key)
       where id = any (array(
-        select id from public.legs
-        where to_airport = ${airport} and landing >= (select min(begins) from days) and landing < (select max(ends) from days)
-          and (type_icao = any (${RARE_TYPES}) or registration_key in (select registration_key from worn))
+        select id from days, lateral (select id, registration_key, type_icao from ${landed} offset 0) as leg
+        where type_icao = any (${RARE_TYPES}) or registration_key in (select registration_key from worn)
       ))
     )
     select day::text, coalesce(
@@ -36,15 +38,15 @@ export async function usualArrivals(
       ) order by landing) filter (where clock is not null), '[]'
     ) as landings
     from days left join special on clock::date = day
-    where (select true from public.legs where to_airport = ${airport} and landing >= begins and landing < ends limit 1)
+    where (select true from ${landed} limit 1)
     group by day
   `.execute(db);
 
-  return (day: string) => {
+  return wanted.map((day) => {
     const alike = days.filter((each) => weekdayOf(each.day) === weekdayOf(day));
     return usualAmong(
       alike.flatMap(({ landings }) => landings),
       alike.length,
     );
-  };
+  });
 }

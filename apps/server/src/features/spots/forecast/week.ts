@@ -43,11 +43,11 @@ async function tippedDays({ db, now }: Scope, airport: string) {
 
 async function daysAt(scope: Scope, airport: string, noons: Date[]) {
   const airfield = await loadAirfield(scope, airport);
-  const usualOn = await usualArrivals(scope, airport, airfield.timeZone);
+  const usualOn = await usualArrivals(scope, airport, airfield.timeZone, noons.map(berlinDayOf));
   const tipped = await tippedDays(scope, airport);
-  return noons.map((noon): AirportDay => {
+  return noons.map((noon, index): AirportDay => {
     const daylight = daylightAround(noon, airfield);
-    const usual = usualOn(berlinDayOf(noon));
+    const usual = usualOn[index] ?? [];
     const usualLiveries = usual.filter(({ livery }) => livery).length;
     return {
       airport,

@@ -11,15 +11,18 @@ call private.declare_member_data('public.blocks', 'blocker_id = $1');
 grant select, delete, insert (blocked_id) on public.blocks to authenticated;
 create policy own on public.blocks to authenticated using (blocker_id = (select auth.uid()));
 
--- Whose public items the caller must not see: blocked in either direction, or awaiting deletion. Nobody gets out of
--- the staff's sight by blocking them.
+-- Whom a block hides from whom. Nobody gets out of the staff's sight by blocking them.
+create view private.hidden_by_block (reader_id, hidden_id) as
+  select blocker_id, blocked_id from public.blocks
+  union all select blocked_id, blocker_id from public.blocks where not private.is_staff(blocked_id);
+
+-- Whose public items the caller must not see: blocked in either direction, or awaiting deletion.
 create function private.unseen_members() returns uuid[]
 language plpgsql stable security definer set search_path = '' as $$
 declare caller uuid := auth.uid();
 begin
   return array(
-    select blocked_id from public.blocks where blocker_id = caller
-    union all select blocker_id from public.blocks where blocked_id = caller and not private.is_staff(blocked_id)
+    select hidden_id from private.hidden_by_block where reader_id = caller
     union all select id from public.profiles where deletion_requested_at is not null and id <> caller
   );
 end $$;

@@ -30,6 +30,7 @@ $$;
 -- The original and all its renditions, measured once the file is complete.
 alter table public.attachments add stored_bytes bigint;
 create index attachments_unmeasured on public.attachments (created_at) where complete and stored_bytes is null;
+create index attachments_sizes on public.attachments (owner_id) include (purpose, bytes, stored_bytes);
 
 -- Until then a file counts with its announced size, from before its first byte. The lounge's and the ads' are the community's.
 create view private.counted_files with (security_invoker = true) as

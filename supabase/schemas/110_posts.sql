@@ -203,7 +203,7 @@ create table public.post_likes (
   created_at timestamptz not null default private.now(),
   primary key (post_id, user_id)
 );
-create index on public.post_likes (user_id);
+create index on public.post_likes (user_id) include (post_id);
 
 call private.declare_member_data('public.post_likes', 'user_id = $1');
 grant select, delete, insert (post_id) on public.post_likes to authenticated;
@@ -221,11 +221,15 @@ end $$;
 
 create trigger count_like after insert or delete on public.post_likes
   for each row execute function private.count_post_like();
--- What `like_count` holds and the reader's blocks hide.
-create function private.likes_by(members uuid[], post uuid) returns integer
+-- The post of each row that `like_count` holds and a block hides from the reader.
+create function private.unseen_likes() returns uuid[]
 language plpgsql stable security definer set search_path = '' as $$
+declare caller uuid := auth.uid();
 begin
-  return (select count(*) from public.post_likes where post_id = post and user_id = any (members));
+  return array(
+    select post_id from public.post_likes
+    where user_id = any (array(select hidden_id from private.hidden_by_block where reader_id = caller))
+  );
 end $$;
 
 create trigger take_back_notices after delete on public.post_likes
@@ -241,7 +245,7 @@ create table public.comments (
   edited_at timestamptz
 );
 create index on public.comments (post_id, created_at, id);
-create index on public.comments (author_id);
+create index on public.comments (author_id) include (post_id, moderation);
 
 call private.declare_member_data('public.comments', 'author_id = $1');
 call private.declare_reportable('comment', 'public.comments', 'author_id', 'body', $$'/post/' || post_id$$);
@@ -280,12 +284,12 @@ end $$;
 create trigger count_comment after insert or delete or update of moderation on public.comments
   for each row execute function private.count_comment();
 
--- What `comment_count` holds and the reader's blocks hide.
-create function private.comments_by(authors uuid[], post uuid) returns integer
+-- The post of each row that `comment_count` holds and the reader cannot see.
+create function private.unseen_comments() returns uuid[]
 language plpgsql stable security definer set search_path = '' as $$
 begin
-  return (
-    select count(*) from public.comments
-    where post_id = post and author_id = any (authors) and moderation in ('visible', 'cleared')
+  return array(
+    select post_id from public.comments
+    where author_id = any ((select private.unseen_members())::uuid[]) and moderation in ('visible', 'cleared')
   );
 end $$;

@@ -89,7 +89,7 @@ create table public.replies (
   edited_at timestamptz
 );
 create index on public.replies (thread_id, created_at, id);
-create index on public.replies (author_id);
+create index on public.replies (author_id) include (thread_id, moderation);
 create index replies_by_words on public.replies using gin (folded_text extensions.gin_trgm_ops);
 
 call private.declare_member_data('public.replies', 'author_id = $1');
@@ -135,13 +135,13 @@ end $$;
 create trigger count_reply after insert or delete or update of moderation on public.replies
   for each row execute function private.count_reply();
 
--- What `reply_count` holds and the reader's blocks hide.
-create function private.replies_by(authors uuid[], thread uuid) returns integer
+-- The topic of each row that `reply_count` holds and the reader cannot see.
+create function private.unseen_replies() returns uuid[]
 language plpgsql stable security definer set search_path = '' as $$
 begin
-  return (
-    select count(*) from public.replies
-    where thread_id = thread and author_id = any (authors) and moderation in ('visible', 'cleared')
+  return array(
+    select thread_id from public.replies
+    where author_id = any ((select private.unseen_members())::uuid[]) and moderation in ('visible', 'cleared')
   );
 end $$;
 
@@ -176,7 +176,7 @@ create table public.thread_upvotes (
   member_id uuid not null default auth.uid() references public.profiles on delete cascade,
   primary key (thread_id, member_id)
 );
-create index on public.thread_upvotes (member_id);
+create index on public.thread_upvotes (member_id) include (thread_id);
 
 call private.declare_member_data('public.thread_upvotes', 'member_id = $1');
 grant select, delete, insert (thread_id) on public.thread_upvotes to authenticated;
@@ -195,11 +195,15 @@ create trigger count_upvote after insert or delete on public.thread_upvotes
   for each row execute function private.count_upvote();
 
 
--- What `upvote_count` holds and the reader's blocks hide.
-create function private.upvotes_by(members uuid[], thread uuid) returns integer
+-- The topic of each row that `upvote_count` holds and a block hides from the reader.
+create function private.unseen_upvotes() returns uuid[]
 language plpgsql stable security definer set search_path = '' as $$
+declare caller uuid := auth.uid();
 begin
-  return (select count(*) from public.thread_upvotes where thread_id = thread and member_id = any (members));
+  return array(
+    select thread_id from public.thread_upvotes
+    where member_id = any (array(select hidden_id from private.hidden_by_block where reader_id = caller))
+  );
 end $$;
 
 -- Each word's stem, longest first, to look for inside words: "Lackierungen" finds "Sonderlackierung".

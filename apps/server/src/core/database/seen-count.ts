@@ -1,12 +1,8 @@
 import { sql, type RawBuilder } from 'kysely';
 
-const unseen = sql`(select private.unseen_members())`;
-
-/** A stored counter, less what `writtenBy` counts of the members whom the caller cannot see. Most see everyone. */
-export const seenCount = (
-  counter: string,
-  writtenBy: (authors: RawBuilder<unknown>) => RawBuilder<unknown>,
-) =>
-  sql<number>`${sql.ref(counter)} - case
-    when ${sql.ref(counter)} > 0 and cardinality(${unseen}) > 0 then ${writtenBy(unseen)} else 0
-  end`;
+/**
+ * A stored counter, less what the caller cannot see. `unseen` names the row's `id` once for each such comment or like.
+ * It is read once for the whole statement, which costs far less than a question for each row.
+ */
+export const seenCount = (counter: string, unseen: RawBuilder<unknown>, id: string) =>
+  sql<number>`${sql.ref(counter)} - cardinality(array_positions((select ${unseen}), ${sql.ref(id)}))`;

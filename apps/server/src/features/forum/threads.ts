@@ -14,8 +14,8 @@ const ORDER = {
   top: ['pinned', 'upvoteCount', 'createdAt', 'id'],
 } as const;
 
-const replyCount = seenCount('replyCount', (authors) => sql`private.replies_by(${authors}, threads.id)`);
-const seenUpvotes = seenCount('upvoteCount', (members) => sql`private.upvotes_by(${members}, threads.id)`);
+const replyCount = seenCount('replyCount', sql`private.unseen_replies()`, 'threads.id');
+const seenUpvotes = seenCount('upvoteCount', sql`private.unseen_upvotes()`, 'threads.id');
 
 const threads = (db: Db) =>
   db

@@ -18,8 +18,8 @@ const liked = sql<true | null>`(
   select true from public.post_likes where post_id = posts.id and user_id = (select auth.uid())
 )`;
 
-const likeCount = seenCount('likeCount', (members) => sql`private.likes_by(${members}, posts.id)`);
-const commentCount = seenCount('commentCount', (authors) => sql`private.comments_by(${authors}, posts.id)`);
+const likeCount = seenCount('likeCount', sql`private.unseen_likes()`, 'posts.id');
+const commentCount = seenCount('commentCount', sql`private.unseen_comments()`, 'posts.id');
 
 /** The view's own columns. Postgres calls them all nullable, so their types come from the table. */
 type ListedPost = Pick<DB['posts'], keyof DB['private.listedPosts']>;

@@ -41,7 +41,7 @@ grant select, delete,
   on public.spots to authenticated;
 -- A spot is a place and names no person, so a block does not hide it.
 create policy read on public.spots for select to authenticated using (
-  creator_id = (select auth.uid()) or (select private.is_moderator()) or moderation in ('visible', 'cleared')
+  moderation in ('visible', 'cleared') or creator_id = (select auth.uid()) or (select private.is_moderator())
 );
 create policy add on public.spots for insert to authenticated with check (creator_id = (select auth.uid()));
 create policy change on public.spots for update to authenticated

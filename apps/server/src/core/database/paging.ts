@@ -13,10 +13,12 @@ export const cursorOf = (values: unknown[]) => JSON.stringify(values);
 
 export function readCursor(cursor: string, length: number) {
   try {
-    return cursorValues.length(length).parse(JSON.parse(cursor));
+    const values = cursorValues.parse(JSON.parse(cursor));
+    if (values.length === length) return values;
   } catch {
-    throw new ApiError('invalid_input', 'The cursor does not come from this list.', { cursor: 'invalid' });
+    // Refused below.
   }
+  throw new ApiError('invalid_input', 'The cursor does not come from this list.', { cursor: 'invalid' });
 }
 
 /**

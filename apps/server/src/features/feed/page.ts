@@ -8,7 +8,7 @@ import { selectPosts, toPost, type PostRow } from '../posts/index.ts';
 import { CARD_TABLES } from './cards.ts';
 
 /** Only a post has its `card`. */
-type Entry = { type: 'post' | FeedCardType } & PostRow;
+type Entry = [type: 'post' | FeedCardType, id: string, publishedAt: string, card: PostRow['card']];
 
 const TOP = ['infinity', '00000000-0000-0000-0000-000000000000'];
 
@@ -57,9 +57,8 @@ const cards = (audience: Audience) =>
     );
   });
 
-const entry = sql`json_build_object(
-  'type', entry_type, 'id', entry_id, 'card', card,
-  'publishedAt', to_char(entry_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24":"MI":"SS.MS"Z"')
+const entry = sql`json_build_array(
+  entry_type, entry_id, to_char(entry_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24":"MI":"SS.MS"Z"'), card
 )`;
 
 /** The page comes as one JSON value, which the driver reads much faster than its rows and columns. */
@@ -92,13 +91,11 @@ export const feedEntries = ({ query: { audience, cursor, limit } }: FeedRequest)
 export function feedPage(scope: FeedRequest & Pick<Scope, 'use'>, [page]: { entries: Entry[] | null }[]) {
   const entries = page?.entries ?? [];
   const { limit } = scope.query;
-  const last = entries.length > limit && entries[limit - 1];
   const items = entries
     .slice(0, limit)
-    .map((entry): FeedItem =>
-      entry.type === 'post'
-        ? { type: 'post', id: entry.id, post: toPost(scope, entry) }
-        : { type: entry.type, id: entry.id },
+    .map(([type, id, publishedAt, card]): FeedItem =>
+      type === 'post' ? { type, id, post: toPost(scope, { id, publishedAt, card }) } : { type, id },
     );
-  return { items, nextCursor: last ? cursorOf([last.publishedAt, last.id]) : null };
+  const [, lastId, lastAt] = entries[limit - 1] ?? [];
+  return { items, nextCursor: entries.length > limit ? cursorOf([lastAt, lastId]) : null };
 }

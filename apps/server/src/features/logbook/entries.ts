@@ -87,7 +87,12 @@ async function sortedPage(
       'id',
     ]);
   const by = ['blankRank', 'sortKey', 'seenAt', 'id'] as const;
-  const { items, nextCursor } = await paginate(db.selectFrom(keys.as('keys')).selectAll(), page, [...by], order);
+  const { items, nextCursor } = await paginate(
+    db.selectFrom(keys.as('keys')).selectAll(),
+    page,
+    [...by],
+    order,
+  );
   const ids = sql`${items.map(({ id }) => id)}::uuid[]`;
   const rows = await selectEntries(db)
     .where('id', '=', sql<string>`any (${ids})`)

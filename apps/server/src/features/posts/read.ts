@@ -1,7 +1,7 @@
 import type { Camera } from '@spotter/domain/attachments/attachment';
 import type { Post, PostDetail, PostLocation, PostPlace } from '@spotter/domain/posts/post';
 import { sql, type InferResult } from 'kysely';
-import { jsonBuildObject } from 'kysely/helpers/postgres';
+import { jsonTuple } from '../../core/database/json-tuple.ts';
 import { seenCount } from '../../core/database/seen-count.ts';
 import type { DB } from '../../core/database/tables.generated.ts';
 import type { Scope } from '../../core/http/implement.ts';
@@ -34,48 +34,40 @@ export const selectPosts = ({ db }: Pick<Scope, 'db'>, source: 'posts' | 'privat
     .select(({ ref }) => [
       'posts.id',
       sql<string>`published_at`.as('publishedAt'),
-      jsonBuildObject({
-        author: jsonBuildObject({
-          id: ref('authorId'),
-          displayName: ref('displayName'),
-          avatarId: ref('avatarId'),
-        }),
-        caption: ref('caption'),
-        airport: ref('airport'),
-        registration: ref('registration'),
-        aircraftType: ref('aircraftType'),
-        airline: ref('airline'),
-        takenAt: ref('takenAt'),
-        lat: ref('sharedLat'),
-        lng: ref('sharedLng'),
-        atSpot: spotOfPost,
-        media: sql<StoredAttachment[]>`media`,
-        likeCount,
-        commentCount,
-        liked,
-        listed: ref('listed'),
-      }).as('card'),
+      // prettier-ignore
+      jsonTuple(
+        ref('authorId'), ref('displayName'), ref('avatarId'),
+        ref('caption'), ref('airport'), ref('registration'), ref('aircraftType'), ref('airline'), ref('takenAt'),
+        ref('sharedLat'), ref('sharedLng'), spotOfPost,
+        sql<StoredAttachment[]>`media`, ref('listed'), likeCount, commentCount, liked,
+      ).as('card'),
     ]);
 
 export type PostRow = InferResult<ReturnType<typeof selectPosts>>[number];
 
 export function toPost(scope: Pick<Scope, 'use'>, { id, publishedAt, card }: PostRow): Post {
-  const { lat, lng, atSpot } = card;
+  // prettier-ignore
+  const [
+    authorId, displayName, avatarId,
+    caption, airport, registration, aircraftType, airline, takenAt,
+    lat, lng, atSpot,
+    media, listed, likeCount, commentCount, liked,
+  ] = card;
   return {
     id,
-    author: toMemberSummary(scope, card.author),
-    caption: card.caption,
-    airport: card.airport,
-    registration: card.registration,
-    aircraftType: card.aircraftType,
-    airline: card.airline,
-    takenAt: card.takenAt,
+    author: toMemberSummary(scope, { id: authorId, displayName, avatarId }),
+    caption,
+    airport,
+    registration,
+    aircraftType,
+    airline,
+    takenAt,
     publishedAt,
     place: lat === null || lng === null ? atSpot : { lat, lng, spot: atSpot?.spot ?? null },
-    media: card.media.map((file) => toAttachment(scope, { ...file, withheld: !card.listed })),
-    likeCount: card.likeCount,
-    commentCount: card.commentCount,
-    liked: card.liked ?? false,
+    media: media.map((file) => toAttachment(scope, listed ? file : { ...file, withheld: true })),
+    likeCount,
+    commentCount,
+    liked: liked ?? false,
   };
 }
 
@@ -85,6 +77,7 @@ export async function readPost(scope: Scope, id: string): Promise<PostDetail> {
   )
     .select([
       'takenOffsetMinutes',
+      'listed',
       sql<string | null>`(select name from public.aircraft_types where icao = aircraft_type)`.as(
         'aircraftTypeName',
       ),
@@ -102,7 +95,7 @@ export async function readPost(scope: Scope, id: string): Promise<PostDetail> {
     ...toPost(scope, row),
     ...{ aircraftTypeName, airlineName, takenOffsetMinutes, cameras, location },
     locationSource: location?.source ?? 'none',
-    hidden: !row.card.listed,
+    hidden: !row.listed,
   };
 }
 

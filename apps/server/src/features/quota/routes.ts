@@ -45,7 +45,10 @@ export const quotaRoutes = implement(quotaEndpoints, {
       .execute(),
   'GET /admin/storage/members': ({ db, query }) => {
     const [bytes = null, id = null] = query.cursor ? readCursor(query.cursor, 2) : [];
-    const members = sql<MemberStorage>`private.storage_by_member(${query.q}, ${bytes}, ${id}, ${query.limit + 1})`.as('members');
+    const members =
+      sql<MemberStorage>`private.storage_by_member(${query.q}, ${bytes}, ${id}, ${query.limit + 1})`.as(
+        'members',
+      );
     return paginate(db.selectFrom(members).selectAll(), query, ['usedBytes', 'id']);
   },
   'PUT /admin/storage/members/:id': ({ db, params, body: { quotaBytes: bytes } }) =>

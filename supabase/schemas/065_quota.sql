@@ -60,11 +60,19 @@ declare pattern text := private.containing(private.fold(words));
 begin
   if not private.is_admin() then return; end if;
   return query
-  with used as (select owner_id, sum(bytes::float8)::bigint as bytes from private.counted_files group by owner_id)
   select page.*, (select bytes from public.storage_quotas where member_id = page.id) from (
-    select member.id, member.display_name, coalesce(used.bytes, 0)
-    from private.members_for_staff as member left join used on owner_id = member.id
-    where member.folded_name like pattern and (below_id is null or (coalesce(used.bytes, 0), member.id) < (below_bytes, below_id))
-    order by 3 desc, 1 desc limit most
+    (
+      select member.id, member.display_name, used.bytes
+      from (select owner_id, sum(bytes::float8)::bigint as bytes from private.counted_files group by 1 order by 2 desc, 1 desc) as used
+      join private.members_for_staff as member on member.id = owner_id
+      where member.folded_name like pattern and (below_id is null or (used.bytes, owner_id) < (below_bytes, below_id))
+      order by used.bytes desc, owner_id desc limit most
+    ) union all (
+      select member.id, member.display_name, 0 from private.members_for_staff as member
+      where member.folded_name like pattern and (below_id is null or (0, member.id) < (below_bytes, below_id))
+        and not exists (select from private.counted_files where owner_id = member.id)
+      order by member.id desc limit most
+    )
+    limit most
   ) as page;
 end $$;

@@ -122,11 +122,14 @@ language sql immutable parallel safe set search_path = ''
 return nullif(ltrim(regexp_replace(upper(msn), '^(MSN|C/?N)|[/(].*|[^A-Z0-9]', '', 'g'), '0'), '');
 
 -- Registrations are reused. Whether a sighting was of another airframe than one that has flown since a year.
+-- In plain SQL, each call would plan `msn_key` afresh.
 create function private.is_other_airframe(known_msn text, since integer, msn text, day date) returns boolean
-language sql immutable parallel safe set search_path = ''
-return coalesce(
-  case when msn <> '' and known_msn <> '' then private.msn_key(known_msn) <> private.msn_key(msn) end, extract(year from day) < since, false
-);
+language plpgsql immutable parallel safe set search_path = '' as $$
+begin
+  return coalesce(
+    case when msn <> '' and known_msn <> '' then private.msn_key(known_msn) <> private.msn_key(msn) end, extract(year from day) < since, false
+  );
+end $$;
 
 -- Each shipped row as `migrate` last loaded it, so that only a release's own changes are applied.
 create table private.shipped_rows (

@@ -113,6 +113,21 @@ test("admins set everyone's quota and a member's own, and nobody else does", asy
   expect(await lena.api('GET /me/storage')).toMatchObject({ quotaBytes: 30 * GB });
 });
 
+test('the list of members goes from those who use most to those with no file, page by page', async () => {
+  for (const bytes of [0, 7, 0, 9, 7]) {
+    const member = await server.member({ displayName: 'Seitenweise' });
+    if (bytes) await announce(member, bytes);
+  }
+  const listed = [];
+  for (let cursor; cursor !== null;) {
+    const page = await admin.api('GET /admin/storage/members', { query: { q: 'seitenw', limit: 2, cursor } });
+    listed.push(...page.items);
+    cursor = page.nextCursor;
+  }
+  expect(listed.map(({ usedBytes }) => usedBytes)).toEqual([9, 7, 7, 0, 0]);
+  expect(new Set(listed.map(({ id }) => id)).size).toBe(5);
+});
+
 test("no file is written into the database's reserve, also where the disk fills on the way", async () => {
   const lena = await server.member();
   const { upload } = await announce(lena, 100);

@@ -21,15 +21,21 @@ async function weatherAt({ db, settings, now }: Reader, airport: string) {
   return { ...reports, outlook: await readOutlook(db, airport, now), simulated: false };
 }
 
-export const loadAirfield = async (reader: Reader, airport: string): Promise<Airfield> => ({
+/** Enough to tell the weather and the runways. */
+export const loadWithoutSpots = async (reader: Reader, airport: string): Promise<Airfield> => ({
   ...(await airportLayout(reader.db, airport)),
   habits: await readHabits(reader.db, airport),
   weather: await weatherAt(reader, airport),
   used: await runwaysUsed(reader.db, airport, reader.now),
+  spots: [],
+});
+
+export const loadAirfield = async (reader: Reader, airport: string): Promise<Airfield> => ({
+  ...(await loadWithoutSpots(reader, airport)),
   spots: await spotsAt(reader.db, airport),
 });
 
 export async function runwaysNow(reader: Reader, airport: string) {
-  const airfield = await loadAirfield(reader, airport);
+  const airfield = await loadWithoutSpots(reader, airport);
   return { arr: advise(airfield, 'arr', reader.now).runway, dep: advise(airfield, 'dep', reader.now).runway };
 }

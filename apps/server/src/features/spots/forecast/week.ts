@@ -6,7 +6,7 @@ import { WEEK_AIRPORTS, type AirportDay, type Week } from '@spotter/domain/spots
 import { berlinDayOf, berlinHour } from '@spotter/domain/time/berlin';
 import { sql } from 'kysely';
 import type { Scope } from '../../../core/http/implement.ts';
-import { loadAirfield } from './airfield.ts';
+import { loadWithoutSpots } from './airfield.ts';
 import { usualArrivals } from './usual.ts';
 
 /** As many as a phone shows side by side. */
@@ -42,7 +42,7 @@ async function tippedDays({ db, now }: Scope, airport: string) {
 }
 
 async function daysAt(scope: Scope, airport: string, noons: Date[]) {
-  const airfield = await loadAirfield(scope, airport);
+  const airfield = await loadWithoutSpots(scope, airport);
   const usualOn = await usualArrivals(scope, airport, airfield.timeZone, noons.map(berlinDayOf));
   const tipped = await tippedDays(scope, airport);
   return noons.map((noon, index): AirportDay => {

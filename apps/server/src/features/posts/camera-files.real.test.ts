@@ -81,6 +81,16 @@ test.each(files.filter(([name]) => name.endsWith('.heic')))(
   },
 );
 
+test('an ordinary AVIF has the colours that libvips gives it', async () => {
+  const name = 'nogps-srgb.avif';
+  const small = (file) => sharp(file).removeAlpha().resize(200, 200, { fit: 'fill' }).raw().toBuffer();
+  const whole = await small(read(name));
+  const served = await small(await download(pictureUrl((await asOthersSeeIt(name)).media[0], 'full')));
+  expect(
+    served.reduce((sum, value, at) => sum + Math.abs(value - whole[at]), 0) / served.length,
+  ).toBeLessThan(1);
+});
+
 test('a HEIC in Display P3 is converted to sRGB, which stretches its colours', async () => {
   const name = 'gps-nw-p3-iphone7.heic';
   async function colourfulness(image) {

@@ -1,6 +1,8 @@
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp, { type Metadata, type Region, type Sharp } from 'sharp';
 import { DECODING } from './picture-sizes.ts';
+import { withProfile } from './profile.ts';
 import { converterFrom, type Nclx } from './wide-colour.ts';
 
 const BAND_PIXELS = 12_000_000;
@@ -10,11 +12,18 @@ const END_FIRST = [3, 4, 7, 8];
 export const unpacked = (image: Sharp) => image.png({ compressionLevel: 0 });
 
 /** Puts bands below each other by way of files, so that memory holds one at a time. Only the last may be lower. */
-export async function stack(bands: Iterable<Sharp> | AsyncIterable<Sharp>, region: Region, folder: string) {
+export async function stack(
+  bands: Iterable<Sharp> | AsyncIterable<Sharp>,
+  region: Region,
+  folder: string,
+  icc?: Buffer,
+) {
   const files: string[] = [];
   for await (const band of bands) {
     const file = join(folder, `band-${files.length}`);
-    await unpacked(band).toFile(file);
+    // The stack takes its profile from the first band.
+    if (icc && files.length === 0) await writeFile(file, withProfile(await unpacked(band).toBuffer(), icc));
+    else await unpacked(band).toFile(file);
     files.push(file);
   }
   return (files.length > 1 ? sharp(files, { join: { across: 1 } }) : sharp(files[0])).extract(region);

@@ -1,45 +1,11 @@
-import { readFile, writeFile } from 'node:fs/promises';
-import { dirname } from 'node:path';
 import libheif from 'libheif-js/wasm-bundle.js';
 import sharp from 'sharp';
 import { stack } from './bands.ts';
-import { converterFrom, needsConversion, type Nclx } from './wide-colour.ts';
-
-const ICC_SEGMENT_START = Buffer.from('ICC_PROFILE\0\x01\x01', 'latin1');
-const MAX_SEGMENT_BYTES = 0xffff;
+import { check, error, openHeif, out, wordAt } from './heif.ts';
+import { converterFrom, wideColourOf, type Nclx } from './wide-colour.ts';
 
 const { heif_colorspace, heif_chroma, heif_channel } = libheif;
 const RGB = heif_colorspace.heif_colorspace_RGB.value;
-
-// The JavaScript bindings decode only whole pictures, so these are libheif's C functions. Each writes a
-// `heif_error` to its first argument, and its result to `out`.
-const [error, out] = [libheif._malloc(16), libheif._malloc(256)];
-const wordAt = (address: number, index = 0): number => libheif.HEAPU32[address / 4 + index];
-function check() {
-  if (wordAt(error) !== 0) throw new Error(`libheif failed with ${wordAt(error)}.${wordAt(error, 1)}.`);
-}
-
-function openPrimary(file: Buffer) {
-  const [context, content] = [libheif._heif_context_alloc(), libheif._malloc(file.length)];
-  libheif.HEAPU8.set(file, content);
-  libheif._heif_context_read_from_memory_without_copy(error, context, content, file.length, 0);
-  check();
-  libheif._heif_context_get_primary_image_handle(error, context, out);
-  check();
-  return wordAt(out);
-}
-
-/** What must be converted here, since libvips would take it for sRGB. */
-function wideColourOf(picture: number, hasProfile: boolean): Nclx | undefined {
-  libheif._heif_image_handle_get_nclx_color_profile(error, picture, out);
-  if (wordAt(error) !== 0) return undefined;
-  const nclx = { primaries: wordAt(wordAt(out), 1), transfer: wordAt(wordAt(out), 2) };
-  return needsConversion(nclx, hasProfile) ? nclx : undefined;
-}
-
-/** Also reads an AVIF, which has the same container. */
-export const wideColourIn = async (path: string, hasProfile: boolean) =>
-  wideColourOf(openPrimary(await readFile(path)), hasProfile);
 
 function readTiling(picture: number, { transformed }: { transformed: boolean }) {
   libheif._heif_image_handle_get_image_tiling(error, picture, Number(transformed), out);
@@ -95,22 +61,15 @@ function* rowsOfTiles(picture: number, { columns, rows, tile }: ReturnType<typeo
   }
 }
 
-/** sharp can convert to a profile, but cannot label raw pixels with one. */
-function withProfile(jpeg: Buffer, icc: Buffer) {
-  const length = 2 + ICC_SEGMENT_START.length + icc.length;
-  if (length > MAX_SEGMENT_BYTES) return jpeg;
-  const app2 = Buffer.from([0xff, 0xe2, length >> 8, length & 0xff]);
-  return [jpeg.subarray(0, 2), app2, ICC_SEGMENT_START, icc, jpeg.subarray(2)];
-}
-
 /** sharp's own build has no HEVC decoder. The result is upright and has the file's colour profile, or is sRGB. */
-export async function heicToJpeg(path: string, icc: Buffer | undefined, target: string) {
-  const picture = openPrimary(await readFile(path));
-  const tiling = tilingOf(picture);
-  const wide = wideColourOf(picture, Boolean(icc));
-  const stacked = await stack(rowsOfTiles(picture, tiling, wide), tiling.region, dirname(target));
-  const jpeg = await stacked
-    .jpeg({ quality: 98, chromaSubsampling: '4:4:4', optimiseCoding: false })
-    .toBuffer();
-  await writeFile(target, icc && !wide ? withProfile(jpeg, icc) : jpeg);
+export async function heicAsJpeg(path: string, icc: Buffer | undefined, folder: string) {
+  const { picture, nclx } = await openHeif(path);
+  const [tiling, wide] = [tilingOf(picture), wideColourOf(nclx, Boolean(icc))];
+  const stacked = await stack(
+    rowsOfTiles(picture, tiling, wide),
+    tiling.region,
+    folder,
+    wide ? undefined : icc,
+  );
+  return stacked.keepIccProfile().jpeg({ quality: 98, chromaSubsampling: '4:4:4', optimiseCoding: false });
 }

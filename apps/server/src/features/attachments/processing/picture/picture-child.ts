@@ -1,32 +1,41 @@
 import { join } from 'node:path';
-import sharp from 'sharp';
+import sharp, { type Metadata, type Sharp } from 'sharp';
 import { UNREADABLE_EXIT_CODE } from '../refusal.ts';
-import { convertInBands, needsBands, turnInBands, unpacked } from './bands.ts';
+import { needsBands, turnInBands, unpacked } from './bands.ts';
 import { DECODING, SIZES, streams, type Sizes } from './picture-sizes.ts';
+import { decodeInPlanes } from './planes.ts';
 
 const [sizes, original, folder] = process.argv.slice(2) as [Sizes, string, string];
 
+async function saved(name: string, image: Sharp) {
+  await image.toFile(join(folder, name));
+  return join(folder, name);
+}
+
+/** Gives nothing where libvips should read the file itself. It shrinks a JPEG or a WebP as it decodes a preview. */
+async function decoderFor(path: string, metadata: Metadata) {
+  const { format, compression, pages = 1 } = metadata;
+  if (compression === 'hevc') return (await import('./heic.ts')).heicAsJpeg(path, metadata.icc, folder);
+  const avif =
+    compression === 'av1' && (await (await import('./avif.ts')).decodeAvif(path, metadata, folder));
+  if (avif) return unpacked(avif);
+  if (sizes !== 'large' || streams(metadata)) return undefined;
+  if (format === 'webp' && pages === 1)
+    return unpacked(await decodeInPlanes({ ...metadata, path, format: 'webp_pipe' }, folder));
+  return unpacked(sharp(path, DECODING).keepExif());
+}
+
 /** A copy that is read line by line, so that the decoder's memory is free again for what follows. */
 async function decoded(path: string) {
-  const metadata = await sharp(path).metadata();
-  const copy = join(folder, 'decoded');
-  const heif = metadata.format === 'heif' ? await import('./heic.ts') : undefined;
-  const wide = metadata.compression === 'av1' && (await heif?.wideColourIn(path, metadata.hasProfile));
-  if (metadata.compression === 'hevc') await heif?.heicToJpeg(path, metadata.icc, copy);
-  else if (wide) await unpacked(await convertInBands(path, wide, folder)).toFile(copy);
-  else if (sizes === 'large' && !streams(metadata))
-    await unpacked(sharp(path, DECODING).keepExif()).toFile(copy);
-  else return path;
-  return copy;
+  const decoder = await decoderFor(path, await sharp(path).metadata());
+  return decoder ? saved('decoded', decoder) : path;
 }
 
 /** The preview is turned after it has been shrunk, which takes little. */
 async function turned(path: string) {
   const metadata = await sharp(path).metadata();
   if (sizes !== 'large' || !needsBands(metadata)) return path;
-  const copy = join(folder, 'turned');
-  await unpacked(await turnInBands(path, metadata, folder)).toFile(copy);
-  return copy;
+  return saved('turned', unpacked(await turnInBands(path, metadata, folder)));
 }
 
 try {

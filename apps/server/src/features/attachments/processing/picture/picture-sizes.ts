@@ -16,6 +16,8 @@ const BOXES = {
   full: { width: 16_384, height: 16_384 },
 };
 
+export const PICTURE_CAPS = { seconds: 120, megabytes: 2000 };
+
 // Cameras write harmless oddities that libjpeg warns about; a cut-off file is an error.
 export const DECODING = { limitInputPixels: MAX_PIXELS, failOn: 'error' } as const;
 

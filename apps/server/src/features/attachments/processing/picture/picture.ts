@@ -5,16 +5,15 @@ import pLimit from 'p-limit';
 import sharp, { type Metadata } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import { isDiskFull } from '../../../../core/disk-full.ts';
-import { runCapped, type Caps } from '../capped.ts';
+import { runCapped } from '../capped.ts';
 import { FileRefusal, UNREADABLE_EXIT_CODE } from '../refusal.ts';
 import { cameraOf } from './camera.ts';
-import { SIZES, streams, within, type Sizes } from './picture-sizes.ts';
+import { PICTURE_CAPS, SIZES, streams, within, type Sizes } from './picture-sizes.ts';
 import { hasTooManyScans } from './scans.ts';
 
 const CHILD = fileURLToPath(new URL('./picture-child.ts', import.meta.url));
-/** glibc would otherwise keep the large blocks that are freed. */
-const CHILD_ENV = { MALLOC_MMAP_THRESHOLD_: String(2 ** 20) };
-const CAPS: Caps = { seconds: 120, megabytes: 2000 };
+/** glibc would otherwise keep the blocks of pixels that are freed. */
+const CHILD_ENV = { MALLOC_MMAP_THRESHOLD_: String(2 ** 16) };
 const FORMATS = ['jpeg', 'png', 'webp', 'heif', 'gif'];
 const SMALL = { pixels: 8_000_000, side: 16_384 };
 const THUMBHASH_BOX = { width: 48, height: 48 };
@@ -51,7 +50,7 @@ const isLight = (metadata: Metadata, sizes: Sizes) =>
 const oneAtATime = pLimit(1);
 
 /** Writes the sizes into the folder. A decoder that crashes or passes its caps takes only its own process along. */
-export async function renderPicture(sizes: Sizes, path: string, folder: string, caps = CAPS) {
+export async function renderPicture(sizes: Sizes, path: string, folder: string, caps = PICTURE_CAPS) {
   const metadata = await inspect(path, sizes);
   const inChild = () =>
     runCapped(process.execPath, [CHILD, sizes, path, folder], caps, { env: CHILD_ENV }).catch(

@@ -2,6 +2,8 @@
 export interface Nclx {
   primaries: number;
   transfer: number;
+  matrix: number;
+  isFullRange: boolean;
 }
 
 const [BT2020, DISPLAY_P3] = [9, 12];
@@ -38,9 +40,9 @@ const toSrgb = (light: number) => (light <= 0.0031308 ? light * 12.92 : 1.055 * 
 
 const isHdr = ({ transfer }: Nclx) => transfer === PQ || transfer === HLG;
 
-/** libvips knows only ICC profiles, and no profile describes HDR. */
-export const needsConversion = (nclx: Nclx, hasProfile: boolean) =>
-  isHdr(nclx) || (!hasProfile && nclx.primaries in TO_SRGB);
+/** Gives it back if it must be converted here: libvips knows only ICC profiles, and no profile describes HDR. */
+export const wideColourOf = (nclx: Nclx | undefined, hasProfile: boolean) =>
+  nclx && (isHdr(nclx) || (!hasProfile && nclx.primaries in TO_SRGB)) ? nclx : undefined;
 
 /** Gives a function that turns RGB samples from 0 to `highest` into 8-bit sRGB. */
 export function converterFrom(nclx: Nclx, highest: number) {

@@ -17,8 +17,7 @@ const server = await startTestServer();
 afterAll(server.stop);
 const lena = await server.member();
 
-const samplePath = (name) => join(import.meta.dirname, '../../../testing/samples', name);
-const sample = (name) => readFile(samplePath(name));
+const sample = (name) => readFile(join(import.meta.dirname, '../../../testing/samples', name));
 
 async function processed(kind, content) {
   const id = await uploadAttachment(lena, 'chat', { kind, content });
@@ -37,19 +36,16 @@ async function saved(file, name) {
 const mean = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
 const pixelsOf = (picture) => sharp(picture).resize(60, 40).removeAlpha().raw().toBuffer();
 
-/** The chart with its white at 203 nits, which is where HDR puts paper white. */
-const hdrAvif = (transfer) =>
-  recording(
-    'avif',
-    `-i ${samplePath('chart.png')} -vf format=gbrp,zscale=pin=bt709:tin=iec61966-2-1:min=gbr:p=bt2020:t=${transfer}:m=bt2020nc:r=full:npl=203,format=yuv444p10le -c:v libaom-av1 -crf 10 -cpu-used 8 -color_primaries bt2020 -color_trc ${transfer} -colorspace bt2020nc -color_range pc`,
-  );
-
+// The chart with its white at 203 nits, which is where HDR puts paper white.
 test.each([
-  ["a camera's HEIF in PQ", () => sample('hdr-pq.HIF')],
-  ['an AVIF in PQ', () => hdrAvif('smpte2084')],
-  ['an AVIF in HLG', () => hdrAvif('arib-std-b67')],
-])('%s looks like the ordinary picture', async (_, make) => {
-  const [photo, chart] = [await processed('image', await make()), await pixelsOf(await sample('chart.png'))];
+  ["a camera's HEIF in PQ", 'hdr-pq.HIF'],
+  ['an AVIF in PQ', 'hdr-pq.avif'],
+  ['an AVIF in HLG', 'hdr-hlg.avif'],
+])('%s looks like the ordinary picture', async (_, name) => {
+  const [photo, chart] = [
+    await processed('image', await sample(name)),
+    await pixelsOf(await sample('chart.png')),
+  ];
   for (const size of ['feed', 'full']) {
     const pixels = await pixelsOf(await download(pictureUrl(photo, size)));
     expect(mean([...pixels].map((value, at) => Math.abs(value - chart[at])))).toBeLessThan(8);

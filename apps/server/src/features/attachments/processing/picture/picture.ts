@@ -1,14 +1,12 @@
-import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { MAX_PIXELS } from '@spotter/domain/attachments/limits';
 import pLimit from 'p-limit';
 import sharp, { type Metadata } from 'sharp';
-import { rgbaToThumbHash } from 'thumbhash';
 import { isDiskFull } from '../../../../core/disk-full.ts';
 import { runCapped } from '../capped.ts';
 import { FileRefusal, UNREADABLE_EXIT_CODE } from '../refusal.ts';
 import { cameraOf } from './camera.ts';
-import { PICTURE_CAPS, SIZES, streams, within, type Sizes } from './picture-sizes.ts';
+import { PICTURE_CAPS, SIZES, streams, type Sizes } from './picture-sizes.ts';
 import { hasTooManyScans } from './scans.ts';
 
 const CHILD = fileURLToPath(new URL('./picture-child.ts', import.meta.url));
@@ -16,7 +14,6 @@ const CHILD = fileURLToPath(new URL('./picture-child.ts', import.meta.url));
 const CHILD_ENV = { MALLOC_MMAP_THRESHOLD_: String(2 ** 16) };
 const FORMATS = ['jpeg', 'png', 'webp', 'heif', 'gif'];
 const SMALL = { pixels: 8_000_000, side: 16_384 };
-const THUMBHASH_BOX = { width: 48, height: 48 };
 
 function broken(cause: unknown): never {
   throw isDiskFull(cause) ? cause : new FileRefusal('broken_file', cause);
@@ -59,16 +56,7 @@ export async function renderPicture(sizes: Sizes, path: string, folder: string, 
         throw error;
       },
     );
-  if (isLight(metadata, sizes)) await SIZES[sizes].render(path, folder).catch(broken);
+  if (isLight(metadata, sizes)) await SIZES[sizes].render({ path, metadata }, folder).catch(broken);
   else await (isSmall(metadata) ? inChild() : oneAtATime(inChild));
   return { ...metadata.autoOrient, camera: cameraOf(metadata.exif), files: SIZES[sizes].files };
-}
-
-/** Of the thumbnail in the folder. */
-export async function thumbhashIn(folder: string) {
-  const { data, info } = await within(sharp(join(folder, 'thumb.jpg')), THUMBHASH_BOX)
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64');
 }

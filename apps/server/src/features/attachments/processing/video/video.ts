@@ -1,7 +1,8 @@
 import { maxDurationMs } from '@spotter/domain/attachments/limits';
 import type { Rung } from '../../playlist.ts';
 import { rungsOf, type AttachmentRow, type Findings } from '../../rows.ts';
-import { renderPicture, thumbhashIn } from '../picture/picture.ts';
+import { thumbhashIn } from '../picture/picture-sizes.ts';
+import { renderPicture } from '../picture/picture.ts';
 import type { Workspace } from '../workspace.ts';
 import { checkLength, checkWholeClip, extractFrame, openClip, type Clip } from './clip.ts';
 import { growLowestRung, mayPlayEarly, outrunsPlayer } from './lowest-rung.ts';

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { aircraftTypes, identifyType, resolveType } from './aircraft-types.ts';
 import { airlines, findAirline, resolveAirline } from './airlines.ts';
-import { airports, findAirports } from './airports.ts';
+import { airportByCode, airports, findAirports } from './airports.ts';
 import { cityName } from './city-names.ts';
 
 test.each([
@@ -95,4 +95,13 @@ test('a city has its English name in English, and can be found by it', () => {
     return english !== city && !findAirports(english).some((found) => found.city === city);
   });
   expect(unfound).toEqual([]);
+});
+
+test('an airport goes by the city that it serves, not by the village that it lies in', () => {
+  expect(['LYS', 'TIA', 'ZAG', 'ADB'].map((code) => airportByCode(code)?.city)).toEqual([
+    'Lyon',
+    'Tirana',
+    'Zagreb',
+    'Izmir',
+  ]);
 });

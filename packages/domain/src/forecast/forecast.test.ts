@@ -151,3 +151,12 @@ test("the threshold follows last week's forecasts", () => {
   expect([tells(poor, 0.7), tells(poor, 0.9)]).toEqual([false, true]);
   expect(tells(scored(0.7, 0, 5), 0.7)).toBe(true);
 });
+
+test('a hindcast knows no legs that a server would have forgotten', () => {
+  const underway = leg('D-AIZA', 'DLH1', 'LHR-FRA', at('07:00'), null);
+  const forgotten = leg('D-AIZA', 'DLH1', 'LHR-FRA', at('07:00', 60), 200);
+  const told = (legs) =>
+    [...hindcast(legs, 'FRA', at('07:30'), at('07:30'))][0].told.map(({ time }) => iso(time));
+  expect(told([underway])).toHaveLength(1);
+  expect(told([forgotten, underway])).toEqual(told([underway]));
+});

@@ -1,7 +1,8 @@
 import type { Leg } from '../legs/leg.ts';
+import { DAY_MS } from '../time/units.ts';
 import { flownReader, recordedOf, type Flown } from './flown.ts';
 import { forecast, type Forecast } from './forecast.ts';
-import { LegMemory } from './memory.ts';
+import { LegMemory, MEMORY_DAYS } from './memory.ts';
 import { cameTrue, TOLERANCE_MS } from './outcome.ts';
 import {
   FORECAST_EVERY_MS,
@@ -49,7 +50,11 @@ function playBack(legs: Leg[]) {
  * threshold follows last week's forecasts.
  */
 export function* hindcast(legs: Leg[], airport: string, from: number, to: number) {
-  const { memory, advanceTo } = playBack(legs);
+  // As on a server, which recalls no older ones.
+  const since = from - SCORED_MS - MEMORY_DAYS * DAY_MS;
+  const { memory, advanceTo } = playBack(
+    legs.filter(({ takeOff, landing }) => Date.parse(String(takeOff ?? landing)) >= since),
+  );
   let open: (Forecast & { leadHours: number })[] = [];
   let scored: (Scored & { time: number })[] = [];
 

@@ -30,11 +30,11 @@ test("a player that starts on a clip's first segments plays on into the rest", a
   await onlyPost(anna);
   await server.jobsDone();
   const { page } = anna;
-  // The first answer is the playlist as it stands after two segments.
+  // The first answer is the playlist as it stands after three segments.
   await page.route(
     '**/360.m3u8',
     async (route) =>
-      route.fulfill({ body: (await (await route.fetch()).text()).split('#EXTINF', 3).join('#EXTINF') }),
+      route.fulfill({ body: (await (await route.fetch()).text()).split('#EXTINF', 4).join('#EXTINF') }),
     { times: 1 },
   );
   await page.goto(`/post/${id}`);
@@ -45,5 +45,5 @@ test("a player that starts on a clip's first segments plays on into the rest", a
       .evaluate(
         ({ played }: HTMLVideoElement) => played.length === 1 && played.start(0) < 0.5 && played.end(0),
       );
-  await expect.poll(played, { timeout: 40_000 }).toBeGreaterThan(9);
+  await expect.poll(played, { timeout: 40_000 }).toBeGreaterThan(7);
 });

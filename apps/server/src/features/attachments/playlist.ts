@@ -10,7 +10,7 @@ export interface Rung {
   growing?: boolean;
 }
 
-export const SEGMENT_SECONDS = 4;
+export const SEGMENT_SECONDS = 2;
 /** Players read BANDWIDTH as the peak, which the encoder's buffer keeps near this multiple of the average. */
 const PEAK_FACTOR = 1.5;
 

@@ -8,8 +8,8 @@ import type { Clip } from './clip.ts';
 import { lengthMsOf, LOWEST_STEP, nameOf, outputOf, rungOf, segmentsIn } from './rungs.ts';
 
 const POLL_MS = 25;
-/** A player asks for more only when it has played one segment, so it needs a second. */
-export const LEAD_SEGMENTS = 2;
+/** HLS has a player start at least this far from the end of a playlist that grows. */
+const LEAD_SEGMENTS = 3;
 /** Leaves room for other work to slow the encoder down. */
 const SAFE_PACE = 1.5;
 

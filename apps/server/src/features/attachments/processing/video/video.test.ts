@@ -39,26 +39,26 @@ async function stoppedAt(segment) {
 }
 
 test('a long clip plays while it is made, and a player that has started gets the rest', async () => {
-  const params = await stoppedAt(3);
+  const params = await stoppedAt(5);
   const video = await read(params);
   expect(video).toMatchObject({ status: 'ready', durationMs: expect.closeTo(40_000, -3) });
   expect(String(await download(streamUrl(video)))).toContain('360.m3u8');
   const early = await playlistOf(video);
-  expect([segmentsOf(early).length, early.includes('ENDLIST')]).toEqual([3, false]);
+  expect([segmentsOf(early).length, early.includes('ENDLIST')]).toEqual([5, false]);
 
   // No further try shortens the playlist or gives the clip up.
-  for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) await runUntil(2, params);
+  for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) await runUntil(4, params);
   expect(await playlistOf(video)).toBe(early);
 
   await server.runJobs();
   const whole = await playlistOf(video);
   expect([whole.startsWith(early), whole.endsWith('ENDLIST\n')]).toEqual([true, true]);
   const statuses = segmentsOf(whole).map((name) => statusOf(`${video.baseUrl}/${name}`));
-  expect(await Promise.all(statuses)).toEqual(Array(10).fill(200));
+  expect(await Promise.all(statuses)).toEqual(Array(20).fill(200));
 });
 
-test('one segment is too little to start on', async () => {
-  expect(await read(await stoppedAt(1))).toMatchObject({ status: 'processing' });
+test('two segments are too few to start on', async () => {
+  expect(await read(await stoppedAt(2))).toMatchObject({ status: 'processing' });
   await server.runJobs();
 });
 
@@ -70,12 +70,12 @@ test('a clip that proves broken while others play it ends there', async () => {
   await files.write(original, content.subarray(0, 1000));
   await server.runJobs();
   const video = await read(params);
-  expect(video).toMatchObject({ status: 'ready', durationMs: expect.closeTo(12_000, -2) });
+  expect(video).toMatchObject({ status: 'ready', durationMs: expect.closeTo(6000, -2) });
   expect(await playlistOf(video)).toMatch(/360-2\.ts\n#EXT-X-ENDLIST/);
 });
 
 test('a clip that is made more slowly than it plays is not shown early', () => {
-  expect([1000, 5000, 6000, 20_000].map((ms) => outrunsPlayer([4, 4], ms))).toEqual([
+  expect([1000, 4000, 5000, 20_000].map((ms) => outrunsPlayer([2, 2, 2], ms))).toEqual([
     true,
     true,
     false,

@@ -30,7 +30,7 @@ $$;
 -- The original and all its renditions, measured once the file is complete.
 alter table public.attachments add stored_bytes bigint;
 create index attachments_unmeasured on public.attachments (created_at) where complete and stored_bytes is null;
-create index attachments_sizes on public.attachments (owner_id) include (purpose, bytes, stored_bytes);
+create index attachments_sizes on public.attachments (owner_id) include (bytes, stored_bytes) where purpose not in ('lounge', 'ad');
 
 -- Until then a file counts with its announced size, from before its first byte. The lounge's and the ads' are the community's.
 create view private.counted_files with (security_invoker = true) as
@@ -59,11 +59,12 @@ language plpgsql stable security definer set search_path = '' set plan_cache_mod
 declare pattern text := private.containing(private.fold(words));
 begin
   if not private.is_admin() then return; end if;
+  -- Those with files, and then the others. Sorted by size alone first, since few ties have to be settled for one page.
   return query
   select page.*, (select bytes from public.storage_quotas where member_id = page.id) from (
     (
       select member.id, member.display_name, used.bytes
-      from (select owner_id, sum(bytes::float8)::bigint as bytes from private.counted_files group by 1 order by 2 desc, 1 desc) as used
+      from (select owner_id, sum(bytes::float8)::bigint as bytes from private.counted_files group by 1 order by 2 desc) as used
       join private.members_for_staff as member on member.id = owner_id
       where member.folded_name like pattern and (below_id is null or (used.bytes, owner_id) < (below_bytes, below_id))
       order by used.bytes desc, owner_id desc limit most

@@ -88,7 +88,7 @@ create table public.aircraft (
   owner text check (owner in ('state', 'private'))
 );
 create index on public.aircraft (icao24);
-create index on public.aircraft (airline, type) where airline is not null;
+create index on public.aircraft (airline, type) include (key) where airline is not null;
 create index on public.aircraft (key text_pattern_ops);
 -- Spotters often type only the last letters.
 create index on public.aircraft (reverse(key) text_pattern_ops);
@@ -176,6 +176,7 @@ create table public.liveries (
   check (ends_livery_id is null or ends_on is not null)
 );
 create index on public.liveries (registration_key, id);
+create index on public.liveries (registration_key, starts_on desc nulls last, ends_on) where state = 'verified';
 create unique index liveries_one_open on public.liveries (registration_key) where state = 'verified' and ends_on is null;
 create index on public.liveries (proposed_by) where proposed_by is not null;
 create index on public.liveries (ends_livery_id) where ends_livery_id is not null;
@@ -195,14 +196,17 @@ create policy change on public.liveries for update to authenticated
 create policy remove on public.liveries for delete to authenticated
   using ((state = 'proposed' and proposed_by = (select auth.uid())) or (select private.is_moderator()));
 
+-- Of two that an aircraft wore on one day, the first counts. Long lists read this, and spare a call for each row.
+create view private.worn_liveries as
+  select liveries as livery, registration_key, name, worn_from, ends_on from public.liveries
+  where state = 'verified' order by starts_on desc nulls last, ends_on nulls last;
+grant select on private.worn_liveries to authenticated;
+
 -- The verified livery that an aircraft wore on a day, if any.
 create function private.livery_on(aircraft_key text, day date) returns setof public.liveries
 language sql stable parallel safe set search_path = '' as $$
-  select * from public.liveries l
-  where l.registration_key = aircraft_key and l.state = 'verified'
-    and l.worn_from <= day and (l.ends_on is null or l.ends_on >= day)
-  order by l.starts_on desc nulls last, l.ends_on nulls last
-  limit 1
+  select (livery).* from private.worn_liveries
+  where registration_key = aircraft_key and day between worn_from and coalesce(ends_on, 'infinity') limit 1
 $$;
 
 create function private.list_livery_aircraft() returns trigger

@@ -26,6 +26,7 @@ create table public.log_entries (
   note text not null default '' check (length(note) <= 2000),
   -- The construction number (c/n).
   msn text not null default '' check (length(msn) <= 30),
+  msn_key text generated always as (case when msn <> '' then private.msn_key(msn) end) stored,
   -- An imported file's other columns, in their order: [{title, value}].
   extras jsonb not null default '[]' check (jsonb_array_length(extras) <= 40 and pg_column_size(extras) <= 100000),
   search text not null generated always as (lower(note || ' ' || place || ' ' || model || ' ' || operator || ' ' || flight_no)) stored,
@@ -112,7 +113,7 @@ create policy own on public.log_totals for select to authenticated using (member
 
 -- Without the earlier bearers of a registration, so that seeing one of those leaves today's aircraft new.
 create view private.logged_current with (security_invoker) as
-  select member_id, registration_key, logged.type, logged.airline, last_day, known.type as known_type, known.airline as known_airline
+  select member_id, registration_key, logged.type, logged.airline, last_day, known.airline is not null and known.type is not null as is_in_fleet
   from public.logged_aircraft logged
   left join public.aircraft known on known.key = registration_key
   left join public.aircraft_types on icao = known.type
@@ -186,8 +187,7 @@ begin
   from (select distinct member_id, registration_key from changed where member_id = any(members)) touched,
   lateral (
     with seen as (
-      select registration, msn, type, airline, model, operator, photo_id, post_id, day, seen_at,
-        case when msn <> '' then private.msn_key(msn) end as msn_key
+      select registration, msn, type, airline, model, operator, photo_id, post_id, day, seen_at, msn_key
       from public.log_entries entry
       where entry.member_id = touched.member_id and entry.registration_key = touched.registration_key
     ), numbered as materialized (

@@ -8,24 +8,20 @@ const MOST_FLEETS = 500;
 /** An aircraft counts for the fleet that it flies in today, whoever flew it when it was seen. */
 export async function listFleets(db: Db) {
   const { rows: fleets } = await sql<Fleet>`
-    with logged as (
-      select distinct registration_key, is_listed,
-        case when is_listed then known_airline else airline end as airline,
-        case when is_listed then known_type else type end as type
-      from private.logged_current, lateral (select known_airline is not null and known_type is not null) as known (is_listed)
-    ), own as (
-      select airline, type, count(*) filter (where is_listed) as seen, count(*) filter (where not is_listed) as unlisted
-      from logged group by 1, 2
+    with logged as materialized (
+      select registration_key, airline, type, is_in_fleet from private.logged_current
     ), counted as (
-      select airline, type, seen, unlisted, 0 as total from own
+      select airline, type, count(*)::integer as total, 0 as unlisted,
+        (count(*) filter (where key in (select registration_key from logged)))::integer as seen
+      from aircraft where airline is not null group by 1, 2
       union all
-      select airline, type, 0, 0, count(*) from aircraft where airline = any (array(select distinct airline from own)) group by 1, 2
+      select airline, type, 0, count(distinct registration_key)::integer, 0 from logged where not is_in_fleet group by 1, 2
     )
     select airline, coalesce(family, type) as family,
       sum(seen)::integer as seen, sum(total)::integer as total, sum(unlisted)::integer as unlisted
     from counted left join aircraft_types on icao = type
     where type is not null
-    group by 1, 2 having sum(total) > 0 and sum(seen + unlisted) > 0
+    group by 1, 2 having sum(total) > 0 and sum(seen) + sum(unlisted) > 0
     order by seen desc, total desc, airline, family limit ${MOST_FLEETS}
   `.execute(db);
   // Only the airframe table gives construction numbers.

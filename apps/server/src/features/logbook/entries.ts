@@ -67,7 +67,7 @@ const SORT_KEYS: Record<Exclude<EntriesSort, 'date'>, RawBuilder<string | null>>
   type: sql`lower(coalesce((select name from aircraft_types where icao = type), type, nullif(model, '')))`,
   airline: sql`lower(coalesce((select name from airlines where icao = airline), airline, nullif(operator, '')))`,
   airport: sql`lower(coalesce(airport, nullif(place, '')))`,
-  msn: sql`case when msn <> '' then lpad(private.msn_key(msn), ${sql.lit(MAX_MSN)}, '0') end`,
+  msn: sql`lpad(msn_key, ${sql.lit(MAX_MSN)}, '0')`,
 };
 
 async function sortedPage(

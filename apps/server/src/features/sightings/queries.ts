@@ -13,9 +13,10 @@ import { toAttachment, type StoredAttachment } from '../attachments/index.ts';
 
 export type Reader = Pick<Context, 'db' | 'use' | 'settings'> & { now: Date };
 
-const LIVERY = sql<{ name: string }>`
-  private.livery_on(sightings.registration_key, (sightings.expected_at at time zone 'Europe/Berlin')::date)
-`;
+const LIVERY = sql<{ name: string }>`(
+  select name, worn_from from private.worn_liveries where registration_key = sightings.registration_key
+    and (sightings.expected_at at time zone 'Europe/Berlin')::date between worn_from and coalesce(ends_on, 'infinity') limit 1
+)`;
 
 /** The newest that the reader may see, and none of the paint from before the livery. */
 const PHOTO = sql<{ postId: string; authorId: string; file: StoredAttachment }>`(

@@ -1,12 +1,18 @@
 import { RARE_TYPES } from '@spotter/domain/sightings/rarity';
 import { USUAL_WEEKS, usualAmong, type PastLanding } from '@spotter/domain/spots/forecast/usual';
+import type { UsualArrival } from '@spotter/domain/spots/forecast/week';
+import { MINUTE_MS } from '@spotter/domain/time/units';
 import { sql } from 'kysely';
+import { defineService } from '../../../core/context.ts';
 import type { Scope } from '../../../core/http/implement.ts';
+import { recent } from '../../../core/recent.ts';
+
+const KEPT = { answers: 500, ms: 5 * MINUTE_MS };
 
 const weekdayOf = (day: string) => new Date(day).getUTCDay();
 
 /** Says for each of the `wanted` days what its weekday has usually brought to an airport, by the last weeks' whole days. */
-export async function usualArrivals(
+async function readUsual(
   { db, now }: Pick<Scope, 'db' | 'now'>,
   airport: string,
   timeZone: string,
@@ -49,4 +55,19 @@ export async function usualArrivals(
       alike.length,
     );
   });
+}
+
+const answers = defineService(() => recent<{ at: number; usual: UsualArrival[][] }>(KEPT.answers));
+
+/** The same for every member, and a hub's weeks are tens of thousands of legs, so an answer serves for a few minutes. */
+export async function usualArrivals(
+  scope: Pick<Scope, 'db' | 'now' | 'use'>,
+  airport: string,
+  timeZone: string,
+  wanted: string[],
+) {
+  const [kept, key] = [scope.use(answers), `${airport} ${wanted}`];
+  const known = kept.get(key);
+  if (known && Math.abs(+scope.now - known.at) < KEPT.ms) return known.usual;
+  return kept.keep(key, { at: +scope.now, usual: await readUsual(scope, airport, timeZone, wanted) }).usual;
 }

@@ -105,6 +105,7 @@ test('what came on most Saturdays is what usually comes', async () => {
     landed('15', '09:00', 'UR-82027', 'A124', 'ADB1'),
     ...['01', '08', '15'].map((day) => landed(day, '08:00', 'D-AIZZ', 'A320', 'DLH1')),
   ]);
+  server.clock.advance({ minutes: 5 });
   expect((await planOf(SATURDAY)).usual).toMatchObject([
     {
       registration: null,

@@ -1832,11 +1832,8 @@ CREATE OR REPLACE FUNCTION private.livery_on (
   PARALLEL SAFE
   SET search_path TO ''
   AS $function$
-  select * from public.liveries l
-  where l.registration_key = aircraft_key and l.state = 'verified'
-    and l.worn_from <= day and (l.ends_on is null or l.ends_on >= day)
-  order by l.starts_on desc nulls last, l.ends_on nulls last
-  limit 1
+  select (livery).* from private.worn_liveries
+  where registration_key = aircraft_key and day between worn_from and coalesce(ends_on, 'infinity') limit 1
 $function$;
 
 CREATE OR REPLACE FUNCTION private.log_posts (
@@ -2760,11 +2757,12 @@ CREATE OR REPLACE FUNCTION private.storage_by_member (
 declare pattern text := private.containing(private.fold(words));
 begin
   if not private.is_admin() then return; end if;
+  -- Those with files, and then the others. Sorted by size alone first, since few ties have to be settled for one page.
   return query
   select page.*, (select bytes from public.storage_quotas where member_id = page.id) from (
     (
       select member.id, member.display_name, used.bytes
-      from (select owner_id, sum(bytes::float8)::bigint as bytes from private.counted_files group by 1 order by 2 desc, 1 desc) as used
+      from (select owner_id, sum(bytes::float8)::bigint as bytes from private.counted_files group by 1 order by 2 desc) as used
       join private.members_for_staff as member on member.id = owner_id
       where member.folded_name like pattern and (below_id is null or (used.bytes, owner_id) < (below_bytes, below_id))
       order by used.bytes desc, owner_id desc limit most
@@ -2848,8 +2846,7 @@ begin
   from (select distinct member_id, registration_key from changed where member_id = any(members)) touched,
   lateral (
     with seen as (
-      select registration, msn, type, airline, model, operator, photo_id, post_id, day, seen_at,
-        case when msn <> '' then private.msn_key(msn) end as msn_key
+      select registration, msn, type, airline, model, operator, photo_id, post_id, day, seen_at, msn_key
       from public.log_entries entry
       where entry.member_id = touched.member_id and entry.registration_key = touched.registration_key
     ), numbered as materialized (
@@ -3399,8 +3396,7 @@ CREATE VIEW "private"."logged_current" WITH (security_invoker=true) AS  SELECT l
     logged.type,
     logged.airline,
     logged.last_day,
-    known.type AS known_type,
-    known.airline AS known_airline
+    ((known.airline IS NOT NULL) AND (known.type IS NOT NULL)) AS is_in_fleet
    FROM ((public.logged_aircraft logged
      LEFT JOIN public.aircraft known ON ((known.key = logged.registration_key)))
      LEFT JOIN public.aircraft_types ON ((aircraft_types.icao = known.type)))
@@ -3446,14 +3442,20 @@ CREATE VIEW "private"."public_pictures" AS  SELECT attachments.id,
            FROM private.public_members
           WHERE ((public_members.id = attachments.owner_id) AND (public_members.avatar_id = attachments.id))))));
 
+CREATE VIEW "private"."worn_liveries" AS  SELECT liveries.*::public.liveries AS livery,
+    liveries.registration_key,
+    liveries.name,
+    liveries.worn_from,
+    liveries.ends_on
+   FROM public.liveries
+  WHERE (liveries.state = 'verified'::public.livery_state)
+  ORDER BY liveries.starts_on DESC NULLS LAST, liveries.ends_on;
+
 CREATE INDEX photo_searches_rests_until_idx ON private.photo_searches USING btree (rests_until)
   WHERE (rests_until IS NOT NULL);
 
 CREATE INDEX photo_searches_wanted_at_idx ON private.photo_searches USING btree (wanted_at)
   WHERE (wanted_at IS NOT NULL);
-
-CREATE INDEX aircraft_airline_type_idx ON public.aircraft USING btree (airline, TYPE)
-  WHERE (airline IS NOT NULL);
 
 CREATE INDEX aircraft_icao24_idx ON public.aircraft USING btree (icao24);
 
@@ -3465,7 +3467,8 @@ CREATE INDEX album_posts_post_id_idx ON public.album_posts USING btree (post_id)
 CREATE INDEX attachments_arriving ON public.attachments USING btree (folder)
   WHERE ((status = 'uploading'::text) AND (upload_session IS NOT NULL));
 
-CREATE INDEX attachments_sizes ON public.attachments USING btree (owner_id) INCLUDE (purpose, bytes, stored_bytes);
+CREATE INDEX attachments_sizes ON public.attachments USING btree (owner_id) INCLUDE (bytes, stored_bytes)
+  WHERE (purpose <> ALL (ARRAY['lounge'::text, 'ad'::text]));
 
 CREATE INDEX attachments_unmeasured ON public.attachments USING btree (created_at)
   WHERE (complete AND (stored_bytes IS NULL));
@@ -4345,6 +4348,8 @@ GRANT SELECT ON TABLE "private"."listed_trips" TO "authenticated";
 
 GRANT SELECT ON TABLE "private"."logged_current" TO "authenticated";
 
+GRANT SELECT ON TABLE "private"."worn_liveries" TO "authenticated";
+
 ALTER TABLE "private"."job_requests"
   ADD COLUMN "requested_at" timestamp WITH time zone NOT NULL DEFAULT private.now();
 
@@ -4493,6 +4498,13 @@ CREATE POLICY "own" ON "public"."log_deleted_shots"
   FOR ALL
   TO "authenticated"
   USING ((member_id = ( SELECT auth.uid() AS uid)));
+
+ALTER TABLE "public"."log_entries"
+  ADD COLUMN "msn_key" text GENERATED ALWAYS AS (
+CASE
+    WHEN (msn <> ''::text) THEN private.msn_key(msn)
+    ELSE NULL::text
+END) STORED;
 
 CREATE INDEX log_photo_entries_member_id_entry_id_idx ON public.log_photo_entries USING btree (member_id, entry_id);
 
@@ -4733,12 +4745,18 @@ CREATE POLICY "remove" ON "public"."tips"
   TO "authenticated"
   USING ((author_id = ( SELECT auth.uid() AS uid)));
 
+CREATE INDEX aircraft_airline_type_key_idx ON public.aircraft USING btree (airline, TYPE) INCLUDE (key)
+  WHERE (airline IS NOT NULL);
+
 CREATE INDEX alert_rules_match_key_idx ON public.alert_rules USING btree (match_key)
   WHERE take_off;
 
 CREATE INDEX legs_registration_key_landing_idx ON public.legs USING btree (registration_key, landing);
 
 CREATE INDEX legs_to_airport_landing_id_registration_key_type_icao_idx ON public.legs USING btree (to_airport, landing) INCLUDE (id, registration_key, type_icao);
+
+CREATE INDEX liveries_registration_key_starts_on_ends_on_idx ON public.liveries USING btree (registration_key, starts_on DESC NULLS LAST, ends_on)
+  WHERE (state = 'verified'::public.livery_state);
 
 CREATE INDEX posts_by_first_letters ON public.posts USING btree (registration_key text_pattern_ops)
   WHERE listed;

@@ -35,7 +35,7 @@ async function comingHighlights(scope: Scope, airport: string, dayStart: Date) {
   return toSightings(scope, rows);
 }
 
-/** Every timetable is read to the scan's horizon, and some reach further. */
+/** Every timetable is read to the scan's horizon, and some reach further. A tip for next week is none of theirs. */
 async function flightsKnownUntil({ db }: Scope, airport: string) {
   const { scannedAt, sources } = await readScanState(db);
   if (!scannedAt || !sources.some(({ kind }) => kind === 'timetable')) return null;
@@ -44,6 +44,7 @@ async function flightsKnownUntil({ db }: Scope, airport: string) {
     .selectFrom('sightings')
     .select('expectedAt')
     .where('airport', '=', airport)
+    .where('inferred', '=', false)
     .where('expectedAt', '>', horizon)
     .orderBy('expectedAt', 'desc')
     .limit(1)

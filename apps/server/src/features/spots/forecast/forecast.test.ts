@@ -236,6 +236,9 @@ test('a plan has the sun for a week, says how far flights are known, and refuses
     flightsKnownUntil: '2027-05-22T22:00:00.000Z',
     entries: [],
   });
+  const tip = { airport: 'VIE', direction: 'arr', type: 'C17', expectedAt: '2027-06-10T10:00:00Z' };
+  await lena.api('PUT /tips/:id', { params: { id: crypto.randomUUID() }, body: tip });
+  await server.runJobs();
   expect(await lena.api('GET /airports/:airport/plan', { params: { airport: 'VIE' } })).toMatchObject({
     flightsKnownUntil: '2027-05-21T22:00:00.000Z',
   });

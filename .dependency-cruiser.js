@@ -29,7 +29,7 @@ export default {
     forbid(
       'app-features-meet-at-their-index',
       { path: `${APP}/features/([^/]+)/` },
-      { path: `${APP}/features/`, pathNot: [`${APP}/features/$1/`, `${APP}/features/[^/]+/index\\.tsx?$`] },
+      { path: `${APP}/features/`, pathNot: [`${APP}/features/$1/`, `${APP}/features/.+/index\\.tsx?$`] },
     ),
 
     forbid(

@@ -27,6 +27,7 @@ export default {
     },
     'apps/mobile': {
       entry: [
+        'index.{,web.}ts',
         'src/app/**/*.tsx',
         'src/**/*.{web,ios,android,native}.{ts,tsx}',
         'public/*.js',

@@ -142,7 +142,7 @@ test('signing out warns of an unsent post, and then removes it too', async ({ me
   const { page } = await member();
   await page.route(isUpload, (route) => route.abort());
   await compose(page, await photo('unsent'));
-  await page.getByRole('textbox').first().fill('Noch nicht gesendet');
+  await page.getByLabel('Beschreibung').fill('Noch nicht gesendet');
   await pressPublish(page);
   await expect(page.getByRole('heading', { name: 'Feed' })).toBeVisible();
 

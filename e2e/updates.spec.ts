@@ -63,3 +63,23 @@ test('a screen that crashes is reported, and an admin sees where', async ({ memb
   await admin.page.getByRole('button', { name: /member\/\[id\]/ }).click();
   await expect(admin.page.getByRole('dialog')).toContainText(/\.js:\d+:\d+/);
 });
+
+test('the installed app opens from the page that it has kept, and then asks for a new build', async ({
+  member,
+}) => {
+  const { page } = await member({}, { serviceWorkers: 'allow' });
+  await page.goto('/');
+  await page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 90_000 });
+  await page.evaluate(async () => {
+    const [name = ''] = (await caches.keys()).filter((key) => key.startsWith('app-'));
+    const cache = await caches.open(name);
+    const kept = await (await cache.match('/'))!.text();
+    const older = kept.replace(/name="build" content="\w+"/, 'name="build" content="older"');
+    await cache.put('/', new Response(older, { headers: { 'content-type': 'text/html' } }));
+  });
+
+  const opened = await page.context().newPage();
+  expect(await (await opened.goto('/'))!.text()).toContain('content="older"');
+  await expect(opened.locator('meta[name=build]')).not.toHaveAttribute('content', 'older');
+  await expect(opened.getByRole('heading', { name: 'Feed' })).toBeVisible();
+});

@@ -57,11 +57,28 @@ async function freshOrKept(fresh, key) {
   return response && response.type !== 'error' && response.status < 500 ? response : kept;
 }
 
+/** For its headers, which follow the server's settings. Another build's page comes with that build's worker. */
+async function renewPage() {
+  const response = await fetch(PAGE);
+  const isThisBuild = (await response.clone().text()).includes(self.build.version);
+  if (isThisBuild) await (await caches.open(CACHE)).put(PAGE, response);
+}
+
+/** Opening the app does not wait for the signal. If the server has a newer build, the app moves to it by itself. */
+async function keptPage(event) {
+  const kept = await caches.match(PAGE, { cacheName: CACHE, ignoreVary: true });
+  event.waitUntil(renewPage().catch(() => {}));
+  return kept ?? fetch(event.request);
+}
+
 self.addEventListener('fetch', (event) => {
   const { request } = event;
   const { origin, pathname } = new URL(request.url);
   if (request.method !== 'GET' || origin !== self.location.origin || SERVER.test(pathname)) return;
-  if (request.mode === 'navigate') event.respondWith(freshOrKept(fetch(request), PAGE));
+  // A reload asks for another cache mode, and gets the server's page.
+  if (request.mode === 'navigate' && pathname === PAGE && request.cache === 'default')
+    event.respondWith(keptPage(event));
+  else if (request.mode === 'navigate') event.respondWith(freshOrKept(fetch(request), PAGE));
   else if (HASHED.test(pathname))
     event.respondWith(
       caches.match(request, { ignoreVary: true }).then((kept) => kept ?? fetchAndKeep(request)),

@@ -7,7 +7,6 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Gate } from '@/features/account/gate';
 import { MemberProvider } from '@/features/account/member-provider';
 import { FollowChat } from '@/features/chat/follow-chat';
-import { giveFeedHeadStart } from '@/features/feed/head-start';
 import { SharingRunner } from '@/features/friends/locations/sharing-runner';
 import { SharingSign } from '@/features/friends/locations/sharing-sign';
 import { AppFrame } from '@/features/navigation/app-frame';
@@ -32,7 +31,6 @@ const TodayAside = lazy(() => import('@/features/sightings/today-aside'));
 void SplashScreen.preventAutoHideAsync();
 startCrashReports();
 startSession();
-giveFeedHeadStart();
 
 /** Runs while a member is signed in. All that is imported here is part of the first load. */
 // prettier-ignore

@@ -44,7 +44,7 @@ export function MemberProvider({ background, children }: MemberProviderProps) {
   const { data } = useMeQuery();
   const me = data?.id === userId ? data : undefined;
   // The first screen is drawn before the work behind it starts.
-  const isDrawn = useDeferredValue(!!me);
+  const isDrawn = useDeferredValue(!!me, false);
 
   useEffect(() => {
     if (status !== 'loading') void SplashScreen.hideAsync();

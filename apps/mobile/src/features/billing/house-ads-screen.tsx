@@ -2,7 +2,7 @@ import { houseAdInput, type HouseAd } from '@spotter/domain/billing/house-ad';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useImageField } from '@/features/attachments';
+import { useImageField } from '@/features/attachments/image-field';
 import { newId } from '@/platform/data/new-id';
 import { saveRecord, useApiMutation, useApiQuery } from '@/platform/data/queries';
 import { IconButton } from '@/ui/controls/icon-button';

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { PostCard, PostSkeleton, usePendingPostCount } from '@/features/posts';
 import { useApiPages } from '@/platform/data/queries';
 import { queryClient } from '@/platform/data/query-client';
+import { useDrawn } from '@/platform/hooks/use-drawn';
 import { isOnline } from '@/platform/server/online';
 import { IconButton } from '@/ui/controls/icon-button';
 import { Screen } from '@/ui/layout/screen';
@@ -43,6 +44,9 @@ export function FeedScreen({ actions, top, cards, between: Between }: FeedSlots)
   const t = useTexts();
   const [audience, setAudience] = useState<Audience>('everyone');
   const feed = useApiPages('GET /feed', { query: { audience } });
+  // The newest post is drawn first, and those below it a frame later.
+  const isDrawn = useDrawn();
+  const shown = isDrawn ? feed : { ...feed, data: feed.data?.slice(0, 1), hasNextPage: false };
   const list = useRef<FlashListRef<FeedItem>>(null);
   const pending = usePendingPostCount();
   const pendingShown = useRef(pending);
@@ -115,7 +119,7 @@ export function FeedScreen({ actions, top, cards, between: Between }: FeedSlots)
         <PagedList
           ref={list}
           testID="feed"
-          query={{ ...feed, refetch: refresh }}
+          query={{ ...shown, refetch: refresh }}
           header={<VStack style={styles.top}>{top}</VStack>}
           skeleton={<PostSkeleton />}
           empty={empty[audience]}
@@ -125,7 +129,7 @@ export function FeedScreen({ actions, top, cards, between: Between }: FeedSlots)
           getItemType={typeOf}
           renderItem={renderItem}
         />
-        {feed.data && !feed.isRefetching && (
+        {isDrawn && feed.data && !feed.isRefetching && (
           <NewPostsOffer key={audience} audience={audience} shown={feed.data} onTake={showNewPosts} />
         )}
       </View>

@@ -1,19 +1,21 @@
 import { pictureUrl } from '@spotter/domain/attachments/files';
-import { preload } from 'react-dom';
-import { pagesAhead, shownAnswer } from '@/platform/data/queries';
+import { answerAhead, knownAnswer, pagesAhead } from '@/platform/data/reads';
 import { isActive } from '@/platform/session/me';
-import { sessionSettled, useSession } from '@/platform/session/session';
+import { useSession } from '@/platform/session/session';
 
-async function loadAhead() {
-  await sessionSettled();
-  const me = shownAnswer('GET /me');
-  if (useSession.getState().status !== 'signedIn' || (me && !isActive(me))) return;
+async function loadPosts() {
   const items = await pagesAhead('GET /feed', { query: { audience: 'everyone' } });
   const photo = items.find((item) => item.type === 'post')?.post.media[0];
-  if (photo) preload(pictureUrl(photo, 'feed'), { as: 'image', fetchPriority: 'high' });
+  if (photo) Object.assign(new Image(), { fetchPriority: 'high', src: pictureUrl(photo, 'feed') });
 }
 
-/** Lets the posts and the first photo travel while the member loads and the screen is drawn. */
+async function loadAhead() {
+  const me = knownAnswer('GET /me');
+  if (useSession.getState().status !== 'signedIn' || (me && !isActive(me))) return;
+  await Promise.all([answerAhead('GET /me'), loadPosts()]);
+}
+
+/** Lets the member, the posts and the first photo travel while the feed's code does. */
 export function giveFeedHeadStart() {
   // After a failure the feed asks again, and shows what went wrong.
   if (location.pathname === '/') loadAhead().catch(() => {});

@@ -1,6 +1,6 @@
 import { replyInput, type Reply } from '@spotter/domain/forum/endpoints';
 import { useState } from 'react';
-import { useImageField } from '@/features/attachments';
+import { useImageField } from '@/features/attachments/image-field';
 import { newId } from '@/platform/data/new-id';
 import { saveRecord } from '@/platform/data/queries';
 import { toast } from '@/platform/device/toast';

@@ -1,7 +1,7 @@
 import { threadInput, type Thread } from '@spotter/domain/forum/endpoints';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useImageField } from '@/features/attachments';
+import { useImageField } from '@/features/attachments/image-field';
 import { newId } from '@/platform/data/new-id';
 import { saveRecord, useApiQueryToEdit } from '@/platform/data/queries';
 import { ChipField } from '@/ui/forms/chip-field';

@@ -5,7 +5,7 @@ import { isActive, MeContext } from '@/platform/session/me';
 import { useSession } from '@/platform/session/session';
 import { AsideContext, BannerContext, TabBarContext } from '@/ui/layout/screen';
 import { DialogHost } from '@/ui/overlays/dialogs';
-import { Toasts } from '@/ui/overlays/toasts';
+import { LateToasts } from '@/ui/overlays/toasts';
 import { makeStyles, useLayout, useSideInsets } from '@/ui/theme/theme';
 import { size } from '@/ui/theme/tokens';
 import { SideNavigation } from './side-navigation';
@@ -55,7 +55,7 @@ export function AppFrame({ aside, banner, children }: Record<'aside' | 'banner' 
         </AsideContext>
       </View>
       <DialogHost />
-      <Toasts />
+      <LateToasts />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@spotter/domain/time/units';
 import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { queryClient } from '@/platform/data/query-client';
+import { useDrawn } from '@/platform/hooks/use-drawn';
 import { isNewBuildReady } from '@/platform/updates/new-build.web';
 import { TABS } from './tabs';
 
@@ -22,17 +23,20 @@ const holdsSomething = () =>
 
 function useNewBuild() {
   const [ready, setReady] = useState(false);
+  const isDrawn = useDrawn();
   useEffect(() => {
-    if (__DEV__) return undefined;
+    if (__DEV__ || !isDrawn) return undefined;
     const ask = () => isNewBuildReady().then(setReady, () => {});
     const timer = setInterval(ask, ASK_EVERY_MS);
     const events = ['online', 'visibilitychange'];
     for (const name of events) addEventListener(name, ask);
+    // The page may be the one that the browser has kept.
+    if (navigator.serviceWorker?.controller) void ask();
     return () => {
       clearInterval(timer);
       for (const name of events) removeEventListener(name, ask);
     };
-  }, []);
+  }, [isDrawn]);
   return ready;
 }
 

@@ -1,9 +1,13 @@
 import { use, useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDrawn } from '@/platform/hooks/use-drawn';
 import { PresentationContext } from '@/ui/layout/screen';
 import { Skeleton, SkeletonRows } from '@/ui/status/skeleton';
 import { useLayout } from '@/ui/theme/theme';
 import { size, space } from '@/ui/theme/tokens';
+
+/** A screen whose code is there need not wait for the rows of its placeholder. */
+const Rows = () => useDrawn() && <SkeletonRows />;
 
 /** The router shows nothing while a screen's code loads. The page's style hides this once it has a sibling. */
 export function LoadingRoute({ children }: { children: ReactNode }) {
@@ -15,7 +19,7 @@ export function LoadingRoute({ children }: { children: ReactNode }) {
         <View style={styles.header}>
           <Skeleton width={140} height={24} />
         </View>
-        <SkeletonRows />
+        <Rows />
       </View>
       {children}
     </>

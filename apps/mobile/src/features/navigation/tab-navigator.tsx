@@ -9,6 +9,10 @@ import { TABS, type Tab } from './tabs';
 
 const COMPOSE_SIZE = 56;
 
+/** As the router sorts the files: the index, then by length. In any other order it draws the app a second time. */
+const rankOf = ({ name }: Tab) => (name === 'index' ? 0 : name.length);
+const SCREENS = [...TABS].sort((a, b) => rankOf(a) - rankOf(b));
+
 function BarWithCompose({ state, emitter, navigateToTab }: BottomTabBarProps) {
   const styles = useStyles();
   const current = TABS.find((tab) => tab.name === state.routes[state.index]?.name);
@@ -39,7 +43,7 @@ export function TabNavigator() {
       )}
       tabBar={(props) => <BarWithCompose {...props} />}
     >
-      {TABS.map(({ name }) => (
+      {SCREENS.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />
       ))}
     </Tabs>

@@ -2,6 +2,7 @@ import { dotted } from '@spotter/domain/text/dotted';
 import { AIRPORT_ZONE } from '@spotter/domain/time/zone';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useDrawn } from '@/platform/hooks/use-drawn';
 import { useNow } from '@/platform/hooks/use-now';
 import { useFormat } from '@/platform/language/format';
 import { useMe } from '@/platform/session/me';
@@ -42,17 +43,21 @@ export function TodayCard() {
   const format = useFormat();
   const now = useNow();
   const { query, sightings } = useNextHighlights(PLACES.length);
+  // Pictures and times would hold up the feed's first frame: a browser's first clock time loads its locales.
+  const isDrawn = useDrawn();
   const { data, isLoading } = query;
   const liveryCount = data?.liveryCount ?? 0;
   const counted = useWindowDimensions().width < ROOMY_WIDTH ? 'liveryCountShort' : 'liveryCount';
 
   const place = (index: number) => {
     const sighting = sightings[index];
-    if (!sighting) {
+    if (!sighting && !isLoading) return <VStack key={index} grow />;
+    if (!sighting || !isDrawn) {
       return (
         <VStack key={index} grow gap="xs">
-          {isLoading && <Skeleton width="100%" aspectRatio={PICTURE_SHAPE} radius="thumbnail" />}
-          {isLoading && <Skeleton width="70%" height={18} />}
+          <Skeleton width="100%" aspectRatio={PICTURE_SHAPE} radius="thumbnail" />
+          <Skeleton width="70%" height={18} />
+          <DoubtLine certainty={sighting?.certainty} />
         </VStack>
       );
     }

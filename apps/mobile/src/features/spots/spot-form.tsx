@@ -5,7 +5,8 @@ import { MAX_FIX_METRES, spotDetails, type Spot } from '@spotter/domain/spots/sp
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
-import { attachmentUpload, useImageField, type Attachable } from '@/features/attachments';
+import { attachmentUpload, type Attachable } from '@/features/attachments';
+import { useImageField } from '@/features/attachments/image-field';
 import { newId } from '@/platform/data/new-id';
 import { useApiQuery, useApiQueryToEdit } from '@/platform/data/queries';
 import { useLocation } from '@/platform/location';

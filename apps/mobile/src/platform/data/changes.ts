@@ -80,7 +80,6 @@ export function setWaiting(made: MadeCall[]) {
 }
 
 const bearingOn = (key: string) => (patches: Patch[]) => patches.filter((patch) => key in patch);
-export const pendingPatches = (key: string) => bearingOn(key)(usePending.getState());
 export const usePendingPatches = (key: string) => usePending(useShallow(bearingOn(key)));
 
 /** The page of what was just deleted is still open while the member leaves it, and would only find it gone. */

@@ -1,25 +1,14 @@
-import type { ReadKey } from '@spotter/domain/api/change';
 import type { ApiKey, ApiRequest, ApiResponse } from '@spotter/domain/api/client';
 import { withPatches, type Identified, type Patch, type Records } from '@spotter/domain/api/records';
-import {
-  infiniteQueryOptions,
-  keepPreviousData,
-  useInfiniteQuery,
-  useQuery,
-  type InfiniteData,
-} from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useElapsed } from '../hooks/use-elapsed';
-import { api } from '../server/api';
-import { joinPages, noteLoad, type Page } from './answers';
-import { cachedRecords, pendingPatches, usePendingPatches } from './changes';
-import { queryClient } from './query-client';
+import { joinPages, type Page } from './answers';
+import { cachedRecords, usePendingPatches } from './changes';
+import { answerQuery, itemsOf, pagesQuery, type ItemOf, type PagedKey } from './reads';
 
 export { invalidate, learn } from './answers';
 export { saveRecord, useApiMutation, write } from './writes';
-
-type PagedKey = { [Key in ApiKey]: ApiResponse<Key> extends Page<unknown> ? Key : never }[ApiKey];
-type ItemOf<Key extends ApiKey> = ApiResponse<Key> extends Page<infer Item> ? Item : never;
 
 interface QueryOptions {
   enabled?: boolean;
@@ -36,22 +25,11 @@ type QueryArguments<Key extends ApiKey> =
     ? [request?: ApiRequest<Key>, options?: QueryOptions]
     : [request: ApiRequest<Key>, options?: QueryOptions];
 
-const call = api as <Key extends ApiKey>(
-  key: Key,
-  request: unknown,
-  options?: { signal: AbortSignal },
-) => Promise<ApiResponse<Key>>;
-
 const libraryOptions = ({ keepPrevious, persist, ...options }: QueryOptions = {}) => ({
   ...options,
   meta: { persist },
   placeholderData: (keepPrevious ? keepPreviousData : undefined) as undefined,
 });
-
-function load<Key extends ApiKey>(key: Key, request: unknown, context: Parameters<typeof noteLoad>[0]) {
-  noteLoad(context);
-  return call(key, request, { signal: context.signal });
-}
 
 /** Where nothing was loaded, what the member has made on this device is still there to show. */
 function orUnsent<Result extends { data: unknown }>(query: Result, unsent: unknown): Result {
@@ -63,8 +41,7 @@ export function useApiQuery<Key extends ApiKey>(key: Key, ...[request, options]:
   const patches = usePendingPatches(key);
   const overlay = <Answer>(answer: Answer) => withPatches(patches, key, request ?? {}, answer);
   const query = useQuery({
-    queryKey: [key, 'one', request ?? {}],
-    queryFn: (context) => load(key, request, context),
+    ...answerQuery(key, request),
     select: patches.length > 0 ? overlay<ApiResponse<Key>> : undefined,
     ...libraryOptions(options),
   });
@@ -94,23 +71,6 @@ export function useApiQueryToEdit<Key extends ApiKey>(
   return { ...query, data };
 }
 
-const itemsOf = <Item>(pages: InfiniteData<Page<Item>>) => joinPages(pages).items;
-
-function pagesQuery<Key extends PagedKey>(key: Key, request: unknown) {
-  const { query } = (request ?? {}) as { query?: object };
-  return infiniteQueryOptions({
-    queryKey: [key, 'pages', request ?? {}],
-    queryFn: (context) =>
-      load(
-        key,
-        { ...(request as object), query: { ...query, cursor: context.pageParam } },
-        context,
-      ) as Promise<Page<ItemOf<Key>>>,
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-  });
-}
-
 /** For endpoints that answer with `pageOf(item)`. `data` holds the items of all loaded pages. */
 export function useApiPages<Key extends PagedKey>(key: Key, ...[request, options]: QueryArguments<Key>) {
   const patches = usePendingPatches(key);
@@ -122,19 +82,6 @@ export function useApiPages<Key extends PagedKey>(key: Key, ...[request, options
   });
   return orUnsent(query, overlay<Page<ItemOf<Key>> | undefined>(undefined)?.items);
 }
-
-/** The items that `useApiPages` will show: from the device if it has them, else asked for ahead of their screen. */
-export const pagesAhead = <Key extends PagedKey>(key: Key, request: ApiRequest<Key>) =>
-  queryClient.ensureInfiniteQueryData(pagesQuery(key, request)).then(itemsOf);
-
-/** What `useApiQuery` would show now, outside a component. */
-export const shownAnswer = <Key extends ReadKey>(key: Key, request = {} as ApiRequest<Key>) =>
-  withPatches(
-    pendingPatches(key),
-    key,
-    request,
-    queryClient.getQueryData<ApiResponse<Key>>([key, 'one', request]),
-  );
 
 const knownUnder = <Item extends Identified>(patches: Patch[], records: Records<Item>, id: string) =>
   withPatches(patches, records.name, {}, cachedRecords(records)).find((item) => item.id === id);

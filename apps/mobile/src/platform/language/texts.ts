@@ -45,6 +45,8 @@ export function defineTexts<Name extends string>(namespace: string, catalog: Cat
   const translator =
     (lng: Language): Translate<Name> =>
     (key, values) =>
+      // Most texts take no value, and i18next's look-up is felt in a screen's first render.
+      (!values && catalog[lng][key as Name]) ||
       i18n.t(key as string, { lng, ns: namespace, count: values?.count as number, replace: values });
   const translators = { de: translator('de'), en: translator('en') };
   const useTexts = () => translators[useLanguage()];

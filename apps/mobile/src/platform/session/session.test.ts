@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 import { cacheStorage } from '../data/cache-storage';
 import { queryClient } from '../data/query-client';
-import { onSignOut, sessionSettled, signOut, startSession, useSession } from './session';
+import { onSignOut, resumeSession, sessionSettled, signOut, startSession, useSession } from './session';
 
 const mockKeychain = new Map();
 const mockAuth = { onAuthStateChange: jest.fn(), signOut: jest.fn(async () => ({})) };
@@ -66,6 +66,23 @@ test("nor when they signed in from another of the browser's tabs", async () => {
   await authReports('SIGNED_IN', sessionOf('jonas'));
   expect(queryClient.getQueryData(['GET /me'])).toBeUndefined();
   expect(cleanUp).not.toHaveBeenCalled();
+});
+
+test("an early start opens the owner's session, and leaves another member's to the full start", async () => {
+  useSession.setState({ status: 'loading' }, true);
+  await resumeSession();
+  expect(useSession.getState().userId).toBe('lena');
+
+  useSession.setState({ status: 'loading' }, true);
+  await SecureStore.setItemAsync('session', JSON.stringify(sessionOf('jonas')));
+  await resumeSession();
+  expect(useSession.getState().status).toBe('loading');
+  expect(cleanUp).not.toHaveBeenCalled();
+
+  startSession();
+  await sessionSettled();
+  expect(cleanUp).toHaveBeenCalledTimes(1);
+  expect(useSession.getState().userId).toBe('jonas');
 });
 
 test.each(['{"user":', '{}'])('the damaged session %s leads to the sign-in', async (stored) => {

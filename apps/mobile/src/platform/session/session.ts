@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { SESSION_KEY } from '@spotter/domain/account/browser-session';
 import type { Session } from '@supabase/supabase-js';
-import { Image } from 'expo-image';
 import { create } from 'zustand';
 import { clearCache, openCache } from '../data/query-client';
 import { isOnline, reportUnreachable, unlessOffline, whenOnline } from '../server/online';
 import { getSupabase } from '../server/supabase';
+import { clearPictureCache } from '../storage/picture-cache';
 import { markBrowser } from './member-cookie';
 import { sessionStorage } from './session-storage';
 
@@ -41,15 +41,19 @@ const runSteps = (name: 'beforeSignOut' | 'cleanUp') =>
 
 async function forgetOwner() {
   await runSteps('cleanUp');
-  await Promise.allSettled([clearCache(), Image.clearDiskCache(), AsyncStorage.removeItem(OWNER_KEY)]);
+  await Promise.allSettled([clearCache(), clearPictureCache(), AsyncStorage.removeItem(OWNER_KEY)]);
+}
+
+async function isAnothersDevice(userId: string) {
+  const owner = await AsyncStorage.getItem(OWNER_KEY);
+  return !!owner && owner !== userId;
 }
 
 async function enter({ user }: Session) {
   const { userId } = useSession.getState();
   if (userId !== user.id) {
     if (userId) useSession.setState({ status: 'loading' }, true);
-    const owner = await AsyncStorage.getItem(OWNER_KEY);
-    if (owner && owner !== user.id) await forgetOwner();
+    if (await isAnothersDevice(user.id)) await forgetOwner();
     // Another browser tab has cleared the device, but not this one's memory.
     else if (userId) await clearCache();
     await AsyncStorage.setItem(OWNER_KEY, user.id);
@@ -85,13 +89,24 @@ async function followAuth() {
   }
 }
 
+const storedSession = (): Promise<Session | null> =>
+  sessionStorage
+    .getItem(SESSION_KEY)
+    .then((text) => JSON.parse(text ?? 'null'))
+    .catch(() => null);
+
+/** May run ahead of `startSession`, before the sign-out steps are known. So it takes no device over. */
+export function resumeSession() {
+  return inTurn(async () => {
+    const stored = await storedSession();
+    if (stored?.user && !(await isAnothersDevice(stored.user.id))) await enter(stored);
+  });
+}
+
 /** The stored session counts at once, so the app opens without a network and with an expired token. */
 export function startSession() {
   void inTurn(async () => {
-    const stored: Session | null = await sessionStorage
-      .getItem(SESSION_KEY)
-      .then((text) => JSON.parse(text ?? 'null'))
-      .catch(() => null);
+    const stored = await storedSession();
     await (stored?.user ? enter(stored) : leave());
   });
   void followAuth();

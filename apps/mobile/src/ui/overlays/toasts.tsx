@@ -6,6 +6,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { carryToastOver, type ToastAction } from '@/platform/device/toast';
+import { useDrawn } from '@/platform/hooks/use-drawn';
 import { Button } from '../controls/button';
 import { Icon } from '../pictures/icon';
 import { Text } from '../text/text';
@@ -48,6 +49,13 @@ const config = { success: render, info: render, error: render };
 export function Toasts() {
   useEffect(() => carryToastOver, []);
   return <Toast config={config} topOffset={useSafeAreaInsets().top + 56} />;
+}
+
+/** For the app's frame, whose first paint they need not hold up. A toast that came sooner is shown then. */
+export function LateToasts() {
+  const isDrawn = useDrawn();
+  useEffect(() => carryToastOver(), [isDrawn]);
+  return isDrawn && <Toasts />;
 }
 
 const useStyles = makeStyles((colors) => ({

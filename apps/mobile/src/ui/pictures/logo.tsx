@@ -1,5 +1,5 @@
 import { LOGO } from '@spotter/domain/illustration/logo';
-import Svg, { Path, Rect } from 'react-native-svg';
+import { Path, Rect, Svg } from './shapes';
 
 export function Logo({ size }: { size: number }) {
   return (

@@ -1,23 +1,24 @@
-import { useFonts } from 'expo-font';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useInsertionEffect, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useLanguage } from '@/platform/language/texts';
-import { FONT_FILES } from './font-files';
 import { useColors, useScheme } from './theme';
+import { useTypeface } from './typeface';
 
 /** Carries fonts, theme and language to what lies outside our own views. */
 export function Appearance({ children }: { children: ReactNode }) {
-  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const hasTypeface = useTypeface();
   const scheme = useScheme();
   const colors = useColors();
   const language = useLanguage();
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
 
-  useEffect(() => {
-    void setBackgroundColorAsync(colors.bg);
+  useEffect(() => void setBackgroundColorAsync(colors.bg), [colors]);
+
+  // Before anything is measured, since every element inherits these.
+  useInsertionEffect(() => {
     if (Platform.OS !== 'web') return;
     const root = document.documentElement;
     root.setAttribute('lang', language);
@@ -25,8 +26,7 @@ export function Appearance({ children }: { children: ReactNode }) {
     root.style.setProperty('--accent', colors.accent);
   }, [colors, language, scheme]);
 
-  // A browser swaps the font in when it arrives; a phone would keep the wrong one.
-  if (Platform.OS !== 'web' && !fontsLoaded && !fontError) return null;
+  if (!hasTypeface) return null;
   return (
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.bg } }}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />

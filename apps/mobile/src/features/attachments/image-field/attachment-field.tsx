@@ -9,11 +9,11 @@ import { Labelled, type LabelProps } from '@/ui/forms/input';
 import { HStack, VStack } from '@/ui/layout/stack';
 import { Photo } from '@/ui/pictures/photo';
 import { useCommonTexts } from '@/ui/texts';
-import type { Attachable, Purpose } from './keep-attachment';
-import { LocalPicture } from './local-picture';
-import { useTexts } from './texts';
-import { UploadStatus } from './upload-status';
-import { useAttachment } from './use-attachment';
+import type { Attachable, Purpose } from '../keep-attachment';
+import { LocalPicture } from '../local-picture';
+import { useTexts } from '../texts';
+import { UploadStatus } from '../upload-status';
+import { useAttachment } from '../use-attachment';
 
 interface AttachmentFieldProps extends LabelProps {
   purpose: Purpose;

@@ -2,8 +2,8 @@ import type { Attachment } from '@spotter/domain/attachments/attachment';
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import type { Bound } from '@/ui/forms/field';
+import type { Attachable, Purpose } from '../keep-attachment';
 import { AttachmentField } from './attachment-field';
-import type { Attachable, Purpose } from './keep-attachment';
 
 interface ImageFieldOptions<Values extends FieldValues> extends Bound<Values> {
   purpose: Purpose;

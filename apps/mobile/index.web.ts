@@ -1,0 +1,9 @@
+import '@expo/metro-runtime';
+// What `import()` needs of Expo. The whole of it would bring React DOM along.
+import 'expo/src/async-require/index';
+import { giveFeedHeadStart } from './src/features/feed/head-start.web';
+import { resumeSession } from './src/platform/session/session';
+
+// This script is small and arrives first, so the member's data travels while the rest of the code does.
+const resumed = resumeSession().then(giveFeedHeadStart);
+void Promise.all([resumed, import('./libraries.web')]).then(() => import('./first-screen.web'));

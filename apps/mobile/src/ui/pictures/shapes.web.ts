@@ -1,0 +1,9 @@
+// An icon needs none of react-native-svg's styles and gestures. Metro gives these to Lucide too.
+export const Svg = 'svg';
+export const Circle = 'circle';
+export const Ellipse = 'ellipse';
+export const Line = 'line';
+export const Path = 'path';
+export const Polygon = 'polygon';
+export const Polyline = 'polyline';
+export const Rect = 'rect';

@@ -15,12 +15,7 @@ async function structureDifference(from: string, to: string) {
   const { stdout } = await promisify(execFile)(
     join(projectRoot, 'node_modules/.bin/supabase'),
     ['db', 'diff', `--from=${from}?sslmode=disable`, `--to=${to}?sslmode=disable`, '--strict-coverage'],
-    // Every command checks all of `config.toml`, which takes this port from an operator's `.env`.
-    {
-      cwd: projectRoot,
-      env: { ...process.env, DO_NOT_TRACK: '1', AUTH_SMTP_PORT: '587' },
-      maxBuffer: 2 ** 26,
-    },
+    { cwd: projectRoot, env: { ...process.env, DO_NOT_TRACK: '1' }, maxBuffer: 2 ** 26 },
   );
   return stdout.trim();
 }

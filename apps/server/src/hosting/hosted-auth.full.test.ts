@@ -55,7 +55,6 @@ test('a hosted project gets the mail server and a mail rate that lets a club joi
     AUTH_SMTP_HOST: 'mail.example.org',
     AUTH_SMTP_USER: 'spotter',
     AUTH_SMTP_PASSWORD: 'secret',
-    AUTH_SMTP_PORT: '465',
     AUTH_SMTP_SENDER: 'hello@example.org',
   });
   expect(pushed?.rate_limit_email_sent).toBeGreaterThanOrEqual(LIMITS.mail.network.count);
@@ -67,4 +66,8 @@ test('a hosted project gets the mail server and a mail rate that lets a club joi
     mailer_otp_exp: MAIL_LASTS_SECONDS,
     password_min_length: MIN_PASSWORD_LENGTH,
   });
+}, 60_000);
+
+test('with no mail server in the environment, nothing is pushed over the one that the project has', async () => {
+  expect(await pushedAuthSettings({ PUBLIC_URL: 'https://spotter.example.org' })).toBeUndefined();
 }, 60_000);

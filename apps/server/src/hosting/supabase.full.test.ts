@@ -49,7 +49,7 @@ const supabase = (...args) =>
     [...args, `--remote=${ownerUrl}?sslmode=disable`],
     {
       cwd: projectRoot,
-      env: { PATH: process.env.PATH, HOME: folder, DO_NOT_TRACK: '1', AUTH_SMTP_PORT: '587' },
+      env: { PATH: process.env.PATH, HOME: folder, DO_NOT_TRACK: '1' },
     },
   );
 

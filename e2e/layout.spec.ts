@@ -53,7 +53,7 @@ test("a map's panel follows a drag of its handle, and stays at the nearest stop"
   await page.mouse.move(195, atRest + 240, { steps: 24 });
   await expect.poll(top).toBeGreaterThan(atRest + 200);
   await page.mouse.up();
-  await expect.poll(top).toBeCloseTo(atRest + 0.4 * 844 - 96, -1);
+  await expect.poll(top).toBeCloseTo(atRest + 0.45 * 844 - 96, -1);
   await page.waitForTimeout(500);
   await handle.click();
   await expect.poll(top).toBeCloseTo(atRest, -1);

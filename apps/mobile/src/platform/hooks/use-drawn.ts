@@ -1,4 +1,2 @@
-import { useDeferredValue } from 'react';
-
-/** False in a component's first frame, so that what can wait does not hold that frame up. */
-export const useDrawn = () => useDeferredValue(true, false);
+/** A phone draws a screen whole. See the web's twin. */
+export const useDrawn = (): boolean => true;

@@ -1,6 +1,9 @@
 import type { Locator } from '@playwright/test';
 import { expect } from './test.ts';
 
+/** What a toast or a transition covers comes into sight by itself. */
+const PASSING_MS = 10_000;
+
 /** Runs in the page. A footer, the tab bar or the floating button hides a thing as well as the screen's edge does. */
 function isInSight(element: Element) {
   const { x, y, width, height } = element.getBoundingClientRect();
@@ -15,9 +18,12 @@ export class Thumb {
 
   async find(target: Locator) {
     await expect(target).toBeVisible();
-    if (await target.evaluate(isInSight)) return;
-    this.effort.scrolls++;
-    await target.evaluate((element) => element.scrollIntoView({ block: 'center', inline: 'center' }));
+    try {
+      await expect.poll(() => target.evaluate(isInSight), { timeout: PASSING_MS }).toBe(true);
+    } catch {
+      this.effort.scrolls++;
+      await target.evaluate((element) => element.scrollIntoView({ block: 'center', inline: 'center' }));
+    }
   }
 
   async tap(target: Locator) {

@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
-// What `import()` needs of Expo. The whole of it would bring React DOM along.
+// What `import()` and hot reload need of Expo. The whole of it would bring React DOM along.
 import 'expo/src/async-require/index';
+import 'expo/src/async-require/setup';
 import { giveFeedHeadStart } from './src/features/feed/head-start.web';
 import { resumeSession } from './src/platform/session/session';
 

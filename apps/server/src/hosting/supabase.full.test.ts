@@ -168,6 +168,23 @@ test('the worker gets its jobs through the pooler', async () => {
 
 describe('with tables queried directly, the policies alone', () => {
   const PERMISSION_DENIED = '42501';
+  // The policies allow most while the lounge is open.
+  const EVENING = '2027-02-06T20:00:00+01:00';
+
+  /** Runs a statement as a caller, and takes back what it did. */
+  async function tried(role, memberId, statement) {
+    const tx = await context.db.startTransaction().execute();
+    try {
+      await sql`select set_config('request.jwt.claim.sub', ${memberId}, true), set_config('role', ${role}, true),
+        set_config('app.now', ${EVENING}, true)`.execute(tx);
+      return await statement.execute(tx);
+    } catch (error) {
+      if (error.code !== PERMISSION_DENIED) throw error;
+      return { rows: [] };
+    } finally {
+      await tx.rollback().execute();
+    }
+  }
 
   /** The tables of the filled demo in which a statement reaches any row. */
   async function reached(role, memberId, statement) {
@@ -176,18 +193,8 @@ describe('with tables queried directly, the policies alone', () => {
     );
     const tables = [];
     for (const { tablename } of rows) {
-      const tx = await context.db.startTransaction().execute();
-      await sql`select set_config('request.jwt.claim.sub', ${memberId}, true), set_config('role', ${role}, true)`.execute(
-        tx,
-      );
-      try {
-        const result = await statement(sql.table(tablename)).execute(tx);
-        if (result.rows.length > 0 || result.numAffectedRows > 0) tables.push(tablename);
-      } catch (error) {
-        if (error.code !== PERMISSION_DENIED) throw error;
-      } finally {
-        await tx.rollback().execute();
-      }
+      const result = await tried(role, memberId, statement(sql.table(tablename)));
+      if (result.rows.length > 0 || result.numAffectedRows > 0) tables.push(tablename);
     }
     return tables;
   }
@@ -214,8 +221,11 @@ describe('with tables queried directly, the policies alone', () => {
     const visible = await reached('authenticated', id, read);
     expect(visible).toContain('profiles');
     expect(
-      visible.filter((table) => /friendship|notification|deliver|log_|location|conversation/.test(table)),
+      visible.filter((table) => /friendship|notification|deliver|log_|location|conversation_/.test(table)),
     ).toEqual([]);
+    expect((await tried('authenticated', id, sql`select kind from conversations`)).rows).toEqual([
+      { kind: 'lounge' },
+    ]);
     expect(await reached('authenticated', id, remove)).toEqual([]);
   });
 });

@@ -1,6 +1,5 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import type { Environment } from '../core/settings/index.ts';
@@ -11,8 +10,6 @@ const CLI = [
   `--import=${new URL('outside-calls.ts', import.meta.url)}`,
   join(projectRoot, 'apps/server/src/cli/main.ts'),
 ];
-/** As the launcher sets it. */
-const NODE_COMPILE_CACHE = join(tmpdir(), 'node-compile-cache');
 const READY = /^Ready on (.+)|^The worker is running/;
 
 interface Options {
@@ -28,7 +25,7 @@ function spawnCli(
   settings: Environment,
   { program = CLI, cwd = join(projectRoot, 'scripts') }: Options,
 ) {
-  const { PATH, HOME, TMPDIR } = process.env;
+  const { PATH, HOME, TMPDIR, NODE_COMPILE_CACHE } = process.env;
   const [file = '', ...first] = program;
   const env = { PATH, HOME, TMPDIR, NODE_COMPILE_CACHE, PORT: '0', OFFLINE: '1', ...settings };
   const child = spawn(file, [...first, ...args], { cwd, env, stdio: ['ignore', 'pipe', 'pipe', 'ipc'] });

@@ -1,3 +1,4 @@
+import { entryOf } from '../lists/entry-of.ts';
 import { fold } from '../text/fold.ts';
 import { airportsOf, type Airport } from './airport.ts';
 import { WORLD_AIRPORT_TABLE } from './data/world-airports.generated.ts';
@@ -45,7 +46,7 @@ function indexNames() {
     const names = [airport.city, airport.name, ...airport.aliases].map(wordsOf);
     const words = new Set([...names.flat(), fold(airport.code)]);
     const entry = { airport, words, phrases: names.map((name) => name.join(' ')) };
-    for (const word of words) index.set(word, [...(index.get(word) ?? []), entry]);
+    for (const word of words) entryOf(index, word, () => []).push(entry);
   }
   return index;
 }

@@ -1,6 +1,6 @@
 import { airportByCode } from '../aircraft/airports.ts';
+import { entryOf } from '../lists/entry-of.ts';
 import type { Flown } from './flown.ts';
-import { entryOf } from './memory.ts';
 
 /** An airport from which an aircraft has flown to this many others is a base: there, it may take any flight. */
 const BASE_DESTINATIONS = 3;

@@ -1,7 +1,8 @@
+import { entryOf } from '../lists/entry-of.ts';
 import { remembering } from '../text/remembering.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/units.ts';
 import { durationByDistance, type Flown } from './flown.ts';
-import { entryOf, type LegMemory, type Route, type Stay } from './memory.ts';
+import { type LegMemory, type Route, type Stay } from './memory.ts';
 import { askPrecedents, voteBySisters, type Arrival, type Vote } from './precedents.ts';
 
 /** One flight of the day, which only one aircraft can take, whatever time each precedent gives it. */

@@ -1,6 +1,7 @@
+import { entryOf } from '../lists/entry-of.ts';
 import type { Direction } from '../sightings/flight-record.ts';
 import type { Flown } from './flown.ts';
-import { entryOf, type LegMemory } from './memory.ts';
+import { type LegMemory } from './memory.ts';
 import { HORIZON_MS, Paths, type Outlook, type Start } from './paths.ts';
 import { peaksOf } from './peaks.ts';
 

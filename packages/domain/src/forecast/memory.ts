@@ -1,3 +1,4 @@
+import { entryOf } from '../lists/entry-of.ts';
 import { remembering } from '../text/remembering.ts';
 import { DAY_MS, HOUR_MS } from '../time/units.ts';
 import type { Flown } from './flown.ts';
@@ -20,12 +21,6 @@ export interface Route {
   to: string;
   legs: Flown[];
   stays: Stay[];
-}
-
-export function entryOf<Key, Value>(map: Map<Key, Value>, key: Key, create: () => Value) {
-  let value = map.get(key);
-  if (value === undefined) map.set(key, (value = create()));
-  return value;
 }
 
 interface Aircraft {

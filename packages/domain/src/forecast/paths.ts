@@ -1,8 +1,9 @@
+import { entryOf } from '../lists/entry-of.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/units.ts';
 import { basesOf, type Networks } from './bases.ts';
 import { Departures, slotOf, type Service } from './departures.ts';
 import type { Flown } from './flown.ts';
-import { entryOf, type LegMemory } from './memory.ts';
+import { type LegMemory } from './memory.ts';
 import { nextLegs, type NextLeg } from './next-legs.ts';
 import type { Arrival } from './precedents.ts';
 

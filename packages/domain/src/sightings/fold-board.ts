@@ -1,3 +1,4 @@
+import { entryOf } from '../lists/entry-of.ts';
 import { numbersOf, type BoardRow } from './movement.ts';
 
 const slotOf = (row: BoardRow) => `${row.airport} ${row.direction} ${row.scheduledAt}`;
@@ -61,7 +62,7 @@ export function foldBoard(rows: BoardRow[]): BoardRow[] {
       holders.set(identity, index);
     }
     if (row.role === 'operator' && row.farAirport) {
-      operators.set(legOf(row), [...(operators.get(legOf(row)) ?? []), index]);
+      entryOf(operators, legOf(row), () => []).push(index);
     }
   });
   // A marked codeshare often has no registration to tie it to its operator, but has the same leg and time.

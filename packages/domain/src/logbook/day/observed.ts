@@ -1,4 +1,5 @@
 import type { ObservedMovement } from '../../legs/endpoints.ts';
+import { entryOf } from '../../lists/entry-of.ts';
 import type { Sighting } from '../../sightings/sighting.ts';
 import { HOUR_MS } from '../../time/units.ts';
 import { keyOf } from './suggestions.ts';
@@ -25,7 +26,7 @@ const sideOf = ({ registration, direction }: TimedMovement) => `${keyOf(registra
 export function movementsOfDay(flights: Sighting[], observed: ObservedMovement[]): DayMovement[] {
   const seen = observed.map((each) => ({ ...each, at: Date.parse(each.at) }));
   const seenOn = new Map<string, typeof seen>();
-  for (const each of seen) seenOn.set(sideOf(each), [...(seenOn.get(sideOf(each)) ?? []), each]);
+  for (const each of seen) entryOf(seenOn, sideOf(each), () => []).push(each);
   const unlisted = new Set(seen);
 
   const listed = flights

@@ -1,5 +1,6 @@
 import { registrationKey } from '../../aircraft/registration.ts';
 import type { Point } from '../../api/schemas.ts';
+import { entryOf } from '../../lists/entry-of.ts';
 import { ONE_SIGHTING_MS } from '../one-sighting.ts';
 
 /** One aircraft at one time and place: a log line, or an aircraft in a photo. */
@@ -35,7 +36,7 @@ export const byCapture = (a: Pick<Sighted, 'day' | 'time'>, b: Pick<Sighted, 'da
  */
 export function joinLines<Shot extends Sighted>(shots: Shot[], logged: Line[], newId: () => string) {
   const linesByDay = new Map<string, Line[]>();
-  const file = (line: Line) => linesByDay.set(dayKey(line), [...(linesByDay.get(dayKey(line)) ?? []), line]);
+  const file = (line: Line) => entryOf(linesByDay, dayKey(line), () => []).push(line);
   for (const line of logged) file({ ...line });
   const added = new Set<Line>();
 

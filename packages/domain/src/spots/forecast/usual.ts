@@ -1,4 +1,5 @@
 import { airlineOfFlight } from '../../aircraft/airlines.ts';
+import { entryOf } from '../../lists/entry-of.ts';
 import type { UsualArrival } from './week.ts';
 
 export const USUAL_WEEKS = 4;
@@ -28,7 +29,7 @@ export function usualAmong(landings: PastLanding[], ofDays: number): UsualArriva
   const groups = new Map<string, PastLanding[]>();
   for (const each of landings) {
     const key = each.livery ? each.registration : `${each.flight ?? each.registration} ${each.typeIcao}`;
-    groups.set(key, [...(groups.get(key) ?? []), each]);
+    entryOf(groups, key, () => []).push(each);
   }
   const isUsual = (some: PastLanding[]) => dayCountOf(some) > ofDays / 2;
   return [...groups.values()]

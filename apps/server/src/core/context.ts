@@ -1,12 +1,11 @@
 import { pino, type Logger } from 'pino';
 import { systemClock, type Clock } from './clock.ts';
-import { connect, type Db } from './database/connect.ts';
+import { connect, type Database } from './database/connect.ts';
 import type { Settings } from './settings/index.ts';
 
 /** What one process shares. Its `db` has the server's own rights, so row security does not apply. */
-export interface Context {
+export interface Context extends Database {
   settings: Settings;
-  db: Db;
   clock: Clock;
   log: Logger;
   use<T>(service: Service<T>): T;
@@ -41,7 +40,7 @@ export function createContext(
     settings,
     clock,
     log,
-    db: connect(settings, clock, log),
+    ...connect(settings, clock, log),
     use<T>(service: Service<T>) {
       if (!instances.has(service)) instances.set(service, service.create(context));
       return instances.get(service) as T;

@@ -1,14 +1,27 @@
-import { CompiledQuery, Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import { CompiledQuery, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { systemClock, type Clock } from '../clock.ts';
 import type { Settings } from '../settings/index.ts';
 import { columnNames } from './column-names.ts';
-import { connectionOf } from './connection.ts';
+import { connectionOf, type Connection } from './connection.ts';
+import type { Statement } from './prepared.ts';
+import { sharedConnections } from './shared-connections.ts';
 import type { DB } from './tables.generated.ts';
 
 /** The pool or a transaction. */
 export type Db = Kysely<DB>;
+
+export interface Database {
+  db: Db;
+  /** Runs short statements as one transaction that takes one round trip, and gives the rows of each. */
+  inOneTrip<Rows extends unknown[]>(
+    caller: string,
+    ...statements: { [Place in keyof Rows]: Statement<Rows[Place]> }
+  ): Promise<{ [Place in keyof Rows]: Rows[Place][] }>;
+}
+
+const SHARE_FOR_ONE_TRIPS = 0.4;
 
 const { builtins } = pg.types;
 const UTC_INSTANT = /^(\d{4}-\d\d-\d\d) (\d\d:\d\d:\d\d)(?:\.(\d{1,3})\d*)?\+00$/;
@@ -28,7 +41,7 @@ types.setTypeParser(builtins.DATE, String);
 types.setTypeParser(builtins.INT8, Number);
 types.setTypeParser(builtins.NUMERIC, Number);
 
-export function connect(settings: Settings, clock: Clock, log: Logger): Db {
+export function connect(settings: Settings, clock: Clock, log: Logger): Database {
   const pool = new pg.Pool({
     connectionString: settings.DATABASE_URL,
     max: settings.DATABASE_POOL_SIZE,
@@ -40,7 +53,7 @@ export function connect(settings: Settings, clock: Clock, log: Logger): Db {
   pool.on('error', (err) => log.warn({ err }, 'An idle database connection was lost'));
   pool.on('connect', (client) => client.on('error', () => {}));
 
-  const connections = new WeakMap<pg.PoolClient, PostgresPoolClient>();
+  const connections = new WeakMap<pg.PoolClient, Connection>();
   async function reserve() {
     const client = await pool.connect();
     try {
@@ -55,7 +68,7 @@ export function connect(settings: Settings, clock: Clock, log: Logger): Db {
 
   const tellTime = () =>
     CompiledQuery.raw("select set_config('app.now', $1, false)", [clock.now().toISOString()]);
-  return new Kysely<DB>({
+  const db = new Kysely<DB>({
     dialect: new PostgresDialect({
       pool: { connect: reserve, end: () => pool.end(), options: pool.options },
       onReserveConnection:
@@ -65,4 +78,13 @@ export function connect(settings: Settings, clock: Clock, log: Logger): Db {
     }),
     plugins: [columnNames],
   });
+
+  const transact = sharedConnections(reserve, Math.ceil(settings.DATABASE_POOL_SIZE * SHARE_FOR_ONE_TRIPS));
+  async function inOneTrip(caller: string, ...statements: Statement<unknown>[]) {
+    const queries = statements.map((statement) => statement.compile(db));
+    return clock === systemClock
+      ? transact(caller, queries)
+      : (await transact(caller, [tellTime(), ...queries])).slice(1);
+  }
+  return { db, inOneTrip } as Database;
 }

@@ -3,7 +3,6 @@ import type { Access } from '@spotter/domain/api/endpoint';
 import { ApiError } from '@spotter/domain/api/errors';
 import { sql } from 'kysely';
 import type { Context } from '../context.ts';
-import { inOneTrip } from '../database/connection.ts';
 import { prepared, type Statement } from '../database/prepared.ts';
 import type { Member, Scope } from './implement.ts';
 import type { Claims } from './token.ts';
@@ -64,12 +63,12 @@ export function asMember<Result>(
 
 /** The same for one statement that only reads. It runs before the standing is known, which then decides on its rows. */
 export async function readAsMember<Row>(
-  { db }: Context,
+  { inOneTrip }: Context,
   claims: Claims,
   access: Access,
   read: Statement<Row>,
 ) {
-  const [[standing], rows] = await inOneTrip(db, becomeMember(claims), read);
+  const [[standing], rows] = await inOneTrip(claims.sub, becomeMember(claims), read);
   admit(claims, access, standing);
   return rows;
 }

@@ -725,6 +725,9 @@ ALTER TABLE "public"."logged_aircraft"
   ADD COLUMN "airframe" text NOT NULL DEFAULT ''::text;
 
 ALTER TABLE "public"."logged_aircraft"
+  ADD COLUMN "is_reused" boolean NOT NULL DEFAULT false;
+
+ALTER TABLE "public"."logged_aircraft"
   ADD COLUMN "msn" text NOT NULL DEFAULT ''::text;
 
 ALTER TABLE "public"."logged_aircraft"
@@ -1610,9 +1613,9 @@ begin
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.is_other_airframe (
-  known_msn text,
+  known_key text,
   since     integer,
-  msn       text,
+  seen_key  text,
   day       date
 )
   RETURNS boolean
@@ -1622,9 +1625,7 @@ CREATE OR REPLACE FUNCTION private.is_other_airframe (
   SET search_path TO ''
   AS $function$
 begin
-  return coalesce(
-    case when msn <> '' and known_msn <> '' then private.msn_key(known_msn) <> private.msn_key(msn) end, extract(year from day) < since, false
-  );
+  return coalesce(known_key <> seen_key, extract(year from day) < since, false);
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.is_queued (
@@ -2840,7 +2841,7 @@ begin
   delete from public.logged_aircraft where (member_id, registration_key) in (select member_id, registration_key from changed);
   insert into public.logged_aircraft (
     member_id, registration_key, airframe, registration, msn, type, airline, model, operator, photo_id,
-    first_day, last_day, entries, posts
+    first_day, last_day, entries, posts, is_reused
   )
   select touched.*, sums.*
   from (select distinct member_id, registration_key from changed where member_id = any(members)) touched,
@@ -2860,7 +2861,7 @@ begin
       coalesce((array_agg(model) filter (where model <> ''))[1], ''),
       coalesce((array_agg(operator) filter (where operator <> ''))[1], ''),
       (array_agg(photo_id) filter (where photo_id is not null))[1],
-      min(day), max(day), count(*), count(post_id)
+      min(day), max(day), count(*), count(post_id), count(*) over () > 1
     from (
       -- An entry with no number joins the airframe that was seen nearest in time, unless the type rules that out.
       select *, coalesce(msn_key, (
@@ -3390,21 +3391,6 @@ CREATE VIEW "private"."listed_trips" AS  SELECT trips.id,
      JOIN public.profiles ON (((profiles.id = trips.traveller_id) AND (profiles.deletion_requested_at IS NULL))))
      CROSS JOIN LATERAL ( SELECT (trips.traveller_id = ( SELECT auth.uid() AS uid)) AS mine) own)
   WHERE (own.mine OR ((trips.moderation = ANY (ARRAY['visible'::public.moderation_state, 'cleared'::public.moderation_state])) AND ((trips.name_shown_to <> 'members'::public.trip_audience) OR (trips.traveller_id <> ALL (( SELECT private.unreachable_members() AS unreachable_members)::uuid[])))));
-
-CREATE VIEW "private"."logged_current" WITH (security_invoker=true) AS  SELECT logged.member_id,
-    logged.registration_key,
-    logged.type,
-    logged.airline,
-    logged.last_day,
-    ((known.airline IS NOT NULL) AND (known.type IS NOT NULL)) AS is_in_fleet
-   FROM ((public.logged_aircraft logged
-     LEFT JOIN public.aircraft known ON ((known.key = logged.registration_key)))
-     LEFT JOIN public.aircraft_types ON ((aircraft_types.icao = known.type)))
-  WHERE
-        CASE
-            WHEN (((logged.msn <> ''::text) AND (logged.msn <> known.msn)) OR (date_part('year'::text, logged.last_day) < (GREATEST(known.built, aircraft_types.first_flown))::double precision)) THEN (NOT private.is_other_airframe(known.msn, (GREATEST(known.built, aircraft_types.first_flown))::integer, logged.msn, logged.last_day))
-            ELSE true
-        END;
 
 CREATE VIEW "private"."public_members" AS  SELECT profiles.id,
     profiles.display_name,
@@ -4346,14 +4332,43 @@ GRANT SELECT ON TABLE "private"."listed_posts" TO "authenticated";
 
 GRANT SELECT ON TABLE "private"."listed_trips" TO "authenticated";
 
-GRANT SELECT ON TABLE "private"."logged_current" TO "authenticated";
-
 GRANT SELECT ON TABLE "private"."worn_liveries" TO "authenticated";
 
 ALTER TABLE "private"."job_requests"
   ADD COLUMN "requested_at" timestamp WITH time zone NOT NULL DEFAULT private.now();
 
 CREATE INDEX made_changes_member_id_created_at_idx ON private.made_changes USING btree (member_id, created_at);
+
+ALTER TABLE "public"."aircraft"
+  ADD COLUMN "msn_key" text GENERATED ALWAYS AS (
+CASE
+    WHEN (msn <> ''::text) THEN private.msn_key(msn)
+    ELSE NULL::text
+END) STORED;
+
+CREATE VIEW "private"."logged_current" WITH (security_invoker=true) AS  SELECT logged.member_id,
+    logged.registration_key,
+    logged.type,
+    logged.airline,
+    logged.last_day,
+    known.airline AS fleet_airline,
+    COALESCE(aircraft_types.family, known.type) AS fleet_family
+   FROM (((public.logged_aircraft logged
+     LEFT JOIN public.aircraft known ON ((known.key = logged.registration_key)))
+     LEFT JOIN public.aircraft_types ON ((aircraft_types.icao = known.type)))
+     CROSS JOIN LATERAL ( SELECT GREATEST(known.built, aircraft_types.first_flown) AS since) flown)
+  WHERE
+        CASE
+            WHEN logged.is_reused THEN (logged.airframe = ( SELECT bearer.airframe
+               FROM public.logged_aircraft bearer
+              WHERE ((bearer.member_id = logged.member_id) AND (bearer.registration_key = logged.registration_key) AND (NOT private.is_other_airframe(known.msn_key, (flown.since)::integer, NULLIF(bearer.airframe, ''::text), bearer.last_day)))
+              ORDER BY bearer.last_day DESC, bearer.airframe
+             LIMIT 1))
+            WHEN (((logged.airframe <> ''::text) AND (logged.airframe <> known.msn_key)) OR (date_part('year'::text, logged.last_day) < (flown.since)::double precision)) THEN (NOT private.is_other_airframe(known.msn_key, (flown.since)::integer, NULLIF(logged.airframe, ''::text), logged.last_day))
+            ELSE true
+        END;
+
+GRANT SELECT ON TABLE "private"."logged_current" TO "authenticated";
 
 ALTER TABLE "public"."albums"
   ADD CONSTRAINT "albums_author_id_fkey" FOREIGN KEY (author_id) REFERENCES public.profiles(id) ON DELETE CASCADE;

@@ -74,6 +74,11 @@ create table public.aircraft_types (
   search text not null generated always as (private.search_words(name)) stored
 );
 
+-- What the spellings of one construction number share, such as "MSN 0123" and "123/7" with its line number.
+create function private.msn_key(msn text) returns text
+language sql immutable parallel safe set search_path = ''
+return nullif(ltrim(regexp_replace(upper(msn), '^(MSN|C/?N)|[/(].*|[^A-Z0-9]', '', 'g'), '0'), '');
+
 create table public.aircraft (
   key text primary key generated always as (private.registration_key(registration)) stored,
   registration text not null check (registration ~ '^[A-Z0-9.+-]{2,12}$'),
@@ -83,6 +88,7 @@ create table public.aircraft (
   icao24 text,
   -- The construction number and the year, from the airframe table.
   msn text,
+  msn_key text generated always as (case when msn <> '' then private.msn_key(msn) end) stored,
   built smallint,
   -- A state's aircraft are watched for. Private ones, and those flagged PIA or LADD, are never followed.
   owner text check (owner in ('state', 'private'))
@@ -116,19 +122,12 @@ create policy read on public.aircraft_types for select to authenticated using (t
 create policy read on public.aircraft for select to authenticated using (true);
 create policy read on public.routes for select to authenticated using (true);
 
--- What the spellings of one construction number share, such as "MSN 0123" and "123/7" with its line number.
-create function private.msn_key(msn text) returns text
-language sql immutable parallel safe set search_path = ''
-return nullif(ltrim(regexp_replace(upper(msn), '^(MSN|C/?N)|[/(].*|[^A-Z0-9]', '', 'g'), '0'), '');
-
 -- Registrations are reused. Whether a sighting was of another airframe than one that has flown since a year.
--- In plain SQL, each call would plan `msn_key` afresh.
-create function private.is_other_airframe(known_msn text, since integer, msn text, day date) returns boolean
+-- The construction numbers come as their keys.
+create function private.is_other_airframe(known_key text, since integer, seen_key text, day date) returns boolean
 language plpgsql immutable parallel safe set search_path = '' as $$
 begin
-  return coalesce(
-    case when msn <> '' and known_msn <> '' then private.msn_key(known_msn) <> private.msn_key(msn) end, extract(year from day) < since, false
-  );
+  return coalesce(known_key <> seen_key, extract(year from day) < since, false);
 end $$;
 
 -- Each shipped row as `migrate` last loaded it, so that only a release's own changes are applied.

@@ -77,6 +77,8 @@ create table public.logged_aircraft (
   registration_key text not null,
   -- The key of its construction number, which parts two bearers of one registration. Empty where none is known.
   airframe text not null default '',
+  -- The member has logged the registration on another airframe too.
+  is_reused boolean not null default false,
   -- From the latest entry that has one.
   registration text not null,
   msn text not null default '',
@@ -111,15 +113,26 @@ grant select on public.logged_aircraft, public.log_totals to authenticated;
 create policy own on public.logged_aircraft for select to authenticated using (member_id = (select auth.uid()));
 create policy own on public.log_totals for select to authenticated using (member_id = (select auth.uid()));
 
--- Without the earlier bearers of a registration, so that seeing one of those leaves today's aircraft new.
+-- One row for each registration. Its earlier bearers are left out, so that seeing one of those leaves today's aircraft new.
 create view private.logged_current with (security_invoker) as
-  select member_id, registration_key, logged.type, logged.airline, last_day, known.airline is not null and known.type is not null as is_in_fleet
+  select member_id, registration_key, logged.type, logged.airline, last_day,
+    known.airline as fleet_airline, coalesce(family, known.type) as fleet_family
   from public.logged_aircraft logged
   left join public.aircraft known on known.key = registration_key
   left join public.aircraft_types on icao = known.type
-  -- A call costs more than these joins do, so it is made only where something speaks for another airframe.
-  where case when logged.msn not in ('', known.msn) or date_part('year', last_day) < greatest(built, first_flown)
-    then not private.is_other_airframe(known.msn, greatest(built, first_flown), logged.msn, last_day) else true end;
+  cross join lateral (select greatest(built, first_flown) as since) as flown
+  where case
+    when is_reused then airframe = (
+      select airframe from public.logged_aircraft bearer
+      where bearer.member_id = logged.member_id and bearer.registration_key = logged.registration_key
+        and not private.is_other_airframe(msn_key, since, nullif(bearer.airframe, ''), bearer.last_day)
+      order by bearer.last_day desc, bearer.airframe limit 1
+    )
+    -- A call costs more than these joins do, so it is made only where something speaks for another airframe.
+    when airframe not in ('', msn_key) or date_part('year', last_day) < since
+      then not private.is_other_airframe(msn_key, since, nullif(airframe, ''), last_day)
+    else true
+  end;
 grant select on private.logged_current to authenticated;
 
 -- `changed` holds the rows that came (argument 1) or went (-1). An update fires it once for each.
@@ -181,7 +194,7 @@ begin
   delete from public.logged_aircraft where (member_id, registration_key) in (select member_id, registration_key from changed);
   insert into public.logged_aircraft (
     member_id, registration_key, airframe, registration, msn, type, airline, model, operator, photo_id,
-    first_day, last_day, entries, posts
+    first_day, last_day, entries, posts, is_reused
   )
   select touched.*, sums.*
   from (select distinct member_id, registration_key from changed where member_id = any(members)) touched,
@@ -201,7 +214,7 @@ begin
       coalesce((array_agg(model) filter (where model <> ''))[1], ''),
       coalesce((array_agg(operator) filter (where operator <> ''))[1], ''),
       (array_agg(photo_id) filter (where photo_id is not null))[1],
-      min(day), max(day), count(*), count(post_id)
+      min(day), max(day), count(*), count(post_id), count(*) over () > 1
     from (
       -- An entry with no number joins the airframe that was seen nearest in time, unless the type rules that out.
       select *, coalesce(msn_key, (

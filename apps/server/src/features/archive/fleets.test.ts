@@ -37,3 +37,22 @@ test('a fleet counts its present airframes, and names the missing ones', async (
   ]);
   expect(await listed(stranger, true)).toEqual([]);
 });
+
+test('a registration that was logged on several airframes counts once, as the latest that can be its bearer', async () => {
+  const jonas = await server.member();
+  await importAirframes(server.db, [TABLE]);
+  await server.db
+    .updateTable('aircraft')
+    .set({ msn: null, built: null })
+    .where('key', '=', 'DAZZB')
+    .execute();
+  await importFile(
+    jonas,
+    `Reg;Datum;c/n;Typ;Airline
+    D-AZZA;1.5.2020;74;;\nD-AZZA;1.5.2021;999;;\nD-AZZB;1.5.2023;1;;\nD-AZZB;1.5.2024;2;;
+    D-AZZF;1.5.2025;3;A359;ZZZ\nD-AZZF;1.5.2026;4;A359;ZZZ`,
+  );
+  expect((await jonas.api('GET /collection/fleets')).fleets).toEqual([
+    { ...FLEET, seen: 2, total: 4, unlisted: 1 },
+  ]);
+});

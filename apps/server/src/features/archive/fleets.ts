@@ -8,20 +8,19 @@ const MOST_FLEETS = 500;
 /** An aircraft counts for the fleet that it flies in today, whoever flew it when it was seen. */
 export async function listFleets(db: Db) {
   const { rows: fleets } = await sql<Fleet>`
-    with logged as materialized (
-      select registration_key, airline, type, is_in_fleet from private.logged_current
-    ), counted as (
-      select airline, type, count(*)::integer as total, 0 as unlisted,
-        (count(*) filter (where key in (select registration_key from logged)))::integer as seen
-      from aircraft where airline is not null group by 1, 2
-      union all
-      select airline, type, 0, count(distinct registration_key)::integer, 0 from logged where not is_in_fleet group by 1, 2
+    with logged as (
+      select *, fleet_airline is not null and fleet_family is not null as is_listed from private.logged_current
+    ), begun as (
+      select case when is_listed then fleet_airline else airline end as airline,
+        case when is_listed then fleet_family else coalesce((select family from aircraft_types where icao = type), type) end as family,
+        (count(*) filter (where is_listed))::integer as seen, (count(*) filter (where not is_listed))::integer as unlisted
+      from logged group by 1, 2
+    ), sizes as (
+      select airline, coalesce(family, type) as family, sum(size)::integer as total
+      from (select airline, type, count(*)::integer as size from aircraft where airline is not null group by 1, 2) as types
+      left join aircraft_types on icao = type group by 1, 2
     )
-    select airline, coalesce(family, type) as family,
-      sum(seen)::integer as seen, sum(total)::integer as total, sum(unlisted)::integer as unlisted
-    from counted left join aircraft_types on icao = type
-    where type is not null
-    group by 1, 2 having sum(total) > 0 and sum(seen) + sum(unlisted) > 0
+    select airline, family, seen, total, unlisted from begun join sizes using (airline, family)
     order by seen desc, total desc, airline, family limit ${MOST_FLEETS}
   `.execute(db);
   // Only the airframe table gives construction numbers.

@@ -16,7 +16,7 @@ const columns = sql.raw(FIELDS.join(', '));
 
 /** What the aircraft table, or else the latest flight, says of those who bear these registrations today. */
 const knownAircraft = (registrations: string[]) => sql`(
-  select wanted.key, listed.msn, greatest(listed.built, first_flown) as since,
+  select wanted.key, listed.msn_key, greatest(listed.built, first_flown) as since,
     coalesce(listed.type, type_icao) as type, coalesce(listed.airline, airline_icao) as airline,
     case when coalesce(listed.type, type_icao) is null then left(coalesce(type_name, type_family), ${MAX_WORDS}) end as model,
     case when coalesce(listed.airline, airline_icao) is null then left(airline_name, ${MAX_WORDS}) end as operator
@@ -54,7 +54,8 @@ function rowsOf(entries: (EntryInput & { id?: string; occurrence?: number })[]) 
       place text, model text, operator text, "flightNo" text, note text, msn text, extras jsonb, lat float8, lng float8
     )
     left join ${knownAircraft(open.map(({ registration }) => registration))} known
-      on known.key = replace(given.registration, '-', '') and not private.is_other_airframe(known.msn, since, given.msn, day)
+      on known.key = replace(given.registration, '-', '')
+      and not private.is_other_airframe(known.msn_key, since, private.msn_key(nullif(given.msn, '')), day)
   )`;
 }
 

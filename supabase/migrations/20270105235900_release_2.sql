@@ -94,6 +94,8 @@ DROP FUNCTION "private"."claim_pushes"(integer);
 
 DROP FUNCTION "private"."enqueue"(text, jsonb, timestamp WITH time zone);
 
+DROP FUNCTION "private"."log_posts"(uuid[]);
+
 DROP FUNCTION "private"."preview_rule"(text, text, text[], public.flight_direction, jsonb, boolean, integer);
 
 DROP FUNCTION "private"."request_deletion"();
@@ -1841,10 +1843,11 @@ CREATE OR REPLACE FUNCTION private.log_posts (
   post_ids uuid[]
 )
   RETURNS void
-  LANGUAGE sql
+  LANGUAGE plpgsql
   SECURITY DEFINER
   SET search_path TO ''
   AS $function$
+begin
   update public.log_entries entry
   set post_id = post.id, line = jsonb_build_object('registration', entry.registration, 'note', note, 'lat', lat, 'lng', lng)
   from public.posts post
@@ -1867,8 +1870,8 @@ CREATE OR REPLACE FUNCTION private.log_posts (
       excluded.photo_id, excluded.registration, excluded.day, excluded.time, excluded.airport,
       excluded.type, excluded.airline, excluded.note, excluded.lat, excluded.lng
     )
-  where log_entries.post_id = excluded.post_id
-$function$;
+  where log_entries.post_id = excluded.post_id;
+end $function$;
 
 CREATE OR REPLACE FUNCTION private.mailbox (
   email text
@@ -3985,6 +3988,8 @@ CREATE POLICY "read" ON "public"."trips"
     ((name_shown_to <> 'members'::public.trip_audience) OR (traveller_id <> ALL (( SELECT private.unreachable_members() AS unreachable_members)::uuid[]))))));
 
 REVOKE ALL ON FUNCTION "private"."book_expo_call"(integer, integer, integer, integer) FROM PUBLIC;
+
+REVOKE ALL ON FUNCTION "private"."log_posts"(uuid[]) FROM PUBLIC;
 
 REVOKE ALL ON TABLE "public"."airport_outlooks" FROM "authenticated";
 

@@ -244,7 +244,8 @@ create trigger sum_removed after delete on public.log_entries referencing old ta
 
 -- A post joins the line that it names, or else makes an entry of its own.
 create function private.log_posts(post_ids uuid[]) returns void
-language sql security definer set search_path = '' as $$
+language plpgsql security definer set search_path = '' as $$
+begin
   update public.log_entries entry
   set post_id = post.id, line = jsonb_build_object('registration', entry.registration, 'note', note, 'lat', lat, 'lng', lng)
   from public.posts post
@@ -267,8 +268,8 @@ language sql security definer set search_path = '' as $$
       excluded.photo_id, excluded.registration, excluded.day, excluded.time, excluded.airport,
       excluded.type, excluded.airline, excluded.note, excluded.lat, excluded.lng
     )
-  where log_entries.post_id = excluded.post_id
-$$;
+  where log_entries.post_id = excluded.post_id;
+end $$;
 revoke execute on function private.log_posts from public;
 
 -- The sighting outlives its post. What was corrected on the post stays.

@@ -3,6 +3,7 @@ import { ApiError } from '@spotter/domain/api/errors';
 import { sql } from 'kysely';
 import type { Db } from '../database/connect.ts';
 import { prepared } from '../database/prepared.ts';
+import { unsynced } from '../database/unsynced.ts';
 import { schedule } from '../queue/job.ts';
 
 export class RateLimited extends ApiError {
@@ -25,11 +26,14 @@ const countUse = prepared(
     on conflict (caller, bucket) do update set
       used = case when ${isOpen} then counter.used + 1 else 1 end,
       resets_at = case when ${isOpen} then counter.resets_at else excluded.resets_at end
-    returning used, ceil(extract(epoch from resets_at - private.now())) as seconds_left
+    returning used, ceil(extract(epoch from resets_at - private.now())) as seconds_left, ${unsynced}
   `,
 );
 
-/** Counts one use, in Postgres so that the limit holds across processes. Throws once it is used up. */
+/**
+ * Counts one use, in Postgres so that the limit holds across processes. Throws once it is used up. `db` is the pool,
+ * never a transaction: a count is not worth waiting for the disk.
+ */
 export async function spend(db: Db, bucket: string, caller: string, limit: RateLimit) {
   const [counter] = await countUse(caller, bucket, limit.seconds).execute(db);
   if (counter && counter.used > limit.count) throw new RateLimited(limit, counter.secondsLeft);

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Context } from '../context.ts';
 import type { Db } from '../database/connect.ts';
+import { unsynced } from '../database/unsynced.ts';
 import type { JobHandler } from './job.ts';
 
 export interface JobRequest {
@@ -9,7 +10,7 @@ export interface JobRequest {
   memberId: string | null;
 }
 
-/** Removes the due requests for these jobs from the table that `private.enqueue` fills. */
+/** Removes the due requests for these jobs from the table that `private.enqueue` fills. A crash may put them back. */
 export async function takeDueRequests(db: Db, handlers: JobHandler[], limit: number) {
   // The payload comes as text, so that the database layer leaves its keys alone.
   const { rows } = await sql<Omit<JobRequest, 'data'> & { payload: string }>`
@@ -20,7 +21,7 @@ export async function takeDueRequests(db: Db, handlers: JobHandler[], limit: num
         where run_at <= (select private.now()) and name = any (${handlers.map(({ name }) => name)})
         order by run_at, id limit ${limit} for update skip locked
       ))
-      returning *
+      returning *, ${unsynced}
     )
     select name, member_id, payload::text from taken order by run_at, id
   `.execute(db);

@@ -1,12 +1,14 @@
+import type { AttachmentFailure } from '@spotter/domain/attachments/attachment';
 import { AUDIO_FILE } from '@spotter/domain/attachments/files';
 import { maxDurationMs } from '@spotter/domain/attachments/limits';
 import type { Context } from '../../../core/context.ts';
 import { isDiskFull } from '../../../core/disk-full.ts';
+import type { Job } from '../../../core/queue/job.ts';
 import { higherRungsJob, largeSizesJob } from '../queue.ts';
 import type { AttachmentRow, Findings } from '../rows.ts';
 import { renderAudio } from './audio.ts';
 import { holdsPlace } from './holds-place.ts';
-import { isGrowing, saveOutcome, type Outcome } from './outcome.ts';
+import { isGrowing, saveOutcome } from './outcome.ts';
 import { thumbhashIn } from './picture/picture-sizes.ts';
 import { renderPicture } from './picture/picture.ts';
 import { FileRefusal } from './refusal.ts';
@@ -30,29 +32,28 @@ async function audio(row: AttachmentRow, { original, folder, store }: Workspace)
 
 const RENDERERS = { image: picture, gif: picture, video: renderVideo, audio };
 
-async function render(context: Context, row: AttachmentRow, workspace: Workspace) {
+async function render({ db }: Context, row: AttachmentRow, workspace: Workspace) {
   // Only a post's original is ever cleared of its place. Where this look fails, that job looks again.
   const mayHoldPlace = !row.postId || holdsPlace(workspace.original).catch(() => true);
-  const ready = async (findings: Findings): Promise<Outcome> => ({
-    ...findings,
-    mayHoldPlace: await mayHoldPlace,
-    status: 'ready',
-  });
-  const show = async (findings: Findings) => saveOutcome(context.db, row, await ready(findings));
-  return ready(await RENDERERS[row.kind](row, workspace, show));
+  const show = async (findings: Findings, next?: Job<{ id: string }>) =>
+    saveOutcome(db, row, { ...findings, mayHoldPlace: await mayHoldPlace, status: 'ready' }, next);
+  const findings = await RENDERERS[row.kind](row, workspace, show);
+  const rest = row.kind === 'video' ? higherRungsJob : largeSizesJob;
+  await show(findings, findings.complete ? undefined : rest);
 }
 
-async function outcomeOf(context: Context, row: AttachmentRow): Promise<Outcome> {
+/** Gives the reason if the file has failed for good. */
+async function renderOrFail(context: Context, row: AttachmentRow): Promise<AttachmentFailure | undefined> {
   // A clip that others can play already is not given up for a passing fault.
   const attempts = row.status === 'ready' ? 0 : row.attempts;
-  if (attempts > MAX_ATTEMPTS) return { status: 'failed', failure: 'processing_failed' };
+  if (attempts > MAX_ATTEMPTS) return 'processing_failed';
   try {
-    return await inWorkspace(context, row, (workspace) => render(context, row, workspace));
+    await inWorkspace(context, row, (workspace) => render(context, row, workspace));
   } catch (err) {
-    if (isDiskFull(err) && attempts === MAX_ATTEMPTS) return { status: 'failed', failure: 'storage_full' };
+    if (isDiskFull(err) && attempts === MAX_ATTEMPTS) return 'storage_full';
     if (!(err instanceof FileRefusal)) throw err;
     context.log.info({ err, attachment: row.id }, 'A file was refused');
-    return { status: 'failed', failure: err.failure };
+    return err.failure;
   }
 }
 
@@ -68,12 +69,6 @@ export async function renderFirst(context: Context, { id }: { id: string }) {
     .executeTakeFirst();
   if (!row) return;
 
-  const outcome = await outcomeOf(context, row);
-  const rest = row.kind === 'video' ? higherRungsJob : largeSizesJob;
-  await saveOutcome(
-    context.db,
-    row,
-    outcome,
-    outcome.status === 'ready' && !outcome.complete ? rest : undefined,
-  );
+  const failure = await renderOrFail(context, row);
+  if (failure) await saveOutcome(context.db, row, { status: 'failed', failure });
 }

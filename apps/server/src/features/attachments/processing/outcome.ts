@@ -6,7 +6,7 @@ import type { Db } from '../../../core/database/connect.ts';
 import { enqueue, type Job } from '../../../core/queue/job.ts';
 import type { AttachmentRow, Findings } from '../rows.ts';
 
-export type Outcome = Findings & { status: 'ready' | 'failed' };
+type Outcome = Findings & { status: 'ready' | 'failed' };
 
 /** A clip is ready before its first job ends, while its lowest rung still grows. */
 export const isGrowing = sql<boolean>`rungs @> '[{"growing": true}]'`;

@@ -2,6 +2,7 @@ import { ApiError } from '@spotter/domain/api/errors';
 import { liveLocationEndpoints } from '@spotter/domain/friends/live-location';
 import { sql } from 'kysely';
 import { prepared } from '../../../core/database/prepared.ts';
+import { unsynced } from '../../../core/database/unsynced.ts';
 import { implement } from '../../../core/http/implement.ts';
 import { enqueue } from '../../../core/queue/job.ts';
 import { memberSummaries } from '../../account/index.ts';
@@ -14,7 +15,7 @@ const move = prepared(
   () => sql`
     update live_locations set lat = $2, lng = $3, updated_at = ${databaseNow}
     where user_id = $1 and sharing_until > ${databaseNow}
-    returning set_config('synchronous_commit', 'off', true)
+    returning ${unsynced}
   `,
 );
 

@@ -2,4 +2,4 @@
 import { launch } from './launcher/launch.js';
 
 const [task, ...args] = process.argv.slice(2);
-await launch(task, args);
+launch(task, args);

@@ -5,4 +5,4 @@ import { root } from './launcher/places.js';
 
 const { npm_command: command, npm_config_local_prefix: installedInto = root } = process.env;
 const isPacking = command === 'pack' || command === 'publish' || resolve(installedInto) !== resolve(root);
-if (isPacking) await launch('build', []);
+if (isPacking) launch('build', []);

@@ -25,9 +25,10 @@ function spawnCli(
   settings: Environment,
   { program = CLI, cwd = join(projectRoot, 'scripts') }: Options,
 ) {
-  const { PATH, HOME, TMPDIR, NODE_COMPILE_CACHE } = process.env;
+  const { PATH, HOME, TMPDIR, NODE_COMPILE_CACHE, GLIBC_TUNABLES } = process.env;
+  const fromLauncher = { NODE_COMPILE_CACHE, GLIBC_TUNABLES };
   const [file = '', ...first] = program;
-  const env = { PATH, HOME, TMPDIR, NODE_COMPILE_CACHE, PORT: '0', OFFLINE: '1', ...settings };
+  const env = { PATH, HOME, TMPDIR, ...fromLauncher, PORT: '0', OFFLINE: '1', ...settings };
   const child = spawn(file, [...first, ...args], { cwd, env, stdio: ['ignore', 'pipe', 'pipe', 'ipc'] });
   const output = { stdout: '', stderr: '' };
   for (const name of ['stdout', 'stderr'] as const) {

@@ -2,6 +2,7 @@ import type { AttachmentFailure } from '@spotter/domain/attachments/attachment';
 import { AUDIO_FILE } from '@spotter/domain/attachments/files';
 import { maxDurationMs } from '@spotter/domain/attachments/limits';
 import type { Context } from '../../../core/context.ts';
+import { unsynced } from '../../../core/database/unsynced.ts';
 import { isDiskFull } from '../../../core/disk-full.ts';
 import type { Job } from '../../../core/queue/job.ts';
 import { higherRungsJob, largeSizesJob } from '../queue.ts';
@@ -65,6 +66,7 @@ export async function renderFirst(context: Context, { id }: { id: string }) {
     .where('id', '=', id)
     .where((file) => file('status', '=', 'processing').or(isGrowing))
     .returningAll()
+    .returning(unsynced.as('unsynced'))
     .$castTo<AttachmentRow>()
     .executeTakeFirst();
   if (!row) return;

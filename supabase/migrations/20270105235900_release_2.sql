@@ -1760,6 +1760,23 @@ begin
   return null;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.limit_log_photos()
+  RETURNS TRIGGER
+  LANGUAGE plpgsql
+  SECURITY DEFINER
+  SET search_path TO ''
+  SET jit TO 'off'
+  AS $function$
+begin
+  if exists (
+    select from (select distinct member_id from added) adding
+    where (select count(*) from public.log_photos where member_id = adding.member_id) > 1000000
+  ) then
+    perform private.refuse('archive_full', 'An archive holds 1,000,000 photos.');
+  end if;
+  return null;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.limit_storage()
   RETURNS TRIGGER
   LANGUAGE plpgsql
@@ -3675,6 +3692,11 @@ CREATE TRIGGER forget_logged
   AFTER DELETE ON public.log_photos REFERENCING OLD TABLE AS gone
   FOR EACH STATEMENT
   EXECUTE FUNCTION private.forget_logged();
+
+CREATE TRIGGER limit_log_photos
+  AFTER INSERT ON public.log_photos REFERENCING NEW TABLE AS added
+  FOR EACH STATEMENT
+  EXECUTE FUNCTION private.limit_log_photos();
 
 CREATE TRIGGER refuse_inactive_writers
   BEFORE INSERT OR DELETE OR UPDATE ON public.log_photos

@@ -16,6 +16,21 @@ call private.declare_attachment('public.log_photos', 'attachment_id', 'archive')
 grant select, delete, insert (id, file_name, import_id), update (attachment_id, import_id) on public.log_photos to authenticated;
 create policy own on public.log_photos to authenticated using (member_id = (select auth.uid()));
 
+create function private.limit_log_photos() returns trigger
+language plpgsql security definer set search_path = '' set jit = off as $$
+begin
+  if exists (
+    select from (select distinct member_id from added) adding
+    where (select count(*) from public.log_photos where member_id = adding.member_id) > 1000000
+  ) then
+    perform private.refuse('archive_full', 'An archive holds 1,000,000 photos.');
+  end if;
+  return null;
+end $$;
+
+create trigger limit_log_photos after insert on public.log_photos referencing new table as added
+  for each statement execute function private.limit_log_photos();
+
 -- One row for each aircraft that a photo shows.
 create table public.log_photo_entries (
   member_id uuid not null default auth.uid(),

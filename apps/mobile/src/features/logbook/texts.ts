@@ -135,11 +135,13 @@ export const useTexts = defineTexts('logbook', {
 defineErrorTexts({
   de: {
     logbook_full: 'Dein Logbuch ist voll: Es fasst 500.000 Einträge.',
+    archive_full: 'Dein Archiv ist voll: Es fasst 1.000.000 Fotos.',
     too_many_registrations: 'Höchstens 500 auf einmal. Längere Listen kannst du importieren.',
     before_1900: 'Gib ein Datum ab 1900 an.',
   },
   en: {
     logbook_full: 'Your logbook is full: it holds 500,000 entries.',
+    archive_full: 'Your archive is full: it holds 1,000,000 photos.',
     too_many_registrations: 'At most 500 at once. You can import longer lists.',
     before_1900: 'Give a date from 1900 on.',
   },

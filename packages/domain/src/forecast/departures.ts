@@ -3,7 +3,7 @@ import { remembering } from '../text/remembering.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/units.ts';
 import { durationByDistance, type Flown } from './flown.ts';
 import { type LegMemory, type Route, type Stay } from './memory.ts';
-import { askPrecedents, voteBySisters, type Arrival, type Vote } from './precedents.ts';
+import { askPrecedents, sistersAt, sisterShare, type Arrival } from './precedents.ts';
 
 /** One flight of the day, which only one aircraft can take, whatever time each precedent gives it. */
 export interface Service {
@@ -28,6 +28,12 @@ export interface Departure {
 
 type Votes = Map<Departure, number>;
 
+interface Sister {
+  departure: Departure;
+  landing: number;
+  weight: number;
+}
+
 const FAINTEST_VOTE = 0.001;
 const SLOT_MS = 15 * MINUTE_MS;
 const WEEK_MS = 7 * DAY_MS;
@@ -37,6 +43,9 @@ const RECENT_LEGS = 30;
 const SHORTEST_TURNAROUND_MS = 30 * MINUTE_MS;
 
 export const slotOf = (time: number) => Math.round(time / SLOT_MS);
+
+const count = (votes: Votes, departure: Departure, weight: number) =>
+  votes.set(departure, (votes.get(departure) ?? 0) + weight);
 
 /** The value that this share of the list does not pass. */
 const quantile = (values: number[], share: number) =>
@@ -70,6 +79,7 @@ export class Departures {
   readonly #slotsOf = remembering<(slot: number) => Departure[], Route>(() =>
     remembering<Departure[], number>(() => []),
   );
+  readonly #sisters = remembering<Map<number, Sister[]>, Stay[][]>(() => new Map());
   readonly #sisterVotes = remembering<Map<number, Votes>, Stay[][]>(() => new Map());
   readonly #services = new Map<Route, Service[]>();
   readonly #durations = new Map<Route, Map<string | null, number | null>>();
@@ -84,7 +94,9 @@ export class Departures {
   /** The weight of the precedents for each departure that may follow an arrival. */
   votesAfter(arrival: Arrival) {
     const votes: Votes = new Map(arrival.atBase ? this.#sisterVotesFor(arrival) : []);
-    askPrecedents(this.#memory, arrival, this.#countInto(votes));
+    askPrecedents(this.#memory, arrival, (route, flight, takeOff, weight) => {
+      if (weight >= FAINTEST_VOTE) count(votes, this.#at(route, flight, takeOff), weight);
+    });
     return votes;
   }
 
@@ -92,18 +104,23 @@ export class Departures {
   #sisterVotesFor({ leg, route, landing }: Arrival) {
     const [stays, slot] = [this.#memory.sisterStays(leg, route.to), slotOf(landing)];
     return entryOf(this.#sisterVotes(stays), slot, () => {
-      const votes: Votes = new Map();
-      voteBySisters(stays, leg, slot * SLOT_MS, this.#countInto(votes));
+      const [votes, time]: [Votes, number] = [new Map(), slot * SLOT_MS];
+      for (const hours of [-1, 0, 1])
+        for (const sister of this.#sistersAt(stays, leg, time + hours * HOUR_MS))
+          count(votes, sister.departure, sister.weight * sisterShare(time - sister.landing));
       return votes;
     });
   }
 
-  #countInto(votes: Votes): Vote {
-    return (route, flight, takeOff, weight) => {
-      if (weight < FAINTEST_VOTE) return;
-      const departure = this.#at(route, flight, takeOff);
-      votes.set(departure, (votes.get(departure) ?? 0) + weight);
-    };
+  /** Twelve slots ask for each hour. */
+  #sistersAt(stays: Stay[][], leg: Flown, time: number) {
+    return entryOf(this.#sisters(stays), Math.floor(time / HOUR_MS), () =>
+      Array.from(sistersAt(stays, leg, time), ({ route, flight, takeOff, landing, weight }) => ({
+        departure: this.#at(route, flight, takeOff),
+        landing,
+        weight,
+      })),
+    );
   }
 
   #at(route: Route, flight: string | null, takeOff: number) {

@@ -27,10 +27,15 @@ export interface Outlook {
   networks: Networks;
 }
 
+/** How much likelier a flight is than its precedents say, given who else may take it. */
+type Pull = (service: Service, now: number) => number;
+
 type Step = NextLeg & { leadsTo?: Stop };
 
 interface Stop extends Arrival {
   steps?: Step[];
+  /** Each step's chance, in the order of `steps`. Many aircraft pass a stop, so it is kept until the pull changes. */
+  shares?: { pull: Pull; each: number[] };
 }
 
 export interface Start extends Stop {
@@ -39,6 +44,20 @@ export interface Start extends Stop {
 
 /** `depth` is 1 for the leg that follows the last one seen. */
 type Visit = (next: NextLeg, chance: number, depth: number, from: Arrival) => void;
+
+const unpulled: Pull = () => 1;
+
+const byClaims: Pull = ({ claims, needsAircraft, time }, now) => {
+  if (claims > 1) return 1 / claims;
+  const isWanting = needsAircraft && time > now && time < now + STAFFED_AHEAD_MS;
+  return isWanting ? Math.min(STAFFED.mostPull, Math.max(1, STAFFED.claims / claims)) : 1;
+};
+
+function sharesOf(steps: Step[], pull: Pull, now: number) {
+  let total = 1;
+  for (const { chance, departure } of steps) total += chance * (pull(departure.service, now) - 1);
+  return steps.map(({ chance, departure }) => (chance * pull(departure.service, now)) / total);
+}
 
 /** The ways that aircraft may take from now on. Sisters share them, so each is worked out once. */
 export class Paths {
@@ -73,28 +92,18 @@ export class Paths {
 
   /** Notes which flights this aircraft may take, so that `follow` can share each among all that want it. */
   claim(start: Start) {
-    this.#walk(
-      start,
-      () => 1,
-      ({ departure }, chance, _, { atBase }) => {
-        departure.service.claims += chance;
-        departure.service.needsAircraft ||= atBase && departure.ranLastWeek;
-      },
-    );
+    this.#walk(start, unpulled, ({ departure }, chance, _, { atBase }) => {
+      departure.service.claims += chance;
+      departure.service.needsAircraft ||= atBase && departure.ranLastWeek;
+    });
   }
 
   /** Visits each leg that the aircraft may fly. All aircraft must have made their claims. */
   follow(start: Start, visit: Visit) {
-    const { now } = this.#outlook;
-    function pull({ claims, needsAircraft, time }: Service) {
-      if (claims > 1) return 1 / claims;
-      const isWanting = needsAircraft && time > now && time < now + STAFFED_AHEAD_MS;
-      return isWanting ? Math.min(STAFFED.mostPull, Math.max(1, STAFFED.claims / claims)) : 1;
-    }
-    this.#walk(start, pull, visit);
+    this.#walk(start, byClaims, visit);
   }
 
-  #walk(start: Start, pull: (service: Service) => number, visit: Visit) {
+  #walk(start: Start, pull: Pull, visit: Visit) {
     const { now, blindMs } = this.#outlook;
     let level = new Map<Stop, number>([[start, 1]]);
     for (let depth = 1; depth <= MOST_LEGS && level.size > 0; depth++) {
@@ -102,11 +111,12 @@ export class Paths {
       for (const [stop, reached] of level) {
         if (reached < FAINTEST_PATH || stop.landing > now + HORIZON_MS) continue;
         const steps: Step[] = (stop.steps ??= nextLegs(this.#departures, stop, now - blindMs));
-        let total = 1;
-        for (const { chance, departure } of steps) total += chance * (pull(departure.service) - 1);
-        for (const step of steps) {
-          const chance = (reached * step.chance * pull(step.departure.service)) / total;
+        if (stop.shares?.pull !== pull) stop.shares = { pull, each: sharesOf(steps, pull, now) };
+        const { each } = stop.shares;
+        for (let index = 0; index < each.length; index++) {
+          const chance = reached * (each[index] as number);
           if (chance < FAINTEST_STEP) continue;
+          const step = steps[index] as Step;
           visit(step, chance, depth, stop);
           if (chance < FAINTEST_PATH / 4) continue;
           step.leadsTo ??= this.#stopAfter(step, stop, start.bases);

@@ -12,7 +12,7 @@ export interface Arrival {
 }
 
 /** One earlier day's word on how the aircraft goes on. With no `flight`, it rests on no day at all. */
-export type Vote = (route: Route, flight: string | null, takeOff: number, weight: number) => void;
+type Vote = (route: Route, flight: string | null, takeOff: number, weight: number) => void;
 
 /** A precedent of the same flight and type at the same time yesterday weighs about 1. */
 const WEIGHT = {
@@ -45,6 +45,9 @@ export function closeness(gap: number, width: number) {
   return 1 / (spread * spread);
 }
 
+/** What is left of a sister's weight if it landed this much earlier or later. */
+export const sisterShare = (gap: number) => closeness(gap, SAME_TIME_MS);
+
 /** What moves a time of the earlier leg to the same local time on the day of the later one. */
 const shiftOf = (earlier: Flown, later: Flown, days: number) =>
   days * DAY_MS + earlier.clockAhead - later.clockAhead;
@@ -70,19 +73,21 @@ function voteByRoute({ leg, route, atBase }: Arrival, vote: Vote) {
   }
 }
 
-/** What aircraft of this type did that came in at about this time, from wherever. */
-export function voteBySisters(staysByHour: Stay[][], leg: Flown, landing: number, vote: Vote) {
-  for (const hours of [-1, 0, 1]) {
-    for (const { came, left, leftBy } of staysByHour[hourOfDay(landing + leg.clockAhead + hours * HOUR_MS)] ??
-      []) {
-      const landed = came.landing ?? left.takeOff;
-      const days = Math.round((landing - landed) / DAY_MS);
-      if (days < 1 || days > MEMORY_DAYS) continue;
-      const shift = shiftOf(came, leg, days);
-      const weight =
-        WEIGHT.sister * (DAY_WEIGHTS[days] as number) * closeness(landing - landed - shift, SAME_TIME_MS);
-      vote(leftBy, left.flight, left.takeOff + shift, weight);
-    }
+/** What aircraft of this type did that came in, from wherever, at this hour of earlier days. Times are moved to its day. */
+export function* sistersAt(staysByHour: Stay[][], leg: Flown, time: number) {
+  for (const { came, left, leftBy } of staysByHour[hourOfDay(time + leg.clockAhead)] ?? []) {
+    const landed = came.landing ?? left.takeOff;
+    const days = Math.round((time - landed) / DAY_MS);
+    if (days < 1 || days > MEMORY_DAYS) continue;
+    const shift = shiftOf(came, leg, days);
+    const weight = WEIGHT.sister * (DAY_WEIGHTS[days] as number);
+    yield {
+      route: leftBy,
+      flight: left.flight,
+      landing: landed + shift,
+      takeOff: left.takeOff + shift,
+      weight,
+    };
   }
 }
 
